@@ -1,0 +1,74 @@
+const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
+const TESTS = ['**/*.test.js', 'app/test/**'];
+
+const notOnHermes = (object, property) => ({ object, property, message: 'Hermes, the engine on phones, lacks this.' });
+const banImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
+
+const DEVICE_LIBRARIES = [
+  'axios',
+  '@notifee/*',
+  '@op-engineering/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/netinfo',
+  '@react-native-documents/*',
+  ...['background-fetch', 'bootsplash', 'calendar-events', 'config', 'contacts', 'file-access', 'html-to-pdf', 'image-picker', 'keychain']
+    .concat(['libsodium', 'localize', 'mail', 'print', 'share'])
+    .map((name) => `react-native-${name}`),
+];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: ['app/android', 'app/ios', 'app/web/dist', 'build', '!.eslintrc.js'],
+  settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs'] } }, 'import/ignore': ['node_modules'] },
+  rules: { curly: 'off', 'no-shadow': 'error', 'import/named': 'error', 'import/default': 'error', 'import/no-duplicates': 'error' },
+  overrides: [
+    { files: ['*.mjs'], parserOptions: { sourceType: 'module', ecmaVersion: 'latest' } },
+    { files: ['api/**', 'bench/**', 'e2e/**', 'scripts/**', '*.config.js', '*.mjs', ...TESTS], env: { node: true } },
+    { files: ['**/*.web.js', 'app/web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
+    { files: [...TESTS, 'api/test/**'], env: { jest: true } },
+    {
+      files: ['app/src/**'],
+      excludedFiles: TESTS,
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          {
+            basePath: `${__dirname}/app/src`,
+            zones: [
+              ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+              { target: ['scenes', 'components'], from: 'services' },
+            ].map((zone) => ({ ...zone, message: `Imports go one way: ${LAYERS.join(' → ')}, and screens reach services through state.` })),
+          },
+        ],
+      },
+    },
+    {
+      files: ['app/src/**'],
+      excludedFiles: [...TESTS, '**/*.web.js'],
+      rules: {
+        'no-restricted-globals': ['error', 'structuredClone', 'TextDecoder', 'Buffer', 'document', 'window', 'localStorage'],
+        'no-restricted-properties': [
+          'error',
+          notOnHermes(undefined, 'toSorted'),
+          notOnHermes('Object', 'groupBy'),
+          notOnHermes('Map', 'groupBy'),
+          ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map((name) => notOnHermes('Intl', name)),
+          { property: 'formatToParts', message: 'Hermes on iOS lacks this for numbers.' },
+        ],
+      },
+    },
+    {
+      files: ['app/src/{scenes,components,state}/**'],
+      excludedFiles: TESTS,
+      rules: banImports(DEVICE_LIBRARIES, 'The network, the database and the device are reached through services/.'),
+    },
+    {
+      files: ['app/src/rules/**'],
+      excludedFiles: TESTS,
+      rules: banImports(['react', 'react-native*', '@react-*/*', 'jotai', ...DEVICE_LIBRARIES], 'rules/ holds pure functions.'),
+    },
+  ],
+};
