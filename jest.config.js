@@ -1,4 +1,13 @@
-const SHIPPED_AS_SOURCE = ['@react-native[^/]*', 'react-native[^/]*', '@react-navigation', '@shopify/flash-list', '@exodus/bytes', '@notifee', 'uuid', 'react-error-boundary'];
+const SHIPPED_AS_SOURCE = [
+  '@react-native[^/]*',
+  'react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  '@notifee',
+  'uuid',
+  'react-error-boundary',
+];
 
 const app = {
   rootDir: 'app',

@@ -1,0 +1,58 @@
+// A document is a record as it is stored and as it travels:
+//   { format, parent, createdAt, seen: { [deviceId]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
+// It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
+import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
+
+export const DOCUMENT_FORMAT = 1;
+
+export const newDocument = (parent, createdAt) => ({ format: DOCUMENT_FORMAT, parent, createdAt, seen: {}, edits: [] });
+
+export const hasSeen = (seen, edit) => edit.seq <= (seen[edit.by] ?? 0);
+
+const isSameEdit = (one, other) => one.by === other.by && one.seq === other.seq;
+
+const keepValues = (edits, keeps) =>
+  edits
+    .map((edit) => ({ ...edit, values: pickBy(edit.values, (value, field) => keeps(edit, field, value)) }))
+    .filter((edit) => !isEmpty(edit.values));
+
+/**
+ * Writes `values` as the edit `stamp` ({ by, seq, at }). Of the values that those fields hold, only the ones for which
+ * `replaces(edit, field, value)` is true go. The new values are timed after those that stay, so they win on any clock.
+ */
+export const editDocument = (document, stamp, values, replaces) => {
+  const kept = keepValues(document.edits, (edit, field, value) => !(field in values && (isSameEdit(edit, stamp) || replaces(edit, field, value))));
+  const own = kept.find((edit) => isSameEdit(edit, stamp));
+  const others = kept.filter((edit) => edit !== own);
+  const rivals = others.filter((edit) => Object.keys(edit.values).some((field) => field !== 'deleted' && field in values));
+  const at = Math.max(own?.at ?? stamp.at, ...rivals.map((edit) => edit.at + 1));
+  return {
+    ...document,
+    seen: { ...document.seen, [stamp.by]: stamp.seq },
+    edits: [...others, { by: stamp.by, seq: stamp.seq, at, values: { ...own?.values, ...values } }],
+  };
+};
+
+const countValues = (edits) => edits.reduce((count, edit) => count + Object.keys(edit.values).length, 0);
+
+/** Keeps each value that both sides hold, or that one holds and the other has not seen. Returns `remote` itself when `local` adds nothing. */
+export const mergeDocuments = (remote, local) => {
+  const heldLocally = (edit, field) => local.edits.some((other) => isSameEdit(edit, other) && field in other.values);
+  const kept = keepValues(remote.edits, (edit, field) => !hasSeen(local.seen, edit) || heldLocally(edit, field));
+  const ahead = pickBy(local.seen, (seq, by) => !hasSeen(remote.seen, { by, seq }));
+  if (isEmpty(ahead) && countValues(kept) === countValues(remote.edits)) return remote;
+  return {
+    ...remote,
+    createdAt: Math.min(remote.createdAt, local.createdAt),
+    seen: { ...remote.seen, ...ahead },
+    edits: [...kept, ...local.edits.filter((edit) => !hasSeen(remote.seen, edit))],
+  };
+};
+
+/** The edits whose deletion of this document still stands. */
+export const deletionsOf = (document) => document.edits.filter((edit) => edit.values.deleted === true);
+
+export const isTombstone = (document) => document.edits.every((edit) => edit.values.deleted !== false) && deletionsOf(document).length > 0;
+
+export const includesEdit = (edits, edit) => edits.some((other) => isSameEdit(edit, other));

@@ -1,0 +1,13 @@
+import { fold } from '../text';
+import { email, ids, requiredText, text } from './fields';
+
+export default {
+  label: 'contact',
+  fields: { name: requiredText('Enter a name.'), role: text(), phone: text(50), email, address: text(500), caseIds: ids },
+  sets: ['caseIds'],
+  title: (record) => record.name,
+  status: () => 'listed',
+  sortKey: (record) => fold(record.name),
+  searchText: (record) => [record.name, record.role, record.phone, record.email].join(' '),
+  lookups: (record) => record.caseIds.map((caseId) => ['contactOf', caseId]),
+};

@@ -1,0 +1,50 @@
+// The rules of each kind of value, shared by the forms and the write path. An empty optional value becomes null.
+import { z } from 'zod';
+import { FIRST_DATE, LAST_DATE } from '../dates';
+
+// Compiling schemas needs eval, which the browser build's content policy forbids.
+z.config({ jitless: true });
+
+export const LIMITS = { line: 200, paragraph: 2000, note: 100000, members: 1000, reminderMin: 20160 };
+
+const tooLong = (max) => `Keep this to ${max.toLocaleString('en')} characters or fewer.`;
+
+export const optional = (schema) =>
+  z.preprocess((value) => (value === undefined || (typeof value === 'string' && !value.trim()) ? null : value), schema.nullable());
+
+export const text = (max = LIMITS.line) => optional(z.string().trim().max(max, tooLong(max)));
+
+export const requiredText = (missing, max = LIMITS.line) => z.string(missing).trim().min(1, missing).max(max, tooLong(max));
+
+export const date = z.iso
+  .date({ error: 'Choose a date.', abort: true })
+  .refine((value) => value >= FIRST_DATE && value <= LAST_DATE, `Choose a year from ${FIRST_DATE.slice(0, 4)} to ${LAST_DATE.slice(0, 4)}.`);
+
+export const time = z.iso.time({ precision: -1, error: 'Choose a time.' });
+
+export const wholeNumber = (min, max, message) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? Number(value) : value),
+    z.int(message).min(min, message).max(max, message)
+  );
+
+export const duration = wholeNumber(5, 1440, 'Enter from 5 to 1,440 minutes.');
+
+export const reminderOffset = optional(wholeNumber(0, LIMITS.reminderMin, 'Enter from 0 to 20,160 minutes (14 days).'));
+
+export const email = optional(
+  z
+    .string()
+    .trim()
+    .max(254, tooLong(254))
+    .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/, 'Enter an address like name@example.com.')
+);
+
+export const currency = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.');
+
+export const flag = z.boolean().default(false);
+
+export const ids = z
+  .array(z.uuid())
+  .max(LIMITS.members, `Choose ${LIMITS.members.toLocaleString('en')} or fewer.`)
+  .default([]);

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { momentKey } from '../dates';
+import { date, duration, flag, LIMITS, optional, text, time } from './fields';
+import { phrasesOf } from './phrases';
+
+export default {
+  label: 'hearing',
+  fields: {
+    date,
+    time: optional(time),
+    durationMin: optional(duration),
+    room: text(),
+    purpose: text(),
+    outcome: text(LIMITS.paragraph),
+    state: z.enum(['scheduled', 'held', 'postponed', 'cancelled']).default('scheduled'),
+    postponeReason: text(LIMITS.paragraph),
+    cancelReason: text(LIMITS.paragraph),
+    // The hearing that was postponed to this one. The store gives that one `postponedToId` and `postponedTo`.
+    previousId: optional(z.uuid()),
+    // Set on a hearing that was deleted by undoing the postponement that made it.
+    undone: flag,
+    snoozedUntil: optional(date),
+  },
+  groups: { startsAt: ['date', 'time'] },
+  dateField: 'startsAt',
+  quiet: ['snoozedUntil', 'undone'],
+  title: (record) => record.purpose ?? 'Hearing',
+  status: (record) => (record.state === 'postponed' && !record.postponedToId ? 'undated' : record.state),
+  sortKey: momentKey,
+  lookups: (record) => [['previous', record.previousId]],
+  tallies: (record) => phrasesOf(record, 'purpose'),
+};

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import legalCase from './case';
+import contact from './contact';
+import deadline from './deadline';
+import device from './device';
+import header from './header';
+import hearing from './hearing';
+import ledgerEntry from './ledgerEntry';
+import meeting from './meeting';
+import note from './note';
+import preferences from './preferences';
+
+const none = () => [];
+
+const complete = (description) => {
+  const { fields = {}, groups = {}, sets = [] } = description;
+  const combined = [...Object.values(groups).flat(), ...sets];
+  return {
+    /** What the user calls it. */
+    label: 'record',
+    /** The rule of each value; `schema` is all of them together. */
+    fields,
+    schema: z.object(fields),
+    /** Values that only make sense together, and so are one field in the document. */
+    groups,
+    /** Lists of ids, whose members are added and removed independently. */
+    sets,
+    singles: Object.keys(fields).filter((name) => !combined.includes(name)),
+    /** Bookkeeping values, on which devices may differ without a conflict. */
+    quiet: [],
+    /** The record's name for its parent's id. */
+    parentKey: 'caseId',
+    /** Whether it may still be changed once its case is archived. */
+    openWhenArchived: false,
+    /** For items of the agenda, the group that holds `date` and `time`. */
+    dateField: undefined,
+    /** A few words that tell this record from others. */
+    title: () => '',
+    /** Lists are read by status, or by parent, in the order of the sort key. */
+    status: () => null,
+    sortKey: () => '',
+    /** The text that search finds it by. */
+    searchText: undefined,
+    /** [kind, value] pairs that it can be looked up by. */
+    lookups: none,
+    /** [kind, scope, name, amount] rows that it adds to the running totals. */
+    tallies: none,
+    ...description,
+  };
+};
+
+const descriptions = { case: legalCase, hearing, meeting, deadline, note, contact, ledgerEntry, header, preferences, device };
+
+export const ENTITIES = new Map(Object.entries(descriptions).map(([name, description]) => [name, complete(description)]));
+
+// A later version may sync entities that this one does not know. They are stored and passed on untouched.
+const UNKNOWN = complete({});
+
+export const describeEntity = (entity) => ENTITIES.get(entity) ?? UNKNOWN;

@@ -1,0 +1,17 @@
+import truncate from 'lodash/truncate';
+import { z } from 'zod';
+import { flag, LIMITS, requiredText } from './fields';
+
+export default {
+  label: 'note',
+  fields: {
+    parentType: z.enum(['case', 'hearing', 'meeting', 'deadline']),
+    text: requiredText('Write the note first.', LIMITS.note),
+    offSheet: flag,
+  },
+  parentKey: 'parentId',
+  openWhenArchived: true,
+  title: (record) => truncate(record.text.split('\n', 1)[0], { length: 80, omission: '…' }),
+  sortKey: (record) => String(record.createdAt).padStart(14, '0'),
+  searchText: (record) => record.text,
+};

@@ -1,0 +1,33 @@
+import { wallClockAt } from './dates';
+
+const WITH_YEAR = { year: 'numeric' };
+
+/** Writers of dates and times in a locale. Each takes the planner's own 'YYYY-MM-DD' or 'HH:mm'. */
+export const createFormats = ({ tag, hour12 }) => {
+  const writer = (options, toIso = (date) => `${date}T00:00:00Z`) => {
+    let format;
+    return (value) => {
+      format ??= new Intl.DateTimeFormat(tag, { calendar: 'gregory', timeZone: 'UTC', ...options });
+      return format.format(new Date(toIso(value)));
+    };
+  };
+
+  const date = writer({ day: 'numeric', month: 'short', ...WITH_YEAR });
+  const time = writer(
+    { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit', hourCycle: hour12 ? 'h12' : 'h23' },
+    (value) => `2000-01-01T${value}:00Z`
+  );
+  const moment = (when) => (when.time ? `${date(when.date)}, ${time(when.time)}` : date(when.date));
+
+  return {
+    date,
+    time,
+    moment,
+    instant: (ms) => moment(wallClockAt(ms)),
+    longDate: writer({ weekday: 'long', day: 'numeric', month: 'long', ...WITH_YEAR }),
+    dayAndMonth: writer({ day: 'numeric', month: 'short' }),
+    monthAndYear: writer({ month: 'long', ...WITH_YEAR }),
+    weekday: writer({ weekday: 'short' }),
+    month: writer({ month: 'short' }),
+  };
+};

@@ -1,0 +1,78 @@
+// A record is what screens read: a document's winning values, flat, with empty ones absent.
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import { deletionsOf, isTombstone } from './document';
+import { describeEntity } from './entities';
+
+/** The document fields that hold a record's values: a group is one field, and so is each member of a set. */
+export const fieldsOf = (entity, values) => {
+  const { groups, sets, singles } = describeEntity(entity);
+  const fields = {};
+  for (const name of singles) fields[name] = values[name] ?? null;
+  for (const field in groups) fields[field] = groups[field].map((name) => values[name] ?? null);
+  for (const name of sets) for (const member of values[name] ?? []) fields[`${name}.${member}`] = true;
+  return fields;
+};
+
+const assignField = (record, { groups, sets, singles }, field, value) => {
+  if (value === null) return record;
+  if (singles.includes(field)) {
+    record[field] = value;
+  } else if (groups[field]) {
+    groups[field].forEach((name, index) => {
+      if (value[index] !== null) record[name] = value[index];
+    });
+  } else {
+    const [name, member] = field.split('.');
+    if (sets.includes(name) && value) record[name] = [...(record[name] ?? []), member].sort();
+  }
+  return record;
+};
+
+/** One document field as record values: `startsAt` gives `{ date, time }`. */
+export const valuesOfField = (entity, field, value) => assignField({}, describeEntity(entity), field, value);
+
+/** Whether two values of a field say the same, leaving aside bookkeeping that nobody would be asked about. */
+export const agree = (entity, field, one, other) => {
+  const { quiet } = describeEntity(entity);
+  return isEqual(omit(valuesOfField(entity, field, one), quiet), omit(valuesOfField(entity, field, other), quiet));
+};
+
+const distinctValues = (entity, field, newestFirst) =>
+  newestFirst
+    .filter((edit) => field in edit.values)
+    .map(({ by, at, values }) => ({ value: values[field], by, at }))
+    .filter((candidate, index, all) => all.findIndex(({ value }) => agree(entity, field, value, candidate.value)) === index);
+
+/**
+ * The newer value of a field wins; on a tie, the one that reached the server later, which is later in the list. Rival values
+ * are in `conflicts[field]`, winner first. A record that was both deleted and edited is live, and `contested`.
+ */
+export const toRecord = ({ id, entity, document }) => {
+  const description = describeEntity(entity);
+  const newestFirst = [...document.edits].reverse().sort((one, other) => other.at - one.at);
+  const record = { id, entity, createdAt: document.createdAt, updatedAt: newestFirst[0]?.at, seen: document.seen };
+  if (document.parent) record[description.parentKey] = document.parent;
+  for (const name of description.sets) record[name] = [];
+
+  const settled = new Set(['deleted']);
+  for (const { values } of newestFirst) {
+    for (const field in values) {
+      if (!settled.has(field)) {
+        settled.add(field);
+        assignField(record, description, field, values[field]);
+      } else if (field !== 'deleted') {
+        const rivals = distinctValues(entity, field, newestFirst);
+        if (rivals.length > 1) record.conflicts = { ...record.conflicts, [field]: rivals };
+      }
+    }
+  }
+
+  const deletions = deletionsOf(document);
+  if (deletions.length) {
+    const { by, at } = deletions.reduce((latest, edit) => (edit.at > latest.at ? edit : latest));
+    if (isTombstone(document)) record.deletedAt = at;
+    else record.contested = { by, at };
+  }
+  return record;
+};
