@@ -1,0 +1,6 @@
+import BootSplash from 'react-native-bootsplash';
+
+export const hideSplash = () => BootSplash.hide({ fade: true });
+
+/** On a phone, opening the store again is enough. */
+export const relaunch = (openAgain) => openAgain();

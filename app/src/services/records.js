@@ -1,0 +1,46 @@
+// Reads that every feature needs. `db` is the store, a transaction or a draft.
+import keyBy from 'lodash/keyBy';
+import { fold, wordsOf } from '../rules/text';
+import { IN_LIST } from './store/sql';
+
+/** A live record, or null. */
+export const getRecord = async (db, id) => (await db.records('SELECT data FROM live WHERE id = ?', [id ?? null]))[0] ?? null;
+
+/** Live records by their ids. */
+export const getRecords = async (db, ids) => keyBy(await db.records(`SELECT data FROM live WHERE id ${IN_LIST}`, [JSON.stringify(ids)]), 'id');
+
+export const listChildren = (db, { parentId, entity, limit = -1, newestFirst = false }) => {
+  const order = newestFirst ? 'DESC' : 'ASC';
+  return db.records(`SELECT data FROM live WHERE parentId = ? AND entity = ? ORDER BY sortKey ${order}, key ${order} LIMIT ?`, [
+    parentId,
+    entity,
+    limit,
+  ]);
+};
+
+export const countChildren = async (db, { parentId, entity }) =>
+  (await db.get('SELECT count(*) AS count FROM live WHERE parentId = ? AND entity = ?', [parentId, entity])).count;
+
+/** The records that an entity's `lookups` file under this kind and value. */
+export const lookUp = (db, kind, value, limit = -1) =>
+  db.records('SELECT data FROM lookups JOIN records USING (key) WHERE kind = ? AND value = ? ORDER BY sortKey LIMIT ?', [kind, value, limit]);
+
+/** How many live records there are of each entity. */
+export const countRecords = async (db) =>
+  Object.fromEntries((await db.all(`SELECT name, total FROM tallies WHERE kind = 'count'`)).map(({ name, total }) => [name, total]));
+
+const MOST_SEARCH_WORDS = 12;
+
+/** An FTS5 query for records that have a word starting with each word typed. Words hold only letters and digits, so none is syntax. */
+export const matchWordStarts = (typed) =>
+  wordsOf(typed)
+    .slice(0, MOST_SEARCH_WORDS)
+    .map((word) => `"${word}"*`)
+    .join(' ');
+
+/** What was typed before in a field, most used first. */
+export const listPhrases = async (db, field) =>
+  (await db.all(`SELECT name FROM tallies WHERE kind = 'phrase' AND scope = ? ORDER BY total DESC LIMIT 500`, [field])).map(({ name }) => ({
+    text: name,
+    folded: fold(name),
+  }));

@@ -1,0 +1,28 @@
+import { isSQLCipher, open } from '@op-engineering/op-sqlite';
+import * as Keychain from 'react-native-keychain';
+import { Refusal } from '../../rules/refusal';
+
+// The native projects keep this folder out of the system's backups.
+const LOCATION = 'planner';
+
+/** A locked keychain rejects, which must never be taken for "no key yet". Each store has its own key, so none is ever replaced. */
+const keyOf = async (name) => {
+  const service = `store.${name}`;
+  const saved = await Keychain.getGenericPassword({ service });
+  if (saved) return saved.password;
+  const key = Array.from(global.crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const stored = await Keychain.setGenericPassword(name, key, {
+    service,
+    accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!stored) throw new Refusal('The keychain did not keep the planner’s key.');
+  return key;
+};
+
+export const connect = async (name) => {
+  if (!isSQLCipher()) throw new Refusal('This build of the app cannot encrypt the planner.');
+  // In this form SQLCipher takes the key as it is, and skips the slow derivation meant for passwords.
+  const db = open({ name, location: LOCATION, encryptionKey: `x'${await keyOf(name)}'` });
+  return { all: async (sql, params) => (await db.execute(sql, params)).rows, close: async () => db.close() };
+};

@@ -1,0 +1,38 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+import once from 'lodash/once';
+import { Refusal } from '../../rules/refusal';
+
+// A reloaded page can start before the old one has let go.
+const WAIT_FOR_OTHER_TAB_MS = 2000;
+
+/** A store that is fine, but cannot be opened from here. */
+const blocked = (title, message) => Object.assign(new Refusal(message), { title, blocked: true });
+
+/** Held for as long as this tab lives, because only one tab can have the database file open. */
+const claimForThisTab = once(
+  () =>
+    new Promise((resolve, reject) => {
+      const holdForever = () => new Promise(() => resolve());
+      navigator.locks
+        .request('planner', { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB_MS) }, holdForever)
+        .catch(() => reject(blocked('The planner is open in another tab', 'Use it there, or close that tab and try again.')));
+    })
+);
+
+export const connect = async (name) => {
+  if (!window.isSecureContext) {
+    throw blocked('This address is not secure', 'A browser keeps the planner only at an https address, or at localhost. Open it at one of those.');
+  }
+  await claimForThisTab();
+  navigator.storage.persist();
+  const db = await openAsync({ name });
+  const all = async (sql, params) => {
+    try {
+      return (await db.execute(sql, params)).rows;
+    } catch (error) {
+      // op-sqlite opens every message with advice on headers that do not apply here.
+      throw new Error(error.message.replace(/^.*Original error: /, ''));
+    }
+  };
+  return { all, close: () => db.closeAsync() };
+};

@@ -1,0 +1,19 @@
+import { readSetting, writeSetting } from '../settings';
+import { connect } from './connection';
+import { openStore } from './openStore';
+
+let opening;
+
+const open = async () => openStore(await connect(`planner-${(await readSetting('storeNumber')) ?? 1}.sqlite`));
+
+/** This device's store, opened once for the screens and for background runs. */
+export const deviceStore = () => {
+  opening ??= open().catch((error) => {
+    opening = undefined;
+    throw error;
+  });
+  return opening;
+};
+
+/** Starts an empty store under the next name. The old file and its key stay as they are. */
+export const setStoreAside = async () => writeSetting('storeNumber', ((await readSetting('storeNumber')) ?? 1) + 1);

@@ -1,0 +1,85 @@
+// An entry is a document with its place in the store: { key, id, entity, version, document, stored }, where `stored` is the
+// record as last saved. User actions, sync and restore all store documents through `saveEntries`.
+import { describeEntity } from '../../rules/entities';
+import { toRecord } from '../../rules/record';
+import { linkChains } from './chains';
+import { updateIndexes } from './indexes';
+import { forRows, IN_LIST } from './sql';
+
+/** Entries from a clause on `records`, tombstones included. */
+export const selectEntries = async (db, clause, params) =>
+  (await db.all(`SELECT key, id, entity, version, data, document FROM records ${clause}`, params)).map((row) => ({
+    key: row.key,
+    id: row.id,
+    entity: row.entity,
+    version: row.version,
+    document: JSON.parse(row.document),
+    stored: JSON.parse(row.data),
+  }));
+
+export const loadEntries = async (db, ids) => (ids.length ? selectEntries(db, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]) : []);
+
+const withRecord = (entry) => ({ entry, record: toRecord(entry) });
+
+const assignKeys = async (tx, entries) => {
+  const added = entries.filter((entry) => !entry.key);
+  if (!added.length) return;
+  let { last } = await tx.get('SELECT coalesce(max(key), 0) AS last FROM records');
+  for (const entry of added) entry.key = ++last;
+};
+
+const toRow = ({ entry, record }) => {
+  const { status, sortKey } = describeEntity(entry.entity);
+  return [
+    entry.key,
+    entry.id,
+    entry.entity,
+    entry.document.parent ?? null,
+    status(record),
+    sortKey(record),
+    record.deletedAt ?? null,
+    record.conflicts || record.contested ? 1 : 0,
+    entry.version ?? 0,
+    JSON.stringify(record),
+    JSON.stringify(entry.document),
+  ];
+};
+
+const UPDATED = ['status', 'sortKey', 'deletedAt', 'review', 'version', 'data', 'document'].map((column) => `${column} = excluded.${column}`).join();
+
+/** Applies `changes` ({ entry, record }, with no record for one that goes) to the rows and all that is derived from them. */
+const applyChanges = async (tx, changes) => {
+  const all = await linkChains(tx, changes, async (ids) => (await loadEntries(tx, ids)).map(withRecord));
+  const rows = all.filter(({ record }) => record).map(toRow);
+  await forRows(tx, rows, (values) => `INSERT INTO records ${values} ON CONFLICT (key) DO UPDATE SET ${UPDATED}`);
+  await updateIndexes(tx, all);
+  for (const { entry, record } of all) {
+    entry.stored = record;
+    tx.announce(entry.entity, entry.id);
+  }
+};
+
+/** Stores documents with their rows and indexes. An entry is either freshly loaded in this transaction or new, with no `key`. */
+export const saveEntries = async (tx, entries) => {
+  await assignKeys(tx, entries);
+  await applyChanges(tx, entries.map(withRecord));
+};
+
+/** Adds saved entries to the ChangeLog under `seq`. A parked one gets another try. */
+export const queueEntries = (tx, entries, { seq, at }) =>
+  forRows(
+    tx,
+    entries.map(({ key }) => [key, seq, at]),
+    (values) => `REPLACE INTO changeLog (key, seq, createdAt) ${values}`
+  );
+
+/** Removes records without trace or tombstone, so other devices are not told. */
+export const forgetEntries = async (tx, entries) => {
+  const keys = JSON.stringify(entries.map(({ key }) => key));
+  await applyChanges(
+    tx,
+    entries.map((entry) => ({ entry }))
+  );
+  await tx.all(`DELETE FROM records WHERE key ${IN_LIST}`, [keys]);
+  await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [keys]);
+};

@@ -1,0 +1,18 @@
+import { Refusal } from '../../rules/refusal';
+import backup from './schema/backup';
+import device from './schema/device';
+import records from './schema/records';
+import sync from './schema/sync';
+
+// Step n takes a store from version n - 1 to n. A released step never changes: add another.
+const STEPS = [[...records, ...sync, ...backup, ...device]];
+
+export const migrate = async (store) => {
+  const { user_version: version } = await store.get('PRAGMA user_version');
+  if (version > STEPS.length) throw new Refusal('This planner was saved by a newer version of the app. Update the app to open it.');
+  if (version === STEPS.length) return;
+  await store.transaction(async (tx) => {
+    for (const statement of STEPS.slice(version).flat()) await tx.all(statement);
+    await tx.all(`PRAGMA user_version = ${STEPS.length}`);
+  });
+};

@@ -1,0 +1,77 @@
+import { Draft } from './draft';
+import { migrate } from './migrations';
+import { readerOn } from './sql';
+
+// Past this, a change is announced without its ids, so that a first sync or a restore does not hold them all in memory.
+const MOST_IDS = 1000;
+
+/**
+ * The planner's store on one SQLite connection ({ all, close }).
+ *
+ * Reads on the store itself never wait, so they can see a transaction that is still open; listeners hear of its end, even a
+ * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
+ */
+export const openStore = async (connection, { now = Date.now } = {}) => {
+  const reader = readerOn(connection);
+  const listeners = new Set();
+  let queue = Promise.resolve();
+
+  const enqueue = (work) => {
+    const result = queue.then(work);
+    queue = result.catch(() => {});
+    return result;
+  };
+
+  const transaction = (work) =>
+    enqueue(async () => {
+      const change = { topics: new Set(), ids: new Set() };
+      /** Tells listeners, once the transaction ends, that a record (by entity and id) or any other topic has changed. */
+      const announce = (topic, id) => {
+        change.topics.add(topic);
+        if (id && change.ids?.add(id).size > MOST_IDS) change.ids = null;
+      };
+      await connection.all('BEGIN IMMEDIATE');
+      try {
+        const result = await work({ ...reader, announce });
+        await connection.all('COMMIT');
+        return result;
+      } catch (error) {
+        // After some errors, a full disk for one, SQLite has rolled back already and refuses to do it again.
+        await connection.all('ROLLBACK').catch(() => {});
+        throw error;
+      } finally {
+        if (change.topics.size) listeners.forEach((listener) => listener(change));
+      }
+    });
+
+  const store = {
+    ...reader,
+    now,
+    transaction,
+    /** One user action: all that `work` does with its draft is stored together or not at all. */
+    write: (work, options) =>
+      transaction(async (tx) => {
+        const draft = await Draft.open(tx, now(), options);
+        const result = await work(draft);
+        await draft.flush();
+        return result;
+      }),
+    /** `listener({ topics, ids })`; `ids` is null when there are too many to list. */
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => enqueue(connection.close),
+  };
+
+  try {
+    // The lock mode comes first: the browser's file system has no shared memory, and allows WAL only under it.
+    for (const pragma of ['locking_mode = EXCLUSIVE', 'journal_mode = WAL', 'synchronous = FULL', 'cache_size = -24000'])
+      await connection.all(`PRAGMA ${pragma}`);
+    await migrate(store);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return store;
+};
