@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#007e70</color>
+</resources>

@@ -1,0 +1,144 @@
+// No SDK compiles the native projects in CI, so this reads them for what the libraries need at run time.
+import fs from 'node:fs';
+import path from 'node:path';
+import plist from 'plist';
+import xcode from 'xcode';
+import { displayName, name as moduleName } from '../app.json';
+import manifest from '../package.json';
+
+const at = (...parts) => path.resolve(__dirname, '..', ...parts);
+const read = (...parts) => fs.readFileSync(at(...parts), 'utf8');
+const fonts = fs.readdirSync(at('assets/fonts')).filter((file) => file.endsWith('.ttf'));
+
+test('op-sqlite is built with encryption and full-text search', () => {
+  // Its podspec and its Gradle file both read the package.json above the native project.
+  expect(manifest['op-sqlite']).toEqual({ sqlcipher: true, fts5: true });
+});
+
+describe('iOS', () => {
+  const info = plist.parse(read('ios/LegalCasePlanner/Info.plist'));
+  const delegate = read('ios/LegalCasePlanner/AppDelegate.swift');
+  const { objects } = xcode.project(at('ios/LegalCasePlanner.xcodeproj/project.pbxproj')).parseSync().hash.project;
+  const filesOf = (phase) =>
+    Object.values(objects[phase])[0].files.map(({ value }) =>
+      at('ios', objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path.replaceAll('"', ''))
+    );
+
+  test('is named, starts the registered component, and shows the splash screen', () => {
+    expect(info.CFBundleDisplayName).toBe(displayName);
+    expect(delegate).toContain(`withModuleName: "${moduleName}"`);
+    expect(delegate).toContain(`RNBootSplash.initWithStoryboard("${info.UILaunchStoryboardName}"`);
+    expect(filesOf('PBXResourcesBuildPhase')).toContain(at(`ios/LegalCasePlanner/${info.UILaunchStoryboardName}.storyboard`));
+  });
+
+  test('builds the reminders module and the fonts, from files that exist', () => {
+    const built = [...filesOf('PBXSourcesBuildPhase'), ...filesOf('PBXResourcesBuildPhase')];
+    expect(built).toEqual(expect.arrayContaining([at('ios/LegalCasePlanner/PlannerReminders.m'), ...fonts.map((font) => at('assets/fonts', font))]));
+    expect(built.filter((file) => !fs.existsSync(file))).toEqual([]);
+    expect(new Set(info.UIAppFonts)).toEqual(new Set([...fonts, 'MaterialDesignIcons.ttf']));
+  });
+
+  test.each(['Calendars', 'CalendarsFullAccess', 'Reminders', 'RemindersFullAccess', 'Contacts', 'PhotoLibrary', 'LocalNetwork'])(
+    'says why it asks for %s',
+    (permission) => expect(info[`NS${permission}UsageDescription`]).toMatch(/\w+ \w+.*\.$/)
+  );
+
+  test('may sync in the background', () => {
+    expect(info).toMatchObject({ UIBackgroundModes: ['fetch'], BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'] });
+  });
+
+  test('rotates on phone and tablet', () => {
+    expect(info.UISupportedInterfaceOrientations).toHaveLength(3);
+    expect(info['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+  });
+
+  test('allows plain HTTP only to the device itself', () => {
+    expect(info.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSExceptionDomains: { localhost: { NSExceptionAllowsInsecureHTTPLoads: true } },
+    });
+  });
+
+  test('keeps the store out of backups before React Native starts', () => {
+    expect(delegate).toMatch(/keepStoreOutOfBackups\(\)[^]*startReactNative[^]*appendingPathComponent\("planner"[^]*isExcludedFromBackup = true/);
+  });
+});
+
+describe('Android', () => {
+  const main = (file) => read('android/app/src/main', file);
+  const androidManifest = main('AndroidManifest.xml');
+  const activity = main('java/org/legalcaseplanner/app/MainActivity.kt');
+  const gradle = read('android/app/build.gradle');
+
+  test('is named, starts the registered component, and shows the splash screen', () => {
+    expect(main('res/values/strings.xml')).toContain(`>${displayName}<`);
+    expect(activity).toContain(`= "${moduleName}"`);
+    expect(activity).toMatch(/RNScreensFragmentFactory\(\)\s+RNBootSplash.init\(this, R.style.BootTheme\)\s+super.onCreate/);
+  });
+
+  test.each(['INTERNET', 'READ_CALENDAR', 'WRITE_CALENDAR', 'READ_CONTACTS', 'WRITE_CONTACTS', 'POST_NOTIFICATIONS', 'USE_EXACT_ALARM'])(
+    'declares %s',
+    (permission) => expect(androidManifest).toContain(`<uses-permission android:name="android.permission.${permission}"`)
+  );
+
+  test('can see mail apps', () => {
+    expect(androidManifest).toMatch(/<queries>[^]*action.SENDTO" \/>\s*<data android:scheme="mailto"/);
+  });
+
+  test('names only resources that exist', () => {
+    const named = [...androidManifest.matchAll(/"@(xml|mipmap)\/(\w+)"/g)].map(([, kind, name]) => `${kind}[^/]*/${name}\\.`);
+    const resources = fs.readdirSync(at('android/app/src/main/res'), { recursive: true }).join('\n').replaceAll('\\', '/');
+    expect(named).toHaveLength(3);
+    for (const resource of [...named, 'drawable/ic_notification\\.']) expect(resources).toMatch(new RegExp(resource));
+  });
+
+  test('finds the hoisted packages, the fonts and the .env file', () => {
+    const fromSettings = [...read('android/settings.gradle').matchAll(/includeBuild\(["'](.+?)["']\)/g)].map(([, folder]) => folder);
+    const nodeModules = gradle.match(/nodeModules = "\$rootDir\/(.+)"/)[1];
+    const fromApp = [...gradle.matchAll(/"\$nodeModules\/([^"%]+)/g)].map(([, folder]) => `${nodeModules}/${folder}`);
+    const assets = `app/${gradle.match(/assets.srcDirs \+= "(.+)"/)[1]}/fonts`;
+    expect([...fromSettings, ...fromApp, assets].map((folder) => fs.existsSync(at('android', folder)))).toEqual(Array(7).fill(true));
+    expect(gradle).toContain('/dotenv.gradle');
+  });
+
+  test('keeps its data out of cloud backup and device transfer', () => {
+    expect(androidManifest).toContain('android:allowBackup="false"');
+    expect(androidManifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    for (const way of ['cloud-backup', 'device-transfer']) {
+      const rules = main('res/xml/data_extraction_rules.xml').match(new RegExp(`<${way}>([^]*)</${way}>`))[1];
+      for (const domain of ['root', 'file', 'database', 'sharedpref']) expect(rules).toContain(`<exclude domain="${domain}" path="." />`);
+    }
+  });
+
+  test('allows plain HTTP only to the device itself', () => {
+    const config = main('res/xml/network_security_config.xml');
+    expect(androidManifest).toContain('android:networkSecurityConfig="@xml/network_security_config"');
+    expect(config).toContain('<base-config cleartextTrafficPermitted="false" />');
+    expect([...config.matchAll(/>([^<>]+)<\/domain>/g)].map(([, host]) => host)).toEqual(['localhost', '127.0.0.1']);
+  });
+
+  test('signs only the debug build with the debug key', () => {
+    expect([...gradle.matchAll(/(\w+) \{\s+signingConfig (.+)/g)].map(([, type, key]) => [type, key])).toEqual([
+      ['debug', 'signingConfigs.debug'],
+      ['release', 'signingConfigs.findByName("release")'],
+    ]);
+  });
+});
+
+describe.each(['calendar-events', 'contacts', 'html-to-pdf', 'mail', 'print'].map((name) => `react-native-${name}`))('the patch of %s', (library) => {
+  const patch = () => read(`../patches/${library}+${manifest.dependencies[library]}.patch`);
+
+  test('gives its reason', () => expect(patch()).toMatch(/^# \w+/));
+
+  test('is applied', () => {
+    const [, ...files] = patch().split(/^diff --git .*\n/m);
+    expect(files).not.toEqual([]);
+    for (const diff of files) {
+      const installed = read('..', diff.match(/^\+\+\+ b\/(.+)/m)[1]);
+      for (const hunk of diff.split(/^@@.*\n/m).slice(1)) {
+        const patched = hunk.replace(/^[-\\].*\n/gm, '').replace(/^./gm, '');
+        expect(installed.includes(patched.trimEnd())).toBe(true);
+      }
+    }
+  });
+});
