@@ -1,0 +1,2 @@
+// What a build takes from its .env file.
+export default {};
