@@ -1,0 +1,56 @@
+const cors = require('cors');
+const express = require('express');
+const helmet = require('helmet');
+const morgan = require('morgan');
+const { accountRoutes } = require('./controllers/account');
+const { authRoutes } = require('./controllers/auth');
+const { backupRoutes } = require('./controllers/backup');
+const { deviceRoutes } = require('./controllers/devices');
+const { healthRoutes } = require('./controllers/health');
+const { syncRoutes } = require('./controllers/sync');
+const { Refusal } = require('./errors');
+const { authenticate } = require('./middleware/authenticate');
+const { refuse } = require('./middleware/reply');
+const { servePlanner } = require('./middleware/servePlanner');
+
+// No query, header or body: nothing that could hold a token or a user's data.
+const logLine = (tokens, req, res) =>
+  [tokens.date(req, res, 'iso'), req.method, req.originalUrl.split('?')[0], tokens.status(req, res), tokens['total-time'](req, res, 1), 'ms'].join(
+    ' '
+  );
+
+const neverCache = (req, res, next) => {
+  res.set('Cache-Control', 'no-store');
+  next();
+};
+
+const notFound = () => {
+  throw new Refusal('not_found');
+};
+
+const createApp = (context) => {
+  const { allowedOrigins, log, logRequests, trustProxy } = context;
+  const signedIn = authenticate(context);
+  // Devices ask every minute, so JSON replies carry only the headers that do something for JSON; the planner's pages get all of helmet's.
+  const api = [
+    morgan(logLine, { skip: () => !logRequests, stream: { write: (line) => log(line.trimEnd()) } }),
+    helmet.xContentTypeOptions(),
+    // Tokens travel in a header, never in a cookie, so another origin gains nothing by being let in.
+    cors({ origin: allowedOrigins, methods: ['GET', 'POST', 'DELETE'], maxAge: 86400 }),
+    neverCache,
+  ];
+
+  return express()
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('trust proxy', trustProxy)
+    .use('/sync', api, signedIn, syncRoutes(context))
+    .use('/backup', api, signedIn, backupRoutes(context))
+    .use('/devices', api, signedIn, deviceRoutes(context))
+    .use('/account', api, signedIn, accountRoutes(context))
+    .use('/auth', api, authRoutes(context))
+    .use('/health', api, healthRoutes(context))
+    .use(servePlanner(context), notFound, refuse(context));
+};
+
+module.exports = { createApp };

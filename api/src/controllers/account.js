@@ -1,0 +1,16 @@
+const { Router } = require('express');
+const { answer } = require('../middleware/reply');
+const attempts = require('../models/attempts');
+const users = require('../models/users');
+
+const accountRoutes = ({ db }) => {
+  const erase = (req) =>
+    users.withLock(db, req.user.id, async (tx, user) => {
+      await attempts.forgetAccount(tx, user.email);
+      await users.erase(tx, user.id);
+    });
+
+  return Router().delete('/', answer(erase));
+};
+
+module.exports = { accountRoutes };

@@ -1,0 +1,124 @@
+const { randomUUID } = require('node:crypto');
+const bcrypt = require('bcryptjs');
+const { Router } = require('express');
+const { z } = require('zod');
+const { Refusal } = require('../errors');
+const { authenticate } = require('../middleware/authenticate');
+const { base64, jsonBody } = require('../middleware/input');
+const { limitAttempts } = require('../middleware/limitAttempts');
+const { answer } = require('../middleware/reply');
+const devices = require('../models/devices');
+const users = require('../models/users');
+
+const email = z
+  .string()
+  .normalize()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(/^[^\s@\p{C}]+@[^\s@\p{C}]+$/u, 'must be an e-mail address');
+const deviceLabel = z
+  .string()
+  .trim()
+  .min(1)
+  .max(100)
+  .regex(/^\P{Cc}*$/u, 'must be one line of text');
+// bcrypt reads no further than 72 characters.
+const key = base64.min(32).max(72);
+const password = { kdfVersion: z.int32().min(1), signInKey: key, wrappedKey: base64.max(1024) };
+const recovery = { recoveryKey: key, recoveryWrappedKey: base64.max(1024) };
+
+const authRoutes = (context) => {
+  const { db, now, limits, bcryptCost, signUpsOpen } = context;
+  const signedIn = authenticate(context);
+  const attempts = limitAttempts(context);
+  const body = (fields) => jsonBody(z.object(fields), limits.smallBodyBytes);
+  const guarded = (fields) => [body(fields), attempts.byAddress, attempts.byAccount];
+  const hash = (secret) => bcrypt.hash(secret, bcryptCost);
+  // Checked in place of a missing account's hash, so that the time taken does not tell who has one.
+  const nobodysHash = bcrypt.genSaltSync(bcryptCost).padEnd(60, '.');
+
+  /** The account whose `hashName` the key matches. */
+  const prove = async (req, hashName, givenKey) => {
+    const user = await users.findByEmail(db, (req.user ?? req.body).email);
+    if (!(await bcrypt.compare(givenKey, user?.[hashName] ?? nobodysHash))) throw new Refusal('wrong_credentials');
+    await attempts.forgive(req);
+    return { ...user, provedBy: hashName };
+  };
+
+  /** bcrypt is too slow to run under the lock, so the proof counts only if the key has not been replaced meanwhile. */
+  const asProved = (proved, work) =>
+    users.withLock(db, proved.id, (tx, user) => {
+      if (user[proved.provedBy] !== proved[proved.provedBy]) throw new Refusal('wrong_credentials');
+      return work(tx, user);
+    });
+
+  const openSession = async (tx, user, label) => ({
+    token: await devices.signIn(tx, { userId: user.id, label, now: now(), atMost: limits.devices }),
+    userId: user.id,
+    email: user.email,
+    kdfVersion: user.kdfVersion,
+    wrappedKey: user.wrappedKey,
+  });
+
+  const replacePassword = async (tx, user, keptDeviceId) => {
+    await users.setPassword(tx, user);
+    const others = (await devices.list(tx, user.id)).filter(({ id }) => id !== keptDeviceId);
+    await devices.revoke(tx, others, 'password_changed');
+  };
+
+  const signUp = async ({ body: given }) => {
+    if (!signUpsOpen) throw new Refusal('signups_closed');
+    const user = { ...given, id: randomUUID(), signInHash: await hash(given.signInKey), recoveryHash: await hash(given.recoveryKey), now: now() };
+    return db.write(async (tx) => {
+      if (!(await users.create(tx, user))) throw new Refusal('email_taken');
+      return openSession(tx, user, given.deviceLabel);
+    });
+  };
+
+  const signIn = async (req) => {
+    const proved = await prove(req, 'signInHash', req.body.signInKey);
+    return asProved(proved, (tx, user) => openSession(tx, user, req.body.deviceLabel));
+  };
+
+  const signOut = async ({ user }) => {
+    await db.write((tx) => devices.remove(tx, user.deviceId));
+  };
+
+  const changePassword = async (req) => {
+    const proved = await prove(req, 'signInHash', req.body.currentSignInKey);
+    const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey) };
+    await asProved(proved, (tx) => replacePassword(tx, changed, req.user.deviceId));
+  };
+
+  const startRecovery = async (req) => {
+    const { recoveryWrappedKey } = await prove(req, 'recoveryHash', req.body.recoveryKey);
+    return { recoveryWrappedKey };
+  };
+
+  const finishRecovery = async (req) => {
+    const proved = await prove(req, 'recoveryHash', req.body.recoveryKey);
+    const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey) };
+    return asProved(proved, async (tx) => {
+      await replacePassword(tx, changed);
+      return openSession(tx, changed, req.body.deviceLabel);
+    });
+  };
+
+  const renewRecovery = async (req) => {
+    const proved = await prove(req, 'signInHash', req.body.currentSignInKey);
+    const changed = { ...proved, ...req.body, recoveryHash: await hash(req.body.recoveryKey) };
+    await asProved(proved, (tx) => users.setRecovery(tx, changed));
+  };
+
+  return Router()
+    .post('/signup', body({ email, ...password, ...recovery, deviceLabel }), attempts.byAddress, answer(signUp))
+    .post('/signin', guarded({ email, signInKey: key, deviceLabel }), answer(signIn))
+    .post('/signout', signedIn, answer(signOut))
+    .post('/password', signedIn, guarded({ currentSignInKey: key, ...password }), answer(changePassword))
+    .post('/recovery/start', guarded({ email, recoveryKey: key }), answer(startRecovery))
+    .post('/recovery/finish', guarded({ email, recoveryKey: key, ...password, deviceLabel }), answer(finishRecovery))
+    .post('/recovery/renew', signedIn, guarded({ currentSignInKey: key, ...recovery }), answer(renewRecovery));
+};
+
+module.exports = { authRoutes };

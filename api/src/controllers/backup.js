@@ -1,0 +1,72 @@
+const { Router } = require('express');
+const { z } = require('zod');
+const { inMegabytes } = require('../config');
+const { Refusal } = require('../errors');
+const { base64, jsonBody, parse, uuid } = require('../middleware/input');
+const { answer } = require('../middleware/reply');
+const backups = require('../models/backups');
+const users = require('../models/users');
+
+const backupParams = z.object({ id: uuid });
+const partQuery = z.object({ part: z.coerce.number().pipe(z.int32().min(0)).default(0) });
+
+const noSuchBackup = () => new Refusal('not_found', { message: 'This backup, or this part of it, is not on the server.' });
+
+const backupRoutes = ({ db, now, limits }) => {
+  const partBody = z.object({ id: uuid, part: z.int32().min(0), data: base64, summary: base64.max(limits.summaryBytes).nullable().default(null) });
+
+  const upload = ({ user: caller, body }) =>
+    users.withLock(db, caller.id, async (tx, user) => {
+      const { id, part, data, summary } = body;
+      const all = await backups.list(tx, user.id);
+      const backup = all.find((candidate) => candidate.id === id) ?? { parts: 0, size: 0, summary: null };
+      if (part < backup.parts) return { id, complete: backups.isComplete(backup), lastBackupAt: user.lastBackupAt };
+      if (backups.isComplete(backup)) throw new Refusal('bad_request', { message: 'This backup is already complete.' });
+      if (part > backup.parts) throw new Refusal('part_missing');
+      const size = backup.size + data.length;
+      if (size > limits.backupBytes || part >= limits.backupParts) {
+        throw new Refusal('backup_too_large', {
+          message: `A backup holds at most ${inMegabytes(limits.backupBytes)}, in ${limits.backupParts} parts.`,
+        });
+      }
+
+      const complete = summary !== null;
+      const others = all.filter((other) => other !== backup && backups.isComplete(other) === complete);
+      // Later than every other, so that a clock set back cannot make the newest snapshot the first to go.
+      const at = others.length ? Math.max(now(), others[0].createdAt + 1) : now();
+      await backups.addPart(tx, { ...body, userId: user.id, size, at });
+      await backups.remove(tx, user.id, others.slice((complete ? limits.backupsKept : limits.unfinishedBackups) - 1));
+      const lastBackupAt = complete ? now() : user.lastBackupAt;
+      if (complete) await users.setLastBackup(tx, user.id, lastBackupAt);
+      return { id, complete, lastBackupAt };
+    });
+
+  const listComplete = async (connection, user) => (await backups.list(connection, user.id)).filter(backups.isComplete);
+
+  const download = async ({ user, params, query }) => {
+    const part = await backups.findPart(db, { userId: user.id, ...parse(backupParams, params), ...parse(partQuery, query) });
+    if (!part) throw noSuchBackup();
+    return part;
+  };
+
+  const markChecked = ({ user, params }) => {
+    const { id } = parse(backupParams, params);
+    return users.withLock(db, user.id, async (tx) => {
+      if (!(await listComplete(tx, user)).some((backup) => backup.id === id)) throw noSuchBackup();
+      const at = now();
+      await backups.markChecked(tx, { userId: user.id, id, at });
+      await users.setLastBackup(tx, user.id, at);
+      return { lastBackupAt: at };
+    });
+  };
+
+  const list = ({ user }) => listComplete(db, user);
+
+  return Router()
+    .post('/', jsonBody(partBody, limits.bodyBytes), answer(upload))
+    .get('/', answer(list))
+    .get('/:id', answer(download))
+    .post('/:id/checked', answer(markChecked));
+};
+
+module.exports = { backupRoutes };

@@ -1,0 +1,22 @@
+const { Umzug } = require('umzug');
+
+const MIGRATIONS = [require('./migrations/001-accounts-records-backups')];
+
+/** All pending migrations run in one transaction under one lock, so processes may start together and a crash leaves no half schema. */
+const migrate = (db) =>
+  db.write(async (tx) => {
+    await tx.dialect.lockSchema(tx);
+    await tx.run('CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY)');
+    const executed = (await tx.all('SELECT name FROM migrations')).map(({ name }) => name);
+    if (executed.some((name) => !MIGRATIONS.some((migration) => migration.name === name))) {
+      throw new Error('it was written by a newer release of Legal Case Planner');
+    }
+    const storage = {
+      executed: async () => executed,
+      logMigration: ({ name }) => tx.run('INSERT INTO migrations (name) VALUES ($name)', { name }),
+      unlogMigration: ({ name }) => tx.run('DELETE FROM migrations WHERE name = $name', { name }),
+    };
+    await new Umzug({ migrations: MIGRATIONS, context: () => tx, storage, logger: undefined }).up();
+  });
+
+module.exports = { migrate };

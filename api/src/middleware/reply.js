@@ -1,0 +1,34 @@
+const { ConnectionError } = require('sequelize');
+const { inMegabytes } = require('../config');
+const { Refusal, describeFailure } = require('../errors');
+
+// PostgreSQL's disk_full. SQLite reports a full disk as either of its two, by where the write failed.
+const DISK_FULL = ['53100', 'SQLITE_FULL', 'SQLITE_IOERR'];
+// PostgreSQL shutting down or starting, a cut connection, and a SQLite file that another process will not let go of.
+const UNAVAILABLE = ['57P01', '57P02', '57P03', 'ECONNRESET', 'EPIPE', 'SQLITE_BUSY'];
+
+/** Makes a route of a function that returns the reply's `data`. */
+const answer = (handle) => async (req, res) => res.json({ ok: true, data: (await handle(req)) ?? {} });
+
+const refusalFor = (error) => {
+  if (error instanceof Refusal) return error;
+  if (error.type === 'entity.too.large') return new Refusal('too_large', { message: `The request is over ${inMegabytes(error.limit)}.` });
+  // Express's own messages quote the body, so they are not passed on.
+  if (error.type === 'entity.parse.failed') return new Refusal('bad_request', { message: 'The body is not valid JSON.' });
+  if (error.status >= 400 && error.status < 500) return new Refusal('bad_request');
+  if (DISK_FULL.includes(error.parent?.code)) return new Refusal('disk_full');
+  if (error instanceof ConnectionError || UNAVAILABLE.includes(error.parent?.code)) return new Refusal('unavailable');
+  return new Refusal('server_error');
+};
+
+const refuse =
+  ({ log }) =>
+  (error, req, res, next) => {
+    if (res.headersSent) return next(error);
+    const { status, code, message, data } = refusalFor(error);
+    if (status >= 500 && !(error instanceof Refusal)) log(describeFailure(error));
+    if (status === 401) res.set('WWW-Authenticate', 'Bearer');
+    res.status(status).json({ ok: false, code, error: message, data });
+  };
+
+module.exports = { answer, refuse };
