@@ -1,5 +1,5 @@
 const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
-const TESTS = ['**/*.test.js', 'app/test/**'];
+const TESTS = ['**/*.test.js', 'app/test/**', 'app/__mocks__/**'];
 
 const notOnHermes = (object, property) => ({ object, property, message: 'Hermes, the engine on phones, lacks this.' });
 const banImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
@@ -23,9 +23,9 @@ module.exports = {
   env: { es2022: true },
   ignorePatterns: ['app/android', 'app/ios', 'app/web/dist', 'build', '!.eslintrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs'] } }, 'import/ignore': ['node_modules'] },
-  rules: { curly: 'off', 'no-shadow': 'error', 'import/named': 'error', 'import/default': 'error', 'import/no-duplicates': 'error' },
+  rules: { 'react/no-unstable-nested-components': ['error', { allowAsProps: true }], curly: 'off', 'no-shadow': 'error', 'import/named': 'error', 'import/default': 'error', 'import/no-duplicates': 'error' },
   overrides: [
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module', ecmaVersion: 'latest' } },
+    { files: ['*.js', '*.mjs'], parser: 'espree', parserOptions: { sourceType: 'module', ecmaVersion: 'latest', ecmaFeatures: { jsx: true } } },
     { files: ['api/**', 'bench/**', 'e2e/**', 'scripts/**', '*.config.js', '*.mjs', ...TESTS], env: { node: true } },
     { files: ['**/*.web.js', 'app/web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
     { files: [...TESTS, 'api/test/**'], env: { jest: true } },

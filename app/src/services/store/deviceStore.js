@@ -4,7 +4,9 @@ import { openStore } from './openStore';
 
 let opening;
 
-const open = async () => openStore(await connect(`planner-${(await readSetting('storeNumber')) ?? 1}.sqlite`));
+const storeNumber = async () => (await readSetting('storeNumber')) ?? 1;
+
+const open = async () => openStore(await connect(`planner-${await storeNumber()}.sqlite`));
 
 /** This device's store, opened once for the screens and for background runs. */
 export const deviceStore = () => {
@@ -16,4 +18,8 @@ export const deviceStore = () => {
 };
 
 /** Starts an empty store under the next name. The old file and its key stay as they are. */
-export const setStoreAside = async () => writeSetting('storeNumber', ((await readSetting('storeNumber')) ?? 1) + 1);
+export const setStoreAside = async () => {
+  await (await opening)?.close();
+  await writeSetting('storeNumber', (await storeNumber()) + 1);
+  opening = undefined;
+};
