@@ -1,0 +1,47 @@
+// What the device's calendar and reminder list should hold for an item. Notes, outcomes and minutes are never among it.
+import { momentsOf } from './agendaDays';
+import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
+import { headlineOf } from './reminders';
+import { joinParts } from './text';
+
+const MINUTES_IF_UNKNOWN = { hearing: 60, deadline: 0 };
+const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;
+
+/** Each entry carries its mark in its notes, by which the planner tells its own entries from the user's. */
+export const notesFor = (mark) => `Make changes in the planner: any made here are replaced.\nLegal Case Planner ${mark}`;
+export const markIn = (notes) => notes?.match(MARK)?.[1];
+export const recordIdOf = (mark) => mark.split('/')[0];
+
+const isOff = (item) => item.done || item.state === 'postponed' || item.state === 'cancelled';
+
+/** One entry for each date that the item may be on. `startsAt` is an instant, so a change of zone changes a timed entry. */
+export const entriesOf = ({ item, legalCase }) => {
+  if (isOff(item)) return [];
+  const archivedOn = legalCase?.status === 'archived' && wallClockAt(legalCase.archivedAt).date;
+  return momentsOf(item)
+    .map(({ date, time }, index) => ({
+      mark: `${item.id}/${index}`,
+      title: joinParts(headlineOf(item), legalCase?.title),
+      location: item.entity === 'hearing' ? joinParts(legalCase?.court, item.room) : (item.place ?? ''),
+      date,
+      time,
+      startsAt: time && instantOf({ date, time }),
+      minutes: item.durationMin ?? MINUTES_IF_UNKNOWN[item.entity],
+    }))
+    .filter(({ date }) => !archivedOn || date < archivedOn);
+};
+
+const LONGEST_GAP = 7;
+// iOS cuts a search of the calendar short after four years.
+const LONGEST_SPAN = 1000;
+
+/** A few [first, last] runs of days that cover these days, with room for any difference of zone. */
+export const spansCovering = (days) => {
+  const spans = [];
+  for (const day of [...new Set(days)].sort()) {
+    const span = spans[spans.length - 1];
+    if (span && daysBetween(span[1], day) <= LONGEST_GAP && daysBetween(span[0], day) <= LONGEST_SPAN) span[1] = day;
+    else spans.push([day, day]);
+  }
+  return spans.map(([first, last]) => [addDays(first, -2), addDays(last, 3)]);
+};

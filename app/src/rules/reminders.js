@@ -1,0 +1,33 @@
+import truncate from 'lodash/truncate';
+import { momentsOf } from './agendaDays';
+import { addMinutes, instantOf, momentKey } from './dates';
+import { describeEntity } from './entities';
+import { joinParts } from './text';
+
+export const UNTIMED_DEADLINE_AT = '09:00';
+
+const KINDS = { hearing: 'Hearing', meeting: 'Meeting', deadline: 'Deadline' };
+
+/** An item in a few words, for use outside the app: "Deadline: File the reply". */
+export const headlineOf = (item) => {
+  const title = truncate(describeEntity(item.entity).title(item).replace(/\s+/g, ' '), { length: 200, omission: '…' });
+  const headline = title === KINDS[item.entity] ? title : `${KINDS[item.entity]}: ${title}`;
+  return momentsOf(item).length > 1 ? `(Check the date) ${headline}` : headline;
+};
+
+const isAhead = (item) => (item.entity === 'deadline' ? !item.done : item.entity === 'meeting' && item.state === 'scheduled');
+
+/** One reminder for each date that an item may be on. Its id holds the wall-clock time, so it outlasts a change of zone. */
+export const remindersOf = ({ item, legalCase }, formats) => {
+  if (!isAhead(item) || item.reminderOffsetMin === undefined) return [];
+  return momentsOf(item).map((moment) => {
+    const rings = addMinutes({ date: moment.date, time: moment.time ?? UNTIMED_DEADLINE_AT }, -item.reminderOffsetMin);
+    return {
+      id: `${item.id} ${momentKey(rings)}`,
+      at: instantOf(rings),
+      title: headlineOf(item),
+      body: joinParts(formats.moment(moment), item.place, legalCase?.title),
+      item: { entity: item.entity, id: item.id },
+    };
+  });
+};

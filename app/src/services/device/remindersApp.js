@@ -1,0 +1,27 @@
+// iOS's Reminders, through the app's own native module, in the same terms as calendarApp.js.
+import { NativeModules } from 'react-native';
+import { markIn, notesFor } from '../../rules/deviceEntries';
+
+const reminders = () => NativeModules.PlannerReminders;
+
+/** Android has no such app, and an iOS build may lack the module. */
+export const hasRemindersApp = () => Boolean(reminders());
+
+export default {
+  isAllowed: () => reminders().isAllowed(),
+  requestAccess: () => reminders().requestAccess(),
+  listSections: () => reminders().findLists(),
+  createSection: ({ title }) => reminders().createList(title),
+
+  // The whole list comes in one call, so nothing is left to find singly.
+  listEntries: async (listId) => (await reminders().findReminders(listId)).map(({ id, notes }) => ({ id, mark: markIn(notes) })),
+  findEntry: async () => null,
+  wasMoved: () => false,
+
+  saveEntry: (listId, { title, mark, date, time }) => {
+    const due = [...date.split('-'), ...(time?.split(':') ?? [])].map(Number);
+    return reminders().addReminder({ listId, title, due, notes: notesFor(mark) });
+  },
+
+  removeEntry: (id) => reminders().removeReminder(id),
+};

@@ -1,0 +1,54 @@
+// The planner's two sections on the device: a calendar, and a reminder list or, where there are none, a second calendar.
+import range from 'lodash/range';
+import { addDays } from '../../rules/dates';
+import { recordIdOf } from '../../rules/deviceEntries';
+import { readMeta, writeMeta } from '../store/meta';
+import { forRows } from '../store/sql';
+import calendarApp from './calendarApp';
+import remindersApp, { hasRemindersApp } from './remindersApp';
+
+const DAYS_TO_ADOPT = 3653;
+
+export const SECTIONS = {
+  calendarSync: { title: 'Planner – Hearings & Meetings', color: '#007e70', entities: ['hearing', 'meeting'], app: () => calendarApp },
+  remindersSync: {
+    title: 'Planner – Deadlines',
+    color: '#ae1d20',
+    entities: ['deadline'],
+    app: () => (hasRemindersApp() ? remindersApp : calendarApp),
+  },
+};
+
+export const saveLinks = (tx, name, links) =>
+  forRows(
+    tx,
+    links.map(({ mark, entryId, day, written }) => [name, recordIdOf(mark), mark, entryId, day, written]),
+    (values) => `REPLACE INTO deviceEntries ${values}`
+  );
+
+/** What an earlier install, or another device on the same calendar account, has put there: it is corrected, not doubled. */
+const adoptEntries = async (app, sectionId, since) => {
+  const days = range(0, DAYS_TO_ADOPT, 7).map((offset) => addDays(since, offset));
+  const entries = await app.listEntries(sectionId, days);
+  return entries.filter(({ mark }) => mark).map(({ id, mark, day = since }) => ({ mark, entryId: id, day, written: '' }));
+};
+
+/** The section's id, with `isNew` when all must be written to it again. Null when it is gone and is not to be made again. */
+export const openSection = async (store, name, { create, since }) => {
+  const section = SECTIONS[name];
+  const app = section.app();
+  const [known, present] = [await readMeta(store, name), await app.listSections()];
+  if (present.some(({ id }) => id === known?.id)) return { id: known.id };
+
+  const namesake = present.find(({ title }) => title === section.title);
+  const wasDeleted = Boolean(known) && !namesake;
+  const giveUp = !create || (wasDeleted && known.recreated);
+  const id = giveUp ? null : (namesake?.id ?? (await app.createSection(section)));
+  const links = id && namesake ? await adoptEntries(app, id, since) : [];
+  await store.transaction(async (tx) => {
+    await writeMeta(tx, name, id ? { id, recreated: wasDeleted } : undefined);
+    await tx.all('DELETE FROM deviceEntries WHERE section = ?', [name]);
+    await saveLinks(tx, name, links);
+  });
+  return id && { id, isNew: true };
+};
