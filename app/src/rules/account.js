@@ -1,0 +1,74 @@
+// The rules of what is typed to reach an account or a backup file.
+import { toBase32crockford } from '@exodus/bytes/base32.js';
+import { z } from 'zod';
+import { email as optionalEmail } from './entities/fields';
+
+export const SHORTEST_SECRET = 10;
+const LONGEST_SECRET = 1000;
+
+export const RECOVERY_CODE_BYTES = 20;
+
+export const DELETION_WORD = 'DELETE';
+
+const inGroups = (letters) => letters.match(/.{1,4}/g)?.join('-') ?? '';
+
+export const formatRecoveryCode = (bytes) => inGroups(toBase32crockford(bytes));
+
+/** A code copied from paper: any case and spacing, and O, I or L where the digits 0 and 1 were meant. */
+const recoveryCode = z
+  .string()
+  .transform((typed) =>
+    inGroups(
+      typed
+        .toUpperCase()
+        .replace(/[^A-Z0-9]/g, '')
+        .replace(/O/g, '0')
+        .replace(/[IL]/g, '1')
+    )
+  )
+  .pipe(z.string().regex(/^\w{4}(-\w{4}){7}$/, 'Enter all 32 letters and digits of the code.'));
+
+/** The keys are salted with it, so it is normalised exactly as the server does. */
+const email = optionalEmail.pipe(z.string('Enter your e-mail address.')).transform((address) => address.normalize('NFC').toLowerCase());
+
+const secret = (missing) => z.string(missing).min(1, missing).max(LONGEST_SECRET, 'Keep this to 1,000 characters or fewer.');
+
+const newSecret = secret(`Use ${SHORTEST_SECRET} characters or more.`).min(SHORTEST_SECRET, `Use ${SHORTEST_SECRET} characters or more.`);
+
+const ADDRESS = /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?((?:\/[\w.~-]+)*)\/*$/i;
+const THIS_MACHINE = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+
+const server = (allowsPlainHttp) =>
+  z
+    .string()
+    .trim()
+    .regex(ADDRESS, { error: 'Enter an address like https://planner.example.com.', abort: true })
+    .transform((typed, context) => {
+      const [, typedScheme, typedHost, port = '', path] = ADDRESS.exec(typed);
+      const host = typedHost.toLowerCase();
+      const isLocal = THIS_MACHINE.test(host);
+      const scheme = typedScheme?.toLowerCase() ?? (isLocal ? 'http' : 'https');
+      if (scheme === 'http' && !isLocal && !allowsPlainHttp) context.addIssue('Use an https address. Plain http would let others read your sign-in.');
+      return `${scheme}://${host}${port}${path}`;
+    });
+
+const currentPassword = secret('Enter your current password.');
+
+/** The rules of each account form's fields. */
+export const accountForms = ({ allowsPlainHttp }) => {
+  const place = { email, server: server(allowsPlainHttp) };
+  return {
+    signIn: z.object({ ...place, password: secret('Enter your password.') }),
+    signUp: z.object({ ...place, password: newSecret }),
+    recover: z.object({ ...place, code: recoveryCode, password: newSecret }),
+    changePassword: z.object({ currentPassword, password: newSecret }),
+    renewCode: z.object({ currentPassword }),
+  };
+};
+
+/** Nothing can recover a mistyped passphrase, so it is typed twice. */
+export const saveFileForm = z
+  .object({ passphrase: newSecret, repeated: z.string() })
+  .refine(({ passphrase, repeated }) => passphrase === repeated, { path: ['repeated'], error: 'The two passphrases differ.' });
+
+export const openFileForm = z.object({ passphrase: secret('Enter the file’s passphrase.') });

@@ -1,0 +1,55 @@
+// A restore is made of ordinary edits. A plan is what to write to one record: { [field]: [winner, ...rivals] }.
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
+import { editDocument, isTombstone } from './document';
+import { describeEntity } from './entities';
+import { candidatesOf, fieldsIn, toSnapshotRecord } from './snapshot';
+
+/** Rival values must come from different edits, so a restore takes this many `seq`s, ending with its stamp's. */
+export const SEQS_OF_A_RESTORE = 1000;
+
+const CLOSING_FIELDS = ['state', 'done'];
+
+const planFor = (wanted, fields) => Object.fromEntries(fields.map((field) => [field, candidatesOf(wanted, field)]));
+
+/** The plan that makes `entry` say what `wanted`, a snapshot record, says; nothing if it does already. Either may be missing. */
+export const planRestore = (entry, wanted) => {
+  if (!wanted) return isTombstone(entry.document) ? undefined : { deleted: [true] };
+  if (!entry) return planFor(wanted, [...fieldsIn(wanted), 'deleted']);
+
+  const held = toSnapshotRecord(entry);
+  const fields = union(fieldsIn(held), fieldsIn(wanted)).filter((field) => !isEqual(candidatesOf(held, field), candidatesOf(wanted, field)));
+  // As when the user postpones or ticks an item: a date changed elsewhere meanwhile must show as a conflict.
+  const { dateField } = describeEntity(entry.entity);
+  if (dateField && fields.some((field) => CLOSING_FIELDS.includes(field))) fields.push(dateField);
+  return fields.length ? planFor(wanted, fields) : undefined;
+};
+
+/** Like `planRestore`, but only for the fields that hold nothing except what the restore stamped `{ by, seq }` wrote. */
+export const planUndo =
+  ({ by, seq }) =>
+  (entry, wanted) => {
+    if (!entry) return undefined;
+    const isAsRestored = (field) => {
+      const edits = entry.document.edits.filter((edit) => field in edit.values);
+      return edits.length > 0 && edits.every((edit) => edit.by === by && edit.seq <= seq && edit.seq > seq - SEQS_OF_A_RESTORE);
+    };
+    if (isTombstone(entry.document) && !isAsRestored('deleted')) return undefined;
+    const plan = pickBy(planRestore(entry, wanted), (_, field) => isAsRestored(field));
+    return isEmpty(plan) ? undefined : plan;
+  };
+
+/** Says that the record is wanted, so that a deletion made elsewhere meanwhile is contested. */
+export const vouchFor = (document, stamp) => editDocument(document, stamp, { deleted: false }, (edit, field, deleted) => !deleted);
+
+/** Writes the weakest rivals first and the winners last, each rank as an edit of its own that replaces all that was there before. */
+export const applyPlan = (document, plan, stamp) => {
+  const ranks = [];
+  for (const field in plan) plan[field].forEach((value, rank) => ((ranks[rank] ??= {})[field] = value));
+  const firstSeq = stamp.seq - ranks.length + 1;
+  const isOlder = (edit) => edit.by !== stamp.by || edit.seq < firstSeq;
+  const edited = ranks.reduceRight((result, values, rank) => editDocument(result, { ...stamp, seq: stamp.seq - rank }, values, isOlder), document);
+  return plan.deleted ? edited : vouchFor(edited, stamp);
+};

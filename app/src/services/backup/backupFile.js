@@ -1,0 +1,75 @@
+// A backup file is MAGIC and then frames, each a 4-byte length and its bytes: a plain header, the header's digest, and the parts.
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import isEqual from 'lodash/isEqual';
+import { v4 as uuid } from 'uuid';
+import { Refusal } from '../../rules/refusal';
+import { KDF_VERSION, stretchSecret } from '../account/keys';
+import { digest, randomBytes, sealerFor } from '../cloud/sealing';
+import { fetchCopy } from './copies';
+import { withFrozenPages } from './pages';
+import { BACKUP_FORMAT, cutShort, damaged, LARGEST_PART, tooNew } from './parts';
+import { writeSnapshot } from './snapshot';
+
+const MAGIC = utf8fromString('Legal Case Planner backup\n');
+
+const keyOf = ({ salt, kdfVersion }, passphrase) => stretchSecret(passphrase, fromBase64(salt), { kdfVersion, length: 32 });
+
+const framed = (bytes) => {
+  const frame = new Uint8Array(4 + bytes.length);
+  new DataView(frame.buffer).setUint32(0, bytes.length);
+  frame.set(bytes, 4);
+  return frame;
+};
+
+/** Hands the file's bytes to `append`, a piece at a time. */
+export const writeBackupFile = async (store, { passphrase, device }, append) => {
+  const header = { format: BACKUP_FORMAT, id: uuid(), kdfVersion: KDF_VERSION, salt: toBase64(randomBytes(16)) };
+  const key = await keyOf(header, passphrase);
+  // With the digest, this tells a wrong passphrase from a damaged file.
+  const proof = (await sealerFor(key)).sealText(header.id, 'passphrase');
+  const headerBytes = utf8fromString(JSON.stringify({ ...header, proof }));
+  for (const piece of [MAGIC, framed(headerBytes), framed(await digest(headerBytes))]) await append(piece);
+  await withFrozenPages(store, (readPage) =>
+    writeSnapshot(readPage, { id: header.id, key: toBase64(key) }, { createdAt: store.now(), device }, (_, data) => append(framed(fromBase64(data))))
+  );
+};
+
+/** Takes in the sealed parts of a file `{ name, size, read }`, and returns its header for `unlockBackupFile`. */
+export const fetchBackupFile = async (store, { name, size, read }) => {
+  let offset = 0;
+  const take = async (length) => {
+    if (offset + length > size) throw cutShort();
+    offset += length;
+    return new Uint8Array(await read(offset - length, length));
+  };
+  const takeFrame = async () => {
+    const length = new DataView((await take(4)).buffer).getUint32(0);
+    if (!length || length > LARGEST_PART) throw damaged();
+    return take(length);
+  };
+
+  if (!size) throw new Refusal(`“${name}” is empty. Nothing was changed. Copy it again, or try another.`);
+  const start = await take(Math.min(size, MAGIC.length));
+  if (start.some((byte, index) => byte !== MAGIC[index])) throw new Refusal(`“${name}” is not a backup file of this planner. Nothing was changed.`);
+  const headerBytes = await takeFrame();
+  if (!isEqual([...(await takeFrame())], [...(await digest(headerBytes))])) throw damaged();
+  const header = JSON.parse(utf8toString(headerBytes));
+  if (header.format > BACKUP_FORMAT || header.kdfVersion > KDF_VERSION) throw tooNew();
+
+  return fetchCopy(store, header, async (keep) => {
+    while (offset < size) await keep(toBase64(await takeFrame()));
+  });
+};
+
+/** The fetched file as a copy, to preview and restore. */
+export const unlockBackupFile = async (header, passphrase) => {
+  const key = await keyOf(header, passphrase);
+  const { unsealText } = await sealerFor(key);
+  try {
+    unsealText(header.proof, 'passphrase');
+  } catch {
+    throw new Refusal('This is not the passphrase that the file was saved with. Nothing was changed.', 'passphrase');
+  }
+  return { id: header.id, key: toBase64(key) };
+};

@@ -1,0 +1,72 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import { v4 as uuid } from 'uuid';
+import { explain, Refusal } from '../../rules/refusal';
+import { holdsRecords, NOT_BACKED_UP } from '../../rules/snapshot';
+import { request } from '../cloud/http';
+import { countRecords } from '../records';
+import { fetchCopy } from './copies';
+import { withFrozenPages } from './pages';
+import { partsOf } from './parts';
+import { restoreCopy } from './restore';
+import { scanSnapshot, writeSnapshot } from './snapshot';
+import { noteCloudStatus } from './status';
+
+const snapshotOf = (session, id) => ({ id, key: toBase64(session.accountKey) });
+
+const describe = async (session, { id, createdAt, summary }) => {
+  const { open } = await partsOf(snapshotOf(session, id));
+  try {
+    return { ...open('summary', summary).summary, id, createdAt };
+  } catch (error) {
+    return { id, createdAt, error: error.message };
+  }
+};
+
+/** Newest first: `{ id, createdAt, device, counts, fingerprint }`, or `{ id, createdAt, error }` for one that does not open. */
+export const listBackups = async (session, { signal } = {}) =>
+  Promise.all((await request(session, 'get', '/backup', { signal })).map((backup) => describe(session, backup)));
+
+const upload = async (store, session, counts, signal) => {
+  const [newest] = await listBackups(session, { signal });
+  return withFrozenPages(store, async (readPage) => {
+    if (isEqual(newest?.counts, counts) && (await scanSnapshot(readPage)).fingerprint === newest.fingerprint) {
+      return { unchanged: true, ...(await request(session, 'post', `/backup/${newest.id}/checked`, { signal })) };
+    }
+    const snapshot = snapshotOf(session, uuid());
+    const { seal } = await partsOf(snapshot);
+    let reply;
+    await writeSnapshot(readPage, snapshot, { createdAt: store.now(), device: session.deviceLabel }, async (part, data, summary) => {
+      const body = { id: snapshot.id, part, data, summary: summary && seal('summary', 'summary', JSON.stringify(summary)) };
+      reply = await request(session, 'post', '/backup', { body, signal });
+    });
+    return reply;
+  });
+};
+
+/** Stores a snapshot, unless the newest one says the same already. Returns `{ id, lastBackupAt }` or `{ unchanged, lastBackupAt }`. */
+export const backUpNow = async (store, session, { signal } = {}) => {
+  const counts = omit(await countRecords(store), NOT_BACKED_UP);
+  if (!holdsRecords(counts)) throw new Refusal('The planner is empty, so there is nothing to back up.');
+  try {
+    const result = await upload(store, session, counts, signal);
+    await noteCloudStatus(store, session, () => ({ lastAt: result.lastBackupAt, failures: 0, error: undefined }));
+    return result;
+  } catch (error) {
+    if (error.code !== 'stopped') await noteCloudStatus(store, session, ({ failures }) => ({ failures: failures + 1, error: explain(error) }));
+    throw error;
+  }
+};
+
+/** Downloads a backup as a copy, to preview and restore. */
+export const fetchBackup = (store, session, id) =>
+  fetchCopy(store, snapshotOf(session, id), async (keep) => {
+    for (let part = 0, parts = 1; part < parts; part++) {
+      const reply = await request(session, 'get', `/backup/${id}`, { params: { part } });
+      parts = reply.parts;
+      await keep(reply.data);
+    }
+  });
+
+export const restoreBackup = async (store, session, id) => restoreCopy(store, await fetchBackup(store, session, id));

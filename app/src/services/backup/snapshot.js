@@ -1,0 +1,47 @@
+import { toHex } from '@exodus/bytes/hex.js';
+import { toSnapshotRecord } from '../../rules/snapshot';
+import { digest } from '../cloud/sealing';
+import { letOthersRun } from '../letOthersRun';
+import { partsOf } from './parts';
+
+// Small enough that compressing one part does not hold up a touch.
+const PART_CHARACTERS = 256000;
+
+/** Hands `visit` the records as JSON lists, and returns `{ counts, fingerprint }`. Equal planners have equal fingerprints. */
+export const scanSnapshot = async (readPage, visit) => {
+  const counts = {};
+  let fingerprint = '';
+  let texts = [];
+  let length = 0;
+
+  const endPart = async () => {
+    const json = `[${texts.join()}]`;
+    fingerprint = toHex(await digest(fingerprint + json));
+    [texts, length] = [[], 0];
+    await visit?.(json);
+    await letOthersRun();
+  };
+
+  for (let rows = await readPage(''); rows.length; rows = await readPage(rows[rows.length - 1].id)) {
+    for (const { id, entity, document } of rows) {
+      const text = JSON.stringify(toSnapshotRecord({ id, entity, document: JSON.parse(document) }));
+      counts[entity] = (counts[entity] ?? 0) + 1;
+      texts.push(text);
+      length += text.length;
+      if (length >= PART_CHARACTERS) await endPart();
+    }
+  }
+  if (texts.length) await endPart();
+  return { counts, fingerprint };
+};
+
+/**
+ * Hands each sealed part to `keep(part, data, summary)`. Only the last comes with the summary, which is `about`
+ * ({ createdAt, device }) with the counts and the fingerprint.
+ */
+export const writeSnapshot = async (readPage, snapshot, about, keep) => {
+  const { seal } = await partsOf(snapshot);
+  let part = 0;
+  const summary = { ...about, ...(await scanSnapshot(readPage, (json) => keep(part, seal(part++, 'records', json)))) };
+  await keep(part, seal(part, 'summary', JSON.stringify(summary)), summary);
+};
