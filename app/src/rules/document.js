@@ -2,6 +2,8 @@
 //   { format, parent, createdAt, seen: { [deviceId]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
 // It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
 import isEmpty from 'lodash/isEmpty';
+import isObject from 'lodash/isObject';
+import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
 export const DOCUMENT_FORMAT = 1;
@@ -56,3 +58,20 @@ export const deletionsOf = (document) => document.edits.filter((edit) => edit.va
 export const isTombstone = (document) => document.edits.every((edit) => edit.values.deleted !== false) && deletionsOf(document).length > 0;
 
 export const includesEdit = (edits, edit) => edits.some((other) => isSameEdit(edit, other));
+
+/** The document as if device `to` had made the edits of device `from`. */
+export const reassignEdits = (document, from, to) => ({
+  ...document,
+  seen: { ...omit(document.seen, from), [to]: Math.max(document.seen[to] ?? 0, document.seen[from]) },
+  edits: document.edits.map((edit) => (edit.by === from ? { ...edit, by: to } : edit)),
+});
+
+const isWellFormedEdit = (edit, seen) =>
+  isObject(edit?.values) && typeof edit.by === 'string' && Number.isFinite(edit.at) && Number.isInteger(edit.seq) && hasSeen(seen, edit);
+
+export const isWellFormed = (document) =>
+  document?.format === DOCUMENT_FORMAT &&
+  Number.isFinite(document.createdAt) &&
+  isObject(document.seen) &&
+  Array.isArray(document.edits) &&
+  document.edits.every((edit) => isWellFormedEdit(edit, document.seen));

@@ -9,6 +9,7 @@ import { agree, fieldsOf, toRecord } from '../../rules/record';
 import { Refusal } from '../../rules/refusal';
 import { loadEntries, queueEntries, saveEntries, selectEntries } from './entries';
 import { IN_LIST, readerOn } from './sql';
+import { nextStamp } from './stamps';
 
 const MOST_UNSAVED = 1000;
 
@@ -18,8 +19,7 @@ const everything = () => true;
 export class Draft {
   /** `overrideArchive` is for restoring and for settling conflicts, which write to archived cases too. */
   static async open(tx, now, { overrideArchive = false } = {}) {
-    const { id, seq, clockOffset } = await tx.get('UPDATE device SET seq = seq + 1 RETURNING id, seq, clockOffset');
-    return new Draft(tx, { by: id, seq, at: now + clockOffset }, overrideArchive);
+    return new Draft(tx, await nextStamp(tx, now), overrideArchive);
   }
 
   constructor(tx, stamp, overrideArchive) {

@@ -19,6 +19,16 @@ export const selectEntries = async (db, clause, params) =>
 
 export const loadEntries = async (db, ids) => (ids.length ? selectEntries(db, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]) : []);
 
+/** Calls `visit` with the entries that meet `condition`, a thousand at a time. */
+export const forEntries = async (db, condition, params, visit) => {
+  for (let after = 0; ; ) {
+    const entries = await selectEntries(db, `WHERE key > ? AND ${condition} ORDER BY key LIMIT 1000`, [after, ...params]);
+    if (!entries.length) return;
+    await visit(entries);
+    after = entries[entries.length - 1].key;
+  }
+};
+
 const withRecord = (entry) => ({ entry, record: toRecord(entry) });
 
 const assignKeys = async (tx, entries) => {
@@ -65,12 +75,22 @@ export const saveEntries = async (tx, entries) => {
   await applyChanges(tx, entries.map(withRecord));
 };
 
+/**
+ * The order of a push, chosen so that one cut short leaves nothing half told: a hearing ends only once the one that replaces it is
+ * on the server, and a case vouches for its items only once they are.
+ */
+const pushRank = ({ entity, stored }) => {
+  if (entity === 'note') return 0;
+  if (entity === 'hearing' && (stored.state === 'postponed' || stored.deletedAt)) return 2;
+  return entity === 'case' ? 3 : 1;
+};
+
 /** Adds saved entries to the ChangeLog under `seq`. A parked one gets another try. */
 export const queueEntries = (tx, entries, { seq, at }) =>
   forRows(
     tx,
-    entries.map(({ key }) => [key, seq, at]),
-    (values) => `REPLACE INTO changeLog (key, seq, createdAt) ${values}`
+    entries.map((entry) => [entry.key, pushRank(entry), seq, at]),
+    (values) => `REPLACE INTO changeLog (key, rank, seq, createdAt) ${values}`
   );
 
 /** Removes records without trace or tombstone, so other devices are not told. */

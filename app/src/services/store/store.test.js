@@ -43,7 +43,8 @@ test('an action that fails leaves no document, row or ChangeLog entry', async ()
 test('the ChangeLog keeps one row for each record, at its latest seq', async () => {
   const { store, hearingId } = await practice();
   await edit(store, hearingId, { room: '4' });
-  expect(await store.all('SELECT seq FROM changeLog')).toEqual([{ seq: 3 }, { seq: 3 }]);
+  const latest = await store.get('SELECT seq FROM device');
+  expect(await store.all('SELECT seq FROM changeLog')).toEqual([latest, latest]);
 });
 
 test('an edit moves the agenda, search, lookups and suggestions with it', async () => {

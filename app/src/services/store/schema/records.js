@@ -27,7 +27,4 @@ export default [
   searchIndex('case', ", prefix='1 2'"),
   searchIndex('contact', ", prefix='1'"),
   searchIndex('note'),
-
-  // One row for each record with unsent edits: a later edit supersedes the row, and the record's document is its payload.
-  `CREATE TABLE changeLog (key INTEGER PRIMARY KEY, seq INTEGER NOT NULL, createdAt INTEGER NOT NULL, parked TEXT)`,
 ];

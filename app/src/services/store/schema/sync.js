@@ -1,1 +1,16 @@
-export default [];
+export default [
+  // One row for each record with unsent edits: a later edit supersedes the row, and the record's document is its payload.
+  // `parked` says why it is not being sent.
+  `CREATE TABLE changeLog (key INTEGER PRIMARY KEY, rank INTEGER NOT NULL, seq INTEGER NOT NULL, createdAt INTEGER NOT NULL, parked TEXT)`,
+  `CREATE INDEX changeLogInOrder ON changeLog (parked, rank)`,
+  `CREATE TABLE issuedSeqs (seq INTEGER PRIMARY KEY)`,
+
+  // The pages of a pull that is under way, unsealed.
+  `CREATE TABLE stagedPages (page INTEGER PRIMARY KEY, heads TEXT NOT NULL, documents TEXT NOT NULL)`,
+  // While a pull from 0 is applied: the local records that it holds.
+  `CREATE TABLE keysOnServer (key INTEGER PRIMARY KEY)`,
+  // Server rows that this device cannot read. `reason` is 'damaged' or 'newer'.
+  `CREATE TABLE keptAside (id TEXT PRIMARY KEY, entity TEXT NOT NULL, version INTEGER NOT NULL, reason TEXT NOT NULL) WITHOUT ROWID`,
+  // Items that one device added or changed while another archived their case.
+  `CREATE TABLE arrivals (id TEXT PRIMARY KEY) WITHOUT ROWID`,
+];

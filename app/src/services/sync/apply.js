@@ -1,0 +1,94 @@
+import partition from 'lodash/partition';
+import { mergeDocuments } from '../../rules/document';
+import { forEntries, forgetEntries, loadEntries, queueEntries, saveEntries } from '../store/entries';
+import { IN_LIST } from '../store/sql';
+import { lastStamp } from '../store/stamps';
+import { dropSettledArrivals, noteArrivals } from './arrivals';
+import { readOwnIds, separateFromCopies } from './copies';
+import { keepAside, readRow } from './keptAside';
+import { movePosition, readPosition } from './position';
+import { dropStagedPull, readStagedPull, takeStagedPage } from './staging';
+
+/** Merges readable rows into the store. A record that then holds more than the server's copy is queued, and any other is not. */
+const mergeRows = async (tx, rows, { stamp, ownIds, lastKeyBefore }) => {
+  const ids = rows.map(({ id }) => id);
+  const locals = new Map((await loadEntries(tx, ids)).map((entry) => [entry.id, entry]));
+  for (const row of rows) row.local = locals.get(row.id);
+  await separateFromCopies(tx, rows, ownIds);
+  await noteArrivals(tx, rows, lastKeyBefore);
+
+  const [changed, ahead, level] = [[], [], []];
+  for (const { id, entity, version, document, text, local } of rows) {
+    if (!local) {
+      changed.push({ id, entity, version, document });
+      continue;
+    }
+    const entry = { ...local, version, document: mergeDocuments(document, local.document) };
+    if (version !== local.version || text !== JSON.stringify(local.document)) changed.push(entry);
+    (entry.document === document ? level : ahead).push(entry);
+  }
+  await saveEntries(tx, changed);
+  await queueEntries(tx, ahead, stamp);
+  await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [JSON.stringify(level.map(({ key }) => key))]);
+  await tx.all(`DELETE FROM keptAside WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+};
+
+/** A well-formed document can still hold what no record can, such as a hearing without a date. */
+const isBadContent = (error) => error instanceof TypeError || error instanceof RangeError || /constraint|bind/i.test(error.message);
+
+/** Halves the rows until it has found those that cannot be stored. */
+const mergeRowsWarily = async (tx, rows, context) => {
+  await tx.all('SAVEPOINT wary');
+  try {
+    await mergeRows(tx, rows, context);
+  } catch (error) {
+    if (!isBadContent(error)) throw error;
+    await tx.all('ROLLBACK TO wary');
+    context.ownIds = await readOwnIds(tx);
+    const half = rows.length / 2;
+    if (rows.length === 1) await keepAside(tx, [{ ...rows[0], reason: 'damaged' }]);
+    else for (const part of [rows.slice(0, half), rows.slice(half)]) await mergeRowsWarily(tx, part, context);
+  }
+  await tx.all('RELEASE wary');
+};
+
+const noteOnServer = (tx, rows, lastKeyBefore) =>
+  tx.all(`INSERT OR IGNORE INTO keysOnServer SELECT key FROM records WHERE id ${IN_LIST} AND +key <= ?`, [
+    JSON.stringify(rows.map(({ id }) => id)),
+    lastKeyBefore,
+  ]);
+
+/** After a pull from 0: the server lost these records if its epoch changed, and otherwise purged their tombstones. */
+const settleMissing = async (tx, { stamp, lastKeyBefore }, epochChanged) => {
+  const missing = 'key <= ? AND key NOT IN keysOnServer';
+  if (epochChanged) await forEntries(tx, missing, [lastKeyBefore], (entries) => queueEntries(tx, entries, stamp));
+  else await forEntries(tx, `${missing} AND key NOT IN (SELECT key FROM changeLog)`, [lastKeyBefore], (entries) => forgetEntries(tx, entries));
+  await tx.all('DELETE FROM keysOnServer');
+};
+
+const applyPages = async (tx, { store, wire, onProgress }, merge) => {
+  const { epoch, known, since, from, count } = await readStagedPull(tx);
+  const { lastKeyBefore } = await tx.get('SELECT coalesce(max(key), 0) AS lastKeyBefore FROM records');
+  const context = { stamp: await lastStamp(tx, store.now()), ownIds: await readOwnIds(tx), lastKeyBefore };
+  if (from === 0) await tx.all('DELETE FROM keptAside');
+
+  for (let done = 0, rows; (rows = await takeStagedPage(tx)); ) {
+    wire.throwIfStopped();
+    if (from === 0) await noteOnServer(tx, rows, lastKeyBefore);
+    const [readable, unreadable] = partition(rows.map(readRow), 'document');
+    await merge(tx, readable, context);
+    await keepAside(tx, unreadable);
+    onProgress({ step: 'saving', done: (done += rows.length), total: count });
+  }
+
+  if (from === 0) await settleMissing(tx, context, epoch !== (await readPosition(tx)).epoch);
+  await dropSettledArrivals(tx);
+  await dropStagedPull(tx);
+  await movePosition(tx, { epoch, known, since });
+};
+
+/** Applies a complete staged pull in one transaction, so that the store never shows a part of it. */
+export const applyStagedPull = (run) =>
+  run.store
+    .transaction((tx) => applyPages(tx, run, mergeRows))
+    .catch((error) => (isBadContent(error) ? run.store.transaction((tx) => applyPages(tx, run, mergeRowsWarily)) : Promise.reject(error)));

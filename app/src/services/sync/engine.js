@@ -1,0 +1,57 @@
+import { deviceRecordId } from '../../rules/entities/device';
+import { CloudError } from '../cloud/http';
+import { getRecord } from '../records';
+import { retryNewerRows } from './keptAside';
+import { claimStore } from './ownership';
+import { countWaiting, movePosition } from './position';
+import { pullChanges } from './pull';
+import { pushChanges } from './push';
+import { readStagedPull } from './staging';
+import { takeTurn } from './turns';
+import { openWire } from './wire';
+
+const MOST_ROUNDS = 5;
+const NO_ROOM = 507;
+
+/** Tells the other devices what this one is called, for "Needs review". */
+const introduceDevice = async (store, name) => {
+  const id = deviceRecordId((await store.get('SELECT id FROM device')).id);
+  if (name && (await getRecord(store, id))?.name !== name) await store.write((draft) => draft.create('device', { name }, { id }));
+};
+
+const pushThenPull = async (run) => {
+  const reply = await pushChanges(run).catch(async (error) => {
+    // A full server takes nothing more, but still has the other devices' changes to give.
+    if (error.status === NO_ROOM) await pullChanges(run);
+    throw error;
+  });
+  const hasEverything = reply && reply.serverTime === reply.head && !(await readStagedPull(run.store));
+  return hasEverything ? reply : pullChanges(run);
+};
+
+/** One run, for a caller that has its turn. Gives the server's `{ lastBackupAt, now }`. */
+export const syncInTurn = async (store, session, { signal, onProgress = () => {} }) => {
+  const run = { store, onProgress, wire: await openWire(session, { signal, now: store.now }) };
+  await store.transaction(async (tx) => {
+    await claimStore(tx, session);
+    await retryNewerRows(tx);
+  });
+  await introduceDevice(store, session.deviceLabel);
+
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    const { lastBackupAt, now } = await pushThenPull(run);
+    const waiting = await store.transaction(async (tx) => {
+      await movePosition(tx, { syncedAt: store.now() });
+      return countWaiting(tx);
+    });
+    if (!waiting) return { lastBackupAt, now };
+  }
+  throw new CloudError('Another device kept changing the same records.', { code: 'unsettled' });
+};
+
+/**
+ * Pushes and pulls until the store and the account agree. It may fail or be stopped at any point, and the next run goes on from
+ * there. `onProgress` hears `{ step, done, total }`.
+ */
+export const runSync = (store, session, { onProgress, budgetMs } = {}) =>
+  takeTurn(store, (signal) => syncInTurn(store, session, { signal, onProgress }), { budgetMs });

@@ -1,0 +1,55 @@
+// A server row that this device cannot read is neither applied nor overwritten: it is listed, and local edits to it are parked.
+import { DOCUMENT_FORMAT, isWellFormed } from '../../rules/document';
+import { loadEntries, queueEntries } from '../store/entries';
+import { readMeta, writeMeta } from '../store/meta';
+import { forRows } from '../store/sql';
+import { lastStamp } from '../store/stamps';
+import { rewindBefore, SYNC_TOPIC } from './position';
+
+/** What `changeLog.parked` holds for such an edit. */
+export const KEPT_ASIDE = 'keptAside';
+
+const FORMAT_READ = 'syncFormat';
+
+/** Gives the row its `document`, or the `reason` why it has none. */
+export const readRow = (row) => {
+  try {
+    const document = JSON.parse(row.text);
+    if (isWellFormed(document)) row.document = document;
+    else row.reason = document.format > DOCUMENT_FORMAT ? 'newer' : 'damaged';
+  } catch {
+    row.reason = 'damaged';
+  }
+  return row;
+};
+
+export const keepAside = (tx, rows) =>
+  forRows(
+    tx,
+    rows.map(({ id, entity, version, reason }) => [id, entity, version, reason]),
+    (values) => `REPLACE INTO keptAside ${values}`
+  );
+
+export const parkKeptAside = (tx) =>
+  tx.all('UPDATE changeLog SET parked = ? WHERE key IN (SELECT key FROM keptAside CROSS JOIN records USING (id)) AND parked IS NOT ?', [
+    KEPT_ASIDE,
+    KEPT_ASIDE,
+  ]);
+
+/** After an update that reads a later format, the rows that were too new are fetched again. */
+export const retryNewerRows = async (tx) => {
+  if ((await readMeta(tx, FORMAT_READ)) === DOCUMENT_FORMAT) return;
+  await writeMeta(tx, FORMAT_READ, DOCUMENT_FORMAT);
+  const { earliest } = await tx.get(`SELECT min(version) AS earliest FROM keptAside WHERE reason = 'newer'`);
+  if (earliest) await rewindBefore(tx, earliest);
+};
+
+/** Gives up on a damaged row. This device's copy, if it has one, is sent in its place. */
+export const replaceDamaged = (store, id) =>
+  store.transaction(async (tx) => {
+    const damaged = await tx.get(`DELETE FROM keptAside WHERE id = ? AND reason = 'damaged' RETURNING version`, [id]);
+    if (!damaged) return;
+    await tx.all('UPDATE records SET version = ? WHERE id = ?', [damaged.version, id]);
+    await queueEntries(tx, await loadEntries(tx, [id]), await lastStamp(tx, store.now()));
+    tx.announce(SYNC_TOPIC);
+  });

@@ -1,0 +1,34 @@
+// A store belongs to the first account that it syncs with, and is sent to no other until `resetSync` hands it over.
+import { CloudError } from '../cloud/http';
+import { forEntries, queueEntries } from '../store/entries';
+import { readMeta, writeMeta } from '../store/meta';
+import { lastStamp } from '../store/stamps';
+import { forgetPosition } from './position';
+import { dropStagedPull } from './staging';
+
+const OWNER = 'syncOwner';
+
+/** `{ userId, email }`, or undefined for a store that has never synced. */
+export const readOwner = (db) => readMeta(db, OWNER);
+
+const writeOwner = (tx, session) => writeMeta(tx, OWNER, session && { userId: session.userId, email: session.email });
+
+export const claimStore = async (tx, session) => {
+  const owner = await readOwner(tx);
+  if (!owner) await writeOwner(tx, session);
+  else if (owner.userId !== session.userId)
+    throw new CloudError(`The planner on this device belongs to ${owner.email}. Sign in again to choose what happens to it.`, {
+      code: 'other_account',
+    });
+};
+
+/** Forgets the server, queues every record, and gives the store to `session`, or to nobody. Call it inside `withoutSync`. */
+export const resetSync = async (tx, session) => {
+  await writeOwner(tx, session);
+  await forgetPosition(tx);
+  await dropStagedPull(tx);
+  await tx.all('DELETE FROM keptAside');
+  await tx.all('UPDATE records SET version = 0');
+  const stamp = await lastStamp(tx, Date.now());
+  await forEntries(tx, 'true', [], (entries) => queueEntries(tx, entries, stamp));
+};

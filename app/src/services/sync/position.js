@@ -1,0 +1,32 @@
+// Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`),
+// and when it last had everything (`syncedAt`).
+import { readMeta, writeMeta } from '../store/meta';
+
+const POSITION = 'syncPosition';
+const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null };
+// A reply's time on the way is part of the measured offset, so smaller differences mean nothing.
+const CLOCK_NOISE_MS = 2000;
+
+/** Announced when the position or the ChangeLog changes without a record changing. */
+export const SYNC_TOPIC = 'sync';
+
+export const readPosition = async (db) => (await readMeta(db, POSITION)) ?? NOWHERE;
+
+export const movePosition = async (tx, changes) => {
+  await writeMeta(tx, POSITION, { ...(await readPosition(tx)), ...changes });
+  tx.announce(SYNC_TOPIC);
+};
+
+export const forgetPosition = (tx) => movePosition(tx, NOWHERE);
+
+/** Makes the next pull bring the row with this version again. */
+export const rewindBefore = async (tx, version) => movePosition(tx, { since: Math.min((await readPosition(tx)).since, version - 1) });
+
+export const noteClockOffset = (tx, offset) =>
+  tx.all('UPDATE device SET clockOffset = ? WHERE abs(clockOffset - ?) > ?', [offset, offset, CLOCK_NOISE_MS]);
+
+/** Records whose edits wait to be sent. Parked ones do not wait: they are in "Needs review". */
+export const countWaiting = async (db) => (await db.get('SELECT count(*) AS count FROM changeLog WHERE parked IS NULL')).count;
+
+/** Records with edits that the server lacks, parked or not. */
+export const countUnsent = async (db) => (await db.get('SELECT count(*) AS count FROM changeLog')).count;

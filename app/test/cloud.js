@@ -1,0 +1,43 @@
+// Simulated devices: the real store and sync engine, several in one process. Nothing here needs Jest; see forNode.js.
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { v4 as uuid } from 'uuid';
+import { request } from '../src/services/cloud/http';
+import { randomBytes } from '../src/services/cloud/sealing';
+import { getRecord } from '../src/services/records';
+import { runSync } from '../src/services/sync/engine';
+import { openTestStore } from './sqlite';
+
+const anyKey = () => toBase64(randomBytes(32));
+
+/** A new account at `server`, with made-up keys in place of a password's. Each `signIn(deviceLabel)` gives another session. */
+export const createTestAccount = async (server) => {
+  const accountKey = randomBytes(32);
+  const credentials = { email: `${uuid()}@example.org`, signInKey: anyKey() };
+  const keys = { kdfVersion: 1, wrappedKey: anyKey(), recoveryKey: anyKey(), recoveryWrappedKey: anyKey() };
+  await request({ server }, 'post', '/auth/signup', { body: { ...credentials, ...keys, deviceLabel: 'First' } });
+
+  const signIn = async (deviceLabel = 'Phone') => {
+    const { token, userId, email } = await request({ server }, 'post', '/auth/signin', { body: { ...credentials, deviceLabel } });
+    return { server, token, userId, email, accountKey, deviceLabel };
+  };
+  return { signIn };
+};
+
+/** A device with a session. `file` and `now` are those of `openTestStore`. */
+export const openDevice = async (session, { file, now } = {}) => {
+  const store = await openTestStore({ file, now });
+  return {
+    store,
+    session,
+    sync: (options) => runSync(store, session, options),
+    get: (id) => getRecord(store, id),
+    add: (entity, values, options) => store.write((draft) => draft.create(entity, values, options)),
+    edit: (id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes)),
+    remove: (id) => store.write((draft) => draft.remove(id)),
+  };
+};
+
+/** Syncs the devices in turn, twice over, after which they agree. */
+export const syncAll = async (...devices) => {
+  for (const device of [...devices, ...devices]) await device.sync();
+};

@@ -1,0 +1,18 @@
+const { execFileSync } = require('child_process');
+const path = require('path');
+
+const ROOT = path.join(__dirname, '../..');
+const LEFT_TO_NODE = ['axios', 'better-sqlite3', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
+
+/**
+ * Bundles app code, whose imports Node cannot resolve by itself, into one CommonJS file under build/, and gives its path.
+ * The entry must import nothing that needs React Native.
+ */
+const bundleForNode = (entry) => {
+  const file = path.join(ROOT, 'build/node', `${path.relative(ROOT, entry).replace(/\W/g, '-')}.cjs`);
+  const options = ['--platform', 'node', '--format', 'cjs', '--external', LEFT_TO_NODE.join(), '--file', file];
+  execFileSync(path.join(ROOT, 'node_modules/.bin/rolldown'), [entry, ...options], { cwd: ROOT, stdio: 'pipe' });
+  return file;
+};
+
+module.exports = { bundleForNode };
