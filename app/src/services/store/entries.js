@@ -21,7 +21,7 @@ export const loadEntries = async (db, ids) => (ids.length ? selectEntries(db, `W
 
 /** Calls `visit` with the entries that meet `condition`, a thousand at a time. */
 export const forEntries = async (db, condition, params, visit) => {
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const entries = await selectEntries(db, `WHERE key > ? AND ${condition} ORDER BY key LIMIT 1000`, [after, ...params]);
     if (!entries.length) return;
     await visit(entries);

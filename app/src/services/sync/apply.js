@@ -72,7 +72,7 @@ const applyPages = async (tx, { store, wire, onProgress }, merge) => {
   const context = { stamp: await lastStamp(tx, store.now()), ownIds: await readOwnIds(tx), lastKeyBefore };
   if (from === 0) await tx.all('DELETE FROM keptAside');
 
-  for (let done = 0, rows; (rows = await takeStagedPage(tx)); ) {
+  for (let done = 0, rows; (rows = await takeStagedPage(tx));) {
     wire.throwIfStopped();
     if (from === 0) await noteOnServer(tx, rows, lastKeyBefore);
     const [readable, unreadable] = partition(rows.map(readRow), 'document');

@@ -77,7 +77,7 @@ export const pushChanges = async (run) => {
   let done = 0;
   const onSent = (count) => onProgress({ step: 'sending', done: (done += count), total: Math.max(total, done) });
 
-  for (let limit = MOST_ROWS; ; ) {
+  for (let limit = MOST_ROWS; ;) {
     try {
       return await sendQueue(run, limit, onSent);
     } catch (error) {
