@@ -1,7 +1,8 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
-import { v4 as uuid } from 'uuid';
+// Ids that rise with time keep the writes to every index on them close together, here and on the server.
+import { v7 as uuid } from 'uuid';
 import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/document';
 import { describeEntity } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';

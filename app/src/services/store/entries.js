@@ -1,5 +1,6 @@
 // An entry is a document with its place in the store: { key, id, entity, version, document, stored }, where `stored` is the
 // record as last saved. User actions, sync and restore all store documents through `saveEntries`.
+import partition from 'lodash/partition';
 import { describeEntity } from '../../rules/entities';
 import { toRecord } from '../../rules/record';
 import { linkChains } from './chains';
@@ -55,13 +56,15 @@ const toRow = ({ entry, record }) => {
   ];
 };
 
-const UPDATED = ['status', 'sortKey', 'deletedAt', 'review', 'version', 'data', 'document'].map((column) => `${column} = excluded.${column}`).join();
+const UPDATED = '(status, sortKey, deletedAt, review, version, data, document) = (column5, column6, column7, column8, column9, column10, column11)';
 
 /** Applies `changes` ({ entry, record }, with no record for one that goes) to the rows and all that is derived from them. */
 const applyChanges = async (tx, changes) => {
   const all = await linkChains(tx, changes, async (ids) => (await loadEntries(tx, ids)).map(withRecord));
-  const rows = all.filter(({ record }) => record).map(toRow);
-  await forRows(tx, rows, (values) => `INSERT INTO records ${values} ON CONFLICT (key) DO UPDATE SET ${UPDATED}`);
+  const kept = all.filter(({ record }) => record);
+  const [existing, added] = partition(kept, ({ entry }) => entry.stored);
+  await forRows(tx, added.map(toRow), (values) => `INSERT OR FAIL INTO records ${values}`);
+  await forRows(tx, existing.map(toRow), (values) => `UPDATE OR FAIL records SET ${UPDATED} FROM (${values}) WHERE key = column1`);
   await updateIndexes(tx, all);
   for (const { entry, record } of all) {
     entry.stored = record;

@@ -56,7 +56,7 @@ const updateTable = async (tx, { name, columns, primaryKey, rowsOf }, changes) =
   }
   // Without the inner SELECT, SQLite scans the whole table for a list of row values.
   await forRows(tx, removed, (values) => `DELETE FROM ${name} WHERE (${primaryKey}) IN (SELECT * FROM (${values}))`);
-  await forRows(tx, added, (values) => `INSERT INTO ${name} ${columns} ${values}`);
+  await forRows(tx, added, (values) => `INSERT OR FAIL INTO ${name} ${columns} ${values}`);
 };
 
 const updateTallies = async (tx, changes) => {
