@@ -1,0 +1,21 @@
+import { Fragment } from 'react';
+import { useChildren, useLimit } from '../state/records';
+import Button from './Button';
+import Section from './Section';
+
+/** The section of a record's children of one entity, a few at a time. */
+const ChildSection = ({ label, parentId, entity, newestFirst = true, add, renderRow, children }) => {
+  const [limit, showMore] = useLimit(5, 25);
+  const { items = [], count } = useChildren({ parentId, entity, limit, newestFirst }) ?? {};
+  return (
+    <Section label={label} count={count} add={add}>
+      {children}
+      {items.map((item) => (
+        <Fragment key={item.id}>{renderRow(item)}</Fragment>
+      ))}
+      {count > items.length && <Button kind="plain" label={`Show more ${label.toLowerCase()}`} onPress={showMore} />}
+    </Section>
+  );
+};
+
+export default ChildSection;

@@ -1,0 +1,26 @@
+import upperFirst from 'lodash/upperFirst';
+import { describeEntity } from '../rules/entities';
+import { useAsk, useToast } from '../state/feedback';
+import { useGo } from '../state/navigation';
+import { deleteRecord, undeleteRecord } from '../state/records';
+import Button from './Button';
+
+/** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. */
+const DeleteButton = ({ record, warning }) => {
+  const go = useGo();
+  const ask = useAsk();
+  const toast = useToast();
+  const { label } = describeEntity(record.entity);
+
+  const remove = async () => {
+    const choices = [{ label: 'Delete', value: true, kind: 'danger' }];
+    if (warning && !(await ask({ title: `Delete this ${label}?`, message: warning, choices }))) return;
+    await deleteRecord(record.id);
+    go.back();
+    toast(`${upperFirst(label)} deleted`, { label: 'Undo', onPress: () => undeleteRecord(record.id) });
+  };
+
+  return <Button kind="danger" icon="delete-outline" label={`Delete ${label}`} onPress={remove} />;
+};
+
+export default DeleteButton;

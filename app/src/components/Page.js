@@ -1,0 +1,36 @@
+import { useRef } from 'react';
+import { Keyboard, ScrollView, TextInput } from 'react-native';
+import styled from 'styled-components/native';
+
+export const ADD_BUTTON_CLEARANCE = 92;
+const LABEL_HEIGHT = 40;
+
+/** Scrolling content at a readable width. */
+const Page = ({ underAddButton, children }) => {
+  const scroll = useRef();
+  const content = useRef();
+
+  // The page shrinks when the keyboard opens, which may leave the field below its new foot.
+  const revealFocusedField = () => {
+    if (!Keyboard.isVisible()) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_, y) => scroll.current?.scrollTo({ y: Math.max(0, y - LABEL_HEIGHT) }));
+  };
+
+  return (
+    <ScrollView ref={scroll} tabIndex={0} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>
+      <Content ref={content} collapsable={false} $bottom={underAddButton ? ADD_BUTTON_CLEARANCE : 24}>
+        {children}
+      </Content>
+    </ScrollView>
+  );
+};
+
+const Content = styled.View`
+  width: 100%;
+  max-width: 760px;
+  align-self: center;
+  gap: 16px;
+  padding: 16px 16px ${({ $bottom }) => $bottom}px;
+`;
+
+export default Page;

@@ -1,0 +1,25 @@
+import { useAtom } from 'jotai';
+import { questionAtom } from '../state/feedback';
+import Button from './Button';
+import Popup from './Popup';
+import Text from './Text';
+
+/** Shows what `useAsk` asks. */
+const Question = () => {
+  const [question, setQuestion] = useAtom(questionAtom);
+  if (!question) return null;
+  const answer = (value) => {
+    setQuestion(null);
+    question.answer(value);
+  };
+  return (
+    <Popup title={question.title} onClose={() => answer(undefined)}>
+      {Boolean(question.message) && <Text tone="muted">{question.message}</Text>}
+      {question.choices.map(({ value, ...button }) => (
+        <Button key={button.label} {...button} onPress={() => answer(value)} />
+      ))}
+    </Popup>
+  );
+};
+
+export default Question;

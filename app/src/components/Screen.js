@@ -1,0 +1,45 @@
+import { KeyboardAvoidingView } from 'react-native';
+import styled from 'styled-components/native';
+import AddButton from './AddButton';
+import Band from './Band';
+import Page from './Page';
+
+/**
+ * The teal band with the sheet over it. `actions` sit beside the title and `band` under it; `footer` stays at the foot, above
+ * the keyboard; `add` is `{ name, onPress }`. The children scroll, unless they do so themselves (`scroll={false}`).
+ */
+const Screen = ({ title, actions, band, footer, add, scroll = true, children }) => (
+  <Ground behavior="padding">
+    <Band title={title} actions={actions}>
+      {band}
+    </Band>
+    <Sheet>
+      {scroll ? <Page underAddButton={Boolean(add)}>{children}</Page> : children}
+      {add && <AddButton {...add} />}
+      {footer && <Footer>{footer}</Footer>}
+    </Sheet>
+  </Ground>
+);
+
+const Ground = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.band};
+`;
+
+const Sheet = styled.View`
+  flex: 1;
+  overflow: hidden;
+  border-top-left-radius: 16px;
+  border-top-right-radius: 16px;
+  background-color: ${({ theme }) => theme.colors.sheet};
+`;
+
+const Footer = styled.View`
+  width: 100%;
+  max-width: 760px;
+  align-self: center;
+  gap: 8px;
+  padding: 10px 16px;
+`;
+
+export default Screen;

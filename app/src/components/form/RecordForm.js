@@ -1,0 +1,26 @@
+import { describeEntity } from '../../rules/entities';
+import { saveRecord, useShownRecord } from '../../state/records';
+import Loaded from '../Loaded';
+import FormScreen from './FormScreen';
+
+/**
+ * The form that edits the record `id`, or without one adds a record that starts from `initial`. `onSave(values, shown)` takes the
+ * place of a plain save. `children` may be a function of the record shown.
+ */
+const RecordForm = ({ entity, id, parentId, initial, onSave, children, ...props }) => {
+  const loaded = useShownRecord(id);
+  const { label, schema } = describeEntity(entity);
+  const render = (shown) => (
+    <FormScreen
+      title={`${shown ? 'Edit' : 'New'} ${label}`}
+      schema={schema}
+      initial={shown ?? initial}
+      onSave={(values) => (onSave ? onSave(values, shown) : saveRecord({ entity, shown, parentId }, values))}
+      {...props}>
+      {typeof children === 'function' ? children(shown) : children}
+    </FormScreen>
+  );
+  return id ? <Loaded record={loaded}>{render}</Loaded> : render();
+};
+
+export default RecordForm;

@@ -1,0 +1,26 @@
+import { atom, useAtomValue } from 'jotai';
+import { atomWithLazy } from 'jotai/utils';
+import isEqual from 'lodash/isEqual';
+import { getWeekStartByRegion } from 'weekstart';
+import { createFormats } from '../rules/formats';
+import { onForeground } from '../services/foreground';
+import { readLocale } from '../services/locale';
+
+const currentLocale = () => {
+  const locale = readLocale();
+  return { ...locale, firstWeekday: getWeekStartByRegion(locale.region ?? '') };
+};
+
+const localeAtom = atomWithLazy(currentLocale);
+localeAtom.onMount = (set) =>
+  onForeground(() => {
+    const locale = currentLocale();
+    set((known) => (isEqual(known, locale) ? known : locale));
+  });
+
+const formatsAtom = atom((get) => createFormats(get(localeAtom)));
+
+/** { tag, region, hour12, timeZone, decimalSeparator, currency, firstWeekday, textScale } */
+export const useLocale = () => useAtomValue(localeAtom);
+
+export const useFormats = () => useAtomValue(formatsAtom);

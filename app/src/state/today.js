@@ -1,0 +1,26 @@
+import { useAtomValue } from 'jotai';
+import { atomWithLazy } from 'jotai/utils';
+import { wallClockAt } from '../rules/dates';
+import { onForeground } from '../services/foreground';
+
+const MINUTE_MS = 60000;
+
+const todayAtom = atomWithLazy(() => wallClockAt().date);
+
+// Looks at each full minute rather than sleeping until midnight, because the device may sleep or change zone meanwhile.
+todayAtom.onMount = (set) => {
+  let timer;
+  const look = () => {
+    set(wallClockAt().date);
+    clearTimeout(timer);
+    timer = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
+  };
+  look();
+  const stop = onForeground(look);
+  return () => {
+    clearTimeout(timer);
+    stop();
+  };
+};
+
+export const useToday = () => useAtomValue(todayAtom);

@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useState } from 'react';
+import { hideSplash, relaunch } from '../services/launch';
+import { deviceStore, setStoreAside } from '../services/store/deviceStore';
+
+/** Opens the store: { ready } or { error }, with the two ways on from an error. */
+export const useLaunch = () => {
+  const [outcome, setOutcome] = useState({});
+
+  const open = useCallback(async () => {
+    try {
+      await deviceStore();
+      setOutcome({ ready: true });
+    } catch (error) {
+      setOutcome({ error });
+    }
+    hideSplash();
+  }, []);
+
+  useEffect(() => {
+    open();
+  }, [open]);
+
+  const retry = () => relaunch(open);
+  const setAside = async () => {
+    await setStoreAside();
+    await retry();
+  };
+  return { ...outcome, retry, setAside };
+};
