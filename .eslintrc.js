@@ -23,7 +23,14 @@ module.exports = {
   env: { es2022: true },
   ignorePatterns: ['app/android', 'app/ios', 'app/web/dist', 'build', '!.eslintrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs'] } }, 'import/ignore': ['node_modules'] },
-  rules: { 'react/no-unstable-nested-components': ['error', { allowAsProps: true }], curly: 'off', 'no-shadow': 'error', 'import/named': 'error', 'import/default': 'error', 'import/no-duplicates': 'error' },
+  rules: {
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    curly: 'off',
+    'no-shadow': 'error',
+    'import/named': 'error',
+    'import/default': 'error',
+    'import/no-duplicates': 'error',
+  },
   overrides: [
     { files: ['*.js', '*.mjs'], parser: 'espree', parserOptions: { sourceType: 'module', ecmaVersion: 'latest', ecmaFeatures: { jsx: true } } },
     { files: ['api/**', 'bench/**', 'e2e/**', 'scripts/**', '*.config.js', '*.mjs', ...TESTS], env: { node: true } },

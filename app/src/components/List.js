@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import { ADD_BUTTON_CLEARANCE } from './Page';
 
@@ -6,22 +7,32 @@ const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: ADD_BUTT
 // A row that arrives at the top must be seen, not scrolled past.
 const STAY_AT_TOP = { disabled: true };
 
-/** A long list, for a `Screen` with `scroll={false}`. `onMore` is called near the end while `data` fills `limit`. */
-const List = ({ data, renderRow, keyOf = (item) => item.id, limit, onMore, header, empty, ...props }) => (
-  <FlashList
-    data={data ?? []}
-    keyExtractor={keyOf}
-    renderItem={({ item }) => <Slot>{renderRow(item)}</Slot>}
-    onEndReached={data?.length >= limit ? onMore : undefined}
-    onEndReachedThreshold={1}
-    ListHeaderComponent={header && <Header>{header}</Header>}
-    ListEmptyComponent={data ? empty : null}
-    contentContainerStyle={CONTENT}
-    maintainVisibleContentPosition={STAY_AT_TOP}
-    keyboardShouldPersistTaps="handled"
-    {...props}
-  />
-);
+/**
+ * A long list, for a `Screen` with `scroll={false}`. `onMore` is called near the end; give it only while there may be more.
+ * It goes back to its top when `startOver` changes.
+ */
+const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, header, empty, ...props }) => {
+  const list = useRef();
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [startOver]);
+  return (
+    <FlashList
+      ref={list}
+      data={data ?? []}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <Slot>{renderRow(item)}</Slot>}
+      onEndReached={onMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header && <Header>{header}</Header>}
+      ListEmptyComponent={data ? empty : null}
+      contentContainerStyle={CONTENT}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+};
 
 const Slot = styled.View`
   padding-bottom: 8px;

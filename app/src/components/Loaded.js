@@ -6,7 +6,9 @@ const Loaded = ({ record, children }) => {
   if (record) return children(record);
   return (
     <Screen>
-      {record === null && <Empty icon="delete-outline" title="No longer in the planner" message="Deleted records wait in Settings, under Recently deleted." />}
+      {record === null && (
+        <Empty icon="delete-outline" title="No longer in the planner" message="Deleted records wait in Settings, under Recently deleted." />
+      )}
     </Screen>
   );
 };

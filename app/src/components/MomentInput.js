@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -25,29 +25,40 @@ const MomentInput = ({ mode, name, value, onChange, invalid }) => {
   const [picking, setPicking] = useState(null);
   const { toPicker, fromPicker, iosDisplay } = MODES[mode];
 
-  const open = () => {
-    Keyboard.dismiss();
-    setPicking(toPicker(value || (mode === 'date' ? today : '09:00')));
-  };
   const close = () => setPicking(null);
   const choose = (picked) => {
     close();
     onChange(fromPicker(picked));
   };
+  const picker = { mode, timeZoneName: 'UTC' };
+  const open = () => {
+    Keyboard.dismiss();
+    const start = toPicker(value || (mode === 'date' ? today : '09:00'));
+    if (Platform.OS === 'ios') return setPicking(start);
+    DateTimePickerAndroid.open({
+      ...picker,
+      value: start,
+      is24Hour: !hour12,
+      firstDayOfWeek: firstWeekday + 1,
+      onValueChange: (_, picked) => choose(picked),
+    });
+  };
 
   const shown = value ? formats[mode](value) : `Choose a ${mode}`;
-  const picker = { mode, value: picking, timeZoneName: 'UTC' };
   return (
     <>
       <Touchable aria-label={name} aria-valuetext={shown} style={inputStyle(theme, invalid)} onPress={open}>
         <Text tone={value ? 'text' : 'muted'}>{shown}</Text>
       </Touchable>
-      {picking && Platform.OS === 'android' && (
-        <DateTimePicker {...picker} is24Hour={!hour12} firstDayOfWeek={firstWeekday + 1} onValueChange={(_, picked) => choose(picked)} onDismiss={close} />
-      )}
-      {picking && Platform.OS === 'ios' && (
+      {picking && (
         <Popup title={name} onClose={close}>
-          <DateTimePicker {...picker} display={iosDisplay} accentColor={theme.colors.accent} onValueChange={(_, picked) => setPicking(picked)} />
+          <DateTimePicker
+            {...picker}
+            value={picking}
+            display={iosDisplay}
+            accentColor={theme.colors.accent}
+            onValueChange={(_, picked) => setPicking(picked)}
+          />
           <Button kind="primary" label="Done" onPress={() => choose(picking)} />
         </Popup>
       )}

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import AboveKeyboard from './AboveKeyboard';
 import Button from './Button';
 import Stack from './Stack';
 import Text from './Text';
@@ -10,7 +11,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 /** A sheet at the foot of the screen, within a thumb's reach. It ends with Cancel. */
 const Popup = ({ title, onClose, children }) => (
   <Modal transparent statusBarTranslucent aria-label={title} supportedOrientations={ORIENTATIONS} onRequestClose={onClose}>
-    <Scrim behavior="padding">
+    <Scrim>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       <Panel $bottom={useSafeAreaInsets().bottom}>
         <ScrollView keyboardShouldPersistTaps="handled">
@@ -27,7 +28,7 @@ const Popup = ({ title, onClose, children }) => (
   </Modal>
 );
 
-const Scrim = styled(KeyboardAvoidingView)`
+const Scrim = styled(AboveKeyboard)`
   flex: 1;
   justify-content: flex-end;
   align-items: center;

@@ -1,5 +1,5 @@
-import { KeyboardAvoidingView } from 'react-native';
 import styled from 'styled-components/native';
+import AboveKeyboard from './AboveKeyboard';
 import AddButton from './AddButton';
 import Band from './Band';
 import Page from './Page';
@@ -9,7 +9,7 @@ import Page from './Page';
  * the keyboard; `add` is `{ name, onPress }`. The children scroll, unless they do so themselves (`scroll={false}`).
  */
 const Screen = ({ title, actions, band, footer, add, scroll = true, children }) => (
-  <Ground behavior="padding">
+  <Ground>
     <Band title={title} actions={actions}>
       {band}
     </Band>
@@ -21,7 +21,7 @@ const Screen = ({ title, actions, band, footer, add, scroll = true, children }) 
   </Ground>
 );
 
-const Ground = styled(KeyboardAvoidingView)`
+const Ground = styled(AboveKeyboard)`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.band};
 `;

@@ -5,7 +5,16 @@ import Input from './Input';
 
 const SearchBox = ({ name, value, onChange }) => (
   <Box>
-    <Field role="searchbox" name={name} placeholder={name} value={value} onChangeText={onChange} autoCorrect={false} autoCapitalize="none" enterKeyHint="search" />
+    <Field
+      role="searchbox"
+      name={name}
+      placeholder={name}
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+    />
     <Magnifier>
       <Icon name="magnify" tone="muted" />
     </Magnifier>

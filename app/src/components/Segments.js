@@ -6,7 +6,13 @@ import Touchable from './Touchable';
 const Segments = ({ name, options, value, onChange }) => (
   <Pill role="tablist" aria-label={name}>
     {Object.entries(options).map(([option, label]) => (
-      <Segment key={option} role="tab" aria-label={label} aria-selected={option === value} $selected={option === value} onPress={() => onChange(option)}>
+      <Segment
+        key={option}
+        role="tab"
+        aria-label={label}
+        aria-selected={option === value}
+        $selected={option === value}
+        onPress={() => onChange(option)}>
         <Text variant="label" tone={option === value ? 'pill' : 'onBand'} centered>
           {label}
         </Text>

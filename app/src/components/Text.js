@@ -10,7 +10,10 @@ const VARIANTS = {
   caption: { size: 12, font: 'bold' },
 };
 
-export const typeStyle = (theme, variant = 'body') => ({ fontFamily: theme.fonts[VARIANTS[variant].font], fontSize: VARIANTS[variant].size * theme.textScale });
+export const typeStyle = (theme, variant = 'body') => ({
+  fontFamily: theme.fonts[VARIANTS[variant].font],
+  fontSize: VARIANTS[variant].size * theme.textScale,
+});
 
 /** `tone` is the name of a theme colour. */
 const Text = ({ variant = 'body', tone = 'text', struck, centered, ...props }) => (

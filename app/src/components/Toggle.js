@@ -13,7 +13,13 @@ const ICONS = {
 const Toggle = ({ role = 'switch', label, name = label, hint, value, onChange, disabled }) => {
   const { on, off, size } = ICONS[role];
   return (
-    <Line role={role} aria-label={name} aria-checked={Boolean(value)} disabled={disabled} onPress={() => onChange(!value)} $markFirst={role === 'checkbox'}>
+    <Line
+      role={role}
+      aria-label={name}
+      aria-checked={Boolean(value)}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      $markFirst={role === 'checkbox'}>
       {Boolean(label) && (
         <Stack fill gap={2}>
           <Text>{label}</Text>

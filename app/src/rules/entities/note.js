@@ -12,6 +12,6 @@ export default {
   parentKey: 'parentId',
   openWhenArchived: true,
   title: (record) => truncate(record.text.split('\n', 1)[0], { length: 80, omission: '…' }),
-  sortKey: (record) => String(record.createdAt).padStart(14, '0'),
+  sortKey: (record) => new Date(record.createdAt).toISOString().replace('T', ' '),
   searchText: (record) => record.text,
 };

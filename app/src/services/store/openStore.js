@@ -61,6 +61,12 @@ export const openStore = async (connection, { now = Date.now } = {}) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    /** Rewrites the file, so that nothing of removed records is left in it. */
+    compact: () =>
+      enqueue(async () => {
+        await connection.all('VACUUM');
+        await connection.all('PRAGMA wal_checkpoint(TRUNCATE)');
+      }),
     close: () => enqueue(connection.close),
   };
 

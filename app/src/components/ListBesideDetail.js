@@ -1,0 +1,46 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import styled from 'styled-components/native';
+import { InListPane } from '../state/navigation';
+import ScreenGuard from './ScreenGuard';
+
+/** A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. */
+const ListBesideDetail = ({ List, state, descriptors, children }) => {
+  const { navigation, route } = descriptors[state.routes[0].key];
+  return (
+    <Panes>
+      {List && (
+        <ListPane>
+          <NavigationContext value={navigation}>
+            <NavigationRouteContext value={route}>
+              <InListPane value>
+                <ScreenGuard>
+                  <List />
+                </ScreenGuard>
+              </InListPane>
+            </NavigationRouteContext>
+          </NavigationContext>
+        </ListPane>
+      )}
+      <DetailPane>{children}</DetailPane>
+    </Panes>
+  );
+};
+
+const Panes = styled.View`
+  flex: 1;
+  flex-direction: row;
+  gap: 6px;
+  background-color: ${({ theme }) => theme.colors.band};
+`;
+
+const ListPane = styled.View`
+  width: 42%;
+  min-width: 360px;
+  max-width: 480px;
+`;
+
+const DetailPane = styled.View`
+  flex: 1;
+`;
+
+export default ListBesideDetail;
