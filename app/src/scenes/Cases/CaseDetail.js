@@ -1,0 +1,63 @@
+import DeleteButton from '../../components/DeleteButton';
+import EditButton from '../../components/EditButton';
+import Facts from '../../components/Facts';
+import Loaded from '../../components/Loaded';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import { useRecord } from '../../state/records';
+import LedgerSection from '../Accounts/LedgerSection';
+import ArchiveButton from '../Archive/ArchiveButton';
+import ContactsSection from '../Contacts/ContactsSection';
+import DeadlinesSection from '../Deadlines/DeadlinesSection';
+import HearingsSection from '../Hearings/HearingsSection';
+import MeetingsSection from '../Meetings/MeetingsSection';
+import NotesSection from '../Notes/NotesSection';
+import NextItem from './NextItem';
+import Timeline from './Timeline';
+
+// The band has room for about this much on a small phone.
+const TITLE_IN_BAND = 36;
+
+const factsOf = ({ title, number, court, judge, client, opposingParty }) => ({
+  Title: title.length > TITLE_IN_BAND && title,
+  'Case number': number,
+  Court: court,
+  Judge: judge,
+  Client: client,
+  'Opposing party': opposingParty,
+});
+
+const CaseDetail = ({ route }) => (
+  <Loaded record={useRecord(route.params.id)}>
+    {(legalCase) => (
+      <Screen title={legalCase.title} actions={legalCase.status === 'active' && <EditButton form="CaseForm" record={legalCase} />}>
+        {legalCase.status === 'active' ? (
+          <NextItem caseId={legalCase.id} />
+        ) : (
+          <Notice message="This case is archived. Only its notes and ledger can change." />
+        )}
+        <Facts facts={factsOf(legalCase)} />
+        <HearingsSection legalCase={legalCase} />
+        <MeetingsSection legalCase={legalCase} />
+        <DeadlinesSection legalCase={legalCase} />
+        <NotesSection parent={legalCase} />
+        <ContactsSection legalCase={legalCase} />
+        <LedgerSection legalCase={legalCase} />
+        <Section label="Timeline" startsOpen={false}>
+          <Timeline caseId={legalCase.id} />
+        </Section>
+        <Stack>
+          <ArchiveButton legalCase={legalCase} />
+          <DeleteButton
+            record={legalCase}
+            warning="Its hearings, meetings, deadlines, notes and ledger go with it; its contacts stay. It can be brought back for 90 days."
+          />
+        </Stack>
+      </Screen>
+    )}
+  </Loaded>
+);
+
+export default CaseDetail;

@@ -1,0 +1,51 @@
+import ChoiceField from '../../components/form/ChoiceField';
+import RecordForm from '../../components/form/RecordForm';
+import TextField from '../../components/form/TextField';
+import { describeEntity } from '../../rules/entities';
+import { LIMITS, text } from '../../rules/entities/fields';
+import { saveCase } from '../../state/cases';
+import { useGo } from '../../state/navigation';
+import RelatedCases from './RelatedCases';
+
+const schema = describeEntity('case').schema.extend({ note: text(LIMITS.note) });
+
+const STATUSES = [
+  { value: 'active', label: 'Active' },
+  { value: 'archived', label: 'Archived' },
+];
+
+/** `{ id }` edits a case. A new one then opens its detail, or the screen `next` ({ name, params }) with its `caseId`. */
+const CaseForm = ({ route }) => {
+  const { id, next, title } = route.params ?? {};
+  const go = useGo();
+
+  const save = async (values, shown) => ({
+    caseId: await saveCase(shown, values),
+    toArchive: values.status === 'archived' && shown?.status !== 'archived',
+  });
+
+  const leave = ({ caseId, toArchive }) => {
+    if (toArchive) go.replace('ArchiveCase', { caseId });
+    else if (id) go.back();
+    else if (next) go.replace(next.name, { ...next.params, caseId });
+    else go.replace('CaseDetail', { id: caseId });
+  };
+
+  return (
+    <RecordForm entity="case" id={id} schema={schema} initial={{ title, status: 'active' }} onSave={save} onSaved={leave}>
+      <TextField name="title" label="Title" autoCapitalize="words" />
+      <TextField name="number" label="Case number" autoCapitalize="characters" autoCorrect={false} />
+      <RelatedCases id={id} field="number" />
+      <TextField name="court" label="Court" autoCapitalize="words" suggest />
+      <TextField name="judge" label="Judge" autoCapitalize="words" suggest />
+      <TextField name="client" label="Client" autoCapitalize="words" />
+      <RelatedCases id={id} field="client" />
+      <TextField name="opposingParty" label="Opposing party" autoCapitalize="words" />
+      <RelatedCases id={id} field="opposingParty" />
+      <ChoiceField name="status" label="Status" options={STATUSES} />
+      {!id && <TextField name="note" label="Initial note" multiline />}
+    </RecordForm>
+  );
+};
+
+export default CaseForm;

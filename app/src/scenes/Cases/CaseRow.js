@@ -1,0 +1,37 @@
+import upperFirst from 'lodash/upperFirst';
+import { KINDS } from '../../components/kinds';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import { describeCaseMatch, describeNoteMatch } from '../../rules/matches';
+import { joinParts } from '../../rules/text';
+import { useFormats } from '../../state/locale';
+
+const whereFound = ({ legalCase, contact, note, typed }) => {
+  if (contact) return `Found in contact: ${contact.name}`;
+  return note ? describeNoteMatch(note, typed) : describeCaseMatch(legalCase, typed);
+};
+
+/** One result of `useCaseList`. */
+const CaseRow = ({ onPress, ...result }) => {
+  const { legalCase, next, typed } = result;
+  const formats = useFormats();
+  const isArchived = legalCase.status === 'archived';
+  return (
+    <Row title={legalCase.title} subtitle={legalCase.client} detail={joinParts(legalCase.number, legalCase.court)} onPress={onPress}>
+      {Boolean(typed) && (
+        <Text variant="detail" numberOfLines={2}>
+          {whereFound(result)}
+        </Text>
+      )}
+      <Stack row gap={4}>
+        {next && <Tag icon={KINDS[next.entity].icon} label={`${upperFirst(next.entity)} ${formats.moment(next)}`} />}
+        {!next && !isArchived && !typed && <Tag tone="muted" label="Nothing ahead" />}
+        {isArchived && <Tag tone="muted" label="Archived" />}
+      </Stack>
+    </Row>
+  );
+};
+
+export default CaseRow;

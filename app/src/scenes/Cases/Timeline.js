@@ -1,0 +1,47 @@
+import upperFirst from 'lodash/upperFirst';
+import Button from '../../components/Button';
+import DateBlock from '../../components/DateBlock';
+import { KINDS } from '../../components/kinds';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { wallClockAt } from '../../rules/dates';
+import { describeEntity } from '../../rules/entities';
+import { joinParts } from '../../rules/text';
+import { useTimeline } from '../../state/cases';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useLimit } from '../../state/records';
+
+const stateOf = (record) => (record.done ? 'done' : record.state !== 'scheduled' && (record.state ?? record.type));
+
+const Timeline = ({ caseId }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const [limit, showMore] = useLimit(15, 30);
+  const records = useTimeline({ caseId, limit });
+  if (!records) return null;
+  if (!records.length) return <Text tone="muted">All that happens in this case will be listed here, latest first.</Text>;
+  return (
+    <>
+      {records.map((record) => {
+        const { label, title } = describeEntity(record.entity);
+        const { date, time } = record.date ? record : wallClockAt(record.createdAt);
+        const struck = ['postponed', 'cancelled'].includes(record.state);
+        return (
+          <Row
+            key={record.id}
+            lead={<DateBlock date={date} struck={struck} />}
+            title={title(record)}
+            struck={struck}
+            subtitle={joinParts(upperFirst(label), time && formats.time(time), stateOf(record))}
+            detail={joinParts(record.outcome, record.postponeReason, record.cancelReason)}
+            onPress={() => go.open(KINDS[record.entity].screen, { id: record.id })}
+          />
+        );
+      })}
+      {records.length === limit && <Button kind="plain" label="Show earlier" onPress={showMore} />}
+    </>
+  );
+};
+
+export default Timeline;
