@@ -1,0 +1,11 @@
+// uuid and the store's key need this before anything else loads.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import App from './src/App';
+import { registerNotificationEvents } from './src/services/device/refresh';
+import { registerBackgroundSync } from './src/services/sync/background';
+
+AppRegistry.registerComponent(name, () => App);
+registerBackgroundSync();
+registerNotificationEvents();

@@ -1,0 +1,73 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { Provider as AtomProvider } from 'jotai';
+import { useMemo } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import styled, { ThemeProvider } from 'styled-components/native';
+import AppRoutes from './AppRoutes';
+import Question from './components/Question';
+import ScreenGuard from './components/ScreenGuard';
+import Toast from './components/Toast';
+import StoreFailure from './scenes/Launch/StoreFailure';
+import { useLocale } from './state/locale';
+import { useDeviceSync } from './state/useDeviceSync';
+import { useHeaderMirror } from './state/useHeaderMirror';
+import { useLaunch } from './state/useLaunch';
+import { useSyncSchedule } from './state/useSyncSchedule';
+import { createTheme } from './utils/theme';
+
+const SIDES = ['left', 'right'];
+const NO_DOCUMENT_TITLE = { enabled: false };
+
+const BackgroundWork = () => {
+  useSyncSchedule();
+  useDeviceSync();
+  useHeaderMirror();
+  return null;
+};
+
+const Planner = () => {
+  const isDark = useColorScheme() === 'dark';
+  const { textScale } = useLocale();
+  const theme = useMemo(() => createTheme(isDark, textScale), [isDark, textScale]);
+  const launch = useLaunch();
+  return (
+    <ThemeProvider theme={theme}>
+      <PaperProvider theme={theme.paper}>
+        <StatusBar barStyle="light-content" />
+        <Frame edges={SIDES}>
+          {launch.error && <StoreFailure {...launch} />}
+          {launch.ready && (
+            <ScreenGuard>
+              <NavigationContainer theme={theme.navigation} documentTitle={NO_DOCUMENT_TITLE}>
+                <AppRoutes />
+                <BackgroundWork />
+              </NavigationContainer>
+            </ScreenGuard>
+          )}
+        </Frame>
+        <Toast />
+        <Question />
+      </PaperProvider>
+    </ThemeProvider>
+  );
+};
+
+const App = () => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <AtomProvider>
+        <Planner />
+      </AtomProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+const Frame = styled(SafeAreaView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.band};
+`;
+
+export default App;

@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useWindowDimensions } from 'react-native';
+import Empty from './components/Empty';
+import ListBesideDetail from './components/ListBesideDetail';
+import Screen from './components/Screen';
+import ScreenGuard from './components/ScreenGuard';
+import TabBar from './components/TabBar';
+import screens from './scenes';
+
+const TABLET_WIDTH = 740;
+
+const TABS = [
+  { title: 'Agenda', icon: 'calendar-blank-outline', prompt: 'Choose a hearing, meeting or deadline' },
+  { title: 'Cases', icon: 'briefcase-outline', prompt: 'Choose a case' },
+  { title: 'Contacts', icon: 'account-outline', prompt: 'Choose a contact' },
+  { title: 'Accounts', icon: 'cash-multiple', prompt: 'Choose a case to see its ledger' },
+  { title: 'Settings', icon: 'cog-outline', prompt: 'Choose a setting' },
+];
+
+const Tabs = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const guard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
+
+// Every stack can show every screen, so that following a link never leaves the tab.
+const pushedScreens = Object.entries(screens)
+  .filter(([name]) => !TABS.some(({ title }) => title === name))
+  .map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />);
+
+const TabStack = ({ title, icon, prompt }) => {
+  const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
+  const Root = screens[title];
+  const nothingChosen = (
+    <Screen>
+      <Empty icon={icon} title={prompt} />
+    </Screen>
+  );
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guard} layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} />}>
+      <Stack.Screen name={title}>{() => (isTablet ? nothingChosen : <Root />)}</Stack.Screen>
+      {pushedScreens}
+    </Stack.Navigator>
+  );
+};
+
+const AppRoutes = () => (
+  <Tabs.Navigator detachInactiveScreens screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    {TABS.map((tab) => (
+      <Tabs.Screen key={tab.title} name={`${tab.title}Tab`} options={{ title: tab.title, icon: tab.icon }}>
+        {() => <TabStack {...tab} />}
+      </Tabs.Screen>
+    ))}
+  </Tabs.Navigator>
+);
+
+export default AppRoutes;

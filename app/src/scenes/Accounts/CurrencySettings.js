@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const CurrencySettings = () => null;
+
+export default CurrencySettings;

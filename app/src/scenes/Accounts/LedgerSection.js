@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const LedgerSection = () => null;
+
+export default LedgerSection;

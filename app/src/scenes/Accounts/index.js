@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import Screen from '../../components/Screen';
+
+export default { Accounts: () => <Screen title="Accounts" /> };

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const DayHolds = () => null;
+
+export default DayHolds;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import Screen from '../../components/Screen';
+
+export default { Agenda: () => <Screen title="Agenda" /> };

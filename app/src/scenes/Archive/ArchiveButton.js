@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const ArchiveButton = () => null;
+
+export default ArchiveButton;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const BackupSettings = () => null;
+
+export default BackupSettings;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const CloudSettings = () => null;
+
+export default CloudSettings;

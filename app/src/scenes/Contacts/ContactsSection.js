@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const ContactsSection = () => null;
+
+export default ContactsSection;

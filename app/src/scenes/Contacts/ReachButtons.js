@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const ReachButtons = () => null;
+
+export default ReachButtons;

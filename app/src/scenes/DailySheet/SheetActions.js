@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const SheetActions = () => null;
+
+export default SheetActions;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const DeadlineRow = () => null;
+
+export default DeadlineRow;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const DeadlinesSection = () => null;
+
+export default DeadlinesSection;

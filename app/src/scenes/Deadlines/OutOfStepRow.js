@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const OutOfStepRow = () => null;
+
+export default OutOfStepRow;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const OverdueDeadlines = () => null;
+
+export default OverdueDeadlines;

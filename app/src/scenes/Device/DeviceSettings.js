@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const DeviceSettings = () => null;
+
+export default DeviceSettings;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const LinkDeviceContact = () => null;
+
+export default LinkDeviceContact;

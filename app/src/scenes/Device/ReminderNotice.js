@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const ReminderNotice = () => null;
+
+export default ReminderNotice;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const DayHeader = () => null;
+
+export default DayHeader;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const HeaderSettings = () => null;
+
+export default HeaderSettings;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const HearingRow = () => null;
+
+export default HearingRow;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const HearingsSection = () => null;
+
+export default HearingsSection;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const MeetingRow = () => null;
+
+export default MeetingRow;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const MeetingsSection = () => null;
+
+export default MeetingsSection;

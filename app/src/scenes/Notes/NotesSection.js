@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const NotesSection = () => null;
+
+export default NotesSection;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const ReviewNotice = () => null;
+
+export default ReviewNotice;

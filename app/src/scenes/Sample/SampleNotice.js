@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const SampleNotice = () => null;
+
+export default SampleNotice;

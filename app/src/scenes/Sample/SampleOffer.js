@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const SampleOffer = () => null;
+
+export default SampleOffer;

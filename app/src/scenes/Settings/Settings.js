@@ -1,0 +1,35 @@
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { useGo } from '../../state/navigation';
+import CurrencySettings from '../Accounts/CurrencySettings';
+import BackupSettings from '../Backups/BackupSettings';
+import CloudSettings from '../Cloud/CloudSettings';
+import DeviceSettings from '../Device/DeviceSettings';
+import HeaderSettings from '../Header/HeaderSettings';
+import SyncDot from '../Sync/SyncDot';
+
+const Settings = () => {
+  const go = useGo();
+  return (
+    <Screen title="Settings" actions={<SyncDot />}>
+      <Section label="Practice">
+        <HeaderSettings />
+        <CurrencySettings />
+        <Row icon="file-import-outline" name="Import cases" title="Import cases" detail="From a CSV file" onPress={() => go.open('ImportCases')} />
+        <Row
+          icon="delete-restore"
+          name="Recently deleted"
+          title="Recently deleted"
+          detail="Kept for 90 days"
+          onPress={() => go.open('RecentlyDeleted')}
+        />
+      </Section>
+      <CloudSettings />
+      <BackupSettings />
+      <DeviceSettings />
+    </Screen>
+  );
+};
+
+export default Settings;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const SyncDot = () => null;
+
+export default SyncDot;

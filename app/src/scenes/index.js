@@ -1,0 +1,40 @@
+import Accounts from './Accounts';
+import Agenda from './Agenda';
+import Archive from './Archive';
+import Attention from './Attention';
+import Backups from './Backups';
+import Cases from './Cases';
+import Cloud from './Cloud';
+import Contacts from './Contacts';
+import DailySheet from './DailySheet';
+import Deadlines from './Deadlines';
+import Device from './Device';
+import Header from './Header';
+import Hearings from './Hearings';
+import Import from './Import';
+import Meetings from './Meetings';
+import Notes from './Notes';
+import Review from './Review';
+import Settings from './Settings';
+
+/** Every screen, by its route name. */
+export default {
+  ...Accounts,
+  ...Agenda,
+  ...Archive,
+  ...Attention,
+  ...Backups,
+  ...Cases,
+  ...Cloud,
+  ...Contacts,
+  ...DailySheet,
+  ...Deadlines,
+  ...Device,
+  ...Header,
+  ...Hearings,
+  ...Import,
+  ...Meetings,
+  ...Notes,
+  ...Review,
+  ...Settings,
+};

@@ -1,0 +1,43 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../assets/fonts/Figtree-Regular.ttf');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../assets/fonts/Figtree-SemiBold.ttf');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Figtree-ExtraBold;
+  src: url('../assets/fonts/Figtree-ExtraBold.ttf');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+#splash {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: #007e70;
+}
