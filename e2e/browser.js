@@ -1,0 +1,9 @@
+const fs = require('fs');
+const path = require('path');
+
+const onPath = (name) =>
+  process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, name))
+    .find((file) => fs.existsSync(file));
+
+exports.launchOptions = { executablePath: process.env.CHROMIUM_PATH || onPath('chromium'), args: ['--disable-quic'] };

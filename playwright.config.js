@@ -1,0 +1,19 @@
+const { defineConfig } = require('@playwright/test');
+const { launchOptions } = require('./e2e/browser');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+  },
+});
