@@ -1,13 +1,13 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import chunk from 'lodash/chunk';
 import { v4 as uuid } from 'uuid';
 import { Refusal } from '../../rules/refusal';
 import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, vouchFor } from '../../rules/restore';
 import { randomBytes } from '../cloud/sealing';
-import { Draft } from '../store/draft';
+import { letOthersRun } from '../letOthersRun';
 import { queueEntries, saveEntries, selectEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
+import { nextStamp } from '../store/stamps';
 import { compareWithCopy } from './compare';
 import { addPart, dropSpareCopies, LAST_RESTORE } from './copies';
 import { pagesIn } from './pages';
@@ -18,33 +18,39 @@ export const UNDO_DAYS = 30;
 const UNDO_MS = UNDO_DAYS * 24 * 60 * 60 * 1000;
 
 const UNTOUCHED_ABOVE = `
-  WITH RECURSIVE above(key) AS (
-    SELECT key FROM changeLog JOIN live USING (key) WHERE seq = ?
-    UNION
-    SELECT earlier.key FROM above JOIN records below USING (key)
-      JOIN live earlier ON earlier.id IN (below.parentId, iif(below.entity = 'hearing', below.data ->> 'previousId', NULL)))
-  SELECT key FROM above LEFT JOIN changeLog USING (key) WHERE seq IS NOT ?`;
+  WHERE id IN (SELECT parentId FROM live WHERE key ${IN_LIST} UNION SELECT data ->> 'previousId' FROM live WHERE key ${IN_LIST} AND entity = 'hearing')
+    AND +deletedAt IS NULL AND NOT EXISTS (SELECT 1 FROM changeLog WHERE changeLog.key = records.key AND seq = ?)`;
+
+const saveEdited = async (tx, entries, stamp) => {
+  await saveEntries(tx, entries);
+  await queueEntries(tx, entries, stamp);
+};
+
+/** Like any edits, these vouch for their ancestors and earlier hearings; but not for deleted ones, which the snapshot lacks. */
+const vouchAbove = async (tx, stamp) => {
+  const editedAfter = (key) => tx.all('SELECT key FROM changeLog WHERE key > ? AND seq = ? ORDER BY key LIMIT 1000', [key, stamp.seq]);
+  for (let page = await editedAfter(0); page.length; page = await editedAfter(page[page.length - 1].key)) {
+    for (let level = page; level.length;) {
+      const keys = JSON.stringify(level.map(({ key }) => key));
+      level = await selectEntries(tx, UNTOUCHED_ABOVE, [keys, keys, stamp.seq]);
+      for (const entry of level) entry.document = vouchFor(entry.document, stamp);
+      await saveEdited(tx, level, stamp);
+    }
+    await letOthersRun();
+  }
+};
 
 /** Returns the stamp of its edits, and how many records they changed. */
 const writeDifferences = async (tx, copy, planFor, now) => {
   await tx.all('UPDATE device SET seq = seq + ?', [SEQS_OF_A_RESTORE]);
-  const { stamp } = await Draft.open(tx, now);
-  const save = async (entries) => {
-    await saveEntries(tx, entries);
-    await queueEntries(tx, entries, stamp);
-  };
-
+  const stamp = await nextStamp(tx, now);
   let changed = 0;
   await compareWithCopy(tx, copy, planFor, async (differences) => {
     changed += differences.length;
-    await save(differences.map(({ entry, plan }) => ({ ...entry, document: applyPlan(entry.document, plan, stamp) })));
+    const entries = differences.map(({ entry, plan }) => ({ ...entry, document: applyPlan(entry.document, plan, stamp) }));
+    await saveEdited(tx, entries, stamp);
   });
-
-  // Like any edit, these vouch for their ancestors and earlier hearings; but not for deleted ones, which the snapshot lacks.
-  for (const rows of chunk(await tx.all(UNTOUCHED_ABOVE, [stamp.seq, stamp.seq]), 1000)) {
-    const entries = await selectEntries(tx, `WHERE key ${IN_LIST}`, [JSON.stringify(rows.map(({ key }) => key))]);
-    await save(entries.map((entry) => ({ ...entry, document: vouchFor(entry.document, stamp) })));
-  }
+  await vouchAbove(tx, stamp);
   return { stamp, changed };
 };
 

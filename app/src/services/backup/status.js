@@ -38,9 +38,8 @@ export const readBackupStatus = async (store, userId) => ({
 });
 
 /** For when the planner's records are removed from this device: the safety copy holds them too. */
-export const forgetBackups = (store) =>
-  store.transaction(async (tx) => {
-    for (const name of [CLOUD, FILE, LAST_RESTORE]) await writeMeta(tx, name, undefined);
-    await dropSpareCopies(tx);
-    tx.announce('backup');
-  });
+export const forgetBackups = async (tx) => {
+  for (const name of [CLOUD, FILE, LAST_RESTORE]) await writeMeta(tx, name, undefined);
+  await dropSpareCopies(tx);
+  tx.announce('backup');
+};

@@ -1,0 +1,25 @@
+import { ENTITIES } from '../../rules/entities';
+import { forgetBackups } from '../backup/status';
+import { letOthersRun } from '../letOthersRun';
+import { forEntries, forgetEntries } from '../store/entries';
+import { resetSync } from '../sync/ownership';
+
+const SEARCH_TABLES = [...ENTITIES].filter(([, { searchText }]) => searchText).map(([entity]) => `${entity}Search`);
+
+/**
+ * Empties this device's planner without telling any other device, and gives the store to `session`, or to nobody. What was
+ * written to the device's calendar stays listed, so that it is taken off again. Call it inside `withoutSync`.
+ */
+export const removeData = async (store, session) => {
+  await store.transaction(async (tx) => {
+    await forEntries(tx, 'true', [], (entries) => forgetEntries(tx, entries).then(letOthersRun));
+    // A search index keeps the words of removed rows until it is told to start again.
+    for (const table of SEARCH_TABLES) await tx.all(`INSERT INTO ${table} (${table}) VALUES ('delete-all')`);
+    for (const table of ['deviceContacts', 'arrivals']) await tx.all(`DELETE FROM ${table}`);
+    // Under its old id, an edit would claim to have seen all this device's earlier ones, and replace them unasked.
+    await tx.all('UPDATE device SET id = lower(hex(randomblob(8)))');
+    await forgetBackups(tx);
+    await resetSync(tx, session);
+  });
+  await store.compact();
+};
