@@ -1,6 +1,6 @@
 // notifee over a notification centre in memory, behind the library's own checks of its arguments.
-import { AndroidImportance } from '@notifee/react-native/dist/types/NotificationAndroid';
-import { AndroidNotificationSetting, AuthorizationStatus, EventType } from '@notifee/react-native/dist/types/Notification';
+import { AndroidImportance, AndroidNotificationSetting } from '@notifee/react-native/dist/types/NotificationAndroid';
+import { AuthorizationStatus, EventType } from '@notifee/react-native/dist/types/Notification';
 import { AlarmType, TriggerType } from '@notifee/react-native/dist/types/Trigger';
 import validateAndroidNotification from '@notifee/react-native/dist/validators/validateAndroidNotification';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';

@@ -15,13 +15,19 @@ export const headlineOf = (item) => {
   return momentsOf(item).length > 1 ? `(Check the date) ${headline}` : headline;
 };
 
+const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time || UNTIMED_DEADLINE_AT }, -offsetMin);
+
+/** False for a form whose date or offset is not filled in yet. */
+export const isTooLateToRemind = (moment, offsetMin, now = Date.now()) =>
+  Boolean(moment.date) && instantOf(ringsAt(moment, Number(offsetMin))) <= now;
+
 const isAhead = (item) => (item.entity === 'deadline' ? !item.done : item.entity === 'meeting' && item.state === 'scheduled');
 
 /** One reminder for each date that an item may be on. Its id holds the wall-clock time, so it outlasts a change of zone. */
 export const remindersOf = ({ item, legalCase }, formats) => {
   if (!isAhead(item) || item.reminderOffsetMin === undefined) return [];
   return momentsOf(item).map((moment) => {
-    const rings = addMinutes({ date: moment.date, time: moment.time ?? UNTIMED_DEADLINE_AT }, -item.reminderOffsetMin);
+    const rings = ringsAt(moment, item.reminderOffsetMin);
     return {
       id: `${item.id} ${momentKey(rings)}`,
       at: instantOf(rings),

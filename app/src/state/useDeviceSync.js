@@ -1,2 +1,27 @@
-// PLACEHOLDER
-export const useDeviceSync = () => {};
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { onReminderTap } from '../services/device/controls';
+import { followChange, refreshDevice } from '../services/device/refresh';
+import { onForeground } from '../services/foreground';
+import { deviceStore } from '../services/store/deviceStore';
+
+const DETAILS = { meeting: 'MeetingDetail', deadline: 'DeadlineDetail' };
+
+/** Keeps the device in step while the app is open. A return to the foreground also catches a new zone or permission. */
+export const useDeviceSync = () => {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    const started = deviceStore().then((store) => {
+      refreshDevice(store);
+      return [
+        store.subscribe((change) => followChange(store, change)),
+        onForeground(() => refreshDevice(store)),
+        onReminderTap(({ entity, id }) => navigation.navigate('AgendaTab', { screen: DETAILS[entity], params: { id }, initial: false })),
+      ];
+    });
+    return () => {
+      started.then((stops) => stops.forEach((stop) => stop()));
+    };
+  }, [navigation]);
+};

@@ -1,4 +1,30 @@
-// PLACEHOLDER
-const LinkDeviceContact = () => null;
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { ON_PHONE, requestContactsAccess, unlinkContact, useIsLinked } from '../../state/device';
+import { useToast } from '../../state/feedback';
+import { useGo } from '../../state/navigation';
+import { useSetting } from '../../state/settings';
+
+/** Links `contact` to a card of the address book. Without one it imports a new contact, into the case `caseId` if given. */
+const LinkDeviceContact = ({ contact, caseId }) => {
+  const go = useGo();
+  const toast = useToast();
+  const linked = useIsLinked(contact?.id ?? '');
+  const [sync] = useSetting('contactsSync');
+
+  const choose = async () => {
+    if (!ON_PHONE) return toast('This needs the phone app: a browser cannot reach your address book.');
+    await requestContactsAccess();
+    go.open('DeviceContacts', { contactId: contact?.id, caseId });
+  };
+
+  if (!linked) return <Button compact icon="link-variant" label="Link device contact" onPress={choose} />;
+  return (
+    <Notice
+      message={`Linked to your address book. ${sync?.on ? 'Changes go both ways.' : 'Turn on Contacts sync in Settings to keep the two in step.'}`}>
+      <Button compact label="Unlink" name="Unlink device contact" onPress={() => unlinkContact(contact.id)} />
+    </Notice>
+  );
+};
 
 export default LinkDeviceContact;

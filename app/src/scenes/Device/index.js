@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export default {};
+import DeviceContacts from './DeviceContacts';
+
+export default { DeviceContacts };

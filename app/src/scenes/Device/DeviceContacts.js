@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Empty from '../../components/Empty';
+import List from '../../components/List';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import { wordsOf } from '../../rules/text';
+import { linkCard, openSystemSettings, useAddressBook } from '../../state/device';
+import { useHandler } from '../../state/feedback';
+import { useGo } from '../../state/navigation';
+
+const DeviceContacts = ({ route }) => {
+  const { contactId, caseId } = route.params ?? {};
+  const go = useGo();
+  const book = useAddressBook();
+  const [search, setSearch] = useState('');
+
+  const typed = wordsOf(search);
+  const people = book?.people.filter(({ words }) => typed.every((start) => words.some((word) => word.startsWith(start))));
+
+  const [link] = useHandler(async (card) => {
+    const id = await linkCard(card, { contactId, caseId });
+    if (contactId) go.back();
+    else go.replace('ContactDetail', { id });
+  });
+
+  const settingsButton = <Button compact label="Open system settings" onPress={openSystemSettings} />;
+  const limited = book?.access === 'limited' && (
+    <Notice message="Only the contacts that you shared with the planner are here.">{settingsButton}</Notice>
+  );
+  const empty = book?.access ? (
+    <Empty icon="account-search-outline" title="No one found" message="Try another name, or go back and add the contact by hand." />
+  ) : (
+    <Empty icon="account-lock-outline" title="No access to your contacts" message="Allow it in the system’s settings, then come back.">
+      {settingsButton}
+    </Empty>
+  );
+
+  return (
+    <Screen title="Address book" scroll={false} band={<SearchBox name="Search address book" value={search} onChange={setSearch} />}>
+      <List
+        data={people}
+        header={limited || undefined}
+        empty={empty}
+        renderRow={({ card, name, detail }) => <Row icon="account-outline" title={name} detail={detail} onPress={() => link(card)} />}
+      />
+    </Screen>
+  );
+};
+
+export default DeviceContacts;

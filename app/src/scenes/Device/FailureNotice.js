@@ -1,0 +1,17 @@
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { retryOnDevice } from '../../state/device';
+import { useSetting } from '../../state/settings';
+
+/** Shown from when the device job `name` fails until it next succeeds. */
+const FailureNotice = ({ name, message }) => {
+  const [setting] = useSetting(name);
+  if (!setting?.failure) return null;
+  return (
+    <Notice tone="danger" message={`${message} ${setting.failure}`}>
+      <Button compact label="Try again" onPress={() => retryOnDevice(name)} />
+    </Notice>
+  );
+};
+
+export default FailureNotice;

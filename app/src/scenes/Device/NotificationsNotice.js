@@ -1,0 +1,16 @@
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { useNotifications } from '../../state/device';
+import FailureNotice from './FailureNotice';
+
+const NotificationsNotice = ({ askFirstTime }) => {
+  const [allowed, turnOn] = useNotifications({ askFirstTime });
+  if (allowed !== false) return <FailureNotice name="notifications" message="Reminders could not be set." />;
+  return (
+    <Notice tone="warning" message="Notifications are off, so no reminder will come on this device.">
+      <Button compact label="Turn on notifications" onPress={turnOn} />
+    </Notice>
+  );
+};
+
+export default NotificationsNotice;

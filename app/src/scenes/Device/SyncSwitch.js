@@ -1,0 +1,33 @@
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Toggle from '../../components/Toggle';
+import { ON_PHONE, openSystemSettings, setSwitch } from '../../state/device';
+import { useHandler, useToast } from '../../state/feedback';
+import { useSetting } from '../../state/settings';
+import FailureNotice from './FailureNotice';
+
+/** `place` is what it needs access to, and `warning` what the user is told on switching it on. */
+const SyncSwitch = ({ name, label, hint, place, warning }) => {
+  const [setting] = useSetting(name);
+  const toast = useToast();
+  const [change] = useHandler(async (on) => {
+    if (await setSwitch(name, on)) toast(warning);
+  });
+
+  return (
+    <>
+      <Toggle label={label} hint={hint} value={setting?.on} disabled={!ON_PHONE} onChange={change} />
+      {setting?.reason === 'denied' && (
+        <Notice tone="warning" message={`${label} is off, because the planner has no access to your ${place}. Allow it, then turn this on again.`}>
+          <Button compact label="Open system settings" onPress={openSystemSettings} />
+        </Notice>
+      )}
+      {setting?.reason === 'deleted' && (
+        <Notice tone="warning" message={`${label} is off, because what it writes to was deleted twice. Turn it on to start again.`} />
+      )}
+      <FailureNotice name={name} message={`${label} is not up to date.`} />
+    </>
+  );
+};
+
+export default SyncSwitch;

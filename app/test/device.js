@@ -1,0 +1,90 @@
+// For tests of what the planner puts on the device.
+import { values as settings } from '@react-native-async-storage/async-storage';
+import { runInThisContext } from 'node:vm';
+import { Platform } from 'react-native';
+import { calendarApp } from 'react-native-calendar-events';
+import { contactsApp } from 'react-native-contacts';
+import { notificationCentre } from '@notifee/react-native';
+import { remindersApp } from '../__mocks__/PlannerReminders';
+import { mergeDocuments } from '../src/rules/document';
+import { followChange } from '../src/services/device/refresh';
+import { getRecord } from '../src/services/records';
+import { loadEntries, saveEntries, selectEntries } from '../src/services/store/entries';
+import { openTestStore } from './sqlite';
+
+export { calendarApp, contactsApp, notificationCentre, remindersApp };
+
+export const PLATFORMS = ['ios', 'android'];
+export const EVENTS = 'Planner – Hearings & Meetings';
+export const DEADLINES = 'Planner – Deadlines';
+
+// Jest gives each test file a copy of process.env, and only the real one moves the clock's zone.
+const { env } = runInThisContext('process');
+const homeZone = env.TZ;
+
+export const travelTo = (zone) => {
+  env.TZ = zone;
+};
+
+afterEach(() => {
+  if (homeZone) env.TZ = homeZone;
+  else delete env.TZ;
+  jest.restoreAllMocks();
+});
+
+export const setClock = (instant) => jest.spyOn(Date, 'now').mockReturnValue(Date.parse(instant));
+
+export const resetDeviceApps = () => [calendarApp, contactsApp, notificationCentre, remindersApp].forEach((app) => app.reset());
+
+/** A store with no screens, whose every write is followed onto the device before it resolves. */
+export const openPlanner = async () => {
+  const store = await openTestStore({ now: () => Date.now() });
+  let following;
+  store.subscribe((change) => {
+    following = Promise.all([following, followChange(store, change)]);
+  });
+  const followed = async (work) => {
+    const result = await work;
+    await following;
+    return result;
+  };
+  const write = (work) => followed(store.write(work));
+  return {
+    store,
+    write,
+    add: (entity, values, parentId) => write((draft) => draft.create(entity, values, { parentId })),
+    edit: (id, changes) => write(async (draft) => draft.update(await getRecord(draft, id), changes)),
+    remove: (id) => write((draft) => draft.remove(id)),
+    /** Takes in another store's records, as a sync does. */
+    receiveFrom: async (other) => {
+      const remote = await selectEntries(other, '');
+      const merging = store.transaction(async (tx) => {
+        for (const { id, entity, document } of remote) {
+          const [local] = await loadEntries(tx, [id]);
+          await saveEntries(tx, [local ? { ...local, document: mergeDocuments(document, local.document) } : { id, entity, document }]);
+        }
+      });
+      await followed(merging);
+    },
+    /** Makes `changes` on another device, and syncs them in after `meanwhile` has run here. */
+    async editElsewhere(id, changes, meanwhile = () => {}) {
+      const other = await openTestStore({ now: () => Date.now() });
+      const copies = (await selectEntries(store, '')).map((entry) => ({ id: entry.id, entity: entry.entity, document: entry.document }));
+      await other.transaction((tx) => saveEntries(tx, copies));
+      await other.write(async (draft) => draft.update(await getRecord(draft, id), changes));
+      await meanwhile();
+      await this.receiveFrom(other);
+    },
+  };
+};
+
+/** A new phone in London on the morning of 1 February 2027, with one case. */
+export const newPhone = async (platform) => {
+  Platform.OS = platform;
+  travelTo('Europe/London');
+  setClock('2027-02-01T08:00:00Z');
+  resetDeviceApps();
+  settings.clear();
+  const planner = await openPlanner();
+  return { ...planner, caseId: await planner.add('case', { title: 'Smith v. Roe', court: 'High Court' }) };
+};
