@@ -16,6 +16,7 @@ import Meetings from './Meetings';
 import Notes from './Notes';
 import Review from './Review';
 import Settings from './Settings';
+import Trash from './Trash';
 
 /** Every screen, by its route name. */
 export default {
@@ -37,4 +38,5 @@ export default {
   ...Notes,
   ...Review,
   ...Settings,
+  ...Trash,
 };

@@ -1,0 +1,58 @@
+import upperFirst from 'lodash/upperFirst';
+import Button from '../../components/Button';
+import Empty from '../../components/Empty';
+import { KINDS } from '../../components/kinds';
+import List from '../../components/List';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import { describeEntity } from '../../rules/entities';
+import { joinParts } from '../../rules/text';
+import { useToast } from '../../state/feedback';
+import { useFormats } from '../../state/locale';
+import { undeleteRecord, useLimit } from '../../state/records';
+import { useDeleted } from '../../state/trash';
+
+const titleOf = (record) => describeEntity(record.entity).title(record);
+
+const DeletedRow = ({ record, parent }) => {
+  const formats = useFormats();
+  const toast = useToast();
+  const label = upperFirst(describeEntity(record.entity).label);
+  const bringBack = async () => {
+    await undeleteRecord(record.id);
+    toast(`${label} brought back`);
+  };
+  return (
+    <Row
+      icon={KINDS[record.entity]?.icon}
+      title={titleOf(record) || label}
+      subtitle={joinParts(label, record.date && formats.moment(record), parent && titleOf(parent))}
+      detail={`Deleted ${formats.instant(record.deletedAt)}`}
+      footer={<Button compact icon="delete-restore" label="Bring back" name={`Bring back ${titleOf(record)}`} onPress={bringBack} />}
+    />
+  );
+};
+
+const RecentlyDeleted = () => {
+  const [limit, showMore] = useLimit(30);
+  const deleted = useDeleted(limit);
+  return (
+    <Screen title="Recently deleted" scroll={false}>
+      <List
+        data={deleted}
+        keyOf={({ record }) => record.id}
+        renderRow={(row) => <DeletedRow {...row} />}
+        onMore={deleted?.length === limit ? showMore : undefined}
+        empty={
+          <Empty
+            icon="delete-outline"
+            title="Nothing deleted"
+            message="Whatever you delete waits here for 90 days. A case comes back with all that went with it."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default RecentlyDeleted;

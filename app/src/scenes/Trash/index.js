@@ -1,0 +1,3 @@
+import RecentlyDeleted from './RecentlyDeleted';
+
+export default { RecentlyDeleted };

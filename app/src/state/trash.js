@@ -1,0 +1,4 @@
+import { listDeleted } from '../services/trash';
+import { queryHook } from './store';
+
+export const useDeleted = queryHook(listDeleted);

@@ -1,0 +1,47 @@
+const { test, expect } = require('./fixtures');
+const { auditScreen } = require('./steps/audit');
+const { openCase } = require('./steps/cases');
+const { button, goToTab, press, text } = require('./steps/common');
+
+const DAY = 24 * 60 * 60 * 1000;
+
+const seed = async (draft) => {
+  const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+  await draft.create('hearing', { date: '2031-03-09', purpose: 'Trial' }, { parentId });
+  await draft.create('contact', { name: 'Jane Witness', caseIds: [parentId] });
+  await draft.remove(await draft.create('deadline', { date: '2031-03-04', description: 'File reply' }, { parentId }));
+};
+
+const openTrash = async (page) => {
+  await goToTab(page, 'Settings');
+  await goToTab(page, 'Settings');
+  await press(page, 'Recently deleted');
+};
+
+test('a case comes back with what went with it, and what was deleted before is offered again', async ({ page, openPlanner }) => {
+  await openPlanner(page, { seed });
+  await openCase(page, 'Smith v. Roe');
+  await press(page, 'Delete case');
+  await press(page, 'Delete');
+  await press(page, 'Dismiss');
+  await goToTab(page, 'Contacts');
+  await expect(text(page, 'Jane Witness')).toBeVisible();
+
+  await openTrash(page);
+  await expect(page.getByRole('button', { name: 'Bring back' })).toHaveCount(1);
+  await auditScreen(page, 'recently-deleted');
+  await press(page, 'Bring back Smith v. Roe');
+  await expect(button(page, 'Bring back File reply')).toBeVisible();
+  await openCase(page, 'Smith v. Roe');
+  for (const section of ['Hearings (1)', 'Deadlines (0)', 'Contacts (1)']) await expect(button(page, section)).toBeVisible();
+});
+
+test('a deleted record is offered for 90 days', async ({ page, openPlanner }) => {
+  await openPlanner(page, { seed, now: Date.now() + 89 * DAY });
+  await openTrash(page);
+  await expect(button(page, 'Bring back File reply')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 91 * DAY);
+  await openTrash(page);
+  await expect(text(page, 'Nothing deleted')).toBeVisible();
+  await auditScreen(page, 'recently-deleted-empty');
+});
