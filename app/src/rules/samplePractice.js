@@ -1,0 +1,92 @@
+import { v5 as uuidFrom } from 'uuid';
+import { addDays } from './dates';
+
+const NAMESPACE = '6d0f7b52-6a41-4c0e-9d55-0f3a8f1c2b7e';
+
+const CASES = {
+  harlow: {
+    title: 'Harlow v. Brightwater Homes',
+    number: 'CV-1042',
+    court: 'County Court',
+    judge: 'Judge Okafor',
+    client: 'Miriam Harlow',
+    opposingParty: 'Brightwater Homes',
+  },
+  quill: {
+    title: 'Quill & Sons v. Northgate Freight',
+    number: 'COM-317',
+    court: 'Commercial Court',
+    judge: 'Judge Lindqvist',
+    client: 'Quill & Sons',
+    opposingParty: 'Northgate Freight',
+  },
+  duval: { title: 'Estate of Henri Duval', number: 'PR-88', court: 'Probate Court', client: 'Élise Duval' },
+};
+
+const CONTACTS = {
+  miriam: { name: 'Miriam Harlow', role: 'Client', phone: '+1 202 555 0142', email: 'miriam@example.com', of: 'harlow' },
+  tomas: { name: 'Tomas Reyes', role: 'Surveyor', phone: '+1 202 555 0177', email: 'tomas@example.com', of: 'harlow' },
+  elise: { name: 'Élise Duval', role: 'Executor', email: 'elise@example.com', of: 'duval' },
+};
+
+const idOf = (name) => uuidFrom(name, NAMESPACE);
+
+/** The sample's cases and contacts have fixed ids, by which it is found again. */
+export const sampleIds = () => Object.keys({ ...CASES, ...CONTACTS }).map(idOf);
+
+/** A made-up practice around `today`, as [entity, values, { id, parentId }], parents first. */
+export const samplePractice = (today, currency) => {
+  const on = (days) => addDays(today, days);
+  const within = (parent, entity, values, name) => [entity, values, { parentId: idOf(parent), id: name && idOf(name) }];
+  const [postponed, trial] = [idOf('postponed'), idOf('trial')];
+  return [
+    ...Object.entries(CASES).map(([name, values]) => ['case', values, { id: idOf(name) }]),
+    ...Object.entries(CONTACTS).map(([name, { of, ...values }]) => ['contact', { ...values, caseIds: [idOf(of)] }, { id: idOf(name) }]),
+    within(
+      'harlow',
+      'hearing',
+      { date: on(-21), time: '10:00', room: 'Room 4', purpose: 'Directions', state: 'postponed', postponeReason: 'Judge ill' },
+      'postponed'
+    ),
+    within('harlow', 'hearing', { date: today, time: '09:30', room: 'Room 4', purpose: 'Directions', previousId: postponed }, 'directions'),
+    within('directions', 'note', { parentType: 'hearing', text: 'Ask for a joint inspection of the roof.' }),
+    within('harlow', 'meeting', {
+      subject: 'Site report',
+      date: today,
+      time: '15:00',
+      durationMin: 45,
+      place: 'Chambers',
+      attendeeIds: [idOf('miriam'), idOf('tomas')],
+    }),
+    within('harlow', 'ledgerEntry', { date: on(-30), type: 'income', amountMinor: 150000, currency, category: 'Fees', description: 'Retainer' }),
+    within('harlow', 'ledgerEntry', {
+      date: on(-28),
+      type: 'expense',
+      amountMinor: 20000,
+      currency,
+      category: 'Court fees',
+      description: 'Filing fee',
+    }),
+    within('quill', 'hearing', {
+      date: on(-45),
+      time: '11:00',
+      room: 'Room 12',
+      purpose: 'Case management',
+      state: 'held',
+      outcome: 'Trial date fixed',
+    }),
+    within('quill', 'hearing', { date: today, time: '11:30', room: 'Room 12', purpose: 'Disclosure application' }),
+    within('quill', 'hearing', { date: on(24), time: '10:00', room: 'Room 12', purpose: 'Trial' }, 'trial'),
+    within('quill', 'deadline', { date: on(10), description: 'Serve witness statements', tiedHearingId: trial, tiedDays: -14 }),
+    within('duval', 'deadline', { date: on(-1), description: 'File the inventory' }),
+    within('duval', 'meeting', {
+      subject: 'Sign the accounts',
+      date: on(2),
+      time: '10:00',
+      durationMin: 60,
+      place: 'Chambers',
+      attendeeIds: [idOf('elise')],
+    }),
+    within('duval', 'note', { parentType: 'case', text: 'The valuation of the cottage is still to come.' }),
+  ];
+};
