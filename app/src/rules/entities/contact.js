@@ -1,5 +1,6 @@
-import { fold } from '../text';
+import { fold, squash } from '../text';
 import { email, ids, requiredText, text } from './fields';
+import { phrasesOf } from './phrases';
 
 export default {
   label: 'contact',
@@ -8,6 +9,7 @@ export default {
   title: (record) => record.name,
   status: () => 'listed',
   sortKey: (record) => fold(record.name),
-  searchText: (record) => [record.name, record.role, record.phone, record.email].join(' '),
+  searchText: (record) => [record.name, record.role, record.phone, squash(record.phone), record.email].join(' '),
   lookups: (record) => record.caseIds.map((caseId) => ['contactOf', caseId]),
+  tallies: (record) => phrasesOf(record, 'role'),
 };

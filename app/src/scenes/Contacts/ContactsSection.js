@@ -1,4 +1,51 @@
-// PLACEHOLDER
-const ContactsSection = () => null;
+import { useState } from 'react';
+import Button from '../../components/Button';
+import SearchPopup from '../../components/SearchPopup';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import { joinParts } from '../../rules/text';
+import { linkContact, useCaseContacts, useContactList } from '../../state/contacts';
+import { useGo } from '../../state/navigation';
+import { useLimit } from '../../state/records';
+import LinkDeviceContact from '../Device/LinkDeviceContact';
+import ContactRow from './ContactRow';
+
+const ContactsSection = ({ legalCase: { id: caseId, status } }) => {
+  const go = useGo();
+  const contacts = useCaseContacts(caseId);
+  const [limit, showMore] = useLimit(5, 25);
+  const [choosing, setChoosing] = useState(false);
+  const isActive = status === 'active';
+
+  const useOptions = (search) =>
+    useContactList(search)
+      .results?.filter(({ caseIds }) => !caseIds.includes(caseId))
+      .map((contact) => ({ key: contact.id, value: contact, title: contact.name, detail: joinParts(contact.role, contact.phone ?? contact.email) }));
+
+  return (
+    <Section label="Contacts" count={contacts?.length} add={isActive && { name: 'Add contact', onPress: () => go.open('ContactForm', { caseId }) }}>
+      {contacts?.slice(0, limit).map((contact) => (
+        <ContactRow key={contact.id} contact={contact} />
+      ))}
+      {contacts?.length > limit && <Button kind="plain" label="Show more contacts" onPress={showMore} />}
+      {isActive && (
+        <Stack row>
+          <Button compact icon="account-search-outline" label="Link a contact" onPress={() => setChoosing(true)} />
+          <LinkDeviceContact caseId={caseId} />
+        </Stack>
+      )}
+      {choosing && (
+        <SearchPopup
+          title="Link a contact"
+          searchName="Search your contacts"
+          useOptions={useOptions}
+          none="No other contact found."
+          onChoose={(contact) => linkContact(contact, caseId)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Section>
+  );
+};
 
 export default ContactsSection;

@@ -1,4 +1,5 @@
-// PLACEHOLDER
-import Screen from '../../components/Screen';
+import ContactDetail from './ContactDetail';
+import ContactForm from './ContactForm';
+import Contacts from './Contacts';
 
-export default { Contacts: () => <Screen title="Contacts" /> };
+export default { Contacts, ContactDetail, ContactForm };

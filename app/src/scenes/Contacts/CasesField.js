@@ -1,0 +1,51 @@
+import without from 'lodash/without';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import Button from '../../components/Button';
+import Field from '../../components/form/Field';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import SearchPopup from '../../components/SearchPopup';
+import { joinParts } from '../../rules/text';
+import { useCaseList } from '../../state/cases';
+import LinkedCases from './LinkedCases';
+
+/** The contact form's links to cases. Those to archived cases are shown, and cannot be changed. */
+const CasesField = () => {
+  const { field, fieldState } = useController({ name: 'caseIds' });
+  const [choosing, setChoosing] = useState(false);
+  const caseIds = field.value;
+
+  const useOptions = (search) =>
+    useCaseList('active', search)
+      .results?.map(({ legalCase }) => legalCase)
+      .filter(({ id, status }) => status === 'active' && !caseIds.includes(id))
+      .map(({ id, title, number, court }) => ({ key: id, value: id, title, detail: joinParts(number, court) }));
+
+  const renderLink = ({ id, title, number, status }) => (
+    <Row
+      title={title}
+      detail={joinParts(number, status === 'archived' && 'Archived, so this link stays')}
+      trailing={status === 'active' && <IconButton icon="close" name={`Unlink ${title}`} onPress={() => field.onChange(without(caseIds, id))} />}
+    />
+  );
+
+  return (
+    <Field label="Cases" error={fieldState.error}>
+      <LinkedCases caseIds={caseIds} renderRow={renderLink} />
+      <Button icon="briefcase-plus-outline" label="Link a case" onPress={() => setChoosing(true)} />
+      {choosing && (
+        <SearchPopup
+          title="Link a case"
+          searchName="Search active cases"
+          useOptions={useOptions}
+          none="No active case to link."
+          onChoose={(id) => field.onChange([...caseIds, id])}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Field>
+  );
+};
+
+export default CasesField;

@@ -1,0 +1,32 @@
+import CaseLink from '../../components/CaseLink';
+import DeleteButton from '../../components/DeleteButton';
+import EditButton from '../../components/EditButton';
+import Facts from '../../components/Facts';
+import Loaded from '../../components/Loaded';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { useRecord } from '../../state/records';
+import LinkDeviceContact from '../Device/LinkDeviceContact';
+import LinkedCases from './LinkedCases';
+import ReachButtons from './ReachButtons';
+
+const LEAVES_ITS_CASES = 'It leaves every case that it is linked to, archived ones too. It can be brought back for 90 days.';
+
+const ContactDetail = ({ route }) => (
+  <Loaded record={useRecord(route.params.id)}>
+    {(contact) => (
+      <Screen title="Contact" actions={<EditButton form="ContactForm" record={contact} />}>
+        <Row tone="accent" icon="account-outline" title={contact.name} subtitle={contact.role} trailing={<ReachButtons contact={contact} />} />
+        <Facts facts={{ Phone: contact.phone, 'E-mail': contact.email, Address: contact.address }} />
+        <Section label="Cases">
+          <LinkedCases caseIds={contact.caseIds} renderRow={(legalCase) => <CaseLink legalCase={legalCase} />} />
+        </Section>
+        <LinkDeviceContact contact={contact} />
+        <DeleteButton record={contact} warning={contact.caseIds.length > 0 && LEAVES_ITS_CASES} />
+      </Screen>
+    )}
+  </Loaded>
+);
+
+export default ContactDetail;

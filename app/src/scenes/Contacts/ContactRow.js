@@ -1,0 +1,18 @@
+import Row from '../../components/Row';
+import { useGo } from '../../state/navigation';
+import ReachButtons from './ReachButtons';
+
+const ContactRow = ({ contact }) => {
+  const go = useGo();
+  return (
+    <Row
+      title={contact.name}
+      subtitle={contact.role}
+      detail={contact.phone ?? contact.email}
+      trailing={<ReachButtons contact={contact} />}
+      onPress={() => go.open('ContactDetail', { id: contact.id })}
+    />
+  );
+};
+
+export default ContactRow;

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import Empty from '../../components/Empty';
+import List from '../../components/List';
+import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import { useContactList } from '../../state/contacts';
+import { useGo } from '../../state/navigation';
+import LinkDeviceContact from '../Device/LinkDeviceContact';
+import SyncDot from '../Sync/SyncDot';
+import ContactRow from './ContactRow';
+
+const NoContacts = ({ typed }) =>
+  typed ? (
+    <Empty icon="magnify" title="No contact found" message="Search reads names, roles, phone numbers and e-mail addresses." />
+  ) : (
+    <Empty icon="account-outline" title="No contacts yet" message="Add clients, counsel and witnesses with the + button, or from a case." />
+  );
+
+const Contacts = () => {
+  const go = useGo();
+  const [search, setSearch] = useState('');
+  const { results, typed, showMore } = useContactList(search);
+  return (
+    <Screen
+      title="Contacts"
+      actions={<SyncDot />}
+      band={<SearchBox name="Search contacts" value={search} onChange={setSearch} />}
+      add={{ name: 'Add contact', onPress: () => go.open('ContactForm') }}
+      scroll={false}>
+      <List
+        data={results}
+        startOver={typed}
+        header={typed ? undefined : <LinkDeviceContact />}
+        renderRow={(contact) => <ContactRow contact={contact} />}
+        onMore={showMore}
+        empty={<NoContacts typed={typed} />}
+      />
+    </Screen>
+  );
+};
+
+export default Contacts;

@@ -1,0 +1,39 @@
+// The money totals of all active and of all archived cases. They hang on two records, an entry and its case, so neither
+// entity's own `tallies` can give them.
+import { IN_LIST } from './sql';
+
+const ifLive = (record) => (record?.deletedAt ? undefined : record);
+
+/** Tally rows that move what each case's ledger holds so far, when the case is archived, deleted, brought back or first arrives. */
+const moveLedgers = async (tx, cases) => {
+  const moved = [...cases].filter(([, { from, to }]) => from !== to).map(([id]) => id);
+  if (!moved.length) return [];
+  const sums = await tx.all(`SELECT * FROM tallies WHERE kind IN ('income', 'expense') AND scope ${IN_LIST}`, [JSON.stringify(moved)]);
+  return sums.flatMap(({ kind, scope, name, total }) => [
+    [kind, cases.get(scope).from, name, -total],
+    [kind, cases.get(scope).to, name, total],
+  ]);
+};
+
+const countEntries = async (tx, cases, amounts) => {
+  if (!amounts.length) return [];
+  const caseIds = [...new Set(amounts.map(({ entry }) => entry.caseId))];
+  const stored = await tx.all(`SELECT id, status FROM live WHERE id ${IN_LIST}`, [JSON.stringify(caseIds)]);
+  const statuses = new Map([...stored.map(({ id, status }) => [id, status]), ...[...cases].map(([id, { to }]) => [id, to])]);
+  return amounts.map(({ entry, sign }) => [entry.type, statuses.get(entry.caseId), entry.currency, sign * entry.amountMinor]);
+};
+
+/** The [kind, scope, name, amount] rows that `changes` add. Call it before their other tallies are written. */
+export const accountTallies = async (tx, changes) => {
+  const cases = new Map();
+  const amounts = [];
+  for (const { entry, record } of changes) {
+    const [before, after] = [ifLive(entry.stored), ifLive(record)];
+    if (entry.entity === 'case') cases.set(entry.id, { from: before?.status, to: after?.status });
+    if (entry.entity !== 'ledgerEntry') continue;
+    if (before) amounts.push({ entry: before, sign: -1 });
+    if (after) amounts.push({ entry: after, sign: 1 });
+  }
+  // Money whose case is deleted, or has not arrived yet, is in no total.
+  return [...(await moveLedgers(tx, cases)), ...(await countEntries(tx, cases, amounts))].filter(([, status]) => status);
+};
