@@ -21,7 +21,7 @@ const syncRoutes = ({ db, now, limits }) => {
 
   const storeRows = async (tx, user, rows) => {
     if (!rows.size) return { head: user.head, accepted: [] };
-    const replaced = await records.findStored(tx, user.id, [...rows.keys()]);
+    const replaced = await records.findStored(tx, user.id, [...rows.values()]);
     const stale = replaced.filter((stored) => stored.version !== rows.get(stored.recordId).payload.baseVersion);
     if (stale.length) {
       throw new Refusal('stale', { data: { ...stateOf(user), stale: stale.map((row) => ({ recordId: row.recordId, version: row.version })) } });
@@ -43,7 +43,7 @@ const syncRoutes = ({ db, now, limits }) => {
     }
 
     const head = stored.at(-1).version;
-    await records.store(tx, user.id, stored);
+    await records.store(tx, user.id, stored, { allNew: !replaced.length });
     await users.issueHead(tx, { id: user.id, head, recordBytes });
     return { head, accepted: stored.map((row) => ({ seq: rows.get(row.recordId).seq, recordId: row.recordId, version: row.version })) };
   };

@@ -12,8 +12,15 @@ const dialect = {
   forUpdate: 'FOR UPDATE',
   lockSchema: (tx) => tx.run(`SELECT pg_advisory_xact_lock(${SCHEMA_LOCK})`),
   skipCompression: (tx, table, column) => tx.run(`ALTER TABLE ${table} ALTER COLUMN ${column} SET STORAGE EXTERNAL`),
-  tableFromJson: (parameter, columns) =>
-    `json_to_recordset(${parameter}) AS given (${Object.entries(columns).map(([name, type]) => `"${name}" ${type}`)})`,
+  // One text a column, split at commas, which no id, number or base64 holds. PostgreSQL reads that faster than JSON, and empty is null.
+  tableOf: (columns, rows) => {
+    const names = Object.keys(columns);
+    const arrays = names.map((name) => `CAST(string_to_array($${name}, ',', '') AS ${columns[name]}[])`);
+    return {
+      sql: `unnest(${arrays}) AS given (${names.map((name) => `"${name}"`)})`,
+      values: Object.fromEntries(names.map((name) => [name, rows.map((row) => row[name]).join(',')])),
+    };
+  },
 };
 
 const openPostgres = async (url) => {

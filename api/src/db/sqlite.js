@@ -10,11 +10,13 @@ const dialect = {
   forUpdate: '',
   lockSchema: async () => {},
   skipCompression: async () => {},
-  tableFromJson: (parameter, columns) =>
-    `(SELECT ${Object.keys(columns).map((name) => `value ->> '${name}' AS "${name}"`)} FROM json_each(${parameter})) AS given`,
+  tableOf: (columns, rows) => ({
+    sql: `(SELECT ${Object.keys(columns).map((name) => `value ->> '${name}' AS "${name}"`)} FROM json_each($rows)) AS given`,
+    values: { rows: JSON.stringify(rows, Object.keys(columns)) },
+  }),
 };
 
-const PRAGMAS = ['busy_timeout = 30000', 'journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'cache_size = -32000'];
+const PRAGMAS = ['busy_timeout = 30000', 'journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'cache_size = -32000', 'wal_autocheckpoint = 8000'];
 
 /**
  * One connection reads and one writes. Sequelize's own transactions would open a connection each, with a cold cache and none of the

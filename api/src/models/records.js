@@ -8,26 +8,31 @@ const EXPIRED = 'deleted_at IS NOT NULL AND deleted_at <= $cutoff';
 
 const sizeOf = (data) => data.length + ROW_OVERHEAD;
 
-/** `{ recordId, version, size }` for those of these records that are stored, by one index lookup each whatever the planner believes. */
-const findStored = async (tx, userId, recordIds) => {
-  const column = (name) => `(SELECT ${name} FROM records WHERE user_id = $userId AND record_id = given."recordId")`;
-  const given = tx.dialect.tableFromJson('$given', { recordId: 'text' });
-  const rows = await tx.all(
-    `SELECT "recordId", ${column('version')} AS version, ${column('size')} AS size FROM ${given} WHERE ${column('1')} IS NOT NULL`,
-    { userId, given: JSON.stringify(recordIds.map((recordId) => ({ recordId }))) }
-  );
-  return rows;
+/**
+ * `{ recordId, version, size }` for those of these records that are stored. Subqueries make it one index lookup a record: given a list
+ * or a join, PostgreSQL reads the whole account for as long as its statistics call the account small.
+ */
+const findStored = (tx, userId, rows) => {
+  const { sql, values } = tx.dialect.tableOf({ recordId: 'text' }, rows);
+  const stored = (column) => `(SELECT ${column} FROM records WHERE user_id = $userId AND record_id = given."recordId")`;
+  return tx.all(`SELECT "recordId", ${stored('version')} AS version, ${stored('size')} AS size FROM ${sql} WHERE ${stored('1')} = 1`, { ...values, userId });
 };
 
 // "WHERE true" tells SQLite's parser that ON CONFLICT is not a join's condition.
-const store = (tx, userId, rows) =>
-  tx.run(
+const OR_REPLACE = `WHERE true ON CONFLICT (user_id, record_id) DO UPDATE SET
+  entity = excluded.entity, version = excluded.version, deleted_at = excluded.deleted_at, size = excluded.size, data = excluded.data`;
+
+/** One statement for the batch. A plain insert is quicker, and is all that a first upload needs. */
+const store = (tx, userId, rows, { allNew }) => {
+  const { sql, values } = tx.dialect.tableOf(COLUMNS, rows);
+  return tx.run(
     `INSERT INTO records (user_id, record_id, entity, version, deleted_at, size, data)
-     SELECT $userId, "recordId", entity, version, "deletedAt", size, data FROM ${tx.dialect.tableFromJson('$rows', COLUMNS)} WHERE true
-     ON CONFLICT (user_id, record_id) DO UPDATE SET
-       entity = excluded.entity, version = excluded.version, deleted_at = excluded.deleted_at, size = excluded.size, data = excluded.data`,
-    { userId, rows: JSON.stringify(rows) }
+     SELECT $userId, "recordId", entity, version, "deletedAt", size, data FROM ${sql} ${allNew ? '' : OR_REPLACE}`,
+    { ...values, userId }
   );
+};
+
+const removeAll = (tx, userId) => tx.run('DELETE FROM records WHERE user_id = $userId', { userId });
 
 /**
  * The account's state and a page of its rows, in one statement so that they come from one snapshot. The page's end is found from the
@@ -70,4 +75,4 @@ const purgeTombstones = async (tx, user, cutoff) => {
   });
 };
 
-module.exports = { findStored, purgeTombstones, readPage, sizeOf, store, usersWithExpiredTombstones };
+module.exports = { findStored, purgeTombstones, readPage, removeAll, sizeOf, store, usersWithExpiredTombstones };

@@ -26,8 +26,9 @@ const schema = ({ uuid, key }) => [
   )`,
   'CREATE INDEX devices_by_user ON devices (user_id)',
 
+  // No foreign key: PostgreSQL would check it for each row of a push, which already holds the user's lock.
   `CREATE TABLE records (
-    user_id ${uuid} NOT NULL REFERENCES users ON DELETE CASCADE,
+    user_id ${uuid} NOT NULL,
     record_id ${key} NOT NULL,
     entity TEXT NOT NULL,
     version BIGINT NOT NULL,
