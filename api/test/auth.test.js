@@ -16,7 +16,13 @@ onEachDatabase((emptyPlace) => {
     const credentials = { ...newCredentials(), email: 'Zoé.Smith@Example.org', kdfVersion: 2 };
     const phone = await signUp(server.url, credentials);
     const session = dataOf(await anyone.post('/auth/signin', { ...credentials, email: '  ZOE\u0301.smith@example.ORG ' }));
-    expect(session).toEqual({ token: expect.any(String), userId: phone.userId, email: 'zoé.smith@example.org', kdfVersion: 2, wrappedKey: credentials.wrappedKey });
+    expect(session).toEqual({
+      token: expect.any(String),
+      userId: phone.userId,
+      email: 'zoé.smith@example.org',
+      kdfVersion: 2,
+      wrappedKey: credentials.wrappedKey,
+    });
     expect(session.token).not.toBe(phone.token);
   });
 

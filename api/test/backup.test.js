@@ -89,7 +89,11 @@ onEachDatabase((emptyPlace) => {
   });
 
   test('a bad id, part or summary is named', async () => {
-    const replies = [await phone.get('/backup/latest'), await phone.get(`/backup/${randomUUID()}?part=x`), await send(randomUUID(), 0, { summary: sealed(2e4) })];
+    const replies = [
+      await phone.get('/backup/latest'),
+      await phone.get(`/backup/${randomUUID()}?part=x`),
+      await send(randomUUID(), 0, { summary: sealed(2e4) }),
+    ];
     expect(replies.map(({ status, error }) => [status, error.split(':')[0]])).toEqual(['id', 'part', 'summary'].map((field) => [400, field]));
   });
 });

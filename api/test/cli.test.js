@@ -6,7 +6,8 @@ const { connect, dataOf, newCredentials } = require('./client');
 const { inspect, serve, serveApart, temporaryFolder } = require('./harness');
 const { CLI, isolated } = require('./process');
 
-const run = (args, env) => spawnSync(process.execPath, [CLI, ...args], { ...isolated({ PORT: 0, DATA_DIR: temporaryFolder(), ...env }), encoding: 'utf8', timeout: 60000 });
+const run = (args, env) =>
+  spawnSync(process.execPath, [CLI, ...args], { ...isolated({ PORT: 0, DATA_DIR: temporaryFolder(), ...env }), encoding: 'utf8', timeout: 60000 });
 
 const expectOneLine = ({ status, stdout, stderr }, line) => {
   expect({ status, stdout }).toEqual({ status: 1, stdout: '' });

@@ -39,7 +39,14 @@ const kept = (running) => {
 /** The API in this process, on a clock that moves only when the test sets `server.clock.time`. */
 const serve = async (place, { limits, ...options } = {}) => {
   const clock = { time: Date.UTC(2031, 2, 3) };
-  const server = await startServer({ ...place, port: 0, bcryptCost: 4, now: () => clock.time, ...options, limits: { attemptsPerAddress: 1e6, ...limits } });
+  const server = await startServer({
+    ...place,
+    port: 0,
+    bcryptCost: 4,
+    now: () => clock.time,
+    ...options,
+    limits: { attemptsPerAddress: 1e6, ...limits },
+  });
   return kept({ ...server, clock });
 };
 
@@ -66,6 +73,7 @@ const onEachDatabase = (suite) => {
   onPostgres(suite);
 };
 
-const onPostgres = (suite) => (TEST_DATABASE_URL ? describe : describe.skip)('on PostgreSQL (needs TEST_DATABASE_URL)', () => suite(emptyPlace.PostgreSQL));
+const onPostgres = (suite) =>
+  (TEST_DATABASE_URL ? describe : describe.skip)('on PostgreSQL (needs TEST_DATABASE_URL)', () => suite(emptyPlace.PostgreSQL));
 
 module.exports = { DAY, MINUTE, inspect, onEachDatabase, onPostgres, serve, serveApart, temporaryFolder };

@@ -24,7 +24,11 @@ test.each([
 ])('%s is served compressed as %s, with %s', async (route, type, caching) => {
   const response = await fetch(server.url + route, { headers: { 'accept-encoding': 'gzip' } });
   await response.text();
-  expect(Object.fromEntries(response.headers)).toMatchObject({ 'content-type': expect.stringContaining(type), 'cache-control': caching, 'content-encoding': 'gzip' });
+  expect(Object.fromEntries(response.headers)).toMatchObject({
+    'content-type': expect.stringContaining(type),
+    'cache-control': caching,
+    'content-encoding': 'gzip',
+  });
 });
 
 test('the page may run WebAssembly but no inline script, and works over plain HTTP', async () => {
@@ -46,7 +50,10 @@ test('a page on another origin may call the API, unless the operator lists the o
     const headers = { origin, 'access-control-request-method': 'DELETE', 'access-control-request-headers': 'authorization' };
     return Object.fromEntries((await fetch(`${url}/account`, { method: 'OPTIONS', headers })).headers);
   };
-  expect(await preflight(server, 'https://a.example')).toMatchObject({ 'access-control-allow-origin': '*', 'access-control-allow-headers': 'authorization' });
+  expect(await preflight(server, 'https://a.example')).toMatchObject({
+    'access-control-allow-origin': '*',
+    'access-control-allow-headers': 'authorization',
+  });
   expect((await connect(server.url).pull()).headers.get('access-control-allow-origin')).toBe('*');
 
   const strict = await serve({ dataDir: temporaryFolder() }, { allowedOrigins: ['https://a.example'] });

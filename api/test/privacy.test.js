@@ -3,7 +3,10 @@ const { connect, dataOf, newRow, newRows, sealed, signIn, signUp } = require('./
 const { inspect, onEachDatabase, serve } = require('./harness');
 
 const GUARDED_ROUTES = [
-  ...['/auth/signout', '/auth/password', '/auth/recovery/renew', '/sync/push', '/backup', `/backup/${randomUUID()}/checked`].map((route) => ['post', route]),
+  ...['/auth/signout', '/auth/password', '/auth/recovery/renew', '/sync/push', '/backup', `/backup/${randomUUID()}/checked`].map((route) => [
+    'post',
+    route,
+  ]),
   ...['/devices', '/sync/pull', '/backup', `/backup/${randomUUID()}`].map((route) => ['get', route]),
   ...['/account', `/devices/${randomUUID()}`].map((route) => ['delete', route]),
 ];

@@ -29,7 +29,11 @@ const stallWritesTo = async (place, table, event) => {
   await run('CREATE VIEW endless AS WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers) SELECT n FROM numbers');
   await run(`CREATE TRIGGER stall AFTER ${event} ON ${table} BEGIN SELECT MAX(n) FROM endless; END`);
   await db.write((tx) => tx.run('PRAGMA busy_timeout = 100'));
-  const isLocked = () => run('SELECT 1').then(() => false, () => true);
+  const isLocked = () =>
+    run('SELECT 1').then(
+      () => false,
+      () => true
+    );
   return { reached: () => waitUntil(async () => (await isLocked()) && isLocked()), release: () => run('DROP TRIGGER stall') };
 };
 
@@ -111,7 +115,12 @@ onEachDatabase((emptyPlace) => {
     const request = http.request(`${server.url}/sync/push`, { method: 'POST', headers });
     await once(request, 'continue');
     const exitCode = server.close();
-    await waitUntil(() => device.get('/health').then(() => false, () => true));
+    await waitUntil(() =>
+      device.get('/health').then(
+        () => false,
+        () => true
+      )
+    );
     const [response] = await once(request.end(JSON.stringify({ rows: newRows(3) })), 'response');
     expect(response.resume().statusCode).toBe(200);
     expect(await exitCode).toBe(0);

@@ -7,7 +7,8 @@ const putBack = (db, copy) =>
   db.write(async (tx) => {
     for (const table of Object.keys(copy)) await tx.run(`DELETE FROM ${table}`);
     for (const table of ['users', 'devices', 'records', 'heads']) {
-      for (const row of copy[table]) await tx.run(`INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.keys(row).map((name) => `$${name}`)})`, row);
+      for (const row of copy[table])
+        await tx.run(`INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.keys(row).map((name) => `$${name}`)})`, row);
     }
   });
 

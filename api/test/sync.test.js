@@ -120,7 +120,8 @@ onEachDatabase((emptyPlace) => {
     const device = await signUp(small.url);
     dataOf(await device.push([...newRows(4, 3000), ...newRows(2, 30000)]));
     const lengths = [];
-    for (let page = { more: true, serverTime: 0 }; page.more; lengths.push(page.rows.length)) page = dataOf(await device.pull({ since: page.serverTime }));
+    for (let page = { more: true, serverTime: 0 }; page.more; lengths.push(page.rows.length))
+      page = dataOf(await device.pull({ since: page.serverTime }));
     expect(lengths).toEqual([3, 2, 1]);
   });
 

@@ -16,7 +16,14 @@ const dialect = {
   }),
 };
 
-const PRAGMAS = ['busy_timeout = 30000', 'journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'cache_size = -32000', 'wal_autocheckpoint = 8000'];
+const PRAGMAS = [
+  'busy_timeout = 30000',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  'cache_size = -32000',
+  'wal_autocheckpoint = 8000',
+];
 
 /**
  * One connection reads and one writes. Sequelize's own transactions would open a connection each, with a cold cache and none of the
@@ -25,8 +32,9 @@ const PRAGMAS = ['busy_timeout = 30000', 'journal_mode = WAL', 'synchronous = FU
 const openSqlite = async (dataDir) => {
   const storage = path.join(dataDir, 'planner.sqlite');
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // Sequelize waits for ever on a file that it could not open. Appending nothing finds that out, and makes a new file private.
-  if (fs.existsSync(storage)) fs.accessSync(storage, fs.constants.R_OK | fs.constants.W_OK);
+  // Sequelize waits for ever on a file that it could not open, so that is tried first. The file is not opened here if it exists:
+  // closing it would drop the locks that this process holds on it.
+  if (fs.existsSync(storage)) for (const mode of [fs.constants.R_OK, fs.constants.W_OK]) fs.accessSync(storage, mode);
   else fs.appendFileSync(storage, '', { mode: 0o600 });
 
   const connections = [0, 1].map(() => new Sequelize({ dialect: 'sqlite', dialectModule, storage, logging: false }));

@@ -15,7 +15,10 @@ const sizeOf = (data) => data.length + ROW_OVERHEAD;
 const findStored = (tx, userId, rows) => {
   const { sql, values } = tx.dialect.tableOf({ recordId: 'text' }, rows);
   const stored = (column) => `(SELECT ${column} FROM records WHERE user_id = $userId AND record_id = given."recordId")`;
-  return tx.all(`SELECT "recordId", ${stored('version')} AS version, ${stored('size')} AS size FROM ${sql} WHERE ${stored('1')} = 1`, { ...values, userId });
+  return tx.all(`SELECT "recordId", ${stored('version')} AS version, ${stored('size')} AS size FROM ${sql} WHERE ${stored('1')} = 1`, {
+    ...values,
+    userId,
+  });
 };
 
 // "WHERE true" tells SQLite's parser that ON CONFLICT is not a join's condition.

@@ -1,0 +1,38 @@
+// The fixtures are databases as a release left them, with what its API answered then. Add one for each release; never remake one.
+const fs = require('node:fs');
+const path = require('node:path');
+const { Client } = require('pg');
+const { connect, dataOf, newRow, signIn } = require('./client');
+const released = require('./fixtures/release-1.json');
+const { onEachDatabase, serve } = require('./harness');
+
+const fixture = (name) => path.join(__dirname, 'fixtures', name);
+
+const load = async ({ dataDir, databaseUrl }) => {
+  if (dataDir) {
+    fs.copyFileSync(fixture('release-1.sqlite'), path.join(dataDir, 'planner.sqlite'));
+    return released.sqlite;
+  }
+  const client = new Client(databaseUrl);
+  await client.connect();
+  await client.query(fs.readFileSync(fixture('release-1.sql'), 'utf8')).finally(() => client.end());
+  return released.postgres;
+};
+
+onEachDatabase((emptyPlace) => {
+  test('the database of release 1 opens, with its account, tokens, records and backups', async () => {
+    const place = await emptyPlace();
+    const { credentials, token, position, rows, backups, parts } = await load(place);
+    const { url } = await serve(place);
+
+    const phone = connect(url, token);
+    expect(dataOf(await phone.pull(position))).toMatchObject({ epoch: position.epoch, rows });
+    expect(dataOf(await phone.get('/backup'))).toEqual(backups);
+    expect(dataOf(await phone.get(`/backup/${backups[0].id}?part=1`)).data).toBe(parts[1]);
+    expect(dataOf(await phone.post('/auth/recovery/start', credentials)).recoveryWrappedKey).toBe(credentials.recoveryWrappedKey);
+
+    const tablet = await signIn(url, credentials);
+    const edit = newRow({ recordId: rows[0].recordId, baseVersion: rows[0].version });
+    expect(dataOf(await tablet.push([edit], position)).head).toBeGreaterThan(rows.at(-1).version);
+  });
+});
