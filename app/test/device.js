@@ -1,6 +1,5 @@
 // For tests of what the planner puts on the device.
 import { values as settings } from '@react-native-async-storage/async-storage';
-import { runInThisContext } from 'node:vm';
 import { Platform } from 'react-native';
 import { calendarApp } from 'react-native-calendar-events';
 import { contactsApp } from 'react-native-contacts';
@@ -11,26 +10,15 @@ import { followChange } from '../src/services/device/refresh';
 import { getRecord } from '../src/services/records';
 import { loadEntries, saveEntries, selectEntries } from '../src/services/store/entries';
 import { openTestStore } from './sqlite';
+import { travelTo } from './travel';
 
-export { calendarApp, contactsApp, notificationCentre, remindersApp };
+export { calendarApp, contactsApp, notificationCentre, remindersApp, travelTo };
 
 export const PLATFORMS = ['ios', 'android'];
 export const EVENTS = 'Planner – Hearings & Meetings';
 export const DEADLINES = 'Planner – Deadlines';
 
-// Jest gives each test file a copy of process.env, and only the real one moves the clock's zone.
-const { env } = runInThisContext('process');
-const homeZone = env.TZ;
-
-export const travelTo = (zone) => {
-  env.TZ = zone;
-};
-
-afterEach(() => {
-  if (homeZone) env.TZ = homeZone;
-  else delete env.TZ;
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 export const setClock = (instant) => jest.spyOn(Date, 'now').mockReturnValue(Date.parse(instant));
 
