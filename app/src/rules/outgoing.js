@@ -1,0 +1,27 @@
+// What leaves the planner for another app. Users' text must stay text in a mail header or a path.
+import deburr from 'lodash/deburr';
+import { email } from './entities/fields';
+import { Refusal } from './refusal';
+
+const LONGEST_FILE_NAME = 60;
+
+export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
+/** A name that is safe in a path, a URL and a mail header. Its end is kept, for the extension. */
+export const plainFileName = (name) =>
+  deburr(name)
+    .replace(/[^\w.-]+/g, '-')
+    .slice(-LONGEST_FILE_NAME)
+    .replace(/^[.-]*(?=\.\w+$)/, 'file')
+    .replace(/^[.-]+/, '');
+
+export const addressFault = (addresses) => {
+  const wrong = addresses.find((address) => !email.safeParse(address).data);
+  return wrong === undefined ? undefined : `“${oneLine(wrong)}” is not an e-mail address. Enter one like name@example.com.`;
+};
+
+export const checkMail = ({ to = [], subject, attachments = [], ...bodies }) => {
+  const fault = addressFault(to);
+  if (fault) throw new Refusal(fault);
+  return { ...bodies, to: to.map(oneLine), subject: oneLine(subject), attachments };
+};

@@ -1,0 +1,14 @@
+export { printHtml as sharePdf } from './print';
+
+export const SHARE_PDF_HINT = 'In the print dialog, choose “Save as PDF”.';
+
+export const shareText = async ({ title, text }) => {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return { copied: true };
+  }
+  await navigator.share({ title, text }).catch((error) => {
+    if (error.name !== 'AbortError') throw error;
+  });
+  return { copied: false };
+};
