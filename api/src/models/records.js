@@ -3,7 +3,8 @@ const { STATE } = require('./users');
 // What a row costs beside its data, in keys and indexes. It counts towards the account's storage and a page's size.
 const ROW_OVERHEAD = 150;
 const COLUMNS = { recordId: 'text', entity: 'text', version: 'bigint', deletedAt: 'bigint', size: 'integer', data: 'text' };
-const AFTER_CURSOR = 'user_id = $userId AND version > 0 AND version > $since';
+// The condition on size is that of the index records_by_version.
+const AFTER_CURSOR = 'user_id = $userId AND version > $since AND size > 0';
 const EXPIRED = 'deleted_at IS NOT NULL AND deleted_at <= $cutoff';
 
 const sizeOf = (data) => data.length + ROW_OVERHEAD;
@@ -35,7 +36,8 @@ const store = (tx, userId, rows, { allNew }) => {
   );
 };
 
-const removeAll = (tx, userId) => tx.run('DELETE FROM records WHERE user_id = $userId', { userId });
+// In version order, which is how the rows lie on disk.
+const removeAll = (tx, userId) => tx.run(`DELETE FROM records WHERE ${AFTER_CURSOR}`, { userId, since: 0 });
 
 /**
  * The account's state and a page of its rows, in one statement so that they come from one snapshot. The page's end is found from the

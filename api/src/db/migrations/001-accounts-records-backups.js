@@ -37,9 +37,9 @@ const schema = ({ uuid, key }) => [
     data TEXT NOT NULL,
     PRIMARY KEY (user_id, record_id)
   )`,
-  // Every version is above 0. The condition keeps this index for pulls: with no statistics yet on a new account, PostgreSQL could
+  // Every size is above 0. The condition keeps this index for pulls: with no statistics yet on a new account, PostgreSQL could
   // pick it to look up one record, and read the whole account for each.
-  'CREATE INDEX records_by_version ON records (user_id, version, size) WHERE version > 0',
+  'CREATE INDEX records_by_version ON records (user_id, version, size) WHERE size > 0',
   'CREATE INDEX tombstones ON records (user_id, deleted_at) WHERE deleted_at IS NOT NULL',
 
   `CREATE TABLE heads (
