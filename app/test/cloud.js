@@ -23,19 +23,18 @@ export const createTestAccount = async (server) => {
   return { signIn };
 };
 
-/** A device with a session. `file` and `now` are those of `openTestStore`. */
-export const openDevice = async (session, { file, now } = {}) => {
-  const store = await openTestStore({ file, now });
-  return {
-    store,
-    session,
-    sync: (options) => runSync(store, session, options),
-    get: (id) => getRecord(store, id),
-    add: (entity, values, options) => store.write((draft) => draft.create(entity, values, options)),
-    edit: (id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes)),
-    remove: (id) => store.write((draft) => draft.remove(id)),
-  };
-};
+export const deviceOn = (store, session) => ({
+  store,
+  session,
+  sync: (options) => runSync(store, session, options),
+  get: (id) => getRecord(store, id),
+  add: (entity, values, options) => store.write((draft) => draft.create(entity, values, options)),
+  edit: (id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes)),
+  remove: (id) => store.write((draft) => draft.remove(id)),
+});
+
+/** A device with a store of its own. `file` and `now` are those of `openTestStore`. */
+export const openDevice = async (session, { file, now } = {}) => deviceOn(await openTestStore({ file, now }), session);
 
 /** Syncs the devices in turn, twice over, after which they agree. */
 export const syncAll = async (...devices) => {

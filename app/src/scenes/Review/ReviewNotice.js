@@ -1,4 +1,47 @@
-// PLACEHOLDER
-const ReviewNotice = () => null;
+import styled from 'styled-components/native';
+import Icon from '../../components/Icon';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { useGo } from '../../state/navigation';
+import { useReviewCount } from '../../state/review';
+
+const ReviewNotice = () => {
+  const count = useReviewCount();
+  const go = useGo();
+  if (!count) return null;
+  return (
+    <Bar aria-label={`Needs review (${count})`} onPress={() => go.open('NeedsReview')}>
+      <Icon name="compare-horizontal" tone="danger" />
+      <Stack fill>
+        <Text variant="strong" tone="danger">
+          Needs review
+        </Text>
+      </Stack>
+      <Badge>
+        <Text variant="label" tone="onAdd">
+          {count}
+        </Text>
+      </Badge>
+    </Bar>
+  );
+};
+
+const Bar = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 14px;
+  border-radius: 16px;
+  background-color: ${({ theme }) => theme.colors.dangerTint};
+`;
+
+const Badge = styled.View`
+  align-items: center;
+  min-width: 26px;
+  padding: 4px 8px;
+  border-radius: 24px;
+  background-color: ${({ theme }) => theme.colors.add};
+`;
 
 export default ReviewNotice;

@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export default {};
+import NeedsReview from './NeedsReview';
+
+export default { NeedsReview };

@@ -1,2 +1,6 @@
-// PLACEHOLDER
-export const lastSyncedAt = async () => null;
+import { ACCOUNT_SETTING } from '../account/session';
+import { readSetting } from '../settings';
+import { readPosition } from './position';
+
+/** When this device last had all that its account holds, in ms. Null with no account, and before the first complete sync. */
+export const lastSyncedAt = async (db) => ((await readSetting(ACCOUNT_SETTING)) ? (await readPosition(db)).syncedAt : null);

@@ -1,9 +1,7 @@
 import { forgetEntries, selectEntries } from '../store/entries';
 import { readOwner } from './ownership';
 
-export const TOMBSTONE_DAYS = 90;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const TOMBSTONE_MS = 90 * 24 * 60 * 60 * 1000;
 
 /**
  * Removes tombstones after their 90 days, counted from the deletion or, if later, from when the server stored it. In a store
@@ -11,7 +9,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
  */
 export const purgeTombstones = (store) =>
   store.transaction(async (tx) => {
-    const { before } = await tx.get('SELECT ? + clockOffset AS before FROM device', [store.now() - TOMBSTONE_DAYS * DAY_MS]);
+    const { before } = await tx.get('SELECT ? + clockOffset AS before FROM device', [store.now() - TOMBSTONE_MS]);
     const sent = (await readOwner(tx)) ? 'AND key NOT IN (SELECT key FROM changeLog)' : '';
     for (;;) {
       const expired = await selectEntries(tx, `WHERE deletedAt <= ? AND version <= ? ${sent} LIMIT 1000`, [before, before]);

@@ -1,0 +1,23 @@
+import { deviceRecordId } from '../../rules/entities/device';
+import { useFormats } from '../../state/locale';
+import Conflict from './Conflict';
+import ContestedDelete from './ContestedDelete';
+import MatterCard from './MatterCard';
+
+const Dispute = ({ record, related, ownIds }) => {
+  const formats = useFormats();
+  const originOf = ({ by, at }) => {
+    const device = ownIds.includes(by) ? 'this device' : (related[deviceRecordId(by)]?.name ?? 'another device');
+    return `on ${device}, ${formats.instant(at)}`;
+  };
+  return (
+    <MatterCard record={record} related={related}>
+      {record.contested && <ContestedDelete record={record} origin={originOf(record.contested)} />}
+      {Object.keys(record.conflicts ?? {}).map((field) => (
+        <Conflict key={field} record={record} field={field} related={related} originOf={originOf} />
+      ))}
+    </MatterCard>
+  );
+};
+
+export default Dispute;

@@ -1,0 +1,40 @@
+import upperFirst from 'lodash/upperFirst';
+import styled from 'styled-components/native';
+import { KINDS } from '../../components/kinds';
+import Row from '../../components/Row';
+import { describeEntity } from '../../rules/entities';
+import { titleOf } from '../../rules/fieldWords';
+import { joinParts } from '../../rules/text';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+
+/** Names the record that a matter is about, and opens it. Of one that this device lacks, only the `entity` is known. */
+const MatterCard = ({ record, entity = record.entity, related, children }) => {
+  const formats = useFormats();
+  const go = useGo();
+  const { icon = 'cog-outline', screen } = KINDS[entity] ?? {};
+  const { label, dateField } = describeEntity(entity);
+  const footer = <Body>{children}</Body>;
+  if (!record) return <Row icon={icon} title={upperFirst(label)} footer={footer} />;
+
+  const parent = related[record.caseId ?? record.parentId];
+  const above = [parent, related[parent?.caseId]].filter(Boolean).map(titleOf);
+  const dateIsSure = record.date && !record.conflicts?.[dateField ?? 'date'];
+  return (
+    <Row
+      icon={icon}
+      title={titleOf(record)}
+      subtitle={joinParts(...above)}
+      detail={joinParts(titleOf(record) !== upperFirst(label) && upperFirst(label), dateIsSure && formats.moment(record))}
+      onPress={screen && !record.deletedAt ? () => go.open(screen, { id: record.id }) : undefined}
+      footer={footer}
+    />
+  );
+};
+
+const Body = styled.View`
+  width: 100%;
+  gap: 14px;
+`;
+
+export default MatterCard;

@@ -1,0 +1,7 @@
+import NetInfo from '@react-native-community/netinfo';
+
+// Left alone, netinfo asks a Google host every minute whether the internet is there. Without that, only `isConnected` is true to fact.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Calls `listener(online)` now and at each change, until the function that it returns is called. */
+export const watchConnection = (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));

@@ -1,0 +1,46 @@
+// Runs with this device's own session, which the status dot follows.
+import { explain } from '../../rules/refusal';
+import { backoffMs } from '../../rules/syncStatus';
+import { markRefused, readSession } from '../account/session';
+import { backUpIfDue } from '../backup/automatic';
+import { noteActivity, readActivity } from './activity';
+import { syncInTurn } from './engine';
+import { takeTurn } from './turns';
+
+// A run that moves less is over before its progress could be read.
+const WORTH_SHOWING = 200;
+
+const onProgress = (progress) => (progress.total ?? progress.done) > WORTH_SHOWING && noteActivity({ progress });
+
+const noteFailure = (error) => {
+  const failures = readActivity().failures + 1;
+  const waitMs = Math.max(backoffMs(failures), 1000 * (error.data?.retryAfter ?? 0));
+  noteActivity({ error: explain(error), failures, retryAt: Date.now() + waitMs });
+};
+
+const run = async (store, signal) => {
+  let session;
+  try {
+    session = await readSession();
+    if (!session || session.refused) return;
+    const serverState = await syncInTurn(store, session, { signal, onProgress });
+    noteActivity({ asked: false, progress: null, error: null, failures: 0, retryAt: 0, succeeded: true });
+    await backUpIfDue(store, session, { ...serverState, signal });
+  } catch (error) {
+    if (error.status === 401 && error.code !== 'not_our_server') await markRefused(session, error.code);
+    else if (error.code !== 'stopped') noteFailure(error);
+  } finally {
+    noteActivity({ asked: false, progress: null });
+  }
+};
+
+/** Syncs, then backs up if that is due. A failure goes to the status dot. With no account it does nothing. */
+export const syncThisDevice = (store, options) => takeTurn(store, (signal) => run(store, signal), options);
+
+/** At the user's word, whatever the backoff or the system's idea of the network. */
+export const syncNow = (store) => {
+  noteActivity({ asked: true });
+  return syncThisDevice(store);
+};
+
+export const isBackingOff = () => Date.now() < readActivity().retryAt;

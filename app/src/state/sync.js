@@ -1,0 +1,26 @@
+import { useSyncExternalStore } from 'react';
+import { describeSync } from '../rules/syncStatus';
+import { ACCOUNT_SETTING } from '../services/account/session';
+import { countHeld } from '../services/review';
+import { onActivity, readActivity } from '../services/sync/activity';
+import { countWaiting, readPosition } from '../services/sync/position';
+import * as thisDevice from '../services/sync/thisDevice';
+import { useSetting } from './settings';
+import { queryHook, withStore } from './store';
+
+const useQueue = queryHook(async (store, signedIn) =>
+  signedIn ? { waiting: await countWaiting(store), held: await countHeld(store), lastSyncedAt: (await readPosition(store)).syncedAt } : undefined
+);
+
+/** `{ kind, text, brief, lastSyncedAt, error }`; see rules/syncStatus.js. */
+export const useSyncStatus = () => {
+  const [account] = useSetting(ACCOUNT_SETTING);
+  const activity = useSyncExternalStore(onActivity, readActivity);
+  const queue = useQueue(Boolean(account));
+  const facts = { account, ...activity, ...(queue ?? { waiting: 0, succeeded: false }) };
+  return { ...describeSync(facts), lastSyncedAt: queue?.lastSyncedAt ?? null, error: activity.error };
+};
+
+const syncNow = withStore(thisDevice.syncNow);
+
+export const useSyncNow = () => syncNow;

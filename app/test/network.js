@@ -1,0 +1,36 @@
+import axios from 'axios';
+import { client } from '../src/services/cloud/http';
+
+const send = axios.getAdapter('http');
+const handlers = new Map();
+
+client.defaults.adapter = (config) => {
+  const handler = handlers.get(config.headers.Authorization);
+  return handler ? handler(config, () => send(config)) : send(config);
+};
+
+/**
+ * Stands between a session and the server while `work` runs. `handler(request, send)` gives the reply, and throws for a broken
+ * connection. Requests that `work` left on their way are waited for.
+ */
+export const interfering = async (session, handler, work) => {
+  const authorization = `Bearer ${session.token}`;
+  const requests = [];
+  handlers.set(authorization, (...inputs) => {
+    const replying = (async () => handler(...inputs))();
+    requests.push(replying);
+    return replying;
+  });
+  try {
+    return await work();
+  } finally {
+    await Promise.allSettled(requests);
+    handlers.delete(authorization);
+  }
+};
+
+export const isPush = (request) => request.url === '/sync/push';
+
+export const rowsOf = (request) => (isPush(request) ? JSON.parse(request.data).rows : []);
+
+export const htmlReply = (request, status) => ({ config: request, status, headers: {}, data: '<!doctype html><title>Welcome</title>' });
