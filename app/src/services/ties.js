@@ -1,2 +1,94 @@
-// PLACEHOLDER
-export const listOutOfStep = async () => [];
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+import { checkTie, nextInChain } from '../rules/ties';
+import { IN_LIST } from './store/sql';
+
+const MOST_OFFERED = 12;
+
+/** For each id, the hearing that stands for its chain now. A deleted one is given too; one that is not here is null. */
+const followChains = async (db, ids) => {
+  const known = {};
+  for (let wanted = ids; wanted.length;) {
+    const found = await db.records(`SELECT data FROM records WHERE id ${IN_LIST}`, [JSON.stringify(wanted)]);
+    Object.assign(known, keyBy(found, 'id'));
+    wanted = found.map(nextInChain).filter((id) => id && !known[id]);
+  }
+  return mapValues(keyBy(ids), (id) => {
+    const chain = new Set([known[id]]);
+    for (const hearing of chain) if (hearing && nextInChain(hearing)) chain.add(known[nextInChain(hearing)]);
+    return [...chain].pop() ?? null;
+  });
+};
+
+export const getTiedHearing = async (db, id) => (id ? (await followChains(db, [id]))[id] : null);
+
+/** Each deadline with the hearing that it follows now. */
+const withHearings = async (db, entries) => {
+  const hearings = await followChains(
+    db,
+    entries.map(({ deadline }) => deadline.tiedHearingId)
+  );
+  return entries.map((entry) => ({ ...entry, hearing: hearings[entry.deadline.tiedHearingId] }));
+};
+
+/** [{ deadline, hearing }] for the deadlines, done ones too, that are tied to any hearing of this one's chain. */
+export const listTiedTo = async (db, hearingId) => {
+  const last = await getTiedHearing(db, hearingId);
+  if (!last) return [];
+  const tied = await db.records(
+    `SELECT data FROM live WHERE parentId = ? AND entity = 'deadline' AND data ->> 'tiedHearingId' IS NOT NULL ORDER BY sortKey`,
+    [last.caseId]
+  );
+  return (
+    await withHearings(
+      db,
+      tied.map((deadline) => ({ deadline }))
+    )
+  ).filter(({ hearing }) => hearing?.id === last.id);
+};
+
+// A tie's lookup holds its hearing's id and the date that the hearing should have, so those in step cost one probe and no record.
+const SUSPECTS = `
+  SELECT deadline.data AS deadline, owner.data AS owner
+  FROM lookups CROSS JOIN live deadline USING (key) LEFT JOIN live owner ON owner.id = deadline.parentId
+  WHERE kind = 'tie' AND owner.status IS NOT 'archived' AND (? IS NULL OR deadline.parentId = ?) AND NOT EXISTS (
+    SELECT 1 FROM live hearing WHERE hearing.id = substr(value, 1, 36)
+      AND hearing.status IN ('scheduled', 'held') AND substr(hearing.sortKey, 1, 10) = substr(value, 38))
+  ORDER BY deadline.sortKey, deadline.key LIMIT ? OFFSET ?`;
+
+/**
+ * [{ deadline, legalCase, hearing, reason, proposedDate? }], soonest first: the open deadlines that are out of step with their
+ * hearing, in the whole planner or in the chain of `hearingId`. Those of archived cases cannot change, and are left out.
+ */
+export const listOutOfStep = async (db, { hearingId, limit = 100 } = {}) => {
+  const last = await getTiedHearing(db, hearingId);
+  if (hearingId && !last) return [];
+  const caseId = last?.caseId ?? null;
+  const found = [];
+  for (let offset = 0; found.length < limit; offset += limit) {
+    const rows = await db.all(SUSPECTS, [caseId, caseId, limit, offset]);
+    const suspects = rows.map((row) => ({ deadline: JSON.parse(row.deadline), legalCase: JSON.parse(row.owner) }));
+    for (const suspect of await withHearings(db, suspects)) {
+      const fault = checkTie(suspect.deadline, suspect.hearing);
+      if (fault && (!last || suspect.hearing?.id === last.id)) found.push({ ...suspect, ...fault });
+    }
+    if (rows.length < limit) break;
+  }
+  return found.slice(0, limit);
+};
+
+/** The hearings that a deadline's form offers, nearest to today first, and `current`: the one that `hearingId` leads to. */
+export const listTieChoices = async (db, { caseId, hearingId, today }) => {
+  const current = await getTiedHearing(db, hearingId);
+  const others = await db.records(
+    `SELECT data FROM live WHERE parentId = ? AND entity = 'hearing' AND status IN ('scheduled', 'held') AND id IS NOT ?
+     ORDER BY abs(julianday(sortKey) - julianday(?)) LIMIT ${MOST_OFFERED}`,
+    [caseId, current?.id ?? null, today]
+  );
+  return { current, hearings: current ? [current, ...others] : others };
+};
+
+/** Takes the proposed date. The tie moves on to the hearing that gave it, which keeps the deadline out of `SUSPECTS`. */
+export const moveInStep = (draft, { deadline, hearing, proposedDate }) => draft.update(deadline, { date: proposedDate, tiedHearingId: hearing.id });
+
+export const untie = (draft, deadline) => draft.update(deadline, { tiedHearingId: null, tiedDays: null });

@@ -1,6 +1,12 @@
+import min from 'lodash/min';
 import { z } from 'zod';
-import { momentKey } from '../dates';
+import { addDays, momentKey } from '../dates';
 import { date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
+
+/** While devices disagree on the date, the earliest is the one to go by. */
+const earliestMoment = (record) => min([momentKey(record), ...(record.conflicts?.dueDate ?? []).map(({ value }) => value.join(' ').trim())]);
+
+export const isTied = ({ done, tiedHearingId }) => !done && Boolean(tiedHearingId);
 
 export default {
   label: 'deadline',
@@ -18,6 +24,7 @@ export default {
   dateField: 'dueDate',
   title: (record) => record.description,
   status: (record) => (record.done ? 'done' : 'open'),
-  sortKey: momentKey,
-  lookups: (record) => [['tiedHearing', !record.done && record.tiedHearingId]],
+  sortKey: earliestMoment,
+  // The hearing, and the date that it must be on for this deadline to be in step.
+  lookups: (record) => (isTied(record) ? [['tie', `${record.tiedHearingId} ${addDays(record.date, -record.tiedDays)}`]] : []),
 };

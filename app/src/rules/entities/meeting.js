@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { momentKey } from '../dates';
-import { date, duration, ids, LIMITS, reminderOffset, text, time } from './fields';
+import { date, duration, ids, optional, reminderOffset, text, time } from './fields';
 import { phrasesOf } from './phrases';
 
 export default {
@@ -14,11 +14,14 @@ export default {
     attendeeIds: ids,
     reminderOffsetMin: reminderOffset,
     state: z.enum(['scheduled', 'held', 'cancelled']).default('scheduled'),
-    minutes: text(LIMITS.note),
+    // The last invitation's iCalendar SEQUENCE, and what it said.
+    invitationSequence: optional(z.int()),
+    invitedTo: optional(z.string()),
   },
-  groups: { startsAt: ['date', 'time'] },
+  groups: { startsAt: ['date', 'time'], invitation: ['invitationSequence', 'invitedTo'] },
   sets: ['attendeeIds'],
   dateField: 'startsAt',
+  quiet: ['invitationSequence', 'invitedTo'],
   title: (record) => record.subject ?? 'Meeting',
   status: (record) => record.state,
   sortKey: momentKey,

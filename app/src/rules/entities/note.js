@@ -8,6 +8,7 @@ export default {
     parentType: z.enum(['case', 'hearing', 'meeting', 'deadline']),
     text: requiredText('Write the note first.', LIMITS.note),
     offSheet: flag,
+    isMinutes: flag,
   },
   parentKey: 'parentId',
   openWhenArchived: true,

@@ -1,4 +1,20 @@
-// PLACEHOLDER
-const DeadlinesSection = () => null;
+import ChildSection from '../../components/ChildSection';
+import { useCaseDeadlines } from '../../state/deadlines';
+import { useGo } from '../../state/navigation';
+import DeadlineRow from './DeadlineRow';
+
+const DeadlinesSection = ({ legalCase }) => {
+  const go = useGo();
+  return (
+    <ChildSection
+      label="Deadlines"
+      parentId={legalCase.id}
+      entity="deadline"
+      usePage={useCaseDeadlines}
+      add={legalCase.status === 'active' && { name: 'Add deadline', onPress: () => go.open('DeadlineForm', { caseId: legalCase.id }) }}
+      renderRow={(item) => <DeadlineRow item={item} legalCase={legalCase} inCase />}
+    />
+  );
+};
 
 export default DeadlinesSection;

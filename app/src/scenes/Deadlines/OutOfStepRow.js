@@ -1,4 +1,45 @@
-// PLACEHOLDER
-const OutOfStepRow = () => null;
+import lowerFirst from 'lodash/lowerFirst';
+import Button from '../../components/Button';
+import DateBlock from '../../components/DateBlock';
+import Facts from '../../components/Facts';
+import ItemFlags from '../../components/ItemFlags';
+import Row from '../../components/Row';
+import Tag from '../../components/Tag';
+import { weekendWarning } from '../../rules/deadlines';
+import { explainTie } from '../../rules/ties';
+import { useTick } from '../../state/deadlines';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useToday } from '../../state/today';
+import OutOfStepChoices from './OutOfStepChoices';
+
+/** One element of `listOutOfStep`, with the ways to settle it. */
+const OutOfStepRow = ({ outOfStep }) => {
+  const { deadline, legalCase, hearing, proposedDate } = outOfStep;
+  const go = useGo();
+  const formats = useFormats();
+  const tick = useTick();
+  const today = useToday();
+  const warning = proposedDate && (proposedDate < today ? 'Has passed' : weekendWarning(proposedDate));
+  const footer = (
+    <>
+      <OutOfStepChoices outOfStep={outOfStep} />
+      {!proposedDate && <Button compact icon="check" label="Mark done" onPress={() => tick(deadline, true)} />}
+    </>
+  );
+  return (
+    <Row
+      lead={<DateBlock date={deadline.date} />}
+      title={deadline.description}
+      subtitle={legalCase?.title}
+      detail={explainTie(deadline.tiedDays, hearing, formats)}
+      footer={footer}
+      onPress={() => go.open('DeadlineDetail', { id: deadline.id })}>
+      <Facts facts={{ 'Due now': formats.date(deadline.date), Proposed: proposedDate && formats.date(proposedDate) }} />
+      {Boolean(warning) && <Tag tone="warning" icon="alert" label={`Proposed date ${lowerFirst(warning)}`} />}
+      <ItemFlags item={deadline} legalCase={legalCase} />
+    </Row>
+  );
+};
 
 export default OutOfStepRow;

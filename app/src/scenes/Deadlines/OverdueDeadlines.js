@@ -1,4 +1,36 @@
-// PLACEHOLDER
-const OverdueDeadlines = () => null;
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Stack from '../../components/Stack';
+import { useOverdue } from '../../state/deadlines';
+import { useToday } from '../../state/today';
+import DeadlineRow from './DeadlineRow';
+
+const FOLDED = 5;
+const STEP = 25;
+
+/** Heads every Day view. */
+const OverdueDeadlines = () => {
+  const [limit, setLimit] = useState(FOLDED);
+  const { entries, count } = useOverdue({ today: useToday(), limit }) ?? {};
+  if (!count) return null;
+  const hidden = count - entries.length;
+  return (
+    <Stack role="group" aria-label="Overdue deadlines">
+      {entries.map((entry) => (
+        <DeadlineRow key={entry.item.id} {...entry} />
+      ))}
+      {hidden > 0 && (
+        <Button
+          compact
+          kind="danger"
+          icon="chevron-down"
+          label={`${hidden.toLocaleString('en')} more overdue`}
+          onPress={() => setLimit(limit + STEP)}
+        />
+      )}
+      {entries.length > FOLDED && <Button compact kind="plain" icon="chevron-up" label="Show fewer" onPress={() => setLimit(FOLDED)} />}
+    </Stack>
+  );
+};
 
 export default OverdueDeadlines;

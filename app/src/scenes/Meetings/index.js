@@ -1,2 +1,6 @@
-// PLACEHOLDER
-export default {};
+import MeetingDetail from './MeetingDetail';
+import MeetingForm from './MeetingForm';
+import MeetingHeld from './MeetingHeld';
+import MoveMeeting from './MoveMeeting';
+
+export default { MeetingDetail, MeetingForm, MeetingHeld, MoveMeeting };

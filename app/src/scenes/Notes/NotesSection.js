@@ -1,4 +1,20 @@
-// PLACEHOLDER
-const NotesSection = () => null;
+import ChildSection from '../../components/ChildSection';
+import { useGo } from '../../state/navigation';
+import { useNotePreviews } from '../../state/notes';
+import NoteRow from './NoteRow';
+
+const NotesSection = ({ parent }) => {
+  const go = useGo();
+  return (
+    <ChildSection
+      label="Notes"
+      parentId={parent.id}
+      entity="note"
+      usePage={useNotePreviews}
+      add={{ name: 'Add note', onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
+      renderRow={(note) => <NoteRow note={note} />}
+    />
+  );
+};
 
 export default NotesSection;

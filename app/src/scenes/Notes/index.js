@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export default {};
+import NoteForm from './NoteForm';
+
+export default { NoteForm };

@@ -1,0 +1,23 @@
+import max from 'lodash/max';
+import pick from 'lodash/pick';
+import { z } from 'zod';
+import { addDays, addMinutes } from './dates';
+import { LIMITS } from './entities/fields';
+import meetingEntity from './entities/meeting';
+
+const FOLLOW_UP = 'Follow-up';
+
+export const whenSchema = z.object(pick(meetingEntity.fields, 'date', 'time', 'durationMin'));
+
+export const endOf = (meeting) => addMinutes(meeting, meeting.durationMin);
+
+/** "14:00 – 15:00", with a word when the end is on the next day. */
+export const describeHours = (start, end, formats) =>
+  `${formats.time(start.time)} – ${formats.time(end.time)}${end.date === start.date ? '' : ' the next day'}`;
+
+/** Where the form for a meeting's follow-up starts: the same people, place and hour, a week on. */
+export const followUpOf = (meeting, today) => ({
+  ...pick(meeting, 'time', 'durationMin', 'place', 'attendeeIds', 'reminderOffsetMin'),
+  date: addDays(max([meeting.date, today]), 7),
+  subject: meeting.subject?.startsWith(FOLLOW_UP) ? meeting.subject : [FOLLOW_UP, meeting.subject].filter(Boolean).join(': ').slice(0, LIMITS.line),
+});

@@ -1,0 +1,53 @@
+import Button from '../../components/Button';
+import CaseLink from '../../components/CaseLink';
+import DeleteButton from '../../components/DeleteButton';
+import EditButton from '../../components/EditButton';
+import Facts from '../../components/Facts';
+import Loaded from '../../components/Loaded';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { describeReminder } from '../../rules/spans';
+import { useTick } from '../../state/deadlines';
+import { useFormats } from '../../state/locale';
+import { useRecord } from '../../state/records';
+import NotesSection from '../Notes/NotesSection';
+import DeadlineFlags from './DeadlineFlags';
+import DeadlineTie from './DeadlineTie';
+
+const Deadline = ({ deadline }) => {
+  const formats = useFormats();
+  const tick = useTick();
+  const legalCase = useRecord(deadline.caseId);
+  const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
+  const footer = deadline.done ? (
+    <Button label="Reopen" onPress={() => tick(deadline, false)} />
+  ) : (
+    <Button kind="primary" icon="check" label="Mark done" onPress={() => tick(deadline, true)} />
+  );
+  return (
+    <Screen title="Deadline" actions={canChange && <EditButton form="DeadlineForm" record={deadline} />} footer={canChange && footer}>
+      <Stack>
+        <Text variant="heading" selectable>
+          {deadline.description}
+        </Text>
+        <DeadlineFlags deadline={deadline} legalCase={legalCase} />
+      </Stack>
+      <Facts
+        facts={{
+          'Due date': formats.longDate(deadline.date),
+          Time: deadline.time && formats.time(deadline.time),
+          Reminder: describeReminder(deadline.reminderOffsetMin),
+        }}
+      />
+      {deadline.tiedHearingId && <DeadlineTie deadline={deadline} canChange={canChange} />}
+      <CaseLink legalCase={legalCase} />
+      <NotesSection parent={deadline} />
+      {canChange && <DeleteButton record={deadline} />}
+    </Screen>
+  );
+};
+
+const DeadlineDetail = ({ route }) => <Loaded record={useRecord(route.params.id)}>{(deadline) => <Deadline deadline={deadline} />}</Loaded>;
+
+export default DeadlineDetail;

@@ -1,0 +1,64 @@
+import { useWatch } from 'react-hook-form';
+import FormScreen from '../../components/form/FormScreen';
+import MomentField from '../../components/form/MomentField';
+import NotesField from '../../components/form/NotesField';
+import SideBySide from '../../components/form/SideBySide';
+import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
+import Loaded from '../../components/Loaded';
+import Notice from '../../components/Notice';
+import { MINUTES_A_DAY } from '../../rules/dates';
+import { weekendWarning } from '../../rules/deadlines';
+import { date as dateRule } from '../../rules/entities/fields';
+import { countAndSide, deadlineFormSchema } from '../../rules/ties';
+import { saveDeadline } from '../../state/deadlines';
+import { useDeadlineFormStart } from '../../state/ties';
+import { useToday } from '../../state/today';
+import ReminderField from './ReminderField';
+import TieFields from './TieFields';
+
+const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
+
+const DateWarning = () => {
+  const today = useToday();
+  const [date, done] = useWatch({ name: ['date', 'done'] });
+  if (done || !dateRule.safeParse(date).success) return null;
+  const warning = date < today ? 'This date has passed' : weekendWarning(date);
+  return warning ? <Notice tone="warning" message={`${warning}.`} /> : null;
+};
+
+const startingValues = ({ shown, current, hearings }, date = '') => ({
+  ...(shown ?? { date, description: '', reminderOffsetMin: MINUTES_A_DAY, done: false }),
+  isTied: Boolean(current ?? shown?.tiedHearingId),
+  tiedHearingId: current?.id ?? shown?.tiedHearingId ?? (hearings.length === 1 ? hearings[0].id : null),
+  ...(shown?.tiedHearingId ? countAndSide(shown.tiedDays) : { tieCount: '', tieSide: 'before' }),
+});
+
+/** `{ id }` edits a deadline; `{ caseId, date?, hearingId? }` adds one. */
+const DeadlineForm = ({ route }) => {
+  const { id, caseId, date, hearingId } = route.params;
+  return (
+    <Loaded record={useDeadlineFormStart({ id, caseId, hearingId })}>
+      {(start) => (
+        <FormScreen
+          title={id ? 'Edit deadline' : 'New deadline'}
+          schema={deadlineFormSchema}
+          initial={startingValues(start, date)}
+          onSave={(values) => saveDeadline({ shown: start.shown, caseId }, values)}>
+          <TextField name="description" label="Description" />
+          <SideBySide>
+            <MomentField name="date" label="Due date" />
+            <MomentField name="time" label="Time" mode="time" optional />
+          </SideBySide>
+          <DateWarning />
+          <TieFields hearings={start.hearings} />
+          <ReminderField choices={REMINDERS} mayBeUntimed />
+          <ToggleField name="done" label="Done" />
+          <NotesField />
+        </FormScreen>
+      )}
+    </Loaded>
+  );
+};
+
+export default DeadlineForm;

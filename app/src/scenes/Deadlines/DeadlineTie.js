@@ -1,0 +1,38 @@
+import { KINDS } from '../../components/kinds';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import { describeEntity } from '../../rules/entities';
+import { checkTie, explainTie, whyNoDate } from '../../rules/ties';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useTiedHearing } from '../../state/ties';
+import OutOfStepChoices from './OutOfStepChoices';
+
+/** On a deadline's detail: the hearing that it counts from, and what to do when the two are out of step. */
+const DeadlineTie = ({ deadline, canChange }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const hearing = useTiedHearing(deadline.tiedHearingId);
+  if (hearing === undefined) return null;
+  const fault = canChange && !deadline.done && checkTie(deadline, hearing);
+  const isThere = whyNoDate(hearing) !== 'deleted';
+  return (
+    <>
+      <Row
+        icon={KINDS.hearing.icon}
+        title={isThere ? describeEntity('hearing').title(hearing) : 'Hearing'}
+        detail={explainTie(deadline.tiedDays, hearing, formats)}
+        onPress={isThere ? () => go.open('HearingDetail', { id: hearing.id }) : undefined}
+      />
+      {fault && (
+        <Notice
+          tone="warning"
+          message={`This deadline is out of step with its hearing, and stays on ${formats.date(deadline.date)} until you decide.`}>
+          <OutOfStepChoices outOfStep={{ deadline, hearing, ...fault }} />
+        </Notice>
+      )}
+    </>
+  );
+};
+
+export default DeadlineTie;

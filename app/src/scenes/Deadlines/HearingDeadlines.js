@@ -1,0 +1,27 @@
+import Button from '../../components/Button';
+import Section from '../../components/Section';
+import { whyNoDate } from '../../rules/ties';
+import { useGo } from '../../state/navigation';
+import { useLimit } from '../../state/records';
+import { useTiedTo } from '../../state/ties';
+import DeadlineRow from './DeadlineRow';
+
+/** The deadlines that count from a hearing, or from any other date of its chain. */
+const HearingDeadlines = ({ hearing, legalCase }) => {
+  const go = useGo();
+  const tied = useTiedTo(hearing.id);
+  const [limit, showMore] = useLimit(5, 25);
+  const canAdd = legalCase?.status === 'active' && !whyNoDate(hearing);
+  if (!canAdd && !tied?.length) return null;
+  const add = () => go.open('DeadlineForm', { caseId: hearing.caseId, hearingId: hearing.id });
+  return (
+    <Section label="Tied deadlines" count={tied?.length} add={canAdd && { name: 'Add deadline', onPress: add }}>
+      {tied?.slice(0, limit).map(({ deadline }) => (
+        <DeadlineRow key={deadline.id} item={deadline} legalCase={legalCase} inCase />
+      ))}
+      {tied?.length > limit && <Button kind="plain" label="Show more deadlines" onPress={showMore} />}
+    </Section>
+  );
+};
+
+export default HearingDeadlines;

@@ -1,0 +1,18 @@
+import Button from '../../components/Button';
+import { useKeepDate, useMoveInStep } from '../../state/ties';
+import { useFormats } from '../../state/locale';
+
+const OutOfStepChoices = ({ outOfStep }) => {
+  const { deadline, proposedDate } = outOfStep;
+  const formats = useFormats();
+  const move = useMoveInStep();
+  const keep = useKeepDate();
+  return (
+    <>
+      {proposedDate && <Button compact kind="primary" label={`Move to ${formats.date(proposedDate)}`} onPress={() => move([outOfStep])} />}
+      <Button compact label="Keep date and untie" onPress={() => keep(deadline)} />
+    </>
+  );
+};
+
+export default OutOfStepChoices;

@@ -1,0 +1,40 @@
+import Button from '../../components/Button';
+import Empty from '../../components/Empty';
+import List from '../../components/List';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useGo } from '../../state/navigation';
+import { useMoveInStep, useOutOfStep } from '../../state/ties';
+import OutOfStepRow from './OutOfStepRow';
+
+/** Asks what becomes of a hearing's deadlines, once it has moved or will not happen. */
+const TiedDeadlines = ({ route }) => {
+  const go = useGo();
+  const move = useMoveInStep();
+  const outOfSteps = useOutOfStep({ hearingId: route.params.hearingId });
+  const movable = outOfSteps?.filter(({ proposedDate }) => proposedDate) ?? [];
+  const isSettled = outOfSteps?.length === 0;
+
+  const header = !isSettled && (
+    <Text tone="muted">Nothing moves unless you say so. Proposed dates count calendar days only, so check them against the court’s rules.</Text>
+  );
+  const footer = outOfSteps && (
+    <>
+      {movable.length > 1 && <Button kind="primary" label={`Move all ${movable.length}`} onPress={() => move(movable)} />}
+      <Button kind={isSettled ? 'primary' : 'plain'} label={isSettled ? 'Done' : 'Decide later'} onPress={go.back} />
+    </>
+  );
+  return (
+    <Screen title="Tied deadlines" footer={footer} scroll={false}>
+      <List
+        data={outOfSteps}
+        header={header || null}
+        keyOf={({ deadline }) => deadline.id}
+        renderRow={(outOfStep) => <OutOfStepRow outOfStep={outOfStep} />}
+        empty={<Empty icon="check" title="All settled" message="No deadline is out of step with this hearing." />}
+      />
+    </Screen>
+  );
+};
+
+export default TiedDeadlines;

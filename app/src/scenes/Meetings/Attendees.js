@@ -1,0 +1,28 @@
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import { useGo } from '../../state/navigation';
+import { useLimit } from '../../state/records';
+import ReachButtons from '../Contacts/ReachButtons';
+
+const Attendees = ({ attendees }) => {
+  const go = useGo();
+  const [limit, showMore] = useLimit(10, 25);
+  if (!attendees?.length) return null;
+  return (
+    <Section label="Attendees" count={attendees.length}>
+      {attendees.slice(0, limit).map((contact) => (
+        <Row
+          key={contact.id}
+          title={contact.name}
+          detail={contact.role}
+          trailing={<ReachButtons contact={contact} />}
+          onPress={() => go.open('ContactDetail', { id: contact.id })}
+        />
+      ))}
+      {attendees.length > limit && <Button kind="plain" label="Show more attendees" onPress={showMore} />}
+    </Section>
+  );
+};
+
+export default Attendees;

@@ -1,0 +1,39 @@
+import unionBy from 'lodash/unionBy';
+import xor from 'lodash/xor';
+import { useController } from 'react-hook-form';
+import Button from '../../components/Button';
+import Field from '../../components/form/Field';
+import Stack from '../../components/Stack';
+import Toggle from '../../components/Toggle';
+import { useCaseContacts } from '../../state/contacts';
+import { useAttendees } from '../../state/meetings';
+import { useGo, useHandBack } from '../../state/navigation';
+import { useLimit } from '../../state/records';
+
+/** The case's contacts, and whoever attends without being one any more. */
+const AttendeesField = ({ caseId }) => {
+  const go = useGo();
+  const { field, fieldState, formState } = useController({ name: 'attendeeIds' });
+  const [limit, showMore] = useLimit(12, 50);
+  const chosen = field.value;
+  const attendees = useAttendees([...formState.defaultValues.attendeeIds, ...chosen]);
+  const contacts = unionBy(useCaseContacts(caseId), attendees, 'id');
+  const listed = contacts.filter(({ id }, index) => index < limit || chosen.includes(id));
+  const flip = (id) => field.onChange(xor(chosen, [id]).sort());
+  const onSaved = useHandBack(flip);
+  return (
+    <Field label="Attendees" error={fieldState.error}>
+      <Stack role="group" aria-label="Attendees" gap={2}>
+        {listed.map(({ id, name, role }) => (
+          <Toggle key={id} role="checkbox" label={name} hint={role} value={chosen.includes(id)} onChange={() => flip(id)} />
+        ))}
+      </Stack>
+      <Stack row>
+        {contacts.length > listed.length && <Button compact kind="plain" label="Show more contacts" onPress={showMore} />}
+        <Button compact icon="account-plus-outline" label="Add contact" onPress={() => go.open('ContactForm', { caseId, onSaved })} />
+      </Stack>
+    </Field>
+  );
+};
+
+export default AttendeesField;

@@ -1,0 +1,53 @@
+import CaseLink from '../../components/CaseLink';
+import DeleteButton from '../../components/DeleteButton';
+import EditButton from '../../components/EditButton';
+import Facts from '../../components/Facts';
+import Loaded from '../../components/Loaded';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { describeEntity } from '../../rules/entities';
+import { describeHours, endOf } from '../../rules/meetings';
+import { describeReminder, describeSpan } from '../../rules/spans';
+import { useFormats } from '../../state/locale';
+import { useAttendees } from '../../state/meetings';
+import { useRecord } from '../../state/records';
+import NotesSection from '../Notes/NotesSection';
+import Attendees from './Attendees';
+import MeetingActions from './MeetingActions';
+import MeetingFlags from './MeetingFlags';
+
+const Meeting = ({ meeting }) => {
+  const formats = useFormats();
+  const legalCase = useRecord(meeting.caseId);
+  const attendees = useAttendees(meeting.attendeeIds);
+  const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
+  return (
+    <Screen title="Meeting" actions={canChange && <EditButton form="MeetingForm" record={meeting} />}>
+      <Stack>
+        <Text variant="heading" struck={meeting.state === 'cancelled'} selectable>
+          {describeEntity('meeting').title(meeting)}
+        </Text>
+        <MeetingFlags meeting={meeting} legalCase={legalCase} />
+      </Stack>
+      <Facts
+        facts={{
+          Date: formats.longDate(meeting.date),
+          Time: describeHours(meeting, endOf(meeting), formats),
+          Duration: describeSpan(meeting.durationMin),
+          Place: meeting.place,
+          Reminder: meeting.state === 'scheduled' && describeReminder(meeting.reminderOffsetMin),
+        }}
+      />
+      {canChange && <MeetingActions meeting={meeting} />}
+      <CaseLink legalCase={legalCase} />
+      <Attendees attendees={attendees} />
+      <NotesSection parent={meeting} />
+      {canChange && <DeleteButton record={meeting} />}
+    </Screen>
+  );
+};
+
+const MeetingDetail = ({ route }) => <Loaded record={useRecord(route.params.id)}>{(meeting) => <Meeting meeting={meeting} />}</Loaded>;
+
+export default MeetingDetail;

@@ -1,0 +1,42 @@
+import NotesField from '../../components/form/NotesField';
+import RecordForm from '../../components/form/RecordForm';
+import TextField from '../../components/form/TextField';
+import { MINUTES_A_DAY } from '../../rules/dates';
+import { describeEntity } from '../../rules/entities';
+import { withNotes } from '../../rules/notes';
+import { saveMeeting } from '../../state/meetings';
+import { useToday } from '../../state/today';
+import ReminderField from '../Deadlines/ReminderField';
+import AttendeesField from './AttendeesField';
+import WhenFields from './WhenFields';
+
+const schema = withNotes(describeEntity('meeting').schema);
+
+const REMINDERS = [15, 30, 60, MINUTES_A_DAY];
+
+/** `{ id }` edits a meeting; `{ caseId, date?, start? }` adds one, whose fields begin with the values of `start`. */
+const MeetingForm = ({ route }) => {
+  const today = useToday();
+  const { id, caseId, date = today, start } = route.params;
+  return (
+    <RecordForm
+      entity="meeting"
+      id={id}
+      schema={schema}
+      initial={{ date, durationMin: 60, attendeeIds: [], reminderOffsetMin: 30, ...start }}
+      onSave={(values, shown) => saveMeeting({ shown, caseId }, values)}>
+      {(shown) => (
+        <>
+          <TextField name="subject" label="Subject" />
+          <WhenFields id={id} />
+          <TextField name="place" label="Place" suggest />
+          <AttendeesField caseId={shown?.caseId ?? caseId} />
+          <ReminderField choices={REMINDERS} />
+          <NotesField />
+        </>
+      )}
+    </RecordForm>
+  );
+};
+
+export default MeetingForm;

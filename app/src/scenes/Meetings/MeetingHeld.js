@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import FormScreen from '../../components/form/FormScreen';
+import Loaded from '../../components/Loaded';
+import { flag, LIMITS, text } from '../../rules/entities/fields';
+import { markHeld } from '../../state/meetings';
+import { useShownRecord } from '../../state/records';
+import NoteFields from '../Notes/NoteFields';
+import NoteParent from '../Notes/NoteParent';
+
+const schema = z.object({ minutes: text(LIMITS.note), offSheet: flag });
+
+// What was said with a client is privileged, so minutes stay off the sheet unless the user says otherwise.
+const INITIAL = { minutes: '', offSheet: true };
+
+const MeetingHeld = ({ route }) => (
+  <Loaded record={useShownRecord(route.params.id)}>
+    {(meeting) => (
+      <FormScreen title="Meeting held" schema={schema} initial={INITIAL} onSave={(values) => markHeld(meeting, values)}>
+        <NoteParent id={meeting.id} />
+        <NoteFields name="minutes" label="Minutes" />
+      </FormScreen>
+    )}
+  </Loaded>
+);
+
+export default MeetingHeld;

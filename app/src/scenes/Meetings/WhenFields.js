@@ -1,0 +1,28 @@
+import { useWatch } from 'react-hook-form';
+import MomentField from '../../components/form/MomentField';
+import SideBySide from '../../components/form/SideBySide';
+import TextField from '../../components/form/TextField';
+import { endOf, whenSchema } from '../../rules/meetings';
+import { useFormats } from '../../state/locale';
+import DayHolds from '../Agenda/DayHolds';
+
+/** A meeting's date, time and length, with what that day already holds. */
+const WhenFields = ({ id }) => {
+  const formats = useFormats();
+  const names = ['date', 'time', 'durationMin'];
+  const [date, time, durationMin] = useWatch({ name: names }).map((typed, index) => whenSchema.shape[names[index]].safeParse(typed).data);
+  const end = date && time && durationMin && endOf({ date, time, durationMin });
+  const ends = end ? ` Ends at ${formats.time(end.time)}${end.date === date ? '' : ' the next day'}.` : '';
+  return (
+    <>
+      <SideBySide>
+        <MomentField name="date" label="Date" />
+        <MomentField name="time" label="Time" mode="time" />
+      </SideBySide>
+      <TextField name="durationMin" label="Duration" hint={`In minutes.${ends}`} inputMode="numeric" selectTextOnFocus />
+      {date && <DayHolds date={date} time={time} durationMin={durationMin} exceptId={id} />}
+    </>
+  );
+};
+
+export default WhenFields;

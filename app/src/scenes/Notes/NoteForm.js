@@ -1,0 +1,21 @@
+import DeleteButton from '../../components/DeleteButton';
+import RecordForm from '../../components/form/RecordForm';
+import NoteFields from './NoteFields';
+import NoteParent from './NoteParent';
+
+const NoteForm = ({ route }) => {
+  const { id, parentId, parentType } = route.params;
+  return (
+    <RecordForm entity="note" id={id} parentId={parentId} initial={{ parentType, text: '', offSheet: false }}>
+      {(shown) => (
+        <>
+          <NoteParent id={shown?.parentId ?? parentId} />
+          <NoteFields name="text" label={shown?.isMinutes ? 'Minutes' : 'Note'} autoFocus={!shown} />
+          {shown && <DeleteButton record={shown} />}
+        </>
+      )}
+    </RecordForm>
+  );
+};
+
+export default NoteForm;

@@ -1,0 +1,36 @@
+import styled from 'styled-components/native';
+import ItemFlags from '../../components/ItemFlags';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+
+/** The start of a note, in plain type: a note has no title for a Row to show. */
+const NoteRow = ({ note }) => {
+  const go = useGo();
+  const formats = useFormats();
+  return (
+    <Card onPress={() => go.open('NoteForm', { id: note.id })}>
+      <Text numberOfLines={6}>{note.text}</Text>
+      <Stack row gap={6}>
+        <Text variant="caption" tone="muted">
+          {formats.instant(note.createdAt)}
+        </Text>
+        {note.isMinutes && <Tag label="Minutes" />}
+        {note.offSheet && <Tag tone="muted" icon="eye-off-outline" label="Off the sheet" />}
+        <ItemFlags item={note} />
+      </Stack>
+    </Card>
+  );
+};
+
+const Card = styled(Touchable)`
+  gap: 6px;
+  padding: 13px 14px;
+  border-radius: 16px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+export default NoteRow;

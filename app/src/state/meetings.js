@@ -1,0 +1,16 @@
+import * as meetings from '../services/meetings';
+import { action, queryHook } from './store';
+import { useToday } from './today';
+
+const useMeetingsFrom = queryHook(meetings.listCaseMeetings);
+
+export const useCaseMeetings = (page) => useMeetingsFrom({ ...page, today: useToday() });
+
+export const saveMeeting = action(meetings.saveMeeting);
+
+export const setMeetingState = action(meetings.setMeetingState);
+
+export const markHeld = action(meetings.markHeld);
+
+/** The contacts with these ids, by name. A deleted one is left out, and is back when it is. */
+export const useAttendees = queryHook(meetings.listAttendees);
