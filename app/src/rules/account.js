@@ -3,12 +3,15 @@ import { toBase32crockford } from '@exodus/bytes/base32.js';
 import { z } from 'zod';
 import { email as optionalEmail } from './entities/fields';
 
-export const SHORTEST_SECRET = 10;
+const SHORTEST_SECRET = 10;
 const LONGEST_SECRET = 1000;
+
+export const SECRET_HINT = `${SHORTEST_SECRET} characters or more. Four unrelated words make a strong one.`;
 
 export const RECOVERY_CODE_BYTES = 20;
 
 export const DELETION_WORD = 'DELETE';
+export const CONNECT_TO_DELETE = 'Connect to delete your cloud account';
 
 const inGroups = (letters) => letters.match(/.{1,4}/g)?.join('-') ?? '';
 

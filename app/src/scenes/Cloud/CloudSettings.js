@@ -1,4 +1,27 @@
-// PLACEHOLDER
-const CloudSettings = () => null;
+import Button from '../../components/Button';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { useAccount } from '../../state/account';
+import { useGo } from '../../state/navigation';
+import SignedIn from './SignedIn';
+
+const CloudSettings = () => {
+  const account = useAccount();
+  const go = useGo();
+  return (
+    <Section label="Cloud account">
+      {account && <SignedIn account={account} />}
+      {account === null && (
+        <>
+          <Text tone="muted">
+            Optional. An account keeps your devices in step and backs the planner up each day. Without one, nothing leaves this device.
+          </Text>
+          <Button kind="primary" label="Create account" onPress={() => go.open('CreateAccount')} />
+          <Button label="Sign in" onPress={() => go.open('SignIn')} />
+        </>
+      )}
+    </Section>
+  );
+};
 
 export default CloudSettings;

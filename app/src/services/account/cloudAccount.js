@@ -1,5 +1,5 @@
 // The account's routes. Whatever takes `email`, `server` or `code` expects it as the rules of rules/account.js leave it.
-import { formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/account';
+import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/account';
 import { Refusal } from '../../rules/refusal';
 import { request } from '../cloud/http';
 import { randomBytes } from '../cloud/sealing';
@@ -103,7 +103,7 @@ export const eraseAccount = async (session) => {
   try {
     await request(session, 'delete', '/account');
   } catch (error) {
-    if (['unreachable', 'not_our_server'].includes(error.code)) throw new Refusal('Connect to delete your cloud account');
+    if (['unreachable', 'not_our_server'].includes(error.code)) throw new Refusal(CONNECT_TO_DELETE);
     // Already gone: another device deleted it, or the reply to an earlier try was lost.
     if (error.code !== 'account_deleted') throw error;
   }

@@ -1,10 +1,11 @@
 // How this device joins and leaves an account, and what happens to its planner when it does.
 import { NOT_BACKED_UP } from '../../rules/snapshot';
+import { readSetting } from '../settings';
 import { readOwner, resetSync } from '../sync/ownership';
 import { withoutSync } from '../sync/turns';
 import { endToken, eraseAccount } from './cloudAccount';
 import { removeData } from './removeData';
-import { dropSession, readSession, saveSession } from './session';
+import { ACCOUNT_SETTING, dropSession, saveSession } from './session';
 
 /** Signing out must work offline, so it does not wait. A token that this misses stays in the account's list of devices. */
 export const abandon = (session) => {
@@ -25,7 +26,7 @@ export const enterAccount = (store, session, choice) =>
     if (choice === 'copy') await store.transaction((tx) => resetSync(tx, session));
     else if (choice === 'remove') await removeData(store, session);
     else if (owner && owner.userId !== session.userId && !(await findOtherOwner(store, session.userId))) await removeData(store, session);
-    const former = await readSession();
+    const former = await readSetting(ACCOUNT_SETTING);
     await saveSession(session);
     abandon(former);
   });
@@ -33,7 +34,7 @@ export const enterAccount = (store, session, choice) =>
 /** The planner and its unsent edits stay, unless `removing`. */
 export const leaveAccount = (store, { removing = false } = {}) =>
   withoutSync(store, async () => {
-    const session = await readSession();
+    const session = await readSetting(ACCOUNT_SETTING);
     if (removing) await removeData(store);
     await dropSession();
     abandon(session);

@@ -1,6 +1,7 @@
 import { ENTITIES } from '../../rules/entities';
 import { forgetBackups } from '../backup/status';
 import { letOthersRun } from '../letOthersRun';
+import { writeSetting } from '../settings';
 import { forEntries, forgetEntries } from '../store/entries';
 import { resetSync } from '../sync/ownership';
 
@@ -21,5 +22,7 @@ export const removeData = async (store, session) => {
     await forgetBackups(tx);
     await resetSync(tx, session);
   });
+  // It remembers whom the daily sheet was sent to.
+  await writeSetting('sheetOptions', null);
   await store.compact();
 };

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import Stack from '../Stack';
+import Toggle from '../Toggle';
+import TextField from './TextField';
+
+/** A password or passphrase, hidden unless the user asks to check it. */
+const SecretField = (props) => {
+  const [shown, setShown] = useState(false);
+  return (
+    <Stack gap={0}>
+      <TextField secureTextEntry={!shown} autoCapitalize="none" autoCorrect={false} spellCheck={false} {...props} />
+      <Toggle role="checkbox" label="Show what I type" value={shown} onChange={setShown} />
+    </Stack>
+  );
+};
+
+export default SecretField;

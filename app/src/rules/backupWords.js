@@ -1,0 +1,36 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { ENTITIES } from './entities';
+import { plural } from './text';
+
+dayjs.extend(relativeTime);
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const FAILURES_TO_WARN = 3;
+const OLD_CLOUD_BACKUP_MS = 3 * DAY_MS;
+const OLD_FILE_MS = 7 * DAY_MS;
+
+/** The server's clock may be a little ahead of this device's, and nothing was done in the future. */
+export const ageOf = (at, now) => dayjs(Math.min(at, now)).from(now);
+
+/** "3 cases, 1 hearing" from counts by entity. */
+export const describeCounts = (counts) => {
+  const known = [...ENTITIES].filter(([entity]) => counts[entity]);
+  const others = Object.entries(counts).reduce((sum, [entity, count]) => sum + (ENTITIES.has(entity) ? 0 : count), 0);
+  const parts = known.map(([entity, { label }]) => plural(counts[entity], label, `${label.replace(/y$/, 'ie')}s`));
+  return [...parts, ...(others ? [plural(others, 'other record')] : [])].join(', ');
+};
+
+/** What Settings should warn of, if anything. */
+export const backupWarning = ({ signedIn, status: { cloud, fileSavedAt, hasRecords }, now }) => {
+  if (!hasRecords) return undefined;
+  if (!signedIn) {
+    if (!fileSavedAt) return 'This device holds the only copy of your planner. Save a backup file, or create an account.';
+    return now - fileSavedAt > OLD_FILE_MS
+      ? 'This device holds the only copy of all that you wrote since your last backup file. Save another.'
+      : undefined;
+  }
+  if (cloud.failures >= FAILURES_TO_WARN) return `Backups keep failing. ${cloud.error}`;
+  if (!cloud.lastAt) return 'There is no cloud backup yet, so this device may hold the only copy. One is made at the next sync.';
+  return now - cloud.lastAt > OLD_CLOUD_BACKUP_MS ? 'The last backup is over three days old. Connect, and it is made at the next sync.' : undefined;
+};

@@ -1,0 +1,44 @@
+import Empty from '../../components/Empty';
+import Fetched from '../../components/Fetched';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import { describeCounts } from '../../rules/backupWords';
+import { listBackups } from '../../state/backups';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useFetched } from '../../state/useFetched';
+
+const BackupList = () => {
+  const backups = useFetched(listBackups);
+  const formats = useFormats();
+  const go = useGo();
+
+  const renderBackup = ({ id, createdAt, device, counts, error }) => (
+    <Row
+      key={id}
+      icon="cloud-outline"
+      title={formats.instant(createdAt)}
+      subtitle={device}
+      detail={error ?? describeCounts(counts)}
+      tone={error && 'warning'}
+      onPress={() => go.open('RestorePreview', { backupId: id })}
+    />
+  );
+
+  return (
+    <Screen title="Restore from backup">
+      <Fetched {...backups} waiting="Asking the server…">
+        {(list) =>
+          list.length ? (
+            <Stack>{list.map(renderBackup)}</Stack>
+          ) : (
+            <Empty icon="cloud-outline" title="No backups yet" message="The first is made at the next sync, or when you choose “Back up now”." />
+          )
+        }
+      </Fetched>
+    </Screen>
+  );
+};
+
+export default BackupList;

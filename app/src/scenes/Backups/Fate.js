@@ -1,0 +1,42 @@
+import sum from 'lodash/sum';
+import upperFirst from 'lodash/upperFirst';
+import DateBlock from '../../components/DateBlock';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { describeCounts } from '../../rules/backupWords';
+import { momentKey } from '../../rules/dates';
+import { describeEntity } from '../../rules/entities';
+import { joinParts, plural } from '../../rules/text';
+import { useFormats } from '../../state/locale';
+
+const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');
+
+/** The records that a restore would treat alike: how many, and the upcoming dates by name. */
+const Fate = ({ label, tone, counts, upcoming, upcomingCount }) => {
+  const formats = useFormats();
+  const total = sum(Object.values(counts));
+  if (!total) return null;
+
+  const renderChange = ({ item, before = item, caseTitle }) => {
+    const { label: kind, title } = describeEntity(item.entity);
+    const detail = joinParts(
+      upperFirst(kind),
+      momentKey(before) === momentKey(item)
+        ? item.time && formats.time(item.time)
+        : `moves from ${formats.moment(before)} to ${formats.moment(item)}`,
+      stateOf(before) !== stateOf(item) && `${stateOf(item)} instead of ${stateOf(before)}`
+    );
+    return <Row key={item.id} lead={<DateBlock date={item.date} />} tone={tone} title={title(item)} subtitle={caseTitle} detail={detail} />;
+  };
+
+  return (
+    <Section label={label} count={total}>
+      <Text tone="muted">{describeCounts(counts)}</Text>
+      {upcoming.map(renderChange)}
+      {upcomingCount > upcoming.length && <Text tone="muted">And {plural(upcomingCount - upcoming.length, 'later date')}.</Text>}
+    </Section>
+  );
+};
+
+export default Fate;

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import Button from '../../components/Button';
+import Empty from '../../components/Empty';
+import Fetched from '../../components/Fetched';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { explain } from '../../rules/refusal';
+import { plural } from '../../rules/text';
+import { useAccount } from '../../state/account';
+import { fetchBackup, preview, restoreCopy, undoRestore } from '../../state/backups';
+import { useToast } from '../../state/feedback';
+import { useFormats } from '../../state/locale';
+import { useFetched } from '../../state/useFetched';
+import Fate from './Fate';
+
+/** The confirmation of a restore from the cloud (`backupId`), from an unlocked file (`copy`), or of an `undo`. */
+const RestorePreview = ({ route }) => {
+  const { backupId, copy: fileCopy, undo } = route.params;
+  const navigation = useNavigation();
+  const account = useAccount();
+  const formats = useFormats();
+  const toast = useToast();
+  const [failure, setFailure] = useState(null);
+
+  const fetched = useFetched(
+    useCallback(async () => {
+      const copy = backupId ? await fetchBackup(backupId) : fileCopy;
+      return { copy, ...(await preview(copy)) };
+    }, [backupId, fileCopy])
+  );
+
+  const confirm = async () => {
+    try {
+      const changed = await (undo ? undoRestore() : restoreCopy(fetched.data.copy));
+      if (navigation.isFocused()) navigation.popToTop();
+      toast(`${undo ? 'Restore undone' : 'Restored'}: ${plural(changed, 'record')} changed`);
+    } catch (error) {
+      setFailure(explain(error));
+    }
+  };
+
+  const introOf = ({ createdAt, device }) =>
+    undo
+      ? `This takes back what the restore of ${formats.instant(createdAt)} did. Whatever was changed since then stays.`
+      : `Your planner will be as it was on ${formats.instant(createdAt)} (${device})${account ? ', on your other devices too' : ''}. A safety copy is kept first, so you can undo this.`;
+
+  const title = undo ? 'Undo restore' : 'Restore';
+  const footer = fetched.data?.total > 0 && (
+    <>
+      {failure && <Notice tone="danger" message={failure} />}
+      <Button kind="primary" label={title} onPress={confirm} />
+    </>
+  );
+  return (
+    <Screen title={`${title}?`} footer={footer}>
+      <Fetched {...fetched} waiting="Comparing with your planner…">
+        {({ summary, total, back, changes, goes }) =>
+          total ? (
+            <>
+              <Text>{introOf(summary)}</Text>
+              <Fate label="Will go" tone="danger" {...goes} />
+              <Fate label="Will change" tone="warning" {...changes} />
+              <Fate label="Will come back" {...back} />
+            </>
+          ) : (
+            <Empty
+              icon="check"
+              title="Nothing would change"
+              message={undo ? 'All that the restore did was changed since.' : 'Your planner equals this backup.'}
+            />
+          )
+        }
+      </Fetched>
+    </Screen>
+  );
+};
+
+export default RestorePreview;

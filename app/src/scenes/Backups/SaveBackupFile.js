@@ -1,0 +1,33 @@
+import FormScreen from '../../components/form/FormScreen';
+import SecretField from '../../components/form/SecretField';
+import Notice from '../../components/Notice';
+import Text from '../../components/Text';
+import { saveFileForm, SECRET_HINT } from '../../rules/account';
+import { saveBackupFile } from '../../state/backups';
+import { useToast } from '../../state/feedback';
+import { useGo } from '../../state/navigation';
+
+const SaveBackupFile = () => {
+  const go = useGo();
+  const toast = useToast();
+  const leave = (saved) => {
+    go.back();
+    toast(saved ? 'Backup file saved. Keep it somewhere other than this device.' : 'The backup file was not saved.');
+  };
+  return (
+    <FormScreen
+      title="Save backup file"
+      askOnLeave={false}
+      schema={saveFileForm}
+      initial={{ passphrase: '', repeated: '' }}
+      onSave={saveBackupFile}
+      onSaved={leave}>
+      <Text tone="muted">The file holds your whole planner, sealed with a passphrase. It can be restored on any device, with no account.</Text>
+      <SecretField name="passphrase" label="Passphrase" autoComplete="new-password" hint={SECRET_HINT} />
+      <SecretField name="repeated" label="Type it again" autoComplete="new-password" />
+      <Notice tone="warning" message="Without the passphrase, nobody can open the file: not even you." />
+    </FormScreen>
+  );
+};
+
+export default SaveBackupFile;

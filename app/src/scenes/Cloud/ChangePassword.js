@@ -1,0 +1,34 @@
+import FormScreen from '../../components/form/FormScreen';
+import SecretField from '../../components/form/SecretField';
+import Text from '../../components/Text';
+import { changePassword, FORMS } from '../../state/account';
+import { useToast } from '../../state/feedback';
+import { useGo } from '../../state/navigation';
+import ForgotButton from './ForgotButton';
+import NewPasswordField from './NewPasswordField';
+
+const ChangePassword = () => {
+  const go = useGo();
+  const toast = useToast();
+  const leave = () => {
+    go.back();
+    toast('Password changed');
+  };
+  return (
+    <FormScreen
+      title="Change password"
+      saveLabel="Set new password"
+      askOnLeave={false}
+      schema={FORMS.changePassword}
+      initial={{ currentPassword: '', password: '' }}
+      onSave={changePassword}
+      onSaved={leave}>
+      <Text tone="muted">Your other devices will ask for the new password. Your recovery code stays the same.</Text>
+      <SecretField name="currentPassword" label="Current password" autoComplete="current-password" />
+      <NewPasswordField />
+      <ForgotButton />
+    </FormScreen>
+  );
+};
+
+export default ChangePassword;

@@ -1,0 +1,20 @@
+import { FORMS, useWaysIn } from '../../state/account';
+import { useGo } from '../../state/navigation';
+import AccountForm from './AccountForm';
+import NewPasswordField from './NewPasswordField';
+
+const CreateAccount = () => {
+  const go = useGo();
+  return (
+    <AccountForm
+      title="Create account"
+      intro="Your planner is encrypted on this device before it is sent. The server cannot read it, and never learns your password."
+      schema={FORMS.signUp}
+      onSave={useWaysIn().signUp}
+      onSaved={(code) => (code ? go.replace('RecoveryCode', { code }) : go.back())}>
+      <NewPasswordField label="Password" />
+    </AccountForm>
+  );
+};
+
+export default CreateAccount;

@@ -1,0 +1,9 @@
+import Button from '../../components/Button';
+import { useGo } from '../../state/navigation';
+
+const ForgotButton = () => {
+  const go = useGo();
+  return <Button kind="plain" label="Forgotten? Use my recovery code" onPress={() => go.replace('RecoverAccount')} />;
+};
+
+export default ForgotButton;

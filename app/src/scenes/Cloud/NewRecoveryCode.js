@@ -1,0 +1,24 @@
+import FormScreen from '../../components/form/FormScreen';
+import SecretField from '../../components/form/SecretField';
+import Text from '../../components/Text';
+import { FORMS, renewRecoveryCode } from '../../state/account';
+import { useGo } from '../../state/navigation';
+
+const NewRecoveryCode = () => {
+  const go = useGo();
+  return (
+    <FormScreen
+      title="New recovery code"
+      saveLabel="Make a new code"
+      askOnLeave={false}
+      schema={FORMS.renewCode}
+      initial={{ currentPassword: '' }}
+      onSave={renewRecoveryCode}
+      onSaved={(code) => go.replace('RecoveryCode', { code })}>
+      <Text tone="muted">Make a new code if yours is lost, or if someone else may have seen it. The old one stops working.</Text>
+      <SecretField name="currentPassword" label="Current password" autoComplete="current-password" />
+    </FormScreen>
+  );
+};
+
+export default NewRecoveryCode;

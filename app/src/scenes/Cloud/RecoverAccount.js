@@ -1,0 +1,19 @@
+import TextField from '../../components/form/TextField';
+import { FORMS, useWaysIn } from '../../state/account';
+import AccountForm from './AccountForm';
+import NewPasswordField from './NewPasswordField';
+
+const RecoverAccount = () => (
+  <AccountForm
+    title="Recover account"
+    saveLabel="Set new password"
+    intro="The recovery code that you kept sets a new password. Your other devices will ask for it."
+    schema={FORMS.recover}
+    initial={{ code: '' }}
+    onSave={useWaysIn().recover}>
+    <TextField name="code" label="Recovery code" autoCapitalize="characters" autoCorrect={false} spellCheck={false} />
+    <NewPasswordField />
+  </AccountForm>
+);
+
+export default RecoverAccount;

@@ -1,0 +1,73 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import styled from 'styled-components/native';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { confirmRecoveryCode, useAccount } from '../../state/account';
+import { useAsk, useToast } from '../../state/feedback';
+import { useGo } from '../../state/navigation';
+import { printRecoveryCode, shareRecoveryCode } from '../../state/recoveryCode';
+
+const QUESTION = {
+  title: 'Have you kept the code?',
+  message: 'It will not be shown again.',
+  choices: [{ label: 'I have kept it', value: true, kind: 'primary' }],
+};
+
+const RecoveryCode = ({ route }) => {
+  const { code } = route.params;
+  const { email, server } = useAccount() ?? {};
+  const navigation = useNavigation();
+  const go = useGo();
+  const ask = useAsk();
+  const toast = useToast();
+  const confirmed = useRef(false);
+
+  const share = async () => {
+    if ((await shareRecoveryCode({ code, email, server })).copied) toast('The code is copied. Paste it somewhere safe.');
+  };
+
+  const confirm = async () => {
+    await confirmRecoveryCode();
+    confirmed.current = true;
+    go.back();
+  };
+
+  usePreventRemove(Boolean(email), async ({ data }) => {
+    if (!confirmed.current) {
+      if (!(await ask(QUESTION))) return;
+      await confirmRecoveryCode();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return (
+    <Screen title="Recovery code" footer={<Button kind="primary" label="Continue" onPress={confirm} />}>
+      <Text>If you forget your password, this code is the only way back into your account. Nobody can reset it for you.</Text>
+      <Card>
+        <Text variant="heading" centered selectable>
+          {code}
+        </Text>
+      </Card>
+      <Stack row>
+        <Button icon="printer-outline" label="Print" onPress={() => printRecoveryCode({ code, email, server })} />
+        <Button icon="share-variant-outline" label="Share" onPress={share} />
+      </Stack>
+      <Notice
+        tone="warning"
+        message="It is shown only now. Keep it away from this device, and as safe as a client’s file: whoever has it can open your planner."
+      />
+    </Screen>
+  );
+};
+
+const Card = styled.View`
+  padding: 24px 20px;
+  border-radius: 16px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+export default RecoveryCode;

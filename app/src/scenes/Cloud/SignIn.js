@@ -1,0 +1,17 @@
+import SecretField from '../../components/form/SecretField';
+import { FORMS, useWaysIn } from '../../state/account';
+import AccountForm from './AccountForm';
+import ForgotButton from './ForgotButton';
+
+const SignIn = () => (
+  <AccountForm
+    title="Sign in"
+    intro="What is on this device and what is in the account are put together. Nothing is lost from either."
+    schema={FORMS.signIn}
+    onSave={useWaysIn().signIn}
+    footnote={<ForgotButton />}>
+    <SecretField name="password" label="Password" autoComplete="current-password" />
+  </AccountForm>
+);
+
+export default SignIn;

@@ -1,0 +1,37 @@
+import Button from '../../components/Button';
+import { plural } from '../../rules/text';
+import { countUnsent, signOut } from '../../state/account';
+import { useAsk, useToast } from '../../state/feedback';
+
+const riskOf = (account, unsent) => {
+  if (account.refused === 'account_deleted')
+    return 'The account was deleted, so this may be the only copy of your planner. It will be lost for good.';
+  if (unsent) return `${plural(unsent, 'change')} on this device ${unsent === 1 ? 'has' : 'have'} not been synced, and will be lost for good.`;
+  return 'The planner is emptied on this device. Your account keeps everything, and signing in brings it back.';
+};
+
+const SignOutButtons = ({ account }) => {
+  const ask = useAsk();
+  const toast = useToast();
+
+  const keepData = async () => {
+    await signOut();
+    toast('Signed out. Your planner stays on this device.');
+  };
+
+  const removeData = async () => {
+    const choices = [{ label: 'Remove data', value: true, kind: 'danger' }];
+    if (!(await ask({ title: 'Sign out and remove data?', message: riskOf(account, await countUnsent()), choices }))) return;
+    await signOut({ removing: true });
+    toast('Signed out, and the planner was removed from this device.');
+  };
+
+  return (
+    <>
+      <Button label="Sign out" onPress={keepData} />
+      <Button label="Sign out and remove data" onPress={removeData} />
+    </>
+  );
+};
+
+export default SignOutButtons;

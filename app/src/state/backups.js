@@ -1,0 +1,50 @@
+import once from 'lodash/once';
+import { wallClockAt } from '../rules/dates';
+import { deviceLabel } from '../services/account/thisDevice';
+import * as file from '../services/backup/backupFile';
+import * as cloud from '../services/backup/cloudBackups';
+import { previewRestore, previewUndo } from '../services/backup/preview';
+import * as restore from '../services/backup/restore';
+import { noteFileSaved, readBackupStatus } from '../services/backup/status';
+import { saveFile, withPickedFile } from '../services/files';
+import { withSession, withStoreAndSession } from './account';
+import { queryHook, withStore } from './store';
+
+// As much as the server takes for one snapshot.
+const LARGEST_FILE = 500e6;
+
+export const useBackupStatus = queryHook(readBackupStatus);
+
+export const backUpNow = withStoreAndSession(cloud.backUpNow);
+
+export const listBackups = withSession(cloud.listBackups);
+
+export const fetchBackup = withStoreAndSession(cloud.fetchBackup);
+
+/** False on cancel. */
+export const saveBackupFile = withStore(async (store, { passphrase }) => {
+  const at = store.now();
+  const saved = await saveFile({
+    name: `planner-backup-${wallClockAt(at).date}.lcpbackup`,
+    type: 'application/octet-stream',
+    fill: (append) => file.writeBackupFile(store, { passphrase, device: deviceLabel() }, append),
+  });
+  if (saved) await noteFileSaved(store, at);
+  return saved;
+});
+
+/** `{ name, header }`, or null on cancel. */
+export const pickBackupFile = () =>
+  withPickedFile({ maxBytes: LARGEST_FILE }, async (picked) => ({ name: picked.name, header: await withStore(file.fetchBackupFile)(picked) }));
+
+export const { unlockBackupFile } = file;
+
+/** What restoring `copy` would do; without one, what "Undo restore" would. */
+export const preview = withStore((store, copy) => (copy ? previewRestore(store, copy, wallClockAt().date) : previewUndo(store, wallClockAt().date)));
+
+export const restoreCopy = withStore(restore.restoreCopy);
+
+export const undoRestore = withStore(restore.undoRestore);
+
+/** Once a launch, when no restore can be under way yet. A failure only leaves the tidying to the next launch. */
+export const tidyCopies = once(() => withStore(restore.tidyCopies)().catch(() => {}));

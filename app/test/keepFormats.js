@@ -1,0 +1,25 @@
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'fs';
+import { join } from 'path';
+import { gzipSync } from 'zlib';
+import { getRecord } from '../src/services/records';
+import { edit, fillPlanner, remove, saveBackupFile } from './planner';
+import { openTestStore } from './sqlite';
+
+/** Writes a store and a backup file that hold every entity, a conflict and a deletion. A folder that exists is never written to. */
+export const keepFormats = async (folder) => {
+  mkdirSync(folder);
+  const file = join(folder, 'store.sqlite');
+  const store = await openTestStore({ file });
+  const { caseId, deadline } = await fillPlanner(store);
+  await store.write((draft) => draft.create('device', { name: 'iPad' }));
+  await remove(store, await store.write((draft) => draft.create('note', { parentType: 'case', text: 'Struck out' }, { parentId: caseId })));
+
+  const shownEarlier = await getRecord(store, deadline);
+  await edit(store, deadline, { date: '2031-04-02' });
+  await store.write((draft) => draft.update(shownEarlier, { date: '2031-04-03' }));
+
+  writeFileSync(join(folder, 'planner.lcpbackup'), await saveBackupFile(store));
+  await store.close();
+  writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  rmSync(file);
+};
