@@ -28,5 +28,5 @@ export default {
   status: (record) => (record.state === 'postponed' && !record.postponedToId ? 'undated' : record.state),
   sortKey: momentKey,
   lookups: (record) => [['previous', record.previousId]],
-  tallies: (record) => phrasesOf(record, 'purpose'),
+  tallies: (record) => phrasesOf(record, 'purpose', 'room'),
 };

@@ -1,4 +1,4 @@
-// PLACEHOLDER
-import Screen from '../../components/Screen';
+import AddItem from './AddItem';
+import Agenda from './Agenda';
 
-export default { Agenda: () => <Screen title="Agenda" /> };
+export default { Agenda, AddItem };

@@ -1,2 +1,4 @@
-// PLACEHOLDER
-export default {};
+import NeedsAttention from './NeedsAttention';
+import PutOff from './PutOff';
+
+export default { NeedsAttention, PutOff };

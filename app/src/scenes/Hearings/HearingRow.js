@@ -1,4 +1,78 @@
-// PLACEHOLDER
-const HearingRow = () => null;
+import styled from 'styled-components/native';
+import DateBlock from '../../components/DateBlock';
+import Icon from '../../components/Icon';
+import ItemFlags from '../../components/ItemFlags';
+import { KINDS } from '../../components/kinds';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import TimeBlock from '../../components/TimeBlock';
+import Touchable from '../../components/Touchable';
+import { addMinutes } from '../../rules/dates';
+import { describeEntity } from '../../rules/entities';
+import { isCalledOff, reasonOf } from '../../rules/hearings';
+import { joinParts } from '../../rules/text';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useToday } from '../../state/today';
+import { useLargeText } from '../../state/useLargeText';
+import StateTag from './StateTag';
+import { useWhatHappened } from './useWhatHappened';
+
+const WhatHappened = ({ hearing }) => {
+  const askWhatHappened = useWhatHappened();
+  return (
+    <Shortcut aria-label="What happened?" onPress={() => askWhatHappened(hearing)}>
+      <Icon name="clipboard-edit-outline" tone="accent" />
+      <Text variant="caption" tone="accent" centered>
+        {'What\nhappened?'}
+      </Text>
+    </Shortcut>
+  );
+};
+
+/** In a day (`inDay`) it leads with its time and its case; elsewhere with its date and purpose. */
+const HearingRow = ({ item, legalCase, time, continues, inDay, overlaps }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const today = useToday();
+  const largeText = useLargeText();
+
+  const struck = isCalledOff(item);
+  const archived = legalCase?.status === 'archived';
+  const purpose = describeEntity('hearing').title(item);
+  const until = item.time && item.durationMin && `until ${formats.time(addMinutes(item, item.durationMin).time)}`;
+  const words = inDay
+    ? {
+        lead: <TimeBlock time={time} icon={KINDS.hearing.icon} otherwise={continues ? 'Continues' : undefined} struck={struck} />,
+        title: legalCase?.title ?? purpose,
+        subtitle: joinParts(legalCase && purpose, until),
+        detail: joinParts(item.room, !struck && legalCase?.court, reasonOf(item), item.outcome),
+      }
+    : {
+        lead: <DateBlock date={item.date} struck={struck} />,
+        title: purpose,
+        subtitle: joinParts(item.time ? formats.time(item.time) : 'No time yet', until, item.room),
+        detail: joinParts(reasonOf(item), item.outcome),
+      };
+  const isDue = item.state === 'scheduled' && item.date <= today && !archived;
+  return (
+    <Row
+      {...words}
+      struck={struck}
+      tone={struck || archived ? 'muted' : undefined}
+      trailing={isDue && !largeText && <WhatHappened hearing={item} />}
+      onPress={() => go.open('HearingDetail', { id: item.id })}>
+      <ItemFlags item={item} legalCase={inDay ? legalCase : undefined} overlaps={overlaps}>
+        {item.state !== 'scheduled' && <StateTag hearing={item} />}
+      </ItemFlags>
+    </Row>
+  );
+};
+
+const Shortcut = styled(Touchable)`
+  align-items: center;
+  margin-left: -10px;
+  padding: 6px 2px;
+`;
 
 export default HearingRow;

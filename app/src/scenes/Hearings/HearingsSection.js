@@ -1,4 +1,30 @@
-// PLACEHOLDER
-const HearingsSection = () => null;
+import Button from '../../components/Button';
+import Section from '../../components/Section';
+import { useCaseChains } from '../../state/hearings';
+import { useGo } from '../../state/navigation';
+import { useLimit } from '../../state/records';
+import Chain from './Chain';
+import HearingRow from './HearingRow';
+
+/** A hearing counts once, however often it was postponed. */
+const HearingsSection = ({ legalCase }) => {
+  const go = useGo();
+  const [limit, showMore] = useLimit(5, 25);
+  const { chains = [], count } = useCaseChains({ caseId: legalCase.id, limit }) ?? {};
+  const add = legalCase.status === 'active' && { name: 'Add hearing', onPress: () => go.open('HearingForm', { caseId: legalCase.id }) };
+  return (
+    <Section label="Hearings" count={count} add={add}>
+      {chains.map((chain) => {
+        const latest = chain[chain.length - 1];
+        return (
+          <Chain key={latest.id} hearings={chain.slice(0, -1)}>
+            <HearingRow item={latest} legalCase={legalCase} />
+          </Chain>
+        );
+      })}
+      {count > chains.length && <Button kind="plain" label="Show more hearings" onPress={showMore} />}
+    </Section>
+  );
+};
 
 export default HearingsSection;

@@ -1,0 +1,22 @@
+import { useFormContext } from 'react-hook-form';
+import { addDays } from '../../rules/dates';
+import { plural } from '../../rules/text';
+import Chip from '../Chip';
+import Stack from '../Stack';
+
+const WEEKS = [1, 2, 4];
+
+/** Sets the date field `name` to some weeks after `from`, in one tap. */
+const WeeksLater = ({ name, from }) => {
+  const { setValue } = useFormContext();
+  const choose = (weeks) => setValue(name, addDays(from, weeks * 7), { shouldDirty: true, shouldValidate: true });
+  return (
+    <Stack row gap={6}>
+      {WEEKS.map((weeks) => (
+        <Chip key={weeks} label={`+${plural(weeks, 'week')}`} onPress={() => choose(weeks)} />
+      ))}
+    </Stack>
+  );
+};
+
+export default WeeksLater;

@@ -1,0 +1,79 @@
+import keyBy from 'lodash/keyBy';
+import { useMemo } from 'react';
+// The package's index would bring its agenda, timeline and list views into the launch as well.
+import Calendar from 'react-native-calendars/src/calendar';
+import styled from 'styled-components/native';
+import Icon from '../../components/Icon';
+import { KINDS } from '../../components/kinds';
+import Page from '../../components/Page';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { monthBounds } from '../../rules/dates';
+import { plural } from '../../rules/text';
+import { useDayCounts } from '../../state/agenda';
+import { useFormats, useLocale } from '../../state/locale';
+import AttentionLink from '../Attention/AttentionLink';
+import ReviewNotice from '../Review/ReviewNotice';
+import SampleNotice from '../Sample/SampleNotice';
+import MonthCell, { COUNTED } from './MonthCell';
+import Weekdays from './Weekdays';
+
+const GRID_THEME = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 0,
+  'stylesheet.calendar.main': { container: {}, dayContainer: { flex: 1 } },
+};
+
+const Month = ({ date, top, onChoose }) => {
+  const formats = useFormats();
+  const { firstWeekday } = useLocale();
+  const [first, last] = monthBounds(date);
+  const days = useDayCounts(first, last);
+  const countsByDay = useMemo(() => keyBy(days, 'day'), [days]);
+
+  return (
+    <Page underAddButton>
+      <SampleNotice />
+      {top}
+      <Text role="heading" variant="heading">
+        {formats.monthAndYear(first)}
+      </Text>
+      <Grid>
+        <Calendar
+          key={first}
+          current={first}
+          firstDay={firstWeekday}
+          theme={GRID_THEME}
+          hideExtraDays
+          disableMonthChange
+          customHeader={Weekdays}
+          dayComponent={MonthCell}
+          markedDates={countsByDay}
+          onDayPress={({ dateString }) => onChoose(dateString)}
+        />
+      </Grid>
+      <Stack row gap={14}>
+        {Object.entries(COUNTED).map(([entity, tone]) => (
+          <Stack key={entity} row gap={4}>
+            <Icon name={KINDS[entity].icon} size={16} tone={tone} />
+            <Text variant="detail" tone={tone}>
+              {plural(
+                (days ?? []).reduce((total, day) => total + day[entity], 0),
+                entity
+              )}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+      <ReviewNotice />
+      <AttentionLink />
+    </Page>
+  );
+};
+
+// Seven targets of 44 points need nearly all of a 320-point screen.
+const Grid = styled.View`
+  margin: -4px -11px 0;
+`;
+
+export default Month;

@@ -1,0 +1,20 @@
+import Button from '../../components/Button';
+import { useAttentionList } from '../../state/attention';
+import { useLimit } from '../../state/records';
+import { useToday } from '../../state/today';
+import AttentionRow from './AttentionRow';
+
+const AttentionList = ({ list, putOff }) => {
+  const [limit, showMore] = useLimit(5, 25);
+  const rows = useAttentionList({ list, putOff, today: useToday(), limit: limit + 1 }) ?? [];
+  return (
+    <>
+      {rows.slice(0, limit).map((row) => (
+        <AttentionRow key={row.record.id} {...row} putOff={putOff} />
+      ))}
+      {rows.length > limit && <Button kind="plain" label="Show more" onPress={showMore} />}
+    </>
+  );
+};
+
+export default AttentionList;

@@ -1,0 +1,67 @@
+import Button from '../../components/Button';
+import DateBlock from '../../components/DateBlock';
+import { KINDS } from '../../components/kinds';
+import Row from '../../components/Row';
+import Tag from '../../components/Tag';
+import { describeEntity } from '../../rules/entities';
+import { isUndated, reasonOf } from '../../rules/hearings';
+import { joinParts } from '../../rules/text';
+import { putOffUntil } from '../../state/attention';
+import { useAsk } from '../../state/feedback';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useWhatHappened } from '../Hearings/useWhatHappened';
+
+const CASE_STEPS = [
+  { label: 'Add hearing', value: 'HearingForm' },
+  { label: 'Add meeting', value: 'MeetingForm' },
+  { label: 'Add deadline', value: 'DeadlineForm' },
+  { label: 'Archive case', value: 'ArchiveCase' },
+];
+
+const useSettleButton = (record) => {
+  const go = useGo();
+  const ask = useAsk();
+  const askWhatHappened = useWhatHappened();
+  const askNextStep = async () => {
+    const screen = await ask({ title: 'What next?', message: record.title, choices: CASE_STEPS });
+    if (screen) go.open(screen, { caseId: record.id });
+  };
+  if (record.entity === 'case') return { label: 'What next?', onPress: askNextStep };
+  if (isUndated(record)) return { label: 'Set new date', onPress: () => go.open('SetNewDate', { id: record.id }) };
+  return { label: 'What happened?', onPress: () => askWhatHappened(record) };
+};
+
+/** A hearing or a case, with the ways to settle it. */
+const AttentionRow = ({ record, legalCase, putOff }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const { id, entity } = record;
+  const title = describeEntity(entity).title(record);
+  const words =
+    entity === 'case'
+      ? { icon: KINDS.case.icon, title, subtitle: record.client, detail: joinParts(record.number, record.court) }
+      : {
+          lead: <DateBlock date={record.date} struck={isUndated(record)} />,
+          title: legalCase?.title ?? title,
+          subtitle: legalCase && title,
+          detail: joinParts(record.time && formats.time(record.time), record.room, reasonOf(record)),
+        };
+  const footer = (
+    <>
+      <Button compact {...useSettleButton(record)} />
+      {putOff ? (
+        <Button compact kind="plain" label="Bring back" onPress={() => putOffUntil(id, null)} />
+      ) : (
+        <Button compact kind="plain" icon="clock-outline" label="Put off" onPress={() => go.open('PutOff', { id, title })} />
+      )}
+    </>
+  );
+  return (
+    <Row {...words} footer={footer} onPress={() => go.open(KINDS[entity].screen, { id })}>
+      {putOff && <Tag tone="muted" label={`Put off until ${formats.date(record.snoozedUntil)}`} />}
+    </Row>
+  );
+};
+
+export default AttentionRow;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import FormScreen from '../../components/form/FormScreen';
+import MomentField from '../../components/form/MomentField';
+import WeeksLater from '../../components/form/WeeksLater';
+import Text from '../../components/Text';
+import { addDays } from '../../rules/dates';
+import { date } from '../../rules/entities/fields';
+import { putOffUntil } from '../../state/attention';
+import { useToday } from '../../state/today';
+
+const PutOff = ({ route }) => {
+  const { id, title } = route.params;
+  const today = useToday();
+  const schema = z.object({ until: date.refine((day) => day > today, 'Choose a day after today.') });
+  return (
+    <FormScreen
+      title="Put off"
+      schema={schema}
+      initial={{ until: addDays(today, 7) }}
+      askOnLeave={false}
+      onSave={({ until }) => putOffUntil(id, until)}>
+      <Text variant="strong">{title}</Text>
+      <MomentField name="until" label="Until" hint="It comes back to Needs attention on that day. No hearing or deadline moves." />
+      <WeeksLater name="until" from={today} />
+    </FormScreen>
+  );
+};
+
+export default PutOff;

@@ -1,0 +1,62 @@
+import upperFirst from 'lodash/upperFirst';
+import styled from 'styled-components/native';
+import Icon from '../../components/Icon';
+import ItemFlags from '../../components/ItemFlags';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
+import { joinParts } from '../../rules/text';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+
+const ICONS = { scheduled: 'gavel', held: 'check', postponed: 'arrow-down', cancelled: 'close' };
+
+/** One date of a chain, with what became of it. The `current` one is the hearing on show, and leads nowhere. */
+const ChainStep = ({ hearing, current }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const struck = isCalledOff(hearing);
+  const Step = current ? CurrentStep : OtherStep;
+  return (
+    <Step onPress={() => go.open('HearingDetail', { id: hearing.id })}>
+      <Mark>
+        <Icon name={isUndated(hearing) ? 'help' : ICONS[hearing.state]} size={18} tone={struck ? 'muted' : 'accent'} />
+      </Mark>
+      <Stack fill gap={2}>
+        <Text variant="label" tone={struck ? 'muted' : 'text'} struck={struck}>
+          {formats.moment(hearing)}
+        </Text>
+        <Text variant="detail" tone="muted" numberOfLines={3}>
+          {joinParts(upperFirst(hearing.state), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
+        </Text>
+        {!current && <ItemFlags item={hearing} />}
+      </Stack>
+    </Step>
+  );
+};
+
+const step = `
+  flex-direction: row;
+  align-items: center;
+  gap: 4px;
+  padding: 8px 14px 8px 4px;
+  border-radius: 16px;
+`;
+
+const OtherStep = styled(Touchable)`
+  ${step}
+`;
+
+const CurrentStep = styled.View`
+  ${step}
+  background-color: ${({ theme }) => theme.colors.accentTint};
+`;
+
+const Mark = styled.View`
+  width: 70px;
+  max-width: 20%;
+  align-items: center;
+`;
+
+export default ChainStep;

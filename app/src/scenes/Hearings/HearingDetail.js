@@ -1,0 +1,77 @@
+import CaseLink from '../../components/CaseLink';
+import DeleteButton from '../../components/DeleteButton';
+import EditButton from '../../components/EditButton';
+import Facts from '../../components/Facts';
+import ItemFlags from '../../components/ItemFlags';
+import Loaded from '../../components/Loaded';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
+import { plural } from '../../rules/text';
+import { useChain } from '../../state/hearings';
+import { useFormats } from '../../state/locale';
+import { useRecord } from '../../state/records';
+import NotesSection from '../Notes/NotesSection';
+import Chain from './Chain';
+import NextSteps from './NextSteps';
+import StateTag from './StateTag';
+import TakeBack from './TakeBack';
+import TiedDeadlinesPrompt from './TiedDeadlinesPrompt';
+
+const LEAVES_UNDATED = 'The hearing that was postponed to this one will wait for a new date, in Needs attention.';
+
+const Detail = ({ hearing }) => {
+  const formats = useFormats();
+  const legalCase = useRecord(hearing.caseId);
+  const chain = useChain(hearing.id) ?? [];
+  const archived = legalCase?.status === 'archived';
+  const canChange = legalCase !== undefined && !archived;
+  const struck = isCalledOff(hearing);
+  const facts = {
+    Purpose: hearing.purpose,
+    'Court room': hearing.room,
+    Judge: legalCase?.judge,
+    Duration: hearing.durationMin && plural(hearing.durationMin, 'minute'),
+    Reason: reasonOf(hearing),
+    Outcome: hearing.outcome,
+  };
+  return (
+    <Screen
+      title="Hearing"
+      actions={canChange && <EditButton form="HearingForm" record={hearing} />}
+      footer={canChange && (hearing.state === 'scheduled' || isUndated(hearing)) && <NextSteps hearing={hearing} />}>
+      <Stack gap={4}>
+        <Text variant="heading" tone={struck ? 'muted' : 'text'} struck={struck}>
+          {formats.longDate(hearing.date)}
+        </Text>
+        <Text variant="strong" tone={struck ? 'muted' : 'accent'} struck={struck}>
+          {hearing.time ? formats.time(hearing.time) : 'No time yet'}
+        </Text>
+        <ItemFlags item={hearing}>{hearing.state !== 'scheduled' && <StateTag hearing={hearing} />}</ItemFlags>
+      </Stack>
+      {archived && <Notice message="Its case is archived, so only notes can be added." />}
+      {canChange && <TiedDeadlinesPrompt hearing={hearing} />}
+      <CaseLink legalCase={legalCase} />
+      <Facts facts={facts} />
+      {chain.length > 1 && (
+        <Section label="Postponements">
+          <Chain hearings={chain} currentId={hearing.id} />
+        </Section>
+      )}
+      <NotesSection parent={hearing} />
+      {canChange && (
+        <Stack>
+          <TakeBack hearing={hearing} />
+          {!hearing.postponedToId && <DeleteButton record={hearing} warning={hearing.previousId && LEAVES_UNDATED} />}
+        </Stack>
+      )}
+    </Screen>
+  );
+};
+
+const HearingDetail = ({ route }) => <Loaded record={useRecord(route.params.id)}>{(hearing) => <Detail hearing={hearing} />}</Loaded>;
+
+export default HearingDetail;

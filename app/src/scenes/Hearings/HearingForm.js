@@ -1,0 +1,69 @@
+import pick from 'lodash/pick';
+import { z } from 'zod';
+import Button from '../../components/Button';
+import RecordForm from '../../components/form/RecordForm';
+import TextField from '../../components/form/TextField';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { USUAL_HEARING_MIN } from '../../rules/clashes';
+import { describeEntity } from '../../rules/entities';
+import { LIMITS, text } from '../../rules/entities/fields';
+import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
+import { useGo } from '../../state/navigation';
+import { useRecord } from '../../state/records';
+import WhenFields from './WhenFields';
+
+const EDITABLE = ['date', 'time', 'durationMin', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason'];
+const schema = z.object({ ...pick(describeEntity('hearing').fields, EDITABLE), note: text(LIMITS.note) });
+
+const Fields = ({ shown, caseId }) => {
+  const go = useGo();
+  const legalCase = useRecord(caseId);
+  return (
+    <>
+      <Text variant="strong" numberOfLines={2}>
+        {legalCase?.title ?? ' '}
+      </Text>
+      <WhenFields exceptId={shown?.id} />
+      {shown?.state === 'scheduled' && (
+        <Button icon="calendar-arrow-right" label="Postpone" onPress={() => go.replace('PostponeHearing', { id: shown.id })} />
+      )}
+      {shown?.state === 'postponed' && <TextField name="postponeReason" label="Reason" />}
+      {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
+      <TextField name="room" label="Court room" suggest />
+      <TextField name="purpose" label="Purpose" suggest />
+      <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_HEARING_MIN}.`} />
+      <TextField name="outcome" label="Outcome" multiline />
+      <TextField name="note" label="Notes" hint={shown && 'Added to the notes that the hearing already has.'} multiline />
+    </>
+  );
+};
+
+const NewHearing = ({ caseId, date }) => {
+  const last = useLastSitting(caseId);
+  if (!last) return <Screen title="New hearing" />;
+  return (
+    <RecordForm entity="hearing" schema={schema} initial={{ date, ...last }} onSave={(values) => scheduleHearing(caseId, values)}>
+      <Fields caseId={caseId} />
+    </RecordForm>
+  );
+};
+
+const EditHearing = ({ id }) => {
+  const go = useGo();
+  const leaveMoved = useLeaveMovedHearing(id);
+  const save = async (values, shown) => {
+    await editHearing(shown, values);
+    return { moved: values.date !== shown.date };
+  };
+  return (
+    <RecordForm entity="hearing" id={id} schema={schema} onSave={save} onSaved={({ moved }) => (moved ? leaveMoved() : go.back())}>
+      {(shown) => <Fields shown={shown} caseId={shown.caseId} />}
+    </RecordForm>
+  );
+};
+
+/** `{ id }` edits a hearing, and `{ caseId, date? }` adds one. */
+const HearingForm = ({ route: { params } }) => (params.id ? <EditHearing {...params} /> : <NewHearing {...params} />);
+
+export default HearingForm;

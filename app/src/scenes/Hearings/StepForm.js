@@ -1,0 +1,50 @@
+import FormScreen from '../../components/form/FormScreen';
+import Loaded from '../../components/Loaded';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { describeEntity } from '../../rules/entities';
+import { joinParts } from '../../rules/text';
+import { useToast } from '../../state/feedback';
+import { useLeaveMovedHearing } from '../../state/hearings';
+import { useFormats } from '../../state/locale';
+import { useRecord, useShownRecord } from '../../state/records';
+
+const Subject = ({ hearing }) => {
+  const formats = useFormats();
+  const legalCase = useRecord(hearing.caseId);
+  return (
+    <Stack gap={2}>
+      <Text variant="strong" numberOfLines={2}>
+        {legalCase?.title ?? ' '}
+      </Text>
+      <Text variant="detail" tone="muted">
+        {joinParts(describeEntity('hearing').title(hearing), `set for ${formats.moment(hearing)}`)}
+      </Text>
+    </Stack>
+  );
+};
+
+/**
+ * A short form that records what became of the hearing `id`. `initial` and `children` are functions of that hearing.
+ * `onSave(hearing, values)` gives `{ message, undo }` for the toast that follows.
+ */
+const StepForm = ({ id, initial, onSave, children, ...props }) => {
+  const toast = useToast();
+  const leave = useLeaveMovedHearing(id);
+  const save = async (hearing, values) => {
+    const { message, undo } = await onSave(hearing, values);
+    toast(message, { label: 'Undo', onPress: undo });
+  };
+  return (
+    <Loaded record={useShownRecord(id)}>
+      {(hearing) => (
+        <FormScreen initial={initial(hearing)} onSave={(values) => save(hearing, values)} onSaved={leave} {...props}>
+          <Subject hearing={hearing} />
+          {children(hearing)}
+        </FormScreen>
+      )}
+    </Loaded>
+  );
+};
+
+export default StepForm;

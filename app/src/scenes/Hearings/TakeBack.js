@@ -1,0 +1,33 @@
+import Button from '../../components/Button';
+import { useAsk } from '../../state/feedback';
+import { reopenHearing, undoPostponement } from '../../state/hearings';
+import { useFormats } from '../../state/locale';
+import { useGo } from '../../state/navigation';
+import { useRecord } from '../../state/records';
+
+/** Takes back the last thing recorded in a hearing's chain. A postponement can be undone from its old date or its new one. */
+const TakeBack = ({ hearing }) => {
+  const go = useGo();
+  const ask = useAsk();
+  const formats = useFormats();
+  const earlier = useRecord(hearing.previousId);
+
+  if (['held', 'cancelled'].includes(hearing.state)) return <Button icon="undo" label="Reopen hearing" onPress={() => reopenHearing(hearing.id)} />;
+  const postponed = hearing.state === 'postponed' ? hearing : earlier;
+  if (!postponed) return null;
+
+  const undo = async () => {
+    const dropped = postponed.postponedTo ? ` The hearing on ${formats.moment(postponed.postponedTo)} goes, and its notes are kept.` : '';
+    const confirmed = await ask({
+      title: 'Undo the postponement?',
+      message: `The hearing is scheduled again for ${formats.moment(postponed)}.${dropped}`,
+      choices: [{ label: 'Restore the old date', value: true, kind: 'primary' }],
+    });
+    if (!confirmed) return;
+    await undoPostponement(postponed.id);
+    if (postponed !== hearing) go.replace('HearingDetail', { id: postponed.id });
+  };
+  return <Button icon="undo" label="Undo postponement" onPress={undo} />;
+};
+
+export default TakeBack;

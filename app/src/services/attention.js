@@ -1,0 +1,56 @@
+// What could drop out of sight. Nothing here is stored: each list is read from the indexes for the day given.
+import sum from 'lodash/sum';
+import { HAS_NOTHING_AHEAD } from './cases';
+import { getRecord } from './records';
+import { listOutOfStep } from './ties';
+
+/** Counting stops past this, so that a large backlog costs no more than a small one. */
+export const MOST_COUNTED = 99;
+
+const hearings = (condition) => `
+  FROM live LEFT JOIN live owner ON owner.id = live.parentId
+  WHERE live.entity = 'hearing' AND ${condition} AND owner.status IS NOT 'archived'`;
+
+const LISTS = {
+  unreported: {
+    source: hearings(`live.status = 'scheduled' AND live.sortKey < ? AND json_extract(live.data, '$.outcome') IS NULL`),
+    params: (today) => [today],
+    owner: 'owner.data',
+    order: 'DESC',
+  },
+  undated: { source: hearings(`live.status = 'undated'`), params: () => [], owner: 'owner.data', order: 'ASC' },
+  idle: { source: `FROM live WHERE ${HAS_NOTHING_AHEAD}`, params: (today) => [today], owner: 'NULL', order: 'ASC' },
+};
+
+const select = (db, columns, { list, today, putOff = false, limit }) => {
+  const { source, params, order } = LISTS[list];
+  return db.all(
+    `SELECT ${columns} ${source} AND coalesce(json_extract(live.data, '$.snoozedUntil'), '') ${putOff ? '>' : '<='} ?
+     ORDER BY live.sortKey ${order} LIMIT ?`,
+    [...params(today), today, limit]
+  );
+};
+
+/**
+ * [{ record, legalCase }] of one `list`: 'unreported' (past hearings with no outcome), 'undated' (postponed with no date) or 'idle'
+ * (active cases with nothing ahead). With `putOff`, it gives the ones that are put off instead.
+ */
+export const listAttention = async (db, options) =>
+  (await select(db, `live.data AS record, ${LISTS[options.list].owner} AS owner`, options)).map((row) => ({
+    record: JSON.parse(row.record),
+    legalCase: JSON.parse(row.owner),
+  }));
+
+/** How many each list holds, with `outOfStep` deadlines and the `total`. A list's count is exact up to MOST_COUNTED. */
+export const countAttention = async (db, today) => {
+  const counts = {};
+  for (const list in LISTS) counts[list] = (await select(db, '1', { list, today, limit: MOST_COUNTED + 1 })).length;
+  counts.outOfStep = (await listOutOfStep(db, { today })).length;
+  return { ...counts, total: sum(Object.values(counts)) };
+};
+
+/** Keeps a hearing or case off the lists until `date`, or with null brings it back. */
+export const putOffUntil = async (draft, id, date) => {
+  const record = await getRecord(draft, id);
+  if (record) await draft.update(record, { snoozedUntil: date });
+};

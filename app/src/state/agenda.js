@@ -1,0 +1,30 @@
+import { atom, useAtom } from 'jotai';
+import { date as dateRule } from '../rules/entities/fields';
+import { countDays, readDay, readDayHolds } from '../services/agenda';
+import { queryHook } from './store';
+import { useToday } from './today';
+
+// Null stands for today, so that an agenda left on today follows midnight.
+const chosenDateAtom = atom(null);
+const viewAtom = atom('day');
+
+export const isDate = (value) => dateRule.safeParse(value).success;
+
+/** Where the Agenda is open: { date, view, goTo(date, view?) }. `view` is 'day' or 'month'. */
+export const useAgendaPlace = () => {
+  const today = useToday();
+  const [chosen, choose] = useAtom(chosenDateAtom);
+  const [view, setView] = useAtom(viewAtom);
+  const goTo = (date, nextView = view) => {
+    if (!isDate(date)) return;
+    choose(date === today ? null : date);
+    setView(nextView);
+  };
+  return { date: chosen ?? today, view, goTo };
+};
+
+export const useDay = queryHook(readDay);
+
+export const useDayCounts = queryHook(countDays);
+
+export const useDayHolds = queryHook(readDayHolds);
