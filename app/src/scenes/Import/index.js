@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export default {};
+import ImportCases from './ImportCases';
+
+export default { ImportCases };
