@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { currency, date, LIMITS, text } from './fields';
+import { phrasesOf } from './phrases';
+
+export const MOST_MINOR_UNITS = 1e11;
 
 export default {
   label: 'ledger entry',
   fields: {
     date,
     type: z.enum(['income', 'expense']),
-    amountMinor: z.int().min(1).max(1e11),
+    amountMinor: z.int('Enter an amount.').min(1, 'Enter an amount above zero.').max(MOST_MINOR_UNITS, 'This amount is too large for one entry.'),
     currency,
     category: text(),
     description: text(LIMITS.paragraph),
@@ -15,6 +18,5 @@ export default {
   openWhenArchived: true,
   title: (record) => record.description ?? record.category ?? 'Ledger entry',
   sortKey: (record) => record.date,
-  // One total for the case, and one, with no scope, for the whole planner.
-  tallies: (record) => [record.caseId, ''].map((scope) => [record.type, scope, record.currency, record.amountMinor]),
+  tallies: (record) => [[record.type, record.caseId, record.currency, record.amountMinor], ...phrasesOf(record, 'category')],
 };

@@ -1,4 +1,21 @@
-// PLACEHOLDER
-const LedgerSection = () => null;
+import ChildSection from '../../components/ChildSection';
+import { useCaseTotals } from '../../state/accounts';
+import { useGo } from '../../state/navigation';
+import EntryRow from './EntryRow';
+import Totals from './Totals';
+
+const LedgerSection = ({ legalCase: { id: caseId } }) => {
+  const go = useGo();
+  return (
+    <ChildSection
+      label="Ledger entries"
+      parentId={caseId}
+      entity="ledgerEntry"
+      add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }}
+      renderRow={(entry) => <EntryRow entry={entry} />}>
+      <Totals totals={useCaseTotals(caseId)} />
+    </ChildSection>
+  );
+};
 
 export default LedgerSection;

@@ -1,4 +1,5 @@
-// PLACEHOLDER
-import Screen from '../../components/Screen';
+import Accounts from './Accounts';
+import Ledger from './Ledger';
+import LedgerEntryForm from './LedgerEntryForm';
 
-export default { Accounts: () => <Screen title="Accounts" /> };
+export default { Accounts, Ledger, LedgerEntryForm };

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import Empty from '../../components/Empty';
+import List from '../../components/List';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Segments from '../../components/Segments';
+import { joinParts } from '../../rules/text';
+import { useAccounts } from '../../state/accounts';
+import { useGo } from '../../state/navigation';
+import SyncDot from '../Sync/SyncDot';
+import Figure from './Figure';
+import Totals from './Totals';
+
+const FILTERS = { all: 'All', active: 'Active', archived: 'Archive' };
+const NONE = { all: 'No entries yet', active: 'No entries in active cases', archived: 'No entries in archived cases' };
+
+const Accounts = () => {
+  const go = useGo();
+  const [filter, setFilter] = useState('all');
+  const { totals, cases, showMore } = useAccounts(filter);
+
+  const renderCase = ({ legalCase: { id, title, number, status }, totals: ofCase }) => (
+    <Row title={title} detail={joinParts(number, status === 'archived' && 'Archived')} onPress={() => go.open('Ledger', { caseId: id })}>
+      {ofCase.map(({ currency, balance }) => (
+        <Figure key={currency} label="Case balance" amountMinor={balance} currency={currency} variant="strong" />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Screen
+      title="Accounts"
+      actions={<SyncDot />}
+      band={<Segments name="Cases counted" options={FILTERS} value={filter} onChange={setFilter} />}
+      scroll={false}>
+      <List
+        data={cases}
+        startOver={filter}
+        header={<Totals totals={totals} />}
+        keyOf={({ legalCase }) => legalCase.id}
+        renderRow={renderCase}
+        onMore={showMore}
+        empty={
+          <Empty
+            icon="cash-multiple"
+            title={NONE[filter]}
+            message="Open a case and add its fees and costs under Ledger entries. They are totalled here."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default Accounts;

@@ -1,0 +1,24 @@
+import upperFirst from 'lodash/upperFirst';
+import DateBlock from '../../components/DateBlock';
+import ItemFlags from '../../components/ItemFlags';
+import Row from '../../components/Row';
+import { describeEntity } from '../../rules/entities';
+import { signedAmount } from '../../rules/money';
+import { useGo } from '../../state/navigation';
+import Figure from './Figure';
+
+const EntryRow = ({ entry }) => {
+  const go = useGo();
+  return (
+    <Row
+      lead={<DateBlock date={entry.date} />}
+      title={describeEntity(entry.entity).title(entry)}
+      subtitle={entry.description && entry.category}
+      onPress={() => go.open('LedgerEntryForm', { id: entry.id })}>
+      <Figure label={upperFirst(entry.type)} amountMinor={signedAmount(entry)} currency={entry.currency} variant="strong" />
+      <ItemFlags item={entry} />
+    </Row>
+  );
+};
+
+export default EntryRow;

@@ -1,0 +1,40 @@
+import CaseLink from '../../components/CaseLink';
+import Empty from '../../components/Empty';
+import List from '../../components/List';
+import Loaded from '../../components/Loaded';
+import Screen from '../../components/Screen';
+import { useCaseTotals } from '../../state/accounts';
+import { useGo } from '../../state/navigation';
+import { useChildren, useLimit, useRecord } from '../../state/records';
+import EntryRow from './EntryRow';
+import Totals from './Totals';
+
+const Ledger = ({ route }) => {
+  const { caseId } = route.params;
+  const go = useGo();
+  const totals = useCaseTotals(caseId);
+  const [limit, showMore] = useLimit(50, 100);
+  const { items, count } = useChildren({ parentId: caseId, entity: 'ledgerEntry', limit, newestFirst: true }) ?? {};
+  return (
+    <Loaded record={useRecord(caseId)}>
+      {(legalCase) => (
+        <Screen title="Ledger" add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }} scroll={false}>
+          <List
+            data={items}
+            header={
+              <>
+                <CaseLink legalCase={legalCase} />
+                <Totals totals={totals} />
+              </>
+            }
+            renderRow={(entry) => <EntryRow entry={entry} />}
+            onMore={count > limit ? showMore : undefined}
+            empty={<Empty icon="cash-multiple" title="No entries yet" message="Add a fee or a cost with the + button." />}
+          />
+        </Screen>
+      )}
+    </Loaded>
+  );
+};
+
+export default Ledger;

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import DeleteButton from '../../components/DeleteButton';
+import ChoiceField from '../../components/form/ChoiceField';
+import FormScreen from '../../components/form/FormScreen';
+import MomentField from '../../components/form/MomentField';
+import TextField from '../../components/form/TextField';
+import Loaded from '../../components/Loaded';
+import { readAmount, writeAmount } from '../../rules/amounts';
+import { describeEntity } from '../../rules/entities';
+import { useDefaultCurrency } from '../../state/accounts';
+import { useLocale } from '../../state/locale';
+import { saveRecord, useShownRecord } from '../../state/records';
+import { useToday } from '../../state/today';
+import AmountFields from './AmountFields';
+
+const entity = 'ledgerEntry';
+const schema = describeEntity(entity).schema.omit({ amountMinor: true }).extend({ amount: z.string() });
+
+const TYPES = [
+  { value: 'income', label: 'Income' },
+  { value: 'expense', label: 'Expense' },
+];
+
+/** `{ id }` edits an entry; `{ caseId, initial? }` adds one. */
+const LedgerEntryForm = ({ route }) => {
+  const { id, caseId, initial } = route.params;
+  const locale = useLocale();
+  const shown = useShownRecord(id);
+  const currency = useDefaultCurrency();
+  const blank = { date: useToday(), type: 'income', currency, amount: '', ...initial };
+
+  const save = ({ amount, ...values }) =>
+    saveRecord({ entity, shown, parentId: caseId }, { ...values, amountMinor: readAmount(amount, values.currency, locale) });
+
+  return (
+    <Loaded record={id ? shown : currency && blank}>
+      {(entry) => (
+        <FormScreen
+          title={shown ? 'Edit entry' : 'New entry'}
+          schema={schema}
+          initial={shown ? { ...shown, amount: writeAmount(shown.amountMinor, shown.currency, locale) } : entry}
+          onSave={save}>
+          <ChoiceField name="type" label="Type" options={TYPES} />
+          <AmountFields />
+          <MomentField name="date" label="Date" />
+          <TextField name="category" label="Category" placeholder="Fee, court fee, travel…" suggest />
+          <TextField name="description" label="Description" multiline />
+          {shown && <DeleteButton record={shown} />}
+        </FormScreen>
+      )}
+    </Loaded>
+  );
+};
+
+export default LedgerEntryForm;

@@ -1,0 +1,40 @@
+import { PREFERENCES_ID } from '../rules/entities/preferences';
+import { formatMoney } from '../rules/money';
+import * as accounts from '../services/accounts';
+import { useLocale } from './locale';
+import { useLimit, useRecord } from './records';
+import { action, queryHook } from './store';
+
+const PAGE = 30;
+// For a device whose language names no country.
+const LAST_RESORT = 'USD';
+
+const useAccountsPage = queryHook(async (store, { filter, limit }) => {
+  const totals = await accounts.getTotals(store, filter);
+  const cases = totals.length ? await accounts.listCaseTotals(store, { filter, limit }) : [];
+  return { totals, cases, more: cases.length === limit };
+});
+
+/** { totals, cases, showMore } for 'all', 'active' or 'archived' cases. */
+export const useAccounts = (filter) => {
+  const [limit, showMore] = useLimit(PAGE, PAGE * 3, filter);
+  const page = useAccountsPage({ filter, limit });
+  return { ...page, showMore: page?.more ? showMore : undefined };
+};
+
+export const useCaseTotals = queryHook(accounts.getCaseTotals);
+
+/** The currency that the user chose, else the locale's; undefined while loading. */
+export const useDefaultCurrency = () => {
+  const preferences = useRecord(PREFERENCES_ID);
+  const { currency } = useLocale();
+  return preferences === undefined ? undefined : (preferences?.currency ?? currency ?? LAST_RESORT);
+};
+
+export const setDefaultCurrency = action(accounts.setDefaultCurrency);
+
+/** `money(amountMinor, currency)`, in the device's locale. */
+export const useMoney = () => {
+  const { tag } = useLocale();
+  return (amountMinor, currency) => formatMoney(amountMinor, currency, tag);
+};
