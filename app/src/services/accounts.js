@@ -2,13 +2,9 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { PREFERENCES_ID } from '../rules/entities/preferences';
-import { IN_LIST } from './store/sql';
+import { IS_MONEY, readSums } from './store/accountTallies';
 
 const STATUSES = { all: ['active', 'archived'], active: ['active'], archived: ['archived'] };
-
-const IS_MONEY = `kind IN ('income', 'expense')`;
-
-const readSums = (db, scopes) => db.all(`SELECT * FROM tallies WHERE ${IS_MONEY} AND scope ${IN_LIST}`, [JSON.stringify(scopes)]);
 
 /** [{ currency, income, expense, balance }], in minor units. Currencies are never added together. */
 const toTotals = (sums) =>

@@ -1,4 +1,6 @@
 // From a row of cells to the values of a case and of its hearing.
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import truncate from 'lodash/truncate';
 import { describeEntity } from '../entities';
@@ -78,6 +80,8 @@ export const rowReader = ({ headings, rows, match, dateOrder }) => {
   const readers = { date: memoize((written) => ({ written, ...readDate(written) })), time: memoize(readTime) };
   const dates = findDateOrder([...new Set(rows.map(({ cells }) => clean(cells[match.date])))].map(readers.date));
   const order = dates?.orders.includes(dateOrder) ? dateOrder : dates?.settled;
+  // Some exports end every row with a separator. A row longer than the others has its values in the wrong columns.
+  const [usualWidth = 0] = maxBy(Object.entries(countBy(rows, 'cells.length')), 1) ?? [];
   const matched = new Set(Object.values(match));
 
   const read = ({ row, cells }) => {
@@ -100,7 +104,7 @@ export const rowReader = ({ headings, rows, match, dateOrder }) => {
 
     if (ROUNDED_NUMBER.test(cell('number')))
       result.problem = `The case number ${quoted(cell('number'))} was rounded by a spreadsheet. Format the column as text, and enter it again.`;
-    if (cleaned.slice(headings.length).some(Boolean))
+    if (cells.length > Math.max(headings.length, usualWidth) || cleaned.slice(headings.length).some(Boolean))
       result.problem = 'The row has more cells than there are headings. Put quotation marks around a value that contains the separator.';
     return result;
   };

@@ -13,8 +13,8 @@ const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
 
 const SAVE_AS = 'In Excel choose File, Save As, “CSV UTF-8”; in Numbers choose File, Export To, CSV, with Unicode (UTF-8). Then choose that file.';
 const WORKBOOK = /\.(xl[st][xmb]?|numbers|ods)$/i;
-// eslint-disable-next-line no-control-regex
-const UNDECODED = /[\ufffd\0]/;
+// What a wrong encoding leaves: the replacement character, or a NUL after each letter. Other NULs are an export's padding.
+const UNDECODED = /\ufffd|(?:[^\0]\0){3}/;
 
 /** Refuses, before it is read, a file that cannot be imported. */
 export const checkFile = ({ name, size }) => {
@@ -25,7 +25,7 @@ export const checkFile = ({ name, size }) => {
 const toText = ({ name, bytes }) => {
   const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
   const at = text.search(UNDECODED);
-  if (at < 0) return text;
+  if (at < 0) return text.replace(/\0/g, '');
   const line = text.slice(0, at).split('\n').length;
   throw new Refusal(`“${name}” is not UTF-8 text, so line ${line} would be garbled. ${SAVE_AS}`);
 };

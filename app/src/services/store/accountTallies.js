@@ -4,11 +4,16 @@ import { IN_LIST } from './sql';
 
 const ifLive = (record) => (record?.deletedAt ? undefined : record);
 
+export const IS_MONEY = `kind IN ('income', 'expense')`;
+
+/** The money tallies of these cases, or of all cases with these statuses. */
+export const readSums = (db, scopes) => db.all(`SELECT * FROM tallies WHERE ${IS_MONEY} AND scope ${IN_LIST}`, [JSON.stringify(scopes)]);
+
 /** Tally rows that move what each case's ledger holds so far, when the case is archived, deleted, brought back or first arrives. */
 const moveLedgers = async (tx, cases) => {
   const moved = [...cases].filter(([, { from, to }]) => from !== to).map(([id]) => id);
   if (!moved.length) return [];
-  const sums = await tx.all(`SELECT * FROM tallies WHERE kind IN ('income', 'expense') AND scope ${IN_LIST}`, [JSON.stringify(moved)]);
+  const sums = await readSums(tx, moved);
   return sums.flatMap(({ kind, scope, name, total }) => [
     [kind, cases.get(scope).from, name, -total],
     [kind, cases.get(scope).to, name, total],

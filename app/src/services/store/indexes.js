@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { daysOf } from '../../rules/agendaDays';
 import { describeEntity, ENTITIES } from '../../rules/entities';
 import { wordsOf } from '../../rules/text';
+import { accountTallies } from './accountTallies';
 import { forRows } from './sql';
 
 const UNCOUNTED = ['postponed', 'cancelled'];
@@ -61,14 +62,15 @@ const updateTable = async (tx, { name, columns, primaryKey, rowsOf }, changes) =
 
 const updateTallies = async (tx, changes) => {
   const deltas = new Map();
-  const add = (record, sign) => {
-    if (!isLive(record)) return;
-    for (const [kind, scope, name, amount] of [['count', '', record.entity, 1], ...describeEntity(record.entity).tallies(record)]) {
+  const addRows = (tallies, sign) => {
+    for (const [kind, scope, name, amount] of tallies) {
       const id = `${kind} ${scope} ${name}`;
       if (!deltas.has(id)) deltas.set(id, [kind, scope, name, 0]);
       deltas.get(id)[3] += sign * amount;
     }
   };
+  const add = (record, sign) => isLive(record) && addRows([['count', '', record.entity, 1], ...describeEntity(record.entity).tallies(record)], sign);
+  addRows(await accountTallies(tx, changes), 1);
   for (const { entry, record } of changes) {
     add(entry.stored, -1);
     add(record, 1);
