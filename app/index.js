@@ -1,11 +1,14 @@
 // uuid and the store's key need this before anything else loads.
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
+import { getTimeZone } from 'react-native-localize';
 import { name } from './app.json';
 import App from './src/App';
+import { followZone } from './src/rules/zone';
 import { registerNotificationEvents } from './src/services/device/refresh';
 import { registerBackgroundSync } from './src/services/sync/background';
 
+followZone(getTimeZone);
 AppRegistry.registerComponent(name, () => App);
 registerBackgroundSync();
 registerNotificationEvents();

@@ -2,6 +2,7 @@
 // which has no clock changes, so that the device's zone never takes part.
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { fromWall, toWall } from './zone';
 
 dayjs.extend(utc);
 
@@ -22,16 +23,16 @@ export const weekdayOf = (date) => dayjs.utc(date).day();
 
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
-export const addMinutes = ({ date, time }, minutes) => {
-  const moment = dayjs.utc(`${date}T${time}`).add(minutes, 'minute');
-  return { date: moment.format(DATE), time: moment.format(TIME) };
-};
+const toDayjs = ({ date, time }) => dayjs.utc(`${date}T${time}`);
+const toMoment = (value) => ({ date: value.format(DATE), time: value.format(TIME) });
+
+export const addMinutes = (moment, minutes) => toMoment(toDayjs(moment).add(minutes, 'minute'));
 
 /** Sorts by date and time, an untimed item first on its day. */
 export const momentKey = ({ date, time }) => (time ? `${date} ${time}` : date);
 
 /** What the device's clock shows at an instant. */
-export const wallClockAt = (instant = Date.now()) => ({ date: dayjs(instant).format(DATE), time: dayjs(instant).format(TIME) });
+export const wallClockAt = (instant = Date.now()) => toMoment(dayjs.utc(toWall(instant)));
 
 /** The instant, in ms, at which the device's clock shows this date and time. */
-export const instantOf = ({ date, time }) => dayjs(`${date}T${time}`).valueOf();
+export const instantOf = (moment) => fromWall(toDayjs(moment).valueOf());
