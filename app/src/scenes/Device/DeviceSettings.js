@@ -1,5 +1,6 @@
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
+import Stack from '../../components/Stack';
 import { ON_PHONE } from '../../state/device';
 import NotificationsNotice from './NotificationsNotice';
 import SyncSwitch from './SyncSwitch';
@@ -8,32 +9,34 @@ const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload
 
 const DeviceSettings = () => (
   <Section label="Calendar and contacts">
-    {ON_PHONE ? (
-      <NotificationsNotice />
-    ) : (
-      <Notice message="These need the phone app: a browser cannot reach your calendar, reminders or address book." />
-    )}
-    <SyncSwitch
-      name="calendarSync"
-      label="Calendar sync"
-      hint="Copies hearings and meetings, never notes, to a calendar of their own. Your calendar account may upload them."
-      place="calendar"
-      warning={MAY_UPLOAD}
-    />
-    <SyncSwitch
-      name="remindersSync"
-      label="Reminders sync"
-      hint="Copies open deadlines to a list of their own. Your calendar account may upload them."
-      place="reminders or calendar"
-      warning={MAY_UPLOAD}
-    />
-    <SyncSwitch
-      name="contactsSync"
-      label="Contacts sync"
-      hint="Keeps linked contacts in step with your address book, both ways."
-      place="contacts"
-      warning="This device’s contacts account may upload the details of linked contacts."
-    />
+    <Stack gap={16}>
+      {ON_PHONE ? (
+        <NotificationsNotice />
+      ) : (
+        <Notice message="These need the phone app: a browser cannot reach your calendar, reminders or address book." />
+      )}
+      <SyncSwitch
+        name="calendarSync"
+        label="Calendar sync"
+        hint="Copies hearings and meetings, never notes, to a calendar of their own. Your calendar account may upload them."
+        place="calendar"
+        warning={MAY_UPLOAD}
+      />
+      <SyncSwitch
+        name="remindersSync"
+        label="Reminders sync"
+        hint="Copies open deadlines to a list of their own. Your calendar account may upload them."
+        place="reminders or calendar"
+        warning={MAY_UPLOAD}
+      />
+      <SyncSwitch
+        name="contactsSync"
+        label="Contacts sync"
+        hint="Keeps linked contacts in step with your address book, both ways."
+        place="contacts"
+        warning="This device’s contacts account may upload the details of linked contacts."
+      />
+    </Stack>
   </Section>
 );
 

@@ -1,5 +1,6 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import Stack from '../../components/Stack';
 import Toggle from '../../components/Toggle';
 import { ON_PHONE, openSystemSettings, setSwitch } from '../../state/device';
 import { useHandler, useToast } from '../../state/feedback';
@@ -15,7 +16,7 @@ const SyncSwitch = ({ name, label, hint, place, warning }) => {
   });
 
   return (
-    <>
+    <Stack>
       <Toggle label={label} hint={hint} value={setting?.on} disabled={!ON_PHONE} onChange={change} />
       {setting?.reason === 'denied' && (
         <Notice tone="warning" message={`${label} is off, because the planner has no access to your ${place}. Allow it, then turn this on again.`}>
@@ -26,7 +27,7 @@ const SyncSwitch = ({ name, label, hint, place, warning }) => {
         <Notice tone="warning" message={`${label} is off, because what it writes to was deleted twice. Turn it on to start again.`} />
       )}
       <FailureNotice name={name} message={`${label} is not up to date.`} />
-    </>
+    </Stack>
   );
 };
 
