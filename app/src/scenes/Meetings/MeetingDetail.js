@@ -14,6 +14,7 @@ import { useAttendees } from '../../state/meetings';
 import { useRecord } from '../../state/records';
 import NotesSection from '../Notes/NotesSection';
 import Attendees from './Attendees';
+import Invitation from './Invitation';
 import MeetingActions from './MeetingActions';
 import MeetingFlags from './MeetingFlags';
 
@@ -42,6 +43,7 @@ const Meeting = ({ meeting }) => {
       {canChange && <MeetingActions meeting={meeting} />}
       <CaseLink legalCase={legalCase} />
       <Attendees attendees={attendees} />
+      {canChange && attendees && meeting.state !== 'held' && <Invitation meeting={meeting} attendees={attendees} />}
       <NotesSection parent={meeting} />
       {canChange && <DeleteButton record={meeting} />}
     </Screen>

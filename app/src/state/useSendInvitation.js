@@ -1,0 +1,18 @@
+import { prepareInvitation, recordInvitation } from '../services/invitations';
+import { useFormats, useLocale } from './locale';
+import { useComposeMail } from './mail';
+import { action, withStore } from './store';
+
+const prepare = withStore(prepareInvitation);
+const record = action(recordInvitation);
+
+export const useSendInvitation = () => {
+  const composeMail = useComposeMail();
+  const formats = useFormats();
+  const { timeZone } = useLocale();
+  return async (meeting) => {
+    const { message, sent } = await prepare(meeting, { formats, timeZone });
+    await composeMail(message);
+    await record(meeting.id, sent);
+  };
+};
