@@ -3,10 +3,10 @@ import { useChildren, useLimit } from '../state/records';
 import Button from './Button';
 import Section from './Section';
 
-/** The section of a record's children of one entity, a few at a time. */
-const ChildSection = ({ label, parentId, entity, newestFirst = true, add, renderRow, children }) => {
+/** The section of a record's children of one entity, a few at a time. `usePage` reads them in another order or form. */
+const ChildSection = ({ label, parentId, entity, newestFirst = true, usePage = useChildren, add, renderRow, children }) => {
   const [limit, showMore] = useLimit(5, 25);
-  const { items = [], count } = useChildren({ parentId, entity, limit, newestFirst }) ?? {};
+  const { items = [], count } = usePage({ parentId, entity, limit, newestFirst }) ?? {};
   return (
     <Section label={label} count={count} add={add}>
       {children}
