@@ -9,7 +9,7 @@ import { plural } from './text';
 const tieCount = wholeNumber(0, 3650, 'Enter from 0 to 3,650 days.');
 
 /** The next step towards the hearing that stands for a chain now, or undefined when this is that hearing. */
-export const nextInChain = (hearing) => (hearing.deletedAt ? hearing.undone && hearing.previousId : hearing.postponedToId) || undefined;
+export const nextInChain = (hearing) => (hearing.deletedAt ? hearing.previousId : hearing.postponedToId);
 
 /** Why the last hearing of a chain gives no date to count from: 'deleted', 'cancelled' or 'undated'. */
 export const whyNoDate = (hearing) => {

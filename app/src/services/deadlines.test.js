@@ -38,7 +38,8 @@ test('overdue is open and before today, in an archived case too, with the latest
 test('a case lists what is open and ahead first, and then the rest from the latest', async () => {
   const { a, caseId, add } = await practice();
   for (const date of ['2027-03-20', '2027-03-01', today]) await Promise.all([add('deadline', { date }), add('meeting', { date })]);
-  for (const date of ['2027-02-01', '2027-04-01']) await Promise.all([add('deadline', { date, done: true }), add('meeting', { date, state: 'cancelled' })]);
+  for (const date of ['2027-02-01', '2027-04-01'])
+    await Promise.all([add('deadline', { date, done: true }), add('meeting', { date, state: 'cancelled' })]);
   const deadlines = await listCaseDeadlines(a.store, { parentId: caseId, entity: 'deadline', limit: 4 });
   const meetings = await listCaseMeetings(a.store, { parentId: caseId, entity: 'meeting', limit: 4, today });
   expect([deadlines.count, ...datesOf(deadlines.items)]).toEqual([5, '03-01', '03-10', '03-20', '04-01']);

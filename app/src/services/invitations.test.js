@@ -50,7 +50,13 @@ test('an invitation goes to the attendees with an address, and holds no note, mi
   const { message, event, method } = await send(store, id);
   expect(message).toMatchObject({ to: ['anna@example.com'], subject: 'Invitation: Conference' });
   expect(message.text).toContain('6 July 2027, 14:00 – 15:30, Europe/London time (UTC+1)');
-  expect([method, event.uid, event.summary, event.location, event.organizer]).toEqual(['REQUEST', id, 'Conference', 'Chambers', 'mailto:hale@example.org']);
+  expect([method, event.uid, event.summary, event.location, event.organizer]).toEqual([
+    'REQUEST',
+    id,
+    'Conference',
+    'Chambers',
+    'mailto:hale@example.org',
+  ]);
   expect(event.attendees.map((attendee) => attendee.getParameter('cn'))).toEqual(['Anna Smith']);
   expect(JSON.stringify(message)).not.toMatch(/Secret|Roe/);
 });
@@ -58,7 +64,14 @@ test('an invitation goes to the attendees with an address, and holds no note, mi
 test.each([
   ['Europe/London', '2027-07-06', '14:00', '2027-07-06T13:00:00Z', '2027-07-06T14:30:00Z', '14:00 – 15:30, Europe/London time (UTC+1)'],
   ['Asia/Kathmandu', '2027-01-01', '00:15', '2026-12-31T18:30:00Z', '2026-12-31T20:00:00Z', '00:15 – 01:45, Asia/Kathmandu time (UTC+5:45)'],
-  ['America/Los_Angeles', '2027-03-01', '23:00', '2027-03-02T07:00:00Z', '2027-03-02T08:30:00Z', '00:30 the next day, America/Los Angeles time (UTC−8)'],
+  [
+    'America/Los_Angeles',
+    '2027-03-01',
+    '23:00',
+    '2027-03-02T07:00:00Z',
+    '2027-03-02T08:30:00Z',
+    '00:30 the next day, America/Los Angeles time (UTC−8)',
+  ],
   // A time that the clocks skip, a meeting across the change, and a time that occurs twice.
   ['Europe/London', '2027-03-28', '01:30', '2027-03-28T01:30:00Z', '2027-03-28T03:00:00Z', '02:30 – 04:00, Europe/London time (UTC+1)'],
   ['Europe/London', '2027-03-28', '00:30', '2027-03-28T00:30:00Z', '2027-03-28T02:00:00Z', '00:30 – 03:00, Europe/London time (UTC+0)'],
@@ -84,7 +97,13 @@ test.each([
 });
 
 test('any text stays text: it comes back whole, on short lines, and adds no property', async () => {
-  const tricky = fc.constantFrom('\r\nEND:VEVENT\r\nBEGIN:VEVENT\r\n', '";ROLE=CHAIR:mailto:x@example.com', '\\n;,:', '山田⚖️'.repeat(12), '\0\u2028');
+  const tricky = fc.constantFrom(
+    '\r\nEND:VEVENT\r\nBEGIN:VEVENT\r\n',
+    '";ROLE=CHAIR:mailto:x@example.com',
+    '\\n;,:',
+    '山田⚖️'.repeat(12),
+    '\0\u2028'
+  );
   const anyText = fc.array(fc.oneof(tricky, fc.string({ unit: 'grapheme', maxLength: 5 })), { maxLength: 3 }).map((parts) => `a${parts.join('')}z`);
   const store = await openTestStore();
   await fc.assert(
@@ -92,7 +111,9 @@ test('any text stays text: it comes back whole, on short lines, and adds no prop
       const { event, file } = await send(store, await book(store, { subject, place }, { attendee: name, sender: { ...SENDER, name } }));
       expect([event.summary, event.location]).toEqual([oneLine(subject), oneLine(place)]);
       expect(event.organizer).toBe('mailto:hale@example.org');
-      expect(event.attendees.map((one) => [one.getFirstValue().toLowerCase(), one.getParameter('role')])).toEqual([['mailto:anna@example.com', 'REQ-PARTICIPANT']]);
+      expect(event.attendees.map((one) => [one.getFirstValue().toLowerCase(), one.getParameter('role')])).toEqual([
+        ['mailto:anna@example.com', 'REQ-PARTICIPANT'],
+      ]);
       expect(event.component.getAllProperties()).toHaveLength(10);
       expect(file.split('\r\n').filter((line) => Buffer.byteLength(line) > 75 || /\p{Cc}/u.test(line))).toEqual([]);
     }),

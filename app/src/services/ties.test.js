@@ -3,6 +3,7 @@ import { openTestStore } from '../../test/sqlite';
 import { travelTo } from '../../test/travel';
 import { countAndSide, deadlineFormSchema, keepInStep } from '../rules/ties';
 import { setDone } from './deadlines';
+import { cancelHearing, postponeHearing, reopenHearing, setNewDate, undoPostponement } from './hearings';
 import { getRecord } from './records';
 import { listOutOfStep, listTiedTo, moveInStep, untie } from './ties';
 
@@ -16,38 +17,35 @@ const last = ({ chain }) => chain[chain.length - 1];
 const update = async (draft, id, changes) => draft.update(await getRecord(draft, id), changes);
 const isLive = ({ fate }) => !fate;
 
+const onLast = (change, fate) => async (draft, model) => {
+  await change(draft, await getRecord(draft, last(model).id));
+  model.fate = fate;
+};
+const dropLast = (change, fate) => async (draft, model) => {
+  await change(draft, model.chain.pop().id, last(model).id);
+  model.fate = fate;
+};
+const wasPostponed = (model) => isLive(model) && model.chain.length > 1;
+
 // Each step is [when it applies, what it does], on a chain of { id, day } whose `fate` is why it has no date.
 const STEPS = {
   edit: [isLive, (draft, model, { to }) => update(draft, last(model).id, { date: dateOf((last(model).day = to)) })],
   postpone: [
     ({ fate }) => !fate || fate === 'undated',
     async (draft, model, { to }) => {
-      const previousId = last(model).id;
-      await update(draft, previousId, { state: 'postponed' });
-      model.chain.push({ id: await draft.create('hearing', { date: dateOf(to), previousId }, { parentId: model.caseId }), day: to });
+      const later = last(model).day + 1 + to;
+      const id = await (model.fate ? setNewDate : postponeHearing)(draft, await getRecord(draft, last(model).id), { date: dateOf(later) });
+      model.chain.push({ id, day: later });
       model.fate = undefined;
     },
   ],
-  undoPostponement: [
-    (model) => isLive(model) && model.chain.length > 1,
-    async (draft, model) => {
-      const { id } = model.chain.pop();
-      await update(draft, id, { undone: true });
-      await draft.remove(id);
-      await update(draft, last(model).id, { state: 'scheduled' });
-    },
-  ],
-  leaveUndated: [isLive, (draft, model) => update(draft, last(Object.assign(model, { fate: 'undated' })).id, { state: 'postponed' })],
-  cancel: [isLive, (draft, model) => update(draft, last(Object.assign(model, { fate: 'cancelled' })).id, { state: 'cancelled' })],
-  remove: [isLive, (draft, model) => draft.remove(last(Object.assign(model, { fate: 'deleted' })).id)],
-  reinstate: [
-    ({ fate }) => fate,
-    async (draft, model) => {
-      if (model.fate === 'deleted') await draft.undelete(last(model).id);
-      await update(draft, last(model).id, { state: 'scheduled' });
-      model.fate = undefined;
-    },
-  ],
+  undoPostponement: [wasPostponed, dropLast((draft, _, earlierId) => undoPostponement(draft, earlierId))],
+  removeNewDate: [wasPostponed, dropLast((draft, id) => draft.remove(id), 'undated')],
+  leaveUndated: [isLive, onLast((draft, hearing) => postponeHearing(draft, hearing, {}), 'undated')],
+  cancel: [isLive, onLast(cancelHearing, 'cancelled')],
+  reopen: [({ fate }) => fate === 'cancelled', onLast((draft, { id }) => reopenHearing(draft, id))],
+  remove: [(model) => isLive(model) && !wasPostponed(model), onLast((draft, { id }) => draft.remove(id), 'deleted')],
+  undelete: [({ fate }) => fate === 'deleted', (draft, model) => draft.undelete(last(Object.assign(model, { fate: undefined })).id)],
   tie: [
     isLive,
     async (draft, model, { days }) => {
@@ -85,7 +83,11 @@ const openModels = (store) =>
     const caseId = await draft.create('case', { title: 'Smith v. Roe' });
     const models = [];
     for (const first of [60, 90]) {
-      const model = { caseId, deadlines: [], chain: [{ id: await draft.create('hearing', { date: dateOf(first) }, { parentId: caseId }), day: first }] };
+      const model = {
+        caseId,
+        deadlines: [],
+        chain: [{ id: await draft.create('hearing', { date: dateOf(first) }, { parentId: caseId }), day: first }],
+      };
       await STEPS.tie[1](draft, model, { days: -14 });
       models.push(model);
     }

@@ -25,6 +25,12 @@ export default {
   title: (record) => record.description,
   status: (record) => (record.done ? 'done' : 'open'),
   sortKey: earliestMoment,
-  // The hearing, and the date that it must be on for this deadline to be in step.
-  lookups: (record) => (isTied(record) ? [['tie', `${record.tiedHearingId} ${addDays(record.date, -record.tiedDays)}`]] : []),
+  // 'tie' adds the date that the hearing must be on for this deadline to be in step.
+  lookups: (record) =>
+    isTied(record)
+      ? [
+          ['tiedHearing', record.tiedHearingId],
+          ['tie', `${record.tiedHearingId} ${addDays(record.date, -record.tiedDays)}`],
+        ]
+      : [],
 };

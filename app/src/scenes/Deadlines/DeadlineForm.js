@@ -14,6 +14,7 @@ import { countAndSide, deadlineFormSchema } from '../../rules/ties';
 import { saveDeadline } from '../../state/deadlines';
 import { useDeadlineFormStart } from '../../state/ties';
 import { useToday } from '../../state/today';
+import { useConfirmAdded } from '../../state/useConfirmAdded';
 import ReminderField from './ReminderField';
 import TieFields from './TieFields';
 
@@ -37,6 +38,11 @@ const startingValues = ({ shown, current, hearings }, date = '') => ({
 /** `{ id }` edits a deadline; `{ caseId, date?, hearingId? }` adds one. */
 const DeadlineForm = ({ route }) => {
   const { id, caseId, date, hearingId } = route.params;
+  const confirmAdded = useConfirmAdded('Deadline');
+  const save = async (values, shown) => {
+    await saveDeadline({ shown, caseId }, values);
+    if (!shown) confirmAdded(values);
+  };
   return (
     <Loaded record={useDeadlineFormStart({ id, caseId, hearingId })}>
       {(start) => (
@@ -44,7 +50,7 @@ const DeadlineForm = ({ route }) => {
           title={id ? 'Edit deadline' : 'New deadline'}
           schema={deadlineFormSchema}
           initial={startingValues(start, date)}
-          onSave={(values) => saveDeadline({ shown: start.shown, caseId }, values)}>
+          onSave={(values) => save(values, start.shown)}>
           <TextField name="description" label="Description" />
           <SideBySide>
             <MomentField name="date" label="Due date" />

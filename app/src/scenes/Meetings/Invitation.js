@@ -25,7 +25,10 @@ const Invitation = ({ meeting, attendees }) => {
   return (
     <Stack>
       {Boolean(meeting.invitedTo) && meeting.invitedTo !== termsOf(meeting) && (
-        <Notice tone="warning" message={`This meeting has ${isCancelled ? 'been cancelled' : 'changed'} since its last invitation. Tell the attendees.`} />
+        <Notice
+          tone="warning"
+          message={`This meeting has ${isCancelled ? 'been cancelled' : 'changed'} since its last invitation. Tell the attendees.`}
+        />
       )}
       {isSkipped && (
         <Notice

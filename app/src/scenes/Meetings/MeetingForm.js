@@ -6,6 +6,7 @@ import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
 import { saveMeeting } from '../../state/meetings';
 import { useToday } from '../../state/today';
+import { useConfirmAdded } from '../../state/useConfirmAdded';
 import ReminderField from '../Deadlines/ReminderField';
 import AttendeesField from './AttendeesField';
 import WhenFields from './WhenFields';
@@ -18,13 +19,18 @@ const REMINDERS = [15, 30, 60, MINUTES_A_DAY];
 const MeetingForm = ({ route }) => {
   const today = useToday();
   const { id, caseId, date = today, start } = route.params;
+  const confirmAdded = useConfirmAdded('Meeting');
+  const save = async (values, shown) => {
+    await saveMeeting({ shown, caseId }, values);
+    if (!shown) confirmAdded(values);
+  };
   return (
     <RecordForm
       entity="meeting"
       id={id}
       schema={schema}
       initial={{ date, durationMin: 60, attendeeIds: [], reminderOffsetMin: 30, ...start }}
-      onSave={(values, shown) => saveMeeting({ shown, caseId }, values)}>
+      onSave={save}>
       {(shown) => (
         <>
           <TextField name="subject" label="Subject" />

@@ -48,7 +48,11 @@ test.each(['ios', 'android'])('on %s a meeting is booked, its invitation sent, a
   await press('Save');
   await screen.findByText(/changed since its last invitation/);
   const second = await sendInvitation();
-  expect([second.mail.subject, second.event.uid, String(second.event.startDate)]).toEqual(['Updated invitation: Conference', first.event.uid, '2031-07-08T03:00:00Z']);
+  expect([second.mail.subject, second.event.uid, String(second.event.startDate)]).toEqual([
+    'Updated invitation: Conference',
+    first.event.uid,
+    '2031-07-08T03:00:00Z',
+  ]);
   expect(second.event.sequence).toBeGreaterThan(first.event.sequence);
   await waitFor(() => expect(screen.queryByText(/changed since its last invitation/)).toBeNull());
 });
