@@ -1,10 +1,11 @@
+const fs = require('fs');
 const ICAL = require('ical.js');
+const { default: PostalMime } = require('postal-mime');
 const { test, expect } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { openCase } = require('./steps/cases');
 const { button, field, fill, press, text } = require('./steps/common');
 const { checkbox, choose, row, showDay } = require('./steps/items');
-const { email } = require('./steps/sheet');
 
 const now = '2027-03-01T09:00:00Z';
 
@@ -24,7 +25,8 @@ const seedWith = (meeting) => async (draft) => {
 };
 
 const send = async (page, label) => {
-  const mail = await email(page, label);
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, label)]);
+  const mail = await PostalMime.parse(fs.readFileSync(await download.path()));
   const calendar = new ICAL.Component(ICAL.parse(Buffer.from(mail.attachments[0].content).toString()));
   return { mail, event: new ICAL.Event(calendar.getFirstSubcomponent('vevent')) };
 };
