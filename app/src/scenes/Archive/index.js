@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export default {};
+import ArchiveCase from './ArchiveCase';
+
+export default { ArchiveCase };

@@ -1,0 +1,20 @@
+import * as archive from '../services/archive';
+import { useToast } from './feedback';
+import { action, queryHook, withStore } from './store';
+
+export const useStillOpen = queryHook(archive.listStillOpen);
+
+export const listStillOpen = withStore(archive.listStillOpen);
+
+export const unarchiveCase = action(archive.unarchiveCase);
+
+const archiveCase = action(archive.archiveCase);
+
+/** `archive(legalCase, toClose?)`, which then says where the case went. */
+export const useArchive = () => {
+  const toast = useToast();
+  return async (legalCase, toClose) => {
+    await archiveCase(legalCase, toClose);
+    toast('Case archived. Find it in Cases, under Archived.');
+  };
+};
