@@ -17,15 +17,12 @@ const namesOf = (options, dates) =>
     return dates.map((date, index) => [squash(format.format(date).split('-')[0]), index]);
   });
 
+const MONTHS = range(12).map((month) => Date.UTC(2001, month));
+const WEEKDAYS = range(7).map((day) => Date.UTC(2001, 0, day + 1));
+
 const calendarWords = once(() => ({
-  months: namesOf(
-    { month: 'long' },
-    range(12).map((month) => Date.UTC(2001, month))
-  ),
-  weekdays: namesOf(
-    { weekday: 'long' },
-    range(7).map((day) => Date.UTC(2001, 0, day + 1))
-  ),
+  months: [...namesOf({ month: 'long' }, MONTHS), ...namesOf({ month: 'short' }, MONTHS)],
+  weekdays: namesOf({ weekday: 'long' }, WEEKDAYS),
 }));
 
 const monthNamed = (word) => {

@@ -31,7 +31,6 @@ const Columns = ({ table, columns, choices: { match, hasHeadings }, onChange }) 
         return (
           <Row
             key={column}
-            name={`Column “${brief(heading)}”: ${reading ?? UNMATCHED}`}
             icon={reading ? 'check' : 'note-text-outline'}
             title={brief(heading)}
             subtitle={reading ? `Read as ${reading}` : UNMATCHED}
