@@ -57,7 +57,6 @@ test('Acceptance 10: Account deletion', async ({ openPlanner, openProfile, serve
   await press(a, 'Delete cloud account');
   await expect(button(a, 'Delete')).toBeDisabled();
   await fill(a, { 'Type DELETE to confirm': 'DELETE' });
-  await auditScreen(a, 'delete-account');
   await press(a, 'Delete');
 
   await expect(button(a, 'Sign in')).toBeVisible();
@@ -88,7 +87,9 @@ test('offline, the account cannot be deleted', async ({ page, openPlanner }) => 
   await fill(page, { 'Type DELETE to confirm': 'delete' });
   await press(page, 'Delete');
   await expect(text(page, 'Connect to delete your cloud account')).toBeVisible();
-  await press(page, 'Cancel');
+  await auditScreen(page, 'delete-account');
+  await page.reload();
+  await goToSettings(page);
   await expect(button(page, 'Sign out')).toBeVisible();
 });
 

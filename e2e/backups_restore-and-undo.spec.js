@@ -41,7 +41,7 @@ test('a cloud backup is listed, previewed, restored and undone', async ({ page, 
   await auditScreen(page, 'backup-list');
   await text(page, '1 case, 1 hearing, 1 deadline').click();
   for (const name of ['Will go (1)', 'Will come back (3)']) await expect(button(page, name)).toBeVisible();
-  for (const name of ['Directions', 'File the bundle']) await expect(text(page, name)).toBeVisible();
+  for (const name of ['Re Alder', 'Directions', 'File the bundle']) await expect(text(page, name)).toBeVisible();
   await auditScreen(page, 'restore-preview');
   await press(page, 'Restore');
   await expect(text(page, 'Restored: 4 records changed')).toBeVisible();

@@ -10,6 +10,9 @@ import { candidatesOf, fieldsIn, toSnapshotRecord } from './snapshot';
 /** Rival values must come from different edits, so a restore takes this many `seq`s, ending with its stamp's. */
 export const SEQS_OF_A_RESTORE = 1000;
 
+// Well inside the 90 days for which the tombstones that an undo revives are kept.
+export const UNDO_DAYS = 30;
+
 const CLOSING_FIELDS = ['state', 'done'];
 
 const planFor = (wanted, fields) => Object.fromEntries(fields.map((field) => [field, candidatesOf(wanted, field)]));

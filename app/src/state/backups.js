@@ -7,6 +7,7 @@ import { previewRestore, previewUndo } from '../services/backup/preview';
 import * as restore from '../services/backup/restore';
 import { noteFileSaved, readBackupStatus } from '../services/backup/status';
 import { saveFile, withPickedFile } from '../services/files';
+import { takeTurn } from '../services/sync/turns';
 import { withSession, withStoreAndSession } from './account';
 import { queryHook, withStore } from './store';
 
@@ -15,7 +16,8 @@ const LARGEST_FILE = 500e6;
 
 export const useBackupStatus = queryHook(readBackupStatus);
 
-export const backUpNow = withStoreAndSession(cloud.backUpNow);
+/** It takes its turn among the syncs, so that it neither doubles an automatic backup nor outlasts a sign-out. */
+export const backUpNow = withStoreAndSession((store, session) => takeTurn(store, (signal) => cloud.backUpNow(store, session, { signal })));
 
 export const listBackups = withSession(cloud.listBackups);
 

@@ -4,6 +4,7 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { ageOf, backupWarning } from '../../rules/backupWords';
+import { UNDO_DAYS } from '../../rules/restore';
 import { useAccount } from '../../state/account';
 import { backUpNow, pickBackupFile, tidyCopies, useBackupStatus } from '../../state/backups';
 import { useToast } from '../../state/feedback';
@@ -32,26 +33,41 @@ const BackupSettings = () => {
     if (file) go.open('OpenBackupFile', file);
   };
 
-  const row = (icon, title, detail, onPress) => <Row icon={icon} name={title} title={title} detail={detail} onPress={onPress} />;
   return (
     <Section label="Backups">
       {warning && <Notice tone="warning" message={warning} />}
       {account && !account.refused && (
-        <>
-          <Row
-            icon="cloud-upload-outline"
-            title={cloud.lastAt ? `Last backup ${ageOf(cloud.lastAt, now)}` : 'No backup yet'}
-            detail="Automatic, once a day. The last 10 are kept."
-            footer={<Button compact label="Back up now" onPress={backUp} />}
-          />
-          {row('cloud-download-outline', 'Restore from backup', 'Choose one, and see first what would change', () => go.open('BackupList'))}
-        </>
+        <Row
+          icon="cloud-upload-outline"
+          title={cloud.lastAt ? `Last backup ${ageOf(cloud.lastAt, now)}` : 'No backup yet'}
+          detail="Automatic, once a day. The last 10 are kept."
+          footer={
+            <>
+              <Button compact label="Back up now" onPress={backUp} />
+              <Button compact label="Restore from backup" onPress={() => go.open('BackupList')} />
+            </>
+          }
+        />
       )}
-      {row('content-save-outline', 'Save backup file', fileSavedAt ? `Last saved ${ageOf(fileSavedAt, now)}` : 'Sealed with a passphrase', () =>
-        go.open('SaveBackupFile')
+      <Row
+        icon="content-save-outline"
+        title="Backup file"
+        detail={fileSavedAt ? `Last saved ${ageOf(fileSavedAt, now)}` : 'Sealed with a passphrase. It needs no account.'}
+        footer={
+          <>
+            <Button compact label="Save backup file" onPress={() => go.open('SaveBackupFile')} />
+            <Button compact label="Restore from file" onPress={openFile} />
+          </>
+        }
+      />
+      {restoredAt && (
+        <Row
+          icon="history"
+          title={`Restored ${formats.instant(restoredAt)}`}
+          detail={`A safety copy is kept for ${UNDO_DAYS} days.`}
+          footer={<Button compact label="Undo restore" onPress={() => go.open('RestorePreview', { undo: true })} />}
+        />
       )}
-      {row('file-restore-outline', 'Restore from file', 'See first what would change', openFile)}
-      {restoredAt && row('undo', 'Undo restore', `Restored ${formats.instant(restoredAt)}`, () => go.open('RestorePreview', { undo: true }))}
     </Section>
   );
 };

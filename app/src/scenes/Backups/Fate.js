@@ -12,8 +12,8 @@ import { useFormats } from '../../state/locale';
 
 const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');
 
-/** The records that a restore would treat alike: how many, and the upcoming dates by name. */
-const Fate = ({ label, tone, counts, upcoming, upcomingCount }) => {
+/** The records that a restore would treat alike: how many, with cases and upcoming dates by name. */
+const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount }) => {
   const formats = useFormats();
   const total = sum(Object.values(counts));
   if (!total) return null;
@@ -33,6 +33,14 @@ const Fate = ({ label, tone, counts, upcoming, upcomingCount }) => {
   return (
     <Section label={label} count={total}>
       <Text tone="muted">{describeCounts(counts)}</Text>
+      {cases.length > 0 && (
+        <Row icon="briefcase-outline" tone={tone} title={counts.case === 1 ? 'Case' : 'Cases'}>
+          <Text variant="detail">
+            {cases.join('\n')}
+            {counts.case > cases.length && '\n…'}
+          </Text>
+        </Row>
+      )}
       {upcoming.map(renderChange)}
       {upcomingCount > upcoming.length && <Text tone="muted">And {plural(upcomingCount - upcoming.length, 'later date')}.</Text>}
     </Section>

@@ -7,6 +7,7 @@ const riskOf = (account, unsent) => {
   if (account.refused === 'account_deleted')
     return 'The account was deleted, so this may be the only copy of your planner. It will be lost for good.';
   if (unsent) return `${plural(unsent, 'change')} on this device ${unsent === 1 ? 'has' : 'have'} not been synced, and will be lost for good.`;
+  if (account.refused) return 'This device cannot check that the account still holds your planner. If it does not, the planner is lost for good.';
   return 'The planner is emptied on this device. Your account keeps everything, and signing in brings it back.';
 };
 

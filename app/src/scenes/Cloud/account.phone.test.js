@@ -4,6 +4,7 @@ import { join } from 'path';
 import { values } from '@react-native-async-storage/async-storage';
 import { documents } from '@react-native-documents/picker';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import Config from 'react-native-config';
 import { FileSystem } from 'react-native-file-access';
 import { keychain } from 'react-native-keychain';
@@ -21,6 +22,7 @@ let server;
 
 beforeAll(async () => {
   server = await startProcess({ dataDir });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   Config.API_URL = server.url;
 });
 afterAll(async () => {

@@ -35,7 +35,7 @@ export const writeBackupFile = async (store, { passphrase, device }, append) => 
   );
 };
 
-/** Takes in the sealed parts of a file `{ name, size, read }`, and returns its header for `unlockBackupFile`. */
+/** Takes in the sealed parts of a file `{ name, size, read }`, and returns its header, with the copy's name, for `unlockBackupFile`. */
 export const fetchBackupFile = async (store, { name, size, read }) => {
   let offset = 0;
   const take = async (length) => {
@@ -71,5 +71,5 @@ export const unlockBackupFile = async (header, passphrase) => {
   } catch {
     throw new Refusal('This is not the passphrase that the file was saved with. Nothing was changed.', 'passphrase');
   }
-  return { id: header.id, key: toBase64(key) };
+  return { name: header.name, id: header.id, key: toBase64(key) };
 };

@@ -6,8 +6,8 @@ import { addLongNotes, fillPlanner, shownIn } from '../../../test/planner';
 import { startTestServer } from '../../../test/server';
 import { client, request } from '../cloud/http';
 import { backUpIfDue } from './automatic';
-import { backUpNow, listBackups, restoreBackup } from './cloudBackups';
-import { undoRestore } from './restore';
+import { backUpNow, fetchBackup, listBackups, restoreBackup } from './cloudBackups';
+import { restoreCopy, undoRestore } from './restore';
 import { readBackupStatus } from './status';
 
 const DAY_MS = 86400000;
@@ -145,6 +145,15 @@ test('an edit that the restoring device never saw survives as a conflict, and an
   }
   await undoRestore(phone.store);
   expect(await datesOn(phone)).toContain('2031-04-03');
+});
+
+test('a backup that is chosen again while it still downloads restores whole', async () => {
+  await addLongNotes(phone.store, ids.caseId);
+  const { id } = await backUpNow(phone.store, phone.session);
+  const tablet = await newDevice('Tablet');
+  const [, copy] = await Promise.all([1, 2].map(() => fetchBackup(tablet.store, tablet.session, id)));
+  await restoreCopy(tablet.store, copy);
+  expect(await shownIn(tablet.store)).toEqual(await shownIn(phone.store));
 });
 
 test('nothing in a stored backup can be read, even after decoding and decompressing it', async () => {

@@ -9,6 +9,7 @@ import { readCopy } from './copies';
 import { requireLastRestore } from './restore';
 
 const MOST_NAMED = 100;
+const MOST_CASES = 10;
 const TRIAL = { by: 'preview', seq: Number.MAX_SAFE_INTEGER, at: 0 };
 
 const fateOf = ({ stored }, plan) => {
@@ -37,7 +38,7 @@ const caseTitlesOf = async (db, copy, changes) => {
 };
 
 const preview = async (db, copy, planFor, today) => {
-  const fates = Object.fromEntries(['back', 'changes', 'goes'].map((fate) => [fate, { counts: {}, upcoming: [], upcomingCount: 0 }]));
+  const fates = Object.fromEntries(['back', 'changes', 'goes'].map((fate) => [fate, { counts: {}, cases: [], upcoming: [], upcomingCount: 0 }]));
   let total = 0;
   const summary = await compareWithCopy(db, copy, planFor, (differences) => {
     total += differences.length;
@@ -45,6 +46,7 @@ const preview = async (db, copy, planFor, today) => {
       const fate = fateOf(entry, plan);
       const group = fates[fate];
       group.counts[entry.entity] = (group.counts[entry.entity] ?? 0) + 1;
+      if (entry.entity === 'case' && group.cases.length < MOST_CASES) group.cases.push(entry.stored?.title ?? plan.title?.[0]);
       const change = upcomingChange(entry, plan, fate, today);
       if (!change) continue;
       group.upcoming.push(change);
@@ -60,7 +62,7 @@ const preview = async (db, copy, planFor, today) => {
 
 /**
  * What restoring a copy would do, having read all of it: `{ summary, total, back, changes, goes }`. Each of the last three is
- * `{ counts, upcomingCount, upcoming: [{ item, before, caseTitle }] }`, with the soonest dates only.
+ * `{ counts, cases, upcomingCount, upcoming: [{ item, before, caseTitle }] }`, with a few cases' titles and the soonest dates.
  */
 export const previewRestore = (store, copy, today) => preview(store, copy, planRestore, today);
 

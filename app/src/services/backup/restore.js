@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
 import { Refusal } from '../../rules/refusal';
-import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, vouchFor } from '../../rules/restore';
+import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, UNDO_DAYS, vouchFor } from '../../rules/restore';
 import { randomBytes } from '../cloud/sealing';
 import { letOthersRun } from '../letOthersRun';
 import { queueEntries, saveEntries, selectEntries } from '../store/entries';
@@ -13,8 +13,6 @@ import { addPart, dropSpareCopies, LAST_RESTORE } from './copies';
 import { pagesIn } from './pages';
 import { writeSnapshot } from './snapshot';
 
-// Well inside the 90 days for which the tombstones that an undo revives are kept.
-export const UNDO_DAYS = 30;
 const UNDO_MS = UNDO_DAYS * 24 * 60 * 60 * 1000;
 
 const UNTOUCHED_ABOVE = `
@@ -64,8 +62,8 @@ const setLastRestore = async (tx, lastRestore) => {
 export const restoreCopy = (store, copy) =>
   store.transaction(async (tx) => {
     const at = store.now();
-    const safetyCopy = { id: uuid(), key: toBase64(randomBytes(32)) };
-    await writeSnapshot(pagesIn(tx), safetyCopy, { createdAt: at }, (part, data) => addPart(tx, safetyCopy.id, part, data));
+    const safetyCopy = { name: uuid(), id: uuid(), key: toBase64(randomBytes(32)) };
+    await writeSnapshot(pagesIn(tx), safetyCopy, { createdAt: at }, (part, data) => addPart(tx, safetyCopy, part, data));
     const { stamp, changed } = await writeDifferences(tx, copy, planRestore, at);
     // A restore that changed nothing must not cost the user the undo of the one before.
     await (changed ? setLastRestore(tx, { at, stamp, copy: safetyCopy }) : dropSpareCopies(tx));

@@ -146,8 +146,11 @@ test('the preview names the upcoming dates that come back, change and go, and ch
   expect(await shownIn(store)).toEqual(before);
 
   const empty = await openTestStore();
-  const { upcoming } = (await previewRestore(empty, await openBackupFile(empty, file), TODAY)).back;
-  expect(upcoming.map(({ item, caseTitle }) => [item.date, caseTitle])).toEqual(['2031-04-01', '2031-04-08', '2031-04-10'].map((date) => [date, 'Smith v. Roe']));
+  const { cases, upcoming } = (await previewRestore(empty, await openBackupFile(empty, file), TODAY)).back;
+  expect(cases).toEqual(['Smith v. Roe']);
+  expect(upcoming.map(({ item, caseTitle }) => [item.date, caseTitle])).toEqual(
+    ['2031-04-01', '2031-04-08', '2031-04-10'].map((date) => [date, 'Smith v. Roe'])
+  );
 });
 
 test('a restore that fills the disk says so and changes nothing', async () => {
