@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Metro handles import() itself, and Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
