@@ -1,5 +1,6 @@
 import { v5 as uuidFrom } from 'uuid';
 import { addDays } from './dates';
+import { successorIdOf } from './hearings';
 
 const NAMESPACE = '6d0f7b52-6a41-4c0e-9d55-0f3a8f1c2b7e';
 
@@ -39,6 +40,7 @@ export const samplePractice = (today, currency) => {
   const on = (days) => addDays(today, days);
   const within = (parent, entity, values, name) => [entity, values, { parentId: idOf(parent), id: name && idOf(name) }];
   const [postponed, trial] = [idOf('postponed'), idOf('trial')];
+  const directions = successorIdOf(postponed);
   return [
     ...Object.entries(CASES).map(([name, values]) => ['case', values, { id: idOf(name) }]),
     ...Object.entries(CONTACTS).map(([name, { of, ...values }]) => ['contact', { ...values, caseIds: [idOf(of)] }, { id: idOf(name) }]),
@@ -48,8 +50,12 @@ export const samplePractice = (today, currency) => {
       { date: on(-21), time: '10:00', room: 'Room 4', purpose: 'Directions', state: 'postponed', postponeReason: 'Judge ill' },
       'postponed'
     ),
-    within('harlow', 'hearing', { date: today, time: '09:30', room: 'Room 4', purpose: 'Directions', previousId: postponed }, 'directions'),
-    within('directions', 'note', { parentType: 'hearing', text: 'Ask for a joint inspection of the roof.' }),
+    [
+      'hearing',
+      { date: today, time: '09:30', room: 'Room 4', purpose: 'Directions', previousId: postponed },
+      { id: directions, parentId: idOf('harlow') },
+    ],
+    ['note', { parentType: 'hearing', text: 'Ask for a joint inspection of the roof.' }, { parentId: directions }],
     within('harlow', 'meeting', {
       subject: 'Site report',
       date: today,

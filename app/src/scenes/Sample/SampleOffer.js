@@ -1,4 +1,15 @@
-// PLACEHOLDER
-const SampleOffer = () => null;
+import Button from '../../components/Button';
+import { useAccount } from '../../state/account';
+import { useDefaultCurrency } from '../../state/accounts';
+import { addSample, useIsPlannerEmpty } from '../../state/sample';
+import { useToday } from '../../state/today';
+
+const SampleOffer = () => {
+  const today = useToday();
+  const currency = useDefaultCurrency();
+  const account = useAccount();
+  if (!useIsPlannerEmpty() || account !== null || !currency) return null;
+  return <Button kind="plain" label="Try a sample practice" onPress={() => addSample(today, currency)} />;
+};
 
 export default SampleOffer;

@@ -16,14 +16,8 @@ const Settings = () => {
       <Section label="Practice">
         <HeaderSettings />
         <CurrencySettings />
-        <Row icon="file-import-outline" name="Import cases" title="Import cases" detail="From a CSV file" onPress={() => go.open('ImportCases')} />
-        <Row
-          icon="delete-restore"
-          name="Recently deleted"
-          title="Recently deleted"
-          detail="Kept for 90 days"
-          onPress={() => go.open('RecentlyDeleted')}
-        />
+        <Row icon="file-import-outline" title="Import cases" onPress={() => go.open('ImportCases')} />
+        <Row icon="delete-restore" title="Recently deleted" onPress={() => go.open('RecentlyDeleted')} />
       </Section>
       <CloudSettings />
       <BackupSettings />
