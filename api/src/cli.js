@@ -2,7 +2,7 @@
 const { parseArgs } = require('node:util');
 const dotenv = require('dotenv');
 const { version } = require('../../package.json');
-const { DEFAULTS, optionsFromEnvironment } = require('./config');
+const { DEFAULTS, LIMITS, inMegabytes, optionsFromEnvironment } = require('./config');
 const { StartError, describeFailure } = require('./errors');
 const { startServer } = require('.');
 
@@ -21,10 +21,10 @@ Settings come from the environment, or from a .env file in the current folder:
   TRUST_PROXY           How many proxies stand in front of this server (0)
   ALLOWED_ORIGINS       Other sites whose pages may call the API, with commas between (any)
   LOG_REQUESTS          false logs failures only (true)
-  ACCOUNT_LIMIT_MB      Storage for one account's records (2000)
-  BACKUP_LIMIT_MB       Size of one backup (500)
-  ATTEMPTS_PER_ADDRESS  Sign-ins and sign-ups from one network address in 15 minutes (100)
-  FAILURES_PER_ACCOUNT  Wrong passwords for one account from one address in 15 minutes (10)
+  ACCOUNT_LIMIT_MB      Storage for one account's records (${inMegabytes(LIMITS.accountBytes)})
+  BACKUP_LIMIT_MB       Size of one backup (${inMegabytes(LIMITS.backupBytes)})
+  ATTEMPTS_PER_ADDRESS  Sign-ins and sign-ups from one network address in 15 minutes (${LIMITS.attemptsPerAddress})
+  FAILURES_PER_ACCOUNT  Wrong passwords for one account from one address in 15 minutes (${LIMITS.failuresPerAccount})
   BCRYPT_COST           Work factor of the stored key hashes (${DEFAULTS.bcryptCost})`;
 
 const readFlags = () => {

@@ -62,7 +62,10 @@ const environment = z
     PORT: wholeNumber(0, 65535),
     HOST: z.string(),
     DATA_DIR: z.string(),
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    DATABASE_URL: z.url({
+      protocol: /^postgres(ql)?$/,
+      error: 'must look like postgres://user:password@host/name, with signs in the password percent-encoded',
+    }),
     SIGNUPS_OPEN: yesOrNo,
     TRUST_PROXY: wholeNumber(0, 10),
     ALLOWED_ORIGINS: list.pipe(z.array(origin.transform((address) => new URL(address).origin))),
@@ -99,4 +102,4 @@ const optionsFromEnvironment = (variables) => {
 
 const inMegabytes = (bytes) => `${bytes / MB} MB`;
 
-module.exports = { DEFAULTS, inMegabytes, optionsFromEnvironment, withDefaults };
+module.exports = { DEFAULTS, LIMITS, inMegabytes, optionsFromEnvironment, withDefaults };

@@ -62,7 +62,8 @@ test('an unreachable database, without its password', async () => {
 
 test.each([
   [[], { PORT: 'eighty' }, /^PORT must be a whole number from 0 to 65535\.$/],
-  [[], { DATABASE_URL: 'planner.db' }, /^DATABASE_URL must start with postgres:/],
+  [[], { DATABASE_URL: 'planner.db' }, /^DATABASE_URL must look like postgres:/],
+  [[], { DATABASE_URL: 'postgres://planner:hunter#2@localhost/planner' }, /^DATABASE_URL .* percent-encoded\.$/],
   [[], { SIGNUPS_OPEN: 'perhaps' }, /^SIGNUPS_OPEN must be true or false/],
   [[], { ALLOWED_ORIGINS: 'example.org' }, /^ALLOWED_ORIGINS must list addresses/],
   [['--serve'], {}, /--serve.*--help/],
