@@ -15,6 +15,7 @@ import { useLocale } from './state/locale';
 import { useDeviceSync } from './state/useDeviceSync';
 import { useHeaderMirror } from './state/useHeaderMirror';
 import { useLaunch } from './state/useLaunch';
+import { useOutgoingCleanup } from './state/useOutgoingCleanup';
 import { useSyncSchedule } from './state/useSyncSchedule';
 import { createTheme } from './utils/theme';
 
@@ -25,6 +26,7 @@ const BackgroundWork = () => {
   useSyncSchedule();
   useDeviceSync();
   useHeaderMirror();
+  useOutgoingCleanup();
   return null;
 };
 

@@ -1,10 +1,19 @@
-import { email, text } from './fields';
+import { z } from 'zod';
+import { email, optional, text } from './fields';
 
 /** There is one header, with the same id on every device. */
 export const HEADER_ID = '00000000-0000-4000-8000-000000000001';
 
+/** In pixels: sharp at the size it is printed, and small enough to sync and for Android's AsyncStorage to read back. */
+export const LOGO_SIZE = { width: 360, height: 160 };
+
+const logo = z
+  .string()
+  .max(200000, { error: 'This picture is too large for a logo. Choose a smaller PNG or JPEG.', abort: true })
+  .regex(/^data:image\/(png|jpeg|gif|webp);base64,[A-Za-z0-9+/=]+$/, 'Choose a PNG or JPEG picture.');
+
 export default {
   label: 'header',
-  fields: { name: text(), title: text(), practiceName: text(), practiceAddress: text(500), phone: text(50), email, logo: text(200000) },
+  fields: { name: text(), title: text(), practiceName: text(), practiceAddress: text(500), phone: text(50), email, logo: optional(logo) },
   title: () => 'Planner header',
 };

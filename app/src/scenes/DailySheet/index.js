@@ -1,2 +1,4 @@
-// PLACEHOLDER
-export default {};
+import DailySheet from './DailySheet';
+import SheetRecipients from './SheetRecipients';
+
+export default { DailySheet, SheetRecipients };

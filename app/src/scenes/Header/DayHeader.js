@@ -1,4 +1,6 @@
-// PLACEHOLDER
-const DayHeader = () => null;
+import { useHeader } from '../../state/header';
+import Letterhead from './Letterhead';
+
+const DayHeader = () => <Letterhead brief values={useHeader()} />;
 
 export default DayHeader;

@@ -1,4 +1,19 @@
-// PLACEHOLDER
-const HeaderSettings = () => null;
+import Row from '../../components/Row';
+import { joinParts } from '../../rules/text';
+import { useHeader } from '../../state/header';
+import { useGo } from '../../state/navigation';
+
+const HeaderSettings = () => {
+  const go = useGo();
+  const header = useHeader();
+  return (
+    <Row
+      icon="card-account-details-outline"
+      title="Header"
+      detail={joinParts(header?.name, header?.practiceName) || 'Your name and practice, on the Day view and the daily sheet'}
+      onPress={() => go.open('HeaderForm')}
+    />
+  );
+};
 
 export default HeaderSettings;

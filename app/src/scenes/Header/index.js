@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export default {};
+import HeaderForm from './HeaderForm';
+
+export default { HeaderForm };

@@ -1,0 +1,28 @@
+import uniq from 'lodash/uniq';
+import { z } from 'zod';
+import { LIMITS, text } from '../entities/fields';
+import { addressFault } from '../outgoing';
+import { paperIn } from '../paper';
+
+/** What the user has chosen on this device, over what suits its region. */
+export const sheetOptions = (chosen, region) => ({ groupBy: 'time', paper: paperIn(region), withNotes: true, recipients: [], ...chosen });
+
+// As mail programs copy an address: Jane Roe <jane@example.com>, or "Roe, Jane" <jane@example.com>.
+const NAMED_ADDRESS = /(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>]*)>/g;
+
+const addressesIn = (typed) =>
+  uniq(
+    (typed ?? '')
+      .replace(NAMED_ADDRESS, ' $1 ')
+      .split(/[\s,;]+/)
+      .filter(Boolean)
+  );
+
+export const recipientsSchema = z.object({
+  recipients: text(LIMITS.paragraph)
+    .transform(addressesIn)
+    .superRefine((addresses, context) => {
+      const message = addressFault(addresses);
+      if (message) context.addIssue({ code: 'custom', message });
+    }),
+});

@@ -1,0 +1,97 @@
+// Black on white, with rules and weights rather than fills, which printers drop. No font is fetched.
+import { PAPER_MARGIN, PAPERS } from '../paper';
+
+const SANS = `-apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif`;
+const SERIF = `'Iowan Old Style', Charter, Georgia, 'Noto Serif', serif`;
+
+const ON_PAPER = `
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html { font: 9pt/1.35 ${SANS}; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
+body { padding: 0 1pt; }
+table { width: 100%; border-spacing: 0; table-layout: fixed; }
+.label { color: #444; font-size: 0.76rem; font-weight: 600; letter-spacing: 0.07em; text-transform: uppercase; }
+
+header { display: flex; align-items: center; gap: 0.6rem 1.4rem; padding-bottom: 1.1rem; margin-bottom: 1.2rem; border-bottom: 0.5pt solid #000; }
+header img { max-width: 12rem; max-height: 5.2rem; }
+.who { flex: 1 1 12rem; }
+.who b { display: block; font: 700 1.75rem/1.2 ${SERIF}; }
+.who p { font: italic 1.1rem/1.4 ${SERIF}; }
+.reach { max-width: 38%; margin-left: auto; color: #333; font-size: 0.9rem; text-align: right; }
+
+thead { break-inside: avoid; }
+.day { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 1rem; padding-bottom: 0.6rem; }
+h1 { font: 700 1.6rem/1.25 ${SERIF}; }
+.day .label { flex: 1 0 100%; }
+.summary { color: #333; font-size: 0.9rem; }
+.columns { display: flex; gap: 1.1rem; }
+.heads { padding: 0.35rem 0; border-top: 1.5pt solid #000; border-bottom: 0.5pt solid #000; }
+.when { flex: 0 0 5.9rem; }
+.what { flex: 1 1 0; min-width: 0; }
+.where { flex: 0 0 10.4rem; min-width: 0; }
+.result { flex: 0 0 12.4rem; min-width: 0; }
+
+tr.whole, .whole article { break-inside: avoid; }
+h2 { padding: 1.2rem 0 0.3rem; border-bottom: 1pt solid #000; font: 700 1.2rem/1.3 ${SERIF}; break-after: avoid; }
+article { padding: 0.7rem 0; border-bottom: 0.5pt solid #888; }
+article .columns { break-inside: avoid; }
+.when b { display: block; font-size: 1.12rem; line-height: 1.25; font-variant-numeric: tabular-nums; }
+.when .label { margin-top: 0.15rem; }
+h3 { font: 700 1.12rem/1.25 ${SERIF}; white-space: pre-line; }
+.subtitle { margin: 0.1rem 0 0.2rem; }
+.subtitle b { display: inline-block; max-width: 100%; margin-right: 0.3rem; }
+.subtitle i { font-family: ${SERIF}; }
+.fact { display: flex; align-items: baseline; font-size: 0.92rem; white-space: pre-line; }
+.fact .label { flex: 0 0 5.1rem; }
+.where .fact .label { flex-basis: 3.6rem; }
+.where .first { margin-bottom: 0.1rem; font-weight: 600; }
+.flag { display: inline-block; margin: 0.3rem 0.3rem 0 0; padding: 0 0.4rem; border: 1pt solid #000; border-radius: 2pt; font-size: 0.88rem; font-weight: 700; }
+.tick { display: inline-block; width: 1.1rem; height: 1.1rem; margin-right: 0.5rem; border: 1pt solid #000; font: 700 0.95rem/0.95rem ${SANS}; text-align: center; vertical-align: -0.1rem; overflow: hidden; }
+.box { display: flex; flex-direction: column; height: 100%; min-height: 5.6rem; border: 0.5pt solid #000; font-size: 0.92rem; white-space: pre-line; }
+.box > p { padding: 0.2rem 0.4rem; }
+.box .written { flex: 1; }
+.box .label { display: block; font-size: 0.66rem; }
+.box .next { padding: 0.5rem 0.4rem; border-top: 0.5pt dotted #444; }
+.fate { white-space: pre-line; }
+.fate b { display: block; }
+.off .when b, .off h3, .off .subtitle > * { color: #444; text-decoration: line-through; }
+.note { margin: 0.5rem 0 0 7rem; padding: 0 0.7rem; border-inline-start: 1.5pt solid #888; font: 0.98rem/1.4 ${SERIF}; white-space: pre-wrap; unicode-bidi: plaintext; orphans: 3; widows: 3; }
+.empty { padding: 6rem 0; border-top: 1.5pt solid #000; border-bottom: 0.5pt solid #888; font: italic 1.6rem ${SERIF}; text-align: center; }
+footer { padding-top: 0.7rem; color: #333; font-size: 0.88rem; text-align: center; break-before: avoid; }
+.dated { display: none; }
+`;
+
+// iOS repeats no table head and prints nothing in the margins, so there each item carries the date.
+const ON_IOS_PAPER = `@media print { @supports (-webkit-touch-callout: none) { .dated { display: block; font-size: 0.8rem; } } }`;
+
+// On a phone the same page folds its columns, rather than shrinking past reading.
+const ON_SCREEN = `
+@media screen { body { padding: 2rem; } }
+@media screen and (max-width: 680px) { html { font-size: 10.5px; } body { padding: 1.4rem 1.2rem; } }
+@media screen and (max-width: 520px) {
+  html { font-size: 13px; }
+  body { padding: 1.1rem 1rem; }
+  header { flex-wrap: wrap; }
+  .reach { flex: 1 0 100%; max-width: none; text-align: left; }
+  .reach p { display: inline; }
+  .reach p + p::before { content: ' · '; }
+  h1 { font-size: 1.45rem; }
+  .heads { padding: 0; border-bottom: 0; }
+  .heads > * { display: none; }
+  .columns { display: grid; grid-template-columns: 5.6rem minmax(0, 1fr); gap: 0 0.6rem; }
+  .where, .result { grid-column: 2; margin-top: 0.4rem; }
+  .where .fact .label { flex-basis: 5.1rem; }
+  .where:empty, .result:empty { display: none; }
+  .box { min-height: 4.6rem; }
+  .note { margin-left: 6.2rem; padding-right: 0; }
+}`;
+
+// The empty box at the top keeps the browser's own title and address out of the margin.
+export const pageStyle = (paper) => `
+@page {
+  size: ${paper};
+  margin: ${PAPER_MARGIN}pt ${PAPER_MARGIN}pt ${PAPER_MARGIN + 8}pt;
+  @top-left { content: ''; }
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt ${SANS}; color: #333; }
+}
+${ON_PAPER}${ON_IOS_PAPER}${ON_SCREEN}
+@media screen { body { max-width: ${PAPERS[paper].width}pt; margin: auto; } }`;

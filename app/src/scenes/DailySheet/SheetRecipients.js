@@ -1,0 +1,25 @@
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import Screen from '../../components/Screen';
+import { recipientsSchema } from '../../rules/sheet/options';
+import { useSheetOptions } from '../../state/dailySheet';
+
+const SheetRecipients = () => {
+  const [options, change] = useSheetOptions();
+  if (!options) return <Screen title="Recipients" />;
+  return (
+    <FormScreen title="Recipients" schema={recipientsSchema} initial={{ recipients: options.recipients.join(', ') }} onSave={change}>
+      <TextField
+        name="recipients"
+        label="E-mail the sheet to"
+        hint="Separate addresses with commas. They are filled in each time; nothing is sent until you send it."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        multiline
+      />
+    </FormScreen>
+  );
+};
+
+export default SheetRecipients;

@@ -1,0 +1,28 @@
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import Screen from '../../components/Screen';
+import { describeEntity } from '../../rules/entities';
+import { HEADER_ID } from '../../rules/entities/header';
+import { saveHeader } from '../../state/header';
+import { useShownRecord } from '../../state/records';
+import HeaderPreview from './HeaderPreview';
+import LogoField from './LogoField';
+
+const HeaderForm = () => {
+  const shown = useShownRecord(HEADER_ID);
+  if (shown === undefined) return <Screen title="Header" />;
+  return (
+    <FormScreen title="Header" schema={describeEntity('header').schema} initial={shown ?? {}} onSave={(values) => saveHeader(shown, values)}>
+      <HeaderPreview />
+      <LogoField />
+      <TextField name="name" label="Name" autoCapitalize="words" autoComplete="name" />
+      <TextField name="title" label="Title" autoCapitalize="words" hint="For example, Barrister or Attorney at Law" />
+      <TextField name="practiceName" label="Practice name" autoCapitalize="words" />
+      <TextField name="practiceAddress" label="Practice address" autoCapitalize="words" multiline />
+      <TextField name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
+      <TextField name="email" label="E-mail" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} />
+    </FormScreen>
+  );
+};
+
+export default HeaderForm;

@@ -1,0 +1,23 @@
+import { useController } from 'react-hook-form';
+import Button from '../../components/Button';
+import Field from '../../components/form/Field';
+import Stack from '../../components/Stack';
+import { chooseLogo } from '../../state/header';
+
+const LogoField = () => {
+  const { field, fieldState } = useController({ name: 'logo' });
+  const choose = async () => {
+    const logo = await chooseLogo();
+    if (logo) field.onChange(logo);
+  };
+  return (
+    <Field label="Logo" error={fieldState.error}>
+      <Stack row>
+        <Button compact icon="image-outline" label={field.value ? 'Change logo' : 'Choose logo'} onPress={choose} />
+        {Boolean(field.value) && <Button compact kind="plain" label="Remove logo" onPress={() => field.onChange('')} />}
+      </Stack>
+    </Field>
+  );
+};
+
+export default LogoField;

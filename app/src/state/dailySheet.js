@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { writeMessage } from '../rules/sheet/message';
+import { describeSheet } from '../rules/sheet/model';
+import { sheetOptions } from '../rules/sheet/options';
+import { writePage } from '../rules/sheet/page';
+import { ACCOUNT_SETTING } from '../services/account/session';
+import { leavesOutOverdue, readSheetDay } from '../services/dailySheet';
+import { printHtml } from '../services/print';
+import { readSetting } from '../services/settings';
+import { SHARE_PDF_HINT, sharePdf } from '../services/share';
+import { useToast } from './feedback';
+import { useFormats, useLocale } from './locale';
+import { useComposeMail } from './mail';
+import { useSetting } from './settings';
+import { queryHook, withStore } from './store';
+import { useToday } from './today';
+
+const OPTIONS = 'sheetOptions';
+
+const readDay = async (store, date) => ({ signedIn: Boolean(await readSetting(ACCOUNT_SETTING)), ...(await readSheetDay(store, date)) });
+
+const useDay = queryHook(readDay);
+const useLeavesOutOverdue = queryHook(leavesOutOverdue);
+
+export const useOverdueLeftOut = (date) => useLeavesOutOverdue({ date, today: useToday() });
+
+/** [options, change(some)]. The options are undefined while loading. */
+export const useSheetOptions = () => {
+  const [chosen, save] = useSetting(OPTIONS);
+  const { region } = useLocale();
+  const options = useMemo(() => (chosen === undefined ? undefined : sheetOptions(chosen, region)), [chosen, region]);
+  return [options, (some) => save({ ...chosen, ...some })];
+};
+
+/** The HTML that Print would print now. */
+export const useSheetHtml = (date, options) => {
+  const day = useDay(date);
+  const formats = useFormats();
+  return useMemo(() => day && options && writePage(describeSheet(day, options, formats)).html, [day, options, formats]);
+};
+
+/** { print, email, share }. Each reads the day afresh. */
+export const useSheetOutputs = (date) => {
+  const formats = useFormats();
+  const { region } = useLocale();
+  const composeMail = useComposeMail();
+  const toast = useToast();
+
+  const output = (send) =>
+    withStore(async (store) => {
+      const options = sheetOptions(await readSetting(OPTIONS), region);
+      const sheet = describeSheet(await readDay(store, date), options, formats);
+      await send(writePage(sheet), sheet, options);
+    });
+
+  return {
+    print: output((page) => printHtml(page)),
+    email: output((page, sheet, { recipients }) => composeMail({ ...writeMessage(sheet), to: recipients, page })),
+    share: output((page) => {
+      if (SHARE_PDF_HINT) toast(SHARE_PDF_HINT);
+      return sharePdf(page);
+    }),
+  };
+};

@@ -1,0 +1,13 @@
+import { checkValues } from '../rules/entities/checkValues';
+import { HEADER_SETTING, saveHeader as save } from '../services/header';
+import { pickLogo } from '../services/logo';
+import { useSetting } from './settings';
+import { action } from './store';
+
+/** Undefined while loading, and null when none was saved. */
+export const useHeader = () => useSetting(HEADER_SETTING)[0];
+
+export const saveHeader = action(save);
+
+/** A logo that the header can hold; null on cancel. */
+export const chooseLogo = async () => checkValues('header', { logo: await pickLogo() }, { partial: true }).logo;
