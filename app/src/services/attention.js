@@ -45,7 +45,7 @@ export const listAttention = async (db, options) =>
 export const countAttention = async (db, today) => {
   const counts = {};
   for (const list in LISTS) counts[list] = (await select(db, '1', { list, today, limit: MOST_COUNTED + 1 })).length;
-  counts.outOfStep = (await listOutOfStep(db, { today })).length;
+  counts.outOfStep = (await listOutOfStep(db, { limit: MOST_COUNTED + 1 })).length;
   return { ...counts, total: sum(Object.values(counts)) };
 };
 

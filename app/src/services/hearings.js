@@ -6,7 +6,8 @@ import { momentKey } from '../rules/dates';
 import { checkValues } from '../rules/entities/checkValues';
 import { isLater, isUndated, requireChainOrder, requireLater, requireScheduled, successorIdOf } from '../rules/hearings';
 import { Refusal } from '../rules/refusal';
-import { getRecord, listChildren, lookUp } from './records';
+import { addNote, saveWithNotes } from './notes';
+import { getRecord, listChildren } from './records';
 
 const stored = async (draft, id) => {
   const hearing = await getRecord(draft, id);
@@ -19,8 +20,6 @@ const checkMoment = ({ date, time }) => checkValues('hearing', { date, time }, {
 // The date is written again, so that a date changed on another device meanwhile shows as a conflict instead of ending unseen.
 const conclude = (draft, shown, changes) => draft.update(shown, { ...changes, snoozedUntil: null }, { rewrite: ['startsAt', 'state'] });
 
-const addNote = (draft, hearingId, text) => text && draft.create('note', { parentType: 'hearing', text }, { parentId: hearingId });
-
 const addSuccessor = (draft, hearing, values) => {
   const moment = checkMoment(values);
   requireLater(moment, hearing);
@@ -32,13 +31,9 @@ const addSuccessor = (draft, hearing, values) => {
 };
 
 /** Returns the new hearing's id. */
-export const scheduleHearing = async (draft, caseId, { note, ...values }) => {
-  const id = await draft.create('hearing', values, { parentId: caseId });
-  await addNote(draft, id, note);
-  return id;
-};
+export const scheduleHearing = (draft, caseId, values) => saveWithNotes(draft, { entity: 'hearing', caseId }, values);
 
-export const editHearing = async (draft, shown, { note, ...values }) => {
+export const editHearing = async (draft, shown, values) => {
   const moment = checkMoment({ ...shown, ...values });
   const moved = momentKey(moment) !== momentKey(shown);
   if (moved) {
@@ -46,8 +41,7 @@ export const editHearing = async (draft, shown, { note, ...values }) => {
     if (hearing.state !== shown.state) throw new Refusal(`This hearing became ${hearing.state} while you were editing. Open it again.`, 'date');
     requireChainOrder(moment, { earlier: await getRecord(draft, hearing.previousId), later: hearing.postponedTo });
   }
-  await draft.update(shown, moved ? { ...values, snoozedUntil: null } : values);
-  await addNote(draft, shown.id, note);
+  await saveWithNotes(draft, { entity: 'hearing', shown }, moved ? { ...values, snoozedUntil: null } : values);
 };
 
 /** To `date` and `time`, or with no `date` to a day not yet known. Returns the new hearing's id, if there is one. */
@@ -79,10 +73,10 @@ export const markHeld = async (draft, shown, { outcome, next }) => {
 export const cancelHearing = async (draft, shown, { reason } = {}) => {
   const hearing = await stored(draft, shown.id);
   if (!isUndated(hearing)) requireScheduled(hearing, 'cancelled');
-  await conclude(draft, shown, { state: 'cancelled', cancelReason: reason });
+  await conclude(draft, shown, { state: 'cancelled', cancelReason: reason, wasUndated: isUndated(hearing) || null });
 };
 
-/** Takes back the hearing that a postponement made. Its notes and tied deadlines pass to the earlier one, which waits for a date. */
+/** Takes back the hearing that a postponement made. What was written on it passes to the earlier one, which waits for a date. */
 export const withdrawNewDate = async (draft, id) => {
   const successor = await getRecord(draft, (await stored(draft, id)).postponedToId);
   if (!successor) return;
@@ -90,8 +84,7 @@ export const withdrawNewDate = async (draft, id) => {
   for (const note of await listChildren(draft, { parentId: successor.id, entity: 'note' })) {
     await draft.create('note', note, { id: uuidFrom('kept', note.id), parentId: id });
   }
-  await addNote(draft, id, successor.outcome);
-  for (const deadline of await lookUp(draft, 'tiedHearing', successor.id)) await draft.update(deadline, { tiedHearingId: id });
+  await addNote(draft, { entity: 'hearing', id }, successor.outcome);
   await draft.update(successor, { undone: true });
   await draft.remove(successor.id);
 };
@@ -108,11 +101,11 @@ export const undoPostponement = async (draft, id) => {
 export const reopenHearing = async (draft, id, changes) => {
   const hearing = await stored(draft, id);
   if (!['held', 'cancelled'].includes(hearing.state)) throw new Refusal('Only a held or cancelled hearing can be reopened.');
-  await draft.update(hearing, { state: 'scheduled', cancelReason: null, ...changes });
+  await draft.update(hearing, { state: hearing.wasUndated ? 'postponed' : 'scheduled', cancelReason: null, wasUndated: null, ...changes });
 };
 
 /** Puts back what `markHeld` or `cancelHearing` changed in `before`, and deletes the next hearing that came with it. */
 export const undoConclusion = async (draft, before, nextId) => {
-  await reopenHearing(draft, before.id, { state: before.state, outcome: before.outcome });
+  await reopenHearing(draft, before.id, { outcome: before.outcome });
   if (nextId) await draft.remove(nextId);
 };

@@ -1,5 +1,4 @@
 import { countAttention, listAttention, MOST_COUNTED, putOffUntil as putOff } from '../services/attention';
-import { listOutOfStep } from '../services/ties';
 import { action, queryHook } from './store';
 
 // The store answers one query at a time, so the Agenda's count lets the day go first.
@@ -13,8 +12,6 @@ export const useAttentionTotal = queryHook(async (store, today) => {
 export const useAttentionCounts = queryHook(countAttention);
 
 export const useAttentionList = queryHook(listAttention);
-
-export const useDeadlinesOutOfStep = queryHook(listOutOfStep);
 
 export const putOffUntil = action(putOff);
 

@@ -15,6 +15,8 @@ export default {
     state: z.enum(['scheduled', 'held', 'postponed', 'cancelled']).default('scheduled'),
     postponeReason: text(LIMITS.paragraph),
     cancelReason: text(LIMITS.paragraph),
+    // Set on a hearing that was cancelled while it waited for a date, so that reopening it does not bring back the old one.
+    wasUndated: optional(z.boolean()),
     // The hearing that was postponed to this one. The store gives that one `postponedToId` and `postponedTo`.
     previousId: optional(z.uuid()),
     // Set on a hearing that was deleted by undoing the postponement that made it.
@@ -23,7 +25,7 @@ export default {
   },
   groups: { startsAt: ['date', 'time'] },
   dateField: 'startsAt',
-  quiet: ['snoozedUntil', 'undone'],
+  quiet: ['snoozedUntil', 'undone', 'wasUndated'],
   title: (record) => record.purpose ?? 'Hearing',
   status: (record) => (record.state === 'postponed' && !record.postponedToId ? 'undated' : record.state),
   sortKey: momentKey,

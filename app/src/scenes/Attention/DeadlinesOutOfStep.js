@@ -1,12 +1,11 @@
 import Button from '../../components/Button';
-import { useDeadlinesOutOfStep } from '../../state/attention';
 import { useLimit } from '../../state/records';
-import { useToday } from '../../state/today';
+import { useOutOfStep } from '../../state/ties';
 import OutOfStepRow from '../Deadlines/OutOfStepRow';
 
 const DeadlinesOutOfStep = () => {
   const [limit, showMore] = useLimit(5, 25);
-  const all = useDeadlinesOutOfStep({ today: useToday() }) ?? [];
+  const all = useOutOfStep({ limit: limit + 1 }) ?? [];
   return (
     <>
       {all.slice(0, limit).map((outOfStep) => (

@@ -9,13 +9,15 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
+import { isCalledOff, isLater, isUndated, reasonOf } from '../../rules/hearings';
 import { plural } from '../../rules/text';
 import { useChain } from '../../state/hearings';
 import { useFormats } from '../../state/locale';
 import { useRecord } from '../../state/records';
+import HearingDeadlines from '../Deadlines/HearingDeadlines';
 import NotesSection from '../Notes/NotesSection';
 import Chain from './Chain';
+import EarlierNotes from './EarlierNotes';
 import NextSteps from './NextSteps';
 import StateTag from './StateTag';
 import TakeBack from './TakeBack';
@@ -62,6 +64,13 @@ const Detail = ({ hearing }) => {
         </Section>
       )}
       <NotesSection parent={hearing} />
+      {chain
+        .filter((other) => isLater(hearing, other))
+        .reverse()
+        .map((earlier) => (
+          <EarlierNotes key={earlier.id} hearing={earlier} />
+        ))}
+      <HearingDeadlines hearing={hearing} legalCase={legalCase} />
       {canChange && (
         <Stack>
           <TakeBack hearing={hearing} />

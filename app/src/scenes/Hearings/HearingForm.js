@@ -1,20 +1,21 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
 import Button from '../../components/Button';
+import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { USUAL_HEARING_MIN } from '../../rules/clashes';
 import { describeEntity } from '../../rules/entities';
-import { LIMITS, text } from '../../rules/entities/fields';
+import { withNotes } from '../../rules/notes';
 import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
 import { useGo } from '../../state/navigation';
 import { useRecord } from '../../state/records';
 import WhenFields from './WhenFields';
 
 const EDITABLE = ['date', 'time', 'durationMin', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason'];
-const schema = z.object({ ...pick(describeEntity('hearing').fields, EDITABLE), note: text(LIMITS.note) });
+const schema = withNotes(z.object(pick(describeEntity('hearing').fields, EDITABLE)));
 
 const Fields = ({ shown, caseId }) => {
   const go = useGo();
@@ -34,7 +35,7 @@ const Fields = ({ shown, caseId }) => {
       <TextField name="purpose" label="Purpose" suggest />
       <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_HEARING_MIN}.`} />
       <TextField name="outcome" label="Outcome" multiline />
-      <TextField name="note" label="Notes" hint={shown && 'Added to the notes that the hearing already has.'} multiline />
+      <NotesField />
     </>
   );
 };

@@ -1,12 +1,12 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { plural } from '../../rules/text';
-import { useDeadlinesOutOfStep } from '../../state/attention';
 import { useGo } from '../../state/navigation';
+import { useOutOfStep } from '../../state/ties';
 
 const TiedDeadlinesPrompt = ({ hearing }) => {
   const go = useGo();
-  const count = useDeadlinesOutOfStep({ hearingId: hearing.id })?.length;
+  const count = useOutOfStep({ hearingId: hearing.id })?.length;
   if (!count) return null;
   return (
     <Notice tone="warning" message={`${plural(count, 'tied deadline is', 'tied deadlines are')} out of step with this hearing.`}>
