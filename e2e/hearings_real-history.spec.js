@@ -32,7 +32,7 @@ const enter = async (page, purpose, last, happened, [date, time]) => {
   const answer = { held: 'Held', postponed: 'Postponed to a date', 'postponed with no date': 'Postponed, no date yet' }[happened];
   if (answer) await press(page, answer);
   if (CANCELLED[happened]) {
-    await press(page, 'Cancelled');
+    await press(page, 'Cancelled or not called');
     await page.getByRole('radio', { name: CANCELLED[happened] }).click();
   }
   await saveForm(page, date ? { Date: date, Time: time } : {});

@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import upperFirst from 'lodash/upperFirst';
 import { useMemo } from 'react';
 // The package's index would bring its agenda, timeline and list views into the launch as well.
 import Calendar from 'react-native-calendars/src/calendar';
@@ -9,7 +10,6 @@ import Page from '../../components/Page';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { monthBounds } from '../../rules/dates';
-import { plural } from '../../rules/text';
 import { useDayCounts } from '../../state/agenda';
 import { useFormats, useLocale } from '../../state/locale';
 import AttentionLink from '../Attention/AttentionLink';
@@ -57,10 +57,7 @@ const Month = ({ date, top, onChoose }) => {
           <Stack key={entity} row gap={4}>
             <Icon name={KINDS[entity].icon} size={16} tone={tone} />
             <Text variant="detail" tone={tone}>
-              {plural(
-                (days ?? []).reduce((total, day) => total + day[entity], 0),
-                entity
-              )}
+              {upperFirst(entity)}s
             </Text>
           </Stack>
         ))}

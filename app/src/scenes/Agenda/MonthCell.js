@@ -17,30 +17,36 @@ const MonthCell = ({ date, marking: counts = {}, onPress }) => {
   const kinds = Object.keys(COUNTED).filter((entity) => counts[entity]);
   const holds = kinds.map((entity) => plural(counts[entity], entity)).join(', ') || 'nothing scheduled';
   return (
-    <Cell aria-label={`${isToday ? 'Today, ' : ''}${formats.longDate(date.dateString)}: ${holds}`} $busy={kinds.length} onPress={() => onPress(date)}>
-      <DayNumber $isToday={isToday}>
-        <GridText size={15} tone={isToday ? 'onAccent' : 'text'} centered>
-          {date.day}
-        </GridText>
-      </DayNumber>
-      {kinds.map((entity) => (
-        <Count key={entity}>
-          <Icon name={KINDS[entity].icon} size={13} tone={COUNTED[entity]} />
-          <GridText tone={COUNTED[entity]}>{counts[entity]}</GridText>
-        </Count>
-      ))}
+    <Cell $busy={kinds.length} onPress={() => onPress(date)}>
+      <Picture role="img" aria-label={`${isToday ? 'Today, ' : ''}${formats.longDate(date.dateString)}: ${holds}`}>
+        <DayNumber $isToday={isToday}>
+          <GridText size={15} tone={isToday ? 'onAccent' : 'text'} centered>
+            {date.day}
+          </GridText>
+        </DayNumber>
+        {kinds.map((entity) => (
+          <Count key={entity}>
+            <Icon name={KINDS[entity].icon} size={13} tone={COUNTED[entity]} />
+            <GridText tone={COUNTED[entity]}>{counts[entity]}</GridText>
+          </Count>
+        ))}
+      </Picture>
     </Cell>
   );
 };
 
 const Cell = styled(Touchable)`
   flex-grow: 1;
-  min-height: 68px;
-  align-items: center;
+  min-height: 80px;
   padding: 3px 0;
-  border-radius: 12px;
+  border-radius: 10px;
   border: 1.5px solid ${({ theme }) => theme.colors.sheet};
-  background-color: ${({ theme, $busy }) => ($busy ? theme.colors.card : theme.colors.sheet)};
+  background-color: ${({ theme, $busy }) => ($busy ? theme.colors.accentTint : theme.colors.card)};
+`;
+
+// Bare numbers beside icons say nothing read aloud, so they are one picture, whose description names the button.
+const Picture = styled.View`
+  align-items: center;
 `;
 
 const DayNumber = styled.View`

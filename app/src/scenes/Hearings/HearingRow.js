@@ -40,13 +40,14 @@ const HearingRow = ({ item, legalCase, time, continues, inDay, overlaps }) => {
   const struck = isCalledOff(item);
   const archived = legalCase?.status === 'archived';
   const purpose = describeEntity('hearing').title(item);
-  const until = item.time && item.durationMin && `until ${formats.time(addMinutes(item, item.durationMin).time)}`;
+  const start = { date: item.date, time: inDay && !continues ? time : item.time };
+  const until = start.time && item.durationMin && `until ${formats.time(addMinutes(start, item.durationMin).time)}`;
   const words = inDay
     ? {
         lead: <TimeBlock time={time} icon={KINDS.hearing.icon} otherwise={continues ? 'Continues' : undefined} struck={struck} />,
         title: legalCase?.title ?? purpose,
-        subtitle: joinParts(legalCase && purpose, until),
-        detail: joinParts(item.room, !struck && legalCase?.court, reasonOf(item), item.outcome),
+        subtitle: joinParts(legalCase && purpose, struck ? reasonOf(item) : until),
+        detail: !struck && joinParts(item.room, legalCase?.court, item.outcome),
       }
     : {
         lead: <DateBlock date={item.date} struck={struck} />,

@@ -8,7 +8,7 @@ const ANSWERS = [
   { label: 'Held', icon: 'check', value: { screen: 'HearingHeld' } },
   { label: 'Postponed to a date', icon: 'calendar-arrow-right', value: { screen: 'PostponeHearing' } },
   { label: 'Postponed, no date yet', icon: 'calendar-question', value: { screen: 'PostponeHearing', undated: true } },
-  { label: 'Cancelled', icon: 'calendar-remove', value: { screen: 'CancelHearing' } },
+  { label: 'Cancelled or not called', icon: 'calendar-remove', value: { screen: 'CancelHearing' } },
 ];
 
 /** Asks, at the foot of the screen, what became of a scheduled hearing, and opens the short form for the answer. */
