@@ -15,11 +15,9 @@ export const headlineOf = (item) => {
   return momentsOf(item).length > 1 ? `(Check the date) ${headline}` : headline;
 };
 
-const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time || UNTIMED_DEADLINE_AT }, -offsetMin);
+const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time ?? UNTIMED_DEADLINE_AT }, -offsetMin);
 
-/** False for a form whose date or offset is not filled in yet. */
-export const isTooLateToRemind = (moment, offsetMin, now = Date.now()) =>
-  Boolean(moment.date) && instantOf(ringsAt(moment, Number(offsetMin))) <= now;
+export const isTooLateToRemind = (moment, offsetMin, now = Date.now()) => instantOf(ringsAt(moment, offsetMin)) <= now;
 
 const isAhead = (item) => (item.entity === 'deadline' ? !item.done : item.entity === 'meeting' && item.state === 'scheduled');
 

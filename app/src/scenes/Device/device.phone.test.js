@@ -1,7 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { calendarApp, contactsApp, DEADLINES, EVENTS, notificationCentre, PLATFORMS, remindersApp, resetDeviceApps } from '../../../test/device';
+import {
+  calendarApp,
+  contactsApp,
+  DEADLINES,
+  EVENTS,
+  notificationCentre,
+  PLATFORMS,
+  remindersApp,
+  resetDeviceApps,
+  setClock,
+} from '../../../test/device';
 import { launchPhone, openApp, pick, press, returnToForeground, type } from '../../../test/phone';
+import { addDays } from '../../rules/dates';
 import { registerNotificationEvents } from '../../services/device/refresh';
 
 const aCase = (draft) => draft.create('case', { title: 'Smith v. Roe' });
@@ -93,6 +104,23 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await screen.findByText('File the reply');
     await press('Back');
     await waitFor(() => expect(screen.queryByText('File the reply')).toBeNull());
+  });
+
+  test('a reminder that is shown makes room for the next', async () => {
+    notificationCentre.allowed = true;
+    const seed = async (draft) => {
+      const parentId = await aCase(draft);
+      for (let day = 0; day <= 50; day++) {
+        await draft.create('deadline', { date: addDays('2127-03-01', day), description: `Day ${day}`, reminderOffsetMin: 0 }, { parentId });
+      }
+    };
+    await launchPhone({ os, seed });
+    await waitFor(() => expect(notificationCentre.pending).toHaveLength(50));
+
+    setClock(new Date(2127, 2, 1, 9).toISOString());
+    await act(() => notificationCentre.deliver());
+    expect(notificationCentre.shown.map(({ title }) => title)).toEqual(['Deadline: Day 0']);
+    expect(notificationCentre.pending.at(-1).notification.title).toBe('Deadline: Day 50');
   });
 
   test('the form says that no reminder will come, until notifications are allowed', async () => {
