@@ -30,7 +30,7 @@ const loadCandidates = async (tx, now, scheduled) => {
  */
 export const scheduleReminders = async (store, { thorough }) => {
   const scheduled = await listScheduled();
-  const now = store.now();
+  const now = Date.now();
   const formats = createFormats(readLocale());
   const items = await store.transaction((tx) => loadCandidates(tx, now, scheduled));
   const [ahead, past] = partition(
