@@ -55,6 +55,7 @@ test.each([
   ['another encoding', () => tableOf(Buffer.from(CLEAN.join('\n'), 'latin1')), /not UTF-8 text, so line 2.*CSV UTF-8/],
   ['UTF-16 with no mark', () => tableOf(Buffer.from(HEADINGS, 'utf16le')), /not UTF-8 text/],
   ['an open quote', () => tableOf([HEADINGS, 'A,1', '"B,2', 'C,3']), /Row 3 has a quotation mark/],
+  ['a million rows', () => tableOf(HEADINGS + '\n'.repeat(11e5)), /over a million rows/],
   ['an empty file', () => tableOf('\n,,\n'), /is empty/],
 ])('%s is refused with what to do', (_, read, message) => expect(read).toThrow(message));
 
@@ -156,7 +157,7 @@ describe('a long file', () => {
   const file = [HEADINGS, ...Array.from({ length: 1500 }, (_, index) => `Case ${index},${index},,2031-03-18,,`)];
   const watchedStore = (onStatement) => {
     const connection = connectSqlite();
-    return openStore({ ...connection, all: async (sql, params) => (await onStatement(sql), connection.all(sql, params)) });
+    return openStore({ ...connection, all: (sql, params) => Promise.resolve(onStatement(sql)).then(() => connection.all(sql, params)) });
   };
 
   test('is written in few statements, and reports its progress', async () => {

@@ -6,11 +6,12 @@ const UTC = /\d\s*(z|utc|gmt|\+00:?(00)?)$/;
 const OFFSET = /(:\d\d:\d\d(?:\.\d+)?)\s*[+-]\d\d(?::?\d\d)?$/;
 // Databases and spreadsheets put their day zero in front of a time that has no date.
 const DAY_ZERO = /^\S*(1899|1900|1970)\S*?[ t](?=\d+:)/;
+const LONGEST = 80;
 const EARLIEST_PLAIN_HOUR = 7;
 
 /** { time } as 'HH:mm', or { problem } in words that follow the quoted value. */
 export const readTime = (written) => {
-  const text = fold(written).replace(DAY_ZERO, '');
+  const text = fold(written.slice(0, LONGEST)).replace(DAY_ZERO, '');
   if (UTC.test(text)) return { problem: 'is in UTC, which may not be the court’s time. Export local times, with no zone.' };
   const [, hours, minutes, half, unit] = TIME.exec(text.replace(OFFSET, '$1').replace(/^(12(:00)? ?)?noon$/, '12:00')) ?? [];
   const hour = Number(hours);
