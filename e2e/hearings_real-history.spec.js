@@ -39,11 +39,13 @@ const enter = async (page, purpose, last, happened, [date, time]) => {
   await press(page, 'Dismiss');
 };
 
-const expectAgendaAndChain = async (page, purpose, chain) => {
+const expectAgendaAndChain = async (page, purpose, chains) => {
+  const chain = chains.get(purpose);
   const row = rows(page, new RegExp(`${TITLE}.*${purpose}`));
-  for (const { date, time, ending = purpose } of chain) {
+  for (const { date, time, ending } of chain) {
+    const listedTwice = [...chains.values()].flat().filter((other) => !other.ending && other.date === date && other.time === time).length > 1;
     await goToDay(page, date);
-    await expect(row).toHaveText(new RegExp(`${time}.*${ending}$`));
+    await expect(row).toHaveText(new RegExp(`${time}.*${ending ?? (listedTwice ? 'Overlaps' : purpose)}$`));
   }
   await row.click();
   await expect(button(page, 'Edit')).toBeVisible();
@@ -77,7 +79,7 @@ test('a real case’s hearings leave the chain, the agenda and Needs attention r
       chains.set(purpose, chain);
       await enter(page, purpose, chain.at(-1), happened, setFor.split(' '));
       record(chain, happened, setFor.split(' '));
-      await expectAgendaAndChain(page, purpose, chain);
+      await expectAgendaAndChain(page, purpose, chains);
       await expectAttention(page, chains, today);
     });
   }
