@@ -3,6 +3,7 @@ const Papa = require('papaparse');
 const { DAY, longList } = require('../app/test/courtDay');
 const { expect, outsideData, test } = require('./fixtures');
 const { goToTab, press } = require('./steps/common');
+const { chooseFile, openImport } = require('./steps/import');
 const { openSheet, print, toPdf } = require('./steps/sheet');
 
 const now = `${DAY}T08:00:00Z`;
@@ -26,10 +27,8 @@ for (const [locale, paper, size] of [
       const listed = Papa.parse(fs.readFileSync(file, 'utf8'), { header: true }).data.filter((row) => row['Hearing date'] === DAY);
       expect(listed).toHaveLength(40);
       await openPlanner(page, { now });
-      await goToTab(page, 'Settings');
-      await press(page, /^Import cases/);
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose file')]);
-      await chooser.setFiles(file);
+      await openImport(page);
+      await chooseFile(page, file);
       await press(page, 'Import');
       await press(page, 'Done');
       await goToTab(page, 'Agenda');

@@ -51,6 +51,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('the preview is the page that is printed and shared, and can run nothing', async () => {
     await launch();
+    jest.setSystemTime(MORNING);
     await press('Daily sheet');
     await press('Letter', 'radio');
     const { source, javaScriptEnabled, onShouldStartLoadWithRequest } = (await screen.findByLabelText('Sheet preview')).props;
