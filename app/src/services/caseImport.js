@@ -5,7 +5,7 @@ import { wallClockAt } from '../rules/dates';
 import { matchColumns } from '../rules/import/columns';
 import { groupRows, planImport } from '../rules/import/plan';
 import { rowReader } from '../rules/import/rows';
-import { CaseIndex } from '../rules/import/sameCase';
+import { CaseIndex, identityOf } from '../rules/import/sameCase';
 import { Refusal } from '../rules/refusal';
 import { letOthersRun } from './letOthersRun';
 import { IN_LIST } from './store/sql';
@@ -28,7 +28,7 @@ const indexPlanner = async (db) => {
     `SELECT id, data ->> 'title' AS title, data ->> 'number' AS number, data ->> 'court' AS court FROM live
      WHERE entity = 'case' AND status IN ('active', 'archived')`
   );
-  for (const found of cases) index.add({ ...found, number: found.number ?? '' }, found);
+  for (const found of cases) index.add(identityOf(found), found);
   return index;
 };
 

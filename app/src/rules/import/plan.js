@@ -6,7 +6,7 @@ import { LIMITS } from '../entities/fields';
 import { squash } from '../text';
 import { IMPORT_FIELDS } from './columns';
 import { quoted } from './rows';
-import { CaseIndex, hasNumber } from './sameCase';
+import { CaseIndex, hasNumber, identityOf } from './sameCase';
 
 /** [{ rows, existing? }]: the rows of each case, with the case of `inPlanner` (a CaseIndex) that it already is. */
 export const groupRows = (rows, inPlanner) => {
@@ -14,11 +14,12 @@ export const groupRows = (rows, inPlanner) => {
   const groups = [];
   // Numbered rows go first, or a row with only a title would draw every case of that title into one.
   for (const row of partition(rows, ({ values }) => hasNumber(values)).flat()) {
-    let group = inFile.find(row.values);
+    const identity = identityOf(row.values);
+    let group = inFile.find(identity);
     if (!group) groups.push((group = { rows: [] }));
     group.rows.push(row);
-    group.existing ??= inPlanner.find(row.values);
-    inFile.add(row.values, group);
+    group.existing ??= inPlanner.find(identity);
+    inFile.add(identity, group);
   }
   return sortBy(groups, 'rows.0.row');
 };
