@@ -58,13 +58,11 @@ export const keepInStep = (name, values, hearing) => {
   return name === 'tiedHearingId' ? counted : {};
 };
 
-export const deadlineFormSchema = withNotes(z.object(deadlineEntity.fields))
-  .extend({ isTied: z.boolean(), tieCount: z.string(), tieSide: z.enum(['before', 'after']) })
-  .superRefine((values, context) => {
-    if (!values.isTied) return;
-    const refuse = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
-    if (!values.tiedHearingId) refuse('tiedHearingId', 'Choose a hearing.');
-    const { error } = tieCount.safeParse(values.tieCount);
-    if (error) refuse('tieCount', error.issues[0].message);
-  })
+const formFields = withNotes(z.object(deadlineEntity.fields));
+
+export const deadlineFormSchema = z
+  .discriminatedUnion('isTied', [
+    formFields.extend({ isTied: z.literal(false) }),
+    formFields.extend({ isTied: z.literal(true), tiedHearingId: z.uuid('Choose a hearing.'), tieCount, tieSide: z.enum(['before', 'after']) }),
+  ])
   .transform((values) => ({ ...values, ...(values.isTied ? { tiedDays: signedDays(values) } : { tiedHearingId: null, tiedDays: null }) }));
