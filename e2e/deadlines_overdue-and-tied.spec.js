@@ -45,12 +45,15 @@ test('Acceptance 4: Overdue deadline', async ({ page, openPlanner }) => {
   await expect(row(page, 'File reply')).toContainText('Overdue');
 });
 
-test('past five, overdue deadlines fold behind a count, on any day', async ({ page, openPlanner }) => {
+test('past five, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {
   const many = Array.from({ length: 40 }, (_, index) => ({ description: `Missed ${index}`, date: '2027-02-01' }));
   await openPlanner(page, { now, seed: seedWith(many) });
   await press(page, 'Next day');
   await expect(row(page, 'Missed')).toHaveCount(5);
-  await press(page, '35 more overdue');
+  await checkbox(page, 'Done: Missed 39').dblclick({ delay: 60 });
+  await expect(text(page, 'Deadline done')).toBeVisible();
+  await press(page, 'Dismiss');
+  await press(page, '34 more overdue');
   await expect(row(page, 'Missed')).toHaveCount(30);
   await press(page, 'Show fewer');
   await expect(row(page, 'Missed')).toHaveCount(5);
@@ -105,8 +108,8 @@ test('a deadline is counted from a hearing, in words and with a weekend flag', a
   await choose(page, 'Trial');
   await fill(page, { 'Calendar days': '3' });
   await expect(field(page, 'Due date')).toHaveValue('2027-03-21');
-  await expect(text(page, '3 calendar days before the hearing, which is on 24 Mar 2027')).toBeVisible();
-  await expect(text(page, 'Falls on a Sunday')).toBeVisible();
+  await expect(text(page, '3 calendar days before the hearing, which is on 24 Mar 2027. That is Sunday')).toBeVisible();
+  await expect(text(page, 'This date falls on a Sunday')).toBeVisible();
   await auditScreen(page, 'deadline-form');
   await fill(page, { 'Due date': '2027-03-19' });
   await expect(field(page, 'Calendar days')).toHaveValue('5');
@@ -144,6 +147,7 @@ test('when its hearing is postponed, each tied deadline is asked about, and none
   await press(page, 'Back');
   await press(page, /Needs attention/);
   await press(page, 'Keep date and untie');
+  await expect(text(page, 'Date kept')).toBeVisible();
   await showDay(page, '2027-03-21');
   await expect(row(page, 'Serve argument')).not.toContainText(/Out of step|hearing/);
 });

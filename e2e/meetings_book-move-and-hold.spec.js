@@ -93,6 +93,8 @@ test('an invitation follows its meeting through a move and a cancellation', asyn
   expect([third.event.uid, third.event.component.getFirstPropertyValue('status')]).toEqual([first.event.uid, 'CANCELLED']);
   await press(page, 'Reopen');
   await expect(button(page, 'Mark held')).toBeVisible();
+  await press(page, 'Delete meeting');
+  await expect(text(page, 'It stays in the calendars of those you invited')).toBeVisible();
 });
 
 test('a meeting is marked held with its minutes, and leads to a follow-up and a deadline', async ({ page, openPlanner }) => {

@@ -1,6 +1,8 @@
 import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 import { z } from 'zod';
+import { momentsOf } from './agendaDays';
 import { addDays, addMinutes } from './dates';
 import { LIMITS } from './entities/fields';
 import meetingEntity from './entities/meeting';
@@ -10,6 +12,9 @@ const FOLLOW_UP = 'Follow-up';
 export const whenSchema = z.object(pick(meetingEntity.fields, 'date', 'time', 'durationMin'));
 
 export const endOf = (meeting) => addMinutes(meeting, meeting.durationMin);
+
+/** The end that falls on the morning after. While devices disagree on the start, that may be the end of the rival one. */
+export const overnightEndOf = (meeting) => endOf({ ...meeting, ...maxBy(momentsOf(meeting), ({ time }) => time) });
 
 /** "14:00 – 15:00", with a word when the end is on the next day. */
 export const describeHours = (start, end, formats) =>

@@ -1,6 +1,8 @@
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
+import { isTied } from '../rules/entities/deadline';
 import { checkTie, nextInChain } from '../rules/ties';
+import { getRecord } from './records';
 import { IN_LIST } from './store/sql';
 
 const MOST_OFFERED = 12;
@@ -24,10 +26,8 @@ export const getTiedHearing = async (db, id) => (id ? (await followChains(db, [i
 
 /** Each deadline with the hearing that it follows now. */
 const withHearings = async (db, entries) => {
-  const hearings = await followChains(
-    db,
-    entries.map(({ deadline }) => deadline.tiedHearingId)
-  );
+  const ids = entries.map(({ deadline }) => deadline.tiedHearingId);
+  const hearings = await followChains(db, ids);
   return entries.map((entry) => ({ ...entry, hearing: hearings[entry.deadline.tiedHearingId] }));
 };
 
@@ -39,43 +39,44 @@ export const listTiedTo = async (db, hearingId) => {
     `SELECT data FROM live WHERE parentId = ? AND entity = 'deadline' AND data ->> 'tiedHearingId' IS NOT NULL ORDER BY sortKey`,
     [last.caseId]
   );
-  return (
-    await withHearings(
-      db,
-      tied.map((deadline) => ({ deadline }))
-    )
-  ).filter(({ hearing }) => hearing?.id === last.id);
+  const entries = tied.map((deadline) => ({ deadline }));
+  return (await withHearings(db, entries)).filter(({ hearing }) => hearing?.id === last.id);
 };
 
 // A tie's lookup holds its hearing's id and the date that the hearing should have, so those in step cost one probe and no record.
 const SUSPECTS = `
   SELECT deadline.data AS deadline, owner.data AS owner
   FROM lookups CROSS JOIN live deadline USING (key) LEFT JOIN live owner ON owner.id = deadline.parentId
-  WHERE kind = 'tie' AND owner.status IS NOT 'archived' AND (? IS NULL OR deadline.parentId = ?) AND NOT EXISTS (
+  WHERE kind = 'tie' AND owner.status IS NOT 'archived' AND NOT EXISTS (
     SELECT 1 FROM live hearing WHERE hearing.id = substr(value, 1, 36)
       AND hearing.status IN ('scheduled', 'held') AND substr(hearing.sortKey, 1, 10) = substr(value, 38))
   ORDER BY deadline.sortKey, deadline.key LIMIT ? OFFSET ?`;
+
+const withFaults = (entries) => entries.map((entry) => ({ ...entry, ...checkTie(entry.deadline, entry.hearing) })).filter(({ reason }) => reason);
+
+const outOfStepInChain = async (db, hearingId) => {
+  const faulty = withFaults((await listTiedTo(db, hearingId)).filter(({ deadline }) => isTied(deadline)));
+  const legalCase = await getRecord(db, faulty[0]?.deadline.caseId);
+  return legalCase?.status === 'archived' ? [] : faulty.map((entry) => ({ ...entry, legalCase }));
+};
+
+const outOfStepInPlanner = async (db, limit) => {
+  const found = [];
+  for (let offset = 0; found.length < limit; offset += limit) {
+    const rows = await db.all(SUSPECTS, [limit, offset]);
+    const suspects = rows.map((row) => ({ deadline: JSON.parse(row.deadline), legalCase: JSON.parse(row.owner) }));
+    found.push(...withFaults(await withHearings(db, suspects)));
+    if (rows.length < limit) break;
+  }
+  return found;
+};
 
 /**
  * [{ deadline, legalCase, hearing, reason, proposedDate? }], soonest first: the open deadlines that are out of step with their
  * hearing, in the whole planner or in the chain of `hearingId`. Those of archived cases cannot change, and are left out.
  */
-export const listOutOfStep = async (db, { hearingId, limit = 100 } = {}) => {
-  const last = await getTiedHearing(db, hearingId);
-  if (hearingId && !last) return [];
-  const caseId = last?.caseId ?? null;
-  const found = [];
-  for (let offset = 0; found.length < limit; offset += limit) {
-    const rows = await db.all(SUSPECTS, [caseId, caseId, limit, offset]);
-    const suspects = rows.map((row) => ({ deadline: JSON.parse(row.deadline), legalCase: JSON.parse(row.owner) }));
-    for (const suspect of await withHearings(db, suspects)) {
-      const fault = checkTie(suspect.deadline, suspect.hearing);
-      if (fault && (!last || suspect.hearing?.id === last.id)) found.push({ ...suspect, ...fault });
-    }
-    if (rows.length < limit) break;
-  }
-  return found.slice(0, limit);
-};
+export const listOutOfStep = async (db, { hearingId, limit = 100 } = {}) =>
+  (await (hearingId ? outOfStepInChain(db, hearingId) : outOfStepInPlanner(db, limit))).slice(0, limit);
 
 /** The hearings that a deadline's form offers, nearest to today first, and `current`: the one that `hearingId` leads to. */
 export const listTieChoices = async (db, { caseId, hearingId, today }) => {

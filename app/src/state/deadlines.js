@@ -1,4 +1,5 @@
 import * as deadlines from '../services/deadlines';
+import { outlastDoubleTap } from './outlastDoubleTap';
 import { action, queryHook } from './store';
 import { useUndoable } from './useUndoable';
 
@@ -17,6 +18,7 @@ const setDone = action(deadlines.setDone);
 export const useTick = () => {
   const offerUndo = useUndoable();
   return async (deadline, done) => {
+    await outlastDoubleTap();
     await setDone(deadline, done);
     offerUndo(done ? 'Deadline done' : 'Deadline open again', [deadline], ['done']);
   };

@@ -2,6 +2,7 @@ import { wallClockAt } from '../rules/dates';
 import { plural } from '../rules/text';
 import { getRecord } from '../services/records';
 import * as ties from '../services/ties';
+import { outlastDoubleTap } from './outlastDoubleTap';
 import { action, queryHook } from './store';
 import { useUndoable } from './useUndoable';
 
@@ -30,6 +31,7 @@ const moveInStep = action(async (draft, outOfSteps) => {
 export const useMoveInStep = () => {
   const offerUndo = useUndoable();
   return async (outOfSteps) => {
+    await outlastDoubleTap();
     await moveInStep(outOfSteps);
     const moved = outOfSteps.map(({ deadline }) => deadline);
     offerUndo(`${plural(moved.length, 'deadline')} moved`, moved, ['date']);
@@ -42,6 +44,7 @@ const untie = action(ties.untie);
 export const useKeepDate = () => {
   const offerUndo = useUndoable();
   return async (deadline) => {
+    await outlastDoubleTap();
     await untie(deadline);
     offerUndo('Date kept, and no longer tied to the hearing', [deadline], ['tiedHearingId', 'tiedDays']);
   };

@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import { useWatch } from 'react-hook-form';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
@@ -8,7 +9,7 @@ import ToggleField from '../../components/form/ToggleField';
 import Loaded from '../../components/Loaded';
 import Notice from '../../components/Notice';
 import { MINUTES_A_DAY } from '../../rules/dates';
-import { weekendWarning } from '../../rules/deadlines';
+import { dateWarning } from '../../rules/deadlines';
 import { date as dateRule } from '../../rules/entities/fields';
 import { countAndSide, deadlineFormSchema } from '../../rules/ties';
 import { saveDeadline } from '../../state/deadlines';
@@ -24,8 +25,8 @@ const DateWarning = () => {
   const today = useToday();
   const [date, done] = useWatch({ name: ['date', 'done'] });
   if (done || !dateRule.safeParse(date).success) return null;
-  const warning = date < today ? 'This date has passed' : weekendWarning(date);
-  return warning ? <Notice tone="warning" message={`${warning}.`} /> : null;
+  const warning = dateWarning(date, today);
+  return warning ? <Notice tone="warning" message={`This date ${lowerFirst(warning)}.`} /> : null;
 };
 
 const startingValues = ({ shown, current, hearings }, date = '') => ({

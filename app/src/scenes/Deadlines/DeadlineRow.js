@@ -2,21 +2,19 @@ import DateBlock from '../../components/DateBlock';
 import { KINDS } from '../../components/kinds';
 import Row from '../../components/Row';
 import TimeBlock from '../../components/TimeBlock';
-import Toggle from '../../components/Toggle';
 import { isOverdue } from '../../rules/deadlines';
 import { joinParts } from '../../rules/text';
 import { describeTie } from '../../rules/ties';
-import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import { useToday } from '../../state/today';
 import DeadlineFlags from './DeadlineFlags';
+import DoneBox from './DoneBox';
 
 /** `inDay` leads with the time rather than the date; `inCase` leaves out the case's title. */
 const DeadlineRow = ({ item, legalCase, time, inDay, inCase }) => {
   const go = useGo();
   const formats = useFormats();
-  const tick = useTick();
   const isArchived = legalCase?.status === 'archived';
   const restingTone = item.done || isArchived ? 'muted' : undefined;
   return (
@@ -26,7 +24,7 @@ const DeadlineRow = ({ item, legalCase, time, inDay, inCase }) => {
       title={item.description}
       subtitle={!inCase && legalCase?.title}
       detail={joinParts(!inDay && item.time && formats.time(item.time), item.tiedHearingId && describeTie(item.tiedDays))}
-      trailing={!isArchived && <Toggle role="checkbox" name={`Done: ${item.description}`} value={item.done} onChange={(done) => tick(item, done)} />}
+      trailing={!isArchived && <DoneBox deadline={item} />}
       onPress={() => go.open('DeadlineDetail', { id: item.id })}>
       <DeadlineFlags deadline={item} legalCase={legalCase} />
     </Row>

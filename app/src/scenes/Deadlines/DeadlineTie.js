@@ -7,6 +7,7 @@ import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import { useTiedHearing } from '../../state/ties';
 import OutOfStepChoices from './OutOfStepChoices';
+import ProposalWarning from './ProposalWarning';
 
 /** On a deadline's detail: the hearing that it counts from, and what to do when the two are out of step. */
 const DeadlineTie = ({ deadline, canChange }) => {
@@ -28,6 +29,7 @@ const DeadlineTie = ({ deadline, canChange }) => {
         <Notice
           tone="warning"
           message={`This deadline is out of step with its hearing, and stays on ${formats.date(deadline.date)} until you decide.`}>
+          <ProposalWarning date={fault.proposedDate} />
           <OutOfStepChoices outOfStep={{ deadline, hearing, ...fault }} />
         </Notice>
       )}

@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
-import { useKeepDate, useMoveInStep } from '../../state/ties';
 import { useFormats } from '../../state/locale';
+import { useKeepDate, useMoveInStep } from '../../state/ties';
 
 const OutOfStepChoices = ({ outOfStep }) => {
   const { deadline, proposedDate } = outOfStep;

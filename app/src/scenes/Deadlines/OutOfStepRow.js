@@ -1,17 +1,14 @@
-import lowerFirst from 'lodash/lowerFirst';
 import Button from '../../components/Button';
 import DateBlock from '../../components/DateBlock';
 import Facts from '../../components/Facts';
 import ItemFlags from '../../components/ItemFlags';
 import Row from '../../components/Row';
-import Tag from '../../components/Tag';
-import { weekendWarning } from '../../rules/deadlines';
 import { explainTie } from '../../rules/ties';
 import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
-import { useToday } from '../../state/today';
 import OutOfStepChoices from './OutOfStepChoices';
+import ProposalWarning from './ProposalWarning';
 
 /** One element of `listOutOfStep`, with the ways to settle it. */
 const OutOfStepRow = ({ outOfStep }) => {
@@ -19,8 +16,6 @@ const OutOfStepRow = ({ outOfStep }) => {
   const go = useGo();
   const formats = useFormats();
   const tick = useTick();
-  const today = useToday();
-  const warning = proposedDate && (proposedDate < today ? 'Has passed' : weekendWarning(proposedDate));
   const footer = (
     <>
       <OutOfStepChoices outOfStep={outOfStep} />
@@ -36,7 +31,7 @@ const OutOfStepRow = ({ outOfStep }) => {
       footer={footer}
       onPress={() => go.open('DeadlineDetail', { id: deadline.id })}>
       <Facts facts={{ 'Due now': formats.date(deadline.date), Proposed: proposedDate && formats.date(proposedDate) }} />
-      {Boolean(warning) && <Tag tone="warning" icon="alert" label={`Proposed date ${lowerFirst(warning)}`} />}
+      <ProposalWarning date={proposedDate} />
       <ItemFlags item={deadline} legalCase={legalCase} />
     </Row>
   );

@@ -31,19 +31,19 @@ const TieSummary = ({ hearings }) => {
 /** Ties a deadline to one of `hearings`. Only a change by the user recounts, so opening and saving the form moves nothing. */
 const TieFields = ({ hearings }) => {
   const formats = useFormats();
-  const { watch, setValue, formState } = useFormContext();
+  const { watch, getValues, setValue, formState } = useFormContext();
   const { isSubmitted } = formState;
   const isTied = useWatch({ name: 'isTied' });
 
-  useEffect(
-    () =>
-      watch((values, { name, type }) => {
-        if (type !== 'change') return;
-        const changes = keepInStep(name, values, findHearing(hearings, values.tiedHearingId));
-        for (const [other, value] of Object.entries(changes)) setValue(other, value, { shouldDirty: true, shouldValidate: isSubmitted });
-      }).unsubscribe,
-    [watch, setValue, hearings, isSubmitted]
-  );
+  useEffect(() => {
+    const recount = (changed) => {
+      const values = getValues();
+      const changes = keepInStep(changed, values, findHearing(hearings, values.tiedHearingId));
+      for (const [name, value] of Object.entries(changes)) setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
+    };
+    // Not from inside the form's own notification, or its other watchers would get the older values last.
+    return watch((_, { name, type }) => type === 'change' && queueMicrotask(() => recount(name))).unsubscribe;
+  }, [watch, getValues, setValue, hearings, isSubmitted]);
 
   if (!hearings.length && !isTied) return null;
   const options = hearings.map((hearing) => ({

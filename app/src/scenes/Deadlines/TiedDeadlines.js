@@ -15,20 +15,20 @@ const TiedDeadlines = ({ route }) => {
   const movable = outOfSteps?.filter(({ proposedDate }) => proposedDate) ?? [];
   const isSettled = outOfSteps?.length === 0;
 
-  const header = !isSettled && (
-    <Text tone="muted">Nothing moves unless you say so. Proposed dates count calendar days only, so check them against the court’s rules.</Text>
-  );
-  const footer = outOfSteps && (
+  const header = (
     <>
-      {movable.length > 1 && <Button kind="primary" label={`Move all ${movable.length}`} onPress={() => move(movable)} />}
-      <Button kind={isSettled ? 'primary' : 'plain'} label={isSettled ? 'Done' : 'Decide later'} onPress={go.back} />
+      <Text variant="detail" tone="muted">
+        Nothing moves unless you say so. Proposed dates count calendar days only, so check them against the court’s rules.
+      </Text>
+      {movable.length > 1 && <Button label={`Move all ${movable.length}`} onPress={() => move(movable)} />}
     </>
   );
+  const footer = <Button kind={isSettled ? 'primary' : 'plain'} label={isSettled ? 'Done' : 'Decide later'} onPress={go.back} />;
   return (
     <Screen title="Tied deadlines" footer={footer} scroll={false}>
       <List
         data={outOfSteps}
-        header={header || null}
+        header={isSettled ? null : header}
         keyOf={({ deadline }) => deadline.id}
         renderRow={(outOfStep) => <OutOfStepRow outOfStep={outOfStep} />}
         empty={<Empty icon="check" title="All settled" message="No deadline is out of step with this hearing." />}

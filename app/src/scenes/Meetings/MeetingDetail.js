@@ -18,6 +18,8 @@ import Invitation from './Invitation';
 import MeetingActions from './MeetingActions';
 import MeetingFlags from './MeetingFlags';
 
+const STILL_INVITED = 'It stays in the calendars of those you invited. To tell them, cancel it and send the cancellation first.';
+
 const Meeting = ({ meeting }) => {
   const formats = useFormats();
   const legalCase = useRecord(meeting.caseId);
@@ -45,7 +47,7 @@ const Meeting = ({ meeting }) => {
       <Attendees attendees={attendees} />
       {canChange && attendees && meeting.state !== 'held' && <Invitation meeting={meeting} attendees={attendees} />}
       <NotesSection parent={meeting} />
-      {canChange && <DeleteButton record={meeting} />}
+      {canChange && <DeleteButton record={meeting} warning={meeting.invitedTo && meeting.state === 'scheduled' && STILL_INVITED} />}
     </Screen>
   );
 };

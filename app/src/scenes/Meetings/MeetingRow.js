@@ -3,7 +3,7 @@ import { KINDS } from '../../components/kinds';
 import Row from '../../components/Row';
 import TimeBlock from '../../components/TimeBlock';
 import { describeEntity } from '../../rules/entities';
-import { describeHours, endOf } from '../../rules/meetings';
+import { describeHours, endOf, overnightEndOf } from '../../rules/meetings';
 import { joinParts } from '../../rules/text';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
@@ -15,7 +15,7 @@ const MeetingRow = ({ item, legalCase, time = item.time, continues, inDay, inCas
   const formats = useFormats();
   const struck = item.state === 'cancelled';
   const start = { ...item, time };
-  const hours = continues ? `Continues until ${formats.time(endOf(start).time)}` : describeHours(start, endOf(start), formats);
+  const hours = continues ? `Continues until ${formats.time(overnightEndOf(item).time)}` : describeHours(start, endOf(start), formats);
   const lead = inDay ? (
     <TimeBlock icon={KINDS.meeting.icon} time={continues ? undefined : time} otherwise="Overnight" struck={struck} />
   ) : (
