@@ -1,8 +1,7 @@
-// A document is a record as it is stored and as it travels:
+// A document is all that is known of a record (documentText.js has the form in which it is stored and travels):
 //   { format, parent, createdAt, seen: { [deviceId]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
 // It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
 import isEmpty from 'lodash/isEmpty';
-import isObject from 'lodash/isObject';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
@@ -65,13 +64,3 @@ export const reassignEdits = (document, from, to) => ({
   seen: { ...omit(document.seen, from), [to]: Math.max(document.seen[to] ?? 0, document.seen[from]) },
   edits: document.edits.map((edit) => (edit.by === from ? { ...edit, by: to } : edit)),
 });
-
-const isWellFormedEdit = (edit, seen) =>
-  isObject(edit?.values) && typeof edit.by === 'string' && Number.isFinite(edit.at) && Number.isInteger(edit.seq) && hasSeen(seen, edit);
-
-export const isWellFormed = (document) =>
-  document?.format === DOCUMENT_FORMAT &&
-  Number.isFinite(document.createdAt) &&
-  isObject(document.seen) &&
-  Array.isArray(document.edits) &&
-  document.edits.every((edit) => isWellFormedEdit(edit, document.seen));

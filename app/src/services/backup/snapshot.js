@@ -1,4 +1,5 @@
 import { toHex } from '@exodus/bytes/hex.js';
+import { documentFromText } from '../../rules/documentText';
 import { toSnapshotRecord } from '../../rules/snapshot';
 import { digest } from '../cloud/sealing';
 import { letOthersRun } from '../letOthersRun';
@@ -24,7 +25,7 @@ export const scanSnapshot = async (readPage, visit) => {
 
   for (let rows = await readPage(''); rows.length; rows = await readPage(rows[rows.length - 1].id)) {
     for (const { id, entity, document } of rows) {
-      const text = JSON.stringify(toSnapshotRecord({ id, entity, document: JSON.parse(document) }));
+      const text = JSON.stringify(toSnapshotRecord({ id, entity, document: documentFromText(document) }));
       counts[entity] = (counts[entity] ?? 0) + 1;
       texts.push(text);
       length += text.length;

@@ -1,6 +1,7 @@
 // An entry is a document with its place in the store: { key, id, entity, version, document, stored }, where `stored` is the
 // record as last saved. User actions, sync and restore all store documents through `saveEntries`.
 import partition from 'lodash/partition';
+import { documentFromText, documentToText } from '../../rules/documentText';
 import { describeEntity } from '../../rules/entities';
 import { toRecord } from '../../rules/record';
 import { linkChains } from './chains';
@@ -14,7 +15,7 @@ export const selectEntries = async (db, clause, params) =>
     id: row.id,
     entity: row.entity,
     version: row.version,
-    document: JSON.parse(row.document),
+    document: documentFromText(row.document),
     stored: JSON.parse(row.data),
   }));
 
@@ -52,7 +53,7 @@ const toRow = ({ entry, record }) => {
     record.conflicts || record.contested ? 1 : 0,
     entry.version ?? 0,
     JSON.stringify(record),
-    JSON.stringify(entry.document),
+    documentToText(entry.document),
   ];
 };
 

@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 import { mergeDocuments } from '../../rules/document';
+import { documentToText } from '../../rules/documentText';
 import { forEntries, forgetEntries, loadEntries, queueEntries, saveEntries } from '../store/entries';
 import { IN_LIST } from '../store/sql';
 import { lastStamp } from '../store/stamps';
@@ -10,12 +11,12 @@ import { movePosition, readPosition } from './position';
 import { dropStagedPull, readStagedPull, takeStagedPage } from './staging';
 
 /** Merges readable rows into the store. A record that then holds more than the server's copy is queued, and any other is not. */
-const mergeRows = async (tx, rows, { stamp, ownIds, lastKeyBefore }) => {
+const mergeRows = async (tx, rows, context) => {
   const ids = rows.map(({ id }) => id);
   const locals = new Map((await loadEntries(tx, ids)).map((entry) => [entry.id, entry]));
   for (const row of rows) row.local = locals.get(row.id);
-  await separateFromCopies(tx, rows, ownIds);
-  await noteArrivals(tx, rows, lastKeyBefore);
+  await separateFromCopies(tx, rows, context);
+  await noteArrivals(tx, rows, context.lastKeyBefore);
 
   const [changed, ahead, level] = [[], [], []];
   for (const { id, entity, version, document, text, local } of rows) {
@@ -24,11 +25,11 @@ const mergeRows = async (tx, rows, { stamp, ownIds, lastKeyBefore }) => {
       continue;
     }
     const entry = { ...local, version, document: mergeDocuments(document, local.document) };
-    if (version !== local.version || text !== JSON.stringify(local.document)) changed.push(entry);
+    if (version !== local.version || text !== documentToText(local.document)) changed.push(entry);
     (entry.document === document ? level : ahead).push(entry);
   }
   await saveEntries(tx, changed);
-  await queueEntries(tx, ahead, stamp);
+  await queueEntries(tx, ahead, context.stamp);
   await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [JSON.stringify(level.map(({ key }) => key))]);
   await tx.all(`DELETE FROM keptAside WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 };
@@ -69,7 +70,10 @@ const settleMissing = async (tx, { stamp, lastKeyBefore }, epochChanged) => {
 const applyPages = async (tx, { store, wire, onProgress }, merge) => {
   const { epoch, known, since, from, count } = await readStagedPull(tx);
   const { lastKeyBefore } = await tx.get('SELECT coalesce(max(key), 0) AS lastKeyBefore FROM records');
-  const context = { stamp: await lastStamp(tx, store.now()), ownIds: await readOwnIds(tx), lastKeyBefore };
+  const position = await readPosition(tx);
+  const epochChanged = epoch !== position.epoch;
+  const rolledBack = epochChanged || position.rolledBack;
+  const context = { stamp: await lastStamp(tx, store.now()), ownIds: await readOwnIds(tx), lastKeyBefore, rolledBack };
   if (from === 0) await tx.all('DELETE FROM keptAside');
 
   for (let done = 0, rows; (rows = await takeStagedPage(tx));) {
@@ -81,10 +85,10 @@ const applyPages = async (tx, { store, wire, onProgress }, merge) => {
     onProgress({ step: 'saving', done: (done += rows.length), total: count });
   }
 
-  if (from === 0) await settleMissing(tx, context, epoch !== (await readPosition(tx)).epoch);
+  if (from === 0) await settleMissing(tx, context, epochChanged);
   await dropSettledArrivals(tx);
   await dropStagedPull(tx);
-  await movePosition(tx, { epoch, known, since });
+  await movePosition(tx, { epoch, known, since, rolledBack });
 };
 
 /** Applies a complete staged pull in one transaction, so that the store never shows a part of it. */

@@ -17,8 +17,9 @@ const renewId = async (tx, ownIds) => {
 /**
  * Looks among `pairs` ({ document, local }) for remote edits that bear one of `ownIds` but were not made here. The store then
  * takes a new id, and where both copies edited one record, gives its own edits to that id, so that the merge keeps both.
+ * The copy knew all of ours that were sent, unless the server has ever been `rolledBack`.
  */
-export const separateFromCopies = async (tx, pairs, ownIds) => {
+export const separateFromCopies = async (tx, pairs, { ownIds, rolledBack }) => {
   for (const id of [...ownIds]) {
     const suspects = pairs.filter(({ document, local }) => document.seen[id] && document.seen[id] !== local?.document.seen[id]);
     if (!suspects.length) continue;
@@ -27,8 +28,9 @@ export const separateFromCopies = async (tx, pairs, ownIds) => {
 
     for (const { local } of suspects.filter(({ document }) => !issued.has(document.seen[id]))) {
       if (id === ownIds[0]) await renewId(tx, ownIds);
-      const editedHere = issued.has(local?.document.seen[id]) && (await tx.get('SELECT key FROM changeLog WHERE key = ?', [local.key]));
-      if (editedHere) local.document = reassignEdits(local.document, id, ownIds[0]);
+      if (!issued.has(local?.document.seen[id])) continue;
+      const unknownToCopy = rolledBack || (await tx.get('SELECT key FROM changeLog WHERE key = ?', [local.key]));
+      if (unknownToCopy) local.document = reassignEdits(local.document, id, ownIds[0]);
     }
   }
 };

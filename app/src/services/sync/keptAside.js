@@ -1,5 +1,6 @@
 // A server row that this device cannot read is neither applied nor overwritten: it is listed, and local edits to it are parked.
-import { DOCUMENT_FORMAT, isWellFormed } from '../../rules/document';
+import { DOCUMENT_FORMAT } from '../../rules/document';
+import { documentFromText, formatOfText, isWellFormed } from '../../rules/documentText';
 import { loadEntries, queueEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
 import { forRows } from '../store/sql';
@@ -11,15 +12,20 @@ export const KEPT_ASIDE = 'keptAside';
 
 const FORMAT_READ = 'syncFormat';
 
+const parse = (text) => {
+  try {
+    const document = documentFromText(text);
+    return isWellFormed(document) ? document : undefined;
+  } catch {
+    return undefined;
+  }
+};
+
 /** Gives the row its `document`, or the `reason` why it has none. */
 export const readRow = (row) => {
-  try {
-    const document = JSON.parse(row.text);
-    if (isWellFormed(document)) row.document = document;
-    else row.reason = document.format > DOCUMENT_FORMAT ? 'newer' : 'damaged';
-  } catch {
-    row.reason = 'damaged';
-  }
+  const format = formatOfText(row.text);
+  row.document = format === DOCUMENT_FORMAT ? parse(row.text) : undefined;
+  if (!row.document) row.reason = format > DOCUMENT_FORMAT ? 'newer' : 'damaged';
   return row;
 };
 

@@ -1,9 +1,9 @@
 // Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`),
-// and when it last had everything (`syncedAt`).
+// when it last had everything (`syncedAt`), and whether it has ever seen the epoch change (`rolledBack`).
 import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
-const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null };
+const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false };
 // A reply's time on the way is part of the measured offset, so smaller differences mean nothing.
 const CLOCK_NOISE_MS = 2000;
 
