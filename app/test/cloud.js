@@ -40,3 +40,19 @@ export const openDevice = async (session, { file, now } = {}) => deviceOn(await 
 export const syncAll = async (...devices) => {
   for (const device of [...devices, ...devices]) await device.sync();
 };
+
+/** Two devices of a new account that both hold one case with one hearing. `now` is their clock, and `a`'s is `skew` ahead of it. */
+export const openPair = async (server, { now = Date.now, skew = 0 } = {}) => {
+  const account = await createTestAccount(server);
+  const a = await openDevice(await account.signIn('Phone'), { now: () => now() + skew });
+  const b = await openDevice(await account.signIn('Tablet'), { now });
+  const caseId = await a.add('case', { title: 'Smith v. Roe' });
+  const hearingId = await a.add('hearing', { date: '2027-03-03', time: '09:30' }, { parentId: caseId });
+  await syncAll(a, b);
+  return { account, a, b, caseId, hearingId };
+};
+
+export const addCases = ({ store }, count) =>
+  store.write(async (draft) => {
+    for (let number = 1; number <= count; number++) await draft.create('case', { title: `Matter ${number}` });
+  });

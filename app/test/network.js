@@ -1,12 +1,12 @@
 import axios from 'axios';
 import { client } from '../src/services/cloud/http';
 
-const send = axios.getAdapter('http');
+const overHttp = axios.getAdapter('http');
 const handlers = new Map();
 
 client.defaults.adapter = (config) => {
   const handler = handlers.get(config.headers.Authorization);
-  return handler ? handler(config, () => send(config)) : send(config);
+  return handler ? handler(config, () => overHttp(config)) : overHttp(config);
 };
 
 /**
@@ -34,3 +34,16 @@ export const isPush = (request) => request.url === '/sync/push';
 export const rowsOf = (request) => (isPush(request) ? JSON.parse(request.data).rows : []);
 
 export const htmlReply = (request, status) => ({ config: request, status, headers: {}, data: '<!doctype html><title>Welcome</title>' });
+
+export const cutConnection = () => Promise.reject(Object.assign(new Error('The connection was cut.'), { cut: true }));
+
+/** The requests of one sync of `device`. `handler(request, send, index)` may interfere; the run's own failure is in `error`. */
+export const recordSync = async (device, handler = (request, send) => send()) => {
+  const requests = [];
+  const recording = (request, send) => handler(request, send, requests.push(request) - 1);
+  const error = await interfering(device.session, recording, device.sync).then(
+    () => undefined,
+    (failure) => failure
+  );
+  return { requests, error };
+};

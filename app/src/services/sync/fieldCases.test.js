@@ -1,4 +1,4 @@
-import { createTestAccount, openDevice, syncAll } from '../../../test/cloud';
+import { openDevice, openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
 import { listDay } from '../agenda';
 import { countUnsent } from './position';
@@ -14,15 +14,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const practice = async ({ skew = 0 } = {}) => {
-  const account = await createTestAccount(server.url);
-  const a = await openDevice(await account.signIn('Phone'), { now: () => now() + skew });
-  const b = await openDevice(await account.signIn('Tablet'), { now });
-  const caseId = await a.add('case', { title: 'Smith v. Roe' });
-  const hearingId = await a.add('hearing', { date: '2027-03-03', time: '09:30' }, { parentId: caseId });
-  await syncAll(a, b);
-  return { account, a, b, caseId, hearingId };
-};
+const practice = (options) => openPair(server.url, { now, ...options });
 
 test('an outcome typed on one device and a room changed on another both show, with nothing to review', async () => {
   const { a, b, hearingId } = await practice();

@@ -1,0 +1,119 @@
+import { addCases, openDevice, openPair, syncAll } from '../../../test/cloud';
+import { cutConnection, recordSync } from '../../../test/network';
+import { startTestServer } from '../../../test/server';
+import { countRecords } from '../records';
+import { readPosition } from './position';
+import { purgeTombstones, TOMBSTONE_MS } from './purge';
+
+let server;
+let clock = Date.UTC(2027, 0, 4);
+const now = () => (clock += 10);
+
+beforeAll(async () => {
+  server = await startTestServer({ now, limits: { pullRows: 10 } });
+});
+afterAll(() => server.close());
+
+const practice = () => openPair(server.url, { now });
+const countCases = async ({ store }) => (await countRecords(store)).case;
+const cutAt = (cutIndex) => (request, send, index) => (index === cutIndex ? cutConnection() : send());
+
+test('an idle sync is one request', async () => {
+  const { a } = await practice();
+  expect((await recordSync(a)).requests.map(({ url }) => url)).toEqual(['/sync/pull']);
+});
+
+test('a cut download shows nothing, and resumes with the page that it lacked', async () => {
+  const { a, b } = await practice();
+  await addCases(a, 45);
+  await a.sync();
+  const before = await readPosition(b.store);
+  const cut = await recordSync(b, cutAt(3));
+  expect([await countCases(b), (await readPosition(b.store)).since]).toEqual([1, before.since]);
+
+  const { requests } = await recordSync(b);
+  expect([requests.length, requests[0].params.since]).toEqual([2, cut.requests[3].params.since]);
+  expect(await countCases(b)).toBe(46);
+  expect(await b.store.all('SELECT page FROM stagedPages')).toEqual([]);
+});
+
+test('a purge between two pages starts the download again, so the deletion is not missed', async () => {
+  const { account, a, hearingId } = await practice();
+  await addCases(a, 25);
+  await a.sync();
+  const c = await openDevice(await account.signIn(), { now });
+  await recordSync(c, cutAt(2));
+  await a.remove(hearingId);
+  await a.sync();
+  clock += TOMBSTONE_MS + 1000;
+  await server.purge();
+  await c.sync();
+  expect([await c.get(hearingId), await countCases(c)]).toEqual([null, 26]);
+});
+
+test('after the server is put back from a copy, the devices give it what it lost', async () => {
+  const { account, a, b, hearingId } = await practice();
+  const session = await account.signIn();
+  await server.takeCopy();
+  await a.edit(hearingId, { room: '4' });
+  await addCases(a, 2);
+  await a.sync();
+  await server.rollBack();
+  await b.edit(hearingId, { outcome: 'Adjourned' });
+  await syncAll(b, a);
+
+  const fresh = await openDevice(session, { now });
+  await fresh.sync();
+  expect(await fresh.get(hearingId)).toMatchObject({ room: '4', outcome: 'Adjourned' });
+  expect(await countCases(fresh)).toBe(3);
+});
+
+test('an unsent edit outlives the purge of its record', async () => {
+  const { a, b, hearingId } = await practice();
+  await b.edit(hearingId, { room: '4' });
+  await a.remove(hearingId);
+  await a.sync();
+  clock += TOMBSTONE_MS + 1000;
+  await server.purge();
+  await syncAll(b, a);
+  expect((await a.get(hearingId)).room).toBe('4');
+});
+
+test('an id used again after this device purged its tombstone meets the server’s', async () => {
+  const { a, b, caseId, hearingId } = await practice();
+  await a.remove(hearingId);
+  await a.sync();
+  clock += TOMBSTONE_MS + 1000;
+  await purgeTombstones(a.store);
+  await a.add('hearing', { date: '2027-09-01' }, { id: hearingId, parentId: caseId });
+  await syncAll(a, b);
+  expect((await b.get(hearingId)).date).toBe('2027-09-01');
+});
+
+describe('the local purge', () => {
+  const holds = async ({ store }, id) => Boolean(await store.get('SELECT key FROM records WHERE id = ?', [id]));
+
+  test('with no account, takes a tombstone and its ChangeLog row after 90 days and not before', async () => {
+    const alone = await openDevice(null, { now });
+    const id = await alone.add('case', { title: 'Smith v. Roe' });
+    await alone.remove(id);
+    clock += TOMBSTONE_MS - 60000;
+    await purgeTombstones(alone.store);
+    expect(await holds(alone, id)).toBe(true);
+    clock += 60000;
+    await purgeTombstones(alone.store);
+    expect([await holds(alone, id), await alone.store.all('SELECT key FROM changeLog')]).toEqual([false, []]);
+  });
+
+  test('keeps a deletion until the server has had it for 90 days', async () => {
+    const { a, hearingId } = await practice();
+    await a.remove(hearingId);
+    const afterPurge = () => purgeTombstones(a.store).then(() => holds(a, hearingId));
+    clock += TOMBSTONE_MS + 1000;
+    expect(await afterPurge()).toBe(true);
+    await a.sync();
+    expect(await afterPurge()).toBe(true);
+    clock += TOMBSTONE_MS + 1000;
+    expect(await afterPurge()).toBe(false);
+  });
+});

@@ -1,0 +1,37 @@
+// What can go wrong in one sync. Each gets `{ device, at, meanwhile }` and gives a handler for test/network.js; `at` says which
+// request or statement it strikes.
+import assert from 'assert';
+import { cutConnection, isPush } from '../network';
+
+const strike =
+  (fault) =>
+  ({ at, ...context }) => {
+    let count = 0;
+    return (request, send) => (count++ === at % 4 ? fault({ ...context, request, send }) : send());
+  };
+
+export const FAULTS = {
+  none: () => (request, send) => send(),
+  lostRequest: strike(cutConnection),
+  lostReply: strike(({ send }) => send().then(cutConnection)),
+
+  replayedPush: strike(async ({ request, send }) => {
+    const first = await send();
+    if (!isPush(request) || first.status !== 200) return first;
+    const second = await send();
+    assert.equal(JSON.parse(second.data).data.head, JSON.parse(first.data).data.head, 'Invariant 3: a replayed push changed the account');
+    return second;
+  }),
+
+  busyBeforeRequest: strike(({ meanwhile, send }) => meanwhile().then(send)),
+  busyBeforeReply: strike(async ({ meanwhile, send }) => {
+    const reply = await send();
+    await meanwhile();
+    return reply;
+  }),
+
+  crash: ({ device, at }) => {
+    device.crashAfter(at);
+    return (request, send) => send();
+  },
+};
