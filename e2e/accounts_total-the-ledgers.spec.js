@@ -56,7 +56,6 @@ test.describe('in Germany', () => {
   test('an ambiguous amount is refused, currencies stay apart, and an entry can be edited and deleted', async ({ page, openPlanner }) => {
     const chooseCurrency = async (search, name) => {
       await fill(page, { 'Search currencies': search });
-      await auditScreen(page, 'currencies');
       await press(page, name);
     };
     await openPlanner(page);
@@ -85,7 +84,10 @@ test.describe('in Germany', () => {
     await press(page, 'Dismiss');
     await page.getByRole('button', { name: 'Fee Income' }).click();
     await fill(page, { Amount: '99,9' });
+    await page.getByRole('button', { name: /^Currency/ }).click();
+    await auditScreen(page, 'currencies');
+    await chooseCurrency('chf', 'CHF, Swiss Franc');
     await press(page, 'Save');
-    await expect(figure(page, 'Balance 99,90 €')).toBeVisible();
+    await expect(figure(page, 'Balance 99,90 CHF')).toBeVisible();
   });
 });

@@ -5,7 +5,8 @@ import Row from './Row';
 import SearchBox from './SearchBox';
 import Text from './Text';
 
-const MOST_SHOWN = 20;
+// Few enough that Cancel stays in sight.
+const MOST_SHOWN = 6;
 
 /**
  * Chooses one of many by search. `useOptions(search)` gives [{ value, key, ...props of a Row }], or undefined while loading.
@@ -34,7 +35,7 @@ const SearchPopup = ({ title, searchName, useOptions, none, onChoose, onClose })
 
 // Tall enough that the search box stays put while the results narrow.
 const Results = styled.View`
-  min-height: 320px;
+  min-height: 360px;
   gap: 8px;
 `;
 

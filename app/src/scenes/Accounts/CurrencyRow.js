@@ -5,7 +5,7 @@ import SearchPopup from '../../components/SearchPopup';
 import { CURRENCIES, describeCurrency } from '../../rules/money';
 import { fold } from '../../rules/text';
 
-const MOST_USED = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'INR', 'JPY', 'CNY'];
+const MOST_USED = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR'];
 
 const describe = ({ code, name }) => `${code}, ${name}`;
 

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import Empty from '../../components/Empty';
 
 const ImportProgress = ({ share }) => (
-  <Empty icon="file-import-outline" title={`Importing… ${Math.round(share * 100)}%`} message="If this is interrupted, your planner stays as it was.">
+  <Empty icon="file-import-outline" title={`Importing… ${Math.round(share * 100)}%`} message="If it is interrupted, nothing changes.">
     <Track>
       <ProgressBar aria-label="Import" animatedValue={share} />
     </Track>
