@@ -1,4 +1,5 @@
 import { atom, useAtom } from 'jotai';
+import { useEffect } from 'react';
 import { date as dateRule } from '../rules/entities/fields';
 import { countDays, readDay, readDayHolds } from '../services/agenda';
 import { queryHook } from './store';
@@ -15,6 +16,10 @@ export const useAgendaPlace = () => {
   const today = useToday();
   const [chosen, choose] = useAtom(chosenDateAtom);
   const [view, setView] = useAtom(viewAtom);
+  // A day that was chosen ahead of time becomes today too, and is followed from then on.
+  useEffect(() => {
+    if (chosen === today) choose(null);
+  }, [chosen, today, choose]);
   const goTo = (date, nextView = view) => {
     if (!isDate(date)) return;
     choose(date === today ? null : date);
