@@ -161,3 +161,27 @@ test('the deadlines of a deleted hearing wait in Needs attention', async ({ page
   await button(page, 'Mark done').first().click();
   await expect(row(page, 'the hearing, which was deleted')).toHaveText([/Serve skeleton/]);
 });
+
+test('a deadline added from a hearing waits through a postponement with no date, and is asked about at the new one', async ({
+  page,
+  openPlanner,
+}) => {
+  await openPlanner(page, { now, seed: seedWith([]) });
+  await openTrial(page);
+  await press(page, 'Add deadline');
+  await choose(page, 'After');
+  await fill(page, { Description: 'Lodge the order', 'Calendar days': '7' });
+  await expect(field(page, 'Due date')).toHaveValue('2027-03-31');
+  await press(page, 'Save');
+  await expect(row(page, 'Lodge the order')).toContainText('7 calendar days after the hearing');
+  await press(page, 'Postpone');
+  await page.getByRole('switch', { name: 'No date yet' }).click();
+  await press(page, 'Save');
+  await expect(row(page, 'Lodge the order')).toContainText('which is postponed with no date yet');
+  await press(page, 'Decide later');
+  await press(page, 'Set new date');
+  await fill(page, { Date: '2027-05-05' });
+  await press(page, 'Save');
+  await press(page, 'Move to 12 May 2027');
+  await expect(text(page, 'All settled')).toBeVisible();
+});
