@@ -52,10 +52,17 @@ test.describe('on a touch screen', () => {
     await expect(rows(page, /Trial/)).toBeVisible();
     const screen = await page.context().newCDPSession(page);
     const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await touch('touchStart', { x: 80, y: 450 });
-    for (let x = 100; x <= 300; x += 20) await touch('touchMove', { x, y: 452 });
-    await touch('touchEnd');
+    const swipeRight = async () => {
+      await touch('touchStart', { x: 80, y: 450 });
+      for (let x = 100; x <= 300; x += 20) await touch('touchMove', { x, y: 452 });
+      await touch('touchEnd');
+    };
+    await swipeRight();
     await expect(heading(page, '2 March 2027')).toBeVisible();
+    await goToTab(page, 'Month');
+    await expect(rows(page, /^Today.*hearings/)).toBeVisible();
+    await swipeRight();
+    await expect(heading(page, 'February 2027')).toBeVisible();
   });
 });
 

@@ -18,6 +18,7 @@ import MeetingRow from '../Meetings/MeetingRow';
 import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';
 import SampleOffer from '../Sample/SampleOffer';
+import { SCROLLS_ONLY_DOWN } from './Swipe';
 
 const ROWS = { hearing: HearingRow, meeting: MeetingRow, deadline: DeadlineRow };
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -66,6 +67,7 @@ const Day = ({ date: wanted, top, onAdd }) => {
       renderRow={renderRow}
       header={header}
       empty={empty}
+      overrideProps={{ style: SCROLLS_ONLY_DOWN }}
     />
   );
 };

@@ -1,12 +1,13 @@
 import keyBy from 'lodash/keyBy';
 import upperFirst from 'lodash/upperFirst';
 import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
 // The package's index would bring its agenda, timeline and list views into the launch as well.
 import Calendar from 'react-native-calendars/src/calendar';
 import styled from 'styled-components/native';
 import Icon from '../../components/Icon';
 import { KINDS } from '../../components/kinds';
-import Page from '../../components/Page';
+import { ADD_BUTTON_CLEARANCE } from '../../components/Page';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { monthBounds } from '../../rules/dates';
@@ -16,6 +17,7 @@ import AttentionLink from '../Attention/AttentionLink';
 import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';
 import MonthCell, { COUNTED } from './MonthCell';
+import { SCROLLS_ONLY_DOWN } from './Swipe';
 import Weekdays from './Weekdays';
 
 const GRID_THEME = {
@@ -32,41 +34,47 @@ const Month = ({ date, top, onChoose }) => {
   const countsByDay = useMemo(() => keyBy(days, 'day'), [days]);
 
   return (
-    <Page underAddButton>
-      <SampleNotice />
-      {top}
-      <Text role="heading" variant="heading">
-        {formats.monthAndYear(first)}
-      </Text>
-      <Grid>
-        <Calendar
-          key={first}
-          current={first}
-          firstDay={firstWeekday}
-          theme={GRID_THEME}
-          hideExtraDays
-          disableMonthChange
-          customHeader={Weekdays}
-          dayComponent={MonthCell}
-          markedDates={countsByDay}
-          onDayPress={({ dateString }) => onChoose(dateString)}
-        />
-      </Grid>
-      <Stack row gap={14}>
-        {Object.entries(COUNTED).map(([entity, tone]) => (
-          <Stack key={entity} row gap={4}>
-            <Icon name={KINDS[entity].icon} size={16} tone={tone} />
-            <Text variant="detail" tone={tone}>
-              {upperFirst(entity)}s
-            </Text>
-          </Stack>
-        ))}
-      </Stack>
-      <ReviewNotice />
-      <AttentionLink />
-    </Page>
+    <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN}>
+      <Content gap={14}>
+        <SampleNotice />
+        {top}
+        <Text role="heading" variant="heading">
+          {formats.monthAndYear(first)}
+        </Text>
+        <Grid>
+          <Calendar
+            key={first}
+            current={first}
+            firstDay={firstWeekday}
+            theme={GRID_THEME}
+            hideExtraDays
+            disableMonthChange
+            customHeader={Weekdays}
+            dayComponent={MonthCell}
+            markedDates={countsByDay}
+            onDayPress={({ dateString }) => onChoose(dateString)}
+          />
+        </Grid>
+        <Stack row gap={14}>
+          {Object.entries(COUNTED).map(([entity, tone]) => (
+            <Stack key={entity} row gap={4}>
+              <Icon name={KINDS[entity].icon} size={16} tone={tone} />
+              <Text variant="detail" tone={tone}>
+                {upperFirst(entity)}s
+              </Text>
+            </Stack>
+          ))}
+        </Stack>
+        <ReviewNotice />
+        <AttentionLink />
+      </Content>
+    </ScrollView>
   );
 };
+
+const Content = styled(Stack)`
+  padding: 16px 16px ${ADD_BUTTON_CLEARANCE}px;
+`;
 
 // Seven targets of 44 points need nearly all of a 320-point screen.
 const Grid = styled.View`

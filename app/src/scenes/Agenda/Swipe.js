@@ -5,6 +5,9 @@ const STARTS_AT = 16;
 const TURNS_AT = 60;
 const FOLLOWS_BY = 0.3;
 
+/** The style of what scrolls inside a Swipe. Without it a browser keeps sideways drags, and takes one to the right as Back. */
+export const SCROLLS_ONLY_DOWN = { touchAction: 'pan-y pinch-zoom' };
+
 /** Turns the page on a sideways drag: `onTurn(1)` to the left, `onTurn(-1)` to the right. */
 const Swipe = ({ onTurn, children }) => {
   const [dragging, setDragging] = useState(false);
