@@ -7,7 +7,7 @@ import { checkValues } from '../rules/entities/checkValues';
 import { isLater, isUndated, requireChainOrder, requireLater, requireScheduled, successorIdOf } from '../rules/hearings';
 import { Refusal } from '../rules/refusal';
 import { addNote, saveWithNotes } from './notes';
-import { getRecord, listChildren } from './records';
+import { getRecord, listChildren, lookUp } from './records';
 
 const stored = async (draft, id) => {
   const hearing = await getRecord(draft, id);
@@ -76,7 +76,7 @@ export const cancelHearing = async (draft, shown, { reason } = {}) => {
   await conclude(draft, shown, { state: 'cancelled', cancelReason: reason, wasUndated: isUndated(hearing) || null });
 };
 
-/** Takes back the hearing that a postponement made. What was written on it passes to the earlier one, which waits for a date. */
+/** Takes back the hearing that a postponement made. Its notes and tied deadlines pass to the earlier one, which waits for a date. */
 export const withdrawNewDate = async (draft, id) => {
   const successor = await getRecord(draft, (await stored(draft, id)).postponedToId);
   if (!successor) return;
@@ -85,6 +85,7 @@ export const withdrawNewDate = async (draft, id) => {
     await draft.create('note', note, { id: uuidFrom('kept', note.id), parentId: id });
   }
   await addNote(draft, { entity: 'hearing', id }, successor.outcome);
+  for (const deadline of await lookUp(draft, 'tiedHearing', successor.id)) await draft.update(deadline, { tiedHearingId: id });
   await draft.update(successor, { undone: true });
   await draft.remove(successor.id);
 };

@@ -49,6 +49,15 @@ test('an undone postponement keeps what was written on the new date, and postpon
   expect(await notesOn(nextId)).toEqual([]);
 });
 
+test('a deadline tied to an undone date is tied to the old one, and does not move', async () => {
+  const { store, run, get, caseId, hearing } = await planner();
+  const tiedHearingId = await run('postponeHearing', hearing, { date: '2027-04-10' });
+  const values = { date: '2027-04-03', description: 'File', tiedHearingId, tiedDays: -7 };
+  const id = await store.write((draft) => draft.create('deadline', values, { parentId: caseId }));
+  await run('undoPostponement', hearing.id);
+  expect(await get(id)).toMatchObject({ ...values, tiedHearingId: hearing.id });
+});
+
 test('a date typed into a form that was open during a postponement is refused', async () => {
   const { run, hearing } = await planner();
   await run('postponeHearing', hearing, { date: '2027-04-10' });
