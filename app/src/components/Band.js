@@ -2,28 +2,31 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useLargeText } from '../state/useLargeText';
 import IconButton from './IconButton';
-import Stack from './Stack';
 import Text from './Text';
 
 const LONG_TITLE = 18;
+
+const usualVariant = (title) => (title.length > LONG_TITLE ? 'heading' : 'title');
 
 const Band = ({ title, actions, children }) => {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const { top } = useSafeAreaInsets();
+  const largeText = useLargeText();
   const isPushed = Boolean(navigation) && navigation.getState().routes[0].key !== route.key;
   return (
     <Ground $top={top}>
       <TitleLine>
         {isPushed && <Back icon="arrow-left" name="Back" tone="onBand" onPress={() => navigation.goBack()} />}
-        <Stack fill>
+        <Title $largeText={largeText}>
           {Boolean(title) && (
-            <Text role="heading" variant={title.length > LONG_TITLE ? 'heading' : 'title'} tone="onBand" numberOfLines={2}>
+            <Text role="heading" variant={largeText ? 'strong' : usualVariant(title)} tone="onBand" numberOfLines={2}>
               {title}
             </Text>
           )}
-        </Stack>
+        </Title>
         {actions}
       </TitleLine>
       {children}
@@ -39,8 +42,15 @@ const Ground = styled.View`
 const TitleLine = styled.View`
   flex-direction: row;
   align-items: center;
+  justify-content: flex-end;
+  flex-wrap: wrap;
   gap: 4px;
   min-height: 44px;
+`;
+
+// With large text, the actions move to a line of their own sooner than a word of the title is broken.
+const Title = styled.View`
+  flex: 1 1 ${({ $largeText }) => ($largeText ? 140 : 0)}px;
 `;
 
 const Back = styled(IconButton)`

@@ -1,8 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
+import { useContext } from 'react';
 import { describeEntity } from '../rules/entities';
 import { useAsk, useToast } from '../state/feedback';
 import { useGo } from '../state/navigation';
 import { deleteRecord, undeleteRecord } from '../state/records';
+import { DropChanges } from '../state/useLeavePrompt';
 import Button from './Button';
 
 /** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. */
@@ -10,12 +12,14 @@ const DeleteButton = ({ record, warning }) => {
   const go = useGo();
   const ask = useAsk();
   const toast = useToast();
+  const dropChanges = useContext(DropChanges);
   const { label } = describeEntity(record.entity);
 
   const remove = async () => {
     const choices = [{ label: 'Delete', value: true, kind: 'danger' }];
     if (warning && !(await ask({ title: `Delete this ${label}?`, message: warning, choices }))) return;
     await deleteRecord(record.id);
+    dropChanges();
     go.back();
     toast(`${upperFirst(label)} deleted`, { label: 'Undo', onPress: () => undeleteRecord(record.id) });
   };

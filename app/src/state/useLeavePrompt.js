@@ -1,7 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { createContext, useEffect } from 'react';
 import { askBeforeClosing } from '../services/launch';
 import { useAsk } from './feedback';
+
+/** Inside a form, a function that lets it be left unasked, for when its record has been deleted. */
+export const DropChanges = createContext(() => {});
 
 /** Asks before a changed form is left. `save()` tells whether it saved; `saved` is a ref that lets a saved form go unasked. */
 export const useLeavePrompt = ({ changed, saved, save, saveLabel }) => {

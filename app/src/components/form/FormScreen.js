@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { explain } from '../../rules/refusal';
 import { useGo } from '../../state/navigation';
-import { useLeavePrompt } from '../../state/useLeavePrompt';
+import { DropChanges, useLeavePrompt } from '../../state/useLeavePrompt';
 import Button from '../Button';
 import Notice from '../Notice';
 import Screen from '../Screen';
@@ -52,7 +52,7 @@ const FormScreen = ({ title, schema, initial, onSave, onSaved, saveLabel = 'Save
   return (
     <FormProvider {...form}>
       <Screen title={title} footer={footer}>
-        {children}
+        <DropChanges value={() => (saved.current = {})}>{children}</DropChanges>
       </Screen>
     </FormProvider>
   );
