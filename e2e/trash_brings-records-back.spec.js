@@ -45,3 +45,14 @@ test('a deleted record is offered for 90 days', async ({ page, openPlanner }) =>
   await expect(text(page, 'Nothing deleted')).toBeVisible();
   await auditScreen(page, 'recently-deleted-empty');
 });
+
+test('deleting from a changed form does not offer to save it', async ({ page, openPlanner }) => {
+  const withNote = async (draft) =>
+    draft.create('note', { parentType: 'case', text: 'Ring the clerk' }, { parentId: await draft.create('case', { title: 'Smith v. Roe' }) });
+  await openPlanner(page, { seed: withNote });
+  await openCase(page, 'Smith v. Roe');
+  await page.getByRole('button', { name: 'Ring the clerk' }).click();
+  await page.getByRole('textbox').fill('Ring the clerk again');
+  await press(page, 'Delete note');
+  await expect(button(page, 'Notes (0)')).toBeVisible();
+});
