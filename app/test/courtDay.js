@@ -70,7 +70,7 @@ export const fullDay = async (draft) => {
   await harbour('hearing', { date: '2031-01-21', state: 'held', outcome: 'Disclosure ordered by 28 February' });
   await harbour('hearing', { time: '10:30', room: '19', purpose: 'Security for costs' });
   await harbour('deadline', { time: '16:00', description: 'Serve the costs schedule', done: true });
-  const estate = await openCase(draft, { title: 'In re the Estate of Élodie Marchand', number: 'PT-2030-0077', court: 'central county court' });
+  const estate = await openCase(draft, { title: 'In re the Estate of Élodie Marchand', number: 'PT-2030-0077', court: 'Central County Court' });
   const previousId = await estate('hearing', { time: '14:00', purpose: 'Trial', postponeReason: 'Witness abroad' });
   await estate('hearing', { date: '2031-04-10', time: '10:00', purpose: 'Trial', previousId });
   return ids;

@@ -111,10 +111,11 @@ test('a cancelled or deleted hearing is not the previous one', async () => {
 test('by court, two spellings of a court are one group and no item is lost', async () => {
   const store = await plannerWith(fullDay);
   await store.write(async (draft) => (await openCase(draft, { title: 'Re an application' }))('hearing', {}));
+  await store.write(async (draft) => (await openCase(draft, { title: 'Re a ship', court: 'commercial  court.' }))('hearing', { time: '15:00' }));
   const { groups } = await sheetOf(store, { groupBy: 'court' });
   expect(groups.map(({ heading, items }) => [heading, ...items.map(({ from }) => from)])).toEqual([
     ['Central County Court', '09:30', '14:00'],
-    ['Commercial Court', '10:30'],
+    ['Commercial Court', '10:30', '15:00'],
     ['Court not given', 'No time'],
     ['Meetings and deadlines', 'All day', '16:00', '16:30'],
   ]);
