@@ -25,9 +25,10 @@ const runWithout = (folder, [file, rule, replacement]) => {
   if (!source.includes(rule)) throw new Error(`${file} no longer holds "${rule}". Update this script.`);
   fs.writeFileSync(path.join(folder, file), source.replace(rule, replacement));
   const jest = [require.resolve('jest/bin/jest'), 'app/src/services/sync/histories', '--runInBand'];
-  const { stderr } = spawnSync(process.execPath, jest, { cwd: folder, encoding: 'utf8', env: { SYNC_HISTORIES: '300', ...process.env } });
+  const { status, stderr } = spawnSync(process.execPath, jest, { cwd: folder, encoding: 'utf8', env: { SYNC_HISTORIES: '300', ...process.env } });
   fs.writeFileSync(path.join(folder, file), source);
   const [, history, invariant] = /Property failed after (\d+) tests[^]*?(Invariants? \d.*)/.exec(stderr) ?? [];
+  if (status !== 0 && !invariant) throw new Error(`The histories failed for another reason:\n${stderr}`);
   return invariant && `history ${history}, ${invariant}`;
 };
 
@@ -38,7 +39,7 @@ if (unknown) throw new Error(`There is no rule "${unknown}". Choose from ${Objec
 const copy = fs.mkdtempSync(path.join(os.tmpdir(), 'planner-mutant-'));
 try {
   for (const name of COPIED) fs.cpSync(path.join(ROOT, name), path.join(copy, name), { recursive: true });
-  fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'));
+  for (const name of ['node_modules', 'app/node_modules']) fs.symlinkSync(path.join(ROOT, name), path.join(copy, name));
   for (const name of chosen) {
     const broken = runWithout(copy, RULES[name]);
     console.log(`${name}: ${broken ?? 'NOT NOTICED'}`);

@@ -16,7 +16,7 @@ const ContestedDelete = ({ record, origin }) => {
   };
   return (
     <Asked about="Deleted, and changed meanwhile" message={`Deleted ${origin}, while this ${label} was being worked on elsewhere.`}>
-      <Button compact label="Keep it" name={`Keep ${titleOf(record)}`} onPress={() => keepContested(record)} />
+      <Button compact label="Keep" name={`Keep ${titleOf(record)}`} onPress={() => keepContested(record)} />
       {!record.postponedToId && <Button compact kind="danger" label="Delete" name={`Delete ${titleOf(record)}`} onPress={remove} />}
     </Asked>
   );

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+import { describeEntity } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
 import { useFormats } from '../../state/locale';
 import Conflict from './Conflict';
@@ -6,6 +8,8 @@ import MatterCard from './MatterCard';
 
 const Dispute = ({ record, related, ownIds }) => {
   const formats = useFormats();
+  const { dateField } = describeEntity(record.entity);
+  const fields = sortBy(Object.keys(record.conflicts ?? {}), (field) => field !== dateField);
   const originOf = ({ by, at }) => {
     const device = ownIds.includes(by) ? 'this device' : (related[deviceRecordId(by)]?.name ?? 'another device');
     return `on ${device}, ${formats.instant(at)}`;
@@ -13,7 +17,7 @@ const Dispute = ({ record, related, ownIds }) => {
   return (
     <MatterCard record={record} related={related}>
       {record.contested && <ContestedDelete record={record} origin={originOf(record.contested)} />}
-      {Object.keys(record.conflicts ?? {}).map((field) => (
+      {fields.map((field) => (
         <Conflict key={field} record={record} field={field} related={related} originOf={originOf} />
       ))}
     </MatterCard>

@@ -20,6 +20,7 @@ const NeedsReview = () => {
   return (
     <Screen title="Needs review" scroll={false}>
       <List
+        tabIndex={0}
         data={review?.matters}
         keyOf={({ kind, id }) => `${kind} ${id}`}
         renderRow={renderRow}

@@ -11,7 +11,7 @@ const ReviewNotice = () => {
   const go = useGo();
   if (!count) return null;
   return (
-    <Bar aria-label={`Needs review (${count})`} onPress={() => go.open('NeedsReview')}>
+    <Bar aria-label={`Needs review ${count}`} onPress={() => go.open('NeedsReview')}>
       <Icon name="compare-horizontal" tone="danger" />
       <Stack fill>
         <Text variant="strong" tone="danger">

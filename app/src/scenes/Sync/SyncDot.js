@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
@@ -6,6 +7,7 @@ import { useAsk } from '../../state/feedback';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import { useSyncNow, useSyncStatus } from '../../state/sync';
+import { useLargeText } from '../../state/useLargeText';
 
 const LOOKS = {
   upToDate: { icon: 'cloud-check' },
@@ -17,6 +19,9 @@ const LOOKS = {
   refused: { icon: 'cloud-lock', alarming: true, way: { label: 'Enter password', value: 'SignIn' } },
 };
 
+// In a narrower band, or with larger text, the dot's words would break the title.
+const ROOM_FOR_WORDS = 375;
+
 const SYNC_NOW = { label: 'Sync now', value: 'sync' };
 
 const SyncDot = () => {
@@ -25,23 +30,26 @@ const SyncDot = () => {
   const formats = useFormats();
   const ask = useAsk();
   const go = useGo();
+  const { width } = useWindowDimensions();
+  const hasRoom = !useLargeText() && width >= ROOM_FOR_WORDS;
   if (kind === 'none') return null;
 
   const { icon, alarming, way = SYNC_NOW } = LOOKS[kind];
   const tone = alarming ? 'warning' : 'onBand';
   const explain = async () => {
-    const message = lastSyncedAt ? `Last synced ${formats.instant(lastSyncedAt)}.` : 'This device has not finished a sync yet.';
-    const answer = await ask({ title: text, message, choices: [{ ...way, kind: 'primary' }] });
+    const last = lastSyncedAt ? `Last synced ${formats.instant(lastSyncedAt)}.` : 'This device has not finished a sync yet.';
+    const words = alarming ? { title: 'Not synced', message: `${text}\n\n${last}` } : { title: text, message: last };
+    const answer = await ask({ ...words, choices: [{ ...way, kind: 'primary' }] });
     if (answer === SYNC_NOW.value) syncNow();
     else if (answer) go.open(answer);
   };
 
   return (
-    <Target aria-label={`Sync: ${text}`} onPress={explain}>
+    <Target aria-label={`${brief && !text.includes(brief) ? brief : 'Sync'}: ${text}`} onPress={explain}>
       <Dot $alarming={alarming}>
         <Icon name={icon} size={18} tone={tone} />
-        {Boolean(brief) && (
-          <Text variant="caption" tone={tone} numberOfLines={1}>
+        {Boolean(brief) && hasRoom && (
+          <Text variant="caption" tone={tone}>
             {brief}
           </Text>
         )}
@@ -53,13 +61,11 @@ const SyncDot = () => {
 const Target = styled(Touchable)`
   align-items: center;
   justify-content: center;
-  max-width: 40%;
 `;
 
 const Dot = styled.View`
   flex-direction: row;
   align-items: center;
-  max-width: 100%;
   gap: 5px;
   padding: 7px 8px;
   border-radius: 24px;

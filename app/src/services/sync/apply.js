@@ -9,6 +9,7 @@ import { readOwnIds, separateFromCopies } from './copies';
 import { keepAside, readRow } from './keptAside';
 import { movePosition, readPosition } from './position';
 import { dropStagedPull, readStagedPull, takeStagedPage } from './staging';
+import { finishVouching } from './vouching';
 
 /** Merges readable rows into the store. A record that then holds more than the server's copy is queued, and any other is not. */
 const mergeRows = async (tx, rows, context) => {
@@ -86,6 +87,7 @@ const applyPages = async (tx, { store, wire, onProgress }, merge) => {
   }
 
   if (from === 0) await settleMissing(tx, context, epochChanged);
+  if (count) await finishVouching(tx, store.now());
   await dropSettledArrivals(tx);
   await dropStagedPull(tx);
   await movePosition(tx, { epoch, known, since, rolledBack });

@@ -2,7 +2,7 @@ import { CloudError } from '../cloud/http';
 import { applyStagedPull } from './apply';
 import { movePosition, noteClockOffset, readPosition } from './position';
 import { dropStagedPull, readStagedPull, stagePage } from './staging';
-import { letRequestLeave, started } from './wire';
+import { sendAhead } from './wire';
 
 const ROWS_A_PAGE = 1000;
 const MOST_STARTS = 5;
@@ -31,8 +31,7 @@ const download = async (run) => {
 
   while (page.epoch === pull.epoch && page.purgedThrough === pull.purgedThrough) {
     pull = { ...pull, known: page.head, since: page.serverTime, count: pull.count + page.rows.length };
-    const following = page.more && started(wire.pull(pull, ROWS_A_PAGE));
-    if (following) await letRequestLeave();
+    const following = page.more && (await sendAhead(wire.pull(pull, ROWS_A_PAGE)));
     const rows = page.rows.map((row) => ({ id: row.recordId, entity: row.entity, version: row.version, text: wire.unseal(row) }));
     await store.transaction(async (tx) => {
       await stagePage(tx, pull, rows);
@@ -41,7 +40,7 @@ const download = async (run) => {
     });
     if (!following) return page;
     onProgress({ step: 'receiving', done: pull.count });
-    page = await following;
+    page = await following.reply;
   }
   return undefined;
 };

@@ -1,7 +1,8 @@
 import { addCases, openDevice, openPair, syncAll } from '../../../test/cloud';
-import { cutConnection, recordSync } from '../../../test/network';
+import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
-import { countRecords } from '../records';
+import { postponeHearing } from '../hearings';
+import { countRecords, getRecord } from '../records';
 import { readPosition } from './position';
 import { purgeTombstones, TOMBSTONE_MS } from './purge';
 
@@ -88,6 +89,25 @@ test('an id used again after this device purged its tombstone meets the serverâ€
   await a.add('hearing', { date: '2027-09-01' }, { id: hearingId, parentId: caseId });
   await syncAll(a, b);
   expect((await b.get(hearingId)).date).toBe('2027-09-01');
+});
+
+test('an edit that contests a deletion keeps its whole chain, even a hearing that its device never received', async () => {
+  const { a, b, caseId, hearingId } = await practice();
+  const postpone = (id, date) => a.store.write(async (draft) => postponeHearing(draft, await getRecord(draft, id), { date }));
+  const secondId = await postpone(hearingId, '2027-04-01');
+  const thirdId = await postpone(secondId, '2027-05-01');
+  await recordSync(a, (request, send) => {
+    if (rowsOf(request).length > 1) return htmlReply(request, 413);
+    return rowsOf(request)[0].recordId === thirdId ? send() : cutConnection();
+  });
+  await b.sync();
+  expect(await b.get(secondId)).toBeNull();
+  await b.edit(thirdId, { room: '4' });
+  await a.remove(caseId);
+  await syncAll(a, b);
+  for (const device of [a, b]) {
+    expect([(await device.get(hearingId)).postponedToId, (await device.get(secondId)).postponedToId]).toEqual([secondId, thirdId]);
+  }
 });
 
 describe('the local purge', () => {

@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy';
 import { forRows, IN_LIST } from '../store/sql';
 import { parkKeptAside } from './keptAside';
 import { countWaiting, movePosition, noteClockOffset, readPosition, rewindBefore } from './position';
-import { letRequestLeave, started } from './wire';
+import { sendAhead } from './wire';
 
 const MOST_ROWS = 200;
 // Small enough to get through a weak connection before the timeout.
@@ -54,14 +54,13 @@ const sendQueue = async ({ store, wire }, limit, onSent) => {
   let rows = batch.map(wire.seal);
   let answered;
   while (batch.length) {
-    const replying = started(wire.push(position, rows));
-    await letRequestLeave();
+    const sent = await sendAhead(wire.push(position, rows));
     const next = await store.transaction(async (tx) => {
       if (answered) await acknowledge(tx, answered);
       return readBatch(tx, limit, batch);
     });
     rows = next.map(wire.seal);
-    const reply = await replying.catch((error) => Promise.reject(Object.assign(error, { batch })));
+    const reply = await sent.reply.catch((error) => Promise.reject(Object.assign(error, { batch })));
     rebase(rows, reply);
     onSent(batch.length);
     [answered, batch, position] = [{ batch, reply }, next, positionAfter(reply)];

@@ -1,6 +1,7 @@
 // Between documents and the server's rows. A row's data is bound to its entity and id, so it opens in no other row's place.
 import { CloudError, request } from '../cloud/http';
 import { sealerFor } from '../cloud/sealing';
+import { letOthersRun } from '../letOthersRun';
 
 const contextOf = (entity, id) => `record ${entity} ${id}`;
 
@@ -40,11 +41,12 @@ export const openWire = async (session, { signal, now }) => {
   };
 };
 
-/** For a promise that is awaited only after other work: if it fails meanwhile, that is not an unhandled rejection. */
-export const started = (promise) => {
-  promise.catch(() => {});
-  return promise;
+/**
+ * Lets a request leave before work that holds the thread, and gives `{ reply }` to await after that work. A failure
+ * meanwhile is not an unhandled rejection.
+ */
+export const sendAhead = async (requesting) => {
+  requesting.catch(() => {});
+  await letOthersRun();
+  return { reply: requesting };
 };
-
-/** Lets a request that was just started leave, before work that holds the thread. */
-export const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve));

@@ -1,0 +1,159 @@
+import { mkdtempSync, rmSync } from 'fs';
+import { tmpdir } from 'os';
+import { join } from 'path';
+import { network } from '@react-native-community/netinfo';
+import { system } from 'react-native-background-fetch';
+import { keychain } from 'react-native-keychain';
+import { startProcess } from '../../../../api/test/process';
+import { createTestAccount, deviceOn, openDevice } from '../../../test/cloud';
+import { resetPhone, returnToForeground } from '../../../test/phone';
+import { readSession, saveSession } from '../account/session';
+import { listBackups } from '../backup/cloudBackups';
+import { client, request } from '../cloud/http';
+import { deviceStore } from '../store/deviceStore';
+import { forgetActivity, readActivity } from './activity';
+import { registerBackgroundSync } from './background';
+import { countWaiting } from './position';
+import { startSchedule } from './schedule';
+import { syncNow } from './thisDevice';
+import { takeTurn } from './turns';
+
+const MINUTE = 60000;
+
+const dataDir = mkdtempSync(join(tmpdir(), 'planner-schedule-'));
+let server;
+let phone;
+let account;
+let stop;
+let paths;
+let reachable;
+
+beforeAll(async () => {
+  server = await startProcess({ dataDir });
+  client.interceptors.request.use((config) => {
+    paths.push(config.url);
+    return reachable ? config : Promise.reject(new Error('Network Error'));
+  });
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+});
+afterAll(async () => {
+  jest.useRealTimers();
+  await server.close();
+  rmSync(dataDir, { recursive: true });
+});
+
+beforeEach(async () => {
+  [paths, reachable, network.isConnected] = [[], true, true];
+  await resetPhone();
+  forgetActivity();
+  phone = deviceOn(await deviceStore());
+  await phone.store.transaction((tx) => tx.all(`DELETE FROM meta WHERE name IN ('syncOwner', 'syncPosition')`));
+  account = await createTestAccount(server.url);
+});
+afterEach(() => stop?.());
+
+/** The sync requests that `event` leads to. */
+const syncsAfter = async (event) => {
+  paths = [];
+  await event();
+  await new Promise(setImmediate);
+  await takeTurn(phone.store, () => {});
+  await new Promise(setImmediate);
+  return paths.filter((path) => path.startsWith('/sync'));
+};
+
+const wait = (ms) => syncsAfter(() => jest.advanceTimersByTime(ms));
+const launch = () => syncsAfter(() => (stop = startSchedule(phone.store)));
+const signIn = async () => saveSession(await account.signIn());
+const addCase = () => phone.add('case', { title: 'Smith v. Roe' });
+
+test('with no account nothing is requested, by the app or by netinfo', async () => {
+  await launch();
+  await syncsAfter(async () => {
+    await addCase();
+    network.set(false);
+    network.set(true);
+    await returnToForeground();
+    jest.advanceTimersByTime(5 * MINUTE);
+  });
+  expect([paths, network.probed]).toEqual([[], false]);
+});
+
+test('it syncs on signing in, on a return, each minute, and seconds after an edit; then it backs up', async () => {
+  await launch();
+  const session = await account.signIn();
+  expect(await syncsAfter(() => saveSession(session))).toEqual(['/sync/push']);
+  expect(await syncsAfter(returnToForeground)).toEqual(['/sync/pull']);
+  expect([await wait(MINUTE - 1), await wait(1)]).toEqual([[], ['/sync/pull']]);
+  await wait(5000);
+  await addCase();
+  expect([await wait(1000), await wait(1000)]).toEqual([[], ['/sync/push']]);
+  expect(await listBackups(session)).toHaveLength(1);
+});
+
+test('offline it does not try, and it syncs on reconnecting', async () => {
+  await signIn();
+  await launch();
+  network.set(false);
+  await addCase();
+  expect(await wait(3 * MINUTE)).toEqual([]);
+  expect(await syncsAfter(() => network.set(true))).toEqual(['/sync/push']);
+});
+
+test('after a failure it waits 1, 2, 4 … 30 minutes, edits or not, until "Sync now" succeeds', async () => {
+  await signIn();
+  reachable = false;
+  await launch();
+  const tries = [];
+  for (let minute = 1; minute <= 91; minute++) {
+    if (minute === 10) await addCase();
+    if ((await wait(MINUTE)).length) tries.push(minute);
+  }
+  expect([tries, readActivity().error]).toEqual([[1, 3, 7, 15, 31, 61, 91], 'The server cannot be reached.']);
+
+  reachable = true;
+  await syncNow(phone.store);
+  expect([readActivity().error, await wait(MINUTE)]).toEqual([null, ['/sync/pull']]);
+});
+
+test('a refused token leaves the device signed in with its queue, and sync stops asking', async () => {
+  await signIn();
+  await launch();
+  await request(await readSession(), 'post', '/auth/signout');
+  await addCase();
+  expect([await wait(MINUTE), await wait(MINUTE), await wait(MINUTE)]).toEqual([['/sync/push'], [], []]);
+  expect([(await readSession()).refused, await countWaiting(phone.store)]).toEqual([expect.any(String), 1]);
+});
+
+describe('in the background', () => {
+  beforeEach(() => {
+    system.finished = [];
+    registerBackgroundSync();
+  });
+
+  test.each([
+    ['a wake-up', () => system.onEvent('task')],
+    ['a headless start', () => system.headlessTask({ taskId: 'task', timeout: false })],
+  ])('%s sends and receives, and tells the system that it has finished', async (_, wake) => {
+    const tablet = await openDevice(await account.signIn('Tablet'));
+    const theirs = await tablet.add('case', { title: 'Doe v. Poe' });
+    await tablet.sync();
+    await signIn();
+    const ours = await addCase();
+    await wake();
+    await tablet.sync();
+    expect([(await phone.get(theirs)).title, (await tablet.get(ours)).title]).toEqual(['Doe v. Poe', 'Smith v. Roe']);
+    expect([system.finished, system.config.minimumFetchInterval]).toEqual([['task'], 15]);
+  });
+
+  test('a locked keychain, a timeout and a refused registration each leave the system answered', async () => {
+    await signIn();
+    keychain.locked = true;
+    await system.onEvent('locked');
+    await system.onTimeout('late');
+    system.refreshAllowed = false;
+    registerBackgroundSync();
+    await system.headlessTask({ taskId: 'late again', timeout: true });
+    expect(system.finished).toEqual(['locked', 'late', 'late again']);
+  });
+});
