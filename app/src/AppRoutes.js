@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import Empty from './components/Empty';
 import ListBesideDetail from './components/ListBesideDetail';
 import Screen from './components/Screen';
@@ -23,6 +23,9 @@ const Stack = createStackNavigator();
 
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// In the browser a detached screen has no size, so its list would lose its place and draw every row. page.css hides it instead.
+const DETACH = Platform.OS !== 'web';
+
 const guard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
 
 // Every stack can show every screen, so that following a link never leaves the tab.
@@ -39,7 +42,11 @@ const TabStack = ({ title, icon, prompt }) => {
     </Screen>
   );
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guard} layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} />}>
+    <Stack.Navigator
+      detachInactiveScreens={DETACH}
+      screenOptions={STACK_OPTIONS}
+      screenLayout={guard}
+      layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} />}>
       <Stack.Screen name={title}>{() => (isTablet ? nothingChosen : <Root />)}</Stack.Screen>
       {pushedScreens}
     </Stack.Navigator>
@@ -47,7 +54,7 @@ const TabStack = ({ title, icon, prompt }) => {
 };
 
 const AppRoutes = () => (
-  <Tabs.Navigator detachInactiveScreens screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+  <Tabs.Navigator detachInactiveScreens={DETACH} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
     {TABS.map((tab) => (
       <Tabs.Screen key={tab.title} name={`${tab.title}Tab`} options={{ title: tab.title, icon: tab.icon }}>
         {() => <TabStack {...tab} />}

@@ -41,3 +41,8 @@ body,
   place-items: center;
   background: #007e70;
 }
+
+/* A screen out of sight keeps its size and scroll position, but is not drawn, read out or reached by the keyboard. */
+[aria-hidden='true'] [data-screen] {
+  content-visibility: hidden;
+}

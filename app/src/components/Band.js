@@ -44,6 +44,7 @@ const TitleLine = styled.View`
   align-items: center;
   justify-content: flex-end;
   flex-wrap: wrap;
+  align-content: center;
   gap: 4px;
   min-height: 44px;
 `;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormats } from '../state/locale';
 import { useToday } from '../state/today';
 import Block from './Block';
@@ -24,4 +25,4 @@ const DateBlock = ({ date, struck }) => {
   );
 };
 
-export default DateBlock;
+export default memo(DateBlock);

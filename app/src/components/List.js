@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import { ADD_BUTTON_CLEARANCE } from './Page';
 
@@ -16,12 +16,13 @@ const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, h
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [startOver]);
+  const renderItem = useCallback(({ item }) => <Slot>{renderRow(item)}</Slot>, [renderRow]);
   return (
     <FlashList
       ref={list}
       data={data ?? []}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <Slot>{renderRow(item)}</Slot>}
+      renderItem={renderItem}
       onEndReached={onMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={header && <Header>{header}</Header>}

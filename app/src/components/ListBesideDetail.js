@@ -1,4 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { InListPane } from '../state/navigation';
 import ScreenGuard from './ScreenGuard';
@@ -6,16 +7,16 @@ import ScreenGuard from './ScreenGuard';
 /** A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. */
 const ListBesideDetail = ({ List, state, descriptors, children }) => {
   const { navigation, route } = descriptors[state.routes[0].key];
+  // The same element each time, so that opening a detail does not draw the list again.
+  const list = useMemo(() => List && <List />, [List]);
   return (
     <Panes>
-      {List && (
+      {list && (
         <ListPane>
           <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>
               <InListPane value>
-                <ScreenGuard>
-                  <List />
-                </ScreenGuard>
+                <ScreenGuard>{list}</ScreenGuard>
               </InListPane>
             </NavigationRouteContext>
           </NavigationContext>

@@ -4,12 +4,15 @@ import AddButton from './AddButton';
 import Band from './Band';
 import Page from './Page';
 
+// What the browser build's page.css knows a screen by.
+const MARK = { screen: true };
+
 /**
  * The teal band with the sheet over it. `actions` sit beside the title and `band` under it; `footer` stays at the foot, above
  * the keyboard; `add` is `{ name, onPress }`. The children scroll, unless they do so themselves (`scroll={false}`).
  */
 const Screen = ({ title, actions, band, footer, add, scroll = true, children }) => (
-  <Ground>
+  <Ground dataSet={MARK}>
     <Band title={title} actions={actions}>
       {band}
     </Band>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import Icon from './Icon';
 import Text from './Text';
@@ -23,4 +24,4 @@ const Shape = styled.View`
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`] ?? theme.colors.line};
 `;
 
-export default Tag;
+export default memo(Tag);

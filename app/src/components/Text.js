@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 
 const VARIANTS = {
@@ -30,4 +31,4 @@ const Words = styled.Text`
   flex-shrink: 1;
 `;
 
-export default Text;
+export default memo(Text);

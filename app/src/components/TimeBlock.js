@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormats } from '../state/locale';
 import Block from './Block';
 import Icon from './Icon';
@@ -16,4 +17,4 @@ const TimeBlock = ({ time, icon, otherwise = 'No time', struck }) => {
   );
 };
 
-export default TimeBlock;
+export default memo(TimeBlock);

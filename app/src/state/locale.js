@@ -1,10 +1,11 @@
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 import isEqual from 'lodash/isEqual';
 import { getWeekStartByRegion } from 'weekstart';
 import { createFormats } from '../rules/formats';
 import { onForeground } from '../services/foreground';
 import { readLocale } from '../services/locale';
+import { useAtomNow } from './useAtomNow';
 
 const currentLocale = () => {
   const locale = readLocale();
@@ -21,6 +22,6 @@ localeAtom.onMount = (set) =>
 const formatsAtom = atom((get) => createFormats(get(localeAtom)));
 
 /** { tag, region, hour12, timeZone, decimalSeparator, currency, firstWeekday, textScale } */
-export const useLocale = () => useAtomValue(localeAtom);
+export const useLocale = () => useAtomNow(localeAtom);
 
-export const useFormats = () => useAtomValue(formatsAtom);
+export const useFormats = () => useAtomNow(formatsAtom);

@@ -1,4 +1,5 @@
 // How screens reach the store: each feature's state file wraps its services in these three.
+import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { deviceStore } from '../services/store/deviceStore';
 import { useShowingNavigation } from './navigation';
@@ -54,7 +55,7 @@ export const queryHook = (query, { once = false } = {}) =>
         const read = async () => {
           try {
             const answer = await query(store, ...Object.assign([], JSON.parse(argsAsJson)));
-            if (current) setResult({ data: answer });
+            if (current) setResult((known) => (isEqual(known.data, answer) ? known : { data: answer }));
           } catch (failure) {
             fail(failure);
           }

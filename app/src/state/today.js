@@ -1,7 +1,7 @@
-import { useAtomValue } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 import { wallClockAt } from '../rules/dates';
 import { onForeground } from '../services/foreground';
+import { useAtomNow } from './useAtomNow';
 
 const MINUTE_MS = 60000;
 
@@ -23,4 +23,4 @@ todayAtom.onMount = (set) => {
   };
 };
 
-export const useToday = () => useAtomValue(todayAtom);
+export const useToday = () => useAtomNow(todayAtom);

@@ -3,14 +3,14 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { countLabel, useAttentionTotal } from '../../state/attention';
+import { countLabel, useAttentionCounts } from '../../state/attention';
 import { useGo } from '../../state/navigation';
 import { useToday } from '../../state/today';
 
 /** It holds its place whatever the count, which arrives after the day and must not shift it under a finger. */
 const AttentionLink = () => {
   const go = useGo();
-  const total = useAttentionTotal(useToday());
+  const total = useAttentionCounts(useToday())?.total;
   const label = total === undefined ? 'Needs attention' : `Needs attention (${countLabel(total)})`;
   const tone = total ? 'warning' : 'muted';
   return (

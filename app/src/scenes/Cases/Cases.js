@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/List';
@@ -32,6 +32,10 @@ const Cases = () => {
   const [status, setStatus] = useState('active');
   const [search, setSearch] = useState('');
   const { results, typed, showMore } = useCaseList(status, search);
+  const renderRow = useCallback(
+    (result) => <CaseRow {...result} typed={typed} onPress={() => go.open('CaseDetail', { id: result.legalCase.id })} />,
+    [go, typed]
+  );
 
   const band = (
     <>
@@ -45,7 +49,7 @@ const Cases = () => {
         data={results}
         startOver={`${status} ${typed}`}
         keyOf={({ legalCase }) => legalCase.id}
-        renderRow={(result) => <CaseRow {...result} typed={typed} onPress={() => go.open('CaseDetail', { id: result.legalCase.id })} />}
+        renderRow={renderRow}
         onMore={showMore}
         empty={<NoCases status={status} typed={typed} />}
       />

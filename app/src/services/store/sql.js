@@ -11,7 +11,7 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
  * it SQLite copies every page that it touches, to undo that one statement, although any error here undoes the whole transaction.
  */
 export const forRows = async (db, rows, statement) => {
-  for (let done = 0; done < rows.length; ) {
+  for (let done = 0; done < rows.length;) {
     const left = Math.min(rows.length - done, ROWS_A_STATEMENT);
     const batch = rows.slice(done, (done += left - (left % ROWS_A_STEP) || left));
     const tuple = `(${'?,'.repeat(batch[0].length - 1)}?)`;
