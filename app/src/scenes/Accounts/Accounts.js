@@ -35,7 +35,8 @@ const Accounts = () => {
       scroll={false}>
       <List
         data={cases}
-        startOver={filter}
+        key={filter}
+        tabIndex={0}
         header={<Totals totals={totals} />}
         keyOf={({ legalCase }) => legalCase.id}
         renderRow={renderCase}

@@ -21,13 +21,13 @@ const TYPES = [
   { value: 'expense', label: 'Expense' },
 ];
 
-/** `{ id }` edits an entry; `{ caseId, initial? }` adds one. */
+/** `{ id }` edits an entry; `{ caseId }` adds one. */
 const LedgerEntryForm = ({ route }) => {
-  const { id, caseId, initial } = route.params;
+  const { id, caseId } = route.params;
   const locale = useLocale();
   const shown = useShownRecord(id);
   const currency = useDefaultCurrency();
-  const blank = { date: useToday(), type: 'income', currency, amount: '', ...initial };
+  const blank = { date: useToday(), type: 'income', currency, amount: '' };
 
   const save = ({ amount, ...values }) =>
     saveRecord({ entity, shown, parentId: caseId }, { ...values, amountMinor: readAmount(amount, values.currency, locale) });
