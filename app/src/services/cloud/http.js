@@ -11,7 +11,8 @@ export class CloudError extends Refusal {
   }
 }
 
-export const client = axios.create({ timeout: TIMEOUT_MS, maxRedirects: 0, validateStatus: null });
+// Every reply is JSON, so an Accept header would only add bytes to each minute's request.
+export const client = axios.create({ timeout: TIMEOUT_MS, maxRedirects: 0, validateStatus: null, headers: { Accept: false } });
 
 const withoutReply = (error) => {
   if (axios.isCancel(error)) return new CloudError('The request was stopped.', { code: 'stopped' });

@@ -53,7 +53,7 @@ const toRow = ({ entry, record }) => {
     record.conflicts || record.contested ? 1 : 0,
     entry.version ?? 0,
     JSON.stringify(record),
-    documentToText(entry.document),
+    entry.text ?? documentToText(entry.document),
   ];
 };
 
@@ -73,7 +73,10 @@ const applyChanges = async (tx, changes) => {
   }
 };
 
-/** Stores documents with their rows and indexes. An entry is either freshly loaded in this transaction or new, with no `key`. */
+/**
+ * Stores documents with their rows and indexes. An entry is either freshly loaded in this transaction or new, with no `key`.
+ * A new one that was read from a `text` may bring it along, to be stored as it is.
+ */
 export const saveEntries = async (tx, entries) => {
   await assignKeys(tx, entries);
   await applyChanges(tx, entries.map(withRecord));

@@ -2,9 +2,9 @@ import partition from 'lodash/partition';
 import { mergeDocuments } from '../../rules/document';
 import { documentToText } from '../../rules/documentText';
 import { forEntries, forgetEntries, loadEntries, queueEntries, saveEntries } from '../store/entries';
-import { IN_LIST } from '../store/sql';
+import { forRows, IN_LIST } from '../store/sql';
 import { lastStamp } from '../store/stamps';
-import { dropSettledArrivals, noteArrivals } from './arrivals';
+import { noteArrivals } from './arrivals';
 import { readOwnIds, separateFromCopies } from './copies';
 import { keepAside, readRow } from './keptAside';
 import { movePosition, readPosition } from './position';
@@ -22,7 +22,7 @@ const mergeRows = async (tx, rows, context) => {
   const [changed, ahead, level] = [[], [], []];
   for (const { id, entity, version, document, text, local } of rows) {
     if (!local) {
-      changed.push({ id, entity, version, document });
+      changed.push({ id, entity, version, document, text });
       continue;
     }
     const entry = { ...local, version, document: mergeDocuments(document, local.document) };
@@ -54,15 +54,16 @@ const mergeRowsWarily = async (tx, rows, context) => {
   await tx.all('RELEASE wary');
 };
 
-const noteOnServer = (tx, rows, lastKeyBefore) =>
-  tx.all(`INSERT OR IGNORE INTO keysOnServer SELECT key FROM records WHERE id ${IN_LIST} AND +key <= ?`, [
-    JSON.stringify(rows.map(({ id }) => id)),
-    lastKeyBefore,
-  ]);
+const noteOnServer = (tx, merged) =>
+  forRows(
+    tx,
+    merged.filter(({ local }) => local).map(({ local }) => [local.key]),
+    (values) => `INSERT OR IGNORE INTO keysOnServer ${values}`
+  );
 
 /** After a pull from 0: the server lost these records if its epoch changed, and otherwise purged their tombstones. */
 const settleMissing = async (tx, { stamp, lastKeyBefore }, epochChanged) => {
-  const missing = 'key <= ? AND key NOT IN keysOnServer';
+  const missing = 'key <= ? AND key NOT IN keysOnServer AND id NOT IN (SELECT id FROM keptAside)';
   if (epochChanged) await forEntries(tx, missing, [lastKeyBefore], (entries) => queueEntries(tx, entries, stamp));
   else await forEntries(tx, `${missing} AND key NOT IN (SELECT key FROM changeLog)`, [lastKeyBefore], (entries) => forgetEntries(tx, entries));
   await tx.all('DELETE FROM keysOnServer');
@@ -79,16 +80,15 @@ const applyPages = async (tx, { store, wire, onProgress }, merge) => {
 
   for (let done = 0, rows; (rows = await takeStagedPage(tx));) {
     wire.throwIfStopped();
-    if (from === 0) await noteOnServer(tx, rows, lastKeyBefore);
     const [readable, unreadable] = partition(rows.map(readRow), 'document');
     await merge(tx, readable, context);
     await keepAside(tx, unreadable);
+    if (from === 0) await noteOnServer(tx, readable);
     onProgress({ step: 'saving', done: (done += rows.length), total: count });
   }
 
   if (from === 0) await settleMissing(tx, context, epochChanged);
   if (count) await finishVouching(tx, store.now());
-  await dropSettledArrivals(tx);
   await dropStagedPull(tx);
   await movePosition(tx, { epoch, known, since, rolledBack });
 };

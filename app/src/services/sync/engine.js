@@ -1,9 +1,10 @@
 import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
 import { getRecord } from '../records';
-import { retryNewerRows } from './keptAside';
+import { dropSettledArrivals } from './arrivals';
+import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';
-import { countWaiting, movePosition } from './position';
+import { countWaiting, movePosition, noteClockOffset } from './position';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { readStagedPull } from './staging';
@@ -39,9 +40,12 @@ export const syncInTurn = async (store, session, { signal, onProgress = () => {}
   await introduceDevice(store, session.deviceLabel);
 
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const { lastBackupAt, now } = await pushThenPull(run);
+    const { lastBackupAt, now, clockOffset } = await pushThenPull(run);
     const waiting = await store.transaction(async (tx) => {
       await movePosition(tx, { syncedAt: store.now() });
+      await noteClockOffset(tx, clockOffset);
+      await dropSettledArrivals(tx);
+      await parkKeptAside(tx);
       return countWaiting(tx);
     });
     if (!waiting) return { lastBackupAt, now };

@@ -36,11 +36,12 @@ export const keepAside = (tx, rows) =>
     (values) => `REPLACE INTO keptAside ${values}`
   );
 
-export const parkKeptAside = (tx) =>
-  tx.all('UPDATE changeLog SET parked = ? WHERE key IN (SELECT key FROM keptAside CROSS JOIN records USING (id)) AND parked IS NOT ?', [
-    KEPT_ASIDE,
-    KEPT_ASIDE,
-  ]);
+/** Parks the edits to rows that are kept aside, and frees those whose row no longer is. */
+export const parkKeptAside = async (tx) => {
+  const keys = '(SELECT key FROM keptAside CROSS JOIN records USING (id))';
+  await tx.all(`UPDATE changeLog SET parked = NULL WHERE parked = ? AND key NOT IN ${keys}`, [KEPT_ASIDE]);
+  await tx.all(`UPDATE changeLog SET parked = ? WHERE key IN ${keys} AND parked IS NOT ?`, [KEPT_ASIDE, KEPT_ASIDE]);
+};
 
 /** After an update that reads a later format, the rows that were too new are fetched again. */
 export const retryNewerRows = async (tx) => {

@@ -5,7 +5,7 @@ import { listReview } from '../review';
 import { writeMeta } from '../store/meta';
 import { recordSync } from '../../../test/network';
 import { replaceDamaged } from './keptAside';
-import { countUnsent, countWaiting } from './position';
+import { countUnsent, countWaiting, rewindBefore } from './position';
 import { openWire } from './wire';
 
 let server;
@@ -58,6 +58,14 @@ test('edits to a damaged row are parked until the user sends this device’s cop
   await syncAll(b, a);
   expect((await a.get(hearingId)).room).toBe('4');
   for (const { store } of [a, b]) expect((await listReview(store, 10)).matters).toEqual([]);
+});
+
+test('a pull from 0 does not take a record for purged when its row cannot be read', async () => {
+  const { a, b, hearingId } = await openPair(server.url);
+  await overwrite(a, hearingId, () => '');
+  await b.store.transaction((tx) => rewindBefore(tx, 1));
+  await b.sync();
+  expect(await b.get(hearingId)).not.toBeNull();
 });
 
 test('a row in a newer format is never overwritten, and is fetched again after an update', async () => {

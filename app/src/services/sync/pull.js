@@ -1,6 +1,6 @@
 import { CloudError } from '../cloud/http';
 import { applyStagedPull } from './apply';
-import { movePosition, noteClockOffset, readPosition } from './position';
+import { movePosition, readPosition } from './position';
 import { dropStagedPull, readStagedPull, stagePage } from './staging';
 import { sendAhead } from './wire';
 
@@ -28,6 +28,8 @@ const download = async (run) => {
   const [position, staged] = await store.transaction(async (tx) => [await readPosition(tx), await readStagedPull(tx)]);
   if (staged?.from > position.since) return undefined;
   let [pull, page] = await (staged ? resume(run, position, staged) : begin(run, position));
+  const nothingNew = !staged && pull.from > 0 && page.head === pull.from;
+  if (nothingNew) return page;
 
   while (page.epoch === pull.epoch && page.purgedThrough === pull.purgedThrough) {
     pull = { ...pull, known: page.head, since: page.serverTime, count: pull.count + page.rows.length };
@@ -36,7 +38,6 @@ const download = async (run) => {
     await store.transaction(async (tx) => {
       await stagePage(tx, pull, rows);
       if ((position.epoch ?? pull.epoch) === pull.epoch) await movePosition(tx, { epoch: pull.epoch, known: pull.known });
-      await noteClockOffset(tx, page.clockOffset);
     });
     if (!following) return page;
     onProgress({ step: 'receiving', done: pull.count });
@@ -50,7 +51,7 @@ export const pullChanges = async (run) => {
   for (let start = 0; start < MOST_STARTS; start++) {
     const lastPage = await download(run);
     if (lastPage) {
-      await applyStagedPull(run);
+      if (await readStagedPull(run.store)) await applyStagedPull(run);
       return lastPage;
     }
     await run.store.transaction(dropStagedPull);

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import { forRows, IN_LIST } from '../store/sql';
 import { parkKeptAside } from './keptAside';
-import { countWaiting, movePosition, noteClockOffset, readPosition, rewindBefore } from './position';
+import { countWaiting, movePosition, readPosition, rewindBefore } from './position';
 import { sendAhead } from './wire';
 
 const MOST_ROWS = 200;
@@ -33,7 +33,6 @@ const acknowledge = async (tx, { batch, reply }) => {
   await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST} AND seq <= ?`, [JSON.stringify(accepted.map(([key]) => key)), lastSeqOf(batch)]);
   for (const { index, error } of reply.rejected) await park(tx, batch[index], error);
   await movePosition(tx, positionAfter(reply));
-  await noteClockOffset(tx, reply.clockOffset);
 };
 
 /** A row that was edited while it was on its way builds on the version that it has just been given. */
