@@ -20,6 +20,7 @@ const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, h
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={data ?? []}
       keyExtractor={keyOf}
       renderItem={renderItem}

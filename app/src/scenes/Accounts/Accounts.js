@@ -35,8 +35,7 @@ const Accounts = () => {
       scroll={false}>
       <List
         data={cases}
-        key={filter}
-        tabIndex={0}
+        startOver={filter}
         header={<Totals totals={totals} />}
         keyOf={({ legalCase }) => legalCase.id}
         renderRow={renderCase}

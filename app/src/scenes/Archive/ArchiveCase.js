@@ -73,7 +73,6 @@ const ArchiveCase = ({ route }) => {
       <Screen title="Archive case" scroll={false} footer={<Button kind="primary" label="Archive" disabled={!items} onPress={finish} />}>
         <List
           data={items}
-          tabIndex={0}
           header={header}
           renderRow={renderItem}
           empty={<Empty icon="archive-outline" title="Nothing is left open" message="Once it is archived, only its notes and ledger can change." />}
