@@ -56,6 +56,9 @@ test('a date changed on two devices is flagged on both days and both sheets, unt
   await expect(text(page, /^Set on this device, \d+ \w+ \d{4}, \d\d:\d\d$/)).toHaveCount(2);
   await expect(text(page, /^Set on (?!this device|another device)/)).toHaveCount(2);
   await auditScreen(page, 'review-conflicts');
+  await press(page, `Keep 12 Mar ${YEAR}, 09:30`);
+  await expect(button(page, `Keep 10 Mar ${YEAR}, 09:30`)).toBeHidden();
+  await press(page, 'Undo');
   await press(page, `Keep 10 Mar ${YEAR}, 09:30`);
   await press(page, 'Keep 7');
   await expect(text(page, 'Nothing to review')).toBeVisible();

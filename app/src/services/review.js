@@ -58,6 +58,17 @@ const answer = (store, work) => store.write(work, { overrideArchive: true });
 
 export const keepValue = (store, shown, field, value) => answer(store, (draft) => draft.settle(shown, field, value));
 
+/** Takes back `keepValue`: the values that it dropped return as rivals, each in an edit of its own. */
+export const reopenConflict = async (store, { id }, field, dropped) => {
+  for (const value of dropped) {
+    await answer(store, async (draft) => {
+      const entry = await draft.existing(id);
+      draft.put(entry, { [field]: value }, () => false);
+      await draft.keepAlive(entry);
+    });
+  }
+};
+
 export const keepContested = (store, shown) => answer(store, (draft) => draft.undelete(shown.id));
 
 export const deleteContested = (store, shown) => answer(store, (draft) => draft.remove(shown.id));

@@ -6,6 +6,7 @@ export const useReviewCount = queryHook(review.countReview);
 export const useReview = queryHook(review.listReview);
 
 export const keepValue = withStore(review.keepValue);
+export const reopenConflict = withStore(review.reopenConflict);
 export const keepContested = withStore(review.keepContested);
 export const deleteContested = withStore(review.deleteContested);
 export const dismissArrival = withStore(review.dismissArrival);

@@ -5,16 +5,25 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { combineRivals, labelOf, valueInWords } from '../../rules/fieldWords';
+import { useToast } from '../../state/feedback';
 import { useFormats, useLocale } from '../../state/locale';
-import { keepValue } from '../../state/review';
+import { keepValue, reopenConflict } from '../../state/review';
 
 const SHORT = 60;
 
 const Conflict = ({ record, field, related, originOf }) => {
   const context = { formats: useFormats(), localeTag: useLocale().tag, related };
+  const toast = useToast();
   const rivals = record.conflicts[field];
   const combined = combineRivals(record.entity, field, rivals);
   const isDate = field === describeEntity(record.entity).dateField;
+
+  const keep = async (kept, words) => {
+    await keepValue(record, field, kept.value);
+    const dropped = rivals.filter((rival) => rival !== kept).map(({ value }) => value);
+    toast(`Kept ${words}`, { label: 'Undo', onPress: () => reopenConflict(record, field, dropped) });
+  };
+
   return (
     <Stack gap={6}>
       <Text variant="label" tone={isDate ? 'danger' : 'warning'}>
@@ -22,6 +31,7 @@ const Conflict = ({ record, field, related, originOf }) => {
       </Text>
       {rivals.map((rival) => {
         const words = valueInWords(record.entity, field, rival.value, context);
+        const brief = truncate(words, { length: SHORT });
         return (
           <Version key={`${rival.by} ${rival.at}`}>
             <Words gap={2}>
@@ -33,7 +43,7 @@ const Conflict = ({ record, field, related, originOf }) => {
                 Set {originOf(rival)}
               </Text>
             </Words>
-            <Button compact label="Keep" name={`Keep ${truncate(words, { length: SHORT })}`} onPress={() => keepValue(record, field, rival.value)} />
+            <Button compact label="Keep" name={`Keep ${brief}`} onPress={() => keep(rival, brief)} />
           </Version>
         );
       })}
