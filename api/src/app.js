@@ -10,6 +10,7 @@ const { healthRoutes } = require('./controllers/health');
 const { syncRoutes } = require('./controllers/sync');
 const { Refusal } = require('./errors');
 const { authenticate } = require('./middleware/authenticate');
+const { limitRequests } = require('./middleware/limitRequests');
 const { refuse } = require('./middleware/reply');
 const { servePlanner } = require('./middleware/servePlanner');
 
@@ -31,6 +32,7 @@ const notFound = () => {
 const createApp = (context) => {
   const { allowedOrigins, log, logRequests, trustProxy } = context;
   const signedIn = authenticate(context);
+  const limited = limitRequests(context);
   // Devices ask every minute, so JSON replies carry only the headers that do something for JSON; the planner's pages get all of helmet's.
   const api = [
     morgan(logLine, { skip: () => !logRequests, stream: { write: (line) => log(line.trimEnd()) } }),
@@ -44,8 +46,8 @@ const createApp = (context) => {
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', trustProxy)
-    .use('/sync', api, signedIn, syncRoutes(context))
-    .use('/backup', api, signedIn, backupRoutes(context))
+    .use('/sync', api, signedIn, limited, syncRoutes(context))
+    .use('/backup', api, signedIn, limited, backupRoutes(context))
     .use('/devices', api, signedIn, deviceRoutes(context))
     .use('/account', api, signedIn, accountRoutes(context))
     .use('/auth', api, authRoutes(context))

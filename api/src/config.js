@@ -25,9 +25,10 @@ const LIMITS = {
   unfinishedBackupMs: DAY,
   devices: 100,
   lastSeenMs: 10 * MINUTE,
-  attemptWindowMs: 15 * MINUTE,
+  rateWindowMs: 15 * MINUTE,
   attemptsPerAddress: 100,
   failuresPerAccount: 10,
+  requestsPerAccount: 50000,
 };
 
 const DEFAULTS = {

@@ -60,6 +60,38 @@ onEachDatabase((emptyPlace) => {
     expect(replies.map(({ status }) => status).sort()).toEqual([...Array(3).fill(403), ...Array(9).fill(429)]);
   });
 
+  test('guesses at a password from many addresses are capped, and the owner keeps the recovery code and signed-in devices', async () => {
+    const server = await serve(place, { limits, trustProxy: 1 });
+    const phone = await signUp(server.url);
+    const { credentials } = phone;
+    const owner = from(server, '198.51.100.7');
+    const guessFrom = (turn) => guess(from(server, `203.0.113.${turn}`), credentials);
+    expect(await inTurn(29, guessFrom)).toEqual(Array(29).fill(403));
+    // The owner's right password neither counts nor clears the strangers' count.
+    expect(await inTurn(2, () => owner.post('/auth/signin', credentials))).toEqual([200, 200]);
+    expect(await inTurn(2, (turn) => guessFrom(100 + turn))).toEqual([403, 429]);
+
+    expect((await owner.post('/auth/recovery/start', credentials)).ok).toBe(true);
+    expect((await phone.post('/auth/recovery/renew', { ...credentials, currentSignInKey: credentials.signInKey })).ok).toBe(true);
+    server.clock.time += 15 * MINUTE;
+    expect((await owner.post('/auth/signin', credentials)).ok).toBe(true);
+  });
+
+  test('an account’s sync and backup requests share one cap on all servers, which holds up nobody else', async () => {
+    const options = { limits: { requestsPerAccount: 200 } };
+    const servers = [await serve(place, options), await serve(place, options)];
+    const [phone, neighbour] = [await signUp(servers[0].url), await signUp(servers[0].url)];
+    const { token } = (await connect(servers[1].url).post('/auth/signin', phone.credentials)).data;
+    const ask = (turn) => (turn % 2 ? phone.get('/sync/pull') : connect(servers[1].url, token).get('/backup'));
+    expect(await inTurn(206, ask)).toEqual([...Array(202).fill(200), ...Array(4).fill(429)]);
+    expect(await ask(1)).toMatchObject({ code: 'rate_limited', data: { retryAfter: 900 } });
+    expect((await neighbour.get('/sync/pull')).ok).toBe(true);
+    expect((await phone.get('/devices')).ok).toBe(true);
+
+    for (const server of servers) server.clock.time += 15 * MINUTE;
+    expect(await inTurn(4, ask)).toEqual([200, 200, 200, 200]);
+  });
+
   test('one network cannot sign up without end, and an IPv6 block counts as one address', async () => {
     const server = await serve(place, { limits: { attemptsPerAddress: 2 }, trustProxy: 1 });
     expect(await inTurn(3, (turn) => from(server, `2001:db8::${turn + 1}`).post('/auth/signup', newCredentials()))).toEqual([200, 200, 429]);

@@ -34,6 +34,7 @@ const authRoutes = (context) => {
   const attempts = limitAttempts(context);
   const body = (fields) => jsonBody(z.object(fields), limits.smallBodyBytes);
   const guarded = (fields) => [body(fields), attempts.byAddress, attempts.byAccount];
+  const passwordGuarded = (fields) => [...guarded(fields), attempts.byAccountAnywhere];
   const hash = (secret) => bcrypt.hash(secret, bcryptCost);
   // Checked in place of a missing account's hash, so that the time taken does not tell who has one.
   const nobodysHash = bcrypt.genSaltSync(bcryptCost).padEnd(60, '.');
@@ -42,7 +43,7 @@ const authRoutes = (context) => {
   const prove = async (req, hashName, givenKey) => {
     const user = await users.findByEmail(db, (req.user ?? req.body).email);
     if (!(await bcrypt.compare(givenKey, user?.[hashName] ?? nobodysHash))) throw new Refusal('wrong_credentials');
-    await attempts.forgive(req);
+    await attempts.forgive(req, { wasPassword: hashName === 'signInHash' });
     return { ...user, provedBy: hashName };
   };
 
@@ -113,12 +114,12 @@ const authRoutes = (context) => {
 
   return Router()
     .post('/signup', body({ email, ...password, ...recovery, deviceLabel }), attempts.byAddress, answer(signUp))
-    .post('/signin', guarded({ email, signInKey: key, deviceLabel }), answer(signIn))
+    .post('/signin', passwordGuarded({ email, signInKey: key, deviceLabel }), answer(signIn))
     .post('/signout', signedIn, answer(signOut))
-    .post('/password', signedIn, guarded({ currentSignInKey: key, ...password }), answer(changePassword))
+    .post('/password', signedIn, passwordGuarded({ currentSignInKey: key, ...password }), answer(changePassword))
     .post('/recovery/start', guarded({ email, recoveryKey: key }), answer(startRecovery))
     .post('/recovery/finish', guarded({ email, recoveryKey: key, ...password, deviceLabel }), answer(finishRecovery))
-    .post('/recovery/renew', signedIn, guarded({ currentSignInKey: key, ...recovery }), answer(renewRecovery));
+    .post('/recovery/renew', signedIn, passwordGuarded({ currentSignInKey: key, ...recovery }), answer(renewRecovery));
 };
 
 module.exports = { authRoutes };

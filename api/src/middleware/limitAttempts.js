@@ -1,10 +1,14 @@
 const { ipKeyGenerator, rateLimit } = require('express-rate-limit');
-const { Refusal } = require('../errors');
 const attempts = require('../models/attempts');
+const { tooMany } = require('./reply');
+
+// How many addresses must each use up their wrong passwords before an account takes no more from anywhere.
+const ADDRESSES_PER_ACCOUNT = 10;
 
 /**
  * Counts live in the database, so that all processes share them. Wrong keys count for an account *from one network address*: a stranger
- * who guesses at an account shuts out only their own address, never the owner's.
+ * who guesses at an account shuts out only their own address. Passwords, unlike recovery codes, can be guessed, so they are also capped
+ * for all addresses together. Strangers who reach that cap leave the owner the recovery code, and every device that is signed in.
  */
 const limitAttempts = ({ db, now, limits }) => {
   const limiter = (limit, keyGenerator) =>
@@ -16,24 +20,31 @@ const limitAttempts = ({ db, now, limits }) => {
       validate: false,
       store: {
         increment: async (key) => {
-          const { hits, resetsAt } = await db.write((tx) => attempts.count(tx, { key, now: now(), resetsAt: now() + limits.attemptWindowMs }));
+          const { hits, resetsAt } = await db.write((tx) => attempts.count(tx, { key, hits: 1, now: now(), resetsAt: now() + limits.rateWindowMs }));
           return { totalHits: hits, resetTime: new Date(resetsAt) };
         },
         decrement: (key) => db.write((tx) => attempts.uncount(tx, key)),
         resetKey: (key) => db.write((tx) => attempts.forget(tx, key)),
       },
-      handler: (req, res, next) => {
-        const retryAfter = Math.ceil((req.rateLimit.resetTime - now()) / 1000);
-        res.set('Retry-After', retryAfter);
-        next(new Refusal('rate_limited', { message: `Too many attempts. Try again in ${Math.ceil(retryAfter / 60)} min.`, data: { retryAfter } }));
-      },
+      handler: (req, res, next) => next(tooMany('attempts', req.rateLimit.resetTime - now())),
     });
 
   const addressKey = (req) => ipKeyGenerator(req.ip);
-  const accountKey = (req) => `${attempts.accountPrefix((req.user ?? req.body).email)} ${addressKey(req)}`;
-  const byAccount = limiter(limits.failuresPerAccount, accountKey);
+  const accountKey = (req, part) => `${attempts.accountPrefix((req.user ?? req.body).email)} ${part}`;
+  const fromHereKey = (req) => accountKey(req, addressKey(req));
+  const fromAnywhereKey = (req) => accountKey(req, req.user ? 'devices' : 'strangers');
 
-  return { byAddress: limiter(limits.attemptsPerAddress, addressKey), byAccount, forgive: (req) => byAccount.resetKey(accountKey(req)) };
+  return {
+    byAddress: limiter(limits.attemptsPerAddress, addressKey),
+    byAccount: limiter(limits.failuresPerAccount, fromHereKey),
+    byAccountAnywhere: limiter(limits.failuresPerAccount * ADDRESSES_PER_ACCOUNT, fromAnywhereKey),
+    /** For a right key. It clears its own address's count, but not the guesses that others have made. */
+    forgive: (req, { wasPassword }) =>
+      db.write(async (tx) => {
+        await attempts.forget(tx, fromHereKey(req));
+        if (wasPassword) await attempts.uncount(tx, fromAnywhereKey(req));
+      }),
+  };
 };
 
 module.exports = { limitAttempts };

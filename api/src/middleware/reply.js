@@ -10,6 +10,11 @@ const UNAVAILABLE = /^(57P0|ECONNRESET|EPIPE|SQLITE_BUSY)/;
 /** Makes a route of a function that returns the reply's `data`. */
 const answer = (handle) => async (req, res) => res.json({ ok: true, data: (await handle(req)) ?? {} });
 
+const tooMany = (what, waitMs) => {
+  const retryAfter = Math.ceil(waitMs / 1000);
+  return new Refusal('rate_limited', { message: `Too many ${what}. Try again in ${Math.ceil(retryAfter / 60)} min.`, data: { retryAfter } });
+};
+
 const refusalFor = (error) => {
   if (error instanceof Refusal) return error;
   if (error.type === 'entity.too.large') return new Refusal('too_large', { message: `The request is over ${inMegabytes(error.limit)}.` });
@@ -28,7 +33,8 @@ const refuse =
     const { status, code, message, data } = refusalFor(error);
     if (status >= 500 && !(error instanceof Refusal)) log(describeFailure(error));
     if (status === 401) res.set('WWW-Authenticate', 'Bearer');
+    if (status === 429) res.set('Retry-After', data.retryAfter);
     res.status(status).json({ ok: false, code, error: message, data });
   };
 
-module.exports = { answer, refuse };
+module.exports = { answer, refuse, tooMany };
