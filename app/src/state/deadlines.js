@@ -20,6 +20,6 @@ export const useTick = () => {
   return async (deadline, done) => {
     await outlastDoubleTap();
     await setDone(deadline, done);
-    offerUndo(done ? 'Deadline done' : 'Deadline open again', [deadline], ['done']);
+    await offerUndo(done ? 'Deadline done' : 'Deadline open again', [deadline], ['done']);
   };
 };

@@ -34,7 +34,7 @@ export const useMoveInStep = () => {
     await outlastDoubleTap();
     await moveInStep(outOfSteps);
     const moved = outOfSteps.map(({ deadline }) => deadline);
-    offerUndo(`${plural(moved.length, 'deadline')} moved`, moved, ['date']);
+    await offerUndo(`${plural(moved.length, 'deadline')} moved`, moved, ['date']);
   };
 };
 
@@ -46,6 +46,6 @@ export const useKeepDate = () => {
   return async (deadline) => {
     await outlastDoubleTap();
     await untie(deadline);
-    offerUndo('Date kept, and no longer tied to the hearing', [deadline], ['tiedHearingId', 'tiedDays']);
+    await offerUndo('Date kept, and no longer tied to the hearing', [deadline], ['tiedHearingId', 'tiedDays']);
   };
 };

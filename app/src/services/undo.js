@@ -1,0 +1,11 @@
+import { getRecord } from './records';
+
+/**
+ * Gives the values in `names` back to the records as they were `before` an action. `after` holds them by id as that action left
+ * them, so a value that another device has given one since is not replaced unseen, but comes up for review.
+ */
+export const putBack = async (draft, { before, after }, names) => {
+  for (const record of before) {
+    if (await getRecord(draft, record.id)) await draft.update(after[record.id], Object.fromEntries(names.map((name) => [name, record[name]])));
+  }
+};
