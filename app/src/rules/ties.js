@@ -25,6 +25,11 @@ export const checkTie = (deadline, hearing) => {
   return proposedDate === deadline.date ? null : { reason: 'moved', proposedDate };
 };
 
+export const faultOf = ({ reason, proposedDate }) => proposedDate ?? reason;
+
+/** Putting off covers only the fault that the user saw. If the hearing changes again, the deadline is back at once. */
+export const isPutOff = ({ deadline, ...fault }, today) => deadline.snoozedUntil > today && deadline.snoozedOver === faultOf(fault);
+
 export const describeTie = (days) =>
   days ? `${plural(Math.abs(days), 'calendar day')} ${days < 0 ? 'before' : 'after'} the hearing` : 'On the day of the hearing';
 

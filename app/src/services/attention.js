@@ -1,8 +1,9 @@
 // What could drop out of sight. Nothing here is stored: each list is read from the indexes for the day given.
 import sum from 'lodash/sum';
+import { checkTie, faultOf } from '../rules/ties';
 import { HAS_NOTHING_AHEAD } from './cases';
 import { getRecord } from './records';
-import { listOutOfStep } from './ties';
+import { getTiedHearing, listOutOfStep } from './ties';
 
 /** Counting stops past this, so that a large backlog costs no more than a small one. */
 export const MOST_COUNTED = 99;
@@ -45,12 +46,14 @@ export const listAttention = async (db, options) =>
 export const countAttention = async (db, today) => {
   const counts = {};
   for (const list in LISTS) counts[list] = (await select(db, '1', { list, today, limit: MOST_COUNTED + 1 })).length;
-  counts.outOfStep = (await listOutOfStep(db, { limit: MOST_COUNTED + 1 })).length;
+  counts.outOfStep = (await listOutOfStep(db, { today, limit: MOST_COUNTED + 1 })).length;
   return { ...counts, total: sum(Object.values(counts)) };
 };
 
-/** Keeps a hearing or case off the lists until `date`, or with null brings it back. */
+/** Keeps a hearing, case or out-of-step deadline off the lists until `date`, or with null brings it back. */
 export const putOffUntil = async (draft, id, date) => {
   const record = await getRecord(draft, id);
-  if (record) await draft.update(record, { snoozedUntil: date });
+  if (!record) return;
+  const fault = date && record.tiedHearingId && checkTie(record, await getTiedHearing(draft, record.tiedHearingId));
+  await draft.update(record, { snoozedUntil: date, snoozedOver: fault && faultOf(fault) });
 };

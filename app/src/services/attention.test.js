@@ -1,7 +1,8 @@
 import { openTestStore } from '../../test/sqlite';
 import { countAttention, listAttention, MOST_COUNTED, putOffUntil } from './attention';
-import { cancelHearing } from './hearings';
+import { cancelHearing, editHearing } from './hearings';
 import { getRecord } from './records';
+import { listOutOfStep } from './ties';
 
 const TODAY = '2027-03-10';
 
@@ -48,6 +49,25 @@ test('a deadline whose hearing is cancelled is counted', async () => {
     await cancelHearing(draft, await getRecord(draft, ids[1]));
   });
   expect(await countAttention(store, TODAY)).toEqual({ ...NOTHING, outOfStep: 1, total: 1 });
+});
+
+test('a deadline that is put off comes back on its day, or as soon as its hearing moves again', async () => {
+  const { store, ids } = await planner([{ date: '2027-04-15' }]);
+  const moveHearing = (date) => store.write(async (draft) => editHearing(draft, await getRecord(draft, ids[1]), { date }));
+  const countOn = async (day) => (await countAttention(store, day)).outOfStep;
+  const tied = { date: '2027-04-01', description: 'File', tiedHearingId: ids[1], tiedDays: -14 };
+  const id = await store.write((draft) => draft.create('deadline', tied, { parentId: ids[0] }));
+  await moveHearing('2027-04-20');
+  await store.write((draft) => putOffUntil(draft, id, '2027-03-17'));
+  expect([await countOn('2027-03-16'), await countOn('2027-03-17')]).toEqual([0, 1]);
+  expect(await listOutOfStep(store, { today: TODAY, putOff: true })).toMatchObject([{ deadline: { id, snoozedUntil: '2027-03-17' } }]);
+
+  await moveHearing('2027-03-26');
+  expect(await countOn(TODAY)).toBe(1);
+  expect(await listOutOfStep(store, { today: TODAY, putOff: true })).toEqual([]);
+  await store.write((draft) => putOffUntil(draft, id, '2027-03-11'));
+  await store.write((draft) => putOffUntil(draft, id, null));
+  expect(await countOn(TODAY)).toBe(1);
 });
 
 test('counting stops at its limit, and walks indexes without sorting', async () => {

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import { isTied } from '../rules/entities/deadline';
-import { checkTie, nextInChain } from '../rules/ties';
+import { checkTie, isPutOff, nextInChain } from '../rules/ties';
 import { getRecord } from './records';
 import { IN_LIST } from './store/sql';
 
@@ -60,12 +60,12 @@ const outOfStepInChain = async (db, hearingId) => {
   return legalCase?.status === 'archived' ? [] : faulty.map((entry) => ({ ...entry, legalCase }));
 };
 
-const outOfStepInPlanner = async (db, limit) => {
+const outOfStepInPlanner = async (db, { today, putOff = false, limit }) => {
   const found = [];
   for (let offset = 0; found.length < limit; offset += limit) {
     const rows = await db.all(SUSPECTS, [limit, offset]);
     const suspects = rows.map((row) => ({ deadline: JSON.parse(row.deadline), legalCase: JSON.parse(row.owner) }));
-    found.push(...withFaults(await withHearings(db, suspects)));
+    found.push(...withFaults(await withHearings(db, suspects)).filter((entry) => isPutOff(entry, today) === putOff));
     if (rows.length < limit) break;
   }
   return found;
@@ -74,9 +74,10 @@ const outOfStepInPlanner = async (db, limit) => {
 /**
  * [{ deadline, legalCase, hearing, reason, proposedDate? }], soonest first: the open deadlines that are out of step with their
  * hearing, in the whole planner or in the chain of `hearingId`. Those of archived cases cannot change, and are left out.
+ * Given `today`, the whole planner's list leaves out those that are put off, or with `putOff` holds only those.
  */
-export const listOutOfStep = async (db, { hearingId, limit = 100 } = {}) =>
-  (await (hearingId ? outOfStepInChain(db, hearingId) : outOfStepInPlanner(db, limit))).slice(0, limit);
+export const listOutOfStep = async (db, { hearingId, limit = 100, ...options } = {}) =>
+  (await (hearingId ? outOfStepInChain(db, hearingId) : outOfStepInPlanner(db, { ...options, limit }))).slice(0, limit);
 
 /** The hearings that a deadline's form offers, nearest to today first, and `current`: the one that `hearingId` leads to. */
 export const listTieChoices = async (db, { caseId, hearingId, today }) => {

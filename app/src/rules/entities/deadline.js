@@ -19,8 +19,12 @@ export default {
     // Due `tiedDays` after that hearing, or before it when negative.
     tiedHearingId: optional(z.uuid()),
     tiedDays: optional(z.int()),
+    // Put off while out of step, and over what: see `isPutOff`.
+    snoozedUntil: optional(date),
+    snoozedOver: optional(z.string()),
   },
-  groups: { dueDate: ['date', 'time'], tie: ['tiedHearingId', 'tiedDays'] },
+  groups: { dueDate: ['date', 'time'], tie: ['tiedHearingId', 'tiedDays'], snooze: ['snoozedUntil', 'snoozedOver'] },
+  quiet: ['snoozedUntil', 'snoozedOver'],
   dateField: 'dueDate',
   title: (record) => record.description,
   status: (record) => (record.done ? 'done' : 'open'),
