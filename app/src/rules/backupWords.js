@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { ENTITIES } from './entities';
+import { DAY_MS } from './milliseconds';
 import { plural } from './text';
 
 dayjs.extend(relativeTime);
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const FAILURES_TO_WARN = 3;
 const OLD_CLOUD_BACKUP_MS = 3 * DAY_MS;
 const OLD_FILE_MS = 7 * DAY_MS;

@@ -1,10 +1,12 @@
 // What the device's calendar and reminder list should hold for an item. Notes, outcomes and minutes are never among it.
 import { momentsOf } from './agendaDays';
+import { USUAL_HEARING_MIN } from './clashes';
 import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
+import { isCalledOff } from './hearings';
 import { headlineOf } from './reminders';
 import { joinParts } from './text';
 
-const MINUTES_IF_UNKNOWN = { hearing: 60, deadline: 0 };
+const MINUTES_IF_UNKNOWN = { hearing: USUAL_HEARING_MIN, deadline: 0 };
 const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;
 
 /** Each entry carries its mark in its notes, by which the planner tells its own entries from the user's. */
@@ -12,11 +14,9 @@ export const notesFor = (mark) => `Make changes in the planner: any made here ar
 export const markIn = (notes) => notes?.match(MARK)?.[1];
 export const recordIdOf = (mark) => mark.split('/')[0];
 
-const isOff = (item) => item.done || item.state === 'postponed' || item.state === 'cancelled';
-
 /** One entry for each date that the item may be on. `startsAt` is an instant, so a change of zone changes a timed entry. */
 export const entriesOf = ({ item, legalCase }) => {
-  if (isOff(item)) return [];
+  if (item.done || isCalledOff(item)) return [];
   const archivedOn = legalCase?.status === 'archived' && wallClockAt(legalCase.archivedAt).date;
   return momentsOf(item)
     .map(({ date, time }, index) => ({

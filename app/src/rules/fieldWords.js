@@ -1,6 +1,7 @@
 // A document's fields and values in the user's words, for choosing between two of them.
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
+import { MINUTES_A_DAY } from './dates';
 import { describeEntity } from './entities';
 import { formatMoney } from './money';
 import { valuesOfField } from './record';
@@ -35,7 +36,7 @@ export const labelOf = (field) => {
 export const titleOf = (record) => describeEntity(record.entity).title(record) || upperFirst(describeEntity(record.entity).label);
 
 const UNITS = [
-  [1440, 'day'],
+  [MINUTES_A_DAY, 'day'],
   [60, 'hour'],
   [1, 'minute'],
 ];

@@ -2,9 +2,9 @@
 import { instantOf, momentKey, wallClockAt } from './dates';
 import meetingEntity from './entities/meeting';
 import { describeHours } from './meetings';
+import { MINUTE_MS } from './milliseconds';
 import { oneLine } from './outgoing';
 
-const MINUTE_MS = 60000;
 const SEQUENCE_EPOCH = Date.UTC(2026, 0, 1);
 
 /** The meeting's instants in the device's zone, and what the clock shows at each. A time that a clock change skips moves forward. */
@@ -34,7 +34,7 @@ export const termsOf = (meeting) => JSON.stringify([momentKey(meeting), meeting.
  * Calendars keep the copy with the highest SEQUENCE. Counting seconds puts a later invitation higher even from a device that has
  * not heard of the last one, and the stored number does so when that device's clock is behind.
  */
-export const nextSequence = (meeting, now) => Math.max((meeting.invitationSequence ?? 0) + 1, Math.floor((now - SEQUENCE_EPOCH) / 1000));
+const nextSequence = (meeting, now) => Math.max((meeting.invitationSequence ?? 0) + 1, Math.floor((now - SEQUENCE_EPOCH) / 1000));
 
 // A calendar file has no escape for these in a name.
 const person = ({ name, email }) => ({ name: oneLine((name ?? '').replace(/["\\]/g, '')) || email, email });

@@ -1,4 +1,4 @@
-import escape from 'lodash/escape';
+import { markup } from './html';
 
 const TITLE = 'Legal Case Planner recovery code';
 
@@ -13,10 +13,10 @@ const linesOf = ({ code, email, server }) => [
 export const recoveryText = (facts) => ({ title: TITLE, text: [TITLE, ...linesOf(facts)].join('\n') });
 
 export const recoveryPage = (facts) => {
-  const [code, ...lines] = linesOf(facts).map(escape);
+  const [code, ...lines] = linesOf(facts);
   return {
     name: TITLE,
-    html: `<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLE}</title><body style="margin: 48px; font: 12pt sans-serif">
-      <h1>${TITLE}</h1><p style="font: bold 16pt monospace">${code}</p>${lines.map((line) => `<p>${line}</p>`).join('')}</body></html>`,
+    html: markup`<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLE}</title><body style="margin: 48px; font: 12pt sans-serif">
+      <h1>${TITLE}</h1><p style="font: bold 16pt monospace">${code}</p>${lines.map((line) => markup`<p>${line}</p>`)}</body></html>`.source,
   };
 };

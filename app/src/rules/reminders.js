@@ -1,4 +1,5 @@
 import truncate from 'lodash/truncate';
+import upperFirst from 'lodash/upperFirst';
 import { momentsOf } from './agendaDays';
 import { addMinutes, instantOf, momentKey } from './dates';
 import { describeEntity } from './entities';
@@ -6,12 +7,11 @@ import { joinParts } from './text';
 
 export const UNTIMED_DEADLINE_AT = '09:00';
 
-const KINDS = { hearing: 'Hearing', meeting: 'Meeting', deadline: 'Deadline' };
-
 /** An item in a few words, for use outside the app: "Deadline: File the reply". */
 export const headlineOf = (item) => {
   const title = truncate(describeEntity(item.entity).title(item).replace(/\s+/g, ' '), { length: 200, omission: '…' });
-  const headline = title === KINDS[item.entity] ? title : `${KINDS[item.entity]}: ${title}`;
+  const kind = upperFirst(describeEntity(item.entity).label);
+  const headline = title === kind ? title : `${kind}: ${title}`;
   return momentsOf(item).length > 1 ? `(Check the date) ${headline}` : headline;
 };
 

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from './milliseconds';
 import { plural } from './text';
 
-const MINUTE_MS = 60000;
 const LONGEST_BACKOFF_MIN = 30;
 
 /** 1, 2, 4 … 30 minutes. */

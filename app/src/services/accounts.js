@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { PREFERENCES_ID } from '../rules/entities/preferences';
 import { IS_MONEY, readSums } from './store/accountTallies';
+import { IN_LIST } from './store/sql';
 
 const STATUSES = { all: ['active', 'archived'], active: ['active'], archived: ['archived'] };
 
@@ -22,10 +23,20 @@ export const getTotals = async (db, filter) => toTotals(await readSums(db, STATU
 const WITH_LEDGER = `SELECT data, sortKey FROM live WHERE entity = 'case' AND status = ?
   AND EXISTS (SELECT 1 FROM tallies WHERE ${IS_MONEY} AND scope = live.id)`;
 
+// With few ledgers that walk would pass nearly every case, so it is quicker to start from the ledgers and sort them.
+const FEW_LEDGERS = 300;
+
+const casesWithLedger = async (db, statuses, limit) => {
+  const sums = await db.all(`SELECT scope FROM tallies WHERE ${IS_MONEY} LIMIT ${FEW_LEDGERS}`);
+  if (sums.length === FEW_LEDGERS)
+    return db.records(`${statuses.map(() => WITH_LEDGER).join(' UNION ALL ')} ORDER BY sortKey LIMIT ?`, [...statuses, limit]);
+  const lists = [sums.map(({ scope }) => scope), statuses].map((list) => JSON.stringify(list));
+  return db.records(`SELECT data FROM live WHERE id ${IN_LIST} AND +status ${IN_LIST} ORDER BY sortKey, key LIMIT ?`, [...lists, limit]);
+};
+
 /** [{ legalCase, totals }] by title, for the cases that have entries. */
 export const listCaseTotals = async (db, { filter, limit }) => {
-  const statuses = STATUSES[filter];
-  const cases = await db.records(`${statuses.map(() => WITH_LEDGER).join(' UNION ALL ')} ORDER BY sortKey LIMIT ?`, [...statuses, limit]);
+  const cases = await casesWithLedger(db, STATUSES[filter], limit);
   const caseIds = cases.map(({ id }) => id);
   const sums = groupBy(await readSums(db, caseIds), 'scope');
   return cases.map((legalCase) => ({ legalCase, totals: toTotals(sums[legalCase.id]) }));

@@ -33,16 +33,30 @@ test('currencies are totalled apart, and the breakdown lists by title the cases 
   ]);
 });
 
-test('the breakdown is read in the order of an index, with no sort', async () => {
+const planWith = async (ledgers) => {
   const store = await openTestStore();
+  await store.write(async (draft) => {
+    for (let count = 0; count < ledgers; count++) await addEntry(draft, await draft.create('case', { title: `Case ${999 - count}` }), 'income', 1);
+  });
   const plans = [];
   const records = async (sql, params) => {
     plans.push(...(await store.all(`EXPLAIN QUERY PLAN ${sql}`, params)).map(({ detail }) => detail));
-    return [];
+    return store.records(sql, params);
   };
-  await listCaseTotals({ ...store, records }, { filter: 'all', limit: 30 });
-  expect(plans.join()).toContain('recordsByStatus');
-  expect(plans.join()).not.toMatch(/SCAN|TEMP B-TREE/);
+  expect(await listCaseTotals({ ...store, records }, { filter: 'all', limit: 1 })).toMatchObject([
+    { legalCase: { title: `Case ${1000 - ledgers}` } },
+  ]);
+  return plans.join();
+};
+
+test('the breakdown of many ledgers is read in the order of an index, with no sort', async () => {
+  const plan = await planWith(400);
+  expect(plan).toContain('recordsByStatus');
+  expect(plan).not.toMatch(/SCAN|TEMP B-TREE/);
+});
+
+test('the breakdown of a few ledgers reads no other case', async () => {
+  expect(await planWith(3)).not.toMatch(/recordsByStatus|SCAN records/);
 });
 
 const money = fc.record({

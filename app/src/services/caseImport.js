@@ -8,6 +8,7 @@ import { rowReader } from '../rules/import/rows';
 import { CaseIndex, identityOf } from '../rules/import/sameCase';
 import { Refusal } from '../rules/refusal';
 import { letOthersRun } from './letOthersRun';
+import { addNote } from './notes';
 import { IN_LIST } from './store/sql';
 
 const ROWS_A_TURN = 500;
@@ -84,7 +85,7 @@ export const importCases = (store, { rows, waitsFor }, onProgress) =>
         }
         const parentId = await draft.create('case', { ...values, archivedAt: values.status === 'archived' ? store.now() : null });
         for (const hearing of ofCase) await draft.create('hearing', hearing, { parentId });
-        if (note) await draft.create('note', { parentType: 'case', text: note }, { parentId });
+        await addNote(draft, { entity: 'case', id: parentId }, note);
       }
       return { cases: cases.length, hearings };
     },

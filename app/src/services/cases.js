@@ -1,4 +1,5 @@
 import { squash } from '../rules/text';
+import { addNote } from './notes';
 import { lookUp } from './records';
 
 // Walks the agenda forward and stops at the limit, so its cost does not grow with the planner. CROSS JOIN fixes that order.
@@ -55,6 +56,6 @@ export const saveCase = async (draft, shown, { note, status, ...values }) => {
     return shown.id;
   }
   const id = await draft.create('case', values);
-  if (note) await draft.create('note', { parentType: 'case', text: note }, { parentId: id });
+  await addNote(draft, { entity: 'case', id }, note);
   return id;
 };

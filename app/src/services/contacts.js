@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { Refusal } from '../rules/refusal';
 import { fold } from '../rules/text';
-import { getRecords, lookUp, matchWordStarts } from './records';
+import { getRecords, lookUp, matchWordStarts, saveRecord } from './records';
 import { findMatching } from './search';
 import { IN_LIST } from './store/sql';
 
@@ -27,9 +27,7 @@ const refuseArchivedLinks = async (draft, caseIds) => {
 /** Updates `shown`, or adds a contact when there is none. Returns the id. */
 export const saveContact = async (draft, shown, values) => {
   if (values.caseIds) await refuseArchivedLinks(draft, xor(shown?.caseIds, values.caseIds));
-  if (!shown) return draft.create('contact', values);
-  await draft.update(shown, values);
-  return shown.id;
+  return saveRecord(draft, { entity: 'contact', shown }, values);
 };
 
 export const linkContact = (draft, contact, caseId) => saveContact(draft, contact, { caseIds: [...contact.caseIds, caseId] });

@@ -1,5 +1,6 @@
 import { saveWithNotes } from './notes';
 import { listOpenFirst } from './openFirst';
+import { listWithCases } from './records';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
@@ -14,13 +15,7 @@ export const listCaseDeadlines = (db, page) => listOpenFirst(db, page, { status:
 const OVERDUE = `item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ?`;
 
 /** [{ item, legalCase }], the most recently missed first. */
-export const listOverdue = async (db, { today, limit }) =>
-  (
-    await db.all(
-      `SELECT item.data AS item, owner.data AS owner FROM live item LEFT JOIN live owner ON owner.id = item.parentId
-       WHERE ${OVERDUE} ORDER BY item.sortKey DESC, item.key DESC LIMIT ?`,
-      [today, limit]
-    )
-  ).map((row) => ({ item: JSON.parse(row.item), legalCase: JSON.parse(row.owner) }));
+export const listOverdue = (db, { today, limit }) =>
+  listWithCases(db, `WHERE ${OVERDUE} ORDER BY item.sortKey DESC, item.key DESC LIMIT ?`, [today, limit]);
 
 export const countOverdue = async (db, today) => (await db.get(`SELECT count(*) AS count FROM live item WHERE ${OVERDUE}`, [today])).count;

@@ -34,9 +34,6 @@ export const withPickedFile = async ({ maxBytes }, work) => {
   }
 };
 
-/** `{ name, size, bytes }`, or null on cancel. */
-export const pickFile = (limits) => withPickedFile(limits, async ({ name, size, read }) => ({ name, size, bytes: await read(0, size) }));
-
 /** Lets the user keep a file: `bytes`, or all that `fill(append)` appends. False on cancel. */
 export const saveFile = async ({ name, type, bytes, fill = (append) => append(bytes) }) => {
   const path = `${Dirs.CacheDir}/${name}`;

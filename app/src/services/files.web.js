@@ -21,8 +21,6 @@ export const withPickedFile = async ({ maxBytes }, work) => {
   return work({ name: file.name, size: file.size, read });
 };
 
-export const pickFile = (limits) => withPickedFile(limits, async ({ name, size, read }) => ({ name, size, bytes: await read(0, size) }));
-
 export const saveFile = async ({ name, type, bytes, fill = (append) => append(bytes) }) => {
   const pieces = [];
   // The browser may keep a blob on disk, so a large file does not fill memory.

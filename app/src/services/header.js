@@ -15,7 +15,7 @@ export const saveHeader = async (draft, shown, values) => {
 };
 
 /** Copies the record to AsyncStorage. The transaction keeps copies in order, and an unfinished restore out of them. */
-export const mirrorHeader = (store) =>
+const mirrorHeader = (store) =>
   store.transaction(async (tx) => {
     const record = await getRecord(tx, HEADER_ID);
     const values = record && pick(record, Object.keys(header.fields));

@@ -1,11 +1,11 @@
 import { LOGO_SIZE } from '../rules/entities/header';
 import { Refusal } from '../rules/refusal';
-import { pickFile } from './files';
+import { withPickedFile } from './files';
 
 const MOST_BYTES = 50e6;
 
 export const pickLogo = async () => {
-  const file = await pickFile({ maxBytes: MOST_BYTES });
+  const file = await withPickedFile({ maxBytes: MOST_BYTES }, async ({ name, size, read }) => ({ name, bytes: await read(0, size) }));
   if (!file) return null;
   const picture = await createImageBitmap(new Blob([file.bytes])).catch(() => {
     throw new Refusal(`“${file.name}” could not be read as a picture. Choose a PNG or JPEG.`);

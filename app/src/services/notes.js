@@ -1,4 +1,4 @@
-import { countChildren } from './records';
+import { countChildren, saveRecord } from './records';
 
 const PREVIEW_LENGTH = 600;
 
@@ -9,8 +9,7 @@ export const addNote = async (draft, parent, text, flags) => {
 
 /** Adds the item or updates `shown`, with its form's "Notes". Returns its id. */
 export const saveWithNotes = async (draft, { entity, shown, caseId, rewrite }, { notes, ...values }) => {
-  if (shown) await draft.update(shown, values, { rewrite });
-  const id = shown?.id ?? (await draft.create(entity, values, { parentId: caseId }));
+  const id = await saveRecord(draft, { entity, shown, parentId: caseId, rewrite }, values);
   await addNote(draft, { entity, id }, notes);
   return id;
 };

@@ -2,21 +2,19 @@
 import omit from 'lodash/omit';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { HOUR_MS } from '../rules/milliseconds';
 import { plainFileName } from '../rules/outgoing';
+import { oneAtATime } from './oneAtATime';
 import { readSetting, writeSetting } from './settings';
 
-const ANDROID_READS_WITHIN_MS = 3600000;
+const ANDROID_READS_WITHIN_MS = HOUR_MS;
 
 // { [path]: when it may go }. It is stored, so that a file is still removed when the app was closed meanwhile.
 const SETTING = 'outgoingFiles';
 
-let turn = Promise.resolve();
+const inTurn = oneAtATime();
 
-const changeList = (change) => {
-  const changing = turn.then(async () => writeSetting(SETTING, await change((await readSetting(SETTING)) ?? {})));
-  turn = changing.catch(() => {});
-  return changing;
-};
+const changeList = (change) => inTurn(async () => writeSetting(SETTING, await change((await readSetting(SETTING)) ?? {})));
 
 const removeWhere = (isSpent) =>
   changeList(async (list) => {

@@ -3,12 +3,13 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import { PAPER_MARGIN, paperIn, PAPERS } from '../rules/paper';
 import { Refusal } from '../rules/refusal';
 import { readLocale } from './locale';
+import { oneAtATime } from './oneAtATime';
 
 // iOS never answers when the page fails to load. Android gives up by itself after 30 seconds.
 const PATIENCE_MS = 35000;
 
 // The library makes one PDF at a time: a second makes Android reject, and iOS abandon the first.
-let turn = Promise.resolve();
+const inTurn = oneAtATime();
 
 const convert = async (html, paper) => {
   // Only iOS reads `padding` and `bgColor`. Android takes its margins from the page's CSS.
@@ -26,7 +27,6 @@ const inTime = (converting) =>
 
 /** The page as a file, ready for `withOutgoingFiles`. */
 export const makePdf = async ({ html, name, paper = paperIn(readLocale().region) }) => {
-  const making = turn.then(() => inTime(convert(html, paper)));
-  turn = making.catch(() => {});
-  return { name: `${name}.pdf`, type: 'application/pdf', base64: await making };
+  const base64 = await inTurn(() => inTime(convert(html, paper)));
+  return { name: `${name}.pdf`, type: 'application/pdf', base64 };
 };

@@ -1,4 +1,4 @@
-// Reads that every feature needs. `db` is the store, a transaction or a draft.
+// What every feature needs of records. `db` is the store, a transaction or a draft.
 import keyBy from 'lodash/keyBy';
 import { fold, wordsOf } from '../rules/text';
 import { IN_LIST } from './store/sql';
@@ -8,6 +8,12 @@ export const getRecord = async (db, id) => (await db.records('SELECT data FROM l
 
 /** Live records by their ids. */
 export const getRecords = async (db, ids) => keyBy(await db.records(`SELECT data FROM live WHERE id ${IN_LIST}`, [JSON.stringify(ids)]), 'id');
+
+/** [{ item, legalCase }] from a clause on the live `item`. `legalCase` is null when the case is deleted or has not arrived. */
+export const listWithCases = async (db, clause, params) =>
+  (
+    await db.all(`SELECT item.data AS item, owner.data AS owner FROM live item LEFT JOIN live owner ON owner.id = item.parentId ${clause}`, params)
+  ).map((row) => ({ item: JSON.parse(row.item), legalCase: JSON.parse(row.owner) }));
 
 export const listChildren = (db, { parentId, entity, limit = -1, newestFirst = false }) => {
   const order = newestFirst ? 'DESC' : 'ASC';
@@ -57,3 +63,10 @@ export const listPhrases = async (db, field) =>
     text: name,
     folded: fold(name),
   }));
+
+/** Updates `shown`, or adds a record when there is none. Returns the id. `rewrite` is that of the draft's `update`. */
+export const saveRecord = async (draft, { entity, shown, parentId, rewrite }, values) => {
+  if (!shown) return draft.create(entity, values, { parentId });
+  await draft.update(shown, values, { rewrite });
+  return shown.id;
+};

@@ -1,5 +1,7 @@
 // What sync could not settle by itself, and the user's answers to it.
+import { parentIdOf } from '../rules/entities';
 import { deviceRecordId } from '../rules/entities/device';
+import { unarchiveCase } from './archive';
 import { getRecords } from './records';
 import { OPEN_ARRIVALS } from './sync/arrivals';
 import { readOwnIds } from './sync/copies';
@@ -29,8 +31,6 @@ const listMatters = async (db, limit) => {
     ...(await rows(`SELECT 'unreadable' AS kind, id, data, keptAside.entity, reason FROM keptAside LEFT JOIN records USING (id)`)),
   ].slice(0, limit);
 };
-
-const parentIdOf = (record) => record?.caseId ?? record?.parentId;
 
 /** The ids that a record's conflicts are about: members of its sets, and hearings that it is tied to. */
 const idsNamedBy = ({ conflicts = {} }) => [
@@ -83,4 +83,4 @@ export const dismissArrival = (store, id) => amend(store, 'DELETE FROM arrivals 
 
 export const retryParked = (store, id) => amend(store, 'UPDATE changeLog SET parked = NULL WHERE key = (SELECT key FROM records WHERE id = ?)', id);
 
-export const unarchiveFor = (store, legalCase) => store.write((draft) => draft.update(legalCase, { status: 'active', archivedAt: null }));
+export const unarchiveFor = (store, legalCase) => store.write((draft) => unarchiveCase(draft, legalCase));

@@ -1,6 +1,6 @@
+import { parentIdOf } from '../rules/entities';
 import { getRecords } from './records';
-
-const KEPT_MS = 90 * 24 * 60 * 60 * 1000;
+import { TOMBSTONE_MS } from './sync/purge';
 
 /**
  * [{ record, parent }] for what was deleted in the last 90 days, latest first. What lies under a deleted record, or follows a
@@ -12,9 +12,8 @@ export const listDeleted = async (store, limit) => {
      WHERE deletedAt > ? AND entity NOT IN ('header', 'preferences', 'device') AND data ->> 'undone' IS NOT 1
        AND NOT EXISTS (SELECT 1 FROM records WHERE id IN (gone.parentId, gone.data ->> 'previousId') AND deletedAt IS NOT NULL)
      ORDER BY deletedAt DESC LIMIT ?`,
-    [store.now() - KEPT_MS, limit]
+    [store.now() - TOMBSTONE_MS, limit]
   );
-  const parentIdOf = (record) => record.caseId ?? record.parentId;
   const parents = await getRecords(store, records.map(parentIdOf));
   return records.map((record) => ({ record, parent: parents[parentIdOf(record)] }));
 };

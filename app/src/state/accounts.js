@@ -2,25 +2,22 @@ import { PREFERENCES_ID } from '../rules/entities/preferences';
 import { formatMoney } from '../rules/money';
 import * as accounts from '../services/accounts';
 import { useLocale } from './locale';
-import { useLimit, useRecord } from './records';
+import { pagedHook, useRecord } from './records';
 import { action, queryHook } from './store';
 
-const PAGE = 30;
 // For a device whose language names no country.
 const LAST_RESORT = 'USD';
 
-const useAccountsPage = queryHook(async (store, { filter, limit }) => {
+const readPage = async (store, { filter, limit }) => {
   const totals = await accounts.getTotals(store, filter);
   const cases = totals.length ? await accounts.listCaseTotals(store, { filter, limit }) : [];
   return { totals, cases, more: cases.length === limit };
-});
+};
+
+const usePages = pagedHook(readPage, 30, 90);
 
 /** { totals, cases, showMore } for 'all', 'active' or 'archived' cases. */
-export const useAccounts = (filter) => {
-  const [limit, showMore] = useLimit(PAGE, PAGE * 3, filter);
-  const page = useAccountsPage({ filter, limit });
-  return { ...page, showMore: page?.more ? showMore : undefined };
-};
+export const useAccounts = (filter) => usePages(filter, { filter });
 
 export const useCaseTotals = queryHook(accounts.getCaseTotals);
 

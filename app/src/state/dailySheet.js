@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { writeMessage } from '../rules/sheet/message';
 import { describeSheet } from '../rules/sheet/model';
-import { sheetOptions } from '../rules/sheet/options';
+import { SHEET_OPTIONS_SETTING, sheetOptions } from '../rules/sheet/options';
 import { writePage } from '../rules/sheet/page';
 import { ACCOUNT_SETTING } from '../services/account/session';
 import { leavesOutOverdue, readSheetDay } from '../services/dailySheet';
@@ -15,8 +15,6 @@ import { useSetting } from './settings';
 import { queryHook, withStore } from './store';
 import { useToday } from './today';
 
-const OPTIONS = 'sheetOptions';
-
 const readDay = async (store, date) => ({ signedIn: Boolean(await readSetting(ACCOUNT_SETTING)), ...(await readSheetDay(store, date)) });
 
 const useDay = queryHook(readDay);
@@ -26,7 +24,7 @@ export const useOverdueLeftOut = (date) => useLeavesOutOverdue({ date, today: us
 
 /** [options, change(some)]. The options are undefined while loading. */
 export const useSheetOptions = () => {
-  const [chosen, save] = useSetting(OPTIONS);
+  const [chosen, save] = useSetting(SHEET_OPTIONS_SETTING);
   const { region } = useLocale();
   const options = useMemo(() => (chosen === undefined ? undefined : sheetOptions(chosen, region)), [chosen, region]);
   return [options, (some) => save({ ...chosen, ...some })];
@@ -48,7 +46,7 @@ export const useSheetOutputs = (date) => {
 
   const output = (send) =>
     withStore(async (store) => {
-      const options = sheetOptions(await readSetting(OPTIONS), region);
+      const options = sheetOptions(await readSetting(SHEET_OPTIONS_SETTING), region);
       const sheet = describeSheet(await readDay(store, date), options, formats);
       await send(writePage(sheet), sheet, options);
     });

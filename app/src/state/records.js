@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { countChildren, getRecord, getRecords, listChildren, listPhrases } from '../services/records';
+import { countChildren, getRecord, listChildren, listPhrases, saveRecord as save } from '../services/records';
 import { action, queryHook } from './store';
 
 /** Undefined while loading, null when the record is gone. */
@@ -8,8 +8,6 @@ export const useRecord = queryHook(getRecord);
 /** The record as it was when the screen opened: what a form shows, and so all that its save may replace. */
 export const useShownRecord = queryHook(getRecord, { once: true });
 
-export const useRecords = queryHook(getRecords);
-
 export const useChildren = queryHook(async (store, options) => {
   const [items, count] = await Promise.all([listChildren(store, options), countChildren(store, options)]);
   return { items, count };
@@ -17,12 +15,7 @@ export const useChildren = queryHook(async (store, options) => {
 
 export const usePhrases = queryHook(listPhrases, { once: true });
 
-/** Updates `shown`, or adds a record when there is none. Returns the id. */
-export const saveRecord = action(async (draft, { entity, shown, parentId }, values) => {
-  if (!shown) return draft.create(entity, values, { parentId });
-  await draft.update(shown, values);
-  return shown.id;
-});
+export const saveRecord = action(save);
 
 export const deleteRecord = action((draft, id) => draft.remove(id));
 
@@ -33,4 +26,14 @@ export const useLimit = (first, step = first, listKey = '') => {
   const [grown, setGrown] = useState({ listKey, limit: first });
   const limit = grown.listKey === listKey ? grown.limit : first;
   return [limit, () => setGrown({ listKey, limit: limit + step })];
+};
+
+/** `query(store, { ...options, limit })`, whose answer tells whether there may be `more`, as a hook that adds `showMore` when there is. */
+export const pagedHook = (query, first, step) => {
+  const usePage = queryHook(query);
+  return function usePages(listKey, options) {
+    const [limit, showMore] = useLimit(first, step, listKey);
+    const page = usePage({ ...options, limit });
+    return { ...page, showMore: page?.more ? showMore : undefined };
+  };
 };

@@ -1,4 +1,4 @@
-// How screens reach the store: each feature's state file wraps its services in these three.
+// How screens reach the store: each feature's state file wraps its services in these.
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { deviceStore } from '../services/store/deviceStore';
@@ -12,6 +12,14 @@ export const withStore =
 
 /** `edit(draft, ...args)` as a function that runs it as one user action. */
 export const action = (edit, options) => withStore((store, ...args) => store.write((draft) => edit(draft, ...args), options));
+
+/** For an effect: runs `start(store)`, which gives the function that stops it, and gives the effect's clean-up. */
+export const startWithStore = (start) => {
+  const starting = deviceStore().then(start);
+  return () => {
+    starting.then((stop) => stop());
+  };
+};
 
 /** Runs `read` now and after each change of the store, one run at a time. A screen that is out of sight catches up when it returns. */
 const watch = (store, navigation, read) => {

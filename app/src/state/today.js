@@ -1,9 +1,8 @@
 import { atomWithLazy } from 'jotai/utils';
 import { wallClockAt } from '../rules/dates';
+import { MINUTE_MS } from '../rules/milliseconds';
 import { onForeground } from '../services/foreground';
 import { useAtomNow } from './useAtomNow';
-
-const MINUTE_MS = 60000;
 
 const todayAtom = atomWithLazy(() => wallClockAt().date);
 

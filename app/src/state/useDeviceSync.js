@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { onReminderTap } from '../services/device/controls';
 import { followChange, refreshDevice } from '../services/device/refresh';
 import { onForeground } from '../services/foreground';
-import { deviceStore } from '../services/store/deviceStore';
+import { startWithStore } from './store';
 
 const DETAILS = { meeting: 'MeetingDetail', deadline: 'DeadlineDetail' };
 
@@ -12,16 +12,15 @@ export const useDeviceSync = () => {
   const navigation = useNavigation();
 
   useEffect(() => {
-    const started = deviceStore().then((store) => {
+    const follow = (store) => {
       refreshDevice(store);
-      return [
+      const stops = [
         store.subscribe((change) => followChange(store, change)),
         onForeground(() => refreshDevice(store)),
         onReminderTap(({ entity, id }) => navigation.navigate('AgendaTab', { screen: DETAILS[entity], params: { id }, initial: false })),
       ];
-    });
-    return () => {
-      started.then((stops) => stops.forEach((stop) => stop()));
+      return () => stops.forEach((stop) => stop());
     };
+    return startWithStore(follow);
   }, [navigation]);
 };

@@ -1,11 +1,5 @@
 import { useEffect } from 'react';
 import { startSchedule } from '../services/sync/schedule';
-import { withStore } from './store';
+import { startWithStore } from './store';
 
-export const useSyncSchedule = () =>
-  useEffect(() => {
-    const starting = withStore(startSchedule)();
-    return () => {
-      starting.then((stop) => stop());
-    };
-  }, []);
+export const useSyncSchedule = () => useEffect(() => startWithStore(startSchedule), []);

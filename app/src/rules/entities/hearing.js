@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { momentKey } from '../dates';
+import { isUndated } from '../hearings';
 import { date, duration, flag, LIMITS, optional, text, time } from './fields';
 import { phrasesOf } from './phrases';
 
@@ -27,7 +28,7 @@ export default {
   dateField: 'startsAt',
   quiet: ['snoozedUntil', 'undone', 'wasUndated'],
   title: (record) => record.purpose ?? 'Hearing',
-  status: (record) => (record.state === 'postponed' && !record.postponedToId ? 'undated' : record.state),
+  status: (record) => (isUndated(record) ? 'undated' : record.state),
   sortKey: momentKey,
   lookups: (record) => [['previous', record.previousId]],
   tallies: (record) => phrasesOf(record, 'purpose', 'room'),

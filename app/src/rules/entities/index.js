@@ -57,3 +57,5 @@ export const ENTITIES = new Map(Object.entries(descriptions).map(([name, descrip
 const UNKNOWN = complete({});
 
 export const describeEntity = (entity) => ENTITIES.get(entity) ?? UNKNOWN;
+
+export const parentIdOf = (record) => record[describeEntity(record.entity).parentKey];

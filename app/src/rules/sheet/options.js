@@ -4,6 +4,8 @@ import { LIMITS, text } from '../entities/fields';
 import { addressFault } from '../outgoing';
 import { paperIn } from '../paper';
 
+export const SHEET_OPTIONS_SETTING = 'sheetOptions';
+
 /** What the user has chosen on this device, over what suits its region. */
 export const sheetOptions = (chosen, region) => ({ groupBy: 'time', paper: paperIn(region), withNotes: true, recipients: [], ...chosen });
 

@@ -1,4 +1,5 @@
 import { ENTITIES } from '../../rules/entities';
+import { SHEET_OPTIONS_SETTING } from '../../rules/sheet/options';
 import { forgetBackups } from '../backup/status';
 import { letOthersRun } from '../letOthersRun';
 import { writeSetting } from '../settings';
@@ -23,6 +24,6 @@ export const removeData = async (store, session) => {
     await resetSync(tx, session);
   });
   // It remembers whom the daily sheet was sent to.
-  await writeSetting('sheetOptions', null);
+  await writeSetting(SHEET_OPTIONS_SETTING, null);
   await store.compact();
 };

@@ -1,9 +1,8 @@
+import { DAY_MS } from '../../rules/milliseconds';
 import { holdsRecords } from '../../rules/snapshot';
 import { countRecords } from '../records';
 import { backUpNow } from './cloudBackups';
 import { noteCloudStatus } from './status';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
  * For the end of a sync whose pull is complete, and never before: a device that lacks records must not push good backups out.

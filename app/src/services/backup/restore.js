@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
+import { DAY_MS } from '../../rules/milliseconds';
 import { Refusal } from '../../rules/refusal';
 import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, UNDO_DAYS, vouchFor } from '../../rules/restore';
 import { randomBytes } from '../cloud/sealing';
@@ -13,7 +14,7 @@ import { addPart, dropSpareCopies, LAST_RESTORE } from './copies';
 import { pagesIn } from './pages';
 import { writeSnapshot } from './snapshot';
 
-const UNDO_MS = UNDO_DAYS * 24 * 60 * 60 * 1000;
+const UNDO_MS = UNDO_DAYS * DAY_MS;
 
 const UNTOUCHED_ABOVE = `
   WHERE id IN (SELECT parentId FROM live WHERE key ${IN_LIST} UNION SELECT data ->> 'previousId' FROM live WHERE key ${IN_LIST} AND entity = 'hearing')

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import Calendars from 'react-native-calendar-events';
 import { addDays, instantOf } from '../../rules/dates';
 import { markIn, notesFor, spansCovering } from '../../rules/deviceEntries';
+import { MINUTE_MS } from '../../rules/milliseconds';
 
 const ACCOUNT = 'Legal Case Planner';
 
@@ -12,7 +13,7 @@ const iso = (instant) => new Date(instant).toISOString();
 const utcMidnight = (date) => `${date}T00:00:00.000Z`;
 
 const timesOf = ({ date, startsAt, minutes }) => {
-  if (startsAt) return { allDay: false, startDate: iso(startsAt), endDate: iso(startsAt + minutes * 60000) };
+  if (startsAt) return { allDay: false, startDate: iso(startsAt), endDate: iso(startsAt + minutes * MINUTE_MS) };
   // Android keeps a whole day as UTC midnight to midnight; iOS takes the day that the local times fall in.
   if (Platform.OS === 'android') return { allDay: true, startDate: utcMidnight(date), endDate: utcMidnight(addDays(date, 1)), timeZone: 'UTC' };
   return { allDay: true, startDate: iso(instantOf({ date, time: '00:00' })), endDate: iso(instantOf({ date, time: '23:59' })) };
