@@ -4,6 +4,11 @@ const TESTS = ['**/*.test.js', 'app/test/**', 'app/__mocks__/**'];
 const notOnHermes = (object, property) => ({ object, property, message: 'Hermes, the engine on phones, lacks this.' });
 const banImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
+// React Native's URL has the name, but reads addresses loosely and lacks most setters.
+const BROWSER_ONLY = ['document', 'window', 'navigator', 'localStorage', 'URL', 'MessageChannel', 'ReadableStream'];
+const WEB_ONLY_CSS =
+  /\d(r?em|v[hw]|ch)\b|calc\(|var\(|&:|@media|\b(grid|inline|block|fixed|sticky|transition|white-space|text-overflow|word-break)\b/;
+
 const DEVICE_LIBRARIES = [
   'axios',
   '@notifee/*',
@@ -56,12 +61,29 @@ module.exports = {
       files: ['app/src/**'],
       excludedFiles: [...TESTS, '**/*.web.js'],
       rules: {
-        'no-restricted-globals': ['error', 'structuredClone', 'TextDecoder', 'Buffer', 'document', 'window', 'localStorage'],
+        'no-restricted-globals': [
+          'error',
+          'structuredClone',
+          'TextDecoder',
+          'Buffer',
+          ...BROWSER_ONLY,
+          { name: 'setImmediate', message: 'On a phone this is a microtask. Use letOthersRun.' },
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: `TaggedTemplateExpression:not([tag.name='markup']) > TemplateLiteral > TemplateElement[value.raw=${WEB_ONLY_CSS}]`,
+            message: 'Only a browser understands this style.',
+          },
+        ],
         'no-restricted-properties': [
           'error',
           notOnHermes(undefined, 'toSorted'),
           notOnHermes('Object', 'groupBy'),
           notOnHermes('Map', 'groupBy'),
+          notOnHermes('Array', 'fromAsync'),
+          ...['timeout', 'any', 'abort'].map((name) => notOnHermes('AbortSignal', name)),
+          ...['throwIfAborted', 'subtle', 'formatRange'].map((name) => notOnHermes(undefined, name)),
           ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map((name) => notOnHermes('Intl', name)),
           { property: 'formatToParts', message: 'Hermes on iOS lacks this for numbers.' },
         ],

@@ -11,6 +11,7 @@ const SHIPPED_AS_SOURCE = [
 
 const app = {
   rootDir: 'app',
+  setupFiles: ['<rootDir>/test/setupNode.js'],
   transform: { '\\.m?js$|\\.tsx?$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`],
 };

@@ -11,6 +11,7 @@ const LEFT_TO_NODE = ['axios', 'better-sqlite3', 'fast-check', 'libsodium-wrappe
 const bundleForNode = (entry) => {
   const file = path.join(ROOT, 'build/node', `${path.relative(ROOT, entry).replace(/\W/g, '-')}.cjs`);
   const options = ['--platform', 'node', '--format', 'cjs', '--external', LEFT_TO_NODE.join(), '--file', file];
+  options.push('--transform.define', 'requestIdleCallback:setImmediate');
   execFileSync(path.join(ROOT, 'node_modules/.bin/rolldown'), [entry, ...options], { cwd: ROOT, stdio: 'pipe' });
   return file;
 };

@@ -125,8 +125,10 @@ describe('Android', () => {
   });
 });
 
-describe.each(['calendar-events', 'contacts', 'html-to-pdf', 'mail', 'print'].map((name) => `react-native-${name}`))('the patch of %s', (library) => {
-  const patch = () => read(`../patches/${library}+${manifest.dependencies[library]}.patch`);
+const PATCHED = ['@shopify/flash-list', ...['calendar-events', 'contacts', 'html-to-pdf', 'mail', 'print'].map((name) => `react-native-${name}`)];
+
+describe.each(PATCHED)('the patch of %s', (library) => {
+  const patch = () => read(`../patches/${library.replace('/', '+')}+${manifest.dependencies[library]}.patch`);
 
   test('gives its reason', () => expect(patch()).toMatch(/^# \w+/));
 

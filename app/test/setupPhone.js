@@ -8,11 +8,18 @@ configure({ asyncUtilTimeout: 15000 });
 
 // Node has these, and Hermes does not.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale']) delete Intl[name];
+for (const name of ['TextDecoder', 'structuredClone']) delete global[name];
+delete Array.prototype.toSorted;
+delete Intl.NumberFormat.prototype.formatToParts;
 
 // The app reads its store outside React's act(), as it does on a phone, and tests wait for what that puts on screen.
 const logError = console.error;
 console.error = (message, ...details) => /not wrapped in act|not configured to support act/.test(message) || logError(message, ...details);
 
-// The stack navigator's own use of a deprecated module.
 const logWarning = console.warn;
-console.warn = (message, ...details) => /^InteractionManager/.test(message) || logWarning(message, ...details);
+console.warn = (message, ...details) => {
+  // A declaration that a browser understands and a phone would drop.
+  if (/^\[styled-components/.test(message)) throw new Error(message);
+  // The stack navigator's own use of a deprecated module.
+  if (!/^InteractionManager/.test(message)) logWarning(message, ...details);
+};

@@ -1,0 +1,2 @@
+// A phone has this, and Node does not.
+global.requestIdleCallback = (callback) => setImmediate(callback);
