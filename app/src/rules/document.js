@@ -51,6 +51,9 @@ export const mergeDocuments = (remote, local) => {
   };
 };
 
+/** On a tie, the edit that reached the server later, which is later in the list, comes first. */
+export const editsNewestFirst = (document) => [...document.edits].reverse().sort((one, other) => other.at - one.at);
+
 /** The edits whose deletion of this document still stands. */
 export const deletionsOf = (document) => document.edits.filter((edit) => edit.values.deleted === true);
 

@@ -1,7 +1,7 @@
 // A record is what screens read: a document's winning values, flat, with empty ones absent.
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import { deletionsOf, isTombstone } from './document';
+import { deletionsOf, editsNewestFirst, isTombstone } from './document';
 import { describeEntity } from './entities';
 
 /** The document fields that hold a record's values: a group is one field, and so is each member of a set. */
@@ -45,12 +45,12 @@ const distinctValues = (entity, field, newestFirst) =>
     .filter((candidate, index, all) => all.findIndex(({ value }) => agree(entity, field, value, candidate.value)) === index);
 
 /**
- * The newer value of a field wins; on a tie, the one that reached the server later, which is later in the list. Rival values
- * are in `conflicts[field]`, winner first. A record that was both deleted and edited is live, and `contested`.
+ * The newer value of a field wins. Rival values are in `conflicts[field]`, winner first. A record that was both deleted and
+ * edited is live, and `contested`.
  */
 export const toRecord = ({ id, entity, document }) => {
   const description = describeEntity(entity);
-  const newestFirst = [...document.edits].reverse().sort((one, other) => other.at - one.at);
+  const newestFirst = editsNewestFirst(document);
   const record = { id, entity, createdAt: document.createdAt, updatedAt: newestFirst[0]?.at, seen: document.seen };
   if (document.parent) record[description.parentKey] = document.parent;
   for (const name of description.sets) record[name] = [];
@@ -76,3 +76,5 @@ export const toRecord = ({ id, entity, document }) => {
   }
   return record;
 };
+
+export const isLive = (record) => Boolean(record) && !record.deletedAt;

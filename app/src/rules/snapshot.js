@@ -2,6 +2,7 @@
 //   { id, entity, parent, createdAt, values: { [field]: value }, rivals: { [field]: [value] } }
 // `rivals` are the losing sides of unsettled conflicts, newest first; a contested deletion is the rival `true` of `deleted`.
 import isEqual from 'lodash/isEqual';
+import { editsNewestFirst } from './document';
 import { describeEntity } from './entities';
 
 /** The names of devices describe the account, not the planner, so a restore leaves them alone. */
@@ -19,7 +20,7 @@ const isBlank = (description, field, value) => (!value || Array.isArray(value)) 
 export const toSnapshotRecord = ({ id, entity, document }) => {
   const description = describeEntity(entity);
   const held = new Map();
-  for (const { values } of [...document.edits].reverse().sort((one, other) => other.at - one.at)) {
+  for (const { values } of editsNewestFirst(document)) {
     for (const field in values) {
       if (!held.has(field)) held.set(field, [values[field]]);
       else if (!held.get(field).some((value) => isEqual(value, values[field]))) held.get(field).push(values[field]);

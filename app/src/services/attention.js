@@ -1,4 +1,4 @@
-// What could drop out of sight. Nothing here is stored: each list is read from the indexes for the day given.
+// What could drop out of sight. Each list is read from the store's indexes for the day given.
 import sum from 'lodash/sum';
 import { checkTie, faultOf } from '../rules/ties';
 import { HAS_NOTHING_AHEAD } from './cases';
@@ -9,25 +9,24 @@ import { getTiedHearing, listOutOfStep } from './ties';
 export const MOST_COUNTED = 99;
 
 const hearings = (condition) => `
-  FROM live LEFT JOIN live owner ON owner.id = live.parentId
-  WHERE live.entity = 'hearing' AND ${condition} AND owner.status IS NOT 'archived'`;
+  FROM watchList CROSS JOIN live USING (key) LEFT JOIN live owner ON owner.id = live.parentId WHERE ${condition}`;
 
 const LISTS = {
   unreported: {
-    source: hearings(`live.status = 'scheduled' AND live.sortKey < ? AND json_extract(live.data, '$.outcome') IS NULL`),
+    source: hearings(`list = 'unreported' AND watchList.sortKey < ?`),
     params: (today) => [today],
     owner: 'owner.data',
-    order: 'DESC',
+    order: 'watchList.sortKey DESC',
   },
-  undated: { source: hearings(`live.status = 'undated'`), params: () => [], owner: 'owner.data', order: 'ASC' },
-  idle: { source: `FROM live WHERE ${HAS_NOTHING_AHEAD}`, params: (today) => [today], owner: 'NULL', order: 'ASC' },
+  undated: { source: hearings(`list = 'undated'`), params: () => [], owner: 'owner.data', order: 'watchList.sortKey' },
+  idle: { source: `FROM live WHERE ${HAS_NOTHING_AHEAD}`, params: (today) => [today], owner: 'NULL', order: 'sortKey' },
 };
 
 const select = (db, columns, { list, today, putOff = false, limit }) => {
   const { source, params, order } = LISTS[list];
   return db.all(
     `SELECT ${columns} ${source} AND coalesce(json_extract(live.data, '$.snoozedUntil'), '') ${putOff ? '>' : '<='} ?
-     ORDER BY live.sortKey ${order} LIMIT ?`,
+     ORDER BY ${order} LIMIT ?`,
     [...params(today), today, limit]
   );
 };

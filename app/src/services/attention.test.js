@@ -76,6 +76,6 @@ test('counting stops at its limit, and walks indexes without sorting', async () 
   const plans = [];
   const explaining = { all: async (sql, params) => plans.push(...(await store.all(`EXPLAIN QUERY PLAN ${sql}`, params))) && [] };
   for (const list of ['unreported', 'undated', 'idle']) await listAttention(explaining, { list, today: TODAY, limit: 5 });
-  expect(plans.filter(({ detail }) => /recordsByStatus/.test(detail))).toHaveLength(3);
+  expect(plans.filter(({ detail }) => /recordsByStatus|watchListInOrder/.test(detail))).toHaveLength(3);
   expect(plans.filter(({ detail }) => /^SCAN|TEMP B-TREE/.test(detail))).toEqual([]);
 });

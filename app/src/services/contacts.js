@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { Refusal } from '../rules/refusal';
 import { fold } from '../rules/text';
-import { getRecords, lookUp, matchWordStarts, saveRecord } from './records';
-import { findMatching } from './search';
+import { getRecords, lookUp, saveRecord } from './records';
+import { findMatching, matchWordStarts } from './search';
 import { IN_LIST } from './store/sql';
 
 /** Contacts by name: all, or those with a name, role, phone or e-mail that starts as `typed` does. */

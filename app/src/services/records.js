@@ -1,6 +1,6 @@
 // What every feature needs of records. `db` is the store, a transaction or a draft.
 import keyBy from 'lodash/keyBy';
-import { fold, wordsOf } from '../rules/text';
+import { fold } from '../rules/text';
 import { IN_LIST } from './store/sql';
 
 /** A live record, or null. */
@@ -34,28 +34,6 @@ export const lookUp = (db, kind, value, limit = -1) =>
 /** How many live records there are of each entity. */
 export const countRecords = async (db) =>
   Object.fromEntries((await db.all(`SELECT name, total FROM tallies WHERE kind = 'count'`)).map(({ name, total }) => [name, total]));
-
-const MOST_SEARCH_TERMS = 12;
-
-/**
- * An FTS5 query for records that have a word starting with each word typed, or '' when none is. "24-26" finds both "24 2671" and
- * "242671". Words shorter than `shortest` must match whole. Words hold only letters and digits, so none is syntax.
- */
-export const matchWordStarts = (typed, shortest = 1) => {
-  const start = (word) => (word.length < shortest ? `"${word}"` : `"${word}"*`);
-  const term = (words) => {
-    if (words.length === 1) return start(words[0]);
-    const apart = [...words.slice(0, -1).map((word) => `"${word}"`), start(words[words.length - 1])];
-    return `(${start(words.join(''))} OR ${apart.join(' AND ')})`;
-  };
-  return typed
-    .split(/\s+/)
-    .map((part) => wordsOf(part).slice(0, MOST_SEARCH_TERMS))
-    .filter((words) => words.length)
-    .slice(0, MOST_SEARCH_TERMS)
-    .map(term)
-    .join(' AND ');
-};
 
 /** What was typed before in a field, most used first. */
 export const listPhrases = async (db, field) =>

@@ -1,9 +1,32 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { getRecords, matchWordStarts } from './records';
+import { wordsOf } from '../rules/text';
+import { getRecords } from './records';
 
 // In notes, a shorter start would match most of them and be slow to read.
 const SHORTEST_START_IN_NOTES = 3;
+
+const MOST_SEARCH_TERMS = 12;
+
+/**
+ * An FTS5 query for records that have a word starting with each word typed, or '' when none is. "24-26" finds both "24 2671" and
+ * "242671". Words shorter than `shortest` must match whole. Words hold only letters and digits, so none is syntax.
+ */
+export const matchWordStarts = (typed, shortest = 1) => {
+  const start = (word) => (word.length < shortest ? `"${word}"` : `"${word}"*`);
+  const term = (words) => {
+    if (words.length === 1) return start(words[0]);
+    const apart = [...words.slice(0, -1).map((word) => `"${word}"`), start(words[words.length - 1])];
+    return `(${start(words.join(''))} OR ${apart.join(' AND ')})`;
+  };
+  return typed
+    .split(/\s+/)
+    .map((part) => wordsOf(part).slice(0, MOST_SEARCH_TERMS))
+    .filter((words) => words.length)
+    .slice(0, MOST_SEARCH_TERMS)
+    .map(term)
+    .join(' AND ');
+};
 
 /** The newest records of an entity that match an FTS5 query. */
 export const findMatching = (db, entity, match, limit) =>

@@ -43,14 +43,11 @@ export const listTiedTo = async (db, hearingId) => {
   return (await withHearings(db, entries)).filter(({ hearing }) => hearing?.id === last.id);
 };
 
-// A tie's lookup holds its hearing's id and the date that the hearing should have, so those in step cost one probe and no record.
+// Those not in step with the very hearing that they name. Its chain may yet end on the right date.
 const SUSPECTS = `
   SELECT deadline.data AS deadline, owner.data AS owner
-  FROM lookups CROSS JOIN live deadline USING (key) LEFT JOIN live owner ON owner.id = deadline.parentId
-  WHERE kind = 'tie' AND owner.status IS NOT 'archived' AND NOT EXISTS (
-    SELECT 1 FROM live hearing WHERE hearing.id = substr(value, 1, 36)
-      AND hearing.status IN ('scheduled', 'held') AND substr(hearing.sortKey, 1, 10) = substr(value, 38))
-  ORDER BY deadline.sortKey, deadline.key LIMIT ? OFFSET ?`;
+  FROM watchList CROSS JOIN records deadline USING (key) LEFT JOIN live owner ON owner.id = deadline.parentId
+  WHERE list = 'outOfStep' ORDER BY watchList.sortKey, watchList.key LIMIT ? OFFSET ?`;
 
 const withFaults = (entries) => entries.map((entry) => ({ ...entry, ...checkTie(entry.deadline, entry.hearing) })).filter(({ reason }) => reason);
 

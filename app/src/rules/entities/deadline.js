@@ -1,6 +1,6 @@
 import min from 'lodash/min';
 import { z } from 'zod';
-import { addDays, momentKey } from '../dates';
+import { momentKey } from '../dates';
 import { date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
 
 /** While devices disagree on the date, the earliest is the one to go by. */
@@ -29,12 +29,5 @@ export default {
   title: (record) => record.description,
   status: (record) => (record.done ? 'done' : 'open'),
   sortKey: earliestMoment,
-  // 'tie' adds the date that the hearing must be on for this deadline to be in step.
-  lookups: (record) =>
-    isTied(record)
-      ? [
-          ['tiedHearing', record.tiedHearingId],
-          ['tie', `${record.tiedHearingId} ${addDays(record.date, -record.tiedDays)}`],
-        ]
-      : [],
+  lookups: (record) => (isTied(record) ? [['tiedHearing', record.tiedHearingId]] : []),
 };

@@ -1,12 +1,11 @@
-import { ENTITIES } from '../../rules/entities';
 import { SHEET_OPTIONS_SETTING } from '../../rules/sheet/options';
 import { forgetBackups } from '../backup/status';
 import { letOthersRun } from '../letOthersRun';
 import { writeSetting } from '../settings';
 import { forEntries, forgetEntries } from '../store/entries';
+import { SEARCH_TABLES } from '../store/indexes';
+import { renewDeviceId } from '../store/stamps';
 import { resetSync } from '../sync/ownership';
-
-const SEARCH_TABLES = [...ENTITIES].filter(([, { searchText }]) => searchText).map(([entity]) => `${entity}Search`);
 
 /**
  * Empties this device's planner without telling any other device, and gives the store to `session`, or to nobody. What was
@@ -16,10 +15,10 @@ export const removeData = async (store, session) => {
   await store.transaction(async (tx) => {
     await forEntries(tx, 'true', [], (entries) => forgetEntries(tx, entries).then(letOthersRun));
     // A search index keeps the words of removed rows until it is told to start again.
-    for (const table of SEARCH_TABLES) await tx.all(`INSERT INTO ${table} (${table}) VALUES ('delete-all')`);
+    for (const { name: table } of SEARCH_TABLES) await tx.all(`INSERT INTO ${table} (${table}) VALUES ('delete-all')`);
     for (const table of ['deviceContacts', 'arrivals']) await tx.all(`DELETE FROM ${table}`);
     // Under its old id, an edit would claim to have seen all this device's earlier ones, and replace them unasked.
-    await tx.all('UPDATE device SET id = lower(hex(randomblob(8)))');
+    await renewDeviceId(tx);
     await forgetBackups(tx);
     await resetSync(tx, session);
   });

@@ -1,8 +1,7 @@
 // The money totals of all active and of all archived cases. They hang on two records, an entry and its case, so neither
 // entity's own `tallies` can give them.
+import { isLive } from '../../rules/record';
 import { IN_LIST } from './sql';
-
-const ifLive = (record) => (record?.deletedAt ? undefined : record);
 
 export const IS_MONEY = `kind IN ('income', 'expense')`;
 
@@ -33,7 +32,7 @@ export const accountTallies = async (tx, changes) => {
   const cases = new Map();
   const amounts = [];
   for (const { entry, record } of changes) {
-    const [before, after] = [ifLive(entry.stored), ifLive(record)];
+    const [before, after] = [entry.stored, record].map((each) => (isLive(each) ? each : undefined));
     if (entry.entity === 'case') cases.set(entry.id, { from: before?.status, to: after?.status });
     if (entry.entity !== 'ledgerEntry') continue;
     if (before) amounts.push({ entry: before, sign: -1 });

@@ -1,3 +1,4 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
 import * as Keychain from 'react-native-keychain';
 import { Refusal } from '../../rules/refusal';
@@ -10,7 +11,7 @@ const keyOf = async (name) => {
   const service = `store.${name}`;
   const saved = await Keychain.getGenericPassword({ service });
   if (saved) return saved.password;
-  const key = Array.from(global.crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const key = toHex(global.crypto.getRandomValues(new Uint8Array(32)));
   const stored = await Keychain.setGenericPassword(name, key, {
     service,
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

@@ -103,10 +103,10 @@ export const queueEntries = (tx, entries, { seq, at }) =>
 /** Removes records without trace or tombstone, so other devices are not told. */
 export const forgetEntries = async (tx, entries) => {
   const keys = JSON.stringify(entries.map(({ key }) => key));
+  await tx.all(`DELETE FROM records WHERE key ${IN_LIST}`, [keys]);
   await applyChanges(
     tx,
     entries.map((entry) => ({ entry }))
   );
-  await tx.all(`DELETE FROM records WHERE key ${IN_LIST}`, [keys]);
   await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [keys]);
 };

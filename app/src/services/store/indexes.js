@@ -2,15 +2,16 @@
 import isEqual from 'lodash/isEqual';
 import { daysOf } from '../../rules/agendaDays';
 import { describeEntity, ENTITIES } from '../../rules/entities';
+import { isCalledOff } from '../../rules/hearings';
+import { isLive } from '../../rules/record';
 import { wordsOf } from '../../rules/text';
 import { accountTallies } from './accountTallies';
 import { forRows } from './sql';
-
-const UNCOUNTED = ['postponed', 'cancelled'];
+import { updateWatchList } from './watchList';
 
 const agendaRows = (record, key) => {
   if (!describeEntity(record.entity).dateField) return [];
-  const counted = !UNCOUNTED.includes(record.state);
+  const counted = !isCalledOff(record);
   const open = record.entity === 'deadline' ? !record.done : record.state === 'scheduled';
   return daysOf(record).map(({ date, time = '', continues = false }) => [
     date,
@@ -37,13 +38,15 @@ const searchTable = (entity, searchText) => ({
   rowsOf: (record, key) => (record.entity === entity ? [[key, wordsOf(searchText(record)).join(' ')]] : []),
 });
 
+export const SEARCH_TABLES = [...ENTITIES]
+  .filter(([, { searchText }]) => searchText)
+  .map(([entity, { searchText }]) => searchTable(entity, searchText));
+
 const TABLES = [
   { name: 'agenda', columns: '', primaryKey: ['day', 'time', 'key'], rowsOf: agendaRows },
   { name: 'lookups', columns: '', primaryKey: ['kind', 'value', 'key'], rowsOf: lookupRows },
-  ...[...ENTITIES].filter(([, { searchText }]) => searchText).map(([entity, { searchText }]) => searchTable(entity, searchText)),
+  ...SEARCH_TABLES,
 ];
-
-const isLive = (record) => Boolean(record) && !record.deletedAt;
 
 const updateTable = async (tx, { name, columns, primaryKey, rowsOf }, changes) => {
   const removed = [];
@@ -84,4 +87,5 @@ const updateTallies = async (tx, changes) => {
 export const updateIndexes = async (tx, changes) => {
   for (const table of TABLES) await updateTable(tx, table, changes);
   await updateTallies(tx, changes);
+  await updateWatchList(tx, changes);
 };

@@ -1,3 +1,4 @@
+import { oneAtATime } from '../oneAtATime';
 import { Draft } from './draft';
 import { migrate } from './migrations';
 import { readerOn } from './sql';
@@ -14,13 +15,7 @@ const MOST_IDS = 1000;
 export const openStore = async (connection, { now = Date.now } = {}) => {
   const reader = readerOn(connection);
   const listeners = new Set();
-  let queue = Promise.resolve();
-
-  const enqueue = (work) => {
-    const result = queue.then(work);
-    queue = result.catch(() => {});
-    return result;
-  };
+  const enqueue = oneAtATime();
 
   const transaction = (work) =>
     enqueue(async () => {

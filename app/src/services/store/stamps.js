@@ -12,3 +12,6 @@ export const nextStamp = async (tx, now) => {
 
 /** The stamp under which sync queues a record that no user action changed. */
 export const lastStamp = (db, now) => db.get('SELECT id AS by, seq, ? + clockOffset AS at FROM device', [now]);
+
+/** Gives the id under which this store edits from now on. */
+export const renewDeviceId = async (tx) => (await tx.get('UPDATE device SET id = lower(hex(randomblob(8))) RETURNING id')).id;

@@ -4,7 +4,8 @@ import { join } from 'path';
 import { connectSqlite, openTestStore } from '../../../test/sqlite';
 import { mergeDocuments } from '../../rules/document';
 import { countDays, listDay } from '../agenda';
-import { countRecords, getRecord, listPhrases, lookUp, matchWordStarts } from '../records';
+import { countRecords, getRecord, listPhrases, lookUp } from '../records';
+import { matchWordStarts } from '../search';
 import { forgetEntries, loadEntries, saveEntries, selectEntries } from './entries';
 
 const add = (store, entity, values, options) => store.write((draft) => draft.create(entity, values, options));

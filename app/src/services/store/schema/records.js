@@ -24,6 +24,9 @@ export default [
 
   `CREATE TABLE lookups (kind TEXT NOT NULL, value TEXT NOT NULL, key INTEGER NOT NULL, PRIMARY KEY (kind, value, key)) WITHOUT ROWID`,
   `CREATE TABLE tallies (kind TEXT NOT NULL, scope TEXT NOT NULL, name TEXT NOT NULL, total INTEGER NOT NULL, PRIMARY KEY (kind, scope, name)) WITHOUT ROWID`,
+  // Outside archived cases: hearings that are 'unreported' (on any day) or 'undated', and deadlines that may be 'outOfStep'.
+  `CREATE TABLE watchList (key INTEGER PRIMARY KEY, list TEXT NOT NULL, sortKey TEXT NOT NULL)`,
+  `CREATE INDEX watchListInOrder ON watchList (list, sortKey)`,
   searchIndex('case', ", prefix='1 2'"),
   searchIndex('contact', ", prefix='1'"),
   searchIndex('note'),
