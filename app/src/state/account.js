@@ -2,7 +2,7 @@ import { accountForms } from '../rules/account';
 import { Refusal } from '../rules/refusal';
 import * as cloud from '../services/account/cloudAccount';
 import * as membership from '../services/account/membership';
-import { ACCOUNT_SETTING, amendSession, markRefused, readSession } from '../services/account/session';
+import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession } from '../services/account/session';
 import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/account/thisDevice';
 import { writeSetting } from '../services/settings';
 import { countUnsent as count } from '../services/sync/position';
@@ -34,7 +34,7 @@ export const withSession =
     try {
       return await service(session, ...args);
     } catch (error) {
-      if (error.status === 401 && error.code !== 'not_our_server') await markRefused(session, error.code);
+      if (refusesSession(error)) await markRefused(session, error.code);
       throw error;
     }
   };

@@ -8,7 +8,7 @@ import { markHeld, postponeHearing, undoPostponement } from '../../src/services/
 import { keepContested, keepValue } from '../../src/services/review';
 import { datesShown, readScreen, TEXT_FIELDS, valuesShown } from './oracle';
 
-export const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };
+const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };
 
 const is =
   (...entities) =>

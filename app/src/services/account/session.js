@@ -13,6 +13,9 @@ export const amendSession = async (session, changes) => {
 /** The device stays signed in, but needs the password before it calls the server again. `code` is the server's reason. */
 export const markRefused = (session, code) => amendSession(session, { refused: code });
 
+/** Whether the planner's own server, and not a proxy or a Wi-Fi's sign-in page, has turned the session's token down. */
+export const refusesSession = (error) => error.status === 401 && error.code !== 'not_our_server';
+
 /** Null when signed out. */
 export const readSession = async () => {
   const saved = await readSetting(ACCOUNT_SETTING);

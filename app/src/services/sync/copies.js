@@ -3,6 +3,7 @@
 import { reassignEdits } from '../../rules/document';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
+import { renewDeviceId } from '../store/stamps';
 
 const FORMER_IDS = 'formerDeviceIds';
 
@@ -11,7 +12,7 @@ export const readOwnIds = async (db) => [(await db.get('SELECT id FROM device'))
 
 const renewId = async (tx, ownIds) => {
   await writeMeta(tx, FORMER_IDS, ownIds);
-  ownIds.unshift((await tx.get('UPDATE device SET id = lower(hex(randomblob(8))) RETURNING id')).id);
+  ownIds.unshift(await renewDeviceId(tx));
 };
 
 /**

@@ -1,7 +1,8 @@
+import { DAY_MS } from '../../rules/milliseconds';
 import { forgetEntries, selectEntries } from '../store/entries';
 import { readOwner } from './ownership';
 
-export const TOMBSTONE_MS = 90 * 24 * 60 * 60 * 1000;
+export const TOMBSTONE_MS = 90 * DAY_MS;
 
 /**
  * Removes tombstones after their 90 days, counted from the deletion or, if later, from when the server stored it. In a store

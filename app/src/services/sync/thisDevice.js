@@ -1,7 +1,7 @@
 // Runs with this device's own session, which the status dot follows.
 import { explain } from '../../rules/refusal';
 import { backoffMs } from '../../rules/syncStatus';
-import { markRefused, readSession } from '../account/session';
+import { markRefused, readSession, refusesSession } from '../account/session';
 import { backUpIfDue } from '../backup/automatic';
 import { noteActivity, readActivity } from './activity';
 import { syncInTurn } from './engine';
@@ -27,7 +27,7 @@ const run = async (store, signal) => {
     noteActivity({ asked: false, progress: null, error: null, failures: 0, retryAt: 0, succeeded: true });
     await backUpIfDue(store, session, { ...serverState, signal });
   } catch (error) {
-    if (error.status === 401 && error.code !== 'not_our_server') await markRefused(session, error.code);
+    if (refusesSession(error)) await markRefused(session, error.code);
     else if (error.code !== 'stopped') noteFailure(error);
   } finally {
     noteActivity({ asked: false, progress: null });
