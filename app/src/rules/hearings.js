@@ -29,6 +29,12 @@ export const requireChainOrder = (moment, { earlier, later }) => {
   if (later && !isLater(later, moment)) throw new Refusal('This must stay earlier than the hearing that it was postponed to.', 'date');
 };
 
+/** A hearing that comes back postpones the one before it again, which would hide that one's own date or outcome. */
+export const requireStillAwaited = (hearing, earlier) => {
+  if (isUndated(earlier) && isLater(hearing, earlier)) return;
+  throw new Refusal('The hearing that was postponed to this date has changed since. To use this date, postpone that hearing again.');
+};
+
 /** What became of a hearing, in a few words, or undefined while it is scheduled. */
 export const describeState = (hearing, formats) => {
   if (hearing.state !== 'postponed') return { held: 'Held', cancelled: 'Cancelled' }[hearing.state];

@@ -1,7 +1,8 @@
+import truncate from 'lodash/truncate';
 import { squash, wordsOf } from './text';
 
 const CASE_FIELDS = { title: 'title', number: 'case number', client: 'client', opposingParty: 'opposing party', court: 'court', judge: 'judge' };
-const EXCERPT = { before: 4, after: 12 };
+const EXCERPT = { before: 4, after: 12, length: 300 };
 
 const startsAWord = (text, wanted) => wordsOf(text).some((word) => word.startsWith(wanted));
 
@@ -27,5 +28,6 @@ export const describeNoteMatch = ({ text }, typed) => {
   );
   const from = Math.max(0, found - EXCERPT.before);
   const to = found + EXCERPT.after;
-  return `Found in a note: ${from ? '…' : ''}${parts.slice(from, to).join(' ')}${to < parts.length ? '…' : ''}`;
+  const excerpt = `${from ? '…' : ''}${parts.slice(from, to).join(' ')}${to < parts.length ? '…' : ''}`;
+  return `Found in a note: ${truncate(excerpt, { length: EXCERPT.length, omission: '…' })}`;
 };

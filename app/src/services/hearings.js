@@ -15,6 +15,10 @@ const stored = async (draft, id) => {
   return hearing;
 };
 
+const requireUntouched = (later) => {
+  if (later.state !== 'scheduled') throw new Refusal(`The later hearing has since been ${later.state}. Undo that first.`);
+};
+
 const checkMoment = ({ date, time }) => checkValues('hearing', { date, time }, { partial: true });
 
 // The date is written again, so that a date changed on another device meanwhile shows as a conflict instead of ending unseen.
@@ -80,7 +84,7 @@ export const cancelHearing = async (draft, shown, { reason } = {}) => {
 export const withdrawNewDate = async (draft, id) => {
   const successor = await getRecord(draft, (await stored(draft, id)).postponedToId);
   if (!successor) return;
-  if (successor.state !== 'scheduled') throw new Refusal(`The later hearing has since been ${successor.state}. Undo that first.`);
+  requireUntouched(successor);
   for (const note of await listChildren(draft, { parentId: successor.id, entity: 'note' })) {
     await draft.create('note', note, { id: uuidFrom('kept', note.id), parentId: id });
   }
@@ -108,5 +112,8 @@ export const reopenHearing = async (draft, id, changes) => {
 /** Puts back what `markHeld` or `cancelHearing` changed in `before`, and deletes the next hearing that came with it. */
 export const undoConclusion = async (draft, before, nextId) => {
   await reopenHearing(draft, before.id, { outcome: before.outcome });
-  if (nextId) await draft.remove(nextId);
+  const next = await getRecord(draft, nextId);
+  if (!next) return;
+  requireUntouched(next);
+  await draft.remove(next.id);
 };

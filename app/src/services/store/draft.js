@@ -6,6 +6,7 @@ import { v7 as uuid } from 'uuid';
 import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/document';
 import { describeEntity } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
+import { requireStillAwaited } from '../../rules/hearings';
 import { agree, fieldsOf, toRecord } from '../../rules/record';
 import { Refusal } from '../../rules/refusal';
 import { loadEntries, queueEntries, saveEntries, selectEntries } from './entries';
@@ -38,7 +39,7 @@ export class Draft {
     const existing = id && (await this.entry(id));
     const entry = existing || { id: id ?? uuid(), entity, document: newDocument(parentId, this.stamp.at) };
     this.loaded.set(entry.id, entry);
-    await this.refuseIfArchived(entry);
+    if (entity !== 'case') await this.refuseIfArchived(entry);
     this.put(entry, { ...(existing ? fields : pickBy(fields, (value) => value !== null)), deleted: false }, everything);
     await this.keepAlive(entry);
     return entry.id;
@@ -83,6 +84,8 @@ export class Draft {
     await this.flush();
     const entry = await this.existing(id);
     if (entry.entity !== 'case') await this.refuseIfArchived(entry);
+    const earlier = entry.stored.deletedAt && entry.stored.previousId && (await this.entry(entry.stored.previousId));
+    if (earlier) requireStillAwaited(entry.stored, earlier.stored);
     const deletions = deletionsOf(entry.document);
     for (const member of await this.family(entry)) {
       const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
