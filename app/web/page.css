@@ -42,6 +42,16 @@ body,
   background: #007e70;
 }
 
+/* A title takes the focus only to tell where the keyboard is. What scrolls would clip a ring drawn outside it. */
+h1:focus-visible {
+  outline: none;
+}
+
+[data-screen] div[tabindex='0']:not([role]):focus-visible {
+  outline-offset: -3px;
+  border-radius: 16px;
+}
+
 /* A screen out of sight keeps its size and scroll position, but is not drawn, read out or reached by the keyboard. */
 [aria-hidden='true'] [data-screen] {
   content-visibility: hidden;

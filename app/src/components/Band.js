@@ -1,9 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useLargeText } from '../state/useLargeText';
 import IconButton from './IconButton';
+import { useScreenFocus } from './keyboard';
 import Text from './Text';
 
 const LONG_TITLE = 18;
@@ -16,13 +17,15 @@ const Band = ({ title, actions, children }) => {
   const { top } = useSafeAreaInsets();
   const largeText = useLargeText();
   const isPushed = Boolean(navigation) && navigation.getState().routes[0].key !== route.key;
+  const heading = useRef();
+  useScreenFocus(heading, navigation, Boolean(title));
   return (
     <Ground $top={top}>
       <TitleLine>
         {isPushed && <Back icon="arrow-left" name="Back" tone="onBand" onPress={() => navigation.goBack()} />}
         <Title $largeText={largeText}>
           {Boolean(title) && (
-            <Text role="heading" variant={largeText ? 'strong' : usualVariant(title)} tone="onBand" numberOfLines={2}>
+            <Text ref={heading} role="heading" variant={largeText ? 'strong' : usualVariant(title)} tone="onBand" numberOfLines={2}>
               {title}
             </Text>
           )}

@@ -11,8 +11,8 @@ const MARK = { screen: true };
  * The teal band with the sheet over it. `actions` sit beside the title and `band` under it; `footer` stays at the foot, above
  * the keyboard; `add` is `{ name, onPress }`. The children scroll, unless they do so themselves (`scroll={false}`).
  */
-const Screen = ({ title, actions, band, footer, add, scroll = true, children }) => (
-  <Ground dataSet={MARK}>
+const Screen = ({ title, actions, band, footer, add, scroll = true, children, ...props }) => (
+  <Ground dataSet={MARK} {...props}>
     <Band title={title} actions={actions}>
       {band}
     </Band>

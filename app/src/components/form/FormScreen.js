@@ -5,6 +5,7 @@ import { explain } from '../../rules/refusal';
 import { useGo } from '../../state/navigation';
 import { DropChanges, useLeavePrompt } from '../../state/useLeavePrompt';
 import Button from '../Button';
+import { enterPresses } from '../keyboard';
 import Notice from '../Notice';
 import Screen from '../Screen';
 
@@ -19,6 +20,7 @@ const FormScreen = ({ title, schema, initial, onSave, onSaved, saveLabel = 'Save
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
   const [failure, setFailure] = useState(null);
   const saved = useRef(null);
+  const saveButton = useRef();
 
   const store = async (values) => {
     try {
@@ -46,12 +48,12 @@ const FormScreen = ({ title, schema, initial, onSave, onSaved, saveLabel = 'Save
   const footer = (
     <>
       {failure && !isMended && <Notice tone="danger" message={failure} />}
-      <Button kind="primary" label={saveLabel} onPress={saveAndLeave} />
+      <Button ref={saveButton} kind="primary" label={saveLabel} onPress={saveAndLeave} />
     </>
   );
   return (
     <FormProvider {...form}>
-      <Screen title={title} footer={footer}>
+      <Screen title={title} footer={footer} {...enterPresses(saveButton)}>
         <DropChanges value={() => (saved.current = {})}>{children}</DropChanges>
       </Screen>
     </FormProvider>
