@@ -4,7 +4,7 @@ const { expect, test } = require('./fixtures');
 const { createAccount, expectSynced, goToSettings, signIn, syncNow } = require('./steps/account');
 const { auditScreen } = require('./steps/audit');
 const { addCase, goToCases, openCase } = require('./steps/cases');
-const { button, fill, press, text } = require('./steps/common');
+const { button, field, fill, press, text } = require('./steps/common');
 
 const seed = (draft) => draft.create('case', { title: 'Smith v. Roe' });
 
@@ -88,6 +88,7 @@ test('offline, the account cannot be deleted', async ({ page, openPlanner }) => 
   await press(page, 'Delete');
   await expect(text(page, 'Connect to delete your cloud account')).toBeVisible();
   await auditScreen(page, 'delete-account');
+  await expect(field(page, 'Type DELETE to confirm')).toHaveValue('delete');
   await page.reload();
   await goToSettings(page);
   await expect(button(page, 'Sign out')).toBeVisible();

@@ -112,3 +112,23 @@ test('a tablet shows the list beside the detail, and asks before the list replac
   await press(page, 'Don’t save');
   await expect(page.getByRole('heading', { name: 'Abbott estate' })).toBeVisible();
 });
+
+test('a save that the store refuses keeps the form, says why and writes nothing', async ({ page, openPlanner }) => {
+  const refuseNotes = `CREATE TRIGGER no_room BEFORE INSERT ON records WHEN new.entity = 'note'
+    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`;
+  await openPlanner(page, { now: NOW, seed: (draft) => draft.all(refuseNotes) });
+  await goToCases(page);
+  await press(page, 'Add case');
+  await fill(page, { Title: 'Re Alder', 'Initial note': 'Referred by the clerk' });
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('This device’s storage is full. Free some space, then try again.');
+  await expect(field(page, 'Title')).toHaveValue('Re Alder');
+  await expect(field(page, 'Initial note')).toHaveValue('Referred by the clerk');
+  await auditScreen(page, 'failed-save');
+
+  await fill(page, { 'Initial note': '' });
+  await press(page, 'Save');
+  await expect(button(page, 'Delete case')).toBeVisible();
+  await goToCases(page);
+  await expect(page.getByRole('button', { name: 'Re Alder' })).toHaveCount(1);
+});

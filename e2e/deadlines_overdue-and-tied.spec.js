@@ -43,6 +43,10 @@ test('Acceptance 4: Overdue deadline', async ({ page, openPlanner }) => {
   await expect(row(page, 'File reply')).toHaveCount(0);
   await press(page, 'Undo');
   await expect(row(page, 'File reply')).toContainText('Overdue');
+
+  await press(page, 'Previous day');
+  await expect(page.getByRole('heading', { name: '1 March' })).toBeVisible();
+  await expect(row(page, 'File reply')).toHaveText([/Overdue/]);
 });
 
 test('past five, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {
@@ -158,6 +162,14 @@ test('the deadlines of a deleted hearing wait in Needs attention', async ({ page
   await press(page, 'Delete hearing');
   await press(page, /Needs attention/);
   await expect(row(page, 'the hearing, which was deleted')).toHaveCount(2);
+  await button(page, 'Put off').first().click();
+  await press(page, 'Save');
+  await expect(row(page, 'the hearing, which was deleted')).toHaveText([/Serve skeleton/]);
+  await press(page, 'Put off for now');
+  await expect(row(page, 'File the bundle')).toContainText('Put off until 9 Mar 2027');
+  await auditScreen(page, 'deadline-put-off');
+  await press(page, 'Bring back');
+  await expect(button(page, 'Deadlines out of step (2)')).toBeVisible();
   await button(page, 'Mark done').first().click();
   await expect(row(page, 'the hearing, which was deleted')).toHaveText([/Serve skeleton/]);
 });

@@ -17,7 +17,7 @@ const DateBlock = ({ date, struck }) => {
       <Text variant="heading" tone={struck ? 'muted' : 'text'} struck={struck}>
         {Number(date.slice(8))}
       </Text>
-      <Text variant="caption" tone={struck ? 'muted' : 'danger'} centered>
+      <Text variant="caption" tone="muted" centered>
         {formats.month(date).toUpperCase()}
         {!isThisYear && ` ${year}`}
       </Text>

@@ -2,7 +2,10 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { InListPane } from '../state/navigation';
+import { OpenBeside } from './Card';
 import ScreenGuard from './ScreenGuard';
+
+const subjectOf = (route) => route?.params?.id ?? route?.params?.caseId ?? route?.name ?? null;
 
 /** A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. */
 const ListBesideDetail = ({ List, state, descriptors, children }) => {
@@ -16,7 +19,9 @@ const ListBesideDetail = ({ List, state, descriptors, children }) => {
           <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>
               <InListPane value>
-                <ScreenGuard>{list}</ScreenGuard>
+                <OpenBeside value={subjectOf(state.routes[1])}>
+                  <ScreenGuard>{list}</ScreenGuard>
+                </OpenBeside>
               </InListPane>
             </NavigationRouteContext>
           </NavigationContext>

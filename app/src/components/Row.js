@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import Card from './Card';
 import Icon from './Icon';
 import Stack from './Stack';
 import Text from './Text';
@@ -7,12 +8,12 @@ import Touchable from './Touchable';
 /**
  * The card that lists are made of. `lead` (a DateBlock or TimeBlock) or `icon` is at its left; `subtitle`, `detail` and the
  * children are under the title. `trailing` and `footer` lie outside the pressable part, so they may hold controls.
- * `tone` is 'danger', 'warning' or 'muted'.
+ * `tone` is 'danger', 'warning' or 'muted'. `opens` is the id of the record, or the name of the route, that a press opens.
  */
-const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, struck, onPress, name }) => {
+const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, struck, onPress, opens, name }) => {
   const Main = onPress ? PressableMain : StillMain;
   return (
-    <Card $tone={tone}>
+    <Card tone={tone} opens={opens}>
       <Line>
         <Main onPress={onPress} aria-label={name} $led={Boolean(lead)}>
           {lead}
@@ -40,11 +41,6 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
     </Card>
   );
 };
-
-const Card = styled.View`
-  border-radius: 16px;
-  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`] ?? theme.colors.card};
-`;
 
 const Line = styled.View`
   flex-direction: row;

@@ -4,14 +4,18 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** A small label of state. `tone` is 'accent', 'danger', 'warning' or 'muted'. */
-const Tag = ({ label, icon, tone = 'accent' }) => (
-  <Shape $tone={tone}>
-    {icon && <Icon name={icon} size={14} tone={tone} />}
-    <Text variant="caption" tone={tone}>
-      {label}
-    </Text>
-  </Shape>
-);
+const Tag = ({ label, icon, tone = 'accent' }) => {
+  // Danger is solid, so that it stands out on a card that is red already.
+  const [fill, ink] = tone === 'danger' ? [tone, 'sheet'] : [`${tone}Tint`, tone];
+  return (
+    <Shape $fill={fill}>
+      {icon && <Icon name={icon} size={14} tone={ink} />}
+      <Text variant="caption" tone={ink}>
+        {label}
+      </Text>
+    </Shape>
+  );
+};
 
 const Shape = styled.View`
   flex-direction: row;
@@ -21,7 +25,7 @@ const Shape = styled.View`
   gap: 4px;
   padding: 3px 8px;
   border-radius: 10px;
-  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`] ?? theme.colors.line};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill] ?? theme.colors.line};
 `;
 
 export default memo(Tag);

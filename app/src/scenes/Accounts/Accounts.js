@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import Empty from '../../components/Empty';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
+import { useLastingState } from '../../components/useLastingState';
 import { joinParts } from '../../rules/text';
 import { useAccounts } from '../../state/accounts';
 import { useGo } from '../../state/navigation';
@@ -16,11 +16,11 @@ const NONE = { all: 'No entries yet', active: 'No entries in active cases', arch
 
 const Accounts = () => {
   const go = useGo();
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useLastingState('accounts filter', 'all');
   const { totals, cases, showMore } = useAccounts(filter);
 
   const renderCase = ({ legalCase: { id, title, number, status }, totals: ofCase }) => (
-    <Row title={title} detail={joinParts(number, status === 'archived' && 'Archived')} onPress={() => go.open('Ledger', { caseId: id })}>
+    <Row title={title} detail={joinParts(number, status === 'archived' && 'Archived')} opens={id} onPress={() => go.open('Ledger', { caseId: id })}>
       {ofCase.map(({ currency, balance }) => (
         <Figure key={currency} label="Case balance" amountMinor={balance} currency={currency} variant="strong" />
       ))}

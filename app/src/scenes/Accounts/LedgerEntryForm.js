@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import DeleteButton from '../../components/DeleteButton';
+import CaseTitle from '../../components/form/CaseTitle';
 import ChoiceField from '../../components/form/ChoiceField';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
@@ -40,6 +41,7 @@ const LedgerEntryForm = ({ route }) => {
           schema={schema}
           initial={shown ? { ...shown, amount: writeAmount(shown.amountMinor, shown.currency, locale) } : entry}
           onSave={save}>
+          <CaseTitle caseId={shown?.caseId ?? caseId} />
           <ChoiceField name="type" label="Type" options={TYPES} />
           <AmountFields />
           <MomentField name="date" label="Date" />

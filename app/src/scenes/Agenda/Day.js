@@ -46,10 +46,11 @@ const Day = ({ date: wanted, top, onAdd }) => {
         </Text>
         {near && <Tag label={near} tone={date === today ? 'accent' : 'muted'} />}
       </Stack>
-      <SheetActions date={date} />
+      <SheetActions date={date}>
+        <AttentionLink />
+      </SheetActions>
       <ReviewNotice />
-      <AttentionLink />
-      <OverdueDeadlines />
+      <OverdueDeadlines except={entries} />
     </>
   );
   const empty = (

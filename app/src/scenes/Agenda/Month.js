@@ -66,7 +66,9 @@ const Month = ({ date, top, onChoose }) => {
           ))}
         </Stack>
         <ReviewNotice />
-        <AttentionLink />
+        <Stack row>
+          <AttentionLink />
+        </Stack>
       </Content>
     </ScrollView>
   );

@@ -1,27 +1,28 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Icon from '../../components/Icon';
-import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { countLabel, useAttentionCounts } from '../../state/attention';
 import { useGo } from '../../state/navigation';
 import { useToday } from '../../state/today';
 
+// Room for the longest count, on two lines at worst.
+const WIDTH = 160;
+
 /** It holds its place whatever the count, which arrives after the day and must not shift it under a finger. */
 const AttentionLink = () => {
   const go = useGo();
+  const { fontScale } = useWindowDimensions();
   const total = useAttentionCounts(useToday())?.total;
   const label = total === undefined ? 'Needs attention' : `Needs attention (${countLabel(total)})`;
   const tone = total ? 'warning' : 'muted';
   return (
-    <Line aria-label={label} $tone={tone} onPress={() => go.open('NeedsAttention')}>
+    <Line aria-label={label} $tone={tone} $scale={fontScale} onPress={() => go.open('NeedsAttention')}>
       <Icon name={total === 0 ? 'check-circle-outline' : 'alert-circle-outline'} size={20} tone={tone} />
-      <Stack fill>
-        <Text variant="label" tone={tone}>
-          {label}
-        </Text>
-      </Stack>
-      <Icon name="chevron-right" size={20} tone={tone} />
+      <Text variant="label" tone={tone}>
+        {label}
+      </Text>
     </Line>
   );
 };
@@ -29,8 +30,11 @@ const AttentionLink = () => {
 const Line = styled(Touchable)`
   flex-direction: row;
   align-items: center;
-  gap: 10px;
-  padding: 4px 12px;
+  width: ${({ theme, $scale }) => WIDTH * $scale * theme.textScale}px;
+  max-width: 100%;
+  flex-grow: 100;
+  gap: 6px;
+  padding: 4px 8px;
   border-radius: 12px;
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`] ?? theme.colors.card};
 `;

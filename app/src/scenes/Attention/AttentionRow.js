@@ -2,15 +2,15 @@ import Button from '../../components/Button';
 import DateBlock from '../../components/DateBlock';
 import { KINDS } from '../../components/kinds';
 import Row from '../../components/Row';
-import Tag from '../../components/Tag';
 import { describeEntity } from '../../rules/entities';
 import { isUndated, reasonOf } from '../../rules/hearings';
 import { joinParts } from '../../rules/text';
-import { putOffUntil } from '../../state/attention';
 import { useAsk } from '../../state/feedback';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import { useWhatHappened } from '../Hearings/useWhatHappened';
+import PutOffButton from './PutOffButton';
+import PutOffTag from './PutOffTag';
 
 const CASE_STEPS = [
   { label: 'Add hearing', value: 'HearingForm' },
@@ -50,16 +50,12 @@ const AttentionRow = ({ record, legalCase, putOff }) => {
   const footer = (
     <>
       <Button compact {...useSettleButton(record)} />
-      {putOff ? (
-        <Button compact kind="plain" label="Bring back" onPress={() => putOffUntil(id, null)} />
-      ) : (
-        <Button compact kind="plain" icon="clock-outline" label="Put off" onPress={() => go.open('PutOff', { id, title })} />
-      )}
+      <PutOffButton record={record} putOff={putOff} />
     </>
   );
   return (
     <Row {...words} footer={footer} onPress={() => go.open(KINDS[entity].screen, { id })}>
-      {putOff && <Tag tone="muted" label={`Put off until ${formats.date(record.snoozedUntil)}`} />}
+      {putOff && <PutOffTag record={record} />}
     </Row>
   );
 };

@@ -1,15 +1,20 @@
 import Button from '../../components/Button';
 import { useLimit } from '../../state/records';
 import { useOutOfStep } from '../../state/ties';
+import { useToday } from '../../state/today';
 import OutOfStepRow from '../Deadlines/OutOfStepRow';
+import PutOffButton from './PutOffButton';
+import PutOffTag from './PutOffTag';
 
-const DeadlinesOutOfStep = () => {
+const DeadlinesOutOfStep = ({ putOff }) => {
   const [limit, showMore] = useLimit(5, 25);
-  const all = useOutOfStep({ limit: limit + 1 }) ?? [];
+  const all = useOutOfStep({ today: useToday(), putOff, limit: limit + 1 }) ?? [];
   return (
     <>
       {all.slice(0, limit).map((outOfStep) => (
-        <OutOfStepRow key={outOfStep.deadline.id} outOfStep={outOfStep} />
+        <OutOfStepRow key={outOfStep.deadline.id} outOfStep={outOfStep} action={<PutOffButton record={outOfStep.deadline} putOff={putOff} />}>
+          {putOff && <PutOffTag record={outOfStep.deadline} />}
+        </OutOfStepRow>
       ))}
       {all.length > limit && <Button kind="plain" label="Show more" onPress={showMore} />}
     </>

@@ -35,6 +35,7 @@ const NeedsAttention = () => {
       )}
       {counts && (
         <Section label="Put off for now" startsOpen={false}>
+          <DeadlinesOutOfStep putOff />
           {Object.keys(LISTS).map((list) => (
             <AttentionList key={list} list={list} putOff />
           ))}

@@ -33,7 +33,7 @@ const CaseForm = ({ route }) => {
 
   return (
     <RecordForm entity="case" id={id} schema={schema} initial={{ title, status: 'active' }} onSave={save} onSaved={leave}>
-      <TextField name="title" label="Title" autoCapitalize="words" />
+      <TextField name="title" label="Title" hint="The only field that is required." autoCapitalize="words" />
       <TextField name="number" label="Case number" autoCapitalize="characters" autoCorrect={false} />
       <RelatedCases id={id} field="number" />
       <TextField name="court" label="Court" autoCapitalize="words" suggest />

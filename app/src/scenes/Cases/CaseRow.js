@@ -19,7 +19,12 @@ const CaseRow = ({ onPress, ...result }) => {
   const formats = useFormats();
   const isArchived = legalCase.status === 'archived';
   return (
-    <Row title={legalCase.title} subtitle={legalCase.client} detail={joinParts(legalCase.number, legalCase.court)} onPress={onPress}>
+    <Row
+      title={legalCase.title}
+      subtitle={legalCase.client}
+      detail={joinParts(legalCase.number, legalCase.court)}
+      opens={legalCase.id}
+      onPress={onPress}>
       {Boolean(typed) && (
         <Text variant="detail" numberOfLines={2}>
           {whereFound(result)}

@@ -1,10 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
 import Segments from '../../components/Segments';
+import { useLastingState } from '../../components/useLastingState';
 import { useCaseList } from '../../state/cases';
 import { useGo } from '../../state/navigation';
 import SampleOffer from '../Sample/SampleOffer';
@@ -29,8 +30,8 @@ const NoCases = ({ status, typed }) => {
 
 const Cases = () => {
   const go = useGo();
-  const [status, setStatus] = useState('active');
-  const [search, setSearch] = useState('');
+  const [status, setStatus] = useLastingState('cases status', 'active');
+  const [search, setSearch] = useLastingState('cases search', '');
   const { results, typed, showMore } = useCaseList(status, search);
   const renderRow = useCallback(
     (result) => <CaseRow {...result} typed={typed} onPress={() => go.open('CaseDetail', { id: result.legalCase.id })} />,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 import styled, { useTheme } from 'styled-components/native';
@@ -8,6 +7,7 @@ import Input from '../../components/Input';
 import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import { useLastingState } from '../../components/useLastingState';
 import { CONNECT_TO_DELETE, DELETION_WORD } from '../../rules/account';
 import { explain } from '../../rules/refusal';
 import { deleteAccount } from '../../state/account';
@@ -21,9 +21,9 @@ const DeleteAccount = ({ account, offline }) => {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const toast = useToast();
-  const [asking, setAsking] = useState(false);
-  const [typed, setTyped] = useState('');
-  const [failure, setFailure] = useState(null);
+  const [asking, setAsking] = useLastingState('deletion asked', false);
+  const [typed, setTyped] = useLastingState('deletion word', '');
+  const [failure, setFailure] = useLastingState('deletion failure', null);
 
   const close = () => {
     setAsking(false);
@@ -34,6 +34,7 @@ const DeleteAccount = ({ account, offline }) => {
   const erase = async () => {
     try {
       await deleteAccount();
+      close();
       toast('Your cloud account is deleted. Your planner stays on this device.');
     } catch (error) {
       setFailure(explain(error));

@@ -30,7 +30,7 @@ const SignOutButtons = ({ account }) => {
   return (
     <>
       <Button label="Sign out" onPress={keepData} />
-      <Button label="Sign out and remove data" onPress={removeData} />
+      <Button kind="danger" label="Sign out and remove data" onPress={removeData} />
     </>
   );
 };

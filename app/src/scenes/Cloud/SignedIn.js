@@ -47,7 +47,7 @@ const SignedIn = ({ account }) => {
       {!refused && account.codeUnconfirmed && (
         <Notice tone="warning" message="You have not confirmed keeping your recovery code. If you lack it, make a new one." />
       )}
-      {!refused && PAGES.map(({ screen, ...page }) => <Row key={screen} {...page} onPress={() => go.open(screen)} />)}
+      {!refused && PAGES.map(({ screen, ...page }) => <Row key={screen} {...page} opens={screen} onPress={() => go.open(screen)} />)}
       <SignOutButtons account={account} />
       {!refused && <DeleteAccount account={account} offline={status.kind === 'offline'} />}
     </>

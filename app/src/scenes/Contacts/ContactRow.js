@@ -10,6 +10,7 @@ const ContactRow = ({ contact }) => {
       subtitle={contact.role}
       detail={contact.phone ?? contact.email}
       trailing={<ReachButtons contact={contact} />}
+      opens={contact.id}
       onPress={() => go.open('ContactDetail', { id: contact.id })}
     />
   );

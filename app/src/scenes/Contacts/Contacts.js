@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import Empty from '../../components/Empty';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
+import { useLastingState } from '../../components/useLastingState';
 import { useContactList } from '../../state/contacts';
 import { useGo } from '../../state/navigation';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
@@ -18,7 +18,7 @@ const NoContacts = ({ typed }) =>
 
 const Contacts = () => {
   const go = useGo();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useLastingState('contacts search', '');
   const { results, typed, showMore } = useContactList(search);
   return (
     <Screen

@@ -25,11 +25,7 @@ const DailySheet = ({ route }) => {
       <ScrollView contentContainerStyle={CONTENT}>
         <SheetOptions options={options} change={change} />
         <Paper>{html && <HtmlPage name="Sheet preview" html={html} />}</Paper>
-        <OutputButtons
-          date={date}
-          printKind="primary"
-          last={({ share }) => ({ icon: 'share-variant-outline', label: 'Share PDF', onPress: share })}
-        />
+        <OutputButtons date={date} />
       </ScrollView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import lowerFirst from 'lodash/lowerFirst';
 import { useWatch } from 'react-hook-form';
+import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import NotesField from '../../components/form/NotesField';
@@ -52,6 +53,7 @@ const DeadlineForm = ({ route }) => {
           schema={deadlineFormSchema}
           initial={startingValues(start, date)}
           onSave={(values) => save(values, start.shown)}>
+          <CaseTitle caseId={start.shown?.caseId ?? caseId} />
           <TextField name="description" label="Description" />
           <SideBySide>
             <MomentField name="date" label="Due date" />

@@ -25,6 +25,7 @@ const DeadlineRow = ({ item, legalCase, time, inDay, inCase }) => {
       subtitle={!inCase && legalCase?.title}
       detail={joinParts(!inDay && item.time && formats.time(item.time), item.tiedHearingId && describeTie(item.tiedDays))}
       trailing={!isArchived && <DoneBox deadline={item} />}
+      opens={item.id}
       onPress={() => go.open('DeadlineDetail', { id: item.id })}>
       <DeadlineFlags deadline={item} legalCase={legalCase} />
     </Row>

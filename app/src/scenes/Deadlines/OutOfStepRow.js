@@ -10,8 +10,8 @@ import { useGo } from '../../state/navigation';
 import OutOfStepChoices from './OutOfStepChoices';
 import ProposalWarning from './ProposalWarning';
 
-/** One element of `listOutOfStep`, with the ways to settle it. */
-const OutOfStepRow = ({ outOfStep }) => {
+/** One element of `listOutOfStep`, with the ways to settle it and one more `action`. */
+const OutOfStepRow = ({ outOfStep, action, children }) => {
   const { deadline, legalCase, hearing, proposedDate } = outOfStep;
   const go = useGo();
   const formats = useFormats();
@@ -20,6 +20,7 @@ const OutOfStepRow = ({ outOfStep }) => {
     <>
       <OutOfStepChoices outOfStep={outOfStep} />
       {!proposedDate && <Button compact icon="check" label="Mark done" onPress={() => tick(deadline, true)} />}
+      {action}
     </>
   );
   return (
@@ -33,6 +34,7 @@ const OutOfStepRow = ({ outOfStep }) => {
       <Facts facts={{ 'Due now': formats.date(deadline.date), Proposed: proposedDate && formats.date(proposedDate) }} />
       <ProposalWarning date={proposedDate} />
       <ItemFlags item={deadline} legalCase={legalCase} />
+      {children}
     </Row>
   );
 };

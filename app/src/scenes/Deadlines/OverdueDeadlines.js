@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
@@ -8,15 +9,15 @@ import DeadlineRow from './DeadlineRow';
 const FOLDED = 5;
 const STEP = 25;
 
-/** Heads every Day view. */
-const OverdueDeadlines = () => {
+/** Heads every Day view. `except` is that day's own entries, which are listed right under these. */
+const OverdueDeadlines = ({ except }) => {
   const [limit, setLimit] = useState(FOLDED);
   const { entries, count } = useOverdue({ today: useToday(), limit }) ?? {};
   if (!count) return null;
   const hidden = count - entries.length;
   return (
     <Stack role="group" aria-label="Overdue deadlines">
-      {entries.map((entry) => (
+      {differenceBy(entries, except, 'item.id').map((entry) => (
         <DeadlineRow key={entry.item.id} {...entry} />
       ))}
       {hidden > 0 && (

@@ -11,6 +11,7 @@ const HeaderSettings = () => {
       icon="card-account-details-outline"
       title="Header"
       detail={joinParts(header?.name, header?.practiceName) || 'Your name and practice, on the Day view and the daily sheet'}
+      opens="HeaderForm"
       onPress={() => go.open('HeaderForm')}
     />
   );

@@ -1,17 +1,16 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
 import Button from '../../components/Button';
+import CaseTitle from '../../components/form/CaseTitle';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
-import Text from '../../components/Text';
 import { USUAL_HEARING_MIN } from '../../rules/clashes';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
 import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
 import { useGo } from '../../state/navigation';
-import { useRecord } from '../../state/records';
 import WhenFields from './WhenFields';
 
 const EDITABLE = ['date', 'time', 'durationMin', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason'];
@@ -19,12 +18,9 @@ const schema = withNotes(z.object(pick(describeEntity('hearing').fields, EDITABL
 
 const Fields = ({ shown, caseId }) => {
   const go = useGo();
-  const legalCase = useRecord(caseId);
   return (
     <>
-      <Text variant="strong" numberOfLines={2}>
-        {legalCase?.title ?? ' '}
-      </Text>
+      <CaseTitle caseId={caseId} />
       <WhenFields exceptId={shown?.id} />
       {shown?.state === 'scheduled' && (
         <Button icon="calendar-arrow-right" label="Postpone" onPress={() => go.replace('PostponeHearing', { id: shown.id })} />

@@ -1,12 +1,10 @@
 import styled from 'styled-components/native';
 import DateBlock from '../../components/DateBlock';
-import Icon from '../../components/Icon';
 import ItemFlags from '../../components/ItemFlags';
 import { KINDS } from '../../components/kinds';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Shortcut from '../../components/Shortcut';
 import TimeBlock from '../../components/TimeBlock';
-import Touchable from '../../components/Touchable';
 import { addMinutes } from '../../rules/dates';
 import { describeEntity } from '../../rules/entities';
 import { isCalledOff, reasonOf } from '../../rules/hearings';
@@ -20,14 +18,7 @@ import { useWhatHappened } from './useWhatHappened';
 
 const WhatHappened = ({ hearing }) => {
   const askWhatHappened = useWhatHappened();
-  return (
-    <Shortcut aria-label="What happened?" onPress={() => askWhatHappened(hearing)}>
-      <Icon name="clipboard-edit-outline" tone="accent" />
-      <Text variant="caption" tone="accent" centered>
-        {'What\nhappened?'}
-      </Text>
-    </Shortcut>
-  );
+  return <Tucked icon="clipboard-edit-outline" label={'What\nhappened?'} name="What happened?" onPress={() => askWhatHappened(hearing)} />;
 };
 
 /** In a day (`inDay`) it leads with its time and its case; elsewhere with its date and purpose. */
@@ -46,7 +37,7 @@ const HearingRow = ({ item, legalCase, time, continues, inDay, overlaps }) => {
     ? {
         lead: <TimeBlock time={time} icon={KINDS.hearing.icon} otherwise={continues ? 'Continues' : undefined} struck={struck} />,
         title: legalCase?.title ?? purpose,
-        subtitle: joinParts(legalCase && purpose, struck ? reasonOf(item) : until),
+        subtitle: joinParts(legalCase && purpose, !item.purpose && legalCase?.number, struck ? reasonOf(item) : until),
         detail: !struck && joinParts(item.room, legalCase?.court, item.outcome),
       }
     : {
@@ -62,6 +53,7 @@ const HearingRow = ({ item, legalCase, time, continues, inDay, overlaps }) => {
       struck={struck}
       tone={struck || archived ? 'muted' : undefined}
       trailing={isDue && !largeText && <WhatHappened hearing={item} />}
+      opens={item.id}
       onPress={() => go.open('HearingDetail', { id: item.id })}>
       <ItemFlags item={item} legalCase={inDay ? legalCase : undefined} overlaps={overlaps}>
         {item.state !== 'scheduled' && <StateTag hearing={item} />}
@@ -70,10 +62,8 @@ const HearingRow = ({ item, legalCase, time, continues, inDay, overlaps }) => {
   );
 };
 
-const Shortcut = styled(Touchable)`
-  align-items: center;
+const Tucked = styled(Shortcut)`
   margin-left: -10px;
-  padding: 6px 2px;
 `;
 
 export default HearingRow;

@@ -1,3 +1,4 @@
+import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import Loaded from '../../components/Loaded';
 import Stack from '../../components/Stack';
@@ -7,16 +8,13 @@ import { joinParts } from '../../rules/text';
 import { useToast } from '../../state/feedback';
 import { useLeaveMovedHearing } from '../../state/hearings';
 import { useFormats } from '../../state/locale';
-import { useRecord, useShownRecord } from '../../state/records';
+import { useShownRecord } from '../../state/records';
 
 const Subject = ({ hearing }) => {
   const formats = useFormats();
-  const legalCase = useRecord(hearing.caseId);
   return (
     <Stack gap={2}>
-      <Text variant="strong" numberOfLines={2}>
-        {legalCase?.title ?? ' '}
-      </Text>
+      <CaseTitle caseId={hearing.caseId} />
       <Text variant="detail" tone="muted">
         {joinParts(describeEntity('hearing').title(hearing), `set for ${formats.moment(hearing)}`)}
       </Text>

@@ -14,7 +14,7 @@ const MeetingActions = ({ meeting }) => {
   const offerUndo = useUndoable();
   const become = async (next, message) => {
     await setMeetingState(meeting, next);
-    offerUndo(message, [meeting], ['state']);
+    await offerUndo(message, [meeting], ['state']);
   };
   return (
     <Stack row>

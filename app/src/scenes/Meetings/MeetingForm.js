@@ -1,3 +1,4 @@
+import CaseTitle from '../../components/form/CaseTitle';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
@@ -33,6 +34,7 @@ const MeetingForm = ({ route }) => {
       onSave={save}>
       {(shown) => (
         <>
+          <CaseTitle caseId={shown?.caseId ?? caseId} />
           <TextField name="subject" label="Subject" />
           <WhenFields id={id} />
           <TextField name="place" label="Place" suggest />

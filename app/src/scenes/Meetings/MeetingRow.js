@@ -29,6 +29,7 @@ const MeetingRow = ({ item, legalCase, time = item.time, continues, inDay, inCas
       title={describeEntity('meeting').title(item)}
       subtitle={!inCase && legalCase?.title}
       detail={joinParts(hours, item.place)}
+      opens={item.id}
       onPress={() => go.open('MeetingDetail', { id: item.id })}>
       <MeetingFlags meeting={item} legalCase={legalCase} overlaps={overlaps} />
     </Row>

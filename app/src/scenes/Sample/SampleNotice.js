@@ -1,3 +1,4 @@
+import styled from 'styled-components/native';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
@@ -7,11 +8,24 @@ const SampleNotice = () => {
   const removeSample = useRemoveSample();
   if (!useSample()?.present) return null;
   return (
-    <Stack row>
-      <Tag tone="warning" icon="flask-outline" label="Sample practice, made up" />
+    <Line row>
+      <Label>
+        <Tag tone="warning" icon="flask-outline" label="Sample practice, made up" />
+      </Label>
       <Button compact kind="plain" label="Remove sample" onPress={removeSample} />
-    </Stack>
+    </Line>
   );
 };
+
+// The button's target is taller than its words, and may reach into the gaps around it.
+const Line = styled(Stack)`
+  margin: -12px -12px -8px 0;
+`;
+
+const Label = styled.View`
+  flex-grow: 1;
+  max-width: 90%;
+  padding: 10px 0;
+`;
 
 export default SampleNotice;

@@ -16,8 +16,8 @@ const Settings = () => {
       <Section label="Practice">
         <HeaderSettings />
         <CurrencySettings />
-        <Row icon="file-import-outline" title="Import cases" onPress={() => go.open('ImportCases')} />
-        <Row icon="delete-restore" title="Recently deleted" onPress={() => go.open('RecentlyDeleted')} />
+        <Row icon="file-import-outline" title="Import cases" opens="ImportCases" onPress={() => go.open('ImportCases')} />
+        <Row icon="delete-restore" title="Recently deleted" opens="RecentlyDeleted" onPress={() => go.open('RecentlyDeleted')} />
       </Section>
       <CloudSettings />
       <BackupSettings />
