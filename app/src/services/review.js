@@ -1,12 +1,10 @@
-// What sync could not settle by itself, and the user's answers to it.
+// What sync could not settle by itself.
 import { parentIdOf } from '../rules/entities';
 import { deviceRecordId } from '../rules/entities/device';
-import { unarchiveCase } from './archive';
 import { getRecords } from './records';
 import { OPEN_ARRIVALS } from './sync/arrivals';
 import { readOwnIds } from './sync/copies';
 import { KEPT_ASIDE } from './sync/keptAside';
-import { SYNC_TOPIC } from './sync/position';
 
 const DISPUTED = 'records WHERE review = 1 AND deletedAt IS NULL';
 const PARKED = `changeLog CROSS JOIN records USING (key) WHERE parked > '' AND parked != '${KEPT_ASIDE}'`;
@@ -52,35 +50,3 @@ export const listReview = async (db, limit) => {
   Object.assign(related, await getRecords(db, Object.values(related).map(parentIdOf)));
   return { matters, related, ownIds: await readOwnIds(db) };
 };
-
-// A dispute in an archived case has to be settled too.
-const answer = (store, work) => store.write(work, { overrideArchive: true });
-
-export const keepValue = (store, shown, field, value) => answer(store, (draft) => draft.settle(shown, field, value));
-
-/** Takes back `keepValue`: the values that it dropped return as rivals, each in an edit of its own. */
-export const reopenConflict = async (store, { id }, field, dropped) => {
-  for (const value of dropped) {
-    await answer(store, async (draft) => {
-      const entry = await draft.existing(id);
-      draft.put(entry, { [field]: value }, () => false);
-      await draft.keepAlive(entry);
-    });
-  }
-};
-
-export const keepContested = (store, shown) => answer(store, (draft) => draft.undelete(shown.id));
-
-export const deleteContested = (store, shown) => answer(store, (draft) => draft.remove(shown.id));
-
-const amend = (store, sql, id) =>
-  store.transaction(async (tx) => {
-    await tx.all(sql, [id]);
-    tx.announce(SYNC_TOPIC);
-  });
-
-export const dismissArrival = (store, id) => amend(store, 'DELETE FROM arrivals WHERE id = ?', id);
-
-export const retryParked = (store, id) => amend(store, 'UPDATE changeLog SET parked = NULL WHERE key = (SELECT key FROM records WHERE id = ?)', id);
-
-export const unarchiveFor = (store, legalCase) => store.write((draft) => unarchiveCase(draft, legalCase));

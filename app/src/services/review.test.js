@@ -2,7 +2,8 @@ import { join } from 'path';
 import { openDevice, openPair, syncAll } from '../../test/cloud';
 import { startTestServer } from '../../test/server';
 import { deviceRecordId } from '../rules/entities/device';
-import { countReview, deleteContested, dismissArrival, keepContested, keepValue, listReview, unarchiveFor } from './review';
+import { countReview, listReview } from './review';
+import { deleteContested, dismissArrival, keepContested, keepValue, unarchiveFor } from './reviewAnswers';
 
 let server;
 beforeAll(async () => {

@@ -5,7 +5,7 @@ import { backUpNow, listBackups, restoreBackup } from '../../src/services/backup
 import { undoRestore } from '../../src/services/backup/restore';
 import { setDone } from '../../src/services/deadlines';
 import { markHeld, postponeHearing, undoPostponement } from '../../src/services/hearings';
-import { keepContested, keepValue } from '../../src/services/review';
+import { keepContested, keepValue } from '../../src/services/reviewAnswers';
 import { datesShown, readScreen, TEXT_FIELDS, valuesShown } from './oracle';
 
 const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };

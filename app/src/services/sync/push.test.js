@@ -3,7 +3,8 @@ import { addCases, openPair, syncAll } from '../../../test/cloud';
 import { cutConnection, htmlReply, isPush, recordSync, rowsOf } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
 import { countRecords } from '../records';
-import { countHeld, listReview, retryParked } from '../review';
+import { countHeld, listReview } from '../review';
+import { retryParked } from '../reviewAnswers';
 import { countUnsent, countWaiting } from './position';
 
 let server;
