@@ -9,7 +9,10 @@ export const fieldsOf = (entity, values) => {
   const { groups, sets, singles } = describeEntity(entity);
   const fields = {};
   for (const name of singles) fields[name] = values[name] ?? null;
-  for (const field in groups) fields[field] = groups[field].map((name) => values[name] ?? null);
+  for (const field in groups) {
+    const members = groups[field].map((name) => values[name] ?? null);
+    fields[field] = members.some((member) => member !== null) ? members : null;
+  }
   for (const name of sets) for (const member of values[name] ?? []) fields[`${name}.${member}`] = true;
   return fields;
 };

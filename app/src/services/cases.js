@@ -3,11 +3,12 @@ import { addNote } from './notes';
 import { lookUp } from './records';
 
 // Walks the agenda forward and stops at the limit, so its cost does not grow with the planner. CROSS JOIN fixes that order.
+// The plus keeps SQLite from compiling the statement a second time for the limit's value.
 const WITH_NEXT_EVENT = `
   SELECT owner.data, next.day, next.time, next.entity FROM agenda next CROSS JOIN live owner ON owner.id = next.caseId
   WHERE next.day >= ? AND next.open = 1 AND owner.status = 'active'
     AND (next.day, next.key) = (SELECT day, key FROM agenda WHERE open = 1 AND caseId = next.caseId AND day >= ? ORDER BY day, time, key LIMIT 1)
-  ORDER BY next.day, next.time, next.key`;
+  ORDER BY next.day, next.time, next.key LIMIT +?`;
 
 /** A condition on `live`: active cases with no scheduled hearing or meeting, and no open deadline, from the day bound to it. */
 export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?)`;
@@ -18,7 +19,7 @@ const byTitle = async (db, condition, params, limit) =>
 /** [{ legalCase, next? }]: active cases by their next event and then by title; archived ones by title. */
 export const listCases = async (db, { status, today, limit }) => {
   if (status === 'archived') return byTitle(db, `entity = 'case' AND status = 'archived'`, [], limit);
-  const ahead = (await db.all(`${WITH_NEXT_EVENT} LIMIT ?`, [today, today, limit])).map(({ data, day, time, entity }) => ({
+  const ahead = (await db.all(WITH_NEXT_EVENT, [today, today, limit])).map(({ data, day, time, entity }) => ({
     legalCase: JSON.parse(data),
     next: { date: day, time, entity },
   }));

@@ -79,7 +79,7 @@ const updateTallies = async (tx, changes) => {
     add(record, 1);
   }
   const rows = [...deltas.values()].filter((row) => row[3] !== 0);
-  await forRows(tx, rows, (values) => `INSERT INTO tallies ${values} ON CONFLICT DO UPDATE SET total = total + excluded.total`);
+  await forRows(tx, rows, (values) => `INSERT OR FAIL INTO tallies ${values} ON CONFLICT DO UPDATE SET total = total + excluded.total`);
   const lowered = rows.filter((row) => row[3] < 0).map((row) => row.slice(0, 3));
   await forRows(tx, lowered, (values) => `DELETE FROM tallies WHERE total = 0 AND (kind, scope, name) IN (SELECT * FROM (${values}))`);
 };

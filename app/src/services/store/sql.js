@@ -1,3 +1,5 @@
+import { rowsAsTable } from './rowsAsTable';
+
 // One statement for many rows: each statement is a round trip to the database's thread.
 const ROWS_A_STATEMENT = 200;
 // Long statements come in few lengths, so that a connection that keeps them prepared keeps few.
@@ -7,15 +9,15 @@ const ROWS_A_STEP = 25;
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /**
- * Runs `statement(values)` over all rows, where `values` is `VALUES (?, ?), (?, ?)…`. Write `OR FAIL` in a bulk statement: without
+ * Runs `statement(values)` over all rows, where `values` stands for a batch of them. Write `OR FAIL` in a bulk statement: without
  * it SQLite copies every page that it touches, to undo that one statement, although any error here undoes the whole transaction.
  */
 export const forRows = async (db, rows, statement) => {
   for (let done = 0; done < rows.length;) {
     const left = Math.min(rows.length - done, ROWS_A_STATEMENT);
     const batch = rows.slice(done, (done += left - (left % ROWS_A_STEP) || left));
-    const tuple = `(${'?,'.repeat(batch[0].length - 1)}?)`;
-    await db.all(statement(`VALUES ${`${tuple},`.repeat(batch.length - 1)}${tuple}`), [].concat(...batch));
+    const [table, params] = rowsAsTable(batch);
+    await db.all(statement(table), params);
   }
 };
 
