@@ -97,3 +97,21 @@ test('Enter starts a new line in a note, and saves no form from a popup’s sear
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(field(page, 'Name')).toHaveValue('Jane Witness');
 });
+
+test('the arrows step through a long list in order', async ({ page, openPlanner }) => {
+  const titles = Array.from({ length: 40 }, (_, index) => `Matter ${index + 10}`);
+  const seedCases = async (draft) => {
+    for (const name of titles) await draft.create('case', { title: name });
+  };
+  await openPlanner(page, { seed: seedCases });
+  await goToTab(page, 'Cases');
+  const row = (name) => page.getByRole('button', { name });
+  await tabTo(page, row(titles[0]));
+  for (const name of titles.slice(1)) {
+    await expect(row(name)).toBeAttached();
+    await page.keyboard.press('ArrowDown');
+    await expect(row(name)).toBeFocused();
+  }
+  await page.keyboard.press('ArrowUp');
+  await expect(row(titles.at(-2))).toBeFocused();
+});

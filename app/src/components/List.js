@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
+import { STEPS_BY_ARROWS } from './keyboard';
 import { ADD_BUTTON_CLEARANCE } from './Page';
 
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
@@ -16,7 +17,7 @@ const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, h
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [startOver]);
-  const renderItem = useCallback(({ item }) => <Slot>{renderRow(item)}</Slot>, [renderRow]);
+  const renderItem = useCallback(({ item }) => <Slot {...STEPS_BY_ARROWS}>{renderRow(item)}</Slot>, [renderRow]);
   return (
     <FlashList
       ref={list}

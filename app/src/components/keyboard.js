@@ -2,3 +2,5 @@
 export const useScreenFocus = () => {};
 
 export const enterPresses = () => undefined;
+
+export const STEPS_BY_ARROWS = {};

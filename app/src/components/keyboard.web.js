@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { useEffect } from 'react';
 
 const isTypedIn = (element) => element.matches('input, textarea');
@@ -45,3 +46,19 @@ export const enterPresses = (button) => ({
     if (!nativeEvent.repeat) button.current.click();
   },
 });
+
+const STEPS = { ArrowUp: -1, ArrowDown: 1 };
+
+/** Props for a long list's row. Rows are reused out of order as the list scrolls, so Tab skips about; the arrows go by what is seen. */
+export const STEPS_BY_ARROWS = {
+  dataSet: { row: true },
+  onKeyDown: (event) => {
+    const { key, currentTarget: row } = event;
+    if (!STEPS[key]) return;
+    const rows = sortBy(row.closest('[data-screen]').querySelectorAll('[data-row]'), (each) => each.getBoundingClientRect().top);
+    const next = rows[rows.indexOf(row) + STEPS[key]]?.querySelector('button');
+    if (!next) return;
+    event.preventDefault();
+    next.focus();
+  },
+};
