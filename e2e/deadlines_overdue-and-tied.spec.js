@@ -47,6 +47,12 @@ test('Acceptance 4: Overdue deadline', async ({ page, openPlanner }) => {
   await press(page, 'Previous day');
   await expect(page.getByRole('heading', { name: '1 March' })).toBeVisible();
   await expect(row(page, 'File reply')).toHaveText([/Overdue/]);
+
+  await openCase(page, 'Smith v. Roe');
+  await press(page, /^Deadlines/);
+  await press(page, 'Timeline');
+  await checkbox(page, 'Done: File reply').click();
+  await expect(row(page, 'File reply')).toContainText('done');
 });
 
 test('past five, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {

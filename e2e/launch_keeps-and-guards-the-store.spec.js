@@ -37,7 +37,7 @@ test('an insecure address says so', async ({ page, server }) => {
   );
   await page.goto('http://planner.test/');
   await expect(text(page, 'This address is not secure')).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a screen that fails shows a way back, and the rest still works', async ({ page, openPlanner }) => {

@@ -52,9 +52,9 @@ const TitleLine = styled.View`
   min-height: 44px;
 `;
 
-// With large text, the actions move to a line of their own sooner than a word of the title is broken.
+// The actions move to a line of their own sooner than a word of the title is broken.
 const Title = styled.View`
-  flex: 1 1 ${({ $largeText }) => ($largeText ? 140 : 0)}px;
+  flex: 1 1 ${({ $largeText }) => ($largeText ? 140 : 90)}px;
 `;
 
 const Back = styled(IconButton)`

@@ -46,7 +46,7 @@ const CaseDetail = ({ route }) => (
         <ContactsSection legalCase={legalCase} />
         <LedgerSection legalCase={legalCase} />
         <Section label="Timeline" startsOpen={false}>
-          <Timeline caseId={legalCase.id} />
+          <Timeline legalCase={legalCase} />
         </Section>
         <Stack>
           <ArchiveButton legalCase={legalCase} />

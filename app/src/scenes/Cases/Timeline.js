@@ -11,14 +11,15 @@ import { useTimeline } from '../../state/cases';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import { useLimit } from '../../state/records';
+import DoneBox from '../Deadlines/DoneBox';
 
 const stateOf = (record) => (record.done ? 'done' : record.state !== 'scheduled' && (record.state ?? record.type));
 
-const Timeline = ({ caseId }) => {
+const Timeline = ({ legalCase }) => {
   const go = useGo();
   const formats = useFormats();
   const [limit, showMore] = useLimit(15, 30);
-  const records = useTimeline({ caseId, limit });
+  const records = useTimeline({ caseId: legalCase.id, limit });
   if (!records) return null;
   if (!records.length) return <Text tone="muted">All that happens in this case will be listed here, latest first.</Text>;
   return (
@@ -35,6 +36,7 @@ const Timeline = ({ caseId }) => {
             struck={struck}
             subtitle={joinParts(upperFirst(label), time && formats.time(time), stateOf(record))}
             detail={joinParts(record.outcome, record.postponeReason, record.cancelReason)}
+            trailing={record.entity === 'deadline' && legalCase.status === 'active' && <DoneBox deadline={record} />}
             onPress={() => go.open(KINDS[record.entity].screen, { id: record.id })}
           />
         );
