@@ -14,7 +14,13 @@ export const fillPlanner = (store) =>
   store.write(async (draft) => {
     const caseId = await draft.create('case', { title: 'Smith v. Roe', number: 'CV-27-0114', client: 'Zoë Smith' });
     const add = (entity, values, options) => draft.create(entity, values, { parentId: caseId, ...options });
-    const postponed = await add('hearing', { date: '2031-03-03', time: '09:30', purpose: 'Directions', state: 'postponed', postponeReason: 'Judge ill' });
+    const postponed = await add('hearing', {
+      date: '2031-03-03',
+      time: '09:30',
+      purpose: 'Directions',
+      state: 'postponed',
+      postponeReason: 'Judge ill',
+    });
     const hearing = await add('hearing', { date: '2031-04-10', purpose: 'Directions', previousId: postponed }, { id: uuidFrom('next', postponed) });
     const contact = await draft.create('contact', { name: 'Ada Whitlock', role: 'Expert', caseIds: [caseId] });
     await draft.create('header', { name: 'Imogen Hale', practiceName: 'Hale Chambers' }, { id: HEADER_ID });

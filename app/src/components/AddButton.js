@@ -1,23 +1,19 @@
+import { FAB } from 'react-native-paper';
 import styled from 'styled-components/native';
 import Icon from './Icon';
-import Touchable from './Touchable';
+
+const plus = () => <Icon name="plus" size={30} tone="onAdd" />;
 
 /** The round button that floats over a list. */
 const AddButton = ({ name, onPress }) => (
-  <Disc aria-label={name} onPress={onPress}>
-    <Icon name="plus" size={30} tone="onAdd" />
-  </Disc>
+  <Disc mode="flat" animated={false} customSize={60} icon={plus} accessibilityLabel={name} onPress={() => onPress()} />
 );
 
-const Disc = styled(Touchable)`
+const Disc = styled(FAB)`
   position: absolute;
   right: 16px;
   bottom: 16px;
-  width: 60px;
-  height: 60px;
   border-radius: 30px;
-  align-items: center;
-  justify-content: center;
   background-color: ${({ theme }) => theme.colors.add};
 `;
 

@@ -1,14 +1,18 @@
 import styled from 'styled-components/native';
+import { useLargeText } from '../state/useLargeText';
 import Text from './Text';
+
+const FITS_A_COLUMN = 24;
 
 /** `facts` is { label: value }, side by side where they fit. Those with no value are left out. */
 const Facts = ({ facts }) => {
+  const largeText = useLargeText();
   const known = Object.entries(facts).filter(([, value]) => value);
   if (!known.length) return null;
   return (
     <Grid>
       {known.map(([label, value]) => (
-        <Fact key={label}>
+        <Fact key={label} $wide={largeText || value.length > FITS_A_COLUMN}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>
@@ -26,9 +30,7 @@ const Grid = styled.View`
 `;
 
 const Fact = styled.View`
-  flex-grow: 1;
-  min-width: 45%;
-  max-width: 100%;
+  flex: 1 1 ${({ $wide }) => ($wide ? 100 : 45)}%;
 `;
 
 export default Facts;
