@@ -27,6 +27,7 @@ const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, h
       renderItem={renderItem}
       onEndReached={onMore}
       onEndReachedThreshold={1}
+      drawDistance={150}
       ListHeaderComponent={header && <Header>{header}</Header>}
       ListEmptyComponent={data ? empty : null}
       contentContainerStyle={CONTENT}

@@ -1,12 +1,14 @@
-import styled from 'styled-components/native';
+import memoize from 'lodash/memoize';
+import { StyleSheet, View } from 'react-native';
+
+const spacedBy = memoize((gap) => StyleSheet.create({ spaced: { gap } }).spaced);
 
 /** Children in a column, or with `row` in a row that wraps, `gap` points apart. `fill` takes the room that is left. */
-const Stack = ({ row, gap = 8, fill, ...props }) => <Box $row={row} $gap={gap} $fill={fill} {...props} />;
+const Stack = ({ row, gap = 8, fill, style, ...props }) => <View style={[spacedBy(gap), row && styles.row, fill && styles.fill, style]} {...props} />;
 
-const Box = styled.View`
-  gap: ${({ $gap }) => $gap}px;
-  ${({ $row }) => $row && 'flex-direction: row; flex-wrap: wrap; align-items: center;'}
-  ${({ $fill }) => $fill && 'flex: 1;'}
-`;
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  fill: { flex: 1 },
+});
 
 export default Stack;

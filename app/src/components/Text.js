@@ -1,5 +1,7 @@
+import memoize from 'lodash/memoize';
 import { memo } from 'react';
-import styled from 'styled-components/native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 const VARIANTS = {
   title: { size: 25, font: 'heavy' },
@@ -16,19 +18,22 @@ export const typeStyle = (theme, variant = 'body') => ({
   fontSize: VARIANTS[variant].size * theme.textScale,
 });
 
-/** `tone` is the name of a theme colour. */
-const Text = ({ variant = 'body', tone = 'text', struck, centered, ...props }) => (
-  <Words $variant={variant} $tone={tone} $struck={struck} $centered={centered} {...props} />
+// Text and Stack are half of all that is drawn, so each of their few looks is a style sheet made once, not a styled component.
+const looksIn = memoize((theme) =>
+  memoize(
+    (variant, tone, struck, centered) => {
+      const type = typeStyle(theme, variant);
+      const look = { ...type, lineHeight: Math.round(type.fontSize * 1.3), color: theme.colors[tone], flexShrink: 1 };
+      return StyleSheet.create({ look: { ...look, textAlign: centered ? 'center' : 'left', textDecorationLine: struck ? 'line-through' : 'none' } })
+        .look;
+    },
+    (...options) => options.join()
+  )
 );
 
-const Words = styled.Text`
-  font-family: ${({ theme, $variant }) => typeStyle(theme, $variant).fontFamily};
-  font-size: ${({ theme, $variant }) => typeStyle(theme, $variant).fontSize}px;
-  line-height: ${({ theme, $variant }) => Math.round(typeStyle(theme, $variant).fontSize * 1.3)}px;
-  color: ${({ theme, $tone }) => theme.colors[$tone]};
-  text-align: ${({ $centered }) => ($centered ? 'center' : 'left')};
-  text-decoration-line: ${({ $struck }) => ($struck ? 'line-through' : 'none')};
-  flex-shrink: 1;
-`;
+/** `tone` is the name of a theme colour. */
+const Text = ({ variant = 'body', tone = 'text', struck, centered, style, ...props }) => (
+  <NativeText style={[looksIn(useTheme())(variant, tone, Boolean(struck), Boolean(centered)), style]} {...props} />
+);
 
 export default memo(Text);
