@@ -1,5 +1,6 @@
 // An entry is a document with its place in the store: { key, id, entity, version, document, stored }, where `stored` is the
 // record as last saved. User actions, sync and restore all store documents through `saveEntries`.
+import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import { documentFromText, documentToText } from '../../rules/documentText';
 import { describeEntity } from '../../rules/entities';
@@ -40,32 +41,50 @@ const assignKeys = async (tx, entries) => {
   for (const entry of added) entry.key = ++last;
 };
 
-const toRow = ({ entry, record }) => {
-  const { status, sortKey } = describeEntity(entry.entity);
-  return [
-    entry.key,
-    entry.id,
-    entry.entity,
-    entry.document.parent ?? null,
-    status(record),
-    sortKey(record),
-    record.deletedAt ?? null,
-    record.conflicts || record.contested ? 1 : 0,
-    entry.version ?? 0,
-    JSON.stringify(record),
-    entry.text ?? documentToText(entry.document),
-  ];
+/** The indexed columns that an edit can change. */
+const placeOf = (record) => {
+  const { status, sortKey } = describeEntity(record.entity);
+  return [status(record), sortKey(record), record.deletedAt ?? null, record.conflicts || record.contested ? 1 : 0];
 };
 
-const UPDATED = '(status, sortKey, deletedAt, review, version, data, document) = (column5, column6, column7, column8, column9, column10, column11)';
+const contentOf = ({ entry, record }) => [entry.version ?? 0, JSON.stringify(record), entry.text ?? documentToText(entry.document)];
+
+const insertRows = (tx, changes) =>
+  forRows(
+    tx,
+    changes.map(({ entry, record }) => [
+      entry.key,
+      entry.id,
+      entry.entity,
+      entry.document.parent ?? null,
+      ...placeOf(record),
+      ...contentOf({ entry, record }),
+    ]),
+    (values) => `INSERT OR FAIL INTO records ${values}`
+  );
+
+/** SQLite rewrites an index whenever its column is set, even to the same value, so those are set only where they changed. */
+const updateRows = async (tx, changes) => {
+  const update = (rows, columns) => forRows(tx, rows, (values) => `UPDATE OR FAIL records SET ${columns} FROM (${values}) WHERE key = column1`);
+  await update(
+    changes.map((change) => [change.entry.key, ...contentOf(change)]),
+    '(version, data, document) = (column2, column3, column4)'
+  );
+  await update(
+    changes
+      .filter(({ entry, record }) => !isEqual(placeOf(entry.stored), placeOf(record)))
+      .map(({ entry, record }) => [entry.key, ...placeOf(record)]),
+    '(status, sortKey, deletedAt, review) = (column2, column3, column4, column5)'
+  );
+};
 
 /** Applies `changes` ({ entry, record }, with no record for one that goes) to the rows and all that is derived from them. */
 const applyChanges = async (tx, changes) => {
   const all = await linkChains(tx, changes, async (ids) => (await loadEntries(tx, ids)).map(withRecord));
   const kept = all.filter(({ record }) => record);
   const [existing, added] = partition(kept, ({ entry }) => entry.stored);
-  await forRows(tx, added.map(toRow), (values) => `INSERT OR FAIL INTO records ${values}`);
-  await forRows(tx, existing.map(toRow), (values) => `UPDATE OR FAIL records SET ${UPDATED} FROM (${values}) WHERE key = column1`);
+  await insertRows(tx, added);
+  await updateRows(tx, existing);
   await updateIndexes(tx, all);
   for (const { entry, record } of all) {
     entry.stored = record;
