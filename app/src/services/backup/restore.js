@@ -3,8 +3,10 @@ import { v4 as uuid } from 'uuid';
 import { DAY_MS } from '../../rules/milliseconds';
 import { Refusal } from '../../rules/refusal';
 import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, UNDO_DAYS, vouchFor } from '../../rules/restore';
+import { holdsRecords } from '../../rules/snapshot';
 import { randomBytes } from '../cloud/sealing';
 import { letOthersRun } from '../letOthersRun';
+import { countRecords } from '../records';
 import { queueEntries, saveEntries, selectEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
@@ -43,13 +45,15 @@ const vouchAbove = async (tx, stamp) => {
 const writeDifferences = async (tx, copy, planFor, now) => {
   await tx.all('UPDATE device SET seq = seq + ?', [SEQS_OF_A_RESTORE]);
   const stamp = await nextStamp(tx, now);
+  const heldRecords = holdsRecords(await countRecords(tx));
   let changed = 0;
   await compareWithCopy(tx, copy, planFor, async (differences) => {
     changed += differences.length;
     const entries = differences.map(({ entry, plan }) => ({ ...entry, document: applyPlan(entry.document, plan, stamp) }));
     await saveEdited(tx, entries, stamp);
   });
-  await vouchAbove(tx, stamp);
+  // In a planner that was empty, every record has just been written.
+  if (heldRecords) await vouchAbove(tx, stamp);
   return { stamp, changed };
 };
 
