@@ -15,11 +15,12 @@ export const saveWithNotes = async (draft, { entity, shown, caseId, rewrite }, {
 };
 
 /** A record's notes, latest first. Only the start of each text leaves the database, so a long note costs a list little. */
-export const listNotePreviews = async (db, { parentId, limit }) => ({
-  items: await db.records(
+export const listNotePreviews = async (db, { parentId, limit }) => {
+  const previews = db.records(
     `SELECT json_set(data, '$.text', substr(data ->> 'text', 1, ${PREVIEW_LENGTH})) AS data
      FROM live WHERE parentId = ? AND entity = 'note' ORDER BY sortKey DESC, key DESC LIMIT ?`,
     [parentId, limit]
-  ),
-  count: await countChildren(db, { parentId, entity: 'note' }),
-});
+  );
+  const [items, count] = await Promise.all([previews, countChildren(db, { parentId, entity: 'note' })]);
+  return { items, count };
+};

@@ -8,6 +8,6 @@ export const listOpenFirst = async (db, { parentId, entity, limit }, { status, f
        ORDER BY sortKey ${order}, key ${order} LIMIT ?`,
       [parentId, entity, status, from, most]
     );
-  const open = await read(1, 'ASC', limit);
-  return { items: [...open, ...(await read(0, 'DESC', limit - open.length))], count: await countChildren(db, { parentId, entity }) };
+  const [open, closed, count] = await Promise.all([read(1, 'ASC', limit), read(0, 'DESC', limit), countChildren(db, { parentId, entity })]);
+  return { items: [...open, ...closed].slice(0, limit), count };
 };

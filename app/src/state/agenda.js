@@ -1,4 +1,5 @@
 import { atom, useAtom } from 'jotai';
+import keyBy from 'lodash/keyBy';
 import { useEffect } from 'react';
 import { date as dateRule } from '../rules/entities/fields';
 import { countDays, readDay, readDayHolds } from '../services/agenda';
@@ -30,6 +31,7 @@ export const useAgendaPlace = () => {
 
 export const useDay = queryHook(readDay);
 
-export const useDayCounts = queryHook(countDays);
+/** { first, countsByDay } for the month that runs from `first` to `last`. */
+export const useMonth = queryHook(async (store, first, last) => ({ first, countsByDay: keyBy(await countDays(store, first, last), 'day') }));
 
 export const useDayHolds = queryHook(readDayHolds);

@@ -1,6 +1,4 @@
-import keyBy from 'lodash/keyBy';
 import upperFirst from 'lodash/upperFirst';
-import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
 // The package's index would bring its agenda, timeline and list views into the launch as well.
 import Calendar from 'react-native-calendars/src/calendar';
@@ -11,7 +9,7 @@ import { ADD_BUTTON_CLEARANCE } from '../../components/Page';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { monthBounds } from '../../rules/dates';
-import { useDayCounts } from '../../state/agenda';
+import { useMonth } from '../../state/agenda';
 import { useFormats, useLocale } from '../../state/locale';
 import AttentionLink from '../Attention/AttentionLink';
 import ReviewNotice from '../Review/ReviewNotice';
@@ -29,9 +27,9 @@ const GRID_THEME = {
 const Month = ({ date, top, onChoose }) => {
   const formats = useFormats();
   const { firstWeekday } = useLocale();
-  const [first, last] = monthBounds(date);
-  const days = useDayCounts(first, last);
-  const countsByDay = useMemo(() => keyBy(days, 'day'), [days]);
+  // The grid waits for its counts, so that it is drawn once.
+  const { first, countsByDay } = useMonth(...monthBounds(date)) ?? {};
+  if (!first) return null;
 
   return (
     <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN}>
