@@ -4,7 +4,7 @@ import { AppRegistry } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { name } from './app.json';
 import App from './src/App';
-import { followZone } from './src/rules/zone';
+import { followZone } from './src/rules/calendar/zone';
 import { registerNotificationEvents } from './src/services/device/refresh';
 import { registerBackgroundSync } from './src/services/sync/background';
 

@@ -5,7 +5,7 @@ import { calendarApp } from 'react-native-calendar-events';
 import { contactsApp } from 'react-native-contacts';
 import { notificationCentre } from '@notifee/react-native';
 import { remindersApp } from '../__mocks__/PlannerReminders';
-import { mergeDocuments } from '../src/rules/document';
+import { mergeDocuments } from '../src/rules/documents/document';
 import { followChange } from '../src/services/device/refresh';
 import { getRecord } from '../src/services/records';
 import { loadEntries, saveEntries, selectEntries } from '../src/services/store/entries';

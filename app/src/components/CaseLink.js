@@ -1,4 +1,4 @@
-import { joinParts } from '../rules/text';
+import { joinParts } from '../rules/words/text';
 import { useGo } from '../state/navigation';
 import Notice from './Notice';
 import Row from './Row';

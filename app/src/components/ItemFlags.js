@@ -1,4 +1,4 @@
-import { flagsOf } from '../rules/itemFlags';
+import { flagsOf } from '../rules/items/flags';
 import { useFormats } from '../state/locale';
 import Stack from './Stack';
 import Tag from './Tag';

@@ -1,5 +1,5 @@
 import { useTheme } from 'styled-components/native';
-import { FIRST_DATE, LAST_DATE } from '../rules/dates';
+import { FIRST_DATE, LAST_DATE } from '../rules/calendar/dates';
 import { inputStyle } from './Input';
 
 const RANGES = { date: { min: FIRST_DATE, max: LAST_DATE } };

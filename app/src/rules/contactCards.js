@@ -1,7 +1,7 @@
 // A card of the address book has lists where a contact has one value. The planner replaces or removes only the entry that it shows.
 import mapValues from 'lodash/mapValues';
 import { describeEntity } from './entities';
-import { squash } from './text';
+import { squash } from './words/text';
 
 const NAME_PARTS = ['givenName', 'middleName', 'familyName'];
 const ADDRESS_PARTS = ['street', 'city', 'state', 'postCode', 'country'];

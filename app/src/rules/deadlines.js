@@ -1,4 +1,4 @@
-import { weekdayOf } from './dates';
+import { weekdayOf } from './calendar/dates';
 import deadlineEntity from './entities/deadline';
 
 export const isOverdue = (deadline, today) => !deadline.done && deadlineEntity.sortKey(deadline) < today;

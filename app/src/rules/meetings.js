@@ -2,8 +2,8 @@ import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 import { z } from 'zod';
-import { momentsOf } from './agendaDays';
-import { addDays, addMinutes } from './dates';
+import { momentsOf } from './calendar/agendaDays';
+import { addDays, addMinutes } from './calendar/dates';
 import { LIMITS } from './entities/fields';
 import meetingEntity from './entities/meeting';
 

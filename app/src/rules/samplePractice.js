@@ -1,5 +1,5 @@
 import { v5 as uuidFrom } from 'uuid';
-import { addDays } from './dates';
+import { addDays } from './calendar/dates';
 import { successorIdOf } from './hearings';
 
 const NAMESPACE = '6d0f7b52-6a41-4c0e-9d55-0f3a8f1c2b7e';

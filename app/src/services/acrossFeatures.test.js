@@ -1,6 +1,6 @@
 // Where one feature's step meets what another has done meanwhile.
 import { openTestStore } from '../../test/sqlite';
-import { describeNoteMatch } from '../rules/matches';
+import { describeNoteMatch } from '../rules/words/matches';
 import { sampleIds } from '../rules/samplePractice';
 import { readDay } from './agenda';
 import { archiveCase } from './archive';

@@ -1,5 +1,5 @@
-import { findClashes, findOverlaps, passesMidnight } from '../rules/clashes';
-import { addDays } from '../rules/dates';
+import { findClashes, findOverlaps, passesMidnight } from '../rules/calendar/clashes';
+import { addDays } from '../rules/calendar/dates';
 import { isCalledOff } from '../rules/hearings';
 
 /**

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
-import { momentsOf } from '../rules/agendaDays';
-import { momentKey, wallClockAt } from '../rules/dates';
+import { momentsOf } from '../rules/calendar/agendaDays';
+import { momentKey, wallClockAt } from '../rules/calendar/dates';
 import { isUndated } from '../rules/hearings';
 import { setDone } from './deadlines';
 import { cancelHearing } from './hearings';

@@ -1,6 +1,6 @@
 import { shownIn } from '../../test/planner';
 import { openTestStore } from '../../test/sqlite';
-import { instantOf } from '../rules/dates';
+import { instantOf } from '../rules/calendar/dates';
 import { getCaseTotals } from './accounts';
 import { archiveCase, listStillOpen, unarchiveCase } from './archive';
 import { putOffUntil } from './attention';

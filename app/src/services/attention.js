@@ -1,6 +1,6 @@
 // What could drop out of sight. Each list is read from the store's indexes for the day given.
 import sum from 'lodash/sum';
-import { checkTie, faultOf } from '../rules/ties';
+import { checkTie, faultOf } from '../rules/counting/ties';
 import { HAS_NOTHING_AHEAD } from './cases';
 import { getRecord } from './records';
 import { getTiedHearing, listOutOfStep } from './ties';

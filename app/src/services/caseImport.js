@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { wallClockAt } from '../rules/dates';
+import { wallClockAt } from '../rules/calendar/dates';
 import { matchColumns } from '../rules/import/columns';
 import { groupRows, planImport } from '../rules/import/plan';
 import { rowReader } from '../rules/import/rows';

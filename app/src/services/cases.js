@@ -1,4 +1,4 @@
-import { squash } from '../rules/text';
+import { squash } from '../rules/words/text';
 import { addNote } from './notes';
 import { lookUp } from './records';
 

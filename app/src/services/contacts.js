@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { Refusal } from '../rules/refusal';
-import { fold } from '../rules/text';
+import { fold } from '../rules/words/text';
 import { getRecords, lookUp, saveRecord } from './records';
 import { findMatching, matchWordStarts } from './search';
 import { IN_LIST } from './store/sql';

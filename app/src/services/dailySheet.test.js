@@ -1,9 +1,9 @@
 import { DAY, fullDay, longList, openCase, threeItems } from '../../test/courtDay';
 import { connectSqlite, openTestStore } from '../../test/sqlite';
 import { travelTo } from '../../test/travel';
-import { instantOf } from '../rules/dates';
-import { createFormats } from '../rules/formats';
-import { letterheadOf } from '../rules/letterhead';
+import { instantOf } from '../rules/calendar/dates';
+import { createFormats } from '../rules/words/formats';
+import { letterheadOf } from '../rules/sheet/letterhead';
 import { writeMessage } from '../rules/sheet/message';
 import { describeSheet } from '../rules/sheet/model';
 import { recipientsSchema, sheetOptions } from '../rules/sheet/options';

@@ -1,4 +1,4 @@
-import { refuseIfLarger } from '../rules/fileSize';
+import { refuseIfLarger } from '../rules/words/fileSize';
 
 const DOWNLOAD_START_MS = 60000;
 

@@ -2,7 +2,7 @@
 // may have changed meanwhile.
 import pick from 'lodash/pick';
 import { v5 as uuidFrom } from 'uuid';
-import { momentKey } from '../rules/dates';
+import { momentKey } from '../rules/calendar/dates';
 import { checkValues } from '../rules/entities/checkValues';
 import { isLater, isUndated, requireChainOrder, requireLater, requireScheduled, successorIdOf } from '../rules/hearings';
 import { Refusal } from '../rules/refusal';

@@ -1,5 +1,5 @@
 import { HEADER_ID } from '../rules/entities/header';
-import { invitationOf, termsOf } from '../rules/invitation';
+import { invitationOf, termsOf } from '../rules/calendar/invitation';
 import { Refusal } from '../rules/refusal';
 import { listAttendees } from './meetings';
 import { getRecord } from './records';

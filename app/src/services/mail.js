@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import Mailer from 'react-native-mail';
-import { checkMail } from '../rules/outgoing';
+import { checkMail } from '../rules/sheet/outgoing';
 import { Refusal } from '../rules/refusal';
 import { withOutgoingFiles } from './outgoingFiles';
 import { makePdf } from './pdf';

@@ -1,4 +1,4 @@
-import { checkMail, plainFileName } from '../rules/outgoing';
+import { checkMail, plainFileName } from '../rules/sheet/outgoing';
 import { saveFile } from './files';
 
 const copy = ({ html, text }) =>

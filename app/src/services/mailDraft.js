@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import { createMimeMessage } from 'mimetext/browser';
-import { plainFileName } from '../rules/outgoing';
+import { plainFileName } from '../rules/sheet/outgoing';
 
 // Of up to four bytes each, so that the subject's lines stay within the 76 characters of RFC 2047.
 const CHARACTERS_A_WORD = 9;

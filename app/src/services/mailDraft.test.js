@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import PostalMime from 'postal-mime';
-import { checkMail, oneLine, plainFileName } from '../rules/outgoing';
+import { checkMail, oneLine, plainFileName } from '../rules/sheet/outgoing';
 import { writeDraft } from './mailDraft';
 
 // mimetext's CommonJS build asks for this helper as an ES module.

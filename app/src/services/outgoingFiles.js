@@ -2,8 +2,8 @@
 import omit from 'lodash/omit';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import { HOUR_MS } from '../rules/milliseconds';
-import { plainFileName } from '../rules/outgoing';
+import { HOUR_MS } from '../rules/calendar/milliseconds';
+import { plainFileName } from '../rules/sheet/outgoing';
 import { oneAtATime } from './oneAtATime';
 import { readSetting, writeSetting } from './settings';
 

@@ -1,6 +1,6 @@
 import { FileSystem } from 'react-native-file-access';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { PAPER_MARGIN, paperIn, PAPERS } from '../rules/paper';
+import { PAPER_MARGIN, paperIn, PAPERS } from '../rules/sheet/paper';
 import { Refusal } from '../rules/refusal';
 import { readLocale } from './locale';
 import { oneAtATime } from './oneAtATime';

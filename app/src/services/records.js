@@ -1,6 +1,6 @@
 // What every feature needs of records. `db` is the store, a transaction or a draft.
 import keyBy from 'lodash/keyBy';
-import { fold } from '../rules/text';
+import { fold } from '../rules/words/text';
 import { IN_LIST } from './store/sql';
 
 /** A live record, or null. */

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { wordsOf } from '../rules/text';
+import { wordsOf } from '../rules/words/text';
 import { getRecords } from './records';
 
 // In notes, a shorter start would match most of them and be slow to read.

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import { isTied } from '../rules/entities/deadline';
-import { checkTie, isPutOff, nextInChain } from '../rules/ties';
+import { checkTie, isPutOff, nextInChain } from '../rules/counting/ties';
 import { getRecord } from './records';
 import { IN_LIST } from './store/sql';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { openTestStore } from '../../test/sqlite';
 import { travelTo } from '../../test/travel';
-import { countAndSide, deadlineFormSchema, keepInStep } from '../rules/ties';
+import { countAndSide, deadlineFormSchema, keepInStep } from '../rules/counting/ties';
 import { setDone } from './deadlines';
 import { cancelHearing, postponeHearing, reopenHearing, setNewDate, undoPostponement } from './hearings';
 import { getRecord } from './records';

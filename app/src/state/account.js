@@ -1,4 +1,4 @@
-import { accountForms } from '../rules/account';
+import { accountForms } from '../rules/credentials';
 import { Refusal } from '../rules/refusal';
 import * as cloud from '../services/account/cloudAccount';
 import * as membership from '../services/account/membership';

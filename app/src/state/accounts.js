@@ -1,5 +1,5 @@
 import { PREFERENCES_ID } from '../rules/entities/preferences';
-import { formatMoney } from '../rules/money';
+import { formatMoney } from '../rules/money/money';
 import * as accounts from '../services/accounts';
 import { useLocale } from './locale';
 import { pagedHook, useRecord } from './records';

@@ -1,5 +1,5 @@
 import once from 'lodash/once';
-import { wallClockAt } from '../rules/dates';
+import { wallClockAt } from '../rules/calendar/dates';
 import { deviceLabel } from '../services/account/thisDevice';
 import * as file from '../services/backup/backupFile';
 import * as cloud from '../services/backup/cloudBackups';

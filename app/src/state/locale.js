@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 import isEqual from 'lodash/isEqual';
 import { getWeekStartByRegion } from 'weekstart';
-import { createFormats } from '../rules/formats';
+import { createFormats } from '../rules/words/formats';
 import { onForeground } from '../services/foreground';
 import { readLocale } from '../services/locale';
 import { useAtomNow } from './useAtomNow';

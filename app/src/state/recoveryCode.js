@@ -1,4 +1,4 @@
-import { recoveryPage, recoveryText } from '../rules/recoveryPaper';
+import { recoveryPage, recoveryText } from '../rules/sheet/recoveryPaper';
 import { printHtml } from '../services/print';
 import { shareText } from '../services/share';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { describeSync } from '../rules/syncStatus';
+import { describeSync } from '../rules/words/syncStatus';
 import { ACCOUNT_SETTING } from '../services/account/session';
 import { countHeld } from '../services/review';
 import { onActivity, readActivity } from '../services/sync/activity';

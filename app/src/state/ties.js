@@ -1,5 +1,5 @@
-import { wallClockAt } from '../rules/dates';
-import { plural } from '../rules/text';
+import { wallClockAt } from '../rules/calendar/dates';
+import { plural } from '../rules/words/text';
 import { getRecord } from '../services/records';
 import * as ties from '../services/ties';
 import { outlastDoubleTap } from './outlastDoubleTap';

@@ -1,6 +1,6 @@
 import { atomWithLazy } from 'jotai/utils';
-import { wallClockAt } from '../rules/dates';
-import { MINUTE_MS } from '../rules/milliseconds';
+import { wallClockAt } from '../rules/calendar/dates';
+import { MINUTE_MS } from '../rules/calendar/milliseconds';
 import { onForeground } from '../services/foreground';
 import { useAtomNow } from './useAtomNow';
 

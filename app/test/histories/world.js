@@ -1,6 +1,6 @@
 // One history's server, devices and clock.
 import { join } from 'path';
-import { addDays } from '../../src/rules/dates';
+import { addDays } from '../../src/rules/calendar/dates';
 import { openStore } from '../../src/services/store/openStore';
 import { createTestAccount, deviceOn } from '../cloud';
 import { startTestServer } from '../server';

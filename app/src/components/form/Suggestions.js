@@ -1,4 +1,4 @@
-import { fold } from '../../rules/text';
+import { fold } from '../../rules/words/text';
 import { usePhrases } from '../../state/records';
 import Chip from '../Chip';
 import Stack from '../Stack';

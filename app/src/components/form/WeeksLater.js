@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
-import { addDays } from '../../rules/dates';
-import { plural } from '../../rules/text';
+import { addDays } from '../../rules/calendar/dates';
+import { plural } from '../../rules/words/text';
 import Chip from '../Chip';
 import Stack from '../Stack';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fold, squash } from '../text';
+import { fold, squash } from '../words/text';
 import { date, optional, requiredText, text } from './fields';
 import { phrasesOf } from './phrases';
 

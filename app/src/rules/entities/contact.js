@@ -1,4 +1,4 @@
-import { fold, squash } from '../text';
+import { fold, squash } from '../words/text';
 import { email, ids, requiredText, text } from './fields';
 import { phrasesOf } from './phrases';
 

@@ -1,6 +1,6 @@
 import min from 'lodash/min';
 import { z } from 'zod';
-import { momentKey } from '../dates';
+import { momentKey } from '../calendar/dates';
 import { date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
 
 /** While devices disagree on the date, the earliest is the one to go by. */

@@ -1,6 +1,6 @@
 // The rules of each kind of value, shared by the forms and the write path. An empty optional value becomes null.
 import { z } from 'zod';
-import { FIRST_DATE, LAST_DATE } from '../dates';
+import { FIRST_DATE, LAST_DATE } from '../calendar/dates';
 
 // Compiling schemas needs eval, which the browser build's content policy forbids.
 z.config({ jitless: true });

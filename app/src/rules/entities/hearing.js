@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { momentKey } from '../dates';
+import { momentKey } from '../calendar/dates';
 import { isUndated } from '../hearings';
 import { date, duration, flag, LIMITS, optional, text, time } from './fields';
 import { phrasesOf } from './phrases';

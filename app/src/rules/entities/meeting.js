@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { momentKey } from '../dates';
+import { momentKey } from '../calendar/dates';
 import { date, duration, ids, optional, reminderOffset, text, time } from './fields';
 import { phrasesOf } from './phrases';
 

@@ -1,4 +1,4 @@
-import { squash } from '../text';
+import { squash } from '../words/text';
 
 // Each field's headings, the surest first. "Plaintiff" and "Defendant" are not among them: either may be the client.
 const HEADINGS = {

@@ -3,7 +3,7 @@ import pickBy from 'lodash/pickBy';
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import { date as dateRule } from '../entities/fields';
-import { fold, squash } from '../text';
+import { fold, squash } from '../words/text';
 
 const LANGUAGES = ['en', 'fr', 'de', 'es', 'it', 'pt', 'nl'];
 const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'the', 'de', 'del', 'feira', 'at', 'a', 'um', '年', '月', '日'];

@@ -1,9 +1,9 @@
 // From rows that have been read to what an import will write, and what it must tell the user.
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import { momentKey } from '../dates';
+import { momentKey } from '../calendar/dates';
 import { LIMITS } from '../entities/fields';
-import { squash } from '../text';
+import { squash } from '../words/text';
 import { IMPORT_FIELDS } from './columns';
 import { quoted } from './rows';
 import { CaseIndex, hasNumber, identityOf } from './sameCase';

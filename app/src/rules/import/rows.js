@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import truncate from 'lodash/truncate';
 import { describeEntity } from '../entities';
-import { squash } from '../text';
+import { squash } from '../words/text';
 import { IMPORT_FIELDS } from './columns';
 import { findDateOrder, readDate } from './dates';
 import { readTime } from './times';

@@ -1,4 +1,4 @@
-import { squash, wordsOf } from '../text';
+import { squash, wordsOf } from '../words/text';
 
 /** "Pending" and "TBA" are not numbers: many cases may share them. */
 export const hasNumber = ({ number }) => /\d/.test(number ?? '');

@@ -1,4 +1,4 @@
-import { fold } from '../text';
+import { fold } from '../words/text';
 
 const TIME = /^(\d{1,2})(?:\s*[:.h]?\s*([0-5]\d)(?:[:.][0-5]\d(?:[.,]\d+)?)?)?\s*(?:([ap])\.? ?m?\.?|(h|hrs?|hours|uhr))?$/;
 const UTC = /\d\s*(z|utc|gmt|\+00:?(00)?)$/;

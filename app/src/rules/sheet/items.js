@@ -1,10 +1,10 @@
 // What the sheet says of one hearing, meeting or deadline.
-import { momentsOf } from '../agendaDays';
-import { addMinutes } from '../dates';
+import { momentsOf } from '../calendar/agendaDays';
+import { addMinutes } from '../calendar/dates';
 import { describeEntity } from '../entities';
 import { describeState, isCalledOff, reasonOf } from '../hearings';
-import { flagsOf } from '../itemFlags';
-import { joinParts } from '../text';
+import { flagsOf } from '../items/flags';
+import { joinParts } from '../words/text';
 import { isolate } from './direction';
 
 const labelled = (pairs) => pairs.filter(([, text]) => text).map(([label, text]) => ({ label, text }));

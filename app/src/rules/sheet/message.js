@@ -1,6 +1,6 @@
 // The sheet as a mail. Android keeps only paragraphs, line breaks and emphasis, and webmail drops style blocks and embedded pictures.
-import { markup } from '../html';
-import { joinParts } from '../text';
+import { markup } from '../words/html';
+import { joinParts } from '../words/text';
 
 const RULE = 'padding: 10px 0 0; border-top: 1px solid #bbb';
 const TICKS = { true: '☑ ', false: '☐ ' };

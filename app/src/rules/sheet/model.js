@@ -1,7 +1,7 @@
 // The one description of a day's sheet. The page and the mail only set it out.
 import countBy from 'lodash/countBy';
-import { letterheadOf } from '../letterhead';
-import { joinParts, plural, squash } from '../text';
+import { letterheadOf } from './letterhead';
+import { joinParts, plural, squash } from '../words/text';
 import { isolate } from './direction';
 import { describeItem } from './items';
 

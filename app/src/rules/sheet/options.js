@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import { LIMITS, text } from '../entities/fields';
-import { addressFault } from '../outgoing';
-import { paperIn } from '../paper';
+import { addressFault } from './outgoing';
+import { paperIn } from './paper';
 
 export const SHEET_OPTIONS_SETTING = 'sheetOptions';
 

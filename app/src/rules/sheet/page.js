@@ -1,7 +1,7 @@
 // The sheet as the page that is previewed and printed. It is a table of one column, because only a table's head repeats on each page.
 import sumBy from 'lodash/sumBy';
-import { markup, trusted } from '../html';
-import { joinParts } from '../text';
+import { markup, trusted } from '../words/html';
+import { joinParts } from '../words/text';
 import { pageStyle } from './pageStyle';
 
 const CHARACTERS_A_LINE = 95;

@@ -1,5 +1,5 @@
 // Black on white, with rules and weights rather than fills, which printers drop. No font is fetched.
-import { PAPER_MARGIN, PAPERS } from '../paper';
+import { PAPER_MARGIN, PAPERS } from './paper';
 
 const SANS = `-apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif`;
 const SERIF = `'Iowan Old Style', Charter, Georgia, 'Noto Serif', serif`;

@@ -4,7 +4,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
 import { useLastingState } from '../../components/useLastingState';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useAccounts } from '../../state/accounts';
 import { useGo } from '../../state/navigation';
 import SyncDot from '../Sync/SyncDot';

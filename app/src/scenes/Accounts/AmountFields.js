@@ -1,7 +1,7 @@
 import attempt from 'lodash/attempt';
 import { useController, useWatch } from 'react-hook-form';
 import TextField from '../../components/form/TextField';
-import { readAmount } from '../../rules/amounts';
+import { readAmount } from '../../rules/money/amounts';
 import { useMoney } from '../../state/accounts';
 import { useLocale } from '../../state/locale';
 import CurrencyRow from './CurrencyRow';

@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import Row from '../../components/Row';
 import SearchPopup from '../../components/SearchPopup';
-import { CURRENCIES, describeCurrency } from '../../rules/money';
-import { fold } from '../../rules/text';
+import { CURRENCIES, describeCurrency } from '../../rules/money/money';
+import { fold } from '../../rules/words/text';
 
 const MOST_USED = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR'];
 

@@ -3,7 +3,7 @@ import DateBlock from '../../components/DateBlock';
 import ItemFlags from '../../components/ItemFlags';
 import Row from '../../components/Row';
 import { describeEntity } from '../../rules/entities';
-import { signedAmount } from '../../rules/money';
+import { signedAmount } from '../../rules/money/money';
 import { useGo } from '../../state/navigation';
 import Figure from './Figure';
 

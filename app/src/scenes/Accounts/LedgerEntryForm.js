@@ -6,7 +6,7 @@ import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import TextField from '../../components/form/TextField';
 import Loaded from '../../components/Loaded';
-import { readAmount, writeAmount } from '../../rules/amounts';
+import { readAmount, writeAmount } from '../../rules/money/amounts';
 import { describeEntity } from '../../rules/entities';
 import { useDefaultCurrency } from '../../state/accounts';
 import { useLocale } from '../../state/locale';

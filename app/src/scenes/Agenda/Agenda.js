@@ -1,6 +1,6 @@
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
-import { addDays, addMonths } from '../../rules/dates';
+import { addDays, addMonths } from '../../rules/calendar/dates';
 import { useAgendaPlace } from '../../state/agenda';
 import { useGo } from '../../state/navigation';
 import { useLargeText } from '../../state/useLargeText';

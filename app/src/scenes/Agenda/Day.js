@@ -4,7 +4,7 @@ import List from '../../components/List';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { daysBetween } from '../../rules/dates';
+import { daysBetween } from '../../rules/calendar/dates';
 import { useDay } from '../../state/agenda';
 import { useFormats } from '../../state/locale';
 import { useToday } from '../../state/today';

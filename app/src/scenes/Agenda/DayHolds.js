@@ -5,7 +5,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { duration, time as timeRule } from '../../rules/entities/fields';
-import { joinParts, plural } from '../../rules/text';
+import { joinParts, plural } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/locale';
 import { useToday } from '../../state/today';

@@ -8,7 +8,7 @@ import { KINDS } from '../../components/kinds';
 import { ADD_BUTTON_CLEARANCE } from '../../components/Page';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { monthBounds } from '../../rules/dates';
+import { monthBounds } from '../../rules/calendar/dates';
 import { useMonth } from '../../state/agenda';
 import { useFormats, useLocale } from '../../state/locale';
 import AttentionLink from '../Attention/AttentionLink';

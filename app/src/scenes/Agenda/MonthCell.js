@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import Icon from '../../components/Icon';
 import { KINDS } from '../../components/kinds';
 import Touchable from '../../components/Touchable';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 import { useToday } from '../../state/today';
 import GridText from './GridText';

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import styled from 'styled-components/native';
 import Stack from '../../components/Stack';
-import { addDays } from '../../rules/dates';
+import { addDays } from '../../rules/calendar/dates';
 import { useFormats } from '../../state/locale';
 import GridText from './GridText';
 

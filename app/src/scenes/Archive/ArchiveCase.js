@@ -13,7 +13,7 @@ import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { describeEntity } from '../../rules/entities';
 import { isUndated } from '../../rules/hearings';
-import { joinParts, plural } from '../../rules/text';
+import { joinParts, plural } from '../../rules/words/text';
 import { useArchive, useStillOpen } from '../../state/archive';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';

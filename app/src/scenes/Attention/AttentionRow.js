@@ -4,7 +4,7 @@ import { KINDS } from '../../components/kinds';
 import Row from '../../components/Row';
 import { describeEntity } from '../../rules/entities';
 import { isUndated, reasonOf } from '../../rules/hearings';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useAsk } from '../../state/feedback';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';

@@ -3,7 +3,7 @@ import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import WeeksLater from '../../components/form/WeeksLater';
 import Text from '../../components/Text';
-import { addDays } from '../../rules/dates';
+import { addDays } from '../../rules/calendar/dates';
 import { date } from '../../rules/entities/fields';
 import { putOffUntil } from '../../state/attention';
 import { useToday } from '../../state/today';

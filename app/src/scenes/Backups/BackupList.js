@@ -3,7 +3,7 @@ import Fetched from '../../components/Fetched';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
-import { describeCounts } from '../../rules/backupWords';
+import { describeCounts } from '../../rules/words/backupWords';
 import { listBackups } from '../../state/backups';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';

@@ -4,10 +4,10 @@ import DateBlock from '../../components/DateBlock';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { describeCounts } from '../../rules/backupWords';
-import { momentKey } from '../../rules/dates';
+import { describeCounts } from '../../rules/words/backupWords';
+import { momentKey } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
-import { joinParts, plural } from '../../rules/text';
+import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 
 const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');

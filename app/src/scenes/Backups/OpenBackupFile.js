@@ -1,7 +1,7 @@
 import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
-import { openFileForm } from '../../rules/account';
+import { openFileForm } from '../../rules/credentials';
 import { unlockBackupFile } from '../../state/backups';
 import { useGo } from '../../state/navigation';
 

@@ -7,7 +7,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { explain } from '../../rules/refusal';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { useAccount } from '../../state/account';
 import { fetchBackup, preview, restoreCopy, undoRestore } from '../../state/backups';
 import { useToast } from '../../state/feedback';

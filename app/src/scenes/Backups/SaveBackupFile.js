@@ -2,7 +2,7 @@ import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { saveFileForm, SECRET_HINT } from '../../rules/account';
+import { saveFileForm, SECRET_HINT } from '../../rules/credentials';
 import { saveBackupFile } from '../../state/backups';
 import { useToast } from '../../state/feedback';
 import { useGo } from '../../state/navigation';

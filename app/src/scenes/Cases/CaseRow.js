@@ -4,8 +4,8 @@ import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { describeCaseMatch, describeNoteMatch } from '../../rules/matches';
-import { joinParts } from '../../rules/text';
+import { describeCaseMatch, describeNoteMatch } from '../../rules/words/matches';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 
 const whereFound = ({ legalCase, contact, note, typed }) => {

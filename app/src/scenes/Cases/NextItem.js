@@ -1,9 +1,9 @@
 import { KINDS } from '../../components/kinds';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
-import { daysBetween } from '../../rules/dates';
+import { daysBetween } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { useNextItem } from '../../state/cases';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';

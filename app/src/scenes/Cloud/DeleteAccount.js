@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useLastingState } from '../../components/useLastingState';
-import { CONNECT_TO_DELETE, DELETION_WORD } from '../../rules/account';
+import { CONNECT_TO_DELETE, DELETION_WORD } from '../../rules/credentials';
 import { explain } from '../../rules/refusal';
 import { deleteAccount } from '../../state/account';
 import { useToast } from '../../state/feedback';

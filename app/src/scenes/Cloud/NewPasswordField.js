@@ -1,5 +1,5 @@
 import SecretField from '../../components/form/SecretField';
-import { SECRET_HINT } from '../../rules/account';
+import { SECRET_HINT } from '../../rules/credentials';
 
 const NewPasswordField = ({ label = 'New password' }) => <SecretField name="password" label={label} autoComplete="new-password" hint={SECRET_HINT} />;
 

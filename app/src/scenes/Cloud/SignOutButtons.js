@@ -1,5 +1,5 @@
 import Button from '../../components/Button';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { countUnsent, signOut } from '../../state/account';
 import { useAsk, useToast } from '../../state/feedback';
 

@@ -6,7 +6,7 @@ import Field from '../../components/form/Field';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import SearchPopup from '../../components/SearchPopup';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useCaseList } from '../../state/cases';
 import LinkedCases from './LinkedCases';
 

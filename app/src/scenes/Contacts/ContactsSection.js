@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import SearchPopup from '../../components/SearchPopup';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { linkContact, useCaseContacts, useContactList } from '../../state/contacts';
 import { useGo } from '../../state/navigation';
 import { useLimit } from '../../state/records';

@@ -7,7 +7,7 @@ import { printer } from 'react-native-print';
 import { shareSheet } from 'react-native-share';
 import { DAY, threeItems } from '../../../test/courtDay';
 import { launchPhone, press, resetPhone, returnToForeground, type } from '../../../test/phone';
-import { instantOf } from '../../rules/dates';
+import { instantOf } from '../../rules/calendar/dates';
 import { printHtml } from '../../services/print';
 
 const HOUR_MS = 3600000;

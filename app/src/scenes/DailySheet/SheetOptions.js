@@ -4,7 +4,7 @@ import Choices from '../../components/Choices';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
-import { PAPERS } from '../../rules/paper';
+import { PAPERS } from '../../rules/sheet/paper';
 import { useGo } from '../../state/navigation';
 
 const SIZES = Object.keys(PAPERS).map((paper) => ({ value: paper, label: paper }));

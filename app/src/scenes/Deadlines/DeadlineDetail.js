@@ -7,7 +7,7 @@ import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { describeReminder } from '../../rules/spans';
+import { describeReminder } from '../../rules/words/spans';
 import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/locale';
 import { useRecord } from '../../state/records';

@@ -2,7 +2,7 @@ import ItemFlags from '../../components/ItemFlags';
 import Tag from '../../components/Tag';
 import { isOverdue, weekendWarning } from '../../rules/deadlines';
 import { isTied } from '../../rules/entities/deadline';
-import { checkTie } from '../../rules/ties';
+import { checkTie } from '../../rules/counting/ties';
 import { useTiedHearing } from '../../state/ties';
 import { useToday } from '../../state/today';
 

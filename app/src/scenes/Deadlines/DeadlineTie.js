@@ -2,7 +2,7 @@ import { KINDS } from '../../components/kinds';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import { describeEntity } from '../../rules/entities';
-import { checkTie, explainTie, whyNoDate } from '../../rules/ties';
+import { checkTie, explainTie, whyNoDate } from '../../rules/counting/ties';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import { useTiedHearing } from '../../state/ties';

@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import Section from '../../components/Section';
-import { whyNoDate } from '../../rules/ties';
+import { whyNoDate } from '../../rules/counting/ties';
 import { useGo } from '../../state/navigation';
 import { useLimit } from '../../state/records';
 import { useTiedTo } from '../../state/ties';

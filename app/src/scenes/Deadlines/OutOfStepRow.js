@@ -3,7 +3,7 @@ import DateBlock from '../../components/DateBlock';
 import Facts from '../../components/Facts';
 import ItemFlags from '../../components/ItemFlags';
 import Row from '../../components/Row';
-import { explainTie } from '../../rules/ties';
+import { explainTie } from '../../rules/counting/ties';
 import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';

@@ -4,8 +4,8 @@ import Choices from '../../components/Choices';
 import Field from '../../components/form/Field';
 import TextField from '../../components/form/TextField';
 import { date as dateRule, reminderOffset, time as timeRule } from '../../rules/entities/fields';
-import { UNTIMED_DEADLINE_AT } from '../../rules/reminders';
-import { describeReminder } from '../../rules/spans';
+import { UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
+import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/locale';
 import ReminderNotice from '../Device/ReminderNotice';
 

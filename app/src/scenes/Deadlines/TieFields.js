@@ -6,8 +6,8 @@ import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import Notice from '../../components/Notice';
 import { describeEntity } from '../../rules/entities';
-import { joinParts } from '../../rules/text';
-import { checkTie, explainTie, keepInStep, signedDays } from '../../rules/ties';
+import { joinParts } from '../../rules/words/text';
+import { checkTie, explainTie, keepInStep, signedDays } from '../../rules/counting/ties';
 import { useFormats } from '../../state/locale';
 
 const SIDES = [

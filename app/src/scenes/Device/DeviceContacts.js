@@ -6,7 +6,7 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
-import { wordsOf } from '../../rules/text';
+import { wordsOf } from '../../rules/words/text';
 import { linkCard, openSystemSettings, useAddressBook } from '../../state/device';
 import { useHandler } from '../../state/feedback';
 import { useGo } from '../../state/navigation';

@@ -1,5 +1,5 @@
 import Notice from '../../components/Notice';
-import { isTooLateToRemind } from '../../rules/reminders';
+import { isTooLateToRemind } from '../../rules/calendar/reminders';
 import { ON_PHONE } from '../../state/device';
 import NotificationsNotice from './NotificationsNotice';
 

@@ -12,7 +12,7 @@ import {
   setClock,
 } from '../../../test/device';
 import { launchPhone, openApp, pick, press, returnToForeground, type } from '../../../test/phone';
-import { addDays } from '../../rules/dates';
+import { addDays } from '../../rules/calendar/dates';
 import { registerNotificationEvents } from '../../services/device/refresh';
 
 const aCase = (draft) => draft.create('case', { title: 'Smith v. Roe' });

@@ -1,5 +1,5 @@
 import Row from '../../components/Row';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useHeader } from '../../state/header';
 import { useGo } from '../../state/navigation';
 

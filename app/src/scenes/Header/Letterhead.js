@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { letterheadOf } from '../../rules/letterhead';
-import { joinParts } from '../../rules/text';
+import { letterheadOf } from '../../rules/sheet/letterhead';
+import { joinParts } from '../../rules/words/text';
 
 /** The header's values as they are set out. With `brief`, only who and which practice. `children` stand in when it is empty. */
 const Letterhead = ({ values, brief, children = null }) => {

@@ -6,7 +6,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 

@@ -10,7 +10,7 @@ import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { isCalledOff, isLater, isUndated, reasonOf } from '../../rules/hearings';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { useChain } from '../../state/hearings';
 import { useFormats } from '../../state/locale';
 import { useRecord } from '../../state/records';

@@ -6,7 +6,7 @@ import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
-import { USUAL_HEARING_MIN } from '../../rules/clashes';
+import { USUAL_HEARING_MIN } from '../../rules/calendar/clashes';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
 import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';

@@ -4,7 +4,7 @@ import Loaded from '../../components/Loaded';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useToast } from '../../state/feedback';
 import { useLeaveMovedHearing } from '../../state/hearings';
 import { useFormats } from '../../state/locale';

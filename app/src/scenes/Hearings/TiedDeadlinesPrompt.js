@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { useGo } from '../../state/navigation';
 import { useOutOfStep } from '../../state/ties';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchPhone, pick, press, type } from '../../../test/phone';
 import { travelTo } from '../../../test/travel';
-import { wallClockAt } from '../../rules/dates';
+import { wallClockAt } from '../../rules/calendar/dates';
 import { listDay } from '../../services/agenda';
 
 test.each([

@@ -1,5 +1,5 @@
 import { describeEntity } from '../../rules/entities';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useAsk } from '../../state/feedback';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';

@@ -3,7 +3,7 @@ import Empty from '../../components/Empty';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import { plural } from '../../rules/text';
+import { plural } from '../../rules/words/text';
 import { useCaseImport } from '../../state/caseImport';
 import { useGo } from '../../state/navigation';
 import Columns from './Columns';

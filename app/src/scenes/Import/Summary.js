@@ -3,7 +3,7 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { joinParts, plural } from '../../rules/text';
+import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 
 /** The counts, and one case as it will be, to check the reading by. */

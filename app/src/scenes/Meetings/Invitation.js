@@ -3,7 +3,7 @@ import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { HEADER_ID } from '../../rules/entities/header';
-import { describeWhen, termsOf, timesOf } from '../../rules/invitation';
+import { describeWhen, termsOf, timesOf } from '../../rules/calendar/invitation';
 import { useFormats, useLocale } from '../../state/locale';
 import { useRecord } from '../../state/records';
 import { useSendInvitation } from '../../state/useSendInvitation';

@@ -8,7 +8,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { describeHours, endOf } from '../../rules/meetings';
-import { describeReminder, describeSpan } from '../../rules/spans';
+import { describeReminder, describeSpan } from '../../rules/words/spans';
 import { useFormats } from '../../state/locale';
 import { useAttendees } from '../../state/meetings';
 import { useRecord } from '../../state/records';

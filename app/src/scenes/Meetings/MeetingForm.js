@@ -2,7 +2,7 @@ import CaseTitle from '../../components/form/CaseTitle';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
-import { MINUTES_A_DAY } from '../../rules/dates';
+import { MINUTES_A_DAY } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
 import { saveMeeting } from '../../state/meetings';

@@ -4,7 +4,7 @@ import Row from '../../components/Row';
 import TimeBlock from '../../components/TimeBlock';
 import { describeEntity } from '../../rules/entities';
 import { describeHours, endOf, overnightEndOf } from '../../rules/meetings';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 import MeetingFlags from './MeetingFlags';

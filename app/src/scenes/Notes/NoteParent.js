@@ -1,6 +1,6 @@
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 import { useRecord } from '../../state/records';
 

@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
-import { combineRivals, labelOf, valueInWords } from '../../rules/fieldWords';
+import { combineRivals, labelOf, valueInWords } from '../../rules/words/fieldWords';
 import { useToast } from '../../state/feedback';
 import { useFormats, useLocale } from '../../state/locale';
 import { keepValue, reopenConflict } from '../../state/review';

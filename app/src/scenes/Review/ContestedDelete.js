@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import { describeEntity } from '../../rules/entities';
-import { titleOf } from '../../rules/fieldWords';
+import { titleOf } from '../../rules/words/fieldWords';
 import { useAsk } from '../../state/feedback';
 import { deleteContested, keepContested } from '../../state/review';
 import Asked from './Asked';

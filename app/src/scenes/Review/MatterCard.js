@@ -3,8 +3,8 @@ import styled from 'styled-components/native';
 import { KINDS } from '../../components/kinds';
 import Row from '../../components/Row';
 import { describeEntity } from '../../rules/entities';
-import { titleOf } from '../../rules/fieldWords';
-import { joinParts } from '../../rules/text';
+import { titleOf } from '../../rules/words/fieldWords';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/locale';
 import { useGo } from '../../state/navigation';
 

@@ -6,7 +6,7 @@ import List from '../../components/List';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import { describeEntity } from '../../rules/entities';
-import { joinParts } from '../../rules/text';
+import { joinParts } from '../../rules/words/text';
 import { useToast } from '../../state/feedback';
 import { useFormats } from '../../state/locale';
 import { undeleteRecord, useLimit } from '../../state/records';

@@ -1,5 +1,5 @@
 // The account's routes. Whatever takes `email`, `server` or `code` expects it as the rules of rules/account.js leave it.
-import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/account';
+import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/credentials';
 import { Refusal } from '../../rules/refusal';
 import { request } from '../cloud/http';
 import { randomBytes } from '../cloud/sealing';

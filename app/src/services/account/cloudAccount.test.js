@@ -1,5 +1,5 @@
 import { startTestServer } from '../../../test/server';
-import { accountForms } from '../../rules/account';
+import { accountForms } from '../../rules/credentials';
 import { client } from '../cloud/http';
 import { changePassword, eraseAccount, listDevices, recoverAccount, renewRecoveryCode, signIn, signOutDevice, signUp } from './cloudAccount';
 import { passwordKeys } from './keys';

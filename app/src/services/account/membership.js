@@ -1,5 +1,5 @@
 // How this device joins and leaves an account, and what happens to its planner when it does.
-import { NOT_BACKED_UP } from '../../rules/snapshot';
+import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { readSetting } from '../settings';
 import { readOwner, resetSync } from '../sync/ownership';
 import { withoutSync } from '../sync/turns';

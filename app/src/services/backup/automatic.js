@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../rules/milliseconds';
-import { holdsRecords } from '../../rules/snapshot';
+import { DAY_MS } from '../../rules/calendar/milliseconds';
+import { holdsRecords } from '../../rules/documents/snapshot';
 import { countRecords } from '../records';
 import { backUpNow } from './cloudBackups';
 import { noteCloudStatus } from './status';

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { v4 as uuid } from 'uuid';
 import { explain, Refusal } from '../../rules/refusal';
-import { holdsRecords, NOT_BACKED_UP } from '../../rules/snapshot';
+import { holdsRecords, NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { request } from '../cloud/http';
 import { countRecords } from '../records';
 import { fetchCopy } from './copies';

@@ -1,5 +1,5 @@
-import { newDocument } from '../../rules/document';
-import { NOT_BACKED_UP } from '../../rules/snapshot';
+import { newDocument } from '../../rules/documents/document';
+import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { letOthersRun } from '../letOthersRun';
 import { selectEntries } from '../store/entries';
 import { readCopy } from './copies';

@@ -1,6 +1,6 @@
 // Two ways to read the live records in the order of their ids. `readPage(afterId)` gives [{ id, entity, document }].
 import uniqueId from 'lodash/uniqueId';
-import { NOT_BACKED_UP } from '../../rules/snapshot';
+import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 
 const PAGE = `entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT 500`;
 

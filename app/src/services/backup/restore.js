@@ -1,9 +1,9 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
-import { DAY_MS } from '../../rules/milliseconds';
+import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { Refusal } from '../../rules/refusal';
-import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, UNDO_DAYS, vouchFor } from '../../rules/restore';
-import { holdsRecords } from '../../rules/snapshot';
+import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, UNDO_DAYS, vouchFor } from '../../rules/documents/restore';
+import { holdsRecords } from '../../rules/documents/snapshot';
 import { randomBytes } from '../cloud/sealing';
 import { letOthersRun } from '../letOthersRun';
 import { countRecords } from '../records';

@@ -1,6 +1,6 @@
 import { edit, fillPlanner, openBackupFile, remove, saveBackupFile, shownIn } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
-import { editDocument, newDocument } from '../../rules/document';
+import { editDocument, newDocument } from '../../rules/documents/document';
 import { listDay } from '../agenda';
 import { getRecord } from '../records';
 import { loadEntries, saveEntries } from '../store/entries';

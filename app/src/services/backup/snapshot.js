@@ -1,6 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import { documentFromText } from '../../rules/documentText';
-import { toSnapshotRecord } from '../../rules/snapshot';
+import { documentFromText } from '../../rules/documents/documentText';
+import { toSnapshotRecord } from '../../rules/documents/snapshot';
 import { digest } from '../cloud/sealing';
 import { letOthersRun } from '../letOthersRun';
 import { partsOf } from './parts';

@@ -1,4 +1,4 @@
-import { holdsRecords } from '../../rules/snapshot';
+import { holdsRecords } from '../../rules/documents/snapshot';
 import { countRecords } from '../records';
 import { readMeta, writeMeta } from '../store/meta';
 import { dropSpareCopies, LAST_RESTORE } from './copies';

@@ -3,9 +3,9 @@
 import uniqBy from 'lodash/uniqBy';
 import { Platform } from 'react-native';
 import Calendars from 'react-native-calendar-events';
-import { addDays, instantOf } from '../../rules/dates';
-import { markIn, notesFor, spansCovering } from '../../rules/deviceEntries';
-import { MINUTE_MS } from '../../rules/milliseconds';
+import { addDays, instantOf } from '../../rules/calendar/dates';
+import { markIn, notesFor, spansCovering } from '../../rules/calendar/deviceEvents';
+import { MINUTE_MS } from '../../rules/calendar/milliseconds';
 
 const ACCOUNT = 'Legal Case Planner';
 

@@ -2,7 +2,7 @@
 import sortBy from 'lodash/sortBy';
 import { Linking } from 'react-native';
 import { textsOf } from '../../rules/contactCards';
-import { fold, joinParts, wordsOf } from '../../rules/text';
+import { fold, joinParts, wordsOf } from '../../rules/words/text';
 import { writeMeta } from '../store/meta';
 import { contactsAccess, listCards, requestContactsAccess } from './addressBook';
 import { requestNotifications } from './notifier';

@@ -2,8 +2,8 @@
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-import { addDays, wallClockAt } from '../../rules/dates';
-import { entriesOf, recordIdOf } from '../../rules/deviceEntries';
+import { addDays, wallClockAt } from '../../rules/calendar/dates';
+import { entriesOf, recordIdOf } from '../../rules/calendar/deviceEvents';
 import { IN_LIST } from '../store/sql';
 import { loadItems, selectIds } from './items';
 import { openSection, saveLinks, SECTIONS } from './sections';

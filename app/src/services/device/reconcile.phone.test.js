@@ -1,5 +1,5 @@
 import { calendarApp, DEADLINES, EVENTS, newPhone, openPlanner, PLATFORMS, remindersApp, travelTo } from '../../../test/device';
-import { addDays, wallClockAt } from '../../rules/dates';
+import { addDays, wallClockAt } from '../../rules/calendar/dates';
 import { readSetting } from '../settings';
 import { setSwitch } from './controls';
 import { refreshDevice } from './refresh';

@@ -1,5 +1,5 @@
 import { newPhone, notificationCentre, PLATFORMS, setClock, travelTo } from '../../../test/device';
-import { addDays, momentKey, wallClockAt } from '../../rules/dates';
+import { addDays, momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { refreshDevice } from './refresh';
 
 const DEADLINE = { date: '2027-03-01', description: 'File the reply', reminderOffsetMin: 1440 };

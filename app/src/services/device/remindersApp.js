@@ -1,6 +1,6 @@
 // iOS's Reminders, through the app's own native module, in the same terms as calendarApp.js.
 import { NativeModules } from 'react-native';
-import { markIn, notesFor } from '../../rules/deviceEntries';
+import { markIn, notesFor } from '../../rules/calendar/deviceEvents';
 
 const reminders = () => NativeModules.PlannerReminders;
 

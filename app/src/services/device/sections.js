@@ -1,7 +1,7 @@
 // The planner's two sections on the device: a calendar, and a reminder list or, where there are none, a second calendar.
 import range from 'lodash/range';
-import { addDays } from '../../rules/dates';
-import { recordIdOf } from '../../rules/deviceEntries';
+import { addDays } from '../../rules/calendar/dates';
+import { recordIdOf } from '../../rules/calendar/deviceEvents';
 import { readMeta, writeMeta } from '../store/meta';
 import { forRows } from '../store/sql';
 import calendarApp from './calendarApp';

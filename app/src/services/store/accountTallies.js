@@ -1,6 +1,6 @@
 // The money totals of all active and of all archived cases. They hang on two records, an entry and its case, so neither
 // entity's own `tallies` can give them.
-import { isLive } from '../../rules/record';
+import { isLive } from '../../rules/documents/record';
 import { IN_LIST } from './sql';
 
 export const IS_MONEY = `kind IN ('income', 'expense')`;

@@ -2,9 +2,9 @@
 // record as last saved. User actions, sync and restore all store documents through `saveEntries`.
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
-import { documentFromText, documentToText } from '../../rules/documentText';
+import { documentFromText, documentToText } from '../../rules/documents/documentText';
 import { describeEntity } from '../../rules/entities';
-import { toRecord } from '../../rules/record';
+import { toRecord } from '../../rules/documents/record';
 import { linkChains } from './chains';
 import { updateIndexes } from './indexes';
 import { forRows, IN_LIST } from './sql';

@@ -1,10 +1,10 @@
 // Keeps the tables that screens query in step with the records, by the difference between each record's old and new rows.
 import isEqual from 'lodash/isEqual';
-import { daysOf } from '../../rules/agendaDays';
+import { daysOf } from '../../rules/calendar/agendaDays';
 import { describeEntity, ENTITIES } from '../../rules/entities';
 import { isCalledOff } from '../../rules/hearings';
-import { isLive } from '../../rules/record';
-import { wordsOf } from '../../rules/text';
+import { isLive } from '../../rules/documents/record';
+import { wordsOf } from '../../rules/words/text';
 import { accountTallies } from './accountTallies';
 import { forRows } from './sql';
 import { updateWatchList } from './watchList';

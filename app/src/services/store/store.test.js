@@ -2,7 +2,7 @@ import { mkdtempSync } from 'fs';
 import { tmpdir } from 'os';
 import { join } from 'path';
 import { connectSqlite, openTestStore } from '../../../test/sqlite';
-import { mergeDocuments } from '../../rules/document';
+import { mergeDocuments } from '../../rules/documents/document';
 import { countDays, listDay } from '../agenda';
 import { countRecords, getRecord, listPhrases, lookUp } from '../records';
 import { matchWordStarts } from '../search';

@@ -1,6 +1,6 @@
 // The hearings and deadlines that may need attention. Whether one does hangs on its case and, for a deadline, on its hearing, so no
 // index of a single record could pass over those in archived cases, or the ties that are in step.
-import { isLive } from '../../rules/record';
+import { isLive } from '../../rules/documents/record';
 import { IN_LIST } from './sql';
 
 /** All that the lists read of each kind of live record. A change to anything else costs no query. */

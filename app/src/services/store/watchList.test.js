@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { v7 as uuid } from 'uuid';
 import { openTestStore } from '../../../test/sqlite';
-import { addDays } from '../../rules/dates';
+import { addDays } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
 import { forgetEntries, loadEntries } from './entries';
 

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
-import { mergeDocuments } from '../../rules/document';
-import { documentToText } from '../../rules/documentText';
+import { mergeDocuments } from '../../rules/documents/document';
+import { documentToText } from '../../rules/documents/documentText';
 import { forEntries, forgetEntries, loadEntries, queueEntries, saveEntries } from '../store/entries';
 import { forRows, IN_LIST } from '../store/sql';
 import { lastStamp } from '../store/stamps';

@@ -1,6 +1,6 @@
 // A copied store, or one put back from a copy, edits under the same device id as its original. Merging takes a device's edits
 // to follow one another, so it would drop one of two such edits. They are told apart by their seq: see store/stamps.js.
-import { reassignEdits } from '../../rules/document';
+import { reassignEdits } from '../../rules/documents/document';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
 import { renewDeviceId } from '../store/stamps';

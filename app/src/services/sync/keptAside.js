@@ -1,6 +1,6 @@
 // A server row that this device cannot read is neither applied nor overwritten: it is listed, and local edits to it are parked.
-import { DOCUMENT_FORMAT } from '../../rules/document';
-import { documentFromText, formatOfText, isWellFormed } from '../../rules/documentText';
+import { DOCUMENT_FORMAT } from '../../rules/documents/document';
+import { documentFromText, formatOfText, isWellFormed } from '../../rules/documents/documentText';
 import { loadEntries, queueEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
 import { forRows } from '../store/sql';

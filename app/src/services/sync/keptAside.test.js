@@ -1,6 +1,6 @@
 import { openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
-import { documentFromText, documentToText } from '../../rules/documentText';
+import { documentFromText, documentToText } from '../../rules/documents/documentText';
 import { listReview } from '../review';
 import { writeMeta } from '../store/meta';
 import { recordSync } from '../../../test/network';

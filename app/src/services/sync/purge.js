@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/milliseconds';
+import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { forgetEntries, selectEntries } from '../store/entries';
 import { readOwner } from './ownership';
 

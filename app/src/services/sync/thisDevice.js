@@ -1,6 +1,6 @@
 // Runs with this device's own session, which the status dot follows.
 import { explain } from '../../rules/refusal';
-import { backoffMs } from '../../rules/syncStatus';
+import { backoffMs } from '../../rules/words/syncStatus';
 import { markRefused, readSession, refusesSession } from '../account/session';
 import { backUpIfDue } from '../backup/automatic';
 import { noteActivity, readActivity } from './activity';

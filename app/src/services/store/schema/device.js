@@ -1,4 +1,4 @@
-import { UNTIMED_DEADLINE_AT } from '../../../rules/reminders';
+import { UNTIMED_DEADLINE_AT } from '../../../rules/calendar/reminders';
 
 // A query uses the index only when it repeats these two word for word.
 export const REMINDS = `entity IN ('meeting', 'deadline') AND status IN ('scheduled', 'open') AND deletedAt IS NULL`;

@@ -1,4 +1,4 @@
-import { markup } from './html';
+import { markup } from '../words/html';
 
 const TITLE = 'Legal Case Planner recovery code';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { travelTo } from '../../test/travel';
+import { travelTo } from '../../../test/travel';
 import { followZone, fromWall, toWall } from './zone';
 
 const ZONES = ['America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'Europe/London'];

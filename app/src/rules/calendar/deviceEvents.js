@@ -2,9 +2,9 @@
 import { momentsOf } from './agendaDays';
 import { USUAL_HEARING_MIN } from './clashes';
 import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
-import { isCalledOff } from './hearings';
+import { isCalledOff } from '../hearings';
 import { headlineOf } from './reminders';
-import { joinParts } from './text';
+import { joinParts } from '../words/text';
 
 const MINUTES_IF_UNKNOWN = { hearing: USUAL_HEARING_MIN, deadline: 0 };
 const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;

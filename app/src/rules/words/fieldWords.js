@@ -1,10 +1,10 @@
 // A document's fields and values in the user's words, for choosing between two of them.
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
-import { MINUTES_A_DAY } from './dates';
-import { describeEntity } from './entities';
-import { formatMoney } from './money';
-import { valuesOfField } from './record';
+import { MINUTES_A_DAY } from '../calendar/dates';
+import { describeEntity } from '../entities';
+import { formatMoney } from '../money/money';
+import { valuesOfField } from '../documents/record';
 import { plural } from './text';
 
 const LABELS = {

@@ -1,7 +1,7 @@
 // What leaves the planner for another app. Users' text must stay text in a mail header or a path.
 import deburr from 'lodash/deburr';
-import { email } from './entities/fields';
-import { Refusal } from './refusal';
+import { email } from '../entities/fields';
+import { Refusal } from '../refusal';
 
 const LONGEST_FILE_NAME = 60;
 

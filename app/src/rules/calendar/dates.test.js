@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { travelTo } from '../../test/travel';
+import { travelTo } from '../../../test/travel';
 import { addDays, addMinutes, addMonths, daysBetween, instantOf, monthBounds, wallClockAt, weekdayOf } from './dates';
-import { createFormats } from './formats';
+import { createFormats } from '../words/formats';
 
 const DAY = 86400000;
 // Each with its offset in minutes on 1 January 2027. Santiago skips a midnight each year, and Apia once skipped a whole day.

@@ -2,8 +2,8 @@ import truncate from 'lodash/truncate';
 import upperFirst from 'lodash/upperFirst';
 import { momentsOf } from './agendaDays';
 import { addMinutes, instantOf, momentKey } from './dates';
-import { describeEntity } from './entities';
-import { joinParts } from './text';
+import { describeEntity } from '../entities';
+import { joinParts } from '../words/text';
 
 export const UNTIMED_DEADLINE_AT = '09:00';
 

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { momentsOf } from './agendaDays';
 import { MINUTES_A_DAY, minutesOf } from './dates';
-import { isCalledOff } from './hearings';
+import { isCalledOff } from '../hearings';
 
 /** What a hearing with no duration counts as. */
 export const USUAL_HEARING_MIN = 60;

@@ -3,7 +3,7 @@
 // `rivals` are the losing sides of unsettled conflicts, newest first; a contested deletion is the rival `true` of `deleted`.
 import isEqual from 'lodash/isEqual';
 import { editsNewestFirst } from './document';
-import { describeEntity } from './entities';
+import { describeEntity } from '../entities';
 
 /** The names of devices describe the account, not the planner, so a restore leaves them alone. */
 export const NOT_BACKED_UP = 'device';

@@ -1,4 +1,4 @@
-import { wallClockAt } from './dates';
+import { wallClockAt } from '../calendar/dates';
 
 const WITH_YEAR = { year: 'numeric' };
 

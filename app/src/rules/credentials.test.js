@@ -1,4 +1,4 @@
-import { accountForms } from './account';
+import { accountForms } from './credentials';
 
 const serverFrom = (server, allowsPlainHttp = false) => {
   const { data, error } = accountForms({ allowsPlainHttp }).signIn.safeParse({ email: 'a@example.org', password: 'x', server });

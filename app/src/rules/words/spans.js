@@ -1,4 +1,4 @@
-import { MINUTES_A_DAY } from './dates';
+import { MINUTES_A_DAY } from '../calendar/dates';
 import { plural } from './text';
 
 /** Minutes in words: "1 day 2 hours", "45 minutes". */

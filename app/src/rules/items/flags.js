@@ -1,5 +1,5 @@
-import { momentsOf } from './agendaDays';
-import { describeEntity } from './entities';
+import { momentsOf } from '../calendar/agendaDays';
+import { describeEntity } from '../entities';
 
 /** What must be seen wherever a hearing, meeting or deadline is, on screen or on paper: [{ tone, icon, label }]. */
 export const flagsOf = ({ item, legalCase, overlaps }, formats) => {

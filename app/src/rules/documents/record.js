@@ -2,7 +2,7 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { deletionsOf, editsNewestFirst, isTombstone } from './document';
-import { describeEntity } from './entities';
+import { describeEntity } from '../entities';
 
 /** The document fields that hold a record's values: a group is one field, and so is each member of a set. */
 export const fieldsOf = (entity, values) => {

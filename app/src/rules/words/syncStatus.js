@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './milliseconds';
+import { MINUTE_MS } from '../calendar/milliseconds';
 import { plural } from './text';
 
 const LONGEST_BACKOFF_MIN = 30;

@@ -1,10 +1,10 @@
 // A tie says that a deadline is due some calendar days before or after a hearing. It proposes dates and never sets one.
 import { z } from 'zod';
-import { addDays, daysBetween } from './dates';
-import deadlineEntity from './entities/deadline';
-import { wholeNumber } from './entities/fields';
-import { withNotes } from './notes';
-import { plural } from './text';
+import { addDays, daysBetween } from '../calendar/dates';
+import deadlineEntity from '../entities/deadline';
+import { wholeNumber } from '../entities/fields';
+import { withNotes } from '../notes';
+import { plural } from '../words/text';
 
 const tieCount = wholeNumber(0, 3650, 'Enter from 0 to 3,650 days.');
 

@@ -1,5 +1,5 @@
-import header from './entities/header';
-import { joinParts } from './text';
+import header from '../entities/header';
+import { joinParts } from '../words/text';
 
 const linesOf = (text) => (text ?? '').split(/\s*\n\s*/).map((line) => line.trim());
 
