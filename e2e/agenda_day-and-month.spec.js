@@ -1,4 +1,4 @@
-const { getRecord } = require('../app/src/services/records');
+const { getRecord } = require('../app/src/services/planner/records');
 const { test, expect } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { button, field, fill, goToTab, press, text } = require('./steps/common');

@@ -13,7 +13,7 @@ const RULES = {
   'replace-only-what-was-shown': ['app/src/services/store/draft.js', 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],
   'edits-vouch-for-their-record': ['app/src/services/store/draft.js', 'if (!alreadyVouched) this.put', 'if (false) this.put'],
   'one-id-for-a-successor': ['app/src/rules/hearings.js', "uuidFrom('next', id)", 'uuidFrom(`${Math.random()}`, id)'],
-  'postponing-rewrites-the-date': ['app/src/services/hearings.js', "rewrite: ['startsAt', 'state']", "rewrite: ['state']"],
+  'postponing-rewrites-the-date': ['app/src/services/planner/hearings.js', "rewrite: ['startsAt', 'state']", "rewrite: ['state']"],
   'push-in-order': ['app/src/services/sync/push.js', 'ORDER BY rank, key', 'ORDER BY key'],
   'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
   'upload-again-after-a-rollback': ['app/src/services/sync/apply.js', 'epoch !== position.epoch', 'false'],

@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import { keychain } from 'react-native-keychain';
 import { launchPhone, press, type } from '../test/phone';
 import App from './App';
-import { countRecords } from './services/records';
+import { countRecords } from './services/planner/records';
 import { setStoreAside } from './services/store/deviceStore';
 
 /** A phone that holds one case, with the app closed. */

@@ -3,7 +3,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
 import { request } from '../src/services/cloud/http';
 import { randomBytes } from '../src/services/cloud/sealing';
-import { getRecord } from '../src/services/records';
+import { getRecord } from '../src/services/planner/records';
 import { runSync } from '../src/services/sync/engine';
 import { openTestStore } from './sqlite';
 

@@ -7,7 +7,7 @@ import { notificationCentre } from '@notifee/react-native';
 import { remindersApp } from '../__mocks__/PlannerReminders';
 import { mergeDocuments } from '../src/rules/documents/document';
 import { followChange } from '../src/services/device/refresh';
-import { getRecord } from '../src/services/records';
+import { getRecord } from '../src/services/planner/records';
 import { loadEntries, saveEntries, selectEntries } from '../src/services/store/entries';
 import { openTestStore } from './sqlite';
 import { travelTo } from './travel';

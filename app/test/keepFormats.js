@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'fs';
 import { join } from 'path';
 import { gzipSync } from 'zlib';
-import { getRecord } from '../src/services/records';
+import { getRecord } from '../src/services/planner/records';
 import { edit, fillPlanner, remove, saveBackupFile } from './planner';
 import { openTestStore } from './sqlite';
 

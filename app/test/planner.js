@@ -5,7 +5,7 @@ import { v5 as uuidFrom } from 'uuid';
 import { HEADER_ID } from '../src/rules/entities/header';
 import { PREFERENCES_ID } from '../src/rules/entities/preferences';
 import { fetchBackupFile, unlockBackupFile, writeBackupFile } from '../src/services/backup/backupFile';
-import { getRecord } from '../src/services/records';
+import { getRecord } from '../src/services/planner/records';
 
 export const PASSPHRASE = 'seven green ledgers';
 

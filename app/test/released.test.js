@@ -3,10 +3,10 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'f
 import { tmpdir } from 'os';
 import { join } from 'path';
 import { gunzipSync } from 'zlib';
-import { listDay } from '../src/services/agenda';
+import { listDay } from '../src/services/planner/agenda';
 import { restoreCopy } from '../src/services/backup/restore';
-import { getRecord } from '../src/services/records';
-import { searchCases } from '../src/services/search';
+import { getRecord } from '../src/services/planner/records';
+import { searchCases } from '../src/services/planner/search';
 import { countUnsent } from '../src/services/sync/position';
 import { edit, openBackupFile } from './planner';
 import { openTestStore } from './sqlite';

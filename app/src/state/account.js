@@ -1,10 +1,10 @@
 import { accountForms } from '../rules/credentials';
 import { Refusal } from '../rules/refusal';
-import * as cloud from '../services/account/cloudAccount';
-import * as membership from '../services/account/membership';
-import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession } from '../services/account/session';
-import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/account/thisDevice';
-import { writeSetting } from '../services/settings';
+import * as cloud from '../services/cloud/cloudAccount';
+import * as membership from '../services/cloud/membership';
+import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession } from '../services/cloud/session';
+import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
+import { writeSetting } from '../services/platform/settings';
 import { countUnsent as count } from '../services/sync/position';
 import { useAsk } from './feedback';
 import { useRemoveSampleFirst } from './sample';

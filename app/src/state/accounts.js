@@ -1,6 +1,6 @@
 import { PREFERENCES_ID } from '../rules/entities/preferences';
 import { formatMoney } from '../rules/money/money';
-import * as accounts from '../services/accounts';
+import * as accounts from '../services/planner/ledger';
 import { useLocale } from './locale';
 import { pagedHook, useRecord } from './records';
 import { action, queryHook } from './store';

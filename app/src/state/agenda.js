@@ -2,7 +2,7 @@ import { atom, useAtom } from 'jotai';
 import keyBy from 'lodash/keyBy';
 import { useEffect } from 'react';
 import { date as dateRule } from '../rules/entities/fields';
-import { countDays, readDay, readDayHolds } from '../services/agenda';
+import { countDays, readDay, readDayHolds } from '../services/planner/agenda';
 import { queryHook } from './store';
 import { useToday } from './today';
 

@@ -1,4 +1,4 @@
-import * as archive from '../services/archive';
+import * as archive from '../services/planner/archive';
 import { useToast } from './feedback';
 import { action, queryHook, withStore } from './store';
 

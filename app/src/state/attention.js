@@ -1,4 +1,4 @@
-import { countAttention, listAttention, MOST_COUNTED, putOffUntil as putOff } from '../services/attention';
+import { countAttention, listAttention, MOST_COUNTED, putOffUntil as putOff } from '../services/planner/attention';
 import { action, queryHook } from './store';
 
 export const useAttentionCounts = queryHook(countAttention);

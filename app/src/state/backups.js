@@ -1,12 +1,12 @@
 import once from 'lodash/once';
 import { wallClockAt } from '../rules/calendar/dates';
-import { deviceLabel } from '../services/account/thisDevice';
+import { deviceLabel } from '../services/cloud/deviceName';
 import * as file from '../services/backup/backupFile';
 import * as cloud from '../services/backup/cloudBackups';
 import { previewRestore, previewUndo } from '../services/backup/preview';
 import * as restore from '../services/backup/restore';
 import { noteFileSaved, readBackupStatus } from '../services/backup/status';
-import { saveFile, withPickedFile } from '../services/files';
+import { saveFile, withPickedFile } from '../services/platform/files';
 import { takeTurn } from '../services/sync/turns';
 import { withSession, withStoreAndSession } from './account';
 import { queryHook, withStore } from './store';

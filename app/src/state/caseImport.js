@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { explain } from '../rules/refusal';
-import { withPickedFile } from '../services/files';
+import { withPickedFile } from '../services/platform/files';
 import { withStore } from './store';
 
 // The CSV reader and the rules of importing are loaded only by those who import.
-const loadImport = () => import('../services/caseImport');
+const loadImport = () => import('../services/transfer/caseImport');
 
 const pickTable = () =>
   withPickedFile({ maxBytes: Infinity }, async ({ name, size, read }) => {

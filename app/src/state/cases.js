@@ -1,5 +1,5 @@
-import { findRelatedCases, getNextItem, listCases, listTimeline, saveCase as save } from '../services/cases';
-import { searchCases } from '../services/search';
+import { findRelatedCases, getNextItem, listCases, listTimeline, saveCase as save } from '../services/planner/cases';
+import { searchCases } from '../services/planner/search';
 import { pagedHook } from './records';
 import { action, queryHook } from './store';
 import { useToday } from './today';

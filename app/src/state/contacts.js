@@ -1,8 +1,8 @@
-import * as contacts from '../services/contacts';
+import * as contacts from '../services/planner/contacts';
 import { pagedHook } from './records';
 import { action, queryHook } from './store';
 
-export { callContact, writeToContact } from '../services/reach';
+export { callContact, writeToContact } from '../services/platform/reach';
 
 const readPage = async (store, { typed, limit }) => {
   const results = await contacts.listContacts(store, { typed, limit });

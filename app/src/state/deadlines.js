@@ -1,4 +1,4 @@
-import * as deadlines from '../services/deadlines';
+import * as deadlines from '../services/planner/deadlines';
 import { outlastDoubleTap } from './outlastDoubleTap';
 import { action, queryHook } from './store';
 import { useUndoable } from './useUndoable';

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import * as device from '../services/device/controls';
 import { refreshDevice } from '../services/device/refresh';
-import { onForeground } from '../services/foreground';
-import { readSetting, writeSetting } from '../services/settings';
+import { onForeground } from '../services/platform/foreground';
+import { readSetting, writeSetting } from '../services/platform/settings';
 import { queryHook, withStore } from './store';
 
 export { ON_PHONE, openSystemSettings, requestContactsAccess } from '../services/device/controls';

@@ -1,6 +1,6 @@
 import { checkValues } from '../rules/entities/checkValues';
-import { HEADER_SETTING, saveHeader as save } from '../services/header';
-import { pickLogo } from '../services/logo';
+import { HEADER_SETTING, saveHeader as save } from '../services/planner/header';
+import { pickLogo } from '../services/platform/logo';
 import { useSetting } from './settings';
 import { action } from './store';
 

@@ -1,6 +1,6 @@
-import { lastSitting, listCaseChains, listChain } from '../services/hearingChains';
-import * as hearings from '../services/hearings';
-import { listOutOfStep } from '../services/ties';
+import { lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
+import * as hearings from '../services/planner/hearings';
+import { listOutOfStep } from '../services/planner/ties';
 import { useGo } from './navigation';
 import { action, queryHook, withStore } from './store';
 

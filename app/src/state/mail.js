@@ -1,4 +1,4 @@
-import { composeMail } from '../services/mail';
+import { composeMail } from '../services/platform/mail';
 import { useToast } from './feedback';
 
 /** `composeMail`, followed by what the user can do when no composer opened. */

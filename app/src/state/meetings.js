@@ -1,4 +1,4 @@
-import * as meetings from '../services/meetings';
+import * as meetings from '../services/planner/meetings';
 import { action, queryHook } from './store';
 import { useToday } from './today';
 

@@ -1,4 +1,4 @@
-import { listNotePreviews } from '../services/notes';
+import { listNotePreviews } from '../services/planner/notes';
 import { queryHook } from './store';
 
 export const useNotePreviews = queryHook(listNotePreviews);

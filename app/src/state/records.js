@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { countChildren, getRecord, listChildren, listPhrases, saveRecord as save } from '../services/records';
+import { countChildren, getRecord, listChildren, listPhrases, saveRecord as save } from '../services/planner/records';
 import { action, queryHook } from './store';
 
 /** Undefined while loading, null when the record is gone. */

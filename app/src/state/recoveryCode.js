@@ -1,6 +1,6 @@
 import { recoveryPage, recoveryText } from '../rules/sheet/recoveryPaper';
-import { printHtml } from '../services/print';
-import { shareText } from '../services/share';
+import { printHtml } from '../services/platform/print';
+import { shareText } from '../services/platform/share';
 
 export const printRecoveryCode = (facts) => printHtml(recoveryPage(facts));
 

@@ -1,5 +1,5 @@
-import * as review from '../services/review';
-import * as answers from '../services/reviewAnswers';
+import * as review from '../services/planner/review';
+import * as answers from '../services/planner/reviewAnswers';
 import * as keptAside from '../services/sync/keptAside';
 import { queryHook, withStore } from './store';
 

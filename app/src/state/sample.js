@@ -1,4 +1,4 @@
-import * as sample from '../services/sample';
+import * as sample from '../services/planner/sample';
 import { useAsk } from './feedback';
 import { action, queryHook, withStore } from './store';
 

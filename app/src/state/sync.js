@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { describeSync } from '../rules/words/syncStatus';
-import { ACCOUNT_SETTING } from '../services/account/session';
-import { countHeld } from '../services/review';
+import { ACCOUNT_SETTING } from '../services/cloud/session';
+import { countHeld } from '../services/planner/review';
 import { onActivity, readActivity } from '../services/sync/activity';
 import { countWaiting, readPosition } from '../services/sync/position';
 import * as thisDevice from '../services/sync/thisDevice';

@@ -1,7 +1,7 @@
 import { wallClockAt } from '../rules/calendar/dates';
 import { plural } from '../rules/words/text';
-import { getRecord } from '../services/records';
-import * as ties from '../services/ties';
+import { getRecord } from '../services/planner/records';
+import * as ties from '../services/planner/ties';
 import { outlastDoubleTap } from './outlastDoubleTap';
 import { action, queryHook } from './store';
 import { useUndoable } from './useUndoable';

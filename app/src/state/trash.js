@@ -1,4 +1,4 @@
-import { listDeleted } from '../services/trash';
+import { listDeleted } from '../services/planner/trash';
 import { queryHook } from './store';
 
 export const useDeleted = queryHook(listDeleted);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { onReminderTap } from '../services/device/controls';
 import { followChange, refreshDevice } from '../services/device/refresh';
-import { onForeground } from '../services/foreground';
+import { onForeground } from '../services/platform/foreground';
 import { startWithStore } from './store';
 
 const DETAILS = { meeting: 'MeetingDetail', deadline: 'DeadlineDetail' };

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { explain } from '../rules/refusal';
-import { followHeader } from '../services/header';
+import { followHeader } from '../services/planner/header';
 import { useToast } from './feedback';
 import { startWithStore } from './store';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { onForeground } from '../services/foreground';
-import { removeSpentFiles } from '../services/outgoingFiles';
+import { onForeground } from '../services/platform/foreground';
+import { removeSpentFiles } from '../services/platform/outgoingFiles';
 
 // A file that cannot be removed stays on the list, and is tried again.
 const cleanUp = () => removeSpentFiles().catch(() => {});

@@ -1,4 +1,4 @@
-import { prepareInvitation, recordInvitation } from '../services/invitations';
+import { prepareInvitation, recordInvitation } from '../services/papers/invitations';
 import { useFormats, useLocale } from './locale';
 import { useComposeMail } from './mail';
 import { action, withStore } from './store';

@@ -1,5 +1,5 @@
-import { getRecords } from '../services/records';
-import * as undo from '../services/undo';
+import { getRecords } from '../services/planner/records';
+import * as undo from '../services/planner/undo';
 import { useToast } from './feedback';
 import { action, withStore } from './store';
 

@@ -3,9 +3,9 @@
 import { describeEntity } from '../../src/rules/entities';
 import { backUpNow, listBackups, restoreBackup } from '../../src/services/backup/cloudBackups';
 import { undoRestore } from '../../src/services/backup/restore';
-import { setDone } from '../../src/services/deadlines';
-import { markHeld, postponeHearing, undoPostponement } from '../../src/services/hearings';
-import { keepContested, keepValue } from '../../src/services/reviewAnswers';
+import { setDone } from '../../src/services/planner/deadlines';
+import { markHeld, postponeHearing, undoPostponement } from '../../src/services/planner/hearings';
+import { keepContested, keepValue } from '../../src/services/planner/reviewAnswers';
 import { datesShown, readScreen, TEXT_FIELDS, valuesShown } from './oracle';
 
 const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };

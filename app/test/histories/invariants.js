@@ -1,7 +1,7 @@
 import assert from 'assert';
 import Database from 'better-sqlite3';
 import { join } from 'path';
-import { listDay } from '../../src/services/agenda';
+import { listDay } from '../../src/services/planner/agenda';
 import { request } from '../../src/services/cloud/http';
 import { runSync } from '../../src/services/sync/engine';
 import { openWire } from '../../src/services/sync/wire';

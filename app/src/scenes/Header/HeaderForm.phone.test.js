@@ -4,8 +4,8 @@ import { HEADER } from '../../../test/courtDay';
 import { launchPhone, openApp, press, type } from '../../../test/phone';
 import { edit } from '../../../test/planner';
 import { HEADER_ID } from '../../rules/entities/header';
-import { getRecord } from '../../services/records';
-import { readSetting } from '../../services/settings';
+import { getRecord } from '../../services/planner/records';
+import { readSetting } from '../../services/platform/settings';
 
 const addHeader = (draft) => draft.create('header', HEADER, { id: HEADER_ID });
 

@@ -1,7 +1,7 @@
 import { documents } from '@react-native-documents/picker';
 import { screen } from '@testing-library/react-native';
 import { launchPhone, press } from '../../../test/phone';
-import { listDay } from '../../services/agenda';
+import { listDay } from '../../services/planner/agenda';
 
 test('a file from the phone’s picker is imported once the order of its dates is answered', async () => {
   const store = await launchPhone({ os: 'android' });

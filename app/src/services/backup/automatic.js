@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { holdsRecords } from '../../rules/documents/snapshot';
-import { countRecords } from '../records';
+import { countRecords } from '../planner/records';
 import { backUpNow } from './cloudBackups';
 import { noteCloudStatus } from './status';
 

@@ -4,7 +4,7 @@ import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import isEqual from 'lodash/isEqual';
 import { v4 as uuid } from 'uuid';
 import { Refusal } from '../../rules/refusal';
-import { KDF_VERSION, stretchSecret } from '../account/keys';
+import { KDF_VERSION, stretchSecret } from '../cloud/keys';
 import { digest, randomBytes, sealerFor } from '../cloud/sealing';
 import { fetchCopy } from './copies';
 import { withFrozenPages } from './pages';

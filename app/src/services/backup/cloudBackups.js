@@ -5,7 +5,7 @@ import { v4 as uuid } from 'uuid';
 import { explain, Refusal } from '../../rules/refusal';
 import { holdsRecords, NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { request } from '../cloud/http';
-import { countRecords } from '../records';
+import { countRecords } from '../planner/records';
 import { fetchCopy } from './copies';
 import { withFrozenPages } from './pages';
 import { partsOf } from './parts';

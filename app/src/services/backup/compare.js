@@ -1,6 +1,6 @@
 import { newDocument } from '../../rules/documents/document';
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
-import { letOthersRun } from '../letOthersRun';
+import { letOthersRun } from '../platform/letOthersRun';
 import { selectEntries } from '../store/entries';
 import { readCopy } from './copies';
 

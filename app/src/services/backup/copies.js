@@ -1,6 +1,6 @@
 // A copy is a snapshot `{ id, key }` kept on this device under a `name`: the safety copy, or a backup fetched so as to restore it.
 import { v4 as uuid } from 'uuid';
-import { letOthersRun } from '../letOthersRun';
+import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta } from '../store/meta';
 import { cutShort, damaged, partsOf } from './parts';
 

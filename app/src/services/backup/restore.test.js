@@ -1,8 +1,8 @@
 import { edit, fillPlanner, openBackupFile, remove, saveBackupFile, shownIn } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
 import { editDocument, newDocument } from '../../rules/documents/document';
-import { listDay } from '../agenda';
-import { getRecord } from '../records';
+import { listDay } from '../planner/agenda';
+import { getRecord } from '../planner/records';
 import { loadEntries, saveEntries } from '../store/entries';
 import { previewRestore, previewUndo } from './preview';
 import { readLastRestore, restoreCopy, tidyCopies, undoRestore } from './restore';

@@ -2,7 +2,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { documentFromText } from '../../rules/documents/documentText';
 import { toSnapshotRecord } from '../../rules/documents/snapshot';
 import { digest } from '../cloud/sealing';
-import { letOthersRun } from '../letOthersRun';
+import { letOthersRun } from '../platform/letOthersRun';
 import { partsOf } from './parts';
 
 // Small enough that compressing one part does not hold up a touch.

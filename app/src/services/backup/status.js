@@ -1,5 +1,5 @@
 import { holdsRecords } from '../../rules/documents/snapshot';
-import { countRecords } from '../records';
+import { countRecords } from '../planner/records';
 import { readMeta, writeMeta } from '../store/meta';
 import { dropSpareCopies, LAST_RESTORE } from './copies';
 import { readLastRestore } from './restore';

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import union from 'lodash/union';
 import { mergeCard, textsOf } from '../../rules/contactCards';
 import { Refusal } from '../../rules/refusal';
-import { getRecord } from '../records';
+import { getRecord } from '../planner/records';
 import { IN_LIST } from '../store/sql';
 import { contactsAccess, editCard, readCard } from './addressBook';
 import { selectIds } from './items';

@@ -1,7 +1,7 @@
 import cloneDeep from 'lodash/cloneDeep';
 import { contactsApp, newPhone, PLATFORMS } from '../../../test/device';
-import { countRecords, getRecord } from '../records';
-import { readSetting } from '../settings';
+import { countRecords, getRecord } from '../planner/records';
+import { readSetting } from '../platform/settings';
 import { readCard } from './addressBook';
 import { isLinked, linkCard, setSwitch } from './controls';
 import { refreshDevice } from './refresh';

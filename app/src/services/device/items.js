@@ -1,4 +1,4 @@
-import { listWithCases } from '../records';
+import { listWithCases } from '../planner/records';
 import { IN_LIST } from '../store/sql';
 
 /** The live records among `ids`, each with its case: [{ item, legalCase }]. */

@@ -1,6 +1,6 @@
 import { calendarApp, DEADLINES, EVENTS, newPhone, openPlanner, PLATFORMS, remindersApp, travelTo } from '../../../test/device';
 import { addDays, wallClockAt } from '../../rules/calendar/dates';
-import { readSetting } from '../settings';
+import { readSetting } from '../platform/settings';
 import { setSwitch } from './controls';
 import { refreshDevice } from './refresh';
 

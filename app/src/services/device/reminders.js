@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { createFormats } from '../../rules/words/formats';
 import { remindersOf } from '../../rules/calendar/reminders';
-import { readLocale } from '../locale';
+import { readLocale } from '../platform/locale';
 import { REMINDS, REMINDS_AT } from '../store/schema/device';
 import { loadItems, selectIds } from './items';
 import { cancelReminders, listScheduled, notificationsAllowed, setReminders } from './notifier';

@@ -1,6 +1,6 @@
 // 'calendarSync', 'remindersSync' and 'contactsSync' are each a setting { on, reason, failure }. `reason` says why the planner
 // switched it off by itself, 'denied' or 'deleted'; `failure` is the message of a run that has yet to succeed.
-import { readSetting, writeSetting } from '../settings';
+import { readSetting, writeSetting } from '../platform/settings';
 
 export const isOn = async (name) => Boolean((await readSetting(name))?.on);
 

@@ -1,4 +1,4 @@
-import { readSetting, writeSetting } from '../settings';
+import { readSetting, writeSetting } from '../platform/settings';
 import { connect } from './connection';
 import { openStore } from './openStore';
 

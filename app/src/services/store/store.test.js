@@ -3,9 +3,9 @@ import { tmpdir } from 'os';
 import { join } from 'path';
 import { connectSqlite, openTestStore } from '../../../test/sqlite';
 import { mergeDocuments } from '../../rules/documents/document';
-import { countDays, listDay } from '../agenda';
-import { countRecords, getRecord, listPhrases, lookUp } from '../records';
-import { matchWordStarts } from '../search';
+import { countDays, listDay } from '../planner/agenda';
+import { countRecords, getRecord, listPhrases, lookUp } from '../planner/records';
+import { matchWordStarts } from '../planner/search';
 import { forgetEntries, loadEntries, saveEntries, selectEntries } from './entries';
 
 const add = (store, entity, values, options) => store.write((draft) => draft.create(entity, values, options));

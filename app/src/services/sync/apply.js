@@ -5,7 +5,7 @@ import { forEntries, forgetEntries, loadEntries, queueEntries, saveEntries } fro
 import { forRows, IN_LIST } from '../store/sql';
 import { lastStamp } from '../store/stamps';
 import { noteArrivals } from './arrivals';
-import { readOwnIds, separateFromCopies } from './copies';
+import { readOwnIds, separateFromCopies } from './clones';
 import { keepAside, readRow } from './keptAside';
 import { movePosition, readPosition } from './position';
 import { dropStagedPull, readStagedPull, takeStagedPage } from './staging';

@@ -1,6 +1,6 @@
 import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
-import { getRecord } from '../records';
+import { getRecord } from '../planner/records';
 import { dropSettledArrivals } from './arrivals';
 import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';

@@ -9,7 +9,7 @@ import { recordSync } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
 import { explain } from '../../rules/refusal';
 import { backUpNow } from '../backup/cloudBackups';
-import { countRecords } from '../records';
+import { countRecords } from '../planner/records';
 import { runSync } from './engine';
 import { countUnsent, readPosition } from './position';
 import { withoutSync } from './turns';

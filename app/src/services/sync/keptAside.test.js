@@ -1,7 +1,7 @@
 import { openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
 import { documentFromText, documentToText } from '../../rules/documents/documentText';
-import { listReview } from '../review';
+import { listReview } from '../planner/review';
 import { writeMeta } from '../store/meta';
 import { recordSync } from '../../../test/network';
 import { replaceDamaged } from './keptAside';

@@ -1,8 +1,8 @@
 import { addCases, openDevice, openPair, syncAll } from '../../../test/cloud';
 import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
-import { postponeHearing } from '../hearings';
-import { countRecords, getRecord } from '../records';
+import { postponeHearing } from '../planner/hearings';
+import { countRecords, getRecord } from '../planner/records';
 import { readPosition } from './position';
 import { purgeTombstones, TOMBSTONE_MS } from './purge';
 

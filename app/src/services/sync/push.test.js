@@ -2,9 +2,9 @@ import uniq from 'lodash/uniq';
 import { addCases, openPair, syncAll } from '../../../test/cloud';
 import { cutConnection, htmlReply, isPush, recordSync, rowsOf } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
-import { countRecords } from '../records';
-import { countHeld, listReview } from '../review';
-import { retryParked } from '../reviewAnswers';
+import { countRecords } from '../planner/records';
+import { countHeld, listReview } from '../planner/review';
+import { retryParked } from '../planner/reviewAnswers';
 import { countUnsent, countWaiting } from './position';
 
 let server;

@@ -1,6 +1,6 @@
 import debounce from 'lodash/debounce';
-import { onSessionChange } from '../account/session';
-import { onForeground } from '../foreground';
+import { onSessionChange } from '../cloud/session';
+import { onForeground } from '../platform/foreground';
 import { forgetActivity, noteActivity, readActivity } from './activity';
 import { watchConnection } from './connection';
 import { countWaiting } from './position';

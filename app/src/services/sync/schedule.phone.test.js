@@ -7,7 +7,7 @@ import { keychain } from 'react-native-keychain';
 import { startProcess } from '../../../../api/test/process';
 import { createTestAccount, deviceOn, openDevice } from '../../../test/cloud';
 import { resetPhone, returnToForeground } from '../../../test/phone';
-import { readSession, saveSession } from '../account/session';
+import { readSession, saveSession } from '../cloud/session';
 import { listBackups } from '../backup/cloudBackups';
 import { client, request } from '../cloud/http';
 import { deviceStore } from '../store/deviceStore';

@@ -1,7 +1,7 @@
 // Runs with this device's own session, which the status dot follows.
 import { explain } from '../../rules/refusal';
 import { backoffMs } from '../../rules/words/syncStatus';
-import { markRefused, readSession, refusesSession } from '../account/session';
+import { markRefused, readSession, refusesSession } from '../cloud/session';
 import { backUpIfDue } from '../backup/automatic';
 import { noteActivity, readActivity } from './activity';
 import { syncInTurn } from './engine';

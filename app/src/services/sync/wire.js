@@ -1,7 +1,7 @@
 // Between documents and the server's rows. A row's data is bound to its entity and id, so it opens in no other row's place.
 import { CloudError, request } from '../cloud/http';
 import { sealerFor } from '../cloud/sealing';
-import { letOthersRun } from '../letOthersRun';
+import { letOthersRun } from '../platform/letOthersRun';
 
 const contextOf = (entity, id) => `record ${entity} ${id}`;
 

@@ -1,0 +1,33 @@
+import sortBy from 'lodash/sortBy';
+import { momentsOf } from '../../rules/calendar/agendaDays';
+import { momentKey, wallClockAt } from '../../rules/calendar/dates';
+import { isUndated } from '../../rules/hearings';
+import { setDone } from './deadlines';
+import { cancelHearing } from './hearings';
+import { setMeetingState } from './meetings';
+
+const CLOSERS = {
+  hearing: (draft, hearing) => cancelHearing(draft, hearing, { reason: 'Case archived' }),
+  meeting: (draft, meeting) => setMeetingState(draft, meeting, 'cancelled'),
+  deadline: (draft, deadline) => setDone(draft, deadline, true),
+};
+
+/** What archiving would leave open, by date: hearings and meetings still ahead or waiting for a date, and every open deadline. */
+export const listStillOpen = async (store, caseId) => {
+  const now = wallClockAt(store.now());
+  // This morning's hearing may be the one that ended the case, and must not be cancelled.
+  const isAhead = ({ date, time = '24:00' }) => momentKey({ date, time }) >= momentKey(now);
+  const open = await store.records(`SELECT data FROM live WHERE parentId = ? AND status IN ('scheduled', 'undated', 'open')`, [caseId]);
+  return sortBy(
+    open.filter((item) => item.entity === 'deadline' || isUndated(item) || momentsOf(item).some(isAhead)),
+    momentKey
+  );
+};
+
+/** Archives the case and, in the same action, closes `toClose`: items of `listStillOpen`, as the user saw them. */
+export const archiveCase = async (draft, shown, toClose = []) => {
+  for (const item of toClose) await CLOSERS[item.entity](draft, item);
+  await draft.update(shown, { status: 'archived', archivedAt: draft.stamp.at });
+};
+
+export const unarchiveCase = (draft, shown) => draft.update(shown, { status: 'active', archivedAt: null });
