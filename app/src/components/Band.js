@@ -2,7 +2,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useContext, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useLargeText } from '../state/useLargeText';
+import { useLargeText } from '../state/ui/useLargeText';
 import IconButton from './IconButton';
 import { useScreenFocus } from './keyboard';
 import Text from './Text';

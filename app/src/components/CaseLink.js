@@ -1,5 +1,5 @@
 import { joinParts } from '../rules/words/text';
-import { useGo } from '../state/navigation';
+import { useGo } from '../state/core/navigation';
 import Notice from './Notice';
 import Row from './Row';
 

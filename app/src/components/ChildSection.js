@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { useChildren, useLimit } from '../state/records';
+import { useChildren, useLimit } from '../state/core/records';
 import Button from './Button';
 import Section from './Section';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useFormats } from '../state/locale';
-import { useToday } from '../state/today';
+import { useFormats } from '../state/core/locale';
+import { useToday } from '../state/core/today';
 import Block from './Block';
 import Text from './Text';
 

@@ -1,10 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
 import { useContext } from 'react';
 import { describeEntity } from '../rules/entities';
-import { useAsk, useToast } from '../state/feedback';
-import { useGo } from '../state/navigation';
-import { deleteRecord, undeleteRecord } from '../state/records';
-import { DropChanges } from '../state/useLeavePrompt';
+import { useAsk, useToast } from '../state/ui/feedback';
+import { useGo } from '../state/core/navigation';
+import { deleteRecord, undeleteRecord } from '../state/core/records';
+import { DropChanges } from '../state/ui/useLeavePrompt';
 import Button from './Button';
 
 /** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. */

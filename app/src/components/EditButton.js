@@ -1,4 +1,4 @@
-import { useGo } from '../state/navigation';
+import { useGo } from '../state/core/navigation';
 import Button from './Button';
 
 /** In a detail screen's band: opens `form` on the record. */

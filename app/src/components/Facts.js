@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { useLargeText } from '../state/useLargeText';
+import { useLargeText } from '../state/ui/useLargeText';
 import Text from './Text';
 
 const FITS_A_COLUMN = 24;

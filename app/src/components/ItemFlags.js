@@ -1,5 +1,5 @@
 import { flagsOf } from '../rules/items/flags';
-import { useFormats } from '../state/locale';
+import { useFormats } from '../state/core/locale';
 import Stack from './Stack';
 import Tag from './Tag';
 

@@ -1,7 +1,7 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useMemo } from 'react';
 import styled from 'styled-components/native';
-import { InListPane } from '../state/navigation';
+import { InListPane } from '../state/core/navigation';
 import { OpenBeside } from './Card';
 import ScreenGuard from './ScreenGuard';
 

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { useFormats, useLocale } from '../state/locale';
-import { useToday } from '../state/today';
+import { useFormats, useLocale } from '../state/core/locale';
+import { useToday } from '../state/core/today';
 import Button from './Button';
 import { inputStyle } from './Input';
 import Popup from './Popup';

@@ -1,5 +1,5 @@
 import { useAtom } from 'jotai';
-import { questionAtom } from '../state/feedback';
+import { questionAtom } from '../state/ui/feedback';
 import Button from './Button';
 import Popup from './Popup';
 import Text from './Text';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useFormats } from '../state/locale';
+import { useFormats } from '../state/core/locale';
 import Block from './Block';
 import Icon from './Icon';
 import Text from './Text';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { toastAtom } from '../state/feedback';
+import { toastAtom } from '../state/ui/feedback';
 import Button from './Button';
 import IconButton from './IconButton';
 import Stack from './Stack';

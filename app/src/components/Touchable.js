@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { useHandler } from '../state/feedback';
+import { useHandler } from '../state/ui/feedback';
 
 const PRESSED = { opacity: 0.6 };
 const DISABLED = { opacity: 0.45 };

@@ -3,8 +3,8 @@ import keyBy from 'lodash/keyBy';
 import { useEffect } from 'react';
 import { date as dateRule } from '../rules/entities/fields';
 import { countDays, readDay, readDayHolds } from '../services/planner/agenda';
-import { queryHook } from './store';
-import { useToday } from './today';
+import { queryHook } from './core/queries';
+import { useToday } from './core/today';
 
 // Null stands for today, so that an agenda left on today follows midnight.
 const chosenDateAtom = atom(null);

@@ -1,6 +1,6 @@
 import * as archive from '../services/planner/archive';
-import { useToast } from './feedback';
-import { action, queryHook, withStore } from './store';
+import { useToast } from './ui/feedback';
+import { action, queryHook, withStore } from './core/queries';
 
 export const useStillOpen = queryHook(archive.listStillOpen);
 

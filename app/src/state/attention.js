@@ -1,5 +1,5 @@
 import { countAttention, listAttention, MOST_COUNTED, putOffUntil as putOff } from '../services/planner/attention';
-import { action, queryHook } from './store';
+import { action, queryHook } from './core/queries';
 
 export const useAttentionCounts = queryHook(countAttention);
 

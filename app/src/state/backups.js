@@ -8,8 +8,8 @@ import * as restore from '../services/backup/restore';
 import { noteFileSaved, readBackupStatus } from '../services/backup/status';
 import { saveFile, withPickedFile } from '../services/platform/files';
 import { takeTurn } from '../services/sync/turns';
-import { withSession, withStoreAndSession } from './account';
-import { queryHook, withStore } from './store';
+import { withSession, withStoreAndSession } from './cloudAccount';
+import { queryHook, withStore } from './core/queries';
 
 // As much as the server takes for one snapshot.
 const LARGEST_FILE = 500e6;

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { explain } from '../rules/refusal';
 import { withPickedFile } from '../services/platform/files';
-import { withStore } from './store';
+import { withStore } from './core/queries';
 
 // The CSV reader and the rules of importing are loaded only by those who import.
 const loadImport = () => import('../services/transfer/caseImport');

@@ -1,8 +1,8 @@
 import { findRelatedCases, getNextItem, listCases, listTimeline, saveCase as save } from '../services/planner/cases';
 import { searchCases } from '../services/planner/search';
-import { pagedHook } from './records';
-import { action, queryHook } from './store';
-import { useToday } from './today';
+import { pagedHook } from './core/records';
+import { action, queryHook } from './core/queries';
+import { useToday } from './core/today';
 
 const readPage = async (store, { typed, ...options }) => {
   if (typed) return { ...(await searchCases(store, { typed, ...options })), typed };

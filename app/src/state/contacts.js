@@ -1,6 +1,6 @@
 import * as contacts from '../services/planner/contacts';
-import { pagedHook } from './records';
-import { action, queryHook } from './store';
+import { pagedHook } from './core/records';
+import { action, queryHook } from './core/queries';
 
 export { callContact, writeToContact } from '../services/platform/reach';
 

@@ -1,7 +1,7 @@
 import * as deadlines from '../services/planner/deadlines';
-import { outlastDoubleTap } from './outlastDoubleTap';
-import { action, queryHook } from './store';
-import { useUndoable } from './useUndoable';
+import { outlastDoubleTap } from './ui/outlastDoubleTap';
+import { action, queryHook } from './core/queries';
+import { useUndoable } from './ui/useUndoable';
 
 export const useCaseDeadlines = queryHook(deadlines.listCaseDeadlines);
 

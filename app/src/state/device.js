@@ -3,7 +3,7 @@ import * as device from '../services/device/controls';
 import { refreshDevice } from '../services/device/refresh';
 import { onForeground } from '../services/platform/foreground';
 import { readSetting, writeSetting } from '../services/platform/settings';
-import { queryHook, withStore } from './store';
+import { queryHook, withStore } from './core/queries';
 
 export { ON_PHONE, openSystemSettings, requestContactsAccess } from '../services/device/controls';
 

@@ -1,8 +1,8 @@
 import { lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
 import * as hearings from '../services/planner/hearings';
 import { listOutOfStep } from '../services/planner/ties';
-import { useGo } from './navigation';
-import { action, queryHook, withStore } from './store';
+import { useGo } from './core/navigation';
+import { action, queryHook, withStore } from './core/queries';
 
 export const useChain = queryHook(listChain);
 export const useCaseChains = queryHook(listCaseChains);

@@ -1,5 +1,5 @@
 import { composeMail } from '../services/platform/mail';
-import { useToast } from './feedback';
+import { useToast } from './ui/feedback';
 
 /** `composeMail`, followed by what the user can do when no composer opened. */
 export const useComposeMail = () => {

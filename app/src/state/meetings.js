@@ -1,6 +1,6 @@
 import * as meetings from '../services/planner/meetings';
-import { action, queryHook } from './store';
-import { useToday } from './today';
+import { action, queryHook } from './core/queries';
+import { useToday } from './core/today';
 
 const useMeetingsFrom = queryHook(meetings.listCaseMeetings);
 

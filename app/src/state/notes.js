@@ -1,4 +1,4 @@
 import { listNotePreviews } from '../services/planner/notes';
-import { queryHook } from './store';
+import { queryHook } from './core/queries';
 
 export const useNotePreviews = queryHook(listNotePreviews);

@@ -1,7 +1,7 @@
 import * as review from '../services/planner/review';
 import * as answers from '../services/planner/reviewAnswers';
 import * as keptAside from '../services/sync/keptAside';
-import { queryHook, withStore } from './store';
+import { queryHook, withStore } from './core/queries';
 
 export const useReviewCount = queryHook(review.countReview);
 export const useReview = queryHook(review.listReview);

@@ -2,9 +2,9 @@ import { wallClockAt } from '../rules/calendar/dates';
 import { plural } from '../rules/words/text';
 import { getRecord } from '../services/planner/records';
 import * as ties from '../services/planner/ties';
-import { outlastDoubleTap } from './outlastDoubleTap';
-import { action, queryHook } from './store';
-import { useUndoable } from './useUndoable';
+import { outlastDoubleTap } from './ui/outlastDoubleTap';
+import { action, queryHook } from './core/queries';
+import { useUndoable } from './ui/useUndoable';
 
 export const useTiedHearing = queryHook(ties.getTiedHearing);
 

@@ -1,4 +1,4 @@
 import { listDeleted } from '../services/planner/trash';
-import { queryHook } from './store';
+import { queryHook } from './core/queries';
 
 export const useDeleted = queryHook(listDeleted);

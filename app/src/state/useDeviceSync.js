@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { onReminderTap } from '../services/device/controls';
 import { followChange, refreshDevice } from '../services/device/refresh';
 import { onForeground } from '../services/platform/foreground';
-import { startWithStore } from './store';
+import { startWithStore } from './core/queries';
 
 const DETAILS = { meeting: 'MeetingDetail', deadline: 'DeadlineDetail' };
 

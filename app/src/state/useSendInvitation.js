@@ -1,7 +1,7 @@
 import { prepareInvitation, recordInvitation } from '../services/papers/invitations';
-import { useFormats, useLocale } from './locale';
+import { useFormats, useLocale } from './core/locale';
 import { useComposeMail } from './mail';
-import { action, withStore } from './store';
+import { action, withStore } from './core/queries';
 
 const prepare = withStore(prepareInvitation);
 const record = action(recordInvitation);

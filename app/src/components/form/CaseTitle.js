@@ -1,4 +1,4 @@
-import { useRecord } from '../../state/records';
+import { useRecord } from '../../state/core/records';
 import Text from '../Text';
 
 /** Heads a form with the case that it is about. It holds its line while the case loads. */

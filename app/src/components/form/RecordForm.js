@@ -1,5 +1,5 @@
 import { describeEntity } from '../../rules/entities';
-import { saveRecord, useShownRecord } from '../../state/records';
+import { saveRecord, useShownRecord } from '../../state/core/records';
 import Loaded from '../Loaded';
 import FormScreen from './FormScreen';
 

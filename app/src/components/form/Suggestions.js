@@ -1,5 +1,5 @@
 import { fold } from '../../rules/words/text';
-import { usePhrases } from '../../state/records';
+import { usePhrases } from '../../state/core/records';
 import Chip from '../Chip';
 import Stack from '../Stack';
 

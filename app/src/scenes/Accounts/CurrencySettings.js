@@ -1,4 +1,4 @@
-import { setDefaultCurrency, useDefaultCurrency } from '../../state/accounts';
+import { setDefaultCurrency, useDefaultCurrency } from '../../state/ledger';
 import CurrencyRow from './CurrencyRow';
 
 const CurrencySettings = () => <CurrencyRow label="Default currency" value={useDefaultCurrency()} onChange={setDefaultCurrency} />;

@@ -4,7 +4,7 @@ import ItemFlags from '../../components/ItemFlags';
 import Row from '../../components/Row';
 import { describeEntity } from '../../rules/entities';
 import { signedAmount } from '../../rules/money/money';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import Figure from './Figure';
 
 const EntryRow = ({ entry }) => {

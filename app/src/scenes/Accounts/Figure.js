@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import Text from '../../components/Text';
-import { useMoney } from '../../state/accounts';
+import { useMoney } from '../../state/ledger';
 
 /** A label with its amount at the right, or under it when the two do not fit. */
 const Figure = ({ label, amountMinor, currency, variant = 'body' }) => {

@@ -3,9 +3,9 @@ import Empty from '../../components/Empty';
 import List from '../../components/List';
 import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
-import { useCaseTotals } from '../../state/accounts';
-import { useGo } from '../../state/navigation';
-import { useChildren, useLimit, useRecord } from '../../state/records';
+import { useCaseTotals } from '../../state/ledger';
+import { useGo } from '../../state/core/navigation';
+import { useChildren, useLimit, useRecord } from '../../state/core/records';
 import EntryRow from './EntryRow';
 import Totals from './Totals';
 

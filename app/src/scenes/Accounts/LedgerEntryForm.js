@@ -8,10 +8,10 @@ import TextField from '../../components/form/TextField';
 import Loaded from '../../components/Loaded';
 import { readAmount, writeAmount } from '../../rules/money/amounts';
 import { describeEntity } from '../../rules/entities';
-import { useDefaultCurrency } from '../../state/accounts';
-import { useLocale } from '../../state/locale';
-import { saveRecord, useShownRecord } from '../../state/records';
-import { useToday } from '../../state/today';
+import { useDefaultCurrency } from '../../state/ledger';
+import { useLocale } from '../../state/core/locale';
+import { saveRecord, useShownRecord } from '../../state/core/records';
+import { useToday } from '../../state/core/today';
 import AmountFields from './AmountFields';
 
 const entity = 'ledgerEntry';

@@ -1,6 +1,6 @@
 import ChildSection from '../../components/ChildSection';
-import { useCaseTotals } from '../../state/accounts';
-import { useGo } from '../../state/navigation';
+import { useCaseTotals } from '../../state/ledger';
+import { useGo } from '../../state/core/navigation';
 import EntryRow from './EntryRow';
 import Totals from './Totals';
 

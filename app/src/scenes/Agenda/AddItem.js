@@ -6,8 +6,8 @@ import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
 import { useCaseList } from '../../state/cases';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import CaseRow from '../Cases/CaseRow';
 
 const FORMS = [

@@ -5,7 +5,7 @@ import IconButton from '../../components/IconButton';
 import MomentInput from '../../components/MomentInput';
 import Stack from '../../components/Stack';
 import { isDate, useAgendaPlace } from '../../state/agenda';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 
 /** Turns the Agenda's pages. On the band it takes one line; off it, the date has a line of its own. */
 const DateBar = ({ onBand, onTurn }) => {

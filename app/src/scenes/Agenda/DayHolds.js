@@ -7,8 +7,8 @@ import { describeEntity } from '../../rules/entities';
 import { duration, time as timeRule } from '../../rules/entities/fields';
 import { joinParts, plural } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
-import { useFormats } from '../../state/locale';
-import { useToday } from '../../state/today';
+import { useFormats } from '../../state/core/locale';
+import { useToday } from '../../state/core/today';
 
 const MOST_LISTED = 4;
 

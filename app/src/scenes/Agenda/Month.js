@@ -10,7 +10,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { monthBounds } from '../../rules/calendar/dates';
 import { useMonth } from '../../state/agenda';
-import { useFormats, useLocale } from '../../state/locale';
+import { useFormats, useLocale } from '../../state/core/locale';
 import AttentionLink from '../Attention/AttentionLink';
 import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';

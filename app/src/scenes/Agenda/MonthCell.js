@@ -3,8 +3,8 @@ import Icon from '../../components/Icon';
 import { KINDS } from '../../components/kinds';
 import Touchable from '../../components/Touchable';
 import { plural } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
-import { useToday } from '../../state/today';
+import { useFormats } from '../../state/core/locale';
+import { useToday } from '../../state/core/today';
 import GridText from './GridText';
 
 /** The kinds that a cell counts, with their tones. */

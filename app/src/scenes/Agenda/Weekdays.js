@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import styled from 'styled-components/native';
 import Stack from '../../components/Stack';
 import { addDays } from '../../rules/calendar/dates';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import GridText from './GridText';
 
 const A_SUNDAY = '2023-01-01';

@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import { listStillOpen, unarchiveCase, useArchive } from '../../state/archive';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 
 /** A case with nothing open is archived at once; any other goes through the step that lists what is. */
 const ArchiveButton = ({ legalCase }) => {

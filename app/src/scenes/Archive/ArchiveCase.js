@@ -15,9 +15,9 @@ import { describeEntity } from '../../rules/entities';
 import { isUndated } from '../../rules/hearings';
 import { joinParts, plural } from '../../rules/words/text';
 import { useArchive, useStillOpen } from '../../state/archive';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useRecord } from '../../state/records';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useRecord } from '../../state/core/records';
 
 const IF_LEFT_OPEN = 'What stays open is greyed in the agenda and leaves your device’s calendar. An open deadline still goes overdue.';
 

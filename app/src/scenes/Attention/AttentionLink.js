@@ -4,8 +4,8 @@ import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { countLabel, useAttentionCounts } from '../../state/attention';
-import { useGo } from '../../state/navigation';
-import { useToday } from '../../state/today';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
 
 // Room for the longest count, on two lines at worst.
 const WIDTH = 160;

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import { useAttentionList } from '../../state/attention';
-import { useLimit } from '../../state/records';
-import { useToday } from '../../state/today';
+import { useLimit } from '../../state/core/records';
+import { useToday } from '../../state/core/today';
 import AttentionRow from './AttentionRow';
 
 const AttentionList = ({ list, putOff }) => {

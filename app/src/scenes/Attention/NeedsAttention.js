@@ -3,7 +3,7 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { countLabel, useAttentionCounts } from '../../state/attention';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 import AttentionList from './AttentionList';
 import DeadlinesOutOfStep from './DeadlinesOutOfStep';
 

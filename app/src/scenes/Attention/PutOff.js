@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import { addDays } from '../../rules/calendar/dates';
 import { date } from '../../rules/entities/fields';
 import { putOffUntil } from '../../state/attention';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 
 const PutOff = ({ route }) => {
   const { id, title } = route.params;

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import { describeEntity } from '../../rules/entities';
 import { putOffUntil } from '../../state/attention';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 
 /** Puts a record off, or brings back one that is `putOff`. */
 const PutOffButton = ({ record, putOff }) => {

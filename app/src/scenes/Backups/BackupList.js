@@ -5,9 +5,9 @@ import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import { describeCounts } from '../../rules/words/backupWords';
 import { listBackups } from '../../state/backups';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useFetched } from '../../state/useFetched';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useFetched } from '../../state/core/useFetched';
 
 const BackupList = () => {
   const backups = useFetched(listBackups);

@@ -5,11 +5,11 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { ageOf, backupWarning } from '../../rules/words/backupWords';
 import { UNDO_DAYS } from '../../rules/documents/restore';
-import { useAccount } from '../../state/account';
+import { useAccount } from '../../state/cloudAccount';
 import { backUpNow, pickBackupFile, tidyCopies, useBackupStatus } from '../../state/backups';
-import { useToast } from '../../state/feedback';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useToast } from '../../state/ui/feedback';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 
 const BackupSettings = () => {
   const account = useAccount();

@@ -8,7 +8,7 @@ import { describeCounts } from '../../rules/words/backupWords';
 import { momentKey } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { joinParts, plural } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 
 const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');
 

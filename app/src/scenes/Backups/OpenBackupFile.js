@@ -3,7 +3,7 @@ import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
 import { openFileForm } from '../../rules/credentials';
 import { unlockBackupFile } from '../../state/backups';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 
 const OpenBackupFile = ({ route }) => {
   const { name, header } = route.params;

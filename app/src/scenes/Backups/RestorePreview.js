@@ -8,11 +8,11 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { explain } from '../../rules/refusal';
 import { plural } from '../../rules/words/text';
-import { useAccount } from '../../state/account';
+import { useAccount } from '../../state/cloudAccount';
 import { fetchBackup, preview, restoreCopy, undoRestore } from '../../state/backups';
-import { useToast } from '../../state/feedback';
-import { useFormats } from '../../state/locale';
-import { useFetched } from '../../state/useFetched';
+import { useToast } from '../../state/ui/feedback';
+import { useFormats } from '../../state/core/locale';
+import { useFetched } from '../../state/core/useFetched';
 import Fate from './Fate';
 
 /** The confirmation of a restore from the cloud (`backupId`), from an unlocked file (`copy`), or of an `undo`. */

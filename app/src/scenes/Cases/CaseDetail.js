@@ -6,7 +6,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
-import { useRecord } from '../../state/records';
+import { useRecord } from '../../state/core/records';
 import LedgerSection from '../Accounts/LedgerSection';
 import ArchiveButton from '../Archive/ArchiveButton';
 import ContactsSection from '../Contacts/ContactsSection';

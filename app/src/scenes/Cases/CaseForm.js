@@ -4,7 +4,7 @@ import TextField from '../../components/form/TextField';
 import { describeEntity } from '../../rules/entities';
 import { LIMITS, text } from '../../rules/entities/fields';
 import { saveCase } from '../../state/cases';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import RelatedCases from './RelatedCases';
 
 const schema = describeEntity('case').schema.extend({ note: text(LIMITS.note) });

@@ -6,7 +6,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { describeCaseMatch, describeNoteMatch } from '../../rules/words/matches';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 
 const whereFound = ({ legalCase, contact, note, typed }) => {
   if (contact) return `Found in contact: ${contact.name}`;

@@ -5,9 +5,9 @@ import { daysBetween } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { plural } from '../../rules/words/text';
 import { useNextItem } from '../../state/cases';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useToday } from '../../state/today';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
 
 const inDays = (days) => ['today', 'tomorrow'][days] ?? `in ${plural(days, 'day')}`;
 

@@ -8,9 +8,9 @@ import { wallClockAt } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
 import { useTimeline } from '../../state/cases';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useLimit } from '../../state/records';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import DoneBox from '../Deadlines/DoneBox';
 
 const stateOf = (record) => (record.done ? 'done' : record.state !== 'scheduled' && (record.state ?? record.type));

@@ -2,7 +2,7 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import { useKnownAddresses } from '../../state/account';
+import { useKnownAddresses } from '../../state/cloudAccount';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
 

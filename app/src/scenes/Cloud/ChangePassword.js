@@ -1,9 +1,9 @@
 import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
-import { changePassword, FORMS } from '../../state/account';
-import { useToast } from '../../state/feedback';
-import { useGo } from '../../state/navigation';
+import { changePassword, FORMS } from '../../state/cloudAccount';
+import { useToast } from '../../state/ui/feedback';
+import { useGo } from '../../state/core/navigation';
 import ForgotButton from './ForgotButton';
 import NewPasswordField from './NewPasswordField';
 

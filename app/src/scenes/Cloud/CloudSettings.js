@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { useAccount } from '../../state/account';
-import { useGo } from '../../state/navigation';
+import { useAccount } from '../../state/cloudAccount';
+import { useGo } from '../../state/core/navigation';
 import SignedIn from './SignedIn';
 
 const CloudSettings = () => {

@@ -1,5 +1,5 @@
-import { FORMS, useWaysIn } from '../../state/account';
-import { useGo } from '../../state/navigation';
+import { FORMS, useWaysIn } from '../../state/cloudAccount';
+import { useGo } from '../../state/core/navigation';
 import AccountForm from './AccountForm';
 import NewPasswordField from './NewPasswordField';
 

@@ -7,11 +7,11 @@ import Input from '../../components/Input';
 import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { useLastingState } from '../../components/useLastingState';
+import { useLastingState } from '../../state/ui/useLastingState';
 import { CONNECT_TO_DELETE, DELETION_WORD } from '../../rules/credentials';
 import { explain } from '../../rules/refusal';
-import { deleteAccount } from '../../state/account';
-import { useToast } from '../../state/feedback';
+import { deleteAccount } from '../../state/cloudAccount';
+import { useToast } from '../../state/ui/feedback';
 
 const TITLE = 'Delete your cloud account?';
 const LABEL = `Type ${DELETION_WORD} to confirm`;

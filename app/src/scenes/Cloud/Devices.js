@@ -4,10 +4,10 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { listDevices, signOutDevice } from '../../state/account';
-import { useAsk } from '../../state/feedback';
-import { useFormats } from '../../state/locale';
-import { useFetched } from '../../state/useFetched';
+import { listDevices, signOutDevice } from '../../state/cloudAccount';
+import { useAsk } from '../../state/ui/feedback';
+import { useFormats } from '../../state/core/locale';
+import { useFetched } from '../../state/core/useFetched';
 
 const Devices = () => {
   const devices = useFetched(listDevices);

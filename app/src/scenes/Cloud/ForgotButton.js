@@ -1,5 +1,5 @@
 import Button from '../../components/Button';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 
 const ForgotButton = () => {
   const go = useGo();

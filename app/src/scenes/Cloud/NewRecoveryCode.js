@@ -1,8 +1,8 @@
 import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
-import { FORMS, renewRecoveryCode } from '../../state/account';
-import { useGo } from '../../state/navigation';
+import { FORMS, renewRecoveryCode } from '../../state/cloudAccount';
+import { useGo } from '../../state/core/navigation';
 
 const NewRecoveryCode = () => {
   const go = useGo();

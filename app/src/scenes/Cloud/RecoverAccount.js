@@ -1,5 +1,5 @@
 import TextField from '../../components/form/TextField';
-import { FORMS, useWaysIn } from '../../state/account';
+import { FORMS, useWaysIn } from '../../state/cloudAccount';
 import AccountForm from './AccountForm';
 import NewPasswordField from './NewPasswordField';
 

@@ -6,9 +6,9 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { confirmRecoveryCode, useAccount } from '../../state/account';
-import { useAsk, useToast } from '../../state/feedback';
-import { useGo } from '../../state/navigation';
+import { confirmRecoveryCode, useAccount } from '../../state/cloudAccount';
+import { useAsk, useToast } from '../../state/ui/feedback';
+import { useGo } from '../../state/core/navigation';
 import { printRecoveryCode, shareRecoveryCode } from '../../state/recoveryCode';
 
 const QUESTION = {

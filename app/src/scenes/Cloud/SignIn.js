@@ -1,5 +1,5 @@
 import SecretField from '../../components/form/SecretField';
-import { FORMS, useWaysIn } from '../../state/account';
+import { FORMS, useWaysIn } from '../../state/cloudAccount';
 import AccountForm from './AccountForm';
 import ForgotButton from './ForgotButton';
 

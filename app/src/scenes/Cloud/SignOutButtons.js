@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import { plural } from '../../rules/words/text';
-import { countUnsent, signOut } from '../../state/account';
-import { useAsk, useToast } from '../../state/feedback';
+import { countUnsent, signOut } from '../../state/cloudAccount';
+import { useAsk, useToast } from '../../state/ui/feedback';
 
 const riskOf = (account, unsent) => {
   if (account.refused === 'account_deleted')

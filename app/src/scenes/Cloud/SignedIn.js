@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../../state/sync';
 import DeleteAccount from './DeleteAccount';
 import SignOutButtons from './SignOutButtons';

@@ -6,7 +6,7 @@ import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import { useRecord } from '../../state/records';
+import { useRecord } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
 import LinkedCases from './LinkedCases';
 import ReachButtons from './ReachButtons';

@@ -1,7 +1,7 @@
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import { saveContact } from '../../state/contacts';
-import { handBack } from '../../state/navigation';
+import { handBack } from '../../state/core/navigation';
 import CasesField from './CasesField';
 
 /** `{ id }` edits a contact. A new one starts linked to `caseId`, and its id is handed back to the token `onSaved`. */

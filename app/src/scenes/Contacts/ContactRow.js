@@ -1,5 +1,5 @@
 import Row from '../../components/Row';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import ReachButtons from './ReachButtons';
 
 const ContactRow = ({ contact }) => {

@@ -5,8 +5,8 @@ import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import { joinParts } from '../../rules/words/text';
 import { linkContact, useCaseContacts, useContactList } from '../../state/contacts';
-import { useGo } from '../../state/navigation';
-import { useLimit } from '../../state/records';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
 import ContactRow from './ContactRow';
 

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { useLinkedCases } from '../../state/contacts';
-import { useLimit } from '../../state/records';
+import { useLimit } from '../../state/core/records';
 
 /** A contact's cases, a few at a time. */
 const LinkedCases = ({ caseIds, renderRow }) => {

@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import Shortcut from '../../components/Shortcut';
 import Stack from '../../components/Stack';
 import { useSheetOutputs } from '../../state/dailySheet';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import OverdueLeftOut from './OverdueLeftOut';
 
 /** The Day view's toolbar. The children share its line, where they fit. */

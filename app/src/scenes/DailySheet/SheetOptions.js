@@ -5,7 +5,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { PAPERS } from '../../rules/sheet/paper';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 
 const SIZES = Object.keys(PAPERS).map((paper) => ({ value: paper, label: paper }));
 

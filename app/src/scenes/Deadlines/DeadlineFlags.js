@@ -4,7 +4,7 @@ import { isOverdue, weekendWarning } from '../../rules/deadlines';
 import { isTied } from '../../rules/entities/deadline';
 import { checkTie } from '../../rules/counting/ties';
 import { useTiedHearing } from '../../state/ties';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 
 const OutOfStepTag = ({ deadline }) => {
   const hearing = useTiedHearing(deadline.tiedHearingId);

@@ -15,8 +15,8 @@ import { date as dateRule } from '../../rules/entities/fields';
 import { countAndSide, deadlineFormSchema } from '../../rules/counting/ties';
 import { saveDeadline } from '../../state/deadlines';
 import { useDeadlineFormStart } from '../../state/ties';
-import { useToday } from '../../state/today';
-import { useConfirmAdded } from '../../state/useConfirmAdded';
+import { useToday } from '../../state/core/today';
+import { useConfirmAdded } from '../../state/ui/useConfirmAdded';
 import ReminderField from './ReminderField';
 import TieFields from './TieFields';
 

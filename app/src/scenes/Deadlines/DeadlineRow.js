@@ -5,9 +5,9 @@ import TimeBlock from '../../components/TimeBlock';
 import { isOverdue } from '../../rules/deadlines';
 import { joinParts } from '../../rules/words/text';
 import { describeTie } from '../../rules/counting/ties';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useToday } from '../../state/today';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
 import DeadlineFlags from './DeadlineFlags';
 import DoneBox from './DoneBox';
 

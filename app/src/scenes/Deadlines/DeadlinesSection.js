@@ -1,6 +1,6 @@
 import ChildSection from '../../components/ChildSection';
 import { useCaseDeadlines } from '../../state/deadlines';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import DeadlineRow from './DeadlineRow';
 
 const DeadlinesSection = ({ legalCase }) => {

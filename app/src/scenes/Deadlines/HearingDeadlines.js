@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Section from '../../components/Section';
 import { whyNoDate } from '../../rules/counting/ties';
-import { useGo } from '../../state/navigation';
-import { useLimit } from '../../state/records';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import { useTiedTo } from '../../state/ties';
 import DeadlineRow from './DeadlineRow';
 

@@ -1,5 +1,5 @@
 import Button from '../../components/Button';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import { useKeepDate, useMoveInStep } from '../../state/ties';
 
 const OutOfStepChoices = ({ outOfStep }) => {

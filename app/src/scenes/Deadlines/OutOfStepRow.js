@@ -5,8 +5,8 @@ import ItemFlags from '../../components/ItemFlags';
 import Row from '../../components/Row';
 import { explainTie } from '../../rules/counting/ties';
 import { useTick } from '../../state/deadlines';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import OutOfStepChoices from './OutOfStepChoices';
 import ProposalWarning from './ProposalWarning';
 

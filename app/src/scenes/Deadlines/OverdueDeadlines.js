@@ -3,7 +3,7 @@ import { useState } from 'react';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import { useOverdue } from '../../state/deadlines';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 import DeadlineRow from './DeadlineRow';
 
 const FOLDED = 5;

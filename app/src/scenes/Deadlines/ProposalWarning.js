@@ -1,7 +1,7 @@
 import lowerFirst from 'lodash/lowerFirst';
 import Tag from '../../components/Tag';
 import { dateWarning } from '../../rules/deadlines';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 
 const ProposalWarning = ({ date }) => {
   const today = useToday();

@@ -6,7 +6,7 @@ import TextField from '../../components/form/TextField';
 import { date as dateRule, reminderOffset, time as timeRule } from '../../rules/entities/fields';
 import { UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
 import { describeReminder } from '../../rules/words/spans';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import ReminderNotice from '../Device/ReminderNotice';
 
 const NAME = 'reminderOffsetMin';

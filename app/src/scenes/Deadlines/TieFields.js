@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
 import { checkTie, explainTie, keepInStep, signedDays } from '../../rules/counting/ties';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 
 const SIDES = [
   { value: 'before', label: 'Before' },

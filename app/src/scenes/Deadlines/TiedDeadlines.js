@@ -3,7 +3,7 @@ import Empty from '../../components/Empty';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import { useMoveInStep, useOutOfStep } from '../../state/ties';
 import OutOfStepRow from './OutOfStepRow';
 

@@ -8,8 +8,8 @@ import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
 import { wordsOf } from '../../rules/words/text';
 import { linkCard, openSystemSettings, useAddressBook } from '../../state/device';
-import { useHandler } from '../../state/feedback';
-import { useGo } from '../../state/navigation';
+import { useHandler } from '../../state/ui/feedback';
+import { useGo } from '../../state/core/navigation';
 
 const DeviceContacts = ({ route }) => {
   const { contactId, caseId } = route.params ?? {};

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { retryOnDevice } from '../../state/device';
-import { useSetting } from '../../state/settings';
+import { useSetting } from '../../state/core/settings';
 
 /** Shown from when the device job `name` fails until it next succeeds. */
 const FailureNotice = ({ name, message }) => {

@@ -3,8 +3,8 @@ import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Toggle from '../../components/Toggle';
 import { ON_PHONE, openSystemSettings, setSwitch } from '../../state/device';
-import { useHandler, useToast } from '../../state/feedback';
-import { useSetting } from '../../state/settings';
+import { useHandler, useToast } from '../../state/ui/feedback';
+import { useSetting } from '../../state/core/settings';
 import FailureNotice from './FailureNotice';
 
 /** `place` is what it needs access to, and `warning` what the user is told on switching it on. */

@@ -4,7 +4,7 @@ import Screen from '../../components/Screen';
 import { describeEntity } from '../../rules/entities';
 import { HEADER_ID } from '../../rules/entities/header';
 import { saveHeader } from '../../state/header';
-import { useShownRecord } from '../../state/records';
+import { useShownRecord } from '../../state/core/records';
 import HeaderPreview from './HeaderPreview';
 import LogoField from './LogoField';
 

@@ -1,7 +1,7 @@
 import Row from '../../components/Row';
 import { joinParts } from '../../rules/words/text';
 import { useHeader } from '../../state/header';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 
 const HeaderSettings = () => {
   const go = useGo();

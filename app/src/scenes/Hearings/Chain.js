@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import Button from '../../components/Button';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import ChainStep from './ChainStep';
 
 /** Dates of one chain, earliest first, on one card. The children follow them. */

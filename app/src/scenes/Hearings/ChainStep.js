@@ -7,8 +7,8 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 
 const ICONS = { scheduled: 'gavel', held: 'check', postponed: 'arrow-down', cancelled: 'close' };
 

@@ -1,5 +1,5 @@
 import Section from '../../components/Section';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import { useNotePreviews } from '../../state/notes';
 import NoteRow from '../Notes/NoteRow';
 

@@ -10,7 +10,7 @@ import { USUAL_HEARING_MIN } from '../../rules/calendar/clashes';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
 import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import WhenFields from './WhenFields';
 
 const EDITABLE = ['date', 'time', 'durationMin', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason'];

@@ -5,8 +5,8 @@ import ToggleField from '../../components/form/ToggleField';
 import Notice from '../../components/Notice';
 import { describeEntity } from '../../rules/entities';
 import { markHeld, undoConclusion } from '../../state/hearings';
-import { useFormats } from '../../state/locale';
-import { useToday } from '../../state/today';
+import { useFormats } from '../../state/core/locale';
+import { useToday } from '../../state/core/today';
 import StepForm from './StepForm';
 import WhenFields from './WhenFields';
 

@@ -9,10 +9,10 @@ import { addMinutes } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { isCalledOff, reasonOf } from '../../rules/hearings';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useToday } from '../../state/today';
-import { useLargeText } from '../../state/useLargeText';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+import { useLargeText } from '../../state/ui/useLargeText';
 import StateTag from './StateTag';
 import { useWhatHappened } from './useWhatHappened';
 

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Section from '../../components/Section';
 import { useCaseChains } from '../../state/hearings';
-import { useGo } from '../../state/navigation';
-import { useLimit } from '../../state/records';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import Chain from './Chain';
 import HearingRow from './HearingRow';
 

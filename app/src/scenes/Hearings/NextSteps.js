@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import { isUndated } from '../../rules/hearings';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import { useWhatHappened } from './useWhatHappened';
 
 /** The two buttons under the thumb, for a hearing that is scheduled or waits for a date. */

@@ -4,7 +4,7 @@ import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import { describeEntity } from '../../rules/entities';
 import { postponeHearing, undoPostponement } from '../../state/hearings';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import StepForm from './StepForm';
 import WhenFields from './WhenFields';
 

@@ -1,6 +1,6 @@
 import Tag from '../../components/Tag';
 import { describeState, isUndated } from '../../rules/hearings';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 
 const StateTag = ({ hearing }) => {
   const formats = useFormats();

@@ -5,10 +5,10 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { useToast } from '../../state/feedback';
+import { useToast } from '../../state/ui/feedback';
 import { useLeaveMovedHearing } from '../../state/hearings';
-import { useFormats } from '../../state/locale';
-import { useShownRecord } from '../../state/records';
+import { useFormats } from '../../state/core/locale';
+import { useShownRecord } from '../../state/core/records';
 
 const Subject = ({ hearing }) => {
   const formats = useFormats();

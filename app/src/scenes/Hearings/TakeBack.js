@@ -1,9 +1,9 @@
 import Button from '../../components/Button';
-import { useAsk } from '../../state/feedback';
+import { useAsk } from '../../state/ui/feedback';
 import { reopenHearing, undoPostponement } from '../../state/hearings';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
-import { useRecord } from '../../state/records';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useRecord } from '../../state/core/records';
 
 /** Takes back the last thing recorded in a hearing's chain. A postponement can be undone from its old date or its new one. */
 const TakeBack = ({ hearing }) => {

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { plural } from '../../rules/words/text';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import { useOutOfStep } from '../../state/ties';
 
 const TiedDeadlinesPrompt = ({ hearing }) => {

@@ -1,8 +1,8 @@
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { useAsk } from '../../state/feedback';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useAsk } from '../../state/ui/feedback';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 
 const ANSWERS = [
   { label: 'Held', icon: 'check', value: { screen: 'HearingHeld' } },

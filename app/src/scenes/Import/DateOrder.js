@@ -1,7 +1,7 @@
 import Choices from '../../components/Choices';
 import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 
 const ORDERS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
 

@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import { plural } from '../../rules/words/text';
 import { useCaseImport } from '../../state/caseImport';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import Columns from './Columns';
 import DateOrder from './DateOrder';
 import ImportProgress from './ImportProgress';

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { useLimit } from '../../state/records';
+import { useLimit } from '../../state/core/records';
 
 /** `messages` is [{ row, message }]. */
 const RowMessages = ({ label, tone, messages = [] }) => {

@@ -4,7 +4,7 @@ import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { joinParts, plural } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 
 /** The counts, and one case as it will be, to check the reading by. */
 const Summary = ({ plan: { cases, hearings, existing, problems } }) => {

@@ -2,7 +2,7 @@ import Button from '../../components/Button';
 import Empty from '../../components/Empty';
 import Screen from '../../components/Screen';
 import { explain } from '../../rules/refusal';
-import { useAsk } from '../../state/feedback';
+import { useAsk } from '../../state/ui/feedback';
 
 const StoreFailure = ({ error, retry, setAside }) => {
   const ask = useAsk();

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import { useGo } from '../../state/navigation';
-import { useLimit } from '../../state/records';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import ReachButtons from '../Contacts/ReachButtons';
 
 const Attendees = ({ attendees }) => {

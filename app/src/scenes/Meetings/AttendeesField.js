@@ -7,8 +7,8 @@ import Stack from '../../components/Stack';
 import Toggle from '../../components/Toggle';
 import { useCaseContacts } from '../../state/contacts';
 import { useAttendees } from '../../state/meetings';
-import { useGo, useHandBack } from '../../state/navigation';
-import { useLimit } from '../../state/records';
+import { useGo, useHandBack } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 
 /** The case's contacts, and whoever attends without being one any more. */
 const AttendeesField = ({ caseId }) => {

@@ -4,8 +4,8 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { HEADER_ID } from '../../rules/entities/header';
 import { describeWhen, termsOf, timesOf } from '../../rules/calendar/invitation';
-import { useFormats, useLocale } from '../../state/locale';
-import { useRecord } from '../../state/records';
+import { useFormats, useLocale } from '../../state/core/locale';
+import { useRecord } from '../../state/core/records';
 import { useSendInvitation } from '../../state/useSendInvitation';
 
 /** Sends the invitation or its cancellation, and says beforehand what it will hold. */

@@ -2,9 +2,9 @@ import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import { followUpOf } from '../../rules/meetings';
 import { setMeetingState } from '../../state/meetings';
-import { useGo } from '../../state/navigation';
-import { useToday } from '../../state/today';
-import { useUndoable } from '../../state/useUndoable';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+import { useUndoable } from '../../state/ui/useUndoable';
 
 /** What can happen to a meeting next. */
 const MeetingActions = ({ meeting }) => {

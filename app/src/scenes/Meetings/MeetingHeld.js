@@ -3,7 +3,7 @@ import FormScreen from '../../components/form/FormScreen';
 import Loaded from '../../components/Loaded';
 import { flag, LIMITS, text } from '../../rules/entities/fields';
 import { markHeld } from '../../state/meetings';
-import { useShownRecord } from '../../state/records';
+import { useShownRecord } from '../../state/core/records';
 import NoteFields from '../Notes/NoteFields';
 import NoteParent from '../Notes/NoteParent';
 

@@ -5,8 +5,8 @@ import TimeBlock from '../../components/TimeBlock';
 import { describeEntity } from '../../rules/entities';
 import { describeHours, endOf, overnightEndOf } from '../../rules/meetings';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import MeetingFlags from './MeetingFlags';
 
 /** `inDay` leads with the time rather than the date; `inCase` leaves out the case's title. */

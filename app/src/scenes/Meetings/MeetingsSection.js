@@ -1,6 +1,6 @@
 import ChildSection from '../../components/ChildSection';
 import { useCaseMeetings } from '../../state/meetings';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import MeetingRow from './MeetingRow';
 
 const MeetingsSection = ({ legalCase }) => {

@@ -3,7 +3,7 @@ import MomentField from '../../components/form/MomentField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import { endOf, whenSchema } from '../../rules/meetings';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import DayHolds from '../Agenda/DayHolds';
 
 /** A meeting's date, time and length, with what that day already holds. */

@@ -1,8 +1,8 @@
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
-import { useRecord } from '../../state/records';
+import { useFormats } from '../../state/core/locale';
+import { useRecord } from '../../state/core/records';
 
 /** What a note is on. */
 const NoteParent = ({ id }) => {

@@ -4,8 +4,8 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 
 /** The start of a note, in plain type: a note has no title for a Row to show. */
 const NoteRow = ({ note }) => {

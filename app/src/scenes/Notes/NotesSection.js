@@ -1,5 +1,5 @@
 import ChildSection from '../../components/ChildSection';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import { useNotePreviews } from '../../state/notes';
 import NoteRow from './NoteRow';
 

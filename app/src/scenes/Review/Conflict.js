@@ -5,8 +5,8 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { combineRivals, labelOf, valueInWords } from '../../rules/words/fieldWords';
-import { useToast } from '../../state/feedback';
-import { useFormats, useLocale } from '../../state/locale';
+import { useToast } from '../../state/ui/feedback';
+import { useFormats, useLocale } from '../../state/core/locale';
 import { keepValue, reopenConflict } from '../../state/review';
 
 const SHORT = 60;

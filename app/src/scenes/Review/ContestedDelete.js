@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import { describeEntity } from '../../rules/entities';
 import { titleOf } from '../../rules/words/fieldWords';
-import { useAsk } from '../../state/feedback';
+import { useAsk } from '../../state/ui/feedback';
 import { deleteContested, keepContested } from '../../state/review';
 import Asked from './Asked';
 

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { describeEntity } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
-import { useFormats } from '../../state/locale';
+import { useFormats } from '../../state/core/locale';
 import Conflict from './Conflict';
 import ContestedDelete from './ContestedDelete';
 import MatterCard from './MatterCard';

@@ -5,8 +5,8 @@ import Row from '../../components/Row';
 import { describeEntity } from '../../rules/entities';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 
 /** Names the record that a matter is about, and opens it. Of one that this device lacks, only the `entity` is known. */
 const MatterCard = ({ record, entity = record.entity, related, children }) => {

@@ -1,7 +1,7 @@
 import Empty from '../../components/Empty';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
-import { useLimit } from '../../state/records';
+import { useLimit } from '../../state/core/records';
 import { useReview } from '../../state/review';
 import Arrival from './Arrival';
 import Dispute from './Dispute';

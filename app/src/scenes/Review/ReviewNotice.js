@@ -3,7 +3,7 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import { useReviewCount } from '../../state/review';
 
 const ReviewNotice = () => {

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
-import { useAccount } from '../../state/account';
-import { useDefaultCurrency } from '../../state/accounts';
+import { useAccount } from '../../state/cloudAccount';
+import { useDefaultCurrency } from '../../state/ledger';
 import { addSample, useIsPlannerEmpty } from '../../state/sample';
-import { useToday } from '../../state/today';
+import { useToday } from '../../state/core/today';
 
 const SampleOffer = () => {
   const today = useToday();

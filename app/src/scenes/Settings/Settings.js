@@ -1,7 +1,7 @@
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import { useGo } from '../../state/navigation';
+import { useGo } from '../../state/core/navigation';
 import CurrencySettings from '../Accounts/CurrencySettings';
 import BackupSettings from '../Backups/BackupSettings';
 import CloudSettings from '../Cloud/CloudSettings';

@@ -3,11 +3,11 @@ import styled from 'styled-components/native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useAsk } from '../../state/feedback';
-import { useFormats } from '../../state/locale';
-import { useGo } from '../../state/navigation';
+import { useAsk } from '../../state/ui/feedback';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../../state/sync';
-import { useLargeText } from '../../state/useLargeText';
+import { useLargeText } from '../../state/ui/useLargeText';
 
 const LOOKS = {
   upToDate: { icon: 'cloud-check' },

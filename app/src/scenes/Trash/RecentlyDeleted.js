@@ -7,9 +7,9 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { useToast } from '../../state/feedback';
-import { useFormats } from '../../state/locale';
-import { undeleteRecord, useLimit } from '../../state/records';
+import { useToast } from '../../state/ui/feedback';
+import { useFormats } from '../../state/core/locale';
+import { undeleteRecord, useLimit } from '../../state/core/records';
 import { useDeleted } from '../../state/trash';
 
 const titleOf = (record) => describeEntity(record.entity).title(record);

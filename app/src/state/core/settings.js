@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { onSettingChange, readSetting, writeSetting } from '../services/platform/settings';
+import { onSettingChange, readSetting, writeSetting } from '../../services/platform/settings';
 
 /** One of this device's own settings: [value, save]. The value is undefined while loading, and null when never set. */
 export const useSetting = (name) => {

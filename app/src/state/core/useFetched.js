@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { explain } from '../rules/refusal';
+import { explain } from '../../rules/refusal';
 
 /** What a slow `fetch()` gives, asked once and again on `reload`: `{ data }`, `{ failure }` in words, or neither while it is under way. */
 export const useFetched = (fetch) => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { countChildren, getRecord, listChildren, listPhrases, saveRecord as save } from '../services/planner/records';
-import { action, queryHook } from './store';
+import { countChildren, getRecord, listChildren, listPhrases, saveRecord as save } from '../../services/planner/records';
+import { action, queryHook } from './queries';
 
 /** Undefined while loading, null when the record is gone. */
 export const useRecord = queryHook(getRecord);

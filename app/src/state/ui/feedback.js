@@ -1,6 +1,6 @@
 import { atom, useSetAtom } from 'jotai';
 import { useCallback, useRef, useState } from 'react';
-import { explain } from '../rules/refusal';
+import { explain } from '../../rules/refusal';
 
 export const toastAtom = atom(null);
 export const questionAtom = atom(null);

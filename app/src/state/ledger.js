@@ -1,9 +1,9 @@
 import { PREFERENCES_ID } from '../rules/entities/preferences';
 import { formatMoney } from '../rules/money/money';
 import * as accounts from '../services/planner/ledger';
-import { useLocale } from './locale';
-import { pagedHook, useRecord } from './records';
-import { action, queryHook } from './store';
+import { useLocale } from './core/locale';
+import { pagedHook, useRecord } from './core/records';
+import { action, queryHook } from './core/queries';
 
 // For a device whose language names no country.
 const LAST_RESORT = 'USD';

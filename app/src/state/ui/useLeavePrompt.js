@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createContext, useEffect } from 'react';
-import { askBeforeClosing } from '../services/platform/launch';
+import { askBeforeClosing } from '../../services/platform/launch';
 import { useAsk } from './feedback';
 
 /** Inside a form, a function that lets it be left unasked, for when its record has been deleted. */

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useLocale } from './locale';
+import { useLocale } from '../core/locale';
 
 const LARGE = 1.3;
 

@@ -1,7 +1,7 @@
 // How screens reach the store: each feature's state file wraps its services in these.
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
-import { deviceStore } from '../services/store/deviceStore';
+import { deviceStore } from '../../services/store/deviceStore';
 import { useShowingNavigation } from './navigation';
 
 /** `service(store, ...args)` as a function of its other arguments. */

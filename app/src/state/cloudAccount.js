@@ -6,10 +6,10 @@ import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession
 import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
 import { writeSetting } from '../services/platform/settings';
 import { countUnsent as count } from '../services/sync/position';
-import { useAsk } from './feedback';
+import { useAsk } from './ui/feedback';
 import { useRemoveSampleFirst } from './sample';
-import { useSetting } from './settings';
-import { withStore } from './store';
+import { useSetting } from './core/settings';
+import { withStore } from './core/queries';
 
 const LAST_SERVER = 'lastServer';
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { hideSplash, relaunch } from '../services/platform/launch';
-import { deviceStore, setStoreAside } from '../services/store/deviceStore';
+import { hideSplash, relaunch } from '../../services/platform/launch';
+import { deviceStore, setStoreAside } from '../../services/store/deviceStore';
 
 /** Opens the store: { ready } or { error }, with the two ways on from an error. */
 export const useLaunch = () => {

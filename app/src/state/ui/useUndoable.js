@@ -1,7 +1,7 @@
-import { getRecords } from '../services/planner/records';
-import * as undo from '../services/planner/undo';
+import { getRecords } from '../../services/planner/records';
+import * as undo from '../../services/planner/undo';
 import { useToast } from './feedback';
-import { action, withStore } from './store';
+import { action, withStore } from '../core/queries';
 
 const readRecords = withStore(getRecords);
 const putBack = action(undo.putBack);

@@ -2,9 +2,9 @@ import { atom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 import isEqual from 'lodash/isEqual';
 import { getWeekStartByRegion } from 'weekstart';
-import { createFormats } from '../rules/words/formats';
-import { onForeground } from '../services/platform/foreground';
-import { readLocale } from '../services/platform/locale';
+import { createFormats } from '../../rules/words/formats';
+import { onForeground } from '../../services/platform/foreground';
+import { readLocale } from '../../services/platform/locale';
 import { useAtomNow } from './useAtomNow';
 
 const currentLocale = () => {

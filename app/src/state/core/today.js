@@ -1,7 +1,7 @@
 import { atomWithLazy } from 'jotai/utils';
-import { wallClockAt } from '../rules/calendar/dates';
-import { MINUTE_MS } from '../rules/calendar/milliseconds';
-import { onForeground } from '../services/platform/foreground';
+import { wallClockAt } from '../../rules/calendar/dates';
+import { MINUTE_MS } from '../../rules/calendar/milliseconds';
+import { onForeground } from '../../services/platform/foreground';
 import { useAtomNow } from './useAtomNow';
 
 const todayAtom = atomWithLazy(() => wallClockAt().date);
