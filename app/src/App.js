@@ -8,7 +8,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import styled, { ThemeProvider } from 'styled-components/native';
 import AppRoutes from './AppRoutes';
 import Question from './components/Question';
-import ScreenGuard from './components/ScreenGuard';
+import ScreenGuard from './components/layout/ScreenGuard';
 import Toast from './components/Toast';
 import StoreFailure from './scenes/Launch/StoreFailure';
 import { useLocale } from './state/core/locale';

@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform, useWindowDimensions } from 'react-native';
 import Empty from './components/Empty';
-import ListBesideDetail from './components/ListBesideDetail';
-import Screen from './components/Screen';
-import ScreenGuard from './components/ScreenGuard';
-import TabBar from './components/TabBar';
+import ListBesideDetail from './components/layout/ListBesideDetail';
+import Screen from './components/layout/Screen';
+import ScreenGuard from './components/layout/ScreenGuard';
+import TabBar from './components/layout/TabBar';
 import screens from './scenes';
 
 const TABLET_WIDTH = 740;

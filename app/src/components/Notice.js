@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import Icon from './Icon';
-import Stack from './Stack';
+import Stack from './layout/Stack';
 import Text from './Text';
 
 const ICONS = { accent: 'information-outline', warning: 'alert-outline', danger: 'alert-circle-outline' };

@@ -1,7 +1,7 @@
 import { useAtom } from 'jotai';
 import { questionAtom } from '../state/ui/feedback';
-import Button from './Button';
-import Popup from './Popup';
+import Button from './controls/Button';
+import Popup from './layout/Popup';
 import Text from './Text';
 
 /** Shows what `useAsk` asks. */

@@ -4,9 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { toastAtom } from '../state/ui/feedback';
-import Button from './Button';
-import IconButton from './IconButton';
-import Stack from './Stack';
+import Button from './controls/Button';
+import IconButton from './controls/IconButton';
+import Stack from './layout/Stack';
 import Text from './Text';
 
 const SHOWN_MS = 10000;

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import Choices from '../Choices';
+import Choices from '../controls/Choices';
 import Field from './Field';
 
 /** `options` is [{ value, label }]. */

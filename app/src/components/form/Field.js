@@ -1,4 +1,4 @@
-import Stack from '../Stack';
+import Stack from '../layout/Stack';
 import Text from '../Text';
 
 /** A label over its input, with the error or a hint under it. */

@@ -4,10 +4,10 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { explain } from '../../rules/refusal';
 import { useGo } from '../../state/core/navigation';
 import { DropChanges, useLeavePrompt } from '../../state/ui/useLeavePrompt';
-import Button from '../Button';
-import { enterPresses } from '../keyboard';
+import Button from '../controls/Button';
+import { enterPresses } from '../controls/keyboard';
 import Notice from '../Notice';
-import Screen from '../Screen';
+import Screen from '../layout/Screen';
 
 const NOT_SAVED = 'Check the marked field.';
 

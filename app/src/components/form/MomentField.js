@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import styled from 'styled-components/native';
-import IconButton from '../IconButton';
-import MomentInput from '../MomentInput';
-import Stack from '../Stack';
+import IconButton from '../controls/IconButton';
+import MomentInput from '../controls/MomentInput';
+import Stack from '../layout/Stack';
 import Field from './Field';
 
 /** A date, or with `mode="time"` a time. An `optional` one can be cleared. */

@@ -1,6 +1,6 @@
 import { describeEntity } from '../../rules/entities';
 import { saveRecord, useShownRecord } from '../../state/core/records';
-import Loaded from '../Loaded';
+import Loaded from '../records/Loaded';
 import FormScreen from './FormScreen';
 
 /**

@@ -1,7 +1,7 @@
 import { fold } from '../../rules/words/text';
 import { usePhrases } from '../../state/core/records';
-import Chip from '../Chip';
-import Stack from '../Stack';
+import Chip from '../controls/Chip';
+import Stack from '../layout/Stack';
 
 const MOST = 4;
 

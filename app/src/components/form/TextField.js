@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import Input from '../Input';
+import Input from '../controls/Input';
 import Field from './Field';
 import Suggestions from './Suggestions';
 

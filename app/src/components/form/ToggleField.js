@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import Toggle from '../Toggle';
+import Toggle from '../controls/Toggle';
 
 const ToggleField = ({ name, ...props }) => {
   const { field } = useController({ name });

@@ -1,8 +1,8 @@
 import { useFormContext } from 'react-hook-form';
 import { addDays } from '../../rules/calendar/dates';
 import { plural } from '../../rules/words/text';
-import Chip from '../Chip';
-import Stack from '../Stack';
+import Chip from '../controls/Chip';
+import Stack from '../layout/Stack';
 
 const WEEKS = [1, 2, 4];
 

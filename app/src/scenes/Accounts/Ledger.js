@@ -1,8 +1,8 @@
-import CaseLink from '../../components/CaseLink';
+import CaseLink from '../../components/records/CaseLink';
 import Empty from '../../components/Empty';
-import List from '../../components/List';
-import Loaded from '../../components/Loaded';
-import Screen from '../../components/Screen';
+import List from '../../components/layout/List';
+import Loaded from '../../components/records/Loaded';
+import Screen from '../../components/layout/Screen';
 import { useCaseTotals } from '../../state/ledger';
 import { useGo } from '../../state/core/navigation';
 import { useChildren, useLimit, useRecord } from '../../state/core/records';

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import DeleteButton from '../../components/DeleteButton';
+import DeleteButton from '../../components/records/DeleteButton';
 import CaseTitle from '../../components/form/CaseTitle';
 import ChoiceField from '../../components/form/ChoiceField';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import TextField from '../../components/form/TextField';
-import Loaded from '../../components/Loaded';
+import Loaded from '../../components/records/Loaded';
 import { readAmount, writeAmount } from '../../rules/money/amounts';
 import { describeEntity } from '../../rules/entities';
 import { useDefaultCurrency } from '../../state/ledger';

@@ -1,4 +1,4 @@
-import ChildSection from '../../components/ChildSection';
+import ChildSection from '../../components/records/ChildSection';
 import { useCaseTotals } from '../../state/ledger';
 import { useGo } from '../../state/core/navigation';
 import EntryRow from './EntryRow';

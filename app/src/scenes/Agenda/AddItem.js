@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import Button from '../../components/Button';
-import Choices from '../../components/Choices';
-import List from '../../components/List';
-import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
+import Button from '../../components/controls/Button';
+import Choices from '../../components/controls/Choices';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
+import SearchBox from '../../components/controls/SearchBox';
 import Text from '../../components/Text';
 import { useCaseList } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';

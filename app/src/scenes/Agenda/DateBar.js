@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
-import MomentInput from '../../components/MomentInput';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
+import MomentInput from '../../components/controls/MomentInput';
+import Stack from '../../components/layout/Stack';
 import { isDate, useAgendaPlace } from '../../state/agenda';
 import { useToday } from '../../state/core/today';
 

@@ -1,7 +1,7 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import List from '../../components/List';
-import Stack from '../../components/Stack';
+import List from '../../components/layout/List';
+import Stack from '../../components/layout/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { daysBetween } from '../../rules/calendar/dates';

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import styled from 'styled-components/native';
-import Stack from '../../components/Stack';
+import Stack from '../../components/layout/Stack';
 import { addDays } from '../../rules/calendar/dates';
 import { useFormats } from '../../state/core/locale';
 import GridText from './GridText';

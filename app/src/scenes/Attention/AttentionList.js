@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useAttentionList } from '../../state/attention';
 import { useLimit } from '../../state/core/records';
 import { useToday } from '../../state/core/today';

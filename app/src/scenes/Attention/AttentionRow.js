@@ -1,7 +1,7 @@
-import Button from '../../components/Button';
-import DateBlock from '../../components/DateBlock';
-import { KINDS } from '../../components/kinds';
-import Row from '../../components/Row';
+import Button from '../../components/controls/Button';
+import DateBlock from '../../components/records/DateBlock';
+import { KINDS } from '../../components/records/kinds';
+import Row from '../../components/layout/Row';
 import { describeEntity } from '../../rules/entities';
 import { isUndated, reasonOf } from '../../rules/hearings';
 import { joinParts } from '../../rules/words/text';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useLimit } from '../../state/core/records';
 import { useOutOfStep } from '../../state/ties';
 import { useToday } from '../../state/core/today';

@@ -1,6 +1,6 @@
 import Empty from '../../components/Empty';
-import Screen from '../../components/Screen';
-import Section from '../../components/Section';
+import Screen from '../../components/layout/Screen';
+import Section from '../../components/layout/Section';
 import Text from '../../components/Text';
 import { countLabel, useAttentionCounts } from '../../state/attention';
 import { useToday } from '../../state/core/today';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { describeEntity } from '../../rules/entities';
 import { putOffUntil } from '../../state/attention';
 import { useGo } from '../../state/core/navigation';

@@ -1,8 +1,8 @@
 import Empty from '../../components/Empty';
 import Fetched from '../../components/Fetched';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
-import Stack from '../../components/Stack';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import { describeCounts } from '../../rules/words/backupWords';
 import { listBackups } from '../../state/backups';
 import { useFormats } from '../../state/core/locale';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import Section from '../../components/Section';
+import Row from '../../components/layout/Row';
+import Section from '../../components/layout/Section';
 import { ageOf, backupWarning } from '../../rules/words/backupWords';
 import { UNDO_DAYS } from '../../rules/documents/restore';
 import { useAccount } from '../../state/cloudAccount';

@@ -1,8 +1,8 @@
 import sum from 'lodash/sum';
 import upperFirst from 'lodash/upperFirst';
-import DateBlock from '../../components/DateBlock';
-import Row from '../../components/Row';
-import Section from '../../components/Section';
+import DateBlock from '../../components/records/DateBlock';
+import Row from '../../components/layout/Row';
+import Section from '../../components/layout/Section';
 import Text from '../../components/Text';
 import { describeCounts } from '../../rules/words/backupWords';
 import { momentKey } from '../../rules/calendar/dates';

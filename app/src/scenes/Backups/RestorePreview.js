@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Fetched from '../../components/Fetched';
 import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { explain } from '../../rules/refusal';
 import { plural } from '../../rules/words/text';

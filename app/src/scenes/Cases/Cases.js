@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import List from '../../components/List';
-import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
-import Segments from '../../components/Segments';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
+import SearchBox from '../../components/controls/SearchBox';
+import Segments from '../../components/controls/Segments';
 import { useLastingState } from '../../state/ui/useLastingState';
 import { useCaseList } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
 import SampleOffer from '../Sample/SampleOffer';
-import SyncDot from '../Sync/SyncDot';
+import SyncDot from '../../components/SyncDot';
 import CaseRow from './CaseRow';
 
 const STATUSES = { active: 'Active', archived: 'Archived' };

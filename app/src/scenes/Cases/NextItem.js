@@ -1,6 +1,6 @@
-import { KINDS } from '../../components/kinds';
+import { KINDS } from '../../components/records/kinds';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import { daysBetween } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { plural } from '../../rules/words/text';

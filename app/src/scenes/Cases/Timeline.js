@@ -1,8 +1,8 @@
 import upperFirst from 'lodash/upperFirst';
-import Button from '../../components/Button';
-import DateBlock from '../../components/DateBlock';
-import { KINDS } from '../../components/kinds';
-import Row from '../../components/Row';
+import Button from '../../components/controls/Button';
+import DateBlock from '../../components/records/DateBlock';
+import { KINDS } from '../../components/records/kinds';
+import Row from '../../components/layout/Row';
 import Text from '../../components/Text';
 import { wallClockAt } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
@@ -11,7 +11,7 @@ import { useTimeline } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
-import DoneBox from '../Deadlines/DoneBox';
+import DoneBox from '../../components/records/DoneBox';
 
 const stateOf = (record) => (record.done ? 'done' : record.state !== 'scheduled' && (record.state ?? record.type));
 

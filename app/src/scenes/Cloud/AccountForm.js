@@ -1,6 +1,6 @@
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { useKnownAddresses } from '../../state/cloudAccount';
 

@@ -1,11 +1,11 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 import styled, { useTheme } from 'styled-components/native';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
-import Input from '../../components/Input';
+import Input from '../../components/controls/Input';
 import Notice from '../../components/Notice';
-import Stack from '../../components/Stack';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { useLastingState } from '../../state/ui/useLastingState';
 import { CONNECT_TO_DELETE, DELETION_WORD } from '../../rules/credentials';

@@ -1,8 +1,8 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Fetched from '../../components/Fetched';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
-import Stack from '../../components/Stack';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { listDevices, signOutDevice } from '../../state/cloudAccount';
 import { useAsk } from '../../state/ui/feedback';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useGo } from '../../state/core/navigation';
 
 const ForgotButton = () => {

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import styled from 'styled-components/native';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
-import Stack from '../../components/Stack';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { confirmRecoveryCode, useAccount } from '../../state/cloudAccount';
 import { useAsk, useToast } from '../../state/ui/feedback';

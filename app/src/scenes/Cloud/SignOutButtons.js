@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { plural } from '../../rules/words/text';
 import { countUnsent, signOut } from '../../state/cloudAccount';
 import { useAsk, useToast } from '../../state/ui/feedback';

@@ -1,11 +1,11 @@
 import without from 'lodash/without';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
-import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
-import SearchPopup from '../../components/SearchPopup';
+import IconButton from '../../components/controls/IconButton';
+import Row from '../../components/layout/Row';
+import SearchPopup from '../../components/controls/SearchPopup';
 import { joinParts } from '../../rules/words/text';
 import { useCaseList } from '../../state/cases';
 import LinkedCases from './LinkedCases';

@@ -1,4 +1,4 @@
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import { useGo } from '../../state/core/navigation';
 import ReachButtons from './ReachButtons';
 

@@ -1,12 +1,12 @@
 import Empty from '../../components/Empty';
-import List from '../../components/List';
-import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
+import SearchBox from '../../components/controls/SearchBox';
 import { useLastingState } from '../../state/ui/useLastingState';
 import { useContactList } from '../../state/contacts';
 import { useGo } from '../../state/core/navigation';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
-import SyncDot from '../Sync/SyncDot';
+import SyncDot from '../../components/SyncDot';
 import ContactRow from './ContactRow';
 
 const NoContacts = ({ typed }) =>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import Button from '../../components/Button';
-import SearchPopup from '../../components/SearchPopup';
-import Section from '../../components/Section';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import SearchPopup from '../../components/controls/SearchPopup';
+import Section from '../../components/layout/Section';
+import Stack from '../../components/layout/Stack';
 import { joinParts } from '../../rules/words/text';
 import { linkContact, useCaseContacts, useContactList } from '../../state/contacts';
 import { useGo } from '../../state/core/navigation';

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Text from '../../components/Text';
 import { useLinkedCases } from '../../state/contacts';
 import { useLimit } from '../../state/core/records';

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import IconButton from '../../components/IconButton';
+import IconButton from '../../components/controls/IconButton';
 import { phoneAddress } from '../../rules/reach';
 import { callContact, writeToContact } from '../../state/contacts';
 

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import Shortcut from '../../components/Shortcut';
-import Stack from '../../components/Stack';
+import Shortcut from '../../components/controls/Shortcut';
+import Stack from '../../components/layout/Stack';
 import { useSheetOutputs } from '../../state/dailySheet';
 import { useGo } from '../../state/core/navigation';
 import OverdueLeftOut from './OverdueLeftOut';

@@ -1,6 +1,6 @@
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
 import { recipientsSchema } from '../../rules/sheet/options';
 import { useSheetOptions } from '../../state/dailySheet';
 

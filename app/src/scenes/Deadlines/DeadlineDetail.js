@@ -1,11 +1,11 @@
-import Button from '../../components/Button';
-import CaseLink from '../../components/CaseLink';
-import DeleteButton from '../../components/DeleteButton';
-import EditButton from '../../components/EditButton';
+import Button from '../../components/controls/Button';
+import CaseLink from '../../components/records/CaseLink';
+import DeleteButton from '../../components/records/DeleteButton';
+import EditButton from '../../components/records/EditButton';
 import Facts from '../../components/Facts';
-import Loaded from '../../components/Loaded';
-import Screen from '../../components/Screen';
-import Stack from '../../components/Stack';
+import Loaded from '../../components/records/Loaded';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeReminder } from '../../rules/words/spans';
 import { useTick } from '../../state/deadlines';

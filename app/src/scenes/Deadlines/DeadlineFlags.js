@@ -1,4 +1,4 @@
-import ItemFlags from '../../components/ItemFlags';
+import ItemFlags from '../../components/records/ItemFlags';
 import Tag from '../../components/Tag';
 import { isOverdue, weekendWarning } from '../../rules/deadlines';
 import { isTied } from '../../rules/entities/deadline';

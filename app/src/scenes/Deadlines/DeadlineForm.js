@@ -7,7 +7,7 @@ import NotesField from '../../components/form/NotesField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
-import Loaded from '../../components/Loaded';
+import Loaded from '../../components/records/Loaded';
 import Notice from '../../components/Notice';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
 import { dateWarning } from '../../rules/deadlines';
@@ -17,7 +17,7 @@ import { saveDeadline } from '../../state/deadlines';
 import { useDeadlineFormStart } from '../../state/ties';
 import { useToday } from '../../state/core/today';
 import { useConfirmAdded } from '../../state/ui/useConfirmAdded';
-import ReminderField from './ReminderField';
+import ReminderField from '../../components/form/ReminderField';
 import TieFields from './TieFields';
 
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);

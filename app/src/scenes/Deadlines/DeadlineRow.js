@@ -1,7 +1,7 @@
-import DateBlock from '../../components/DateBlock';
-import { KINDS } from '../../components/kinds';
-import Row from '../../components/Row';
-import TimeBlock from '../../components/TimeBlock';
+import DateBlock from '../../components/records/DateBlock';
+import { KINDS } from '../../components/records/kinds';
+import Row from '../../components/layout/Row';
+import TimeBlock from '../../components/records/TimeBlock';
 import { isOverdue } from '../../rules/deadlines';
 import { joinParts } from '../../rules/words/text';
 import { describeTie } from '../../rules/counting/ties';
@@ -9,7 +9,7 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import DeadlineFlags from './DeadlineFlags';
-import DoneBox from './DoneBox';
+import DoneBox from '../../components/records/DoneBox';
 
 /** `inDay` leads with the time rather than the date; `inCase` leaves out the case's title. */
 const DeadlineRow = ({ item, legalCase, time, inDay, inCase }) => {

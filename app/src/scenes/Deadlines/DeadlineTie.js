@@ -1,6 +1,6 @@
-import { KINDS } from '../../components/kinds';
+import { KINDS } from '../../components/records/kinds';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import { describeEntity } from '../../rules/entities';
 import { checkTie, explainTie, whyNoDate } from '../../rules/counting/ties';
 import { useFormats } from '../../state/core/locale';

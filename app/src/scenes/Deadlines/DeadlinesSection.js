@@ -1,4 +1,4 @@
-import ChildSection from '../../components/ChildSection';
+import ChildSection from '../../components/records/ChildSection';
 import { useCaseDeadlines } from '../../state/deadlines';
 import { useGo } from '../../state/core/navigation';
 import DeadlineRow from './DeadlineRow';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useFormats } from '../../state/core/locale';
 import { useKeepDate, useMoveInStep } from '../../state/ties';
 

@@ -1,8 +1,8 @@
-import Button from '../../components/Button';
-import DateBlock from '../../components/DateBlock';
+import Button from '../../components/controls/Button';
+import DateBlock from '../../components/records/DateBlock';
 import Facts from '../../components/Facts';
-import ItemFlags from '../../components/ItemFlags';
-import Row from '../../components/Row';
+import ItemFlags from '../../components/records/ItemFlags';
+import Row from '../../components/layout/Row';
 import { explainTie } from '../../rules/counting/ties';
 import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/core/locale';

@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
-import Button from '../../components/Button';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import { useOverdue } from '../../state/deadlines';
 import { useToday } from '../../state/core/today';
 import DeadlineRow from './DeadlineRow';

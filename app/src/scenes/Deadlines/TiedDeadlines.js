@@ -1,7 +1,7 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import List from '../../components/List';
-import Screen from '../../components/Screen';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { useGo } from '../../state/core/navigation';
 import { useMoveInStep, useOutOfStep } from '../../state/ties';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import List from '../../components/List';
+import List from '../../components/layout/List';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import SearchBox from '../../components/controls/SearchBox';
 import { wordsOf } from '../../rules/words/text';
 import { linkCard, openSystemSettings, useAddressBook } from '../../state/device';
 import { useHandler } from '../../state/ui/feedback';

@@ -1,6 +1,6 @@
 import Notice from '../../components/Notice';
-import Section from '../../components/Section';
-import Stack from '../../components/Stack';
+import Section from '../../components/layout/Section';
+import Stack from '../../components/layout/Stack';
 import { ON_PHONE } from '../../state/device';
 import NotificationsNotice from './NotificationsNotice';
 import SyncSwitch from './SyncSwitch';

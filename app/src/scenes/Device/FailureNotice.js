@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { retryOnDevice } from '../../state/device';
 import { useSetting } from '../../state/core/settings';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { ON_PHONE, requestContactsAccess, unlinkContact, useIsLinked } from '../../state/device';
 import { useToast } from '../../state/ui/feedback';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { useNotifications } from '../../state/device';
 import FailureNotice from './FailureNotice';

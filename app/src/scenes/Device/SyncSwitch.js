@@ -1,7 +1,7 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
-import Stack from '../../components/Stack';
-import Toggle from '../../components/Toggle';
+import Stack from '../../components/layout/Stack';
+import Toggle from '../../components/controls/Toggle';
 import { ON_PHONE, openSystemSettings, setSwitch } from '../../state/device';
 import { useHandler, useToast } from '../../state/ui/feedback';
 import { useSetting } from '../../state/core/settings';

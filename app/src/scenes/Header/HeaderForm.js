@@ -1,6 +1,6 @@
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
 import { describeEntity } from '../../rules/entities';
 import { HEADER_ID } from '../../rules/entities/header';
 import { saveHeader } from '../../state/header';

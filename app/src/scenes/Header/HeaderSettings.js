@@ -1,4 +1,4 @@
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import { joinParts } from '../../rules/words/text';
 import { useHeader } from '../../state/header';
 import { useGo } from '../../state/core/navigation';

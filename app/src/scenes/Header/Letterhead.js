@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import Stack from '../../components/Stack';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { letterheadOf } from '../../rules/sheet/letterhead';
 import { joinParts } from '../../rules/words/text';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
-import Stack from '../../components/Stack';
+import Stack from '../../components/layout/Stack';
 import { chooseLogo } from '../../state/header';
 
 const LogoField = () => {

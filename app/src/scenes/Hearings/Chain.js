@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useGo } from '../../state/core/navigation';
 import ChainStep from './ChainStep';
 

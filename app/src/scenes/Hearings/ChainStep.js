@@ -1,10 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
 import styled from 'styled-components/native';
 import Icon from '../../components/Icon';
-import ItemFlags from '../../components/ItemFlags';
-import Stack from '../../components/Stack';
+import ItemFlags from '../../components/records/ItemFlags';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/controls/Touchable';
 import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';

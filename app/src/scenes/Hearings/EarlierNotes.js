@@ -1,4 +1,4 @@
-import Section from '../../components/Section';
+import Section from '../../components/layout/Section';
 import { useFormats } from '../../state/core/locale';
 import { useNotePreviews } from '../../state/notes';
 import NoteRow from '../Notes/NoteRow';

@@ -1,11 +1,11 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import CaseTitle from '../../components/form/CaseTitle';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
 import { USUAL_HEARING_MIN } from '../../rules/calendar/clashes';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';

@@ -1,10 +1,10 @@
 import styled from 'styled-components/native';
-import DateBlock from '../../components/DateBlock';
-import ItemFlags from '../../components/ItemFlags';
-import { KINDS } from '../../components/kinds';
-import Row from '../../components/Row';
-import Shortcut from '../../components/Shortcut';
-import TimeBlock from '../../components/TimeBlock';
+import DateBlock from '../../components/records/DateBlock';
+import ItemFlags from '../../components/records/ItemFlags';
+import { KINDS } from '../../components/records/kinds';
+import Row from '../../components/layout/Row';
+import Shortcut from '../../components/controls/Shortcut';
+import TimeBlock from '../../components/records/TimeBlock';
 import { addMinutes } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { isCalledOff, reasonOf } from '../../rules/hearings';

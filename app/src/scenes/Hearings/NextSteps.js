@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import Button from '../../components/Button';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import { isUndated } from '../../rules/hearings';
 import { useGo } from '../../state/core/navigation';
 import { useWhatHappened } from './useWhatHappened';

@@ -1,7 +1,7 @@
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
-import Loaded from '../../components/Loaded';
-import Stack from '../../components/Stack';
+import Loaded from '../../components/records/Loaded';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useAsk } from '../../state/ui/feedback';
 import { reopenHearing, undoPostponement } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';

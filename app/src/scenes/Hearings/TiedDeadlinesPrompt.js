@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { plural } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import MomentField from '../../components/form/MomentField';
 import SideBySide from '../../components/form/SideBySide';
 import WeeksLater from '../../components/form/WeeksLater';
-import DayHolds from '../Agenda/DayHolds';
+import DayHolds from '../../components/records/DayHolds';
 
 /** A hearing's "Date" and "Time", with what that day already holds. `weeksFrom` offers dates some weeks after it. */
 const WhenFields = ({ exceptId, weeksFrom }) => {

@@ -1,11 +1,11 @@
 import findKey from 'lodash/findKey';
 import truncate from 'lodash/truncate';
 import { useState } from 'react';
-import Choices from '../../components/Choices';
-import Popup from '../../components/Popup';
-import Row from '../../components/Row';
-import Section from '../../components/Section';
-import Toggle from '../../components/Toggle';
+import Choices from '../../components/controls/Choices';
+import Popup from '../../components/layout/Popup';
+import Row from '../../components/layout/Row';
+import Section from '../../components/layout/Section';
+import Toggle from '../../components/controls/Toggle';
 import { assignColumn, IMPORT_FIELDS } from '../../rules/import/columns';
 
 const UNMATCHED = 'Add to the note';

@@ -1,8 +1,8 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
 import { plural } from '../../rules/words/text';
 import { useCaseImport } from '../../state/caseImport';
 import { useGo } from '../../state/core/navigation';

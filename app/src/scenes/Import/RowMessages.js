@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
-import Section from '../../components/Section';
+import Button from '../../components/controls/Button';
+import Section from '../../components/layout/Section';
 import Text from '../../components/Text';
 import { useLimit } from '../../state/core/records';
 

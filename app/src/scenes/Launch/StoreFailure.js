@@ -1,6 +1,6 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import Screen from '../../components/Screen';
+import Screen from '../../components/layout/Screen';
 import { explain } from '../../rules/refusal';
 import { useAsk } from '../../state/ui/feedback';
 

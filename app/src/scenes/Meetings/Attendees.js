@@ -1,6 +1,6 @@
-import Button from '../../components/Button';
-import Row from '../../components/Row';
-import Section from '../../components/Section';
+import Button from '../../components/controls/Button';
+import Row from '../../components/layout/Row';
+import Section from '../../components/layout/Section';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import ReachButtons from '../Contacts/ReachButtons';

@@ -1,10 +1,10 @@
 import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
-import Stack from '../../components/Stack';
-import Toggle from '../../components/Toggle';
+import Stack from '../../components/layout/Stack';
+import Toggle from '../../components/controls/Toggle';
 import { useCaseContacts } from '../../state/contacts';
 import { useAttendees } from '../../state/meetings';
 import { useGo, useHandBack } from '../../state/core/navigation';

@@ -1,6 +1,6 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
-import Stack from '../../components/Stack';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { HEADER_ID } from '../../rules/entities/header';
 import { describeWhen, termsOf, timesOf } from '../../rules/calendar/invitation';

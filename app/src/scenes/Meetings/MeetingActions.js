@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import { followUpOf } from '../../rules/meetings';
 import { setMeetingState } from '../../state/meetings';
 import { useGo } from '../../state/core/navigation';

@@ -1,10 +1,10 @@
-import CaseLink from '../../components/CaseLink';
-import DeleteButton from '../../components/DeleteButton';
-import EditButton from '../../components/EditButton';
+import CaseLink from '../../components/records/CaseLink';
+import DeleteButton from '../../components/records/DeleteButton';
+import EditButton from '../../components/records/EditButton';
 import Facts from '../../components/Facts';
-import Loaded from '../../components/Loaded';
-import Screen from '../../components/Screen';
-import Stack from '../../components/Stack';
+import Loaded from '../../components/records/Loaded';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { describeHours, endOf } from '../../rules/meetings';

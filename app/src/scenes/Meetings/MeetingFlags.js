@@ -1,4 +1,4 @@
-import ItemFlags from '../../components/ItemFlags';
+import ItemFlags from '../../components/records/ItemFlags';
 import Tag from '../../components/Tag';
 
 const STATES = { held: { label: 'Held', icon: 'check' }, cancelled: { label: 'Cancelled', tone: 'muted' } };

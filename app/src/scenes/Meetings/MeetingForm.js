@@ -8,7 +8,7 @@ import { withNotes } from '../../rules/notes';
 import { saveMeeting } from '../../state/meetings';
 import { useToday } from '../../state/core/today';
 import { useConfirmAdded } from '../../state/ui/useConfirmAdded';
-import ReminderField from '../Deadlines/ReminderField';
+import ReminderField from '../../components/form/ReminderField';
 import AttendeesField from './AttendeesField';
 import WhenFields from './WhenFields';
 

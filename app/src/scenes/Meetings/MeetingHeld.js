@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import FormScreen from '../../components/form/FormScreen';
-import Loaded from '../../components/Loaded';
+import Loaded from '../../components/records/Loaded';
 import { flag, LIMITS, text } from '../../rules/entities/fields';
 import { markHeld } from '../../state/meetings';
 import { useShownRecord } from '../../state/core/records';

@@ -1,7 +1,7 @@
-import DateBlock from '../../components/DateBlock';
-import { KINDS } from '../../components/kinds';
-import Row from '../../components/Row';
-import TimeBlock from '../../components/TimeBlock';
+import DateBlock from '../../components/records/DateBlock';
+import { KINDS } from '../../components/records/kinds';
+import Row from '../../components/layout/Row';
+import TimeBlock from '../../components/records/TimeBlock';
 import { describeEntity } from '../../rules/entities';
 import { describeHours, endOf, overnightEndOf } from '../../rules/meetings';
 import { joinParts } from '../../rules/words/text';

@@ -1,4 +1,4 @@
-import ChildSection from '../../components/ChildSection';
+import ChildSection from '../../components/records/ChildSection';
 import { useCaseMeetings } from '../../state/meetings';
 import { useGo } from '../../state/core/navigation';
 import MeetingRow from './MeetingRow';

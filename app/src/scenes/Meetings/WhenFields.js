@@ -4,7 +4,7 @@ import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import { endOf, whenSchema } from '../../rules/meetings';
 import { useFormats } from '../../state/core/locale';
-import DayHolds from '../Agenda/DayHolds';
+import DayHolds from '../../components/records/DayHolds';
 
 /** A meeting's date, time and length, with what that day already holds. */
 const WhenFields = ({ id }) => {

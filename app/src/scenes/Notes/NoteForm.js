@@ -1,4 +1,4 @@
-import DeleteButton from '../../components/DeleteButton';
+import DeleteButton from '../../components/records/DeleteButton';
 import RecordForm from '../../components/form/RecordForm';
 import NoteFields from './NoteFields';
 import NoteParent from './NoteParent';

@@ -1,4 +1,4 @@
-import ChildSection from '../../components/ChildSection';
+import ChildSection from '../../components/records/ChildSection';
 import { useGo } from '../../state/core/navigation';
 import { useNotePreviews } from '../../state/notes';
 import NoteRow from './NoteRow';

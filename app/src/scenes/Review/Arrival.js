@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { dismissArrival, unarchiveFor } from '../../state/review';
 import Asked from './Asked';
 import MatterCard from './MatterCard';

@@ -1,4 +1,4 @@
-import Stack from '../../components/Stack';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 
 /** What happened, over the buttons that answer it. */

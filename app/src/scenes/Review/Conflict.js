@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate';
 import styled from 'styled-components/native';
-import Button from '../../components/Button';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { combineRivals, labelOf, valueInWords } from '../../rules/words/fieldWords';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { describeEntity } from '../../rules/entities';
 import { titleOf } from '../../rules/words/fieldWords';
 import { useAsk } from '../../state/ui/feedback';

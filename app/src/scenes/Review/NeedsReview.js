@@ -1,6 +1,6 @@
 import Empty from '../../components/Empty';
-import List from '../../components/List';
-import Screen from '../../components/Screen';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
 import { useLimit } from '../../state/core/records';
 import { useReview } from '../../state/review';
 import Arrival from './Arrival';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { describeEntity } from '../../rules/entities';
 import { replaceDamaged } from '../../state/review';
 import Asked from './Asked';

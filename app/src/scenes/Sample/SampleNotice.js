@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import Button from '../../components/Button';
-import Stack from '../../components/Stack';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import Tag from '../../components/Tag';
 import { useRemoveSample, useSample } from '../../state/sample';
 

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import { useAccount } from '../../state/cloudAccount';
 import { useDefaultCurrency } from '../../state/ledger';
 import { addSample, useIsPlannerEmpty } from '../../state/sample';

@@ -1,10 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import { KINDS } from '../../components/kinds';
-import List from '../../components/List';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
+import { KINDS } from '../../components/records/kinds';
+import List from '../../components/layout/List';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
 import { useToast } from '../../state/ui/feedback';

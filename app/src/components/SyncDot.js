@@ -1,0 +1,75 @@
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './controls/Touchable';
+import { useAsk } from '../state/ui/feedback';
+import { useFormats } from '../state/core/locale';
+import { useGo } from '../state/core/navigation';
+import { useSyncNow, useSyncStatus } from '../state/sync';
+import { useLargeText } from '../state/ui/useLargeText';
+
+const LOOKS = {
+  upToDate: { icon: 'cloud-check' },
+  syncing: { icon: 'cloud-sync' },
+  waiting: { icon: 'cloud-upload' },
+  offline: { icon: 'cloud-off-outline' },
+  failed: { icon: 'cloud-alert', alarming: true },
+  held: { icon: 'cloud-alert', alarming: true, way: { label: 'Needs review', value: 'NeedsReview' } },
+  refused: { icon: 'cloud-lock', alarming: true, way: { label: 'Enter password', value: 'SignIn' } },
+};
+
+// In a narrower band, or with larger text, the dot's words would break the title.
+const ROOM_FOR_WORDS = 375;
+
+const SYNC_NOW = { label: 'Sync now', value: 'sync' };
+
+const SyncDot = () => {
+  const { kind, text, brief, lastSyncedAt } = useSyncStatus();
+  const syncNow = useSyncNow();
+  const formats = useFormats();
+  const ask = useAsk();
+  const go = useGo();
+  const { width } = useWindowDimensions();
+  const hasRoom = !useLargeText() && width >= ROOM_FOR_WORDS;
+  if (kind === 'none') return null;
+
+  const { icon, alarming, way = SYNC_NOW } = LOOKS[kind];
+  const tone = alarming ? 'warning' : 'onBand';
+  const explain = async () => {
+    const last = lastSyncedAt ? `Last synced ${formats.instant(lastSyncedAt)}.` : 'This device has not finished a sync yet.';
+    const words = alarming ? { title: 'Not synced', message: `${text}\n\n${last}` } : { title: text, message: last };
+    const answer = await ask({ ...words, choices: [{ ...way, kind: 'primary' }] });
+    if (answer === SYNC_NOW.value) syncNow();
+    else if (answer) go.open(answer);
+  };
+
+  return (
+    <Target aria-label={`${brief && !text.includes(brief) ? brief : 'Sync'}: ${text}`} onPress={explain}>
+      <Dot $alarming={alarming}>
+        <Icon name={icon} size={18} tone={tone} />
+        {Boolean(brief) && hasRoom && (
+          <Text variant="caption" tone={tone}>
+            {brief}
+          </Text>
+        )}
+      </Dot>
+    </Target>
+  );
+};
+
+const Target = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+`;
+
+const Dot = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 5px;
+  padding: 7px 8px;
+  border-radius: 24px;
+  background-color: ${({ theme, $alarming }) => theme.colors[$alarming ? 'warningTint' : 'pill']};
+`;
+
+export default SyncDot;

@@ -1,0 +1,20 @@
+import { FAB } from 'react-native-paper';
+import styled from 'styled-components/native';
+import Icon from '../Icon';
+
+const plus = () => <Icon name="plus" size={30} tone="onAdd" />;
+
+/** The round button that floats over a list. */
+const AddButton = ({ name, onPress }) => (
+  <Disc mode="flat" animated={false} customSize={60} icon={plus} accessibilityLabel={name} onPress={() => onPress()} />
+);
+
+const Disc = styled(FAB)`
+  position: absolute;
+  right: 16px;
+  bottom: 16px;
+  border-radius: 30px;
+  background-color: ${({ theme }) => theme.colors.add};
+`;
+
+export default AddButton;

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import Choices from '../controls/Choices';
+import Field from './Field';
+import TextField from './TextField';
+import { date as dateRule, reminderOffset, time as timeRule } from '../../rules/entities/fields';
+import { UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
+import { describeReminder } from '../../rules/words/spans';
+import { useFormats } from '../../state/core/locale';
+import ReminderNotice from './ReminderNotice';
+
+const NAME = 'reminderOffsetMin';
+const OTHER = 'other';
+
+/** One of a few `choices` of minutes, none, or any number typed. With `mayBeUntimed`, it says what an item with no time counts from. */
+const ReminderField = ({ choices, mayBeUntimed }) => {
+  const formats = useFormats();
+  const { field } = useController({ name: NAME });
+  const offered = [null, ...choices];
+  const [typing, setTyping] = useState(!offered.includes(field.value ?? null));
+  const offsetMin = reminderOffset.safeParse(field.value).data ?? null;
+  const date = dateRule.safeParse(useWatch({ name: 'date' })).data;
+  const time = timeRule.safeParse(useWatch({ name: 'time' })).data;
+  const isChosen = offsetMin !== null;
+
+  const options = [...offered.map((value) => ({ value, label: describeReminder(value) })), { value: OTHER, label: 'Other' }];
+  const choose = (value) => {
+    setTyping(value === OTHER);
+    if (value !== OTHER) field.onChange(value);
+  };
+  return (
+    <>
+      <Field label="Reminder" hint={mayBeUntimed && isChosen && !time && `With no time, it counts from ${formats.time(UNTIMED_DEADLINE_AT)}.`}>
+        <Choices name="Reminder" options={options} value={typing ? OTHER : offsetMin} onChange={choose} />
+      </Field>
+      {typing && <TextField name={NAME} label="Minutes before" inputMode="numeric" hint={describeReminder(offsetMin)} selectTextOnFocus />}
+      {isChosen && date && <ReminderNotice date={date} time={time} offsetMin={offsetMin} />}
+    </>
+  );
+};
+
+export default ReminderField;

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
+import styled from 'styled-components/native';
+import { STEPS_BY_ARROWS } from '../controls/keyboard';
+import { ADD_BUTTON_CLEARANCE } from './Page';
+
+const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
+// A row that arrives at the top must be seen, not scrolled past.
+const STAY_AT_TOP = { disabled: true };
+
+/**
+ * A long list, for a `Screen` with `scroll={false}`. `onMore` is called near the end; give it only while there may be more.
+ * It goes back to its top when `startOver` changes.
+ */
+const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, header, empty, ...props }) => {
+  const list = useRef();
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [startOver]);
+  const renderItem = useCallback(({ item }) => <Slot {...STEPS_BY_ARROWS}>{renderRow(item)}</Slot>, [renderRow]);
+  return (
+    <FlashList
+      ref={list}
+      tabIndex={0}
+      data={data ?? []}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      onEndReached={onMore}
+      onEndReachedThreshold={1}
+      drawDistance={150}
+      ListHeaderComponent={header && <Header>{header}</Header>}
+      ListEmptyComponent={data ? empty : null}
+      contentContainerStyle={CONTENT}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+};
+
+const Slot = styled.View`
+  padding-bottom: 8px;
+`;
+
+const Header = styled.View`
+  gap: 8px;
+  padding-bottom: 12px;
+`;
+
+export default List;

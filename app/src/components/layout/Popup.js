@@ -1,0 +1,52 @@
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import AboveKeyboard from './AboveKeyboard';
+import Button from '../controls/Button';
+import Stack from './Stack';
+import Text from '../Text';
+
+const ORIENTATIONS = ['portrait', 'landscape'];
+
+/** A sheet at the foot of the screen, within a thumb's reach. It ends with Cancel. */
+const Popup = ({ title, onClose, children }) => (
+  <Modal transparent statusBarTranslucent aria-label={title} supportedOrientations={ORIENTATIONS} onRequestClose={onClose}>
+    <Scrim>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Panel $bottom={useSafeAreaInsets().bottom}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Content gap={10}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {children}
+            <Button kind="plain" label="Cancel" onPress={onClose} />
+          </Content>
+        </ScrollView>
+      </Panel>
+    </Scrim>
+  </Modal>
+);
+
+const Scrim = styled(AboveKeyboard)`
+  flex: 1;
+  justify-content: flex-end;
+  align-items: center;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const Panel = styled.View`
+  width: 100%;
+  max-width: 480px;
+  max-height: 90%;
+  padding-bottom: ${({ $bottom }) => $bottom}px;
+  border-top-left-radius: 16px;
+  border-top-right-radius: 16px;
+  background-color: ${({ theme }) => theme.colors.sheet};
+`;
+
+const Content = styled(Stack)`
+  padding: 20px 16px 10px;
+`;
+
+export default Popup;

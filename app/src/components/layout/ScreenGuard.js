@@ -1,0 +1,24 @@
+import { NavigationContext } from '@react-navigation/native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useContext } from 'react';
+import { explain } from '../../rules/refusal';
+import Button from '../controls/Button';
+import Empty from '../Empty';
+import Screen from './Screen';
+
+const Failure = ({ error, resetErrorBoundary }) => {
+  const navigation = useContext(NavigationContext);
+  return (
+    <Screen>
+      <Empty icon="alert-circle-outline" title="This screen could not be shown" message={`All that you saved is safe. ${explain(error)}`}>
+        <Button kind="primary" label="Try again" onPress={resetErrorBoundary} />
+        {navigation?.canGoBack() && <Button label="Go back" onPress={() => navigation.goBack()} />}
+      </Empty>
+    </Screen>
+  );
+};
+
+/** Keeps an error to the screen that it happened in. */
+const ScreenGuard = ({ children }) => <ErrorBoundary FallbackComponent={Failure}>{children}</ErrorBoundary>;
+
+export default ScreenGuard;

@@ -1,0 +1,21 @@
+import { joinParts } from '../../rules/words/text';
+import { useGo } from '../../state/core/navigation';
+import Notice from '../Notice';
+import Row from '../layout/Row';
+
+/** The case that a screen's record belongs to. */
+const CaseLink = ({ legalCase }) => {
+  const go = useGo();
+  if (legalCase === null) return <Notice tone="warning" message="Its case is deleted or has not arrived on this device." />;
+  if (!legalCase) return null;
+  return (
+    <Row
+      icon="briefcase-outline"
+      title={legalCase.title}
+      detail={joinParts(legalCase.number, legalCase.court, legalCase.status === 'archived' && 'Archived')}
+      onPress={() => go.open('CaseDetail', { id: legalCase.id })}
+    />
+  );
+};
+
+export default CaseLink;

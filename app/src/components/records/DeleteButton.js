@@ -1,0 +1,30 @@
+import upperFirst from 'lodash/upperFirst';
+import { useContext } from 'react';
+import { describeEntity } from '../../rules/entities';
+import { useAsk, useToast } from '../../state/ui/feedback';
+import { useGo } from '../../state/core/navigation';
+import { deleteRecord, undeleteRecord } from '../../state/core/records';
+import { DropChanges } from '../../state/ui/useLeavePrompt';
+import Button from '../controls/Button';
+
+/** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. */
+const DeleteButton = ({ record, warning }) => {
+  const go = useGo();
+  const ask = useAsk();
+  const toast = useToast();
+  const dropChanges = useContext(DropChanges);
+  const { label } = describeEntity(record.entity);
+
+  const remove = async () => {
+    const choices = [{ label: 'Delete', value: true, kind: 'danger' }];
+    if (warning && !(await ask({ title: `Delete this ${label}?`, message: warning, choices }))) return;
+    await deleteRecord(record.id);
+    dropChanges();
+    go.back();
+    toast(`${upperFirst(label)} deleted`, { label: 'Undo', onPress: () => undeleteRecord(record.id) });
+  };
+
+  return <Button kind="danger" icon="delete-outline" label={`Delete ${label}`} onPress={remove} />;
+};
+
+export default DeleteButton;
