@@ -1,7 +1,7 @@
 import Notice from '../Notice';
 import { isTooLateToRemind } from '../../rules/calendar/reminders';
 import { ON_PHONE } from '../../state/device';
-import NotificationsNotice from '../../scenes/Device/NotificationsNotice';
+import NotificationsNotice from './NotificationsNotice';
 
 /** Under a form's reminder field, while a reminder is chosen: says when none will come, and why. */
 const ReminderNotice = ({ date, time, offsetMin }) => {

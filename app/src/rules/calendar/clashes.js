@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { momentsOf } from './agendaDays';
+import { momentsOf } from '../items/days';
 import { MINUTES_A_DAY, minutesOf } from './dates';
 import { isCalledOff } from '../hearings';
 

@@ -1,5 +1,5 @@
 // What the device's calendar and reminder list should hold for an item. Notes, outcomes and minutes are never among it.
-import { momentsOf } from './agendaDays';
+import { momentsOf } from '../items/days';
 import { USUAL_HEARING_MIN } from './clashes';
 import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
 import { isCalledOff } from '../hearings';

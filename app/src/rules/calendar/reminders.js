@@ -1,6 +1,6 @@
 import truncate from 'lodash/truncate';
 import upperFirst from 'lodash/upperFirst';
-import { momentsOf } from './agendaDays';
+import { momentsOf } from '../items/days';
 import { addMinutes, instantOf, momentKey } from './dates';
 import { describeEntity } from '../entities';
 import { joinParts } from '../words/text';

@@ -1,4 +1,4 @@
-import { momentsOf } from '../calendar/agendaDays';
+import { momentsOf } from './days';
 import { describeEntity } from '../entities';
 
 /** What must be seen wherever a hearing, meeting or deadline is, on screen or on paper: [{ tone, icon, label }]. */

@@ -1,5 +1,5 @@
 // What the sheet says of one hearing, meeting or deadline.
-import { momentsOf } from '../calendar/agendaDays';
+import { momentsOf } from '../items/days';
 import { addMinutes } from '../calendar/dates';
 import { describeEntity } from '../entities';
 import { describeState, isCalledOff, reasonOf } from '../hearings';

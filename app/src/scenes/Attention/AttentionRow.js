@@ -8,7 +8,7 @@ import { joinParts } from '../../rules/words/text';
 import { useAsk } from '../../state/ui/feedback';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useWhatHappened } from '../Hearings/useWhatHappened';
+import { useWhatHappened } from '../../state/useWhatHappened';
 import PutOffButton from './PutOffButton';
 import PutOffTag from './PutOffTag';
 

@@ -2,7 +2,7 @@ import Notice from '../../components/Notice';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
 import { ON_PHONE } from '../../state/device';
-import NotificationsNotice from './NotificationsNotice';
+import NotificationsNotice from '../../components/form/NotificationsNotice';
 import SyncSwitch from './SyncSwitch';
 
 const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload the entries with their case titles.';

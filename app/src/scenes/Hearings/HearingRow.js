@@ -14,7 +14,7 @@ import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
 import StateTag from './StateTag';
-import { useWhatHappened } from './useWhatHappened';
+import { useWhatHappened } from '../../state/useWhatHappened';
 
 const WhatHappened = ({ hearing }) => {
   const askWhatHappened = useWhatHappened();

@@ -3,7 +3,7 @@ import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import { isUndated } from '../../rules/hearings';
 import { useGo } from '../../state/core/navigation';
-import { useWhatHappened } from './useWhatHappened';
+import { useWhatHappened } from '../../state/useWhatHappened';
 
 /** The two buttons under the thumb, for a hearing that is scheduled or waits for a date. */
 const NextSteps = ({ hearing }) => {

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { momentsOf } from '../../rules/calendar/agendaDays';
+import { momentsOf } from '../../rules/items/days';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
 import { setDone } from './deadlines';

@@ -1,6 +1,6 @@
 // Keeps the tables that screens query in step with the records, by the difference between each record's old and new rows.
 import isEqual from 'lodash/isEqual';
-import { daysOf } from '../../rules/calendar/agendaDays';
+import { daysOf } from '../../rules/items/days';
 import { describeEntity, ENTITIES } from '../../rules/entities';
 import { isCalledOff } from '../../rules/hearings';
 import { isLive } from '../../rules/documents/record';

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import { addDays, MINUTES_A_DAY, minutesOf } from './dates';
+import { addDays, MINUTES_A_DAY, minutesOf } from '../calendar/dates';
 import { describeEntity } from '../entities';
 import { valuesOfField } from '../documents/record';
 

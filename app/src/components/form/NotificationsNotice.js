@@ -1,7 +1,7 @@
-import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
+import Button from '../controls/Button';
+import Notice from '../Notice';
 import { useNotifications } from '../../state/device';
-import FailureNotice from './FailureNotice';
+import FailureNotice from '../../scenes/Device/FailureNotice';
 
 const NotificationsNotice = ({ askFirstTime }) => {
   const [allowed, turnOn] = useNotifications({ askFirstTime });

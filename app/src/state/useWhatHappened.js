@@ -1,8 +1,8 @@
-import { describeEntity } from '../../rules/entities';
-import { joinParts } from '../../rules/words/text';
-import { useAsk } from '../../state/ui/feedback';
-import { useFormats } from '../../state/core/locale';
-import { useGo } from '../../state/core/navigation';
+import { describeEntity } from '../rules/entities';
+import { joinParts } from '../rules/words/text';
+import { useAsk } from './ui/feedback';
+import { useFormats } from './core/locale';
+import { useGo } from './core/navigation';
 
 const ANSWERS = [
   { label: 'Held', icon: 'check', value: { screen: 'HearingHeld' } },
