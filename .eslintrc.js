@@ -35,6 +35,7 @@ module.exports = {
     'import/named': 'error',
     'import/default': 'error',
     'import/no-duplicates': 'error',
+    'import/no-unresolved': ['error', { commonjs: true, ignore: ['^[^.]'] }],
   },
   overrides: [
     { files: ['*.js', '*.mjs'], parser: 'espree', parserOptions: { sourceType: 'module', ecmaVersion: 'latest', ecmaFeatures: { jsx: true } } },
@@ -45,6 +46,10 @@ module.exports = {
       files: ['app/src/**'],
       excludedFiles: TESTS,
       rules: {
+        'import/order': [
+          'error',
+          { groups: [['builtin', 'external'], 'parent', ['sibling', 'index']], alphabetize: { order: 'asc', caseInsensitive: true } },
+        ],
         'import/no-restricted-paths': [
           'error',
           {

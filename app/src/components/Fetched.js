@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import Button from './controls/Button';
-import Notice from './Notice';
 import Stack from './layout/Stack';
+import Notice from './Notice';
 import Text from './Text';
 
 /** `children(data)` once `useFetched` has it; until then the words `waiting`, or the failure with a way to try again. */

@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 
 /** Decoration only: the control or text beside it carries the name. */

@@ -1,13 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import Icon from './Icon';
-import Text from './Text';
-import Touchable from './controls/Touchable';
-import { useAsk } from '../state/ui/feedback';
 import { useFormats } from '../state/core/locale';
 import { useGo } from '../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../state/sync';
+import { useAsk } from '../state/ui/feedback';
 import { useLargeText } from '../state/ui/useLargeText';
+import Touchable from './controls/Touchable';
+import Icon from './Icon';
+import Text from './Text';
 
 const LOOKS = {
   upToDate: { icon: 'cloud-check' },

@@ -4,9 +4,6 @@ import { Refusal } from './refusal';
 /** Derived from the postponed hearing's id, so that two devices that postpone one hearing make one successor. */
 export const successorIdOf = (id) => uuidFrom('next', id);
 
-/** Whether a hearing or meeting will not take place on its date. */
-export const isCalledOff = ({ state }) => state === 'postponed' || state === 'cancelled';
-
 export const isUndated = (hearing) => hearing.state === 'postponed' && !hearing.postponedToId;
 
 /** On one day, only a later time is later: giving an untimed hearing its time is an edit. */

@@ -2,10 +2,10 @@ import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 import { z } from 'zod';
-import { momentsOf } from './items/days';
 import { addDays, addMinutes } from './calendar/dates';
 import { LIMITS } from './entities/fields';
 import meetingEntity from './entities/meeting';
+import { momentsOf } from './items/days';
 
 const FOLLOW_UP = 'Follow-up';
 

@@ -1,6 +1,6 @@
 import * as archive from '../services/planner/archive';
-import { useToast } from './ui/feedback';
 import { action, queryHook, withStore } from './core/queries';
+import { useToast } from './ui/feedback';
 
 export const useStillOpen = queryHook(archive.listStillOpen);
 

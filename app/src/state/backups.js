@@ -1,11 +1,11 @@
 import once from 'lodash/once';
 import { wallClockAt } from '../rules/calendar/dates';
-import { deviceLabel } from '../services/cloud/deviceName';
 import * as file from '../services/backup/backupFile';
 import * as cloud from '../services/backup/cloudBackups';
 import { previewRestore, previewUndo } from '../services/backup/preview';
 import * as restore from '../services/backup/restore';
 import { noteFileSaved, readBackupStatus } from '../services/backup/status';
+import { deviceLabel } from '../services/cloud/deviceName';
 import { saveFile, withPickedFile } from '../services/platform/files';
 import { takeTurn } from '../services/sync/turns';
 import { withSession, withStoreAndSession } from './cloudAccount';

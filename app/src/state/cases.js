@@ -1,7 +1,7 @@
 import { findRelatedCases, getNextItem, listCases, listTimeline, saveCase as save } from '../services/planner/cases';
 import { searchCases } from '../services/planner/search';
-import { pagedHook } from './core/records';
 import { action, queryHook } from './core/queries';
+import { pagedHook } from './core/records';
 import { useToday } from './core/today';
 
 const readPage = async (store, { typed, ...options }) => {

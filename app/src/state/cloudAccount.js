@@ -1,15 +1,15 @@
 import { accountForms } from '../rules/credentials';
 import { Refusal } from '../rules/refusal';
 import * as cloud from '../services/cloud/cloudAccount';
+import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
 import * as membership from '../services/cloud/membership';
 import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession } from '../services/cloud/session';
-import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
 import { writeSetting } from '../services/platform/settings';
 import { countUnsent as count } from '../services/sync/position';
-import { useAsk } from './ui/feedback';
-import { useRemoveSampleFirst } from './sample';
-import { useSetting } from './core/settings';
 import { withStore } from './core/queries';
+import { useSetting } from './core/settings';
+import { useRemoveSampleFirst } from './sample';
+import { useAsk } from './ui/feedback';
 
 const LAST_SERVER = 'lastServer';
 

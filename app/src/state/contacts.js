@@ -1,6 +1,6 @@
 import * as contacts from '../services/planner/contacts';
-import { pagedHook } from './core/records';
 import { action, queryHook } from './core/queries';
+import { pagedHook } from './core/records';
 
 export { callContact, writeToContact } from '../services/platform/reach';
 

@@ -8,12 +8,12 @@ import { leavesOutOverdue, readSheetDay } from '../services/papers/dailySheet';
 import { printHtml } from '../services/platform/print';
 import { readSetting } from '../services/platform/settings';
 import { SHARE_PDF_HINT, sharePdf } from '../services/platform/share';
-import { useToast } from './ui/feedback';
 import { useFormats, useLocale } from './core/locale';
-import { useComposeMail } from './mail';
-import { useSetting } from './core/settings';
 import { queryHook, withStore } from './core/queries';
+import { useSetting } from './core/settings';
 import { useToday } from './core/today';
+import { useComposeMail } from './mail';
+import { useToast } from './ui/feedback';
 
 const readDay = async (store, date) => ({ signedIn: Boolean(await readSetting(ACCOUNT_SETTING)), ...(await readSheetDay(store, date)) });
 

@@ -1,6 +1,6 @@
 import * as deadlines from '../services/planner/deadlines';
-import { outlastDoubleTap } from './ui/outlastDoubleTap';
 import { action, queryHook } from './core/queries';
+import { outlastDoubleTap } from './ui/outlastDoubleTap';
 import { useUndoable } from './ui/useUndoable';
 
 export const useCaseDeadlines = queryHook(deadlines.listCaseDeadlines);

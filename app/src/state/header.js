@@ -1,8 +1,8 @@
 import { checkValues } from '../rules/entities/checkValues';
 import { HEADER_SETTING, saveHeader as save } from '../services/planner/header';
 import { pickLogo } from '../services/platform/logo';
-import { useSetting } from './core/settings';
 import { action } from './core/queries';
+import { useSetting } from './core/settings';
 
 /** Undefined while loading, and null when none was saved. */
 export const useHeader = () => useSetting(HEADER_SETTING)[0];

@@ -2,8 +2,8 @@ import { PREFERENCES_ID } from '../rules/entities/preferences';
 import { formatMoney } from '../rules/money/money';
 import * as accounts from '../services/planner/ledger';
 import { useLocale } from './core/locale';
-import { pagedHook, useRecord } from './core/records';
 import { action, queryHook } from './core/queries';
+import { pagedHook, useRecord } from './core/records';
 
 // For a device whose language names no country.
 const LAST_RESORT = 'USD';

@@ -1,6 +1,6 @@
 import * as sample from '../services/planner/sample';
-import { useAsk } from './ui/feedback';
 import { action, queryHook, withStore } from './core/queries';
+import { useAsk } from './ui/feedback';
 
 export const useIsPlannerEmpty = queryHook(sample.hasNoCasesOrContacts);
 

@@ -5,8 +5,8 @@ import { countHeld } from '../services/planner/review';
 import { onActivity, readActivity } from '../services/sync/activity';
 import { countWaiting, readPosition } from '../services/sync/position';
 import * as thisDevice from '../services/sync/thisDevice';
-import { useSetting } from './core/settings';
 import { queryHook, withStore } from './core/queries';
+import { useSetting } from './core/settings';
 
 const useQueue = queryHook(async (store, signedIn) =>
   signedIn ? { waiting: await countWaiting(store), held: await countHeld(store), lastSyncedAt: (await readPosition(store)).syncedAt } : undefined

@@ -2,8 +2,8 @@ import { wallClockAt } from '../rules/calendar/dates';
 import { plural } from '../rules/words/text';
 import { getRecord } from '../services/planner/records';
 import * as ties from '../services/planner/ties';
-import { outlastDoubleTap } from './ui/outlastDoubleTap';
 import { action, queryHook } from './core/queries';
+import { outlastDoubleTap } from './ui/outlastDoubleTap';
 import { useUndoable } from './ui/useUndoable';
 
 export const useTiedHearing = queryHook(ties.getTiedHearing);

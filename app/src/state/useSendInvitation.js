@@ -1,7 +1,7 @@
 import { prepareInvitation, recordInvitation } from '../services/papers/invitations';
 import { useFormats, useLocale } from './core/locale';
-import { useComposeMail } from './mail';
 import { action, withStore } from './core/queries';
+import { useComposeMail } from './mail';
 
 const prepare = withStore(prepareInvitation);
 const record = action(recordInvitation);

@@ -1,8 +1,8 @@
 import { describeEntity } from '../rules/entities';
 import { joinParts } from '../rules/words/text';
-import { useAsk } from './ui/feedback';
 import { useFormats } from './core/locale';
 import { useGo } from './core/navigation';
+import { useAsk } from './ui/feedback';
 
 const ANSWERS = [
   { label: 'Held', icon: 'check', value: { screen: 'HearingHeld' } },

@@ -1,5 +1,5 @@
-import Chip from './Chip';
 import Stack from '../layout/Stack';
+import Chip from './Chip';
 
 /** One of a few. `options` is [{ value, label }]. */
 const Choices = ({ name, options, value, onChange }) => (

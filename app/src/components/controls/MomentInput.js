@@ -4,10 +4,10 @@ import { Keyboard, Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
-import Button from './Button';
-import { inputStyle } from './Input';
 import Popup from '../layout/Popup';
 import Text from '../Text';
+import Button from './Button';
+import { inputStyle } from './Input';
 import Touchable from './Touchable';
 
 // The picker works in UTC, so that no zone or clock change comes between what is tapped and what is stored.

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 import Popup from '../layout/Popup';
 import Row from '../layout/Row';
-import SearchBox from './SearchBox';
 import Text from '../Text';
+import SearchBox from './SearchBox';
 
 // Few enough that Cancel stays in sight.
 const MOST_SHOWN = 6;

@@ -6,8 +6,8 @@ import { useGo } from '../../state/core/navigation';
 import { DropChanges, useLeavePrompt } from '../../state/ui/useLeavePrompt';
 import Button from '../controls/Button';
 import { enterPresses } from '../controls/keyboard';
-import Notice from '../Notice';
 import Screen from '../layout/Screen';
+import Notice from '../Notice';
 
 const NOT_SAVED = 'Check the marked field.';
 

@@ -1,7 +1,7 @@
-import Button from '../controls/Button';
-import Notice from '../Notice';
 import { useNotifications } from '../../state/device';
-import FailureNotice from '../../scenes/Device/FailureNotice';
+import Button from '../controls/Button';
+import FailureNotice from '../FailureNotice';
+import Notice from '../Notice';
 
 const NotificationsNotice = ({ askFirstTime }) => {
   const [allowed, turnOn] = useNotifications({ askFirstTime });

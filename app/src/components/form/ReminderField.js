@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import Choices from '../controls/Choices';
-import Field from './Field';
-import TextField from './TextField';
-import { date as dateRule, reminderOffset, time as timeRule } from '../../rules/entities/fields';
 import { UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
+import { date as dateRule, reminderOffset, time as timeRule } from '../../rules/entities/fields';
 import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
+import Choices from '../controls/Choices';
+import Field from './Field';
 import ReminderNotice from './ReminderNotice';
+import TextField from './TextField';
 
 const NAME = 'reminderOffsetMin';
 const OTHER = 'other';

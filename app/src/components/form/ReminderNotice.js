@@ -1,6 +1,6 @@
-import Notice from '../Notice';
 import { isTooLateToRemind } from '../../rules/calendar/reminders';
 import { ON_PHONE } from '../../state/device';
+import Notice from '../Notice';
 import NotificationsNotice from './NotificationsNotice';
 
 /** Under a form's reminder field, while a reminder is chosen: says when none will come, and why. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import Stack from '../layout/Stack';
 import Toggle from '../controls/Toggle';
+import Stack from '../layout/Stack';
 import TextField from './TextField';
 
 /** A password or passphrase, hidden unless the user asks to check it. */

@@ -1,10 +1,10 @@
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import AboveKeyboard from './AboveKeyboard';
 import Button from '../controls/Button';
-import Stack from './Stack';
 import Text from '../Text';
+import AboveKeyboard from './AboveKeyboard';
+import Stack from './Stack';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 

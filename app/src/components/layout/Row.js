@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
-import Card from './Card';
-import Icon from '../Icon';
-import Stack from './Stack';
-import Text from '../Text';
 import Touchable from '../controls/Touchable';
+import Icon from '../Icon';
+import Text from '../Text';
+import Card from './Card';
+import Stack from './Stack';
 
 /**
  * The card that lists are made of. `lead` (a DateBlock or TimeBlock) or `icon` is at its left; `subtitle`, `detail` and the

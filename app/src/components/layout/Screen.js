@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import AboveKeyboard from './AboveKeyboard';
 import AddButton from '../controls/AddButton';
+import AboveKeyboard from './AboveKeyboard';
 import Band from './Band';
 import Page from './Page';
 

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useContext } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { explain } from '../../rules/refusal';
 import Button from '../controls/Button';
 import Empty from '../Empty';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../controls/Button';
-import Icon from '../Icon';
-import Stack from './Stack';
-import Text from '../Text';
 import Touchable from '../controls/Touchable';
+import Icon from '../Icon';
+import Text from '../Text';
+import Stack from './Stack';
 
 /** A collapsible part of a screen, headed "Label (count)". `add` is `{ name, onPress }`. */
 const Section = ({ label, count, add, startsOpen = true, children }) => {

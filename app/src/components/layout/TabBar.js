@@ -1,8 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import styled from 'styled-components/native';
+import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Text from '../Text';
-import Touchable from '../controls/Touchable';
 
 /** Its labels keep one size, as the system's do: five of them cannot grow on a phone. */
 const TabBar = ({ state, descriptors, navigation, insets }) => (

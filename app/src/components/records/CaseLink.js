@@ -1,7 +1,7 @@
 import { joinParts } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
-import Notice from '../Notice';
 import Row from '../layout/Row';
+import Notice from '../Notice';
 
 /** The case that a screen's record belongs to. */
 const CaseLink = ({ legalCase }) => {

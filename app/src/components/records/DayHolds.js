@@ -1,14 +1,14 @@
 import uniqBy from 'lodash/uniqBy';
 import styled from 'styled-components/native';
-import Notice from '../Notice';
-import Stack from '../layout/Stack';
-import Text from '../Text';
 import { describeEntity } from '../../rules/entities';
 import { duration, time as timeRule } from '../../rules/entities/fields';
 import { joinParts, plural } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import Stack from '../layout/Stack';
+import Notice from '../Notice';
+import Text from '../Text';
 
 const MOST_LISTED = 4;
 

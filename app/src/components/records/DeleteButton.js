@@ -1,9 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
 import { useContext } from 'react';
 import { describeEntity } from '../../rules/entities';
-import { useAsk, useToast } from '../../state/ui/feedback';
 import { useGo } from '../../state/core/navigation';
 import { deleteRecord, undeleteRecord } from '../../state/core/records';
+import { useAsk, useToast } from '../../state/ui/feedback';
 import { DropChanges } from '../../state/ui/useLeavePrompt';
 import Button from '../controls/Button';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import Toggle from '../controls/Toggle';
 import { useTick } from '../../state/deadlines';
+import Toggle from '../controls/Toggle';
 
 /** Shows its new state from the tap until the saved deadline has been read back. */
-const DoneBox = ({ deadline }) => {
+const DoneBox = ({ item: deadline }) => {
   const tick = useTick();
   const [tapped, setTapped] = useState();
   const change = async () => {

@@ -1,18 +1,25 @@
+import { kindOf } from '../../rules/items';
 import { flagsOf } from '../../rules/items/flags';
 import { useFormats } from '../../state/core/locale';
+import { useToday } from '../../state/core/today';
 import Stack from '../layout/Stack';
 import Tag from '../Tag';
+import { KINDS } from './kinds';
 
-/** The tags of `flagsOf`, after any that are given as children. */
-const ItemFlags = ({ children, ...entry }) => {
-  const flags = flagsOf(entry, useFormats());
-  if (!flags.length && !children) return null;
+/** What must be seen with a record, as tags. `withState` puts an item's own state first. */
+const ItemFlags = ({ withState, ...listing }) => {
+  const formats = useFormats();
+  const { item } = listing;
+  const today = useToday();
+  const tags = [...(withState ? kindOf(item).tags(item, { formats, today }) : []), ...flagsOf(listing, formats)];
+  const liveTags = withState && KINDS[item.entity].liveTags?.(item);
+  if (!tags.length && !liveTags) return null;
   return (
     <Stack row gap={4}>
-      {children}
-      {flags.map((flag) => (
-        <Tag key={flag.label} {...flag} />
+      {tags.map((tag) => (
+        <Tag key={tag.label} {...tag} />
       ))}
+      {liveTags}
     </Stack>
   );
 };

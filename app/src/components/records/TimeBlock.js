@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useFormats } from '../../state/core/locale';
-import Block from '../layout/Block';
 import Icon from '../Icon';
+import Block from '../layout/Block';
 import Text from '../Text';
 
 /** The time of an item in the Day view, under its kind's icon. `otherwise` stands in for a missing time. */

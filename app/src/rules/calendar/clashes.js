@@ -1,25 +1,23 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
+import { isCalledOff, kindOf } from '../items';
 import { momentsOf } from '../items/days';
+import { USUAL_MINUTES } from '../items/hearing';
 import { MINUTES_A_DAY, minutesOf } from './dates';
-import { isCalledOff } from '../hearings';
-
-/** What a hearing with no duration counts as. */
-export const USUAL_HEARING_MIN = 60;
 
 /** Minutes from the start of the day in question, which lies `daysAfter` days before this time's own. */
 const spanOf = ({ time, durationMin }, daysAfter = 0) => {
   const start = daysAfter * MINUTES_A_DAY + minutesOf(time);
-  return { start, end: start + (durationMin ?? USUAL_HEARING_MIN) };
+  return { start, end: start + (durationMin ?? USUAL_MINUTES) };
 };
 
 export const passesMidnight = ({ time, durationMin }) => Boolean(time) && spanOf({ time, durationMin }).end > MINUTES_A_DAY;
 
-const takesTime = ({ item, legalCase }) => item.entity !== 'deadline' && !isCalledOff(item) && legalCase?.status !== 'archived';
+const takesTime = ({ item, legalCase }) => kindOf(item).minutesTaken(item) > 0 && !isCalledOff(item) && legalCase?.status !== 'archived';
 
 const spansOf = (entries, daysAfter) =>
   entries.filter(takesTime).flatMap((entry) => {
-    const { durationMin } = entry.item;
+    const durationMin = kindOf(entry.item).minutesTaken(entry.item);
     const { time } = entry.continues ? momentsOf(entry.item).find((moment) => passesMidnight({ ...moment, durationMin })) : entry;
     return time ? { entry, ...spanOf({ time, durationMin }, entry.continues ? daysAfter - 1 : daysAfter) } : [];
   });

@@ -1,12 +1,10 @@
 // What the device's calendar and reminder list should hold for an item. Notes, outcomes and minutes are never among it.
+import { kindOf } from '../items';
 import { momentsOf } from '../items/days';
-import { USUAL_HEARING_MIN } from './clashes';
-import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
-import { isCalledOff } from '../hearings';
-import { headlineOf } from './reminders';
 import { joinParts } from '../words/text';
+import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
+import { headlineOf } from './reminders';
 
-const MINUTES_IF_UNKNOWN = { hearing: USUAL_HEARING_MIN, deadline: 0 };
 const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;
 
 /** Each entry carries its mark in its notes, by which the planner tells its own entries from the user's. */
@@ -16,17 +14,18 @@ export const recordIdOf = (mark) => mark.split('/')[0];
 
 /** One entry for each date that the item may be on. `startsAt` is an instant, so a change of zone changes a timed entry. */
 export const entriesOf = ({ item, legalCase }) => {
-  if (item.done || isCalledOff(item)) return [];
+  const event = kindOf(item).event({ item, legalCase });
+  if (!event) return [];
   const archivedOn = legalCase?.status === 'archived' && wallClockAt(legalCase.archivedAt).date;
   return momentsOf(item)
     .map(({ date, time }, index) => ({
       mark: `${item.id}/${index}`,
       title: joinParts(headlineOf(item), legalCase?.title),
-      location: item.entity === 'hearing' ? joinParts(legalCase?.court, item.room) : (item.place ?? ''),
+      ...event,
       date,
       time,
       startsAt: time && instantOf({ date, time }),
-      minutes: item.durationMin ?? MINUTES_IF_UNKNOWN[item.entity],
+      minutes: kindOf(item).minutesTaken(item),
     }))
     .filter(({ date }) => !archivedOn || date < archivedOn);
 };

@@ -1,9 +1,9 @@
 // What an invitation says. It is built from these values alone, so no note, minutes or case title can reach it.
-import { instantOf, momentKey, wallClockAt } from './dates';
 import meetingEntity from '../entities/meeting';
 import { describeHours } from '../meetings';
-import { MINUTE_MS } from './milliseconds';
 import { oneLine } from '../sheet/outgoing';
+import { instantOf, momentKey, wallClockAt } from './dates';
+import { MINUTE_MS } from './milliseconds';
 
 const SEQUENCE_EPOCH = Date.UTC(2026, 0, 1);
 

@@ -1,9 +1,10 @@
 import truncate from 'lodash/truncate';
 import upperFirst from 'lodash/upperFirst';
-import { momentsOf } from '../items/days';
-import { addMinutes, instantOf, momentKey } from './dates';
 import { describeEntity } from '../entities';
+import { isOpen, kindOf } from '../items';
+import { momentsOf } from '../items/days';
 import { joinParts } from '../words/text';
+import { addMinutes, instantOf, momentKey } from './dates';
 
 export const UNTIMED_DEADLINE_AT = '09:00';
 
@@ -19,19 +20,20 @@ const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time ?? 
 
 export const isTooLateToRemind = (moment, offsetMin, now = Date.now()) => instantOf(ringsAt(moment, offsetMin)) <= now;
 
-const isAhead = (item) => (item.entity === 'deadline' ? !item.done : item.entity === 'meeting' && item.state === 'scheduled');
-
 /** One reminder for each date that an item may be on. Its id holds the wall-clock time, so it outlasts a change of zone. */
 export const remindersOf = ({ item, legalCase }, formats) => {
-  if (!isAhead(item) || item.reminderOffsetMin === undefined) return [];
-  return momentsOf(item).map((moment) => {
-    const rings = ringsAt(moment, item.reminderOffsetMin);
-    return {
-      id: `${item.id} ${momentKey(rings)}`,
-      at: instantOf(rings),
-      title: headlineOf(item),
-      body: joinParts(formats.moment(moment), item.place, legalCase?.title),
-      item: { entity: item.entity, id: item.id },
-    };
-  });
+  if (!isOpen(item)) return [];
+  const offsets = kindOf(item).reminderOffsets(item);
+  return momentsOf(item).flatMap((moment) =>
+    offsets.map((offsetMin) => {
+      const rings = ringsAt(moment, offsetMin);
+      return {
+        id: `${item.id} ${momentKey(rings)}`,
+        at: instantOf(rings),
+        title: headlineOf(item),
+        body: joinParts(formats.moment(moment), item.place, legalCase?.title),
+        item: { entity: item.entity, id: item.id },
+      };
+    })
+  );
 };

@@ -1,8 +1,8 @@
 // A record is what screens read: a document's winning values, flat, with empty ones absent.
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import { deletionsOf, editsNewestFirst, isTombstone } from './document';
 import { describeEntity } from '../entities';
+import { deletionsOf, editsNewestFirst, isTombstone } from './document';
 
 /** The document fields that hold a record's values: a group is one field, and so is each member of a set. */
 export const fieldsOf = (entity, values) => {

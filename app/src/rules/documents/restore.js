@@ -3,8 +3,8 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
-import { editDocument, isTombstone } from './document';
 import { describeEntity } from '../entities';
+import { editDocument, isTombstone } from './document';
 import { candidatesOf, fieldsIn, toSnapshotRecord } from './snapshot';
 
 /** Rival values must come from different edits, so a restore takes this many `seq`s, ending with its stamp's. */

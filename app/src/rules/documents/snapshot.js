@@ -2,8 +2,8 @@
 //   { id, entity, parent, createdAt, values: { [field]: value }, rivals: { [field]: [value] } }
 // `rivals` are the losing sides of unsettled conflicts, newest first; a contested deletion is the rival `true` of `deleted`.
 import isEqual from 'lodash/isEqual';
-import { editsNewestFirst } from './document';
 import { describeEntity } from '../entities';
+import { editsNewestFirst } from './document';
 
 /** The names of devices describe the account, not the planner, so a restore leaves them alone. */
 export const NOT_BACKED_UP = 'device';

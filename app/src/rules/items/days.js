@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { addDays, MINUTES_A_DAY, minutesOf } from '../calendar/dates';
-import { describeEntity } from '../entities';
 import { valuesOfField } from '../documents/record';
+import { describeEntity } from '../entities';
 
 /** Every date and time that an item may be on: its own, then any that another device gave it meanwhile. */
 export const momentsOf = (item) => {

@@ -1,5 +1,5 @@
-import { momentsOf } from './days';
 import { describeEntity } from '../entities';
+import { momentsOf } from './days';
 
 /** What must be seen wherever a hearing, meeting or deadline is, on screen or on paper: [{ tone, icon, label }]. */
 export const flagsOf = ({ item, legalCase, overlaps }, formats) => {

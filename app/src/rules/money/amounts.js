@@ -1,7 +1,7 @@
 // Amounts as people type them. Digits are moved as text, so no amount passes through a fraction.
 import { MOST_MINOR_UNITS } from '../entities/ledgerEntry';
-import { describeCurrency, formatMoney } from './money';
 import { Refusal } from '../refusal';
+import { describeCurrency, formatMoney } from './money';
 
 // Arabic, Persian, Devanagari and Bengali keypads have digits of their own.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;

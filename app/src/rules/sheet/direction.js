@@ -12,3 +12,6 @@ export const isolate = (text) =>
         .map((part) => (RIGHT_TO_LEFT.test(part) ? `\u2068${part}\u2069` : part))
         .join('')
     : text;
+
+/** [label, text] pairs as [{ label, text }], without those that have no text. */
+export const labelled = (pairs) => pairs.filter(([, text]) => text).map(([label, text]) => ({ label, text }));

@@ -1,9 +1,9 @@
 // The one description of a day's sheet. The page and the mail only set it out.
 import countBy from 'lodash/countBy';
-import { letterheadOf } from './letterhead';
 import { joinParts, plural, squash } from '../words/text';
 import { isolate } from './direction';
 import { describeItem } from './items';
+import { letterheadOf } from './letterhead';
 
 /** Courts in the order of their first hearing, then all that is not in a court. */
 const groupByCourt = (entries) => {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
-import { ENTITIES } from '../entities';
 import { DAY_MS } from '../calendar/milliseconds';
+import { ENTITIES } from '../entities';
 import { plural } from './text';
 
 dayjs.extend(relativeTime);

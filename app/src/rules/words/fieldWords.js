@@ -2,9 +2,9 @@
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
 import { MINUTES_A_DAY } from '../calendar/dates';
+import { valuesOfField } from '../documents/record';
 import { describeEntity } from '../entities';
 import { formatMoney } from '../money/money';
-import { valuesOfField } from '../documents/record';
 import { plural } from './text';
 
 const LABELS = {

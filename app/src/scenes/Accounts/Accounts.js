@@ -1,13 +1,13 @@
+import Segments from '../../components/controls/Segments';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
-import Segments from '../../components/controls/Segments';
-import { useLastingState } from '../../state/ui/useLastingState';
-import { joinParts } from '../../rules/words/text';
-import { useAccounts } from '../../state/ledger';
-import { useGo } from '../../state/core/navigation';
 import SyncDot from '../../components/SyncDot';
+import { joinParts } from '../../rules/words/text';
+import { useGo } from '../../state/core/navigation';
+import { useAccounts } from '../../state/ledger';
+import { useLastingState } from '../../state/ui/useLastingState';
 import Figure from './Figure';
 import Totals from './Totals';
 

@@ -2,8 +2,8 @@ import attempt from 'lodash/attempt';
 import { useController, useWatch } from 'react-hook-form';
 import TextField from '../../components/form/TextField';
 import { readAmount } from '../../rules/money/amounts';
-import { useMoney } from '../../state/ledger';
 import { useLocale } from '../../state/core/locale';
+import { useMoney } from '../../state/ledger';
 import CurrencyRow from './CurrencyRow';
 
 /** The amount, with how it is being read, and its currency. */

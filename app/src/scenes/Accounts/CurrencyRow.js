@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
-import Row from '../../components/layout/Row';
 import SearchPopup from '../../components/controls/SearchPopup';
+import Row from '../../components/layout/Row';
 import { CURRENCIES, describeCurrency } from '../../rules/money/money';
 import { fold } from '../../rules/words/text';
 

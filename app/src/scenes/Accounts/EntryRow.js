@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
+import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
 import ItemFlags from '../../components/records/ItemFlags';
-import Row from '../../components/layout/Row';
 import { describeEntity } from '../../rules/entities';
 import { signedAmount } from '../../rules/money/money';
 import { useGo } from '../../state/core/navigation';

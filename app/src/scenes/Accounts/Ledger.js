@@ -1,11 +1,11 @@
-import CaseLink from '../../components/records/CaseLink';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
-import Loaded from '../../components/records/Loaded';
 import Screen from '../../components/layout/Screen';
-import { useCaseTotals } from '../../state/ledger';
+import CaseLink from '../../components/records/CaseLink';
+import Loaded from '../../components/records/Loaded';
 import { useGo } from '../../state/core/navigation';
 import { useChildren, useLimit, useRecord } from '../../state/core/records';
+import { useCaseTotals } from '../../state/ledger';
 import EntryRow from './EntryRow';
 import Totals from './Totals';
 

@@ -1,17 +1,17 @@
 import { z } from 'zod';
-import DeleteButton from '../../components/records/DeleteButton';
 import CaseTitle from '../../components/form/CaseTitle';
 import ChoiceField from '../../components/form/ChoiceField';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import TextField from '../../components/form/TextField';
+import DeleteButton from '../../components/records/DeleteButton';
 import Loaded from '../../components/records/Loaded';
-import { readAmount, writeAmount } from '../../rules/money/amounts';
 import { describeEntity } from '../../rules/entities';
-import { useDefaultCurrency } from '../../state/ledger';
+import { readAmount, writeAmount } from '../../rules/money/amounts';
 import { useLocale } from '../../state/core/locale';
 import { saveRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
+import { useDefaultCurrency } from '../../state/ledger';
 import AmountFields from './AmountFields';
 
 const entity = 'ledgerEntry';

@@ -1,6 +1,6 @@
 import ChildSection from '../../components/records/ChildSection';
-import { useCaseTotals } from '../../state/ledger';
 import { useGo } from '../../state/core/navigation';
+import { useCaseTotals } from '../../state/ledger';
 import EntryRow from './EntryRow';
 import Totals from './Totals';
 

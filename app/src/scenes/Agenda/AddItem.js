@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
+import SearchBox from '../../components/controls/SearchBox';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
-import SearchBox from '../../components/controls/SearchBox';
 import Text from '../../components/Text';
 import { useCaseList } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';

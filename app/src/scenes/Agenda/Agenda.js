@@ -1,10 +1,10 @@
-import Screen from '../../components/layout/Screen';
 import Segments from '../../components/controls/Segments';
+import Screen from '../../components/layout/Screen';
+import SyncDot from '../../components/SyncDot';
 import { addDays, addMonths } from '../../rules/calendar/dates';
 import { useAgendaPlace } from '../../state/agenda';
 import { useGo } from '../../state/core/navigation';
 import { useLargeText } from '../../state/ui/useLargeText';
-import SyncDot from '../../components/SyncDot';
 import DateBar from './DateBar';
 import Day from './Day';
 import Month from './Month';

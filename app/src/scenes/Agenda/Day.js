@@ -2,6 +2,7 @@ import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Stack from '../../components/layout/Stack';
+import ItemRow from '../../components/records/ItemRow';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { daysBetween } from '../../rules/calendar/dates';
@@ -10,23 +11,16 @@ import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import AttentionLink from '../Attention/AttentionLink';
 import SheetActions from '../DailySheet/SheetActions';
-import DeadlineRow from '../Deadlines/DeadlineRow';
 import OverdueDeadlines from '../Deadlines/OverdueDeadlines';
 import DayHeader from '../Header/DayHeader';
-import HearingRow from '../Hearings/HearingRow';
-import MeetingRow from '../Meetings/MeetingRow';
 import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';
 import SampleOffer from '../Sample/SampleOffer';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
 
-const ROWS = { hearing: HearingRow, meeting: MeetingRow, deadline: DeadlineRow };
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const renderRow = (entry) => {
-  const ItemRow = ROWS[entry.item.entity];
-  return <ItemRow {...entry} inDay />;
-};
+const renderRow = (listing) => <ItemRow {...listing} inDay />;
 
 const Day = ({ date: wanted, top, onAdd }) => {
   const formats = useFormats();

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
+import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import { KINDS } from '../../components/records/kinds';
-import Touchable from '../../components/controls/Touchable';
 import { plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
-import Touchable from '../../components/controls/Touchable';
 import { countLabel, useAttentionCounts } from '../../state/attention';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';

@@ -1,13 +1,13 @@
 import Button from '../../components/controls/Button';
+import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
 import { KINDS } from '../../components/records/kinds';
-import Row from '../../components/layout/Row';
 import { describeEntity } from '../../rules/entities';
 import { isUndated, reasonOf } from '../../rules/hearings';
 import { joinParts } from '../../rules/words/text';
-import { useAsk } from '../../state/ui/feedback';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
+import { useAsk } from '../../state/ui/feedback';
 import { useWhatHappened } from '../../state/useWhatHappened';
 import PutOffButton from './PutOffButton';
 import PutOffTag from './PutOffTag';

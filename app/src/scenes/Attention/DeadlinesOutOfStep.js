@@ -1,7 +1,7 @@
 import Button from '../../components/controls/Button';
 import { useLimit } from '../../state/core/records';
-import { useOutOfStep } from '../../state/ties';
 import { useToday } from '../../state/core/today';
+import { useOutOfStep } from '../../state/ties';
 import OutOfStepRow from '../Deadlines/OutOfStepRow';
 import PutOffButton from './PutOffButton';
 import PutOffTag from './PutOffTag';

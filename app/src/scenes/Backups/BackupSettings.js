@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
 import Section from '../../components/layout/Section';
-import { ageOf, backupWarning } from '../../rules/words/backupWords';
+import Notice from '../../components/Notice';
 import { UNDO_DAYS } from '../../rules/documents/restore';
-import { useAccount } from '../../state/cloudAccount';
+import { ageOf, backupWarning } from '../../rules/words/backupWords';
 import { backUpNow, pickBackupFile, tidyCopies, useBackupStatus } from '../../state/backups';
-import { useToast } from '../../state/ui/feedback';
+import { useAccount } from '../../state/cloudAccount';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
+import { useToast } from '../../state/ui/feedback';
 
 const BackupSettings = () => {
   const account = useAccount();

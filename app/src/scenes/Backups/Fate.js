@@ -1,12 +1,12 @@
 import sum from 'lodash/sum';
 import upperFirst from 'lodash/upperFirst';
-import DateBlock from '../../components/records/DateBlock';
 import Row from '../../components/layout/Row';
 import Section from '../../components/layout/Section';
+import DateBlock from '../../components/records/DateBlock';
 import Text from '../../components/Text';
-import { describeCounts } from '../../rules/words/backupWords';
 import { momentKey } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
+import { describeCounts } from '../../rules/words/backupWords';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 

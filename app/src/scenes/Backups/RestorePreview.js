@@ -3,16 +3,16 @@ import { useCallback, useState } from 'react';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Fetched from '../../components/Fetched';
-import Notice from '../../components/Notice';
 import Screen from '../../components/layout/Screen';
+import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { explain } from '../../rules/refusal';
 import { plural } from '../../rules/words/text';
-import { useAccount } from '../../state/cloudAccount';
 import { fetchBackup, preview, restoreCopy, undoRestore } from '../../state/backups';
-import { useToast } from '../../state/ui/feedback';
+import { useAccount } from '../../state/cloudAccount';
 import { useFormats } from '../../state/core/locale';
 import { useFetched } from '../../state/core/useFetched';
+import { useToast } from '../../state/ui/feedback';
 import Fate from './Fate';
 
 /** The confirmation of a restore from the cloud (`backupId`), from an unlocked file (`copy`), or of an `undo`. */

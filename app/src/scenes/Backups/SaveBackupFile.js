@@ -4,8 +4,8 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { saveFileForm, SECRET_HINT } from '../../rules/credentials';
 import { saveBackupFile } from '../../state/backups';
-import { useToast } from '../../state/ui/feedback';
 import { useGo } from '../../state/core/navigation';
+import { useToast } from '../../state/ui/feedback';
 
 const SaveBackupFile = () => {
   const go = useGo();

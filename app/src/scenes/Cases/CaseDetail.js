@@ -1,11 +1,11 @@
-import DeleteButton from '../../components/records/DeleteButton';
-import EditButton from '../../components/records/EditButton';
 import Facts from '../../components/Facts';
-import Loaded from '../../components/records/Loaded';
-import Notice from '../../components/Notice';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import DeleteButton from '../../components/records/DeleteButton';
+import EditButton from '../../components/records/EditButton';
+import Loaded from '../../components/records/Loaded';
 import { useRecord } from '../../state/core/records';
 import LedgerSection from '../Accounts/LedgerSection';
 import ArchiveButton from '../Archive/ArchiveButton';

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
-import { KINDS } from '../../components/records/kinds';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
+import { KINDS } from '../../components/records/kinds';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { describeCaseMatch, describeNoteMatch } from '../../rules/words/matches';

@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 import Button from '../../components/controls/Button';
+import SearchBox from '../../components/controls/SearchBox';
+import Segments from '../../components/controls/Segments';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
-import SearchBox from '../../components/controls/SearchBox';
-import Segments from '../../components/controls/Segments';
-import { useLastingState } from '../../state/ui/useLastingState';
+import SyncDot from '../../components/SyncDot';
 import { useCaseList } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
+import { useLastingState } from '../../state/ui/useLastingState';
 import SampleOffer from '../Sample/SampleOffer';
-import SyncDot from '../../components/SyncDot';
 import CaseRow from './CaseRow';
 
 const STATUSES = { active: 'Active', archived: 'Archived' };

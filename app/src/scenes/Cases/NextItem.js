@@ -1,6 +1,6 @@
-import { KINDS } from '../../components/records/kinds';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
+import Notice from '../../components/Notice';
+import { KINDS } from '../../components/records/kinds';
 import { daysBetween } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { plural } from '../../rules/words/text';

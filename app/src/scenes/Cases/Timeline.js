@@ -1,8 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
 import Button from '../../components/controls/Button';
-import DateBlock from '../../components/records/DateBlock';
-import { KINDS } from '../../components/records/kinds';
 import Row from '../../components/layout/Row';
+import DateBlock from '../../components/records/DateBlock';
+import DoneBox from '../../components/records/DoneBox';
+import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
 import { wallClockAt } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
@@ -11,7 +12,6 @@ import { useTimeline } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
-import DoneBox from '../../components/records/DoneBox';
 
 const stateOf = (record) => (record.done ? 'done' : record.state !== 'scheduled' && (record.state ?? record.type));
 
@@ -36,7 +36,7 @@ const Timeline = ({ legalCase }) => {
             struck={struck}
             subtitle={joinParts(upperFirst(label), time && formats.time(time), stateOf(record))}
             detail={joinParts(record.outcome, record.postponeReason, record.cancelReason)}
-            trailing={record.entity === 'deadline' && legalCase.status === 'active' && <DoneBox deadline={record} />}
+            trailing={record.entity === 'deadline' && legalCase.status === 'active' && <DoneBox item={record} />}
             onPress={() => go.open(KINDS[record.entity].screen, { id: record.id })}
           />
         );

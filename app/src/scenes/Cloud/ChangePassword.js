@@ -2,8 +2,8 @@ import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
 import { changePassword, FORMS } from '../../state/cloudAccount';
-import { useToast } from '../../state/ui/feedback';
 import { useGo } from '../../state/core/navigation';
+import { useToast } from '../../state/ui/feedback';
 import ForgotButton from './ForgotButton';
 import NewPasswordField from './NewPasswordField';
 

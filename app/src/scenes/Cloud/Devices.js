@@ -5,9 +5,9 @@ import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { listDevices, signOutDevice } from '../../state/cloudAccount';
-import { useAsk } from '../../state/ui/feedback';
 import { useFormats } from '../../state/core/locale';
 import { useFetched } from '../../state/core/useFetched';
+import { useAsk } from '../../state/ui/feedback';
 
 const Devices = () => {
   const devices = useFetched(listDevices);

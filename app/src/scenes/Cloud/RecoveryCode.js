@@ -2,14 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
 import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { confirmRecoveryCode, useAccount } from '../../state/cloudAccount';
-import { useAsk, useToast } from '../../state/ui/feedback';
 import { useGo } from '../../state/core/navigation';
 import { printRecoveryCode, shareRecoveryCode } from '../../state/recoveryCode';
+import { useAsk, useToast } from '../../state/ui/feedback';
 
 const QUESTION = {
   title: 'Have you kept the code?',

@@ -1,6 +1,6 @@
 import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
+import Notice from '../../components/Notice';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../../state/sync';

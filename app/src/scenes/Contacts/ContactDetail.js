@@ -1,11 +1,11 @@
-import CaseLink from '../../components/records/CaseLink';
-import DeleteButton from '../../components/records/DeleteButton';
-import EditButton from '../../components/records/EditButton';
 import Facts from '../../components/Facts';
-import Loaded from '../../components/records/Loaded';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
+import CaseLink from '../../components/records/CaseLink';
+import DeleteButton from '../../components/records/DeleteButton';
+import EditButton from '../../components/records/EditButton';
+import Loaded from '../../components/records/Loaded';
 import { useRecord } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
 import LinkedCases from './LinkedCases';

@@ -1,12 +1,12 @@
+import SearchBox from '../../components/controls/SearchBox';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
-import SearchBox from '../../components/controls/SearchBox';
-import { useLastingState } from '../../state/ui/useLastingState';
+import SyncDot from '../../components/SyncDot';
 import { useContactList } from '../../state/contacts';
 import { useGo } from '../../state/core/navigation';
+import { useLastingState } from '../../state/ui/useLastingState';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
-import SyncDot from '../../components/SyncDot';
 import ContactRow from './ContactRow';
 
 const NoContacts = ({ typed }) =>

@@ -1,8 +1,8 @@
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import Segments from '../../components/controls/Segments';
 import HtmlPage from '../../components/HtmlPage';
 import Screen from '../../components/layout/Screen';
-import Segments from '../../components/controls/Segments';
 import { useSheetHtml, useSheetOptions } from '../../state/dailySheet';
 import OutputButtons from './OutputButtons';
 import SheetOptions from './SheetOptions';

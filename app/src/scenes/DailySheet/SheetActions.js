@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
 import Shortcut from '../../components/controls/Shortcut';
 import Stack from '../../components/layout/Stack';
-import { useSheetOutputs } from '../../state/dailySheet';
 import { useGo } from '../../state/core/navigation';
+import { useSheetOutputs } from '../../state/dailySheet';
 import OverdueLeftOut from './OverdueLeftOut';
 
 /** The Day view's toolbar. The children share its line, where they fit. */

@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
+import Toggle from '../../components/controls/Toggle';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
-import Toggle from '../../components/controls/Toggle';
 import { PAPERS } from '../../rules/sheet/paper';
 import { useGo } from '../../state/core/navigation';
 

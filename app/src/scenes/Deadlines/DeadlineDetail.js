@@ -1,18 +1,18 @@
 import Button from '../../components/controls/Button';
+import Facts from '../../components/Facts';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import CaseLink from '../../components/records/CaseLink';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
-import Facts from '../../components/Facts';
+import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
-import Screen from '../../components/layout/Screen';
-import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeReminder } from '../../rules/words/spans';
-import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
+import { useTick } from '../../state/deadlines';
 import NotesSection from '../Notes/NotesSection';
-import DeadlineFlags from './DeadlineFlags';
 import DeadlineTie from './DeadlineTie';
 
 const Deadline = ({ deadline }) => {
@@ -31,7 +31,7 @@ const Deadline = ({ deadline }) => {
         <Text variant="heading" selectable>
           {deadline.description}
         </Text>
-        <DeadlineFlags deadline={deadline} legalCase={legalCase} />
+        <ItemFlags withState item={deadline} legalCase={legalCase} />
       </Stack>
       <Facts
         facts={{

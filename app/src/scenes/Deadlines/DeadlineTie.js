@@ -1,8 +1,8 @@
-import { KINDS } from '../../components/records/kinds';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
-import { describeEntity } from '../../rules/entities';
+import Notice from '../../components/Notice';
+import { KINDS } from '../../components/records/kinds';
 import { checkTie, explainTie, whyNoDate } from '../../rules/counting/ties';
+import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useTiedHearing } from '../../state/ties';

@@ -1,7 +1,7 @@
 import ChildSection from '../../components/records/ChildSection';
-import { useCaseDeadlines } from '../../state/deadlines';
+import ItemRow from '../../components/records/ItemRow';
 import { useGo } from '../../state/core/navigation';
-import DeadlineRow from './DeadlineRow';
+import { useCaseDeadlines } from '../../state/deadlines';
 
 const DeadlinesSection = ({ legalCase }) => {
   const go = useGo();
@@ -12,7 +12,7 @@ const DeadlinesSection = ({ legalCase }) => {
       entity="deadline"
       usePage={useCaseDeadlines}
       add={legalCase.status === 'active' && { name: 'Add deadline', onPress: () => go.open('DeadlineForm', { caseId: legalCase.id }) }}
-      renderRow={(item) => <DeadlineRow item={item} legalCase={legalCase} inCase />}
+      renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}
     />
   );
 };

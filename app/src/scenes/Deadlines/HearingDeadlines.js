@@ -1,10 +1,10 @@
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
+import ItemRow from '../../components/records/ItemRow';
 import { whyNoDate } from '../../rules/counting/ties';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import { useTiedTo } from '../../state/ties';
-import DeadlineRow from './DeadlineRow';
 
 /** The deadlines that count from a hearing, or from any other date of its chain. */
 const HearingDeadlines = ({ hearing, legalCase }) => {
@@ -17,7 +17,7 @@ const HearingDeadlines = ({ hearing, legalCase }) => {
   return (
     <Section label="Tied deadlines" count={tied?.length} add={canAdd && { name: 'Add deadline', onPress: add }}>
       {tied?.slice(0, limit).map(({ deadline }) => (
-        <DeadlineRow key={deadline.id} item={deadline} legalCase={legalCase} inCase />
+        <ItemRow key={deadline.id} item={deadline} legalCase={legalCase} inCase />
       ))}
       {tied?.length > limit && <Button kind="plain" label="Show more deadlines" onPress={showMore} />}
     </Section>

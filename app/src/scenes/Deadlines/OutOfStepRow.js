@@ -1,12 +1,12 @@
 import Button from '../../components/controls/Button';
-import DateBlock from '../../components/records/DateBlock';
 import Facts from '../../components/Facts';
-import ItemFlags from '../../components/records/ItemFlags';
 import Row from '../../components/layout/Row';
+import DateBlock from '../../components/records/DateBlock';
+import ItemFlags from '../../components/records/ItemFlags';
 import { explainTie } from '../../rules/counting/ties';
-import { useTick } from '../../state/deadlines';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
+import { useTick } from '../../state/deadlines';
 import OutOfStepChoices from './OutOfStepChoices';
 import ProposalWarning from './ProposalWarning';
 

@@ -2,9 +2,9 @@ import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
-import { useOverdue } from '../../state/deadlines';
+import ItemRow from '../../components/records/ItemRow';
 import { useToday } from '../../state/core/today';
-import DeadlineRow from './DeadlineRow';
+import { useOverdue } from '../../state/deadlines';
 
 const FOLDED = 5;
 const STEP = 25;
@@ -18,7 +18,7 @@ const OverdueDeadlines = ({ except }) => {
   return (
     <Stack role="group" aria-label="Overdue deadlines">
       {differenceBy(entries, except, 'item.id').map((entry) => (
-        <DeadlineRow key={entry.item.id} {...entry} />
+        <ItemRow key={entry.item.id} {...entry} />
       ))}
       {hidden > 0 && (
         <Button

@@ -5,9 +5,9 @@ import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import Notice from '../../components/Notice';
+import { checkTie, explainTie, keepInStep, signedDays } from '../../rules/counting/ties';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { checkTie, explainTie, keepInStep, signedDays } from '../../rules/counting/ties';
 import { useFormats } from '../../state/core/locale';
 
 const SIDES = [

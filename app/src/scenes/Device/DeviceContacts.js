@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
+import SearchBox from '../../components/controls/SearchBox';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
-import SearchBox from '../../components/controls/SearchBox';
+import Notice from '../../components/Notice';
 import { wordsOf } from '../../rules/words/text';
+import { useGo } from '../../state/core/navigation';
 import { linkCard, openSystemSettings, useAddressBook } from '../../state/device';
 import { useHandler } from '../../state/ui/feedback';
-import { useGo } from '../../state/core/navigation';
 
 const DeviceContacts = ({ route }) => {
   const { contactId, caseId } = route.params ?? {};

@@ -1,8 +1,8 @@
-import Notice from '../../components/Notice';
+import NotificationsNotice from '../../components/form/NotificationsNotice';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
 import { ON_PHONE } from '../../state/device';
-import NotificationsNotice from '../../components/form/NotificationsNotice';
 import SyncSwitch from './SyncSwitch';
 
 const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload the entries with their case titles.';

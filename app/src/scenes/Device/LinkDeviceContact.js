@@ -1,9 +1,9 @@
 import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
-import { ON_PHONE, requestContactsAccess, unlinkContact, useIsLinked } from '../../state/device';
-import { useToast } from '../../state/ui/feedback';
 import { useGo } from '../../state/core/navigation';
 import { useSetting } from '../../state/core/settings';
+import { ON_PHONE, requestContactsAccess, unlinkContact, useIsLinked } from '../../state/device';
+import { useToast } from '../../state/ui/feedback';
 
 /** Links `contact` to a card of the address book. Without one it imports a new contact, into the case `caseId` if given. */
 const LinkDeviceContact = ({ contact, caseId }) => {

@@ -1,11 +1,11 @@
 import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
-import Stack from '../../components/layout/Stack';
 import Toggle from '../../components/controls/Toggle';
+import FailureNotice from '../../components/FailureNotice';
+import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import { useSetting } from '../../state/core/settings';
 import { ON_PHONE, openSystemSettings, setSwitch } from '../../state/device';
 import { useHandler, useToast } from '../../state/ui/feedback';
-import { useSetting } from '../../state/core/settings';
-import FailureNotice from './FailureNotice';
 
 /** `place` is what it needs access to, and `warning` what the user is told on switching it on. */
 const SyncSwitch = ({ name, label, hint, place, warning }) => {

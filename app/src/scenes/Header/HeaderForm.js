@@ -3,8 +3,8 @@ import TextField from '../../components/form/TextField';
 import Screen from '../../components/layout/Screen';
 import { describeEntity } from '../../rules/entities';
 import { HEADER_ID } from '../../rules/entities/header';
-import { saveHeader } from '../../state/header';
 import { useShownRecord } from '../../state/core/records';
+import { saveHeader } from '../../state/header';
 import HeaderPreview from './HeaderPreview';
 import LogoField from './LogoField';
 

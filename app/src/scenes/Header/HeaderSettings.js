@@ -1,7 +1,7 @@
 import Row from '../../components/layout/Row';
 import { joinParts } from '../../rules/words/text';
-import { useHeader } from '../../state/header';
 import { useGo } from '../../state/core/navigation';
+import { useHeader } from '../../state/header';
 
 const HeaderSettings = () => {
   const go = useGo();

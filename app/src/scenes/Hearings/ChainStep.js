@@ -1,11 +1,12 @@
 import upperFirst from 'lodash/upperFirst';
 import styled from 'styled-components/native';
-import Icon from '../../components/Icon';
-import ItemFlags from '../../components/records/ItemFlags';
-import Stack from '../../components/layout/Stack';
-import Text from '../../components/Text';
 import Touchable from '../../components/controls/Touchable';
-import { isCalledOff, isUndated, reasonOf } from '../../rules/hearings';
+import Icon from '../../components/Icon';
+import Stack from '../../components/layout/Stack';
+import ItemFlags from '../../components/records/ItemFlags';
+import Text from '../../components/Text';
+import { isUndated, reasonOf } from '../../rules/hearings';
+import { isCalledOff } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';

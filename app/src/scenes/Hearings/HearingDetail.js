@@ -1,25 +1,25 @@
-import CaseLink from '../../components/records/CaseLink';
-import DeleteButton from '../../components/records/DeleteButton';
-import EditButton from '../../components/records/EditButton';
 import Facts from '../../components/Facts';
-import ItemFlags from '../../components/records/ItemFlags';
-import Loaded from '../../components/records/Loaded';
-import Notice from '../../components/Notice';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import CaseLink from '../../components/records/CaseLink';
+import DeleteButton from '../../components/records/DeleteButton';
+import EditButton from '../../components/records/EditButton';
+import ItemFlags from '../../components/records/ItemFlags';
+import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
-import { isCalledOff, isLater, isUndated, reasonOf } from '../../rules/hearings';
+import { isLater, isUndated, reasonOf } from '../../rules/hearings';
+import { isCalledOff } from '../../rules/items';
 import { plural } from '../../rules/words/text';
-import { useChain } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
+import { useChain } from '../../state/hearings';
 import HearingDeadlines from '../Deadlines/HearingDeadlines';
 import NotesSection from '../Notes/NotesSection';
 import Chain from './Chain';
 import EarlierNotes from './EarlierNotes';
 import NextSteps from './NextSteps';
-import StateTag from './StateTag';
 import TakeBack from './TakeBack';
 import TiedDeadlinesPrompt from './TiedDeadlinesPrompt';
 
@@ -52,7 +52,7 @@ const Detail = ({ hearing }) => {
         <Text variant="strong" tone={struck ? 'muted' : 'accent'} struck={struck}>
           {hearing.time ? formats.time(hearing.time) : 'No time yet'}
         </Text>
-        <ItemFlags item={hearing}>{hearing.state !== 'scheduled' && <StateTag hearing={hearing} />}</ItemFlags>
+        <ItemFlags withState item={hearing} />
       </Stack>
       {archived && <Notice message="Its case is archived, so only notes can be added." />}
       {canChange && <TiedDeadlinesPrompt hearing={hearing} />}

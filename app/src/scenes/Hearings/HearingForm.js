@@ -6,11 +6,11 @@ import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/layout/Screen';
-import { USUAL_HEARING_MIN } from '../../rules/calendar/clashes';
 import { describeEntity } from '../../rules/entities';
+import { USUAL_MINUTES } from '../../rules/items/hearing';
 import { withNotes } from '../../rules/notes';
-import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
 import { useGo } from '../../state/core/navigation';
+import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
 import WhenFields from './WhenFields';
 
 const EDITABLE = ['date', 'time', 'durationMin', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason'];
@@ -29,7 +29,7 @@ const Fields = ({ shown, caseId }) => {
       {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
       <TextField name="room" label="Court room" suggest />
       <TextField name="purpose" label="Purpose" suggest />
-      <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_HEARING_MIN}.`} />
+      <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_MINUTES}.`} />
       <TextField name="outcome" label="Outcome" multiline />
       <NotesField />
     </>

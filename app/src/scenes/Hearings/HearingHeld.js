@@ -4,9 +4,9 @@ import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import Notice from '../../components/Notice';
 import { describeEntity } from '../../rules/entities';
-import { markHeld, undoConclusion } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import { markHeld, undoConclusion } from '../../state/hearings';
 import StepForm from './StepForm';
 import WhenFields from './WhenFields';
 

@@ -1,10 +1,10 @@
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
-import { useCaseChains } from '../../state/hearings';
+import ItemRow from '../../components/records/ItemRow';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
+import { useCaseChains } from '../../state/hearings';
 import Chain from './Chain';
-import HearingRow from './HearingRow';
 
 /** A hearing counts once, however often it was postponed. */
 const HearingsSection = ({ legalCase }) => {
@@ -18,7 +18,7 @@ const HearingsSection = ({ legalCase }) => {
         const latest = chain[chain.length - 1];
         return (
           <Chain key={latest.id} hearings={chain.slice(0, -1)}>
-            <HearingRow item={latest} legalCase={legalCase} />
+            <ItemRow item={latest} legalCase={legalCase} />
           </Chain>
         );
       })}

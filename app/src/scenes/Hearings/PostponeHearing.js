@@ -3,8 +3,8 @@ import { z } from 'zod';
 import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import { describeEntity } from '../../rules/entities';
-import { postponeHearing, undoPostponement } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';
+import { postponeHearing, undoPostponement } from '../../state/hearings';
 import StepForm from './StepForm';
 import WhenFields from './WhenFields';
 

@@ -1,6 +1,6 @@
 import { describeEntity } from '../../rules/entities';
-import { setNewDate, withdrawNewDate } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';
+import { setNewDate, withdrawNewDate } from '../../state/hearings';
 import StepForm from './StepForm';
 import WhenFields from './WhenFields';
 

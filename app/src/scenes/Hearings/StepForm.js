@@ -1,14 +1,14 @@
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
-import Loaded from '../../components/records/Loaded';
 import Stack from '../../components/layout/Stack';
+import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { useToast } from '../../state/ui/feedback';
-import { useLeaveMovedHearing } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';
 import { useShownRecord } from '../../state/core/records';
+import { useLeaveMovedHearing } from '../../state/hearings';
+import { useToast } from '../../state/ui/feedback';
 
 const Subject = ({ hearing }) => {
   const formats = useFormats();

@@ -1,9 +1,9 @@
 import Button from '../../components/controls/Button';
-import { useAsk } from '../../state/ui/feedback';
-import { reopenHearing, undoPostponement } from '../../state/hearings';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
+import { reopenHearing, undoPostponement } from '../../state/hearings';
+import { useAsk } from '../../state/ui/feedback';
 
 /** Takes back the last thing recorded in a hearing's chain. A postponement can be undone from its old date or its new one. */
 const TakeBack = ({ hearing }) => {

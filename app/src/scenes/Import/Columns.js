@@ -2,10 +2,10 @@ import findKey from 'lodash/findKey';
 import truncate from 'lodash/truncate';
 import { useState } from 'react';
 import Choices from '../../components/controls/Choices';
+import Toggle from '../../components/controls/Toggle';
 import Popup from '../../components/layout/Popup';
 import Row from '../../components/layout/Row';
 import Section from '../../components/layout/Section';
-import Toggle from '../../components/controls/Toggle';
 import { assignColumn, IMPORT_FIELDS } from '../../rules/import/columns';
 
 const UNMATCHED = 'Add to the note';

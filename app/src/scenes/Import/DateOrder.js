@@ -1,6 +1,6 @@
 import Choices from '../../components/controls/Choices';
-import Notice from '../../components/Notice';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
 import { useFormats } from '../../state/core/locale';
 
 const ORDERS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };

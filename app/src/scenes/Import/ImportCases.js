@@ -1,8 +1,8 @@
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
+import Notice from '../../components/Notice';
 import { plural } from '../../rules/words/text';
 import { useCaseImport } from '../../state/caseImport';
 import { useGo } from '../../state/core/navigation';

@@ -1,7 +1,7 @@
-import DateBlock from '../../components/records/DateBlock';
-import Notice from '../../components/Notice';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import DateBlock from '../../components/records/DateBlock';
 import Text from '../../components/Text';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';

@@ -2,13 +2,13 @@ import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
 import Button from '../../components/controls/Button';
+import Toggle from '../../components/controls/Toggle';
 import Field from '../../components/form/Field';
 import Stack from '../../components/layout/Stack';
-import Toggle from '../../components/controls/Toggle';
 import { useCaseContacts } from '../../state/contacts';
-import { useAttendees } from '../../state/meetings';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
+import { useAttendees } from '../../state/meetings';
 
 /** The case's contacts, and whoever attends without being one any more. */
 const AttendeesField = ({ caseId }) => {

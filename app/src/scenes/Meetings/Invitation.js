@@ -1,9 +1,9 @@
 import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { HEADER_ID } from '../../rules/entities/header';
 import { describeWhen, termsOf, timesOf } from '../../rules/calendar/invitation';
+import { HEADER_ID } from '../../rules/entities/header';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
 import { useSendInvitation } from '../../state/useSendInvitation';

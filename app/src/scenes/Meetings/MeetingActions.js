@@ -1,9 +1,9 @@
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import { followUpOf } from '../../rules/meetings';
-import { setMeetingState } from '../../state/meetings';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
+import { setMeetingState } from '../../state/meetings';
 import { useUndoable } from '../../state/ui/useUndoable';
 
 /** What can happen to a meeting next. */

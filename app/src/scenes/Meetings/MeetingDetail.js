@@ -1,22 +1,22 @@
+import Facts from '../../components/Facts';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import CaseLink from '../../components/records/CaseLink';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
-import Facts from '../../components/Facts';
+import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
-import Screen from '../../components/layout/Screen';
-import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { describeHours, endOf } from '../../rules/meetings';
 import { describeReminder, describeSpan } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
-import { useAttendees } from '../../state/meetings';
 import { useRecord } from '../../state/core/records';
+import { useAttendees } from '../../state/meetings';
 import NotesSection from '../Notes/NotesSection';
 import Attendees from './Attendees';
 import Invitation from './Invitation';
 import MeetingActions from './MeetingActions';
-import MeetingFlags from './MeetingFlags';
 
 const STILL_INVITED = 'It stays in the calendars of those you invited. To tell them, cancel it and send the cancellation first.';
 
@@ -31,7 +31,7 @@ const Meeting = ({ meeting }) => {
         <Text variant="heading" struck={meeting.state === 'cancelled'} selectable>
           {describeEntity('meeting').title(meeting)}
         </Text>
-        <MeetingFlags meeting={meeting} legalCase={legalCase} />
+        <ItemFlags withState item={meeting} legalCase={legalCase} />
       </Stack>
       <Facts
         facts={{

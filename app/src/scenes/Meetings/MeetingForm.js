@@ -1,14 +1,14 @@
 import CaseTitle from '../../components/form/CaseTitle';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
+import ReminderField from '../../components/form/ReminderField';
 import TextField from '../../components/form/TextField';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
-import { saveMeeting } from '../../state/meetings';
 import { useToday } from '../../state/core/today';
+import { saveMeeting } from '../../state/meetings';
 import { useConfirmAdded } from '../../state/ui/useConfirmAdded';
-import ReminderField from '../../components/form/ReminderField';
 import AttendeesField from './AttendeesField';
 import WhenFields from './WhenFields';
 

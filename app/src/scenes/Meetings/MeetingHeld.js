@@ -2,8 +2,8 @@ import { z } from 'zod';
 import FormScreen from '../../components/form/FormScreen';
 import Loaded from '../../components/records/Loaded';
 import { flag, LIMITS, text } from '../../rules/entities/fields';
-import { markHeld } from '../../state/meetings';
 import { useShownRecord } from '../../state/core/records';
+import { markHeld } from '../../state/meetings';
 import NoteFields from '../Notes/NoteFields';
 import NoteParent from '../Notes/NoteParent';
 

@@ -1,7 +1,7 @@
 import ChildSection from '../../components/records/ChildSection';
-import { useCaseMeetings } from '../../state/meetings';
+import ItemRow from '../../components/records/ItemRow';
 import { useGo } from '../../state/core/navigation';
-import MeetingRow from './MeetingRow';
+import { useCaseMeetings } from '../../state/meetings';
 
 const MeetingsSection = ({ legalCase }) => {
   const go = useGo();
@@ -12,7 +12,7 @@ const MeetingsSection = ({ legalCase }) => {
       entity="meeting"
       usePage={useCaseMeetings}
       add={legalCase.status === 'active' && { name: 'Add meeting', onPress: () => go.open('MeetingForm', { caseId: legalCase.id }) }}
-      renderRow={(item) => <MeetingRow item={item} legalCase={legalCase} inCase />}
+      renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}
     />
   );
 };

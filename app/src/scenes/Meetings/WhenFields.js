@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import MomentField from '../../components/form/MomentField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
+import DayHolds from '../../components/records/DayHolds';
 import { endOf, whenSchema } from '../../rules/meetings';
 import { useFormats } from '../../state/core/locale';
-import DayHolds from '../../components/records/DayHolds';
 
 /** A meeting's date, time and length, with what that day already holds. */
 const WhenFields = ({ id }) => {

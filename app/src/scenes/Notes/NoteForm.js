@@ -1,5 +1,5 @@
-import DeleteButton from '../../components/records/DeleteButton';
 import RecordForm from '../../components/form/RecordForm';
+import DeleteButton from '../../components/records/DeleteButton';
 import NoteFields from './NoteFields';
 import NoteParent from './NoteParent';
 

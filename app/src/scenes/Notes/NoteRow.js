@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
-import ItemFlags from '../../components/records/ItemFlags';
+import Touchable from '../../components/controls/Touchable';
 import Stack from '../../components/layout/Stack';
+import ItemFlags from '../../components/records/ItemFlags';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import Touchable from '../../components/controls/Touchable';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 

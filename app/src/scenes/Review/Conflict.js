@@ -5,9 +5,9 @@ import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { combineRivals, labelOf, valueInWords } from '../../rules/words/fieldWords';
-import { useToast } from '../../state/ui/feedback';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { keepValue, reopenConflict } from '../../state/review';
+import { useToast } from '../../state/ui/feedback';
 
 const SHORT = 60;
 

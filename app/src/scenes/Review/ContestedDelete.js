@@ -1,8 +1,8 @@
 import Button from '../../components/controls/Button';
 import { describeEntity } from '../../rules/entities';
 import { titleOf } from '../../rules/words/fieldWords';
-import { useAsk } from '../../state/ui/feedback';
 import { deleteContested, keepContested } from '../../state/review';
+import { useAsk } from '../../state/ui/feedback';
 import Asked from './Asked';
 
 const DELETE = [{ label: 'Delete', value: true, kind: 'danger' }];

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import styled from 'styled-components/native';
-import { KINDS } from '../../components/records/kinds';
 import Row from '../../components/layout/Row';
+import { KINDS } from '../../components/records/kinds';
 import { describeEntity } from '../../rules/entities';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts } from '../../rules/words/text';

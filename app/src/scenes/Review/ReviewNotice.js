@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
+import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
-import Touchable from '../../components/controls/Touchable';
 import { useGo } from '../../state/core/navigation';
 import { useReviewCount } from '../../state/review';
 

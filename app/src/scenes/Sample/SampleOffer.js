@@ -1,8 +1,8 @@
 import Button from '../../components/controls/Button';
 import { useAccount } from '../../state/cloudAccount';
+import { useToday } from '../../state/core/today';
 import { useDefaultCurrency } from '../../state/ledger';
 import { addSample, useIsPlannerEmpty } from '../../state/sample';
-import { useToday } from '../../state/core/today';
 
 const SampleOffer = () => {
   const today = useToday();

@@ -1,13 +1,13 @@
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
+import SyncDot from '../../components/SyncDot';
 import { useGo } from '../../state/core/navigation';
 import CurrencySettings from '../Accounts/CurrencySettings';
 import BackupSettings from '../Backups/BackupSettings';
 import CloudSettings from '../Cloud/CloudSettings';
 import DeviceSettings from '../Device/DeviceSettings';
 import HeaderSettings from '../Header/HeaderSettings';
-import SyncDot from '../../components/SyncDot';
 
 const Settings = () => {
   const go = useGo();

@@ -1,16 +1,16 @@
 import upperFirst from 'lodash/upperFirst';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import { KINDS } from '../../components/records/kinds';
 import List from '../../components/layout/List';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
+import { KINDS } from '../../components/records/kinds';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
-import { useToast } from '../../state/ui/feedback';
 import { useFormats } from '../../state/core/locale';
 import { undeleteRecord, useLimit } from '../../state/core/records';
 import { useDeleted } from '../../state/trash';
+import { useToast } from '../../state/ui/feedback';
 
 const titleOf = (record) => describeEntity(record.entity).title(record);
 

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import { momentKey } from '../../rules/calendar/dates';
-import { describeEntity } from '../../rules/entities';
 import { toRecord } from '../../rules/documents/record';
 import { applyPlan, planRestore, planUndo } from '../../rules/documents/restore';
+import { describeEntity } from '../../rules/entities';
 import { loadEntries } from '../store/entries';
 import { compareWithCopy } from './compare';
 import { readCopy } from './copies';

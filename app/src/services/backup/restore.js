@@ -1,12 +1,12 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
 import { DAY_MS } from '../../rules/calendar/milliseconds';
-import { Refusal } from '../../rules/refusal';
 import { applyPlan, planRestore, planUndo, SEQS_OF_A_RESTORE, UNDO_DAYS, vouchFor } from '../../rules/documents/restore';
 import { holdsRecords } from '../../rules/documents/snapshot';
+import { Refusal } from '../../rules/refusal';
 import { randomBytes } from '../cloud/sealing';
-import { letOthersRun } from '../platform/letOthersRun';
 import { countRecords } from '../planner/records';
+import { letOthersRun } from '../platform/letOthersRun';
 import { queueEntries, saveEntries, selectEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';

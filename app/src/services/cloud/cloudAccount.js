@@ -2,8 +2,8 @@
 import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/credentials';
 import { Refusal } from '../../rules/refusal';
 import { request } from './http';
-import { randomBytes } from './sealing';
 import { KDF_VERSION, KDF_VERSIONS, passwordKeys, recoveryKeys } from './keys';
+import { randomBytes } from './sealing';
 
 const post = (to, path, body) => request(to, 'post', path, { body });
 

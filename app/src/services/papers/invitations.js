@@ -1,5 +1,5 @@
-import { HEADER_ID } from '../../rules/entities/header';
 import { invitationOf, termsOf } from '../../rules/calendar/invitation';
+import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
 import { listAttendees } from '../planner/meetings';
 import { getRecord } from '../planner/records';

@@ -1,6 +1,6 @@
 import { findClashes, findOverlaps, passesMidnight } from '../../rules/calendar/clashes';
 import { addDays } from '../../rules/calendar/dates';
-import { isCalledOff } from '../../rules/hearings';
+import { isCalledOff } from '../../rules/items';
 
 /**
  * What a day holds, untimed items first and then by time: [{ item, legalCase, time, continues }]. `time` is the item's time on

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
-import { momentsOf } from '../../rules/items/days';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
+import { momentsOf } from '../../rules/items/days';
 import { setDone } from './deadlines';
 import { cancelHearing } from './hearings';
 import { setMeetingState } from './meetings';

@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { Refusal } from '../../rules/refusal';
 import { fold } from '../../rules/words/text';
+import { IN_LIST } from '../store/sql';
 import { getRecords, lookUp, saveRecord } from './records';
 import { findMatching, matchWordStarts } from './search';
-import { IN_LIST } from '../store/sql';
 
 /** Contacts by name: all, or those with a name, role, phone or e-mail that starts as `typed` does. */
 export const listContacts = async (db, { typed, limit }) => {

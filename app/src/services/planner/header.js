@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import header, { HEADER_ID } from '../../rules/entities/header';
-import { getRecord } from './records';
 import { readSetting, writeSetting } from '../platform/settings';
+import { getRecord } from './records';
 
 export const HEADER_SETTING = 'header';
 

@@ -1,7 +1,7 @@
 import omit from 'lodash/omit';
+import { IN_LIST } from '../store/sql';
 import { addNote, saveWithNotes } from './notes';
 import { listOpenFirst } from './openFirst';
-import { IN_LIST } from '../store/sql';
 
 export const listCaseMeetings = (db, { today, ...page }) => listOpenFirst(db, page, { status: 'scheduled', from: today });
 

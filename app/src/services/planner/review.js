@@ -1,10 +1,10 @@
 // What sync could not settle by itself.
 import { parentIdOf } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
-import { getRecords } from './records';
 import { OPEN_ARRIVALS } from '../sync/arrivals';
 import { readOwnIds } from '../sync/clones';
 import { KEPT_ASIDE } from '../sync/keptAside';
+import { getRecords } from './records';
 
 const DISPUTED = 'records WHERE review = 1 AND deletedAt IS NULL';
 const PARKED = `changeLog CROSS JOIN records USING (key) WHERE parked > '' AND parked != '${KEPT_ASIDE}'`;

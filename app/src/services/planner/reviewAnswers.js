@@ -1,6 +1,6 @@
 // The user's answers to what review.js lists.
-import { unarchiveCase } from './archive';
 import { SYNC_TOPIC } from '../sync/position';
+import { unarchiveCase } from './archive';
 
 // A dispute in an archived case has to be settled too.
 const answer = (store, work) => store.write(work, { overrideArchive: true });

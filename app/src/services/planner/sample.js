@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { sampleIds, samplePractice } from '../../rules/samplePractice';
-import { countRecords } from './records';
 import { forgetEntries, loadEntries } from '../store/entries';
+import { countRecords } from './records';
 
 export const addSample = async (draft, today, currency) => {
   for (const [entity, values, options] of samplePractice(today, currency)) await draft.create(entity, values, options);

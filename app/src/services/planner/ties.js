@@ -1,9 +1,9 @@
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
-import { isTied } from '../../rules/entities/deadline';
 import { checkTie, isPutOff, nextInChain } from '../../rules/counting/ties';
-import { getRecord } from './records';
+import { isTied } from '../../rules/entities/deadline';
 import { IN_LIST } from '../store/sql';
+import { getRecord } from './records';
 
 const MOST_OFFERED = 12;
 

@@ -1,6 +1,6 @@
 import { parentIdOf } from '../../rules/entities';
-import { getRecords } from './records';
 import { TOMBSTONE_MS } from '../sync/purge';
+import { getRecords } from './records';
 
 /**
  * [{ record, parent }] for what was deleted in the last 90 days, latest first. What lies under a deleted record, or follows a

@@ -1,8 +1,8 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import { refuseIfLarger } from '../../rules/words/fileSize';
 import { Refusal } from '../../rules/refusal';
+import { refuseIfLarger } from '../../rules/words/fileSize';
 
 const unlessCancelled = (asking) =>
   asking.catch((error) => {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import Mailer from 'react-native-mail';
-import { checkMail } from '../../rules/sheet/outgoing';
 import { Refusal } from '../../rules/refusal';
+import { checkMail } from '../../rules/sheet/outgoing';
 import { withOutgoingFiles } from './outgoingFiles';
 import { makePdf } from './pdf';
 import { shareFile, shareText } from './share';

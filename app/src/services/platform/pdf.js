@@ -1,9 +1,9 @@
 import { FileSystem } from 'react-native-file-access';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { PAPER_MARGIN, paperIn, PAPERS } from '../../rules/sheet/paper';
 import { Refusal } from '../../rules/refusal';
-import { readLocale } from './locale';
+import { PAPER_MARGIN, paperIn, PAPERS } from '../../rules/sheet/paper';
 import { oneAtATime } from '../oneAtATime';
+import { readLocale } from './locale';
 
 // iOS never answers when the page fails to load. Android gives up by itself after 30 seconds.
 const PATIENCE_MS = 35000;

@@ -4,10 +4,10 @@ import pickBy from 'lodash/pickBy';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
 import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
+import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
 import { requireStillAwaited } from '../../rules/hearings';
-import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { Refusal } from '../../rules/refusal';
 import { loadEntries, queueEntries, saveEntries, selectEntries } from './entries';
 import { IN_LIST, readerOn } from './sql';

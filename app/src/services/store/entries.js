@@ -3,8 +3,8 @@
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import { documentFromText, documentToText } from '../../rules/documents/documentText';
-import { describeEntity } from '../../rules/entities';
 import { toRecord } from '../../rules/documents/record';
+import { describeEntity } from '../../rules/entities';
 import { linkChains } from './chains';
 import { updateIndexes } from './indexes';
 import { forRows, IN_LIST } from './sql';

@@ -1,28 +1,21 @@
 // Keeps the tables that screens query in step with the records, by the difference between each record's old and new rows.
 import isEqual from 'lodash/isEqual';
-import { daysOf } from '../../rules/items/days';
-import { describeEntity, ENTITIES } from '../../rules/entities';
-import { isCalledOff } from '../../rules/hearings';
 import { isLive } from '../../rules/documents/record';
+import { describeEntity, ENTITIES } from '../../rules/entities';
+import { kindOf } from '../../rules/items';
 import { wordsOf } from '../../rules/words/text';
 import { accountTallies } from './accountTallies';
 import { forRows } from './sql';
 import { updateWatchList } from './watchList';
 
 const agendaRows = (record, key) => {
-  if (!describeEntity(record.entity).dateField) return [];
-  const counted = !isCalledOff(record);
-  const open = record.entity === 'deadline' ? !record.done : record.state === 'scheduled';
-  return daysOf(record).map(({ date, time = '', continues = false }) => [
-    date,
-    time,
-    key,
-    record.entity,
-    record.caseId,
-    +counted,
-    +(open && !continues),
-    +continues,
-  ]);
+  const kind = kindOf(record);
+  if (!kind) return [];
+  const counted = !kind.isCalledOff(record);
+  const open = kind.isOpen(record);
+  return kind
+    .daysOf(record)
+    .map(({ date, time = '', continues = false }) => [date, time, key, record.entity, record.caseId, +counted, +(open && !continues), +continues]);
 };
 
 const lookupRows = (record, key) =>

@@ -1,7 +1,7 @@
 // An archived case is out of sight, so an item that one device adds or changes while another archives the case is put up for review.
 import { hasSeen } from '../../rules/documents/document';
-import { describeEntity } from '../../rules/entities';
 import { toRecord } from '../../rules/documents/record';
+import { describeEntity } from '../../rules/entities';
 import { selectEntries } from '../store/entries';
 import { forRows, IN_LIST } from '../store/sql';
 

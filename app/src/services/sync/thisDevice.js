@@ -1,8 +1,8 @@
 // Runs with this device's own session, which the status dot follows.
 import { explain } from '../../rules/refusal';
 import { backoffMs } from '../../rules/words/syncStatus';
-import { markRefused, readSession, refusesSession } from '../cloud/session';
 import { backUpIfDue } from '../backup/automatic';
+import { markRefused, readSession, refusesSession } from '../cloud/session';
 import { noteActivity, readActivity } from './activity';
 import { syncInTurn } from './engine';
 import { takeTurn } from './turns';

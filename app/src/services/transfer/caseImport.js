@@ -7,8 +7,8 @@ import { groupRows, planImport } from '../../rules/import/plan';
 import { rowReader } from '../../rules/import/rows';
 import { CaseIndex, identityOf } from '../../rules/import/sameCase';
 import { Refusal } from '../../rules/refusal';
-import { letOthersRun } from '../platform/letOthersRun';
 import { addNote } from '../planner/notes';
+import { letOthersRun } from '../platform/letOthersRun';
 import { IN_LIST } from '../store/sql';
 
 const ROWS_A_TURN = 500;

@@ -1,5 +1,5 @@
-import { useToast } from './feedback';
 import { useFormats } from '../core/locale';
+import { useToast } from './feedback';
 
 /** Reads a new item's date back, because the screen that its form returns to may not show it. */
 export const useConfirmAdded = (kind) => {

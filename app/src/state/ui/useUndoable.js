@@ -1,7 +1,7 @@
 import { getRecords } from '../../services/planner/records';
 import * as undo from '../../services/planner/undo';
-import { useToast } from './feedback';
 import { action, withStore } from '../core/queries';
+import { useToast } from './feedback';
 
 const readRecords = withStore(getRecords);
 const putBack = action(undo.putBack);

@@ -1,7 +1,7 @@
-import Button from '../../components/controls/Button';
-import Notice from '../../components/Notice';
-import { retryOnDevice } from '../../state/device';
-import { useSetting } from '../../state/core/settings';
+import { useSetting } from '../state/core/settings';
+import { retryOnDevice } from '../state/device';
+import Button from './controls/Button';
+import Notice from './Notice';
 
 /** Shown from when the device job `name` fails until it next succeeds. */
 const FailureNotice = ({ name, message }) => {

@@ -1,0 +1,37 @@
+// The kinds of item that the agenda holds. Each is described once, in this folder, and all else asks its description.
+import mapValues from 'lodash/mapValues';
+import { daysOf } from './days';
+import deadline from './deadline';
+import hearing from './hearing';
+import meeting from './meeting';
+
+/** A listing is an item on one day: { item, legalCase, time, continues }. `view` is { formats, today, inDay, inCase }. */
+const USUAL = {
+  /** Whether it is still to happen, or to be done. */
+  isOpen: ({ state }) => state === 'scheduled',
+  /** Whether it will not take place on its date. */
+  isCalledOff: ({ state }) => state === 'cancelled',
+  /** [{ date, time, continues }], the days that it is shown on. */
+  daysOf,
+  /** The minutes that it keeps its lawyer busy for, from its time. */
+  minutesTaken: ({ durationMin }) => durationMin,
+  /** `(listing, view)` gives the words of its row: { title, subtitle, detail, untimed, tone }. */
+  row: undefined,
+  /** `(item, view)` gives [{ label, tone, icon }] for its own state. */
+  tags: () => [],
+  /** `(listing, day, formats)` gives its line on a sheet. */
+  sheetLine: undefined,
+  /** While it is open, how many minutes before its start each reminder comes. */
+  reminderOffsets: ({ reminderOffsetMin }) => (reminderOffsetMin === undefined ? [] : [reminderOffsetMin]),
+  /** `({ item, legalCase })` gives what the device's calendar says of it, or nothing to keep it out of there. */
+  event: undefined,
+};
+
+export const ITEM_KINDS = mapValues({ hearing, meeting, deadline }, (description) => ({ ...USUAL, ...description }));
+
+/** Undefined for a record that is no item of the agenda. */
+export const kindOf = (record) => ITEM_KINDS[record.entity];
+
+export const isOpen = (item) => kindOf(item).isOpen(item);
+
+export const isCalledOff = (item) => kindOf(item).isCalledOff(item);

@@ -1,0 +1,33 @@
+import entity from '../entities/meeting';
+import { describeHours, endOf, overnightEndOf } from '../meetings';
+import { isolate, labelled } from '../sheet/direction';
+import { joinParts } from '../words/text';
+
+const STATES = { held: [{ label: 'Held', icon: 'check' }], cancelled: [{ label: 'Cancelled', tone: 'muted' }] };
+
+const row = ({ item, legalCase, time = item.time, continues }, { formats, inCase }) => {
+  const start = { ...item, time };
+  const hours = continues ? `Continues until ${formats.time(overnightEndOf(item).time)}` : describeHours(start, endOf(start), formats);
+  return { untimed: 'Overnight', title: entity.title(item), subtitle: !inCase && legalCase?.title, detail: joinParts(hours, item.place) };
+};
+
+const describeAttendee = ({ name, phone }) => (phone ? `${isolate(name)} (${phone})` : isolate(name));
+
+const sheetLine = ({ item, legalCase }, { contacts }) => {
+  const attendees = item.attendeeIds.map((id) => contacts[id]).filter(Boolean);
+  return {
+    kind: 'Meeting',
+    title: isolate(entity.title(item)),
+    subtitle: isolate(legalCase?.title),
+    where: labelled([['Place', isolate(item.place)]]),
+    facts: labelled([['With', attendees.map(describeAttendee).sort().join(', ')]]),
+    ...(item.state === 'cancelled' && { fate: 'Cancelled' }),
+  };
+};
+
+export default {
+  row,
+  tags: ({ state }) => STATES[state] ?? [],
+  sheetLine,
+  event: ({ item }) => item.state !== 'cancelled' && { location: item.place ?? '' },
+};
