@@ -6,14 +6,19 @@ import Backups from './Backups';
 import Cases from './Cases';
 import Cloud from './Cloud';
 import Contacts from './Contacts';
+import Counting from './Counting';
 import DailySheet from './DailySheet';
 import Deadlines from './Deadlines';
 import Device from './Device';
+import Export from './Export';
 import Header from './Header';
 import Hearings from './Hearings';
 import Import from './Import';
+import Lock from './Lock';
 import Meetings from './Meetings';
 import Notes from './Notes';
+import Papers from './Papers';
+import Personal from './Personal';
 import Review from './Review';
 import Settings from './Settings';
 import Trash from './Trash';
@@ -36,6 +41,11 @@ export default {
   ...Import,
   ...Meetings,
   ...Notes,
+  ...Counting,
+  ...Export,
+  ...Lock,
+  ...Papers,
+  ...Personal,
   ...Review,
   ...Settings,
   ...Trash,

@@ -26,6 +26,14 @@ const light = {
   dangerTint: '#fcebeb',
   warning: '#7a4b00',
   warningTint: '#fdf2d9',
+  hearing: '#00695e',
+  hearingTint: '#e0f2ef',
+  meeting: '#2c4fa8',
+  meetingTint: '#e6ecfb',
+  deadline: '#8a3a12',
+  deadlineTint: '#fbeadf',
+  personalEntry: '#6a3d9a',
+  personalEntryTint: '#f0e8f9',
 };
 
 const dark = {
@@ -45,6 +53,14 @@ const dark = {
   dangerTint: '#3d1c1f',
   warning: '#f2c66d',
   warningTint: '#382c12',
+  hearing: '#5fd4c4',
+  hearingTint: '#15352f',
+  meeting: '#a3bcff',
+  meetingTint: '#1e2a4a',
+  deadline: '#f7b48b',
+  deadlineTint: '#3d2617',
+  personalEntry: '#d2b3f7',
+  personalEntryTint: '#2f2342',
 };
 
 const fonts = { regular: 'Figtree-Regular', bold: 'Figtree-SemiBold', heavy: 'Figtree-ExtraBold' };

@@ -11,6 +11,8 @@ export const KINDS = {
   hearing: { icon: 'gavel', screen: 'HearingDetail', Control: WhatHappened },
   meeting: { icon: 'account-group-outline', screen: 'MeetingDetail' },
   deadline: { icon: 'flag-outline', screen: 'DeadlineDetail', Control: DoneBox, liveTags: deadlineTags },
+  personalEntry: { icon: 'account-clock-outline', screen: 'PersonalEntryDetail' },
+  todo: { icon: 'checkbox-marked-circle-outline', screen: 'TodoForm' },
   note: { icon: 'note-text-outline', screen: 'NoteForm' },
   contact: { icon: 'account-outline', screen: 'ContactDetail' },
   ledgerEntry: { icon: 'cash-multiple', screen: 'LedgerEntryForm' },

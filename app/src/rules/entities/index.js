@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import legalCase from './case';
+import closedDay from './closedDay';
 import contact from './contact';
 import deadline from './deadline';
+import deadlineSet from './deadlineSet';
 import device from './device';
 import header from './header';
 import hearing from './hearing';
 import ledgerEntry from './ledgerEntry';
 import meeting from './meeting';
 import note from './note';
+import personalEntry from './personalEntry';
 import preferences from './preferences';
+import todo from './todo';
 
 const none = () => [];
 
@@ -49,7 +53,22 @@ const complete = (description) => {
   };
 };
 
-const descriptions = { case: legalCase, hearing, meeting, deadline, note, contact, ledgerEntry, header, preferences, device };
+const descriptions = {
+  case: legalCase,
+  hearing,
+  meeting,
+  deadline,
+  personalEntry,
+  todo,
+  note,
+  contact,
+  ledgerEntry,
+  header,
+  preferences,
+  closedDay,
+  deadlineSet,
+  device,
+};
 
 export const ENTITIES = new Map(Object.entries(descriptions).map(([name, description]) => [name, complete(description)]));
 

@@ -4,6 +4,7 @@ import { daysOf } from './days';
 import deadline from './deadline';
 import hearing from './hearing';
 import meeting from './meeting';
+import personalEntry from './personalEntry';
 
 /** A listing is an item on one day: { item, legalCase, time, continues }. `view` is { formats, today, inDay, inCase }. */
 const USUAL = {
@@ -27,7 +28,7 @@ const USUAL = {
   event: undefined,
 };
 
-export const ITEM_KINDS = mapValues({ hearing, meeting, deadline }, (description) => ({ ...USUAL, ...description }));
+export const ITEM_KINDS = mapValues({ hearing, meeting, deadline, personalEntry }, (description) => ({ ...USUAL, ...description }));
 
 /** Undefined for a record that is no item of the agenda. */
 export const kindOf = (record) => ITEM_KINDS[record.entity];

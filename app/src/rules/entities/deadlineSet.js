@@ -1,0 +1,1 @@
+export default { label: 'deadline set', fields: {} };
