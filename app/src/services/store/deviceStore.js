@@ -3,13 +3,15 @@ import { connect } from './connection';
 import { openStore } from './openStore';
 
 let opening;
+let onProgress;
 
 const storeNumber = async () => (await readSetting('storeNumber')) ?? 1;
 
-const open = async () => openStore(await connect(`planner-${await storeNumber()}.sqlite`));
+const open = async () => openStore(await connect(`planner-${await storeNumber()}.sqlite`), { onProgress: (progress) => onProgress?.(progress) });
 
-/** This device's store, opened once for the screens and for background runs. */
-export const deviceStore = () => {
+/** This device's store, opened once for the screens and for background runs. `onProgress` is that of `openStore`. */
+export const deviceStore = (options) => {
+  onProgress = options?.onProgress ?? onProgress;
   opening ??= open().catch((error) => {
     opening = undefined;
     throw error;

@@ -7,9 +7,9 @@ import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocum
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
-import { requireStillAwaited } from '../../rules/hearings';
 import { Refusal } from '../../rules/refusal';
-import { loadEntries, queueEntries, saveEntries, selectEntries } from './entries';
+import { writeRulesOf } from '../derived';
+import { loadSlots, queueSlots, saveSlots, selectSlots } from './slots';
 import { IN_LIST, readerOn } from './sql';
 import { nextStamp } from './stamps';
 
@@ -36,13 +36,13 @@ export class Draft {
   /** Adds a record and returns its id. Given the id of one that exists, deleted or not, it rewrites every field. */
   async create(entity, values, { id, parentId } = {}) {
     const fields = fieldsOf(entity, checkValues(entity, values));
-    const existing = id && (await this.entry(id));
-    const entry = existing || { id: id ?? uuid(), entity, document: newDocument(parentId, this.stamp.at) };
-    this.loaded.set(entry.id, entry);
-    if (entity !== 'case') await this.refuseIfArchived(entry);
-    this.put(entry, { ...(existing ? fields : pickBy(fields, (value) => value !== null)), deleted: false }, everything);
-    await this.keepAlive(entry);
-    return entry.id;
+    const existing = id && (await this.slot(id));
+    const slot = existing || { id: id ?? uuid(), entity, document: newDocument(parentId, this.stamp.at) };
+    this.loaded.set(slot.id, slot);
+    if (entity !== 'case') await this.refuseIfArchived(slot);
+    this.put(slot, { ...(existing ? fields : pickBy(fields, (value) => value !== null)), deleted: false }, everything);
+    await this.vouch(slot);
+    return slot.id;
   }
 
   /**
@@ -56,97 +56,108 @@ export class Draft {
     const values = pickBy(after, (value, field) => rewrite.includes(field) || !isEqual(value, before[field]));
     if (isEmpty(values)) return;
 
-    const entry = await this.existing(shown.id);
-    if (!(entry.entity === 'case' && values.status)) await this.refuseIfArchived(entry);
+    const slot = await this.existing(shown.id);
+    if (!(slot.entity === 'case' && values.status)) await this.refuseIfArchived(slot);
     const isRival = (field, value) => shown.conflicts?.[field]?.slice(1).some((rival) => agree(shown.entity, field, rival.value, value));
-    this.put(entry, values, (edit, field, value) => hasSeen(shown.seen, edit) && !isRival(field, value));
-    await this.keepAlive(entry);
+    this.put(slot, values, (edit, field, value) => hasSeen(shown.seen, edit) && !isRival(field, value));
+    await this.vouch(slot);
   }
 
   /** Ends a conflict: `value` replaces every value of the document field that `shown` listed. */
   async settle(shown, field, value) {
-    const entry = await this.existing(shown.id);
-    this.put(entry, { [field]: value }, (edit) => hasSeen(shown.seen, edit));
-    await this.keepAlive(entry);
+    const slot = await this.existing(shown.id);
+    this.put(slot, { [field]: value }, (edit) => hasSeen(shown.seen, edit));
+    await this.vouch(slot);
   }
 
   /** Deletes a record and all that is under it. */
   async remove(id) {
-    await this.flush();
-    const entry = await this.existing(id);
-    if (entry.entity !== 'case') await this.refuseIfArchived(entry);
-    if (entry.stored.postponedToId) throw new Refusal('This hearing was postponed to a later one. Undo the postponement first.');
-    for (const member of await this.family(entry)) if (!isTombstone(member.document)) this.put(member, { deleted: true }, everything);
+    const slot = await this.cleared(id, 'beforeRemove');
+    for (const member of await this.family(slot)) if (!isTombstone(member.document)) this.put(member, { deleted: true }, everything);
   }
 
   /** Brings back a deleted or contested record, with whatever went in the same deletion and nothing else. */
   async undelete(id) {
-    await this.flush();
-    const entry = await this.existing(id);
-    if (entry.entity !== 'case') await this.refuseIfArchived(entry);
-    const earlier = entry.stored.deletedAt && entry.stored.previousId && (await this.entry(entry.stored.previousId));
-    if (earlier) requireStillAwaited(entry.stored, earlier.stored);
-    const deletions = deletionsOf(entry.document);
-    for (const member of await this.family(entry)) {
+    const slot = await this.cleared(id, 'beforeUndelete');
+    const deletions = deletionsOf(slot.document);
+    for (const member of await this.family(slot)) {
       const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
       if (wentWithIt) this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
     }
-    await this.keepAlive(entry);
+    await this.vouch(slot);
   }
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */
-  put(entry, values, replaces) {
-    entry.document = editDocument(entry.document, this.stamp, values, replaces);
-    this.unsaved.add(entry);
+  put(slot, values, replaces) {
+    slot.document = editDocument(slot.document, this.stamp, values, replaces);
+    this.unsaved.add(slot);
   }
 
   async flush() {
-    const entries = [...this.unsaved];
+    const slots = [...this.unsaved];
     this.unsaved.clear();
     this.loaded.clear();
-    await saveEntries(this.tx, entries);
-    await queueEntries(this.tx, entries, this.stamp);
+    await saveSlots(this.tx, slots);
+    await queueSlots(this.tx, slots, this.stamp);
   }
 
-  async entry(id) {
-    if (!this.loaded.has(id)) this.loaded.set(id, (await loadEntries(this.tx, [id]))[0]);
+  async slot(id) {
+    if (!this.loaded.has(id)) this.loaded.set(id, (await loadSlots(this.tx, [id]))[0]);
     return this.loaded.get(id);
   }
 
   async existing(id) {
-    const entry = await this.entry(id);
-    if (!entry) throw new Refusal('This is no longer in the planner.');
-    return entry;
+    const slot = await this.slot(id);
+    if (!slot) throw new Refusal('This is no longer in the planner.');
+    return slot;
   }
 
-  /** An entry and its descendants. Call it with nothing unsaved. */
+  /** The slot, once this one of its entity's write rules has had its say, with nothing left unsaved. */
+  async cleared(id, rule) {
+    await this.flush();
+    const slot = await this.existing(id);
+    if (slot.entity !== 'case') await this.refuseIfArchived(slot);
+    await writeRulesOf(slot.entity)[rule](this, slot.stored);
+    if (this.unsaved.size) await this.flush();
+    return this.existing(id);
+  }
+
+  /** A slot and its descendants. Call it with nothing unsaved. */
   async family(root) {
     const members = [root];
     for (let parents = [root]; parents.length; members.push(...parents)) {
-      parents = await selectEntries(this.tx, `WHERE parentId ${IN_LIST}`, [JSON.stringify(parents.map(({ id }) => id))]);
+      parents = await selectSlots(this.tx, `WHERE parentId ${IN_LIST}`, [JSON.stringify(parents.map(({ id }) => id))]);
     }
     for (const member of members) this.loaded.set(member.id, member);
     return members;
   }
 
-  /** An edit vouches for its record, the record's ancestors and its earlier hearings, so a deletion made meanwhile is contested. */
-  async keepAlive(edited) {
+  /** An edit vouches for its record, the record's ancestors and those that it follows, so a deletion made meanwhile is contested. */
+  async vouch(edited) {
     const vouched = new Set([edited]);
-    for (const entry of vouched) {
-      const alreadyVouched = entry.document.edits.some((edit) => edit.values.deleted === false && includesEdit([this.stamp], edit));
-      if (!alreadyVouched) this.put(entry, { deleted: false }, (edit, _, deleted) => !deleted);
-      for (const id of [entry.document.parent, entry.entity === 'hearing' && toRecord(entry).previousId]) {
-        const above = id && (await this.entry(id));
+    for (const slot of vouched) {
+      const alreadyVouched = slot.document.edits.some((edit) => edit.values.deleted === false && includesEdit([this.stamp], edit));
+      if (!alreadyVouched) this.put(slot, { deleted: false }, (edit, _, deleted) => !deleted);
+      for (const id of [slot.document.parent, writeRulesOf(slot.entity).follows(toRecord(slot))]) {
+        const above = id && (await this.slot(id));
         if (above) vouched.add(above);
       }
     }
     if (this.unsaved.size >= MOST_UNSAVED) await this.flush();
   }
 
-  async refuseIfArchived(entry) {
-    if (this.overrideArchive || describeEntity(entry.entity).openWhenArchived) return;
-    const { parent } = entry.document;
-    const owner = parent ? await this.entry(parent) : entry;
+  entry(id) {
+    return this.slot(id);
+  }
+
+  keepAlive(slot) {
+    return this.vouch(slot);
+  }
+
+  async refuseIfArchived(slot) {
+    if (this.overrideArchive || describeEntity(slot.entity).openWhenArchived) return;
+    const { parent } = slot.document;
+    const owner = parent ? await this.slot(parent) : slot;
     if (owner?.entity === 'case' && toRecord(owner).status === 'archived') {
       throw new Refusal('This case is archived, so only its notes and ledger can change. Unarchive it first.');
     }

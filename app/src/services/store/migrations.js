@@ -1,11 +1,14 @@
 import { Refusal } from '../../rules/refusal';
 import backup from './schema/backup';
 import device from './schema/device';
-import records from './schema/records';
+import records, { recordsStep2 } from './schema/records';
 import sync from './schema/sync';
 
 // Step n takes a store from version n - 1 to n. A released step never changes: add another.
-const STEPS = [[...records, ...sync, ...backup, ...device]];
+const STEPS = [[...records, ...sync, ...backup, ...device], [...recordsStep2]];
+
+/** The tables that hold what cannot be derived. */
+export const KEPT_TABLES = STEPS.flat().flatMap((statement) => statement.match(/^CREATE TABLE (\w+)/)?.[1] ?? []);
 
 export const migrate = async (store) => {
   const { user_version: version } = await store.get('PRAGMA user_version');

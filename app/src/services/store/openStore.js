@@ -1,18 +1,19 @@
 import { oneAtATime } from '../oneAtATime';
 import { Draft } from './draft';
 import { migrate } from './migrations';
+import { rebuildIfOutdated } from './rebuild';
 import { readerOn } from './sql';
 
 // Past this, a change is announced without its ids, so that a first sync or a restore does not hold them all in memory.
 const MOST_IDS = 1000;
 
 /**
- * The planner's store on one SQLite connection ({ all, close }).
+ * The planner's store on one SQLite connection ({ all, close }). `onProgress` hears `{ done, total }` if it has to be rebuilt first.
  *
  * Reads on the store itself never wait, so they can see a transaction that is still open; listeners hear of its end, even a
  * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
  */
-export const openStore = async (connection, { now = Date.now } = {}) => {
+export const openStore = async (connection, { now = Date.now, onProgress = () => {} } = {}) => {
   const reader = readerOn(connection);
   const listeners = new Set();
   const enqueue = oneAtATime();
@@ -70,6 +71,7 @@ export const openStore = async (connection, { now = Date.now } = {}) => {
     for (const pragma of ['locking_mode = EXCLUSIVE', 'journal_mode = WAL', 'synchronous = FULL', 'cache_size = -24000'])
       await connection.all(`PRAGMA ${pragma}`);
     await migrate(store);
+    await rebuildIfOutdated(store, onProgress);
   } catch (error) {
     await connection.close();
     throw error;

@@ -6,17 +6,17 @@ import { mergeDocuments } from '../../rules/documents/document';
 import { countDays, listDay } from '../planner/agenda';
 import { countRecords, getRecord, listPhrases, lookUp } from '../planner/records';
 import { matchWordStarts } from '../planner/search';
-import { forgetEntries, loadEntries, saveEntries, selectEntries } from './entries';
+import { forgetSlots, loadSlots, saveSlots, selectSlots } from './slots';
 
 const add = (store, entity, values, options) => store.write((draft) => draft.create(entity, values, options));
 const edit = async (store, id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes));
 
 const mergeInto = async (target, source) => {
-  const remote = await selectEntries(source, '');
+  const remote = await selectSlots(source, '');
   await target.transaction(async (tx) => {
     for (const { id, entity, document } of remote) {
-      const [local] = await loadEntries(tx, [id]);
-      await saveEntries(tx, [local ? { ...local, document: mergeDocuments(document, local.document) } : { id, entity, document }]);
+      const [local] = await loadSlots(tx, [id]);
+      await saveSlots(tx, [local ? { ...local, document: mergeDocuments(document, local.document) } : { id, entity, document }]);
     }
   });
 };
@@ -115,7 +115,7 @@ test('a hearing is postponed for as long as it has a live successor', async () =
   const nextId = await add(store, 'hearing', { date: '2027-04-10', previousId: hearingId }, { parentId: caseId });
   expect(await getRecord(store, hearingId)).toMatchObject({ state: 'postponed', postponedToId: nextId, postponedTo: { date: '2027-04-10' } });
   await expect(store.write((draft) => draft.remove(hearingId))).rejects.toThrow('Undo the postponement first');
-  await store.transaction(async (tx) => forgetEntries(tx, await loadEntries(tx, [nextId])));
+  await store.transaction(async (tx) => forgetSlots(tx, await loadSlots(tx, [nextId])));
   expect((await getRecord(store, hearingId)).state).toBe('scheduled');
 });
 
@@ -142,9 +142,9 @@ test('an archived case takes only notes and ledger entries', async () => {
 
 test('fields that this version does not know survive an edit', async () => {
   const { store, caseId } = await practice();
-  await store.write(async (draft) => draft.put(await draft.entry(caseId), { colour: 'red' }, () => true));
+  await store.write(async (draft) => draft.put(await draft.slot(caseId), { colour: 'red' }, () => true));
   await edit(store, caseId, { title: 'Other' });
-  const [{ document }] = await loadEntries(store, [caseId]);
+  const [{ document }] = await loadSlots(store, [caseId]);
   expect(document.edits.map(({ values }) => values.colour)).toContain('red');
 });
 

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import { mergeDocuments } from '../../rules/documents/document';
 import { documentToText } from '../../rules/documents/documentText';
-import { forEntries, forgetEntries, loadEntries, queueEntries, saveEntries } from '../store/entries';
+import { forSlots, forgetSlots, loadSlots, queueSlots, saveSlots } from '../store/slots';
 import { forRows, IN_LIST } from '../store/sql';
 import { lastStamp } from '../store/stamps';
 import { noteArrivals } from './arrivals';
@@ -14,7 +14,7 @@ import { finishVouching } from './vouching';
 /** Merges readable rows into the store. A record that then holds more than the server's copy is queued, and any other is not. */
 const mergeRows = async (tx, rows, context) => {
   const ids = rows.map(({ id }) => id);
-  const locals = new Map((await loadEntries(tx, ids)).map((entry) => [entry.id, entry]));
+  const locals = new Map((await loadSlots(tx, ids)).map((slot) => [slot.id, slot]));
   for (const row of rows) row.local = locals.get(row.id);
   await separateFromCopies(tx, rows, context);
   await noteArrivals(tx, rows, context.lastKeyBefore);
@@ -25,12 +25,12 @@ const mergeRows = async (tx, rows, context) => {
       changed.push({ id, entity, version, document, text });
       continue;
     }
-    const entry = { ...local, version, document: mergeDocuments(document, local.document) };
-    if (version !== local.version || text !== documentToText(local.document)) changed.push(entry);
-    (entry.document === document ? level : ahead).push(entry);
+    const slot = { ...local, version, document: mergeDocuments(document, local.document) };
+    if (version !== local.version || text !== documentToText(local.document)) changed.push(slot);
+    (slot.document === document ? level : ahead).push(slot);
   }
-  await saveEntries(tx, changed);
-  await queueEntries(tx, ahead, context.stamp);
+  await saveSlots(tx, changed);
+  await queueSlots(tx, ahead, context.stamp);
   await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [JSON.stringify(level.map(({ key }) => key))]);
   await tx.all(`DELETE FROM keptAside WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 };
@@ -64,8 +64,8 @@ const noteOnServer = (tx, merged) =>
 /** After a pull from 0: the server lost these records if its epoch changed, and otherwise purged their tombstones. */
 const settleMissing = async (tx, { stamp, lastKeyBefore }, epochChanged) => {
   const missing = 'key <= ? AND key NOT IN keysOnServer AND id NOT IN (SELECT id FROM keptAside)';
-  if (epochChanged) await forEntries(tx, missing, [lastKeyBefore], (entries) => queueEntries(tx, entries, stamp));
-  else await forEntries(tx, `${missing} AND key NOT IN (SELECT key FROM changeLog)`, [lastKeyBefore], (entries) => forgetEntries(tx, entries));
+  if (epochChanged) await forSlots(tx, missing, [lastKeyBefore], (slots) => queueSlots(tx, slots, stamp));
+  else await forSlots(tx, `${missing} AND key NOT IN (SELECT key FROM changeLog)`, [lastKeyBefore], (slots) => forgetSlots(tx, slots));
   await tx.all('DELETE FROM keysOnServer');
 };
 

@@ -2,7 +2,7 @@
 import { hasSeen } from '../../rules/documents/document';
 import { toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
-import { selectEntries } from '../store/entries';
+import { selectSlots } from '../store/slots';
 import { forRows, IN_LIST } from '../store/sql';
 
 const isItem = ({ entity }) => Boolean(describeEntity(entity).dateField);
@@ -25,7 +25,7 @@ const itemsUnknownToArchiver = async (tx, pairs) => {
   const archivings = pairs.filter((pair) => pair.entity === 'case' && pair.local?.stored.status === 'active' && toRecord(pair).status === 'archived');
   const unknown = [];
   for (const { id, document } of archivings) {
-    const children = await selectEntries(tx, 'WHERE parentId = ?', [id]);
+    const children = await selectSlots(tx, 'WHERE parentId = ?', [id]);
     unknown.push(...children.filter((child) => isItem(child) && hasEditUnseenBy(child.document, document)));
   }
   return unknown;

@@ -1,8 +1,8 @@
 // A server row that this device cannot read is neither applied nor overwritten: it is listed, and local edits to it are parked.
 import { DOCUMENT_FORMAT } from '../../rules/documents/document';
 import { documentFromText, formatOfText, isWellFormed } from '../../rules/documents/documentText';
-import { loadEntries, queueEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
+import { loadSlots, queueSlots } from '../store/slots';
 import { forRows } from '../store/sql';
 import { lastStamp } from '../store/stamps';
 import { rewindBefore, SYNC_TOPIC } from './position';
@@ -57,6 +57,6 @@ export const replaceDamaged = (store, id) =>
     const damaged = await tx.get(`DELETE FROM keptAside WHERE id = ? AND reason = 'damaged' RETURNING version`, [id]);
     if (!damaged) return;
     await tx.all('UPDATE records SET version = ? WHERE id = ?', [damaged.version, id]);
-    await queueEntries(tx, await loadEntries(tx, [id]), await lastStamp(tx, store.now()));
+    await queueSlots(tx, await loadSlots(tx, [id]), await lastStamp(tx, store.now()));
     tx.announce(SYNC_TOPIC);
   });

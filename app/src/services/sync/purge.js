@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../rules/calendar/milliseconds';
-import { forgetEntries, selectEntries } from '../store/entries';
+import { forgetSlots, selectSlots } from '../store/slots';
 import { readOwner } from './ownership';
 
 export const TOMBSTONE_MS = 90 * DAY_MS;
@@ -13,8 +13,8 @@ export const purgeTombstones = (store) =>
     const { before } = await tx.get('SELECT ? + clockOffset AS before FROM device', [store.now() - TOMBSTONE_MS]);
     const sent = (await readOwner(tx)) ? 'AND key NOT IN (SELECT key FROM changeLog)' : '';
     for (;;) {
-      const expired = await selectEntries(tx, `WHERE deletedAt <= ? AND version <= ? ${sent} LIMIT 1000`, [before, before]);
+      const expired = await selectSlots(tx, `WHERE deletedAt <= ? AND version <= ? ${sent} LIMIT 1000`, [before, before]);
       if (!expired.length) return;
-      await forgetEntries(tx, expired);
+      await forgetSlots(tx, expired);
     }
   });

@@ -16,6 +16,6 @@ export const finishVouching = async (tx, now) => {
   const contested = await tx.all(CONTESTED_UNDER_A_TOMBSTONE);
   if (!contested.length) return;
   const draft = await Draft.open(tx, now);
-  for (const { contestedId } of contested) await draft.keepAlive(await draft.entry(contestedId));
+  for (const { contestedId } of contested) await draft.vouch(await draft.slot(contestedId));
   await draft.flush();
 };

@@ -1,0 +1,32 @@
+// What features add to the store. A derivation has any of:
+//   schema                      its CREATE statements, for tables or for indexes on `records`
+//   link(tx, changes, include)  runs before the rows are written, and may add to each `after` what hangs on other records.
+//                               `await include(ids)` appends those records to `changes`, derived anew from their documents.
+//   update(tx, changes)         runs after the rows are written, in the order of the list below
+// A change is { key, id, entity, before, after }. Either record may be missing or deleted, and records arrive in any order.
+// None of this needs a migration: see store/rebuild.js.
+import agenda from './agenda';
+import deadlines from './deadlines';
+import hearings, { hearingWriteRules } from './hearings';
+import ledger from './ledger';
+import lookups from './lookups';
+import records from './records';
+import reminders from './reminders';
+import search from './search';
+import tallies from './tallies';
+
+export const DERIVATIONS = [records, agenda, lookups, search, reminders, ledger, tallies, hearings, deadlines];
+
+const USUAL_RULES = {
+  /** The id of a record that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */
+  follows: () => undefined,
+  /** Whether it must reach the server after the record that carries it on. */
+  isPushedLate: () => false,
+  /** `(draft, record)`. Each may refuse, or make further edits. */
+  beforeRemove: () => {},
+  beforeUndelete: () => {},
+};
+
+const WRITE_RULES = { hearing: { ...USUAL_RULES, ...hearingWriteRules } };
+
+export const writeRulesOf = (entity) => WRITE_RULES[entity] ?? USUAL_RULES;

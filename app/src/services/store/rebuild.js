@@ -1,0 +1,61 @@
+// All that is derived from the documents is dropped and made again whenever the way of deriving it may have changed. The documents
+// wait in `underived` and are stored again as if they were arriving, a batch to a transaction, so a kill loses only that batch.
+import { version as release } from '../../../package.json';
+import { documentFromText } from '../../rules/documents/documentText';
+import { ENTITIES } from '../../rules/entities';
+import { DERIVATIONS } from '../derived';
+import { letOthersRun } from '../platform/letOthersRun';
+import { readMeta, writeMeta } from './meta';
+import { KEPT_TABLES } from './migrations';
+import { saveSlots } from './slots';
+import { IN_LIST } from './sql';
+
+const SHAPE = 'derivedShape';
+const BATCH = 200;
+const BATCHES_A_COMMIT = 10;
+
+const schema = () => DERIVATIONS.flatMap((derivation) => derivation.schema ?? []);
+
+/** Hermes keeps no function's source, so the release stands for what the descriptions' functions do. */
+const shapeNow = () =>
+  JSON.stringify([
+    release,
+    schema(),
+    [...ENTITIES].map(([entity, { fields, groups, sets, quiet, parentKey }]) => [entity, Object.keys(fields), groups, sets, quiet, parentKey]),
+  ]);
+
+// A full-text table comes before those that it keeps its index in, and takes them with it.
+const DERIVED = `SELECT type, name FROM sqlite_schema
+  WHERE name NOT LIKE 'sqlite%' AND (tbl_name NOT ${IN_LIST} OR (type = 'index' AND tbl_name = 'records')) ORDER BY rootpage`;
+
+const startAfresh = async (tx) => {
+  await tx.all('INSERT INTO underived SELECT key, id, entity, version, document FROM records');
+  for (const { type, name } of await tx.all(DERIVED, [JSON.stringify(KEPT_TABLES)])) await tx.all(`DROP ${type} IF EXISTS ${name}`);
+  await tx.all('DELETE FROM records');
+  for (const statement of schema()) await tx.all(statement);
+  await writeMeta(tx, SHAPE, shapeNow());
+};
+
+const deriveSome = async (tx) => {
+  let done = 0;
+  for (let batch = 0; batch < BATCHES_A_COMMIT; batch++) {
+    const rows = await tx.all('SELECT * FROM underived ORDER BY key LIMIT ?', [BATCH]);
+    if (!rows.length) break;
+    await saveSlots(
+      tx,
+      rows.map((row) => ({ ...row, text: row.document, document: documentFromText(row.document) }))
+    );
+    await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);
+    done += rows.length;
+  }
+  return done;
+};
+
+export const rebuildIfOutdated = async (store, onProgress) => {
+  if ((await readMeta(store, SHAPE)) !== shapeNow()) await store.transaction(startAfresh);
+  const { total } = await store.get('SELECT count(*) AS total FROM underived');
+  for (let done = 0; done < total; done += await store.transaction(deriveSome)) {
+    onProgress({ done, total });
+    await letOthersRun();
+  }
+};

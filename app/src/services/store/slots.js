@@ -1,0 +1,139 @@
+// A slot is a document with its place in the store: { key, id, entity, version, document, stored }, where `stored` is the
+// record as last saved. User actions, sync and restore all store documents through `saveSlots`.
+import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
+import { documentFromText, documentToText } from '../../rules/documents/documentText';
+import { toRecord } from '../../rules/documents/record';
+import { describeEntity } from '../../rules/entities';
+import { DERIVATIONS, writeRulesOf } from '../derived';
+import { forRows, IN_LIST } from './sql';
+
+/** Slots from a clause on `records`, tombstones included. */
+export const selectSlots = async (db, clause, params) =>
+  (await db.all(`SELECT key, id, entity, version, data, document FROM records ${clause}`, params)).map((row) => ({
+    key: row.key,
+    id: row.id,
+    entity: row.entity,
+    version: row.version,
+    document: documentFromText(row.document),
+    stored: JSON.parse(row.data),
+  }));
+
+export const loadSlots = async (db, ids) => (ids.length ? selectSlots(db, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]) : []);
+
+/** Calls `visit` with the slots that meet `condition`, a few hundred at a time. */
+export const forSlots = async (db, condition, params, visit) => {
+  for (let after = 0; ;) {
+    const slots = await selectSlots(db, `WHERE key > ? AND ${condition} ORDER BY key LIMIT 200`, [after, ...params]);
+    if (!slots.length) return;
+    await visit(slots);
+    after = slots[slots.length - 1].key;
+  }
+};
+
+const changeOf = (slot, after) => ({ key: slot.key, id: slot.id, entity: slot.entity, before: slot.stored, after, slot });
+
+const rederive = (slot) => changeOf(slot, toRecord(slot));
+
+const assignKeys = async (tx, slots) => {
+  const added = slots.filter((slot) => !slot.key);
+  if (!added.length) return;
+  let { last } = await tx.get('SELECT coalesce(max(key), 0) AS last FROM records');
+  for (const slot of added) slot.key = ++last;
+};
+
+/** The indexed columns that an edit can change. */
+const placeOf = (record) => {
+  const { status, sortKey } = describeEntity(record.entity);
+  return [status(record), sortKey(record), record.deletedAt ?? null, record.conflicts || record.contested ? 1 : 0];
+};
+
+const contentOf = ({ slot, after }) => [slot.version ?? 0, JSON.stringify(after), slot.text ?? documentToText(slot.document)];
+
+const insertRows = (tx, changes) =>
+  forRows(
+    tx,
+    changes.map((change) => [
+      change.key,
+      change.id,
+      change.entity,
+      change.slot.document.parent ?? null,
+      ...placeOf(change.after),
+      ...contentOf(change),
+    ]),
+    (values) => `INSERT OR FAIL INTO records ${values}`
+  );
+
+/** SQLite rewrites an index whenever its column is set, even to the same value, so those are set only where they changed. */
+const updateRows = async (tx, changes) => {
+  const update = (rows, columns) => forRows(tx, rows, (values) => `UPDATE OR FAIL records SET ${columns} FROM (${values}) WHERE key = column1`);
+  await update(
+    changes.map((change) => [change.key, ...contentOf(change)]),
+    '(version, data, document) = (column2, column3, column4)'
+  );
+  await update(
+    changes.filter(({ before, after }) => !isEqual(placeOf(before), placeOf(after))).map(({ key, after }) => [key, ...placeOf(after)]),
+    '(status, sortKey, deletedAt, review) = (column2, column3, column4, column5)'
+  );
+};
+
+/** Applies `changes` to the rows and to all that is derived from them. */
+const applyChanges = async (tx, changes) => {
+  const include = async (ids) => {
+    if (!ids.length) return;
+    const included = new Set(changes.map(({ id }) => id));
+    const missing = ids.filter((id) => !included.has(id));
+    changes.push(...(await loadSlots(tx, missing)).map(rederive));
+  };
+  for (const { link } of DERIVATIONS) if (link) await link(tx, changes, include);
+
+  const [existing, added] = partition(
+    changes.filter(({ after }) => after),
+    'before'
+  );
+  await insertRows(tx, added);
+  await updateRows(tx, existing);
+  for (const { update } of DERIVATIONS) if (update) await update(tx, changes);
+  for (const { slot, after } of changes) {
+    slot.stored = after;
+    tx.announce(slot.entity, slot.id);
+  }
+};
+
+/**
+ * Stores documents with their rows and indexes. A slot is either freshly loaded in this transaction or new, with nothing `stored`.
+ * A new one that was read from a `text` may bring it along, to be stored as it is.
+ */
+export const saveSlots = async (tx, slots) => {
+  await assignKeys(tx, slots);
+  await applyChanges(tx, slots.map(rederive));
+};
+
+/**
+ * The order of a push, chosen so that one cut short leaves nothing half told: notes, then other records, then those that end
+ * something which another record carries on, then cases.
+ */
+const pushRank = ({ entity, stored }) => {
+  if (entity === 'note') return 0;
+  if (writeRulesOf(entity).isPushedLate(stored)) return 2;
+  return entity === 'case' ? 3 : 1;
+};
+
+/** Adds saved slots to the ChangeLog under `seq`. A parked one gets another try. */
+export const queueSlots = (tx, slots, { seq, at }) =>
+  forRows(
+    tx,
+    slots.map((slot) => [slot.key, pushRank(slot), seq, at]),
+    (values) => `REPLACE INTO changeLog (key, rank, seq, createdAt) ${values}`
+  );
+
+/** Removes records without trace or tombstone, so other devices are not told. */
+export const forgetSlots = async (tx, slots) => {
+  const keys = JSON.stringify(slots.map(({ key }) => key));
+  await tx.all(`DELETE FROM records WHERE key ${IN_LIST}`, [keys]);
+  await applyChanges(
+    tx,
+    slots.map((slot) => changeOf(slot))
+  );
+  await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [keys]);
+};
