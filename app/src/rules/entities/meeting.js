@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
 import { date, duration, ids, optional, reminderOffset, text, time } from './fields';
 import { phrasesOf } from './phrases';
+import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './series';
 
 export default {
   label: 'meeting',
@@ -17,13 +18,15 @@ export default {
     // The last invitation's iCalendar SEQUENCE, and what it said.
     invitationSequence: optional(z.int()),
     invitedTo: optional(z.string()),
+    ...seriesFields,
   },
-  groups: { startsAt: ['date', 'time'], invitation: ['invitationSequence', 'invitedTo'] },
+  groups: { startsAt: ['date', 'time'], invitation: ['invitationSequence', 'invitedTo'], ...seriesGroup },
   sets: ['attendeeIds'],
   dateField: 'startsAt',
-  quiet: ['invitationSequence', 'invitedTo'],
+  quiet: ['invitationSequence', 'invitedTo', ...SERIES_VALUES],
   title: (record) => record.subject ?? 'Meeting',
   status: (record) => record.state,
   sortKey: momentKey,
+  lookups: (record) => [seriesLookup(record)],
   tallies: (record) => phrasesOf(record, 'place'),
 };

@@ -1,1 +1,50 @@
-export default {};
+import entity from '../entities/personalEntry';
+import { describeHours, endOf, overnightEndOf } from '../meetings';
+import { isolate, labelled } from '../sheet/direction';
+import { joinParts } from '../words/text';
+
+const USUAL_MINUTES = 60;
+
+/** While devices disagree on whether it is private, it is. */
+export const isPrivate = (entry) => !entry.shared || Boolean(entry.conflicts?.shared);
+
+/** All that may be said of it outside the planner. */
+export const outsideWordsOf = (entry) => (isPrivate(entry) ? { title: 'Busy' } : { title: entity.title(entry), place: entry.place });
+
+/** "14:00 – 15:00", or "3 May 2027 – 7 May 2027"; nothing for one whole day. */
+export const describeExtent = ({ date, time, durationMin = USUAL_MINUTES, lastDate }, formats) =>
+  time ? describeHours({ date, time }, endOf({ date, time, durationMin }), formats) : lastDate && `${formats.date(date)} – ${formats.date(lastDate)}`;
+
+const row = ({ item, time = item.time, continues }, { formats }) => ({
+  untimed: continues ? 'Overnight' : 'All day',
+  title: entity.title(item),
+  detail: joinParts(
+    continues ? `Continues until ${formats.time(overnightEndOf(item).time)}` : describeExtent({ ...item, time }, formats),
+    item.place
+  ),
+});
+
+const tags = (item) =>
+  [
+    item.state === 'cancelled' && { label: 'Cancelled', tone: 'muted' },
+    item.away && item.title && { label: 'Away', icon: 'bag-suitcase-outline' },
+  ].filter(Boolean);
+
+const sheetLine = ({ item }) => {
+  const { title, place } = outsideWordsOf(item);
+  return {
+    kind: item.away && !isPrivate(item) ? 'Away' : 'Personal',
+    untimed: 'All day',
+    title: isolate(title),
+    where: labelled([['Place', isolate(place)]]),
+    facts: [],
+    ...(item.state === 'cancelled' && { fate: 'Cancelled' }),
+  };
+};
+
+const event = ({ item }) => {
+  const { title, place = '' } = outsideWordsOf(item);
+  return item.state !== 'cancelled' && { title, location: place };
+};
+
+export default { minutesTaken: ({ time, durationMin = USUAL_MINUTES }) => (time ? durationMin : 0), row, tags, sheetLine, event };

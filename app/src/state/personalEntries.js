@@ -1,0 +1,4 @@
+import * as entries from '../services/planner/personalEntries';
+import { queryHook } from './core/queries';
+
+export const useAbsences = queryHook(entries.listAbsences, { reads: ['personalEntry'] });
