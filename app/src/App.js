@@ -7,9 +7,9 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import styled, { ThemeProvider } from 'styled-components/native';
 import AppRoutes from './AppRoutes';
+import TapShield from './components/controls/TapShield';
 import ScreenGuard from './components/layout/ScreenGuard';
 import Question from './components/Question';
-import Toast from './components/Toast';
 import StoreFailure from './scenes/Launch/StoreFailure';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
@@ -50,7 +50,7 @@ const Planner = () => {
             </ScreenGuard>
           )}
         </Frame>
-        <Toast />
+        <TapShield />
         <Question />
       </PaperProvider>
     </ThemeProvider>

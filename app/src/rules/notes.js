@@ -1,4 +1,4 @@
-import { LIMITS, text } from './entities/fields';
+import { flag, LIMITS, text } from './entities/fields';
 
 /** A form's schema with "Notes", which `addNote` stores as a note on the item. */
-export const withNotes = (schema) => schema.extend({ notes: text(LIMITS.note) });
+export const withNotes = (schema) => schema.extend({ notes: text(LIMITS.note), notesOffSheet: flag });

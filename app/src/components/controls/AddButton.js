@@ -1,13 +1,19 @@
 import { FAB } from 'react-native-paper';
 import styled from 'styled-components/native';
+import { useShieldTap } from '../../state/ui/tapShield';
 import Icon from '../Icon';
 
 const plus = () => <Icon name="plus" size={30} tone="onAdd" />;
 
 /** The round button that floats over a list. */
-const AddButton = ({ name, onPress }) => (
-  <Disc mode="flat" animated={false} customSize={60} icon={plus} accessibilityLabel={name} onPress={() => onPress()} />
-);
+const AddButton = ({ name, onPress }) => {
+  const shieldTap = useShieldTap();
+  const tap = (event) => {
+    shieldTap(event);
+    onPress();
+  };
+  return <Disc mode="flat" animated={false} customSize={60} icon={plus} accessibilityLabel={name} onPress={tap} />;
+};
 
 const Disc = styled(FAB)`
   position: absolute;

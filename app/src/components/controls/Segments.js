@@ -9,6 +9,7 @@ const Segments = ({ name, options, value, onChange }) => (
       <Segment
         key={option}
         role="tab"
+        repeats
         aria-label={label}
         aria-selected={option === value}
         $selected={option === value}

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { explain } from '../../rules/refusal';
 import { useGo } from '../../state/core/navigation';
+import { useToast } from '../../state/ui/feedback';
+import { useKeepTyping, useResumedForm } from '../../state/ui/unsavedForms';
 import { DropChanges, useLeavePrompt } from '../../state/ui/useLeavePrompt';
 import Button from '../controls/Button';
 import { enterPresses } from '../controls/keyboard';
@@ -14,17 +16,46 @@ const NOT_SAVED = 'Check the marked field.';
 /**
  * Every form. `onSave(values)` gets what the zod `schema` makes of the fields, and `onSaved(result)` leaves the screen (back,
  * unless given). A Refusal that names a field is shown beside it, and any other failure above the button; the form stays.
+ * Saving at the leave prompt goes where the user was going, unless `leadsOn(result)` says that `onSaved` has a step still to take.
+ *
+ * What is typed is kept on the device until it is saved or discarded, with the record `shown` that it was typed over. A form that
+ * holds a secret must switch off `keepsTyping` or `askOnLeave`.
  */
-const FormScreen = ({ title, schema, initial, onSave, onSaved, saveLabel = 'Save', askOnLeave = true, children }) => {
+const FormScreen = ({
+  title,
+  schema,
+  initial,
+  shown,
+  onSave,
+  onSaved,
+  leadsOn,
+  saveLabel = 'Save',
+  askOnLeave = true,
+  keepsTyping = true,
+  children,
+}) => {
   const go = useGo();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
+  const toast = useToast();
+  const resumed = useResumedForm();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: resumed?.values ?? initial });
   const [failure, setFailure] = useState(null);
   const saved = useRef(null);
   const saveButton = useRef();
+  const changed = askOnLeave && (form.formState.isDirty || Boolean(resumed));
+  const dropTyping = useKeepTyping({ form, changed: changed && keepsTyping, title, shown });
+
+  // An Undo left over from the last form would be taken for this one's.
+  useEffect(() => toast(), [toast]);
+
+  const settle = async (result) => {
+    saved.current = { result };
+    await dropTyping();
+    return true;
+  };
 
   const store = async (values) => {
     try {
-      saved.current = { result: await onSave(values) };
+      await settle(await onSave(values));
     } catch (error) {
       if (!error.field || !(error.field in form.getValues())) return setFailure(explain(error));
       form.setError(error.field, { message: error.message }, { shouldFocus: true });
@@ -42,7 +73,14 @@ const FormScreen = ({ title, schema, initial, onSave, onSaved, saveLabel = 'Save
     if (!saved.current && (await save())) await (onSaved ?? go.back)(saved.current.result);
   };
 
-  useLeavePrompt({ changed: askOnLeave && form.formState.isDirty, saved, save, saveLabel });
+  const saveAtPrompt = async () => {
+    if (!(await save())) return false;
+    if (!leadsOn?.(saved.current.result)) return true;
+    await onSaved(saved.current.result);
+    return false;
+  };
+
+  useLeavePrompt({ title, changed, settled: saved, save: saveAtPrompt, saveLabel, discard: settle });
 
   const isMended = failure === NOT_SAVED && !Object.keys(form.formState.errors).length;
   const footer = (
@@ -54,7 +92,7 @@ const FormScreen = ({ title, schema, initial, onSave, onSaved, saveLabel = 'Save
   return (
     <FormProvider {...form}>
       <Screen title={title} footer={footer} {...enterPresses(saveButton)}>
-        <DropChanges value={() => (saved.current = {})}>{children}</DropChanges>
+        <DropChanges value={settle}>{children}</DropChanges>
       </Screen>
     </FormProvider>
   );

@@ -1,6 +1,14 @@
+import { useWatch } from 'react-hook-form';
+import Stack from '../layout/Stack';
 import TextField from './TextField';
+import ToggleField from './ToggleField';
 
 /** For a schema made by `withNotes`. */
-const NotesField = () => <TextField name="notes" label="Notes" hint="Saved as a new note on this item." multiline />;
+const NotesField = () => (
+  <Stack gap={0}>
+    <TextField name="notes" label="Notes" hint="Saved as a note, and printed with the day." multiline />
+    {Boolean(useWatch({ name: 'notes' })) && <ToggleField name="notesOffSheet" label="Keep off the sheet" />}
+  </Stack>
+);
 
 export default NotesField;

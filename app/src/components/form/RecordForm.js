@@ -1,5 +1,6 @@
 import { describeEntity } from '../../rules/entities';
 import { saveRecord, useShownRecord } from '../../state/core/records';
+import { useResumedForm } from '../../state/ui/unsavedForms';
 import Loaded from '../records/Loaded';
 import FormScreen from './FormScreen';
 
@@ -8,12 +9,15 @@ import FormScreen from './FormScreen';
  * place of a plain save. `children` may be a function of the record shown.
  */
 const RecordForm = ({ entity, id, parentId, initial, onSave, children, ...props }) => {
-  const loaded = useShownRecord(id);
+  const stored = useShownRecord(id);
+  // Text that is taken up again was typed over the record as it was then, and may replace no more than that.
+  const loaded = useResumedForm()?.shown ?? stored;
   const { label, schema } = describeEntity(entity);
   const render = (shown) => (
     <FormScreen
       title={`${shown ? 'Edit' : 'New'} ${label}`}
       schema={schema}
+      shown={shown}
       initial={shown ?? initial}
       onSave={(values) => (onSave ? onSave(values, shown) : saveRecord({ entity, shown, parentId }, values))}
       {...props}>

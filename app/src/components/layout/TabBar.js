@@ -3,30 +3,34 @@ import styled from 'styled-components/native';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Text from '../Text';
+import Toast from '../Toast';
 
 /** Its labels keep one size, as the system's do: five of them cannot grow on a phone. */
 const TabBar = ({ state, descriptors, navigation, insets }) => (
-  <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
-    {state.routes.map((route, index) => {
-      const { title, icon } = descriptors[route.key].options;
-      const selected = index === state.index;
-      const tone = selected ? 'accent' : 'muted';
-      const choose = () => {
-        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        if (!selected) navigation.dispatch({ ...CommonActions.navigate(route.name), target: state.key });
-      };
-      return (
-        <Tab key={route.key} role="tab" aria-label={title} aria-selected={selected} onPress={choose}>
-          <Mark $selected={selected}>
-            <Icon name={icon} tone={tone} />
-          </Mark>
-          <Label variant="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
-            {title}
-          </Label>
-        </Tab>
-      );
-    })}
-  </Bar>
+  <>
+    <Toast />
+    <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
+      {state.routes.map((route, index) => {
+        const { title, icon } = descriptors[route.key].options;
+        const selected = index === state.index;
+        const tone = selected ? 'accent' : 'muted';
+        const choose = () => {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!selected) navigation.dispatch({ ...CommonActions.navigate(route.name), target: state.key });
+        };
+        return (
+          <Tab key={route.key} role="tab" repeats aria-label={title} aria-selected={selected} onPress={choose}>
+            <Mark $selected={selected}>
+              <Icon name={icon} tone={tone} />
+            </Mark>
+            <Label variant="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
+              {title}
+            </Label>
+          </Tab>
+        );
+      })}
+    </Bar>
+  </>
 );
 
 const Bar = styled.View`

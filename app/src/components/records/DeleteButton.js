@@ -2,13 +2,13 @@ import upperFirst from 'lodash/upperFirst';
 import { useContext } from 'react';
 import { describeEntity } from '../../rules/entities';
 import { useGo } from '../../state/core/navigation';
-import { deleteRecord, undeleteRecord } from '../../state/core/records';
+import { deleteRecord, nameRecord, undeleteRecord } from '../../state/core/records';
 import { useAsk, useToast } from '../../state/ui/feedback';
 import { DropChanges } from '../../state/ui/useLeavePrompt';
 import Button from '../controls/Button';
 
-/** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. */
-const DeleteButton = ({ record, warning }) => {
+/** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. `onDeleted` runs last. */
+const DeleteButton = ({ record, warning, onDeleted }) => {
   const go = useGo();
   const ask = useAsk();
   const toast = useToast();
@@ -16,12 +16,14 @@ const DeleteButton = ({ record, warning }) => {
   const { label } = describeEntity(record.entity);
 
   const remove = async () => {
+    const name = await nameRecord(record.id);
     const choices = [{ label: 'Delete', value: true, kind: 'danger' }];
-    if (warning && !(await ask({ title: `Delete this ${label}?`, message: warning, choices }))) return;
+    if (warning && !(await ask({ title: `Delete this ${label}?`, message: `${name}\n\n${warning}`, choices }))) return;
     await deleteRecord(record.id);
-    dropChanges();
+    await dropChanges();
     go.back();
-    toast(`${upperFirst(label)} deleted`, { label: 'Undo', onPress: () => undeleteRecord(record.id) });
+    toast(`${upperFirst(label)} deleted: ${name}`, { label: 'Undo', about: [record.id], onPress: () => undeleteRecord(record.id) });
+    await onDeleted?.();
   };
 
   return <Button kind="danger" icon="delete-outline" label={`Delete ${label}`} onPress={remove} />;

@@ -32,7 +32,14 @@ const CaseForm = ({ route }) => {
   };
 
   return (
-    <RecordForm entity="case" id={id} schema={schema} initial={{ title, status: 'active' }} onSave={save} onSaved={leave}>
+    <RecordForm
+      entity="case"
+      id={id}
+      schema={schema}
+      initial={{ title, status: 'active' }}
+      onSave={save}
+      onSaved={leave}
+      leadsOn={({ toArchive }) => toArchive}>
       <TextField name="title" label="Title" hint="The only field that is required." autoCapitalize="words" />
       <TextField name="number" label="Case number" autoCapitalize="characters" autoCorrect={false} />
       <RelatedCases id={id} field="number" />

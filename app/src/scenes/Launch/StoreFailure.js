@@ -1,6 +1,7 @@
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Screen from '../../components/layout/Screen';
+import Toast from '../../components/Toast';
 import { explain } from '../../rules/refusal';
 import { useAsk } from '../../state/ui/feedback';
 
@@ -17,7 +18,7 @@ const StoreFailure = ({ error, retry, setAside }) => {
   };
 
   return (
-    <Screen title="Legal Case Planner">
+    <Screen title="Legal Case Planner" footer={<Toast />}>
       <Empty
         icon="lock-alert-outline"
         title={error.title ?? 'The planner could not be opened'}

@@ -8,9 +8,9 @@ export const addNote = async (draft, parent, text, flags) => {
 };
 
 /** Adds the item or updates `shown`, with its form's "Notes". Returns its id. */
-export const saveWithNotes = async (draft, { entity, shown, caseId, rewrite }, { notes, ...values }) => {
+export const saveWithNotes = async (draft, { entity, shown, caseId, rewrite }, { notes, notesOffSheet, ...values }) => {
   const id = await saveRecord(draft, { entity, shown, parentId: caseId, rewrite }, values);
-  await addNote(draft, { entity, id }, notes);
+  await addNote(draft, { entity, id }, notes, { offSheet: notesOffSheet });
   return id;
 };
 

@@ -1,10 +1,20 @@
 // What every feature needs of records. `db` is the store, a transaction or a draft.
 import keyBy from 'lodash/keyBy';
-import { fold } from '../../rules/words/text';
+import truncate from 'lodash/truncate';
+import { describeEntity, parentIdOf } from '../../rules/entities';
+import { fold, joinParts } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
 
 /** A live record, or null. */
 export const getRecord = async (db, id) => (await db.records('SELECT data FROM live WHERE id = ?', [id ?? null]))[0] ?? null;
+
+const LONGEST_NAME = { length: 60, omission: '…' };
+
+/** A record in a few words, followed by those that it lies under; '' when it is gone. */
+export const nameWithCase = async (db, id) => {
+  const record = id && (await getRecord(db, id));
+  return record ? joinParts(truncate(describeEntity(record.entity).title(record), LONGEST_NAME), await nameWithCase(db, parentIdOf(record))) : '';
+};
 
 /** Live records by their ids. */
 export const getRecords = async (db, ids) => keyBy(await db.records(`SELECT data FROM live WHERE id ${IN_LIST}`, [JSON.stringify(ids)]), 'id');

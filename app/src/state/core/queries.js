@@ -1,7 +1,11 @@
 // How screens reach the store: each feature's state file wraps its services in these.
-import isEqual from 'lodash/isEqual';
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import memoize from 'lodash/memoize';
+import uniqueId from 'lodash/uniqueId';
+import { useEffect, useId } from 'react';
+import { ENTITIES } from '../../rules/entities';
 import { deviceStore } from '../../services/store/deviceStore';
+import { cache } from './cache';
 import { useShowingNavigation } from './navigation';
 
 /** `service(store, ...args)` as a function of its other arguments. */
@@ -21,62 +25,49 @@ export const startWithStore = (start) => {
   };
 };
 
-/** Runs `read` now and after each change of the store, one run at a time. A screen that is out of sight catches up when it returns. */
-const watch = (store, navigation, read) => {
-  let stale = false;
-  let reading = false;
-  const catchUp = async (force) => {
-    if (reading) return;
-    reading = true;
-    if (force) await read();
-    while (stale && (navigation?.isFocused() ?? true)) {
-      stale = false;
-      await read();
-    }
-    reading = false;
-  };
-  const stops = [
-    store.subscribe(() => {
-      stale = true;
-      catchUp();
-    }),
-    navigation?.addListener('focus', () => catchUp()),
-  ];
-  catchUp(true);
-  return () => stops.forEach((stop) => stop?.());
-};
+const EVERY_ENTITY = [...ENTITIES.keys()];
+
+const hasTopic = (change, topics) => topics.some((topic) => change.topics.has(topic));
+
+/** Whether a change of the store may have touched one of these records. */
+export const touches = (change, ids) => hasTopic(change, EVERY_ENTITY) && (!change.ids || ids.some((id) => change.ids.has(id)));
+
+const isOnScreen = ({ observers }) => observers.some(({ options }) => options.meta?.navigation?.isFocused() ?? true);
+
+/** What is out of sight catches up when its screen returns. */
+const catchUp = () => cache.refetchQueries({ predicate: (query) => query.state.isInvalidated && isOnScreen(query) }, { cancelRefetch: false });
+
+const follow = memoize((store) =>
+  store.subscribe(async (change) => {
+    const touched = { predicate: ({ meta }) => meta?.isTouchedBy?.(change) };
+    // A read that is under way may have missed the change.
+    await cache.cancelQueries(touched);
+    await cache.invalidateQueries({ ...touched, refetchType: 'none' });
+    await catchUp();
+  })
+);
 
 /**
  * `query(store, ...args)` as a hook that follows the store. The arguments are JSON values. It gives undefined until the first
- * answer, then keeps the last answer while the next is on its way. With `once`, later changes of the store are not followed.
+ * answer, then keeps the last answer while the next is on its way.
+ *
+ * `reads` lists the entities and other topics whose change makes it read again, or is a function of the change and the arguments.
+ * With `once`, it reads for this caller alone, and never again.
  */
-export const queryHook = (query, { once = false } = {}) =>
-  function useQuery(...args) {
-    const [{ data, error }, setResult] = useState({});
+export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) => {
+  const name = uniqueId('store');
+  const isTouchedBy = typeof reads === 'function' ? reads : (change) => hasTopic(change, reads);
+  const read = withStore(async (store, args) => {
+    follow(store);
+    return { answer: await query(store, ...args) };
+  });
+
+  return function useAnswer(...args) {
     const navigation = useShowingNavigation();
-    const argsAsJson = JSON.stringify({ ...args });
-
-    useEffect(() => {
-      let current = true;
-      const fail = (failure) => current && setResult({ error: failure });
-      const watching = deviceStore().then((store) => {
-        const read = async () => {
-          try {
-            const answer = await query(store, ...Object.assign([], JSON.parse(argsAsJson)));
-            if (current) setResult((known) => (isEqual(known.data, answer) ? known : { data: answer }));
-          } catch (failure) {
-            fail(failure);
-          }
-        };
-        if (!once) return watch(store, navigation, read);
-        read();
-      }, fail);
-      return () => {
-        current = false;
-        watching.then((stop) => stop?.());
-      };
-    }, [argsAsJson, navigation]);
-
-    if (error) throw error;
-    return data;
+    const caller = useId();
+    useEffect(() => navigation?.addListener('focus', catchUp), [navigation]);
+    const meta = { navigation, isTouchedBy: (change) => !once && isTouchedBy(change, ...args) };
+    const queryKey = [name, once && caller, ...args];
+    return useQuery({ queryKey, queryFn: () => read(args), placeholderData: keepPreviousData, meta }, cache).data?.answer;
   };
+};

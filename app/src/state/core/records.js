@@ -1,17 +1,26 @@
 import { useState } from 'react';
-import { countChildren, getRecord, listChildren, listPhrases, saveRecord as save } from '../../services/planner/records';
-import { action, queryHook } from './queries';
+import { countChildren, getRecord, listChildren, listPhrases, nameWithCase, saveRecord as save } from '../../services/planner/records';
+import { action, queryHook, touches, withStore } from './queries';
 
 /** Undefined while loading, null when the record is gone. */
-export const useRecord = queryHook(getRecord);
+export const useRecord = queryHook(getRecord, { reads: (change, id) => touches(change, [id]) });
 
 /** The record as it was when the screen opened: what a form shows, and so all that its save may replace. */
 export const useShownRecord = queryHook(getRecord, { once: true });
 
-export const useChildren = queryHook(async (store, options) => {
-  const [items, count] = await Promise.all([listChildren(store, options), countChildren(store, options)]);
-  return { items, count };
-});
+export const useChildren = queryHook(
+  async (store, options) => {
+    const [items, count] = await Promise.all([listChildren(store, options), countChildren(store, options)]);
+    return { items, count };
+  },
+  { reads: (change, { entity }) => change.topics.has(entity) }
+);
+
+/** `await nameRecord(id)`, for a toast or a question: "File the reply · Smith v. Roe". */
+export const nameRecord = withStore(nameWithCase);
+
+/** The same for the record that a screen with these route parameters is about, if any. */
+export const nameSubject = ({ id, parentId, hearingId, caseId } = {}) => nameRecord(id ?? parentId ?? hearingId ?? caseId);
 
 export const usePhrases = queryHook(listPhrases, { once: true });
 

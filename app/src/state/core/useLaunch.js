@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useState } from 'react';
 import { hideSplash, relaunch } from '../../services/platform/launch';
 import { deviceStore, setStoreAside } from '../../services/store/deviceStore';
+import { cache } from './cache';
 
 /** Opens the store: { ready } or { error }, with the two ways on from an error. */
 export const useLaunch = () => {
   const [outcome, setOutcome] = useState({});
 
   const open = useCallback(async () => {
+    cache.clear();
     try {
       await deviceStore();
       setOutcome({ ready: true });

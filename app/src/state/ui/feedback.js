@@ -1,14 +1,39 @@
-import { atom, useSetAtom } from 'jotai';
-import { useCallback, useRef, useState } from 'react';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { explain } from '../../rules/refusal';
+import { startWithStore, touches } from '../core/queries';
 
-export const toastAtom = atom(null);
+const TOAST_MS = 10000;
+
+const toastAtom = atom(null);
 export const questionAtom = atom(null);
 
-/** `toast(message, { label, onPress }?)` */
+/**
+ * `toast(message, { label, onPress, about }?)`. It goes once one of the records whose ids are in `about` changes, so that its offer
+ * never acts on a record that has moved on. `toast()` takes away the one on show.
+ */
 export const useToast = () => {
   const setToast = useSetAtom(toastAtom);
-  return useCallback((message, offer) => setToast({ message, offer }), [setToast]);
+  return useCallback((message, offer) => setToast(message ? { message, ...offer } : null), [setToast]);
+};
+
+/** [toast, dismiss] */
+export const useShownToast = () => {
+  const toast = useAtomValue(toastAtom);
+  const setToast = useSetAtom(toastAtom);
+  const dismiss = useCallback(() => setToast((shown) => (shown === toast ? null : shown)), [setToast, toast]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismiss, TOAST_MS);
+    const stop = toast.about && startWithStore((store) => store.subscribe((change) => touches(change, toast.about) && dismiss()));
+    return () => {
+      clearTimeout(timer);
+      stop?.();
+    };
+  }, [toast, dismiss]);
+
+  return [toast, dismiss];
 };
 
 /** `await ask({ title, message?, choices: [{ label, value, kind? }] })` gives the chosen value, or undefined for Cancel. */

@@ -1,27 +1,34 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { createContext, useEffect } from 'react';
+import { joinParts } from '../../rules/words/text';
 import { askBeforeClosing } from '../../services/platform/launch';
+import { nameSubject } from '../core/records';
 import { useAsk } from './feedback';
 
 /** Inside a form, a function that lets it be left unasked, for when its record has been deleted. */
 export const DropChanges = createContext(() => {});
 
-/** Asks before a changed form is left. `save()` tells whether it saved; `saved` is a ref that lets a saved form go unasked. */
-export const useLeavePrompt = ({ changed, saved, save, saveLabel }) => {
+/**
+ * Asks before the changed form `title` is left. `save()` and `discard()` tell whether to go on leaving; `settled` is a ref that
+ * lets the form go unasked.
+ */
+export const useLeavePrompt = ({ title, changed, settled, save, saveLabel, discard }) => {
   const navigation = useNavigation();
+  const { params } = useRoute();
   const ask = useAsk();
 
   useEffect(() => (changed ? askBeforeClosing() : undefined), [changed]);
 
   usePreventRemove(changed, async ({ data }) => {
-    if (saved.current) return navigation.dispatch(data.action);
+    if (settled.current) return navigation.dispatch(data.action);
     const choice = await ask({
       title: 'Save your changes?',
+      message: joinParts(title, await nameSubject(params)),
       choices: [
-        { label: saveLabel, value: 'save', kind: 'primary' },
-        { label: 'Don’t save', value: 'discard', kind: 'danger' },
+        { label: saveLabel, value: save, kind: 'primary' },
+        { label: 'Don’t save', value: discard, kind: 'danger' },
       ],
     });
-    if (choice === 'discard' || (choice === 'save' && (await save()))) navigation.dispatch(data.action);
+    if (await choice?.()) navigation.dispatch(data.action);
   });
 };

@@ -10,7 +10,8 @@ const putBack = action(undo.putBack);
 export const useUndoable = () => {
   const toast = useToast();
   return async (message, before, names) => {
-    const after = await readRecords(before.map(({ id }) => id));
-    toast(message, { label: 'Undo', onPress: () => putBack({ before, after }, names) });
+    const about = before.map(({ id }) => id);
+    const after = await readRecords(about);
+    toast(message, { label: 'Undo', about, onPress: () => putBack({ before, after }, names) });
   };
 };

@@ -1,0 +1,13 @@
+import { atom, useSetAtom } from 'jotai';
+
+/** Where the last tap fell, `{ x, y }`, for as long as another there would be the second of a double tap. */
+export const lastTapAtom = atom(null);
+
+const noteTapAtom = atom(null, (get, set, event) => {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  // A press by keyboard or screen reader has no place.
+  if (x || y) set(lastTapAtom, { x, y });
+});
+
+/** Gives the function that a control calls with its press event, to raise the TapShield there. */
+export const useShieldTap = () => useSetAtom(noteTapAtom);
