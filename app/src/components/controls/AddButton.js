@@ -5,20 +5,18 @@ import Icon from '../Icon';
 
 const plus = () => <Icon name="plus" size={30} tone="onAdd" />;
 
-/** The round button that floats over a list. */
-const AddButton = ({ name, onPress }) => {
+/** The round button that floats over a list, or is `docked` in a bar. */
+const AddButton = ({ name, docked, onPress }) => {
   const shieldTap = useShieldTap();
   const tap = (event) => {
     shieldTap(event);
     onPress();
   };
-  return <Disc mode="flat" animated={false} customSize={60} icon={plus} accessibilityLabel={name} onPress={tap} />;
+  return <Disc mode="flat" animated={false} $docked={docked} customSize={docked ? 52 : 60} icon={plus} accessibilityLabel={name} onPress={tap} />;
 };
 
 const Disc = styled(FAB)`
-  position: absolute;
-  right: 16px;
-  bottom: 16px;
+  ${({ $docked }) => ($docked ? '' : 'position: absolute; right: 16px; bottom: 16px;')}
   border-radius: 30px;
   background-color: ${({ theme }) => theme.colors.add};
 `;

@@ -8,9 +8,10 @@ import Stack from './Stack';
 /**
  * The card that lists are made of. `lead` (a DateBlock or TimeBlock) or `icon` is at its left; `subtitle`, `detail` and the
  * children are under the title. `trailing` and `footer` lie outside the pressable part, so they may hold controls.
- * `tone` is 'danger', 'warning' or 'muted'. `opens` is the id of the record, or the name of the route, that a press opens.
+ * `tone` is 'danger', 'warning' or 'muted'; without one, `ink` colours the subtitle.
+ * `opens` is the id of the record, or the name of the route, that a press opens.
  */
-const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, struck, onPress, opens, name }) => {
+const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, ink = 'accent', struck, onPress, opens, name }) => {
   const Main = onPress ? PressableMain : StillMain;
   return (
     <Card tone={tone} opens={opens}>
@@ -23,7 +24,7 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="detail" tone={tone ?? 'accent'} numberOfLines={2}>
+              <Text variant="detail" tone={tone ?? ink} numberOfLines={2}>
                 {subtitle}
               </Text>
             )}

@@ -10,12 +10,15 @@ const MARK = { screen: true };
 /**
  * The teal band with the sheet over it. `actions` sit beside the title and `band` under it; `footer` stays at the foot, above
  * the keyboard; `add` is `{ name, onPress }`. The children scroll, unless they do so themselves (`scroll={false}`).
+ * `head` takes the band's place.
  */
-const Screen = ({ title, actions, band, footer, add, scroll = true, children, ...props }) => (
+const Screen = ({ title, actions, band, head, footer, add, scroll = true, children, ...props }) => (
   <Ground dataSet={MARK} {...props}>
-    <Band title={title} actions={actions}>
-      {band}
-    </Band>
+    {head ?? (
+      <Band title={title} actions={actions}>
+        {band}
+      </Band>
+    )}
     <Sheet>
       {scroll ? <Page underAddButton={Boolean(add)}>{children}</Page> : children}
       {add && <AddButton {...add} />}

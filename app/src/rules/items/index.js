@@ -6,12 +6,17 @@ import hearing from './hearing';
 import meeting from './meeting';
 import personalEntry from './personalEntry';
 
-/** A listing is an item on one day: { item, legalCase, time, continues }. `view` is { formats, today, inDay, inCase }. */
+/**
+ * A listing is an item on one day: { item, legalCase, date, time, continues, dayNumber, dayCount, overlaps }. `legalCase` is
+ * undefined for a kind that has no case. `view` is { formats, today, inDay, inCase }.
+ */
 const USUAL = {
   /** Whether it is still to happen, or to be done. */
   isOpen: ({ state }) => state === 'scheduled',
   /** Whether it will not take place on its date. */
   isCalledOff: ({ state }) => state === 'cancelled',
+  /** Whether it is heard in a court: several make a court list, those in one room do not clash, and it sits on open days only. */
+  inCourt: false,
   /** [{ date, time, continues }], the days that it is shown on. */
   daysOf,
   /** The minutes that it keeps its lawyer busy for, from its time. */
