@@ -1,11 +1,11 @@
 import ChoiceField from '../../components/form/ChoiceField';
 import RecordForm from '../../components/form/RecordForm';
+import RelatedCases from '../../components/form/RelatedCases';
 import TextField from '../../components/form/TextField';
 import { describeEntity } from '../../rules/entities';
 import { LIMITS, text } from '../../rules/entities/fields';
 import { saveCase } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
-import RelatedCases from './RelatedCases';
 
 const schema = describeEntity('case').schema.extend({ note: text(LIMITS.note) });
 

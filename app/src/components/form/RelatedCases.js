@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import Notice from '../../components/Notice';
 import { useRelatedCases } from '../../state/cases';
+import Notice from '../Notice';
 
 const WARNINGS = {
   number: { filedUnder: 'number', words: 'This case number is already used by' },
