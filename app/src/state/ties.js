@@ -3,7 +3,6 @@ import { plural } from '../rules/words/text';
 import { getRecord } from '../services/planner/records';
 import * as ties from '../services/planner/ties';
 import { action, queryHook } from './core/queries';
-import { outlastDoubleTap } from './ui/outlastDoubleTap';
 import { useUndoable } from './ui/useUndoable';
 
 export const useTiedHearing = queryHook(ties.getTiedHearing);
@@ -31,7 +30,6 @@ const moveInStep = action(async (draft, outOfSteps) => {
 export const useMoveInStep = () => {
   const offerUndo = useUndoable();
   return async (outOfSteps) => {
-    await outlastDoubleTap();
     await moveInStep(outOfSteps);
     const moved = outOfSteps.map(({ deadline }) => deadline);
     await offerUndo(`${plural(moved.length, 'deadline')} moved`, moved, ['date']);
@@ -44,7 +42,6 @@ const untie = action(ties.untie);
 export const useKeepDate = () => {
   const offerUndo = useUndoable();
   return async (deadline) => {
-    await outlastDoubleTap();
     await untie(deadline);
     await offerUndo('Date kept, and no longer tied to the hearing', [deadline], ['tiedHearingId', 'tiedDays']);
   };

@@ -1,5 +1,8 @@
+import union from 'lodash/union';
+import { MINUTES_A_DAY } from '../calendar/dates';
 import { describeTie } from '../counting/ties';
 import { isOverdue, weekendWarning } from '../deadlines';
+import { WARNING_DAYS } from '../deadlines/critical';
 import { isolate } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
@@ -27,4 +30,15 @@ const sheetLine = ({ item, legalCase }) => ({
   facts: [],
 });
 
-export default { isOpen: ({ done }) => !done, minutesTaken: () => 0, row, tags, sheetLine, event: ({ item }) => !item.done && { location: '' } };
+const reminderOffsets = ({ reminderOffsetMin, critical }) =>
+  union(reminderOffsetMin === undefined ? [] : [reminderOffsetMin], critical ? WARNING_DAYS.map((days) => days * MINUTES_A_DAY) : []);
+
+export default {
+  isOpen: ({ done }) => !done,
+  minutesTaken: () => 0,
+  row,
+  tags,
+  sheetLine,
+  reminderOffsets,
+  event: ({ item }) => !item.done && { location: '' },
+};

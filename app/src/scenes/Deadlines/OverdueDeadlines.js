@@ -9,16 +9,16 @@ import { useOverdue } from '../../state/deadlines';
 const FOLDED = 5;
 const STEP = 25;
 
-/** Heads every Day view. `except` is that day's own entries, which are listed right under these. */
+/** Heads every Day view. `except` is that day's own listings, which are listed right under these. */
 const OverdueDeadlines = ({ except }) => {
   const [limit, setLimit] = useState(FOLDED);
-  const { entries, count } = useOverdue({ today: useToday(), limit }) ?? {};
+  const { listings, count } = useOverdue({ today: useToday(), limit }) ?? {};
   if (!count) return null;
-  const hidden = count - entries.length;
+  const hidden = count - listings.length;
   return (
     <Stack role="group" aria-label="Overdue deadlines">
-      {differenceBy(entries, except, 'item.id').map((entry) => (
-        <ItemRow key={entry.item.id} {...entry} />
+      {differenceBy(listings, except, 'item.id').map((listing) => (
+        <ItemRow key={listing.item.id} {...listing} />
       ))}
       {hidden > 0 && (
         <Button
@@ -29,7 +29,7 @@ const OverdueDeadlines = ({ except }) => {
           onPress={() => setLimit(limit + STEP)}
         />
       )}
-      {entries.length > FOLDED && <Button compact kind="plain" icon="chevron-up" label="Show fewer" onPress={() => setLimit(FOLDED)} />}
+      {listings.length > FOLDED && <Button compact kind="plain" icon="chevron-up" label="Show fewer" onPress={() => setLimit(FOLDED)} />}
     </Stack>
   );
 };

@@ -1,5 +1,7 @@
+import AllDeadlines from './AllDeadlines';
 import DeadlineDetail from './DeadlineDetail';
 import DeadlineForm from './DeadlineForm';
 import TiedDeadlines from './TiedDeadlines';
+import TodoForm from './TodoForm';
 
-export default { DeadlineDetail, DeadlineForm, TiedDeadlines };
+export default { AllDeadlines, DeadlineDetail, DeadlineForm, TiedDeadlines, TodoForm };

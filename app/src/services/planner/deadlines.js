@@ -1,3 +1,5 @@
+import { addDays } from '../../rules/calendar/dates';
+import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../rules/deadlines/critical';
 import { saveWithNotes } from './notes';
 import { listOpenFirst } from './openFirst';
 import { listWithCases } from './records';
@@ -5,6 +7,7 @@ import { listWithCases } from './records';
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
 
+/** Ticks a deadline, or a to-do, which has no date to write. */
 export const setDone = (draft, shown, done) => draft.update(shown, { done }, { rewrite: rewrittenOnTick(shown, done) });
 
 export const saveDeadline = (draft, { shown, caseId }, values) =>
@@ -19,3 +22,48 @@ export const listOverdue = (db, { today, limit }) =>
   listWithCases(db, `WHERE ${OVERDUE} ORDER BY item.sortKey DESC, item.key DESC LIMIT ?`, [today, limit]);
 
 export const countOverdue = async (db, today) => (await db.get(`SELECT count(*) AS count FROM live item WHERE ${OVERDUE}`, [today])).count;
+
+/** Open critical deadlines due after `from` and by `to`, soonest first. */
+const listCritical = (db, from, to) =>
+  listWithCases(
+    db,
+    `WHERE item.key IN (SELECT key FROM lookups WHERE kind = 'critical' AND value > ? AND value <= ?) ORDER BY item.sortKey, item.key`,
+    [from, to]
+  );
+
+const SOON = `item.entity = 'deadline' AND item.status = 'open' AND item.sortKey >= ? AND item.sortKey < ?`;
+
+const soonAfter = (today) => [addDays(today, 1), addDays(today, SOON_DAYS.usual + 1)];
+
+const listCriticalBeyondSoon = (db, today) => listCritical(db, addDays(today, SOON_DAYS.usual), addDays(today, SOON_DAYS.critical));
+
+/** [{ item, legalCase }], soonest first: the open deadlines of the 14 days after `today`, and the critical ones of the 90. */
+export const listDueSoon = async (db, { today, limit = -1 }) => {
+  const near = await listWithCases(db, `WHERE ${SOON} ORDER BY item.sortKey, item.key LIMIT ?`, [...soonAfter(today), limit]);
+  return near.length === limit ? near : [...near, ...(await listCriticalBeyondSoon(db, today))].slice(0, limit < 0 ? undefined : limit);
+};
+
+export const countDueSoon = async (db, today) => {
+  const [near, critical] = await Promise.all([
+    db.get(`SELECT count(*) AS count FROM live item WHERE ${SOON}`, soonAfter(today)),
+    listCriticalBeyondSoon(db, today),
+  ]);
+  return near.count + critical.length;
+};
+
+/** [{ item, legalCase, warning }] for the critical deadlines whose latest warning has not been seen. */
+export const listWarnings = async (db, today) =>
+  (await listCritical(db, today, addDays(today, WARNING_DAYS[0])))
+    .map((listing) => ({ ...listing, warning: pendingWarning(listing.item, today) }))
+    .filter(({ warning }) => warning);
+
+export const seeWarning = (draft, { item, warning }) => draft.update(item, { warningSeen: warning });
+
+/** Every open deadline, soonest first, or every done one, latest first. */
+export const listDeadlines = (db, { status, limit }) => {
+  const order = status === 'open' ? 'ASC' : 'DESC';
+  return listWithCases(db, `WHERE item.entity = 'deadline' AND item.status = ? ORDER BY item.sortKey ${order}, item.key ${order} LIMIT ?`, [
+    status,
+    limit,
+  ]);
+};

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import Segments from '../../components/controls/Segments';
+import Empty from '../../components/Empty';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
+import ItemRow from '../../components/records/ItemRow';
+import { useLimit } from '../../state/core/records';
+import { useDeadlines } from '../../state/deadlines';
+import { useTodos } from '../../state/todos';
+import TodoRow from './TodoRow';
+
+const VIEWS = { open: 'Open', todo: 'To-do', done: 'Done' };
+
+const EMPTY = {
+  open: { icon: 'flag-outline', title: 'No open deadlines', message: 'Add one in a case, or to a day in the Agenda.' },
+  todo: { icon: 'checkbox-marked-circle-outline', title: 'Nothing to do', message: 'A to-do has no date. Add one in a case.' },
+  done: { icon: 'check', title: 'None done yet', message: 'Deadlines that you tick are kept here.' },
+};
+
+const Listings = ({ view, useListings, Listing }) => {
+  const [limit, showMore] = useLimit(20, 60);
+  const listings = useListings({ status: view, limit });
+  return (
+    <List
+      data={listings}
+      keyOf={({ item }) => item.id}
+      renderRow={(listing) => <Listing {...listing} />}
+      onMore={listings?.length === limit ? showMore : undefined}
+      empty={<Empty {...EMPTY[view]} />}
+    />
+  );
+};
+
+const AllDeadlines = () => {
+  const [view, setView] = useState('open');
+  const kind = view === 'todo' ? { useListings: useTodos, Listing: TodoRow } : { useListings: useDeadlines, Listing: ItemRow };
+  return (
+    <Screen title="All deadlines" band={<Segments name="Show" options={VIEWS} value={view} onChange={setView} />} scroll={false}>
+      <Listings key={view} view={view} {...kind} />
+    </Screen>
+  );
+};
+
+export default AllDeadlines;

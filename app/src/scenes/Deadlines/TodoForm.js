@@ -1,0 +1,44 @@
+import CaseTitle from '../../components/form/CaseTitle';
+import MomentField from '../../components/form/MomentField';
+import RecordForm from '../../components/form/RecordForm';
+import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
+import DeleteButton from '../../components/records/DeleteButton';
+import { describeEntity } from '../../rules/entities';
+import { date, optional } from '../../rules/entities/fields';
+import { useFormats } from '../../state/core/locale';
+import { nameInCase } from '../../state/deadlines';
+import { saveTodo, undateTodo } from '../../state/todos';
+import { useToast } from '../../state/ui/feedback';
+
+const schema = describeEntity('todo').schema.extend({ date: optional(date) });
+
+/** `{ id }` edits a to-do; `{ caseId }` adds one. */
+const TodoForm = ({ route }) => {
+  const { id, caseId } = route.params;
+  const formats = useFormats();
+  const toast = useToast();
+
+  const save = async (values, shown) => {
+    const deadlineId = await saveTodo({ shown, caseId }, values);
+    if (!values.date) return;
+    const undo = shown && { label: 'Undo', onPress: () => undateTodo({ todoId: id, deadlineId }), about: [deadlineId] };
+    toast(`Due ${formats.date(values.date)}: ${await nameInCase({ caseId, ...shown, ...values })}`, undo);
+  };
+
+  return (
+    <RecordForm entity="todo" id={id} schema={schema} initial={{ description: '', done: false }} onSave={save}>
+      {(shown) => (
+        <>
+          <CaseTitle caseId={shown?.caseId ?? caseId} />
+          <TextField name="description" label="Description" />
+          <MomentField name="date" label="Due date" hint="A to-do needs none. With a date, it becomes a deadline." optional />
+          {shown && <ToggleField name="done" label="Done" />}
+          {shown && <DeleteButton record={shown} />}
+        </>
+      )}
+    </RecordForm>
+  );
+};
+
+export default TodoForm;

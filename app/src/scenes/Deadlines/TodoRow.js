@@ -1,0 +1,23 @@
+import Row from '../../components/layout/Row';
+import DoneBox from '../../components/records/DoneBox';
+import ItemFlags from '../../components/records/ItemFlags';
+import { useGo } from '../../state/core/navigation';
+
+const TodoRow = ({ item, legalCase, inCase }) => {
+  const go = useGo();
+  const canChange = legalCase?.status !== 'archived';
+  return (
+    <Row
+      title={item.description}
+      subtitle={!inCase && legalCase?.title}
+      detail={item.done && 'Done'}
+      tone={item.done ? 'muted' : undefined}
+      trailing={canChange && <DoneBox item={item} />}
+      opens={item.id}
+      onPress={canChange ? () => go.open('TodoForm', { id: item.id }) : undefined}>
+      <ItemFlags item={item} legalCase={inCase ? undefined : legalCase} />
+    </Row>
+  );
+};
+
+export default TodoRow;

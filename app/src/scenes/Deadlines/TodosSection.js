@@ -1,0 +1,20 @@
+import ChildSection from '../../components/records/ChildSection';
+import { useGo } from '../../state/core/navigation';
+import { useCaseTodos } from '../../state/todos';
+import TodoRow from './TodoRow';
+
+const TodosSection = ({ legalCase }) => {
+  const go = useGo();
+  return (
+    <ChildSection
+      label="To-dos"
+      parentId={legalCase.id}
+      entity="todo"
+      usePage={useCaseTodos}
+      add={legalCase.status === 'active' && { name: 'Add to-do', onPress: () => go.open('TodoForm', { caseId: legalCase.id }) }}
+      renderRow={(item) => <TodoRow item={item} legalCase={legalCase} inCase />}
+    />
+  );
+};
+
+export default TodosSection;

@@ -1,0 +1,10 @@
+import * as todos from '../services/planner/todos';
+import { action, queryHook } from './core/queries';
+
+export const useCaseTodos = queryHook(todos.listCaseTodos, { reads: ['todo'] });
+
+export const useTodos = queryHook(todos.listTodos, { reads: ['todo', 'case'] });
+
+export const saveTodo = action(todos.saveTodo);
+
+export const undateTodo = action(todos.undateTodo);
