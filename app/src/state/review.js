@@ -1,10 +1,14 @@
+import { ENTITIES } from '../rules/entities';
 import * as review from '../services/planner/review';
 import * as answers from '../services/planner/reviewAnswers';
 import * as keptAside from '../services/sync/keptAside';
+import { SYNC_TOPIC } from '../services/sync/position';
 import { queryHook, withStore } from './core/queries';
 
-export const useReviewCount = queryHook(review.countReview);
-export const useReview = queryHook(review.listReview);
+const reads = [...ENTITIES.keys(), SYNC_TOPIC];
+
+export const useReviewCount = queryHook(review.countReview, { reads });
+export const useReview = queryHook(review.listReview, { reads });
 
 export const keepValue = withStore(answers.keepValue);
 export const reopenConflict = withStore(answers.reopenConflict);

@@ -9,7 +9,9 @@ export default {
   fields: {
     date,
     time: optional(time),
+    lastDate: optional(date),
     durationMin: optional(duration),
+    listNumber: text(12),
     room: text(),
     purpose: text(),
     outcome: text(LIMITS.paragraph),
@@ -27,9 +29,17 @@ export default {
   groups: { startsAt: ['date', 'time'] },
   dateField: 'startsAt',
   quiet: ['snoozedUntil', 'undone', 'wasUndated'],
+  words: {
+    lastDate: 'Last day',
+    room: 'Court room',
+    outcome: { isProse: true },
+    postponeReason: { label: 'Reason for postponing', isProse: true },
+    cancelReason: { label: 'Reason for cancelling', isProse: true },
+  },
   title: (record) => record.purpose ?? 'Hearing',
   status: (record) => (isUndated(record) ? 'undated' : record.state),
   sortKey: momentKey,
+  searchText: (record) => [record.purpose, record.outcome, record.postponeReason, record.cancelReason, record.room].join(' '),
   lookups: (record) => [['previous', record.previousId]],
   tallies: (record) => phrasesOf(record, 'purpose', 'room'),
 };

@@ -60,6 +60,7 @@ const sheetLine = ({ item, legalCase }, { previous }, formats) => ({
 });
 
 export default {
+  inCourt: true,
   isCalledOff,
   minutesTaken: ({ durationMin }) => durationMin ?? USUAL_MINUTES,
   row,

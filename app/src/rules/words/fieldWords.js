@@ -1,85 +1,78 @@
-// A document's fields and values in the user's words, for choosing between two of them.
+// A document's fields and values in the user's words, for choosing between two of them. An entity's `words` gives, by document
+// field, a label or `{ label, write(values, context), isProse, picture }`. A field that it leaves out is worded from its name.
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
-import { MINUTES_A_DAY } from '../calendar/dates';
 import { valuesOfField } from '../documents/record';
 import { describeEntity } from '../entities';
 import { formatMoney } from '../money/money';
+import { describeReminder, describeSpan } from './spans';
 import { plural } from './text';
 
-const LABELS = {
+const writeWhen = (values, { formats }) =>
+  values.lastDate ? `${formats.moment(values)} to ${formats.date(values.lastDate)}` : formats.moment(values);
+
+/** Fields that mean the same in every entity that has them. */
+const COMMON = {
+  startsAt: { label: 'Date and time', write: writeWhen },
+  dueDate: { write: writeWhen },
+  durationMin: { label: 'Duration', write: ({ durationMin }) => describeSpan(durationMin) },
+  reminderOffsetMin: { label: 'Reminder', write: ({ reminderOffsetMin }) => describeReminder(reminderOffsetMin) },
+  state: { label: 'Status', write: ({ state }) => upperFirst(state) },
+  status: { write: ({ status }) => upperFirst(status) },
+  email: 'E-mail',
+  text: { isProse: true },
+  details: { isProse: true },
+
   attendeeIds: 'Attendee',
   caseIds: 'Linked case',
-  cancelReason: 'Reason for cancelling',
   currency: 'Default currency',
-  durationMin: 'Duration',
-  email: 'E-mail',
   isMinutes: 'Minutes of the meeting',
   number: 'Case number',
   offSheet: 'Kept off the daily sheet',
-  postponeReason: 'Reason for postponing',
-  reminderOffsetMin: 'Reminder',
-  room: 'Court room',
-  startsAt: 'Date and time',
-  state: 'Status',
-  tie: 'Tie to a hearing',
+  amount: { write: ({ amountMinor, currency, type }, { localeTag }) => `${formatMoney(amountMinor, currency, localeTag)} ${type}` },
+  logo: { write: () => 'This logo', picture: true },
+  tie: {
+    label: 'Tie to a hearing',
+    write: ({ tiedHearingId, tiedDays }, { formats, related }) => {
+      const hearing = related[tiedHearingId] ? `the hearing of ${formats.moment(related[tiedHearingId])}` : 'a deleted hearing';
+      return `${plural(Math.abs(tiedDays), 'day')} ${tiedDays < 0 ? 'before' : 'after'} ${hearing}`;
+    },
+  },
 };
 
-// Free text, where two versions may each say something that the other lacks.
-const PROSE = ['text', 'outcome'];
-
-export const labelOf = (field) => {
+export const wordsFor = (entity, field) => {
   const [name] = field.split('.');
-  return LABELS[name] ?? upperFirst(lowerCase(name));
+  const given = [COMMON[name], describeEntity(entity).words?.[name]].map((words) => (typeof words === 'string' ? { label: words } : words));
+  return Object.assign({ label: upperFirst(lowerCase(name)) }, ...given);
 };
 
 export const titleOf = (record) => describeEntity(record.entity).title(record) || upperFirst(describeEntity(record.entity).label);
 
-const UNITS = [
-  [MINUTES_A_DAY, 'day'],
-  [60, 'hour'],
-  [1, 'minute'],
-];
-
-const span = (minutes) => {
-  const [size, unit] = UNITS.find(([each]) => minutes % each === 0);
-  return plural(minutes / size, unit);
+const writePlainly = (value, { formats }) => {
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return /^\d{4}-\d\d-\d\d$/.test(value) ? formats.date(value) : String(value);
 };
 
-const moment = (values, { formats }) => formats.moment(values);
-
-const WRITERS = {
-  startsAt: moment,
-  dueDate: moment,
-  date: moment,
-  status: ({ status }) => upperFirst(status),
-  state: ({ state }) => upperFirst(state),
-  durationMin: ({ durationMin }) => span(durationMin),
-  reminderOffsetMin: ({ reminderOffsetMin }) => (reminderOffsetMin ? `${span(reminderOffsetMin)} before` : 'At the time'),
-  amount: ({ amountMinor, currency, type }, { localeTag }) => `${formatMoney(amountMinor, currency, localeTag)} ${type}`,
-  logo: () => 'This logo',
-  tie: ({ tiedHearingId, tiedDays }, { formats, related }) => {
-    const hearing = related[tiedHearingId] ? `the hearing of ${formats.moment(related[tiedHearingId])}` : 'a deleted hearing';
-    return `${plural(Math.abs(tiedDays), 'day')} ${tiedDays < 0 ? 'before' : 'after'} ${hearing}`;
-  },
-};
-
-/** `context` is `{ formats, localeTag, related }`, where `related` holds by id the records that a value may name. */
+/** `context` is `{ formats, localeTag, related, record }`, where `related` holds by id the live records that a value names. */
 export const valueInWords = (entity, field, value, context) => {
-  const [name, memberId] = field.split('.');
+  const [, memberId] = field.split('.');
+  const { write } = wordsFor(entity, field);
   if (memberId) {
     const member = context.related[memberId];
     return `${value ? 'With' : 'Without'} ${member ? titleOf(member) : 'one that is deleted'}`;
   }
   const values = valuesOfField(entity, field, value);
   if (!Object.keys(values).length) return 'None';
-  if (WRITERS[name]) return WRITERS[name](values, context);
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  return Object.values(values).join(', ');
+  if (write) return write(values, context);
+  return Object.values(values)
+    .map((each) => writePlainly(each, context))
+    .join(', ');
 };
 
 /** All versions of a text, oldest first, as one value; or undefined where that makes no sense or would be too long. */
 export const combineRivals = (entity, field, rivals) => {
   const texts = rivals.map(({ value }) => value).reverse();
-  return PROSE.includes(field) && texts.every(Boolean) ? describeEntity(entity).fields[field].safeParse(texts.join('\n\n')).data : undefined;
+  return wordsFor(entity, field).isProse && texts.every(Boolean)
+    ? describeEntity(entity).fields[field].safeParse(texts.join('\n\n')).data
+    : undefined;
 };

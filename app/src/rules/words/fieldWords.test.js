@@ -1,4 +1,4 @@
-import { combineRivals, labelOf, valueInWords } from './fieldWords';
+import { combineRivals, valueInWords, wordsFor } from './fieldWords';
 
 const context = {
   formats: { moment: ({ date, time }) => [date, time].filter(Boolean).join(' at ') },
@@ -12,7 +12,7 @@ test.each([
   ['hearing', 'startsAt', ['2027-03-03', '09:30'], 'Date and time: 2027-03-03 at 09:30'],
   ['hearing', 'room', null, 'Court room: None'],
   ['hearing', 'state', 'held', 'Status: Held'],
-  ['meeting', 'durationMin', 90, 'Duration: 90 minutes'],
+  ['meeting', 'durationMin', 90, 'Duration: 1 hour 30 minutes'],
   ['meeting', 'attendeeIds.p1', true, 'Attendee: With Ada Roe'],
   ['contact', 'caseIds.gone', false, 'Linked case: Without one that is deleted'],
   ['deadline', 'dueDate', ['2027-03-03', null], 'Due date: 2027-03-03'],
@@ -24,7 +24,7 @@ test.each([
   ['ledgerEntry', 'amount', [150000, 'USD', 'income'], 'Amount: $1,500.00 income'],
   ['header', 'logo', 'data:image/png;base64,AAAA', 'Logo: This logo'],
 ])('%s %s %j reads "%s"', (entity, field, value, words) => {
-  expect(`${labelOf(field)}: ${valueInWords(entity, field, value, context)}`).toBe(words);
+  expect(`${wordsFor(entity, field).label}: ${valueInWords(entity, field, value, context)}`).toBe(words);
 });
 
 test('versions of free text combine, oldest first, while they fit the field', () => {

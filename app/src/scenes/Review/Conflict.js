@@ -4,7 +4,7 @@ import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
-import { combineRivals, labelOf, valueInWords } from '../../rules/words/fieldWords';
+import { combineRivals, valueInWords, wordsFor } from '../../rules/words/fieldWords';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { keepValue, reopenConflict } from '../../state/review';
 import { useToast } from '../../state/ui/feedback';
@@ -12,7 +12,7 @@ import { useToast } from '../../state/ui/feedback';
 const SHORT = 60;
 
 const Conflict = ({ record, field, related, originOf }) => {
-  const context = { formats: useFormats(), localeTag: useLocale().tag, related };
+  const context = { formats: useFormats(), localeTag: useLocale().tag, related, record };
   const toast = useToast();
   const rivals = record.conflicts[field];
   const combined = combineRivals(record.entity, field, rivals);
@@ -27,7 +27,7 @@ const Conflict = ({ record, field, related, originOf }) => {
   return (
     <Stack gap={6}>
       <Text variant="label" tone={isDate ? 'danger' : 'warning'}>
-        {labelOf(field)}: which is right?
+        {wordsFor(record.entity, field).label}: which is right?
       </Text>
       {rivals.map((rival) => {
         const words = valueInWords(record.entity, field, rival.value, context);
