@@ -1,5 +1,5 @@
 const path = require('path');
-const Database = require('better-sqlite3');
+const { DatabaseSync } = require('@photostructure/sqlite');
 const { expect, test } = require('./fixtures');
 const { createAccount, expectSynced, goToSettings, signIn, syncNow } = require('./steps/account');
 const { auditScreen } = require('./steps/audit');
@@ -10,8 +10,11 @@ const seed = (draft) => draft.create('case', { title: 'Smith v. Roe' });
 
 /** Every row of every table of the server, as text. */
 const serverRows = ({ dataDir }) => {
-  const db = new Database(path.join(dataDir, 'planner.sqlite'), { readonly: true });
-  const tables = db.prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`).pluck().all();
+  const db = new DatabaseSync(path.join(dataDir, 'planner.sqlite'), { readOnly: true });
+  const tables = db
+    .prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`)
+    .all()
+    .map(({ name }) => name);
   const rows = tables.flatMap((table) => db.prepare(`SELECT '${table}' AS tableName, * FROM "${table}"`).all());
   db.close();
   return rows.map((row) => JSON.stringify(row));

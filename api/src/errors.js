@@ -32,11 +32,19 @@ class Refusal extends Error {
 /** A reason not to start that the operator can mend, told in one line. */
 class StartError extends Error {}
 
+/** What either database's driver threw, with the database's own `code`, and the `refusal` that explains it to a client, if any does. */
+class DatabaseFailure extends Error {
+  constructor(cause, code, refusal) {
+    super(cause.message);
+    Object.assign(this, { code, refusal });
+  }
+}
+
 /** For the log. A database's message can quote the values of a statement, so only its code is kept. */
 const describeFailure = (error) => {
-  if (!error.name?.startsWith('Sequelize')) return error.stack;
+  if (!(error instanceof DatabaseFailure)) return error.stack;
   const frames = error.stack.split('\n').filter((line) => line.startsWith('    at '));
-  return [`${error.name} ${error.parent?.code ?? ''}`, ...frames].join('\n');
+  return [`The database failed: ${error.code ?? 'no connection'}`, ...frames].join('\n');
 };
 
-module.exports = { Refusal, StartError, describeFailure };
+module.exports = { DatabaseFailure, Refusal, StartError, describeFailure };

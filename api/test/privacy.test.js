@@ -88,7 +88,7 @@ onEachDatabase((emptyPlace) => {
     expect(failed).toMatchObject({ status: 500, code: 'server_error', error: 'The server failed. Try again later.' });
     const text = log.join('\n');
     expect(text).toMatch(/POST \/sync\/push 200 /);
-    expect(text).toContain('SequelizeUniqueConstraintError');
+    expect(text).toMatch(/The database failed: (UNIQUE constraint|23505)/);
     const { email, signInKey, wrappedKey, recoveryKey } = phone.credentials;
     for (const hidden of [secret, phone.token.split('.')[1], email, signInKey, wrappedKey, recoveryKey, rows[0].payload.data]) {
       expect(text).not.toContain(hidden);

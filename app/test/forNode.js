@@ -2,7 +2,7 @@ const { execFileSync } = require('child_process');
 const path = require('path');
 
 const ROOT = path.join(__dirname, '../..');
-const LEFT_TO_NODE = ['axios', 'better-sqlite3', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
+const LEFT_TO_NODE = ['@photostructure/sqlite', 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
 
 /**
  * Bundles app code, whose imports Node cannot resolve by itself, into one CommonJS file under build/, and gives its path.

@@ -1,19 +1,24 @@
-import Database from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { openStore } from '../src/services/store/openStore';
+
+const UNLOCK = 'PRAGMA journal_mode = DELETE; PRAGMA locking_mode = NORMAL; PRAGMA schema_version';
 
 /** The store's connection under Node, on real SQLite. */
 export const connectSqlite = (file = ':memory:') => {
-  const db = new Database(file);
-  db.pragma('foreign_keys = OFF');
+  const db = new DatabaseSync(file, { enableForeignKeyConstraints: false, timeout: 5000 });
   const statements = new Map();
   const all = async (sql, params = []) => {
     if (!statements.has(sql)) statements.set(sql, db.prepare(sql));
-    const statement = statements.get(sql);
-    if (statement.reader) return statement.all(params);
-    statement.run(params);
-    return [];
+    return statements.get(sql).all(...params);
   };
-  return { all, close: async () => db.close() };
+  const close = async () => {
+    if (!db.isOpen) return;
+    if (db.isTransaction) db.exec('ROLLBACK');
+    // The driver lets go of the file only when the statements are collected, so an exclusive lock is given up first.
+    if (db.prepare('PRAGMA locking_mode').all()[0].locking_mode === 'exclusive') db.exec(UNLOCK);
+    db.close();
+  };
+  return { all, close };
 };
 
 export const openTestStore = ({ file, now } = {}) => openStore(connectSqlite(file), { now });

@@ -16,7 +16,7 @@ const openDatabase = async ({ databaseUrl, dataDir }) => {
   } catch (error) {
     await db?.close();
     const place = databaseUrl ? 'the database in DATABASE_URL' : `the data folder ${dataDir} (DATA_DIR)`;
-    throw new StartError(`Cannot use ${place}: ${error.message || error.parent?.code}.`, { cause: error });
+    throw new StartError(`Cannot use ${place}: ${error.message || error.code}.`, { cause: error });
   }
 };
 

@@ -1,5 +1,3 @@
-const { Umzug } = require('umzug');
-
 const MIGRATIONS = [require('./migrations/001-accounts-records-backups')];
 
 /** All pending migrations run in one transaction under one lock, so processes may start together and a crash leaves no half schema. */
@@ -11,12 +9,10 @@ const migrate = (db) =>
     if (executed.some((name) => !MIGRATIONS.some((migration) => migration.name === name))) {
       throw new Error('it was written by a newer release of Legal Case Planner');
     }
-    const storage = {
-      executed: async () => executed,
-      logMigration: ({ name }) => tx.run('INSERT INTO migrations (name) VALUES ($name)', { name }),
-      unlogMigration: ({ name }) => tx.run('DELETE FROM migrations WHERE name = $name', { name }),
-    };
-    await new Umzug({ migrations: MIGRATIONS, context: () => tx, storage, logger: undefined }).up();
+    for (const { name, up } of MIGRATIONS.filter((migration) => !executed.includes(migration.name))) {
+      await up(tx);
+      await tx.run('INSERT INTO migrations (name) VALUES ($name)', { name });
+    }
   });
 
 module.exports = { migrate };

@@ -1,6 +1,6 @@
 const pg = require('pg');
-const { Sequelize } = require('sequelize');
-const { statements } = require('./statements');
+const { DatabaseFailure } = require('../errors');
+const { inTransaction, statements } = require('./statements');
 
 const SCHEMA_LOCK = 7423001;
 
@@ -9,6 +9,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const dialect = {
   types: { uuid: 'UUID', key: 'TEXT COLLATE "C"' },
+  begin: 'BEGIN',
   forUpdate: 'FOR UPDATE',
   lockSchema: (tx) => tx.run(`SELECT pg_advisory_xact_lock(${SCHEMA_LOCK})`),
   skipCompression: (tx, table, column) => tx.run(`ALTER TABLE ${table} ALTER COLUMN ${column} SET STORAGE EXTERNAL`),
@@ -23,17 +24,42 @@ const dialect = {
   },
 };
 
-const openPostgres = async (url) => {
-  const sequelize = new Sequelize(url, {
-    dialectModule: pg,
-    logging: false,
-    pool: { max: 10, acquire: 30000 },
-    // A process that hangs while it holds an account's lock must not keep it.
-    dialectOptions: { connectionTimeoutMillis: 10000, idle_in_transaction_session_timeout: 60000 },
-  });
-  const { all, one } = statements(sequelize, dialect);
-  const write = (work) => sequelize.transaction((transaction) => work(statements(sequelize, dialect, transaction)));
-  return { dialect, all, one, write, close: () => sequelize.close() };
+/** An error that PostgreSQL did not send is the connection's. Of its own, 53100 is a full disk, and 57P0… its shutting down or starting. */
+const failure = (cause) => {
+  if (!(cause instanceof pg.DatabaseError) || cause.code.startsWith('57P0')) return new DatabaseFailure(cause, cause.code, 'unavailable');
+  return new DatabaseFailure(cause, cause.code, cause.code === '53100' ? 'disk_full' : undefined);
+};
+
+// A connection that breaks also fails its next statement, and the pool then replaces it.
+const ignore = () => {};
+
+const openPostgres = async (connectionString) => {
+  // A process that hangs while it holds an account's lock must not keep it.
+  const settings = { connectionString, connectionTimeoutMillis: 30000, idle_in_transaction_session_timeout: 60000 };
+  const pool = new pg.Pool({ ...settings, max: 10 }).on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const connected = async (work) => {
+    const client = await pool.connect().catch((cause) => Promise.reject(new DatabaseFailure(cause, cause.code, 'unavailable')));
+    let broken = false;
+    const query = async (text, values) => {
+      try {
+        return (await client.query(text, values)).rows;
+      } catch (cause) {
+        const error = failure(cause);
+        broken ||= error.refusal === 'unavailable';
+        throw error;
+      }
+    };
+    return work(statements(dialect, query)).finally(() => client.release(broken));
+  };
+
+  return {
+    dialect,
+    all: (sql, values) => connected((db) => db.all(sql, values)),
+    one: (sql, values) => connected((db) => db.one(sql, values)),
+    write: (work) => connected((tx) => inTransaction(tx, work)),
+    close: () => pool.end(),
+  };
 };
 
 module.exports = { openPostgres };

@@ -1,12 +1,16 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const dialectModule = require('@vscode/sqlite3');
-const { Sequelize } = require('sequelize');
-const { statements } = require('./statements');
+const { setTimeout: sleep } = require('node:timers/promises');
+const { DatabaseSync } = require('@photostructure/sqlite');
+const { DatabaseFailure } = require('../errors');
+const { inTransaction, statements } = require('./statements');
+
+const PATIENCE_MS = 30000;
 
 const dialect = {
   types: { uuid: 'TEXT', key: 'TEXT' },
   // A write transaction holds the whole file, so it needs no further lock.
+  begin: 'BEGIN IMMEDIATE',
   forUpdate: '',
   lockSchema: async () => {},
   skipCompression: async () => {},
@@ -16,53 +20,53 @@ const dialect = {
   }),
 };
 
-const PRAGMAS = [
-  'busy_timeout = 30000',
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'secure_delete = ON',
-  'cache_size = -32000',
-  'wal_autocheckpoint = 8000',
-];
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'cache_size = -32000', 'wal_autocheckpoint = 8000'];
 
-/**
- * One connection reads and one writes. Sequelize's own transactions would open a connection each, with a cold cache and none of the
- * pragmas, and would fail rather than wait when many start together; so writes take turns on the one writer.
- */
-const openSqlite = async (dataDir) => {
-  const storage = path.join(dataDir, 'planner.sqlite');
-  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // Sequelize waits for ever on a file that it could not open, so that is tried first. The file is not opened here if it exists:
-  // closing it would drop the locks that this process holds on it.
-  if (fs.existsSync(storage)) for (const mode of [fs.constants.R_OK, fs.constants.W_OK]) fs.accessSync(storage, mode);
-  else fs.appendFileSync(storage, '', { mode: 0o600 });
+// By SQLite's own words, as the driver gives no code with every failure. A full disk is either of the first two, by where the write failed.
+const BUSY = 'database is locked';
+const REFUSALS = { 'database or disk is full': 'disk_full', 'disk I/O error': 'disk_full', [BUSY]: 'unavailable' };
 
-  const connections = [0, 1].map(() => new Sequelize({ dialect: 'sqlite', dialectModule, storage, logging: false }));
-  const [reader, writer] = connections.map((connection) => statements(connection, dialect));
-  let queue = Promise.resolve();
-
-  const transact = async (work) => {
-    await writer.run('BEGIN IMMEDIATE');
-    try {
-      const result = await work(writer);
-      await writer.run('COMMIT');
-      return result;
-    } catch (error) {
-      // After a full disk SQLite has already rolled back, and refuses to do so twice.
-      await writer.run('ROLLBACK').catch(() => {});
-      throw error;
+/** The driver works on this thread, so waiting for another process's lock is done here, where other requests can go on meanwhile. */
+const connect = (file) => {
+  const db = new DatabaseSync(file);
+  const prepared = new Map();
+  const query = async (text, values) => {
+    for (const start = Date.now(); ; await sleep(2)) {
+      try {
+        if (!prepared.has(text)) prepared.set(text, db.prepare(text.replaceAll('$', '?')));
+        return prepared.get(text).all(...values);
+      } catch (cause) {
+        // These messages name tables and columns, and never a value.
+        const { message } = cause;
+        if (message !== BUSY || Date.now() - start > PATIENCE_MS) throw new DatabaseFailure(cause, message, REFUSALS[message]);
+      }
     }
   };
+  return { ...statements(dialect, query), close: () => db.close() };
+};
+
+/** Writes take turns on one connection. Reads have another, so that they see only what is committed. */
+const openSqlite = async (dataDir) => {
+  const file = path.join(dataDir, 'planner.sqlite');
+  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // A file that exists is not opened here: closing it would drop the locks that this process holds on it.
+  if (fs.existsSync(file)) for (const mode of [fs.constants.R_OK, fs.constants.W_OK]) fs.accessSync(file, mode);
+  else fs.appendFileSync(file, '', { mode: 0o600 });
+
+  const [reader, writer] = [connect(file), connect(file)];
+  let queue = Promise.resolve();
 
   const write = (work) => {
-    const result = queue.then(() => transact(work));
+    const result = queue.then(() => inTransaction(writer, work));
     queue = result.catch(() => {});
     return result;
   };
 
   const close = async () => {
     await queue;
-    for (const connection of connections) await connection.close();
+    // The driver really closes only once its statements are collected, so the file is made whole here.
+    await writer.run('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+    for (const connection of [reader, writer]) connection.close();
   };
 
   try {

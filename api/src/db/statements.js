@@ -1,17 +1,37 @@
-const { QueryTypes } = require('sequelize');
+const known = new Map();
 
-// SQLite refuses a value that the statement does not name, and callers pass whole objects.
-const named = (sql, values) => Object.fromEntries(Array.from(sql.matchAll(/\$(\w+)/g), ([, name]) => [name, values[name]]));
-
-/** The three calls that models make, on one connection or in one transaction, with the dialect's own phrases. */
-const statements = (sequelize, dialect, transaction) => {
-  const query = (type, sql, values = {}) => sequelize.query(sql, { type, transaction, bind: named(sql, values) });
-  return {
-    dialect,
-    all: (sql, values) => query(QueryTypes.SELECT, sql, values),
-    one: async (sql, values) => (await query(QueryTypes.SELECT, sql, values))[0],
-    run: (sql, values) => query(QueryTypes.RAW, sql, values),
-  };
+/** Both databases read `$1`, and neither takes a value that the statement does not name. */
+const numbered = (sql) => {
+  if (!known.has(sql)) {
+    const names = [...new Set(sql.match(/\$\w+/g))];
+    known.set(sql, { text: sql.replace(/\$\w+/g, (name) => `$${names.indexOf(name) + 1}`), names: names.map((name) => name.slice(1)) });
+  }
+  return known.get(sql);
 };
 
-module.exports = { statements };
+/** The three calls that models make, with values named as `$name`. `query(text, values)` gives a statement's rows. */
+const statements = (dialect, query) => {
+  const all = (sql, values = {}) => {
+    const { text, names } = numbered(sql);
+    return query(
+      text,
+      names.map((name) => values[name] ?? null)
+    );
+  };
+  return { dialect, all, one: async (sql, values) => (await all(sql, values))[0], run: all };
+};
+
+const inTransaction = async (tx, work) => {
+  await tx.run(tx.dialect.begin);
+  try {
+    const result = await work(tx);
+    await tx.run('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk or a cut connection there is no transaction left to roll back.
+    await tx.run('ROLLBACK').catch(() => {});
+    throw error;
+  }
+};
+
+module.exports = { inTransaction, statements };

@@ -1,11 +1,5 @@
-const { ConnectionError } = require('sequelize');
 const { inMegabytes } = require('../config');
 const { Refusal, describeFailure } = require('../errors');
-
-// PostgreSQL's disk_full. SQLite reports a full disk as either of its two, by where the write failed.
-const DISK_FULL = /^(53100|SQLITE_FULL|SQLITE_IOERR)/;
-// PostgreSQL shutting down or starting, a cut connection, and a SQLite file that another process will not let go of.
-const UNAVAILABLE = /^(57P0|ECONNRESET|EPIPE|SQLITE_BUSY)/;
 
 /** Makes a route of a function that returns the reply's `data`. */
 const answer = (handle) => async (req, res) => res.json({ ok: true, data: (await handle(req)) ?? {} });
@@ -21,9 +15,7 @@ const refusalFor = (error) => {
   // Express's own messages quote the body, so they are not passed on.
   if (error.type === 'entity.parse.failed') return new Refusal('bad_request', { message: 'The body is not valid JSON.' });
   if (error.status >= 400 && error.status < 500) return new Refusal('bad_request');
-  if (DISK_FULL.test(error.parent?.code)) return new Refusal('disk_full');
-  if (error instanceof ConnectionError || UNAVAILABLE.test(error.parent?.code)) return new Refusal('unavailable');
-  return new Refusal('server_error');
+  return new Refusal(error.refusal ?? 'server_error');
 };
 
 const refuse =

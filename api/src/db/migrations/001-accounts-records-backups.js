@@ -75,7 +75,7 @@ const schema = ({ uuid, key }) => [
   )`,
 ];
 
-const up = async ({ context: tx }) => {
+const up = async (tx) => {
   for (const statement of schema(tx.dialect.types)) await tx.run(statement);
   // Ciphertext does not compress, and trying is slow.
   for (const table of ['records', 'backup_parts']) await tx.dialect.skipCompression(tx, table, 'data');
