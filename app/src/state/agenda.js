@@ -2,7 +2,9 @@ import { atom, useAtom } from 'jotai';
 import keyBy from 'lodash/keyBy';
 import { useEffect } from 'react';
 import { date as dateRule } from '../rules/entities/fields';
+import { ITEM_KINDS } from '../rules/items';
 import { countDays, readDay, readDayHolds } from '../services/planner/agenda';
+import { readLoads } from '../services/planner/diary';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
 
@@ -29,9 +31,13 @@ export const useAgendaPlace = () => {
   return { date: chosen ?? today, view, goTo };
 };
 
-export const useDay = queryHook(readDay);
+const DIARY = { reads: [...Object.keys(ITEM_KINDS), 'case', 'closedDay', 'preferences'] };
+
+export const useDay = queryHook(readDay, DIARY);
+
+export const useLoads = queryHook(readLoads, DIARY);
 
 /** { first, countsByDay } for the month that runs from `first` to `last`. */
 export const useMonth = queryHook(async (store, first, last) => ({ first, countsByDay: keyBy(await countDays(store, first, last), 'day') }));
 
-export const useDayHolds = queryHook(readDayHolds);
+export const useDayHolds = queryHook(readDayHolds, DIARY);

@@ -1,21 +1,28 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import styled from 'styled-components/native';
+import CalendarPopup from '../calendar/CalendarPopup';
+import DateInput from '../calendar/DateInput';
 import IconButton from '../controls/IconButton';
 import MomentInput from '../controls/MomentInput';
 import Stack from '../layout/Stack';
 import Field from './Field';
 
-/** A date, or with `mode="time"` a time. An `optional` one can be cleared. */
-const MomentField = ({ name, label, hint, mode = 'date', optional }) => {
+/**
+ * A date, or with `mode="time"` a time. An `optional` one can be cleared. A date opens the diary's calendar, to which
+ * `caseId`, `exceptId` and `startAt` are passed.
+ */
+const MomentField = ({ name, label, hint, mode = 'date', optional, ...calendar }) => {
   const { field, fieldState } = useController({ name });
+  const [choosing, setChoosing] = useState(false);
+  const input = { ref: field.ref, name: label, value: field.value, onChange: field.onChange, invalid: fieldState.invalid };
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
       <Line>
-        <Stack fill>
-          <MomentInput ref={field.ref} mode={mode} name={label} value={field.value} onChange={field.onChange} invalid={fieldState.invalid} />
-        </Stack>
+        <Stack fill>{mode === 'date' ? <DateInput {...input} onOpen={() => setChoosing(true)} /> : <MomentInput mode={mode} {...input} />}</Stack>
         {optional && Boolean(field.value) && <IconButton icon="close" name="Clear" tone="muted" onPress={() => field.onChange('')} />}
       </Line>
+      {choosing && <CalendarPopup title={label} value={field.value} onChoose={field.onChange} onClose={() => setChoosing(false)} {...calendar} />}
     </Field>
   );
 };

@@ -1,45 +1,54 @@
 import uniqBy from 'lodash/uniqBy';
 import styled from 'styled-components/native';
-import { describeEntity } from '../../rules/entities';
+import { describeOverlaps, nameOf } from '../../rules/calendar/clashes';
+import { remarksOf, warningsOf } from '../../rules/calendar/load';
 import { duration, time as timeRule } from '../../rules/entities/fields';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import Stack from '../layout/Stack';
 import Notice from '../Notice';
+import Tag from '../Tag';
 import Text from '../Text';
 
 const MOST_LISTED = 4;
 
-const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.entity).title(item), legalCase?.title);
-
-const Holdings = (candidate) => {
+const Holdings = ({ item }) => {
   const formats = useFormats();
   const today = useToday();
-  const holds = useDayHolds(candidate);
+  const holds = useDayHolds(item);
   if (!holds) return null;
 
-  const { date, entries, clashes } = holds;
-  const timeOf = (entry) => (entry.time ? formats.time(entry.time) : entry.continues ? 'From the day before' : 'No time');
-  const listed = uniqBy([...clashes, ...entries], 'item.id');
-  const others = clashes.length > 1 ? ` and ${plural(clashes.length - 1, 'other')}` : '';
+  const { from, to, listings, clashes, absences } = holds;
+  const isRange = from !== to;
+  const overlap = clashes.length > 0 && `${describeOverlaps({ name: nameOf(clashes[0]), others: clashes.length - 1 })}.`;
+  const warnings = [overlap, ...(item.entity ? warningsOf(holds, item, formats) : [])].filter(Boolean);
+  const remarks = item.entity ? [] : remarksOf(holds, { withWeekend: true });
+  const listed = uniqBy([...clashes, ...listings], 'item.id').filter((listing) => !absences.some(({ id }) => id === listing.item.id));
+  const whenOf = ({ date, time, continues }) =>
+    joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && 'From the day before');
   return (
     <Stack>
-      {clashes.length > 0 && <Notice tone="warning" message={`Overlaps ${nameOf(clashes[0])}${others}. You can still save.`} />}
-      <Card gap={4}>
-        <Text variant="label">
-          {formats.longDate(date)}
-          {date < today && ' (in the past)'}
-        </Text>
-        {listed.slice(0, MOST_LISTED).map((entry) => (
-          <Text key={entry.item.id} variant="detail" tone={clashes.includes(entry) ? 'warning' : 'muted'} numberOfLines={2}>
-            {joinParts(timeOf(entry), nameOf(entry))}
+      {warnings.length > 0 && <Notice tone="warning" message={`${warnings.join(' ')} You can still save.`} />}
+      <Card gap={3}>
+        <Stack row gap={6}>
+          <Text variant="label">
+            {isRange ? `${formats.shortDate(from)} – ${formats.shortDate(to)}` : formats.longDate(from)}
+            {to < today && ' (in the past)'}
+          </Text>
+          {remarks.map((remark, index) => (
+            <Tag key={index} {...remark} />
+          ))}
+        </Stack>
+        {listed.slice(0, MOST_LISTED).map((listing, index) => (
+          <Text key={listing.item.id} variant="detail" tone={index < clashes.length ? 'warning' : 'muted'} numberOfLines={1}>
+            {joinParts(whenOf(listing), nameOf(listing))}
           </Text>
         ))}
         {(!listed.length || listed.length > MOST_LISTED) && (
           <Text variant="detail" tone="muted">
-            {listed.length ? `and ${listed.length - MOST_LISTED} more` : 'Nothing else on this day'}
+            {listed.length ? `and ${listed.length - MOST_LISTED} more` : `Nothing else on ${isRange ? 'these days' : 'this day'}`}
           </Text>
         )}
       </Card>
@@ -47,14 +56,28 @@ const Holdings = (candidate) => {
   );
 };
 
-/** For a form: what `date` already holds, and any overlap with the item being timed. It takes the fields as they are, half typed too. */
-const DayHolds = ({ date, time, durationMin, exceptId }) =>
+/**
+ * For a form: what `date`, up to `lastDate`, already holds. Given the `entity` that is being timed, it warns of a clash, an absence
+ * and, with a `caseId`, a closed day. It takes the fields as they are, half typed too.
+ */
+const DayHolds = ({ entity, caseId, exceptId, date, time, durationMin, lastDate, room }) =>
   isDate(date) && (
-    <Holdings date={date} time={timeRule.safeParse(time).data} durationMin={duration.safeParse(durationMin).data} exceptId={exceptId} />
+    <Holdings
+      item={{
+        entity,
+        id: exceptId,
+        caseId,
+        date,
+        time: timeRule.safeParse(time).data,
+        durationMin: duration.safeParse(durationMin).data,
+        lastDate: isDate(lastDate) ? lastDate : undefined,
+        room: room ?? undefined,
+      }}
+    />
   );
 
 const Card = styled(Stack)`
-  padding: 12px;
+  padding: 10px 12px;
   border-radius: 12px;
   background-color: ${({ theme }) => theme.colors.card};
 `;

@@ -1,49 +1,95 @@
+import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { isCalledOff, kindOf } from '../items';
-import { momentsOf } from '../items/days';
-import { USUAL_MINUTES } from '../items/hearing';
+import { describeEntity } from '../entities';
+import { isOpen, kindOf } from '../items';
+import { lastDayOf, momentsOf } from '../items/days';
+import { joinParts, plural } from '../words/text';
+import { isCourtList, venueOf } from './courtList';
 import { MINUTES_A_DAY, minutesOf } from './dates';
 
-/** Minutes from the start of the day in question, which lies `daysAfter` days before this time's own. */
-const spanOf = ({ time, durationMin }, daysAfter = 0) => {
-  const start = daysAfter * MINUTES_A_DAY + minutesOf(time);
-  return { start, end: start + (durationMin ?? USUAL_MINUTES) };
+const SITTING_DAY = { start: '09:00', end: '17:00' };
+
+// What an item that is still being typed counts as.
+const UNSTATED_MINUTES = 60;
+
+// On a court list, a matter with no duration is a mention. An hour each would have it clash with every other.
+const MENTION_MINUTES = 15;
+
+const sitsAllDay = (item) => kindOf(item)?.inCourt && !item.durationMin && lastDayOf(item) > item.date;
+
+/** { start, end } in minutes of its day, or undefined when it has no time. A trial of several days with no duration fills each. */
+export const hoursOf = (item, time, minutes = kindOf(item).minutesTaken(item)) => {
+  const start = time || sitsAllDay(item) ? minutesOf(time ?? SITTING_DAY.start) : undefined;
+  return start === undefined ? undefined : { start, end: Math.max(start + minutes, sitsAllDay(item) ? minutesOf(SITTING_DAY.end) : 0) };
 };
 
-export const passesMidnight = ({ time, durationMin }) => Boolean(time) && spanOf({ time, durationMin }).end > MINUTES_A_DAY;
+const spanOf = (listing, hours, daysAfter, crowded) => {
+  const { item } = listing;
+  const inCourt = kindOf(item)?.inCourt;
+  const [start, end] = [hours.start, hours.end].map((minutes) => minutes + daysAfter * MINUTES_A_DAY);
+  const isMention = crowded && !item.durationMin && !sitsAllDay(item);
+  return { listing, start, end, venue: inCourt && once(() => venueOf(listing)), endInCourt: isMention ? start + MENTION_MINUTES : end };
+};
 
-const takesTime = ({ item, legalCase }) => kindOf(item).minutesTaken(item) > 0 && !isCalledOff(item) && legalCase?.status !== 'archived';
+const clash = (one, other) =>
+  one.venue && other.venue
+    ? one.start < other.endInCourt && other.start < one.endInCourt && one.venue() !== other.venue()
+    : one.start < other.end && other.start < one.end;
 
-const spansOf = (entries, daysAfter) =>
-  entries.filter(takesTime).flatMap((entry) => {
-    const durationMin = kindOf(entry.item).minutesTaken(entry.item);
-    const { time } = entry.continues ? momentsOf(entry.item).find((moment) => passesMidnight({ ...moment, durationMin })) : entry;
-    return time ? { entry, ...spanOf({ time, durationMin }, entry.continues ? daysAfter - 1 : daysAfter) } : [];
-  });
+const takesTime = ({ item, legalCase }) => isOpen(item) && kindOf(item).minutesTaken(item) > 0 && legalCase?.status !== 'archived';
 
-const spansAround = (entries, { before = [], after = [] } = {}) =>
-  uniqBy([...spansOf(entries, 0), ...spansOf(before, -1), ...spansOf(after, 1)], 'entry.item.id');
+export const passesMidnight = ({ item, time }) => hoursOf(item, time)?.end > MINUTES_A_DAY;
+
+const spansAround = (listings, { before = [], after = [] }, crowded) => {
+  const spansOf = (day, daysAfter) =>
+    day.filter(takesTime).flatMap((listing) => {
+      const { item, continues } = listing;
+      const { time } = continues ? momentsOf(item).find((moment) => passesMidnight({ item, time: moment.time })) : listing;
+      const hours = hoursOf(item, time);
+      return hours ? spanOf(listing, hours, continues ? daysAfter - 1 : daysAfter, crowded) : [];
+    });
+  return uniqBy([...spansOf(listings, 0), ...spansOf(before, -1), ...spansOf(after, 1)], ({ listing }) => listing.item.id);
+};
+
+/** A listing in a few words: what it is, and in which case. */
+export const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.entity).title(item), legalCase?.title);
 
 /**
- * The ids of the items that overlap another, among the entries of `listDay`. `neighbours` ({ before, after }) holds entries of the
- * days on either side, for overlaps across midnight. Deadlines and untimed, called-off or archived items take up no time.
+ * For each item among a day's listings that clashes, by id: { name, caseTitle, others, isPersonal }, of the first that it clashes with.
+ * `neighbours` ({ before, after }) holds listings of the days on either side, for clashes across midnight. What is finished, untimed
+ * or archived takes up no time, and those in one court room wait their turn.
  */
-export const findOverlaps = (entries, neighbours) => {
-  const ids = new Set();
-  let lastToEnd;
-  for (const span of sortBy(spansAround(entries, neighbours), 'start')) {
-    if (lastToEnd?.end > span.start) ids.add(lastToEnd.entry.item.id).add(span.entry.item.id);
-    if (!lastToEnd || span.end > lastToEnd.end) lastToEnd = span;
-  }
-  return ids;
+export const findOverlaps = (listings, neighbours = {}) => {
+  const spans = sortBy(spansAround(listings, neighbours, isCourtList(listings)), 'start');
+  const overlaps = new Map();
+  const note = ({ listing }, { listing: rival }) => {
+    const known = overlaps.get(listing.item.id);
+    if (known) known.others += 1;
+    else overlaps.set(listing.item.id, { name: nameOf(rival), caseTitle: rival.legalCase?.title, others: 0, isPersonal: !rival.item.caseId });
+  };
+  spans.forEach((span, index) => {
+    for (let next = index + 1; spans[next]?.start < span.end; next++) {
+      if (!clash(span, spans[next])) continue;
+      note(span, spans[next]);
+      note(spans[next], span);
+    }
+  });
+  return overlaps;
 };
 
-/** The entries that a new item ({ time, durationMin }) on their day would overlap. */
-export const findClashes = (candidate, entries, neighbours) => {
-  if (!candidate.time) return [];
-  const { start, end } = spanOf(candidate);
-  return spansAround(entries, neighbours)
-    .filter((span) => span.start < end && start < span.end)
-    .map(({ entry }) => entry);
+/** The listings that `candidate` ({ item, legalCase }, whose item need not be whole yet) would clash with on their day. */
+export const findClashes = (candidate, listings, neighbours = {}) => {
+  const { item, legalCase } = candidate;
+  const hours = hoursOf(item, item.time, item.durationMin ?? UNSTATED_MINUTES);
+  if (!hours || legalCase?.status === 'archived') return [];
+  const crowded = isCourtList(listings);
+  const own = spanOf(candidate, hours, 0, crowded);
+  return spansAround(listings, neighbours, crowded)
+    .filter((span) => span.listing.item.id !== item.id && clash(own, span))
+    .map(({ listing }) => listing);
 };
+
+/** "Overlaps Trial · Smith v. Roe and 2 others". What has no case is not named on paper. */
+export const describeOverlaps = ({ name, others, isPersonal }, { onPaper } = {}) =>
+  `Overlaps ${onPaper && isPersonal ? 'another engagement' : name}${others ? ` and ${plural(others, 'other')}` : ''}`;

@@ -2,6 +2,7 @@
 // which has no clock changes, so that the device's zone never takes part.
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import range from 'lodash/range';
 import { fromWall, toWall } from './zone';
 
 dayjs.extend(utc);
@@ -21,6 +22,15 @@ export const monthBounds = (date) => [dayjs.utc(date).startOf('month').format(DA
 /** 0 is Sunday. */
 export const weekdayOf = (date) => dayjs.utc(date).day();
 
+/** Each date from `from` to `to`. */
+export const datesFrom = (from, to) => range(0, daysBetween(from, to) + 1, 1).map((days) => addDays(from, days));
+
+/** The first and last day of a date's week, in a place whose weeks start on `firstWeekday`. */
+export const weekBounds = (date, firstWeekday) => {
+  const first = addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+  return [first, addDays(first, 6)];
+};
+
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 const toDayjs = ({ date, time }) => dayjs.utc(`${date}T${time}`);
@@ -31,8 +41,8 @@ export const addMinutes = (moment, minutes) => toMoment(toDayjs(moment).add(minu
 /** Sorts by date and time, an untimed item first on its day. */
 export const momentKey = ({ date, time }) => (time ? `${date} ${time}` : date);
 
-/** What the device's clock shows at an instant. */
-export const wallClockAt = (instant = Date.now()) => toMoment(dayjs.utc(toWall(instant)));
+/** What the device's clock, or a clock in `zone`, shows at an instant. */
+export const wallClockAt = (instant = Date.now(), zone) => toMoment(dayjs.utc(toWall(instant, zone)));
 
-/** The instant, in ms, at which the device's clock shows this date and time. */
-export const instantOf = (moment) => fromWall(toDayjs(moment).valueOf());
+/** The instant, in ms, at which the device's clock, or a clock in `zone`, shows this date and time. */
+export const instantOf = (moment, zone) => fromWall(toDayjs(moment).valueOf(), zone);

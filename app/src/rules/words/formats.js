@@ -4,10 +4,12 @@ const WITH_YEAR = { year: 'numeric' };
 
 /** Writers of dates and times in a locale. Each takes the planner's own 'YYYY-MM-DD' or 'HH:mm'. */
 export const createFormats = ({ tag, hour12 }) => {
+  // In the tag, because Hermes on iOS does not understand it as an option.
+  const gregorian = `${tag.split('-u-')[0]}-u-ca-gregory`;
   const writer = (options, toIso = (date) => `${date}T00:00:00Z`) => {
     let format;
     return (value) => {
-      format ??= new Intl.DateTimeFormat(tag, { calendar: 'gregory', timeZone: 'UTC', ...options });
+      format ??= new Intl.DateTimeFormat(gregorian, { timeZone: 'UTC', ...options });
       return format.format(new Date(toIso(value)));
     };
   };
@@ -25,9 +27,12 @@ export const createFormats = ({ tag, hour12 }) => {
     moment,
     instant: (ms) => moment(wallClockAt(ms)),
     longDate: writer({ weekday: 'long', day: 'numeric', month: 'long', ...WITH_YEAR }),
+    shortDate: writer({ weekday: 'short', day: 'numeric', month: 'short', ...WITH_YEAR }),
+    weekdayAndDate: writer({ weekday: 'short', day: 'numeric', month: 'short' }),
     dayAndMonth: writer({ day: 'numeric', month: 'short' }),
     monthAndYear: writer({ month: 'long', ...WITH_YEAR }),
     weekday: writer({ weekday: 'short' }),
+    longWeekday: writer({ weekday: 'long' }),
     month: writer({ month: 'short' }),
   };
 };

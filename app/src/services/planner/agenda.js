@@ -1,49 +1,145 @@
+// A listing is an item on one day: { item, legalCase, date, time, continues, dayNumber, dayCount }. `time` is the item's time on that
+// day, which differs from `item.time` under a conflict. `continues` marks the end of an item from the evening before. `legalCase` is
+// null when the case is deleted or has not arrived yet, and undefined for an item that has none.
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
 import { findClashes, findOverlaps, passesMidnight } from '../../rules/calendar/clashes';
-import { addDays } from '../../rules/calendar/dates';
-import { isCalledOff } from '../../rules/items';
+import { inDayOrder } from '../../rules/calendar/courtList';
+import { addDays, datesFrom } from '../../rules/calendar/dates';
+import { isCalledOff, ITEM_KINDS, kindOf } from '../../rules/items';
+import { daysOf, isMidRange, lastDayOf, sittingDays } from '../../rules/items/days';
+import { readClosedDays } from './closedDays';
+import { listAbsences } from './personalEntries';
+import { getRecord } from './records';
 
-/**
- * What a day holds, untimed items first and then by time: [{ item, legalCase, time, continues }]. `time` is the item's time on
- * this day, which differs from `item.time` under a conflict. `continues` marks the end of an item from the evening before.
- * `legalCase` is null when the case is deleted or has not arrived yet.
- */
-export const listDay = async (db, day, fromTime = '') =>
-  (
-    await db.all(
-      `SELECT agenda.time, agenda.continues, item.data AS item, owner.data AS owner
-       FROM agenda JOIN records item USING (key) LEFT JOIN live owner ON owner.id = agenda.caseId
-       WHERE day = ? AND agenda.time >= ? ORDER BY agenda.time, agenda.key`,
-      [day, fromTime]
-    )
-  ).map((row) => ({ item: JSON.parse(row.item), legalCase: JSON.parse(row.owner), time: row.time || undefined, continues: row.continues === 1 }));
+/** An item's `daysOf`, less the days in the middle of a trial on which its court is closed. */
+export const listDaysOf = async (db, item) => {
+  const kind = kindOf(item);
+  const days = (kind?.daysOf ?? daysOf)(item);
+  if (!kind?.inCourt || !days.some(isMidRange)) return days;
+  return sittingDays(days, await readClosedDays(db, { from: item.date, to: lastDayOf(item), caseId: item.caseId }));
+};
 
-// An item with a duration is listed on the morning that it runs into. A hearing without one is not, yet counts as an hour.
+const selectListings = async (db, source, params) => {
+  const rows = await db.all(
+    `SELECT day, agenda.time, continues, item.data AS item, owner.data AS owner
+     FROM (${source}) agenda CROSS JOIN records item USING (key) LEFT JOIN live owner ON owner.id = agenda.caseId`,
+    params
+  );
+  const numberedDays = memoize(
+    async (item) => keyBy(await listDaysOf(db, item), 'date'),
+    (item) => item.id
+  );
+  const listings = [];
+  for (const row of rows) {
+    const item = JSON.parse(row.item);
+    const legalCase = item.caseId && JSON.parse(row.owner);
+    const listing = { item, legalCase, date: row.day, time: row.time || undefined, continues: row.continues === 1 };
+    const day = item.lastDate || item.conflicts ? (await numberedDays(item))[row.day] : {};
+    if (day) listings.push(day.dayNumber ? { ...listing, ...pick(day, 'dayNumber', 'dayCount') } : listing);
+  }
+  return listings;
+};
+
+const byDay = (listings) => mapValues(groupBy(listings, 'date'), inDayOrder);
+
+const listBetween = async (db, from, to, fromTime = '') =>
+  byDay(await selectListings(db, 'SELECT * FROM agenda WHERE (day, time) >= (?, ?) AND day <= ?', [from, fromTime, to]));
+
+/** What a day holds, untimed items first and then by time, in the same order on every device. */
+export const listDay = async (db, date) => (await listBetween(db, date, date))[date] ?? [];
+
+// An item with a duration is listed on the morning that it runs into. One that only counts as an hour is not.
 const LAST_HOUR = '23:00';
 
-const listWithNeighbours = async (db, day, candidate = {}) => {
-  const [entries, before] = await Promise.all([listDay(db, day), listDay(db, addDays(day, -1), LAST_HOUR)]);
-  const runsOn = passesMidnight(candidate) || entries.some(({ item, time }) => passesMidnight({ time, durationMin: item.durationMin }));
-  return { entries, before, after: runsOn ? await listDay(db, addDays(day, 1)) : [] };
+const neighboursOf = (days, date) => ({ before: days[addDays(date, -1)], after: days[addDays(date, 1)] });
+
+/** [{ date, listings }] for every day from `from` to `to`. A listing that clashes has `overlaps`: see `findOverlaps`. */
+export const listDays = async (db, { from, to }) => {
+  const days = await listBetween(db, addDays(from, -1), to, LAST_HOUR);
+  if (days[to]?.some(passesMidnight)) days[addDays(to, 1)] = await listDay(db, addDays(to, 1));
+  return datesFrom(from, to).map((date) => {
+    const listings = days[date] ?? [];
+    const overlaps = findOverlaps(listings, neighboursOf(days, date));
+    return { date, listings: listings.map((listing) => ({ ...listing, overlaps: overlaps.get(listing.item.id) })) };
+  });
 };
 
-/** { date, entries }, where each entry of `listDay` also says whether it `overlaps` another. */
+/** { date, listings } */
 export const readDay = async (db, date) => {
-  const { entries, ...neighbours } = await listWithNeighbours(db, date);
-  const overlapping = findOverlaps(entries, neighbours);
-  return { date, entries: entries.map((entry) => ({ ...entry, overlaps: overlapping.has(entry.item.id) })) };
+  const [day] = await listDays(db, { from: date, to: date });
+  return { ...day, entries: day.listings };
 };
 
-/** For a form: what else is on `date`, and the `clashes` that an item at `time` would have. */
-export const readDayHolds = async (db, { date, exceptId, ...candidate }) => {
-  const { entries, ...neighbours } = await listWithNeighbours(db, date, candidate);
-  const isOther = ({ item }) => item.id !== exceptId && !isCalledOff(item);
-  return { date, entries: entries.filter(isOther), clashes: findClashes(candidate, entries, neighbours).filter(isOther) };
-};
-
-/** [{ day, hearing, meeting, deadline }] for the days that have any. Postponed and cancelled items are not counted. */
-export const countDays = (db, from, to) =>
-  db.all(
-    `SELECT day, sum(entity = 'hearing') AS hearing, sum(entity = 'meeting') AS meeting, sum(entity = 'deadline') AS deadline
-     FROM agenda WHERE day BETWEEN ? AND ? AND counted GROUP BY day`,
-    [from, to]
+/** { [date]: listings }: of what will take place, at least the first `each` of every kind on each day. */
+export const listFirstOfDays = async (db, { from, to, each }) =>
+  byDay(
+    await selectListings(
+      db,
+      `SELECT * FROM (SELECT *, rank() OVER (PARTITION BY day, entity ORDER BY time) AS place FROM agenda WHERE day BETWEEN ? AND ? AND counted)
+       WHERE place <= ?`,
+      [from, to, each]
+    )
   );
+
+/** The first listing after `date` that is still to happen or be done, or null. */
+export const findNextListing = async (db, date) => {
+  const next = await db.get('SELECT day FROM agenda WHERE day > ? AND open ORDER BY day LIMIT 1', [date]);
+  if (!next) return null;
+  return (await listDay(db, next.day)).find(({ item, continues }) => !continues && kindOf(item).isOpen(item)) ?? findNextListing(db, next.day);
+};
+
+/**
+ * For an item that is being timed ({ entity, id, caseId, date, time, durationMin, lastDate, room }, all optional but the date): the
+ * other `listings` of its days, its `clashes` among them, the `absences` that it falls in, and whether its day is `closed`.
+ */
+export const readDayHolds = async (db, item) => {
+  const dates = (await listDaysOf(db, item)).filter(({ continues }) => !continues).map(({ date }) => date);
+  const [from, to] = [dates[0], dates[dates.length - 1]];
+  const [days, legalCase, absences, closedDays] = await Promise.all([
+    listBetween(db, addDays(from, -1), addDays(to, 1), LAST_HOUR),
+    getRecord(db, item.caseId),
+    listAbsences(db, { from, to }),
+    readClosedDays(db, { from, to: from, caseId: item.caseId }),
+  ]);
+  const eachOnce = (listingsOn) => uniqBy(dates.flatMap(listingsOn), 'item.id');
+  return {
+    from,
+    to,
+    listings: eachOnce((date) => days[date] ?? []).filter((other) => other.item.id !== item.id && !isCalledOff(other.item)),
+    clashes: eachOnce((date) => findClashes({ item, legalCase }, days[date] ?? [], neighboursOf(days, date))),
+    absences: absences.filter(({ id }) => id !== item.id),
+    closed: closedDays[from],
+  };
+};
+
+const COUNTS = Object.keys(ITEM_KINDS).map((entity) => `sum(entity = '${entity}') AS ${entity}`);
+
+const NOT_EXCEPTED = 'key IS NOT (SELECT key FROM records WHERE id = ?)';
+
+/** [{ day, minutes, and a count for each kind }] for the days that have any. What is called off is not counted, nor is `exceptId`. */
+export const countDays = async (db, from, to, exceptId = null) => {
+  const params = [from, to, exceptId];
+  const where = `day BETWEEN ? AND ? AND counted AND ${NOT_EXCEPTED}`;
+  const days = await db.all(
+    `SELECT day, sum(minutes) AS minutes, max(ifSitting) AS unsure, ${COUNTS} FROM agenda WHERE ${where} GROUP BY day`,
+    params
+  );
+  if (!days.some((day) => day.unsure)) return days;
+
+  const unsure = await db.all(`SELECT day, minutes, data FROM agenda CROSS JOIN records USING (key) WHERE ifSitting AND ${where}`, params);
+  for (const [data, rows] of Object.entries(groupBy(unsure, 'data'))) {
+    const item = JSON.parse(data);
+    const sitting = keyBy(await listDaysOf(db, item), 'date');
+    for (const { day, minutes } of rows.filter((row) => !sitting[row.day])) {
+      const counts = days.find((each) => each.day === day);
+      counts[item.entity] -= 1;
+      counts.minutes -= minutes;
+    }
+  }
+  return days.filter((counts) => Object.keys(ITEM_KINDS).some((entity) => counts[entity]));
+};

@@ -1,0 +1,104 @@
+import groupBy from 'lodash/groupBy';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addMonths, FIRST_DATE, LAST_DATE, monthBounds } from '../../rules/calendar/dates';
+import { isDate, useLoads } from '../../state/agenda';
+import { useFormats } from '../../state/core/locale';
+import { useToday } from '../../state/core/today';
+import GridText from '../calendar/GridText';
+import LoadBar from '../calendar/LoadBar';
+import { groundOf, useLooks } from '../calendar/looks';
+import MonthGrid from '../calendar/MonthGrid';
+import Remarks from '../calendar/Remarks';
+import IconButton from '../controls/IconButton';
+import Touchable from '../controls/Touchable';
+import Icon from '../Icon';
+import Stack from '../layout/Stack';
+import Text from '../Text';
+import DayHolds from './DayHolds';
+
+const CELL_HEIGHT = 44;
+const HEAD_HEIGHT = 64;
+
+const Cell = ({ date, marking: day, onPress }) => {
+  const { fill, border } = useLooks();
+  const { name, isChosen, isToday, isWeekend, remarks, repeats } = day;
+  return (
+    <Touchable
+      repeats={repeats}
+      aria-label={name}
+      aria-current={isChosen ? 'date' : undefined}
+      style={[styles.cell, fill[isChosen ? 'accent' : groundOf(day)], border[isToday ? 'accent' : 'sheet']]}
+      onPress={() => onPress(date)}>
+      <GridText size={15} tone={isChosen ? 'onAccent' : isWeekend ? 'muted' : 'text'} centered>
+        {date.day}
+      </GridText>
+      <LoadBar counts={day.counts} fullness={day.fullness} inked={isChosen} style={styles.load} />
+      {remarks.length > 0 && (
+        <View style={styles.mark}>
+          <Icon name={remarks[remarks.length - 1].icon} size={10} tone={isChosen ? 'onAccent' : remarks[remarks.length - 1].tone} />
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
+const firstOf = (date) => monthBounds(date)[0];
+
+/**
+ * The calendar that dates are chosen in. It shows each day's load, holidays and absences, and what the chosen day holds, for which
+ * it takes the props of DayHolds. While it has no `value` it opens on `startAt`, or today. `closesOnChoice` says that a tap ends it.
+ */
+const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnChoice, ...item }) => {
+  const formats = useFormats();
+  const today = useToday();
+  const chosen = isDate(value) ? value : undefined;
+  const [page, setPage] = useState({ chosen, from: firstOf(chosen ?? (isDate(startAt) ? startAt : today)) });
+  const to = monthBounds(addMonths(page.from, months - 1))[1];
+  // A date that is set from outside turns the page to it.
+  if (chosen !== page.chosen) setPage({ chosen, from: !chosen || (page.from <= chosen && chosen <= to) ? page.from : firstOf(chosen) });
+  const { days = [], gap } = useLoads({ from: page.from, to, caseId: item.caseId, exceptId: item.exceptId }) ?? {};
+
+  const turn = (by) => setPage({ chosen, from: addMonths(page.from, by) });
+  const grids = Object.values(groupBy(days, ({ date }) => date.slice(0, 7)));
+  return (
+    <Stack role="group" aria-label="Calendar">
+      <View style={[styles.months, { minHeight: (steady || !days.length ? 6 * CELL_HEIGHT + HEAD_HEIGHT : 0) * months }]}>
+        {grids.map((month, index) => (
+          <View key={index}>
+            <View style={styles.head}>
+              <Text variant="strong" aria-live="polite" style={styles.title}>
+                {formats.monthAndYear(month[0].date)}
+              </Text>
+              {index === 0 && (
+                <IconButton repeats icon="chevron-left" name="Earlier month" disabled={page.from <= FIRST_DATE} onPress={() => turn(-1)} />
+              )}
+              {index === 0 && <IconButton repeats icon="chevron-right" name="Later month" disabled={to >= LAST_DATE} onPress={() => turn(1)} />}
+            </View>
+            <MonthGrid days={month} chosen={chosen} Cell={Cell} shared={{ repeats: !closesOnChoice }} onChoose={onChange} />
+          </View>
+        ))}
+      </View>
+      <View style={steady && styles.steady}>
+        <Stack>
+          {!closesOnChoice && <DayHolds date={chosen} {...item} />}
+          <Remarks days={days} gap={gap} />
+        </Stack>
+      </View>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Seven targets of 44 points need nearly all of a 320-point screen.
+  months: { marginHorizontal: -10 },
+  head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: 10 },
+  title: { flex: 1 },
+  cell: { height: CELL_HEIGHT, paddingTop: 7, borderRadius: 10, borderWidth: 1.5 },
+  load: { marginTop: 3, marginHorizontal: 8 },
+  mark: { position: 'absolute', top: 2, right: 2 },
+  // In a popup, which grows upwards, the days must stay put under the finger whatever the chosen one holds.
+  steady: { minHeight: 130 },
+});
+
+export default DiaryCalendar;
