@@ -1,3 +1,5 @@
+const { constants } = require('node:zlib');
+const compression = require('compression');
 const cors = require('cors');
 const express = require('express');
 const helmet = require('helmet');
@@ -5,8 +7,10 @@ const morgan = require('morgan');
 const { accountRoutes } = require('./controllers/account');
 const { authRoutes } = require('./controllers/auth');
 const { backupRoutes } = require('./controllers/backup');
+const { checkpointRoutes } = require('./controllers/checkpoints');
 const { deviceRoutes } = require('./controllers/devices');
 const { healthRoutes } = require('./controllers/health');
+const { newsRoutes } = require('./controllers/news');
 const { syncRoutes } = require('./controllers/sync');
 const { Refusal } = require('./errors');
 const { authenticate } = require('./middleware/authenticate');
@@ -24,6 +28,9 @@ const neverCache = (req, res, next) => {
   res.set('Cache-Control', 'no-store');
   next();
 };
+
+// Ciphertext holds no repeats to find: the quickest setting wins back the quarter that base64 adds, and no other wins more.
+const compact = compression({ threshold: 4000, level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } });
 
 const notFound = () => {
   throw new Refusal('not_found');
@@ -46,8 +53,12 @@ const createApp = (context) => {
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', trustProxy)
-    .use('/sync', api, signedIn, limited, syncRoutes(context))
-    .use('/backup', api, signedIn, limited, backupRoutes(context))
+    .use('/sync', api, signedIn, limited)
+    .use('/sync/news', newsRoutes(context))
+    .use('/sync/checkpoint', compact, checkpointRoutes(context))
+    .use('/sync/pull', compact)
+    .use('/sync', syncRoutes(context))
+    .use('/backup', api, signedIn, limited, compact, backupRoutes(context))
     .use('/devices', api, signedIn, deviceRoutes(context))
     .use('/account', api, signedIn, accountRoutes(context))
     .use('/auth', api, authRoutes(context))

@@ -39,7 +39,7 @@ const serve = async () => {
   dotenv.config({ quiet: true });
   const server = await startServer({ ...optionsFromEnvironment(process.env), log: console.log });
 
-  const purge = () => server.purge().catch((error) => console.log(describeFailure(error)));
+  const purge = () => server.purgeWarily().catch((error) => console.log(describeFailure(error)));
   let purging = purge();
   const timer = setInterval(() => (purging = purging.then(purge)), PURGE_EVERY_MS);
 

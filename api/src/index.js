@@ -3,12 +3,20 @@ const http = require('node:http');
 const { createApp } = require('./app');
 const { withDefaults } = require('./config');
 const { openDatabase } = require('./db');
-const { StartError } = require('./errors');
-const { purge } = require('./purge');
+const { StartError, describeFailure } = require('./errors');
+const heads = require('./models/heads');
+const { openNews } = require('./news');
+const { purge, purgeWarily } = require('./purge');
 
 const SHUTDOWN_GRACE_MS = 10000;
-// Longer than the minute between a device's syncs, and than most proxies keep a connection.
-const KEEP_ALIVE_MS = 75000;
+const TIMEOUTS = {
+  // Longer than the minute between a device's syncs, and than most proxies keep a connection.
+  keepAliveTimeout: 75000,
+  headersTimeout: 60000,
+  // An upload over a slow link may take this long while it moves.
+  requestTimeout: 3600000,
+};
+const SILENCE_MS = 120000;
 
 const listen = async (server, { host, port }) => {
   try {
@@ -34,12 +42,19 @@ const drain = async (server) => {
 const startServer = async (options = {}) => {
   const config = withDefaults(options);
   const db = await openDatabase(config);
-  const context = { ...config, db };
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
   try {
+    // A server with a full disk must still hand out records and backups.
+    await db.write(heads.beginRun).catch((error) => config.log(describeFailure(error)));
+    const news = await openNews(db, config.limits);
+    const context = { ...config, db, news };
+    const server = http.createServer(TIMEOUTS, createApp(context)).setTimeout(SILENCE_MS);
     const url = await listen(server, config);
     let closing;
-    return { url, purge: () => purge(context), close: () => (closing ??= drain(server).then(db.close)) };
+    const close = () => {
+      news.close();
+      return (closing ??= drain(server).then(db.close));
+    };
+    return { url, purge: () => purge(context), purgeWarily: () => purgeWarily(context), close };
   } catch (error) {
     await db.close();
     throw error;

@@ -22,8 +22,37 @@ onEachDatabase((emptyPlace) => {
       email: 'zoé.smith@example.org',
       kdfVersion: 2,
       wrappedKey: credentials.wrappedKey,
+      needsNewCode: true,
     });
     expect(session.token).not.toBe(phone.token);
+  });
+
+  test('a sign-in asks for a new recovery code while the sign-up’s token is unused, and after a recovery until one is made', async () => {
+    const phone = await signUp(server.url);
+    const { credentials } = phone;
+    const needsNewCode = async () => dataOf(await anyone.post('/auth/signin', credentials)).needsNewCode;
+    dataOf(await (await signIn(server.url, credentials)).pull());
+    expect(await needsNewCode()).toBe(true);
+    dataOf(await phone.pull());
+    expect(await needsNewCode()).toBeUndefined();
+
+    expect(dataOf(await anyone.post('/auth/recovery/finish', credentials)).needsNewCode).toBe(true);
+    expect(await needsNewCode()).toBe(true);
+    const tablet = await signIn(server.url, credentials);
+    dataOf(await tablet.post('/auth/recovery/renew', { ...credentials, currentSignInKey: credentials.signInKey }));
+    expect(await needsNewCode()).toBeUndefined();
+  });
+
+  test('a device renames itself and no other', async () => {
+    const phone = await signUp(server.url);
+    const tablet = await signIn(server.url, phone.credentials);
+    dataOf(await tablet.post('/devices/current', { label: ' Court iPad ' }));
+    expect((await tablet.post('/devices/current', { label: 'two\nlines' })).status).toBe(400);
+    expect(
+      dataOf(await phone.get('/devices'))
+        .map(({ label }) => label)
+        .sort()
+    ).toEqual(['Court iPad', 'Phone']);
   });
 
   test('neither keys nor tokens are stored as they are', async () => {

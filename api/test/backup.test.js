@@ -54,6 +54,14 @@ onEachDatabase((emptyPlace) => {
     expect(await listedIds()).toEqual([second, first, ...ten.slice(0, 8)]);
   });
 
+  test('a snapshot made on a clock a year ahead dates no later one', async () => {
+    server.clock.time += 365 * DAY;
+    const ahead = await phone.backUp();
+    const time = (server.clock.time -= 365 * DAY);
+    const next = await phone.backUp();
+    expect(dataOf(await phone.get('/backup'))).toMatchObject([{ id: next, createdAt: time }, { id: ahead }]);
+  });
+
   test('"checked" counts as a backup and pushes none out', async () => {
     const ten = await backUpTen();
     const time = (server.clock.time += DAY);

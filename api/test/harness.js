@@ -61,7 +61,8 @@ const inspect = async (place) => {
     : "SELECT name FROM sqlite_master WHERE type = 'table'";
   const dump = async () => {
     const tables = {};
-    for (const { name } of await db.all(listTables)) if (name !== 'migrations') tables[name] = await db.all(`SELECT * FROM ${name}`);
+    for (const { name } of await db.all(listTables))
+      if (!['migrations', 'server'].includes(name)) tables[name] = await db.all(`SELECT * FROM ${name}`);
     return tables;
   };
   return { ...db, dump };

@@ -79,3 +79,17 @@ test('with headers, an idle sync moves under 1 kB, and an edit from one device t
   expect(await pull()).toBeLessThan(800);
   expect((await bytesOf('POST', '/sync/push', { ...position, rows: [newRow({ data: sealed(600) })] })) + (await pull())).toBeLessThan(4000);
 });
+
+test.each([
+  ['nested', `${'['.repeat(3.9e6)}${']'.repeat(3.9e6)}`],
+  ['flat', `[${'0,'.repeat(3.9e6)}0]`],
+])('megabytes of %s values are refused unread', async (_, row) => {
+  const phone = await signUp(server.url);
+  expect(await phone.post('/sync/push', `{"rows":[${row}]}`)).toMatchObject({ status: 400, error: 'The body holds or nests over 20000 values.' });
+});
+
+test('a large page of records travels compressed', async () => {
+  const phone = await signUp(server.url);
+  dataOf(await phone.push(newRows(50, 300)));
+  expect((await phone.pull()).headers.get('content-encoding')).toBe('gzip');
+});

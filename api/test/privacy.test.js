@@ -1,13 +1,24 @@
+const { execFileSync } = require('node:child_process');
 const { randomUUID } = require('node:crypto');
+const fs = require('node:fs');
+const path = require('node:path');
 const { connect, dataOf, newRow, newRows, sealed, signIn, signUp } = require('./client');
-const { inspect, onEachDatabase, serve } = require('./harness');
+const { inspect, onEachDatabase, serve, temporaryFolder } = require('./harness');
 
 const GUARDED_ROUTES = [
-  ...['/auth/signout', '/auth/password', '/auth/recovery/renew', '/sync/push', '/backup', `/backup/${randomUUID()}/checked`].map((route) => [
-    'post',
-    route,
-  ]),
-  ...['/devices', '/sync/pull', '/backup', `/backup/${randomUUID()}`].map((route) => ['get', route]),
+  ...[
+    '/auth/signout',
+    '/auth/password',
+    '/auth/recovery/renew',
+    '/sync/push',
+    '/sync/checkpoint',
+    '/devices/current',
+    '/backup',
+    `/backup/${randomUUID()}/checked`,
+  ].map((route) => ['post', route]),
+  ...['/devices', '/sync/pull', '/sync/news', '/sync/checkpoint', `/sync/checkpoint/${randomUUID()}`, '/backup', `/backup/${randomUUID()}`].map(
+    (route) => ['get', route]
+  ),
   ...['/account', `/devices/${randomUUID()}`].map((route) => ['delete', route]),
 ];
 
@@ -16,7 +27,8 @@ const busyAccount = async (server) => {
   const phone = await signUp(server.url);
   const tablet = await signIn(server.url, phone.credentials);
   const rows = [newRow(), newRow({ op: 'delete' })];
-  dataOf(await phone.push(rows));
+  const { epoch, head } = dataOf(await phone.push(rows));
+  dataOf(await phone.post('/sync/checkpoint', { id: randomUUID(), epoch, through: head, live: 1, part: 0, data: sealed(), last: true }));
   const backupId = await phone.backUp([sealed(), sealed()]);
   dataOf(await phone.post('/backup', { id: randomUUID(), part: 0, data: sealed() }));
   await connect(server.url).post('/auth/signin', { ...phone.credentials, signInKey: sealed() });
@@ -94,4 +106,34 @@ onEachDatabase((emptyPlace) => {
       expect(text).not.toContain(hidden);
     }
   });
+});
+
+test('nothing of a deleted account is left in the files of a running SQLite server', async () => {
+  const dataDir = temporaryFolder();
+  const server = await serve({ dataDir });
+  const accounts = [];
+  for (let count = 0; count < 40; count++) accounts.push({ phone: await signUp(server.url), texts: [] });
+  // Turn about, so that the accounts share pages, and those are split and joined.
+  for (const bytes of [30, 600, 6000]) {
+    for (const { phone, texts } of accounts) {
+      const [rows, part] = [newRows(10, bytes), sealed(bytes)];
+      dataOf(await phone.push(rows));
+      await phone.backUp([part]);
+      texts.push(...[part, ...rows.map(({ payload }) => payload.data)].map((data) => data.slice(0, 24)));
+    }
+  }
+  const tracesOf = ({ phone: { credentials }, texts }) => {
+    // Read by another process: closing a file here would drop the server's locks on it.
+    const files = execFileSync(
+      'cat',
+      fs.readdirSync(dataDir).map((name) => path.join(dataDir, name)),
+      { maxBuffer: 1e9 }
+    );
+    return [credentials.email, credentials.wrappedKey, credentials.recoveryWrappedKey, ...texts].filter((text) => files.includes(text));
+  };
+  expect(tracesOf(accounts[0])).toContain(accounts[0].phone.credentials.email);
+  for (const account of accounts.slice(0, 30)) {
+    dataOf(await account.phone.delete('/account'));
+    expect(tracesOf(account)).toEqual([]);
+  }
 });

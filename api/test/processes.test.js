@@ -1,7 +1,9 @@
 const { randomUUID } = require('node:crypto');
 const { once } = require('node:events');
 const http = require('node:http');
+const path = require('node:path');
 const { setTimeout: pause } = require('node:timers/promises');
+const { DatabaseSync } = require('@photostructure/sqlite');
 const { connect, dataOf, newRow, newRows, sealed, signUp } = require('./client');
 const { inspect, onEachDatabase, serveApart } = require('./harness');
 
@@ -28,13 +30,16 @@ const stallWritesTo = async (place, table, event) => {
   }
   await run('CREATE VIEW endless AS WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers) SELECT n FROM numbers');
   await run(`CREATE TRIGGER stall AFTER ${event} ON ${table} BEGIN SELECT MAX(n) FROM endless; END`);
-  await db.write((tx) => tx.run('PRAGMA busy_timeout = 100'));
-  const isLocked = () =>
-    run('SELECT 1').then(
-      () => false,
-      () => true
-    );
-  return { reached: () => waitUntil(async () => (await isLocked()) && isLocked()), release: () => run('DROP TRIGGER stall') };
+  const probe = new DatabaseSync(path.join(place.dataDir, 'planner.sqlite'), { timeout: 100 });
+  const isLocked = () => {
+    try {
+      probe.exec('BEGIN IMMEDIATE; ROLLBACK');
+      return false;
+    } catch {
+      return true;
+    }
+  };
+  return { reached: () => waitUntil(() => isLocked() && isLocked()).then(() => probe.close()), release: () => run('DROP TRIGGER stall') };
 };
 
 /** Kills the server in the middle of the request's transaction, and gives the device connected to a new one. */

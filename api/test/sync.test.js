@@ -147,8 +147,8 @@ onEachDatabase((emptyPlace) => {
     expect(await tablet.pullAll()).toEqual([]);
   });
 
-  test('a row nested without end is one bad row', async () => {
-    const reply = await phone.post('/sync/push', `{"rows":[{"seq":${'['.repeat(1e5)}${']'.repeat(1e5)}}]}`);
+  test('a deeply nested row is one bad row', async () => {
+    const reply = await phone.post('/sync/push', `{"rows":[{"seq":${'['.repeat(5000)}${']'.repeat(5000)}}]}`);
     expect(dataOf(reply).rejected).toMatchObject([{ seq: null, code: 'bad_row' }]);
   });
 

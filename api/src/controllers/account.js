@@ -1,16 +1,18 @@
 const { Router } = require('express');
+const { eraseAccount } = require('../erase');
 const { answer } = require('../middleware/reply');
 const attempts = require('../models/attempts');
-const records = require('../models/records');
 const users = require('../models/users');
 
-const accountRoutes = ({ db }) => {
-  const erase = (req) =>
-    users.withLock(db, req.user.id, async (tx, user) => {
+const accountRoutes = ({ db, news }) => {
+  const erase = async ({ user: { id } }) => {
+    await users.withLock(db, id, async (tx, user) => {
       await attempts.forgetAccount(tx, user.email);
-      await records.removeAll(tx, user.id);
-      await users.erase(tx, user.id);
+      await users.close(tx, id);
     });
+    news.tell(id);
+    await eraseAccount(db, id);
+  };
 
   return Router().delete('/', answer(erase));
 };

@@ -4,7 +4,7 @@ const { Router } = require('express');
 const { z } = require('zod');
 const { Refusal } = require('../errors');
 const { authenticate } = require('../middleware/authenticate');
-const { base64, jsonBody } = require('../middleware/input');
+const { base64, deviceLabel, jsonBody } = require('../middleware/input');
 const { limitAttempts } = require('../middleware/limitAttempts');
 const { answer } = require('../middleware/reply');
 const devices = require('../models/devices');
@@ -17,19 +17,13 @@ const email = z
   .toLowerCase()
   .max(254)
   .regex(/^[^\s@\p{C}]+@[^\s@\p{C}]+$/u, 'must be an e-mail address');
-const deviceLabel = z
-  .string()
-  .trim()
-  .min(1)
-  .max(100)
-  .regex(/^\P{Cc}*$/u, 'must be one line of text');
 // bcrypt reads no further than 72 characters.
 const key = base64.min(32).max(72);
 const password = { kdfVersion: z.int32().min(1), signInKey: key, wrappedKey: base64.max(1024) };
 const recovery = { recoveryKey: key, recoveryWrappedKey: base64.max(1024) };
 
 const authRoutes = (context) => {
-  const { db, now, limits, bcryptCost, signUpsOpen } = context;
+  const { db, news, now, limits, bcryptCost, signUpsOpen } = context;
   const signedIn = authenticate(context);
   const attempts = limitAttempts(context);
   const body = (fields) => jsonBody(z.object(fields), limits.smallBodyBytes);
@@ -54,12 +48,15 @@ const authRoutes = (context) => {
       return work(tx, user);
     });
 
-  const openSession = async (tx, user, label) => ({
-    token: await devices.signIn(tx, { userId: user.id, label, now: now(), atMost: limits.devices }),
+  const addDevice = (tx, user, label) => devices.signIn(tx, { userId: user.id, label, now: now(), atMost: limits.devices });
+
+  const sessionOf = (user, { token }) => ({
+    token,
     userId: user.id,
     email: user.email,
     kdfVersion: user.kdfVersion,
     wrappedKey: user.wrappedKey,
+    ...(user.codeDoubt && { needsNewCode: true }),
   });
 
   const replacePassword = async (tx, user, keptDeviceId) => {
@@ -73,23 +70,27 @@ const authRoutes = (context) => {
     const user = { ...given, id: randomUUID(), signInHash: await hash(given.signInKey), recoveryHash: await hash(given.recoveryKey), now: now() };
     return db.write(async (tx) => {
       if (!(await users.create(tx, user))) throw new Refusal('email_taken');
-      return openSession(tx, user, given.deviceLabel);
+      const device = await addDevice(tx, user, given.deviceLabel);
+      await users.setCodeDoubt(tx, user.id, device.id);
+      return sessionOf(user, device);
     });
   };
 
   const signIn = async (req) => {
     const proved = await prove(req, 'signInHash', req.body.signInKey);
-    return asProved(proved, (tx, user) => openSession(tx, user, req.body.deviceLabel));
+    return asProved(proved, async (tx, user) => sessionOf(user, await addDevice(tx, user, req.body.deviceLabel)));
   };
 
   const signOut = async ({ user }) => {
     await db.write((tx) => devices.remove(tx, user.deviceId));
+    news.tell(user.id);
   };
 
   const changePassword = async (req) => {
     const proved = await prove(req, 'signInHash', req.body.currentSignInKey);
     const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey) };
     await asProved(proved, (tx) => replacePassword(tx, changed, req.user.deviceId));
+    news.tell(proved.id);
   };
 
   const startRecovery = async (req) => {
@@ -99,11 +100,14 @@ const authRoutes = (context) => {
 
   const finishRecovery = async (req) => {
     const proved = await prove(req, 'recoveryHash', req.body.recoveryKey);
-    const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey) };
-    return asProved(proved, async (tx) => {
+    const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey), codeDoubt: 'used' };
+    const device = await asProved(proved, async (tx) => {
       await replacePassword(tx, changed);
-      return openSession(tx, changed, req.body.deviceLabel);
+      await users.setCodeDoubt(tx, changed.id, changed.codeDoubt);
+      return addDevice(tx, changed, req.body.deviceLabel);
     });
+    news.tell(proved.id);
+    return sessionOf(changed, device);
   };
 
   const renewRecovery = async (req) => {

@@ -2,13 +2,10 @@ const { Router } = require('express');
 const { z } = require('zod');
 const { inMegabytes } = require('../config');
 const { Refusal } = require('../errors');
-const { base64, jsonBody, parse, uuid } = require('../middleware/input');
+const { base64, idParams, jsonBody, parse, partQuery, uuid } = require('../middleware/input');
 const { answer } = require('../middleware/reply');
 const backups = require('../models/backups');
 const users = require('../models/users');
-
-const backupParams = z.object({ id: uuid });
-const partQuery = z.object({ part: z.coerce.number().pipe(z.int32().min(0)).default(0) });
 
 const noSuchBackup = () => new Refusal('not_found', { message: 'This backup, or this part of it, is not on the server.' });
 
@@ -32,11 +29,10 @@ const backupRoutes = ({ db, now, limits }) => {
 
       const complete = summary !== null;
       const others = all.filter((other) => other !== backup && backups.isComplete(other) === complete);
-      // Later than every other, so that a clock set back cannot make the newest snapshot the first to go.
-      const at = others.length ? Math.max(now(), others[0].createdAt + 1) : now();
+      const at = now();
       await backups.addPart(tx, { ...body, userId: user.id, size, at });
       await backups.remove(tx, user.id, others.slice((complete ? limits.backupsKept : limits.unfinishedBackups) - 1));
-      const lastBackupAt = complete ? now() : user.lastBackupAt;
+      const lastBackupAt = complete ? at : user.lastBackupAt;
       if (complete) await users.setLastBackup(tx, user.id, lastBackupAt);
       return { id, complete, lastBackupAt };
     });
@@ -44,13 +40,13 @@ const backupRoutes = ({ db, now, limits }) => {
   const listComplete = async (connection, user) => (await backups.list(connection, user.id)).filter(backups.isComplete);
 
   const download = async ({ user, params, query }) => {
-    const part = await backups.findPart(db, { userId: user.id, ...parse(backupParams, params), ...parse(partQuery, query) });
+    const part = await backups.findPart(db, { userId: user.id, ...parse(idParams, params), ...parse(partQuery, query) });
     if (!part) throw noSuchBackup();
     return part;
   };
 
   const markChecked = ({ user, params }) => {
-    const { id } = parse(backupParams, params);
+    const { id } = parse(idParams, params);
     return users.withLock(db, user.id, async (tx) => {
       if (!(await listComplete(tx, user)).some((backup) => backup.id === id)) throw noSuchBackup();
       const at = now();

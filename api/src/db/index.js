@@ -4,8 +4,8 @@ const { openPostgres } = require('./postgres');
 const { openSqlite } = require('./sqlite');
 
 /**
- * Gives `{ all, one, write, close }`. Each read is one statement, and so one snapshot. Every change goes through `write(async (tx) => …)`,
- * which is one durable transaction.
+ * Gives `{ all, one, write, notify, listen, emptyLog, close }`. Each read is one statement, and so one snapshot. Every change goes through
+ * `write(async (tx) => …)`, which is one durable transaction. `notify(text)` reaches the function given to `listen`.
  */
 const openDatabase = async ({ databaseUrl, dataDir }) => {
   let db;

@@ -3,6 +3,8 @@ const { DatabaseFailure } = require('../errors');
 const { inTransaction, statements } = require('./statements');
 
 const SCHEMA_LOCK = 7423001;
+const CHANNEL = 'planner_news';
+const RELISTEN_MS = 1000;
 
 // Versions and times are milliseconds, far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -33,6 +35,29 @@ const failure = (cause) => {
 // A connection that breaks also fails its next statement, and the pool then replaces it.
 const ignore = () => {};
 
+/** Listens on a connection of its own, and on another whenever that is lost. Each new one calls `hear()`, as it may have missed something. */
+const keepListening = async (settings, hear) => {
+  let client, retry;
+  let stopped = false;
+  const connect = async () => {
+    client = new pg.Client({ ...settings, keepAlive: true }).on('error', ignore).on('notification', ({ payload }) => hear(payload));
+    client.once('end', () => (retry = stopped ? undefined : setTimeout(connect, RELISTEN_MS)));
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${CHANNEL}`);
+      hear();
+    } catch {
+      await client.end();
+    }
+  };
+  await connect();
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+};
+
 const openPostgres = async (connectionString) => {
   // A process that hangs while it holds an account's lock must not keep it.
   const settings = { connectionString, connectionTimeoutMillis: 30000, idle_in_transaction_session_timeout: 60000 };
@@ -53,12 +78,18 @@ const openPostgres = async (connectionString) => {
     return work(statements(dialect, query)).finally(() => client.release(broken));
   };
 
+  let stopListening;
+
   return {
     dialect,
     all: (sql, values) => connected((db) => db.all(sql, values)),
     one: (sql, values) => connected((db) => db.one(sql, values)),
     write: (work) => connected((tx) => inTransaction(tx, work)),
-    close: () => pool.end(),
+    listen: async (hear) => (stopListening = await keepListening(settings, hear)),
+    // Apart from the write, as transactions that notify commit one at a time. If it is lost, a wait ends by itself.
+    notify: (text) => pool.query('SELECT pg_notify($1, $2)', [CHANNEL, text]).catch(ignore),
+    emptyLog: async () => {},
+    close: () => Promise.all([stopListening?.(), pool.end()]),
   };
 };
 

@@ -6,6 +6,7 @@ const { DatabaseFailure } = require('../errors');
 const { inTransaction, statements } = require('./statements');
 
 const PATIENCE_MS = 30000;
+const LOG_PATIENCE_MS = 10000;
 
 const dialect = {
   types: { uuid: 'TEXT', key: 'TEXT' },
@@ -55,17 +56,23 @@ const openSqlite = async (dataDir) => {
 
   const [reader, writer] = [connect(file), connect(file)];
   let queue = Promise.resolve();
+  let hear;
 
-  const write = (work) => {
-    const result = queue.then(() => inTransaction(writer, work));
+  const inTurn = (work) => {
+    const result = queue.then(work);
     queue = result.catch(() => {});
     return result;
   };
 
+  /** The write-ahead log keeps old pages, with what has been erased from them, until it is cut. A reader, such as a copy, delays that. */
+  const emptyLog = async (patienceMs = LOG_PATIENCE_MS) => {
+    const isBusy = async () => (await inTurn(() => writer.one('PRAGMA wal_checkpoint(TRUNCATE)'))).busy;
+    for (const start = Date.now(); (await isBusy()) && Date.now() - start < patienceMs;) await sleep(50);
+  };
+
   const close = async () => {
-    await queue;
     // The driver really closes only once its statements are collected, so the file is made whole here.
-    await writer.run('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+    await emptyLog(0).catch(() => {});
     for (const connection of [reader, writer]) connection.close();
   };
 
@@ -75,7 +82,16 @@ const openSqlite = async (dataDir) => {
     await close();
     throw error;
   }
-  return { dialect, all: reader.all, one: reader.one, write, close };
+  return {
+    dialect,
+    all: reader.all,
+    one: reader.one,
+    write: (work) => inTurn(() => inTransaction(writer, work)),
+    listen: async (listener) => (hear = listener),
+    notify: (text) => hear(text),
+    emptyLog,
+    close,
+  };
 };
 
 module.exports = { openSqlite };

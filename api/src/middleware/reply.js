@@ -2,7 +2,7 @@ const { inMegabytes } = require('../config');
 const { Refusal, describeFailure } = require('../errors');
 
 /** Makes a route of a function that returns the reply's `data`. */
-const answer = (handle) => async (req, res) => res.json({ ok: true, data: (await handle(req)) ?? {} });
+const answer = (handle) => async (req, res) => res.json({ ok: true, data: (await handle(req, res)) ?? {} });
 
 const tooMany = (what, waitMs) => {
   const retryAfter = Math.ceil(waitMs / 1000);

@@ -5,7 +5,7 @@ const ABANDONED = 'summary IS NULL AND created_at <= $cutoff';
 const list = (db, userId) =>
   db.all(
     `SELECT id, created_at AS "createdAt", checked_at AS "checkedAt", parts, size, summary FROM backups
-     WHERE user_id = $userId ORDER BY created_at DESC`,
+     WHERE user_id = $userId ORDER BY ordinal DESC`,
     { userId }
   );
 
@@ -13,8 +13,9 @@ const isComplete = (backup) => backup.summary !== null;
 
 const addPart = async (tx, part) => {
   await tx.run(
-    `INSERT INTO backups (user_id, id, parts, size, created_at, checked_at, summary) VALUES ($userId, $id, $parts, $size, $at, $at, $summary)
-     ON CONFLICT (user_id, id) DO UPDATE SET parts = $parts, size = $size, created_at = $at, checked_at = $at, summary = $summary`,
+    `INSERT INTO backups (user_id, id, parts, size, created_at, checked_at, summary, ordinal)
+     VALUES ($userId, $id, $parts, $size, $at, $at, $summary, (SELECT COALESCE(MAX(ordinal), 0) + 1 FROM backups WHERE user_id = $userId))
+     ON CONFLICT (user_id, id) DO UPDATE SET parts = $parts, size = $size, created_at = $at, checked_at = $at, summary = $summary, ordinal = excluded.ordinal`,
     { ...part, parts: part.part + 1 }
   );
   await tx.run('INSERT INTO backup_parts (user_id, backup_id, part, data) VALUES ($userId, $id, $part, $data)', part);

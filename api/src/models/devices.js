@@ -11,8 +11,9 @@ const accountOf = (token) => TOKEN.exec(token)?.[1];
 /** The account's sync state, with the device's columns null when the token is not one of its own. */
 const findWithUser = (db, token) =>
   db.one(
-    `SELECT users.id, email, ${STATE}, devices.id AS "deviceId", last_seen_at AS "lastSeenAt", revoked_because AS "revokedBecause"
-     FROM users LEFT JOIN devices ON token_hash = $tokenHash AND user_id = users.id WHERE users.id = $userId`,
+    `SELECT users.id, email, ${STATE}, code_doubt AS "codeDoubt",
+       devices.id AS "deviceId", last_seen_at AS "lastSeenAt", revoked_because AS "revokedBecause"
+     FROM users LEFT JOIN devices ON token_hash = $tokenHash AND user_id = users.id WHERE users.id = $userId AND erasing = 0`,
     { userId: accountOf(token), tokenHash: hashToken(token) }
   );
 
@@ -30,16 +31,19 @@ const revoke = async (tx, revoked, because) => {
 
 const signIn = async (tx, { userId, label, now, atMost }) => {
   await revoke(tx, (await list(tx, userId)).slice(atMost - 1), 'signed_out');
+  const id = randomUUID();
   const token = `${userId}.${randomBytes(32).toString('base64url')}`;
   await tx.run(
     'INSERT INTO devices (id, user_id, token_hash, label, signed_in_at, last_seen_at) VALUES ($id, $userId, $tokenHash, $label, $now, $now)',
-    { id: randomUUID(), userId, tokenHash: hashToken(token), label, now }
+    { id, userId, tokenHash: hashToken(token), label, now }
   );
-  return token;
+  return { id, token };
 };
 
 const markSeen = (tx, id, now) => tx.run('UPDATE devices SET last_seen_at = $now WHERE id = $id', { id, now });
 
+const rename = (tx, id, label) => tx.run('UPDATE devices SET label = $label WHERE id = $id', { id, label });
+
 const remove = (tx, id) => tx.run('DELETE FROM devices WHERE id = $id', { id });
 
-module.exports = { accountOf, findWithUser, list, markSeen, remove, revoke, signIn };
+module.exports = { accountOf, findWithUser, list, markSeen, remove, rename, revoke, signIn };

@@ -36,20 +36,33 @@ const store = (tx, userId, rows, { allNew }) => {
   );
 };
 
-// In version order, which is how the rows lie on disk.
-const removeAll = (tx, userId) => tx.run(`DELETE FROM records WHERE ${AFTER_CURSOR}`, { userId, since: 0 });
+/** The last version of a page. It is found from the index alone, so no data is read for it. */
+const PAGE_END = `(
+  WITH next AS (SELECT version, size FROM records WHERE ${AFTER_CURSOR} ORDER BY version LIMIT $maxRows),
+    running AS (SELECT version, SUM(size) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) - size AS earlier FROM next)
+  SELECT MAX(version) FROM running WHERE earlier < $maxBytes)`;
 
-/**
- * The account's state and a page of its rows, in one statement so that they come from one snapshot. The page's end is found from the
- * index alone, so no data is read that is not sent. Gives nothing when the account is gone.
- */
+/** Removes the earliest rows, which lie together on disk. Gives how many. */
+const removeSome = async (tx, userId) => {
+  const page = { userId, since: 0, maxRows: 2000, maxBytes: 4e6 };
+  return (await tx.all(`DELETE FROM records WHERE ${AFTER_CURSOR} AND version <= ${PAGE_END} RETURNING size`, page)).length;
+};
+
+const countAfter = async (db, cursor) =>
+  (await db.one(`SELECT COUNT(*) AS count FROM (SELECT 1 FROM records WHERE ${AFTER_CURSOR} LIMIT $atMost) AS later`, cursor)).count;
+
+/** All less the tombstones, as each of the two has an index. */
+const countLive = async (db, userId) => {
+  const count = (condition) => `(SELECT COUNT(*) FROM records WHERE ${condition})`;
+  return (await db.one(`SELECT ${count(AFTER_CURSOR)} - ${count('user_id = $userId AND deleted_at IS NOT NULL')} AS live`, { userId, since: 0 }))
+    .live;
+};
+
+/** The account's state and a page of its rows, in one statement so that they come from one snapshot. Gives nothing when the account is gone. */
 const readPage = async (db, { userId, since, maxRows, maxBytes }) => {
   const found = await db.all(
-    `WITH next AS (SELECT version, size FROM records WHERE ${AFTER_CURSOR} ORDER BY version LIMIT $maxRows),
-       running AS (SELECT version, SUM(size) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) - size AS earlier FROM next)
-     SELECT ${STATE}, entity, record_id, deleted_at, version, data FROM users
-     LEFT JOIN records ON ${AFTER_CURSOR} AND version <= (SELECT MAX(version) FROM running WHERE earlier < $maxBytes)
-     WHERE id = $userId`,
+    `SELECT ${STATE}, entity, record_id, deleted_at, version, data FROM users
+     LEFT JOIN records ON ${AFTER_CURSOR} AND version <= ${PAGE_END} WHERE id = $userId AND erasing = 0`,
     { userId, since, maxRows, maxBytes }
   );
   if (!found.length) return undefined;
@@ -80,4 +93,4 @@ const purgeTombstones = async (tx, user, cutoff) => {
   });
 };
 
-module.exports = { findStored, purgeTombstones, readPage, removeAll, sizeOf, store, usersWithExpiredTombstones };
+module.exports = { countAfter, countLive, findStored, purgeTombstones, readPage, removeSome, sizeOf, store, usersWithExpiredTombstones };

@@ -1,9 +1,12 @@
 const { randomBytes } = require('node:crypto');
 const { Refusal } = require('../errors');
+const heads = require('./heads');
 
 const STATE = 'epoch, head, purged_through AS "purgedThrough", last_backup_at AS "lastBackupAt"';
 const KEYS = `email, kdf_version AS "kdfVersion", sign_in_hash AS "signInHash", wrapped_key AS "wrappedKey",
-  recovery_hash AS "recoveryHash", recovery_wrapped_key AS "recoveryWrappedKey"`;
+  recovery_hash AS "recoveryHash", recovery_wrapped_key AS "recoveryWrappedKey", code_doubt AS "codeDoubt"`;
+
+const stateOf = ({ epoch, head, purgedThrough, lastBackupAt }, now) => ({ epoch, head, purgedThrough, lastBackupAt, now });
 
 const drawEpoch = () => randomBytes(8).toString('base64url');
 
@@ -12,9 +15,8 @@ const findByEmail = (db, email) => db.one(`SELECT id, ${KEYS} FROM users WHERE e
 /** Runs `work(tx, user)` in a transaction that holds the account's lock. Every change to an account goes through here. */
 const withLock = (db, id, work) =>
   db.write(async (tx) => {
-    const user = await tx.one(`SELECT id, ${KEYS}, ${STATE}, record_bytes AS "recordBytes" FROM users WHERE id = $id ${tx.dialect.forUpdate}`, {
-      id,
-    });
+    const columns = `id, ${KEYS}, ${STATE}, record_bytes AS "recordBytes"`;
+    const user = await tx.one(`SELECT ${columns} FROM users WHERE id = $id AND erasing = 0 ${tx.dialect.forUpdate}`, { id });
     if (!user) throw new Refusal('account_deleted');
     return work(tx, user);
   });
@@ -34,21 +36,20 @@ const setPassword = (tx, user) =>
   tx.run('UPDATE users SET kdf_version = $kdfVersion, sign_in_hash = $signInHash, wrapped_key = $wrappedKey WHERE id = $id', user);
 
 const setRecovery = (tx, user) =>
-  tx.run('UPDATE users SET recovery_hash = $recoveryHash, recovery_wrapped_key = $recoveryWrappedKey WHERE id = $id', user);
+  tx.run('UPDATE users SET recovery_hash = $recoveryHash, recovery_wrapped_key = $recoveryWrappedKey, code_doubt = NULL WHERE id = $id', user);
+
+const setCodeDoubt = (tx, id, doubt) => tx.run('UPDATE users SET code_doubt = $doubt WHERE id = $id', { id, doubt });
 
 const setLastBackup = (tx, id, at) => tx.run('UPDATE users SET last_backup_at = $at WHERE id = $id', { id, at });
 
 const issueHead = async (tx, user) => {
   await tx.run('UPDATE users SET head = $head, record_bytes = $recordBytes WHERE id = $id', user);
-  await tx.run('INSERT INTO heads (user_id, head) VALUES ($id, $head)', user);
+  await heads.add(tx, user.id, user.head);
 };
 
 /** A device in the current epoch that knows a head never issued has seen a history that this database has lost. */
 const wasRolledBack = async (db, user, { epoch, known }) =>
-  epoch === user.epoch &&
-  known !== 0 &&
-  known !== user.head &&
-  !(await db.one('SELECT head FROM heads WHERE user_id = $id AND head = $known', { id: user.id, known }));
+  epoch === user.epoch && known !== 0 && known !== user.head && !(await heads.wasIssued(db, user.id, known));
 
 /** Under the lock: gives the user, in a new epoch if the device's position shows a rollback. */
 const renewEpochIfRolledBack = async (tx, user, position) => {
@@ -58,18 +59,32 @@ const renewEpochIfRolledBack = async (tx, user, position) => {
   return renewed;
 };
 
+/** From here on the account counts as deleted: its address is free, and no key is left that opens what is still to be erased. */
+const close = (tx, id) =>
+  tx.run(
+    `UPDATE users SET erasing = 1, email = CAST(id AS TEXT), sign_in_hash = '', wrapped_key = '', recovery_hash = '', recovery_wrapped_key = ''
+     WHERE id = $id`,
+    { id }
+  );
+
+const listClosed = (db) => db.all('SELECT id FROM users WHERE erasing = 1');
+
 const erase = (tx, id) => tx.run('DELETE FROM users WHERE id = $id', { id });
 
 module.exports = {
   STATE,
+  close,
   create,
   erase,
   findByEmail,
   issueHead,
+  listClosed,
   renewEpochIfRolledBack,
+  setCodeDoubt,
   setLastBackup,
   setPassword,
   setRecovery,
+  stateOf,
   wasRolledBack,
   withLock,
 };

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import { wallClockAt } from '../rules/calendar/dates';
+import { ENTITIES } from '../rules/entities';
 import * as file from '../services/backup/backupFile';
 import * as cloud from '../services/backup/cloudBackups';
 import { previewRestore, previewUndo } from '../services/backup/preview';
@@ -14,7 +15,7 @@ import { queryHook, withStore } from './core/queries';
 // As much as the server takes for one snapshot.
 const LARGEST_FILE = 500e6;
 
-export const useBackupStatus = queryHook(readBackupStatus);
+export const useBackupStatus = queryHook(readBackupStatus, { reads: ['backup', ...ENTITIES.keys()] });
 
 /** It takes its turn among the syncs, so that it neither doubles an automatic backup nor outlasts a sign-out. */
 export const backUpNow = withStoreAndSession((store, session) => takeTurn(store, (signal) => cloud.backUpNow(store, session, { signal })));

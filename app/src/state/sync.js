@@ -8,8 +8,10 @@ import * as thisDevice from '../services/sync/thisDevice';
 import { queryHook, withStore } from './core/queries';
 import { useSetting } from './core/settings';
 
-const useQueue = queryHook(async (store, signedIn) =>
-  signedIn ? { waiting: await countWaiting(store), held: await countHeld(store), lastSyncedAt: (await readPosition(store)).syncedAt } : undefined
+const useQueue = queryHook(
+  async (store, signedIn) =>
+    signedIn ? { waiting: await countWaiting(store), held: await countHeld(store), lastSyncedAt: (await readPosition(store)).syncedAt } : undefined,
+  { reads: (change, signedIn) => signedIn }
 );
 
 /** `{ kind, text, brief, lastSyncedAt, error }`; see rules/syncStatus.js. */

@@ -1,6 +1,7 @@
 // A restore is made of ordinary edits. A plan is what to write to one record: { [field]: [winner, ...rivals] }.
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 import { describeEntity } from '../entities';
@@ -12,6 +13,13 @@ export const SEQS_OF_A_RESTORE = 1000;
 
 // Well inside the 90 days for which the tombstones that an undo revives are kept.
 export const UNDO_DAYS = 30;
+
+const RESTORE = 'restore-';
+
+/** A restore edits as a device of its own, and its `seq` is the time at which its snapshot was made. */
+export const restoreStamp = (name, madeAt, at) => ({ by: RESTORE + name, seq: Math.max(madeAt, SEQS_OF_A_RESTORE), at });
+
+const isRestore = (by) => by.startsWith(RESTORE);
 
 const CLOSING_FIELDS = ['state', 'done'];
 
@@ -55,4 +63,24 @@ export const applyPlan = (document, plan, stamp) => {
   const isOlder = (edit) => edit.by !== stamp.by || edit.seq < firstSeq;
   const edited = ranks.reduceRight((result, values, rank) => editDocument(result, { ...stamp, seq: stamp.seq - rank }, values, isOlder), document);
   return plan.deleted ? edited : vouchFor(edited, stamp);
+};
+
+/**
+ * For a record that a restore wrote on a device that had never seen the `account`'s copy of it. What the account has written since
+ * the snapshot stands, and the restore deletes nothing of the account's. A value that differs from an earlier one stays, and so is a conflict.
+ */
+export const yieldToAccount = (local, account) => {
+  const devices = Object.keys(local.seen);
+  if (!devices.some(isRestore) || devices.some((by) => by in account.seen)) return local;
+
+  const yielded = (edit) => {
+    const madeAt = local.seen[edit.by];
+    const writtenSince = (field) => account.edits.some(({ at, values }) => field in values && at >= madeAt);
+    const isOutdated = (value, field) =>
+      (field === 'deleted' ? value : writtenSince(field)) || account.edits.some(({ values }) => isEqual(values[field], value));
+    const values = isTombstone(account) && writtenSince('deleted') ? {} : omitBy(edit.values, isOutdated);
+    return { ...edit, at: edit.seq, values };
+  };
+  const edits = local.edits.map((edit) => (isRestore(edit.by) ? yielded(edit) : edit)).filter(({ values }) => !isEmpty(values));
+  return { ...local, edits, seen: omitBy(local.seen, (_, by) => isRestore(by) && !edits.some((edit) => edit.by === by)) };
 };
