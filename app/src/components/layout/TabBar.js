@@ -4,10 +4,12 @@ import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Text from '../Text';
 import Toast from '../Toast';
+import UpdateOffer from '../UpdateOffer';
 
 /** Its labels keep one size, as the system's do: five of them cannot grow on a phone. */
 const TabBar = ({ state, descriptors, navigation, insets }) => (
   <>
+    <UpdateOffer />
     <Toast />
     <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
       {state.routes.map((route, index) => {

@@ -7,3 +7,5 @@ export const relaunch = (openAgain) => openAgain();
 
 /** A phone gives no chance to ask before the app is closed. */
 export const askBeforeClosing = () => () => {};
+
+export const closeUnasked = () => {};

@@ -1,0 +1,9 @@
+import { useUpdate } from '../state/ui/useUpdate';
+import Strip from './layout/Strip';
+
+const UpdateOffer = () => {
+  const { update, putOff } = useUpdate();
+  return update && <Strip message="A new version is ready. What you have typed is kept." label="Update" onPress={update} onDismiss={putOff} />;
+};
+
+export default UpdateOffer;
