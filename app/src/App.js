@@ -11,6 +11,7 @@ import TapShield from './components/controls/TapShield';
 import ScreenGuard from './components/layout/ScreenGuard';
 import Question from './components/Question';
 import StoreFailure from './scenes/Launch/StoreFailure';
+import Upgrading from './scenes/Launch/Upgrading';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
 import { useDeviceSync } from './state/useDeviceSync';
@@ -40,6 +41,7 @@ const Planner = () => {
       <PaperProvider theme={theme.paper}>
         <StatusBar barStyle="light-content" />
         <Frame edges={SIDES}>
+          {launch.progress && <Upgrading {...launch.progress} />}
           {launch.error && <StoreFailure {...launch} />}
           {launch.ready && (
             <ScreenGuard>

@@ -3,14 +3,18 @@ import { hideSplash, relaunch } from '../../services/platform/launch';
 import { deviceStore, setStoreAside } from '../../services/store/deviceStore';
 import { cache } from './cache';
 
-/** Opens the store: { ready } or { error }, with the two ways on from an error. */
+/** Opens the store: { ready }, the { progress } of an upgrade, or { error }, with the two ways on from an error. */
 export const useLaunch = () => {
   const [outcome, setOutcome] = useState({});
 
   const open = useCallback(async () => {
     cache.clear();
+    const onProgress = (progress) => {
+      setOutcome({ progress });
+      hideSplash();
+    };
     try {
-      await deviceStore();
+      await deviceStore({ onProgress });
       setOutcome({ ready: true });
     } catch (error) {
       setOutcome({ error });
