@@ -1,8 +1,8 @@
-import { v5 as uuidFrom } from 'uuid';
 import { addDays } from './calendar/dates';
 import { successorIdOf } from './hearings';
+import { sampleId as idOf } from './sample';
 
-const NAMESPACE = '6d0f7b52-6a41-4c0e-9d55-0f3a8f1c2b7e';
+export { sampleIds } from './sample';
 
 const CASES = {
   harlow: {
@@ -29,11 +29,6 @@ const CONTACTS = {
   tomas: { name: 'Tomas Reyes', role: 'Surveyor', phone: '+1 202 555 0177', email: 'tomas@example.com', of: 'harlow' },
   elise: { name: 'Élise Duval', role: 'Executor', email: 'elise@example.com', of: 'duval' },
 };
-
-const idOf = (name) => uuidFrom(name, NAMESPACE);
-
-/** The sample's cases and contacts have fixed ids, by which it is found again. */
-export const sampleIds = () => Object.keys({ ...CASES, ...CONTACTS }).map(idOf);
 
 /** A made-up practice around `today`, as [entity, values, { id, parentId }], parents first. */
 export const samplePractice = (today, currency) => {

@@ -1,14 +1,16 @@
+import { sampleIds } from '../rules/sample';
 import * as sample from '../services/planner/sample';
-import { action, queryHook, withStore } from './core/queries';
+import { action, queryHook, touches, withStore } from './core/queries';
 import { useAsk } from './ui/feedback';
 
-export const useIsPlannerEmpty = queryHook(sample.hasNoCasesOrContacts);
+export const useIsPlannerEmpty = queryHook(sample.hasNoCasesOrContacts, { reads: ['case', 'contact'] });
 
-export const useSample = queryHook(sample.inspectSample);
+export const useHasSample = queryHook(sample.hasSample, { reads: (change) => touches(change, sampleIds()) });
 
 export const addSample = action(sample.addSample);
 
-const inspectSample = withStore(sample.inspectSample);
+const hasSample = withStore(sample.hasSample);
+const hasWorkedInSample = withStore(sample.hasWorkedInSample);
 const removeSample = action(sample.removeSample);
 
 const REMOVE = [{ label: 'Remove sample', value: true, kind: 'danger' }];
@@ -18,7 +20,7 @@ const OWN_CHANGES = 'What you added to its cases or changed in them goes too.';
 export const useRemoveSample = () => {
   const ask = useAsk();
   return async () => {
-    const { changed } = await inspectSample();
+    const changed = await hasWorkedInSample();
     if (!changed || (await ask({ title: 'Remove the sample practice?', message: OWN_CHANGES, choices: REMOVE }))) await removeSample();
   };
 };
@@ -27,7 +29,7 @@ export const useRemoveSample = () => {
 export const useRemoveSampleFirst = () => {
   const ask = useAsk();
   return async () => {
-    const { present, changed } = await inspectSample();
+    const [present, changed] = [await hasSample(), await hasWorkedInSample()];
     const message = `Made-up cases are kept out of your account. ${changed ? OWN_CHANGES : 'Your own cases stay.'}`;
     if (present && !(await ask({ title: 'Remove the sample practice first', message, choices: REMOVE }))) return false;
     await removeSample();

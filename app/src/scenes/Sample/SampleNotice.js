@@ -2,11 +2,11 @@ import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Tag from '../../components/Tag';
-import { useRemoveSample, useSample } from '../../state/sample';
+import { useHasSample, useRemoveSample } from '../../state/sample';
 
 const SampleNotice = () => {
   const removeSample = useRemoveSample();
-  if (!useSample()?.present) return null;
+  if (!useHasSample()) return null;
   return (
     <Line row>
       <Label>

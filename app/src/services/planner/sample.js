@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
-import { sampleIds, samplePractice } from '../../rules/samplePractice';
-import { forgetEntries, loadEntries } from '../store/entries';
+import { sampleIds } from '../../rules/sample';
+import { samplePractice } from '../../rules/samplePractice';
+import { forgetSlots, loadSlots } from '../store/slots';
+import { IN_LIST } from '../store/sql';
 import { countRecords } from './records';
 
 export const addSample = async (draft, today, currency) => {
@@ -12,19 +14,24 @@ export const hasNoCasesOrContacts = async (db) => {
   return !counts.case && !counts.contact;
 };
 
-/** { present, changed }. An edit anywhere in a case marks the case itself, so the cases and contacts tell for all. */
-export const inspectSample = async (db) => {
-  const entries = await loadEntries(db, sampleIds());
-  return {
-    present: entries.some(({ stored }) => !stored.deletedAt),
-    changed: entries.some(({ document }) => document.edits.length > 1 || !isEqual(document.seen, entries[0].document.seen)),
-  };
+export const hasSample = async (db) => Boolean(await db.get(`SELECT 1 FROM live WHERE id ${IN_LIST}`, [JSON.stringify(sampleIds())]));
+
+/** Whether the user has added to the sample or changed it: it was written in one action, and then holds another. */
+export const hasWorkedInSample = async (db) => {
+  const records = await db.records(
+    `WITH RECURSIVE family (id, data) AS (
+       SELECT id, data FROM records WHERE id ${IN_LIST}
+       UNION ALL SELECT child.id, child.data FROM family JOIN records child ON child.parentId = family.id)
+     SELECT data FROM family`,
+    [JSON.stringify(sampleIds())]
+  );
+  return records.some(({ seen }) => !isEqual(seen, records[0].seen));
 };
 
 /** Leaves no tombstone, so nothing of the sample is ever synced. Only a backup file can have brought it into an account; there it is deleted. */
 export const removeSample = async (draft) => {
-  for (const entry of await loadEntries(draft, sampleIds())) {
-    if (entry.version) await draft.remove(entry.id);
-    else await forgetEntries(draft, await draft.family(entry));
+  for (const slot of await loadSlots(draft, sampleIds())) {
+    if (slot.version) await draft.remove(slot.id);
+    else await forgetSlots(draft, await draft.family(slot));
   }
 };
