@@ -1,27 +1,38 @@
-import { findRelatedCases, getNextItem, listCases, listTimeline, saveCase as save } from '../services/planner/cases';
+import uniqBy from 'lodash/uniqBy';
+import { ITEM_KINDS } from '../rules/items';
+import * as cases from '../services/planner/cases';
 import { searchCases } from '../services/planner/search';
 import { action, queryHook } from './core/queries';
 import { pagedHook } from './core/records';
 import { useToday } from './core/today';
 
-const readPage = async (store, { typed, ...options }) => {
-  if (typed) return { ...(await searchCases(store, { typed, ...options })), typed };
-  const results = await listCases(store, options);
-  return { results, more: results.length === options.limit };
+const readPage = async (store, { typed, everyMatch, ...options }) => {
+  if (!typed) {
+    const results = await cases.listCases(store, options);
+    return { results, more: results.length >= options.limit };
+  }
+  const { results, more } = await searchCases(store, { typed, ...options });
+  const inCases = results.filter(({ legalCase }) => legalCase);
+  return { results: everyMatch ? results : uniqBy(inCases, 'legalCase.id'), more, typed };
 };
 
-const usePages = pagedHook(readPage, 50, 100);
+const usePages = pagedHook(readPage, 30, 100);
 
-/** The cases of a status, or those found by `search`: { results, typed, showMore }. `typed` is the search that the results answer. */
-export const useCaseList = (status, search) => {
+/**
+ * The cases of a status, or those found by `search`: { results, typed, showMore }. `typed` is the search that the results answer.
+ * `options` may have the `court` and `order` of `listCases`, and `everyMatch` for a result for each find rather than for each case.
+ */
+export const useCaseList = (status, search, options) => {
   const typed = search.trim();
-  return usePages(`${status} ${typed}`, { status, typed, today: useToday() });
+  return usePages(JSON.stringify([status, typed, options]), { ...options, status, typed, today: useToday() });
 };
 
-export const useNextItem = queryHook(getNextItem);
+export const useCourts = queryHook(cases.listCourts, { reads: ['case'] });
 
-export const useTimeline = queryHook(listTimeline);
+export const useNextItem = queryHook(cases.getNextItem, { reads: Object.keys(ITEM_KINDS) });
 
-export const useRelatedCases = queryHook(findRelatedCases);
+export const useTimeline = queryHook(cases.listTimeline);
 
-export const saveCase = action(save);
+export const useRelatedCases = queryHook(cases.findRelatedCases, { reads: ['case'] });
+
+export const saveCase = action(cases.saveCase);

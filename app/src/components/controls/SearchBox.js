@@ -3,7 +3,7 @@ import Icon from '../Icon';
 import IconButton from './IconButton';
 import Input from './Input';
 
-const SearchBox = ({ name, value, onChange }) => (
+const SearchBox = ({ name, value, onChange, autoFocus }) => (
   <Box>
     <Field
       role="searchbox"
@@ -11,6 +11,7 @@ const SearchBox = ({ name, value, onChange }) => (
       placeholder={name}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

@@ -3,8 +3,8 @@ import Text from '../Text';
 import Touchable from './Touchable';
 
 /** The pill in the band that switches between views. `options` is { value: label }. */
-const Segments = ({ name, options, value, onChange }) => (
-  <Pill role="tablist" aria-label={name}>
+const Segments = ({ name, options, value, onChange, tight, style }) => (
+  <Pill role="tablist" aria-label={name} style={style}>
     {Object.entries(options).map(([option, label]) => (
       <Segment
         key={option}
@@ -13,6 +13,7 @@ const Segments = ({ name, options, value, onChange }) => (
         aria-label={label}
         aria-selected={option === value}
         $selected={option === value}
+        $tight={tight}
         onPress={() => onChange(option)}>
         <Text variant="label" tone={option === value ? 'pill' : 'onBand'} centered>
           {label}
@@ -32,7 +33,7 @@ const Pill = styled.View`
 const Segment = styled(Touchable)`
   flex-grow: 1;
   justify-content: center;
-  padding: 0 14px;
+  padding: 0 ${({ $tight }) => ($tight ? 6 : 14)}px;
   border-radius: 22px;
   border: 3px solid ${({ theme }) => theme.colors.pill};
   background-color: ${({ theme, $selected }) => ($selected ? theme.colors.onBand : theme.colors.pill)};

@@ -1,10 +1,17 @@
 import { z } from 'zod';
-import { fold, squash } from '../words/text';
+import { partyKeys } from '../words/parties';
+import { tailsOf } from '../words/searchTerms';
+import { fold, squash, wordsOf } from '../words/text';
 import { date, optional, requiredText, text } from './fields';
 import { phrasesOf } from './phrases';
 
-/** Search finds the starts of words, so every tail of the number is given to it as a word. */
-const tailsOf = (number) => [...squash(number)].map((_, index, characters) => characters.slice(index).join(''));
+/** Sorts "CV-9" before "CV-10", and a case without a number last. */
+const numberOrder = ({ number, title }) =>
+  number
+    ? wordsOf(number)
+        .join(' ')
+        .replace(/\d+/g, (digits) => digits.padStart(12, '0')) || number
+    : `\uffff${fold(title)}`;
 
 export default {
   label: 'case',
@@ -21,11 +28,17 @@ export default {
   },
   groups: { status: ['status', 'archivedAt'] },
   quiet: ['archivedAt', 'snoozedUntil'],
+  words: { number: 'Case number' },
   title: (record) => record.title,
   status: (record) => record.status,
   sortKey: (record) => fold(record.title),
   searchText: (record) =>
     [record.title, record.number, record.client, record.opposingParty, record.court, record.judge, ...tailsOf(record.number)].join(' '),
-  lookups: (record) => ['number', 'client', 'opposingParty'].map((name) => [name, squash(record[name])]),
+  lookups: (record) => [
+    ['number', squash(record.number)],
+    ['court', squash(record.court)],
+    [`${record.status}ByNumber`, numberOrder(record)],
+    ...['client', 'opposingParty'].flatMap((side) => partyKeys(record[side]).map((key) => [side, key])),
+  ],
   tallies: (record) => phrasesOf(record, 'court', 'judge'),
 };

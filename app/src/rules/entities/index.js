@@ -7,6 +7,7 @@ import deadlineSet from './deadlineSet';
 import device from './device';
 import header from './header';
 import hearing from './hearing';
+import { importable } from './importable';
 import ledgerEntry from './ledgerEntry';
 import meeting from './meeting';
 import note from './note';
@@ -32,6 +33,8 @@ const complete = (description) => {
     singles: Object.keys(fields).filter((name) => !combined.includes(name)),
     /** Bookkeeping values, on which devices may differ without a conflict. */
     quiet: [],
+    /** For Needs review, each document field's label, or { label, write, isProse, picture }: see words/fieldWords.js. */
+    words: {},
     /** The record's name for its parent's id. */
     parentKey: 'caseId',
     /** Whether it may still be changed once its case is archived. */
@@ -54,11 +57,11 @@ const complete = (description) => {
 };
 
 const descriptions = {
-  case: legalCase,
-  hearing,
-  meeting,
-  deadline,
-  personalEntry,
+  case: importable(legalCase),
+  hearing: importable(hearing),
+  meeting: importable(meeting),
+  deadline: importable(deadline),
+  personalEntry: importable(personalEntry),
   todo,
   note,
   contact,

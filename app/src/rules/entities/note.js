@@ -10,6 +10,7 @@ export default {
     offSheet: flag,
     isMinutes: flag,
   },
+  words: { offSheet: 'Kept off the daily sheet', isMinutes: 'Minutes of the meeting' },
   parentKey: 'parentId',
   openWhenArchived: true,
   title: (record) => truncate(record.text.split('\n', 1)[0], { length: 80, omission: '…' }),

@@ -1,33 +1,46 @@
+// Says where a search matched.
 import truncate from 'lodash/truncate';
-import { squash, wordsOf } from './text';
+import { describeEntity } from '../entities';
+import { indexedWords } from './searchTerms';
+import { joinParts, squash, wordsOf } from './text';
 
 const CASE_FIELDS = { title: 'title', number: 'case number', client: 'client', opposingParty: 'opposing party', court: 'court', judge: 'judge' };
 const EXCERPT = { before: 4, after: 12, length: 300 };
 
-const startsAWord = (text, wanted) => wordsOf(text).some((word) => word.startsWith(wanted));
+const startsAWord = (text, wanted) => ` ${indexedWords(text ?? '')}`.includes(` ${wanted}`);
 
-/** Where a search matched in a case: for each word typed, the first field that has it. */
-export const describeCaseMatch = (legalCase, typed) => {
+const wantedIn = (typed) => [...wordsOf(typed), ...typed.split(/\s+/).map(squash)].filter(Boolean);
+
+/** For each word typed, the first field that has it. */
+const inCase = (legalCase, wanted) => {
   const has = (name, word) => (name === 'number' ? squash(legalCase.number).includes(word) : startsAWord(legalCase[name], word));
   const names = Object.keys(CASE_FIELDS);
-  const matched = wordsOf(typed).map((word) => names.find((name) => has(name, word)));
-  const describe = (name) => (name === 'title' ? 'title' : `${CASE_FIELDS[name]}: ${legalCase[name]}`);
-  return `Found in ${names
-    .filter((name) => matched.includes(name))
-    .map(describe)
-    .join('; ')}`;
+  const matched = wanted.map((word) => names.find((name) => has(name, word)));
+  return names.filter((name) => matched.includes(name)).map((name) => (name === 'title' ? 'title' : `${CASE_FIELDS[name]}: ${legalCase[name]}`));
 };
 
-/** The words of a note around the first that was searched for. */
-export const describeNoteMatch = ({ text }, typed) => {
-  const [wanted] = wordsOf(typed);
-  const parts = text.split(/\s+/);
-  const found = Math.max(
+/** The words around the first that was searched for. */
+const excerptOf = (text, wanted) => {
+  const parts = text.trim().split(/\s+/);
+  const first = Math.max(
     0,
-    parts.findIndex((part) => startsAWord(part, wanted))
+    parts.findIndex((part) => wanted.some((word) => startsAWord(part, word)))
   );
-  const from = Math.max(0, found - EXCERPT.before);
-  const to = found + EXCERPT.after;
+  const from = Math.max(0, first - EXCERPT.before);
+  const to = first + EXCERPT.after;
   const excerpt = `${from ? '…' : ''}${parts.slice(from, to).join(' ')}${to < parts.length ? '…' : ''}`;
-  return `Found in a note: ${truncate(excerpt, { length: EXCERPT.length, omission: '…' })}`;
+  return truncate(excerpt, { length: EXCERPT.length, omission: '…' });
+};
+
+const inRecord = (record, wanted, formats) => {
+  const { label, searchText } = describeEntity(record.entity);
+  const words = record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(searchText(record), wanted);
+  return `${label}${record.date ? ` of ${formats.date(record.date)}` : ''}: ${words}`;
+};
+
+/** For a result of `searchCases`: "Found in hearing of 5 Mar 2027: Adjourned for the report". */
+export const describeMatch = ({ legalCase, found }, typed, formats) => {
+  const wanted = wantedIn(typed);
+  const places = [...found.map((record) => inRecord(record, wanted, formats)), ...(legalCase ? inCase(legalCase, wanted) : [])];
+  return `Found in ${places.join('; ') || 'the case'}`;
 };

@@ -1,42 +1,51 @@
 import upperFirst from 'lodash/upperFirst';
-import Row from '../../components/layout/Row';
-import Stack from '../../components/layout/Stack';
+import { StyleSheet } from 'react-native';
+import Touchable from '../../components/controls/Touchable';
+import Card from '../../components/layout/Card';
 import { KINDS } from '../../components/records/kinds';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { describeCaseMatch, describeNoteMatch } from '../../rules/words/matches';
+import { describeEntity } from '../../rules/entities';
+import { describeMatch } from '../../rules/words/matches';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
+import { useToday } from '../../state/core/today';
 
-const whereFound = ({ legalCase, contact, note, typed }) => {
-  if (contact) return `Found in contact: ${contact.name}`;
-  return note ? describeNoteMatch(note, typed) : describeCaseMatch(legalCase, typed);
+const tagOf = ({ legalCase, next, typed }, formats, today) => {
+  if (legalCase?.status === 'archived') return { tone: 'muted', label: 'Archived' };
+  if (!next) return !typed && { tone: 'muted', label: 'Nothing ahead' };
+  if (next.date < today) return { tone: 'danger', icon: 'alert-circle', label: `Overdue since ${formats.date(next.date)}` };
+  return { tone: next.entity, icon: KINDS[next.entity].icon, label: `${upperFirst(describeEntity(next.entity).label)} ${formats.moment(next)}` };
 };
 
-/** One result of `useCaseList`. */
+/** One result of `useCaseList`. It is tighter than a Row, so that a phone shows six. */
 const CaseRow = ({ onPress, ...result }) => {
-  const { legalCase, next, typed } = result;
+  const { legalCase, found = [], typed } = result;
   const formats = useFormats();
-  const isArchived = legalCase.status === 'archived';
+  const tag = tagOf(result, formats, useToday());
+  const facts = joinParts(legalCase?.number, legalCase?.client, legalCase?.court);
   return (
-    <Row
-      title={legalCase.title}
-      subtitle={legalCase.client}
-      detail={joinParts(legalCase.number, legalCase.court)}
-      opens={legalCase.id}
-      onPress={onPress}>
-      {Boolean(typed) && (
-        <Text variant="detail" numberOfLines={2}>
-          {whereFound(result)}
+    <Card opens={(found[0] ?? legalCase).id}>
+      <Touchable style={styles.row} onPress={onPress}>
+        <Text variant="strong" numberOfLines={2}>
+          {legalCase?.title ?? describeEntity(found[0].entity).title(found[0])}
         </Text>
-      )}
-      <Stack row gap={4}>
-        {next && <Tag icon={KINDS[next.entity].icon} label={`${upperFirst(next.entity)} ${formats.moment(next)}`} />}
-        {!next && !isArchived && !typed && <Tag tone="muted" label="Nothing ahead" />}
-        {isArchived && <Tag tone="muted" label="Archived" />}
-      </Stack>
-    </Row>
+        {Boolean(facts) && (
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {facts}
+          </Text>
+        )}
+        {Boolean(typed) && (
+          <Text variant="detail" tone="accent" numberOfLines={3}>
+            {describeMatch(result, typed, formats)}
+          </Text>
+        )}
+        {tag && <Tag {...tag} />}
+      </Touchable>
+    </Card>
   );
 };
+
+const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: 7, paddingHorizontal: 14, borderRadius: 16 } });
 
 export default CaseRow;

@@ -1,23 +1,68 @@
-import { useCallback } from 'react';
+import { useState } from 'react';
+import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
+import Choices from '../../components/controls/Choices';
+import IconButton from '../../components/controls/IconButton';
 import SearchBox from '../../components/controls/SearchBox';
+import SearchPopup from '../../components/controls/SearchPopup';
 import Segments from '../../components/controls/Segments';
 import Empty from '../../components/Empty';
-import List from '../../components/layout/List';
+import Popup from '../../components/layout/Popup';
+import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import SyncDot from '../../components/SyncDot';
-import { useCaseList } from '../../state/cases';
+import Text from '../../components/Text';
+import { fold } from '../../rules/words/text';
+import { useCourts } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
 import { useLastingState } from '../../state/ui/useLastingState';
 import SampleOffer from '../Sample/SampleOffer';
-import CaseRow from './CaseRow';
+import CaseList from './CaseList';
 
 const STATUSES = { active: 'Active', archived: 'Archived' };
 
-const NoCases = ({ status, typed }) => {
+const ORDERS = [
+  { value: 'next', label: 'Next event' },
+  { value: 'title', label: 'Title' },
+  { value: 'number', label: 'Case number' },
+];
+
+const useCourtOptions = (search) =>
+  useCourts()
+    ?.filter(({ folded }) => folded.includes(fold(search.trim())))
+    .map(({ text }) => ({ key: text, value: text, title: text }));
+
+const SortAndFilter = ({ order, onOrder, court, onCourt, onClose }) => {
+  const [choosing, setChoosing] = useState(false);
+  if (choosing) {
+    return (
+      <SearchPopup
+        title="Court"
+        searchName="Search courts"
+        useOptions={useCourtOptions}
+        none="No court found."
+        onChoose={onCourt}
+        onClose={onClose}
+      />
+    );
+  }
+  const sort = (value) => {
+    onOrder(value);
+    onClose();
+  };
+  return (
+    <Popup title="Sort and filter" onClose={onClose}>
+      <Text variant="label">Sort by</Text>
+      <Choices name="Sort by" options={ORDERS} value={order} onChange={sort} />
+      <Row icon="bank-outline" title="Court" detail={court ?? 'All courts'} onPress={() => setChoosing(true)} />
+    </Popup>
+  );
+};
+
+const NoCases = ({ status, court }) => {
   const go = useGo();
-  if (typed)
-    return <Empty icon="magnify" title="No case found" message="Search reads titles, numbers, parties, courts, judges, contacts and notes." />;
+  if (court) return <Empty icon="bank-outline" title={`No ${status} cases in this court`} />;
   if (status === 'archived')
     return <Empty icon="archive-outline" title="No archived cases" message="Archive a closed case, and it stays here to consult." />;
   return (
@@ -32,30 +77,38 @@ const Cases = () => {
   const go = useGo();
   const [status, setStatus] = useLastingState('cases status', 'active');
   const [search, setSearch] = useLastingState('cases search', '');
-  const { results, typed, showMore } = useCaseList(status, search);
-  const renderRow = useCallback(
-    (result) => <CaseRow {...result} typed={typed} onPress={() => go.open('CaseDetail', { id: result.legalCase.id })} />,
-    [go, typed]
-  );
+  const [order, setOrder] = useLastingState('cases order', 'next');
+  const [court, setCourt] = useLastingState('cases court', null);
+  const [sorting, setSorting] = useState(false);
 
-  const band = (
+  const actions = (
     <>
+      <SyncDot />
       <Segments name="Status" options={STATUSES} value={status} onChange={setStatus} />
-      <SearchBox name="Search cases" value={search} onChange={setSearch} />
     </>
   );
+  const band = (
+    <Line>
+      <Stack fill>
+        <SearchBox name="Search cases" value={search} onChange={setSearch} />
+      </Stack>
+      <IconButton icon="tune-variant" name="Sort and filter" tone="onBand" onPress={() => setSorting(true)} />
+    </Line>
+  );
+  const filter = court && <Button compact icon="close" label={court} name={`Show all courts, not only ${court}`} onPress={() => setCourt(null)} />;
   return (
-    <Screen title="Cases" actions={<SyncDot />} band={band} add={{ name: 'Add case', onPress: () => go.open('CaseForm') }} scroll={false}>
-      <List
-        data={results}
-        startOver={`${status} ${typed}`}
-        keyOf={({ legalCase }) => legalCase.id}
-        renderRow={renderRow}
-        onMore={showMore}
-        empty={<NoCases status={status} typed={typed} />}
-      />
+    <Screen title="Cases" actions={actions} band={band} add={{ name: 'Add case', onPress: () => go.open('CaseForm') }} scroll={false}>
+      <CaseList status={status} search={search} court={court} order={order} header={filter} empty={<NoCases status={status} court={court} />} />
+      {sorting && <SortAndFilter order={order} onOrder={setOrder} court={court} onCourt={setCourt} onClose={() => setSorting(false)} />}
     </Screen>
   );
 };
+
+const Line = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 4px;
+  margin-right: -8px;
+`;
 
 export default Cases;

@@ -9,7 +9,8 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 
-const inDays = (days) => ['today', 'tomorrow'][days] ?? `in ${plural(days, 'day')}`;
+const inDays = (days) =>
+  ({ '-1': 'yesterday', 0: 'today', 1: 'tomorrow' })[days] ?? (days < 0 ? `${plural(-days, 'day')} ago` : `in ${plural(days, 'day')}`);
 
 const NextItem = ({ caseId }) => {
   const go = useGo();
@@ -20,12 +21,13 @@ const NextItem = ({ caseId }) => {
   if (next === null) return <Notice tone="warning" message="Nothing ahead. Add a hearing, meeting or deadline to keep this case in sight." />;
   const { item } = next;
   const { icon, screen } = KINDS[item.entity];
+  const days = daysBetween(today, next.date);
   return (
     <Row
-      tone="accent"
+      tone={days < 0 ? 'danger' : 'accent'}
       icon={icon}
-      title={`Next: ${describeEntity(item.entity).title(item)}`}
-      subtitle={`${formats.moment(next)}, ${inDays(daysBetween(today, next.date))}`}
+      title={`${days < 0 ? 'Overdue' : 'Next'}: ${describeEntity(item.entity).title(item)}`}
+      subtitle={`${formats.moment(next)}, ${inDays(days)}`}
       onPress={() => go.open(screen, { id: item.id })}
     />
   );

@@ -5,8 +5,8 @@ import DateBlock from '../../components/records/DateBlock';
 import DoneBox from '../../components/records/DoneBox';
 import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
-import { wallClockAt } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
+import { kindOf } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
 import { useTimeline } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';
@@ -19,15 +19,14 @@ const Timeline = ({ legalCase }) => {
   const go = useGo();
   const formats = useFormats();
   const [limit, showMore] = useLimit(15, 30);
-  const records = useTimeline({ caseId: legalCase.id, limit });
-  if (!records) return null;
-  if (!records.length) return <Text tone="muted">All that happens in this case will be listed here, latest first.</Text>;
+  const lines = useTimeline({ caseId: legalCase.id, limit });
+  if (!lines) return null;
+  if (!lines.length) return <Text tone="muted">All that happens in this case will be listed here, latest first.</Text>;
   return (
     <>
-      {records.map((record) => {
+      {lines.map(({ record, date, time }) => {
         const { label, title } = describeEntity(record.entity);
-        const { date, time } = record.date ? record : wallClockAt(record.createdAt);
-        const struck = ['postponed', 'cancelled'].includes(record.state);
+        const struck = kindOf(record)?.isCalledOff(record);
         return (
           <Row
             key={record.id}
@@ -41,7 +40,7 @@ const Timeline = ({ legalCase }) => {
           />
         );
       })}
-      {records.length === limit && <Button kind="plain" label="Show earlier" onPress={showMore} />}
+      {lines.length === limit && <Button kind="plain" label="Show earlier" onPress={showMore} />}
     </>
   );
 };

@@ -9,21 +9,27 @@ import CloudSettings from '../Cloud/CloudSettings';
 import DeviceSettings from '../Device/DeviceSettings';
 import HeaderSettings from '../Header/HeaderSettings';
 
-const Settings = () => {
+const Link = ({ route, ...row }) => {
   const go = useGo();
-  return (
-    <Screen title="Settings" actions={<SyncDot />}>
-      <Section label="Practice">
-        <HeaderSettings />
-        <CurrencySettings />
-        <Row icon="file-import-outline" title="Import cases" opens="ImportCases" onPress={() => go.open('ImportCases')} />
-        <Row icon="delete-restore" title="Recently deleted" opens="RecentlyDeleted" onPress={() => go.open('RecentlyDeleted')} />
-      </Section>
-      <CloudSettings />
-      <BackupSettings />
-      <DeviceSettings />
-    </Screen>
-  );
+  return <Row {...row} opens={route} onPress={() => go.open(route)} />;
 };
+
+const Settings = () => (
+  <Screen title="Settings" actions={<SyncDot />}>
+    <Section label="Practice">
+      <HeaderSettings />
+      <CurrencySettings />
+      <Link icon="delete-restore" title="Recently deleted" route="RecentlyDeleted" />
+    </Section>
+    <Section label="Import and export">
+      <Link icon="file-import-outline" title="Import cases" route="ImportCases" />
+      <Link icon="calendar-import" title="Import calendar" route="ImportCalendar" />
+      <Link icon="file-export-outline" title="Export everything" route="ExportEverything" />
+    </Section>
+    <CloudSettings />
+    <BackupSettings />
+    <DeviceSettings />
+  </Screen>
+);
 
 export default Settings;

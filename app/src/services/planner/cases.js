@@ -1,54 +1,111 @@
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
+import { momentKey, wallClockAt } from '../../rules/calendar/dates';
+import { partyKeys } from '../../rules/words/parties';
 import { squash } from '../../rules/words/text';
+import { IN_LIST } from '../store/sql';
 import { addNote } from './notes';
-import { lookUp } from './records';
+import { listPhrases } from './records';
+
+/** What a case's next event may be: an open item from the day bound to this on, or an overdue deadline. */
+const IS_PENDING = `open = 1 AND (day >= ? OR agenda.entity = 'deadline')`;
+
+/** A condition on `live`: active cases with no next event. */
+export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND NOT EXISTS (SELECT 1 FROM agenda WHERE caseId = live.id AND ${IS_PENDING})`;
+
+const IN_COURT = `AND +live.key IN (SELECT key FROM lookups WHERE kind = 'court' AND value = ?)`;
 
 // Walks the agenda forward and stops at the limit, so its cost does not grow with the planner. CROSS JOIN fixes that order.
 // The plus keeps SQLite from compiling the statement a second time for the limit's value.
-const WITH_NEXT_EVENT = `
-  SELECT owner.data, next.day, next.time, next.entity FROM agenda next CROSS JOIN live owner ON owner.id = next.caseId
-  WHERE next.day >= ? AND next.open = 1 AND owner.status = 'active'
-    AND (next.day, next.key) = (SELECT day, key FROM agenda WHERE open = 1 AND caseId = next.caseId AND day >= ? ORDER BY day, time, key LIMIT 1)
-  ORDER BY next.day, next.time, next.key LIMIT +?`;
+const withNextEvent = (inCourt) => `
+  SELECT live.data, next.day, next.time, next.entity FROM agenda next CROSS JOIN live ON live.id = next.caseId
+  WHERE next.day >= ? AND next.open = 1 AND live.status = 'active'
+    AND (next.day, next.key) = (SELECT day, key FROM agenda WHERE open = 1 AND caseId = next.caseId AND day >= ? ORDER BY day, time LIMIT 1)
+    ${inCourt} ORDER BY next.day, next.time LIMIT +?`;
 
-/** A condition on `live`: active cases with no scheduled hearing or meeting, and no open deadline, from the day bound to it. */
-export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?)`;
+// Cases whose only open items are overdue deadlines.
+const onlyOverdue = (inCourt) => `
+  SELECT live.data, substr(min(item.sortKey), 1, 10) AS day, '' AS time, item.entity FROM live item CROSS JOIN live ON live.id = item.parentId
+  WHERE item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ? AND live.status = 'active'
+    AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?) ${inCourt} GROUP BY +item.parentId ORDER BY day LIMIT +?`;
 
-const byTitle = async (db, condition, params, limit) =>
-  (await db.records(`SELECT data FROM live WHERE ${condition} ORDER BY sortKey LIMIT ?`, [...params, limit])).map((legalCase) => ({ legalCase }));
+const toResult = ({ data, day, time, entity }) => ({ legalCase: JSON.parse(data), ...(day && { next: { date: day, time, entity } }) });
 
-/** [{ legalCase, next? }]: active cases by their next event and then by title; archived ones by title. */
-export const listCases = async (db, { status, today, limit }) => {
-  if (status === 'archived') return byTitle(db, `entity = 'case' AND status = 'archived'`, [], limit);
-  const ahead = (await db.all(WITH_NEXT_EVENT, [today, today, limit])).map(({ data, day, time, entity }) => ({
-    legalCase: JSON.parse(data),
-    next: { date: day, time, entity },
-  }));
-  return ahead.length < limit ? [...ahead, ...(await byTitle(db, HAS_NOTHING_AHEAD, [today], limit - ahead.length))] : ahead;
+/** The soonest from the day bound to it twice, or else the longest overdue. */
+const nextOf = (caseId) => `FROM agenda WHERE caseId = ${caseId} AND ${IS_PENDING} ORDER BY day < ?, day, time LIMIT 1`;
+
+const ORDERS = {
+  title: (inCourt) => `live WHERE entity = 'case' AND status = ? ${inCourt} ORDER BY sortKey`,
+  number: (inCourt) => `lookups CROSS JOIN live USING (key) WHERE kind = ? || 'ByNumber' ${inCourt} ORDER BY value`,
 };
 
-/** { item, date, time }, or null when the case has nothing ahead. */
-export const getNextItem = async (db, { caseId, today }) => {
-  const next = await db.get(
-    `SELECT data, day, time FROM agenda JOIN records USING (key) WHERE open = 1 AND caseId = ? AND day >= ? ORDER BY day, time, key LIMIT 1`,
-    [caseId, today]
+const inOrder = async (db, { status, order, today, limit }, inCourt, court) => {
+  const rows = await db.all(
+    `SELECT data, (SELECT json_array(day, time, entity) ${nextOf('live.id')}) AS next FROM ${ORDERS[order](inCourt)} LIMIT ?`,
+    [today, today, status, ...court, limit]
   );
+  return rows.map(({ data, next }) => {
+    const [day, time, entity] = (status === 'active' && JSON.parse(next)) || [];
+    return toResult({ data, day, time, entity });
+  });
+};
+
+/**
+ * [{ legalCase, next? }] of one `status`, and of one `court` if given, in the `order` 'title', 'number' or 'next'. The last is for
+ * active cases: those that are only overdue, then by next event, then those with nothing ahead. Each part is cut at `limit`.
+ */
+export const listCases = async (db, { status, court, order = 'next', today, limit }) => {
+  const [inCourt, courtKey] = court ? [IN_COURT, [squash(court)]] : ['', []];
+  if (order !== 'next' || status !== 'active') {
+    return inOrder(db, { status, order: order === 'next' ? 'title' : order, today, limit }, inCourt, courtKey);
+  }
+  const params = [today, today, ...courtKey, limit];
+  const [overdue, ahead] = await Promise.all([db.all(onlyOverdue(inCourt), params), db.all(withNextEvent(inCourt), params)]);
+  const idle =
+    ahead.length < limit
+      ? await db.all(`SELECT data FROM live WHERE ${HAS_NOTHING_AHEAD} ${inCourt} ORDER BY sortKey LIMIT ?`, [
+          today,
+          ...courtKey,
+          limit - ahead.length,
+        ])
+      : [];
+  return [...overdue, ...ahead, ...idle].map(toResult);
+};
+
+/** The courts that cases name, most used first, each in its commonest spelling. */
+export const listCourts = async (db) => uniqBy(await listPhrases(db, 'court'), ({ text }) => squash(text));
+
+/** { item, date, time }, or null when the case has nothing ahead and nothing overdue. */
+export const getNextItem = async (db, { caseId, today }) => {
+  const next = await db.get(`SELECT data, day, time FROM (SELECT key, day, time ${nextOf('?')}) JOIN records USING (key)`, [caseId, today, today]);
   return next ? { item: JSON.parse(next.data), date: next.day, time: next.time } : null;
 };
 
-/** Everything in a case, notes on its items included, latest first. */
-export const listTimeline = (db, { caseId, limit }) =>
-  db.records(
-    `SELECT data FROM records WHERE key IN (
-       SELECT key FROM live WHERE parentId IN (SELECT ? UNION ALL SELECT id FROM live WHERE parentId = ?) ORDER BY sortKey DESC LIMIT ?)
-     ORDER BY sortKey DESC`,
-    [caseId, caseId, limit]
-  );
+/** [{ record, date, time }] for all that has a date in a case, and its notes and its items' by when they were written. Latest first. */
+export const listTimeline = async (db, { caseId, limit }) => {
+  const latest = (condition, params) =>
+    db.records(`SELECT data FROM records WHERE key IN (SELECT key FROM live WHERE ${condition} ORDER BY sortKey DESC LIMIT ?)`, [...params, limit]);
+  // A note's sort key is an instant and an item's a wall clock, so the two meet only once the notes are in this device's zone.
+  const [notes, dated] = await Promise.all([
+    latest(`entity = 'note' AND parentId IN (SELECT ? UNION ALL SELECT id FROM live WHERE parentId = ?)`, [caseId, caseId]),
+    latest(`parentId = ? AND entity NOT IN ('note', 'todo')`, [caseId]),
+  ]);
+  const lines = [
+    ...notes.map((record) => ({ record, ...wallClockAt(record.createdAt) })),
+    ...dated.map((record) => ({ record, date: record.date, time: record.time })),
+  ];
+  return orderBy(lines, [momentKey, 'record.createdAt'], ['desc', 'desc']).slice(0, limit);
+};
 
 const MOST_NAMED = 3;
 
-/** Other cases whose 'number', 'client' or 'opposingParty' is what was typed, whatever its case, accents and punctuation. */
-export const findRelatedCases = async (db, { exceptId, filedUnder, typed }) =>
-  (await lookUp(db, filedUnder, squash(typed), MOST_NAMED + 1)).filter(({ id }) => id !== exceptId).slice(0, MOST_NAMED);
+/** Other cases whose 'number' is what was typed, or whose 'client' or 'opposingParty' is that party, however it is spelt. */
+export const findRelatedCases = (db, { exceptId, filedUnder, typed }) =>
+  db.records(
+    `SELECT data FROM records WHERE key IN (SELECT key FROM lookups WHERE kind = ? AND value ${IN_LIST}) AND id IS NOT ?
+     ORDER BY sortKey LIMIT ${MOST_NAMED}`,
+    [filedUnder, JSON.stringify(filedUnder === 'number' ? [squash(typed)] : partyKeys(typed ?? '')), exceptId ?? null]
+  );
 
 /** Returns the case's id. Archiving has a step of its own, so a status of Archived is not saved here. */
 export const saveCase = async (draft, shown, { note, status, ...values }) => {

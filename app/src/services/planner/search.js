@@ -1,68 +1,104 @@
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
-import { wordsOf } from '../../rules/words/text';
+import zip from 'lodash/zip';
+import { searchTerms } from '../../rules/words/searchTerms';
 import { getRecords } from './records';
 
-// In notes, a shorter start would match most of them and be slow to read.
-const SHORTEST_START_IN_NOTES = 3;
+// In notes and items, a shorter start would match most of them and be slow to read.
+const SHORTEST_START_IN_TEXT = 3;
 
-const MOST_SEARCH_TERMS = 12;
+// Words that lie apart are looked for in the cases that hold the rarest of them, so many matches at a time.
+const LEADS = { aStep: 100, most: 2000 };
 
-/**
- * An FTS5 query for records that have a word starting with each word typed, or '' when none is. "24-26" finds both "24 2671" and
- * "242671". Words shorter than `shortest` must match whole. Words hold only letters and digits, so none is syntax.
- */
-export const matchWordStarts = (typed, shortest = 1) => {
-  const start = (word) => (word.length < shortest ? `"${word}"` : `"${word}"*`);
-  const term = (words) => {
-    if (words.length === 1) return start(words[0]);
-    const apart = [...words.slice(0, -1).map((word) => `"${word}"`), start(words[words.length - 1])];
-    return `(${start(words.join(''))} OR ${apart.join(' AND ')})`;
-  };
-  return typed
-    .split(/\s+/)
-    .map((part) => wordsOf(part).slice(0, MOST_SEARCH_TERMS))
-    .filter((words) => words.length)
-    .slice(0, MOST_SEARCH_TERMS)
-    .map(term)
-    .join(' AND ');
-};
+/** An FTS5 query for records that have every word typed, or '' when none is. */
+export const matchWordStarts = (typed, shortest) => searchTerms(typed, shortest).join(' AND ');
 
-/** The newest records of an entity that match an FTS5 query. */
-export const findMatching = (db, entity, match, limit) =>
-  db.records(`SELECT data FROM records WHERE key IN (SELECT rowid FROM ${entity}Search(?) ORDER BY rowid DESC LIMIT ?) ORDER BY key DESC`, [
+/** The newest records of 'case', 'contact' or all other 'text' that match an FTS5 query. */
+export const findMatching = (db, index, match, limit, offset = 0) =>
+  db.records(`SELECT data FROM records WHERE key IN (SELECT rowid FROM ${index}Search(?) ORDER BY rowid DESC LIMIT ? OFFSET ?) ORDER BY key DESC`, [
     match,
     limit,
+    offset,
   ]);
 
-const casesOfNotes = async (db, notes) => {
-  const parents = await getRecords(
-    db,
-    notes.map(({ parentId }) => parentId)
-  );
-  return notes.map((note) => ({ caseId: parents[note.parentId]?.caseId ?? note.parentId, note }));
+/** [{ caseId, record }]: each record under each case that it belongs to. A personal entry, or a note on one, has no case. */
+const placeInCases = async (db, records) => {
+  const parentIds = records.flatMap(({ parentId }) => parentId ?? []);
+  const parents = parentIds.length ? await getRecords(db, parentIds) : {};
+  const caseIdsOf = (record) => record?.caseIds ?? [record?.entity === 'case' ? record.id : record?.caseId];
+  return records.flatMap((record) => caseIdsOf(record.parentId ? parents[record.parentId] : record).map((caseId) => ({ caseId, record })));
+};
+
+const MATCHING_KEYS = ['case', 'contact', 'text'].map((index) => `SELECT rowid FROM ${index}Search(?)`).join(' UNION ALL ');
+
+const FIRST_MATCH_IN_CASES = `
+  WITH cases (id) AS (SELECT value FROM json_each(?)),
+  members (caseId, key, rank) AS (
+    SELECT id, key, 0 FROM cases CROSS JOIN records USING (id)
+    UNION ALL SELECT cases.id, key, key FROM cases CROSS JOIN records ON parentId = cases.id
+    UNION ALL SELECT cases.id, note.key, note.key FROM cases CROSS JOIN records item ON item.parentId = cases.id
+      CROSS JOIN records note ON note.parentId = item.id
+    UNION ALL SELECT cases.id, key, key FROM cases CROSS JOIN lookups ON kind = 'contactOf' AND value = cases.id)
+  SELECT caseId, data FROM (SELECT caseId, key, min(rank) FROM members WHERE +key IN (${MATCHING_KEYS}) GROUP BY caseId)
+    CROSS JOIN records USING (key)`;
+
+/** Those of the cases that hold every term somewhere, as [{ caseId, found }]. A term is its query for each of the three indexes. */
+const keepHoldingAll = async (db, caseIds, terms) => {
+  let kept = caseIds.map((caseId) => ({ caseId, found: [] }));
+  for (const term of terms) {
+    if (!kept.length) break;
+    const matches = keyBy(await db.all(FIRST_MATCH_IN_CASES, [JSON.stringify(kept.map(({ caseId }) => caseId)), ...term]), 'caseId');
+    kept = kept.filter(({ caseId }) => matches[caseId]).map(({ caseId, found }) => ({ caseId, found: [...found, JSON.parse(matches[caseId].data)] }));
+  }
+  return kept.map(({ caseId, found }) => ({ caseId, found: uniqBy(found, 'id').filter(({ id }) => id !== caseId) }));
+};
+
+const findApart = async (db, typed, { except, wanted }) => {
+  const inNames = searchTerms(typed);
+  if (inNames.length < 2 || wanted <= 0) return [];
+  const terms = zip(inNames, inNames, searchTerms(typed, SHORTEST_START_IN_TEXT));
+  const counts = await Promise.all(terms.map((term) => db.get(`SELECT count(*) AS count FROM (${MATCHING_KEYS} LIMIT ${LEADS.most})`, term)));
+  const [rarest, ...others] = sortBy(zip(terms, counts), '1.count');
+
+  const tried = new Set(except);
+  const results = [];
+  for (let offset = 0; offset < rarest[1].count && results.length < wanted; offset += LEADS.aStep) {
+    const leads = await db.records(`SELECT data FROM records WHERE key IN (${MATCHING_KEYS} LIMIT ${LEADS.aStep} OFFSET ?)`, [...rarest[0], offset]);
+    const caseIds = uniq((await placeInCases(db, leads)).map(({ caseId }) => caseId)).filter((id) => id && !tried.has(id));
+    caseIds.forEach((id) => tried.add(id));
+    results.push(...(await keepHoldingAll(db, caseIds, [...others.map(([term]) => term), rarest[0]])));
+  }
+  return results;
 };
 
 /**
- * { results, more }. A result is { legalCase }, with the `contact` or `note` that matched when the case itself did not. Cases that
- * match come first, and among those the active ones. `more` tells that a higher limit may find more.
+ * { results, more }. A result is { legalCase, found }, where `found` lists the contacts, items or notes that matched when the case
+ * itself did not; a personal entry has no `legalCase`. Cases that match come first, active ones before archived, then what holds
+ * every word, then cases that hold the words in different places. `more` tells that a higher limit may find more.
  */
 export const searchCases = async (db, { typed, limit }) => {
   const match = matchWordStarts(typed);
   if (!match) return { results: [], more: false };
 
-  const direct = sortBy(await findMatching(db, 'case', match, limit), 'status').map((legalCase) => ({ legalCase }));
+  const direct = sortBy(await findMatching(db, 'case', match, limit), 'status').map((legalCase) => ({ legalCase, found: [] }));
   if (direct.length === limit) return { results: direct, more: true };
 
-  const [contacts, notes] = await Promise.all([
+  const [contacts, texts] = await Promise.all([
     findMatching(db, 'contact', match, limit),
-    findMatching(db, 'note', matchWordStarts(typed, SHORTEST_START_IN_NOTES), limit),
+    findMatching(db, 'text', matchWordStarts(typed, SHORTEST_START_IN_TEXT), limit),
   ]);
-  const leads = [...contacts.flatMap((contact) => contact.caseIds.map((caseId) => ({ caseId, contact }))), ...(await casesOfNotes(db, notes))];
-  const cases = await getRecords(
-    db,
-    leads.map(({ caseId }) => caseId)
-  );
-  const indirect = leads.filter(({ caseId }) => cases[caseId]).map(({ caseId, ...found }) => ({ legalCase: cases[caseId], ...found }));
-  return { results: uniqBy([...direct, ...indirect], 'legalCase.id'), more: contacts.length === limit || notes.length === limit };
+  const directIds = direct.map(({ legalCase }) => legalCase.id);
+  const whole = (await placeInCases(db, [...contacts, ...texts]))
+    .filter(({ caseId }) => !directIds.includes(caseId))
+    .map(({ caseId, record }) => ({ caseId, found: [record] }));
+  const wanted = limit - direct.length - whole.length;
+  const apart = await findApart(db, typed, { except: [...directIds, ...whole.map(({ caseId }) => caseId)], wanted });
+
+  const leads = [...whole, ...apart];
+  const caseIds = leads.flatMap(({ caseId }) => caseId ?? []);
+  const cases = caseIds.length ? await getRecords(db, caseIds) : {};
+  const indirect = leads.filter(({ caseId }) => !caseId || cases[caseId]).map(({ caseId, found }) => ({ legalCase: cases[caseId], found }));
+  return { results: [...direct, ...indirect], more: contacts.length === limit || texts.length === limit || apart.length >= wanted };
 };

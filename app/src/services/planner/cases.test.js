@@ -1,0 +1,68 @@
+import { openTestStore } from '../../../test/sqlite';
+import { travelTo } from '../../../test/travel';
+import { instantOf } from '../../rules/calendar/dates';
+import { findRelatedCases, getNextItem, listCases, listCourts, listTimeline } from './cases';
+
+const today = '2027-03-10';
+
+const openWithCases = async () => {
+  const store = await openTestStore();
+  const late = await store.write(async (draft) => {
+    const add = async (values, entity, item) => {
+      const parentId = await draft.create('case', values);
+      if (entity) await draft.create(entity, item, { parentId });
+      return parentId;
+    };
+    await add({ title: 'Alder', court: 'County Court' });
+    await add({ title: 'Birch', number: 'CV-10', court: 'county court' }, 'hearing', { date: '2027-04-01' });
+    await add({ title: 'Cedar', number: 'CV-9', court: 'High Court' }, 'hearing', { date: '2027-03-11' });
+    return add({ title: 'Damson', number: 'CV-100', court: 'County Court' }, 'deadline', { date: '2027-03-01', description: 'File the reply' });
+  });
+  return { store, late };
+};
+
+test.each([
+  [{}, 'Damson Cedar Birch Alder'],
+  [{ order: 'title' }, 'Alder Birch Cedar Damson'],
+  [{ order: 'number' }, 'Cedar Birch Damson Alder'],
+  [{ court: 'County Court' }, 'Damson Birch Alder'],
+  [{ court: 'County Court', order: 'number' }, 'Birch Damson Alder'],
+])('cases are listed with %j', async (options, titles) => {
+  const { store } = await openWithCases();
+  const results = await listCases(store, { status: 'active', today, limit: 10, ...options });
+  expect(results.map(({ legalCase }) => legalCase.title).join(' ')).toBe(titles);
+  const nextOf = (title) => results.find(({ legalCase }) => legalCase.title === title).next?.date;
+  expect(['Alder', 'Birch', 'Damson'].map(nextOf)).toEqual([undefined, '2027-04-01', '2027-03-01']);
+});
+
+test('a court is offered once, and an overdue deadline is what a case has next', async () => {
+  const { store, late } = await openWithCases();
+  expect((await listCourts(store)).map(({ text }) => text)).toEqual(['County Court', 'High Court']);
+  expect(await getNextItem(store, { caseId: late, today })).toMatchObject({ date: '2027-03-01', item: { description: 'File the reply' } });
+});
+
+test.each([
+  ['ETC Field Services LLC', 'ETC Field Services', true],
+  ['ETC Field Services', 'ETC Field Services, L.L.C.', true],
+  ['The Müller GmbH & Co. KG', 'Muller', true],
+  ['Roe, Jane', 'Jane Roe', true],
+  ['Jane Roe and John Doe', 'John Doe', true],
+  ['Quill & Sons', 'Harlow & Sons', false],
+  ['ETC Field Services', 'ETC Marketing', false],
+])('the client %s against the party %s: %s', async (client, typed, warns) => {
+  const store = await openTestStore();
+  await store.write((draft) => draft.create('case', { title: 'Earlier', client }));
+  expect(await findRelatedCases(store, { filedUnder: 'client', typed })).toHaveLength(warns ? 1 : 0);
+});
+
+test.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s, the timeline puts a note between the hearings around it', async (zone) => {
+  travelTo(zone);
+  const store = await openTestStore({ now: () => instantOf({ date: today, time: '12:00' }) });
+  const caseId = await store.write(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+    for (const time of ['10:00', '14:00']) await draft.create('hearing', { date: today, time }, { parentId });
+    await draft.create('note', { parentType: 'case', text: 'Over lunch' }, { parentId });
+    return parentId;
+  });
+  expect((await listTimeline(store, { caseId, limit: 10 })).map(({ time }) => time)).toEqual(['14:00', '12:00', '10:00']);
+});
