@@ -2,8 +2,6 @@ import { addDays } from './calendar/dates';
 import { successorIdOf } from './hearings';
 import { sampleId as idOf } from './sample';
 
-export { sampleIds } from './sample';
-
 const CASES = {
   harlow: {
     title: 'Harlow v. Brightwater Homes',

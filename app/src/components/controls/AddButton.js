@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
-import styled from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { useShieldTap } from '../../state/ui/tapShield';
 import Icon from '../Icon';
 
@@ -8,17 +9,14 @@ const plus = () => <Icon name="plus" size={30} tone="onAdd" />;
 /** The round button that floats over a list, or is `docked` in a bar. */
 const AddButton = ({ name, docked, onPress }) => {
   const shieldTap = useShieldTap();
+  const style = [styles.disc, !docked && styles.floating, { backgroundColor: useTheme().colors.add }];
   const tap = (event) => {
     shieldTap(event);
     onPress();
   };
-  return <Disc mode="flat" animated={false} $docked={docked} customSize={docked ? 52 : 60} icon={plus} accessibilityLabel={name} onPress={tap} />;
+  return <FAB mode="flat" animated={false} style={style} customSize={docked ? 52 : 60} icon={plus} accessibilityLabel={name} onPress={tap} />;
 };
 
-const Disc = styled(FAB)`
-  ${({ $docked }) => ($docked ? '' : 'position: absolute; right: 16px; bottom: 16px;')}
-  border-radius: 30px;
-  background-color: ${({ theme }) => theme.colors.add};
-`;
+const styles = StyleSheet.create({ disc: { borderRadius: 30 }, floating: { position: 'absolute', right: 16, bottom: 16 } });
 
 export default AddButton;

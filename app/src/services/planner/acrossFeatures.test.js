@@ -1,7 +1,7 @@
 // Where one feature's step meets what another has done meanwhile.
 import { openTestStore } from '../../../test/sqlite';
-import { describeNoteMatch } from '../../rules/words/matches';
-import { sampleIds } from '../../rules/samplePractice';
+import { sampleIds } from '../../rules/sample';
+import { describeMatch } from '../../rules/words/matches';
 import { readDay } from './agenda';
 import { archiveCase } from './archive';
 import { countAttention } from './attention';
@@ -78,7 +78,7 @@ test('the sample can be added again after one of its cases was archived and dele
   await act(addSample, TODAY, 'USD');
   const counts = await countRecords(store);
   await act(archiveCase, await get(sampleIds()[0]));
-  for (const id of sampleIds()) await remove(id);
+  for (const id of sampleIds()) if (await get(id)) await remove(id);
   await act(addSample, TODAY, 'USD');
   expect(await countRecords(store)).toEqual(counts);
 });
@@ -94,5 +94,5 @@ test.each(['a\0b', 'half \ud83d', '__proto__', '"; --x', '\u202eabc'])(
 );
 
 test('a search result quotes little of a note that has no spaces', () => {
-  expect(describeNoteMatch({ text: '期日'.repeat(40000) }, '期')).toBe(`Found in a note: ${'期日'.repeat(149)}期…`);
+  expect(describeMatch({ found: [{ entity: 'note', text: '期日'.repeat(40000) }] }, '期')).toBe(`Found in note: ${'期日'.repeat(149)}期…`);
 });
