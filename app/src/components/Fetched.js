@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 import Button from './controls/Button';
 import Stack from './layout/Stack';

@@ -1,17 +1,14 @@
-import styled from 'styled-components/native';
+import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+import { useTap } from '../../state/ui/tapShield';
 import Icon from '../Icon';
-import Touchable from './Touchable';
 
-const IconButton = ({ icon, name, tone = 'accent', ...props }) => (
-  <Target aria-label={name} {...props}>
-    <Icon name={icon} size={24} tone={tone} />
-  </Target>
-);
+const IconButton = ({ icon, name, tone = 'accent', onPress, repeats, style, ...props }) => {
+  const [tap] = useTap(onPress, repeats);
+  const mark = () => <Icon name={icon} size={24} tone={tone} />;
+  return <PaperIconButton accessibilityLabel={name} icon={mark} hitSlop={0} style={[styles.target, style]} onPress={tap} {...props} />;
+};
 
-const Target = styled(Touchable)`
-  align-items: center;
-  justify-content: center;
-  border-radius: 22px;
-`;
+const styles = StyleSheet.create({ target: { width: 44, height: 44, margin: 0, borderRadius: 22 } });
 
 export default IconButton;

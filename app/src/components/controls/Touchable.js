@@ -1,27 +1,18 @@
 import { Pressable } from 'react-native';
-import { useHandler } from '../../state/ui/feedback';
-import { useShieldTap } from '../../state/ui/tapShield';
+import { useTap } from '../../state/ui/tapShield';
 
 const PRESSED = { opacity: 0.6 };
 const DISABLED = { opacity: 0.45 };
 const TARGET = { minWidth: 44, minHeight: 44 };
 
-/**
- * The base of every control. `onPress` may be async: see `useHandler`. `children` may be a function of whether it is busy. A double
- * tap counts as one, unless the control `repeats`.
- */
+/** The base of every control; `onPress` and `repeats` are those of `useTap`. `children` may be a function of whether it is busy. */
 const Touchable = ({ onPress, style, disabled, repeats, children, role = 'button', ...props }) => {
-  const [press, busy] = useHandler(onPress);
-  const shieldTap = useShieldTap();
-  const tap = (event) => {
-    if (!repeats) shieldTap(event);
-    press();
-  };
+  const [tap, busy] = useTap(onPress, repeats);
   // The browser build presses only buttons with the space bar.
   const pressOnSpace = (event) => {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
-    press();
+    tap();
   };
   return (
     <Pressable
