@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { useShownToast } from '../state/ui/feedback';
 import Strip from './layout/Strip';
 
-/** Shows what `useToast` says. */
-const Toast = () => {
+/** Shows what `useToast` says. `open(route, params)` opens a screen in the tab on show. */
+const Toast = ({ open }) => {
   const [toast, dismiss] = useShownToast();
 
   useEffect(() => {
@@ -12,11 +12,17 @@ const Toast = () => {
   }, [toast]);
 
   if (!toast) return null;
-  const accept = () => {
-    dismiss();
-    return toast.onPress();
-  };
-  return <Strip message={toast.message} label={toast.label} onPress={accept} onDismiss={dismiss} />;
+  const { message, label, onPress, also } = toast;
+  const offer = (name, act) =>
+    name && {
+      label: name,
+      onPress: () => {
+        dismiss();
+        return act();
+      },
+    };
+  const offers = [offer(also?.label, () => open(also.route, also.params)), offer(label, onPress)];
+  return <Strip message={message} offers={offers.filter(Boolean)} onDismiss={dismiss} />;
 };
 
 export default Toast;

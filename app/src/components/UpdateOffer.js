@@ -3,7 +3,11 @@ import Strip from './layout/Strip';
 
 const UpdateOffer = () => {
   const { update, putOff } = useUpdate();
-  return update && <Strip message="A new version is ready. What you have typed is kept." label="Update" onPress={update} onDismiss={putOff} />;
+  return (
+    update && (
+      <Strip message="A new version is ready. What you have typed is kept." offers={[{ label: 'Update', onPress: update }]} onDismiss={putOff} />
+    )
+  );
 };
 
 export default UpdateOffer;

@@ -3,15 +3,19 @@ import Button from '../controls/Button';
 import IconButton from '../controls/IconButton';
 import Text from '../Text';
 
-/** A passing message above the tabs, with at most one offer. The screen makes room for it, so it never covers a control. */
-const Strip = ({ message, label, onPress, onDismiss }) => (
+/** A passing message above the tabs, with its `offers` as buttons. The screen makes room for it, so it never covers a control. */
+const Strip = ({ message, offers, onDismiss }) => (
   <Ground>
     <Line>
       <Message role="alert" variant="detail" tone="sheet" numberOfLines={4}>
         {message}
       </Message>
-      {Boolean(label) && <Button compact label={label} onPress={onPress} />}
-      <IconButton icon="close" name="Dismiss" tone="sheet" onPress={onDismiss} />
+      <Offers>
+        {offers.map((offer) => (
+          <Button key={offer.label} compact {...offer} />
+        ))}
+        <IconButton icon="close" name="Dismiss" tone="sheet" onPress={onDismiss} />
+      </Offers>
     </Line>
   </Ground>
 );
@@ -23,6 +27,7 @@ const Ground = styled.View`
 
 const Line = styled.View`
   flex-direction: row;
+  flex-wrap: wrap;
   align-items: center;
   width: 100%;
   max-width: 760px;
@@ -31,7 +36,15 @@ const Line = styled.View`
 `;
 
 const Message = styled(Text)`
-  flex: 1;
+  flex: 1000 1 180px;
+`;
+
+const Offers = styled.View`
+  flex: 1 1 auto;
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 4px;
 `;
 
 export default Strip;

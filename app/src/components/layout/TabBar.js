@@ -10,7 +10,7 @@ import UpdateOffer from '../UpdateOffer';
 const TabBar = ({ state, descriptors, navigation, insets }) => (
   <>
     <UpdateOffer />
-    <Toast />
+    <Toast open={(screen, params) => navigation.navigate(state.routes[state.index].name, { screen, params })} />
     <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;

@@ -9,8 +9,9 @@ const toastAtom = atom(null);
 export const questionAtom = atom(null);
 
 /**
- * `toast(message, { label, onPress, about }?)`. It goes once one of the records whose ids are in `about` changes, so that its offer
- * never acts on a record that has moved on. `toast()` takes away the one on show.
+ * `toast(message, { label, onPress, about, also }?)`. It goes once one of the records whose ids are in `about` changes, so that its offer
+ * never acts on a record that has moved on. `also` ({ label, route, params }) is a second offer, which opens a screen.
+ * `toast()` takes away the one on show.
  */
 export const useToast = () => {
   const setToast = useSetAtom(toastAtom);
