@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
+import { atom, useAtomValue } from 'jotai';
 import { Platform, useWindowDimensions } from 'react-native';
 import Empty from './components/Empty';
 import ListBesideDetail from './components/layout/ListBesideDetail';
@@ -7,11 +8,12 @@ import Screen from './components/layout/Screen';
 import ScreenGuard from './components/layout/ScreenGuard';
 import TabBar from './components/layout/TabBar';
 import screens from './scenes';
+import { agendaSpreadsAtom } from './state/agenda';
 
 const TABLET_WIDTH = 740;
 
 const TABS = [
-  { title: 'Agenda', icon: 'calendar-blank-outline', prompt: 'Choose a hearing, meeting or deadline' },
+  { title: 'Agenda', icon: 'calendar-blank-outline', prompt: 'Choose an item', spreadsAtom: agendaSpreadsAtom },
   { title: 'Cases', icon: 'briefcase-outline', prompt: 'Choose a case' },
   { title: 'Contacts', icon: 'account-outline', prompt: 'Choose a contact' },
   { title: 'Accounts', icon: 'cash-multiple', prompt: 'Choose a case to see its ledger' },
@@ -33,10 +35,13 @@ const pushedScreens = Object.entries(screens)
   .filter(([name]) => !TABS.some(({ title }) => title === name))
   .map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />);
 
-const TabStack = ({ title, icon, prompt }) => {
+const NEVER = atom(false);
+
+const TabStack = ({ title, icon, prompt, spreadsAtom = NEVER }) => {
   const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
+  const spreads = useAtomValue(isTablet ? spreadsAtom : NEVER);
   const Root = screens[title];
-  const nothingChosen = (
+  const nothingChosen = !spreads && (
     <Screen>
       <Empty icon={icon} title={prompt} />
     </Screen>
@@ -46,7 +51,7 @@ const TabStack = ({ title, icon, prompt }) => {
       detachInactiveScreens={DETACH}
       screenOptions={STACK_OPTIONS}
       screenLayout={guard}
-      layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} />}>
+      layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} spreads={spreads} />}>
       <Stack.Screen name={title}>{() => (isTablet ? nothingChosen : <Root />)}</Stack.Screen>
       {pushedScreens}
     </Stack.Navigator>

@@ -1,20 +1,30 @@
 import { atom, useAtom } from 'jotai';
-import keyBy from 'lodash/keyBy';
 import { useEffect } from 'react';
+import { monthBounds, weekBounds } from '../rules/calendar/dates';
 import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
-import { countDays, readDay, readDayHolds } from '../services/planner/agenda';
-import { readLoads } from '../services/planner/diary';
+import { readDayHolds } from '../services/planner/agenda';
+import { isIncomplete, readDayPage, readLoads, readSpread } from '../services/planner/diary';
+import { SYNC_TOPIC } from '../services/sync/position';
+import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
+
+const DIARY = { reads: [...Object.keys(ITEM_KINDS), 'case', 'closedDay', 'preferences'] };
+
+// The most titles that a cell of the month has room for.
+const TITLES_A_DAY = 6;
 
 // Null stands for today, so that an agenda left on today follows midnight.
 const chosenDateAtom = atom(null);
 const viewAtom = atom('day');
 
+/** Whether the Agenda wants a tablet's whole width. */
+export const agendaSpreadsAtom = atom((get) => get(viewAtom) !== 'day');
+
 export const isDate = (value) => dateRule.safeParse(value).success;
 
-/** Where the Agenda is open: { date, view, goTo(date, view?) }. `view` is 'day' or 'month'. */
+/** Where the Agenda is open: { date, view, goTo(date, view?) }. `view` is 'day', 'week' or 'month'. */
 export const useAgendaPlace = () => {
   const today = useToday();
   const [chosen, choose] = useAtom(chosenDateAtom);
@@ -31,13 +41,20 @@ export const useAgendaPlace = () => {
   return { date: chosen ?? today, view, goTo };
 };
 
-const DIARY = { reads: [...Object.keys(ITEM_KINDS), 'case', 'closedDay', 'preferences'] };
+const READERS = { day: readDayPage, week: readSpread, month: (store, range) => (range.each ? readSpread : readLoads)(store, range) };
 
-export const useDay = queryHook(readDay, DIARY);
+const usePageOf = queryHook(async (store, view, options) => ({ view, ...(await READERS[view](store, options)) }), DIARY);
+
+/** A page of the Agenda, with the `view` that it answers. While the next is on its way, it is still the last. */
+export const usePage = ({ view, date, withTitles }) => {
+  const today = useToday();
+  const { firstWeekday } = useLocale();
+  const [from, to] = view === 'week' ? weekBounds(date, firstWeekday) : monthBounds(date);
+  return usePageOf(view, view === 'day' ? { date, today } : { from, to, each: view === 'month' && withTitles ? TITLES_A_DAY : undefined });
+};
 
 export const useLoads = queryHook(readLoads, DIARY);
 
-/** { first, countsByDay } for the month that runs from `first` to `last`. */
-export const useMonth = queryHook(async (store, first, last) => ({ first, countsByDay: keyBy(await countDays(store, first, last), 'day') }));
-
 export const useDayHolds = queryHook(readDayHolds, DIARY);
+
+export const useIsIncomplete = queryHook(isIncomplete, { reads: [SYNC_TOPIC] });

@@ -5,11 +5,11 @@ import Icon from '../Icon';
 import Stack from '../layout/Stack';
 import Text from '../Text';
 
-/** Under a month's grid, whose cells are too narrow for them: its holidays and absences by name, and any `gap` in what is known. */
-const Remarks = ({ days, gap }) => {
+/** Under a month's grid, whose cells are too narrow for them: its holidays and absences by name. */
+const Remarks = ({ days }) => {
   const { dayAndMonth } = useFormats();
   const runs = runsOfRemarks(days);
-  if (!runs.length && !gap) return null;
+  if (!runs.length) return null;
   return (
     <Stack gap={2}>
       {runs.map(({ label, icon, tone, from, to }) => (
@@ -20,11 +20,6 @@ const Remarks = ({ days, gap }) => {
           </Text>
         </View>
       ))}
-      {Boolean(gap) && (
-        <Text variant="detail" tone="warning">
-          {gap}
-        </Text>
-      )}
     </Stack>
   );
 };

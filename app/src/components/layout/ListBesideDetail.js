@@ -1,5 +1,7 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useMemo } from 'react';
+import clamp from 'lodash/clamp';
+import { createContext, useContext, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { InListPane } from '../../state/core/navigation';
 import { OpenBeside } from './Card';
@@ -7,27 +9,46 @@ import ScreenGuard from './ScreenGuard';
 
 const subjectOf = (route) => route?.params?.id ?? route?.params?.caseId ?? route?.name ?? null;
 
-/** A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. */
-const ListBesideDetail = ({ List, state, descriptors, children }) => {
+const GAP = 6;
+
+const ListWidth = createContext(null);
+
+/** The width of a tab's first screen: its pane's on a tablet, and else the window's. */
+export const useListWidth = () => {
+  const { width } = useWindowDimensions();
+  return useContext(ListWidth) ?? width;
+};
+
+/**
+ * A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. A list that `spreads` takes
+ * the whole width, and keeps the larger share when something opens beside it.
+ */
+const ListBesideDetail = ({ List, spreads, state, descriptors, children }) => {
+  const { width } = useWindowDimensions();
+  const narrow = clamp(Math.round(width * (spreads ? 0.36 : 0.42)), 360, 480);
+  const beside = state.routes.length > 1 ? narrow : 0;
+  const isSpread = Boolean(List && spreads);
   const { navigation, route } = descriptors[state.routes[0].key];
   // The same element each time, so that opening a detail does not draw the list again.
   const list = useMemo(() => List && <List />, [List]);
   return (
-    <Panes>
+    <Panes $gap={isSpread && !beside ? 0 : GAP}>
       {list && (
-        <ListPane>
+        <Pane $width={isSpread ? undefined : narrow}>
           <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>
               <InListPane value>
                 <OpenBeside value={subjectOf(state.routes[1])}>
-                  <ScreenGuard>{list}</ScreenGuard>
+                  <ListWidth value={isSpread ? width - beside : narrow}>
+                    <ScreenGuard>{list}</ScreenGuard>
+                  </ListWidth>
                 </OpenBeside>
               </InListPane>
             </NavigationRouteContext>
           </NavigationContext>
-        </ListPane>
+        </Pane>
       )}
-      <DetailPane>{children}</DetailPane>
+      <Pane $width={isSpread ? beside : undefined}>{children}</Pane>
     </Panes>
   );
 };
@@ -35,18 +56,13 @@ const ListBesideDetail = ({ List, state, descriptors, children }) => {
 const Panes = styled.View`
   flex: 1;
   flex-direction: row;
-  gap: 6px;
+  gap: ${({ $gap }) => $gap}px;
   background-color: ${({ theme }) => theme.colors.band};
 `;
 
-const ListPane = styled.View`
-  width: 42%;
-  min-width: 360px;
-  max-width: 480px;
-`;
-
-const DetailPane = styled.View`
-  flex: 1;
+const Pane = styled.View`
+  ${({ $width }) => ($width === undefined ? 'flex: 1;' : `width: ${$width}px;`)}
+  overflow: hidden;
 `;
 
 export default ListBesideDetail;

@@ -4,7 +4,7 @@ import { describeOverlaps, nameOf } from '../../rules/calendar/clashes';
 import { remarksOf, warningsOf } from '../../rules/calendar/load';
 import { duration, time as timeRule } from '../../rules/entities/fields';
 import { joinParts } from '../../rules/words/text';
-import { isDate, useDayHolds } from '../../state/agenda';
+import { isDate, useDayHolds, useIsIncomplete } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import Stack from '../layout/Stack';
@@ -18,6 +18,7 @@ const Holdings = ({ item }) => {
   const formats = useFormats();
   const today = useToday();
   const holds = useDayHolds(item);
+  const incomplete = useIsIncomplete();
   if (!holds) return null;
 
   const { from, to, listings, clashes, absences } = holds;
@@ -28,6 +29,10 @@ const Holdings = ({ item }) => {
   const listed = uniqBy([...clashes, ...listings], 'item.id').filter((listing) => !absences.some(({ id }) => id === listing.item.id));
   const whenOf = ({ date, time, continues }) =>
     joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && 'From the day before');
+  const end =
+    (incomplete && 'More may still be downloading') ||
+    (listed.length > MOST_LISTED && `and ${listed.length - MOST_LISTED} more`) ||
+    (!listed.length && `Nothing else on ${isRange ? 'these days' : 'this day'}`);
   return (
     <Stack>
       {warnings.length > 0 && <Notice tone="warning" message={`${warnings.join(' ')} You can still save.`} />}
@@ -46,9 +51,9 @@ const Holdings = ({ item }) => {
             {joinParts(whenOf(listing), nameOf(listing))}
           </Text>
         ))}
-        {(!listed.length || listed.length > MOST_LISTED) && (
+        {Boolean(end) && (
           <Text variant="detail" tone="muted">
-            {listed.length ? `and ${listed.length - MOST_LISTED} more` : `Nothing else on ${isRange ? 'these days' : 'this day'}`}
+            {end}
           </Text>
         )}
       </Card>

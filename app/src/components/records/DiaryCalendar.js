@@ -5,6 +5,7 @@ import { addMonths, FIRST_DATE, LAST_DATE, monthBounds } from '../../rules/calen
 import { isDate, useLoads } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import Doubts from '../calendar/Doubts';
 import GridText from '../calendar/GridText';
 import LoadBar from '../calendar/LoadBar';
 import { groundOf, useLooks } from '../calendar/looks';
@@ -82,7 +83,8 @@ const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnC
       <View style={steady && styles.steady}>
         <Stack>
           {!closesOnChoice && <DayHolds date={chosen} {...item} />}
-          <Remarks days={days} gap={gap} />
+          <Remarks days={days} />
+          <Doubts gap={gap} />
         </Stack>
       </View>
     </Stack>

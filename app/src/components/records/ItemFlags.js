@@ -1,4 +1,6 @@
+import { describeOverlaps } from '../../rules/calendar/clashes';
 import { kindOf } from '../../rules/items';
+import { describeDayOf } from '../../rules/items/days';
 import { flagsOf } from '../../rules/items/flags';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
@@ -6,19 +8,28 @@ import Stack from '../layout/Stack';
 import Tag from '../Tag';
 import { KINDS } from './kinds';
 
+/** [{ label, tone, icon }]: which of its days this is, its own state, and what must be seen with it. */
+export const tagsOf = (listing, { formats, today }) => [
+  ...(listing.dayNumber ? [{ label: describeDayOf(listing), tone: listing.item.entity }] : []),
+  ...kindOf(listing.item).tags(listing.item, { formats, today }),
+  ...flagsOf({ ...listing, overlaps: undefined }, formats),
+];
+
 /** What must be seen with a record, as tags. `withState` puts an item's own state first. */
 const ItemFlags = ({ withState, ...listing }) => {
   const formats = useFormats();
-  const { item } = listing;
+  const { item, overlaps } = listing;
   const today = useToday();
-  const tags = [...(withState ? kindOf(item).tags(item, { formats, today }) : []), ...flagsOf(listing, formats)];
+  const tags = withState ? tagsOf(listing, { formats, today }) : flagsOf(listing, formats);
   const liveTags = withState && KINDS[item.entity].liveTags?.(item);
-  if (!tags.length && !liveTags) return null;
+  const clash = withState && overlaps && <Tag tone="warning" icon="layers-outline" label={describeOverlaps(overlaps)} />;
+  if (!tags.length && !liveTags && !clash) return null;
   return (
     <Stack row gap={4}>
       {tags.map((tag) => (
         <Tag key={tag.label} {...tag} />
       ))}
+      {clash}
       {liveTags}
     </Stack>
   );

@@ -11,21 +11,29 @@ import TimeBlock from './TimeBlock';
 /** Any item of the agenda. `inDay` leads with the time rather than the date; `inCase` leaves out the case. */
 const ItemRow = ({ inDay, inCase, ...listing }) => {
   const go = useGo();
-  const { item, legalCase, time, overlaps } = listing;
+  const { item, legalCase, date = item.date, time } = listing;
   const { icon, screen, Control } = KINDS[item.entity];
   const { untimed, tone, ...words } = kindOf(item).row(listing, { formats: useFormats(), today: useToday(), inDay, inCase });
   const struck = isCalledOff(item);
   const archived = legalCase?.status === 'archived';
+  const rowTone = tone || (struck || archived ? 'muted' : undefined);
   return (
     <Row
       {...words}
-      lead={inDay ? <TimeBlock icon={icon} time={time} otherwise={untimed} struck={struck} /> : <DateBlock date={item.date} struck={struck} />}
-      tone={tone || (struck || archived ? 'muted' : undefined)}
+      lead={
+        inDay ? (
+          <TimeBlock icon={icon} tone={rowTone ?? item.entity} time={time} otherwise={untimed} struck={struck} />
+        ) : (
+          <DateBlock date={date} struck={struck} />
+        )
+      }
+      tone={rowTone}
+      ink={item.entity}
       struck={struck}
-      trailing={Control && !archived && <Control item={item} />}
+      trailing={Control && !archived && <Control item={item} date={date} />}
       opens={item.id}
       onPress={() => go.open(screen, { id: item.id })}>
-      <ItemFlags withState item={item} legalCase={inCase ? undefined : legalCase} overlaps={overlaps} />
+      <ItemFlags withState {...listing} legalCase={inCase ? undefined : legalCase} />
     </Row>
   );
 };

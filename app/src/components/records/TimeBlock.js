@@ -1,20 +1,38 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../state/core/locale';
+import { useLooks } from '../calendar/looks';
 import Icon from '../Icon';
-import Block from '../layout/Block';
 import Text from '../Text';
 
-/** The time of an item in the Day view, under its kind's icon. `otherwise` stands in for a missing time. */
-const TimeBlock = ({ time, icon, otherwise = 'No time', struck }) => {
+/** The time of an item in the Day view, on a tile in its kind's `tone`. `otherwise` stands in for a missing time. */
+const TimeBlock = ({ time, icon, tone, otherwise = 'No time', struck }) => {
   const formats = useFormats();
+  const { fill } = useLooks();
   return (
-    <Block>
-      <Icon name={icon} size={18} tone={struck ? 'muted' : 'accent'} />
-      <Text variant={time ? 'label' : 'caption'} tone={struck || !time ? 'muted' : 'text'} struck={struck} centered>
+    <View style={[styles.tile, fill[`${tone}Tint`]]}>
+      <Icon name={icon} size={20} tone={tone} />
+      <Text variant={time ? 'label' : 'caption'} tone={tone} struck={struck} centered>
         {time ? formats.time(time) : otherwise}
       </Text>
-    </Block>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // It reaches into the row's padding, to lie 4 points inside the card on three sides.
+  tile: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 66,
+    maxWidth: '35%',
+    marginVertical: -9,
+    marginRight: 6,
+    padding: 3,
+    borderRadius: 12,
+  },
+});
 
 export default memo(TimeBlock);

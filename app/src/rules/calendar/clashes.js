@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
+import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
 import { isOpen, kindOf } from '../items';
@@ -8,6 +9,7 @@ import { joinParts, plural } from '../words/text';
 import { isCourtList, venueOf } from './courtList';
 import { MINUTES_A_DAY, minutesOf } from './dates';
 
+const NAME = { length: 70, omission: '…' };
 const SITTING_DAY = { start: '09:00', end: '17:00' };
 
 // What an item that is still being typed counts as.
@@ -92,4 +94,4 @@ export const findClashes = (candidate, listings, neighbours = {}) => {
 
 /** "Overlaps Trial · Smith v. Roe and 2 others". What has no case is not named on paper. */
 export const describeOverlaps = ({ name, others, isPersonal }, { onPaper } = {}) =>
-  `Overlaps ${onPaper && isPersonal ? 'another engagement' : name}${others ? ` and ${plural(others, 'other')}` : ''}`;
+  `Overlaps ${onPaper && isPersonal ? 'another engagement' : truncate(name, NAME)}${others ? ` and ${plural(others, 'other')}` : ''}`;

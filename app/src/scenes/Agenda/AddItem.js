@@ -4,19 +4,19 @@ import Choices from '../../components/controls/Choices';
 import SearchBox from '../../components/controls/SearchBox';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
+import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
 import { useCaseList } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import CaseRow from '../Cases/CaseRow';
 
-const FORMS = [
-  { value: 'HearingForm', label: 'Hearing' },
-  { value: 'MeetingForm', label: 'Meeting' },
-  { value: 'DeadlineForm', label: 'Deadline' },
-];
+const OFFERS = Object.values(KINDS).flatMap(({ adds = [] }) => adds);
+const WITHOUT_CASE = OFFERS.filter(({ noCase }) => noCase);
+const FORMS = OFFERS.filter(({ noCase }) => !noCase).map(({ label, form }) => ({ label, value: form }));
 
-/** Asks what to add on `date` and to which case, then gives way to that form. */
+/** Asks what to add on `date` and, unless it has none, to which case, then gives way to that form. */
 const AddItem = ({ route }) => {
   const { date } = route.params;
   const go = useGo();
@@ -29,6 +29,11 @@ const AddItem = ({ route }) => {
     <>
       <Text variant="strong">{formats.longDate(date)}</Text>
       <Choices name="Kind of item" options={FORMS} value={form} onChange={setForm} />
+      <Stack row>
+        {WITHOUT_CASE.map(({ label, icon, form: name, params }) => (
+          <Button key={label} compact icon={icon} label={label} onPress={() => go.replace(name, { date, ...params })} />
+        ))}
+      </Stack>
       <Text variant="label">For which case?</Text>
       <SearchBox name="Search cases" value={search} onChange={setSearch} />
     </>
@@ -42,7 +47,7 @@ const AddItem = ({ route }) => {
         renderRow={(result) => <CaseRow {...result} typed={typed} onPress={() => go.replace(form, { caseId: result.legalCase.id, date })} />}
         onMore={showMore}
         header={header}
-        empty={<Text tone="muted">{typed ? 'No active case found.' : 'Every item belongs to a case.'} Start one with “New case”.</Text>}
+        empty={<Text tone="muted">{typed ? 'No active case found.' : 'There is no case yet.'} Start one with “New case”.</Text>}
       />
     </Screen>
   );

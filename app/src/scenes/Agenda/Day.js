@@ -1,70 +1,82 @@
+import { StyleSheet } from 'react-native';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
-import List from '../../components/layout/List';
 import Stack from '../../components/layout/Stack';
 import ItemRow from '../../components/records/ItemRow';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import { isCourtList } from '../../rules/calendar/courtList';
 import { daysBetween } from '../../rules/calendar/dates';
-import { useDay } from '../../state/agenda';
-import { useFormats } from '../../state/core/locale';
+import { remarksOf } from '../../rules/calendar/load';
+import { plural } from '../../rules/words/text';
+import { useIsIncomplete } from '../../state/agenda';
+import { useClosedDays } from '../../state/closedDays';
 import { useToday } from '../../state/core/today';
-import AttentionLink from '../Attention/AttentionLink';
-import SheetActions from '../DailySheet/SheetActions';
+import OverdueLeftOut from '../DailySheet/OverdueLeftOut';
+import DueSoon from '../Deadlines/DueSoon';
 import OverdueDeadlines from '../Deadlines/OverdueDeadlines';
-import DayHeader from '../Header/DayHeader';
-import ReviewNotice from '../Review/ReviewNotice';
-import SampleNotice from '../Sample/SampleNotice';
 import SampleOffer from '../Sample/SampleOffer';
-import { SCROLLS_ONLY_DOWN } from './Swipe';
+import { CourtListTools, useCourtList } from './CourtList';
+import DayList from './DayList';
 
-const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+/** Apart from the day's own query, so that launch does not wait for the holidays' data. */
+const Holiday = ({ date }) => {
+  const [remark] = remarksOf({ closed: useClosedDays({ from: date, to: date })?.[date] });
+  return remark ? <Tag {...remark} /> : null;
+};
 
-const renderRow = (listing) => <ItemRow {...listing} inDay />;
+const describeWait = (days) => (days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${plural(days, 'day')}`);
 
-const Day = ({ date: wanted, top, onAdd }) => {
-  const formats = useFormats();
+const Nothing = ({ next, onAdd, onOpenDay }) => {
   const today = useToday();
-  // The heading changes with the items, so that one day's items are never under another day's date.
-  const { date = wanted, entries } = useDay(wanted) ?? {};
-  const near = NEAR_DAYS[daysBetween(today, date)];
+  if (useIsIncomplete() !== false) return null;
+  return (
+    <>
+      <Empty icon="calendar-blank-outline" title="Nothing scheduled">
+        <Button kind="primary" icon="plus" label="Add item" onPress={onAdd} />
+        {!next && <SampleOffer />}
+      </Empty>
+      {next && (
+        <Stack gap={0} role="group" aria-label="Coming next">
+          <Stack row style={styles.next}>
+            <Text variant="strong">Next, {describeWait(daysBetween(today, next.date))}</Text>
+            <Button compact kind="plain" label="Go to that day" onPress={() => onOpenDay(next.date)} />
+          </Stack>
+          <ItemRow {...next} />
+        </Stack>
+      )}
+    </>
+  );
+};
+
+const Day = ({ page: { date, listings, next }, top, onAdd, onOpenDay }) => {
+  const isToday = useToday() === date;
+  const compact = isCourtList(listings);
+  const { rows, ...tools } = useCourtList(date, listings, compact);
 
   const header = (
     <>
-      <SampleNotice />
       {top}
-      <DayHeader />
-      <Stack row>
-        <Text role="heading" variant="heading">
-          {formats.longDate(date)}
-        </Text>
-        {near && <Tag label={near} tone={date === today ? 'accent' : 'muted'} />}
-      </Stack>
-      <SheetActions date={date}>
-        <AttentionLink />
-      </SheetActions>
-      <ReviewNotice />
-      <OverdueDeadlines except={entries} />
+      <Holiday date={date} />
+      <OverdueDeadlines except={listings} />
+      <OverdueLeftOut date={date} />
+      {isToday && <DueSoon quiet={compact} />}
+      {compact && <CourtListTools listings={listings} {...tools} />}
     </>
   );
-  const empty = (
-    <Empty icon="calendar-blank-outline" title="Nothing scheduled">
-      <Button kind="primary" icon="plus" label="Add item" onPress={onAdd} />
-      <SampleOffer />
-    </Empty>
+  const empty = compact ? (
+    <Text tone="muted" centered style={styles.none}>
+      {tools.filter ? 'Nothing on this list matches.' : 'All done.'}
+    </Text>
+  ) : (
+    <Nothing next={next} onAdd={onAdd} onOpenDay={onOpenDay} />
   );
-  return (
-    <List
-      data={entries}
-      startOver={date}
-      keyOf={({ item }) => item.id}
-      getItemType={({ item }) => item.entity}
-      renderRow={renderRow}
-      header={header}
-      empty={empty}
-      overrideProps={{ style: SCROLLS_ONLY_DOWN }}
-    />
-  );
+  return <DayList date={date} rows={rows} compact={compact} byCourt={tools.byCourt} header={header} empty={empty} />;
 };
+
+const styles = StyleSheet.create({
+  next: { justifyContent: 'space-between', marginRight: -12 },
+  none: { padding: 32 },
+});
 
 export default Day;

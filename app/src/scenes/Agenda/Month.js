@@ -1,84 +1,72 @@
 import upperFirst from 'lodash/upperFirst';
-import { ScrollView } from 'react-native';
-// The package's index would bring its agenda, timeline and list views into the launch as well.
-import Calendar from 'react-native-calendars/src/calendar';
-import styled from 'styled-components/native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import MonthGrid from '../../components/calendar/MonthGrid';
+import Remarks from '../../components/calendar/Remarks';
 import Icon from '../../components/Icon';
-import { ADD_BUTTON_CLEARANCE } from '../../components/layout/Page';
 import Stack from '../../components/layout/Stack';
 import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
-import { monthBounds } from '../../rules/calendar/dates';
-import { useMonth } from '../../state/agenda';
+import { weekdayOf } from '../../rules/calendar/dates';
+import { pluralOf } from '../../rules/calendar/load';
+import { firstFew, glanceAt } from '../../rules/calendar/spread';
+import { ITEM_KINDS } from '../../rules/items';
 import { useFormats, useLocale } from '../../state/core/locale';
-import AttentionLink from '../Attention/AttentionLink';
-import ReviewNotice from '../Review/ReviewNotice';
-import SampleNotice from '../Sample/SampleNotice';
-import MonthCell, { COUNTED } from './MonthCell';
+import { useToday } from '../../state/core/today';
+import { CountsCell, stripsIn, TitlesCell } from './MonthCell';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
-import Weekdays from './Weekdays';
 
-const GRID_THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 0,
-  'stylesheet.calendar.main': { container: {}, dayContainer: { flex: 1 } },
+// All of a tablet's height that is not the weeks: the band, the weekdays, the dock and the tabs.
+const AROUND_WEEKS = 232;
+const LEAST_CELL_HEIGHT = 88;
+
+const withTitles = ({ listings, ...day }, room, view) => {
+  const total = day.counts.reduce((sum, { count }) => sum + count, 0);
+  const lines = Math.max(1, room - day.remarks.length);
+  const strips = firstFew(listings, lines).map((listing) => {
+    const { title, tone, warning } = glanceAt(listing, view);
+    return { entity: listing.item.entity, title, tone, warning };
+  });
+  return { ...day, strips, hidden: total - strips.length };
 };
 
-const Month = ({ date, top, onChoose }) => {
-  const formats = useFormats();
+const Month = ({ page: { from, days }, wide, chosen, top, onOpenDay }) => {
+  const view = { formats: useFormats(), today: useToday() };
   const { firstWeekday } = useLocale();
-  // The grid waits for its counts, so that it is drawn once.
-  const { first, countsByDay } = useMonth(...monthBounds(date)) ?? {};
-  if (!first) return null;
+  const weeks = Math.ceil((((weekdayOf(from) - firstWeekday + 7) % 7) + days.length) / 7);
+  const height = Math.max(LEAST_CELL_HEIGHT, Math.floor((useWindowDimensions().height - AROUND_WEEKS) / weeks));
+  const titled = wide && Boolean(days[0].listings);
+  const grid = titled
+    ? { Cell: TitlesCell, shared: { height }, days: days.map((day) => withTitles(day, stripsIn(height), view)) }
+    : { Cell: CountsCell, days: days.map((day) => ({ ...day, listings: undefined })) };
 
   return (
-    <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN}>
-      <Content gap={14}>
-        <SampleNotice />
-        {top}
-        <Text role="heading" variant="heading">
-          {formats.monthAndYear(first)}
-        </Text>
-        <Grid>
-          <Calendar
-            key={first}
-            current={first}
-            firstDay={firstWeekday}
-            theme={GRID_THEME}
-            hideExtraDays
-            disableMonthChange
-            customHeader={Weekdays}
-            dayComponent={MonthCell}
-            markedDates={countsByDay}
-            onDayPress={({ dateString }) => onChoose(dateString)}
-          />
-        </Grid>
-        <Stack row gap={14}>
-          {Object.entries(COUNTED).map(([entity, tone]) => (
-            <Stack key={entity} row gap={4}>
-              <Icon name={KINDS[entity].icon} size={16} tone={tone} />
-              <Text variant="detail" tone={tone}>
-                {upperFirst(entity)}s
+    <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN} contentContainerStyle={styles.page}>
+      {top}
+      <View style={styles.grid}>
+        <MonthGrid {...grid} chosen={chosen} onChoose={onOpenDay} />
+      </View>
+      {!titled && <Remarks days={days} />}
+      {!titled && (
+        <Stack row gap={0} aria-hidden>
+          {Object.keys(ITEM_KINDS).map((entity) => (
+            <View key={entity} style={styles.key}>
+              <Icon name={KINDS[entity].icon} size={14} tone={entity} />
+              <Text variant="caption" tone="muted">
+                {upperFirst(pluralOf(entity))}
               </Text>
-            </Stack>
+            </View>
           ))}
         </Stack>
-        <ReviewNotice />
-        <Stack row>
-          <AttentionLink />
-        </Stack>
-      </Content>
+      )}
     </ScrollView>
   );
 };
 
-const Content = styled(Stack)`
-  padding: 16px 16px ${ADD_BUTTON_CLEARANCE}px;
-`;
-
-// Seven targets of 44 points need nearly all of a 320-point screen.
-const Grid = styled.View`
-  margin: -4px -11px 0;
-`;
+const styles = StyleSheet.create({
+  page: { gap: 10, padding: 16, paddingBottom: 6 },
+  // Seven targets of 44 points need nearly all of a 320-point screen.
+  grid: { marginHorizontal: -11, marginTop: -4 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 3, marginRight: 8, marginBottom: 4 },
+});
 
 export default Month;

@@ -1,65 +1,82 @@
-import styled from 'styled-components/native';
+// The days of the month's grid, with the props that MonthGrid gives them.
+import { StyleSheet, View } from 'react-native';
+import GridText from '../../components/calendar/GridText';
+import LoadBar from '../../components/calendar/LoadBar';
+import { groundOf, useLooks } from '../../components/calendar/looks';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import { KINDS } from '../../components/records/kinds';
-import { plural } from '../../rules/words/text';
-import { useFormats } from '../../state/core/locale';
-import { useToday } from '../../state/core/today';
-import GridText from './GridText';
+import { Strip } from './Glance';
 
-/** The kinds that a cell counts, with their tones. */
-export const COUNTED = { hearing: 'accent', meeting: 'text', deadline: 'danger' };
+/** How many lines a TitlesCell of this height has room for. */
+export const stripsIn = (height) => Math.floor((height - 33) / 18);
 
-/** A day of the month grid, with the props that the calendar gives it. `marking` is that day's row of `countDays`. */
-const MonthCell = ({ date, marking: counts = {}, onPress }) => {
-  const formats = useFormats();
-  const isToday = useToday() === date.dateString;
-  const kinds = Object.keys(COUNTED).filter((entity) => counts[entity]);
-  const holds = kinds.map((entity) => plural(counts[entity], entity)).join(', ') || 'nothing scheduled';
+const Ground = ({ date, marking: day, onPress, style, children }) => {
+  const { fill, border } = useLooks();
   return (
-    <Cell $busy={kinds.length} onPress={() => onPress(date)}>
-      <Picture role="img" aria-label={`${isToday ? 'Today, ' : ''}${formats.longDate(date.dateString)}: ${holds}`}>
-        <DayNumber $isToday={isToday}>
-          <GridText size={15} tone={isToday ? 'onAccent' : 'text'} centered>
-            {date.day}
-          </GridText>
-        </DayNumber>
-        {kinds.map((entity) => (
-          <Count key={entity}>
-            <Icon name={KINDS[entity].icon} size={13} tone={COUNTED[entity]} />
-            <GridText tone={COUNTED[entity]}>{counts[entity]}</GridText>
-          </Count>
-        ))}
-      </Picture>
-    </Cell>
+    <Touchable
+      aria-label={day.name}
+      style={[styles.cell, fill[groundOf(day)], border[day.isChosen ? 'accent' : 'sheet'], style]}
+      onPress={() => onPress(date)}>
+      {children}
+    </Touchable>
   );
 };
 
-const Cell = styled(Touchable)`
-  flex-grow: 1;
-  min-height: 80px;
-  padding: 3px 0;
-  border-radius: 10px;
-  border: 1.5px solid ${({ theme }) => theme.colors.sheet};
-  background-color: ${({ theme, $busy }) => ($busy ? theme.colors.accentTint : theme.colors.card)};
-`;
+const DayNumber = ({ date, marking: { isToday, isWeekend } }) => {
+  const { fill } = useLooks();
+  return (
+    <GridText size={15} tone={isToday ? 'onAccent' : isWeekend ? 'muted' : 'text'} centered style={[styles.number, isToday && fill.accent]}>
+      {date.day}
+    </GridText>
+  );
+};
 
-// Bare numbers beside icons say nothing read aloud, so they are one picture, whose description names the button.
-const Picture = styled.View`
-  align-items: center;
-`;
+export const CountsCell = (props) => {
+  const { counts, fullness, remarks } = props.marking;
+  return (
+    <Ground {...props} style={styles.narrow}>
+      <DayNumber {...props} />
+      {remarks.map(({ icon, tone }, index) => (
+        <Icon key={index} name={icon} size={14} tone={tone} />
+      ))}
+      {counts.map(({ entity, count }) => (
+        <View key={entity} style={styles.count}>
+          <Icon name={KINDS[entity].icon} size={13} tone={entity} />
+          <GridText tone={entity}>{count}</GridText>
+        </View>
+      ))}
+      <LoadBar counts={counts} fullness={fullness} style={styles.foot} />
+    </Ground>
+  );
+};
 
-const DayNumber = styled.View`
-  min-width: 26px;
-  padding: 2px;
-  border-radius: 13px;
-  background-color: ${({ theme, $isToday }) => ($isToday ? theme.colors.accent : 'transparent')};
-`;
+export const TitlesCell = (props) => {
+  const { counts, fullness, remarks, strips, hidden, height } = props.marking;
+  return (
+    <Ground {...props} style={[styles.wide, { minHeight: height }]}>
+      <View style={styles.head}>
+        <DayNumber {...props} />
+        <LoadBar counts={counts} fullness={fullness} style={styles.beside} />
+        {hidden > 0 && <GridText tone="accent">+{hidden}</GridText>}
+      </View>
+      {remarks.map(({ label, ...remark }, index) => (
+        <Strip key={index} title={label} {...remark} />
+      ))}
+      {strips.map((strip, index) => (
+        <Strip key={index} {...strip} />
+      ))}
+    </Ground>
+  );
+};
 
-const Count = styled.View`
-  flex-direction: row;
-  align-items: center;
-  gap: 2px;
-`;
-
-export default MonthCell;
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, borderRadius: 10, borderWidth: 1.5 },
+  narrow: { alignItems: 'center', minHeight: 76, paddingTop: 2, paddingBottom: 12 },
+  wide: { gap: 1, padding: 3 },
+  number: { flexShrink: 0, minWidth: 25, overflow: 'hidden', paddingVertical: 2, borderRadius: 12 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  foot: { position: 'absolute', left: 6, right: 6, bottom: 5 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingRight: 3 },
+  beside: { flex: 1 },
+});

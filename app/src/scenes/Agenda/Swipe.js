@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
-import { Animated, PanResponder, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-const STARTS_AT = 16;
-const TURNS_AT = 60;
+const SIDEWAYS = [-16, 16];
+const SCROLLING = [-12, 12];
+const TURNS_AT = 50;
 const FOLLOWS_BY = 0.3;
 
 /** The style of what scrolls inside a Swipe. Without it a browser keeps sideways drags, and takes one to the right as Back. */
@@ -12,33 +14,24 @@ export const SCROLLS_ONLY_DOWN = { touchAction: 'pan-y pinch-zoom' };
 const Swipe = ({ onTurn, children }) => {
   const [dragging, setDragging] = useState(false);
   const [shift] = useState(() => new Animated.Value(0));
-  const turn = useRef();
-  useEffect(() => {
-    turn.current = onTurn;
-  });
-
-  const [responder] = useState(() => {
-    const end = () => {
+  const pan = usePanGesture({
+    activeOffsetX: SIDEWAYS,
+    failOffsetY: SCROLLING,
+    onActivate: () => setDragging(true),
+    onUpdate: ({ translationX }) => shift.setValue(translationX * FOLLOWS_BY),
+    onDeactivate: ({ translationX, canceled }) => {
       shift.setValue(0);
       setDragging(false);
-    };
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => Math.abs(dx) > Math.max(STARTS_AT, 2 * Math.abs(dy)),
-      onPanResponderGrant: () => setDragging(true),
-      onPanResponderMove: (_, { dx }) => shift.setValue(dx * FOLLOWS_BY),
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderTerminate: end,
-      onPanResponderRelease: (_, { dx }) => {
-        end();
-        if (Math.abs(dx) > TURNS_AT) turn.current(-Math.sign(dx));
-      },
-    });
+      if (!canceled && Math.abs(translationX) > TURNS_AT) onTurn(-Math.sign(translationX));
+    },
   });
 
   return (
-    <Animated.View style={styles.fill} {...responder.panHandlers}>
-      <Animated.View style={[styles.fill, dragging && styles.untouchable, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
-    </Animated.View>
+    <GestureDetector gesture={pan} touchAction={SCROLLS_ONLY_DOWN.touchAction}>
+      <View collapsable={false} style={styles.fill}>
+        <Animated.View style={[styles.fill, dragging && styles.untouchable, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 };
 

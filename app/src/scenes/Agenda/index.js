@@ -1,4 +1,5 @@
 import AddItem from './AddItem';
 import Agenda from './Agenda';
+import AgendaDay from './AgendaDay';
 
-export default { Agenda, AddItem };
+export default { Agenda, AddItem, AgendaDay };

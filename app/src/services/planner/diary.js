@@ -1,7 +1,12 @@
+// What the Agenda's pages and the date picker read.
 import keyBy from 'lodash/keyBy';
-import { datesFrom } from '../../rules/calendar/dates';
+import mapValues from 'lodash/mapValues';
+import max from 'lodash/max';
+import { addDays, datesFrom } from '../../rules/calendar/dates';
 import { sumUpDay } from '../../rules/calendar/load';
-import { countDays } from './agenda';
+import { takingPlace } from '../../rules/calendar/spread';
+import { readPosition } from '../sync/position';
+import { countDays, findNextListing, listDays, listFirstOfDays, readDay } from './agenda';
 import { readClosedDays } from './closedDays';
 import { listAbsences } from './personalEntries';
 
@@ -16,3 +21,20 @@ export const readLoads = async (db, { from, to, caseId, exceptId }) => {
   const others = absences.filter(({ id }) => id !== exceptId);
   return { from, to, days: datesFrom(from, to).map((date) => sumUpDay({ date, row: rows[date], closed: closedDays[date], absences: others })) };
 };
+
+/** { date, listings, next }. An empty day has the listing that comes `next`, after it and after `today`. */
+export const readDayPage = async (db, { date, today }) => {
+  const day = await readDay(db, date);
+  return { ...day, next: day.listings.length ? undefined : await findNextListing(db, max([date, addDays(today, -1)])) };
+};
+
+/** `readLoads`, where each day also has the `listings` that will take place: all of them, or the first `each` of every kind. */
+export const readSpread = async (db, { from, to, each }) => {
+  const readListings = async () =>
+    each ? listFirstOfDays(db, { from, to, each }) : mapValues(keyBy(await listDays(db, { from, to }), 'date'), 'listings');
+  const [loads, listings] = await Promise.all([readLoads(db, { from, to }), readListings()]);
+  return { ...loads, days: loads.days.map((day) => ({ ...day, listings: takingPlace(listings[day.date], day.absenceIds) })) };
+};
+
+/** Whether a download is under way that may yet add to any day. */
+export const isIncomplete = async (db) => (await readPosition(db)).lacking === 'items';

@@ -1,0 +1,72 @@
+// How Week and Month set out a day's listings, where there is room for only a few words of each.
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import { isCalledOff, isOpen, kindOf } from '../items';
+import { describeDayOf } from '../items/days';
+import { hoursOf } from './clashes';
+import { isInCourt } from './courtList';
+import { MINUTES_A_DAY } from './dates';
+
+const OFFICE_HOURS = { from: 8, to: 18 };
+
+/** Of a day's listings, those that will take place. Its absences are shown with the day itself. */
+export const takingPlace = (listings = [], absenceIds) => listings.filter(({ item }) => !isCalledOff(item) && !absenceIds.includes(item.id));
+
+/** At most `most` of them, in their order. A long court list gives way first, so that it never hides a deadline. */
+export const firstFew = (listings, most) => {
+  if (listings.length <= most) return listings;
+  const kept = new Set(sortBy(listings, [isInCourt, ({ item }) => kindOf(item).minutesTaken(item) > 0]).slice(0, most));
+  return listings.filter((listing) => kept.has(listing));
+};
+
+/** { title, more, time, tone, warning }: a listing in one line. `tone` is its kind's, unless it is at risk or over. */
+export const glanceAt = (listing, { formats, today }) => {
+  const { item, time, overlaps } = listing;
+  const { title, subtitle, tone } = kindOf(item).row(listing, { formats, today, inDay: true });
+  const warning = (item.conflicts && 'Needs review') || (tone === 'danger' && 'Overdue') || (overlaps && 'Overlaps');
+  return {
+    title,
+    more: describeDayOf(listing) || subtitle,
+    time: time && formats.time(time),
+    tone: tone === 'danger' ? tone : isOpen(item) ? item.entity : 'muted',
+    warning,
+  };
+};
+
+/** [timed, untimed], where each timed one is { listing, start, end } in minutes, and lasts `leastMinutes` or more. */
+export const splitByHours = (listings, leastMinutes) => {
+  const [timed, untimed] = partition(listings, ({ item, time, continues }) => !continues && hoursOf(item, time));
+  const spans = timed.map((listing) => {
+    const { start, end } = hoursOf(listing.item, listing.time);
+    return { listing, start, end: Math.max(Math.min(end, MINUTES_A_DAY), start + leastMinutes) };
+  });
+  return [sortBy(spans, 'start'), untimed];
+};
+
+/** { from, to }: the whole hours that hold the office day and all of these spans. */
+export const hoursAround = (spans) => ({
+  from: Math.min(OFFICE_HOURS.from, ...spans.map(({ start }) => Math.floor(start / 60))),
+  to: Math.max(OFFICE_HOURS.to, ...spans.map(({ end }) => Math.ceil(end / 60))),
+});
+
+/**
+ * Sets spans that are in order of start side by side: [{ listings, start, end, lane, lanes }]. Where more than `mostLanes` would
+ * lie abreast, all that touch each other become one block.
+ */
+export const intoLanes = (spans, mostLanes) => {
+  const clusters = [];
+  for (const span of spans) {
+    if (!(clusters[clusters.length - 1]?.end > span.start)) clusters.push({ start: span.start, end: 0, laneEnds: [], spans: [] });
+    const cluster = clusters[clusters.length - 1];
+    const free = cluster.laneEnds.findIndex((end) => end <= span.start);
+    const lane = free < 0 ? cluster.laneEnds.length : free;
+    cluster.laneEnds[lane] = span.end;
+    cluster.end = Math.max(cluster.end, span.end);
+    cluster.spans.push({ ...span, lane });
+  }
+  return clusters.flatMap(({ start, end, laneEnds: { length: lanes }, spans: members }) =>
+    lanes > mostLanes
+      ? { listings: members.map(({ listing }) => listing), start, end, lane: 0, lanes: 1 }
+      : members.map(({ listing, ...place }) => ({ listings: [listing], ...place, lanes }))
+  );
+};

@@ -1,0 +1,100 @@
+import { memo, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLooks } from '../../components/calendar/looks';
+import { STEPS_BY_ARROWS } from '../../components/controls/keyboard';
+import Touchable from '../../components/controls/Touchable';
+import Icon from '../../components/Icon';
+import { OpenBeside } from '../../components/layout/Card';
+import { tagsOf } from '../../components/records/ItemFlags';
+import { KINDS } from '../../components/records/kinds';
+import Text from '../../components/Text';
+import { isDone, isInCourt } from '../../rules/calendar/courtList';
+import { describeEntity } from '../../rules/entities';
+import { isCalledOff, kindOf } from '../../rules/items';
+import { joinParts } from '../../rules/words/text';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+import { useLargeText } from '../../state/ui/useLargeText';
+
+export const CourtHeading = ({ heading, count }) => (
+  <Text role="heading" variant="strong" tone="accent" style={styles.heading}>
+    {heading} ({count})
+  </Text>
+);
+
+const Line = ({ listing, byCourt }) => {
+  const go = useGo();
+  const { fill, border } = useLooks();
+  const view = { formats: useFormats(), today: useToday(), inDay: true };
+  const lines = useLargeText() ? 3 : 1;
+  const { item, legalCase, date, time, overlaps } = listing;
+  const isOpenBeside = useContext(OpenBeside) === item.id;
+  const { icon, screen, Control, liveTags } = KINDS[item.entity];
+  const { title, subtitle, detail, untimed, tone } = kindOf(item).row(listing, view);
+  const inCourt = isInCourt(listing);
+  const struck = isCalledOff(item);
+  const ink = tone || (isDone(listing) ? 'muted' : item.entity);
+  const tags = tagsOf(listing, view);
+  const facts = inCourt
+    ? joinParts(legalCase?.number, !byCourt && legalCase?.court, !byCourt && item.room, describeEntity(item.entity).title(item))
+    : joinParts(subtitle, detail);
+
+  return (
+    <View aria-current={isOpenBeside || undefined} style={[styles.row, border.line, isOpenBeside && fill.accentTint]} {...STEPS_BY_ARROWS}>
+      <Touchable style={styles.main} onPress={() => go.open(screen, { id: item.id })}>
+        <View style={[styles.when, !inCourt && fill[`${ink}Tint`]]}>
+          {!inCourt && <Icon name={icon} size={16} tone={ink} />}
+          <Text variant={time ? 'label' : 'caption'} tone={ink} struck={struck} centered>
+            {time ? view.formats.time(time) : untimed}
+          </Text>
+          {Boolean(item.listNumber) && (
+            <Text variant="caption" tone="muted" centered>
+              No. {item.listNumber}
+            </Text>
+          )}
+        </View>
+        <View style={styles.words}>
+          <Text variant="label" tone={tone || (isDone(listing) ? 'muted' : 'text')} struck={struck} numberOfLines={lines}>
+            {title}
+          </Text>
+          <Text variant="detail" tone="muted" numberOfLines={lines}>
+            {facts}
+          </Text>
+          {tags.map(({ label, tone: tagTone = 'accent' }) => (
+            <Text key={label} variant="caption" tone={tagTone}>
+              {label}
+            </Text>
+          ))}
+          {overlaps && (
+            <View style={styles.clash}>
+              <Text variant="caption" tone="warning" numberOfLines={1}>
+                Overlaps {overlaps.caseTitle ?? overlaps.name}
+              </Text>
+              {overlaps.others > 0 && (
+                <Text variant="caption" tone="warning" style={styles.others}>
+                  +{overlaps.others}
+                </Text>
+              )}
+            </View>
+          )}
+          {liveTags?.(item)}
+        </View>
+      </Touchable>
+      {Control && legalCase?.status !== 'archived' && <Control compact item={item} date={date} />}
+    </View>
+  );
+};
+
+/** A line of the court list. */
+export const CourtRow = memo(Line);
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 14, paddingBottom: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, borderTopWidth: 1 },
+  main: { flex: 1, flexDirection: 'row', gap: 6, minHeight: 52, paddingVertical: 3, paddingRight: 4 },
+  when: { minWidth: 58, maxWidth: '35%', alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  words: { flex: 1, justifyContent: 'center' },
+  clash: { flexDirection: 'row', gap: 4 },
+  others: { flexShrink: 0 },
+});

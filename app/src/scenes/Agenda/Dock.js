@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import GridText from '../../components/calendar/GridText';
+import { useLooks } from '../../components/calendar/looks';
+import AddButton from '../../components/controls/AddButton';
+import IconButton from '../../components/controls/IconButton';
+import Shortcut from '../../components/controls/Shortcut';
+import Touchable from '../../components/controls/Touchable';
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+import { useAttentionCounts } from '../../state/attention';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+import { useSheetOutputs } from '../../state/dailySheet';
+import { useLargeText } from '../../state/ui/useLargeText';
+
+/** It holds its place whatever the count, which arrives after the day and must not shift the bar under a finger. */
+const Attention = ({ withLabel }) => {
+  const go = useGo();
+  const { fill } = useLooks();
+  const total = useAttentionCounts(useToday())?.total;
+  const count = total?.toLocaleString('en');
+  const tone = total ? 'warning' : 'muted';
+  return (
+    <Touchable
+      aria-label={count ? `Needs attention (${count})` : 'Needs attention'}
+      style={[styles.attention, total > 0 && fill.warningTint]}
+      onPress={() => go.open('NeedsAttention')}>
+      <View style={styles.count}>
+        <Icon name={total === 0 ? 'check-circle-outline' : 'alert-circle-outline'} tone={tone} />
+        {total > 0 && (
+          <GridText size={15} tone={tone}>
+            {count}
+          </GridText>
+        )}
+      </View>
+      {withLabel && (
+        <Text variant="caption" tone={tone}>
+          Needs attention
+        </Text>
+      )}
+    </Touchable>
+  );
+};
+
+/** The bar at the foot of a page, within a thumb's reach. The add button lies in it, and so covers nothing. */
+const Dock = ({ view, date, onAdd }) => {
+  const go = useGo();
+  const { border } = useLooks();
+  const largeText = useLargeText();
+  const { print, email } = useSheetOutputs(date);
+  const sheet = (label, route) => ({ icon: 'file-document-outline', label, onPress: () => go.open(route, { date }) });
+  const actions = {
+    day: [
+      { icon: 'printer-outline', label: 'Print', onPress: print },
+      { icon: 'email-outline', label: 'E-mail', onPress: email },
+      sheet('Daily sheet', 'DailySheet'),
+    ],
+    week: [sheet('Week sheet', 'WeekSheet')],
+    month: [],
+  }[view];
+  return (
+    <View style={[styles.bar, border.line]}>
+      {onAdd && <Attention withLabel={!largeText} />}
+      <View style={[styles.actions, view !== 'day' && styles.few]}>
+        {actions.map(({ label, ...action }) =>
+          largeText ? <IconButton key={label} name={label} {...action} /> : <Shortcut key={label} label={label} {...action} />
+        )}
+      </View>
+      {onAdd && <AddButton docked name="Add to this day" onPress={onAdd} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: 6, paddingRight: 8, borderTopWidth: 1 },
+  attention: { alignItems: 'center', justifyContent: 'center', minHeight: 48, paddingHorizontal: 5, borderRadius: 12 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
+  few: { justifyContent: 'flex-start', paddingLeft: 14 },
+});
+
+export default Dock;

@@ -1,0 +1,148 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CalendarPopup from '../../components/calendar/CalendarPopup';
+import DateInput from '../../components/calendar/DateInput';
+import { useLooks } from '../../components/calendar/looks';
+import IconButton from '../../components/controls/IconButton';
+import { useScreenFocus } from '../../components/controls/keyboard';
+import Segments from '../../components/controls/Segments';
+import Touchable from '../../components/controls/Touchable';
+import Icon from '../../components/Icon';
+import SyncDot from '../../components/SyncDot';
+import Text from '../../components/Text';
+import { daysBetween } from '../../rules/calendar/dates';
+import { letterheadOf } from '../../rules/sheet/letterhead';
+import { isDate, useAgendaPlace } from '../../state/agenda';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+import { useHeader } from '../../state/header';
+import { useLargeText } from '../../state/ui/useLargeText';
+
+const VIEWS = { day: 'Day', week: 'Week', month: 'Month' };
+const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** { words, inFull, near } for a page. */
+const titleOf = ({ view, date, from, to }, today, formats) => {
+  if (view === 'month') return { words: formats.monthAndYear(from) };
+  if (view === 'week') return { words: `${formats.dayAndMonth(from)} – ${formats.date(to)}` };
+  const near = NEAR_DAYS[daysBetween(today, date)];
+  return { words: (near ? formats.weekdayAndDate : formats.shortDate)(date), inFull: formats.longDate(date), near };
+};
+
+/** The page's date under the owner's name, as a paper diary prints them. It opens the calendar. */
+const Title = ({ page, narrow }) => {
+  const formats = useFormats();
+  const today = useToday();
+  const { fill } = useLooks();
+  const largeText = useLargeText();
+  const { heading, under, logo } = letterheadOf(useHeader());
+  const { date, view, goTo } = useAgendaPlace();
+  const [choosing, setChoosing] = useState(false);
+  // A date that is being typed passes through values that are no date. They last only while the page stays where it is.
+  const [unfinished, setUnfinished] = useState(null);
+  if (unfinished && unfinished.on !== date) setUnfinished(null);
+
+  const type = (typed) => {
+    setUnfinished(isDate(typed) ? null : { typed, on: date });
+    goTo(typed);
+  };
+  const { words = VIEWS[view], inFull = words, near } = page ? titleOf(page, today, formats) : {};
+  return (
+    <View style={styles.title}>
+      {logo && !narrow && (
+        <Image accessible role="img" aria-label="Logo" source={{ uri: logo }} resizeMode="contain" style={[styles.logo, fill.paper]} />
+      )}
+      <View role="heading" aria-label={inFull} style={styles.shrinks}>
+        <DateInput name="Go to date" value={unfinished?.typed ?? date} onChange={type} onOpen={() => setChoosing(true)}>
+          {Boolean(heading || under) && (
+            <Text variant="caption" tone="onBand" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text variant="caption" tone="onBand">
+                {heading}
+              </Text>
+              {under && `${heading ? ' · ' : ''}${under}`}
+            </Text>
+          )}
+          <View style={[styles.date, !page && styles.unseen]}>
+            <Text variant={largeText ? 'label' : 'heading'} tone="onBand" style={!narrow && !largeText && styles.large}>
+              {words}
+            </Text>
+            <Icon name="menu-down" tone="onBand" />
+            {Boolean(near) && !largeText && (
+              <Text variant="label" tone="onBand" numberOfLines={1} style={styles.near}>
+                {near}
+              </Text>
+            )}
+          </View>
+        </DateInput>
+      </View>
+      {choosing && <CalendarPopup closesOnChoice title="Go to a date" value={date} onChoose={goTo} onClose={() => setChoosing(false)} />}
+    </View>
+  );
+};
+
+/** The Agenda's band: two lines, or one where it is `wide`. */
+const Head = ({ page, wide, narrow, onTurn, onView }) => {
+  const go = useGo();
+  const today = useToday();
+  const { top } = useSafeAreaInsets();
+  const { view, goTo } = useAgendaPlace();
+  const name = useRef();
+  useScreenFocus(name, useContext(NavigationContext), true);
+
+  const views = <Segments tight name="View" options={VIEWS} value={view} onChange={onView} style={wide ? styles.widePill : styles.pill} />;
+  const turns = (
+    <View style={styles.turns}>
+      <IconButton repeats icon="chevron-left" name={`Previous ${view}`} tone="onBand" onPress={() => onTurn(-1)} />
+      <Touchable repeats aria-label="Today" style={styles.today} onPress={() => goTo(today)}>
+        <Text variant="label" tone="onBand" centered>
+          Today
+        </Text>
+      </Touchable>
+      <IconButton repeats icon="chevron-right" name={`Next ${view}`} tone="onBand" onPress={() => onTurn(1)} />
+    </View>
+  );
+  return (
+    <View style={[styles.band, { paddingTop: top + (wide ? 10 : 4) }, wide && styles.wideBand]}>
+      <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>
+        Agenda
+      </Text>
+      <View style={styles.line}>
+        <Title page={page} narrow={narrow} />
+        {wide && turns}
+        {wide && views}
+        <SyncDot />
+        <IconButton icon="magnify" name="Search cases" tone="onBand" onPress={() => go.open('Search')} />
+      </View>
+      {!wide && (
+        <View style={[styles.line, styles.wraps]}>
+          {views}
+          {turns}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  band: { paddingLeft: 16, paddingRight: 6, paddingBottom: 8, gap: 2 },
+  wideBand: { paddingBottom: 12 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  spoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  shrinks: { flexShrink: 1 },
+  logo: { width: 36, height: 36, borderRadius: 8 },
+  date: { flexDirection: 'row', alignItems: 'center' },
+  large: { fontSize: 22, lineHeight: 27 },
+  near: { flexShrink: 100 },
+  unseen: { opacity: 0 },
+  pill: { flexGrow: 1, maxWidth: 300 },
+  widePill: { minWidth: 210, marginHorizontal: 8 },
+  turns: { flexDirection: 'row', alignItems: 'center' },
+  today: { justifyContent: 'center' },
+});
+
+export default Head;

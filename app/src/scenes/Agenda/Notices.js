@@ -1,0 +1,16 @@
+import AgendaNotices from '../../components/AgendaNotices';
+import Doubts from '../../components/calendar/Doubts';
+import ReviewNotice from '../Review/ReviewNotice';
+import SampleNotice from '../Sample/SampleNotice';
+
+/** What heads every page of the Agenda, when there is anything to say. */
+const Notices = ({ gap }) => (
+  <>
+    <SampleNotice />
+    <Doubts gap={gap} />
+    <AgendaNotices />
+    <ReviewNotice />
+  </>
+);
+
+export default Notices;
