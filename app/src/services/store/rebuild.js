@@ -8,7 +8,7 @@ import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
-import { IN_LIST } from './sql';
+import { IN_LIST, storeWarily } from './sql';
 
 const SHAPE = 'derivedShape';
 const BATCH = 200;
@@ -36,15 +36,24 @@ const startAfresh = async (tx) => {
   await writeMeta(tx, SHAPE, shapeNow());
 };
 
+const derive = (tx, rows) =>
+  saveSlots(
+    tx,
+    rows.map((row) => ({ ...row, text: row.document, document: documentFromText(row.document) }))
+  );
+
+/** Only a server row of an entity that was unknown when it arrived can be unfit. It is treated as if it had arrived today. */
+const setAside = async (tx, { key, id, entity, version }) => {
+  await tx.all(`REPLACE INTO keptAside VALUES (?, ?, ?, 'damaged')`, [id, entity, version]);
+  await tx.all('DELETE FROM changeLog WHERE key = ?', [key]);
+};
+
 const deriveSome = async (tx) => {
   let done = 0;
   for (let batch = 0; batch < BATCHES_A_COMMIT; batch++) {
     const rows = await tx.all('SELECT * FROM underived ORDER BY key LIMIT ?', [BATCH]);
     if (!rows.length) break;
-    await saveSlots(
-      tx,
-      rows.map((row) => ({ ...row, text: row.document, document: documentFromText(row.document) }))
-    );
+    await storeWarily(tx, rows, { store: (some) => derive(tx, some), onUnfit: (row) => setAside(tx, row) });
     await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);
     done += rows.length;
   }

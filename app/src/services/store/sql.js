@@ -28,3 +28,21 @@ export const readerOn = ({ all }) => ({
   /** For a query that selects `data`. */
   records: async (sql, params) => (await all(sql, params)).map((row) => JSON.parse(row.data)),
 });
+
+/** A well-formed document can still hold what no record can, such as a hearing without a date. */
+export const isUnfit = (error) => error instanceof TypeError || error instanceof RangeError || /constraint|bind|bound/i.test(error.message);
+
+/** Calls `store(rows)`, halving the rows until it has found those that are unfit. */
+export const storeWarily = async (tx, rows, { store, onUnfit }) => {
+  await tx.all('SAVEPOINT wary');
+  try {
+    await store(rows);
+  } catch (error) {
+    if (!isUnfit(error)) throw error;
+    await tx.all('ROLLBACK TO wary');
+    const half = rows.length / 2;
+    if (rows.length === 1) await onUnfit(rows[0]);
+    else for (const part of [rows.slice(0, half), rows.slice(half)]) await storeWarily(tx, part, { store, onUnfit });
+  }
+  await tx.all('RELEASE wary');
+};

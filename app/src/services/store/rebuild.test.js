@@ -1,0 +1,98 @@
+import { mkdtempSync, rmSync } from 'fs';
+import { tmpdir } from 'os';
+import { join } from 'path';
+import { addCases, createTestAccount, deviceOn, openDevice, syncAll } from '../../../test/cloud';
+import { openFirstReleaseDevice, testWithFirstRelease } from '../../../test/firstRelease';
+import { fillPlanner } from '../../../test/planner';
+import { startTestServer } from '../../../test/server';
+import { connectSqlite, openTestStore } from '../../../test/sqlite';
+import { describeEntity } from '../../rules/entities';
+import { text } from '../../rules/entities/fields';
+import { listDay } from '../planner/agenda';
+import { countRecords, getRecord, lookUp } from '../planner/records';
+import { writeMeta } from './meta';
+import { openStore } from './openStore';
+
+let folder;
+let file;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'planner-rebuild-'));
+  file = join(folder, 'store.sqlite');
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+const dump = async (store) => {
+  const tables = await store.all(`SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE '%search%' ORDER BY name`);
+  return Object.fromEntries(await Promise.all(tables.map(async ({ name }) => [name, await store.all(`SELECT * FROM ${name}`)])));
+};
+
+const closeOutdated = async (store) => {
+  await store.transaction((tx) => writeMeta(tx, 'derivedShape', 'that of an earlier release'));
+  await store.close();
+};
+
+testWithFirstRelease('an entity that 1.0.0 pulled is on the agenda after the upgrade, with no further sync', async () => {
+  const server = await startTestServer();
+  const account = await createTestAccount(server.url);
+  const [today, old] = [await openDevice(await account.signIn()), await openFirstReleaseDevice(await account.signIn(), { file })];
+  await today.add('personalEntry', { title: 'Dentist', date: '2031-05-06' });
+  await syncAll(today, old);
+  await old.store.close();
+  await server.close();
+
+  const upgraded = await openTestStore({ file });
+  expect(await listDay(upgraded, '2031-05-06')).toMatchObject([{ item: { title: 'Dentist' } }]);
+  await upgraded.close();
+});
+
+test('a field and a lookup that are described only later show for what was stored before', async () => {
+  const before = await openTestStore({ file });
+  const id = await deviceOn(before).add('case', { title: 'Smith v. Roe' });
+  await before.write(async (draft) => draft.put(await draft.slot(id), { insurer: 'Acme' }, () => true));
+  await before.close();
+
+  const description = describeEntity('case');
+  const { fields, singles, lookups } = description;
+  Object.assign(description, { fields: { ...fields, insurer: text() }, singles: [...singles, 'insurer'], lookups: ({ insurer }) => [['insurer', insurer]] });
+  const after = await openTestStore({ file }).finally(() => Object.assign(description, { fields, singles, lookups }));
+  expect(await lookUp(after, 'insurer', 'Acme')).toMatchObject([{ id, insurer: 'Acme' }]);
+  await after.close();
+});
+
+test('a rebuild that is killed again and again goes on from where it was, and ends with every table as before', async () => {
+  const store = await openTestStore({ file });
+  await fillPlanner(store);
+  await addCases({ store }, 4500);
+  const expected = await dump(store);
+  await closeOutdated(store);
+
+  const totals = new Set();
+  let rebuilt;
+  for (let allowed = 10; !rebuilt; allowed += 25) {
+    const connection = connectSqlite(file);
+    let left = allowed;
+    const all = (sql, params) => (left-- > 0 ? connection.all(sql, params) : Promise.reject(new Error('Killed.')));
+    rebuilt = await openStore({ ...connection, all }, { onProgress: ({ total }) => totals.add(total) }).catch(() => {});
+    left = Infinity;
+  }
+  expect(totals.size).toBeGreaterThan(1);
+  expect(await dump(rebuilt)).toEqual(expected);
+  await rebuilt.close();
+
+  const onProgress = jest.fn();
+  await (await openStore(connectSqlite(file), { onProgress })).close();
+  expect(onProgress).not.toHaveBeenCalled();
+});
+
+test('a document that no record can be made of is listed as unreadable, and keeps no other from opening', async () => {
+  const store = await openTestStore({ file });
+  const { hearing, deadline } = await fillPlanner(store);
+  await store.all(`UPDATE records SET document = replace(document, '"startsAt"', '"other"') WHERE id = ?`, [hearing]);
+  await closeOutdated(store);
+
+  const rebuilt = await openTestStore({ file });
+  expect(await getRecord(rebuilt, deadline)).toMatchObject({ date: '2031-04-01' });
+  expect(await countRecords(rebuilt)).toMatchObject({ hearing: 1 });
+  expect(await rebuilt.all('SELECT id, reason FROM keptAside')).toEqual([{ id: hearing, reason: 'damaged' }]);
+  await rebuilt.close();
+});
