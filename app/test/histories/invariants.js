@@ -1,5 +1,5 @@
 import assert from 'assert';
-import Database from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { join } from 'path';
 import { listDay } from '../../src/services/planner/agenda';
 import { request } from '../../src/services/cloud/http';
@@ -36,7 +36,7 @@ const checkDevicesAgree = async ({ devices, oversized }, expected) => {
 };
 
 const checkAgainstServer = async ({ server }, { store, session }) => {
-  const db = new Database(join(server.dataDir, 'planner.sqlite'), { readonly: true });
+  const db = new DatabaseSync(join(server.dataDir, 'planner.sqlite'), { readOnly: true });
   const rows = db.prepare('SELECT record_id AS id, version, entity, data FROM records WHERE user_id = ? ORDER BY record_id').all(session.userId);
   db.close();
   const pulled = await store.all('SELECT id, version, document FROM records ORDER BY id');

@@ -2,6 +2,7 @@
 //   { format, parent, createdAt, seen: { [deviceId]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
 // It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
 import isEmpty from 'lodash/isEmpty';
+import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
@@ -58,6 +59,21 @@ export const editsNewestFirst = (document) => [...document.edits].reverse().sort
 export const deletionsOf = (document) => document.edits.filter((edit) => edit.values.deleted === true);
 
 export const isTombstone = (document) => document.edits.every((edit) => edit.values.deleted !== false) && deletionsOf(document).length > 0;
+
+const nextSeqOf = (document, by, atLeast = 0) => Math.max(atLeast, (document.seen[by] ?? 0) + 1);
+
+/**
+ * Revives a tombstone, contested. The edit is named after the deletion that it opposes, so all devices that find it needed make the
+ * same one, and a user's answer to any of them answers all.
+ */
+export const contestDeletion = (document) => {
+  const { by, seq, at } = maxBy(deletionsOf(document), 'at');
+  return editDocument(document, { by: `~${by}`, seq: nextSeqOf(document, `~${by}`, seq), at }, { deleted: false }, () => false);
+};
+
+/** Stands in for a deletion of which nothing is left but that it was made before `at`. */
+export const addPurgedDeletion = (document, at) =>
+  editDocument(document, { by: '~', seq: nextSeqOf(document, '~'), at }, { deleted: true }, () => false);
 
 export const includesEdit = (edits, edit) => edits.some((other) => isSameEdit(edit, other));
 

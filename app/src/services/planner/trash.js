@@ -1,19 +1,29 @@
 import { parentIdOf } from '../../rules/entities';
-import { TOMBSTONE_MS } from '../sync/purge';
+import { writeRulesOf } from '../derived';
+import { loadSlots } from '../store/slots';
 import { getRecords } from './records';
 
+const OUTERMOST = `SELECT data FROM records gone INDEXED BY recordsDeleted
+  WHERE deletedAt IS NOT NULL AND entity NOT IN ('header', 'preferences', 'device')
+    AND NOT EXISTS (SELECT 1 FROM records WHERE id = gone.parentId AND deletedAt IS NOT NULL)
+  ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
+
+const followedBy = (record) => writeRulesOf(record.entity).follows(record);
+
+const keepListed = async (db, records) => {
+  const followed = await loadSlots(db, records.map(followedBy).filter(Boolean));
+  const deletedIds = new Set(followed.filter(({ stored }) => stored.deletedAt).map(({ id }) => id));
+  return records.filter((record) => writeRulesOf(record.entity).isListedWhenDeleted(record) && !deletedIds.has(followedBy(record)));
+};
+
 /**
- * [{ record, parent }] for what was deleted in the last 90 days, latest first. What lies under a deleted record, or follows a
- * deleted hearing, is listed once that one is back; a hearing that went by undoing its postponement is not listed.
+ * [{ record, parent }] for all that is deleted and not yet purged, latest first. What lies under a deleted record, or follows one,
+ * is listed once that one is back.
  */
-export const listDeleted = async (store, limit) => {
-  const records = await store.records(
-    `SELECT data FROM records gone INDEXED BY recordsDeleted
-     WHERE deletedAt > ? AND entity NOT IN ('header', 'preferences', 'device') AND data ->> 'undone' IS NOT 1
-       AND NOT EXISTS (SELECT 1 FROM records WHERE id IN (gone.parentId, gone.data ->> 'previousId') AND deletedAt IS NOT NULL)
-     ORDER BY deletedAt DESC LIMIT ?`,
-    [store.now() - TOMBSTONE_MS, limit]
-  );
-  const parents = await getRecords(store, records.map(parentIdOf));
-  return records.map((record) => ({ record, parent: parents[parentIdOf(record)] }));
+export const listDeleted = async (db, limit) => {
+  const listed = [];
+  for (let offset = 0, page; listed.length < limit && (page = await db.records(OUTERMOST, [limit, offset])).length; offset += limit)
+    listed.push(...(await keepListed(db, page)));
+  const parents = await getRecords(db, listed.map(parentIdOf));
+  return listed.slice(0, limit).map((record) => ({ record, parent: parents[parentIdOf(record)] }));
 };

@@ -5,6 +5,8 @@ import { Refusal } from '../../rules/refusal';
 // A reloaded page can start before the old one has let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
 
+const STORAGE_REFUSED = 'The browser would not store this, most likely because its storage is full. Free some space, then try again.';
+
 /** A store that is fine, but cannot be opened from here. */
 const blocked = (title, message) => Object.assign(new Refusal(message), { title, blocked: true });
 
@@ -30,6 +32,8 @@ export const connect = async (name) => {
     try {
       return (await db.execute(sql, params)).rows;
     } catch (error) {
+      // All that SQLite tells of a write that the browser's quota refused.
+      if (error.message.includes('SQLITE_IOERR')) throw new Refusal(STORAGE_REFUSED);
       // op-sqlite opens every message with advice on headers that do not apply here.
       throw new Error(error.message.replace(/^.*Original error: /, ''));
     }

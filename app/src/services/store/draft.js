@@ -3,19 +3,22 @@ import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
-import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
+import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, mergeDocuments, newDocument } from '../../rules/documents/document';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
-import { loadSlots, queueSlots, saveSlots, selectSlots } from './slots';
-import { IN_LIST, readerOn } from './sql';
+import { idsAbove, loadSlots, queueSlots, saveSlots, selectFamily } from './slots';
+import { readerOn } from './sql';
 import { nextStamp } from './stamps';
 
-const MOST_UNSAVED = 1000;
+const MOST_UNSAVED = 200;
 
 const everything = () => true;
+
+// A deletion that stands tells what went with it, so only bringing the record back replaces it.
+const exceptDeletions = (edit, field, deleted) => !deleted;
 
 /** The one write path: the edits of one user action, under one ChangeLog `seq`. It reads like a store, its own edits included. */
 export class Draft {
@@ -41,8 +44,19 @@ export class Draft {
     this.loaded.set(slot.id, slot);
     if (entity !== 'case') await this.refuseIfArchived(slot);
     this.put(slot, { ...(existing ? fields : pickBy(fields, (value) => value !== null)), deleted: false }, everything);
-    await this.vouch(slot);
+    await this.vouch(slot, { isArriving: true });
     return slot.id;
+  }
+
+  /** Gives a record, with its dates and rival values, a twin under another parent. One that was made before is brought up to date. */
+  async copy(sourceId, { id, parentId }) {
+    const { entity, document } = await this.existing(sourceId);
+    const copied = { ...document, parent: parentId };
+    const slot = (await this.slot(id)) ?? { id, entity };
+    slot.document = slot.document ? mergeDocuments(slot.document, copied) : copied;
+    this.loaded.set(id, slot);
+    this.put(slot, { deleted: false }, everything);
+    await this.vouch(slot);
   }
 
   /**
@@ -63,6 +77,16 @@ export class Draft {
     await this.vouch(slot);
   }
 
+  /** Writes bookkeeping values, even to a record that is deleted or archived. It contests no deletion. */
+  async annotate(id, values) {
+    const slot = await this.existing(id);
+    const record = toRecord(slot);
+    const before = fieldsOf(slot.entity, record);
+    const after = fieldsOf(slot.entity, { ...record, ...checkValues(slot.entity, values, { partial: true }) });
+    const changed = pickBy(after, (value, field) => !isEqual(value, before[field]));
+    if (!isEmpty(changed)) this.put(slot, changed, everything);
+  }
+
   /** Ends a conflict: `value` replaces every value of the document field that `shown` listed. */
   async settle(shown, field, value) {
     const slot = await this.existing(shown.id);
@@ -73,18 +97,20 @@ export class Draft {
   /** Deletes a record and all that is under it. */
   async remove(id) {
     const slot = await this.cleared(id, 'beforeRemove');
-    for (const member of await this.family(slot)) if (!isTombstone(member.document)) this.put(member, { deleted: true }, everything);
+    for (const member of await this.family(slot)) if (!isTombstone(member.document)) this.put(member, { deleted: true }, exceptDeletions);
   }
 
   /** Brings back a deleted or contested record, with whatever went in the same deletion and nothing else. */
   async undelete(id) {
     const slot = await this.cleared(id, 'beforeUndelete');
+    const { stored } = slot;
     const deletions = deletionsOf(slot.document);
     for (const member of await this.family(slot)) {
       const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
       if (wentWithIt) this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
     }
-    await this.vouch(slot);
+    await this.vouch(slot, { isArriving: true });
+    await writeRulesOf(slot.entity).afterUndelete(this, stored);
   }
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */
@@ -124,23 +150,24 @@ export class Draft {
 
   /** A slot and its descendants. Call it with nothing unsaved. */
   async family(root) {
-    const members = [root];
-    for (let parents = [root]; parents.length; members.push(...parents)) {
-      parents = await selectSlots(this.tx, `WHERE parentId ${IN_LIST}`, [JSON.stringify(parents.map(({ id }) => id))]);
-    }
+    const members = await selectFamily(this.tx, [root]);
     for (const member of members) this.loaded.set(member.id, member);
     return members;
   }
 
-  /** An edit vouches for its record, the record's ancestors and those that it follows, so a deletion made meanwhile is contested. */
-  async vouch(edited) {
+  /**
+   * An edit vouches for its record, so that a deletion made meanwhile is contested, and for any above it that are deleted here
+   * already. A record that `isArriving` also vouches for the one that it follows. For the rest, see sync/vouching.js.
+   */
+  async vouch(edited, { isArriving = false } = {}) {
     const vouched = new Set([edited]);
     for (const slot of vouched) {
       const alreadyVouched = slot.document.edits.some((edit) => edit.values.deleted === false && includesEdit([this.stamp], edit));
-      if (!alreadyVouched) this.put(slot, { deleted: false }, (edit, _, deleted) => !deleted);
-      for (const id of [slot.document.parent, writeRulesOf(slot.entity).follows(toRecord(slot))]) {
-        const above = id && (await this.slot(id));
-        if (above) vouched.add(above);
+      if (!alreadyVouched) this.put(slot, { deleted: false }, exceptDeletions);
+      for (const id of idsAbove(slot)) {
+        const above = await this.slot(id);
+        const isFollowed = isArriving && slot === edited && id !== slot.document.parent;
+        if (above && (isFollowed || isTombstone(above.document))) vouched.add(above);
       }
     }
     if (this.unsaved.size >= MOST_UNSAVED) await this.flush();

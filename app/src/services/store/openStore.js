@@ -2,10 +2,20 @@ import { oneAtATime } from '../oneAtATime';
 import { Draft } from './draft';
 import { migrate } from './migrations';
 import { rebuildIfOutdated } from './rebuild';
-import { readerOn } from './sql';
+import { EVERY_ID, readerOn } from './sql';
 
 // Past this, a change is announced without its ids, so that a first sync or a restore does not hold them all in memory.
 const MOST_IDS = 1000;
+
+const PRAGMAS = [
+  // The lock mode comes first: the browser's file system has no shared memory, and allows WAL only under it.
+  'locking_mode = EXCLUSIVE',
+  'journal_mode = WAL',
+  // What a large transaction made the log grow to is given back.
+  'journal_size_limit = 4200000',
+  'synchronous = FULL',
+  'cache_size = -24000',
+];
 
 /**
  * The planner's store on one SQLite connection ({ all, close }). `onProgress` hears `{ done, total }` if it has to be rebuilt first.
@@ -24,7 +34,7 @@ export const openStore = async (connection, { now = Date.now, onProgress = () =>
       /** Tells listeners, once the transaction ends, that a record (by entity and id) or any other topic has changed. */
       const announce = (topic, id) => {
         change.topics.add(topic);
-        if (id && change.ids?.add(id).size > MOST_IDS) change.ids = null;
+        if (id === EVERY_ID || (id && change.ids?.add(id).size > MOST_IDS)) change.ids = null;
       };
       await connection.all('BEGIN IMMEDIATE');
       try {
@@ -67,9 +77,7 @@ export const openStore = async (connection, { now = Date.now, onProgress = () =>
   };
 
   try {
-    // The lock mode comes first: the browser's file system has no shared memory, and allows WAL only under it.
-    for (const pragma of ['locking_mode = EXCLUSIVE', 'journal_mode = WAL', 'synchronous = FULL', 'cache_size = -24000'])
-      await connection.all(`PRAGMA ${pragma}`);
+    for (const pragma of PRAGMAS) await connection.all(`PRAGMA ${pragma}`);
     await migrate(store);
     await rebuildIfOutdated(store, onProgress);
   } catch (error) {

@@ -8,7 +8,7 @@ import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
-import { IN_LIST, storeWarily } from './sql';
+import { EVERY_ID, IN_LIST, storeWarily } from './sql';
 
 const SHAPE = 'derivedShape';
 const BATCH = 200;
@@ -28,11 +28,31 @@ const shapeNow = () =>
 const DERIVED = `SELECT type, name FROM sqlite_schema
   WHERE name NOT LIKE 'sqlite%' AND (tbl_name NOT ${IN_LIST} OR (type = 'index' AND tbl_name = 'records')) ORDER BY rootpage`;
 
-const startAfresh = async (tx) => {
-  await tx.all('INSERT INTO underived SELECT key, id, entity, version, document FROM records');
+const emptyDerived = async (tx) => {
   for (const { type, name } of await tx.all(DERIVED, [JSON.stringify(KEPT_TABLES)])) await tx.all(`DROP ${type} IF EXISTS ${name}`);
   await tx.all('DELETE FROM records');
   for (const statement of schema()) await tx.all(statement);
+};
+
+/** Removes every record without trace, so other devices are not told. */
+export const forgetAllRecords = async (tx) => {
+  await emptyDerived(tx);
+  for (const table of ['changeLog', 'unfit', 'ageing', 'arrivals']) await tx.all(`DELETE FROM ${table}`);
+  for (const entity of ENTITIES.keys()) tx.announce(entity, EVERY_ID);
+};
+
+/** They are queued, as they may hold edits that were never sent. */
+const retryUnfit = async (tx) => {
+  const keys = await tx.all('INSERT INTO underived SELECT NULL, * FROM unfit WHERE id NOT IN (SELECT id FROM records) RETURNING key');
+  for (const { key } of keys) await tx.all('REPLACE INTO changeLog (key, rank, seq, createdAt) VALUES (?, 1, 0, 0)', [key]);
+  await tx.all('DELETE FROM keptAside WHERE id IN (SELECT id FROM unfit)');
+  await tx.all('DELETE FROM unfit');
+};
+
+const startAfresh = async (tx) => {
+  await tx.all('INSERT INTO underived SELECT key, id, entity, version, document FROM records');
+  await retryUnfit(tx);
+  await emptyDerived(tx);
   await writeMeta(tx, SHAPE, shapeNow());
 };
 
@@ -42,8 +62,9 @@ const derive = (tx, rows) =>
     rows.map((row) => ({ ...row, text: row.document, document: documentFromText(row.document) }))
   );
 
-/** Only a server row of an entity that was unknown when it arrived can be unfit. It is treated as if it had arrived today. */
-const setAside = async (tx, { key, id, entity, version }) => {
+/** It is listed as unreadable, and the next rebuild tries it again. */
+const setAside = async (tx, { key, id, entity, version, document }) => {
+  await tx.all('REPLACE INTO unfit VALUES (?, ?, ?, ?)', [id, entity, version, document]);
   await tx.all(`REPLACE INTO keptAside VALUES (?, ?, ?, 'damaged')`, [id, entity, version]);
   await tx.all('DELETE FROM changeLog WHERE key = ?', [key]);
 };

@@ -31,6 +31,17 @@ export const forSlots = async (db, condition, params, visit) => {
   }
 };
 
+/** These slots and their descendants. */
+export const selectFamily = async (db, roots) => {
+  let members = roots;
+  for (let parents = roots; parents.length; members = members.concat(parents))
+    parents = await selectSlots(db, `WHERE parentId ${IN_LIST}`, [JSON.stringify(parents.map(({ id }) => id))]);
+  return members;
+};
+
+/** Its parent and the record that it follows, neither of which may be deleted while it is live. */
+export const idsAbove = (slot) => [slot.document.parent, writeRulesOf(slot.entity).follows(slot.stored ?? toRecord(slot))].filter(Boolean);
+
 const changeOf = (slot, after) => ({ key: slot.key, id: slot.id, entity: slot.entity, before: slot.stored, after, slot });
 
 const rederive = (slot) => changeOf(slot, toRecord(slot));
@@ -78,14 +89,18 @@ const updateRows = async (tx, changes) => {
 };
 
 /** Applies `changes` to the rows and to all that is derived from them. */
-const applyChanges = async (tx, changes) => {
+const applyChanges = async (tx, given) => {
+  if (!given.length) return;
+  const linked = [...given];
   const include = async (ids) => {
     if (!ids.length) return;
-    const included = new Set(changes.map(({ id }) => id));
+    const included = new Set(linked.map(({ id }) => id));
     const missing = ids.filter((id) => !included.has(id));
-    changes.push(...(await loadSlots(tx, missing)).map(rederive));
+    linked.push(...(await loadSlots(tx, missing)).map(rederive));
   };
-  for (const { link } of DERIVATIONS) if (link) await link(tx, changes, include);
+  for (const { link } of DERIVATIONS) if (link) await link(tx, linked, include);
+  const isGiven = new Set(given);
+  const changes = linked.filter((change) => isGiven.has(change) || !isEqual(change.before, change.after));
 
   const [existing, added] = partition(
     changes.filter(({ after }) => after),

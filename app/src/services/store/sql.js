@@ -5,6 +5,9 @@ const ROWS_A_STATEMENT = 200;
 // Long statements come in few lengths, so that a connection that keeps them prepared keeps few.
 const ROWS_A_STEP = 25;
 
+/** Announced in place of an id. */
+export const EVERY_ID = Symbol('every id');
+
 /** Matches a list that is bound as one JSON parameter: `WHERE id ${IN_LIST}`. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 

@@ -9,7 +9,7 @@ import { readOwnIds, separateFromCopies } from './clones';
 import { keepAside, readRow } from './keptAside';
 import { movePosition, readPosition } from './position';
 import { dropStagedPull, readStagedPull, takeStagedPage } from './staging';
-import { finishVouching } from './vouching';
+import { vouchForWanted } from './vouching';
 
 /** Merges readable rows into the store. A record that then holds more than the server's copy is queued, and any other is not. */
 const mergeRows = async (tx, rows, context) => {
@@ -88,7 +88,7 @@ const applyPages = async (tx, { store, wire, onProgress }, merge) => {
   }
 
   if (from === 0) await settleMissing(tx, context, epochChanged);
-  if (count) await finishVouching(tx, store.now());
+  if (count) await vouchForWanted(tx, context.stamp);
   await dropStagedPull(tx);
   await movePosition(tx, { epoch, known, since, rolledBack });
 };

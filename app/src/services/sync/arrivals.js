@@ -1,5 +1,5 @@
 // An archived case is out of sight, so an item that one device adds or changes while another archives the case is put up for review.
-import { hasSeen } from '../../rules/documents/document';
+import { editsNewestFirst, hasSeen } from '../../rules/documents/document';
 import { toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { selectSlots } from '../store/slots';
@@ -20,13 +20,18 @@ const incomingItems = async (tx, pairs, lastKeyBefore) => {
   return items.filter(({ document }) => archivedIds.has(document.parent));
 };
 
-/** An edit of an item is also an edit of its case, so the case's `seen` tells which items the archiving device knew. */
+/**
+ * The archiving device is sure to flag what it had not seen. This one does so too where it can tell: an item that is unsent,
+ * reached the server after the case, or was edited after the archiving.
+ */
 const itemsUnknownToArchiver = async (tx, pairs) => {
   const archivings = pairs.filter((pair) => pair.entity === 'case' && pair.local?.stored.status === 'active' && toRecord(pair).status === 'archived');
   const unknown = [];
-  for (const { id, document } of archivings) {
-    const children = await selectSlots(tx, 'WHERE parentId = ?', [id]);
-    unknown.push(...children.filter((child) => isItem(child) && hasEditUnseenBy(child.document, document)));
+  for (const { id, version, document } of archivings) {
+    const archiving = editsNewestFirst(document).find(({ values }) => values.status);
+    const later = `version > ? OR data ->> 'updatedAt' > ? OR key IN (SELECT key FROM changeLog)`;
+    const children = await selectSlots(tx, `WHERE parentId = ? AND (${later})`, [id, version, archiving.at]);
+    unknown.push(...children.filter((child) => isItem(child) && hasEditUnseenBy(child.document, { seen: { [archiving.by]: Infinity } })));
   }
   return unknown;
 };

@@ -1,10 +1,11 @@
 import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
 import { getRecord } from '../planner/records';
+import { noteServerTime } from '../store/stamps';
 import { dropSettledArrivals } from './arrivals';
 import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';
-import { countWaiting, movePosition, noteClockOffset } from './position';
+import { countWaiting, movePosition } from './position';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { readStagedPull } from './staging';
@@ -43,7 +44,7 @@ export const syncInTurn = async (store, session, { signal, onProgress = () => {}
     const { lastBackupAt, now, clockOffset } = await pushThenPull(run);
     const waiting = await store.transaction(async (tx) => {
       await movePosition(tx, { syncedAt: store.now() });
-      await noteClockOffset(tx, clockOffset);
+      await noteServerTime(tx, { now, clockOffset });
       await dropSettledArrivals(tx);
       await parkKeptAside(tx);
       return countWaiting(tx);

@@ -4,8 +4,6 @@ import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
 const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false };
-// A reply's time on the way is part of the measured offset, so smaller differences mean nothing.
-const CLOCK_NOISE_MS = 2000;
 
 /** Announced when the position or the ChangeLog changes without a record changing. */
 export const SYNC_TOPIC = 'sync';
@@ -21,9 +19,6 @@ export const forgetPosition = (tx) => movePosition(tx, NOWHERE);
 
 /** Makes the next pull bring the row with this version again. */
 export const rewindBefore = async (tx, version) => movePosition(tx, { since: Math.min((await readPosition(tx)).since, version - 1) });
-
-export const noteClockOffset = (tx, offset) =>
-  tx.all('UPDATE device SET clockOffset = ? WHERE abs(clockOffset - ?) > ?', [offset, offset, CLOCK_NOISE_MS]);
 
 /** Records whose edits wait to be sent. Parked ones do not wait: they are in "Needs review". */
 export const countWaiting = async (db) => (await db.get('SELECT count(*) AS count FROM changeLog WHERE parked IS NULL')).count;

@@ -1,20 +1,44 @@
 import { DAY_MS } from '../../rules/calendar/milliseconds';
-import { forgetSlots, selectSlots } from '../store/slots';
+import { markTime, sureAge } from '../store/age';
+import { forgetSlots, selectFamily, selectSlots } from '../store/slots';
+import { trimIssuedSeqs } from '../store/stamps';
 import { readOwner } from './ownership';
+import { countUnsent } from './position';
 
 export const TOMBSTONE_MS = 90 * DAY_MS;
 
-/**
- * Removes tombstones after their 90 days, counted from the deletion or, if later, from when the server stored it. In a store
- * that has ever synced, a deletion that was not sent yet stays until it is.
- */
-export const purgeTombstones = (store) =>
-  store.transaction(async (tx) => {
-    const { before } = await tx.get('SELECT ? + clockOffset AS before FROM device', [store.now() - TOMBSTONE_MS]);
-    const sent = (await readOwner(tx)) ? 'AND key NOT IN (SELECT key FROM changeLog)' : '';
-    for (;;) {
-      const expired = await selectSlots(tx, `WHERE deletedAt <= ? AND version <= ? ${sent} LIMIT 1000`, [before, before]);
-      if (!expired.length) return;
-      await forgetSlots(tx, expired);
-    }
+const ROOTS_A_TRANSACTION = 10;
+
+/** A tombstone starts to age when this device first finds it, and again if it was deleted anew. */
+const noteTombstones = async (tx, now, unsent) => {
+  await tx.all(`DELETE FROM ageing WHERE NOT EXISTS (SELECT 1 FROM records WHERE key = ageing.key AND deletedAt = ageing.deletedAt) OR key IN (${unsent})`);
+  await tx.all(`INSERT OR IGNORE INTO ageing SELECT key, deletedAt, ? FROM records WHERE deletedAt IS NOT NULL AND key NOT IN (${unsent})`, [
+    await markTime(tx, now),
+  ]);
+};
+
+// What lies under a deleted record goes with that one, and what lies under a contested one waits for the answer.
+const EXPIRED = `WHERE key IN (SELECT key FROM ageing WHERE since <= ? AND deletedAt = records.deletedAt) AND deletedAt IS NOT NULL AND NOT EXISTS (
+  SELECT 1 FROM records above WHERE above.id = records.parentId AND (above.deletedAt IS NOT NULL OR above.data -> 'contested' IS NOT NULL))
+  LIMIT ${ROOTS_A_TRANSACTION}`;
+
+const purgeSome = async (tx, before) => {
+  const expired = await selectSlots(tx, EXPIRED, [before]);
+  await forgetSlots(
+    tx,
+    (await selectFamily(tx, expired)).filter(({ stored }) => stored.deletedAt)
+  );
+  return expired.length;
+};
+
+/** Removes tombstones once 90 days have surely passed. While there is an account to tell, they count from when it was told. */
+export const purgeTombstones = async (store) => {
+  const age = await store.transaction(async (tx) => {
+    const owner = await readOwner(tx);
+    const hasAccount = Boolean(owner) && !owner.gone;
+    await noteTombstones(tx, store.now(), hasAccount ? 'SELECT key FROM changeLog' : '');
+    if (!hasAccount || !(await countUnsent(tx))) await trimIssuedSeqs(tx);
+    return sureAge(tx, store.now());
   });
+  while (await store.transaction((tx) => purgeSome(tx, age - TOMBSTONE_MS)));
+};

@@ -1,21 +1,40 @@
-import { Draft } from '../store/draft';
+// An edit writes only its own record, so a deletion made meanwhile of a record above it shows when documents merge: as a live record
+// under a tombstone. That one then comes back, contested.
+import { contestDeletion, deletionsOf, hasSeen } from '../../rules/documents/document';
+import { writeRulesOf } from '../derived';
+import { idsAbove, queueSlots, saveSlots, selectSlots } from '../store/slots';
+import { IN_LIST } from '../store/sql';
 
-const CONTESTED_UNDER_A_TOMBSTONE = `
-  WITH RECURSIVE above(contestedId, key) AS (
-    SELECT id, key FROM records WHERE review = 1 AND deletedAt IS NULL AND data -> 'contested' IS NOT NULL
-    UNION
-    SELECT contestedId, earlier.key FROM above CROSS JOIN records below USING (key)
-      CROSS JOIN records earlier ON earlier.id IN (below.parentId, below.data ->> 'previousId'))
-  SELECT DISTINCT contestedId FROM above CROSS JOIN records USING (key) WHERE +deletedAt IS NOT NULL`;
+const HAS_LIVE_CHILD = 'EXISTS (SELECT 1 FROM live child WHERE child.parentId = records.id)';
 
-/**
- * An edit vouches for the records above it, but only for those that had reached its device. Where it contests a deletion that
- * took one of the others, this vouches for that one too. Otherwise a chain would break in two, each part with a live hearing.
- */
-export const finishVouching = async (tx, now) => {
-  const contested = await tx.all(CONTESTED_UNDER_A_TOMBSTONE);
-  if (!contested.length) return;
-  const draft = await Draft.open(tx, now);
-  for (const { contestedId } of contested) await draft.vouch(await draft.slot(contestedId));
-  await draft.flush();
+// Records that follow one another are siblings.
+const MAYBE_FOLLOWED = `EXISTS (
+  SELECT 1 FROM live next WHERE next.parentId = records.parentId AND next.entity = records.entity AND instr(next.data, records.id))`;
+
+/** A deletion reaches the server children first, but a chain in any order: a follower counts only once the deletion has met it too. */
+const isFollowed = async (tx, gone) => {
+  const siblings = await selectSlots(tx, 'WHERE parentId = ? AND entity = ? AND deletedAt IS NULL', [gone.document.parent, gone.entity]);
+  return siblings
+    .filter(({ stored }) => writeRulesOf(gone.entity).follows(stored) === gone.id)
+    .some(({ stored }) => stored.contested || deletionsOf(gone.document).some((deletion) => hasSeen(stored.seen, deletion)));
+};
+
+const findWanted = async (tx, ids) => {
+  const among = ids ? `+deletedAt IS NOT NULL AND id ${IN_LIST}` : 'deletedAt IS NOT NULL';
+  const params = ids ? [JSON.stringify(ids)] : [];
+  const wanted = await selectSlots(tx, `WHERE ${among} AND ${HAS_LIVE_CHILD}`, params);
+  for (const gone of await selectSlots(tx, `WHERE ${among} AND NOT ${HAS_LIVE_CHILD} AND ${MAYBE_FOLLOWED}`, params))
+    if (await isFollowed(tx, gone)) wanted.push(gone);
+  return wanted;
+};
+
+/** Looks at the `merged` slots and those above them, or with none given at every tombstone. */
+export const vouchForWanted = async (tx, stamp, merged) => {
+  for (let ids = merged?.flatMap((slot) => [slot.id, ...idsAbove(slot)]); ids?.length !== 0;) {
+    const wanted = await findWanted(tx, ids);
+    for (const slot of wanted) slot.document = contestDeletion(slot.document);
+    await saveSlots(tx, wanted);
+    await queueSlots(tx, wanted, stamp);
+    ids = wanted.flatMap(idsAbove);
+  }
 };

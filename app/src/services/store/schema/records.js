@@ -10,6 +10,11 @@ export default [
 ];
 
 export const recordsStep2 = [
-  // Documents that wait to be stored in `records` again: see rebuild.js.
+  // The server's clock at the last sync.
+  `ALTER TABLE device ADD COLUMN serverTime INTEGER NOT NULL DEFAULT 0`,
+  // Documents that wait to be stored in `records` again, and any of which no record could be made: see rebuild.js.
   `CREATE TABLE underived (key INTEGER PRIMARY KEY, id TEXT NOT NULL, entity TEXT NOT NULL, version INTEGER NOT NULL, document TEXT NOT NULL)`,
+  `CREATE TABLE unfit (id TEXT PRIMARY KEY, entity TEXT NOT NULL, version INTEGER NOT NULL, document TEXT NOT NULL)`,
+  // The store's age (age.js) `since` when each tombstone has been counted.
+  `CREATE TABLE ageing (key INTEGER PRIMARY KEY, deletedAt INTEGER NOT NULL, since INTEGER NOT NULL)`,
 ];
