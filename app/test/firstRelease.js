@@ -19,7 +19,9 @@ const bundle = () => {
   mkdirSync(join(ROOT, 'build'), { recursive: true });
   const folder = mkdtempSync(join(ROOT, 'build/release-'));
   const app = join(folder, 'app');
-  execFileSync('tar', ['-x', '-C', folder], { input: execFileSync('git', ['archive', COMMIT, 'app/src', 'app/test'], { cwd: ROOT, maxBuffer: 1e8 }) });
+  execFileSync('tar', ['-x', '-C', folder], {
+    input: execFileSync('git', ['archive', COMMIT, 'app/src', 'app/test'], { cwd: ROOT, maxBuffer: 1e8 }),
+  });
   symlinkSync(join(ROOT, 'app/node_modules'), join(app, 'node_modules'));
   // Its stores are opened on today's SQLite driver.
   writeFileSync(join(app, 'test/sqlite.js'), 'export const openTestStore = undefined;');

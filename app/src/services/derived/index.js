@@ -18,10 +18,10 @@ import tallies from './tallies';
 export const DERIVATIONS = [records, agenda, lookups, search, reminders, ledger, tallies, hearings, deadlines];
 
 const USUAL_RULES = {
-  /** The id of a sibling that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */
-  follows: () => undefined,
-  /** Whether it must reach the server after the record that carries it on. */
-  isPushedLate: () => false,
+  /** `(record)` gives the id of a sibling that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */
+  follows: undefined,
+  /** `(record)` says whether it must reach the server after the record that carries it on. */
+  isPushedLate: undefined,
   isListedWhenDeleted: ({ undone }) => !undone,
   /** `(draft, record)`, with the record as it was before. Each may refuse, or make further edits. */
   beforeRemove: () => {},

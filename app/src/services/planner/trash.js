@@ -8,7 +8,7 @@ const OUTERMOST = `SELECT data FROM records gone INDEXED BY recordsDeleted
     AND NOT EXISTS (SELECT 1 FROM records WHERE id = gone.parentId AND deletedAt IS NOT NULL)
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 
-const followedBy = (record) => writeRulesOf(record.entity).follows(record);
+const followedBy = (record) => writeRulesOf(record.entity).follows?.(record);
 
 const keepListed = async (db, records) => {
   const followed = await loadSlots(db, records.map(followedBy).filter(Boolean));

@@ -36,10 +36,10 @@ export class Draft {
     Object.assign(this, readerOn({ all }));
   }
 
-  /** Adds a record and returns its id. Given the id of one that exists, deleted or not, it rewrites every field. */
-  async create(entity, values, { id, parentId } = {}) {
+  /** Adds a record and returns its id. Given the id of one that exists, deleted or not, it rewrites every field. `isNew` spares that look. */
+  async create(entity, values, { id, parentId, isNew = false } = {}) {
     const fields = fieldsOf(entity, checkValues(entity, values));
-    const existing = id && (await this.slot(id));
+    const existing = id && !isNew && (await this.slot(id));
     const slot = existing || { id: id ?? uuid(), entity, document: newDocument(parentId, this.stamp.at) };
     this.loaded.set(slot.id, slot);
     if (entity !== 'case') await this.refuseIfArchived(slot);

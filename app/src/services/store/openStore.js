@@ -26,7 +26,14 @@ const PRAGMAS = [
 export const openStore = async (connection, { now = Date.now, onProgress = () => {} } = {}) => {
   const reader = readerOn(connection);
   const listeners = new Set();
-  const enqueue = oneAtATime();
+  const inTurn = oneAtATime();
+  let inLine = 0;
+  const enqueue = (work) => {
+    inLine++;
+    return inTurn(work).finally(() => inLine--);
+  };
+  /** Whether another transaction waits for this one, which long work takes as its cue to commit and queue again. */
+  const isAwaited = () => inLine > 1;
 
   const transaction = (work) =>
     enqueue(async () => {
@@ -38,7 +45,7 @@ export const openStore = async (connection, { now = Date.now, onProgress = () =>
       };
       await connection.all('BEGIN IMMEDIATE');
       try {
-        const result = await work({ ...reader, announce });
+        const result = await work({ ...reader, announce, isAwaited });
         await connection.all('COMMIT');
         return result;
       } catch (error) {

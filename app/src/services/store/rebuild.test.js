@@ -53,7 +53,11 @@ test('a field and a lookup that are described only later show for what was store
 
   const description = describeEntity('case');
   const { fields, singles, lookups } = description;
-  Object.assign(description, { fields: { ...fields, insurer: text() }, singles: [...singles, 'insurer'], lookups: ({ insurer }) => [['insurer', insurer]] });
+  Object.assign(description, {
+    fields: { ...fields, insurer: text() },
+    singles: [...singles, 'insurer'],
+    lookups: ({ insurer }) => [['insurer', insurer]],
+  });
   const after = await openTestStore({ file }).finally(() => Object.assign(description, { fields, singles, lookups }));
   expect(await lookUp(after, 'insurer', 'Acme')).toMatchObject([{ id, insurer: 'Acme' }]);
   await after.close();

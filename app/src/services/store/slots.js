@@ -40,7 +40,7 @@ export const selectFamily = async (db, roots) => {
 };
 
 /** Its parent and the record that it follows, neither of which may be deleted while it is live. */
-export const idsAbove = (slot) => [slot.document.parent, writeRulesOf(slot.entity).follows(slot.stored ?? toRecord(slot))].filter(Boolean);
+export const idsAbove = (slot) => [slot.document.parent, writeRulesOf(slot.entity).follows?.(toRecord(slot))].filter(Boolean);
 
 const changeOf = (slot, after) => ({ key: slot.key, id: slot.id, entity: slot.entity, before: slot.stored, after, slot });
 
@@ -130,7 +130,7 @@ export const saveSlots = async (tx, slots) => {
  */
 const pushRank = ({ entity, stored }) => {
   if (entity === 'note') return 0;
-  if (writeRulesOf(entity).isPushedLate(stored)) return 2;
+  if (writeRulesOf(entity).isPushedLate?.(stored)) return 2;
   return entity === 'case' ? 3 : 1;
 };
 

@@ -28,7 +28,12 @@ export const lastStamp = async (db, now) => {
 
 /** `clockOffset` is the server's clock, which read `now`, less the device's. */
 export const noteServerTime = (tx, { now, clockOffset }) =>
-  tx.all('UPDATE device SET serverTime = ?, clockOffset = iif(abs(clockOffset - ?) > ?, ?, clockOffset)', [now, clockOffset, CLOCK_NOISE_MS, clockOffset]);
+  tx.all('UPDATE device SET serverTime = ?, clockOffset = iif(abs(clockOffset - ?) > ?, ?, clockOffset)', [
+    now,
+    clockOffset,
+    CLOCK_NOISE_MS,
+    clockOffset,
+  ]);
 
 /** Gives the id under which this store edits from now on. */
 export const renewDeviceId = async (tx) => (await tx.get('UPDATE device SET id = lower(hex(randomblob(8))) RETURNING id')).id;

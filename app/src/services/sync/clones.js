@@ -1,4 +1,4 @@
-// A copied store, or one put back from a copy, edits under the same device id as its original. Merging takes a device's edits
+// A clone, which is a store that was copied or put back from a copy, edits under the same device id as its original. Merging takes a device's edits
 // to follow one another, so it would drop one of two such edits. They are told apart by their seq: see store/stamps.js.
 import { reassignEdits } from '../../rules/documents/document';
 import { readMeta, writeMeta } from '../store/meta';
@@ -17,10 +17,10 @@ const renewId = async (tx, ownIds) => {
 
 /**
  * Looks among `pairs` ({ document, local }) for remote edits that bear one of `ownIds` but were not made here. The store then
- * takes a new id, and where both copies edited one record, gives its own edits to that id, so that the merge keeps both.
- * The copy knew all of ours that were sent, unless the server has ever been `rolledBack`.
+ * takes a new id, and where both edited one record, gives its own edits to that id, so that the merge keeps both.
+ * The clone knew all of ours that were sent, unless the server has ever been `rolledBack`.
  */
-export const separateFromCopies = async (tx, pairs, { ownIds, rolledBack }) => {
+export const separateFromClones = async (tx, pairs, { ownIds, rolledBack }) => {
   for (const id of [...ownIds]) {
     const suspects = pairs.filter(({ document, local }) => document.seen[id] && document.seen[id] !== local?.document.seen[id]);
     if (!suspects.length) continue;
@@ -30,8 +30,8 @@ export const separateFromCopies = async (tx, pairs, { ownIds, rolledBack }) => {
     for (const { local } of suspects.filter(({ document }) => !issued.has(document.seen[id]))) {
       if (id === ownIds[0]) await renewId(tx, ownIds);
       if (!issued.has(local?.document.seen[id])) continue;
-      const unknownToCopy = rolledBack || (await tx.get('SELECT key FROM changeLog WHERE key = ?', [local.key]));
-      if (unknownToCopy) local.document = reassignEdits(local.document, id, ownIds[0]);
+      const unknownToClone = rolledBack || (await tx.get('SELECT key FROM changeLog WHERE key = ?', [local.key]));
+      if (unknownToClone) local.document = reassignEdits(local.document, id, ownIds[0]);
     }
   }
 };

@@ -2,10 +2,11 @@ import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
 import { getRecord } from '../planner/records';
 import { noteServerTime } from '../store/stamps';
+import { applyStagedPull } from './apply';
 import { dropSettledArrivals } from './arrivals';
 import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';
-import { countWaiting, movePosition } from './position';
+import { countWaiting, movePosition, readPosition } from './position';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { readStagedPull } from './staging';
@@ -20,6 +21,9 @@ const introduceDevice = async (store, name) => {
   const id = deviceRecordId((await store.get('SELECT id FROM device')).id);
   if (name && (await getRecord(store, id))?.name !== name) await store.write((draft) => draft.create('device', { name }, { id }));
 };
+
+/** A new device cannot know whether its days are empty until it has asked. */
+const isBlank = async (tx) => !(await tx.get('SELECT 1 FROM records LIMIT 1')) && !(await readPosition(tx)).syncedAt;
 
 const pushThenPull = async (run) => {
   const reply = await pushChanges(run).catch(async (error) => {
@@ -37,13 +41,15 @@ export const syncInTurn = async (store, session, { signal, onProgress = () => {}
   await store.transaction(async (tx) => {
     await claimStore(tx, session);
     await retryNewerRows(tx);
+    if (await isBlank(tx)) await movePosition(tx, { lacking: 'items' });
   });
+  await applyStagedPull(run);
   await introduceDevice(store, session.deviceLabel);
 
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const { lastBackupAt, now, clockOffset } = await pushThenPull(run);
     const waiting = await store.transaction(async (tx) => {
-      await movePosition(tx, { syncedAt: store.now() });
+      await movePosition(tx, { syncedAt: store.now(), lacking: undefined });
       await noteServerTime(tx, { now, clockOffset });
       await dropSettledArrivals(tx);
       await parkKeptAside(tx);

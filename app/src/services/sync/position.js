@@ -1,9 +1,10 @@
 // Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`),
-// when it last had everything (`syncedAt`), and whether it has ever seen the epoch change (`rolledBack`).
+// when it last had everything (`syncedAt`), and whether it has ever seen the epoch change (`rolledBack`). While a download is under
+// way, it is `lacking` 'items', so that any day may be incomplete, or only the 'rest': notes, ledger entries and contacts.
 import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
-const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false };
+const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false, lacking: undefined };
 
 /** Announced when the position or the ChangeLog changes without a record changing. */
 export const SYNC_TOPIC = 'sync';

@@ -11,7 +11,9 @@ const ROOTS_A_TRANSACTION = 10;
 
 /** A tombstone starts to age when this device first finds it, and again if it was deleted anew. */
 const noteTombstones = async (tx, now, unsent) => {
-  await tx.all(`DELETE FROM ageing WHERE NOT EXISTS (SELECT 1 FROM records WHERE key = ageing.key AND deletedAt = ageing.deletedAt) OR key IN (${unsent})`);
+  await tx.all(
+    `DELETE FROM ageing WHERE NOT EXISTS (SELECT 1 FROM records WHERE key = ageing.key AND deletedAt = ageing.deletedAt) OR key IN (${unsent})`
+  );
   await tx.all(`INSERT OR IGNORE INTO ageing SELECT key, deletedAt, ? FROM records WHERE deletedAt IS NOT NULL AND key NOT IN (${unsent})`, [
     await markTime(tx, now),
   ]);

@@ -79,7 +79,7 @@ export const pushChanges = async (run) => {
     try {
       return await sendQueue(run, limit, onSent);
     } catch (error) {
-      if (error.code === 'epoch_changed') return undefined;
+      if (error.code === 'epoch_changed' || error.code === 'purged') return undefined;
       if (error.code === 'stale') {
         // The cursor can be past a stale row: this device may have purged its tombstone, and then used the id again.
         await store.transaction((tx) => rewindBefore(tx, Math.min(...error.data.stale.map(({ version }) => version))));

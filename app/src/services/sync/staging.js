@@ -1,34 +1,49 @@
-// A pull waits on disk until its last page is in. Beside the pages is its own place: { epoch, known, purgedThrough, from, since, count }.
-import chunk from 'lodash/chunk';
+// A pull waits on disk, in blocks, until all of it is in. Beside the blocks is its own place:
+//   { epoch, known, purgedThrough, from, since, count, checkpoint?, isComplete?, done?, lastKeyBefore? }
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { readMeta, writeMeta } from '../store/meta';
+import { blockToRows, inBlocks, rowsToBlock, unpackBlock } from './blocks';
 
 const PULL = 'syncPull';
-// Pages are stored and applied in parts this small, whose garbage is collected young and never swells the heap.
-const ROWS_A_PART = 200;
+
+/** The order in which blocks are applied: all that days are drawn from, and only then the rest of a checkpoint. */
+export const TURNS = { checkpointItems: -1, rows: 0, lateRows: 1, checkpointRest: 2 };
+const PAGES_A_TURN = 1e9;
 
 export const readStagedPull = (db) => readMeta(db, PULL);
 
+export const writeStagedPull = (tx, pull) => writeMeta(tx, PULL, pull);
+
 export const dropStagedPull = async (tx) => {
   await writeMeta(tx, PULL, undefined);
-  await tx.all('DELETE FROM stagedPages');
+  for (const table of ['stagedPages', 'unconfirmed']) await tx.all(`DELETE FROM ${table}`);
 };
 
-/** `rows` are `{ id, entity, version, text }`, with a null text for one that did not open. */
-export const stagePage = async (tx, pull, rows) => {
-  await writeMeta(tx, PULL, pull);
-  for (const part of chunk(rows, ROWS_A_PART)) {
-    // One document a line, so that they need no escaping. The app never writes a line break in one.
-    const lines = part.map(({ text }) => (text === null || text.includes('\n') ? '' : text));
-    const heads = part.map(({ id, entity, version }) => [id, entity, version]);
-    await tx.all('INSERT INTO stagedPages (heads, documents) VALUES (?, ?)', [JSON.stringify(heads), lines.join('\n')]);
-  }
+const stage = (tx, turn, heads, documents) =>
+  tx.all('INSERT INTO stagedPages SELECT max(coalesce((SELECT max(page) FROM stagedPages WHERE page < ?) + 1, ?), ?), ?, ?', [
+    (turn + 1) * PAGES_A_TURN,
+    turn * PAGES_A_TURN,
+    turn * PAGES_A_TURN,
+    heads,
+    documents,
+  ]);
+
+/** `rows` are `{ id, entity, version, text }`, with an empty text for one that did not open. */
+export const stageRows = async (tx, turn, rows) => {
+  for (const block of inBlocks(rows, ({ text }) => text.length)) await stage(tx, turn, ...rowsToBlock(block));
 };
 
-/** Takes the earliest part off the disk, which frees its room for the records. Gives its rows, or undefined when none is left. */
-export const takeStagedPage = async (tx) => {
-  const staged = await tx.get('SELECT page, heads, documents FROM stagedPages ORDER BY page LIMIT 1');
-  if (!staged) return undefined;
-  await tx.all('DELETE FROM stagedPages WHERE page = ?', [staged.page]);
-  const lines = staged.documents.split('\n');
-  return JSON.parse(staged.heads).map(([id, entity, version], index) => ({ id, entity, version, text: lines[index] }));
+/** A checkpoint's block stays packed, and so has no heads. */
+export const stagePacked = (tx, turn, bytes) => stage(tx, turn, '', toBase64(bytes));
+
+/** The turn of the next block, or undefined when none is left. */
+export const nextTurn = async (tx) => {
+  const { page } = await tx.get('SELECT min(page) AS page FROM stagedPages');
+  return page === null ? undefined : Math.floor(page / PAGES_A_TURN);
+};
+
+/** Takes the next block off the disk, which frees its room for the records, and gives its rows. */
+export const takeStagedRows = async (tx) => {
+  const { heads, documents } = await tx.get('DELETE FROM stagedPages WHERE page = (SELECT min(page) FROM stagedPages) RETURNING heads, documents');
+  return heads ? blockToRows(heads, documents) : unpackBlock(fromBase64(documents));
 };

@@ -15,7 +15,7 @@ const MAYBE_FOLLOWED = `EXISTS (
 const isFollowed = async (tx, gone) => {
   const siblings = await selectSlots(tx, 'WHERE parentId = ? AND entity = ? AND deletedAt IS NULL', [gone.document.parent, gone.entity]);
   return siblings
-    .filter(({ stored }) => writeRulesOf(gone.entity).follows(stored) === gone.id)
+    .filter(({ stored }) => writeRulesOf(gone.entity).follows?.(stored) === gone.id)
     .some(({ stored }) => stored.contested || deletionsOf(gone.document).some((deletion) => hasSeen(stored.seen, deletion)));
 };
 

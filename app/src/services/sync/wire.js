@@ -5,9 +5,20 @@ import { letOthersRun } from '../platform/letOthersRun';
 
 const contextOf = (entity, id) => `record ${entity} ${id}`;
 
+// The 1 is the checkpoint's format: one of another does not open, and the device pulls row by row.
+const contextOfPart = ({ id, through }, part) => `checkpoint 1 ${id} ${through} ${part}`;
+
+const orNull = (open) => {
+  try {
+    return open();
+  } catch {
+    return null;
+  }
+};
+
 /** A session's line to the sync routes. Each reply also gives `clockOffset`, the server's clock less the device's. */
 export const openWire = async (session, { signal, now }) => {
-  const { sealText, unsealText } = await sealerFor(session.accountKey);
+  const { seal, unseal, sealText, unsealText } = await sealerFor(session.accountKey);
 
   const call = async (method, path, options) => {
     const reply = await request(session, method, path, { ...options, signal });
@@ -15,8 +26,17 @@ export const openWire = async (session, { signal, now }) => {
   };
 
   return {
-    push: ({ epoch, known, since }, rows) => call('post', '/sync/push', { body: { epoch, known, since, rows } }),
-    pull: ({ epoch, known, since }, limit) => call('get', '/sync/pull', { params: { epoch, known, since, limit } }),
+    push: ({ epoch, known, since }, rows) => call('post', '/sync/push', { body: { epoch, known, since, rows, unlessPurged: true } }),
+    pull: ({ epoch, known, since }, size) => call('get', '/sync/pull', { params: { epoch, known, since, ...size } }),
+
+    describeCheckpoint: () => call('get', '/sync/checkpoint'),
+    sendPart: (checkpoint, part, bytes, last) =>
+      call('post', '/sync/checkpoint', { body: { ...checkpoint, part, last, data: seal(bytes, contextOfPart(checkpoint, part)) } }),
+    /** A part's bytes, or null when it does not open. */
+    fetchPart: async (checkpoint, part) => {
+      const { data } = await call('get', `/sync/checkpoint/${checkpoint.id}`, { params: { part } });
+      return orNull(() => unseal(data, contextOfPart(checkpoint, part)));
+    },
 
     seal: ({ seq, entity, id, deletedAt, version, document }) => ({
       seq,
@@ -27,14 +47,9 @@ export const openWire = async (session, { signal, now }) => {
     }),
 
     /** The document's text, or null when it does not open. */
-    unseal: ({ entity, recordId, data }) => {
-      try {
-        return unsealText(data, contextOf(entity, recordId));
-      } catch {
-        return null;
-      }
-    },
+    unseal: ({ entity, recordId, data }) => orNull(() => unsealText(data, contextOf(entity, recordId))),
 
+    isStopped: () => signal.aborted,
     throwIfStopped: () => {
       if (signal.aborted) throw new CloudError('Sync was stopped.', { code: 'stopped' });
     },

@@ -7,10 +7,15 @@ export default [
 
   // The pages of a pull that is under way, unsealed.
   `CREATE TABLE stagedPages (page INTEGER PRIMARY KEY, heads TEXT NOT NULL, documents TEXT NOT NULL)`,
-  // While a pull from 0 is applied: the local records that it holds.
   `CREATE TABLE keysOnServer (key INTEGER PRIMARY KEY)`,
   // Server rows that this device cannot read. `reason` is 'damaged' or 'newer'.
   `CREATE TABLE keptAside (id TEXT PRIMARY KEY, entity TEXT NOT NULL, version INTEGER NOT NULL, reason TEXT NOT NULL) WITHOUT ROWID`,
   // Items that one device added or changed while another archived their case.
   `CREATE TABLE arrivals (id TEXT PRIMARY KEY) WITHOUT ROWID`,
+];
+
+export const syncStep2 = [
+  `DROP TABLE keysOnServer`,
+  // While a pull from 0 is applied: the local records that it has not brought yet.
+  `CREATE TABLE unconfirmed (id TEXT PRIMARY KEY) WITHOUT ROWID`,
 ];
