@@ -35,7 +35,7 @@ export const hasFirstRelease = existsSync(BUNDLE) || spawnSync('git', ['cat-file
 
 /** Jest's `test`, for one that needs 1.0.0's code. */
 export const testWithFirstRelease = (title, ...rest) =>
-  hasFirstRelease ? test(title, ...rest) : test.skip(`${title} (skipped: this clone lacks commit ${COMMIT})`, ...rest);
+  hasFirstRelease ? test(title, ...rest) : test.todo(`${title} (skipped: this clone lacks commit ${COMMIT})`);
 
 /** All that those modules of 1.0.0 export, such as `postponeHearing`, `listReview` and `saveBackupFile`. */
 export const firstRelease = once(() => {

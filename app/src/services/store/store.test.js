@@ -6,7 +6,9 @@ import { mergeDocuments } from '../../rules/documents/document';
 import { countDays, listDay } from '../planner/agenda';
 import { countRecords, getRecord, listPhrases, lookUp } from '../planner/records';
 import { searchCases } from '../planner/search';
+import { vouchForWanted } from '../sync/vouching';
 import { forgetSlots, loadSlots, saveSlots, selectSlots } from './slots';
+import { lastStamp } from './stamps';
 
 const add = (store, entity, values, options) => store.write((draft) => draft.create(entity, values, options));
 const edit = async (store, id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes));
@@ -18,6 +20,7 @@ const mergeInto = async (target, source) => {
       const [local] = await loadSlots(tx, [id]);
       await saveSlots(tx, [local ? { ...local, document: mergeDocuments(document, local.document) } : { id, entity, document }]);
     }
+    await vouchForWanted(tx, await lastStamp(tx, Date.now()));
   });
 };
 

@@ -70,7 +70,7 @@ const finish = async (tx, pull, context) => {
 
 const applyStep = ({ store, wire, onProgress }, pull) =>
   merging(store, pull, async (tx, context) => {
-    const until = performance.now() + STEP_MS;
+    const until = Date.now() + STEP_MS;
     if (pull.from === 0 && pull.lastKeyBefore === undefined) await doubtAll(tx);
     let { done = 0 } = pull;
     let turn = await nextTurn(tx);
@@ -81,7 +81,7 @@ const applyStep = ({ store, wire, onProgress }, pull) =>
       onProgress({ step: 'saving', done, total: pull.count });
       await letOthersRun();
       turn = await nextTurn(tx);
-      if (tx.isAwaited() || wire.isStopped() || performance.now() > until || (turn === TURNS.checkpointRest && !hasItems)) break;
+      if (tx.isAwaited() || wire.isStopped() || Date.now() > until || (turn === TURNS.checkpointRest && !hasItems)) break;
     }
 
     if (turn === undefined) return finish(tx, pull, context);

@@ -38,7 +38,11 @@ const toFrame = (rows, isRest) => {
 
 const joinFrames = (frames) => {
   const bytes = new Uint8Array(frames.reduce((length, frame) => length + frame.length, 0));
-  frames.reduce((offset, frame) => (bytes.set(frame, offset), offset + frame.length), 0);
+  let offset = 0;
+  for (const frame of frames) {
+    bytes.set(frame, offset);
+    offset += frame.length;
+  }
   return bytes;
 };
 

@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import { mergeDocuments } from '../../rules/documents/document';
 import { documentToText } from '../../rules/documents/documentText';
+import { yieldToAccount } from '../../rules/documents/restore';
 import { loadSlots, queueSlots, saveSlots } from '../store/slots';
 import { IN_LIST, storeWarily } from '../store/sql';
 import { noteArrivals } from './arrivals';
@@ -14,6 +15,7 @@ const mergeReadable = async (tx, given, context) => {
   for (const row of given) row.local = locals.get(row.id);
   // A row that waited for its turn may find a later version of itself here.
   const rows = context.mayBeOvertaken ? given.filter(({ version, local }) => !(local?.version > version)) : given;
+  for (const { local, document } of rows) if (local) local.document = yieldToAccount(local.document, document);
   await separateFromClones(tx, rows, context);
   await noteArrivals(tx, rows, context.lastKeyBefore);
 

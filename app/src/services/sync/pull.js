@@ -14,9 +14,9 @@ const PAGE = { rows: 1000, leastBytes: 100000, mostBytes: 1000000, ms: 4000 };
 const pager = (wire) => {
   let bytes = PAGE.leastBytes;
   return async (place) => {
-    const start = performance.now();
+    const start = Date.now();
     const page = await wire.pull(place, { limit: PAGE.rows, bytes });
-    bytes = Math.round(clamp((bytes * PAGE.ms) / (performance.now() - start), PAGE.leastBytes, Math.min(bytes * 4, PAGE.mostBytes)));
+    bytes = Math.round(clamp((bytes * PAGE.ms) / Math.max(1, Date.now() - start), PAGE.leastBytes, Math.min(bytes * 4, PAGE.mostBytes)));
     return page;
   };
 };
