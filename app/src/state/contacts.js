@@ -18,9 +18,9 @@ export const useContactList = (search) => {
 };
 
 /** A case's contacts by name; undefined while loading. */
-export const useCaseContacts = queryHook(contacts.listCaseContacts);
+export const useCaseContacts = queryHook(contacts.listCaseContacts, { reads: ['contact'] });
 
-export const useLinkedCases = queryHook(contacts.listLinkedCases);
+export const useLinkedCases = queryHook(contacts.listLinkedCases, { reads: ['case'] });
 
 export const saveContact = action(contacts.saveContact);
 

@@ -1,4 +1,4 @@
-import { fold, squash } from '../words/text';
+import { fold } from '../words/text';
 import { email, ids, requiredText, text } from './fields';
 import { phrasesOf } from './phrases';
 
@@ -6,10 +6,11 @@ export default {
   label: 'contact',
   fields: { name: requiredText('Enter a name.'), role: text(), phone: text(50), email, address: text(500), caseIds: ids },
   sets: ['caseIds'],
+  words: { caseIds: 'Linked case' },
   title: (record) => record.name,
   status: () => 'listed',
   sortKey: (record) => fold(record.name),
-  searchText: (record) => [record.name, record.role, record.phone, squash(record.phone), record.email].join(' '),
+  searchText: (record) => [record.name, record.role, record.phone, record.email].join(' '),
   lookups: (record) => record.caseIds.map((caseId) => ['contactOf', caseId]),
   tallies: (record) => phrasesOf(record, 'role'),
 };

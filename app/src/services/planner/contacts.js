@@ -6,7 +6,7 @@ import { IN_LIST } from '../store/sql';
 import { getRecords, lookUp, saveRecord } from './records';
 import { findMatching, matchWordStarts } from './search';
 
-/** Contacts by name: all, or those with a name, role, phone or e-mail that starts as `typed` does. */
+/** Contacts by name: all, or those that `typed` finds by name, role, e-mail or any part of the phone number. */
 export const listContacts = async (db, { typed, limit }) => {
   if (!typed) return db.records(`SELECT data FROM live WHERE entity = 'contact' AND status = 'listed' ORDER BY sortKey LIMIT ?`, [limit]);
   const match = matchWordStarts(typed);

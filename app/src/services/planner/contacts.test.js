@@ -8,6 +8,7 @@ const practice = async () => {
   const ids = await store.write(async (draft) => {
     const caseIds = [await draft.create('case', { title: 'Smith v. Roe' }), await draft.create('case', { title: 'Abbott estate' })];
     await saveContact(draft, null, { name: 'Zoë Adler', role: 'Expert', phone: '020 7946 0958' });
+    await saveContact(draft, null, { name: 'Sean O’Brien' });
     return { caseIds, id: await saveContact(draft, null, { name: 'Émile Roux', email: 'roux@example.com', caseIds }) };
   });
   const save = (changes) => store.write(async (draft) => saveContact(draft, await getRecord(draft, ids.id), changes));
@@ -16,10 +17,15 @@ const practice = async () => {
 };
 
 test.each([
-  ['', ['Émile Roux', 'Zoë Adler']],
+  ['', ['Émile Roux', 'Sean O’Brien', 'Zoë Adler']],
   ['EMI', ['Émile Roux']],
   ['expert', ['Zoë Adler']],
   ['0207946', ['Zoë Adler']],
+  ['79 4609', ['Zoë Adler']],
+  ['0958', ['Zoë Adler']],
+  ['+44 20 7946-0958', ['Zoë Adler']],
+  ['obrien', ['Sean O’Brien']],
+  ["o'bri", ['Sean O’Brien']],
   ['roux@example', ['Émile Roux']],
   ['"*', []],
 ])('a search for “%s” finds %j', async (typed, names) => {
