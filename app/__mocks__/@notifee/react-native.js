@@ -1,5 +1,5 @@
 // notifee over a notification centre in memory, behind the library's own checks of its arguments.
-import { AndroidImportance, AndroidNotificationSetting } from '@notifee/react-native/dist/types/NotificationAndroid';
+import { AndroidImportance, AndroidNotificationSetting, AndroidStyle } from '@notifee/react-native/dist/types/NotificationAndroid';
 import { AuthorizationStatus, EventType } from '@notifee/react-native/dist/types/Notification';
 import { AlarmType, TriggerType } from '@notifee/react-native/dist/types/Trigger';
 import validateAndroidNotification from '@notifee/react-native/dist/validators/validateAndroidNotification';
@@ -7,7 +7,7 @@ import validateNotification from '@notifee/react-native/dist/validators/validate
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { AppState, Platform } from 'react-native';
 
-export { AlarmType, AndroidImportance, AndroidNotificationSetting, AuthorizationStatus, EventType, TriggerType };
+export { AlarmType, AndroidImportance, AndroidNotificationSetting, AndroidStyle, AuthorizationStatus, EventType, TriggerType };
 
 const isAndroid = () => Platform.OS === 'android';
 const handlers = {};

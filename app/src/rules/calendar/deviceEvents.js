@@ -1,31 +1,47 @@
 // What the device's calendar and reminder list should hold for an item. Notes, outcomes and minutes are never among it.
 import { kindOf } from '../items';
-import { momentsOf } from '../items/days';
+import { describeDayOf, momentsOf } from '../items/days';
 import { joinParts } from '../words/text';
 import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
 import { headlineOf } from './reminders';
 
 const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;
 
-/** Each entry carries its mark in its notes, by which the planner tells its own entries from the user's. */
+/** Each event carries its mark in its notes, by which the planner tells its own events from the user's. */
 export const notesFor = (mark) => `Make changes in the planner: any made here are replaced.\nLegal Case Planner ${mark}`;
 export const markIn = (notes) => notes?.match(MARK)?.[1];
 export const recordIdOf = (mark) => mark.split('/')[0];
 
-/** One entry for each date that the item may be on. `startsAt` is an instant, so a change of zone changes a timed entry. */
-export const entriesOf = ({ item, legalCase }) => {
+/** Whole days in a row make one event, with a `lastDate`. A day with a time is an event of its own, and says which day it is. */
+const stretchesOf = (days) => {
+  const stretches = [];
+  for (const day of days.filter(({ continues }) => !continues)) {
+    const { date, time, dayNumber } = day;
+    const last = stretches[stretches.length - 1];
+    if (!time && dayNumber > 1 && last && !last.time && addDays(last.lastDate ?? last.date, 1) === date) last.lastDate = date;
+    else stretches.push({ date, time, part: time && describeDayOf(day) });
+  }
+  return stretches;
+};
+
+/**
+ * One event for each date that the item may be on, or each stretch of its `days` when it takes several. `startsAt` is an instant,
+ * so a change of zone changes a timed event.
+ */
+export const eventsOf = ({ item, legalCase }, days) => {
   const event = kindOf(item).event({ item, legalCase });
   if (!event) return [];
   const archivedOn = legalCase?.status === 'archived' && wallClockAt(legalCase.archivedAt).date;
-  return momentsOf(item)
-    .map(({ date, time }, index) => ({
+  return (days.some(({ dayNumber }) => dayNumber) ? stretchesOf(days) : momentsOf(item))
+    .map(({ date, time, lastDate, part }, index) => ({
       mark: `${item.id}/${index}`,
-      title: joinParts(headlineOf(item), legalCase?.title),
-      ...event,
+      title: joinParts(headlineOf(item, event.title), legalCase?.title, part),
+      location: event.location,
       date,
       time,
+      lastDate,
       startsAt: time && instantOf({ date, time }),
-      minutes: kindOf(item).minutesTaken(item),
+      minutes: kindOf(item).minutesTaken({ ...item, time }),
     }))
     .filter(({ date }) => !archivedOn || date < archivedOn);
 };

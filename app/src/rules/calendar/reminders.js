@@ -1,39 +1,83 @@
+// What the device notifies of. A reminder is { id, at, title, body }, with the `item` or the `date` of the sheet that a tap opens.
+// Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed.
+import countBy from 'lodash/countBy';
 import truncate from 'lodash/truncate';
+import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
 import { describeEntity } from '../entities';
-import { isOpen, kindOf } from '../items';
-import { momentsOf } from '../items/days';
-import { joinParts } from '../words/text';
-import { addMinutes, instantOf, momentKey } from './dates';
+import { isOpen, ITEM_KINDS, kindOf } from '../items';
+import { describeDayOf, momentsOf } from '../items/days';
+import { isSample } from '../sample';
+import { joinParts, plural } from '../words/text';
+import { addDays, addMinutes, instantOf, MINUTES_A_DAY, momentKey } from './dates';
 
 export const UNTIMED_DEADLINE_AT = '09:00';
 
-/** An item in a few words, for use outside the app: "Deadline: File the reply". */
-export const headlineOf = (item) => {
-  const title = truncate(describeEntity(item.entity).title(item).replace(/\s+/g, ' '), { length: 200, omission: '…' });
-  const kind = upperFirst(describeEntity(item.entity).label);
-  const headline = title === kind ? title : `${kind}: ${title}`;
-  return momentsOf(item).length > 1 ? `(Check the date) ${headline}` : headline;
+const MOST_SUMMED_UP = 4;
+
+const kindNameOf = (item) => upperFirst(describeEntity(item.entity).label);
+
+const shortTitleOf = (record, length) => truncate(describeEntity(record.entity).title(record).replace(/\s+/g, ' '), { length, omission: '…' });
+
+const withKind = (item) => {
+  const [kind, title] = [kindNameOf(item), shortTitleOf(item, 200)];
+  return title === kind ? title : `${kind}: ${title}`;
 };
+
+/** An item in a few words, for use outside the app: "Deadline: File the reply", or other `words`, marked while its date is in doubt. */
+export const headlineOf = (item, words = withKind(item)) =>
+  [momentsOf(item).length > 1 && '(Check the date)', isSample(item) && 'Sample:', words].filter(Boolean).join(' ');
 
 const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time ?? UNTIMED_DEADLINE_AT }, -offsetMin);
 
 export const isTooLateToRemind = (moment, offsetMin, now = Date.now()) => instantOf(ringsAt(moment, offsetMin)) <= now;
 
-/** One reminder for each date that an item may be on. Its id holds the wall-clock time, so it outlasts a change of zone. */
-export const remindersOf = ({ item, legalCase }, formats) => {
-  if (!isOpen(item)) return [];
-  const offsets = kindOf(item).reminderOffsets(item);
-  return momentsOf(item).flatMap((moment) =>
-    offsets.map((offsetMin) => {
-      const rings = ringsAt(moment, offsetMin);
-      return {
-        id: `${item.id} ${momentKey(rings)}`,
-        at: instantOf(rings),
-        title: headlineOf(item),
-        body: joinParts(formats.moment(moment), item.place, legalCase?.title),
-        item: { entity: item.entity, id: item.id },
-      };
-    })
-  );
+/** [{ moment, offsetMin, rings }]: when a record's reminders come, for each date that it may be on. */
+export const ringsOf = (record) => {
+  if (!kindOf(record) || !isOpen(record)) return [];
+  const all = kindOf(record)
+    .reminderOffsets(record)
+    .flatMap((offsetMin) => momentsOf(record).map((moment) => ({ moment, offsetMin, rings: ringsAt(moment, offsetMin) })));
+  return uniqBy(all, ({ rings }) => momentKey(rings));
+};
+
+const describeLead = (offsetMin) => offsetMin > MINUTES_A_DAY && offsetMin % MINUTES_A_DAY === 0 && `In ${plural(offsetMin / MINUTES_A_DAY, 'day')}`;
+
+export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
+  ringsOf(item).map(({ moment, offsetMin, rings }) => ({
+    id: `${item.id} ${momentKey(rings)}`,
+    at: instantOf(rings),
+    title: headlineOf(item, discreet ? kindNameOf(item) : undefined),
+    body: joinParts(describeLead(offsetMin), formats.moment(moment), ...(discreet ? [] : [item.place, legalCase?.title])),
+    item: { entity: item.entity, id: item.id },
+  }));
+
+const countOf = (count, label) => plural(count, label, `${label.replace(/y$/, 'ie')}s`);
+
+const countInWords = (listings) => {
+  const counts = countBy(listings, 'item.entity');
+  return Object.keys(ITEM_KINDS)
+    .filter((entity) => counts[entity])
+    .map((entity) => countOf(counts[entity], describeEntity(entity).label))
+    .join(', ');
+};
+
+/** The reminder that sums up a day's listings at `time` on the evening before, or nothing for a day with none still open. */
+export const summaryOf = ({ date, listings, time }, { formats, discreet }) => {
+  const open = listings.filter(({ item, continues }) => isOpen(item) && !continues);
+  if (!open.length) return undefined;
+  const lineOf = (listing) => {
+    const { item, legalCase } = listing;
+    const words = discreet ? kindNameOf(item) : joinParts(shortTitleOf(item, 60), legalCase && shortTitleOf(legalCase, 60));
+    return joinParts(listing.time && formats.time(listing.time), headlineOf(item, words), describeDayOf(listing));
+  };
+  const rest = open.length - MOST_SUMMED_UP;
+  const rings = { date: addDays(date, -1), time };
+  return {
+    id: `evening ${momentKey(rings)}`,
+    at: instantOf(rings),
+    title: `Tomorrow, ${formats.weekdayAndDate(date)}: ${countInWords(open)}`,
+    body: [...open.slice(0, MOST_SUMMED_UP).map(lineOf), ...(rest > 0 ? [`and ${rest} more`] : [])].join('\n'),
+    date,
+  };
 };

@@ -3,9 +3,10 @@ import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import { ON_PHONE } from '../../state/device';
+import EveningSummary from './EveningSummary';
 import SyncSwitch from './SyncSwitch';
 
-const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload the entries with their case titles.';
+const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload the events with their case titles.';
 
 const DeviceSettings = () => (
   <Section label="Calendar and contacts">
@@ -15,10 +16,11 @@ const DeviceSettings = () => (
       ) : (
         <Notice message="These need the phone app: a browser cannot reach your calendar, reminders or address book." />
       )}
+      <EveningSummary />
       <SyncSwitch
         name="calendarSync"
         label="Calendar sync"
-        hint="Copies hearings and meetings, never notes, to a calendar of their own. Your calendar account may upload them."
+        hint="Copies hearings, meetings and personal entries, never notes, to a calendar of their own. Your calendar account may upload them."
         place="calendar"
         warning={MAY_UPLOAD}
       />

@@ -12,11 +12,11 @@ const ACCOUNT = 'Legal Case Planner';
 const iso = (instant) => new Date(instant).toISOString();
 const utcMidnight = (date) => `${date}T00:00:00.000Z`;
 
-const timesOf = ({ date, startsAt, minutes }) => {
+const timesOf = ({ date, lastDate = date, startsAt, minutes }) => {
   if (startsAt) return { allDay: false, startDate: iso(startsAt), endDate: iso(startsAt + minutes * MINUTE_MS) };
   // Android keeps a whole day as UTC midnight to midnight; iOS takes the day that the local times fall in.
-  if (Platform.OS === 'android') return { allDay: true, startDate: utcMidnight(date), endDate: utcMidnight(addDays(date, 1)), timeZone: 'UTC' };
-  return { allDay: true, startDate: iso(instantOf({ date, time: '00:00' })), endDate: iso(instantOf({ date, time: '23:59' })) };
+  if (Platform.OS === 'android') return { allDay: true, startDate: utcMidnight(date), endDate: utcMidnight(addDays(lastDate, 1)), timeZone: 'UTC' };
+  return { allDay: true, startDate: iso(instantOf({ date, time: '00:00' })), endDate: iso(instantOf({ date: lastDate, time: '23:59' })) };
 };
 
 const describe = (event) => ({
@@ -49,30 +49,30 @@ export default {
       source: { name: ACCOUNT, isLocalAccount: true },
     }),
 
-  /** The section's entries on and around these days. */
-  listEntries: async (sectionId, days) => {
+  /** The section's events on and around these days. */
+  listEvents: async (sectionId, days) => {
     const found = [];
     for (const [first, last] of spansCovering(days)) found.push(await Calendars.fetchAllEvents(utcMidnight(first), utcMidnight(last), [sectionId]));
     return uniqBy(found.flat().map(describe), 'id').filter((event) => event.sectionId === sectionId);
   },
 
-  /** Finds an entry that the user has dragged to another day or calendar. */
-  findEntry: async (id) => {
+  /** Finds an event that the user has dragged to another day or calendar. */
+  findEvent: async (id) => {
     const event = await Calendars.findEventById(id);
     return event && describe(event);
   },
 
-  wasMoved: (sectionId, entry, found) => found.sectionId !== sectionId || Date.parse(found.startDate) !== Date.parse(timesOf(entry).startDate),
+  wasMoved: (sectionId, event, found) => found.sectionId !== sectionId || Date.parse(found.startDate) !== Date.parse(timesOf(event).startDate),
 
-  /** Returns the id of the saved entry, which is `found`'s when that could be changed in place. */
-  saveEntry: (sectionId, entry, found) => {
-    const times = timesOf(entry);
-    const notes = notesFor(entry.mark);
+  /** Returns the id of the saved event, which is `found`'s when that could be changed in place. */
+  saveEvent: (sectionId, event, found) => {
+    const times = timesOf(event);
+    const notes = notesFor(event.mark);
     // On iOS the library sets the times before `allDay`, so an event that was all-day could lose them.
     const inPlace = found?.sectionId === sectionId && found.allDay === times.allDay;
     const target = inPlace ? { id: found.id } : { calendarId: sectionId };
-    return Calendars.saveEvent(entry.title, { ...target, ...times, location: entry.location, notes, description: notes });
+    return Calendars.saveEvent(event.title, { ...target, ...times, location: event.location, notes, description: notes });
   },
 
-  removeEntry: (id) => Calendars.removeEvent(id),
+  removeEvent: (id) => Calendars.removeEvent(id),
 };

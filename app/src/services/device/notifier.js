@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -9,7 +10,7 @@ import notifee, {
 import escape from 'lodash/escape';
 import { Platform } from 'react-native';
 
-const CHANNEL = { id: 'reminders', name: 'Deadline and meeting reminders', importance: AndroidImportance.HIGH, sound: 'default' };
+const CHANNEL = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH, sound: 'default' };
 
 export const notificationsAllowed = async () =>
   (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED && !(await notifee.isChannelBlocked(CHANNEL.id));
@@ -20,14 +21,20 @@ export const requestNotifications = async () => {
 };
 
 // Android reads a notification's text as HTML.
-const asText = (text) => (Platform.OS === 'android' ? escape(text) : text);
+const asText = (text) => (Platform.OS === 'android' ? escape(text).replace(/\n/g, '<br>') : text);
 
 const toNotification = (reminder) => ({
   id: reminder.id,
   title: asText(reminder.title),
   body: asText(reminder.body),
   data: { reminder: JSON.stringify(reminder) },
-  android: { channelId: CHANNEL.id, smallIcon: 'ic_notification', onlyAlertOnce: true, pressAction: { id: 'default' } },
+  android: {
+    channelId: CHANNEL.id,
+    smallIcon: 'ic_notification',
+    onlyAlertOnce: true,
+    pressAction: { id: 'default' },
+    style: { type: AndroidStyle.BIGTEXT, text: asText(reminder.body) },
+  },
   ios: { sound: 'default' },
 });
 
@@ -57,12 +64,12 @@ const taps = { listener: null, waiting: null, lastId: null };
 const reportTap = (notification) => {
   if (notification.id === taps.lastId) return;
   taps.lastId = notification.id;
-  const { item } = toReminder(notification);
-  if (taps.listener) taps.listener(item);
-  else taps.waiting = item;
+  const reminder = toReminder(notification);
+  if (taps.listener) taps.listener(reminder);
+  else taps.waiting = reminder;
 };
 
-/** Calls `listener({ entity, id })` for each reminder that is tapped, the one that started the app included. */
+/** Calls `listener(reminder)` for each one that is tapped, the one that started the app included. */
 export const onReminderTap = (listener) => {
   taps.listener = listener;
   if (taps.waiting) listener(taps.waiting);

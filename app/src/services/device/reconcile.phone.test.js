@@ -55,6 +55,30 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(times()).toEqual(['2027-04-10 09:30']);
   });
 
+  test('a trial is on each day that it sits, and follows its last day', async () => {
+    const id = await add('hearing', { ...HEARING, date: '2027-03-04', lastDate: '2027-03-09' });
+    expect(times()).toEqual(['04', '05', '08', '09'].map((day) => `2027-03-${day} 09:30`));
+    expect(calendarApp.events[2].title).toBe('Hearing: Directions · Smith v. Roe · Day 3 of 4');
+    await phone.edit(id, { lastDate: null });
+    expect(times()).toEqual(['2027-03-04 09:30']);
+  });
+
+  test.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s, a week away is one event on exactly its days', async (zone) => {
+    travelTo(zone);
+    await phone.add('personalEntry', { away: true, date: '2027-03-10', lastDate: '2027-03-16' });
+    const [event, ...others] = calendarApp.eventsIn(EVENTS);
+    const lastInstant = new Date(Date.parse(event.endDate) - 1).toISOString();
+    expect([event.allDay, dayOf(event), dayOf({ startDate: lastInstant }), others]).toEqual([true, '2027-03-10', '2027-03-16', []]);
+  });
+
+  test('a personal entry says only “Busy” while it is private', async () => {
+    const id = await phone.add('personalEntry', { ...MEETING, title: 'Oncology', place: 'Hospital', details: 'Results', shared: true });
+    expect(calendarApp.eventsIn(EVENTS)).toMatchObject([{ title: 'Oncology', location: 'Hospital' }]);
+    await phone.edit(id, { shared: false });
+    expect(calendarApp.eventsIn(EVENTS)).toMatchObject([{ title: 'Busy', endDate: '2027-03-05T14:45:00.000Z' }]);
+    expect(JSON.stringify(calendarApp.events)).not.toMatch(/Oncology|Hospital|Results/);
+  });
+
   test('archiving takes out what is ahead, and unarchiving puts it back', async () => {
     await add('hearing', { ...HEARING, date: '2027-01-20', state: 'held' });
     await add('meeting', MEETING);

@@ -3,4 +3,5 @@ const nothing = async () => {};
 
 export const refreshDevice = nothing;
 export const followChange = nothing;
+export const followSetting = nothing;
 export const registerNotificationEvents = nothing;

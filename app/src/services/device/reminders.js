@@ -3,25 +3,45 @@ import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
-import { remindersOf } from '../../rules/calendar/reminders';
+import { remindersOf, summaryOf } from '../../rules/calendar/reminders';
 import { createFormats } from '../../rules/words/formats';
+import { listDay } from '../planner/agenda';
 import { readLocale } from '../platform/locale';
-import { REMINDS, REMINDS_AT } from '../store/schema/device';
+import { readSetting } from '../platform/settings';
 import { loadItems, selectIds } from './items';
 import { cancelReminders, listScheduled, notificationsAllowed, setReminders } from './notifier';
 
 // Android holds 50 at most, and iOS 64.
 const MOST_SCHEDULED = 50;
+const MOST_EVENINGS = 14;
+
+/** The device's settings that change what is scheduled. */
+export const REMINDER_SETTINGS = ['appLock', 'eveningSummary'];
 
 const loadCandidates = async (tx, now, scheduled) => {
   const nearest = await selectIds(
     tx,
-    `SELECT id FROM records INDEXED BY recordsByReminder WHERE ${REMINDS} AND ${REMINDS_AT} > ? ORDER BY ${REMINDS_AT} LIMIT ${MOST_SCHEDULED}`,
-    [`${momentKey(wallClockAt(now))}:00`]
+    `SELECT id FROM reminders CROSS JOIN records USING (key) WHERE ringsAt > ? ORDER BY ringsAt LIMIT ${MOST_SCHEDULED}`,
+    [momentKey(wallClockAt(now))]
   );
-  // The index knows only the winner of a conflicting date.
-  const inConflict = await selectIds(tx, `SELECT id FROM records INDEXED BY recordsToReview WHERE review = 1 AND ${REMINDS}`);
-  return loadItems(tx, [...nearest, ...inConflict, ...scheduled.map(({ item }) => item.id)]);
+  return loadItems(tx, [...nearest, ...scheduled.flatMap(({ item }) => item?.id ?? [])]);
+};
+
+/** Each is written in advance, and again at every change, so it needs no run of the app on its own day. */
+const listSummaries = async (store, now, wording) => {
+  const time = (await readSetting('eveningSummary'))?.time;
+  const summaries = [];
+  for (let date = wallClockAt(now).date; time && summaries.length < MOST_EVENINGS;) {
+    const next = await store.transaction(async (tx) => {
+      const row = await tx.get('SELECT day FROM agenda WHERE day > ? AND open ORDER BY day LIMIT 1', [date]);
+      return row && { date: row.day, listings: await listDay(tx, row.day) };
+    });
+    if (!next) break;
+    const summary = summaryOf({ ...next, time }, wording);
+    if (summary) summaries.push(summary);
+    date = next.date;
+  }
+  return summaries;
 };
 
 /**
@@ -31,18 +51,19 @@ const loadCandidates = async (tx, now, scheduled) => {
 export const scheduleReminders = async (store, { thorough }) => {
   const scheduled = await listScheduled();
   const now = Date.now();
-  const formats = createFormats(readLocale());
+  const wording = { formats: createFormats(readLocale()), discreet: Boolean(await readSetting('appLock')) };
   const items = await store.transaction((tx) => loadCandidates(tx, now, scheduled));
-  const [ahead, past] = partition(
-    items.flatMap((item) => remindersOf(item, formats)),
-    ({ at }) => at > now
-  );
+  const reminders = [...items.flatMap((item) => remindersOf(item, wording)), ...(await listSummaries(store, now, wording))];
+  const [ahead, past] = partition(reminders, ({ at }) => at > now);
   const nearest = sortBy(ahead, 'at').slice(0, MOST_SCHEDULED);
   const [wanted, pending] = [keyBy(nearest, 'id'), keyBy(scheduled, 'id')];
+  const differs = (reminder) => !isEqual(reminder, pending[reminder.id]);
 
-  await cancelReminders(scheduled.filter(({ id }) => !wanted[id]));
-  if (!(await notificationsAllowed())) return;
+  // What cannot be set again must not stay in its old words.
+  const allowed = await notificationsAllowed();
+  await cancelReminders(scheduled.filter(({ id }) => !wanted[id] || (!allowed && differs(wanted[id]))));
+  if (!allowed) return;
   // A reminder still pending after its time was held back by the system, or jumped over by a flight east.
   const missed = past.filter(({ id }) => pending[id]);
-  await setReminders([...missed, ...nearest.filter((reminder) => thorough || !isEqual(reminder, pending[reminder.id]))]);
+  await setReminders([...missed, ...nearest.filter((reminder) => thorough || differs(reminder))]);
 };

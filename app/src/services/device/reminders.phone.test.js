@@ -1,6 +1,7 @@
 import { newPhone, notificationCentre, PLATFORMS, setClock, travelTo } from '../../../test/device';
 import { addDays, momentKey, wallClockAt } from '../../rules/calendar/dates';
-import { refreshDevice } from './refresh';
+import { writeSetting } from '../platform/settings';
+import { followSetting, refreshDevice } from './refresh';
 
 const DEADLINE = { date: '2027-03-01', description: 'File the reply', reminderOffsetMin: 1440 };
 
@@ -9,6 +10,11 @@ const ringTimes = () => notificationCentre.pending.map(({ trigger }) => momentKe
 describe.each(PLATFORMS)('on %s', (platform) => {
   let phone;
   const add = (entity, values) => phone.add(entity, values, phone.caseId);
+
+  const set = async (name, value) => {
+    await writeSetting(name, value);
+    await followSetting(phone.store, name);
+  };
 
   beforeEach(async () => {
     phone = await newPhone(platform);
@@ -87,6 +93,46 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     notificationCentre.allowed = true;
     await refreshDevice(phone.store);
     expect(ringTimes()).toEqual(['2027-02-28 09:00']);
+  });
+
+  test('a critical deadline warns from 180 days ahead, once on a day that its own reminder shares', async () => {
+    await add('deadline', { ...DEADLINE, date: '2027-12-31', critical: true });
+    expect(ringTimes()).toEqual([180, 90, 30, 14, 7, 1].map((days) => `${addDays('2027-12-31', -days)} 09:00`));
+    expect(notificationCentre.pending[0].notification.body).toMatch(/^In 180 days/);
+  });
+
+  test('a personal entry reminds too', async () => {
+    await phone.add('personalEntry', { title: 'Dentist', date: '2027-03-05', time: '14:00', reminderOffsetMin: 60 });
+    expect(ringTimes()).toEqual(['2027-03-05 13:00']);
+  });
+
+  test('the evening summary is set ahead for each day that holds something, and follows a sync', async () => {
+    const id = await add('hearing', { date: '2027-02-04', time: '09:30', purpose: 'Directions' });
+    await add('deadline', { ...DEADLINE, date: '2027-02-04', reminderOffsetMin: null });
+    await add('deadline', { ...DEADLINE, date: '2027-02-05', done: true });
+    expect(ringTimes()).toEqual([]);
+    await set('eveningSummary', { time: '18:00' });
+    expect(ringTimes()).toEqual(['2027-02-03 18:00']);
+    expect(notificationCentre.pending[0].notification).toMatchObject({
+      title: expect.stringMatching(/^Tomorrow.*: 1 hearing, 1 deadline$/),
+      body: expect.stringMatching(/File the reply.*(\n|<br>).*9:30.*Directions · Smith v. Roe/),
+    });
+    await phone.editElsewhere(id, { date: '2027-02-12' });
+    expect(ringTimes()).toEqual(['2027-02-03 18:00', '2027-02-11 18:00']);
+    expect(JSON.stringify(notificationCentre.pending).match(/: 1 \w+"/g)).toEqual(expect.arrayContaining([': 1 deadline"', ': 1 hearing"']));
+    await set('eveningSummary', null);
+    expect(ringTimes()).toEqual([]);
+  });
+
+  test('with App lock on, no notification holds anything that the user typed', async () => {
+    await add('meeting', { subject: 'Witnesses', place: 'Chambers', date: '2027-03-05', time: '14:00', durationMin: 30, reminderOffsetMin: 15 });
+    await set('eveningSummary', { time: '18:00' });
+    const typed = /Smith|Witnesses|Chambers/;
+    await set('appLock', { delayMin: 0 });
+    expect(ringTimes()).toEqual(['2027-03-04 18:00', '2027-03-05 13:45']);
+    expect(JSON.stringify(notificationCentre.pending)).not.toMatch(typed);
+    await set('appLock', null);
+    expect(JSON.stringify(notificationCentre.pending)).toMatch(typed);
   });
 
   test('the user’s text stays text', async () => {

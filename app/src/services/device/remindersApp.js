@@ -14,14 +14,14 @@ export default {
   createSection: ({ title }) => reminders().createList(title),
 
   // The whole list comes in one call, so nothing is left to find singly.
-  listEntries: async (listId) => (await reminders().findReminders(listId)).map(({ id, notes }) => ({ id, mark: markIn(notes) })),
-  findEntry: async () => null,
+  listEvents: async (listId) => (await reminders().findReminders(listId)).map(({ id, notes }) => ({ id, mark: markIn(notes) })),
+  findEvent: async () => null,
   wasMoved: () => false,
 
-  saveEntry: (listId, { title, mark, date, time }) => {
+  saveEvent: (listId, { title, mark, date, time }) => {
     const due = [...date.split('-'), ...(time?.split(':') ?? [])].map(Number);
     return reminders().addReminder({ listId, title, due, notes: notesFor(mark) });
   },
 
-  removeEntry: (id) => reminders().removeReminder(id),
+  removeEvent: (id) => reminders().removeReminder(id),
 };

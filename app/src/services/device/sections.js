@@ -1,7 +1,9 @@
 // The planner's two sections on the device: a calendar, and a reminder list or, where there are none, a second calendar.
 import range from 'lodash/range';
+import without from 'lodash/without';
 import { addDays } from '../../rules/calendar/dates';
 import { recordIdOf } from '../../rules/calendar/deviceEvents';
+import { ITEM_KINDS } from '../../rules/items';
 import { readMeta, writeMeta } from '../store/meta';
 import { forRows } from '../store/sql';
 import calendarApp from './calendarApp';
@@ -9,12 +11,21 @@ import remindersApp, { hasRemindersApp } from './remindersApp';
 
 const DAYS_TO_ADOPT = 3653;
 
+const LISTED = ['deadline'];
+
+/** A section holds its `entities` from some days back on or, with `whileOpen`, for as long as they are open. */
 export const SECTIONS = {
-  calendarSync: { title: 'Planner – Hearings & Meetings', color: '#007e70', entities: ['hearing', 'meeting'], app: () => calendarApp },
+  calendarSync: {
+    title: 'Planner – Hearings & Meetings',
+    color: '#007e70',
+    entities: without(Object.keys(ITEM_KINDS), ...LISTED),
+    app: () => calendarApp,
+  },
   remindersSync: {
     title: 'Planner – Deadlines',
     color: '#ae1d20',
-    entities: ['deadline'],
+    entities: LISTED,
+    whileOpen: true,
     app: () => (hasRemindersApp() ? remindersApp : calendarApp),
   },
 };
@@ -27,10 +38,10 @@ export const saveLinks = (tx, name, links) =>
   );
 
 /** What an earlier install, or another device on the same calendar account, has put there: it is corrected, not doubled. */
-const adoptEntries = async (app, sectionId, since) => {
+const adoptEvents = async (app, sectionId, since) => {
   const days = range(0, DAYS_TO_ADOPT, 7).map((offset) => addDays(since, offset));
-  const entries = await app.listEntries(sectionId, days);
-  return entries.filter(({ mark }) => mark).map(({ id, mark, day = since }) => ({ mark, entryId: id, day, written: '' }));
+  const events = await app.listEvents(sectionId, days);
+  return events.filter(({ mark }) => mark).map(({ id, mark, day = since }) => ({ mark, entryId: id, day, written: '' }));
 };
 
 /** The section's id, with `isNew` when all must be written to it again. Null when it is gone and is not to be made again. */
@@ -44,7 +55,7 @@ export const openSection = async (store, name, { create, since }) => {
   const wasDeleted = Boolean(known) && !namesake;
   const giveUp = !create || (wasDeleted && known.recreated);
   const id = giveUp ? null : (namesake?.id ?? (await app.createSection(section)));
-  const links = id && namesake ? await adoptEntries(app, id, since) : [];
+  const links = id && namesake ? await adoptEvents(app, id, since) : [];
   await store.transaction(async (tx) => {
     await writeMeta(tx, name, id ? { id, recreated: wasDeleted } : undefined);
     await tx.all('DELETE FROM deviceEntries WHERE section = ?', [name]);
