@@ -18,7 +18,7 @@ const seedWith = (meeting) => async (draft) => {
     email: 'anna@example.com',
     caseIds: [caseId],
   });
-  await draft.create('contact', { name: 'Stranger Elsewhere' });
+  await draft.create('contact', { name: 'Stranger Elsewhere', email: 'stranger@example.com' });
   await draft.create('hearing', { date: '2027-03-09', time: '14:30', purpose: 'Directions' }, { parentId: caseId });
   const usual = { subject: 'Conference', date: '2027-03-01', time: '14:00', durationMin: 60, place: 'Chambers', attendeeIds: [anna] };
   if (meeting) await draft.create('meeting', { ...usual, ...meeting }, { parentId: caseId });
@@ -94,7 +94,67 @@ test('an invitation follows its meeting through a move and a cancellation', asyn
   await press(page, 'Reopen');
   await expect(button(page, 'Mark held')).toBeVisible();
   await press(page, 'Delete meeting');
-  await expect(text(page, 'It stays in the calendars of those you invited')).toBeVisible();
+  await expect(text(page, 'Meeting deleted: Conference · Smith v. Roe')).toBeVisible();
+  await expect(text(page, 'Tell the attendees?')).toHaveCount(0);
+});
+
+test('a contact of another case is found, and a removed attendee and a deleted meeting each get a cancellation', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed: seedWith({}) });
+  await row(page, 'Conference').click();
+  await send(page, 'Send invitation');
+  await press(page, 'Edit');
+  await checkbox(page, 'Anna Smith').click();
+  await press(page, 'Find a contact');
+  await row(page, 'Stranger Elsewhere').click();
+  await expect(checkbox(page, 'Stranger Elsewhere')).toBeChecked();
+  await press(page, 'Save');
+  await expect(text(page, 'Not invited yet: Stranger Elsewhere')).toBeVisible();
+  await text(page, 'still invited: Anna Smith').scrollIntoViewIfNeeded();
+  await auditScreen(page, 'meeting-untold');
+  const toAnna = await send(page, 'Send cancellation');
+  expect(toAnna.mail.to.map(({ address }) => address)).toEqual(['anna@example.com']);
+  await send(page, 'Send invitation');
+
+  await press(page, 'Delete meeting');
+  await expect(text(page, 'Tell the attendees?')).toBeVisible();
+  const { mail } = await send(page, 'Send cancellation');
+  expect([mail.subject, ...mail.to.map(({ address }) => address)]).toEqual(['Cancelled: Conference', 'stranger@example.com']);
+});
+
+test('a meeting repeats, and is moved, cancelled and deleted alone or with those that follow', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed: seedWith({}) });
+  await row(page, 'Conference').click();
+  await press(page, 'Edit');
+  await press(page, 'More');
+  await choose(page, 'Every week');
+  await fill(page, { Until: '2027-03-22' });
+  await expect(text(page, 'Adds 3 later dates, up to 22 Mar 2027.')).toBeVisible();
+  await auditScreen(page, 'meeting-repeat');
+  await press(page, 'Save');
+  await expect(row(page, 'Every week')).toContainText('1 of 4, until 22 Mar 2027');
+
+  await showDay(page, '2027-03-08');
+  await row(page, 'Conference').click();
+  await press(page, 'Move');
+  await page.getByRole('switch', { name: 'Change those that follow too' }).click();
+  await fill(page, { Date: '2027-03-09' });
+  await press(page, 'Save');
+  await expect(row(page, 'Every week')).toContainText('2 of 4, until 23 Mar 2027');
+  await expect(row(page, 'Overlaps Directions')).toBeVisible();
+
+  await press(page, 'Cancel meeting');
+  await press(page, 'This and those that follow');
+  await expect(text(page, 'Meeting cancelled, with 2 later dates: Conference · Smith v. Roe')).toBeVisible();
+  await press(page, 'Undo');
+  await row(page, 'Every week').click();
+  await choose(page, 'Every two weeks');
+  await expect(text(page, 'Deletes 1 later date.')).toBeVisible();
+  await auditScreen(page, 'meeting-change-repeat');
+  await press(page, 'Save');
+  await press(page, 'Delete meeting');
+  await press(page, 'Only this one');
+  await openCase(page, 'Smith v. Roe');
+  await expect(row(page, 'Conference')).toHaveText([/MON1MAR/, /TUE23MAR/]);
 });
 
 test('a meeting is marked held with its minutes, and leads to a follow-up and a deadline', async ({ page, openPlanner }) => {
@@ -110,8 +170,9 @@ test('a meeting is marked held with its minutes, and leads to a follow-up and a 
   await press(page, 'Book follow-up');
   await expect(field(page, 'Date')).toHaveValue('2027-03-08');
   await expect(checkbox(page, 'Anna Smith')).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'None' })).toBeChecked();
   await press(page, 'Save');
-  await expect(text(page, 'Meeting added for 8 Mar 2027, 14:00')).toBeVisible();
+  await expect(text(page, 'Meeting added: Follow-up: Conference · Smith v. Roe · 8 Mar 2027, 14:00')).toBeVisible();
   await press(page, 'Add deadline');
   await fill(page, { Description: 'Send the offer', 'Due date': '2027-03-05' });
   await press(page, 'Save');

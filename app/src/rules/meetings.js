@@ -3,9 +3,11 @@ import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 import { z } from 'zod';
 import { addDays, addMinutes } from './calendar/dates';
+import { describeEntity } from './entities';
 import { LIMITS } from './entities/fields';
 import meetingEntity from './entities/meeting';
 import { momentsOf } from './items/days';
+import { joinParts } from './words/text';
 
 const FOLLOW_UP = 'Follow-up';
 
@@ -20,9 +22,13 @@ export const overnightEndOf = (meeting) => endOf({ ...meeting, ...maxBy(momentsO
 export const describeHours = (start, end, formats) =>
   `${formats.time(start.time)} – ${formats.time(end.time)}${end.date === start.date ? '' : ' the next day'}`;
 
+/** For a toast or a question: "Conference · Smith v. Roe · 9 Mar 2027, 14:00". */
+export const nameItem = (item, legalCase, formats) => joinParts(describeEntity(item.entity).title(item), legalCase?.title, formats.moment(item));
+
 /** Where the form for a meeting's follow-up starts: the same people, place and hour, a week on. */
 export const followUpOf = (meeting, today) => ({
-  ...pick(meeting, 'time', 'durationMin', 'place', 'attendeeIds', 'reminderOffsetMin'),
+  ...pick(meeting, 'time', 'durationMin', 'place', 'attendeeIds'),
+  reminderOffsetMin: meeting.reminderOffsetMin ?? null,
   date: addDays(max([meeting.date, today]), 7),
   subject: meeting.subject?.startsWith(FOLLOW_UP) ? meeting.subject : [FOLLOW_UP, meeting.subject].filter(Boolean).join(': ').slice(0, LIMITS.line),
 });

@@ -1,12 +1,14 @@
 import { composeMail } from '../services/platform/mail';
 import { useToast } from './ui/feedback';
 
-/** `composeMail`, followed by what the user can do when no composer opened. */
+/** `composeMail`, followed by what the user can do when no composer opened. `onHandedOver()` runs unless the user gives it up. */
 export const useComposeMail = () => {
   const toast = useToast();
-  return async (message) => {
-    const { share, copy } = await composeMail(message);
-    if (share) toast('No mail account configured', { label: 'Share', onPress: share });
+  return async (message, onHandedOver) => {
+    const { share, copy, cancelled } = await composeMail(message);
+    const shareInstead = async () => (await share()).cancelled || onHandedOver?.();
+    if (share) return toast('No mail account configured', { label: 'Share', onPress: shareInstead });
+    if (!cancelled) await onHandedOver?.();
     if (copy) {
       toast('Draft downloaded. Open it in your mail program.', {
         label: 'Copy for webmail',

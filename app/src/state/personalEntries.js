@@ -1,4 +1,10 @@
 import * as entries from '../services/planner/personalEntries';
-import { queryHook } from './core/queries';
+import { action, queryHook } from './core/queries';
 
 export const useAbsences = queryHook(entries.listAbsences, { reads: ['personalEntry'] });
+
+export const savePersonalEntry = action(entries.savePersonalEntry);
+
+export const makeCase = action(entries.makeCase);
+
+export const unmakeCase = action(entries.unmakeCase);

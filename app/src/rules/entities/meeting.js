@@ -4,6 +4,8 @@ import { date, duration, ids, optional, reminderOffset, text, time } from './fie
 import { phrasesOf } from './phrases';
 import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './series';
 
+const person = z.object({ id: z.uuid(), name: z.string(), email: z.string() });
+
 export default {
   label: 'meeting',
   fields: {
@@ -15,18 +17,21 @@ export default {
     attendeeIds: ids,
     reminderOffsetMin: reminderOffset,
     state: z.enum(['scheduled', 'held', 'cancelled']).default('scheduled'),
-    // The last invitation's iCalendar SEQUENCE, and what it said.
+    // The last invitation's iCalendar SEQUENCE, and what it said to whom: see `lastToldOf`.
     invitationSequence: optional(z.int()),
     invitedTo: optional(z.string()),
+    invited: optional(z.object({ subject: z.string(), timeZone: z.string().optional(), people: z.array(person) })),
     ...seriesFields,
   },
   groups: { startsAt: ['date', 'time'], invitation: ['invitationSequence', 'invitedTo'], ...seriesGroup },
   sets: ['attendeeIds'],
   dateField: 'startsAt',
-  quiet: ['invitationSequence', 'invitedTo', ...SERIES_VALUES],
+  quiet: ['invitationSequence', 'invitedTo', 'invited', ...SERIES_VALUES],
+  words: { attendeeIds: 'Attendee' },
   title: (record) => record.subject ?? 'Meeting',
   status: (record) => record.state,
   sortKey: momentKey,
+  searchText: (record) => [record.subject, record.place].join(' '),
   lookups: (record) => [seriesLookup(record)],
   tallies: (record) => phrasesOf(record, 'place'),
 };

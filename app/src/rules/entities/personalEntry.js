@@ -40,9 +40,11 @@ export default {
   groups: { startsAt: ['date', 'time', 'lastDate'], ...seriesGroup },
   dateField: 'startsAt',
   quiet: SERIES_VALUES,
+  words: { shared: { label: 'Private', write: ({ shared }) => (shared ? 'No' : 'Yes') } },
   title: (record) => record.title ?? (record.away ? 'Away' : 'Personal entry'),
   status: (record) => record.state,
   sortKey: momentKey,
+  searchText: (record) => [record.title, record.place, record.details].join(' '),
   lookups: (record) => [seriesLookup(record), ...monthsAway(record).map((month) => ['awayIn', month])],
   tallies: (record) => phrasesOf(record, 'place'),
 };

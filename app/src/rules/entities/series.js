@@ -2,13 +2,11 @@
 import { z } from 'zod';
 import { optional } from './fields';
 
-export const REPEATS = ['weekly', 'fortnightly', 'monthly'];
-
 export const seriesFields = {
   seriesId: optional(z.uuid()),
-  // Its place in the series, in weeks from the first. It stays the same when the record moves.
+  // Its place in the series, in weeks from the first, a month counting as four. It stays the same when the record moves.
   seriesWeek: optional(z.int()),
-  repeat: optional(z.enum(REPEATS)),
+  repeat: optional(z.enum(['weekly', 'fortnightly', 'monthly'])),
   movedAlone: optional(z.boolean()),
 };
 

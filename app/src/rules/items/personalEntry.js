@@ -1,9 +1,8 @@
 import entity from '../entities/personalEntry';
 import { describeHours, endOf, overnightEndOf } from '../meetings';
+import { USUAL_MINUTES } from '../personalEntries';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
-
-const USUAL_MINUTES = 60;
 
 /** While devices disagree on whether it is private, it is. */
 export const isPrivate = (entry) => !entry.shared || Boolean(entry.conflicts?.shared);

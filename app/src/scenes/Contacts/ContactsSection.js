@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
-import SearchPopup from '../../components/controls/SearchPopup';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
-import { joinParts } from '../../rules/words/text';
-import { linkContact, useCaseContacts, useContactList } from '../../state/contacts';
+import { linkContact, useCaseContacts } from '../../state/contacts';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
+import ContactPicker from './ContactPicker';
 import ContactRow from './ContactRow';
 
 const ContactsSection = ({ legalCase: { id: caseId, status } }) => {
@@ -16,11 +15,6 @@ const ContactsSection = ({ legalCase: { id: caseId, status } }) => {
   const [limit, showMore] = useLimit(5, 25);
   const [choosing, setChoosing] = useState(false);
   const isActive = status === 'active';
-
-  const useOptions = (search) =>
-    useContactList(search)
-      .results?.filter(({ caseIds }) => !caseIds.includes(caseId))
-      .map((contact) => ({ key: contact.id, value: contact, title: contact.name, detail: joinParts(contact.role, contact.phone ?? contact.email) }));
 
   return (
     <Section label="Contacts" count={contacts?.length} add={isActive && { name: 'Add contact', onPress: () => go.open('ContactForm', { caseId }) }}>
@@ -35,11 +29,9 @@ const ContactsSection = ({ legalCase: { id: caseId, status } }) => {
         </Stack>
       )}
       {choosing && (
-        <SearchPopup
+        <ContactPicker
           title="Link a contact"
-          searchName="Search your contacts"
-          useOptions={useOptions}
-          none="No other contact found."
+          except={contacts?.map(({ id }) => id) ?? []}
           onChoose={(contact) => linkContact(contact, caseId)}
           onClose={() => setChoosing(false)}
         />

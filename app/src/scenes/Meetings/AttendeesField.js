@@ -1,5 +1,6 @@
 import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import Toggle from '../../components/controls/Toggle';
@@ -9,12 +10,14 @@ import { useCaseContacts } from '../../state/contacts';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import { useAttendees } from '../../state/meetings';
+import ContactPicker from '../Contacts/ContactPicker';
 
-/** The case's contacts, and whoever attends without being one any more. */
+/** The case's contacts, and whoever attends without being one. */
 const AttendeesField = ({ caseId }) => {
   const go = useGo();
   const { field, fieldState, formState } = useController({ name: 'attendeeIds' });
   const [limit, showMore] = useLimit(12, 50);
+  const [choosing, setChoosing] = useState(false);
   const chosen = field.value;
   const attendees = useAttendees([...formState.defaultValues.attendeeIds, ...chosen]);
   const contacts = unionBy(useCaseContacts(caseId), attendees, 'id');
@@ -30,8 +33,10 @@ const AttendeesField = ({ caseId }) => {
       </Stack>
       <Stack row>
         {contacts.length > listed.length && <Button compact kind="plain" label="Show more contacts" onPress={showMore} />}
+        <Button compact icon="account-search-outline" label="Find a contact" onPress={() => setChoosing(true)} />
         <Button compact icon="account-plus-outline" label="Add contact" onPress={() => go.open('ContactForm', { caseId, onSaved })} />
       </Stack>
+      {choosing && <ContactPicker title="Find a contact" except={chosen} onChoose={({ id }) => flip(id)} onClose={() => setChoosing(false)} />}
     </Field>
   );
 };

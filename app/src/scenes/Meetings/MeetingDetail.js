@@ -1,30 +1,85 @@
+import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
+import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
+import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
 import CaseLink from '../../components/records/CaseLink';
-import DeleteButton from '../../components/records/DeleteButton';
+import Clashes from '../../components/records/Clashes';
 import EditButton from '../../components/records/EditButton';
 import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
-import { describeHours, endOf } from '../../rules/meetings';
+import { describeHours, endOf, followUpOf } from '../../rules/meetings';
 import { describeReminder, describeSpan } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
-import { useRecord } from '../../state/core/records';
+import { useGo } from '../../state/core/navigation';
+import { useLimit, useRecord } from '../../state/core/records';
+import { useToday } from '../../state/core/today';
 import { useAttendees } from '../../state/meetings';
+import ReachButtons from '../Contacts/ReachButtons';
 import NotesSection from '../Notes/NotesSection';
-import Attendees from './Attendees';
+import RepeatRow from '../Repeats/RepeatRow';
+import { useItemActions } from '../Repeats/useItemActions';
 import Invitation from './Invitation';
-import MeetingActions from './MeetingActions';
 
-const STILL_INVITED = 'It stays in the calendars of those you invited. To tell them, cancel it and send the cancellation first.';
+const NextSteps = ({ meeting, cancel, reopen }) => {
+  const { id, caseId, state } = meeting;
+  const go = useGo();
+  const today = useToday();
+  return (
+    <Stack row>
+      {state === 'scheduled' && (
+        <>
+          <Button compact kind="primary" icon="check" label="Mark held" onPress={() => go.open('MeetingHeld', { id })} />
+          <Button compact label="Move" onPress={() => go.open('MoveMeeting', { id })} />
+          <Button compact label="Cancel meeting" onPress={cancel} />
+        </>
+      )}
+      {state === 'held' && (
+        <>
+          <Button
+            compact
+            kind="primary"
+            label="Book follow-up"
+            onPress={() => go.open('MeetingForm', { caseId, start: followUpOf(meeting, today) })}
+          />
+          <Button compact label="Add deadline" onPress={() => go.open('DeadlineForm', { caseId })} />
+        </>
+      )}
+      {state !== 'scheduled' && <Button compact label="Reopen" onPress={reopen} />}
+    </Stack>
+  );
+};
+
+const Attendees = ({ attendees }) => {
+  const go = useGo();
+  const [limit, showMore] = useLimit(10, 25);
+  return (
+    <Section label="Attendees" count={attendees.length}>
+      {attendees.slice(0, limit).map((contact) => (
+        <Row
+          key={contact.id}
+          title={contact.name}
+          detail={contact.role}
+          trailing={<ReachButtons contact={contact} />}
+          onPress={() => go.open('ContactDetail', { id: contact.id })}
+        />
+      ))}
+      {attendees.length > limit && <Button kind="plain" label="Show more attendees" onPress={showMore} />}
+    </Section>
+  );
+};
 
 const Meeting = ({ meeting }) => {
   const formats = useFormats();
   const legalCase = useRecord(meeting.caseId);
   const attendees = useAttendees(meeting.attendeeIds);
+  const { cancel, reopen, remove } = useItemActions(meeting, legalCase);
   const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
+  // Those who were invited can still be told once the case is archived.
+  const canInvite = meeting.state !== 'held' && (canChange || Boolean(meeting.invitedTo));
   return (
     <Screen title="Meeting" actions={canChange && <EditButton form="MeetingForm" record={meeting} />}>
       <Stack>
@@ -42,12 +97,14 @@ const Meeting = ({ meeting }) => {
           Reminder: meeting.state === 'scheduled' && describeReminder(meeting.reminderOffsetMin),
         }}
       />
-      {canChange && <MeetingActions meeting={meeting} />}
+      <Clashes item={meeting} />
+      {canChange && <NextSteps meeting={meeting} cancel={cancel} reopen={reopen} />}
       <CaseLink legalCase={legalCase} />
-      <Attendees attendees={attendees} />
-      {canChange && attendees && meeting.state !== 'held' && <Invitation meeting={meeting} attendees={attendees} />}
+      <RepeatRow item={meeting} canChange={canChange} />
+      {attendees?.length > 0 && <Attendees attendees={attendees} />}
+      {canInvite && attendees && <Invitation meeting={meeting} attendees={attendees} />}
       <NotesSection parent={meeting} />
-      {canChange && <DeleteButton record={meeting} warning={meeting.invitedTo && meeting.state === 'scheduled' && STILL_INVITED} />}
+      {canChange && <Button kind="danger" icon="delete-outline" label="Delete meeting" onPress={remove} />}
     </Screen>
   );
 };

@@ -1,18 +1,22 @@
 import CaseTitle from '../../components/form/CaseTitle';
+import More from '../../components/form/More';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import ReminderField from '../../components/form/ReminderField';
 import TextField from '../../components/form/TextField';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
+import { withRepeats } from '../../rules/calendar/repeats';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
 import { useToday } from '../../state/core/today';
 import { saveMeeting } from '../../state/meetings';
-import { useConfirmAdded } from '../../state/ui/useConfirmAdded';
+import FollowingField from '../Repeats/FollowingField';
+import RepeatFields, { REPEAT_FIELDS } from '../Repeats/RepeatFields';
+import { useSeriesForm } from '../Repeats/useSeriesForm';
 import AttendeesField from './AttendeesField';
 import WhenFields from './WhenFields';
 
-const schema = withNotes(describeEntity('meeting').schema);
+const schema = withRepeats(withNotes(describeEntity('meeting').schema));
 
 const REMINDERS = [15, 30, 60, MINUTES_A_DAY];
 
@@ -20,27 +24,29 @@ const REMINDERS = [15, 30, 60, MINUTES_A_DAY];
 const MeetingForm = ({ route }) => {
   const today = useToday();
   const { id, caseId, date = today, start } = route.params;
-  const confirmAdded = useConfirmAdded('Meeting');
-  const save = async (values, shown) => {
-    await saveMeeting({ shown, caseId }, values);
-    if (!shown) confirmAdded(values);
-  };
+  const saving = useSeriesForm('meeting', (values, shown) => saveMeeting({ shown, caseId }, values));
   return (
     <RecordForm
       entity="meeting"
       id={id}
       schema={schema}
       initial={{ date, durationMin: 60, attendeeIds: [], reminderOffsetMin: 30, ...start }}
-      onSave={save}>
+      {...saving}>
       {(shown) => (
         <>
           <CaseTitle caseId={shown?.caseId ?? caseId} />
+          {shown && <FollowingField item={shown} />}
           <TextField name="subject" label="Subject" />
-          <WhenFields id={id} />
+          <WhenFields id={id} caseId={shown?.caseId ?? caseId} />
           <TextField name="place" label="Place" suggest />
           <AttendeesField caseId={shown?.caseId ?? caseId} />
           <ReminderField choices={REMINDERS} />
           <NotesField />
+          {!shown?.seriesId && (
+            <More fields={REPEAT_FIELDS}>
+              <RepeatFields item={{ entity: 'meeting' }} />
+            </More>
+          )}
         </>
       )}
     </RecordForm>

@@ -7,7 +7,7 @@ import { endOf, whenSchema } from '../../rules/meetings';
 import { useFormats } from '../../state/core/locale';
 
 /** A meeting's date, time and length, with what that day already holds. */
-const WhenFields = ({ id }) => {
+const WhenFields = ({ id, caseId }) => {
   const formats = useFormats();
   const names = ['date', 'time', 'durationMin'];
   const [date, time, durationMin] = useWatch({ name: names }).map((typed, index) => whenSchema.shape[names[index]].safeParse(typed).data);
@@ -16,11 +16,11 @@ const WhenFields = ({ id }) => {
   return (
     <>
       <SideBySide>
-        <MomentField name="date" label="Date" />
+        <MomentField name="date" label="Date" caseId={caseId} exceptId={id} />
         <MomentField name="time" label="Time" mode="time" />
       </SideBySide>
       <TextField name="durationMin" label="Duration" hint={`In minutes.${ends}`} inputMode="numeric" selectTextOnFocus />
-      {date && <DayHolds date={date} time={time} durationMin={durationMin} exceptId={id} />}
+      {date && <DayHolds entity="meeting" caseId={caseId} date={date} time={time} durationMin={durationMin} exceptId={id} />}
     </>
   );
 };

@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import ICAL from 'ical.js';
 import { mailApp } from 'react-native-mail';
+import { shareSheet } from 'react-native-share';
 import { launchPhone, pick, press, type } from '../../../test/phone';
 import { travelTo } from '../../../test/travel';
+import { wallClockAt } from '../../rules/calendar/dates';
+import { HEADER_ID } from '../../rules/entities/header';
 
 // As on Hermes, where react-native-get-random-values gives all of crypto that there is.
 const { webcrypto } = require('crypto');
@@ -55,4 +58,31 @@ test.each(['ios', 'android'])('on %s a meeting is booked, its invitation sent, a
   ]);
   expect(second.event.sequence).toBeGreaterThan(first.event.sequence);
   await waitFor(() => expect(screen.queryByText(/changed since its last invitation/)).toBeNull());
+});
+
+test('an invitation that the user gives up in the composer or the share sheet does not count as sent', async () => {
+  const book = async (draft) => {
+    const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+    const attendeeIds = [await draft.create('contact', { name: 'Anna Smith', email: 'anna@example.com' })];
+    await draft.create('header', { name: 'Imogen Hale', email: 'hale@example.org' }, { id: HEADER_ID });
+    await draft.create('meeting', { subject: 'Conference', ...wallClockAt(), durationMin: 5, attendeeIds }, { parentId });
+  };
+  const invited = /Invited: Anna Smith/;
+  await launchPhone({ os: 'ios', seed: book });
+  await press(/Conference/);
+  mailApp.closesWith = 'cancelled';
+  const { mail } = await sendInvitation();
+  expect(mail.attachments[0].mimeType).toBe('text/calendar; method=REQUEST');
+
+  mailApp.hasAccount = false;
+  shareSheet.cancels = true;
+  await press('Send invitation');
+  await press('Share');
+  await press('Send invitation');
+  await screen.findByRole('button', { name: 'Share' });
+  expect(screen.queryByText(invited)).toBeNull();
+
+  shareSheet.cancels = false;
+  await press('Share');
+  await screen.findByText(invited);
 });

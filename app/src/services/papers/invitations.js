@@ -1,25 +1,56 @@
-import { invitationOf, termsOf } from '../../rules/calendar/invitation';
+import { wallClockAt } from '../../rules/calendar/dates';
+import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
 import { listAttendees } from '../planner/meetings';
 import { getRecord } from '../planner/records';
+import { IN_LIST } from '../store/sql';
 
-/** `{ message, sent }`: the mail for the composer, and what `recordInvitation` stores once that has opened. */
-export const prepareInvitation = async (store, meeting, { formats, timeZone }) => {
-  if (meeting.conflicts?.startsAt) throw new Refusal('Your devices disagree on when this meeting is. Settle that in Needs review first.');
-  const [{ writeCalendarFile }, attendees, sender] = await Promise.all([
-    import('./calendarFile'),
+/**
+ * `{ message, sent }`: the mail for the composer, and what `recordInvitation` stores once it has gone. The time is read in
+ * `timeZone` if given, or else in the zone of the last invitation, so that it stays the same instant wherever the device is.
+ */
+export const prepareInvitation = async (store, meeting, { formats, deviceZone, timeZone, toRemoved }) => {
+  if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
+    throw new Refusal('Your devices disagree on when this meeting is. Settle that in Needs review first.');
+  }
+  const [{ default: ical }, attendees, sender] = await Promise.all([
+    import('./ical'),
     listAttendees(store, meeting.attendeeIds),
     getRecord(store, HEADER_ID),
   ]);
-  const { mail, event } = invitationOf({ meeting, attendees, sender, formats, timeZone, now: store.now() });
-  return {
-    message: { ...mail, attachments: [{ name: 'invitation.ics', type: 'text/calendar', text: writeCalendarFile(event) }] },
-    sent: { invitationSequence: event.sequence, invitedTo: termsOf(meeting) },
-  };
+  const zone = timeZone ?? meeting.invited?.timeZone ?? deviceZone;
+  const { mail, method, event, sent } = invitationOf({ meeting, attendees, sender, toRemoved, formats, timeZone: zone, now: store.now() });
+  const text = `${ical({ prodId: '//Legal Case Planner//Meetings//EN', method, events: [event] }).toString()}\r\n`;
+  return { message: { ...mail, attachments: [{ name: 'invitation.ics', type: 'text/calendar', method, text }] }, sent };
 };
 
-export const recordInvitation = async (draft, id, sent) => {
-  const meeting = await getRecord(draft, id);
-  if (meeting) await draft.update(meeting, sent);
+/** The meeting may be deleted, or its case archived, and stays so. */
+export const recordInvitation = (draft, id, sent) => draft.annotate(id, sent);
+
+/** Stops offering a cancellation to these people. */
+export const leaveUntold = (draft, meeting, people) => {
+  const told = lastToldOf(meeting, []);
+  return draft.annotate(meeting.id, valuesOfTold({ ...told, people: told.people.filter(({ id }) => !people.some((one) => one.id === id)) }));
+};
+
+/**
+ * [{ meeting, legalCase }], by date: the meetings among `ids` or in those cases, deleted ones too, whose attendees expect them on a
+ * day still to come and have not heard the latest. With `onlyOff`, just the ones that will not take place.
+ */
+export const listUntold = async (store, ids, { onlyOff = true } = {}) => {
+  const rows = await store.all(
+    `SELECT meeting.data AS meeting, owner.data AS owner FROM records meeting LEFT JOIN records owner ON owner.id = meeting.parentId
+     WHERE (meeting.id ${IN_LIST} OR meeting.parentId ${IN_LIST}) AND +meeting.entity = 'meeting' AND meeting.data ->> 'invitedTo' IS NOT NULL
+     ORDER BY meeting.sortKey`,
+    [JSON.stringify(ids), JSON.stringify(ids)]
+  );
+  const today = wallClockAt(store.now()).date;
+  const untold = [];
+  for (const row of rows) {
+    const meeting = JSON.parse(row.meeting);
+    if (meeting.state === 'held' || lastToldOf(meeting, []).date < today || (onlyOff && !isOff(meeting))) continue;
+    if (newsOf(meeting, await listAttendees(store, meeting.attendeeIds)).length) untold.push({ meeting, legalCase: JSON.parse(row.owner) });
+  }
+  return untold;
 };

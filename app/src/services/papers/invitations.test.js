@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { createTestAccount, openDevice, syncAll } from '../../../test/cloud';
+import { edit, remove } from '../../../test/planner';
 import { startTestServer } from '../../../test/server';
 import { openTestStore } from '../../../test/sqlite';
 import { travelTo } from '../../../test/travel';
+import { newsOf, removedFrom } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { createFormats } from '../../rules/words/formats';
 import { oneLine } from '../../rules/sheet/outgoing';
-import { prepareInvitation, recordInvitation } from './invitations';
-import { markHeld, setMeetingState } from '../planner/meetings';
+import { leaveUntold, listUntold, prepareInvitation, recordInvitation } from './invitations';
+import { archiveCase } from '../planner/archive';
+import { listAttendees, markHeld, saveMeeting, setMeetingState } from '../planner/meetings';
 import { addNote } from '../planner/notes';
 import { getRecord } from '../planner/records';
 
@@ -27,9 +30,10 @@ const book = (store, values, { sender = SENDER, attendee = 'Anna Smith' } = {}) 
     return draft.create('meeting', { ...usual, ...values }, { parentId: caseId });
   });
 
-const send = async (store, id, timeZone = 'Europe/London') => {
-  travelTo(timeZone);
-  const { message, sent } = await prepareInvitation(store, await getRecord(store, id), { formats, timeZone });
+const send = async (store, id, deviceZone = 'Europe/London', options) => {
+  travelTo(deviceZone);
+  const [meeting] = await store.records('SELECT data FROM records WHERE id = ?', [id]);
+  const { message, sent } = await prepareInvitation(store, meeting, { formats, deviceZone, ...options });
   await store.write((draft) => recordInvitation(draft, id, sent));
   const file = message.attachments[0].text;
   const calendar = new ICAL.Component(ICAL.parse(file));
@@ -40,7 +44,7 @@ const send = async (store, id, timeZone = 'Europe/London') => {
   return { message, file, event, start, end, method: calendar.getFirstPropertyValue('method'), status: events[0].getFirstPropertyValue('status') };
 };
 
-const change = (store, id, edit) => store.write(async (draft) => edit(draft, await getRecord(draft, id)));
+const change = (store, id, work) => store.write(async (draft) => work(draft, await getRecord(draft, id)));
 
 test('an invitation goes to the attendees with an address, and holds no note, minutes or case title', async () => {
   const store = await openTestStore();
@@ -84,7 +88,7 @@ test.each([
 
 test.each([
   [SENDER, 'CANCEL'],
-  [null, 'PUBLISH'],
+  [null, null],
 ])('a cancellation from %j ends the same event', async (sender, method) => {
   const store = await openTestStore();
   const id = await book(store, {}, { sender });
@@ -94,6 +98,106 @@ test.each([
   expect(second).toMatchObject({ method, status: 'CANCELLED', message: { subject: 'Cancelled: Conference' } });
   expect(second.event.uid).toBe(first.event.uid);
   expect(second.event.sequence).toBeGreaterThan(first.event.sequence);
+});
+
+test('with nobody to invite the file has no method, and otherwise its type repeats the method', async () => {
+  const store = await openTestStore();
+  const alone = await send(store, await book(store, { attendeeIds: [] }));
+  expect([alone.method, alone.message.attachments[0].method]).toEqual([null, undefined]);
+  expect((await send(store, await book(store))).message.attachments[0].method).toBe('REQUEST');
+});
+
+test('sent again from another zone it keeps its instant, and a move is read in the first zone, unless the user says not', async () => {
+  const store = await openTestStore();
+  const id = await book(store);
+  const { start } = await send(store, id);
+  expect(await send(store, id, 'America/New_York')).toMatchObject({
+    start,
+    message: { text: expect.stringContaining('14:00 – 15:30, Europe/London') },
+  });
+  await edit(store, id, { time: '15:00' });
+  expect((await send(store, id, 'Asia/Tokyo')).start).toBe('2027-07-06T14:00:00Z');
+  expect((await send(store, id, 'Asia/Tokyo', { timeZone: 'Asia/Tokyo' })).start).toBe('2027-07-06T06:00:00Z');
+  expect((await send(store, id)).start).toBe('2027-07-06T06:00:00Z');
+});
+
+describe('once it has been sent', () => {
+  let store, id, caseId, anna, owen;
+  const standing = async () => {
+    const meeting = await getRecord(store, id);
+    const attendees = await listAttendees(store, meeting.attendeeIds);
+    return [...newsOf(meeting, attendees), ...removedFrom(meeting, attendees).map(({ name }) => `Removed: ${name}`)];
+  };
+  const untold = async (ids) => (await listUntold(store, ids)).map(({ meeting }) => meeting.id);
+
+  beforeEach(async () => {
+    store = await openTestStore({ now: () => Date.parse('2027-07-01T12:00:00Z') });
+    id = await book(store);
+    owen = await store.write((draft) => draft.create('contact', { name: 'Owen Expert', email: 'owen@example.com' }));
+    const meeting = await getRecord(store, id);
+    [{ id: anna }] = await listAttendees(store, meeting.attendeeIds);
+    caseId = meeting.caseId;
+    await send(store, id);
+  });
+
+  test.each([
+    ['subject', () => edit(store, id, { subject: 'Mediation' }), 'last invitation: subject.'],
+    ['place and time', () => edit(store, id, { place: 'Court', time: '09:00' }), 'last invitation: time, place.'],
+    ['attendee', () => edit(store, id, { attendeeIds: [anna, owen] }), 'Not invited yet: Owen Expert.'],
+    ['address', () => edit(store, anna, { email: 'smith@example.net' }), 'another address: Anna Smith.'],
+  ])('a changed %s gives a notice until it is sent again', async (_, makeChange, words) => {
+    expect(await standing()).toEqual([]);
+    await makeChange();
+    expect(await standing()).toEqual([expect.stringContaining(words)]);
+    expect((await send(store, id)).message.subject).toMatch(/^Updated invitation/);
+    expect(await standing()).toEqual([]);
+  });
+
+  test('a removed attendee alone gets a cancellation, which tells nothing that is new', async () => {
+    await edit(store, id, { attendeeIds: [owen], place: 'Secret room' });
+    const cancellation = await send(store, id, undefined, { toRemoved: true });
+    expect(cancellation).toMatchObject({ method: 'CANCEL', status: null, message: { to: ['anna@example.com'], subject: 'Cancelled: Conference' } });
+    expect(JSON.stringify(cancellation.message)).not.toMatch(/Secret|owen/);
+    expect(await standing()).toEqual([expect.stringContaining('place'), expect.stringContaining('Owen')]);
+  });
+
+  test('a removed attendee is remembered through a new invitation, until the user lets it go', async () => {
+    await edit(store, id, { attendeeIds: [owen] });
+    expect((await send(store, id)).message.to).toEqual(['owen@example.com']);
+    expect(await standing()).toEqual(['Removed: Anna Smith']);
+    await change(store, id, (draft, meeting) => leaveUntold(draft, meeting, [{ id: anna }]));
+    expect(await standing()).toEqual([]);
+  });
+
+  test('an invitation that was kept without its people went to those who attended then', async () => {
+    await edit(store, id, { invited: null });
+    await change(store, id, (draft, shown) => saveMeeting(draft, { shown }, { attendeeIds: [owen] }));
+    expect(await standing()).toEqual(['Not invited yet: Owen Expert.', 'Removed: Anna Smith']);
+    expect((await getRecord(store, owen)).caseIds).toEqual([caseId]);
+  });
+
+  test('a deleted case offers to tell those who were invited, of the time that they know, and stays deleted', async () => {
+    await edit(store, id, { attendeeIds: [owen], time: '09:00' });
+    expect(await untold([caseId])).toEqual([]);
+    await remove(store, caseId);
+    expect(await untold([caseId])).toEqual([id]);
+    expect(await send(store, id)).toMatchObject({ status: 'CANCELLED', start: '2027-07-06T13:00:00Z', message: { to: ['anna@example.com'] } });
+    expect([await untold([caseId]), await getRecord(store, id), await getRecord(store, caseId)]).toEqual([[], null, null]);
+    await store.write((draft) => draft.undelete(caseId));
+    expect(await standing()).toEqual([expect.stringContaining('were told that this meeting is cancelled')]);
+  });
+
+  test('so does a meeting that archiving cancels, but not one that is past', async () => {
+    const pastId = await store.write((draft) =>
+      draft.create('meeting', { date: '2027-06-30', time: '10:00', durationMin: 30 }, { parentId: caseId })
+    );
+    await send(store, pastId);
+    const meetings = [await getRecord(store, id), await getRecord(store, pastId)];
+    await change(store, caseId, (draft, shown) => archiveCase(draft, shown, meetings));
+    expect(await untold([caseId])).toEqual([id]);
+    await send(store, id);
+    expect(await untold([caseId])).toEqual([]);
+  });
 });
 
 test('any text stays text: it comes back whole, on short lines, and adds no property', async () => {

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import { createMimeMessage } from 'mimetext/browser';
+import { mediaTypeOf } from '../../rules/calendar/mediaType';
 import { plainFileName } from '../../rules/sheet/outgoing';
 
 // Of up to four bytes each, so that the subject's lines stay within the 76 characters of RFC 2047.
@@ -25,7 +26,7 @@ export const writeDraft = ({ to, subject, html, text, attachments }) => {
   draft.addMessage({ contentType: 'text/plain', ...encoded(text) });
   if (html) draft.addMessage({ contentType: 'text/html', ...encoded(html) });
   for (const file of attachments) {
-    draft.addAttachment({ filename: plainFileName(file.name), contentType: `${file.type}; charset=UTF-8`, ...encoded(file.text) });
+    draft.addAttachment({ filename: plainFileName(file.name), contentType: `${mediaTypeOf(file)}; charset=UTF-8`, ...encoded(file.text) });
   }
   return `${draft.asRaw()}\r\n`;
 };

@@ -1,0 +1,18 @@
+import { daysBetween } from './calendar/dates';
+import { Refusal } from './refusal';
+
+export const USUAL_MINUTES = 60;
+
+const MOST_DAYS = 366;
+
+/** A form's values as either a time with a duration, or whole days. Being away takes whole days. */
+export const timedOrWholeDays = (values) =>
+  values.time && !values.away
+    ? { ...values, durationMin: values.durationMin || USUAL_MINUTES, lastDate: null }
+    : { ...values, time: null, durationMin: null, lastDate: values.lastDate === values.date ? null : values.lastDate };
+
+export const checkPersonalEntry = ({ title, away, date, lastDate }) => {
+  if (!title && !away) throw new Refusal('Enter a title.', 'title');
+  if (lastDate && lastDate < date) throw new Refusal('The last day cannot be before the first.', 'lastDate');
+  if (lastDate && daysBetween(date, lastDate) >= MOST_DAYS) throw new Refusal('One entry covers a year at most. Add another after it.', 'lastDate');
+};

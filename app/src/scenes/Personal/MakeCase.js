@@ -1,0 +1,58 @@
+import FormScreen from '../../components/form/FormScreen';
+import RelatedCases from '../../components/form/RelatedCases';
+import TextField from '../../components/form/TextField';
+import Loaded from '../../components/records/Loaded';
+import Text from '../../components/Text';
+import { describeEntity } from '../../rules/entities';
+import { whenSchema } from '../../rules/meetings';
+import { USUAL_MINUTES } from '../../rules/personalEntries';
+import { handBack, useGo } from '../../state/core/navigation';
+import { useShownRecord } from '../../state/core/records';
+import { makeCase, unmakeCase } from '../../state/personalEntries';
+import { useToast } from '../../state/ui/feedback';
+import WhenFields from '../Meetings/WhenFields';
+
+const { title, client, opposingParty } = describeEntity('case').fields;
+const schema = whenSchema.extend({ title, client, opposingParty });
+
+/** `{ id, onMade? }`: turns a personal entry into a case with that meeting, and hands the case's id back to the token. */
+const MakeCase = ({ route }) => {
+  const { id, onMade } = route.params;
+  const go = useGo();
+  const toast = useToast();
+
+  const save = async (entry, values) => {
+    const caseId = await makeCase(entry, values);
+    toast(`Case made, with its meeting: ${values.title}`, { label: 'Undo', about: [caseId], onPress: () => unmakeCase(entry, caseId) });
+    return caseId;
+  };
+
+  const leave = (caseId) => {
+    go.back();
+    handBack(onMade, caseId);
+  };
+
+  return (
+    <Loaded record={useShownRecord(id)}>
+      {(entry) => (
+        <FormScreen
+          title="Make it a case"
+          schema={schema}
+          initial={{ title: entry.title, date: entry.date, time: entry.time, durationMin: entry.durationMin ?? USUAL_MINUTES }}
+          onSave={(values) => save(entry, values)}
+          onSaved={leave}
+          leadsOn={() => true}>
+          <Text tone="muted">“{describeEntity('personalEntry').title(entry)}” becomes a meeting of the new case, and is printed like any other.</Text>
+          <TextField name="title" label="Title" autoCapitalize="words" />
+          <TextField name="client" label="Client" autoCapitalize="words" />
+          <RelatedCases field="client" />
+          <TextField name="opposingParty" label="Opposing party" autoCapitalize="words" />
+          <RelatedCases field="opposingParty" />
+          <WhenFields id={id} />
+        </FormScreen>
+      )}
+    </Loaded>
+  );
+};
+
+export default MakeCase;

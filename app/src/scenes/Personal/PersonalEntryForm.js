@@ -1,0 +1,79 @@
+import { useController, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import Toggle from '../../components/controls/Toggle';
+import MomentField from '../../components/form/MomentField';
+import More from '../../components/form/More';
+import RecordForm from '../../components/form/RecordForm';
+import ReminderField from '../../components/form/ReminderField';
+import SideBySide from '../../components/form/SideBySide';
+import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
+import DayHolds from '../../components/records/DayHolds';
+import { MINUTES_A_DAY } from '../../rules/calendar/dates';
+import { withRepeats } from '../../rules/calendar/repeats';
+import { describeEntity } from '../../rules/entities';
+import { timedOrWholeDays, USUAL_MINUTES } from '../../rules/personalEntries';
+import { useToday } from '../../state/core/today';
+import { savePersonalEntry } from '../../state/personalEntries';
+import FollowingField from '../Repeats/FollowingField';
+import RepeatFields, { REPEAT_FIELDS } from '../Repeats/RepeatFields';
+import { useSeriesForm } from '../Repeats/useSeriesForm';
+
+// A field that the form has hidden must not fail it.
+const schema = z.preprocess(timedOrWholeDays, withRepeats(describeEntity('personalEntry').schema));
+
+const RARE_FIELDS = ['place', 'details', 'reminderOffsetMin'];
+const REMINDERS = [15, 30, 60, MINUTES_A_DAY];
+
+const WhenFields = ({ id }) => {
+  const [date, typedTime, typedMinutes, typedLast, away] = useWatch({ name: ['date', 'time', 'durationMin', 'lastDate', 'away'] });
+  const when = timedOrWholeDays({ date, time: typedTime, durationMin: typedMinutes, lastDate: typedLast, away });
+  return (
+    <>
+      <SideBySide>
+        <MomentField name="date" label={away ? 'First day' : 'Date'} exceptId={id} />
+        {!away && <MomentField name="time" label="Time" mode="time" optional hint={!when.time && 'None for whole days.'} />}
+      </SideBySide>
+      {when.time ? (
+        <TextField name="durationMin" label="Duration" hint="In minutes." placeholder={`${USUAL_MINUTES}`} inputMode="numeric" selectTextOnFocus />
+      ) : (
+        <MomentField name="lastDate" label="Last day" optional hint="None for a single day." startAt={date} exceptId={id} />
+      )}
+      <DayHolds entity="personalEntry" date={date} time={when.time} durationMin={when.durationMin} lastDate={when.lastDate} exceptId={id} />
+    </>
+  );
+};
+
+const PrivateField = () => {
+  const { field } = useController({ name: 'shared' });
+  const hint = `Sheets and this device’s calendar ${field.value ? 'show its title and place' : 'say only “Busy”'}.`;
+  return <Toggle label="Private" hint={hint} value={!field.value} onChange={(isPrivate) => field.onChange(!isPrivate)} />;
+};
+
+/** `{ id }` edits a personal entry; `{ date?, away? }` adds one. */
+const PersonalEntryForm = ({ route }) => {
+  const today = useToday();
+  const { id, date = today, away = false } = route.params ?? {};
+  const saving = useSeriesForm('personalEntry', (values, shown) => savePersonalEntry(shown, values));
+  return (
+    <RecordForm entity="personalEntry" id={id} schema={schema} initial={{ date, away, shared: false, durationMin: USUAL_MINUTES }} {...saving}>
+      {(shown) => (
+        <>
+          {shown && <FollowingField item={shown} />}
+          <TextField name="title" label="Title" placeholder={away ? 'Leave, conference…' : 'Dentist, seminar, new client…'} />
+          <WhenFields id={id} />
+          <ToggleField name="away" label="Away" hint="Booking into these days warns you." />
+          <PrivateField />
+          <More fields={shown?.seriesId ? RARE_FIELDS : [...RARE_FIELDS, ...REPEAT_FIELDS]}>
+            <TextField name="place" label="Place" suggest />
+            <TextField name="details" label="Details" hint="Never printed, or copied to the calendar." multiline />
+            <ReminderField choices={REMINDERS} mayBeUntimed />
+            {!shown?.seriesId && <RepeatFields item={{ entity: 'personalEntry' }} />}
+          </More>
+        </>
+      )}
+    </RecordForm>
+  );
+};
+
+export default PersonalEntryForm;

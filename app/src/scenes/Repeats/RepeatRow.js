@@ -1,0 +1,24 @@
+import Row from '../../components/layout/Row';
+import { REPEATS } from '../../rules/calendar/repeats';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useSeries } from '../../state/series';
+
+/** Where an item stands in its series. It leads to changing how that goes on. */
+const RepeatRow = ({ item, canChange = true }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const series = useSeries(item.seriesId);
+  const place = series?.findIndex(({ id }) => id === item.id) + 1;
+  if (!place) return null;
+  return (
+    <Row
+      icon="repeat"
+      title={REPEATS[item.repeat]?.label ?? 'Repeats'}
+      detail={`${place} of ${series.length}, until ${formats.date(series[series.length - 1].date)}`}
+      onPress={canChange ? () => go.open('ChangeRepeat', { id: item.id }) : undefined}
+    />
+  );
+};
+
+export default RepeatRow;
