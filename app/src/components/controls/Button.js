@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -20,7 +20,7 @@ const Button = ({ label, name = label, icon, kind = 'secondary', compact, ...pro
     <Shape aria-label={name} $fill={fill} $compact={compact} {...props}>
       {(busy) => (
         <>
-          {busy ? <ActivityIndicator aria-hidden size={20} color={colors[tone]} /> : icon && <Icon name={icon} size={20} tone={tone} />}
+          {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon name={icon} size={20} tone={tone} />}
           <Text variant={compact ? 'label' : 'strong'} tone={tone} centered>
             {label}
           </Text>

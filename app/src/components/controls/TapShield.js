@@ -22,7 +22,17 @@ const TapShield = () => {
     const timer = setTimeout(() => setTap(null), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [tap, setTap]);
-  return tap && <View aria-hidden collapsable={false} onStartShouldSetResponder={take} style={[styles.shield, { left: tap.x, top: tap.y }]} />;
+  return (
+    tap && (
+      <View
+        testID="tap-shield"
+        aria-hidden
+        collapsable={false}
+        onStartShouldSetResponder={take}
+        style={[styles.shield, { left: tap.x, top: tap.y }]}
+      />
+    )
+  );
 };
 
 const styles = StyleSheet.create({ shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, margin: -REACH, userSelect: 'none' } });
