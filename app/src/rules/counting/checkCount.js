@@ -1,0 +1,37 @@
+import { isDate } from './days.js';
+import { SERVICES } from './methods/index.js';
+
+/** A count that cannot be made. The message is for the user, and `field` names the input at fault. */
+export class CountError extends Error {
+  constructor(message, field) {
+    super(message);
+    this.name = 'CountError';
+    this.field = field;
+  }
+}
+
+/** Each unit with the most of it that is counted. */
+export const UNITS = { days: 3650, 'court-days': 1000, 'clear-days': 3650, weeks: 520, months: 600, years: 50 };
+
+const YEARS = ['1900', '2199'];
+
+export const requireInRange = (date, field) => {
+  if (date.slice(0, 4) < YEARS[0] || date.slice(0, 4) > YEARS[1]) throw new CountError(`The count must stay within the years ${YEARS.join(' to ')}.`, field);
+};
+
+export const requireOneOf = (value, known, field) => {
+  if (!known.includes(value)) throw new CountError(`The ${field} must be one of: ${known.join(', ')}.`, field);
+};
+
+/** The count with its amount as a number, or a CountError. */
+export const checkCount = ({ start, amount, unit, direction, service }) => {
+  requireOneOf(unit, Object.keys(UNITS), 'unit');
+  requireOneOf(direction, ['forward', 'backward'], 'direction');
+  requireOneOf(service || 'none', SERVICES, 'service');
+  if (!isDate(start)) throw new CountError(start ? 'The start must be a date, as YYYY-MM-DD.' : 'Choose the day to count from.', 'start');
+  requireInRange(start, 'start');
+  if (!/^\s*\d+\s*$/.test(amount) || Number(amount) > UNITS[unit]) {
+    throw new CountError(`Enter from 0 to ${UNITS[unit].toLocaleString('en')} ${unit.replace('-', ' ')}.`, 'amount');
+  }
+  return { start, amount: Number(amount), unit, direction, service: service || 'none' };
+};

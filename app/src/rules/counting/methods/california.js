@@ -1,0 +1,25 @@
+// Code of Civil Procedure 12 to 12c, 135, 1005, 1010.6 and 1013, as in force on 1 January 2026.
+import { ANY_CLOSED } from './kinds.js';
+
+const mail = (label, days) => ({ label, adds: [days, 'days'], rule: 'CCP 1013(a)', forMotions: { rule: 'CCP 1005(b)' } });
+
+const express = (label, rule) => ({ label, adds: [2, 'court-days'], rule, forMotions: { adds: [2, 'days'], rule: 'CCP 1005(b)' } });
+
+export default {
+  id: 'california',
+  name: 'California',
+  regions: ['US-CA'],
+  forward: { movesPast: ANY_CLOSED, rule: 'CCP 12a' },
+  backward: { movesPast: ANY_CLOSED, rule: 'CCP 12c', unsettled: true },
+  shortMonthIsUnsettled: true,
+  services: {
+    electronic: { label: 'Electronic service', adds: [2, 'court-days'], rule: 'CCP 1010.6(a)(3)', served: { rule: 'CCP 1010.6(a)(4)' } },
+    mail: mail('Mail in California', 5),
+    'mail-other-state': mail('Mail to or from another state', 10),
+    'mail-confidential': mail('Mail to a confidential address', 12),
+    'mail-abroad': mail('Mail to or from abroad', 20),
+    overnight: express('Overnight delivery', 'CCP 1013(c)'),
+    fax: express('Fax', 'CCP 1013(e)'),
+  },
+  serviceHint: 'Nothing is added for a notice of appeal, or of intention to move for a new trial or to vacate judgment.',
+};

@@ -1,0 +1,30 @@
+// Civil Procedure Rules 1998, rules 2.8, 2.10, 6.14 and 6.26.
+import { ANY_CLOSED, DAYS_OFF } from './kinds.js';
+
+const clear = { units: ['days', 'clear-days'], rule: 'CPR 2.8(3)' };
+
+const deemed = (label, delay, rule = 'CPR 6.26') => ({ label, served: { ...delay, rule } });
+
+export default {
+  id: 'england-wales',
+  name: 'England and Wales',
+  regions: ['GB-ENG', 'GB-WLS'],
+  backward: { clear },
+  shortPeriod: { upTo: 5, rule: 'CPR 2.8(4)' },
+  daysOff: DAYS_OFF,
+  services: {
+    mail: deemed('First-class post or DX', { days: 2 }),
+    electronic: deemed('E-mail or fax before 4.30 pm'),
+    personal: deemed('By hand before 4.30 pm'),
+    'after-hours': deemed('E-mail, fax or by hand from 4.30 pm', { openDays: 1 }),
+    'claim-form': deemed('A claim form, by any means', { openDays: 2 }, 'CPR 6.14'),
+  },
+  serviceHint: 'Choose one only to go by the day of sending rather than the day of service.',
+  question: { text: 'Is it to be done at the court office?', answers: { 'england-wales-court-office': 'At the court office', 'england-wales': 'Elsewhere' } },
+  variants: {
+    'england-wales-court-office': {
+      forward: { movesPast: ANY_CLOSED, rule: 'CPR 2.8(5)' },
+      backward: { clear, movesPast: ANY_CLOSED, rule: 'CPR 2.8(5)', unsettled: true },
+    },
+  },
+};

@@ -1,0 +1,10 @@
+// Bürgerliches Gesetzbuch §§ 187, 188 and 193, and Zivilprozessordnung § 222. The holidays are those at the receiving court's seat.
+import { ANY_CLOSED, DAYS_OFF } from './kinds.js';
+
+export default {
+  id: 'germany',
+  name: 'Germany',
+  regions: ['DE'],
+  forward: { movesPast: DAYS_OFF, rule: '§ 222(2) ZPO, § 193 BGB' },
+  backward: { clear: { units: ['days', 'weeks', 'months', 'years'], rule: 'BGH XII ZB 427/11' }, movesPast: ANY_CLOSED, unsettled: true },
+};

@@ -1,0 +1,21 @@
+// Federal Rules of Civil Procedure, rule 6, as amended on 1 December 2023, with the committee notes of 2005 and 2009.
+import { ANY_CLOSED, DAYS_OFF } from './kinds.js';
+
+const threeDays = { adds: [3, 'days'], rule: 'Rule 6(d)', forwardOnly: true };
+
+export default {
+  id: 'us-federal',
+  name: 'US federal courts',
+  regions: ['US'],
+  nationalHolidays: 'US',
+  forward: { movesPast: ANY_CLOSED, rule: 'Rule 6(a)' },
+  backward: { movesPast: DAYS_OFF, rule: 'Rule 6(a)(5)', nationalOnly: true, closedOfficeRule: 'Rule 6(a)(3)' },
+  shortMonthIsUnsettled: true,
+  services: {
+    mail: { label: 'Mail', ...threeDays },
+    clerk: { label: 'Leaving with the clerk', ...threeDays },
+    consented: { label: 'Other agreed means', ...threeDays },
+  },
+  serviceHint: 'Only for a period that runs from being served. Electronic and personal service add nothing.',
+  movesBeforeService: true,
+};
