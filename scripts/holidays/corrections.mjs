@@ -3,7 +3,10 @@
 //   add    { rule: name }, in the library's own grammar
 //   only   { rule or name: whether it is a holiday in a year }
 const none = (...names) => ({ only: Object.fromEntries(names.map((name) => [name, () => false])) });
-const except = (...years) => (year) => !years.includes(year);
+const except =
+  (...years) =>
+  (year) =>
+    !years.includes(year);
 const since = (first) => (year) => year >= first;
 const outside = (first, last) => (year) => year < first || year > last;
 const OBSERVED = 'and if sunday then next monday if saturday then previous friday';
@@ -58,7 +61,11 @@ export default {
       '2011-04-29': 'Royal wedding',
       '2012-06-04': 'Spring bank holiday',
     },
-    only: { 'New Year’s Day': since(1974), '1st monday in May': (year) => year >= 1978 && year !== 1995, '1st monday before 06-01': except(2002, 2012) },
+    only: {
+      'New Year’s Day': since(1974),
+      '1st monday in May': (year) => year >= 1978 && year !== 1995,
+      '1st monday before 06-01': except(2002, 2012),
+    },
   },
   DE: {
     years: [1965, 2075],

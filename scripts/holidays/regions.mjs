@@ -11,7 +11,10 @@ export const listRegions = () =>
   within([], library.getCountries('en'))
     .flatMap((country) => [
       country,
-      ...within(country.path, library.getStates(...country.path, 'en')).flatMap((state) => [state, ...within(state.path, library.getRegions(...state.path, 'en'))]),
+      ...within(country.path, library.getStates(...country.path, 'en')).flatMap((state) => [
+        state,
+        ...within(state.path, library.getRegions(...state.path, 'en')),
+      ]),
     ])
     .map((region) => ({ ...region, code: region.path.join('-').toUpperCase() }))
     .filter(({ code }) => !isLeftOut(code))
@@ -31,7 +34,8 @@ export const holidaysOf = ({ path }, [first, last]) => {
   const only = Object.assign({}, ...corrections.map((each) => each.only));
   const calendar = new Holidays(...path, { types: ['public'], languages: ['en'] });
   for (const [rule, name] of corrections.flatMap(({ add = {} }) => Object.entries(add))) {
-    if (!calendar.setHoliday(rule, { name, type: 'public', substitute: rule.includes(' if ') })) throw new Error(`The library does not take the rule "${rule}".`);
+    if (!calendar.setHoliday(rule, { name, type: 'public', substitute: rule.includes(' if ') }))
+      throw new Error(`The library does not take the rule "${rule}".`);
   }
   const days = new Map();
   for (let year = first; year <= last; year++) {

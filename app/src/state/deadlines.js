@@ -1,7 +1,7 @@
-import truncate from 'lodash/truncate';
 import * as deadlines from '../services/planner/deadlines';
-import { getRecord } from '../services/planner/records';
-import { action, queryHook, withStore } from './core/queries';
+import { useFormats } from './core/locale';
+import { action, queryHook } from './core/queries';
+import { nameRecord } from './core/records';
 import { useUndoable } from './ui/useUndoable';
 
 const WITH_CASES = { reads: ['deadline', 'case'] };
@@ -26,13 +26,16 @@ export const seeWarning = action(deadlines.seeWarning, { overrideArchive: true }
 
 export const saveDeadline = action(deadlines.saveDeadline);
 
-const readRecord = withStore(getRecord);
+const setDueDate = action(deadlines.setDueDate);
 
-/** "“File reply” in Smith v. Roe", as a toast names a deadline or a to-do. */
-export const nameInCase = async ({ description, caseId }) => {
-  const short = (text) => truncate(text, { length: 50, omission: '…' });
-  const legalCase = await readRecord(caseId);
-  return `“${short(description)}”${legalCase ? ` in ${short(legalCase.title)}` : ''}`;
+/** `redate(deadline, date)`, with Undo. */
+export const useRedate = () => {
+  const formats = useFormats();
+  const offerUndo = useUndoable();
+  return async (deadline, date) => {
+    await setDueDate(deadline, date);
+    await offerUndo(`Moved to ${formats.date(date)}: ${await nameRecord(deadline.id)}`, [deadline], ['date', 'working', 'tiedDays']);
+  };
 };
 
 const setDone = action(deadlines.setDone);
@@ -42,6 +45,6 @@ export const useTick = () => {
   const offerUndo = useUndoable();
   return async (record, done) => {
     await setDone(record, done);
-    await offerUndo(`${done ? 'Done' : 'Open again'}: ${await nameInCase(record)}`, [record], ['done']);
+    await offerUndo(`${done ? 'Done' : 'Open again'}: ${await nameRecord(record.id)}`, [record], ['done']);
   };
 };

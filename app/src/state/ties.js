@@ -1,26 +1,50 @@
 import { wallClockAt } from '../rules/calendar/dates';
+import { countOf } from '../rules/entities/deadline';
 import { plural } from '../rules/words/text';
 import { getRecord } from '../services/planner/records';
 import * as ties from '../services/planner/ties';
-import { action, queryHook } from './core/queries';
+import { useFormats } from './core/locale';
+import { useGo } from './core/navigation';
+import { action, queryHook, withStore } from './core/queries';
+import { nameRecord } from './core/records';
 import { useUndoable } from './ui/useUndoable';
 
-export const useTiedHearing = queryHook(ties.getTiedHearing);
+const ALL_IT_HANGS_ON = { reads: ['deadline', 'hearing', 'case', 'closedDay', 'preferences'] };
 
-export const useTiedTo = queryHook(ties.listTiedTo);
+export const useTie = queryHook(ties.readTie, ALL_IT_HANGS_ON);
 
-export const useOutOfStep = queryHook(ties.listOutOfStep);
+export const useIsOutOfStep = queryHook(ties.isOutOfStep, ALL_IT_HANGS_ON);
 
-/** What a deadline's form opens with: { shown?, current, hearings }, or null when the deadline is gone. */
-export const useDeadlineFormStart = queryHook(
-  async (store, { id, ...options }) => {
+export const useOutOfStep = queryHook(ties.listOutOfStep, ALL_IT_HANGS_ON);
+
+export const useTiedTo = queryHook(ties.listTiedTo, { reads: ['deadline', 'hearing'] });
+
+/** What a form that counts opens with: { shown?, anchor, hearings, deadlines }, or null when the deadline `id` is gone. */
+export const useStarts = queryHook(
+  async (store, { id, caseId, hearingId }) => {
     const shown = id && (await getRecord(store, id));
     if (shown === null) return null;
-    const tie = shown && { caseId: shown.caseId, hearingId: shown.tiedHearingId };
-    return { shown, ...(await ties.listTieChoices(store, { ...options, ...tie, today: wallClockAt().date })) };
+    const from = shown ? { caseId: shown.caseId, anchorId: countOf(shown)?.fromId, exceptId: id } : { caseId, anchorId: hearingId };
+    return { shown, ...(await ties.listStarts(store, { ...from, today: wallClockAt().date })) };
   },
   { once: true }
 );
+
+const countOutOfStep = withStore(ties.countOutOfStep);
+
+/** For a form whose save may put deadlines out of step: it wraps `onSave`, and then leads to them if there are more than before. */
+export const useReviewAfter = (save) => {
+  const go = useGo();
+  return {
+    onSave: async (...args) => {
+      const before = await countOutOfStep();
+      await save(...args);
+      return (await countOutOfStep()) > before;
+    },
+    onSaved: (areMore) => (areMore ? go.replace('TiedDeadlines', {}) : go.back()),
+    leadsOn: (areMore) => areMore,
+  };
+};
 
 const moveInStep = action(async (draft, outOfSteps) => {
   for (const outOfStep of outOfSteps) await ties.moveInStep(draft, outOfStep);
@@ -28,21 +52,26 @@ const moveInStep = action(async (draft, outOfSteps) => {
 
 /** `move(outOfSteps)` gives each its proposed date, with Undo. */
 export const useMoveInStep = () => {
+  const formats = useFormats();
   const offerUndo = useUndoable();
   return async (outOfSteps) => {
     await moveInStep(outOfSteps);
-    const moved = outOfSteps.map(({ deadline }) => deadline);
-    await offerUndo(`${plural(moved.length, 'deadline')} moved`, moved, ['date']);
+    const [{ deadline, proposedDate }] = outOfSteps;
+    const moved = outOfSteps.map((each) => each.deadline);
+    const isOneCase = moved.every(({ caseId }) => caseId === deadline.caseId);
+    const many = `${plural(moved.length, 'deadline')} moved${isOneCase ? `: ${await nameRecord(deadline.caseId)}` : ', in several cases'}`;
+    await offerUndo(moved.length > 1 ? many : `Moved to ${formats.date(proposedDate)}: ${await nameRecord(deadline.id)}`, moved, ties.MOVED_VALUES);
   };
 };
 
-const untie = action(ties.untie);
+const keepDate = action(ties.keepDate);
 
-/** `keep(deadline)` leaves its date as it is and ends its tie, with Undo. */
+/** `keep(outOfStep)` leaves its deadline's date as it is, with Undo. */
 export const useKeepDate = () => {
   const offerUndo = useUndoable();
-  return async (deadline) => {
-    await untie(deadline);
-    await offerUndo('Date kept, and no longer tied to the hearing', [deadline], ['tiedHearingId', 'tiedDays']);
+  return async (outOfStep) => {
+    const { deadline, working } = outOfStep;
+    await keepDate(outOfStep);
+    await offerUndo(`Date kept${working ? '' : ', and no longer tied'}: ${await nameRecord(deadline.id)}`, [deadline], ties.KEPT_VALUES);
   };
 };

@@ -1,11 +1,38 @@
-import { checkTie } from '../../rules/counting/ties';
+import { monthBounds } from '../../rules/calendar/dates';
+import { closedOn, describeClosed } from '../../rules/deadlines/courts';
 import { isTied } from '../../rules/entities/deadline';
-import { useTiedHearing } from '../../state/ties';
+import { useCourt } from '../../state/closedDays';
+import { useToday } from '../../state/core/today';
+import { useAbsences } from '../../state/personalEntries';
+import { useIsOutOfStep } from '../../state/ties';
 import Tag from '../Tag';
 
-const OutOfStepTag = ({ deadline }) => {
-  const hearing = useTiedHearing(deadline.tiedHearingId);
-  return hearing !== undefined && checkTie(deadline, hearing) ? <Tag tone="warning" icon="link-variant-off" label="Out of step" /> : null;
+/** The user's absence on a date, if any. It asks for the whole month, so that the rows of a list share the answer. */
+export const useAbsenceOn = (date) => {
+  const [from, to] = monthBounds(date);
+  return useAbsences({ from, to })?.find((absence) => absence.date <= date && date <= absence.lastDate);
 };
 
-export const deadlineTags = (deadline) => isTied(deadline) && <OutOfStepTag key={deadline.tiedHearingId} deadline={deadline} />;
+/** What speaks against a date as a due date. */
+export const DayTags = ({ date, caseId }) => {
+  const court = useCourt(caseId);
+  const closed = court && closedOn(date, court);
+  const absence = useAbsenceOn(date);
+  return (
+    <>
+      {closed && <Tag tone="warning" label={`Falls on ${describeClosed(date, closed)}`} />}
+      {absence && <Tag tone="warning" icon="bag-suitcase-outline" label="You are away that day" />}
+    </>
+  );
+};
+
+const OutOfStepTag = ({ id }) => (useIsOutOfStep(id) ? <Tag tone="warning" icon="link-variant-off" label="Out of step" /> : null);
+
+const OpenDeadlineTags = ({ deadline }) => (
+  <>
+    {deadline.date >= useToday() && <DayTags date={deadline.date} caseId={deadline.caseId} />}
+    {isTied(deadline) && <OutOfStepTag id={deadline.id} />}
+  </>
+);
+
+export const deadlineTags = (deadline) => !deadline.done && <OpenDeadlineTags key={deadline.id} deadline={deadline} />;

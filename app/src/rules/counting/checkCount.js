@@ -16,12 +16,19 @@ export const UNITS = { days: 3650, 'court-days': 1000, 'clear-days': 3650, weeks
 const YEARS = ['1900', '2199'];
 
 export const requireInRange = (date, field) => {
-  if (date.slice(0, 4) < YEARS[0] || date.slice(0, 4) > YEARS[1]) throw new CountError(`The count must stay within the years ${YEARS.join(' to ')}.`, field);
+  if (date.slice(0, 4) < YEARS[0] || date.slice(0, 4) > YEARS[1])
+    throw new CountError(`The count must stay within the years ${YEARS.join(' to ')}.`, field);
 };
 
 export const requireOneOf = (value, known, field) => {
   if (!known.includes(value)) throw new CountError(`The ${field} must be one of: ${known.join(', ')}.`, field);
 };
+
+/** What is wrong with an amount, given as a number or as typed, if anything. */
+export const amountFault = (amount, unit) =>
+  /^\s*\d+\s*$/.test(amount) && Number(amount) <= UNITS[unit]
+    ? undefined
+    : `Enter from 0 to ${UNITS[unit].toLocaleString('en')} ${unit.replace('-', ' ')}.`;
 
 /** The count with its amount as a number, or a CountError. */
 export const checkCount = ({ start, amount, unit, direction, service }) => {
@@ -30,8 +37,6 @@ export const checkCount = ({ start, amount, unit, direction, service }) => {
   requireOneOf(service || 'none', SERVICES, 'service');
   if (!isDate(start)) throw new CountError(start ? 'The start must be a date, as YYYY-MM-DD.' : 'Choose the day to count from.', 'start');
   requireInRange(start, 'start');
-  if (!/^\s*\d+\s*$/.test(amount) || Number(amount) > UNITS[unit]) {
-    throw new CountError(`Enter from 0 to ${UNITS[unit].toLocaleString('en')} ${unit.replace('-', ' ')}.`, 'amount');
-  }
+  if (amountFault(amount, unit)) throw new CountError(amountFault(amount, unit), 'amount');
   return { start, amount: Number(amount), unit, direction, service: service || 'none' };
 };

@@ -86,7 +86,11 @@ class Count {
     const edge = this.suspensionIn(yearOf(day))[this.sign > 0 ? 1 : 0];
     const inMonths = this.unit in MONTHS_IN;
     const { rule, monthsRule } = this.method.suspension;
-    return this.note('deferred', inMonths ? edge + this.sign : edge, { from: toDate(day), rule: inMonths && this.sign > 0 ? monthsRule : rule, oneDecision: inMonths && this.sign > 0 });
+    return this.note('deferred', inMonths ? edge + this.sign : edge, {
+      from: toDate(day),
+      rule: inMonths && this.sign > 0 ? monthsRule : rule,
+      oneDecision: inMonths && this.sign > 0,
+    });
   }
 
   countMonths(from, months, told) {

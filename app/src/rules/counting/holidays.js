@@ -1,5 +1,5 @@
 // The app loads this file only once a region is chosen.
-import { yearOf } from './days.js';
+import { toDay } from './days.js';
 import { NAMES, REGIONS, SERIES } from './holidayTable.js';
 
 const parentOf = (code) => code.split('-').slice(0, -1).join('-');
@@ -11,7 +11,8 @@ const unpack = (region) => {
     let day = 0;
     for (const gap of SERIES[series].split(' ')) names.set((day += parseInt(gap, 36)), NAMES[name]);
   }
-  return { region, names, covers: (day) => yearOf(day) >= firstYear && yearOf(day) <= lastYear };
+  const [first, last] = [toDay(`${firstYear}-01-01`), toDay(`${lastYear}-12-31`)];
+  return { region, names, covers: (day) => day >= first && day <= last };
 };
 
 const unpacked = new Map();
@@ -19,12 +20,13 @@ const unpacked = new Map();
 /** { region, names, covers(day) } for this region, or else the nearest around it that is known. `names` is a Map by day. */
 export const holidaysOf = (code) => {
   if (!code) return undefined;
-  if (!Object.hasOwn(REGIONS, code)) return holidaysOf(parentOf(code));
+  if (!Array.isArray(REGIONS[code])) return holidaysOf(parentOf(code));
   if (!unpacked.has(code)) unpacked.set(code, unpack(code));
   return unpacked.get(code);
 };
 
 /** "Bayern, Germany" */
-export const nameOfRegion = (code) => (REGIONS[code] ? [REGIONS[code][0], parentOf(code) && nameOfRegion(parentOf(code))].filter(Boolean).join(', ') : code);
+export const nameOfRegion = (code) =>
+  REGIONS[code] ? [REGIONS[code][0], parentOf(code) && nameOfRegion(parentOf(code))].filter(Boolean).join(', ') : code;
 
 export const REGION_CODES = Object.keys(REGIONS);

@@ -1,9 +1,12 @@
 import findLast from 'lodash/findLast';
+import last from 'lodash/last';
 import { addDays, daysBetween, wallClockAt } from '../calendar/dates';
 import { dueDateOf } from '../entities/deadline';
 
 /** How many days ahead a critical deadline warns. */
 export const WARNING_DAYS = [180, 90, 30, 14, 7, 1];
+
+export const WARNINGS_IN_WORDS = `${WARNING_DAYS.slice(0, -1).join(', ')} and ${last(WARNING_DAYS)} days before`;
 
 /** How many days ahead a deadline is in Due soon. */
 export const SOON_DAYS = { usual: 14, critical: 90 };

@@ -1,4 +1,4 @@
-import { daysBetween, MINUTES_A_DAY, weekdayOf } from '../calendar/dates';
+import { daysBetween, MINUTES_A_DAY } from '../calendar/dates';
 import { dueDateOf } from '../entities/deadline';
 import { plural } from '../words/text';
 
@@ -11,11 +11,3 @@ export const describeDaysLeft = (deadline, today) => {
   const days = daysBetween(today, dueDateOf(deadline));
   return ['Today', 'Tomorrow'][days] ?? `${plural(days, 'day')} left`;
 };
-
-const WEEKEND = { 0: 'Sunday', 6: 'Saturday' };
-
-/** "Falls on a Saturday", or undefined on a weekday. */
-export const weekendWarning = (date) => WEEKEND[weekdayOf(date)] && `Falls on a ${WEEKEND[weekdayOf(date)]}`;
-
-/** What to know of a date before making it a due date, if anything. */
-export const dateWarning = (date, today) => (date < today ? 'Has passed' : weekendWarning(date));

@@ -1,6 +1,7 @@
 import min from 'lodash/min';
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
+import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
 import { date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
 
 /** While devices disagree on the date, the earliest is the one to go by. */
@@ -8,7 +9,48 @@ const earliestMoment = (record) => min([momentKey(record), ...(record.conflicts?
 
 export const dueDateOf = (record) => earliestMoment(record).slice(0, 10);
 
-export const isTied = ({ done, tiedHearingId }) => !done && Boolean(tiedHearingId);
+// It runs from `start`, or from the hearing or deadline `fromId`. `answer` is the user's to the question of its rules.
+const count = z.object({
+  from: z.enum(['date', 'hearing', 'deadline']),
+  start: date.optional(),
+  fromId: z.uuid().optional(),
+  ...PERIOD_FIELDS,
+  answer: z.string().optional(),
+});
+
+// How the count came out when the user last saw it. Where its `date` is not the deadline's, they overruled it.
+const working = z.object({
+  method: z.string(),
+  region: z.string().optional(),
+  start: date,
+  date,
+  steps: z.array(z.looseObject({ step: z.string() })),
+});
+
+/**
+ * What a deadline counts from, if anything. A tie in calendar days, which release 1.0 makes, is a count that is taken `asTold`,
+ * whatever the rules. Saving a count clears that tie, so where there are both, the tie is the later.
+ */
+export const countOf = ({ tiedHearingId, tiedDays, count: own }) =>
+  tiedHearingId
+    ? {
+        from: 'hearing',
+        fromId: tiedHearingId,
+        amount: Math.abs(tiedDays),
+        unit: 'days',
+        direction: tiedDays > 0 ? 'forward' : 'backward',
+        asTold: true,
+      }
+    : own;
+
+/** Whether it is open and counted, and so can fall out of step. */
+export const isTied = (record) => !record.done && Boolean(record.tiedHearingId ?? record.count);
+
+const writeCount = (values, { formats, related }) => {
+  const { from, fromId, start, ...period } = countOf(values);
+  if (from === 'date') return describeWithService(period, formats.date(start));
+  return describeWithService(period, related[fromId] ? `the ${from} of ${formats.moment(related[fromId])}` : `a deleted ${from}`);
+};
 
 export default {
   label: 'deadline',
@@ -21,22 +63,27 @@ export default {
     critical: flag,
     // The last warning of a critical deadline that was seen: see `pendingWarning`.
     warningSeen: optional(z.string()),
+    count: optional(count),
+    working: optional(working),
     // Due `tiedDays` after that hearing, or before it when negative.
     tiedHearingId: optional(z.uuid()),
     tiedDays: optional(z.int()),
-    // Put off while out of step, and over what: see `isPutOff`.
+    // Snoozed while out of step, and over which fault: see `faultOf`.
     snoozedUntil: optional(date),
     snoozedOver: optional(z.string()),
   },
-  groups: { dueDate: ['date', 'time'], tie: ['tiedHearingId', 'tiedDays'], snooze: ['snoozedUntil', 'snoozedOver'] },
-  quiet: ['snoozedUntil', 'snoozedOver', 'warningSeen'],
+  groups: { dueDate: ['date', 'time'], counting: ['count', 'working'], tie: ['tiedHearingId', 'tiedDays'], snooze: ['snoozedUntil', 'snoozedOver'] },
+  quiet: ['snoozedUntil', 'snoozedOver', 'warningSeen', 'working'],
   dateField: 'dueDate',
   title: (record) => record.description,
   status: (record) => (record.done ? 'done' : 'open'),
   sortKey: earliestMoment,
   searchText: (record) => record.description,
   lookups: (record) => [
+    ['tiedInCase', isTied(record) && record.caseId],
+    ['tiedToDeadline', isTied(record) && countOf(record).from === 'deadline' && record.count.fromId],
     ['tiedHearing', isTied(record) && record.tiedHearingId],
     ['critical', record.critical && !record.done && dueDateOf(record)],
   ],
+  words: { counting: { label: 'Count', write: writeCount }, tie: { label: 'Tie to a hearing', write: writeCount } },
 };

@@ -1,6 +1,26 @@
-import { currency } from './fields';
+import { z } from 'zod';
+import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './courtRules';
+import { currency, optional } from './fields';
 
-/** There is one record of preferences, with the same id on every device. */
+// Each subject has one record of preferences, with the same id on every device.
 export const PREFERENCES_ID = '00000000-0000-4000-8000-000000000002';
+export const COURT_PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c0';
 
-export default { label: 'setting', fields: { currency }, title: () => 'Default currency' };
+/** 0 is Sunday. */
+export const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+export default {
+  label: 'setting',
+  fields: {
+    currency: optional(currency),
+    ...COURT_RULE_FIELDS,
+    weekend: optional(z.array(z.int().min(0).max(6)).max(6, 'Choose at least one working day.')),
+  },
+  groups: COURT_RULE_GROUP,
+  title: ({ id }) => (id === COURT_PREFERENCES_ID ? 'Counting rules' : 'Default currency'),
+  words: {
+    currency: 'Default currency',
+    ...COURT_RULE_WORDS,
+    weekend: { label: 'Working week', write: ({ weekend }) => WEEKDAYS.filter((_, day) => !weekend.includes(day)).join(', ') },
+  },
+};

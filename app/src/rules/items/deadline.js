@@ -1,8 +1,9 @@
 import union from 'lodash/union';
 import { MINUTES_A_DAY } from '../calendar/dates';
-import { describeTie } from '../counting/ties';
-import { isOverdue, weekendWarning } from '../deadlines';
+import { describeDaysLeft, isOverdue } from '../deadlines';
 import { WARNING_DAYS } from '../deadlines/critical';
+import { describeTie } from '../deadlines/ties';
+import { countOf } from '../entities/deadline';
 import { isolate } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
@@ -11,17 +12,18 @@ const row = ({ item, legalCase }, { formats, today, inDay, inCase }) => ({
   tone: (isOverdue(item, today) && 'danger') || (item.done && 'muted'),
   title: item.description,
   subtitle: !inCase && legalCase?.title,
-  detail: joinParts(!inDay && item.time && formats.time(item.time), item.tiedHearingId && describeTie(item.tiedDays)),
+  detail: joinParts(!inDay && item.time && formats.time(item.time), countOf(item) && describeTie(item, formats)),
 });
 
 const tags = (item, { today }) => {
   if (item.done) return [{ tone: 'muted', icon: 'check', label: 'Done' }];
-  if (isOverdue(item, today)) return [{ tone: 'danger', icon: 'alert-circle', label: 'Overdue' }];
-  return weekendWarning(item.date) ? [{ tone: 'warning', label: weekendWarning(item.date) }] : [];
+  const critical = { tone: 'danger', icon: 'alert-octagon', label: 'Critical' };
+  if (isOverdue(item, today)) return [{ tone: 'danger', icon: 'alert-circle', label: 'Overdue' }, ...(item.critical ? [critical] : [])];
+  return item.critical ? [{ ...critical, label: joinParts(critical.label, describeDaysLeft(item, today)) }] : [];
 };
 
 const sheetLine = ({ item, legalCase }) => ({
-  kind: 'Deadline',
+  kind: item.critical ? 'Critical deadline' : 'Deadline',
   untimed: 'All day',
   title: isolate(item.description),
   subtitle: isolate(legalCase?.title),

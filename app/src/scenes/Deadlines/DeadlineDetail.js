@@ -8,16 +8,20 @@ import EditButton from '../../components/records/EditButton';
 import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
+import { WARNINGS_IN_WORDS } from '../../rules/deadlines/critical';
+import { countOf } from '../../rules/entities/deadline';
 import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
-import { useTick } from '../../state/deadlines';
+import { useRedate, useTick } from '../../state/deadlines';
 import NotesSection from '../Notes/NotesSection';
 import DeadlineTie from './DeadlineTie';
+import { ClosedDayNotice } from './DueDateNotices';
 
 const Deadline = ({ deadline }) => {
   const formats = useFormats();
   const tick = useTick();
+  const redate = useRedate();
   const legalCase = useRecord(deadline.caseId);
   const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
   const footer = deadline.done ? (
@@ -38,9 +42,11 @@ const Deadline = ({ deadline }) => {
           'Due date': formats.longDate(deadline.date),
           Time: deadline.time && formats.time(deadline.time),
           Reminder: describeReminder(deadline.reminderOffsetMin),
+          Warnings: deadline.critical && WARNINGS_IN_WORDS,
         }}
       />
-      {deadline.tiedHearingId && <DeadlineTie deadline={deadline} canChange={canChange} />}
+      {canChange && !deadline.done && <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} onChoose={(date) => redate(deadline, date)} />}
+      {countOf(deadline) && <DeadlineTie deadline={deadline} />}
       <CaseLink legalCase={legalCase} />
       <NotesSection parent={deadline} />
       {canChange && <DeleteButton record={deadline} />}

@@ -1,5 +1,4 @@
-import lowerFirst from 'lodash/lowerFirst';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
@@ -8,66 +7,88 @@ import ReminderField from '../../components/form/ReminderField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
-import Notice from '../../components/Notice';
+import Stack from '../../components/layout/Stack';
 import Loaded from '../../components/records/Loaded';
+import Text from '../../components/Text';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
-import { countAndSide, deadlineFormSchema } from '../../rules/counting/ties';
-import { dateWarning } from '../../rules/deadlines';
+import { WARNINGS_IN_WORDS } from '../../rules/deadlines/critical';
+import { deadlineFormSchema, startingValues } from '../../rules/deadlines/form';
 import { date as dateRule } from '../../rules/entities/fields';
+import { useFormats } from '../../state/core/locale';
+import { nameRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { saveDeadline } from '../../state/deadlines';
-import { useDeadlineFormStart } from '../../state/ties';
-import { useConfirmAdded } from '../../state/ui/useConfirmAdded';
-import TieFields from './TieFields';
+import { useStarts } from '../../state/ties';
+import { useToast } from '../../state/ui/feedback';
+import { useResumedForm } from '../../state/ui/unsavedForms';
+import CountFields from '../Counting/CountFields';
+import DueDateNotices from './DueDateNotices';
 
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
 
-const DateWarning = () => {
-  const today = useToday();
+const DateNotices = ({ caseId }) => {
+  const { setValue } = useFormContext();
   const [date, done] = useWatch({ name: ['date', 'done'] });
   if (done || !dateRule.safeParse(date).success) return null;
-  const warning = dateWarning(date, today);
-  return warning ? <Notice tone="warning" message={`This date ${lowerFirst(warning)}.`} /> : null;
+  return <DueDateNotices date={date} caseId={caseId} onChoose={(day) => setValue('date', day, { shouldDirty: true })} />;
 };
 
-const startingValues = ({ shown, current, hearings }, date = '') => ({
-  ...(shown ?? { date, description: '', reminderOffsetMin: MINUTES_A_DAY, done: false }),
-  isTied: Boolean(current ?? shown?.tiedHearingId),
-  tiedHearingId: current?.id ?? shown?.tiedHearingId ?? (hearings.length === 1 ? hearings[0].id : null),
-  ...(shown?.tiedHearingId ? countAndSide(shown.tiedDays) : { tieCount: '', tieSide: 'before' }),
-});
+const States = () => (
+  <Stack gap={0}>
+    <Stack row gap={32}>
+      <Stack fill>
+        <ToggleField name="critical" label="Critical" />
+      </Stack>
+      <Stack fill>
+        <ToggleField name="done" label="Done" />
+      </Stack>
+    </Stack>
+    {useWatch({ name: 'critical' }) && (
+      <Text variant="detail" tone="muted">
+        It also warns {WARNINGS_IN_WORDS}.
+      </Text>
+    )}
+  </Stack>
+);
+
+const Form = ({ starts, date, ...params }) => {
+  const toast = useToast();
+  const formats = useFormats();
+  const today = useToday();
+  const shown = useResumedForm()?.shown ?? starts.shown;
+  const caseId = shown?.caseId ?? params.caseId;
+  const save = async (values) => {
+    const id = await saveDeadline({ shown, caseId }, values);
+    // The screen that the form returns to may not show it.
+    if (!shown) toast(`Deadline added for ${formats.moment(values)}: ${await nameRecord(id)}`);
+  };
+  return (
+    <FormScreen
+      title={shown ? 'Edit deadline' : 'New deadline'}
+      schema={deadlineFormSchema}
+      shown={shown}
+      initial={startingValues(starts, { date, today })}
+      onSave={save}>
+      <CaseTitle caseId={caseId} />
+      <TextField name="description" label="Description" />
+      <SideBySide>
+        <MomentField name="date" label="Due date" caseId={caseId} exceptId={shown?.id} />
+        <MomentField name="time" label="Time" mode="time" optional />
+      </SideBySide>
+      <ToggleField name="isCounted" label="Count" />
+      <CountFields caseId={caseId} starts={{ ...starts, shown }} />
+      <DateNotices caseId={caseId} />
+      <ReminderField choices={REMINDERS} mayBeUntimed />
+      <States />
+      <NotesField />
+    </FormScreen>
+  );
+};
 
 /** `{ id }` edits a deadline; `{ caseId, date?, hearingId? }` adds one. */
 const DeadlineForm = ({ route }) => {
   const { id, caseId, date, hearingId } = route.params;
-  const confirmAdded = useConfirmAdded('Deadline');
-  const save = async (values, shown) => {
-    await saveDeadline({ shown, caseId }, values);
-    if (!shown) confirmAdded(values);
-  };
-  return (
-    <Loaded record={useDeadlineFormStart({ id, caseId, hearingId })}>
-      {(start) => (
-        <FormScreen
-          title={id ? 'Edit deadline' : 'New deadline'}
-          schema={deadlineFormSchema}
-          initial={startingValues(start, date)}
-          onSave={(values) => save(values, start.shown)}>
-          <CaseTitle caseId={start.shown?.caseId ?? caseId} />
-          <TextField name="description" label="Description" />
-          <SideBySide>
-            <MomentField name="date" label="Due date" />
-            <MomentField name="time" label="Time" mode="time" optional />
-          </SideBySide>
-          <DateWarning />
-          <TieFields hearings={start.hearings} />
-          <ReminderField choices={REMINDERS} mayBeUntimed />
-          <ToggleField name="done" label="Done" />
-          <NotesField />
-        </FormScreen>
-      )}
-    </Loaded>
-  );
+  return <Loaded record={useStarts({ id, caseId, hearingId })}>{(starts) => <Form starts={starts} caseId={caseId} date={date} />}</Loaded>;
 };
 
 export default DeadlineForm;

@@ -1,38 +1,62 @@
 import Row from '../../components/layout/Row';
 import Notice from '../../components/Notice';
 import { KINDS } from '../../components/records/kinds';
-import { checkTie, explainTie, whyNoDate } from '../../rules/counting/ties';
+import Text from '../../components/Text';
+import { explainTie, whyNoDate } from '../../rules/deadlines/ties';
 import { describeEntity } from '../../rules/entities';
+import { countOf } from '../../rules/entities/deadline';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useTiedHearing } from '../../state/ties';
-import OutOfStepChoices from './OutOfStepChoices';
-import ProposalWarning from './ProposalWarning';
+import { useTie } from '../../state/ties';
+import Working from '../Counting/Working';
+import OutOfStepChoices, { ProposalTags } from './OutOfStepChoices';
 
-/** On a deadline's detail: the hearing that it counts from, and what to do when the two are out of step. */
-const DeadlineTie = ({ deadline, canChange }) => {
+const AnchorRow = ({ deadline, anchor }) => {
   const go = useGo();
   const formats = useFormats();
-  const hearing = useTiedHearing(deadline.tiedHearingId);
-  if (hearing === undefined) return null;
-  const fault = canChange && !deadline.done && checkTie(deadline, hearing);
-  const isThere = whyNoDate(hearing) !== 'deleted';
+  const { from } = countOf(deadline);
+  const isThere = whyNoDate(anchor) !== 'deleted';
+  return (
+    <Row
+      icon={KINDS[from].icon}
+      title={isThere ? describeEntity(from).title(anchor) : `A deleted ${from}`}
+      detail={explainTie(deadline, anchor, formats)}
+      onPress={isThere ? () => go.open(KINDS[from].screen, { id: anchor.id }) : undefined}
+    />
+  );
+};
+
+/** On a deadline's detail: how it was counted and from what, and what to do when it is out of step. */
+const DeadlineTie = ({ deadline }) => {
+  const formats = useFormats();
+  const { anchor, fault } = useTie(deadline.id) ?? {};
+  const { from, asTold } = countOf(deadline);
+  const working = !asTold && deadline.working;
   return (
     <>
-      <Row
-        icon={KINDS.hearing.icon}
-        title={isThere ? describeEntity('hearing').title(hearing) : 'Hearing'}
-        detail={explainTie(deadline.tiedDays, hearing, formats)}
-        onPress={isThere ? () => go.open('HearingDetail', { id: hearing.id }) : undefined}
-      />
       {fault && (
-        <Notice
-          tone="warning"
-          message={`This deadline is out of step with its hearing, and stays on ${formats.date(deadline.date)} until you decide.`}>
-          <ProposalWarning date={fault.proposedDate} />
-          <OutOfStepChoices outOfStep={{ deadline, hearing, ...fault }} />
+        <Notice tone="warning" message={`This deadline is out of step with its count, and stays on ${formats.date(deadline.date)} until you decide.`}>
+          <ProposalTags outOfStep={fault} />
+          <OutOfStepChoices outOfStep={fault} />
         </Notice>
       )}
+      {fault?.working && (
+        <>
+          <Text variant="label">Counted now</Text>
+          <Working working={fault.working} label="New working" />
+          <Text variant="label">Counted before</Text>
+        </>
+      )}
+      {working && (
+        <Working working={working}>
+          {working.date !== deadline.date && (
+            <Text variant="detail" tone="warning">
+              Overruled: it is due on {formats.shortDate(deadline.date)} instead.
+            </Text>
+          )}
+        </Working>
+      )}
+      {from !== 'date' && anchor !== undefined && <AnchorRow deadline={deadline} anchor={anchor} />}
     </>
   );
 };

@@ -62,13 +62,14 @@ const SoonLine = ({ item, legalCase }) => {
   );
 };
 
-/** For today's Agenda: the warnings of critical deadlines, and what falls due after today. */
-const DueSoon = () => {
+/** For today's Agenda: the warnings of critical deadlines, and what falls due after today. A `quiet` one does not say that nothing does. */
+const DueSoon = ({ quiet }) => {
   const go = useGo();
   const [limit, setLimit] = useState(FOLDED);
   const { listings, count } = useDueSoon({ today: useToday(), limit }) ?? {};
   const all = <Button compact kind="plain" label="All deadlines" onPress={() => go.open('AllDeadlines')} />;
   if (!listings) return null;
+  if (quiet && !count) return <CriticalWarning />;
   return (
     <>
       <CriticalWarning />

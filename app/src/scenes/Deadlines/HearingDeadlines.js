@@ -1,10 +1,11 @@
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
 import ItemRow from '../../components/records/ItemRow';
-import { whyNoDate } from '../../rules/counting/ties';
+import { whyNoDate } from '../../rules/deadlines/ties';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import { useTiedTo } from '../../state/ties';
+import SetsButton from './SetsButton';
 
 /** The deadlines that count from a hearing, or from any other date of its chain. */
 const HearingDeadlines = ({ hearing, legalCase }) => {
@@ -20,6 +21,7 @@ const HearingDeadlines = ({ hearing, legalCase }) => {
         <ItemRow key={deadline.id} item={deadline} legalCase={legalCase} inCase />
       ))}
       {tied?.length > limit && <Button kind="plain" label="Show more deadlines" onPress={showMore} />}
+      {canAdd && <SetsButton caseId={hearing.caseId} hearingId={hearing.id} />}
     </Section>
   );
 };

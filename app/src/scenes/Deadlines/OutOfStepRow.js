@@ -3,16 +3,15 @@ import Facts from '../../components/Facts';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
 import ItemFlags from '../../components/records/ItemFlags';
-import { explainTie } from '../../rules/counting/ties';
+import { explainTie } from '../../rules/deadlines/ties';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useTick } from '../../state/deadlines';
-import OutOfStepChoices from './OutOfStepChoices';
-import ProposalWarning from './ProposalWarning';
+import OutOfStepChoices, { ProposalTags } from './OutOfStepChoices';
 
-/** One element of `listOutOfStep`, with the ways to settle it and one more `action`. */
-const OutOfStepRow = ({ outOfStep, action, children }) => {
-  const { deadline, legalCase, hearing, proposedDate } = outOfStep;
+/** One element of `listOutOfStep`, with the ways to settle it and one more `action`, or a `trailing` control in their place. */
+const OutOfStepRow = ({ outOfStep, action, trailing, children }) => {
+  const { deadline, legalCase, anchor, proposedDate } = outOfStep;
   const go = useGo();
   const formats = useFormats();
   const tick = useTick();
@@ -28,11 +27,12 @@ const OutOfStepRow = ({ outOfStep, action, children }) => {
       lead={<DateBlock date={deadline.date} />}
       title={deadline.description}
       subtitle={legalCase?.title}
-      detail={explainTie(deadline.tiedDays, hearing, formats)}
-      footer={footer}
+      detail={explainTie(deadline, anchor, formats)}
+      trailing={trailing}
+      footer={!trailing && footer}
       onPress={() => go.open('DeadlineDetail', { id: deadline.id })}>
       <Facts facts={{ 'Due now': formats.date(deadline.date), Proposed: proposedDate && formats.date(proposedDate) }} />
-      <ProposalWarning date={proposedDate} />
+      <ProposalTags outOfStep={outOfStep} />
       <ItemFlags item={deadline} legalCase={legalCase} />
       {children}
     </Row>

@@ -4,34 +4,41 @@ import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import { useMoveInStep, useOutOfStep } from '../../state/ties';
 import OutOfStepRow from './OutOfStepRow';
 
-/** Asks what becomes of a hearing's deadlines, once it has moved or will not happen. */
+const PAGE = 100;
+
+/** Asks what becomes of the deadlines that are out of step: those of `hearingId` once it has moved, or with none, all. */
 const TiedDeadlines = ({ route }) => {
+  const { hearingId } = route.params;
   const go = useGo();
   const move = useMoveInStep();
-  const outOfSteps = useOutOfStep({ hearingId: route.params.hearingId });
+  const [limit, showMore] = useLimit(PAGE);
+  const outOfSteps = useOutOfStep({ hearingId, limit });
   const movable = outOfSteps?.filter(({ proposedDate }) => proposedDate) ?? [];
   const isSettled = outOfSteps?.length === 0;
+  const mayBeMore = outOfSteps?.length === limit;
 
   const header = (
     <>
       <Text variant="detail" tone="muted">
-        Nothing moves unless you say so. Proposed dates count calendar days only, so check them against the court’s rules.
+        Nothing moves unless you say so. Open a deadline to see how its new date was counted.
       </Text>
-      {movable.length > 1 && <Button label={`Move all ${movable.length}`} onPress={() => move(movable)} />}
+      {movable.length > 1 && <Button label={`Move ${mayBeMore ? 'the first' : 'all'} ${movable.length}`} onPress={() => move(movable)} />}
     </>
   );
   const footer = <Button kind={isSettled ? 'primary' : 'plain'} label={isSettled ? 'Done' : 'Decide later'} onPress={go.back} />;
   return (
-    <Screen title="Tied deadlines" footer={footer} scroll={false}>
+    <Screen title={hearingId ? 'Tied deadlines' : 'Out of step'} footer={footer} scroll={false}>
       <List
         data={outOfSteps}
         header={isSettled ? null : header}
         keyOf={({ deadline }) => deadline.id}
         renderRow={(outOfStep) => <OutOfStepRow outOfStep={outOfStep} />}
-        empty={<Empty icon="check" title="All settled" message="No deadline is out of step with this hearing." />}
+        onMore={mayBeMore ? showMore : undefined}
+        empty={<Empty icon="check" title="All settled" message={`No deadline is out of step${hearingId ? ' with this hearing' : ''}.`} />}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import DeleteButton from '../../components/records/DeleteButton';
 import { describeEntity } from '../../rules/entities';
 import { date, optional } from '../../rules/entities/fields';
 import { useFormats } from '../../state/core/locale';
-import { nameInCase } from '../../state/deadlines';
+import { nameRecord } from '../../state/core/records';
 import { saveTodo, undateTodo } from '../../state/todos';
 import { useToast } from '../../state/ui/feedback';
 
@@ -23,7 +23,7 @@ const TodoForm = ({ route }) => {
     const deadlineId = await saveTodo({ shown, caseId }, values);
     if (!values.date) return;
     const undo = shown && { label: 'Undo', onPress: () => undateTodo({ todoId: id, deadlineId }), about: [deadlineId] };
-    toast(`Due ${formats.date(values.date)}: ${await nameInCase({ caseId, ...shown, ...values })}`, undo);
+    toast(`Due ${formats.date(values.date)}: ${await nameRecord(deadlineId)}`, undo);
   };
 
   return (

@@ -1,8 +1,10 @@
 import { addDays } from '../../rules/calendar/dates';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../rules/deadlines/critical';
+import { countOf } from '../../rules/entities/deadline';
 import { saveWithNotes } from './notes';
 import { listOpenFirst } from './openFirst';
 import { listWithCases } from './records';
+import { getAnchor, valuesOfCount } from './ties';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
@@ -10,8 +12,18 @@ const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : [
 /** Ticks a deadline, or a to-do, which has no date to write. */
 export const setDone = (draft, shown, done) => draft.update(shown, { done }, { rewrite: rewrittenOnTick(shown, done) });
 
-export const saveDeadline = (draft, { shown, caseId }, values) =>
-  saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, values);
+/** Adds a deadline or updates `shown`. Its `count` may be null for none; left out, its tie stays as it is. */
+export const saveDeadline = async (draft, { shown, caseId }, { count, ...values }) => {
+  const tie = count !== undefined && (await valuesOfCount(draft, { shown, caseId }, { count, date: values.date }));
+  return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
+};
+
+/** Gives a deadline another date, as its form would. */
+export const setDueDate = async (draft, shown, date) => {
+  const count = countOf(shown);
+  const anchor = await getAnchor(draft, count?.fromId);
+  await saveDeadline(draft, { shown }, { date, count: count && anchor ? { ...count, fromId: anchor.id } : count });
+};
 
 export const listCaseDeadlines = (db, page) => listOpenFirst(db, page, { status: 'open' });
 

@@ -8,6 +8,7 @@ const express = (label, rule) => ({ label, adds: [2, 'court-days'], rule, forMot
 export default {
   id: 'california',
   name: 'California',
+  hint: 'The state courts, by the Code of Civil Procedure, with the judicial holidays.',
   regions: ['US-CA'],
   forward: { movesPast: ANY_CLOSED, rule: 'CCP 12a' },
   backward: { movesPast: ANY_CLOSED, rule: 'CCP 12c', unsettled: true },

@@ -8,6 +8,7 @@ const deemed = (label, delay, rule = 'CPR 6.26') => ({ label, served: { ...delay
 export default {
   id: 'england-wales',
   name: 'England and Wales',
+  hint: 'The Civil Procedure Rules. Add the court office’s extra day at Christmas as a closed day.',
   regions: ['GB-ENG', 'GB-WLS'],
   backward: { clear },
   shortPeriod: { upTo: 5, rule: 'CPR 2.8(4)' },
@@ -20,7 +21,10 @@ export default {
     'claim-form': deemed('A claim form, by any means', { openDays: 2 }, 'CPR 6.14'),
   },
   serviceHint: 'Choose one only to go by the day of sending rather than the day of service.',
-  question: { text: 'Is it to be done at the court office?', answers: { 'england-wales-court-office': 'At the court office', 'england-wales': 'Elsewhere' } },
+  question: {
+    text: 'Is it to be done at the court office?',
+    answers: { 'england-wales-court-office': 'At the court office', 'england-wales': 'Elsewhere' },
+  },
   variants: {
     'england-wales-court-office': {
       forward: { movesPast: ANY_CLOSED, rule: 'CPR 2.8(5)' },

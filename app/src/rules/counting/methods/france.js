@@ -6,6 +6,7 @@ const distance = (label, months) => ({ label, months, rule: 'art. 643 CPC', forw
 export default {
   id: 'france',
   name: 'France',
+  hint: 'The Code de procédure civile. Alsace, Moselle and overseas have holidays of their own.',
   regions: ['FR'],
   forward: { movesPast: DAYS_OFF, rule: 'art. 642 CPC' },
   backward: { clear: { units: ['days', 'weeks'], rule: 'Cass. com. 16-26.996' }, movesPast: ANY_CLOSED, unsettled: true },

@@ -4,6 +4,7 @@ import { ANY_CLOSED, DAYS_OFF } from './kinds.js';
 export default {
   id: 'germany',
   name: 'Germany',
+  hint: 'BGB and ZPO. Choose the Land or town of the receiving court’s seat.',
   regions: ['DE'],
   forward: { movesPast: DAYS_OFF, rule: '§ 222(2) ZPO, § 193 BGB' },
   backward: { clear: { units: ['days', 'weeks', 'months', 'years'], rule: 'BGH XII ZB 427/11' }, movesPast: ANY_CLOSED, unsettled: true },

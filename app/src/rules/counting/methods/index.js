@@ -8,6 +8,8 @@ import { ANY_CLOSED, saturdayAndSunday } from './kinds.js';
 import usFederal from './usFederal.js';
 
 const USUAL = {
+  /** What to know when choosing it. */
+  hint: undefined,
   /** Those whose holidays it may count with, the first unless another is given. */
   regions: undefined,
   /** A region whose holidays hold beside those of the one given. */
@@ -40,7 +42,7 @@ const USUAL = {
   variants: {},
 };
 
-const plain = { id: 'plain', name: 'Plain', weekend: undefined };
+const plain = { id: 'plain', name: 'Plain', hint: 'Counts as told, and only flags a day on which the court is closed.', weekend: undefined };
 
 /** Those that the user chooses from. */
 export const CHOICES = [plain, usFederal, california, englandWales, germany, france, italy].map((method) => ({ ...USUAL, ...method }));

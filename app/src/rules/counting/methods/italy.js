@@ -7,6 +7,7 @@ const SATURDAY_SINCE = toDay('2006-03-01');
 export default {
   id: 'italy',
   name: 'Italy',
+  hint: 'The Codice di procedura civile, with the August suspension. Choose Rome for 29 June.',
   regions: ['IT'],
   weekend: (day) => (day < SATURDAY_SINCE ? [0] : saturdayAndSunday()),
   forward: { movesPast: DAYS_OFF, rule: 'art. 155 c.p.c.' },

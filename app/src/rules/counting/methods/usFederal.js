@@ -6,6 +6,7 @@ const threeDays = { adds: [3, 'days'], rule: 'Rule 6(d)', forwardOnly: true };
 export default {
   id: 'us-federal',
   name: 'US federal courts',
+  hint: 'Rule 6 of civil procedure. Choose the court’s state, whose holidays count going forward.',
   regions: ['US'],
   nationalHolidays: 'US',
   forward: { movesPast: ANY_CLOSED, rule: 'Rule 6(a)' },

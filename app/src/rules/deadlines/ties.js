@@ -1,0 +1,59 @@
+// A count ties a deadline to its start: a date, or an anchor, which is a hearing or another deadline. It proposes dates and never
+// sets one.
+import { addDays } from '../calendar/dates';
+import { countOf } from '../entities/deadline';
+import { tryCount } from './courts';
+import { describePeriod } from './period';
+
+/** The next step towards the record that stands for an anchor now, or undefined when this is that record. */
+export const nextInChain = (anchor) => (anchor.deletedAt ? anchor.previousId : anchor.postponedToId);
+
+/** Why an anchor gives no date to count from: 'deleted', 'cancelled' or 'undated'. */
+export const whyNoDate = (anchor) => {
+  if (!anchor || anchor.deletedAt) return 'deleted';
+  return { cancelled: 'cancelled', postponed: 'undated' }[anchor.state];
+};
+
+/** The date that a count runs from now, if there is one. */
+export const startOf = (count, anchor) => (count.from === 'date' ? count.start : whyNoDate(anchor) ? undefined : anchor.date);
+
+/**
+ * `{ reason, proposedDate?, working? }` for a deadline whose count no longer comes out as the user last saw it, or else null.
+ * A date that they overruled is in step for as long as the count stays the same.
+ */
+export const checkTie = (deadline, anchor, court) => {
+  const count = countOf(deadline);
+  const start = startOf(count, anchor);
+  if (!start) return { reason: whyNoDate(anchor) };
+  const { working } = tryCount(count, start, court);
+  if (!working) return { reason: 'uncountable' };
+  if (working.date === deadline.date || (!count.asTold && working.date === deadline.working?.date)) return null;
+  return { reason: 'moved', proposedDate: working.date, working: count.asTold ? undefined : working };
+};
+
+/** Snoozing covers only the fault that the user saw. If the count changes again, the deadline is back at once. */
+export const faultOf = ({ reason, proposedDate }) => proposedDate ?? reason;
+
+const inWords = (count, start) => describePeriod(count, start).replace(/^(\S+) (days?) /, count.asTold ? '$1 calendar $2 ' : '$&');
+
+/** The day that a deadline was counted from, whatever has become of its anchor since. */
+const countedFrom = (deadline) => (deadline.tiedHearingId ? addDays(deadline.date, -deadline.tiedDays) : deadline.working?.start);
+
+/** "14 days before the hearing". A done deadline no longer follows its anchor, so it names the day that it was counted from. */
+export const describeTie = (deadline, formats) => {
+  const count = countOf(deadline);
+  if (count.from === 'date' || deadline.done) return inWords(count, formats.date(count.start ?? countedFrom(deadline)));
+  return inWords(count, count.from === 'hearing' ? 'the hearing' : 'another deadline');
+};
+
+const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', undated: 'is postponed with no date yet' };
+
+/** "14 days before the hearing, which is on 9 Mar 2027." */
+export const explainTie = (deadline, anchor, formats) => {
+  const count = countOf(deadline);
+  if (count.from === 'date') return `${describeTie(deadline, formats)}.`;
+  const name = count.from === 'deadline' && anchor ? `“${anchor.description}”` : `the ${count.from}`;
+  const now = NO_DATE[whyNoDate(anchor)] ?? `is on ${formats.date(anchor.date)}`;
+  if (deadline.done && startOf(count, anchor) !== countedFrom(deadline)) return `${describeTie(deadline, formats)}. Now ${name} ${now}.`;
+  return `${inWords(count, name)}, which ${now}.`;
+};

@@ -1,0 +1,48 @@
+import { useWatch } from 'react-hook-form';
+import ChoiceField from '../../components/form/ChoiceField';
+import MomentField from '../../components/form/MomentField';
+import More from '../../components/form/More';
+import RecordForm from '../../components/form/RecordForm';
+import SideBySide from '../../components/form/SideBySide';
+import TextField from '../../components/form/TextField';
+import DeleteButton from '../../components/records/DeleteButton';
+import { CLOSED_DAY_KINDS } from '../../rules/entities/closedDay';
+import { saveClosedDay } from '../../state/closedDays';
+import { useReviewAfter } from '../../state/ties';
+import CourtRuleFields from './CourtRuleFields';
+
+const KINDS = Object.entries(CLOSED_DAY_KINDS).map(([value, label]) => ({ value, label }));
+
+const HINTS = {
+  holiday: 'It counts as a public holiday does, such as a town’s own or one declared for this year.',
+  closed: 'It is no court day. It gives more time only under rules that say so: not in Germany, France or Italy.',
+  open: 'It is an ordinary court day, whatever the holidays say.',
+};
+
+const KindField = () => <ChoiceField name="kind" label="What kind of day" options={KINDS} hint={HINTS[useWatch({ name: 'kind' })]} />;
+
+/** `{ id }` edits one of the user's own closed days; `{ initial? }` adds one. */
+const ClosedDayForm = ({ route }) => {
+  const { id, initial } = route.params;
+  const saving = useReviewAfter((values, shown) => saveClosedDay(shown, values));
+  return (
+    <RecordForm entity="closedDay" id={id} initial={{ date: '', lastDate: '', name: '', kind: null, ...initial }} {...saving}>
+      {(shown) => (
+        <>
+          <SideBySide>
+            <MomentField name="date" label="Date" />
+            <MomentField name="lastDate" label="Last day" optional />
+          </SideBySide>
+          <TextField name="name" label="Name" />
+          <KindField />
+          <More fields={['countingMethod']}>
+            <CourtRuleFields label="Court" hint="It holds only for cases that count by the same rules and region." />
+          </More>
+          {shown && <DeleteButton record={shown} />}
+        </>
+      )}
+    </RecordForm>
+  );
+};
+
+export default ClosedDayForm;

@@ -1,0 +1,113 @@
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
+import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
+import Empty from '../../components/Empty';
+import List from '../../components/layout/List';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import DateBlock from '../../components/records/DateBlock';
+import ItemFlags from '../../components/records/ItemFlags';
+import Text from '../../components/Text';
+import { FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
+import { describeEntity } from '../../rules/entities';
+import { CLOSED_DAY_KINDS } from '../../rules/entities/closedDay';
+import { nameOfMethod } from '../../rules/entities/courtRules';
+import { joinParts } from '../../rules/words/text';
+import { useRegionName, useYear } from '../../state/closedDays';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+
+const CREDIT = 'Holidays are adapted from date-holidays, by commenthol and contributors, under the licence CC BY-SA 4.0.';
+
+const HolidayRow = ({ day: { date, name } }) => {
+  const go = useGo();
+  const remove = () => go.open('ClosedDayForm', { initial: { date, name, kind: 'open' } });
+  return (
+    <Row
+      lead={<DateBlock date={date} />}
+      title={name}
+      trailing={<Button compact kind="plain" label="Remove" name={`Remove ${name}`} onPress={remove} />}
+    />
+  );
+};
+
+const OwnRow = ({ day }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const court = day.countingMethod && joinParts(nameOfMethod(day.countingMethod), day.countingRegion);
+  return (
+    <Row
+      lead={<DateBlock date={day.date} struck={day.kind === 'open'} />}
+      title={describeEntity('closedDay').title(day)}
+      subtitle={joinParts('Your own', day.name && CLOSED_DAY_KINDS[day.kind])}
+      detail={joinParts(day.lastDate && `Until ${formats.date(day.lastDate)}`, court)}
+      opens={day.id}
+      onPress={() => go.open('ClosedDayForm', { id: day.id })}>
+      <ItemFlags item={day} />
+    </Row>
+  );
+};
+
+const renderRow = (day) => (day.id ? <OwnRow day={day} /> : <HolidayRow day={day} />);
+
+/** A year's holidays at the usual court, and the days that the user has added or removed. */
+const ClosedDays = () => {
+  const go = useGo();
+  const [wanted, setYear] = useState(Number(useToday().slice(0, 4)));
+  const { year = wanted, added, holidays, region, gap } = useYear(wanted) ?? {};
+  const regionName = useRegionName(region);
+  const step = (by) => ({
+    repeats: true,
+    disabled: wanted + by < parseInt(FIRST_DATE, 10) || wanted + by > parseInt(LAST_DATE, 10),
+    onPress: () => setYear(wanted + by),
+  });
+
+  const header = (
+    <>
+      <Stack row>
+        <IconButton icon="chevron-left" name="Earlier year" {...step(-1)} />
+        <Stack fill>
+          <Text role="heading" variant="heading" centered>
+            {year}
+          </Text>
+        </Stack>
+        <IconButton icon="chevron-right" name="Later year" {...step(1)} />
+      </Stack>
+      {Boolean(region) && (
+        <Text variant="detail" tone="muted" centered>
+          {regionName}
+        </Text>
+      )}
+      {added && !region && (
+        <Notice message="No region is chosen, so no public holidays are known.">
+          <Button compact label="Choose a region" onPress={() => go.open('CountingRules')} />
+        </Notice>
+      )}
+      {gap && <Notice tone="warning" message={`${gap}. Add those that matter to you.`} />}
+    </>
+  );
+  const credit = region && (
+    <Text variant="detail" tone="muted">
+      {CREDIT}
+    </Text>
+  );
+  return (
+    <Screen title="Closed days" scroll={false} add={{ name: 'Add closed day', onPress: () => go.open('ClosedDayForm', {}) }}>
+      <List
+        data={added && sortBy([...holidays, ...added], 'date')}
+        startOver={year}
+        keyOf={(day) => day.id ?? day.date}
+        renderRow={renderRow}
+        header={header}
+        ListFooterComponent={credit}
+        empty={<Empty icon="calendar-remove-outline" title="No closed days" message="Add the days on which your court is closed." />}
+      />
+    </Screen>
+  );
+};
+
+export default ClosedDays;

@@ -1,0 +1,67 @@
+import xor from 'lodash/xor';
+import { useController } from 'react-hook-form';
+import Chip from '../../components/controls/Chip';
+import Field from '../../components/form/Field';
+import FormScreen from '../../components/form/FormScreen';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
+import Text from '../../components/Text';
+import { USUAL_WEEKEND } from '../../rules/counting/calendar.js';
+import { describeEntity } from '../../rules/entities';
+import { COURT_PREFERENCES_ID, WEEKDAYS } from '../../rules/entities/preferences';
+import { saveCourtPreferences } from '../../state/closedDays';
+import { useShownRecord } from '../../state/core/records';
+import { useReviewAfter } from '../../state/ties';
+import { useResumedForm } from '../../state/ui/unsavedForms';
+import CourtRuleFields from './CourtRuleFields';
+
+const schema = describeEntity('preferences').schema.omit({ currency: true });
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+const WorkingWeek = () => {
+  const { field, fieldState } = useController({ name: 'weekend' });
+  const weekend = field.value ?? USUAL_WEEKEND;
+  return (
+    <Field label="Working week" hint="The days on which your court is open. Where the rules name a weekend, it still holds." error={fieldState.error}>
+      <Stack row role="group" aria-label="Working week">
+        {MONDAY_FIRST.map((day) => (
+          <Chip
+            key={day}
+            role="checkbox"
+            label={WEEKDAYS[day].slice(0, 3)}
+            aria-label={WEEKDAYS[day]}
+            checked={!weekend.includes(day)}
+            repeats
+            onPress={() => field.onChange(xor(weekend, [day]).sort())}
+          />
+        ))}
+      </Stack>
+    </Field>
+  );
+};
+
+/** The usual rules, region and working week. */
+const CountingRules = () => {
+  const stored = useShownRecord(COURT_PREFERENCES_ID);
+  const shown = useResumedForm()?.shown ?? stored;
+  const saving = useReviewAfter((values) => saveCourtPreferences(shown, values));
+  if (shown === undefined) return <Screen title="Counting rules" />;
+  return (
+    <FormScreen
+      title="Counting rules"
+      schema={schema}
+      shown={shown}
+      initial={{ countingMethod: 'plain', countingRegion: null, weekend: null, ...shown }}
+      {...saving}>
+      <CourtRuleFields label="Rules" mayBeUsual={false} />
+      <WorkingWeek />
+      <Text variant="detail" tone="muted">
+        A case can have other rules, under More in its form. No lawyer has reviewed these rules, so read the working of each count. Changing them
+        moves no deadline: you are asked about each.
+      </Text>
+    </FormScreen>
+  );
+};
+
+export default CountingRules;

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import styled from 'styled-components/native';
+import Button from '../../components/controls/Button';
+import ChoiceField from '../../components/form/ChoiceField';
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
+import Row from '../../components/layout/Row';
+import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import DeleteButton from '../../components/records/DeleteButton';
+import Loaded from '../../components/records/Loaded';
+import { periodFrom } from '../../rules/deadlines/period';
+import { lineAsTyped, lineFrom, setFormSchema } from '../../rules/deadlines/sets';
+import { describeLine, MOST_LINES } from '../../rules/entities/deadlineSet';
+import { joinParts, plural } from '../../rules/words/text';
+import { useCourt } from '../../state/closedDays';
+import { useFormats } from '../../state/core/locale';
+import { saveRecord, useShownRecord } from '../../state/core/records';
+import { useToday } from '../../state/core/today';
+import { useLinesOfCase } from '../../state/deadlineSets';
+import { useResumedForm } from '../../state/ui/unsavedForms';
+import PeriodFields from './PeriodFields';
+
+const nameOf = (line, index) => line.description.trim() || `Deadline ${index + 1}`;
+
+const LineFields = ({ lines, index, method, onRemove }) => {
+  const prefix = `lines.${index}.`;
+  const others = lines.map((line, place) => ({ value: line.key, label: nameOf(line, place) })).filter((_, place) => place !== index);
+  return (
+    <Frame role="group" aria-label={`Deadline ${index + 1}`}>
+      <TextField name={`${prefix}description`} label="Description" />
+      <PeriodFields method={method} prefix={prefix} />
+      {others.length > 0 && <ChoiceField name={`${prefix}fromKey`} label="Count from" options={[{ value: null, label: 'The start' }, ...others]} />}
+      <ToggleField name={`${prefix}critical`} label="Critical" />
+      {others.length > 0 && <Button compact kind="danger" label="Remove from the set" onPress={onRemove} />}
+    </Frame>
+  );
+};
+
+/** One line is open at a time, and any that has an error. */
+const Lines = ({ method }) => {
+  const { fields, append, replace } = useFieldArray({ name: 'lines' });
+  const lines = useWatch({ name: 'lines' });
+  const { errors } = useFormState({ name: 'lines' });
+  const [openKey, setOpenKey] = useState(() => lines.find(({ description }) => !description)?.key);
+
+  const add = () => {
+    const key = Math.max(...lines.map((line) => line.key)) + 1;
+    append(lineAsTyped({ key, direction: lines[lines.length - 1].direction }));
+    setOpenKey(key);
+  };
+  const remove = ({ key }) =>
+    replace(lines.filter((line) => line.key !== key).map((line) => (line.fromKey === key ? { ...line, fromKey: null } : line)));
+  return (
+    <Stack>
+      {fields.map(({ id, key }, index) => {
+        const line = lines[index];
+        if (line?.key !== key) return null;
+        if (key === openKey || errors.lines?.[index])
+          return <LineFields key={id} lines={lines} index={index} method={method} onRemove={() => remove(line)} />;
+        const detail = joinParts(periodFrom(line) && describeLine(lineFrom(line), lines), line.critical && 'Critical');
+        return <Row key={id} icon="flag-outline" title={nameOf(line, index)} detail={detail} onPress={() => setOpenKey(key)} />;
+      })}
+      {lines.length < MOST_LINES && <Button kind="plain" icon="plus" label="Add a deadline" onPress={add} />}
+    </Stack>
+  );
+};
+
+const SetForm = ({ shown, lines, caseId, children }) => {
+  const court = useCourt(caseId);
+  const initial = { name: shown?.name ?? '', lines: (lines.length ? lines : [{ key: 0, direction: 'backward' }]).map(lineAsTyped) };
+  return (
+    <FormScreen
+      title={shown ? 'Edit deadline set' : 'New deadline set'}
+      schema={setFormSchema}
+      shown={shown}
+      initial={initial}
+      onSave={(values) => saveRecord({ entity: 'deadlineSet', shown }, values)}>
+      <TextField name="name" label="Name" />
+      {children}
+      {court && <Lines method={court.method} />}
+      {shown && <DeleteButton record={shown} />}
+    </FormScreen>
+  );
+};
+
+const StoredSet = ({ id }) => {
+  const stored = useShownRecord(id);
+  return <Loaded record={useResumedForm()?.shown ?? stored}>{(shown) => <SetForm shown={shown} lines={shown.lines} />}</Loaded>;
+};
+
+const SetFromCase = ({ caseId }) => {
+  const formats = useFormats();
+  return (
+    <Loaded record={useLinesOfCase({ caseId, today: useToday() })}>
+      {({ start, lines, leftOut }) => (
+        <SetForm lines={lines} caseId={caseId}>
+          <Notice
+            message={`In this case the start is ${formats.date(start)}.${leftOut ? ` A set is too short for its ${plural(leftOut, 'earliest deadline')}.` : ''}`}
+          />
+        </SetForm>
+      )}
+    </Loaded>
+  );
+};
+
+/** `{ id }` edits a set, `{ caseId }` makes one from a case's deadlines, and `{}` one from scratch. */
+const DeadlineSetForm = ({ route }) => {
+  const { id, caseId } = route.params;
+  if (id) return <StoredSet id={id} />;
+  return caseId ? <SetFromCase caseId={caseId} /> : <SetForm lines={[]} />;
+};
+
+const Frame = styled.View`
+  gap: 12px;
+  padding: 12px;
+  border-radius: 16px;
+  border: 1px solid ${({ theme }) => theme.colors.line};
+`;
+
+export default DeadlineSetForm;

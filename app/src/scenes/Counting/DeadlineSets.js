@@ -1,0 +1,56 @@
+import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
+import Empty from '../../components/Empty';
+import CaseTitle from '../../components/form/CaseTitle';
+import List from '../../components/layout/List';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import ItemFlags from '../../components/records/ItemFlags';
+import { plural } from '../../rules/words/text';
+import { useGo } from '../../state/core/navigation';
+import { useChildren } from '../../state/core/records';
+import { useSets } from '../../state/deadlineSets';
+
+const FromCase = ({ caseId }) => {
+  const go = useGo();
+  const { count } = useChildren({ parentId: caseId, entity: 'deadline', limit: 0 }) ?? {};
+  return (
+    <>
+      <CaseTitle caseId={caseId} />
+      {count > 0 && <Button compact icon="content-copy" label="Make a set from this case" onPress={() => go.open('DeadlineSetForm', { caseId })} />}
+    </>
+  );
+};
+
+/** The user's sets. Opened with `{ caseId, hearingId? }`, a tap applies one there; otherwise it edits it. */
+const DeadlineSets = ({ route }) => {
+  const go = useGo();
+  const { caseId, hearingId } = route.params ?? {};
+  const renderRow = (set) => {
+    const edit = () => go.open('DeadlineSetForm', { id: set.id });
+    return (
+      <Row
+        icon="format-list-checks"
+        title={set.name}
+        subtitle={plural(set.lines.length, 'deadline')}
+        detail={set.lines.map(({ description }) => description).join(', ')}
+        trailing={caseId && <IconButton icon="pencil-outline" name={`Edit ${set.name}`} onPress={edit} />}
+        onPress={caseId ? () => go.replace('ApplySet', { id: set.id, caseId, hearingId }) : edit}>
+        <ItemFlags item={set} />
+      </Row>
+    );
+  };
+  const message = 'A set is a list that you use again, such as all that falls due before a trial. Add one, then apply it to a hearing or a date.';
+  return (
+    <Screen title="Deadline sets" scroll={false} add={{ name: 'Add deadline set', onPress: () => go.open('DeadlineSetForm', {}) }}>
+      <List
+        data={useSets()}
+        header={caseId && <FromCase caseId={caseId} />}
+        renderRow={renderRow}
+        empty={<Empty icon="format-list-checks" title="No sets yet" message={message} />}
+      />
+    </Screen>
+  );
+};
+
+export default DeadlineSets;

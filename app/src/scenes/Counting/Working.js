@@ -1,0 +1,53 @@
+import styled from 'styled-components/native';
+import Stack from '../../components/layout/Stack';
+import Text from '../../components/Text';
+import { wordWorking } from '../../rules/deadlines/working';
+import { nameOfMethod } from '../../rules/entities/courtRules';
+import { joinParts } from '../../rules/words/text';
+import { useRegionName } from '../../state/closedDays';
+import { useFormats } from '../../state/core/locale';
+
+/** "US federal courts · Massachusetts, United States of America" */
+export const useRulesName = (method, region) => {
+  const name = nameOfMethod(method);
+  const place = useRegionName(region);
+  return joinParts(name, region ? place !== name && place : 'no holidays');
+};
+
+/** How a count came out, line by line, with the rules that it followed. The children go under it. */
+const Working = ({ working, label = 'Working', children }) => {
+  const formats = useFormats();
+  const rules = useRulesName(working.method, working.region);
+  return (
+    <Paper role="group" aria-label={label}>
+      {wordWorking(working, formats).map(({ text, caution, isWarning }, index) => (
+        <Stack key={index} gap={0}>
+          <Text variant="detail" tone={isWarning ? 'warning' : 'text'} selectable>
+            {text}
+          </Text>
+          {caution && (
+            <Text variant="detail" tone="warning">
+              {caution}
+            </Text>
+          )}
+        </Stack>
+      ))}
+      <Text variant="strong">{formats.longDate(working.date)}</Text>
+      <Text variant="detail" tone="muted">
+        {rules}
+      </Text>
+      {children}
+    </Paper>
+  );
+};
+
+const Paper = styled.View`
+  gap: 6px;
+  padding: 12px 14px;
+  border-radius: 12px;
+  border-left-width: 4px;
+  border-left-color: ${({ theme }) => theme.colors.accent};
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+export default Working;
