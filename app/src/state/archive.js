@@ -1,8 +1,10 @@
+import { ITEM_KINDS } from '../rules/items';
 import * as archive from '../services/planner/archive';
 import { action, queryHook, withStore } from './core/queries';
+import { useOfferToTell } from './invitations';
 import { useToast } from './ui/feedback';
 
-export const useStillOpen = queryHook(archive.listStillOpen);
+export const useStillOpen = queryHook(archive.listStillOpen, { reads: Object.keys(ITEM_KINDS) });
 
 export const listStillOpen = withStore(archive.listStillOpen);
 
@@ -10,11 +12,14 @@ export const unarchiveCase = action(archive.unarchiveCase);
 
 const archiveCase = action(archive.archiveCase);
 
-/** `archive(legalCase, toClose?)`, which then says where the case went. */
+/** `archive(legalCase, { toClose, leave }?)`, which then says where the case went, and offers to tell those who were invited. */
 export const useArchive = () => {
   const toast = useToast();
-  return async (legalCase, toClose) => {
+  const offerToTell = useOfferToTell();
+  return async (legalCase, { toClose, leave } = {}) => {
     await archiveCase(legalCase, toClose);
-    toast('Case archived. Find it in Cases, under Archived.');
+    leave?.();
+    toast(`Case archived: ${legalCase.title}. Find it in Cases, under Archived.`, { about: [legalCase.id] });
+    await offerToTell([legalCase.id]);
   };
 };

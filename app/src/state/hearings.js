@@ -1,12 +1,60 @@
-import { lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
+import { SAID_IN } from '../rules/hearings';
+import { usualPhrases } from '../rules/hearings/phrases';
+import { listDaysOf } from '../services/planner/agenda';
+import { findPrevious, lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
 import * as hearings from '../services/planner/hearings';
+import { getRecord, listPhrases } from '../services/planner/records';
+import { moveSitting } from '../services/planner/sittings';
 import { listOutOfStep } from '../services/planner/ties';
+import { isDate } from './agenda';
 import { useGo } from './core/navigation';
 import { action, queryHook, withStore } from './core/queries';
+import { nameRecord } from './core/records';
+import { useToast } from './ui/feedback';
 
-export const useChain = queryHook(listChain);
-export const useCaseChains = queryHook(listCaseChains);
+export const useChain = queryHook(listChain, { reads: ['hearing'] });
+export const useCaseChains = queryHook(listCaseChains, { reads: ['hearing'] });
 export const useLastSitting = queryHook(lastSitting, { once: true });
+
+/** On how many days a hearing with a last day sits. */
+export const useDayCount = queryHook(
+  async (store, id) => {
+    const hearing = await getRecord(store, id);
+    return hearing?.lastDate && (await listDaysOf(store, hearing))[0].dayCount;
+  },
+  { reads: ['hearing', 'closedDay'] }
+);
+
+/** The last day that it would have if it were postponed to `date`, which may be half typed. */
+export const useMovedLastDay = queryHook(
+  async (store, id, date) => {
+    const hearing = id && isDate(date) && (await getRecord(store, id));
+    return hearing && (await moveSitting(store, hearing, { date })).lastDate;
+  },
+  { reads: ['closedDay'] }
+);
+
+/** What a form that records a hearing's fate opens with: { hearing, legalCase, previous, phrases }, or null when it is gone. */
+export const useStepStart = queryHook(
+  async (store, id) => {
+    const hearing = await getRecord(store, id);
+    if (!hearing) return null;
+    const phrasesFor = async ([state, field]) => [
+      state,
+      usualPhrases(
+        state,
+        (await listPhrases(store, field)).map(({ text }) => text)
+      ),
+    ];
+    const [legalCase, previous, ...phrases] = await Promise.all([
+      getRecord(store, hearing.caseId),
+      findPrevious(store, [id]),
+      ...Object.entries(SAID_IN).map(phrasesFor),
+    ]);
+    return { hearing, legalCase, previous: previous[id], phrases: Object.fromEntries(phrases) };
+  },
+  { once: true }
+);
 
 export const scheduleHearing = action(hearings.scheduleHearing);
 export const editHearing = action(hearings.editHearing);
@@ -21,8 +69,18 @@ export const undoConclusion = action(hearings.undoConclusion);
 
 const findOutOfStep = withStore(listOutOfStep);
 
-/** Leaves a form that moved or ended a hearing: to its tied deadlines when any is now out of step, otherwise back. */
-export const useLeaveMovedHearing = (hearingId) => {
+/**
+ * For a form that moves or ends the hearing `id`. Its `onSave` returns what `announce({ message, undo, newId })` gives, and
+ * `leaving` are the props with which it goes on to the tied deadlines when any is now out of step.
+ */
+export const useHearingStep = (id) => {
   const go = useGo();
-  return async () => ((await findOutOfStep({ hearingId })).length ? go.replace('TiedDeadlines', { hearingId }) : go.back());
+  const toast = useToast();
+  const announce = async ({ message, undo, newId } = {}) => {
+    const also = newId && { label: 'Tell client', route: 'TellClient', params: { hearingId: newId } };
+    if (message) toast(`${message}: ${await nameRecord(id)}`, { label: 'Undo', onPress: undo, about: [id, newId].filter(Boolean), also });
+    return { isOutOfStep: (await findOutOfStep({ hearingId: id })).length > 0 };
+  };
+  const leadsOn = (result) => result?.isOutOfStep;
+  return { announce, leaving: { leadsOn, onSaved: (result) => (leadsOn(result) ? go.replace('TiedDeadlines', { hearingId: id }) : go.back()) } };
 };

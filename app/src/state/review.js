@@ -11,7 +11,6 @@ export const useReviewCount = queryHook(review.countReview, { reads });
 export const useReview = queryHook(review.listReview, { reads });
 
 export const keepValue = withStore(answers.keepValue);
-export const reopenConflict = withStore(answers.reopenConflict);
 export const keepContested = withStore(answers.keepContested);
 export const deleteContested = withStore(answers.deleteContested);
 export const dismissArrival = withStore(answers.dismissArrival);

@@ -3,13 +3,15 @@ import { isOpen } from '../../rules/items';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
 import { useWhatHappened } from '../../state/useWhatHappened';
+import IconButton from '../controls/IconButton';
 import Shortcut from '../controls/Shortcut';
 
 /** Beside a hearing whose day has come. */
-const WhatHappened = ({ item }) => {
+const WhatHappened = ({ item, compact }) => {
   const askWhatHappened = useWhatHappened();
   const today = useToday();
   if (useLargeText() || !isOpen(item) || item.date > today) return null;
+  if (compact) return <IconButton icon="clipboard-edit-outline" name="What happened?" onPress={() => askWhatHappened(item)} />;
   return <Tucked icon="clipboard-edit-outline" label={'What\nhappened?'} name="What happened?" onPress={() => askWhatHappened(item)} />;
 };
 

@@ -1,8 +1,20 @@
+// Beside its own fields, a hearing's record is given what hangs on its followers (services/derived/hearingLinks.js):
+//   postponedToId, postponedTo  its successor, which makes it postponed whatever its own `state` says
+//   nextHearing                 { id, date, time } of the hearing that the court set at this one
+//   dispute                     while devices tell different stories of it: the `startId` at which they part, their `endings`, its own
+//                               `sittings` in them, whether it `isAtStake` (missing from one), and whether `isAllAsked` by them
+//   conflicts.fate              those stories, on the hearing at which they part
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
-import { isUndated } from '../hearings';
-import { date, duration, flag, LIMITS, optional, text, time } from './fields';
+import { isUndated, SAID_IN } from '../hearings';
+import { leaderKeyOf } from '../hearings/links';
+import { date, duration, LIMITS, optional, text, time } from './fields';
 import { phrasesOf } from './phrases';
+
+// Anything longer was written for one hearing, and is not offered for others.
+const LONGEST_PHRASE = 60;
+
+const mark = optional(z.boolean());
 
 export default {
   label: 'hearing',
@@ -18,17 +30,20 @@ export default {
     state: z.enum(['scheduled', 'held', 'postponed', 'cancelled']).default('scheduled'),
     postponeReason: text(LIMITS.paragraph),
     cancelReason: text(LIMITS.paragraph),
-    // Set on a hearing that was cancelled while it waited for a date, so that reopening it does not bring back the old one.
-    wasUndated: optional(z.boolean()),
-    // The hearing that was postponed to this one. The store gives that one `postponedToId` and `postponedTo`.
+    // Cancelled while it waited for a date, so that reopening it does not bring back the old one.
+    wasUndated: mark,
+    // The hearing that was postponed to this one, or else the one at which this one was set.
     previousId: optional(z.uuid()),
-    // Set on a hearing that was deleted by undoing the postponement that made it.
-    undone: flag,
+    afterId: optional(z.uuid()),
+    // Its date was set after a postponement with no date, and so need not be the later one.
+    relisted: mark,
+    // Deleted by taking back the step that made it, with nothing left in it for Recently deleted to keep.
+    undone: mark,
     snoozedUntil: optional(date),
   },
   groups: { startsAt: ['date', 'time'] },
   dateField: 'startsAt',
-  quiet: ['snoozedUntil', 'undone', 'wasUndated'],
+  quiet: ['snoozedUntil', 'undone', 'wasUndated', 'previousId', 'afterId', 'relisted'],
   words: {
     lastDate: 'Last day',
     room: 'Court room',
@@ -39,7 +54,7 @@ export default {
   title: (record) => record.purpose ?? 'Hearing',
   status: (record) => (isUndated(record) ? 'undated' : record.state),
   sortKey: momentKey,
-  searchText: (record) => [record.purpose, record.outcome, record.postponeReason, record.cancelReason, record.room].join(' '),
-  lookups: (record) => [['previous', record.previousId]],
-  tallies: (record) => phrasesOf(record, 'purpose', 'room'),
+  searchText: (record) => [record.purpose, record.outcome, record.postponeReason, record.cancelReason, record.room, record.listNumber].join(' '),
+  lookups: (record) => [['follows', leaderKeyOf(record)]],
+  tallies: (record) => phrasesOf(record, 'purpose', 'room', ...Object.values(SAID_IN).filter((name) => record[name]?.length <= LONGEST_PHRASE)),
 };

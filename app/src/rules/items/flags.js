@@ -1,13 +1,22 @@
+import { describeOverlaps } from '../calendar/clashes';
 import { describeEntity } from '../entities';
+import { describeEndings } from '../hearings/storyWords';
+import { isSample } from '../sample';
 import { momentsOf } from './days';
 
-/** What must be seen wherever a hearing, meeting or deadline is, on screen or on paper: [{ tone, icon, label }]. */
+const rivalDatesOf = (item, formats) => {
+  if (item.dispute) return describeEndings(item.dispute, formats);
+  return item.conflicts?.[describeEntity(item.entity).dateField] && momentsOf(item).map(formats.moment).join(' or ');
+};
+
+/** What must be seen wherever an item is, on screen or on paper: [{ tone, icon, label }]. */
 export const flagsOf = ({ item, legalCase, overlaps }, formats) => {
-  const dateDisputed = Boolean(item.conflicts?.[describeEntity(item.entity).dateField]);
+  const rivalDates = rivalDatesOf(item, formats);
   return [
-    dateDisputed && { tone: 'danger', icon: 'alert', label: `Date conflict: ${momentsOf(item).map(formats.moment).join(' or ')}` },
-    !dateDisputed && (item.conflicts || item.contested) && { tone: 'warning', icon: 'alert', label: 'Needs review' },
-    overlaps && { tone: 'warning', icon: 'layers-outline', label: 'Overlaps' },
+    rivalDates && { tone: 'danger', icon: 'alert', label: `Date conflict: ${rivalDates}` },
+    !rivalDates && (item.conflicts || item.contested) && { tone: 'warning', icon: 'alert', label: 'Needs review' },
+    overlaps && { tone: 'warning', icon: 'layers-outline', label: describeOverlaps(overlaps, { onPaper: true }) },
+    isSample(item) && (legalCase || !item.caseId) && { tone: 'warning', icon: 'flask-outline', label: 'Sample' },
     legalCase === null && { tone: 'warning', label: 'Case deleted or missing' },
     legalCase?.status === 'archived' && { tone: 'muted', label: 'Archived' },
   ].filter(Boolean);

@@ -1,13 +1,24 @@
+import uniqBy from 'lodash/uniqBy';
 import { addMinutes } from '../calendar/dates';
 import entity from '../entities/hearing';
-import { describeState, isUndated, reasonOf } from '../hearings';
+import { describePrevious, describeState, isUndated, reasonOf } from '../hearings';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
+import { daysOf, describeDayOf, lastDayOf } from './days';
 
 /** What a hearing with no duration counts as. */
 export const USUAL_MINUTES = 60;
 
-const isCalledOff = ({ state }) => state === 'postponed' || state === 'cancelled';
+// While devices disagree, it counts as going ahead if any of them says so.
+const isOpen = (hearing) => [hearing, ...(hearing.dispute?.sittings ?? [])].some(({ state }) => state === 'scheduled');
+
+const isCalledOff = (hearing) => ['postponed', 'cancelled'].includes(hearing.state) && !isOpen(hearing);
+
+const sittingDaysOf = (hearing) => {
+  if (!hearing.dispute) return daysOf(hearing);
+  const sittings = [hearing, ...hearing.dispute.sittings].map((sitting) => ({ ...hearing, lastDate: undefined, ...sitting, conflicts: undefined }));
+  return uniqBy(sittings.flatMap(daysOf), 'date');
+};
 
 /** In a day it leads with its case; elsewhere with its purpose. */
 const row = ({ item, legalCase, time, continues }, { formats, inDay }) => {
@@ -17,7 +28,12 @@ const row = ({ item, legalCase, time, continues }, { formats, inDay }) => {
   if (!inDay) {
     return {
       title: purpose,
-      subtitle: joinParts(item.time ? formats.time(item.time) : 'No time yet', until, item.room),
+      subtitle: joinParts(
+        item.time ? formats.time(item.time) : 'No time yet',
+        until,
+        lastDayOf(item) > item.date && `to ${formats.date(lastDayOf(item))}`,
+        item.room
+      ),
       detail: joinParts(reasonOf(item), item.outcome),
     };
   }
@@ -25,35 +41,31 @@ const row = ({ item, legalCase, time, continues }, { formats, inDay }) => {
     untimed: continues ? 'Continues' : 'No time',
     title: legalCase?.title ?? purpose,
     subtitle: joinParts(legalCase && purpose, !item.purpose && legalCase?.number, isCalledOff(item) ? reasonOf(item) : until),
-    detail: !isCalledOff(item) && joinParts(item.room, legalCase?.court, item.outcome),
+    detail: !isCalledOff(item) && joinParts(item.listNumber && `No. ${item.listNumber}`, item.room, legalCase?.court, item.outcome),
   };
 };
 
 const tags = (item, { formats }) => {
-  if (item.state === 'scheduled') return [];
+  if (isOpen(item)) return [];
   const look = item.state === 'held' ? { icon: 'check' } : { tone: isUndated(item) ? 'warning' : 'muted' };
   return [{ ...look, label: describeState(item, formats) }];
 };
 
-const describePrevious = (hearing, formats) => {
-  const when = hearing.state === 'scheduled' ? formats.date(hearing.date) : `${formats.date(hearing.date)}, ${hearing.state}`;
-  const said = joinParts(reasonOf(hearing), hearing.outcome);
-  return said ? `${when}: ${isolate(said)}` : when;
-};
-
-const sheetLine = ({ item, legalCase }, { previous }, formats) => ({
+const sheetLine = ({ item, legalCase, ...day }, { previous }, formats) => ({
   kind: 'Hearing',
   title: isolate(legalCase?.title ?? entity.title(item)),
-  subtitle: legalCase && isolate(item.purpose),
+  subtitle: joinParts(legalCase && isolate(item.purpose), describeDayOf(day)) || undefined,
   where: labelled([
     ['Court', isolate(legalCase?.court)],
     ['Room', isolate(item.room)],
+    ['List number', isolate(item.listNumber)],
     ['Judge', isolate(legalCase?.judge)],
   ]),
   facts: labelled([
     ['For', isolate(legalCase?.client)],
     ['Against', isolate(legalCase?.opposingParty)],
-    ['Previous', previous[item.id] && describePrevious(previous[item.id], formats)],
+    ['Previous', previous[item.id] && describePrevious(previous[item.id], formats, isolate)],
+    ['Result', item.state === 'held' && describeState(item, formats)],
   ]),
   outcome: isolate(item.outcome),
   ...(isCalledOff(item) && { fate: describeState(item, formats), reason: isolate(reasonOf(item)) }),
@@ -61,7 +73,9 @@ const sheetLine = ({ item, legalCase }, { previous }, formats) => ({
 
 export default {
   inCourt: true,
+  isOpen,
   isCalledOff,
+  daysOf: sittingDaysOf,
   minutesTaken: ({ durationMin }) => durationMin ?? USUAL_MINUTES,
   row,
   tags,

@@ -23,12 +23,7 @@ const COMMON = {
   text: { isProse: true },
   details: { isProse: true },
 
-  attendeeIds: 'Attendee',
-  caseIds: 'Linked case',
   currency: 'Default currency',
-  isMinutes: 'Minutes of the meeting',
-  number: 'Case number',
-  offSheet: 'Kept off the daily sheet',
   amount: { write: ({ amountMinor, currency, type }, { localeTag }) => `${formatMoney(amountMinor, currency, localeTag)} ${type}` },
   logo: { write: () => 'This logo', picture: true },
   tie: {

@@ -34,7 +34,7 @@ const ArchiveCase = ({ route }) => {
   const renderItem = (item) => {
     const { label, title } = describeEntity(item.entity);
     const closing = chosen.includes(item.id);
-    const fate = item.entity === 'deadline' ? 'Will be marked done' : 'Will be cancelled';
+    const fate = 'done' in item ? 'Will be marked done' : 'Will be cancelled';
     const choose = (close) => setChosen(close ? [...chosen, item.id] : chosen.filter((id) => id !== item.id));
     return (
       <Row
@@ -49,10 +49,7 @@ const ArchiveCase = ({ route }) => {
   };
 
   const render = (legalCase) => {
-    const finish = async () => {
-      await archive(legalCase, toClose);
-      go.back();
-    };
+    const finish = () => archive(legalCase, { toClose, leave: go.back });
     const header = (
       <>
         <Text variant="heading">{legalCase.title}</Text>

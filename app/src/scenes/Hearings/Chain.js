@@ -1,7 +1,43 @@
+import upperFirst from 'lodash/upperFirst';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
+import Touchable from '../../components/controls/Touchable';
+import Icon from '../../components/Icon';
+import Stack from '../../components/layout/Stack';
+import ItemFlags from '../../components/records/ItemFlags';
+import Text from '../../components/Text';
+import { isUndated, reasonOf } from '../../rules/hearings';
+import { describeSitting } from '../../rules/hearings/storyWords';
+import { isCalledOff } from '../../rules/items';
+import { joinParts } from '../../rules/words/text';
+import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import ChainStep from './ChainStep';
+
+const ICONS = { scheduled: 'gavel', held: 'check', postponed: 'arrow-down', cancelled: 'close' };
+
+/** One date of a chain, with what became of it. The `current` one is the hearing on show, and leads nowhere. */
+const ChainStep = ({ hearing, current }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const struck = isCalledOff(hearing);
+  const Step = current ? CurrentStep : OtherStep;
+  return (
+    <Step onPress={() => go.open('HearingDetail', { id: hearing.id })}>
+      <Mark>
+        <Icon name={isUndated(hearing) ? 'help' : ICONS[hearing.state]} size={18} tone={struck ? 'muted' : 'accent'} />
+      </Mark>
+      <Stack fill gap={2}>
+        <Text variant="label" tone={struck ? 'muted' : 'text'} struck={struck}>
+          {describeSitting(hearing, formats)}
+        </Text>
+        <Text variant="detail" tone="muted" numberOfLines={3}>
+          {joinParts(upperFirst(hearing.state), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
+        </Text>
+        {!current && <ItemFlags item={hearing} />}
+      </Stack>
+    </Step>
+  );
+};
 
 /** Dates of one chain, earliest first, on one card. The children follow them. */
 const Chain = ({ hearings, currentId, children }) => {
@@ -21,6 +57,29 @@ const Chain = ({ hearings, currentId, children }) => {
 const Card = styled.View`
   border-radius: 16px;
   background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const step = `
+  flex-direction: row;
+  align-items: center;
+  gap: 4px;
+  padding: 8px 14px 8px 4px;
+  border-radius: 16px;
+`;
+
+const OtherStep = styled(Touchable)`
+  ${step}
+`;
+
+const CurrentStep = styled.View`
+  ${step}
+  background-color: ${({ theme }) => theme.colors.accentTint};
+`;
+
+const Mark = styled.View`
+  width: 70px;
+  max-width: 20%;
+  align-items: center;
 `;
 
 export default Chain;

@@ -1,40 +1,106 @@
+import styled from 'styled-components/native';
+import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
+import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import CaseLink from '../../components/records/CaseLink';
+import Clashes from '../../components/records/Clashes';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
-import { isLater, isUndated, reasonOf } from '../../rules/hearings';
+import { isUndated, reasonOf } from '../../rules/hearings';
 import { isCalledOff } from '../../rules/items';
-import { plural } from '../../rules/words/text';
+import { lastDayOf } from '../../rules/items/days';
+import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
-import { useChain } from '../../state/hearings';
+import { useChain, useDayCount } from '../../state/hearings';
+import { useNotePreviews } from '../../state/notes';
+import { useOutOfStep } from '../../state/ties';
+import { useWhatHappened } from '../../state/useWhatHappened';
 import HearingDeadlines from '../Deadlines/HearingDeadlines';
+import NoteRow from '../Notes/NoteRow';
 import NotesSection from '../Notes/NotesSection';
 import Chain from './Chain';
-import EarlierNotes from './EarlierNotes';
-import NextSteps from './NextSteps';
 import TakeBack from './TakeBack';
-import TiedDeadlinesPrompt from './TiedDeadlinesPrompt';
 
 const LEAVES_UNDATED = 'The hearing that was postponed to this one will wait for a new date, in Needs attention.';
 
+const TiedDeadlinesPrompt = ({ hearing }) => {
+  const go = useGo();
+  const count = useOutOfStep({ hearingId: hearing.id })?.length;
+  if (!count) return null;
+  return (
+    <Notice tone="warning" message={`${plural(count, 'tied deadline is', 'tied deadlines are')} out of step with this hearing.`}>
+      <Button compact label="Review deadlines" onPress={() => go.open('TiedDeadlines', { hearingId: hearing.id })} />
+    </Notice>
+  );
+};
+
+const MOST_EARLIER_NOTES = 5;
+
+/** What was noted for an earlier date of the chain, as it usually still applies on the new one. */
+const EarlierNotes = ({ hearing }) => {
+  const formats = useFormats();
+  const { items, count } = useNotePreviews({ parentId: hearing.id, limit: MOST_EARLIER_NOTES }) ?? {};
+  if (!count) return null;
+  return (
+    <Section label={`Notes for ${formats.date(hearing.date)}`} count={count}>
+      {items.map((note) => (
+        <NoteRow key={note.id} note={note} />
+      ))}
+    </Section>
+  );
+};
+
+/** The buttons under the thumb, for a hearing that is scheduled, disputed or waiting for a date. */
+const NextSteps = ({ hearing }) => {
+  const go = useGo();
+  const askWhatHappened = useWhatHappened();
+  const opens = (screen) => () => go.open(screen, { id: hearing.id });
+  if (hearing.dispute) return <Button kind="primary" label="Say which is right" onPress={() => go.open('NeedsReview')} />;
+  return isUndated(hearing) ? (
+    <Stack row>
+      <Half label="Cancel hearing" onPress={opens('CancelHearing')} />
+      <Half kind="primary" label="Set new date" onPress={opens('SetNewDate')} />
+    </Stack>
+  ) : (
+    <Stack row>
+      <Half label="Postpone" onPress={opens('PostponeHearing')} />
+      <Half kind="primary" label="What happened?" onPress={() => askWhatHappened(hearing)} />
+    </Stack>
+  );
+};
+
 const Detail = ({ hearing }) => {
+  const go = useGo();
   const formats = useFormats();
   const legalCase = useRecord(hearing.caseId);
   const chain = useChain(hearing.id) ?? [];
+  const dayCount = useDayCount(hearing.id);
+  const earlierDates = chain
+    .slice(
+      0,
+      Math.max(
+        0,
+        chain.findIndex(({ id }) => id === hearing.id)
+      )
+    )
+    .reverse();
+  const { nextHearing, dispute } = hearing;
   const archived = legalCase?.status === 'archived';
   const canChange = legalCase !== undefined && !archived;
   const struck = isCalledOff(hearing);
   const facts = {
     Purpose: hearing.purpose,
     'Court room': hearing.room,
+    'List number': hearing.listNumber,
     Judge: legalCase?.judge,
     Duration: hearing.durationMin && plural(hearing.durationMin, 'minute'),
     Reason: reasonOf(hearing),
@@ -44,36 +110,46 @@ const Detail = ({ hearing }) => {
     <Screen
       title="Hearing"
       actions={canChange && <EditButton form="HearingForm" record={hearing} />}
-      footer={canChange && (hearing.state === 'scheduled' || isUndated(hearing)) && <NextSteps hearing={hearing} />}>
+      footer={(dispute || (canChange && (hearing.state === 'scheduled' || isUndated(hearing)))) && <NextSteps hearing={hearing} />}>
       <Stack gap={4}>
         <Text variant="heading" tone={struck ? 'muted' : 'text'} struck={struck}>
           {formats.longDate(hearing.date)}
         </Text>
         <Text variant="strong" tone={struck ? 'muted' : 'accent'} struck={struck}>
-          {hearing.time ? formats.time(hearing.time) : 'No time yet'}
+          {joinParts(
+            hearing.time ? formats.time(hearing.time) : 'No time yet',
+            dayCount && `${dayCount} days, to ${formats.shortDate(lastDayOf(hearing))}`
+          )}
         </Text>
         <ItemFlags withState item={hearing} />
       </Stack>
       {archived && <Notice message="Its case is archived, so only notes can be added." />}
       {canChange && <TiedDeadlinesPrompt hearing={hearing} />}
+      <Clashes item={hearing} />
       <CaseLink legalCase={legalCase} />
       <Facts facts={facts} />
+      {nextHearing && (
+        <Row
+          icon="gavel"
+          title="Next hearing"
+          subtitle={formats.moment(nextHearing)}
+          onPress={() => go.open('HearingDetail', { id: nextHearing.id })}
+        />
+      )}
+      {legalCase && <Button icon="message-text-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
       {chain.length > 1 && (
         <Section label="Postponements">
           <Chain hearings={chain} currentId={hearing.id} />
         </Section>
       )}
       <NotesSection parent={hearing} />
-      {chain
-        .filter((other) => isLater(hearing, other))
-        .reverse()
-        .map((earlier) => (
-          <EarlierNotes key={earlier.id} hearing={earlier} />
-        ))}
+      {earlierDates.map((earlier) => (
+        <EarlierNotes key={earlier.id} hearing={earlier} />
+      ))}
       <HearingDeadlines hearing={hearing} legalCase={legalCase} />
       {canChange && (
         <Stack>
-          <TakeBack hearing={hearing} />
+          {!dispute && <TakeBack hearing={hearing} />}
           {!hearing.postponedToId && <DeleteButton record={hearing} warning={hearing.previousId && LEAVES_UNDATED} />}
         </Stack>
       )}
@@ -82,5 +158,9 @@ const Detail = ({ hearing }) => {
 };
 
 const HearingDetail = ({ route }) => <Loaded record={useRecord(route.params.id)}>{(hearing) => <Detail hearing={hearing} />}</Loaded>;
+
+const Half = styled(Button)`
+  flex-grow: 1;
+`;
 
 export default HearingDetail;

@@ -1,37 +1,89 @@
 import pick from 'lodash/pick';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import Button from '../../components/controls/Button';
 import CaseTitle from '../../components/form/CaseTitle';
+import MomentField from '../../components/form/MomentField';
+import More from '../../components/form/More';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
+import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/layout/Screen';
+import Notice from '../../components/Notice';
+import DayHolds from '../../components/records/DayHolds';
 import { describeEntity } from '../../rules/entities';
+import { flag } from '../../rules/entities/fields';
+import { isUndated } from '../../rules/hearings';
 import { USUAL_MINUTES } from '../../rules/items/hearing';
 import { withNotes } from '../../rules/notes';
+import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { editHearing, scheduleHearing, useLastSitting, useLeaveMovedHearing } from '../../state/hearings';
-import WhenFields from './WhenFields';
+import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay } from '../../state/hearings';
+import { afterNewDate, afterPostponing } from './steps';
 
-const EDITABLE = ['date', 'time', 'durationMin', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason'];
-const schema = withNotes(z.object(pick(describeEntity('hearing').fields, EDITABLE)));
+const RARE = ['durationMin', 'listNumber', 'lastDate'];
+const { fields } = describeEntity('hearing');
+const editable = pick(fields, 'date', 'time', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason', RARE);
+const schema = withNotes(z.object({ ...editable, postponing: flag, reason: fields.postponeReason }));
+
+/** Once a new date has been typed, "Postpone" makes this form's Save a postponement to it. */
+const Postpone = ({ shown }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const { setValue } = useFormContext();
+  const [date, time, postponing] = useWatch({ name: ['date', 'time', 'postponing'] });
+  const setPostponing = (value) => setValue('postponing', value, { shouldDirty: true });
+  const isRetyped = date !== shown.date || (time || undefined) !== shown.time;
+  if (!postponing) {
+    const begin = () => (isRetyped ? setPostponing(true) : go.replace('PostponeHearing', { id: shown.id }));
+    return <Button icon="calendar-arrow-right" label="Postpone" onPress={begin} />;
+  }
+  return (
+    <>
+      <Notice message={`Saving postpones it to this date. ${formats.moment(shown)} stays in the diary, struck through.`}>
+        <Button compact label="Only correct the date" onPress={() => setPostponing(false)} />
+      </Notice>
+      <TextField name="reason" label="Reason" />
+    </>
+  );
+};
 
 const Fields = ({ shown, caseId }) => {
-  const go = useGo();
+  const formats = useFormats();
+  const [date, time, durationMin, typedLastDate, room] = useWatch({ name: ['date', 'time', 'durationMin', 'lastDate', 'room'] });
+  const followsDate = Boolean(shown?.lastDate) && typedLastDate === shown.lastDate && date !== shown.date;
+  const movedLastDate = useMovedLastDay(followsDate ? shown.id : null, date);
+  const diary = { caseId, exceptId: shown?.id };
   return (
     <>
       <CaseTitle caseId={caseId} />
-      <WhenFields exceptId={shown?.id} />
-      {shown?.state === 'scheduled' && (
-        <Button icon="calendar-arrow-right" label="Postpone" onPress={() => go.replace('PostponeHearing', { id: shown.id })} />
-      )}
+      <SideBySide>
+        <MomentField name="date" label="Date" hint={shown && isUndated(shown) && 'A new date here lists it again.'} {...diary} />
+        <MomentField name="time" label="Time" mode="time" optional />
+      </SideBySide>
+      <DayHolds entity="hearing" {...diary} date={date} time={time} durationMin={durationMin} lastDate={movedLastDate || typedLastDate} room={room} />
+      {shown?.state === 'scheduled' && <Postpone shown={shown} />}
       {shown?.state === 'postponed' && <TextField name="postponeReason" label="Reason" />}
       {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
       <TextField name="room" label="Court room" suggest />
       <TextField name="purpose" label="Purpose" suggest />
-      <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_MINUTES}.`} />
       <TextField name="outcome" label="Outcome" multiline />
       <NotesField />
+      <More fields={RARE}>
+        <SideBySide>
+          <TextField name="listNumber" label="List number" hint="Its place in the court’s list." />
+          <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Empty counts as ${USUAL_MINUTES}.`} />
+        </SideBySide>
+        <MomentField
+          optional
+          name="lastDate"
+          label="Last day"
+          hint={movedLastDate ? `It moves with the date, to ${formats.date(movedLastDate)}.` : 'For a trial of several days.'}
+          startAt={date}
+          {...diary}
+        />
+      </More>
     </>
   );
 };
@@ -47,14 +99,15 @@ const NewHearing = ({ caseId, date }) => {
 };
 
 const EditHearing = ({ id }) => {
-  const go = useGo();
-  const leaveMoved = useLeaveMovedHearing(id);
+  const formats = useFormats();
+  const { announce, leaving } = useHearingStep(id);
   const save = async (values, shown) => {
-    await editHearing(shown, values);
-    return { moved: values.date !== shown.date };
+    const newId = await editHearing(shown, values);
+    if (newId) return announce((values.postponing ? afterPostponing : afterNewDate)(shown, values, newId, formats));
+    return values.date === shown.date ? undefined : announce();
   };
   return (
-    <RecordForm entity="hearing" id={id} schema={schema} onSave={save} onSaved={({ moved }) => (moved ? leaveMoved() : go.back())}>
+    <RecordForm entity="hearing" id={id} schema={schema} onSave={save} {...leaving}>
       {(shown) => <Fields shown={shown} caseId={shown.caseId} />}
     </RecordForm>
   );

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
-import { postponeHearing, undoPostponement } from '../../state/hearings';
+import NewDateFields from './NewDateFields';
+import ReasonField from './ReasonField';
 import StepForm from './StepForm';
-import WhenFields from './WhenFields';
+import { postpone } from './steps';
 
 const { date, time, postponeReason: reason } = describeEntity('hearing').fields;
 const schema = z.discriminatedUnion('undated', [
@@ -14,29 +14,27 @@ const schema = z.discriminatedUnion('undated', [
   z.object({ undated: z.literal(true), reason }),
 ]);
 
-const Fields = ({ hearing }) => (
-  <>
-    {!useWatch({ name: 'undated' }) && <WhenFields exceptId={hearing.id} weeksFrom={hearing.date} />}
-    <TextField name="reason" label="Reason" />
-    <ToggleField name="undated" label="No date yet" hint="It waits in Needs attention until you set one." />
-  </>
-);
+const Fields = ({ hearing, phrases }) => {
+  const undated = useWatch({ name: 'undated' });
+  return (
+    <>
+      <ReasonField phrases={phrases.postponed} />
+      {!undated && <NewDateFields moves hearing={hearing} />}
+      <ToggleField name="undated" label="No date yet" hint="It waits in Needs attention until you set one." />
+    </>
+  );
+};
 
 const PostponeHearing = ({ route }) => {
-  const { id, undated = false } = route.params;
   const formats = useFormats();
-  const save = async (hearing, values) => {
-    await postponeHearing(hearing, values);
-    return { message: values.undated ? 'Hearing put in Needs attention' : `Moved to ${formats.moment(values)}`, undo: () => undoPostponement(id) };
-  };
   return (
     <StepForm
-      id={id}
+      id={route.params.id}
       title="Postpone"
       schema={schema}
-      initial={(hearing) => ({ undated, date: '', time: hearing.time, durationMin: hearing.durationMin })}
-      onSave={save}>
-      {(hearing) => <Fields hearing={hearing} />}
+      initial={(hearing) => ({ undated: false, date: '', time: hearing.time, reason: '' })}
+      onSave={(hearing, values) => postpone(hearing, values, formats)}>
+      {(hearing, phrases) => <Fields hearing={hearing} phrases={phrases} />}
     </StepForm>
   );
 };

@@ -1,21 +1,23 @@
 import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
-import { setNewDate, withdrawNewDate } from '../../state/hearings';
+import { useToday } from '../../state/core/today';
+import NewDateFields from './NewDateFields';
 import StepForm from './StepForm';
-import WhenFields from './WhenFields';
+import { relist } from './steps';
 
 const schema = describeEntity('hearing').schema.pick({ date: true, time: true });
 
 const SetNewDate = ({ route }) => {
-  const { id } = route.params;
   const formats = useFormats();
-  const save = async (hearing, values) => {
-    await setNewDate(hearing, values);
-    return { message: `Moved to ${formats.moment(values)}`, undo: () => withdrawNewDate(id) };
-  };
+  const today = useToday();
   return (
-    <StepForm id={id} title="Set new date" schema={schema} initial={({ time, durationMin }) => ({ date: '', time, durationMin })} onSave={save}>
-      {() => <WhenFields exceptId={id} />}
+    <StepForm
+      id={route.params.id}
+      title="Set new date"
+      schema={schema}
+      initial={({ time }) => ({ date: '', time })}
+      onSave={(hearing, values) => relist(hearing, values, formats)}>
+      {(hearing) => <NewDateFields moves hearing={hearing} startAt={today} />}
     </StepForm>
   );
 };

@@ -1,44 +1,53 @@
-import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import Stack from '../../components/layout/Stack';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
+import { describePrevious } from '../../rules/hearings';
+import { describeSitting } from '../../rules/hearings/storyWords';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
-import { useShownRecord } from '../../state/core/records';
-import { useLeaveMovedHearing } from '../../state/hearings';
-import { useToast } from '../../state/ui/feedback';
+import { useHearingStep, useStepStart } from '../../state/hearings';
+import { useResumedForm } from '../../state/ui/unsavedForms';
 
-const Subject = ({ hearing }) => {
+const Subject = ({ hearing, legalCase, previous }) => {
   const formats = useFormats();
   return (
     <Stack gap={2}>
-      <CaseTitle caseId={hearing.caseId} />
-      <Text variant="detail" tone="muted">
-        {joinParts(describeEntity('hearing').title(hearing), `set for ${formats.moment(hearing)}`)}
+      <Text variant="strong" numberOfLines={2}>
+        {legalCase?.title}
       </Text>
+      <Text variant="detail" tone="muted" numberOfLines={3}>
+        {joinParts(legalCase?.client && `For ${legalCase.client}`, describeEntity('hearing').title(hearing), describeSitting(hearing, formats))}
+      </Text>
+      {previous && (
+        <Text variant="detail" tone="muted" numberOfLines={2}>
+          Last time, {describePrevious(previous, formats)}
+        </Text>
+      )}
     </Stack>
   );
 };
 
 /**
- * A short form that records what became of the hearing `id`. `initial` and `children` are functions of that hearing.
- * `onSave(hearing, values)` gives `{ message, undo }` for the toast that follows.
+ * A short form that records what became of the hearing `id`. `initial(hearing)` gives its values, and `children(hearing, phrases)`
+ * its fields. `onSave(hearing, values)` gives `{ message, undo, newId }` for the toast that follows.
  */
 const StepForm = ({ id, initial, onSave, children, ...props }) => {
-  const toast = useToast();
-  const leave = useLeaveMovedHearing(id);
-  const save = async (hearing, values) => {
-    const { message, undo } = await onSave(hearing, values);
-    toast(message, { label: 'Undo', onPress: undo });
-  };
+  const start = useStepStart(id);
+  const resumed = useResumedForm();
+  const { announce, leaving } = useHearingStep(id);
   return (
-    <Loaded record={useShownRecord(id)}>
+    <Loaded record={start && (resumed?.shown ?? start.hearing)}>
       {(hearing) => (
-        <FormScreen initial={initial(hearing)} onSave={(values) => save(hearing, values)} onSaved={leave} {...props}>
-          <Subject hearing={hearing} />
-          {children(hearing)}
+        <FormScreen
+          shown={hearing}
+          initial={initial(hearing)}
+          onSave={async (values) => announce(await onSave(hearing, values))}
+          {...leaving}
+          {...props}>
+          <Subject {...start} hearing={hearing} />
+          {children(hearing, start.phrases)}
         </FormScreen>
       )}
     </Loaded>

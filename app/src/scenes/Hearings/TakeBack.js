@@ -1,33 +1,57 @@
 import Button from '../../components/controls/Button';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useRecord } from '../../state/core/records';
-import { reopenHearing, undoPostponement } from '../../state/hearings';
+import { nameRecord, useRecord } from '../../state/core/records';
+import { reopenHearing, undoPostponement, withdrawNewDate } from '../../state/hearings';
 import { useAsk } from '../../state/ui/feedback';
 
-/** Takes back the last thing recorded in a hearing's chain. A postponement can be undone from its old date or its new one. */
-const TakeBack = ({ hearing }) => {
+const Reopen = ({ hearing }) => {
+  const ask = useAsk();
+  const formats = useFormats();
+  const next = useRecord(hearing.nextHearing?.id);
+  const reopen = async () => {
+    if (next?.state !== 'scheduled') return reopenHearing(hearing.id);
+    const options = await ask({
+      title: 'Reopen the hearing?',
+      message: `${await nameRecord(hearing.id)}\n\nIts next hearing is on ${formats.moment(next)}. If you keep that and record another date, it moves there.`,
+      choices: [
+        { label: 'Keep the next hearing', value: { withNext: false }, kind: 'primary' },
+        { label: 'Delete the next hearing', value: { withNext: true }, kind: 'danger' },
+      ],
+    });
+    return options && reopenHearing(hearing.id, options);
+  };
+  return <Button icon="undo" label="Reopen hearing" onPress={reopen} />;
+};
+
+/** From the old date or the new one. The court may have postponed it all the same, so the new date can go alone. */
+const UndoPostponement = ({ hearing }) => {
   const go = useGo();
   const ask = useAsk();
   const formats = useFormats();
-  const earlier = useRecord(hearing.previousId);
-
-  if (['held', 'cancelled'].includes(hearing.state)) return <Button icon="undo" label="Reopen hearing" onPress={() => reopenHearing(hearing.id)} />;
-  const postponed = hearing.state === 'postponed' ? hearing : earlier;
+  const other = useRecord(hearing.state === 'postponed' ? hearing.postponedToId : hearing.previousId);
+  const [postponed, successor] = hearing.state === 'postponed' ? [hearing, other] : [other, hearing];
   if (!postponed) return null;
 
   const undo = async () => {
-    const dropped = postponed.postponedTo ? ` The hearing on ${formats.moment(postponed.postponedTo)} goes, and its notes are kept.` : '';
-    const confirmed = await ask({
+    const restore = { label: 'Restore the old date', value: undoPostponement };
+    const wait = successor && { label: 'Wait for a date again', value: withdrawNewDate };
+    const [likeliest, ...others] = (successor?.relisted ? [wait, restore] : [restore, wait]).filter(Boolean);
+    const dropped = successor ? ` ${formats.moment(successor)} goes. Its notes, purpose, room and duration pass to the old date.` : '';
+    const takeBack = await ask({
       title: 'Undo the postponement?',
-      message: `The hearing is scheduled again for ${formats.moment(postponed)}.${dropped}`,
-      choices: [{ label: 'Restore the old date', value: true, kind: 'primary' }],
+      message: `${await nameRecord(postponed.id)}\n\nIt was set for ${formats.moment(postponed)}.${dropped}`,
+      choices: [{ ...likeliest, kind: 'primary' }, ...others],
     });
-    if (!confirmed) return;
-    await undoPostponement(postponed.id);
+    if (!takeBack) return;
+    await takeBack(postponed.id);
     if (postponed !== hearing) go.replace('HearingDetail', { id: postponed.id });
   };
   return <Button icon="undo" label="Undo postponement" onPress={undo} />;
 };
+
+/** Takes back the last thing recorded in a hearing's chain. */
+const TakeBack = ({ hearing }) =>
+  ['held', 'cancelled'].includes(hearing.state) ? <Reopen hearing={hearing} /> : <UndoPostponement hearing={hearing} />;
 
 export default TakeBack;

@@ -1,8 +1,8 @@
 import CancelHearing from './CancelHearing';
 import HearingDetail from './HearingDetail';
 import HearingForm from './HearingForm';
-import HearingHeld from './HearingHeld';
+import HearingResult from './HearingResult';
 import PostponeHearing from './PostponeHearing';
 import SetNewDate from './SetNewDate';
 
-export default { HearingDetail, HearingForm, HearingHeld, PostponeHearing, SetNewDate, CancelHearing };
+export default { HearingDetail, HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing };

@@ -3,53 +3,52 @@ import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
-import { describeEntity } from '../../rules/entities';
-import { combineRivals, valueInWords, wordsFor } from '../../rules/words/fieldWords';
+import { describeQuestion } from '../../rules/review';
+import { combineRivals } from '../../rules/words/fieldWords';
 import { useFormats, useLocale } from '../../state/core/locale';
-import { keepValue, reopenConflict } from '../../state/review';
+import { nameRecord } from '../../state/core/records';
+import { keepValue } from '../../state/review';
 import { useToast } from '../../state/ui/feedback';
 
-const SHORT = 60;
+const SHORT = 80;
 
 const Conflict = ({ record, field, related, originOf }) => {
-  const context = { formats: useFormats(), localeTag: useLocale().tag, related, record };
   const toast = useToast();
-  const rivals = record.conflicts[field];
-  const combined = combineRivals(record.entity, field, rivals);
-  const isDate = field === describeEntity(record.entity).dateField;
+  const context = { formats: useFormats(), localeTag: useLocale().tag, related, record };
+  const { label, isDate, picture, answers } = describeQuestion(record, field, context);
+  const combined = combineRivals(record.entity, field, answers);
+  const all = answers.length > 2 ? 'all' : 'both';
 
-  const keep = async (kept, words) => {
-    await keepValue(record, field, kept.value);
-    const dropped = rivals.filter((rival) => rival !== kept).map(({ value }) => value);
-    toast(`Kept ${words}`, { label: 'Undo', onPress: () => reopenConflict(record, field, dropped) });
+  const keep = async (value, words) => {
+    const undo = await keepValue(record, field, value);
+    const stepIds = field === 'fate' ? value.map(({ id }) => id) : [record.id];
+    toast(`Kept ${words}: ${await nameRecord(record.id)}`, { label: 'Undo', onPress: undo, about: stepIds });
   };
 
   return (
     <Stack gap={6}>
       <Text variant="label" tone={isDate ? 'danger' : 'warning'}>
-        {wordsFor(record.entity, field).label}: which is right?
+        {label}: which is right?
       </Text>
-      {rivals.map((rival) => {
-        const words = valueInWords(record.entity, field, rival.value, context);
-        const brief = truncate(words, { length: SHORT });
+      {answers.map(({ value, headline, detail, ...edit }, index) => {
+        const brief = truncate(headline, { length: SHORT });
         return (
-          <Version key={`${rival.by} ${rival.at}`}>
+          <Version key={index}>
             <Words gap={2}>
-              {field === 'logo' && Boolean(rival.value) && <Logo alt="Logo" source={{ uri: rival.value }} resizeMode="contain" />}
-              <Text selectable variant={words.length > SHORT ? 'body' : 'strong'}>
-                {words}
+              {picture && Boolean(value) && <Logo alt={label} source={{ uri: value }} resizeMode="contain" />}
+              <Text selectable variant={headline.length > SHORT ? 'body' : 'strong'}>
+                {headline}
               </Text>
+              {Boolean(detail) && <Text variant="detail">{detail}</Text>}
               <Text variant="detail" tone="muted">
-                Set {originOf(rival)}
+                Set {originOf(edit)}
               </Text>
             </Words>
-            <Button compact label="Keep" name={`Keep ${brief}`} onPress={() => keep(rival, brief)} />
+            <Button compact label="Keep" name={`Keep ${brief}`} onPress={() => keep(value, `“${brief}”`)} />
           </Version>
         );
       })}
-      {combined && (
-        <Button compact kind="plain" label={rivals.length > 2 ? 'Keep all' : 'Keep both'} onPress={() => keepValue(record, field, combined)} />
-      )}
+      {combined && <Button compact kind="plain" label={`Keep ${all}`} onPress={() => keep(combined, all)} />}
     </Stack>
   );
 };

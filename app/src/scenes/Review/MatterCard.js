@@ -19,7 +19,7 @@ const MatterCard = ({ record, entity = record.entity, related, children }) => {
 
   const parent = related[record.caseId ?? record.parentId];
   const above = [parent, related[parent?.caseId]].filter(Boolean).map(titleOf);
-  const dateIsSure = record.date && !record.conflicts?.[dateField ?? 'date'];
+  const dateIsSure = record.date && !record.dispute && !record.conflicts?.[dateField ?? 'date'];
   return (
     <Row
       icon={icon}

@@ -1,14 +1,15 @@
 // The hearings and deadlines that may need attention. Whether one does hangs on its case and, for a deadline, on its hearing, so no
 // index of a single record could pass over those in archived cases, or the ties that are in step.
 import { isLive } from '../../rules/documents/record';
-import { requireStillAwaited } from '../../rules/hearings';
+import { isLater, isUndated } from '../../rules/hearings';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
+import links from './hearingLinks';
 
 /** All that the lists read of each kind of live record. A change to anything else costs no query. */
 const FACTS = {
   case: ({ status }) => (status === 'archived' ? status : undefined),
-  hearing: ({ state, postponedToId, date, time, outcome }) => `${state} ${postponedToId} ${date} ${time} ${Boolean(outcome)}`,
+  hearing: ({ state, postponedToId, date, time }) => `${state} ${postponedToId} ${date} ${time}`,
   deadline: ({ done, tiedHearingId, tiedDays, date, time, conflicts }) =>
     done || !tiedHearingId ? undefined : JSON.stringify([tiedHearingId, tiedDays, date, time, conflicts?.dueDate]),
 };
@@ -25,7 +26,7 @@ const IN_STEP = `EXISTS (
 
 const LIST = `CASE
   WHEN item.status = 'undated' THEN 'undated'
-  WHEN item.status = 'scheduled' AND item.data ->> 'outcome' IS NULL THEN 'unreported'
+  WHEN item.status = 'scheduled' THEN 'unreported'
   WHEN item.status = 'open' AND item.data ->> 'tiedHearingId' IS NOT NULL AND NOT ${IN_STEP} THEN 'outOfStep' END`;
 
 const ADD = `
@@ -42,44 +43,39 @@ const update = async (tx, changes) => {
   await tx.all(ADD, [keys]);
 };
 
-/** A hearing with a live successor is postponed, whatever its own document says. */
-const link = async (tx, changes, include) => {
-  const isHearing = ({ entity }) => entity === 'hearing';
-  if (!changes.some(isHearing)) return;
-  await include(changes.filter(isHearing).flatMap(({ before, after }) => (after ?? before).previousId ?? []));
-
-  const changedIds = new Set(changes.map(({ id }) => id));
-  const hearings = changes.filter(isHearing).flatMap(({ after }) => after ?? []);
-  const stored = await tx.records(`SELECT data FROM lookups JOIN records USING (key) WHERE kind = 'previous' AND value ${IN_LIST}`, [
-    JSON.stringify(hearings.map(({ id }) => id)),
-  ]);
-  const live = [...stored.filter(({ id }) => !changedIds.has(id)), ...hearings.filter(isLive)];
-  const successors = new Map(live.map((hearing) => [hearing.previousId, hearing]));
-
-  for (const hearing of hearings) {
-    const next = successors.get(hearing.id);
-    if (next) Object.assign(hearing, { state: 'postponed', postponedToId: next.id, postponedTo: { date: next.date, time: next.time } });
-  }
-};
-
 export default {
   schema: [
+    ...links.schema,
     // Outside archived cases: hearings that are 'unreported' (on any day) or 'undated', and deadlines that may be 'outOfStep'.
     `CREATE TABLE watchList (key INTEGER PRIMARY KEY, list TEXT NOT NULL, sortKey TEXT NOT NULL)`,
     `CREATE INDEX watchListInOrder ON watchList (list, sortKey)`,
   ],
-  link,
-  update,
+  link: links.link,
+  update: async (tx, changes) => {
+    await links.update(tx, changes);
+    await update(tx, changes);
+  },
+};
+
+/** The link of a deleted hearing once it is back. Where its leader has gone another way since, it is a hearing of its own. */
+const linkOnReturn = async (draft, hearing) => {
+  const leaderId = hearing.previousId ?? hearing.afterId;
+  const leader = leaderId && (await draft.slot(leaderId))?.stored;
+  if (!leader) return {};
+  if (hearing.afterId) return leader.state === 'held' && !leader.nextHearing ? {} : { afterId: null, undone: null };
+  if (!isUndated(leader)) return { previousId: null, undone: null };
+  return isLater(hearing, leader) ? {} : { relisted: true };
 };
 
 export const hearingWriteRules = {
   follows: ({ previousId }) => previousId,
   isPushedLate: ({ state, deletedAt }) => state === 'postponed' || Boolean(deletedAt),
-  beforeRemove: (draft, hearing) => {
+  beforeRemove: async (draft, hearing) => {
     if (hearing.postponedToId) throw new Refusal('This hearing was postponed to a later one. Undo the postponement first.');
+    // It was taken back once, and kept alive by work on another device. That work must show in Recently deleted.
+    if (hearing.undone) await draft.annotate(hearing.id, { undone: null });
   },
   beforeUndelete: async (draft, hearing) => {
-    const earlier = hearing.deletedAt && hearing.previousId && (await draft.slot(hearing.previousId));
-    if (earlier) requireStillAwaited(hearing, earlier.stored);
+    if (hearing.deletedAt) await draft.annotate(hearing.id, await linkOnReturn(draft, hearing));
   },
 };

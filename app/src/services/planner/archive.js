@@ -1,13 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
-import { momentsOf } from '../../rules/items/days';
+import { daysOf } from '../../rules/items/days';
 import { setDone } from './deadlines';
 import { cancelHearing } from './hearings';
 import { setMeetingState } from './meetings';
 
 const CLOSERS = {
-  hearing: (draft, hearing) => cancelHearing(draft, hearing, { reason: 'Case archived' }),
+  hearing: cancelHearing,
   meeting: (draft, meeting) => setMeetingState(draft, meeting, 'cancelled'),
   deadline: (draft, deadline) => setDone(draft, deadline, true),
 };
@@ -19,7 +19,7 @@ export const listStillOpen = async (store, caseId) => {
   const isAhead = ({ date, time = '24:00' }) => momentKey({ date, time }) >= momentKey(now);
   const open = await store.records(`SELECT data FROM live WHERE parentId = ? AND status IN ('scheduled', 'undated', 'open')`, [caseId]);
   return sortBy(
-    open.filter((item) => item.entity === 'deadline' || isUndated(item) || momentsOf(item).some(isAhead)),
+    open.filter((item) => item.entity === 'deadline' || (CLOSERS[item.entity] && (isUndated(item) || daysOf(item).some(isAhead)))),
     momentKey
   );
 };

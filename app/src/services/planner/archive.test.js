@@ -55,7 +55,7 @@ test('archiving lists what is still open, but not this morning’s hearing, and 
   await archive(open);
   expect(await records()).toMatchObject({
     legalCase: { status: 'archived', archivedAt: store.now() },
-    hearing: { state: 'cancelled', cancelReason: 'Case archived' },
+    hearing: { state: 'cancelled' },
     undated: { state: 'cancelled' },
     meeting: { state: 'cancelled' },
     overdue: { done: true },

@@ -24,7 +24,7 @@ const NOTHING = { unreported: 0, undated: 0, idle: 0, outOfStep: 0 };
 test.each([
   ['a hearing earlier today', { date: TODAY, time: '00:00' }, {}],
   ['yesterday’s hearing', { date: '2027-03-09', time: '23:59' }, { unreported: 1, idle: 1 }],
-  ['a past hearing with an outcome', { date: '2027-03-09', outcome: 'Heard' }, { idle: 1 }],
+  ['a past hearing with an outcome, but not marked held', { date: '2027-03-09', outcome: 'Heard' }, { unreported: 1, idle: 1 }],
   ['a held hearing', { date: '2027-03-09', state: 'held' }, { idle: 1 }],
   ['a hearing postponed with no date', { date: '2027-04-01', state: 'postponed' }, { undated: 1, idle: 1 }],
 ])('%s', async (_, hearing, counts) => {

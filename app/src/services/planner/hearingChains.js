@@ -1,4 +1,6 @@
 // A chain is a hearing and those that it was postponed to, in order.
+import groupBy from 'lodash/groupBy';
+import { IN_LIST } from '../store/sql';
 import { listChildren } from './records';
 
 // The steps are counted, so that even a damaged store that links hearings in a ring gives an answer.
@@ -28,6 +30,36 @@ export const listCaseChains = async (db, { caseId, limit }) => {
   ]);
   const chains = await Promise.all(ends.map((end) => (end.previousId ? listChain(db, end.id, EARLIER_DATES_SHOWN) : [end])));
   return { chains: chains.filter((chain) => chain.length), count };
+};
+
+/** By hearing id, what happened last time: the hearing that it follows, or else its case's last before it that was not cancelled. */
+export const findPrevious = async (db, ids) => {
+  const rows = await db.all(
+    `SELECT hearing.id, earlier.data FROM records hearing JOIN records earlier ON earlier.key = coalesce(
+       (SELECT key FROM live WHERE id = coalesce(hearing.data ->> 'previousId', hearing.data ->> 'afterId')),
+       (SELECT key FROM live WHERE parentId = hearing.parentId AND entity = 'hearing' AND sortKey < hearing.data ->> 'date'
+          AND +status != 'cancelled' AND data ->> 'previousId' IS NOT hearing.id ORDER BY sortKey DESC LIMIT 1))
+     WHERE hearing.id ${IN_LIST}`,
+    [JSON.stringify(ids)]
+  );
+  return Object.fromEntries(rows.map(({ id, data }) => [id, JSON.parse(data)]));
+};
+
+/** By hearing id, the notes made for the earlier dates of its chain, oldest first, each with that date as `forDate`. */
+export const listEarlierNotes = async (db, ids) => {
+  const rows = await db.all(
+    `WITH RECURSIVE earlier (forId, id) AS (
+       SELECT id, data ->> 'previousId' FROM live WHERE id ${IN_LIST}
+       UNION SELECT forId, data ->> 'previousId' FROM earlier CROSS JOIN live USING (id))
+     SELECT forId, hearing.data ->> 'date' AS forDate, note.data
+     FROM earlier CROSS JOIN live hearing USING (id) CROSS JOIN live note ON note.parentId = hearing.id AND note.entity = 'note'
+     ORDER BY note.sortKey, note.id`,
+    [JSON.stringify(ids)]
+  );
+  return groupBy(
+    rows.map(({ data, ...place }) => ({ ...JSON.parse(data), ...place })),
+    'forId'
+  );
 };
 
 /** { room, time } of the case's last hearing, which a new one starts from. */

@@ -1,17 +1,20 @@
 // Every change to a hearing. `shown` is the hearing as the user saw it; the rules are checked against the stored one, which a sync
 // may have changed meanwhile.
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import { v5 as uuidFrom } from 'uuid';
-import { momentKey } from '../../rules/calendar/dates';
 import { checkValues } from '../../rules/entities/checkValues';
-import { isLater, isUndated, requireChainOrder, requireLater, requireScheduled, successorIdOf } from '../../rules/hearings';
+import { FATE_FIELDS, isLater, isUndated, requireChainOrder, requireLater, requireScheduled } from '../../rules/hearings';
 import { Refusal } from '../../rules/refusal';
-import { addNote, saveWithNotes } from './notes';
-import { getRecord, listChildren, lookUp } from './records';
+import { addFollower, relinkNext, SETTING, withdrawSuccessor } from './hearingFollowers';
+import { saveWithNotes } from './notes';
+import { getRecord } from './records';
+import { checkSitting, moveSitting, SITTING } from './sittings';
 
-const stored = async (draft, id) => {
+/** The stored hearing, for a step that decides its fate. Such a step would tangle a dispute further. */
+const undisputed = async (draft, id) => {
   const hearing = await getRecord(draft, id);
   if (!hearing) throw new Refusal('This hearing is no longer in the planner.');
+  if (hearing.dispute) throw new Refusal('Two devices disagree about this hearing. Say which is right, in Needs review, first.');
   return hearing;
 };
 
@@ -19,101 +22,118 @@ const requireUntouched = (later) => {
   if (later.state !== 'scheduled') throw new Refusal(`The later hearing has since been ${later.state}. Undo that first.`);
 };
 
-const checkMoment = ({ date, time }) => checkValues('hearing', { date, time }, { partial: true });
-
-// The date is written again, so that a date changed on another device meanwhile shows as a conflict instead of ending unseen.
-const conclude = (draft, shown, changes) => draft.update(shown, { ...changes, snoozedUntil: null }, { rewrite: ['startsAt', 'state'] });
-
-const addSuccessor = (draft, hearing, values) => {
-  const moment = checkMoment(values);
-  requireLater(moment, hearing);
-  return draft.create(
-    'hearing',
-    { ...pick(hearing, 'room', 'purpose', 'durationMin'), ...moment, previousId: hearing.id },
-    { id: successorIdOf(hearing.id), parentId: hearing.caseId }
-  );
+/** Writes the whole fate, so that whatever another device decided meanwhile meets it as a rival story. */
+const decide = async (draft, shown, changes) => {
+  if (shown.nextHearing) await relinkNext(draft, shown.id, changes.state ?? shown.state);
+  await draft.update(shown, { snoozedUntil: null, ...changes }, { rewrite: FATE_FIELDS });
 };
+
+const addSuccessor = (draft, hearing, values) => addFollower(draft, hearing, 'previousId', { ...pick(hearing, SETTING), ...values });
 
 /** Returns the new hearing's id. */
-export const scheduleHearing = (draft, caseId, values) => saveWithNotes(draft, { entity: 'hearing', caseId }, values);
-
-export const editHearing = async (draft, shown, values) => {
-  const moment = checkMoment({ ...shown, ...values });
-  const moved = momentKey(moment) !== momentKey(shown);
-  if (moved) {
-    const hearing = await stored(draft, shown.id);
-    if (hearing.state !== shown.state) throw new Refusal(`This hearing became ${hearing.state} while you were editing. Open it again.`, 'date');
-    requireChainOrder(moment, { earlier: await getRecord(draft, hearing.previousId), later: hearing.postponedTo });
-  }
-  await saveWithNotes(draft, { entity: 'hearing', shown }, moved ? { ...values, snoozedUntil: null } : values);
-};
+export const scheduleHearing = (draft, caseId, values) => saveWithNotes(draft, { entity: 'hearing', caseId }, { ...values, ...checkSitting(values) });
 
 /** To `date` and `time`, or with no `date` to a day not yet known. Returns the new hearing's id, if there is one. */
-export const postponeHearing = async (draft, shown, { date, time, reason }) => {
-  const hearing = await stored(draft, shown.id);
+export const postponeHearing = async (draft, shown, { reason, ...to }) => {
+  const hearing = await undisputed(draft, shown.id);
   requireScheduled(hearing, 'postponed');
-  await conclude(draft, shown, { state: 'postponed', postponeReason: reason });
-  return date ? addSuccessor(draft, hearing, { date, time }) : undefined;
+  const sitting = to.date && (await moveSitting(draft, hearing, to));
+  if (sitting) requireLater(sitting, hearing);
+  await decide(draft, shown, { state: 'postponed', postponeReason: reason });
+  return sitting ? addSuccessor(draft, hearing, sitting) : undefined;
 };
 
-/** For a hearing that was postponed with no date. Returns the new hearing's id. */
-export const setNewDate = async (draft, shown, { date, time }) => {
-  const hearing = await stored(draft, shown.id);
+/** For a hearing that was postponed with no date. The court may list it again for any day. Returns the new hearing's id. */
+export const setNewDate = async (draft, shown, to) => {
+  const hearing = await undisputed(draft, shown.id);
   if (!isUndated(hearing)) throw new Refusal('This hearing is no longer waiting for a date.');
-  await conclude(draft, shown, { state: 'postponed' });
-  return addSuccessor(draft, hearing, { date, time });
+  await decide(draft, shown, { state: 'postponed' });
+  return addSuccessor(draft, hearing, { ...(await moveSitting(draft, hearing, to)), relisted: true });
+};
+
+const correctSitting = async (draft, shown, to) => {
+  const hearing = await undisputed(draft, shown.id);
+  if (hearing.state !== shown.state) throw new Refusal(`This hearing became ${hearing.state} while you were editing. Open it again.`, 'date');
+  const sitting = await moveSitting(draft, shown, to);
+  const [earlier, later] = [await getRecord(draft, hearing.previousId), await getRecord(draft, hearing.postponedToId)];
+  requireChainOrder({ ...hearing, ...sitting }, { earlier, later });
+  await decide(draft, shown, sitting);
+};
+
+/**
+ * A new date corrects the old one. With `postponing` (and a `reason`), or on a hearing that waits for a date, it becomes that of a
+ * successor instead, whose id is returned.
+ */
+export const editHearing = async (draft, shown, { postponing, reason, ...values }) => {
+  await saveWithNotes(draft, { entity: 'hearing', shown }, omit(values, SITTING));
+  const to = pick({ ...shown, ...values }, SITTING);
+  if (postponing) return postponeHearing(draft, shown, { ...to, reason });
+  if (isUndated(shown) && to.date !== shown.date) return setNewDate(draft, shown, to);
+  if (SITTING.some((name) => (to[name] || undefined) !== shown[name])) await correctSitting(draft, shown, to);
+  return undefined;
+};
+
+/** A hearing has one next hearing: if it was held before and reopened, the one recorded then takes the new date. */
+const setNextHearing = async (draft, hearing, { purpose, ...to }) => {
+  const moment = checkValues('hearing', { date: to.date, time: to.time }, { partial: true });
+  if (!isLater(moment, hearing)) throw new Refusal('The next hearing must be later than this one.', 'date');
+  if (!hearing.nextHearing) return addFollower(draft, hearing, 'afterId', { room: hearing.room, purpose, ...moment });
+  const next = await undisputed(draft, hearing.nextHearing.id);
+  if (isLater(moment, next) || isLater(next, moment)) requireUntouched(next);
+  await editHearing(draft, next, { ...moment, purpose: purpose ?? next.purpose });
+  return next.id;
 };
 
 /** `next` ({ date, time, purpose }) is the hearing that the court set at this one. Returns its id, if there is one. */
-export const markHeld = async (draft, shown, { outcome, next }) => {
-  const hearing = await stored(draft, shown.id);
+export const markHeld = async (draft, shown, { outcome = shown.outcome, next } = {}) => {
+  const hearing = await undisputed(draft, shown.id);
   requireScheduled(hearing, 'marked held');
-  if (next && !isLater(checkMoment(next), hearing)) throw new Refusal('The next hearing must be later than this one.', 'date');
-  await conclude(draft, shown, { state: 'held', outcome });
-  return next && scheduleHearing(draft, hearing.caseId, { room: hearing.room, ...next });
+  await decide(draft, shown, { state: 'held', outcome });
+  return next && setNextHearing(draft, hearing, next);
 };
 
 /** A hearing that waits for a date can be cancelled too, as when the case settles meanwhile. */
 export const cancelHearing = async (draft, shown, { reason } = {}) => {
-  const hearing = await stored(draft, shown.id);
+  const hearing = await undisputed(draft, shown.id);
   if (!isUndated(hearing)) requireScheduled(hearing, 'cancelled');
-  await conclude(draft, shown, { state: 'cancelled', cancelReason: reason, wasUndated: isUndated(hearing) || null });
+  await decide(draft, shown, { state: 'cancelled', cancelReason: reason, wasUndated: isUndated(hearing) || null });
 };
 
-/** Takes back the hearing that a postponement made. Its notes and tied deadlines pass to the earlier one, which waits for a date. */
+/** Marks a whole list 'held' or 'cancelled'. They must have been read in this draft, and be scheduled or waiting for a date. */
+export const concludeAll = async (draft, hearings, state) => {
+  for (const hearing of hearings) await decide(draft, hearing, { state, wasUndated: isUndated(hearing) || null });
+};
+
+/** Takes back the date that the hearing `id` was postponed to, so that it waits for one. What was written on that date passes to it. */
 export const withdrawNewDate = async (draft, id) => {
-  const successor = await getRecord(draft, (await stored(draft, id)).postponedToId);
-  if (!successor) return;
+  const hearing = await undisputed(draft, id);
+  if (!hearing.postponedToId) return;
+  const successor = await undisputed(draft, hearing.postponedToId);
   requireUntouched(successor);
-  for (const note of await listChildren(draft, { parentId: successor.id, entity: 'note' })) {
-    await draft.create('note', note, { id: uuidFrom('kept', note.id), parentId: id });
-  }
-  await addNote(draft, { entity: 'hearing', id }, successor.outcome);
-  for (const deadline of await lookUp(draft, 'tiedHearing', successor.id)) await draft.update(deadline, { tiedHearingId: id });
-  await draft.update(successor, { undone: true });
-  await draft.remove(successor.id);
+  await withdrawSuccessor(draft, successor, hearing);
 };
 
 /** Puts a postponed hearing back on its own date. */
 export const undoPostponement = async (draft, id) => {
-  const hearing = await stored(draft, id);
-  if (hearing.state !== 'postponed') throw new Refusal('This hearing is not postponed.');
+  if ((await undisputed(draft, id)).state !== 'postponed') throw new Refusal('This hearing is not postponed.');
   await withdrawNewDate(draft, id);
-  await draft.update(hearing, { state: 'scheduled', postponeReason: null, snoozedUntil: null }, { rewrite: ['state'] });
+  await decide(draft, await getRecord(draft, id), { state: 'scheduled', postponeReason: null });
 };
 
-/** Takes back a mistaken Held or Cancelled. The outcome stays, unless `changes` says otherwise. */
-export const reopenHearing = async (draft, id, changes) => {
-  const hearing = await stored(draft, id);
+/** Takes back a mistaken Held or Cancelled. The outcome stays, and so does the next hearing unless `withNext`, which deletes it. */
+export const reopenHearing = async (draft, id, { withNext = false, ...changes } = {}) => {
+  const hearing = await undisputed(draft, id);
   if (!['held', 'cancelled'].includes(hearing.state)) throw new Refusal('Only a held or cancelled hearing can be reopened.');
-  await draft.update(hearing, { state: hearing.wasUndated ? 'postponed' : 'scheduled', cancelReason: null, wasUndated: null, ...changes });
+  const state = hearing.state === 'cancelled' && hearing.wasUndated ? 'postponed' : 'scheduled';
+  await decide(draft, hearing, { state, cancelReason: null, wasUndated: null, ...changes });
+  if (!withNext || !hearing.nextHearing) return;
+  requireUntouched(await getRecord(draft, hearing.nextHearing.id));
+  await draft.remove(hearing.nextHearing.id);
 };
 
-/** Puts back what `markHeld` or `cancelHearing` changed in `before`, and deletes the next hearing that came with it. */
-export const undoConclusion = async (draft, before, nextId) => {
-  await reopenHearing(draft, before.id, { outcome: before.outcome });
-  const next = await getRecord(draft, nextId);
-  if (!next) return;
-  requireUntouched(next);
-  await draft.remove(next.id);
+/** Puts back what `markHeld` or `cancelHearing` changed in `before`, its next hearing included. */
+export const undoConclusion = async (draft, before) => {
+  await reopenHearing(draft, before.id, { outcome: before.outcome, withNext: !before.nextHearing });
+  const next = await getRecord(draft, before.nextHearing?.id);
+  if (next) await editHearing(draft, next, { date: before.nextHearing.date, time: before.nextHearing.time });
 };

@@ -1,21 +1,25 @@
 import fc from 'fast-check';
 import { openTestStore } from '../../../test/sqlite';
 import { travelTo } from '../../../test/travel';
+import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { Refusal } from '../../rules/refusal';
 import { countDays } from './agenda';
 import { listAttention } from './attention';
-import { lastSitting, listCaseChains, listChain } from './hearingChains';
+import { findPrevious, lastSitting, listCaseChains, listChain, listEarlierNotes } from './hearingChains';
 import * as hearings from './hearings';
 import { getRecord, listChildren } from './records';
+import { countReview } from './review';
+import { listDeleted } from './trash';
 
 const FIRST = { date: '2027-03-03', time: '09:30', room: '4B', purpose: 'Trial' };
 
 const planner = async (first = FIRST) => {
-  const store = await openTestStore();
+  const clock = { now: Date.now() };
+  const store = await openTestStore({ now: () => clock.now++ });
   const run = (name, ...args) => store.write((draft) => hearings[name](draft, ...args));
   const caseId = await store.write((draft) => draft.create('case', { title: 'Smith v. Roe' }));
   const get = (id) => getRecord(store, id);
-  return { store, run, caseId, get, hearing: await get(await run('scheduleHearing', caseId, first)) };
+  return { store, clock, run, caseId, get, hearing: await get(await run('scheduleHearing', caseId, first)) };
 };
 
 test('postponing links a new hearing, which keeps the room and purpose', async () => {
@@ -35,18 +39,144 @@ test.each([{ date: '2027-03-01' }, { date: '2027-03-03' }, { date: '2027-03-03',
   }
 );
 
-test('an undone postponement keeps what was written on the new date, and postponing again starts afresh under the same id', async () => {
-  const { store, run, get, hearing } = await planner();
-  const nextId = await run('postponeHearing', hearing, { date: '2027-04-10', reason: 'Judge ill' });
-  await run('editHearing', await get(nextId), { room: '9', notes: 'Bring the plan' });
-  await run('undoPostponement', hearing.id);
-  const notesOn = async (parentId) => (await listChildren(store, { parentId, entity: 'note' })).map(({ text }) => text);
-  expect(await get(hearing.id)).not.toHaveProperty('postponeReason');
-  expect(await notesOn(hearing.id)).toEqual(['Bring the plan']);
+const notesOn = (store, parentId) => listChildren(store, { parentId, entity: 'note' });
 
-  expect(await run('postponeHearing', await get(hearing.id), { date: '2027-03-03', time: '14:00' })).toBe(nextId);
-  expect(await get(nextId)).toMatchObject({ date: '2027-03-03', time: '14:00', room: '4B', undone: false });
-  expect(await notesOn(nextId)).toEqual([]);
+test('an undone postponement hands back the purpose, room, duration and notes given to the new date, with their dates', async () => {
+  const { store, run, get, hearing, clock } = await planner();
+  const nextId = await run('postponeHearing', hearing, { date: '2027-04-10', reason: 'Judge ill' });
+  const setting = { purpose: 'Final trial', room: '9', durationMin: 90 };
+  await run('editHearing', await get(nextId), { ...setting, notes: 'Bring the plan', notesOffSheet: true });
+  const [{ id: noteId, createdAt }] = await notesOn(store, nextId);
+  await store.write(async (draft) => draft.put(await draft.slot(noteId), { text: 'Bring the map' }, () => false));
+  clock.now += 3 * DAY_MS;
+  await run('undoPostponement', hearing.id);
+
+  expect(await get(hearing.id)).toMatchObject({ ...setting, date: FIRST.date, state: 'scheduled' });
+  expect(await get(hearing.id)).not.toHaveProperty('postponeReason');
+  const rivals = [{ value: 'Bring the map' }, { value: 'Bring the plan' }];
+  expect(await notesOn(store, hearing.id)).toMatchObject([{ createdAt, offSheet: true, conflicts: { text: rivals } }]);
+  expect(await listDeleted(store, 9)).toEqual([]);
+
+  const againId = await run('postponeHearing', await get(hearing.id), { date: '2027-03-03', time: '14:00' });
+  expect([await get(againId), await notesOn(store, againId)]).toMatchObject([{ time: '14:00', room: '9' }, []]);
+});
+
+test('it does not hand back what the new date merely took over, and what it cannot hand back waits in Recently deleted', async () => {
+  const { store, run, get, hearing } = await planner();
+  const nextId = await run('postponeHearing', hearing, { date: '2027-04-10' });
+  await run('editHearing', await get(hearing.id), { purpose: 'Costs' });
+  await run('editHearing', await get(nextId), { listNumber: '14' });
+  await run('undoPostponement', hearing.id);
+  expect((await get(hearing.id)).purpose).toBe('Costs');
+  expect(await listDeleted(store, 9)).toMatchObject([{ record: { id: nextId, listNumber: '14' } }]);
+});
+
+describe('a hearing of 20 April, postponed with no date', () => {
+  const waiting = async () => {
+    const made = await planner({ date: '2027-04-20' });
+    await made.run('postponeHearing', made.hearing, { reason: 'Judge ill' });
+    const dates = async () => (await listChain(made.store, made.hearing.id)).map(({ date, state }) => `${date} ${state}`);
+    return { ...made, hearing: await made.get(made.hearing.id), dates };
+  };
+
+  test.each(['setNewDate', 'editHearing'])('is live on 13 April after %s, with nothing to review, and can be moved on from there', async (step) => {
+    const { store, run, get, hearing, dates } = await waiting();
+    const id = await run(step, hearing, { date: '2027-04-13' });
+    expect([await dates(), await countReview(store)]).toEqual([['2027-04-20 postponed', '2027-04-13 scheduled'], 0]);
+    await run('editHearing', await get(id), { date: '2027-04-12' });
+    await expect(run('postponeHearing', await get(id), { date: '2027-04-11' })).rejects.toThrow('must be later');
+  });
+
+  test('waits again, with its reason, when only the new date is taken back', async () => {
+    const { store, run, hearing } = await waiting();
+    await run('setNewDate', hearing, { date: '2027-05-04' });
+    await run('withdrawNewDate', hearing.id);
+    expect(await listAttention(store, { list: 'undated', today: FIRST.date, limit: 9 })).toMatchObject([{ record: { postponeReason: 'Judge ill' } }]);
+  });
+
+  test('keeps a deleted new date in Recently deleted when it is given another, and that one can come back beside it', async () => {
+    const { store, run, get, hearing, dates } = await waiting();
+    const deletedId = await run('setNewDate', hearing, { date: '2027-05-04' });
+    await run('editHearing', await get(deletedId), { notes: 'Bring the plan' });
+    await store.write((draft) => draft.remove(deletedId));
+    await run('setNewDate', await get(hearing.id), { date: '2027-06-01' });
+    expect(await listDeleted(store, 9)).toMatchObject([{ record: { id: deletedId, date: '2027-05-04' } }]);
+
+    await store.write((draft) => draft.undelete(deletedId));
+    expect([await dates(), await countReview(store)]).toEqual([['2027-04-20 postponed', '2027-06-01 scheduled'], 0]);
+    expect([await listChain(store, deletedId), await notesOn(store, deletedId)]).toMatchObject([
+      [{ state: 'scheduled' }],
+      [{ text: 'Bring the plan' }],
+    ]);
+  });
+});
+
+test('a date typed in Edit and then postponed to leaves the old date standing, with the other edits on both', async () => {
+  const { store, run, hearing } = await planner();
+  await run('editHearing', hearing, { ...FIRST, date: '2027-04-10', room: '9', postponing: true, reason: 'Judge ill' });
+  expect(await listChain(store, hearing.id)).toMatchObject([
+    { date: '2027-03-03', state: 'postponed', postponeReason: 'Judge ill', room: '9' },
+    { date: '2027-04-10', time: '09:30', state: 'scheduled', room: '9' },
+  ]);
+});
+
+test('held, reopened and held again with another date, a hearing has one next hearing, and Undo gives that its date back', async () => {
+  const { store, run, get, caseId, hearing } = await planner();
+  const nextId = await run('markHeld', hearing, { next: { date: '2027-05-10', purpose: 'Judgment' } });
+  await run('reopenHearing', hearing.id);
+  const reopened = await get(hearing.id);
+  expect(await run('markHeld', reopened, { next: { date: '2027-05-17' } })).toBe(nextId);
+  expect(await listChildren(store, { parentId: caseId, entity: 'hearing' })).toMatchObject([
+    { state: 'held', nextHearing: { id: nextId, date: '2027-05-17' } },
+    { date: '2027-05-17', purpose: 'Judgment' },
+  ]);
+  await run('undoConclusion', reopened);
+  expect([(await get(nextId)).date, await countReview(store)]).toEqual(['2027-05-10', 0]);
+});
+
+test('a next hearing that was kept on reopening stands by itself once the reopened one is postponed', async () => {
+  const { store, run, get, hearing } = await planner();
+  const nextId = await run('markHeld', hearing, { next: { date: '2027-05-10' } });
+  await run('reopenHearing', hearing.id);
+  await run('postponeHearing', await get(hearing.id), { date: '2027-04-10' });
+  expect([(await get(nextId)).state, (await get(hearing.id)).nextHearing, await countReview(store)]).toEqual(['scheduled', undefined, 0]);
+});
+
+test('a reopened hearing needs attention once its day has passed, although it has an outcome', async () => {
+  const { store, run, hearing } = await planner();
+  await run('markHeld', hearing, { outcome: 'Heard' });
+  await run('reopenHearing', hearing.id);
+  expect(await listAttention(store, { list: 'unreported', today: '2027-03-04', limit: 9 })).toMatchObject([{ record: { outcome: 'Heard' } }]);
+});
+
+describe('a trial from Monday to Thursday', () => {
+  const TRIAL = { date: '2027-03-01', lastDate: '2027-03-04' };
+
+  test.each([
+    ['postponeHearing', '2027-04-05', '2027-04-08'],
+    ['postponeHearing', '2027-04-07', '2027-04-12'],
+    ['editHearing', '2027-02-19', '2027-02-24'],
+  ])('keeps its four sitting days through %s to %s', async (step, date, lastDate) => {
+    const { run, get, hearing } = await planner(TRIAL);
+    expect(await get((await run(step, hearing, { date })) ?? hearing.id)).toMatchObject({ date, lastDate, state: 'scheduled' });
+  });
+
+  test.each(['2027-02-28', '2031-01-01'])('cannot end on %s', async (lastDate) => {
+    const { run, hearing } = await planner(TRIAL);
+    await expect(run('editHearing', hearing, { lastDate })).rejects.toMatchObject({ field: 'lastDate' });
+  });
+});
+
+test('a postponed hearing is told what happened last time, and given the notes of all its earlier dates', async () => {
+  const { store, run, get, hearing } = await planner({ ...FIRST, notes: 'First' });
+  const secondId = await run('postponeHearing', hearing, { date: '2027-04-10' });
+  await run('editHearing', await get(secondId), { notes: 'Second' });
+  const thirdId = await run('postponeHearing', await get(secondId), { date: '2027-05-10' });
+  expect(await findPrevious(store, [hearing.id, thirdId])).toEqual({ [thirdId]: await get(secondId) });
+  expect((await listEarlierNotes(store, [hearing.id, thirdId]))[thirdId]).toMatchObject([
+    { text: 'First', forDate: '2027-03-03' },
+    { text: 'Second', forDate: '2027-04-10' },
+  ]);
 });
 
 test('a deadline tied to an undone date is tied to the old one, and does not move', async () => {
@@ -70,7 +200,7 @@ test('a held hearing can bring the next, and Undo takes both back', async () => 
   const nextId = await run('markHeld', hearing, { outcome: 'Directions given', next: { date: '2027-05-04' } });
   expect(await get(hearing.id)).toMatchObject({ state: 'held', outcome: 'Directions given' });
   expect(await lastSitting(store, caseId)).toEqual({ room: '4B', time: '09:30' });
-  await run('undoConclusion', hearing, nextId);
+  await run('undoConclusion', hearing);
   expect(await get(nextId)).toBeNull();
   expect(await get(hearing.id)).not.toHaveProperty('outcome');
 });
@@ -95,17 +225,19 @@ const after = (one, other) => one.date > other.date || (one.date === other.date 
 const withState = (chain, at, state, rest) => [...chain.slice(0, at), { ...chain[at], state, ...rest }];
 const extended = (chain, at, to) => after(to, chain[at]) && [...withState(chain, at, 'postponed'), { ...to, state: 'scheduled' }];
 const waits = (chain, at) => chain[at].state === 'postponed' && !chain[at + 1];
+const relisted = (chain, at, to) => [...chain.slice(0, at + 1), { ...to, state: 'scheduled', relisted: true }];
 const MODEL = {
   postponeHearing: (chain, at, to) => chain[at].state === 'scheduled' && (to.date ? extended(chain, at, to) : withState(chain, at, 'postponed')),
-  setNewDate: (chain, at, to) => waits(chain, at) && extended(chain, at, to),
+  setNewDate: (chain, at, to) => waits(chain, at) && relisted(chain, at, to),
   markHeld: (chain, at) => chain[at].state === 'scheduled' && withState(chain, at, 'held'),
   cancelHearing: (chain, at) => (chain[at].state === 'scheduled' || waits(chain, at)) && withState(chain, at, 'cancelled', { was: chain[at].state }),
   reopenHearing: (chain, at) =>
     ['held', 'cancelled'].includes(chain[at].state) && withState(chain, at, chain[at].was ?? 'scheduled', { was: undefined }),
   undoPostponement: (chain, at) => (waits(chain, at) || chain[at + 1]?.state === 'scheduled') && withState(chain, at, 'scheduled'),
   editHearing: (chain, at, to) => {
+    if (waits(chain, at) && to.date !== chain[at].date) return relisted(chain, at, to);
     const edited = chain.map((hearing, index) => (index === at ? { ...hearing, ...to } : hearing));
-    return edited.every((hearing, index) => !index || after(hearing, edited[index - 1])) && edited;
+    return edited.every((hearing, index) => !index || hearing.relisted || after(hearing, edited[index - 1])) && edited;
   },
 };
 const anyStep = fc.oneof(

@@ -1,12 +1,14 @@
 // What sync could not settle by itself.
 import { parentIdOf } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
+import { ITEM_KINDS } from '../../rules/items';
 import { OPEN_ARRIVALS } from '../sync/arrivals';
 import { readOwnIds } from '../sync/clones';
 import { KEPT_ASIDE } from '../sync/keptAside';
 import { getRecords } from './records';
 
-const DISPUTED = 'records WHERE review = 1 AND deletedAt IS NULL';
+const DISPUTED = `records WHERE review = 1 AND deletedAt IS NULL AND data ->> '$.dispute.isAllAsked' IS NOT 1`;
+const ITEMS = Object.keys(ITEM_KINDS).map((entity) => `'${entity}'`);
 const PARKED = `changeLog CROSS JOIN records USING (key) WHERE parked > '' AND parked != '${KEPT_ASIDE}'`;
 
 const countIn = async (db, sources) =>
@@ -23,18 +25,17 @@ const listMatters = async (db, limit) => {
   const rows = async (sql) => (await db.all(`${sql} LIMIT ?`, [limit])).map(withRecord);
   return [
     // Dates first: those are what a lawyer can miss.
-    ...(await rows(`SELECT 'disputed' AS kind, id, data FROM ${DISPUTED} ORDER BY entity NOT IN ('hearing', 'meeting', 'deadline'), sortKey`)),
+    ...(await rows(`SELECT 'disputed' AS kind, id, data FROM ${DISPUTED} ORDER BY entity NOT IN (${ITEMS}), sortKey`)),
     ...(await rows(`SELECT 'arrival' AS kind, item.id, item.data FROM ${OPEN_ARRIVALS} ORDER BY item.sortKey`)),
     ...(await rows(`SELECT 'parked' AS kind, id, data, parked AS reason FROM ${PARKED}`)),
     ...(await rows(`SELECT 'unreadable' AS kind, id, data, keptAside.entity, reason FROM keptAside LEFT JOIN records USING (id)`)),
   ].slice(0, limit);
 };
 
-/** The ids that a record's conflicts are about: members of its sets, and hearings that it is tied to. */
-const idsNamedBy = ({ conflicts = {} }) => [
-  ...Object.keys(conflicts).map((field) => field.split('.')[1]),
-  ...(conflicts.tie ?? []).map(({ value }) => value[0]),
-];
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+/** The ids that a record's conflicts mention, such as the members of its sets. */
+const idsNamedBy = ({ conflicts = {} }) => JSON.stringify(conflicts).match(UUID) ?? [];
 
 const authorsOf = ({ conflicts = {}, contested }) => [...Object.values(conflicts).flat(), contested].map((edit) => edit?.by).filter(Boolean);
 

@@ -1,21 +1,35 @@
 // The user's answers to what review.js lists.
+import isEqual from 'lodash/isEqual';
 import { SYNC_TOPIC } from '../sync/position';
 import { unarchiveCase } from './archive';
+import { bringBackDropped, keepStory, retellStory } from './hearingDisputes';
 
 // A dispute in an archived case has to be settled too.
 const answer = (store, work) => store.write(work, { overrideArchive: true });
 
-export const keepValue = (store, shown, field, value) => answer(store, (draft) => draft.settle(shown, field, value));
+/** Rival values must come from different edits, so each one that returns is an action of its own. */
+const reopenWith = async (store, values, putBack) => {
+  for (const value of values) await answer(store, (draft) => putBack(draft, value));
+};
 
-/** Takes back `keepValue`: the values that it dropped return as rivals, each in an edit of its own. */
-export const reopenConflict = async (store, { id }, field, dropped) => {
-  for (const value of dropped) {
-    await answer(store, async (draft) => {
-      const entry = await draft.existing(id);
-      draft.put(entry, { [field]: value }, () => false);
-      await draft.keepAlive(entry);
-    });
+const putRival = async (draft, id, values) => {
+  const slot = await draft.existing(id);
+  draft.put(slot, values, () => false);
+  await draft.vouch(slot);
+};
+
+/** Settles the conflict in a document field, or in a hearing's 'fate'. Returns `undo()`, which puts the question again. */
+export const keepValue = async (store, shown, field, value) => {
+  const losers = shown.conflicts[field].map((rival) => rival.value).filter((other) => !isEqual(other, value));
+  if (field !== 'fate') {
+    await answer(store, (draft) => draft.settle(shown, field, value));
+    return () => reopenWith(store, losers, (draft, loser) => putRival(draft, shown.id, { [field]: loser }));
   }
+  const withdrawn = await answer(store, (draft) => keepStory(draft, shown, value));
+  return async () => {
+    await answer(store, (draft) => bringBackDropped(draft, withdrawn));
+    await reopenWith(store, losers, (draft, steps) => retellStory(draft, steps, value));
+  };
 };
 
 export const keepContested = (store, shown) => answer(store, (draft) => draft.undelete(shown.id));

@@ -1,0 +1,51 @@
+import { Refusal } from '../refusal';
+import { joinParts } from '../words/text';
+
+export { successorIdOf } from './links';
+
+/** The document fields that say when a hearing sits and what became of it. They are always written, and settled, together. */
+export const FATE_FIELDS = ['startsAt', 'lastDate', 'state'];
+
+export const isUndated = (hearing) => hearing.state === 'postponed' && !hearing.postponedToId;
+
+/** On one day, only a later time is later: giving an untimed hearing its time is an edit. */
+export const isLater = (one, other) => (one.date === other.date ? Boolean(one.time && other.time) && one.time > other.time : one.date > other.date);
+
+export const requireScheduled = (hearing, becoming) => {
+  if (hearing.state !== 'scheduled') throw new Refusal(`This hearing is already ${hearing.state}. Only a scheduled hearing can be ${becoming}.`);
+};
+
+export const requireLater = (moment, original) => {
+  if (isLater(moment, original)) return;
+  throw new Refusal('The new date must be later than the original. To correct a date or bring it forward, use Edit.', 'date');
+};
+
+/** An edited date must stay between those of the hearings before and after it in its chain. A relisted date may be any. */
+export const requireChainOrder = (edited, { earlier, later }) => {
+  if (earlier && !edited.relisted && !isLater(edited, earlier)) {
+    throw new Refusal('This must stay later than the hearing that was postponed to it. To go back further, undo that postponement.', 'date');
+  }
+  if (later && !later.relisted && !isLater(later, edited)) {
+    throw new Refusal('This must stay earlier than the hearing that it was postponed to.', 'date');
+  }
+};
+
+/** What became of a hearing, in a few words, or undefined while it is scheduled. */
+export const describeState = ({ state, postponedTo, nextHearing }, formats) => {
+  if (state === 'postponed') return postponedTo ? `Postponed to ${formats.moment(postponedTo)}` : 'Postponed, no date yet';
+  if (state === 'held') return nextHearing ? `Held, next hearing ${formats.moment(nextHearing)}` : 'Held';
+  return state === 'cancelled' ? 'Cancelled' : undefined;
+};
+
+/** The field that holds what is said of a hearing in each state. */
+export const SAID_IN = { held: 'outcome', postponed: 'postponeReason', cancelled: 'cancelReason' };
+
+/** The reason that goes with its present state. */
+export const reasonOf = (hearing) => ({ postponed: hearing.postponeReason, cancelled: hearing.cancelReason })[hearing.state];
+
+/** "3 Feb 2027, postponed: Judge ill". `quote` is given the user's own words. */
+export const describePrevious = (hearing, formats, quote = (words) => words) => {
+  const when = hearing.state === 'scheduled' ? formats.date(hearing.date) : `${formats.date(hearing.date)}, ${hearing.state}`;
+  const said = joinParts(reasonOf(hearing), hearing.outcome);
+  return said ? `${when}: ${quote(said)}` : when;
+};

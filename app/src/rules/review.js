@@ -1,0 +1,31 @@
+import sortBy from 'lodash/sortBy';
+import { describeEntity } from './entities';
+import { FATE_FIELDS } from './hearings';
+import { describeStory, isAboutDateAlone } from './hearings/storyWords';
+import { valueInWords, wordsFor } from './words/fieldWords';
+
+const isAboutDate = ({ entity }, field) => ['fate', describeEntity(entity).dateField].includes(field);
+
+/**
+ * What Needs review asks about a record: the `fields` in conflict, dates first, and whether its deletion is `contested`. The stories
+ * of a dispute answer for the fate of each hearing in them, and for whether it stays.
+ */
+export const questionsOf = (record) => {
+  const { conflicts = {}, contested, dispute } = record;
+  const fields = Object.keys(conflicts).filter((field) => !(dispute && FATE_FIELDS.includes(field)));
+  return { fields: sortBy(fields, (field) => !isAboutDate(record, field)), contested: dispute?.isAtStake ? undefined : contested };
+};
+
+/** { label, isDate, picture, answers }, with a `headline` and perhaps a `detail` for each rival. `context` is that of `valueInWords`. */
+export const describeQuestion = (record, field, context) => {
+  const isStory = field === 'fate';
+  const { label, picture } = wordsFor(record.entity, isStory ? 'startsAt' : field);
+  const wordsOf = (value) =>
+    isStory ? describeStory(record, value, context.formats) : { headline: valueInWords(record.entity, field, value, context) };
+  return {
+    label: isStory && !isAboutDateAlone(record) ? 'What became of it' : label,
+    isDate: isAboutDate(record, field),
+    picture,
+    answers: record.conflicts[field].map((rival) => ({ ...rival, ...wordsOf(rival.value) })),
+  };
+};
