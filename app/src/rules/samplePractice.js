@@ -1,4 +1,4 @@
-import { addDays } from './calendar/dates';
+import { addDays, weekdayOf } from './calendar/dates';
 import { successorIdOf } from './hearings';
 import { sampleId as idOf } from './sample';
 
@@ -31,6 +31,7 @@ const CONTACTS = {
 /** A made-up practice around `today`, as [entity, values, { id, parentId }], parents first. */
 export const samplePractice = (today, currency) => {
   const on = (days) => addDays(today, days);
+  const toMonday = 8 - (weekdayOf(today) || 7);
   const within = (parent, entity, values, name) => [entity, values, { parentId: idOf(parent), id: name && idOf(name) }];
   const [postponed, trial] = [idOf('postponed'), idOf('trial')];
   const directions = successorIdOf(postponed);
@@ -75,8 +76,8 @@ export const samplePractice = (today, currency) => {
       outcome: 'Trial date fixed',
     }),
     within('quill', 'hearing', { date: today, time: '11:30', room: 'Room 12', purpose: 'Disclosure application' }),
-    within('quill', 'hearing', { date: on(24), time: '10:00', room: 'Room 12', purpose: 'Trial' }, 'trial'),
-    within('quill', 'deadline', { date: on(10), description: 'Serve witness statements', tiedHearingId: trial, tiedDays: -14 }),
+    within('quill', 'hearing', { date: on(toMonday + 21), time: '10:00', room: 'Room 12', purpose: 'Trial', lastDate: on(toMonday + 24) }, 'trial'),
+    within('quill', 'deadline', { date: on(toMonday + 7), description: 'Serve witness statements', tiedHearingId: trial, tiedDays: -14 }),
     within('duval', 'deadline', { date: on(-1), description: 'File the inventory' }),
     within('duval', 'meeting', {
       subject: 'Sign the accounts',
@@ -86,6 +87,10 @@ export const samplePractice = (today, currency) => {
       place: 'Chambers',
       attendeeIds: [idOf('elise')],
     }),
+    within('harlow', 'deadline', { date: on(toMonday + 52), description: 'Limitation: claim against the architect', critical: true }),
+    within('harlow', 'todo', { description: 'Chase the insurer for the policy' }),
+    ['personalEntry', { title: 'Dentist', date: on(1), time: '08:15', durationMin: 45 }, { id: idOf('dentist') }],
+    ['personalEntry', { title: 'Leave', date: on(toMonday + 10), lastDate: on(toMonday + 13), away: true }, { id: idOf('leave') }],
     within('duval', 'note', { parentType: 'case', text: 'The valuation of the cottage is still to come.' }),
   ];
 };

@@ -27,6 +27,8 @@ export const KINDS = {
   },
   todo: { icon: 'checkbox-marked-circle-outline', screen: 'TodoForm', adds: [{ label: 'To-do', form: 'TodoForm' }] },
   note: { icon: 'note-text-outline', screen: 'NoteForm' },
+  closedDay: { icon: 'calendar-remove-outline', screen: 'ClosedDayForm' },
+  deadlineSet: { icon: 'format-list-checks', screen: 'DeadlineSetForm' },
   contact: { icon: 'account-outline', screen: 'ContactDetail' },
   ledgerEntry: { icon: 'cash-multiple', screen: 'LedgerEntryForm' },
 };

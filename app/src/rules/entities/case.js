@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { partyKeys } from '../words/parties';
 import { tailsOf } from '../words/searchTerms';
 import { fold, squash, wordsOf } from '../words/text';
+import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './courtRules';
 import { date, optional, requiredText, text } from './fields';
 import { phrasesOf } from './phrases';
 
@@ -25,10 +26,11 @@ export default {
     status: z.enum(['active', 'archived']).default('active'),
     archivedAt: optional(z.number()),
     snoozedUntil: optional(date),
+    ...COURT_RULE_FIELDS,
   },
-  groups: { status: ['status', 'archivedAt'] },
+  groups: { status: ['status', 'archivedAt'], ...COURT_RULE_GROUP },
   quiet: ['archivedAt', 'snoozedUntil'],
-  words: { number: 'Case number' },
+  words: { number: 'Case number', ...COURT_RULE_WORDS },
   title: (record) => record.title,
   status: (record) => record.status,
   sortKey: (record) => fold(record.title),

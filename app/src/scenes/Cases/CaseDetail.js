@@ -7,10 +7,12 @@ import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import Loaded from '../../components/records/Loaded';
 import { useRecord } from '../../state/core/records';
+import { useOfferToTell } from '../../state/invitations';
 import LedgerSection from '../Accounts/LedgerSection';
 import ArchiveButton from '../Archive/ArchiveButton';
 import ContactsSection from '../Contacts/ContactsSection';
 import DeadlinesSection from '../Deadlines/DeadlinesSection';
+import TodosSection from '../Deadlines/TodosSection';
 import HearingsSection from '../Hearings/HearingsSection';
 import MeetingsSection from '../Meetings/MeetingsSection';
 import NotesSection from '../Notes/NotesSection';
@@ -29,35 +31,40 @@ const factsOf = ({ title, number, court, judge, client, opposingParty }) => ({
   'Opposing party': opposingParty,
 });
 
-const CaseDetail = ({ route }) => (
-  <Loaded record={useRecord(route.params.id)}>
-    {(legalCase) => (
-      <Screen title={legalCase.title} actions={legalCase.status === 'active' && <EditButton form="CaseForm" record={legalCase} />}>
-        {legalCase.status === 'active' ? (
-          <NextItem caseId={legalCase.id} />
-        ) : (
-          <Notice message="This case is archived. Only its notes and ledger can change." />
-        )}
-        <Facts facts={factsOf(legalCase)} />
-        <HearingsSection legalCase={legalCase} />
-        <MeetingsSection legalCase={legalCase} />
-        <DeadlinesSection legalCase={legalCase} />
-        <NotesSection parent={legalCase} />
-        <ContactsSection legalCase={legalCase} />
-        <LedgerSection legalCase={legalCase} />
-        <Section label="Timeline" startsOpen={false}>
-          <Timeline legalCase={legalCase} />
-        </Section>
-        <Stack>
-          <ArchiveButton legalCase={legalCase} />
-          <DeleteButton
-            record={legalCase}
-            warning="Its hearings, meetings, deadlines, notes and ledger go with it; its contacts stay. It can be brought back for 90 days."
-          />
-        </Stack>
-      </Screen>
-    )}
-  </Loaded>
-);
+const CaseDetail = ({ route }) => {
+  const offerToTell = useOfferToTell();
+  return (
+    <Loaded record={useRecord(route.params.id)}>
+      {(legalCase) => (
+        <Screen title={legalCase.title} actions={legalCase.status === 'active' && <EditButton form="CaseForm" record={legalCase} />}>
+          {legalCase.status === 'active' ? (
+            <NextItem caseId={legalCase.id} />
+          ) : (
+            <Notice message="This case is archived. Only its notes and ledger can change." />
+          )}
+          <Facts facts={factsOf(legalCase)} />
+          <HearingsSection legalCase={legalCase} />
+          <MeetingsSection legalCase={legalCase} />
+          <DeadlinesSection legalCase={legalCase} />
+          <TodosSection legalCase={legalCase} />
+          <NotesSection parent={legalCase} />
+          <ContactsSection legalCase={legalCase} />
+          <LedgerSection legalCase={legalCase} />
+          <Section label="Timeline" startsOpen={false}>
+            <Timeline legalCase={legalCase} />
+          </Section>
+          <Stack>
+            <ArchiveButton legalCase={legalCase} />
+            <DeleteButton
+              record={legalCase}
+              onDeleted={() => offerToTell([legalCase.id])}
+              warning="Its hearings, meetings, deadlines, to-dos, notes and ledger go with it; its contacts stay. It can be brought back for 90 days."
+            />
+          </Stack>
+        </Screen>
+      )}
+    </Loaded>
+  );
+};
 
 export default CaseDetail;

@@ -1,4 +1,5 @@
 import ChoiceField from '../../components/form/ChoiceField';
+import More from '../../components/form/More';
 import RecordForm from '../../components/form/RecordForm';
 import RelatedCases from '../../components/form/RelatedCases';
 import TextField from '../../components/form/TextField';
@@ -6,6 +7,7 @@ import { describeEntity } from '../../rules/entities';
 import { LIMITS, text } from '../../rules/entities/fields';
 import { saveCase } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
+import CourtRuleFields from '../Counting/CourtRuleFields';
 
 const schema = describeEntity('case').schema.extend({ note: text(LIMITS.note) });
 
@@ -51,6 +53,9 @@ const CaseForm = ({ route }) => {
       <RelatedCases id={id} field="opposingParty" />
       <ChoiceField name="status" label="Status" options={STATUSES} />
       {!id && <TextField name="note" label="Initial note" multiline />}
+      <More fields={['countingMethod']}>
+        <CourtRuleFields />
+      </More>
     </RecordForm>
   );
 };

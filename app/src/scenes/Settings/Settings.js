@@ -6,6 +6,7 @@ import { useGo } from '../../state/core/navigation';
 import CurrencySettings from '../Accounts/CurrencySettings';
 import BackupSettings from '../Backups/BackupSettings';
 import CloudSettings from '../Cloud/CloudSettings';
+import CountingSettings from '../Counting/CountingSettings';
 import DeviceSettings from '../Device/DeviceSettings';
 import HeaderSettings from '../Header/HeaderSettings';
 
@@ -21,6 +22,7 @@ const Settings = () => (
       <CurrencySettings />
       <Link icon="delete-restore" title="Recently deleted" route="RecentlyDeleted" />
     </Section>
+    <CountingSettings />
     <Section label="Import and export">
       <Link icon="file-import-outline" title="Import cases" route="ImportCases" />
       <Link icon="calendar-import" title="Import calendar" route="ImportCalendar" />
