@@ -2,17 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { useLooks } from './looks';
 
 // A day with only a deadline takes no time, and must still show.
-const LEAST = 0.2;
+const DOT = 5;
 
-/** How full a day is, by its length, and of which kinds, by their colours. On an `inked` ground it is all one colour. */
+/** How full a day is, by its length. Its first kind colours it, and any other adds a dot. On an `inked` ground all is one colour. */
 const LoadBar = ({ counts, fullness, inked, style }) => {
   const { fill } = useLooks();
   if (!counts.length) return null;
   return (
-    <View style={[styles.track, inked ? null : fill.line, style]}>
-      <View style={[styles.bar, { width: `${100 * Math.max(fullness, LEAST * counts.length)}%` }]}>
-        {counts.map(({ entity, count }) => (
-          <View key={entity} style={[styles.part, fill[inked ? 'onAccent' : entity], { flexGrow: count }]} />
+    <View style={[styles.track, !inked && fill.line, style]}>
+      {inked && <View style={[styles.faint, fill.onAccent]} />}
+      <View style={[styles.bar, { width: `${100 * fullness}%`, minWidth: counts.length * (DOT + 1) }]}>
+        {counts.map(({ entity }, index) => (
+          <View key={entity} style={[styles.part, fill[inked ? 'onAccent' : entity], index === 0 && styles.first]} />
         ))}
       </View>
     </View>
@@ -21,8 +22,10 @@ const LoadBar = ({ counts, fullness, inked, style }) => {
 
 const styles = StyleSheet.create({
   track: { height: 4, borderRadius: 2 },
+  faint: { position: 'absolute', left: 0, right: 0, height: 4, borderRadius: 2, opacity: 0.3 },
   bar: { flexDirection: 'row', gap: 1 },
-  part: { height: 4, minWidth: 4, borderRadius: 2 },
+  part: { height: 4, width: DOT, borderRadius: 2 },
+  first: { flexGrow: 1 },
 });
 
 export default LoadBar;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 // The package's index would bring its agenda, timeline and list views into the launch as well.
 import Calendar from 'react-native-calendars/src/calendar';
 import { addDays } from '../../rules/calendar/dates';
-import { describeLoad } from '../../rules/calendar/load';
+import { nameOfDay } from '../../rules/calendar/load';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import GridText from './GridText';
@@ -45,7 +45,7 @@ const MonthGrid = ({ days, chosen, Cell, shared, onChoose }) => {
     ...shared,
     isToday: day.date === today,
     isChosen: day.date === chosen,
-    name: `${day.date === today ? 'Today, ' : ''}${formats.longDate(day.date)}: ${describeLoad(day)}`,
+    name: nameOfDay(day, { formats, today }),
   }));
   return (
     <Calendar

@@ -29,9 +29,10 @@ const Holdings = ({ item }) => {
   const listed = uniqBy([...clashes, ...listings], 'item.id').filter((listing) => !absences.some(({ id }) => id === listing.item.id));
   const whenOf = ({ date, time, continues }) =>
     joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && 'From the day before');
+  const shown = listed.slice(0, listed.length > MOST_LISTED ? MOST_LISTED - 1 : MOST_LISTED);
   const end =
     (incomplete && 'More may still be downloading') ||
-    (listed.length > MOST_LISTED && `and ${listed.length - MOST_LISTED} more`) ||
+    (listed.length > shown.length && `and ${listed.length - shown.length} more`) ||
     (!listed.length && `Nothing else on ${isRange ? 'these days' : 'this day'}`);
   return (
     <Stack>
@@ -46,7 +47,7 @@ const Holdings = ({ item }) => {
             <Tag key={index} {...remark} />
           ))}
         </Stack>
-        {listed.slice(0, MOST_LISTED).map((listing, index) => (
+        {shown.map((listing, index) => (
           <Text key={listing.item.id} variant="detail" tone={index < clashes.length ? 'warning' : 'muted'} numberOfLines={1}>
             {joinParts(whenOf(listing), nameOf(listing))}
           </Text>

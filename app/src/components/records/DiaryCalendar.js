@@ -1,18 +1,17 @@
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addMonths, FIRST_DATE, LAST_DATE, monthBounds } from '../../rules/calendar/dates';
 import { isDate, useLoads } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import DayButton from '../calendar/DayButton';
 import Doubts from '../calendar/Doubts';
 import GridText from '../calendar/GridText';
 import LoadBar from '../calendar/LoadBar';
-import { groundOf, useLooks } from '../calendar/looks';
 import MonthGrid from '../calendar/MonthGrid';
 import Remarks from '../calendar/Remarks';
 import IconButton from '../controls/IconButton';
-import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Stack from '../layout/Stack';
 import Text from '../Text';
@@ -20,16 +19,22 @@ import DayHolds from './DayHolds';
 
 const CELL_HEIGHT = 44;
 const HEAD_HEIGHT = 64;
+const HOLDINGS_HEIGHT = 132;
+const REMARKS_HEIGHT = 58;
+// On a lower screen a popup is as high as it can be, and so steady already.
+const TALL_SCREEN = 720;
 
 const Cell = ({ date, marking: day, onPress }) => {
-  const { fill, border } = useLooks();
   const { name, isChosen, isToday, isWeekend, remarks, repeats } = day;
   return (
-    <Touchable
+    <DayButton
+      day={day}
+      ring={isToday}
+      inked={isChosen}
       repeats={repeats}
       aria-label={name}
       aria-current={isChosen ? 'date' : undefined}
-      style={[styles.cell, fill[isChosen ? 'accent' : groundOf(day)], border[isToday ? 'accent' : 'sheet']]}
+      style={styles.cell}
       onPress={() => onPress(date)}>
       <GridText size={15} tone={isChosen ? 'onAccent' : isWeekend ? 'muted' : 'text'} centered>
         {date.day}
@@ -40,7 +45,7 @@ const Cell = ({ date, marking: day, onPress }) => {
           <Icon name={remarks[remarks.length - 1].icon} size={10} tone={isChosen ? 'onAccent' : remarks[remarks.length - 1].tone} />
         </View>
       )}
-    </Touchable>
+    </DayButton>
   );
 };
 
@@ -49,10 +54,12 @@ const firstOf = (date) => monthBounds(date)[0];
 /**
  * The calendar that dates are chosen in. It shows each day's load, holidays and absences, and what the chosen day holds, for which
  * it takes the props of DayHolds. While it has no `value` it opens on `startAt`, or today. `closesOnChoice` says that a tap ends it.
+ * `steady` keeps its height, for a popup, which grows upwards and would move the days from under the finger.
  */
 const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnChoice, ...item }) => {
   const formats = useFormats();
   const today = useToday();
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const chosen = isDate(value) ? value : undefined;
   const [page, setPage] = useState({ chosen, from: firstOf(chosen ?? (isDate(startAt) ? startAt : today)) });
   const to = monthBounds(addMonths(page.from, months - 1))[1];
@@ -80,13 +87,11 @@ const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnC
           </View>
         ))}
       </View>
-      <View style={steady && styles.steady}>
-        <Stack>
-          {!closesOnChoice && <DayHolds date={chosen} {...item} />}
-          <Remarks days={days} />
-          <Doubts gap={gap} />
-        </Stack>
-      </View>
+      <Stack style={steady && isTall && { minHeight: REMARKS_HEIGHT + (closesOnChoice ? 0 : HOLDINGS_HEIGHT) }}>
+        {!closesOnChoice && <DayHolds date={chosen} {...item} />}
+        <Remarks days={days} />
+        <Doubts gap={gap} />
+      </Stack>
     </Stack>
   );
 };
@@ -96,11 +101,9 @@ const styles = StyleSheet.create({
   months: { marginHorizontal: -10 },
   head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: 10 },
   title: { flex: 1 },
-  cell: { height: CELL_HEIGHT, paddingTop: 7, borderRadius: 10, borderWidth: 1.5 },
+  cell: { height: CELL_HEIGHT, paddingTop: 7 },
   load: { marginTop: 3, marginHorizontal: 8 },
   mark: { position: 'absolute', top: 2, right: 2 },
-  // In a popup, which grows upwards, the days must stay put under the finger whatever the chosen one holds.
-  steady: { minHeight: 130 },
 });
 
 export default DiaryCalendar;

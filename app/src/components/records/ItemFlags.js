@@ -4,8 +4,10 @@ import { describeDayOf } from '../../rules/items/days';
 import { flagsOf } from '../../rules/items/flags';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import Icon from '../Icon';
 import Stack from '../layout/Stack';
 import Tag from '../Tag';
+import Text from '../Text';
 import { KINDS } from './kinds';
 
 /** [{ label, tone, icon }]: which of its days this is, its own state, and what must be seen with it. */
@@ -22,16 +24,22 @@ const ItemFlags = ({ withState, ...listing }) => {
   const today = useToday();
   const tags = withState ? tagsOf(listing, { formats, today }) : flagsOf(listing, formats);
   const liveTags = withState && KINDS[item.entity].liveTags?.(item);
-  const clash = withState && overlaps && <Tag tone="warning" icon="layers-outline" label={describeOverlaps(overlaps)} />;
-  if (!tags.length && !liveTags && !clash) return null;
   return (
-    <Stack row gap={4}>
-      {tags.map((tag) => (
-        <Tag key={tag.label} {...tag} />
-      ))}
-      {clash}
-      {liveTags}
-    </Stack>
+    <>
+      {Boolean(tags.length || liveTags) && (
+        <Stack row gap={4}>
+          {tags.map((tag) => (
+            <Tag key={tag.label} {...tag} />
+          ))}
+          {liveTags}
+        </Stack>
+      )}
+      {withState && overlaps && (
+        <Text variant="caption" tone="warning" numberOfLines={2}>
+          <Icon name="layers-outline" size={13} tone="warning" /> {describeOverlaps(overlaps)}
+        </Text>
+      )}
+    </>
   );
 };
 

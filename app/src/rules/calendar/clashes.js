@@ -58,17 +58,21 @@ const spansAround = (listings, { before = [], after = [] }, crowded) => {
 export const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.entity).title(item), legalCase?.title);
 
 /**
- * For each item among a day's listings that clashes, by id: { name, caseTitle, others, isPersonal }, of the first that it clashes with.
- * `neighbours` ({ before, after }) holds listings of the days on either side, for clashes across midnight. What is finished, untimed
- * or archived takes up no time, and those in one court room wait their turn.
+ * For each item among a day's listings that clashes, by id: { name, caseTitle, isPersonal } of one that it clashes with, how many
+ * `others` there are, and whether all are called in other courts for the `sameSlot`. `neighbours` ({ before, after }) holds listings
+ * of the days on either side. What is finished, untimed or archived takes up no time, and those in one court room wait their turn.
  */
 export const findOverlaps = (listings, neighbours = {}) => {
   const spans = sortBy(spansAround(listings, neighbours, isCourtList(listings)), 'start');
   const overlaps = new Map();
-  const note = ({ listing }, { listing: rival }) => {
-    const known = overlaps.get(listing.item.id);
-    if (known) known.others += 1;
-    else overlaps.set(listing.item.id, { name: nameOf(rival), caseTitle: rival.legalCase?.title, others: 0, isPersonal: !rival.item.caseId });
+  const note = (span, other) => {
+    const [{ item }, rival] = [span.listing, other.listing];
+    const known = overlaps.get(item.id);
+    const sameSlot = Boolean(span.venue && other.venue) && span.start === other.start;
+    const others = known ? known.others + 1 : 0;
+    // One of another time or kind is the easier to overlook, and so is the one to name.
+    if (known && (sameSlot || !known.sameSlot)) known.others = others;
+    else overlaps.set(item.id, { name: nameOf(rival), caseTitle: rival.legalCase?.title, isPersonal: !rival.item.caseId, others, sameSlot });
   };
   spans.forEach((span, index) => {
     for (let next = index + 1; spans[next]?.start < span.end; next++) {

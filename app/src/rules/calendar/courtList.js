@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
 import { isOpen, ITEM_KINDS, kindOf } from '../items';
 import { fold, joinParts, squash, wordsOf } from '../words/text';
@@ -72,3 +73,12 @@ export const groupByCourt = (listings) => {
   });
   return [...(elsewhere.length ? [{ title: 'Out of court', listings: elsewhere }] : []), ...sortBy(groups, ({ title }) => natural(title))];
 };
+
+/** Listings by time, where hearings that are called for one time in several courts follow one { slot, courts } that says so. */
+export const markSlots = (listings) =>
+  Object.values(groupBy(listings, ({ time }) => `at ${time}`)).flatMap((slot) => {
+    const rivals = slot.filter((listing) => listing.overlaps && listing.time && isInCourt(listing));
+    const courts = uniqBy(rivals, venueOf).length;
+    if (courts < 2) return slot;
+    return [{ slot: slot[0].time, courts }, ...slot.map((listing) => (rivals.includes(listing) ? { ...listing, inSlot: true } : listing))];
+  });

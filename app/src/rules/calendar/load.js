@@ -44,11 +44,13 @@ export const pluralOf = (entity) => many(describeEntity(entity).label);
 /** "2 hearings, 1 meeting" */
 export const describeCounts = (counts) => counts.map(({ entity, count }) => plural(count, describeEntity(entity).label, pluralOf(entity))).join(', ');
 
-/** All that a day of `sumUpDay` shows, in words. */
-export const describeLoad = ({ counts, fullness, remarks }) =>
+const describeLoad = ({ counts, fullness, remarks }) =>
   [describeCounts(counts) || 'nothing scheduled', fullness >= NEARLY_FULL && 'a full day', ...remarks.map(({ label }) => label)]
     .filter(Boolean)
     .join(', ');
+
+/** All that a day of `sumUpDay` shows, in words. */
+export const nameOfDay = (day, { formats, today }) => `${day.date === today ? 'Today, ' : ''}${formats.longDate(day.date)}: ${describeLoad(day)}`;
 
 /** The remarks of consecutive days, each once with the days that it runs over: [{ label, tone, icon, from, to }]. */
 export const runsOfRemarks = (days) => {

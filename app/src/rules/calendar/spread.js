@@ -12,21 +12,25 @@ const OFFICE_HOURS = { from: 8, to: 18 };
 /** Of a day's listings, those that will take place. Its absences are shown with the day itself. */
 export const takingPlace = (listings = [], absenceIds) => listings.filter(({ item }) => !isCalledOff(item) && !absenceIds.includes(item.id));
 
-/** At most `most` of them, in their order. A long court list gives way first, so that it never hides a deadline. */
+/** At most `most` of them, in their order. What takes no time, as a deadline, is kept first, and a long court list last. */
 export const firstFew = (listings, most) => {
   if (listings.length <= most) return listings;
-  const kept = new Set(sortBy(listings, [isInCourt, ({ item }) => kindOf(item).minutesTaken(item) > 0]).slice(0, most));
+  const isLong = listings.filter(isInCourt).length > most;
+  const kept = new Set(
+    sortBy(listings, [({ item }) => kindOf(item).minutesTaken(item) > 0, (listing) => isLong && isInCourt(listing)]).slice(0, most)
+  );
   return listings.filter((listing) => kept.has(listing));
 };
 
-/** { title, more, time, tone, warning }: a listing in one line. `tone` is its kind's, unless it is at risk or over. */
+/** { title, subtitle, part, time, tone, warning }: a listing in one line. `tone` is its kind's, unless it is at risk or over. */
 export const glanceAt = (listing, { formats, today }) => {
   const { item, time, overlaps } = listing;
   const { title, subtitle, tone } = kindOf(item).row(listing, { formats, today, inDay: true });
   const warning = (item.conflicts && 'Needs review') || (tone === 'danger' && 'Overdue') || (overlaps && 'Overlaps');
   return {
     title,
-    more: describeDayOf(listing) || subtitle,
+    subtitle,
+    part: describeDayOf(listing),
     time: time && formats.time(time),
     tone: tone === 'danger' ? tone : isOpen(item) ? item.entity : 'muted',
     warning,

@@ -1,10 +1,11 @@
+import identity from 'lodash/identity';
 import { StyleSheet, View } from 'react-native';
 import { useLooks } from '../../components/calendar/looks';
-import Chip from '../../components/controls/Chip';
 import SearchBox from '../../components/controls/SearchBox';
 import Toggle from '../../components/controls/Toggle';
+import Touchable from '../../components/controls/Touchable';
 import Text from '../../components/Text';
-import { filterListings, groupByCourt, isDone, progressOf } from '../../rules/calendar/courtList';
+import { filterListings, groupByCourt, isDone, markSlots, progressOf } from '../../rules/calendar/courtList';
 import { useLastingState } from '../../state/ui/useLastingState';
 
 const underHeadings = (listings) =>
@@ -17,13 +18,28 @@ export const useCourtList = (date, listings, isList) => {
   const filter = filters[date] ?? '';
   const choose = (some) => setChoices({ ...choices, ...some });
   const narrowed = () => filterListings(hideDone ? listings.filter((listing) => !isDone(listing)) : listings, filter);
-  const rows = isList ? (byCourt ? underHeadings(narrowed()) : narrowed()) : listings;
+  // A filter may hide the rest of a slot, so each row then says its own clash.
+  const arrange = byCourt ? underHeadings : filter ? identity : markSlots;
+  const rows = isList ? arrange(narrowed()) : listings;
   return { rows, byCourt, hideDone, filter, choose, onFilter: (typed) => choose({ filters: { ...filters, [date]: typed } }) };
 };
 
 export const CourtListTools = ({ listings, byCourt, hideDone, filter, choose, onFilter }) => {
   const { fill } = useLooks();
   const { recorded, total } = progressOf(listings);
+  const order = (label, value) => (
+    <Touchable
+      repeats
+      role="radio"
+      aria-label={label}
+      aria-checked={value === byCourt}
+      style={[styles.choice, value === byCourt && fill.accent]}
+      onPress={() => choose({ byCourt: value })}>
+      <Text variant="label" tone={value === byCourt ? 'onAccent' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View>
       <View style={styles.line}>
@@ -31,8 +47,8 @@ export const CourtListTools = ({ listings, byCourt, hideDone, filter, choose, on
           <SearchBox name="Filter" value={filter} onChange={onFilter} />
         </View>
         <View role="radiogroup" aria-label="Order" style={[styles.order, fill.card]}>
-          <Chip role="radio" label="By time" checked={!byCourt} onPress={() => choose({ byCourt: false })} />
-          <Chip role="radio" label="By court" checked={byCourt} onPress={() => choose({ byCourt: true })} />
+          {order('By time', false)}
+          {order('By court', true)}
         </View>
       </View>
       <View style={styles.line}>
@@ -50,8 +66,9 @@ export const CourtListTools = ({ listings, byCourt, hideDone, filter, choose, on
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  filter: { flexGrow: 1, flexBasis: 100 },
+  filter: { flexGrow: 1, flexBasis: 130 },
   order: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: 22 },
+  choice: { justifyContent: 'center', paddingHorizontal: 11, borderRadius: 22 },
   track: { flexGrow: 1, height: 4, borderRadius: 2 },
   done: { height: 4, borderRadius: 2 },
 });

@@ -17,18 +17,30 @@ import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
 
-export const CourtHeading = ({ heading, count }) => (
-  <Text role="heading" variant="strong" tone="accent" style={styles.heading}>
-    {heading} ({count})
-  </Text>
-);
+/** What comes before a court's lines, or before those that are called for one `slot` in several `courts`. */
+export const CourtHeading = ({ heading, count, slot, courts }) => {
+  const formats = useFormats();
+  const { fill } = useLooks();
+  return slot ? (
+    <View style={[styles.slot, fill.warningTint]}>
+      <Icon name="layers-outline" size={14} tone="warning" />
+      <Text variant="caption" tone="warning">
+        Overlap: due in {courts} courts at {formats.time(slot)}
+      </Text>
+    </View>
+  ) : (
+    <Text role="heading" variant="strong" tone="accent" style={styles.heading}>
+      {heading} ({count})
+    </Text>
+  );
+};
 
 const Line = ({ listing, byCourt }) => {
   const go = useGo();
   const { fill, border } = useLooks();
   const view = { formats: useFormats(), today: useToday(), inDay: true };
   const lines = useLargeText() ? 3 : 1;
-  const { item, legalCase, date, time, overlaps } = listing;
+  const { item, legalCase, date, time, overlaps, inSlot } = listing;
   const isOpenBeside = useContext(OpenBeside) === item.id;
   const { icon, screen, Control, liveTags } = KINDS[item.entity];
   const { title, subtitle, detail, untimed, tone } = kindOf(item).row(listing, view);
@@ -42,6 +54,7 @@ const Line = ({ listing, byCourt }) => {
 
   return (
     <View aria-current={isOpenBeside || undefined} style={[styles.row, border.line, isOpenBeside && fill.accentTint]} {...STEPS_BY_ARROWS}>
+      {inSlot && <View style={[styles.bracket, fill.warningTint]} />}
       <Touchable style={styles.main} onPress={() => go.open(screen, { id: item.id })}>
         <View style={[styles.when, !inCourt && fill[`${ink}Tint`]]}>
           {!inCourt && <Icon name={icon} size={16} tone={ink} />}
@@ -66,7 +79,7 @@ const Line = ({ listing, byCourt }) => {
               {label}
             </Text>
           ))}
-          {overlaps && (
+          {overlaps && !(inSlot && overlaps.sameSlot) && (
             <View style={styles.clash}>
               <Text variant="caption" tone="warning" numberOfLines={1}>
                 Overlaps {overlaps.caseTitle ?? overlaps.name}
@@ -91,8 +104,19 @@ export const CourtRow = memo(Line);
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 14, paddingBottom: 4 },
+  slot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginHorizontal: -8,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderTopLeftRadius: 8,
+    borderTopRightRadius: 8,
+  },
+  bracket: { position: 'absolute', top: -1, bottom: 0, left: 0, width: 58 },
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, borderTopWidth: 1 },
-  main: { flex: 1, flexDirection: 'row', gap: 6, minHeight: 52, paddingVertical: 3, paddingRight: 4 },
+  main: { flex: 1, flexDirection: 'row', gap: 6, minHeight: 48, paddingVertical: 3, paddingRight: 4 },
   when: { minWidth: 58, maxWidth: '35%', alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   words: { flex: 1, justifyContent: 'center' },
   clash: { flexDirection: 'row', gap: 4 },

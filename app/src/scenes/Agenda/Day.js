@@ -6,13 +6,10 @@ import ItemRow from '../../components/records/ItemRow';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { isCourtList } from '../../rules/calendar/courtList';
-import { daysBetween } from '../../rules/calendar/dates';
 import { remarksOf } from '../../rules/calendar/load';
-import { plural } from '../../rules/words/text';
 import { useIsIncomplete } from '../../state/agenda';
 import { useClosedDays } from '../../state/closedDays';
 import { useToday } from '../../state/core/today';
-import OverdueLeftOut from '../DailySheet/OverdueLeftOut';
 import DueSoon from '../Deadlines/DueSoon';
 import OverdueDeadlines from '../Deadlines/OverdueDeadlines';
 import SampleOffer from '../Sample/SampleOffer';
@@ -25,10 +22,7 @@ const Holiday = ({ date }) => {
   return remark ? <Tag {...remark} /> : null;
 };
 
-const describeWait = (days) => (days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${plural(days, 'day')}`);
-
 const Nothing = ({ next, onAdd, onOpenDay }) => {
-  const today = useToday();
   if (useIsIncomplete() !== false) return null;
   return (
     <>
@@ -37,9 +31,9 @@ const Nothing = ({ next, onAdd, onOpenDay }) => {
         {!next && <SampleOffer />}
       </Empty>
       {next && (
-        <Stack gap={0} role="group" aria-label="Coming next">
+        <Stack gap={0}>
           <Stack row style={styles.next}>
-            <Text variant="strong">Next, {describeWait(daysBetween(today, next.date))}</Text>
+            <Text variant="strong">Coming next</Text>
             <Button compact kind="plain" label="Go to that day" onPress={() => onOpenDay(next.date)} />
           </Stack>
           <ItemRow {...next} />
@@ -59,7 +53,6 @@ const Day = ({ page: { date, listings, next }, top, onAdd, onOpenDay }) => {
       {top}
       <Holiday date={date} />
       <OverdueDeadlines except={listings} />
-      <OverdueLeftOut date={date} />
       {isToday && <DueSoon quiet={compact} />}
       {compact && <CourtListTools listings={listings} {...tools} />}
     </>

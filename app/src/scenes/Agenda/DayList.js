@@ -11,7 +11,7 @@ import { SCROLLS_ONLY_DOWN } from './Swipe';
 const STAY_AT_TOP = { disabled: true };
 const SCROLLER = { style: SCROLLS_ONLY_DOWN };
 
-const keyOf = (row) => row.item?.id ?? row.heading;
+const keyOf = (row) => row.item?.id ?? row.heading ?? row.slot;
 
 const renderCard = ({ item: listing }) => (
   <View style={styles.card} {...STEPS_BY_ARROWS}>

@@ -12,6 +12,7 @@ import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useSheetOutputs } from '../../state/dailySheet';
 import { useLargeText } from '../../state/ui/useLargeText';
+import OverdueLeftOut from '../DailySheet/OverdueLeftOut';
 
 /** It holds its place whatever the count, which arrives after the day and must not shift the bar under a finger. */
 const Attention = ({ withLabel }) => {
@@ -59,20 +60,24 @@ const Dock = ({ view, date, onAdd }) => {
     month: [],
   }[view];
   return (
-    <View style={[styles.bar, border.line]}>
-      {onAdd && <Attention withLabel={!largeText} />}
-      <View style={[styles.actions, view !== 'day' && styles.few]}>
-        {actions.map(({ label, ...action }) =>
-          largeText ? <IconButton key={label} name={label} {...action} /> : <Shortcut key={label} label={label} {...action} />
-        )}
+    <View style={[styles.dock, border.line]}>
+      {view === 'day' && <OverdueLeftOut date={date} />}
+      <View style={styles.bar}>
+        {onAdd && <Attention withLabel={!largeText} />}
+        <View style={[styles.actions, view !== 'day' && styles.few]}>
+          {actions.map(({ label, ...action }) =>
+            largeText ? <IconButton key={label} name={label} {...action} /> : <Shortcut key={label} label={label} {...action} />
+          )}
+        </View>
+        {onAdd && <AddButton docked name="Add to this day" onPress={onAdd} />}
       </View>
-      {onAdd && <AddButton docked name="Add to this day" onPress={onAdd} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: 6, paddingRight: 8, borderTopWidth: 1 },
+  dock: { borderTopWidth: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: 6, paddingRight: 8 },
   attention: { alignItems: 'center', justifyContent: 'center', minHeight: 48, paddingHorizontal: 5, borderRadius: 12 },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },

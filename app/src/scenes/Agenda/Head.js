@@ -27,7 +27,10 @@ const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 /** { words, inFull, near } for a page. */
 const titleOf = ({ view, date, from, to }, today, formats) => {
   if (view === 'month') return { words: formats.monthAndYear(from) };
-  if (view === 'week') return { words: `${formats.dayAndMonth(from)} – ${formats.date(to)}` };
+  if (view === 'week') {
+    const until = (format) => `${formats.dayAndMonth(from)} – ${format(to)}`;
+    return { words: until(to.slice(0, 4) === today.slice(0, 4) ? formats.dayAndMonth : formats.date), inFull: until(formats.date) };
+  }
   const near = NEAR_DAYS[daysBetween(today, date)];
   return { words: (near ? formats.weekdayAndDate : formats.shortDate)(date), inFull: formats.longDate(date), near };
 };

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import upperFirst from 'lodash/upperFirst';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MonthGrid from '../../components/calendar/MonthGrid';
@@ -15,9 +16,9 @@ import { useToday } from '../../state/core/today';
 import { CountsCell, stripsIn, TitlesCell } from './MonthCell';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
 
-// All of a tablet's height that is not the weeks: the band, the weekdays, the dock and the tabs.
-const AROUND_WEEKS = 232;
-const LEAST_CELL_HEIGHT = 88;
+// `around` is all of the window's height that is not the weeks: the band, the weekdays, the dock, the tabs and any key.
+const WITH_TITLES = { around: 232, least: 88, most: 220 };
+const WITH_COUNTS = { around: 350, least: 52, most: 92 };
 
 const withTitles = ({ listings, ...day }, room, view) => {
   const total = day.counts.reduce((sum, { count }) => sum + count, 0);
@@ -33,17 +34,16 @@ const Month = ({ page: { from, days }, wide, chosen, top, onOpenDay }) => {
   const view = { formats: useFormats(), today: useToday() };
   const { firstWeekday } = useLocale();
   const weeks = Math.ceil((((weekdayOf(from) - firstWeekday + 7) % 7) + days.length) / 7);
-  const height = Math.max(LEAST_CELL_HEIGHT, Math.floor((useWindowDimensions().height - AROUND_WEEKS) / weeks));
   const titled = wide && Boolean(days[0].listings);
-  const grid = titled
-    ? { Cell: TitlesCell, shared: { height }, days: days.map((day) => withTitles(day, stripsIn(height), view)) }
-    : { Cell: CountsCell, days: days.map((day) => ({ ...day, listings: undefined })) };
+  const { around, least, most } = titled ? WITH_TITLES : WITH_COUNTS;
+  const height = clamp(Math.floor((useWindowDimensions().height - around) / weeks), least, most);
+  const cells = days.map((day) => (titled ? withTitles(day, stripsIn(height), view) : { ...day, listings: undefined }));
 
   return (
     <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN} contentContainerStyle={styles.page}>
       {top}
       <View style={styles.grid}>
-        <MonthGrid {...grid} chosen={chosen} onChoose={onOpenDay} />
+        <MonthGrid days={cells} Cell={titled ? TitlesCell : CountsCell} shared={{ height }} chosen={chosen} onChoose={onOpenDay} />
       </View>
       {!titled && <Remarks days={days} />}
       {!titled && (

@@ -1,9 +1,9 @@
 // The days of the month's grid, with the props that MonthGrid gives them.
 import { StyleSheet, View } from 'react-native';
+import DayButton from '../../components/calendar/DayButton';
 import GridText from '../../components/calendar/GridText';
 import LoadBar from '../../components/calendar/LoadBar';
-import { groundOf, useLooks } from '../../components/calendar/looks';
-import Touchable from '../../components/controls/Touchable';
+import { useLooks } from '../../components/calendar/looks';
 import Icon from '../../components/Icon';
 import { KINDS } from '../../components/records/kinds';
 import { Strip } from './Glance';
@@ -11,17 +11,11 @@ import { Strip } from './Glance';
 /** How many lines a TitlesCell of this height has room for. */
 export const stripsIn = (height) => Math.floor((height - 33) / 18);
 
-const Ground = ({ date, marking: day, onPress, style, children }) => {
-  const { fill, border } = useLooks();
-  return (
-    <Touchable
-      aria-label={day.name}
-      style={[styles.cell, fill[groundOf(day)], border[day.isChosen ? 'accent' : 'sheet'], style]}
-      onPress={() => onPress(date)}>
-      {children}
-    </Touchable>
-  );
-};
+const Ground = ({ date, marking: day, onPress, style, children }) => (
+  <DayButton day={day} ring={day.isChosen} aria-label={day.name} style={[style, { minHeight: day.height }]} onPress={() => onPress(date)}>
+    {children}
+  </DayButton>
+);
 
 const DayNumber = ({ date, marking: { isToday, isWeekend } }) => {
   const { fill } = useLooks();
@@ -52,9 +46,9 @@ export const CountsCell = (props) => {
 };
 
 export const TitlesCell = (props) => {
-  const { counts, fullness, remarks, strips, hidden, height } = props.marking;
+  const { counts, fullness, remarks, strips, hidden } = props.marking;
   return (
-    <Ground {...props} style={[styles.wide, { minHeight: height }]}>
+    <Ground {...props} style={styles.wide}>
       <View style={styles.head}>
         <DayNumber {...props} />
         <LoadBar counts={counts} fullness={fullness} style={styles.beside} />
@@ -71,9 +65,8 @@ export const TitlesCell = (props) => {
 };
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, borderRadius: 10, borderWidth: 1.5 },
-  narrow: { alignItems: 'center', minHeight: 76, paddingTop: 2, paddingBottom: 12 },
-  wide: { gap: 1, padding: 3 },
+  narrow: { flexGrow: 1, alignItems: 'center', paddingTop: 2, paddingBottom: 12 },
+  wide: { flexGrow: 1, gap: 1, padding: 3 },
   number: { flexShrink: 0, minWidth: 25, overflow: 'hidden', paddingVertical: 2, borderRadius: 12 },
   count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   foot: { position: 'absolute', left: 6, right: 6, bottom: 5 },

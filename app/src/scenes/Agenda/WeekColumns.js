@@ -1,13 +1,14 @@
 import range from 'lodash/range';
 import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import DayButton from '../../components/calendar/DayButton';
 import GridText from '../../components/calendar/GridText';
 import LoadBar from '../../components/calendar/LoadBar';
-import { groundOf, useLooks } from '../../components/calendar/looks';
+import { useLooks } from '../../components/calendar/looks';
 import Touchable from '../../components/controls/Touchable';
 import { OpenBeside } from '../../components/layout/Card';
 import { KINDS } from '../../components/records/kinds';
-import { describeLoad } from '../../rules/calendar/load';
+import { nameOfDay } from '../../rules/calendar/load';
 import { firstFew, glanceAt, hoursAround, intoLanes, splitByHours } from '../../rules/calendar/spread';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
@@ -31,7 +32,8 @@ const ItemBlock = ({ listing, height, view, style }) => {
   const { fill, border } = useLooks();
   const { item } = listing;
   const isOpenBeside = useContext(OpenBeside) === item.id;
-  const { title, more, time, ...mark } = glanceAt(listing, view);
+  const { title, subtitle, part, time, ...mark } = glanceAt(listing, view);
+  const more = joinParts(part, subtitle);
   const lines = Math.floor((height - 6) / LINE_HEIGHT) - 1;
   return (
     <Touchable
@@ -43,10 +45,14 @@ const ItemBlock = ({ listing, height, view, style }) => {
         <Mark entity={item.entity} {...mark} />
         <GridText tone={mark.tone}>{time ?? title}</GridText>
       </View>
-      <GridText numberOfLines={lines} tone={mark.tone === 'muted' ? 'muted' : 'text'}>
+      <GridText numberOfLines={Math.min(lines, 3)} tone={mark.tone === 'muted' ? 'muted' : 'text'}>
         {time ? title : more}
       </GridText>
-      {Boolean(time && more) && lines > 3 && <GridText tone="muted">{more}</GridText>}
+      {Boolean(time && more) && lines > 4 && (
+        <GridText tone="muted" numberOfLines={2}>
+          {more}
+        </GridText>
+      )}
     </Touchable>
   );
 };
@@ -74,13 +80,15 @@ const Block = ({ listings, ...props }) =>
   listings.length > 1 ? <CrowdBlock listings={listings} {...props} /> : <ItemBlock listing={listings[0]} {...props} />;
 
 const DayHead = ({ day, isChosen, view, onOpenDay }) => {
-  const { fill, border } = useLooks();
   const { date, counts, fullness, remarks } = day;
   const isToday = date === view.today;
   return (
-    <Touchable
-      aria-label={`${isToday ? 'Today, ' : ''}${view.formats.longDate(date)}: ${describeLoad(day)}`}
-      style={[styles.column, styles.dayHead, fill[isToday ? 'accent' : groundOf(day)], border[isChosen ? 'accent' : 'sheet']]}
+    <DayButton
+      day={day}
+      ring={isChosen}
+      inked={isToday}
+      aria-label={nameOfDay(day, view)}
+      style={[styles.column, styles.dayHead]}
       onPress={() => onOpenDay(date)}>
       <GridText size={15} tone={isToday ? 'onAccent' : day.isWeekend ? 'muted' : 'text'} centered>
         {view.formats.weekday(date)} {Number(date.slice(8))}
@@ -90,8 +98,8 @@ const DayHead = ({ day, isChosen, view, onOpenDay }) => {
           {label}
         </GridText>
       ))}
-      <LoadBar counts={counts} fullness={fullness} inked={isToday} style={styles.load} />
-    </Touchable>
+      <LoadBar counts={counts} fullness={fullness} inked={isToday} style={styles.load} />{' '}
+    </DayButton>
   );
 };
 
@@ -150,7 +158,7 @@ const styles = StyleSheet.create({
   week: { flexDirection: 'row', paddingLeft: GUTTER, paddingRight: 8 },
   column: { flex: 1 },
   heads: { paddingVertical: 2 },
-  dayHead: { justifyContent: 'center', padding: 3, borderRadius: 12, borderWidth: 2 },
+  dayHead: { justifyContent: 'center', padding: 3 },
   load: { marginTop: 3, marginHorizontal: '20%' },
   untimed: { gap: 2, paddingHorizontal: 2 },
   hours: { marginTop: 4, marginBottom: 12 },

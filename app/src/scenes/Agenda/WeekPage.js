@@ -14,12 +14,12 @@ import { SCROLLS_ONLY_DOWN } from './Swipe';
 const MOST_LINES = 6;
 
 const Line = ({ listing, view }) => {
-  const { title, more, time, ...mark } = glanceAt(listing, view);
+  const { title, subtitle, part, time, ...mark } = glanceAt(listing, view);
   return (
     <View style={styles.line}>
       <Mark entity={listing.item.entity} size={15} {...mark} />
       {Boolean(time) && (
-        <Text variant="label" tone={mark.tone} style={styles.time}>
+        <Text variant="label" tone={mark.tone} style={styles.whole}>
           {time}
         </Text>
       )}
@@ -27,8 +27,13 @@ const Line = ({ listing, view }) => {
         <Text variant="label" tone={['danger', 'muted'].includes(mark.tone) ? mark.tone : 'text'}>
           {title}
         </Text>
-        {more && ` · ${more}`}
+        {subtitle && ` · ${subtitle}`}
       </Text>
+      {Boolean(part) && (
+        <Text variant="caption" tone={mark.tone} style={styles.whole}>
+          {part}
+        </Text>
+      )}
     </View>
   );
 };
@@ -92,11 +97,11 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 6, padding: 16, paddingBottom: 12 },
   card: { flexGrow: 1, flexDirection: 'row', gap: 8, padding: 3, paddingRight: 10, borderRadius: 16, borderWidth: 1 },
   still: { flexGrow: 0 },
-  date: { minWidth: 52, justifyContent: 'center', paddingVertical: 2, borderRadius: 12 },
+  date: { minWidth: 52, alignSelf: 'center', paddingVertical: 3, borderRadius: 12 },
   load: { marginHorizontal: 10, marginBottom: 3 },
   lines: { flex: 1, justifyContent: 'center', gap: 3, paddingVertical: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  time: { flexShrink: 0 },
+  whole: { flexShrink: 0 },
 });
 
 export default WeekPage;
