@@ -26,7 +26,13 @@ const seed = async (draft) => {
 
 test('a day lists its items by time, and turns by button, date and swipe', async ({ page, openPlanner }) => {
   await openPlanner(page, { now: NOW, seed });
-  await expect(rows(page, /Smith|Taylor/)).toHaveText([/Trial.*Overlaps/, /Directions.*Overlaps/, /Settled.*Cancelled/, /conference/, /File reply/]);
+  await expect(rows(page, /Smith|Taylor/)).toHaveText([
+    /Trial.*Overlaps Directions/,
+    /Directions.*Overlaps Trial/,
+    /Settled.*Cancelled/,
+    /conference/,
+    /File reply/,
+  ]);
   await expect(button(page, 'Needs attention (2)')).toBeVisible();
   await auditScreen(page, 'day');
 
@@ -36,7 +42,7 @@ test('a day lists its items by time, and turns by button, date and swipe', async
   await expect(rows(page, /No time.*Judgment/)).toBeVisible();
   await press(page, 'Today');
 
-  const { y } = await rows(page, /Trial/).boundingBox();
+  const { y } = await rows(page, /^09:30/).boundingBox();
   await page.mouse.move(260, y + 20);
   await page.mouse.down();
   await page.mouse.move(60, y + 24, { steps: 8 });
@@ -49,7 +55,7 @@ test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
   test('a finger turns the page', async ({ page, openPlanner }) => {
     await openPlanner(page, { now: NOW, seed });
-    await expect(rows(page, /Trial/)).toBeVisible();
+    await expect(rows(page, /^09:30/)).toBeVisible();
     const screen = await page.context().newCDPSession(page);
     const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
     const swipeRight = async () => {
