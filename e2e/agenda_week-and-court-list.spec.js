@@ -1,5 +1,6 @@
 const fs = require('fs');
 const Papa = require('papaparse');
+const { COURT_PREFERENCES_ID } = require('../app/src/rules/entities/preferences');
 const { test, expect, outsideData } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { button, field, fill, goToTab, press, text } = require('./steps/common');
@@ -66,6 +67,29 @@ test('a date is chosen in a calendar that shows each day’s load and absences, 
   await rows(page, /^11:00.*Witness.*Overlaps Trial/).click();
   await rows(page, /^Overlaps Trial · Smith v. Roe/).click();
   await expect(rows(page, /^Overlaps (Conference|Witness)/)).toHaveCount(2);
+});
+
+test('a holiday is named in Day, Week, Month and the calendar, and a year without holidays says so', async ({ page, openPlanner }) => {
+  const bavaria = (draft) => draft.create('preferences', { countingMethod: 'germany', countingRegion: 'DE-BY' }, { id: COURT_PREFERENCES_ID });
+  await openPlanner(page, { now: '2027-03-26T08:00:00Z', seed: bavaria });
+  for (const [date, words] of [
+    ['2027-03-26', /Good Friday|Karfreitag/],
+    ['2190-03-26', /Holidays for 2190 are not known/],
+  ]) {
+    await goToDay(page, date);
+    for (const [view, title] of [
+      ['Day', /26 March/],
+      ['Week', /– 28 Mar/],
+      ['Month', /^March/],
+    ]) {
+      await goToTab(page, view);
+      await expect(heading(page, title)).toBeVisible();
+      await expect(text(page, words)).toBeVisible();
+    }
+    await press(page, 'Calendar for Go to date');
+    await expect(page.getByRole('dialog')).toContainText(words);
+    await press(page, 'Cancel');
+  }
 });
 
 test('a court list of 40 shows eight or more, by time or court, and keeps its place', async ({ page, openPlanner }) => {

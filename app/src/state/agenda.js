@@ -4,7 +4,7 @@ import { monthBounds, weekBounds } from '../rules/calendar/dates';
 import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
 import { readDayHolds } from '../services/planner/agenda';
-import { isIncomplete, readDayPage, readLoads, readSpread } from '../services/planner/diary';
+import { isIncomplete, readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary';
 import { SYNC_TOPIC } from '../services/sync/position';
 import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
@@ -52,6 +52,8 @@ export const usePage = ({ view, date, withTitles }) => {
   const [from, to] = view === 'week' ? weekBounds(date, firstWeekday) : monthBounds(date);
   return usePageOf(view, view === 'day' ? { date, today } : { from, to, each: view === 'month' && withTitles ? TITLES_A_DAY : undefined });
 };
+
+export const useHoliday = queryHook(readHoliday, { reads: ['closedDay', 'preferences'] });
 
 export const useLoads = queryHook(readLoads, DIARY);
 

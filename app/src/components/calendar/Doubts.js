@@ -3,7 +3,7 @@ import Notice from '../Notice';
 
 /** Why days that look free may not be: a download under way, or a `gap` in the holidays that are known. */
 const Doubts = ({ gap }) => {
-  const message = [useIsIncomplete() && 'Still downloading your diary. Days may be incomplete.', gap].filter(Boolean).join(' ');
+  const message = [useIsIncomplete() && 'Still downloading your diary. Days may be incomplete.', gap && `${gap}.`].filter(Boolean).join(' ');
   return message ? <Notice tone="warning" message={message} /> : null;
 };
 

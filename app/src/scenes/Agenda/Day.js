@@ -7,8 +7,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { isCourtList } from '../../rules/calendar/courtList';
 import { remarksOf } from '../../rules/calendar/load';
-import { useIsIncomplete } from '../../state/agenda';
-import { useClosedDays } from '../../state/closedDays';
+import { useHoliday, useIsIncomplete } from '../../state/agenda';
 import { useToday } from '../../state/core/today';
 import DueSoon from '../Deadlines/DueSoon';
 import OverdueDeadlines from '../Deadlines/OverdueDeadlines';
@@ -16,10 +15,11 @@ import SampleOffer from '../Sample/SampleOffer';
 import { CourtListTools, useCourtList } from './CourtList';
 import DayList from './DayList';
 
-/** Apart from the day's own query, so that launch does not wait for the holidays' data. */
 const Holiday = ({ date }) => {
-  const [remark] = remarksOf({ closed: useClosedDays({ from: date, to: date })?.[date] });
-  return remark ? <Tag {...remark} /> : null;
+  const holiday = useHoliday(date);
+  if (holiday?.date !== date) return null;
+  const gap = holiday.gap && { tone: 'warning', icon: 'help-circle-outline', label: holiday.gap };
+  return [...remarksOf(holiday), gap].filter(Boolean).map((tag) => <Tag key={tag.label} {...tag} />);
 };
 
 const Nothing = ({ next, onAdd, onOpenDay }) => {
