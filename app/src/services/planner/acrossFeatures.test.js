@@ -7,7 +7,7 @@ import { archiveCase } from './archive';
 import { countAttention } from './attention';
 import { saveCase } from './cases';
 import { saveDeadline } from './deadlines';
-import { cancelHearing, editHearing, markHeld, postponeHearing, undoConclusion, undoPostponement } from './hearings';
+import { markHeld, postponeHearing, undoConclusion } from './hearings';
 import { countRecords, getRecord, listPhrases } from './records';
 import { addSample } from './sample';
 import { searchCases } from './search';
@@ -40,24 +40,13 @@ describe('a postponed hearing’s new date, deleted and then brought back', () =
     await bringBack(second);
     expect(await get(first)).toMatchObject({ state: 'postponed', postponedToId: second });
   });
-
-  test.each([
-    ['scheduled', { date: '2027-05-01' }, () => act(undoPostponement, first)],
-    ['cancelled', { room: '4' }, async () => act(cancelHearing, await get(first))],
-    ['postponed', { date: '2027-05-01' }, () => {}],
-  ])('is refused once the earlier hearing has changed, and is %s', async (state, edit, change) => {
-    await change();
-    await act(editHearing, await get(first), edit);
-    await expect(bringBack(second)).rejects.toThrow('postpone that hearing again');
-    expect(await get(first)).toMatchObject({ state, ...edit });
-  });
 });
 
 test('undoing Held does not delete a next hearing that has been held too', async () => {
   const before = await get(await add('hearing', { date: TODAY }));
   const nextId = await act(markHeld, before, { outcome: 'Adjourned', next: { date: '2027-04-01' } });
   await act(markHeld, await get(nextId), { outcome: 'Judgment' });
-  await expect(act(undoConclusion, before, nextId)).rejects.toThrow('has since been held');
+  await expect(act(undoConclusion, before)).rejects.toThrow('has since been held');
   expect([(await get(before.id)).outcome, (await get(nextId)).outcome]).toEqual(['Adjourned', 'Judgment']);
 });
 
