@@ -3,7 +3,7 @@ import { squash, wordsOf } from './text';
 
 const MOST_TERMS = 12;
 
-const PUNCTUATED = /[^\s.'’`-]+(?:[.'’`-][^\s.'’`-]+)+/g;
+const PUNCTUATED = /[^\s.'’`-][.'’`-][^\s.'’`-]/;
 const PHONE_NUMBER = /\d(?:[ ()./-]{0,2}\d){6,14}/g;
 const ONLY_A_NUMBER = /^[\d\s()+./-]+$/;
 // So many last digits tell a number, whatever country code or trunk prefix stands before them.
@@ -17,9 +17,11 @@ export const tailsOf = (number, shortest = 1) => {
 
 /** A text's words, with "O’Brien" as "obrien" too, and the tails of its phone numbers. */
 export const indexedWords = (text) =>
-  [...wordsOf(text), ...(text.match(PUNCTUATED) ?? []).map(squash), ...(text.match(PHONE_NUMBER) ?? []).flatMap((number) => tailsOf(number, 3))].join(
-    ' '
-  );
+  [
+    ...wordsOf(text),
+    ...(PUNCTUATED.test(text) ? text.split(/[\s,;/]+/).filter((word) => PUNCTUATED.test(word)) : []).map(squash),
+    ...(text.match(PHONE_NUMBER) ?? []).flatMap((number) => tailsOf(number, 3)),
+  ].join(' ');
 
 /**
  * An FTS5 query for each word typed, which finds the words that start with it. "24-26" finds both "24 2671" and "242671", and a
