@@ -29,13 +29,9 @@ const enter = async (page, purpose, last, happened, [date, time]) => {
   await rows(page, new RegExp(`${TITLE}.*${purpose}`)).click();
   if (happened === 'given its new date') await press(page, 'Set new date');
   else await press(page, 'What happened?');
-  const answer = { held: 'Held', postponed: 'Postponed to a date', 'postponed with no date': 'Postponed, no date yet' }[happened];
-  if (answer) await press(page, answer);
-  if (CANCELLED[happened]) {
-    await press(page, 'Cancelled or not called');
-    await page.getByRole('radio', { name: CANCELLED[happened] }).click();
-  }
-  await saveForm(page, date ? { Date: date, Time: time } : {});
+  const answer = CANCELLED[happened] ?? { held: 'Held', postponed: 'Postponed', 'postponed with no date': 'Postponed' }[happened];
+  if (answer) await page.getByRole('radio', { name: answer, exact: true }).click();
+  await saveForm(page, date ? { [answer ? 'Next date' : 'Date']: date, Time: time } : {});
   await press(page, 'Dismiss');
 };
 
@@ -45,7 +41,7 @@ const expectAgendaAndChain = async (page, purpose, chains) => {
   for (const { date, time, ending } of chain) {
     const listedTwice = [...chains.values()].flat().filter((other) => !other.ending && other.date === date && other.time === time).length > 1;
     await goToDay(page, date);
-    await expect(row).toHaveText(new RegExp(`${time}.*${ending ?? (listedTwice ? 'Overlaps' : purpose)}$`));
+    await expect(row).toHaveText(new RegExp(`${time}.*${ending ?? (listedTwice ? 'Overlaps.*' : purpose)}$`));
   }
   await row.click();
   await expect(button(page, 'Edit')).toBeVisible();

@@ -2,13 +2,19 @@ const { test, expect } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { addCase, goToCases, openCase } = require('./steps/cases');
 const { button, field, fill, goOffline, goToTab, press, text } = require('./steps/common');
-const { addHearing, goToDay, rows, saveForm } = require('./steps/hearings');
+const { addHearing, goToDay, rows, saveForm, tapDay } = require('./steps/hearings');
 
 const BEFORE = '2027-03-01T09:00:00Z';
 const ON_THE_DAY = '2027-03-03T11:00:00Z';
 
 const seed = async (draft) => {
-  const caseId = await draft.create('case', { title: 'Smith v. Roe', number: '24-2671', court: 'High Court', judge: 'Bullard' });
+  const caseId = await draft.create('case', {
+    title: 'Smith v. Roe',
+    number: '24-2671',
+    court: 'High Court',
+    judge: 'Bullard',
+    client: 'Jane Smith',
+  });
   const id = await draft.create('hearing', { date: '2027-03-03', time: '09:30', room: 'Court 4', purpose: 'Trial' }, { parentId: caseId });
   await draft.create('note', { parentType: 'hearing', text: 'Bring the surveyor’s report' }, { parentId: id });
   return { caseId, id };
@@ -73,15 +79,78 @@ test('Acceptance 3: Postpone validation', async ({ page, openPlanner }) => {
   await expect(rows(page, /Postponed|Court 4/)).toHaveText([/3MARTrial09:30 · Court 4$/]);
 });
 
-test('from today’s agenda a postponement takes three taps, and one more undoes it', async ({ page, openPlanner }) => {
-  await openPlanner(page, { now: ON_THE_DAY, seed });
-  await press(page, 'What happened?');
-  await press(page, 'Postponed to a date');
-  await fill(page, { Date: '2027-03-03', Time: '14:00', Reason: 'Witness late' });
-  await press(page, 'Save');
-  await expect(rows(page, /Smith v. Roe/)).toHaveText([/09:30.*Postponed to 3 Mar 2027, 14:00/, /14:00/]);
-  await press(page, 'Undo');
-  await expect(rows(page, /Smith v. Roe/)).toHaveText([/09:30.*High Court$/]);
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+
+test.describe('from the Day’s row', () => {
+  const withHistory = async (draft) => {
+    const { caseId } = await seed(draft);
+    await draft.create('hearing', { date: '2027-02-03', state: 'held', outcome: 'Witnesses listed' }, { parentId: caseId });
+  };
+  const taps = async (page) => {
+    await page.evaluate(() => addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true));
+    return () => page.evaluate(() => window.taps);
+  };
+
+  for (const [phrase, result] of [
+    ['Witnesses listed', 'Held, next hearing'],
+    ['Judge unavailable', 'Postponed to'],
+  ]) {
+    test(`“${result}” a day of next month, with a phrase, takes five taps, and one more undoes it`, async ({ page, openPlanner }) => {
+      await openPlanner(page, { now: ON_THE_DAY, seed: withHistory });
+      const countTaps = await taps(page);
+      await press(page, 'What happened?');
+      await expect(text(page, 'For Jane Smith')).toBeVisible();
+      await expect(text(page, 'Last time, 3 Feb 2027, held: Witnesses listed')).toBeVisible();
+      await radio(page, phrase).click();
+      await press(page, 'Later month');
+      await tapDay(page, '14 April 2027');
+      await saveForm(page);
+      expect(await countTaps()).toBe(5);
+
+      await expect(rows(page, /Smith v. Roe/)).toHaveText([new RegExp(`${phrase}.*${result} 14 Apr 2027, 09:30`)]);
+      await expect(text(page, `${result} 14 Apr 2027, 09:30: Trial · Smith v. Roe`)).toBeVisible();
+      await expect(button(page, 'Tell client')).toBeVisible();
+      await press(page, 'Undo');
+      await expect(rows(page, /Smith v. Roe/)).toHaveText([/09:30.*High Court$/]);
+      await goToDay(page, '2027-04-14');
+      await expect(rows(page, /09:30.*Smith v. Roe/)).toBeHidden();
+    });
+  }
+});
+
+test('a date typed in Edit becomes the postponement’s, and the old one stays', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now: BEFORE, seed });
+  await openHearing(page);
+  await press(page, 'Edit');
+  await fill(page, { Date: '2027-04-12' });
+  await press(page, 'Postpone');
+  await fill(page, { Reason: 'Judge ill' });
+  await press(page, 'Back');
+  await page.getByRole('dialog').getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(rows(page, /09:30(Postponed|Scheduled)/)).toHaveText([/12 Apr 2027, 09:30Scheduled/]);
+  await expect(text(page, 'Postponed · Judge ill')).toBeVisible();
+});
+
+test('Postpone shows what a day holds, and a trial of four days moves as one', async ({ page, openPlanner }) => {
+  const withMeeting = async (draft) => {
+    const { caseId } = await seed(draft);
+    await draft.create('meeting', { date: '2027-03-19', time: '10:00', durationMin: 60, subject: 'Mediation' }, { parentId: caseId });
+  };
+  await openPlanner(page, { now: BEFORE, seed: withMeeting });
+  await openHearing(page);
+  await press(page, 'Edit');
+  await press(page, 'More');
+  await saveForm(page, { 'Last day': '2027-03-08', 'List number': '14' });
+  await expect(text(page, /4 days, to Mon,? 8 Mar 2027/)).toBeVisible();
+  await press(page, 'Postpone');
+  await tapDay(page, '18 March 2027');
+  await expect(text(page, /Overlaps Mediation/)).toBeVisible();
+  await press(page, '+4 weeks');
+  await tapDay(page, '15 March 2027');
+  await expect(text(page, 'Nothing else on these days')).toBeVisible();
+  await saveForm(page);
+  await goToDay(page, '2027-03-16');
+  await expect(rows(page, /Smith v. Roe.*Day 2 of 4/)).toBeVisible();
 });
 
 test('an edit cannot put a chain out of order, and the postponement can be undone from its new date', async ({ page, openPlanner }) => {
@@ -106,20 +175,24 @@ test('an edit cannot put a chain out of order, and the postponement can be undon
   await expect(text(page, 'Nothing scheduled')).toBeVisible();
 });
 
-test('a held hearing brings the next, and can be reopened', async ({ page, openPlanner }) => {
+test('a held hearing brings the next, which moves when it is reopened and held again', async ({ page, openPlanner }) => {
   await openPlanner(page, { now: ON_THE_DAY, seed });
   await press(page, 'What happened?');
+  await radio(page, 'Evidence heard').click();
+  await fill(page, { 'Next date': '2027-05-04', 'Purpose of the next hearing': 'Judgment' });
   await auditScreen(page, 'what-happened');
-  await press(page, 'Held');
-  await page.getByRole('switch', { name: 'Add the next hearing' }).click();
-  await fill(page, { Outcome: 'Evidence closed', Date: '2027-05-04', Purpose: 'Judgment' });
-  await auditScreen(page, 'hearing-held');
   await saveForm(page);
-  await press(page, 'Dismiss');
-  await rows(page, /Evidence closed.*Held/).click();
+  await rows(page, /Evidence heard.*Held/).click();
+  await expect(rows(page, /Next hearing.*4 May 2027/)).toBeVisible();
+  await auditScreen(page, 'hearing-held');
   await press(page, 'Reopen hearing');
-  await expect(button(page, 'Postpone')).toBeVisible();
-  await goToDay(page, '2027-05-04');
+  await press(page, 'Keep the next hearing');
+  await press(page, 'What happened?');
+  await expect(field(page, 'Next date')).toHaveValue('2027-05-04');
+  await saveForm(page, { 'Next date': '2027-05-11' });
+  await openCase(page, 'Smith v. Roe');
+  await expect(button(page, 'Hearings (2)')).toBeVisible();
+  await goToDay(page, '2027-05-11');
   await expect(rows(page, /09:30.*Judgment.*Court 4/)).toBeVisible();
 });
 
@@ -135,7 +208,7 @@ test('a new hearing starts from the last room and time, and warns of an overlap 
   await press(page, 'Trial');
   await expect(text(page, '09:30 · Trial · Smith v. Roe')).toBeVisible();
   await expect(text(page, /Overlaps/)).toBeHidden();
-  await fill(page, { Time: '10:29' });
+  await fill(page, { Time: '10:29', 'Court room': 'Court 9' });
   await expect(text(page, /Overlaps Trial/)).toBeVisible();
   await auditScreen(page, 'hearing-form');
   await saveForm(page);

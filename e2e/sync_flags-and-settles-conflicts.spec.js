@@ -74,6 +74,34 @@ test('a date changed on two devices is flagged on both days and both sheets, unt
   await expect(text(tablet, 'Nothing scheduled')).toBeVisible();
 });
 
+test('a postponement against a move is asked as whole stories, and the one kept is what the diary holds', async ({ page, openPlanner }) => {
+  await openPlanner(page, {
+    now: '2027-03-01T09:00:00Z',
+    seed: async (draft) => {
+      const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+      const add = (values) => draft.create('hearing', { purpose: 'Trial', ...values }, { parentId });
+      await draft.create('device', { name: 'Chambers iPad' }, { id: 'device-tablet' });
+      const previousId = await add({ date: '2027-03-05', state: 'postponed', postponeReason: 'Judge ill' });
+      await add({ date: '2027-04-07', previousId });
+      const slot = await draft.slot(previousId);
+      slot.document.seen.tablet = 1;
+      slot.document.edits.push({ by: 'tablet', seq: 1, at: draft.stamp.at + 1, values: { startsAt: ['2027-04-21', null], state: 'scheduled' } });
+    },
+  });
+  await goToDay(page, '2027-04-07');
+  await rows(page, /Trial.*Date conflict: 21 Apr 2027 or 7 Apr 2027/).click();
+  await auditScreen(page, 'hearing-disputed');
+  await press(page, 'Say which is right');
+  await expect(text(page, 'From 5 Mar 2027 · Judge ill')).toBeVisible();
+  await expect(text(page, /^Set on Chambers iPad/)).toBeVisible();
+  await auditScreen(page, 'review-stories');
+  await press(page, 'Keep Moved to 21 Apr 2027');
+  await goToDay(page, '2027-04-21');
+  await expect(rows(page, /Trial/)).toHaveText([/Trial$/]);
+  await goToDay(page, '2027-04-07');
+  await expect(rows(page, /^No time.*Trial/)).toBeHidden();
+});
+
 test('a contested delete, an arrival, a refused change and unreadable rows each say what happened and offer a way on', async ({
   page,
   openPlanner,
@@ -84,11 +112,11 @@ test('a contested delete, an arrival, a refused change and unreadable rows each 
       const noteId = await draft.create('note', { parentType: 'case', text: 'Call the clerk' }, { parentId });
       const archivedId = await draft.create('case', { title: 'Doe v. Poe' });
       const deadlineId = await draft.create('deadline', { date: `${YEAR}-05-01`, description: 'File appeal' }, { parentId: archivedId });
-      draft.put(await draft.entry(archivedId), { status: ['archived', 1] }, () => true);
+      draft.put(await draft.slot(archivedId), { status: ['archived', 1] }, () => true);
       const fromTablet = async (id, values) => {
-        const entry = await draft.entry(id);
-        entry.document.seen.tablet = 1;
-        entry.document.edits.push({ by: 'tablet', seq: 1, at: draft.stamp.at + 1, values });
+        const slot = await draft.slot(id);
+        slot.document.seen.tablet = 1;
+        slot.document.edits.push({ by: 'tablet', seq: 1, at: draft.stamp.at + 1, values });
       };
       await fromTablet(parentId, { deleted: true });
       await fromTablet(noteId, { text: 'Bring the bundle' });

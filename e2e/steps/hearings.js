@@ -27,4 +27,7 @@ const addHearing = async (page, values) => {
 /** The rows and other buttons on show whose words match. */
 const rows = (page, name) => page.getByRole('button', { name });
 
-module.exports = { addHearing, goToDay, rows, saveForm };
+/** Taps a day of the calendar on show, such as '14 May 2027'. */
+const tapDay = (page, day) => page.getByRole('button', { name: new RegExp(`\\b${day}:`) }).click();
+
+module.exports = { addHearing, goToDay, rows, saveForm, tapDay };

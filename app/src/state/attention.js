@@ -1,10 +1,59 @@
-import { countAttention, listAttention, MOST_COUNTED, putOffUntil as putOff } from '../services/planner/attention';
-import { action, queryHook } from './core/queries';
+import { describeEntity } from '../rules/entities';
+import { Refusal } from '../rules/refusal';
+import { plural } from '../rules/words/text';
+import * as attention from '../services/planner/attention';
+import * as chains from '../services/planner/hearingChains';
+import { SNOOZED_VALUES } from '../services/planner/ties';
+import { useFormats } from './core/locale';
+import { action, queryHook, withStore } from './core/queries';
+import { nameRecord } from './core/records';
+import { useMoveInStep } from './ties';
+import { useUndoable } from './ui/useUndoable';
 
-export const useAttentionCounts = queryHook(countAttention);
+const reads = ['case', 'hearing', 'meeting', 'deadline', 'closedDay', 'preferences'];
 
-export const useAttentionList = queryHook(listAttention);
+export const useAttentionCounts = queryHook(attention.countAttention, { reads });
+export const useAttentionList = queryHook(attention.listAttention, { reads });
 
-export const putOffUntil = action(putOff);
+export const listAttention = withStore(attention.listAttention);
+export const findWaiting = withStore(chains.findWaiting);
 
-export const countLabel = (count) => (count > MOST_COUNTED ? `${MOST_COUNTED}+` : count);
+const listChosen = withStore(attention.listChosen);
+const settleListed = action(attention.settleListed);
+const snooze = action(attention.snooze);
+
+/** One record by its name, and several by their number. */
+const nameAll = (records) => (records.length === 1 ? nameRecord(records[0].id) : plural(records.length, describeEntity(records[0].entity).label));
+
+/** `snoozeUntil(ids, date)`, or with null brings them back; with Undo. */
+export const useSnooze = () => {
+  const formats = useFormats();
+  const offerUndo = useUndoable();
+  return async (ids, date) => {
+    const before = await snooze(ids, date);
+    const done = date ? `Put off until ${formats.date(date)}` : 'Brought back';
+    if (before.length) await offerUndo(`${done}: ${await nameAll(before)}`, before, SNOOZED_VALUES);
+  };
+};
+
+const SETTLED = {
+  held: { done: 'Marked held', changes: ['state'] },
+  cancelled: { done: 'Cancelled', changes: ['state', 'wasUndated'] },
+  archived: { done: 'Archived', changes: ['status', 'archivedAt'] },
+};
+
+/** `settle({ list, today, ids, as })`, with Undo. Deadlines are 'moved' to their proposed dates, where they have one. */
+export const useSettle = () => {
+  const offerUndo = useUndoable();
+  const moveInStep = useMoveInStep();
+  return async (chosen) => {
+    if (chosen.as === 'moved') {
+      const movable = (await listChosen(chosen)).map(({ outOfStep }) => outOfStep).filter(({ proposedDate }) => proposedDate);
+      if (!movable.length) throw new Refusal('None of these has a date to move to. Settle each from its own row.');
+      return moveInStep(movable);
+    }
+    const before = await settleListed(chosen);
+    const { done, changes } = SETTLED[chosen.as];
+    return before.length && offerUndo(`${done}: ${await nameAll(before)}`, before, changes);
+  };
+};

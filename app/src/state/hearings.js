@@ -1,7 +1,7 @@
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
 import { listDaysOf } from '../services/planner/agenda';
-import { findPrevious, lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
+import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
 import * as hearings from '../services/planner/hearings';
 import { getRecord, listPhrases } from '../services/planner/records';
 import { moveSitting } from '../services/planner/sittings';
@@ -14,6 +14,7 @@ import { useToast } from './ui/feedback';
 
 export const useChain = queryHook(listChain, { reads: ['hearing'] });
 export const useCaseChains = queryHook(listCaseChains, { reads: ['hearing'] });
+export const useWaiting = queryHook(findWaiting, { reads: ['hearing'] });
 export const useLastSitting = queryHook(lastSitting, { once: true });
 
 /** On how many days a hearing with a last day sits. */

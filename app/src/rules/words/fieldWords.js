@@ -6,7 +6,6 @@ import { valuesOfField } from '../documents/record';
 import { describeEntity } from '../entities';
 import { formatMoney } from '../money/money';
 import { describeReminder, describeSpan } from './spans';
-import { plural } from './text';
 
 const writeWhen = (values, { formats }) =>
   values.lastDate ? `${formats.moment(values)} to ${formats.date(values.lastDate)}` : formats.moment(values);
@@ -23,16 +22,8 @@ const COMMON = {
   text: { isProse: true },
   details: { isProse: true },
 
-  currency: 'Default currency',
   amount: { write: ({ amountMinor, currency, type }, { localeTag }) => `${formatMoney(amountMinor, currency, localeTag)} ${type}` },
   logo: { write: () => 'This logo', picture: true },
-  tie: {
-    label: 'Tie to a hearing',
-    write: ({ tiedHearingId, tiedDays }, { formats, related }) => {
-      const hearing = related[tiedHearingId] ? `the hearing of ${formats.moment(related[tiedHearingId])}` : 'a deleted hearing';
-      return `${plural(Math.abs(tiedDays), 'day')} ${tiedDays < 0 ? 'before' : 'after'} ${hearing}`;
-    },
-  },
 };
 
 export const wordsFor = (entity, field) => {

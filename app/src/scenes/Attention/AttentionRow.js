@@ -2,60 +2,83 @@ import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
 import { KINDS } from '../../components/records/kinds';
-import { describeEntity } from '../../rules/entities';
-import { isUndated, reasonOf } from '../../rules/hearings';
-import { joinParts } from '../../rules/words/text';
+import Tag from '../../components/Tag';
+import { isUndated } from '../../rules/hearings';
+import { findWaiting, useSnooze } from '../../state/attention';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
+import { nameRecord } from '../../state/core/records';
 import { useAsk } from '../../state/ui/feedback';
 import { useWhatHappened } from '../../state/useWhatHappened';
-import PutOffButton from './PutOffButton';
-import PutOffTag from './PutOffTag';
+import OutOfStepRow from '../Deadlines/OutOfStepRow';
+import { wordsOfRow } from './lists';
 
-const CASE_STEPS = [
-  { label: 'Add hearing', value: 'HearingForm' },
-  { label: 'Add meeting', value: 'MeetingForm' },
-  { label: 'Add deadline', value: 'DeadlineForm' },
-  { label: 'Archive case', value: 'ArchiveCase' },
-];
-
-const useSettleButton = (record) => {
+const WhatNext = ({ legalCase }) => {
   const go = useGo();
   const ask = useAsk();
-  const askWhatHappened = useWhatHappened();
+  const formats = useFormats();
   const askNextStep = async () => {
-    const screen = await ask({ title: 'What next?', message: record.title, choices: CASE_STEPS });
-    if (screen) go.open(screen, { caseId: record.id });
+    const waiting = await findWaiting(legalCase.id);
+    const inCase = (label, screen) => ({ label, value: [screen, { caseId: legalCase.id }] });
+    const route = await ask({
+      title: 'What next?',
+      message: waiting ? `${legalCase.title}\n\nIts hearing of ${formats.date(waiting.date)} is waiting for a new date.` : legalCase.title,
+      choices: [
+        ...(waiting ? [{ label: 'Set new date', kind: 'primary', value: ['SetNewDate', { id: waiting.id }] }] : []),
+        inCase(waiting ? 'Add another hearing' : 'Add hearing', 'HearingForm'),
+        inCase('Add meeting', 'MeetingForm'),
+        inCase('Add deadline', 'DeadlineForm'),
+        inCase('Archive case', 'ArchiveCase'),
+      ],
+    });
+    if (route) go.open(...route);
   };
-  if (record.entity === 'case') return { label: 'What next?', onPress: askNextStep };
-  if (isUndated(record)) return { label: 'Set new date', onPress: () => go.open('SetNewDate', { id: record.id }) };
-  return { label: 'What happened?', onPress: () => askWhatHappened(record) };
+  return <Button compact label="What next?" onPress={askNextStep} />;
 };
 
-/** A hearing or a case, with the ways to settle it. */
-const AttentionRow = ({ record, legalCase, putOff }) => {
+const SettleButton = ({ record }) => {
+  const go = useGo();
+  const askWhatHappened = useWhatHappened();
+  if (record.entity === 'case') return <WhatNext legalCase={record} />;
+  if (isUndated(record)) return <Button compact label="Set new date" onPress={() => go.open('SetNewDate', { id: record.id })} />;
+  return <Button compact label="What happened?" onPress={() => askWhatHappened(record)} />;
+};
+
+const SnoozeButton = ({ id, snoozed }) => {
+  const go = useGo();
+  const snoozeUntil = useSnooze();
+  if (snoozed) return <Button compact kind="plain" label="Bring back" onPress={() => snoozeUntil([id], null)} />;
+  const open = async () => go.open('Snooze', { ids: [id], subject: await nameRecord(id) });
+  return <Button compact kind="plain" icon="clock-outline" label="Put off" onPress={open} />;
+};
+
+/** A row of `listAttention`, with the ways to settle it. */
+const AttentionRow = ({ row, snoozed }) => {
   const go = useGo();
   const formats = useFormats();
-  const { id, entity } = record;
-  const title = describeEntity(entity).title(record);
-  const words =
-    entity === 'case'
-      ? { icon: KINDS.case.icon, title, subtitle: record.client, detail: joinParts(record.number, record.court) }
-      : {
-          lead: <DateBlock date={record.date} struck={isUndated(record)} />,
-          title: legalCase?.title ?? title,
-          subtitle: legalCase && title,
-          detail: joinParts(record.time && formats.time(record.time), record.room, reasonOf(record)),
-        };
-  const footer = (
-    <>
-      <Button compact {...useSettleButton(record)} />
-      <PutOffButton record={record} putOff={putOff} />
-    </>
-  );
+  const { record, outOfStep } = row;
+  const { icon, screen } = KINDS[record.entity];
+  const snooze = <SnoozeButton id={record.id} snoozed={snoozed} />;
+  const until = snoozed && <Tag tone="muted" label={`Put off until ${formats.date(record.snoozedUntil)}`} />;
+  if (outOfStep) {
+    return (
+      <OutOfStepRow outOfStep={outOfStep} action={snooze}>
+        {until}
+      </OutOfStepRow>
+    );
+  }
   return (
-    <Row {...words} footer={footer} onPress={() => go.open(KINDS[entity].screen, { id })}>
-      {putOff && <PutOffTag record={record} />}
+    <Row
+      {...wordsOfRow(row, formats)}
+      {...(record.date ? { lead: <DateBlock date={record.date} struck={isUndated(record)} /> } : { icon })}
+      onPress={() => go.open(screen, { id: record.id })}
+      footer={
+        <>
+          <SettleButton record={record} />
+          {snooze}
+        </>
+      }>
+      {until}
     </Row>
   );
 };

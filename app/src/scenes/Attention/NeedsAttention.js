@@ -1,16 +1,37 @@
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import Text from '../../components/Text';
-import { countLabel, useAttentionCounts } from '../../state/attention';
+import { useAttentionCounts, useAttentionList } from '../../state/attention';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
-import AttentionList from './AttentionList';
-import DeadlinesOutOfStep from './DeadlinesOutOfStep';
+import AttentionRow from './AttentionRow';
+import { LISTS } from './lists';
 
-const LISTS = { unreported: 'Past hearings with no outcome', undated: 'Postponed with no date', idle: 'Cases with nothing ahead' };
+const Rows = ({ list, snoozed }) => {
+  const [limit, showMore] = useLimit(5, 25);
+  const rows = useAttentionList({ list, snoozed, today: useToday(), limit: limit + 1 }) ?? [];
+  return (
+    <>
+      {rows.slice(0, limit).map((row) => (
+        <AttentionRow key={row.record.id} row={row} snoozed={snoozed} />
+      ))}
+      {rows.length > limit && <Button kind="plain" label="Show more" onPress={showMore} />}
+    </>
+  );
+};
 
 const NeedsAttention = () => {
+  const go = useGo();
   const counts = useAttentionCounts(useToday());
+  const chooseIn = (list) => ({
+    label: 'Choose',
+    name: `Choose from ${LISTS[list].label}`,
+    icon: 'checkbox-multiple-marked-outline',
+    onPress: () => go.open('ChooseFromList', { list }),
+  });
   return (
     <Screen title="Needs attention">
       {counts?.total === 0 && (
@@ -20,24 +41,18 @@ const NeedsAttention = () => {
           message="Past hearings with no outcome, hearings with no new date and cases with nothing ahead will be listed here."
         />
       )}
-      {counts?.outOfStep > 0 && (
-        <Section label="Deadlines out of step" count={countLabel(counts.outOfStep)}>
-          <DeadlinesOutOfStep />
-        </Section>
-      )}
       {Object.entries(LISTS).map(
-        ([list, label]) =>
+        ([list, { label }]) =>
           counts?.[list] > 0 && (
-            <Section key={list} label={label} count={countLabel(counts[list])}>
-              <AttentionList list={list} />
+            <Section key={list} label={label} count={counts[list]} add={counts[list] > 1 && chooseIn(list)}>
+              <Rows list={list} />
             </Section>
           )
       )}
       {counts && (
         <Section label="Put off for now" startsOpen={false}>
-          <DeadlinesOutOfStep putOff />
           {Object.keys(LISTS).map((list) => (
-            <AttentionList key={list} list={list} putOff />
+            <Rows key={list} snoozed list={list} />
           ))}
           <Text variant="detail" tone="muted">
             Whatever you put off waits here, and comes back on its date.

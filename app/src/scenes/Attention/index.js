@@ -1,4 +1,5 @@
+import ChooseFromList from './ChooseFromList';
 import NeedsAttention from './NeedsAttention';
-import PutOff from './PutOff';
+import Snooze from './Snooze';
 
-export default { NeedsAttention, PutOff };
+export default { NeedsAttention, ChooseFromList, Snooze };

@@ -19,7 +19,7 @@ import { USUAL_MINUTES } from '../../rules/items/hearing';
 import { withNotes } from '../../rules/notes';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay } from '../../state/hearings';
+import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay, useWaiting } from '../../state/hearings';
 import { afterNewDate, afterPostponing } from './steps';
 
 const RARE = ['durationMin', 'listNumber', 'lastDate'];
@@ -88,11 +88,25 @@ const Fields = ({ shown, caseId }) => {
   );
 };
 
+/** The date being added may well be the one that an earlier hearing waits for. */
+const WaitingNotice = ({ caseId }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const waiting = useWaiting(caseId);
+  if (!waiting) return null;
+  return (
+    <Notice tone="warning" message={`This case’s hearing of ${formats.date(waiting.date)} is waiting for a new date.`}>
+      <Button compact label="Set new date" onPress={() => go.replace('SetNewDate', { id: waiting.id })} />
+    </Notice>
+  );
+};
+
 const NewHearing = ({ caseId, date }) => {
   const last = useLastSitting(caseId);
   if (!last) return <Screen title="New hearing" />;
   return (
     <RecordForm entity="hearing" schema={schema} initial={{ date, ...last }} onSave={(values) => scheduleHearing(caseId, values)}>
+      <WaitingNotice caseId={caseId} />
       <Fields caseId={caseId} />
     </RecordForm>
   );

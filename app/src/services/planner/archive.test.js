@@ -3,7 +3,7 @@ import { openTestStore } from '../../../test/sqlite';
 import { instantOf } from '../../rules/calendar/dates';
 import { getCaseTotals } from './ledger';
 import { archiveCase, listStillOpen, unarchiveCase } from './archive';
-import { putOffUntil } from './attention';
+import { snooze } from './attention';
 import { saveCase } from './cases';
 import { linkContact, saveContact } from './contacts';
 import { saveDeadline, setDone } from './deadlines';
@@ -73,7 +73,7 @@ test('when an item cannot be closed, the case is not archived either', async () 
 
 const REFUSED = {
   'edit the case': (draft, { legalCase }) => saveCase(draft, legalCase, { title: 'Other', status: 'archived' }),
-  'put the case off': (draft, { legalCase }) => putOffUntil(draft, legalCase.id, LATER.date),
+  'put the case off': (draft, { legalCase }) => snooze(draft, [legalCase.id], LATER.date),
   'add a hearing': (draft, { legalCase }) => hearings.scheduleHearing(draft, legalCase.id, LATER),
   'edit a hearing': (draft, { hearing }) => hearings.editHearing(draft, hearing, { room: '4' }),
   'postpone a hearing': (draft, { hearing }) => hearings.postponeHearing(draft, hearing, LATER),

@@ -1,58 +1,90 @@
 // What could drop out of sight. Each list is read from the store's indexes for the day given.
 import sum from 'lodash/sum';
-import { checkTie, faultOf } from '../../rules/counting/ties';
+import { archiveCase } from './archive';
 import { HAS_NOTHING_AHEAD } from './cases';
-import { getRecord } from './records';
-import { getTiedHearing, listOutOfStep } from './ties';
+import { concludeAll } from './hearings';
+import { getRecords } from './records';
+import { countOutOfStep, listOutOfStep, snoozeDeadline } from './ties';
 
-/** Counting stops past this, so that a large backlog costs no more than a small one. */
-export const MOST_COUNTED = 99;
-
-const hearings = (condition) => `
-  FROM watchList CROSS JOIN live USING (key) LEFT JOIN live owner ON owner.id = live.parentId WHERE ${condition}`;
+const hearings = (condition, order) => ({
+  from: 'watchList',
+  joins: 'CROSS JOIN live USING (key) LEFT JOIN live owner ON owner.id = live.parentId',
+  owner: 'owner.data',
+  snoozedUntil: 'snoozedUntil',
+  condition,
+  order,
+});
 
 const LISTS = {
-  unreported: {
-    source: hearings(`list = 'unreported' AND watchList.sortKey < ?`),
-    params: (today) => [today],
-    owner: 'owner.data',
-    order: 'watchList.sortKey DESC',
+  unreported: { ...hearings(`watchList.status = 'scheduled' AND endsOn < ?`, 'endsOn DESC'), takesDay: true },
+  undated: hearings(`watchList.status = 'undated'`, 'endsOn'),
+  idle: {
+    from: 'live',
+    joins: '',
+    owner: 'NULL',
+    snoozedUntil: `coalesce(data ->> 'snoozedUntil', '')`,
+    condition: HAS_NOTHING_AHEAD,
+    order: 'sortKey',
+    takesDay: true,
   },
-  undated: { source: hearings(`list = 'undated'`), params: () => [], owner: 'owner.data', order: 'watchList.sortKey' },
-  idle: { source: `FROM live WHERE ${HAS_NOTHING_AHEAD}`, params: (today) => [today], owner: 'NULL', order: 'sortKey' },
 };
 
-const select = (db, columns, { list, today, putOff = false, limit }) => {
-  const { source, params, order } = LISTS[list];
-  return db.all(
-    `SELECT ${columns} ${source} AND coalesce(json_extract(live.data, '$.snoozedUntil'), '') ${putOff ? '>' : '<='} ?
-     ORDER BY ${order} LIMIT ?`,
-    [...params(today), today, limit]
-  );
+/** [clause, params] */
+const whereIn = (list, today, snoozed) => {
+  const { condition, snoozedUntil, takesDay } = LISTS[list];
+  return [`WHERE ${condition} AND ${snoozedUntil} ${snoozed ? '>' : '<='} ?`, takesDay ? [today, today] : [today]];
+};
+
+const select = (db, columns, { list, today, snoozed, limit = -1 }) => {
+  const { from, joins, order } = LISTS[list];
+  const [where, params] = whereIn(list, today, snoozed);
+  return db.all(`SELECT ${columns} FROM ${from} ${joins} ${where} ORDER BY ${order} LIMIT ?`, [...params, limit]);
 };
 
 /**
- * [{ record, legalCase }] of one `list`: 'unreported' (past hearings with no outcome), 'undated' (postponed with no date) or 'idle'
- * (active cases with nothing ahead). With `putOff`, it gives the ones that are put off instead.
+ * [{ record, legalCase }] of one `list`: 'unreported' (past hearings with no result), 'undated' (postponed with no date), 'idle'
+ * (active cases with nothing ahead) or 'outOfStep' (deadlines, each with what `listOutOfStep` says of it). With `snoozed`, it gives
+ * the ones that are put off instead.
  */
-export const listAttention = async (db, options) =>
-  (await select(db, `live.data AS record, ${LISTS[options.list].owner} AS owner`, options)).map((row) => ({
-    record: JSON.parse(row.record),
-    legalCase: JSON.parse(row.owner),
-  }));
+export const listAttention = async (db, options) => {
+  const { list, today, snoozed, limit = -1 } = options;
+  if (list === 'outOfStep') {
+    const found = await listOutOfStep(db, { today, putOff: snoozed, limit });
+    return found.map((outOfStep) => ({ record: outOfStep.deadline, legalCase: outOfStep.legalCase, outOfStep }));
+  }
+  const rows = await select(db, `live.data AS record, ${LISTS[list].owner} AS owner`, options);
+  return rows.map((row) => ({ record: JSON.parse(row.record), legalCase: JSON.parse(row.owner) }));
+};
 
-/** How many each list holds, with `outOfStep` deadlines and the `total`. A list's count is exact up to MOST_COUNTED. */
+/** How many each list holds, and their `total`. */
 export const countAttention = async (db, today) => {
-  const counts = {};
-  for (const list in LISTS) counts[list] = (await select(db, '1', { list, today, limit: MOST_COUNTED + 1 })).length;
-  counts.outOfStep = (await listOutOfStep(db, { today, limit: MOST_COUNTED + 1 })).length;
+  const counts = { outOfStep: await countOutOfStep(db, { today }) };
+  for (const list in LISTS) {
+    const [where, params] = whereIn(list, today);
+    counts[list] = (await db.get(`SELECT count(*) AS count FROM ${LISTS[list].from} ${where}`, params)).count;
+  }
   return { ...counts, total: sum(Object.values(counts)) };
 };
 
-/** Keeps a hearing, case or out-of-step deadline off the lists until `date`, or with null brings it back. */
-export const putOffUntil = async (draft, id, date) => {
-  const record = await getRecord(draft, id);
-  if (!record) return;
-  const fault = date && record.tiedHearingId && checkTie(record, await getTiedHearing(draft, record.tiedHearingId));
-  await draft.update(record, { snoozedUntil: date, snoozedOver: fault && faultOf(fault) });
+/** The rows of a list that have these `ids`. One that was settled since it was chosen is no longer among them. */
+export const listChosen = async (db, { list, today, ids }) => {
+  const chosen = new Set(ids);
+  return (await listAttention(db, { list, today })).filter(({ record }) => chosen.has(record.id));
+};
+
+/** Makes the chosen hearings 'held' or 'cancelled', or the chosen cases 'archived'. Returns them as they were. */
+export const settleListed = async (draft, { as, ...chosen }) => {
+  const records = (await listChosen(draft, chosen)).map(({ record }) => record);
+  if (as === 'archived') for (const legalCase of records) await archiveCase(draft, legalCase);
+  else await concludeAll(draft, records, as);
+  return records;
+};
+
+/** Keeps hearings, cases or deadlines off the lists until `date`, or with null brings them back. Returns them as they were. */
+export const snooze = async (draft, ids, date) => {
+  const records = Object.values(await getRecords(draft, ids));
+  for (const record of records) {
+    await (record.entity === 'deadline' ? snoozeDeadline(draft, record, date) : draft.update(record, { snoozedUntil: date }));
+  }
+  return records;
 };

@@ -1,7 +1,7 @@
 import { openTestStore } from '../../../test/sqlite';
-import { countAttention, listAttention, MOST_COUNTED, putOffUntil } from './attention';
+import { countAttention, listAttention, settleListed, snooze } from './attention';
 import { cancelHearing, editHearing } from './hearings';
-import { getRecord } from './records';
+import { getRecord, getRecords } from './records';
 import { listOutOfStep } from './ties';
 
 const TODAY = '2027-03-10';
@@ -25,6 +25,8 @@ test.each([
   ['a hearing earlier today', { date: TODAY, time: '00:00' }, {}],
   ['yesterday’s hearing', { date: '2027-03-09', time: '23:59' }, { unreported: 1, idle: 1 }],
   ['a past hearing with an outcome, but not marked held', { date: '2027-03-09', outcome: 'Heard' }, { unreported: 1, idle: 1 }],
+  ['a trial that began yesterday', { date: '2027-03-09', lastDate: TODAY }, {}],
+  ['a trial that ended yesterday', { date: '2027-03-08', lastDate: '2027-03-09' }, { unreported: 1, idle: 1 }],
   ['a held hearing', { date: '2027-03-09', state: 'held' }, { idle: 1 }],
   ['a hearing postponed with no date', { date: '2027-04-01', state: 'postponed' }, { undated: 1, idle: 1 }],
 ])('%s', async (_, hearing, counts) => {
@@ -34,12 +36,21 @@ test.each([
 
 test('what is put off is listed apart, and comes back on its day', async () => {
   const { store, ids } = await planner([{ date: '2027-03-01' }, { date: '2027-03-02', state: 'postponed' }]);
-  for (const id of ids) await store.write((draft) => putOffUntil(draft, id, '2027-03-17'));
+  await store.write((draft) => snooze(draft, ids, '2027-03-17'));
   expect((await countAttention(store, '2027-03-16')).total).toBe(0);
-  expect(await listAttention(store, { list: 'undated', today: TODAY, putOff: true, limit: 5 })).toMatchObject([
+  expect(await listAttention(store, { list: 'undated', today: TODAY, snoozed: true, limit: 5 })).toMatchObject([
     { record: { id: ids[2] }, legalCase: { id: ids[0] } },
   ]);
   expect((await countAttention(store, '2027-03-17')).total).toBe(3);
+});
+
+test('the chosen rows of a list are settled at once, but not one that has left it since', async () => {
+  const { store, ids } = await planner(['01', '02', '03', '04'].map((day) => ({ date: `2027-03-${day}` })));
+  const [, ...hearingIds] = ids;
+  await store.write(async (draft) => cancelHearing(draft, await getRecord(draft, hearingIds[0])));
+  const before = await store.write((draft) => settleListed(draft, { list: 'unreported', today: TODAY, ids: hearingIds.slice(0, 3), as: 'held' }));
+  const after = await getRecords(store, hearingIds);
+  expect([before.length, hearingIds.map((id) => after[id].state)]).toEqual([2, ['cancelled', 'held', 'held', 'scheduled']]);
 });
 
 test('a deadline whose hearing is cancelled is counted', async () => {
@@ -58,21 +69,21 @@ test('a deadline that is put off comes back on its day, or as soon as its hearin
   const tied = { date: '2027-04-01', description: 'File', tiedHearingId: ids[1], tiedDays: -14 };
   const id = await store.write((draft) => draft.create('deadline', tied, { parentId: ids[0] }));
   await moveHearing('2027-04-20');
-  await store.write((draft) => putOffUntil(draft, id, '2027-03-17'));
+  await store.write((draft) => snooze(draft, [id], '2027-03-17'));
   expect([await countOn('2027-03-16'), await countOn('2027-03-17')]).toEqual([0, 1]);
   expect(await listOutOfStep(store, { today: TODAY, putOff: true })).toMatchObject([{ deadline: { id, snoozedUntil: '2027-03-17' } }]);
 
   await moveHearing('2027-03-26');
   expect(await countOn(TODAY)).toBe(1);
   expect(await listOutOfStep(store, { today: TODAY, putOff: true })).toEqual([]);
-  await store.write((draft) => putOffUntil(draft, id, '2027-03-11'));
-  await store.write((draft) => putOffUntil(draft, id, null));
+  await store.write((draft) => snooze(draft, [id], '2027-03-11'));
+  await store.write((draft) => snooze(draft, [id], null));
   expect(await countOn(TODAY)).toBe(1);
 });
 
-test('counting stops at its limit, and walks indexes without sorting', async () => {
+test('a long list is counted in full, and read from indexes without sorting', async () => {
   const { store } = await planner(Array(150).fill({ date: '2027-03-01' }));
-  expect((await countAttention(store, TODAY)).unreported).toBe(MOST_COUNTED + 1);
+  expect((await countAttention(store, TODAY)).unreported).toBe(150);
   const plans = [];
   const explaining = { all: async (sql, params) => plans.push(...(await store.all(`EXPLAIN QUERY PLAN ${sql}`, params))) && [] };
   for (const list of ['unreported', 'undated', 'idle']) await listAttention(explaining, { list, today: TODAY, limit: 5 });

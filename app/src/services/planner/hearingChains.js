@@ -62,6 +62,10 @@ export const listEarlierNotes = async (db, ids) => {
   );
 };
 
+/** The case's hearing that has waited longest for a date, if any. */
+export const findWaiting = async (db, caseId) =>
+  (await db.records(`SELECT data FROM live WHERE parentId = ? AND entity = 'hearing' AND +status = 'undated' ORDER BY sortKey LIMIT 1`, [caseId]))[0];
+
 /** { room, time } of the case's last hearing, which a new one starts from. */
 export const lastSitting = async (db, caseId) => {
   const recent = await listChildren(db, { parentId: caseId, entity: 'hearing', limit: 10, newestFirst: true });

@@ -4,7 +4,8 @@ import { v5 as uuidFrom } from 'uuid';
 import { followerIdOf, ownKeysOf } from '../../rules/hearings/links';
 import { findFollowers } from '../derived/hearingLinks';
 import { addNote } from './notes';
-import { getRecord, listChildren, lookUp } from './records';
+import { getRecord, listChildren } from './records';
+import { retie } from './ties';
 
 /** What a successor takes over from the hearing that was postponed. */
 export const SETTING = ['room', 'purpose', 'durationMin'];
@@ -57,7 +58,7 @@ export const withdrawSuccessor = async (draft, successor, leader) => {
   await draft.update(leader, pick(successor, changed));
   await copyNotes(draft, successor.id, leader.id);
   await addNote(draft, leader, successor.outcome);
-  for (const deadline of await lookUp(draft, 'tiedHearing', successor.id)) await draft.update(deadline, { tiedHearingId: leader.id });
+  await retie(draft, { fromId: successor.id, toId: leader.id });
   await draft.remove(successor.id);
   const holdsMore = successor.conflicts || successor.listNumber || successor.postponeReason || successor.cancelReason;
   if (!holdsMore) await draft.annotate(successor.id, { undone: true });

@@ -5,11 +5,12 @@ import WeeksLater from '../../components/form/WeeksLater';
 import Text from '../../components/Text';
 import { addDays } from '../../rules/calendar/dates';
 import { date } from '../../rules/entities/fields';
-import { putOffUntil } from '../../state/attention';
+import { useSnooze } from '../../state/attention';
 import { useToday } from '../../state/core/today';
 
-const PutOff = ({ route }) => {
-  const { id, title } = route.params;
+const Snooze = ({ route }) => {
+  const { ids, subject } = route.params;
+  const snoozeUntil = useSnooze();
   const today = useToday();
   const schema = z.object({ until: date.refine((day) => day > today, 'Choose a day after today.') });
   return (
@@ -18,12 +19,12 @@ const PutOff = ({ route }) => {
       schema={schema}
       initial={{ until: addDays(today, 7) }}
       askOnLeave={false}
-      onSave={({ until }) => putOffUntil(id, until)}>
-      <Text variant="strong">{title}</Text>
+      onSave={({ until }) => snoozeUntil(ids, until)}>
+      <Text variant="strong">{subject}</Text>
       <MomentField name="until" label="Until" hint="It comes back to Needs attention on that day. No hearing or deadline moves." />
       <WeeksLater name="until" from={today} />
     </FormScreen>
   );
 };
 
-export default PutOff;
+export default Snooze;

@@ -1,0 +1,81 @@
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import styled from 'styled-components/native';
+import Button from '../../components/controls/Button';
+import Toggle from '../../components/controls/Toggle';
+import List from '../../components/layout/List';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
+import DateBlock from '../../components/records/DateBlock';
+import Text from '../../components/Text';
+import { joinParts } from '../../rules/words/text';
+import { listAttention, useAttentionCounts, useAttentionList, useSettle } from '../../state/attention';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
+import { useToday } from '../../state/core/today';
+import { useAsk } from '../../state/ui/feedback';
+import { LISTS, wordsOfRow } from './lists';
+
+/** One list of Needs attention, whose chosen rows are put off or settled together. */
+const ChooseFromList = ({ route }) => {
+  const { list } = route.params;
+  const { label, settled } = LISTS[list];
+  const go = useGo();
+  const ask = useAsk();
+  const settle = useSettle();
+  const formats = useFormats();
+  const today = useToday();
+  const [limit, showMore] = useLimit(30);
+  const rows = useAttentionList({ list, today, limit });
+  const count = useAttentionCounts(today)?.[list];
+  // By id, so that a row that sync brings after the choice is not settled unseen.
+  const [ids, setIds] = useState([]);
+  const subject = `${label}: ${ids.length} chosen`;
+
+  const chooseAll = async (all) => setIds(all ? (await listAttention({ list, today })).map(({ record }) => record.id) : []);
+  const askToSettle = async () => {
+    const as = await ask({ title: 'Settle them at once?', message: subject, choices: settled });
+    if (!as) return;
+    await settle({ list, today, ids, as });
+    go.back();
+  };
+
+  const renderRow = (row) => {
+    const { id, date } = row.record;
+    const words = wordsOfRow(row, formats);
+    const name = joinParts(words.title, words.subtitle, date && formats.date(date));
+    const box = <Toggle role="checkbox" name={name} value={ids.includes(id)} onChange={() => setIds((chosen) => xor(chosen, [id]))} />;
+    return <Row {...words} lead={date && <DateBlock date={date} />} trailing={box} />;
+  };
+  const header = (
+    <>
+      <Text variant="heading">{label}</Text>
+      {count > 0 && <Toggle role="checkbox" label={`All ${count}`} value={ids.length >= count} onChange={chooseAll} />}
+    </>
+  );
+  const footer = (
+    <Stack row>
+      <Half label="Put off" disabled={!ids.length} onPress={() => go.replace('Snooze', { ids, subject })} />
+      <Half kind="primary" label="Settle" disabled={!ids.length} onPress={askToSettle} />
+    </Stack>
+  );
+  return (
+    <Screen title={ids.length ? `${ids.length} chosen` : 'Choose'} scroll={false} footer={footer}>
+      <List
+        data={rows}
+        keyOf={({ record }) => record.id}
+        header={header}
+        renderRow={renderRow}
+        onMore={rows?.length === limit ? showMore : undefined}
+      />
+    </Screen>
+  );
+};
+
+const Half = styled(Button)`
+  flex-grow: 1;
+`;
+
+export default ChooseFromList;
