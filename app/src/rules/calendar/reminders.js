@@ -48,7 +48,12 @@ export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
     id: `${item.id} ${momentKey(rings)}`,
     at: instantOf(rings),
     title: headlineOf(item, discreet ? kindNameOf(item) : undefined),
-    body: joinParts(describeLead(offsetMin), formats.moment(moment), ...(discreet ? [] : [item.place, legalCase?.title])),
+    body: joinParts(
+      item.critical && 'Critical',
+      describeLead(offsetMin),
+      formats.moment(moment),
+      ...(discreet ? [] : [item.place, legalCase?.title])
+    ),
     item: { entity: item.entity, id: item.id },
   }));
 

@@ -98,7 +98,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test('a critical deadline warns from 180 days ahead, once on a day that its own reminder shares', async () => {
     await add('deadline', { ...DEADLINE, date: '2027-12-31', critical: true });
     expect(ringTimes()).toEqual([180, 90, 30, 14, 7, 1].map((days) => `${addDays('2027-12-31', -days)} 09:00`));
-    expect(notificationCentre.pending[0].notification.body).toMatch(/^In 180 days/);
+    expect(notificationCentre.pending[0].notification.body).toMatch(/^Critical · In 180 days/);
   });
 
   test('a personal entry reminds too', async () => {
