@@ -4,6 +4,7 @@ import IconButton from '../controls/IconButton';
 import MomentInput from '../controls/MomentInput';
 import Touchable from '../controls/Touchable';
 import { useLooks } from './looks';
+import Picture from './Picture';
 
 /** The calendar's button lies over the browser's own. With children, the field shows only while the keyboard is in it. */
 const DateInput = ({ name, onOpen, children, ...props }) => {
@@ -14,8 +15,8 @@ const DateInput = ({ name, onOpen, children, ...props }) => {
   if (children) {
     return (
       <View>
-        <Touchable aria-label={opens} style={styles.face} onPress={onOpen}>
-          {children}
+        <Touchable style={styles.face} onPress={onOpen}>
+          <Picture name={opens}>{children}</Picture>
         </Touchable>
         <View style={[styles.over, !typing && styles.unseen]} onFocus={() => setTyping(true)} onBlur={() => setTyping(false)}>
           {input}

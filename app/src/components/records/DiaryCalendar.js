@@ -32,9 +32,10 @@ const Cell = ({ date, marking: day, onPress }) => {
       ring={isToday}
       inked={isChosen}
       repeats={repeats}
-      aria-label={name}
+      name={name}
       aria-current={isChosen ? 'date' : undefined}
       style={styles.cell}
+      inside={styles.inside}
       onPress={() => onPress(date)}>
       <GridText size={15} tone={isChosen ? 'onAccent' : isWeekend ? 'muted' : 'text'} centered>
         {date.day}
@@ -101,7 +102,8 @@ const styles = StyleSheet.create({
   months: { marginHorizontal: -10 },
   head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: 10 },
   title: { flex: 1 },
-  cell: { height: CELL_HEIGHT, paddingTop: 7 },
+  cell: { height: CELL_HEIGHT },
+  inside: { paddingTop: 7 },
   load: { marginTop: 3, marginHorizontal: 8 },
   mark: { position: 'absolute', top: 2, right: 2 },
 });

@@ -26,6 +26,11 @@ const Attention = ({ withLabel }) => {
       aria-label={count ? `Needs attention (${count})` : 'Needs attention'}
       style={[styles.attention, total > 0 && fill.warningTint]}
       onPress={() => go.open('NeedsAttention')}>
+      {withLabel && (
+        <Text variant="caption" tone={tone}>
+          Needs attention
+        </Text>
+      )}
       <View style={styles.count}>
         <Icon name={total === 0 ? 'check-circle-outline' : 'alert-circle-outline'} tone={tone} />
         {total > 0 && (
@@ -34,11 +39,6 @@ const Attention = ({ withLabel }) => {
           </GridText>
         )}
       </View>
-      {withLabel && (
-        <Text variant="caption" tone={tone}>
-          Needs attention
-        </Text>
-      )}
     </Touchable>
   );
 };
@@ -78,7 +78,14 @@ const Dock = ({ view, date, onAdd }) => {
 const styles = StyleSheet.create({
   dock: { borderTopWidth: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: 6, paddingRight: 8 },
-  attention: { alignItems: 'center', justifyContent: 'center', minHeight: 48, paddingHorizontal: 5, borderRadius: 12 },
+  attention: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 48,
+    paddingHorizontal: 5,
+    borderRadius: 12,
+  },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
   few: { justifyContent: 'flex-start', paddingLeft: 14 },

@@ -12,7 +12,13 @@ import { Strip } from './Glance';
 export const stripsIn = (height) => Math.floor((height - 33) / 18);
 
 const Ground = ({ date, marking: day, onPress, style, children }) => (
-  <DayButton day={day} ring={day.isChosen} aria-label={day.name} style={[style, { minHeight: day.height }]} onPress={() => onPress(date)}>
+  <DayButton
+    day={day}
+    ring={day.isChosen}
+    name={day.name}
+    style={[styles.cell, { minHeight: day.height }]}
+    inside={style}
+    onPress={() => onPress(date)}>
     {children}
   </DayButton>
 );
@@ -65,8 +71,9 @@ export const TitlesCell = (props) => {
 };
 
 const styles = StyleSheet.create({
-  narrow: { flexGrow: 1, alignItems: 'center', paddingTop: 2, paddingBottom: 12 },
-  wide: { flexGrow: 1, gap: 1, padding: 3 },
+  cell: { flexGrow: 1 },
+  narrow: { alignItems: 'center', paddingTop: 2, paddingBottom: 12 },
+  wide: { gap: 1, padding: 3 },
   number: { flexShrink: 0, minWidth: 25, overflow: 'hidden', paddingVertical: 2, borderRadius: 12 },
   count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   foot: { position: 'absolute', left: 6, right: 6, bottom: 5 },

@@ -5,6 +5,7 @@ import DayButton from '../../components/calendar/DayButton';
 import GridText from '../../components/calendar/GridText';
 import LoadBar from '../../components/calendar/LoadBar';
 import { useLooks } from '../../components/calendar/looks';
+import Picture from '../../components/calendar/Picture';
 import Touchable from '../../components/controls/Touchable';
 import { OpenBeside } from '../../components/layout/Card';
 import { KINDS } from '../../components/records/kinds';
@@ -37,22 +38,23 @@ const ItemBlock = ({ listing, height, view, style }) => {
   const lines = Math.floor((height - 6) / LINE_HEIGHT) - 1;
   return (
     <Touchable
-      aria-label={joinParts(view.formats.weekdayAndDate(listing.date), time, title, more, mark.warning)}
       aria-current={isOpenBeside || undefined}
       style={[styles.block, fill[`${mark.tone}Tint`] ?? fill.card, border[mark.tone], isOpenBeside && styles.open, { height }, style]}
       onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}>
-      <View style={styles.line}>
-        <Mark entity={item.entity} {...mark} />
-        <GridText tone={mark.tone}>{time ?? title}</GridText>
-      </View>
-      <GridText numberOfLines={Math.min(lines, 3)} tone={mark.tone === 'muted' ? 'muted' : 'text'}>
-        {time ? title : more}
-      </GridText>
-      {Boolean(time && more) && lines > 4 && (
-        <GridText tone="muted" numberOfLines={2}>
-          {more}
+      <Picture name={joinParts(view.formats.weekdayAndDate(listing.date), time, title, more, mark.warning)}>
+        <View style={styles.line}>
+          <Mark entity={item.entity} {...mark} />
+          <GridText tone={mark.tone}>{time ?? title}</GridText>
+        </View>
+        <GridText numberOfLines={Math.min(lines, 3)} tone={mark.tone === 'muted' ? 'muted' : 'text'}>
+          {time ? title : more}
         </GridText>
-      )}
+        {Boolean(time && more) && lines > 4 && (
+          <GridText tone="muted" numberOfLines={2}>
+            {more}
+          </GridText>
+        )}
+      </Picture>
     </Touchable>
   );
 };
@@ -87,8 +89,9 @@ const DayHead = ({ day, isChosen, view, onOpenDay }) => {
       day={day}
       ring={isChosen}
       inked={isToday}
-      aria-label={nameOfDay(day, view)}
-      style={[styles.column, styles.dayHead]}
+      name={nameOfDay(day, view)}
+      style={styles.column}
+      inside={styles.dayHead}
       onPress={() => onOpenDay(date)}>
       <GridText size={15} tone={isToday ? 'onAccent' : day.isWeekend ? 'muted' : 'text'} centered>
         {view.formats.weekday(date)} {Number(date.slice(8))}
