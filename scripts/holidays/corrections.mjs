@@ -35,7 +35,7 @@ export default {
     },
     only: { 'César Chávez Day': since(2001), Juneteenth: since(2023) },
   },
-  // A state's holiday lengthens a federal period, so those that a second source does not confirm are left out.
+  // A state's holiday lengthens a federal period, so those whose date or standing is in doubt are left out.
   'US-AR': none('Christmas Eve'),
   'US-FL': none('2026-02-16'),
   'US-GA': none('monday before 05-01 #2', 'Washington’s Birthday'),

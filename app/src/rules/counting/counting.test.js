@@ -93,6 +93,11 @@ test('a closed office gives more time only where the rules say so, and a holiday
   expect(read('germany - 2027-03-12 +2 weeks', { closedDays: [{ date: '2027-03-26', kind: 'open' }] }).date).toBe('2027-03-26');
 });
 
+test('the working names the holidays that a count passes', () => {
+  expect(read('california - 2027-11-24 +1 court-days').steps[0].past).toEqual(['Thanksgiving Day', 'Day after Thanksgiving Day']);
+  expect(read('germany - 2027-03-12 +2 weeks').steps[1]).toMatchObject({ name: 'Good Friday', past: ['Easter Monday'] });
+});
+
 test('the working week is Plain’s weekend, and never overrides the law’s', () => {
   expect(read('plain - 2027-06-03 +1 court-days', { weekend: [5, 6] }).date).toBe('2027-06-06');
   expect(read('italy - 2027-06-10 -5 days', { weekend: [0] }).date).toBe('2027-06-04');

@@ -6,6 +6,7 @@ import { ANY_CLOSED } from './methods/kinds.js';
 
 const DAYS_IN = { days: 1, 'clear-days': 1, weeks: 7 };
 const MONTHS_IN = { months: 1, years: 12 };
+const MOST_NAMED = 12;
 
 class Count {
   constructor(input, method, calendar) {
@@ -98,6 +99,21 @@ class Count {
     return this.note('counted', day, { ...told, from: toDate(from), isShort, unsettled: isShort && this.method.shortMonthIsUnsettled });
   }
 
+  /** The names of the days between these two that are closed for one of `kinds`. */
+  namesBetween(from, to, kinds) {
+    const names = new Set();
+    for (let day = from + this.sign; (to - day) * this.sign > 0; day += this.sign) {
+      const { kind, name } = this.whyClosed(day) ?? {};
+      if (name && kinds.includes(kind)) names.add(name);
+    }
+    return names.size ? [...names].slice(0, MOST_NAMED) : undefined;
+  }
+
+  countOpenDays(from, kinds, told) {
+    const day = this.openDaysOn(from, this.amount, kinds);
+    return this.note('counted', day, { ...told, past: this.namesBetween(from, day, kinds) });
+  }
+
   countPeriod(from) {
     const { amount, unit, direction, sign, method } = this;
     const told = { amount, unit, direction };
@@ -109,10 +125,8 @@ class Count {
     }
     const start = distance ? this.countMonths(from, distance, { ...told, amount: distance, unit: 'months' }) : from;
     const counted = { ...told, from: toDate(start) };
-    if (unit === 'court-days') return this.note('counted', this.openDaysOn(start, amount, ANY_CLOSED), counted);
-    if (this.isShortPeriod()) {
-      return this.note('counted', this.openDaysOn(start, amount, method.daysOff), { ...counted, skipsDaysOff: true, rule: method.shortPeriod.rule });
-    }
+    if (unit === 'court-days') return this.countOpenDays(start, ANY_CLOSED, counted);
+    if (this.isShortPeriod()) return this.countOpenDays(start, method.daysOff, { ...counted, skipsDaysOff: true, rule: method.shortPeriod.rule });
     return this.note('counted', start + sign * amount * DAYS_IN[unit], counted);
   }
 
@@ -151,7 +165,14 @@ class Count {
     const added = unit === 'court-days' ? this.openDaysOn(day, amount, ANY_CLOSED) : day + this.sign * amount;
     // Were the end moved off its closed day first, the date could be later.
     const unsettled = this.sign > 0 && this.isOff(day, ANY_CLOSED);
-    return this.note('service', added, { service, amount, unit, rule: manner.rule, unsettled });
+    return this.note('service', added, {
+      service,
+      amount,
+      unit,
+      past: unit === 'court-days' && this.namesBetween(day, added, ANY_CLOSED),
+      rule: manner.rule,
+      unsettled,
+    });
   }
 
   moveOffClosedDay(day) {
@@ -164,7 +185,7 @@ class Count {
     return this.note('moved', open, {
       from: toDate(day),
       ...passed[0],
-      alsoPast: passed.slice(1).find((why) => why?.name && why.name !== passed[0].name)?.name,
+      past: this.namesBetween(day, open, movesPast),
       local: passed.some((why) => why?.local),
       rule,
       unsettled: unsettled || (this.sign > 0 && this.isSuspended(open)),

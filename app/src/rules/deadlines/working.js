@@ -12,8 +12,7 @@ const counted = (step, { day }) =>
   `${describeLength(step)} ${step.direction === 'forward' ? 'from' : 'before'} ${day(step.from)}` +
   `${step.skipsDaysOff ? ', not counting weekends and holidays,' : ''} is ${day(step.date)}${step.isShort ? ', the last day of that month' : ''}`;
 
-const moved = (step, { day }) =>
-  `That is ${closedDay(step.from, step)}, so ${step.date < step.from ? 'back to ' : ''}${day(step.date)}${step.alsoPast ? `, past ${step.alsoPast}` : ''}`;
+const moved = (step, { day }) => `That is ${closedDay(step.from, step)}, so ${step.date < step.from ? 'back to ' : ''}${day(step.date)}`;
 
 const SENTENCES = {
   served: ({ from, date }, { day }) => `Sent on ${day(from)}, it counts as served on ${day(date)}`,
@@ -52,7 +51,7 @@ export const hasCautions = ({ steps }) => steps.some((step) => cautionOf(step) |
 export const wordWorking = ({ method, steps }, formats) => {
   const context = { formats, day: formats.shortDate, method: METHODS[method] };
   return steps.map((step) => ({
-    text: `${SENTENCES[step.step]?.(step, context) ?? context.day(step.date)}${step.rule ? ` (${step.rule})` : ''}.`,
+    text: `${SENTENCES[step.step]?.(step, context) ?? context.day(step.date)}${step.past ? `, past ${step.past.join(', ')}` : ''}${step.rule ? ` (${step.rule})` : ''}.`,
     caution: cautionOf(step)?.(step, context),
     isWarning: WARNINGS.includes(step.step),
   }));

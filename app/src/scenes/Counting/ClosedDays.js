@@ -21,7 +21,8 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 
-const CREDIT = 'Holidays are adapted from date-holidays, by commenthol and contributors, under the licence CC BY-SA 4.0.';
+const CREDIT =
+  'Check these against your court’s own list: days that follow the moon or are declared each year may be missing or a day out. Holidays are adapted from date-holidays, by commenthol and contributors, under the licence CC BY-SA 4.0.';
 
 const HolidayRow = ({ day: { date, name } }) => {
   const go = useGo();

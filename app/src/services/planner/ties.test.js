@@ -28,7 +28,7 @@ const wasPostponed = (model) => isLive(model) && model.chain.length > 1;
 
 // Each step is [when it applies, what it does], on a chain of { id, day } whose `fate` is why it has no date.
 const STEPS = {
-  edit: [isLive, (draft, model, { to }) => update(draft, last(model).id, { date: dateOf((last(model).day = to)) })],
+  edit: [isLive, (draft, model, { to }) => update(draft, last(model).id, { date: dateOf((last(model).day = to)), relisted: true })],
   postpone: [
     ({ fate }) => !fate || fate === 'undated',
     async (draft, model, { to }) => {
