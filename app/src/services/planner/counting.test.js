@@ -105,7 +105,10 @@ test('a deadline counts from another, follows it by asking, and is refused a cir
   const { a, hearingId, saveForm, proposals, settle } = await practice();
   const first = await saveForm(BUNDLE);
   const second = await saveForm({ from: 'deadline', deadlineId: first, amount: '7', date: '2027-06-17' });
-  await expect(saveForm({ from: 'deadline', deadlineId: second }, first)).rejects.toMatchObject({ field: 'deadlineId', message: /circle/ });
+  await expect(saveForm({ from: 'deadline', deadlineId: second }, first)).rejects.toMatchObject({
+    field: 'deadlineId',
+    message: expect.stringContaining('circle'),
+  });
   await a.edit(hearingId, { date: '2027-06-25' });
   await settle(moveInStep);
   expect(await proposals()).toEqual(['2027-06-17 2027-06-18']);
