@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { signOut } from '../state/cloudAccount';
 import { useFormats } from '../state/core/locale';
 import { useGo } from '../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../state/sync';
@@ -17,6 +18,7 @@ const LOOKS = {
   failed: { icon: 'cloud-alert', alarming: true },
   held: { icon: 'cloud-alert', alarming: true, way: { label: 'Needs review', value: 'NeedsReview' } },
   refused: { icon: 'cloud-lock', alarming: true, way: { label: 'Enter password', value: 'SignIn' } },
+  deleted: { icon: 'cloud-off-outline', alarming: true, way: { label: 'Sign out', value: 'signOut' } },
 };
 
 // In a narrower band, or with larger text, the dot's words would break the title.
@@ -41,6 +43,7 @@ const SyncDot = () => {
     const words = alarming ? { title: 'Not synced', message: `${text}\n\n${last}` } : { title: text, message: last };
     const answer = await ask({ ...words, choices: [{ ...way, kind: 'primary' }] });
     if (answer === SYNC_NOW.value) syncNow();
+    else if (answer === LOOKS.deleted.way.value) await signOut();
     else if (answer) go.open(answer);
   };
 

@@ -10,6 +10,9 @@ export const SECRET_HINT = `${SHORTEST_SECRET} characters or more. Four unrelate
 
 export const RECOVERY_CODE_BYTES = 20;
 
+export const NEW_CODE_NEEDED =
+  'This account’s recovery code has been used, or never reached you. Without one that you have kept, a forgotten password loses the account.';
+
 export const DELETION_WORD = 'DELETE';
 export const CONNECT_TO_DELETE = 'Connect to delete your cloud account';
 
@@ -55,6 +58,11 @@ const server = (allowsPlainHttp) =>
       return `${scheme}://${host}${port}${path}`;
     });
 
+const deviceName = z
+  .string()
+  .transform((typed) => typed.replace(/\s+/g, ' ').trim())
+  .pipe(z.string().min(1, 'Enter a name.').max(60, 'Keep this to 60 characters or fewer.'));
+
 const currentPassword = secret('Enter your current password.');
 
 /** The rules of each account form's fields. */
@@ -65,6 +73,7 @@ export const accountForms = ({ allowsPlainHttp }) => {
     signUp: z.object({ ...place, password: newSecret }),
     recover: z.object({ ...place, code: recoveryCode, password: newSecret }),
     changePassword: z.object({ currentPassword, password: newSecret }),
+    nameDevice: z.object({ name: deviceName }),
     renewCode: z.object({ currentPassword }),
   };
 };

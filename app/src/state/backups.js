@@ -6,10 +6,9 @@ import * as cloud from '../services/backup/cloudBackups';
 import { previewRestore, previewUndo } from '../services/backup/preview';
 import * as restore from '../services/backup/restore';
 import { noteFileSaved, readBackupStatus } from '../services/backup/status';
-import { deviceLabel } from '../services/cloud/deviceName';
 import { saveFile, withPickedFile } from '../services/platform/files';
 import { takeTurn } from '../services/sync/turns';
-import { withSession, withStoreAndSession } from './cloudAccount';
+import { readDeviceName, withSession, withStoreAndSession } from './cloudAccount';
 import { queryHook, withStore } from './core/queries';
 
 // As much as the server takes for one snapshot.
@@ -27,10 +26,11 @@ export const fetchBackup = withStoreAndSession(cloud.fetchBackup);
 /** False on cancel. */
 export const saveBackupFile = withStore(async (store, { passphrase }) => {
   const at = store.now();
+  const device = await readDeviceName();
   const saved = await saveFile({
     name: `planner-backup-${wallClockAt(at).date}.lcpbackup`,
     type: 'application/octet-stream',
-    fill: (append) => file.writeBackupFile(store, { passphrase, device: deviceLabel() }, append),
+    fill: (append) => file.writeBackupFile(store, { passphrase, device }, append),
   });
   if (saved) await noteFileSaved(store, at);
   return saved;

@@ -1,29 +1,37 @@
-import { accountForms } from '../rules/credentials';
-import { Refusal } from '../rules/refusal';
+import { accountForms, NEW_CODE_NEEDED } from '../rules/credentials';
+import { explain, Refusal } from '../rules/refusal';
 import * as cloud from '../services/cloud/cloudAccount';
 import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
 import * as membership from '../services/cloud/membership';
 import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession } from '../services/cloud/session';
-import { writeSetting } from '../services/platform/settings';
+import { readSetting, writeSetting } from '../services/platform/settings';
 import { countUnsent as count } from '../services/sync/position';
 import { withStore } from './core/queries';
 import { useSetting } from './core/settings';
 import { useRemoveSampleFirst } from './sample';
-import { useAsk } from './ui/feedback';
+import { useAsk, useToast } from './ui/feedback';
 
 const LAST_SERVER = 'lastServer';
+const DEVICE_NAME = 'deviceName';
 
 export const FORMS = accountForms({ allowsPlainHttp: allowsPlainHttp() });
 
-/** Undefined while loading, null when signed out, or `{ email, server, userId, refused, codeUnconfirmed }`. */
+/** Undefined while loading, null when signed out, or `{ email, server, userId, deviceLabel, refused, codeUnconfirmed, needsNewCode }`. */
 export const useAccount = () => useSetting(ACCOUNT_SETTING)[0];
 
-/** The `{ email, server }` that a form starts with; undefined while loading. */
+/** The `{ email, server }` that a form starts with, and whether that server `isBuiltIn`; undefined while loading. */
 export const useKnownAddresses = () => {
   const account = useAccount();
   const [lastServer] = useSetting(LAST_SERVER);
-  return account === undefined || lastServer === undefined ? undefined : { email: account?.email ?? '', server: lastServer ?? defaultServer() };
+  if (account === undefined || lastServer === undefined) return undefined;
+  const builtIn = FORMS.signIn.shape.server.safeParse(defaultServer()).data;
+  const server = lastServer ?? builtIn ?? defaultServer();
+  return { email: account?.email ?? '', server, isBuiltIn: server === builtIn };
 };
+
+const givenName = async () => (await readSetting(DEVICE_NAME)) ?? (await readSetting(ACCOUNT_SETTING))?.deviceLabel;
+
+export const readDeviceName = async () => (await givenName()) ?? deviceLabel();
 
 /** `service(session, ...args)` as a function of its other arguments. */
 export const withSession =
@@ -45,11 +53,13 @@ export const withStoreAndSession = (service) => withSession((session, ...args) =
 const enter = async (session, choice) => {
   await withStore(membership.enterAccount)(session, choice);
   await writeSetting(LAST_SERVER, session.server);
+  await writeSetting(DEVICE_NAME, session.deviceLabel);
 };
 
-/** The three ways in. Each takes its form's values, and gives nothing when the user cancels. */
+/** The three ways in. Each takes its form's values, and gives a recovery code if there is a new one to show. */
 export const useWaysIn = () => {
   const ask = useAsk();
+  const toast = useToast();
   const removeSampleFirst = useRemoveSampleFirst();
 
   const askAboutRecords = async (userId, email) => {
@@ -69,22 +79,30 @@ export const useWaysIn = () => {
     });
   };
 
+  // The password is at hand only now. If this fails, Settings goes on asking.
+  const offerNewCode = async (currentPassword) => {
+    const choices = [{ label: 'Make a new code', value: true, kind: 'primary' }];
+    if (!(await ask({ title: 'Make a new recovery code?', message: NEW_CODE_NEEDED, choices }))) return undefined;
+    return renewRecoveryCode({ currentPassword }).catch((error) => toast(explain(error)));
+  };
+
   const through = (authenticate) => async (values) => {
-    if (!(await removeSampleFirst())) return false;
-    const session = await authenticate({ ...values, deviceLabel: deviceLabel() });
+    if (!(await removeSampleFirst())) return undefined;
+    const session = await authenticate({ ...values, deviceLabel: await readDeviceName() });
     const choice = await askAboutRecords(session.userId, session.email);
-    await (choice ? enter(session, choice) : membership.abandon(session));
-    return Boolean(choice);
+    if (!choice) return membership.abandon(session);
+    await enter((await givenName()) ? session : await cloud.withDistinctName(session), choice);
+    return session.needsNewCode && offerNewCode(values.password);
   };
 
   return {
     signIn: through(cloud.signIn),
     recover: through(cloud.recoverAccount),
-    /** Gives the recovery code. It asks first, so that cancelling leaves no account behind. */
+    /** It asks first, so that cancelling leaves no account behind. */
     signUp: async (values) => {
       const choice = (await removeSampleFirst()) && (await askAboutRecords(undefined, values.email));
       if (!choice) return undefined;
-      const { session, recoveryCode } = await cloud.signUp({ ...values, deviceLabel: deviceLabel() });
+      const { session, recoveryCode } = await cloud.signUp({ ...values, deviceLabel: await readDeviceName() });
       await enter({ ...session, codeUnconfirmed: true }, choice);
       return recoveryCode;
     },
@@ -94,14 +112,24 @@ export const useWaysIn = () => {
 export const confirmRecoveryCode = withSession((session) => amendSession(session, { codeUnconfirmed: false }));
 
 export const renewRecoveryCode = withSession(async (session, values) => {
-  const code = await cloud.renewRecoveryCode(session, values);
-  await amendSession(session, { codeUnconfirmed: true });
+  const code = await cloud.renewRecoveryCode(session, values).catch(async (error) => {
+    // With no answer, the old code may have been replaced by one that nobody saw.
+    if (error.code === 'unreachable') await amendSession(session, { needsNewCode: true });
+    throw error;
+  });
+  await amendSession(session, { codeUnconfirmed: true, needsNewCode: false });
   return code;
 });
 
 export const changePassword = withSession(async (session, values) => amendSession(session, await cloud.changePassword(session, values)));
 
 export const listDevices = withSession(cloud.listDevices);
+
+export const renameDevice = withSession(async (session, { name }) => {
+  await cloud.renameDevice(session, name);
+  await writeSetting(DEVICE_NAME, name);
+  await amendSession(session, { deviceLabel: name });
+});
 
 export const signOutDevice = withSession(cloud.signOutDevice);
 

@@ -14,7 +14,7 @@ const useQueue = queryHook(
   { reads: (change, signedIn) => signedIn }
 );
 
-/** `{ kind, text, brief, lastSyncedAt, error }`; see rules/syncStatus.js. */
+/** `{ kind, text, brief, lastSyncedAt, error }`; see rules/words/syncStatus.js. */
 export const useSyncStatus = () => {
   const [account] = useSetting(ACCOUNT_SETTING);
   const activity = useSyncExternalStore(onActivity, readActivity);

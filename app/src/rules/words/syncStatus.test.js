@@ -16,6 +16,9 @@ test.each([
   [{ account: { refused: 'signed_out' } }, 'Sync has stopped until you sign in again.'],
   [{ progress: { step: 'sending', done: 1200, total: 5000 }, waiting: 3800 }, 'Sending 1,200 of 5,000 changes'],
   [{ progress: { step: 'receiving', done: 2000 } }, 'Receiving 2,000 changes'],
+  [{ progress: { step: 'receiving', done: 2000 }, movedBytes: 1240000 }, 'Receiving 2,000 changes, 1.2 MB so far'],
+  [{ movedBytes: 340000 }, 'Syncing: 340 kB so far'],
+  [{ account: { refused: 'account_deleted' }, waiting: 2 }, 'Sync has stopped, as this account was deleted. Your planner stays here.'],
 ])('%j reads "%s"', (facts, text) => {
   expect(describeSync({ account: {}, online: true, succeeded: true, waiting: 0, held: 0, ...facts }).text).toBe(text);
 });

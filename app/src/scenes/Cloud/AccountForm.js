@@ -1,22 +1,33 @@
+import { useState } from 'react';
+import Button from '../../components/controls/Button';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { useKnownAddresses } from '../../state/cloudAccount';
+import { useGo } from '../../state/core/navigation';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
 
-/** A form that reaches an account: the children lie between its e-mail address and its server's. */
+/** A form that reaches an account: the children lie between its e-mail address and its server's, which a built-in one spares. */
 const AccountForm = ({ title, intro, initial, footnote, children, ...props }) => {
   const known = useKnownAddresses();
+  const go = useGo();
+  const [otherServer, setOtherServer] = useState(false);
   if (!known) return <Screen title={title} />;
+
+  const { isBuiltIn, ...addresses } = known;
+  const leave = (code) => (code ? go.replace('RecoveryCode', { code }) : go.back());
   return (
-    <FormScreen title={title} saveLabel={title} askOnLeave={false} initial={{ ...known, password: '', ...initial }} {...props}>
+    <FormScreen title={title} saveLabel={title} askOnLeave={false} initial={{ ...addresses, password: '', ...initial }} onSaved={leave} {...props}>
       <Text tone="muted">{intro}</Text>
       <TextField name="email" label="E-mail" inputMode="email" autoComplete="username" {...AS_TYPED} />
       {children}
-      <TextField name="server" label="Server address" inputMode="url" hint="Where your practice runs the planner’s server." {...AS_TYPED} />
+      {(otherServer || !isBuiltIn) && (
+        <TextField name="server" label="Server address" inputMode="url" hint="Where your practice runs the planner’s server." {...AS_TYPED} />
+      )}
       {footnote}
+      {!otherServer && isBuiltIn && <Button kind="plain" label="Use another server" onPress={() => setOtherServer(true)} />}
     </FormScreen>
   );
 };

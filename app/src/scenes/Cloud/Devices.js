@@ -4,15 +4,18 @@ import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
-import { listDevices, signOutDevice } from '../../state/cloudAccount';
+import { listDevices, signOutDevice, useAccount } from '../../state/cloudAccount';
 import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { useFetched } from '../../state/core/useFetched';
 import { useAsk } from '../../state/ui/feedback';
 
 const Devices = () => {
   const devices = useFetched(listDevices);
   const formats = useFormats();
+  const account = useAccount();
   const ask = useAsk();
+  const go = useGo();
 
   const signOut = async ({ id, label }) => {
     const question = {
@@ -29,10 +32,16 @@ const Devices = () => {
     <Row
       key={device.id}
       icon="cellphone-link"
-      title={device.label}
+      title={device.current ? account?.deviceLabel : device.label}
       subtitle={device.current ? 'This device' : `Last seen ${formats.instant(device.lastSeenAt)}`}
       detail={`Signed in ${formats.instant(device.signedInAt)}`}
-      footer={!device.current && <Button compact kind="danger" label="Sign out" name={`Sign out ${device.label}`} onPress={() => signOut(device)} />}
+      footer={
+        device.current ? (
+          <Button compact label="Rename" name="Rename this device" onPress={() => go.open('DeviceName')} />
+        ) : (
+          <Button compact kind="danger" label="Sign out" name={`Sign out ${device.label}`} onPress={() => signOut(device)} />
+        )
+      }
     />
   );
 

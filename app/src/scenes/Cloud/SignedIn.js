@@ -1,6 +1,7 @@
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import Notice from '../../components/Notice';
+import { NEW_CODE_NEEDED } from '../../rules/credentials';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../../state/sync';
@@ -44,7 +45,12 @@ const SignedIn = ({ account }) => {
         detail={status.lastSyncedAt ? `Last synced ${formats.instant(status.lastSyncedAt)}` : 'Not synced yet'}
         footer={!refused && <Button compact label="Sync now" onPress={syncNow} />}
       />
-      {!refused && account.codeUnconfirmed && (
+      {!refused && account.needsNewCode && (
+        <Notice tone="warning" message={NEW_CODE_NEEDED}>
+          <Button compact kind="primary" label="Make a new code" onPress={() => go.open('NewRecoveryCode')} />
+        </Notice>
+      )}
+      {!refused && !account.needsNewCode && account.codeUnconfirmed && (
         <Notice tone="warning" message="You have not confirmed keeping your recovery code. If you lack it, make a new one." />
       )}
       {!refused && PAGES.map(({ screen, ...page }) => <Row key={screen} {...page} opens={screen} onPress={() => go.open(screen)} />)}

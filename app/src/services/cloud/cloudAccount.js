@@ -1,4 +1,4 @@
-// The account's routes. Whatever takes `email`, `server` or `code` expects it as the rules of rules/account.js leave it.
+// The account's routes. Whatever takes `email`, `server` or `code` expects it as the rules of rules/credentials.js leave it.
 import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/credentials';
 import { Refusal } from '../../rules/refusal';
 import { request } from './http';
@@ -12,13 +12,14 @@ const blame = (code, field, message) => (error) => {
   throw error.code === code ? new Refusal(message, field) : error;
 };
 
-const sessionOf = ({ server, deviceLabel }, { token, userId, email, kdfVersion }, accountKey) => ({
+const sessionOf = ({ server, deviceLabel }, { token, userId, email, kdfVersion, needsNewCode }, accountKey) => ({
   server,
   token,
   userId,
   email,
   kdfVersion,
   deviceLabel,
+  needsNewCode,
   accountKey,
 });
 
@@ -94,6 +95,23 @@ export const renewRecoveryCode = async (session, { currentPassword }) => {
 };
 
 export const listDevices = (session) => request(session, 'get', '/devices');
+
+/** A server of 1.0.0 keeps the first name in its list. */
+export const renameDevice = (session, label) =>
+  post(session, '/devices/current', { label }).catch((error) => error.code === 'not_found' || Promise.reject(error));
+
+/** The session under a name that no other device of the account has: a second "iPhone" is "iPhone 2". A failure leaves it as it is. */
+export const withDistinctName = async (session) => {
+  try {
+    const taken = (await listDevices(session)).filter(({ current }) => !current).map(({ label }) => label);
+    let deviceLabel = session.deviceLabel;
+    for (let number = 2; taken.includes(deviceLabel); number++) deviceLabel = `${session.deviceLabel} ${number}`;
+    if (deviceLabel !== session.deviceLabel) await renameDevice(session, deviceLabel);
+    return { ...session, deviceLabel };
+  } catch {
+    return session;
+  }
+};
 
 export const signOutDevice = (session, id) => request(session, 'delete', `/devices/${id}`);
 

@@ -1,7 +1,10 @@
 import axios from 'axios';
 import { Refusal } from '../../rules/refusal';
 
-const TIMEOUT_MS = 60000;
+// A request may take any time while it moves. It is given up after this long in which nothing did.
+const SILENCE_MS = 60000;
+// What has been handed to the system counts as sent, and may need as long again as this, at 64 kbit/s.
+const BYTES_A_MS = 8;
 
 /** A failed request. `code` is the API's, or `unreachable`, `not_our_server` or `stopped`. */
 export class CloudError extends Refusal {
@@ -12,12 +15,36 @@ export class CloudError extends Refusal {
 }
 
 // Every reply is JSON, so an Accept header would only add bytes to each minute's request.
-export const client = axios.create({ timeout: TIMEOUT_MS, maxRedirects: 0, validateStatus: null, headers: { Accept: false } });
+export const client = axios.create({ maxRedirects: 0, validateStatus: null, headers: { Accept: false } });
 
-const withoutReply = (error) => {
-  if (axios.isCancel(error)) return new CloudError('The request was stopped.', { code: 'stopped' });
-  const timedOut = ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code);
-  return new CloudError(timedOut ? 'The server took too long to answer.' : 'The server cannot be reached.', { code: 'unreachable' });
+/** Sends a request and gives its reply, whatever the status. `onMoved(bytes)` hears of each part that goes or comes. */
+const transfer = async (config, { signal, onMoved, silenceMs = SILENCE_MS }) => {
+  const own = new AbortController();
+  const stop = () => own.abort();
+  let timer;
+  let over = false;
+  const allow = (ms) => {
+    clearTimeout(timer);
+    if (!over) timer = setTimeout(stop, ms);
+  };
+  const onProgress = ({ bytes, loaded, upload }) => {
+    allow(silenceMs + (upload ? loaded / BYTES_A_MS : 0));
+    if (!over) onMoved?.(bytes);
+  };
+
+  allow(silenceMs);
+  signal?.addEventListener('abort', stop);
+  if (signal?.aborted) stop();
+  try {
+    return await client.request({ ...config, signal: own.signal, onDownloadProgress: onProgress, onUploadProgress: config.data && onProgress });
+  } catch {
+    if (signal?.aborted) throw new CloudError('The request was stopped.', { code: 'stopped' });
+    throw new CloudError(own.signal.aborted ? 'The server took too long to answer.' : 'The server cannot be reached.', { code: 'unreachable' });
+  } finally {
+    over = true;
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', stop);
+  }
 };
 
 const fromSomethingElse = (status) =>
@@ -28,12 +55,10 @@ const fromSomethingElse = (status) =>
         status,
       });
 
-/** Calls the API at `server`, with `token` if there is one, and gives the reply's `data`. */
-export const request = async ({ server, token }, method, path, { body, params, signal } = {}) => {
+/** Calls the API at `server`, with `token` if there is one, and gives the reply's `data`. The session may also hold the options of `transfer`. */
+export const request = async ({ server, token, ...watch }, method, path, { body, params, signal } = {}) => {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const { status, data: reply } = await client.request({ baseURL: server, url: path, method, data: body, params, headers, signal }).catch((error) => {
-    throw withoutReply(error);
-  });
+  const { status, data: reply } = await transfer({ baseURL: server, url: path, method, data: body, params, headers }, { ...watch, signal });
   if (status === 200 && reply?.ok === true && reply.data) return reply.data;
   if (reply?.ok === false && reply.code && reply.error) throw new CloudError(reply.error, { code: reply.code, status, data: reply.data });
   throw fromSomethingElse(status);

@@ -1,7 +1,7 @@
 // How this device joins and leaves an account, and what happens to its planner when it does.
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { readSetting } from '../platform/settings';
-import { readOwner, resetSync } from '../sync/ownership';
+import { noteOwnerGone, readOwner, resetSync } from '../sync/ownership';
 import { withoutSync } from '../sync/turns';
 import { endToken, eraseAccount } from './cloudAccount';
 import { removeData } from './removeData';
@@ -35,6 +35,7 @@ export const enterAccount = (store, session, choice) =>
 export const leaveAccount = (store, { removing = false } = {}) =>
   withoutSync(store, async () => {
     const session = await readSetting(ACCOUNT_SETTING);
+    if (session?.refused === 'account_deleted') await noteOwnerGone(store, session);
     if (removing) await removeData(store);
     await dropSession();
     abandon(session);
@@ -43,5 +44,6 @@ export const leaveAccount = (store, { removing = false } = {}) =>
 export const deleteAccount = (store, session) =>
   withoutSync(store, async () => {
     await eraseAccount(session);
+    await noteOwnerGone(store, session);
     await dropSession();
   });

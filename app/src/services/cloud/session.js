@@ -1,4 +1,4 @@
-// A session is { server, token, userId, email, deviceLabel, accountKey }. The key is in the vault and the rest is a setting.
+// A session is { server, token, userId, email, deviceLabel, needsNewCode, accountKey }. The key is in the vault and the rest is a setting.
 import { onSettingChange, readSetting, writeSetting } from '../platform/settings';
 import { dropAccountKey, keepAccountKey, readAccountKey } from './keyVault';
 

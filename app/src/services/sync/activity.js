@@ -1,6 +1,6 @@
 // What sync is doing in this process, for the status dot and the schedule.
 
-const FRESH = { asked: false, progress: null, error: null, failures: 0, retryAt: 0, succeeded: false };
+const FRESH = { asked: false, progress: null, movedBytes: 0, error: null, failures: 0, retryAt: 0, succeeded: false };
 
 let activity = { ...FRESH, online: true };
 const listeners = new Set();

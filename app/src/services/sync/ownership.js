@@ -1,26 +1,33 @@
 // A store belongs to the first account that it syncs with, and is sent to no other until `resetSync` hands it over.
 import { CloudError } from '../cloud/http';
-import { forEntries, queueEntries } from '../store/entries';
 import { readMeta, writeMeta } from '../store/meta';
+import { forSlots, queueSlots } from '../store/slots';
 import { lastStamp } from '../store/stamps';
 import { forgetPosition } from './position';
 import { dropStagedPull } from './staging';
 
 const OWNER = 'syncOwner';
 
-/** `{ userId, email }`, or undefined for a store that has never synced. */
+/** `{ userId, email, gone }`, or undefined for a store that has never synced. */
 export const readOwner = (db) => readMeta(db, OWNER);
 
 const writeOwner = (tx, session) => writeMeta(tx, OWNER, session && { userId: session.userId, email: session.email });
 
 export const claimStore = async (tx, session) => {
   const owner = await readOwner(tx);
-  if (!owner) await writeOwner(tx, session);
+  if (!owner || (owner.gone && owner.userId === session.userId)) await writeOwner(tx, session);
   else if (owner.userId !== session.userId)
     throw new CloudError(`The planner on this device belongs to ${owner.email}. Sign in again to choose what happens to it.`, {
       code: 'other_account',
     });
 };
+
+/** The account was deleted, so what is deleted here no longer waits for it to be told. */
+export const noteOwnerGone = (store, { userId }) =>
+  store.transaction(async (tx) => {
+    const owner = await readOwner(tx);
+    if (owner?.userId === userId && !owner.gone) await writeMeta(tx, OWNER, { ...owner, gone: true });
+  });
 
 /** Forgets the server, queues every record, and gives the store to `session`, or to nobody. Call it inside `withoutSync`. */
 export const resetSync = async (tx, session) => {
@@ -30,5 +37,5 @@ export const resetSync = async (tx, session) => {
   await tx.all('DELETE FROM keptAside');
   await tx.all('UPDATE records SET version = 0');
   const stamp = await lastStamp(tx, Date.now());
-  await forEntries(tx, 'true', [], (entries) => queueEntries(tx, entries, stamp));
+  await forSlots(tx, 'true', [], (slots) => queueSlots(tx, slots, stamp));
 };

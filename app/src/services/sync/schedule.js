@@ -1,26 +1,36 @@
 import debounce from 'lodash/debounce';
+import { AppState } from 'react-native';
+import { MINUTE_MS } from '../../rules/calendar/milliseconds';
 import { onSessionChange } from '../cloud/session';
-import { onForeground } from '../platform/foreground';
-import { forgetActivity, noteActivity, readActivity } from './activity';
+import { forgetActivity, noteActivity, onActivity, readActivity } from './activity';
 import { watchConnection } from './connection';
-import { countWaiting } from './position';
+import { listenForNews } from './news';
+import { countWaiting, readPosition } from './position';
 import { purgeTombstones } from './purge';
 import { isBackingOff, syncThisDevice } from './thisDevice';
 import { stopSync } from './turns';
 
-const EVERY_MS = 60000;
-const AFTER_EDIT_MS = 2000;
-const LONGEST_AFTER_EDIT_MS = 10000;
+const EVERY_MS = MINUTE_MS;
+const OUT_OF_SIGHT_EVERY_MS = 15 * MINUTE_MS;
+// Long enough for the screen to be drawn first, and for the steps of one action to travel together.
+const AFTER_EDIT_MS = 150;
+const LONGEST_AFTER_EDIT_MS = 2000;
+
+const ignore = () => {};
 
 /**
- * Syncs while the app is open, until the function that it returns is called. The minute's run and the one after an edit wait
- * for the backoff; a launch, a return and a reconnection are reasons to think that the failure is over.
+ * Syncs while the app is open, until the function that it returns is called. The minute's run and those after an edit or news
+ * wait for the backoff; a launch, a return and a reconnection are reasons to think that the failure is over.
  */
 export const startSchedule = (store) => {
   let timer;
+  let listening;
+  let heardHead;
   let running = false;
   let wanted = false;
+  let missed = false;
   let stopped = false;
+  let inSight = AppState.currentState !== 'background';
 
   const sync = async () => {
     wanted = true;
@@ -28,33 +38,69 @@ export const startSchedule = (store) => {
     running = true;
     while (wanted && !stopped) {
       wanted = false;
-      if (readActivity().online) await syncThisDevice(store).catch(() => {});
+      if (readActivity().online) await syncThisDevice(store).catch(ignore);
     }
     running = false;
     planNext();
+    if (missed) catchUp();
   };
 
   // It looks each minute during a backoff too, since "Sync now" or a background run may have ended it.
   const planNext = () => {
     clearTimeout(timer);
     const waitMs = isBackingOff() ? Math.min(readActivity().retryAt - Date.now(), EVERY_MS) : EVERY_MS;
-    if (!stopped) timer = setTimeout(() => (isBackingOff() ? planNext() : sync()), waitMs);
+    if (!stopped) timer = setTimeout(() => (isBackingOff() ? planNext() : sync()), inSight ? waitMs : OUT_OF_SIGHT_EVERY_MS);
   };
 
-  // Sync's own writes come this way too, and a run that is under way may yet send the edits, or fail.
-  const sendEdits = async () => {
-    if (running) afterEdit();
-    else if (!isBackingOff() && (await countWaiting(store))) sync();
+  // Sync's own writes come this way too. A run that is under way may yet do what is needed, and looks again when it ends.
+  const syncIfBehind = async () => {
+    missed = running;
+    if (running || isBackingOff()) return;
+    const head = heardHead;
+    heardHead = undefined;
+    if ((head !== undefined && head !== (await readPosition(store)).since) || (await countWaiting(store))) sync();
   };
-  const afterEdit = debounce(() => sendEdits().catch(() => {}), AFTER_EDIT_MS, { maxWait: LONGEST_AFTER_EDIT_MS });
+  const catchUp = () => syncIfBehind().catch(ignore);
+  const afterEdit = debounce(catchUp, AFTER_EDIT_MS, { maxWait: LONGEST_AFTER_EDIT_MS });
+
+  const onNews = (head) => {
+    heardHead = head;
+    catchUp();
+  };
+
+  const listen = async ({ signal }) => listenForNews({ since: (await readPosition(store)).since, signal, onNews });
+
+  // Only while the app is in sight and sync is working. A wait that has given up starts again with the next run.
+  const keepListening = () => {
+    const { online, succeeded, error } = readActivity();
+    if (stopped || !inSight || !online || !succeeded || error) {
+      listening?.abort();
+      listening = undefined;
+    } else if (!listening) {
+      const own = (listening = new AbortController());
+      listen(own)
+        .catch(ignore)
+        .then(() => listening === own && (listening = undefined));
+    }
+  };
 
   const onOpening = () => {
     sync();
     // What a failure leaves is purged at the next opening.
-    purgeTombstones(store).catch(() => {});
+    purgeTombstones(store).catch(ignore);
   };
 
+  const appState = AppState.addEventListener('change', (state) => {
+    inSight = state !== 'background';
+    keepListening();
+    planNext();
+    if (state === 'active') onOpening();
+    else afterEdit.flush();
+  });
+
   const stops = [
+    () => appState.remove(),
+    onActivity(keepListening),
     watchConnection((online) => {
       const reconnected = online && !readActivity().online;
       noteActivity({ online });
@@ -64,7 +110,6 @@ export const startSchedule = (store) => {
       forgetActivity();
       sync();
     }),
-    onForeground(onOpening),
     store.subscribe(afterEdit),
   ];
   onOpening();
@@ -72,6 +117,7 @@ export const startSchedule = (store) => {
   return () => {
     stopped = true;
     stops.forEach((stop) => stop());
+    keepListening();
     afterEdit.cancel();
     clearTimeout(timer);
     stopSync(store);

@@ -5,10 +5,20 @@ import { backUpIfDue } from '../backup/automatic';
 import { markRefused, readSession, refusesSession } from '../cloud/session';
 import { noteActivity, readActivity } from './activity';
 import { syncInTurn } from './engine';
+import { noteOwnerGone } from './ownership';
 import { takeTurn } from './turns';
 
 // A run that moves less is over before its progress could be read.
 const WORTH_SHOWING = 200;
+const BYTES_WORTH_SHOWING = 50000;
+
+const IDLE = { asked: false, progress: null, movedBytes: 0 };
+
+/** On a slow link, a single batch takes long enough to need progress of its own. */
+const countingBytes = (session) => {
+  let movedBytes = 0;
+  return { ...session, onMoved: (bytes) => (movedBytes += bytes) > BYTES_WORTH_SHOWING && noteActivity({ movedBytes }) };
+};
 
 const onProgress = (progress) => (progress.total ?? progress.done) > WORTH_SHOWING && noteActivity({ progress });
 
@@ -22,15 +32,16 @@ const run = async (store, signal) => {
   let session;
   try {
     session = await readSession();
+    if (session?.refused === 'account_deleted') await noteOwnerGone(store, session);
     if (!session || session.refused) return;
-    const serverState = await syncInTurn(store, session, { signal, onProgress });
-    noteActivity({ asked: false, progress: null, error: null, failures: 0, retryAt: 0, succeeded: true });
+    const serverState = await syncInTurn(store, countingBytes(session), { signal, onProgress });
+    noteActivity({ ...IDLE, error: null, failures: 0, retryAt: 0, succeeded: true });
     await backUpIfDue(store, session, { ...serverState, signal });
   } catch (error) {
     if (refusesSession(error)) await markRefused(session, error.code);
     else if (error.code !== 'stopped') noteFailure(error);
   } finally {
-    noteActivity({ asked: false, progress: null });
+    noteActivity(IDLE);
   }
 };
 
