@@ -10,7 +10,7 @@ const LEFT_TO_NODE = ['@photostructure/sqlite', 'axios', 'fast-check', 'libsodiu
  */
 const bundleForNode = (entry) => {
   const file = path.join(ROOT, 'build/node', `${path.relative(ROOT, entry).replace(/\W/g, '-')}.cjs`);
-  const options = ['--platform', 'node', '--format', 'cjs', '--external', LEFT_TO_NODE.join(), '--file', file];
+  const options = ['--platform', 'node', '--format', 'cjs', '--no-codeSplitting', '--external', LEFT_TO_NODE.join(), '--file', file];
   options.push('--transform.define', 'requestIdleCallback:setImmediate');
   execFileSync(path.join(ROOT, 'node_modules/.bin/rolldown'), [entry, ...options], { cwd: ROOT, stdio: 'pipe' });
   return file;

@@ -1,6 +1,8 @@
 import { cpSync, mkdtempSync, rmSync } from 'fs';
+import { globalAgent } from 'http';
 import { tmpdir } from 'os';
 import { join } from 'path';
+import { setTimeout as sleep } from 'timers/promises';
 import { startServer } from '../../api/src';
 
 /** The real API on a loopback port and a fresh folder. `options` are those of `startServer`. */
@@ -16,6 +18,9 @@ export const startTestServer = async ({ limits, ...options } = {}) => {
     rmSync(to, { recursive: true, force: true });
     cpSync(from, to, { recursive: true });
     server = await start(Number(new URL(url).port));
+    // The next request would otherwise take a connection that the old server has closed.
+    globalAgent.destroy();
+    await sleep(5);
   };
 
   return {

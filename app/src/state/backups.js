@@ -3,6 +3,7 @@ import { wallClockAt } from '../rules/calendar/dates';
 import { ENTITIES } from '../rules/entities';
 import * as file from '../services/backup/backupFile';
 import * as cloud from '../services/backup/cloudBackups';
+import { BACKUP_TOPIC } from '../services/backup/copies';
 import { previewRestore, previewUndo } from '../services/backup/preview';
 import * as restore from '../services/backup/restore';
 import { noteFileSaved, readBackupStatus } from '../services/backup/status';
@@ -14,7 +15,7 @@ import { queryHook, withStore } from './core/queries';
 // As much as the server takes for one snapshot.
 const LARGEST_FILE = 500e6;
 
-export const useBackupStatus = queryHook(readBackupStatus, { reads: ['backup', ...ENTITIES.keys()] });
+export const useBackupStatus = queryHook(readBackupStatus, { reads: [BACKUP_TOPIC, ...ENTITIES.keys()] });
 
 /** It takes its turn among the syncs, so that it neither doubles an automatic backup nor outlasts a sign-out. */
 export const backUpNow = withStoreAndSession((store, session) => takeTurn(store, (signal) => cloud.backUpNow(store, session, { signal })));
@@ -43,7 +44,9 @@ export const pickBackupFile = () =>
 export const { unlockBackupFile } = file;
 
 /** What restoring `copy` would do; without one, what "Undo restore" would. */
-export const preview = withStore((store, copy) => (copy ? previewRestore(store, copy, wallClockAt().date) : previewUndo(store, wallClockAt().date)));
+export const preview = withStore((store, copy, options) =>
+  copy ? previewRestore(store, copy, wallClockAt().date, options) : previewUndo(store, wallClockAt().date, options)
+);
 
 export const restoreCopy = withStore(restore.restoreCopy);
 

@@ -2,7 +2,6 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
-import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 import { describeEntity } from '../entities';
 import { editDocument, isTombstone } from './document';
@@ -21,39 +20,22 @@ export const restoreStamp = (name, madeAt, at) => ({ by: RESTORE + name, seq: Ma
 
 const isRestore = (by) => by.startsWith(RESTORE);
 
-const CLOSING_FIELDS = ['state', 'done'];
+export const CLOSING_FIELDS = ['state', 'done'];
 
 const planFor = (wanted, fields) => Object.fromEntries(fields.map((field) => [field, candidatesOf(wanted, field)]));
 
-/** The plan that makes `entry` say what `wanted`, a snapshot record, says; nothing if it does already. Either may be missing. */
-export const planRestore = (entry, wanted) => {
-  if (!wanted) return isTombstone(entry.document) ? undefined : { deleted: [true] };
-  if (!entry) return planFor(wanted, [...fieldsIn(wanted), 'deleted']);
+/** The plan that makes `slot` say what `wanted`, a snapshot record, says; nothing if it does already. Either may be missing. */
+export const planRestore = (slot, wanted) => {
+  if (!wanted) return isTombstone(slot.document) ? undefined : { deleted: [true] };
+  if (!slot) return planFor(wanted, [...fieldsIn(wanted), 'deleted']);
 
-  const held = toSnapshotRecord(entry);
+  const held = toSnapshotRecord(slot);
   const fields = union(fieldsIn(held), fieldsIn(wanted)).filter((field) => !isEqual(candidatesOf(held, field), candidatesOf(wanted, field)));
   // As when the user postpones or ticks an item: a date changed elsewhere meanwhile must show as a conflict.
-  const { dateField } = describeEntity(entry.entity);
+  const { dateField } = describeEntity(slot.entity);
   if (dateField && fields.some((field) => CLOSING_FIELDS.includes(field))) fields.push(dateField);
   return fields.length ? planFor(wanted, fields) : undefined;
 };
-
-/** Like `planRestore`, but only for the fields that hold nothing except what the restore stamped `{ by, seq }` wrote. */
-export const planUndo =
-  ({ by, seq }) =>
-  (entry, wanted) => {
-    if (!entry) return undefined;
-    const isAsRestored = (field) => {
-      const edits = entry.document.edits.filter((edit) => field in edit.values);
-      return edits.length > 0 && edits.every((edit) => edit.by === by && edit.seq <= seq && edit.seq > seq - SEQS_OF_A_RESTORE);
-    };
-    if (isTombstone(entry.document) && !isAsRestored('deleted')) return undefined;
-    const plan = pickBy(planRestore(entry, wanted), (_, field) => isAsRestored(field));
-    return isEmpty(plan) ? undefined : plan;
-  };
-
-/** Says that the record is wanted, so that a deletion made elsewhere meanwhile is contested. */
-export const vouchFor = (document, stamp) => editDocument(document, stamp, { deleted: false }, (edit, field, deleted) => !deleted);
 
 /** Writes the weakest rivals first and the winners last, each rank as an edit of its own that replaces all that was there before. */
 export const applyPlan = (document, plan, stamp) => {
@@ -62,7 +44,8 @@ export const applyPlan = (document, plan, stamp) => {
   const firstSeq = stamp.seq - ranks.length + 1;
   const isOlder = (edit) => edit.by !== stamp.by || edit.seq < firstSeq;
   const edited = ranks.reduceRight((result, values, rank) => editDocument(result, { ...stamp, seq: stamp.seq - rank }, values, isOlder), document);
-  return plan.deleted ? edited : vouchFor(edited, stamp);
+  // Like any edit, it says that the record is wanted, so that a deletion made elsewhere meanwhile is contested.
+  return plan.deleted ? edited : editDocument(edited, stamp, { deleted: false }, (edit, field, deleted) => !deleted);
 };
 
 /**
@@ -78,7 +61,7 @@ export const yieldToAccount = (local, account) => {
     const writtenSince = (field) => account.edits.some(({ at, values }) => field in values && at >= madeAt);
     const isOutdated = (value, field) =>
       (field === 'deleted' ? value : writtenSince(field)) || account.edits.some(({ values }) => isEqual(values[field], value));
-    const values = isTombstone(account) && writtenSince('deleted') ? {} : omitBy(edit.values, isOutdated);
+    const values = isTombstone(local) || (isTombstone(account) && writtenSince('deleted')) ? {} : omitBy(edit.values, isOutdated);
     return { ...edit, at: edit.seq, values };
   };
   const edits = local.edits.map((edit) => (isRestore(edit.by) ? yielded(edit) : edit)).filter(({ values }) => !isEmpty(values));

@@ -23,7 +23,7 @@ const BackupSettings = () => {
   if (!status || account === undefined) return <Section label="Backups" />;
 
   const now = Date.now();
-  const { cloud, fileSavedAt, restoredAt } = status;
+  const { cloud, fileSavedAt, restores } = status;
   const warning = backupWarning({ signedIn: Boolean(account) && account.refused !== 'account_deleted', status, now });
 
   const backUp = async () => toast((await backUpNow()).unchanged ? 'Backed up: nothing has changed since the last backup.' : 'Backed up');
@@ -60,14 +60,25 @@ const BackupSettings = () => {
           </>
         }
       />
-      {restoredAt && (
+      {restores.last && (
         <Row
           icon="history"
-          title={`Restored ${formats.instant(restoredAt)}`}
+          title={`Restored ${formats.instant(restores.last.at)}`}
           detail={`A safety copy is kept for ${UNDO_DAYS} days.`}
           footer={<Button compact label="Undo restore" onPress={() => go.open('RestorePreview', { undo: true })} />}
         />
       )}
+      {restores.earlier.map(({ at, copy }) => (
+        <Row
+          key={copy.name}
+          icon="history"
+          title={`Before the restore of ${formats.instant(at)}`}
+          detail="A safety copy of the planner as it was then."
+          footer={
+            <Button compact label="Return to it" name={`Return to it: ${formats.instant(at)}`} onPress={() => go.open('RestorePreview', { copy })} />
+          }
+        />
+      ))}
     </Section>
   );
 };

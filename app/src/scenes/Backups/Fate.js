@@ -6,14 +6,14 @@ import DateBlock from '../../components/records/DateBlock';
 import Text from '../../components/Text';
 import { momentKey } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
-import { describeCounts } from '../../rules/words/backupWords';
+import { describeCounts, excerpt } from '../../rules/words/backupWords';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 
 const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');
 
-/** The records that a restore would treat alike: how many, with cases and upcoming dates by name. */
-const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount }) => {
+/** The records that a restore would treat alike: how many, with cases, upcoming dates and notes by name. */
+const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount, notes, noteCount }) => {
   const formats = useFormats();
   const total = sum(Object.values(counts));
   if (!total) return null;
@@ -30,6 +30,19 @@ const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount }) => {
     return <Row key={item.id} lead={<DateBlock date={item.date} />} tone={tone} title={title(item)} subtitle={caseTitle} detail={detail} />;
   };
 
+  const renderNote = ({ id, before, after, caseTitle }) => (
+    <Row key={id} icon="note-text-outline" tone={tone} title="Note" subtitle={caseTitle}>
+      {after === undefined ? (
+        <Text variant="detail">{excerpt(before)}</Text>
+      ) : (
+        <>
+          <Text variant="detail">Now: {excerpt(before, after)}</Text>
+          <Text variant="detail">Will be: {excerpt(after, before)}</Text>
+        </>
+      )}
+    </Row>
+  );
+
   return (
     <Section label={label} count={total}>
       <Text tone="muted">{describeCounts(counts)}</Text>
@@ -43,6 +56,8 @@ const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount }) => {
       )}
       {upcoming.map(renderChange)}
       {upcomingCount > upcoming.length && <Text tone="muted">And {plural(upcomingCount - upcoming.length, 'later date')}.</Text>}
+      {notes.map(renderNote)}
+      {noteCount > notes.length && <Text tone="muted">And {plural(noteCount - notes.length, 'more note')}.</Text>}
     </Section>
   );
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Fetched from '../../components/Fetched';
@@ -15,28 +15,34 @@ import { useFetched } from '../../state/core/useFetched';
 import { useToast } from '../../state/ui/feedback';
 import Fate from './Fate';
 
-/** The confirmation of a restore from the cloud (`backupId`), from an unlocked file (`copy`), or of an `undo`. */
+const COMPARING = 'Comparing with your planner';
+
+const showing = (words, show) => ({ onProgress: (share) => show(`${words}… ${Math.floor(100 * share)}%`) });
+
+/** The confirmation of a restore from the cloud (`backupId`), from an unlocked file or a safety copy (`copy`), or of an `undo`. */
 const RestorePreview = ({ route }) => {
-  const { backupId, copy: fileCopy, undo } = route.params;
+  const { backupId, copy: givenCopy, undo } = route.params;
   const navigation = useNavigation();
   const account = useAccount();
   const formats = useFormats();
   const toast = useToast();
   const [failure, setFailure] = useState(null);
+  const [step, setStep] = useState(backupId ? 'Downloading…' : `${COMPARING}…`);
+  const [restoring, setRestoring] = useState(null);
 
-  const fetched = useFetched(
-    useCallback(async () => {
-      const copy = backupId ? await fetchBackup(backupId) : fileCopy;
-      return { copy, ...(await preview(copy)) };
-    }, [backupId, fileCopy])
-  );
+  const fetched = useFetched(async () => {
+    const copy = backupId ? await fetchBackup(backupId, showing('Downloading', setStep)) : givenCopy;
+    return { copy, ...(await preview(copy, showing(COMPARING, setStep))) };
+  });
 
   const confirm = async () => {
     try {
-      const changed = await (undo ? undoRestore() : restoreCopy(fetched.data.copy));
+      const progress = showing('Restoring', setRestoring);
+      const changed = await (undo ? undoRestore(progress) : restoreCopy(fetched.data.copy, progress));
       if (navigation.isFocused()) navigation.popToTop();
       toast(`${undo ? 'Restore undone' : 'Restored'}: ${plural(changed, 'record')} changed`);
     } catch (error) {
+      setRestoring(null);
       setFailure(explain(error));
     }
   };
@@ -44,18 +50,23 @@ const RestorePreview = ({ route }) => {
   const introOf = ({ createdAt, device }) =>
     undo
       ? `This takes back what the restore of ${formats.instant(createdAt)} did. Whatever was changed since then stays.`
-      : `Your planner will be as it was on ${formats.instant(createdAt)} (${device})${account ? ', on your other devices too' : ''}. A safety copy is kept first, so you can undo this.`;
+      : `Your planner will be as it was on ${formats.instant(createdAt)}${device ? ` (${device})` : ''}${account ? ', on your other devices too' : ''}. A safety copy is kept first, so you can undo this.`;
 
   const title = undo ? 'Undo restore' : 'Restore';
   const footer = fetched.data?.total > 0 && (
     <>
       {failure && <Notice tone="danger" message={failure} />}
+      {restoring && (
+        <Text tone="muted" centered>
+          {restoring}
+        </Text>
+      )}
       <Button kind="primary" label={title} onPress={confirm} />
     </>
   );
   return (
     <Screen title={`${title}?`} footer={footer}>
-      <Fetched {...fetched} waiting="Comparing with your planner…">
+      <Fetched {...fetched} waiting={step}>
         {({ summary, total, back, changes, goes }) =>
           total ? (
             <>

@@ -9,7 +9,7 @@ import { digest, randomBytes, sealerFor } from '../cloud/sealing';
 import { fetchCopy } from './copies';
 import { withFrozenPages } from './pages';
 import { BACKUP_FORMAT, cutShort, damaged, LARGEST_PART, tooNew } from './parts';
-import { writeSnapshot } from './snapshot';
+import { aboutSnapshot, writeSnapshot } from './snapshot';
 
 const MAGIC = utf8fromString('Legal Case Planner backup\n');
 
@@ -30,8 +30,9 @@ export const writeBackupFile = async (store, { passphrase, device }, append) => 
   const proof = (await sealerFor(key)).sealText(header.id, 'passphrase');
   const headerBytes = utf8fromString(JSON.stringify({ ...header, proof }));
   for (const piece of [MAGIC, framed(headerBytes), framed(await digest(headerBytes))]) await append(piece);
+  const about = await aboutSnapshot(store, device);
   await withFrozenPages(store, (readPage) =>
-    writeSnapshot(readPage, { id: header.id, key: toBase64(key) }, { createdAt: store.now(), device }, (_, data) => append(framed(fromBase64(data))))
+    writeSnapshot(readPage, { id: header.id, key: toBase64(key) }, about, (_, data) => append(framed(fromBase64(data))))
   );
 };
 

@@ -10,15 +10,18 @@ import { fetchCopy } from './copies';
 import { withFrozenPages } from './pages';
 import { partsOf } from './parts';
 import { restoreCopy } from './restore';
-import { scanSnapshot, writeSnapshot } from './snapshot';
-import { noteCloudStatus } from './status';
+import { aboutSnapshot, scanSnapshot, writeSnapshot } from './snapshot';
+import { NO_FAILURE, noteCloudStatus } from './status';
+
+// Too large, and a full disk: sending the same again cannot succeed.
+const NO_ROOM = [413, 507];
 
 const snapshotOf = (session, id) => ({ id, key: toBase64(session.accountKey) });
 
 const describe = async (session, { id, createdAt, summary }) => {
   const { open } = await partsOf(snapshotOf(session, id));
   try {
-    return { ...open('summary', summary).summary, id, createdAt };
+    return { ...(await open('summary', summary)).summary, id, createdAt };
   } catch (error) {
     return { id, createdAt, error: error.message };
   }
@@ -37,8 +40,8 @@ const upload = async (store, session, counts, signal) => {
     const snapshot = snapshotOf(session, uuid());
     const { seal } = await partsOf(snapshot);
     let reply;
-    await writeSnapshot(readPage, snapshot, { createdAt: store.now(), device: session.deviceLabel }, async (part, data, summary) => {
-      const body = { id: snapshot.id, part, data, summary: summary && seal('summary', 'summary', JSON.stringify(summary)) };
+    await writeSnapshot(readPage, snapshot, await aboutSnapshot(store, session.deviceLabel), async (part, data, summary) => {
+      const body = { id: snapshot.id, part, data, summary: summary && (await seal('summary', 'summary', JSON.stringify(summary))) };
       reply = await request(session, 'post', '/backup', { body, signal });
     });
     return reply;
@@ -51,21 +54,23 @@ export const backUpNow = async (store, session, { signal } = {}) => {
   if (!holdsRecords(counts)) throw new Refusal('The planner is empty, so there is nothing to back up.');
   try {
     const result = await upload(store, session, counts, signal);
-    await noteCloudStatus(store, session, () => ({ lastAt: result.lastBackupAt, failures: 0, error: undefined }));
+    await noteCloudStatus(store, session, () => ({ lastAt: result.lastBackupAt, ...NO_FAILURE }));
     return result;
   } catch (error) {
-    if (error.code !== 'stopped') await noteCloudStatus(store, session, ({ failures }) => ({ failures: failures + 1, error: explain(error) }));
+    const failure = { error: explain(error), failedAt: store.now(), refused: NO_ROOM.includes(error.status) };
+    if (error.code !== 'stopped') await noteCloudStatus(store, session, ({ failures }) => ({ failures: failures + 1, ...failure }));
     throw error;
   }
 };
 
-/** Downloads a backup as a copy, to preview and restore. */
-export const fetchBackup = (store, session, id) =>
+/** Downloads a backup as a copy, to preview and restore. `onProgress` hears the share that is done. */
+export const fetchBackup = (store, session, id, { onProgress } = {}) =>
   fetchCopy(store, snapshotOf(session, id), async (keep) => {
     for (let part = 0, parts = 1; part < parts; part++) {
       const reply = await request(session, 'get', `/backup/${id}`, { params: { part } });
       parts = reply.parts;
       await keep(reply.data);
+      onProgress?.((part + 1) / parts);
     }
   });
 

@@ -2,8 +2,9 @@ import { readdirSync, readFileSync } from 'fs';
 import { join } from 'path';
 import { gunzipSync } from 'zlib';
 import { createTestAccount, openDevice, syncAll } from '../../../test/cloud';
-import { addLongNotes, fillPlanner, shownIn } from '../../../test/planner';
+import { addLongNotes, fillPlanner, openBackupFile, saveBackupFile, shownIn } from '../../../test/planner';
 import { startTestServer } from '../../../test/server';
+import { backupWarning } from '../../rules/words/backupWords';
 import { client, request } from '../cloud/http';
 import { backUpIfDue } from './automatic';
 import { backUpNow, fetchBackup, listBackups, restoreBackup } from './cloudBackups';
@@ -105,6 +106,91 @@ test('a failed upload does not fail the sync, is counted, lists nothing, and is 
   await phone.sync();
   expect(await cloudStatusOf(phone)).toEqual({ userId: phone.session.userId, lastAt: expect.any(Number), failures: 0 });
   expect(await listBackups(phone.session)).toHaveLength(1);
+});
+
+test('a backup that keeps failing, or that the server has no room for, is not sent again at every sync', async () => {
+  const uploadsOver = async (device, minutes, step) => {
+    let uploads = 0;
+    const counting = client.interceptors.request.use((config) => {
+      if (config.data?.part === 0) uploads++;
+      return config;
+    });
+    for (let minute = 0; minute < minutes; minute += step, ahead += step * 60000) await device.sync();
+    client.interceptors.request.eject(counting);
+    return uploads;
+  };
+  failRequests(({ url, method }) => url === '/backup' && method === 'post');
+  expect(await uploadsOver(phone, 16, 1)).toBe(5);
+  client.interceptors.request.clear();
+
+  const small = await startTestServer({ now, limits: { backupBytes: 100 } });
+  account = await createTestAccount(small.url);
+  const tablet = await newDevice('Tablet');
+  await fillPlanner(tablet.store);
+  expect(await uploadsOver(tablet, 7 * 60, 30)).toBe(2);
+  const status = await readBackupStatus(tablet.store, tablet.session.userId);
+  expect(backupWarning({ signedIn: true, status, now: now() })).toMatch(/^The server did not take the last backup. A backup holds at most/);
+  await small.close();
+});
+
+test('after one backup on a server whose clock was a year ahead, the next is made', async () => {
+  ahead += 365 * DAY_MS;
+  await phone.sync();
+  ahead -= 365 * DAY_MS;
+  await phone.edit(ids.caseId, { court: 'High Court' });
+  await phone.sync();
+  expect(await listBackups(phone.session)).toMatchObject([{ createdAt: expect.closeTo(now(), -5) }, {}]);
+});
+
+describe('a file restored on a new device that then signs in', () => {
+  const restoredFrom = async (file) => {
+    const laptop = await newDevice('Laptop');
+    await restoreCopy(laptop.store, await openBackupFile(laptop.store, file));
+    return laptop;
+  };
+
+  test('leaves the account’s later changes standing, and adds only what it never had', async () => {
+    const tablet = await newDevice('Tablet');
+    const dropped = await phone.add('case', { title: 'Re Alder' });
+    await phone.add('note', { parentType: 'case', text: 'Settled' }, { parentId: dropped });
+    await syncAll(phone, tablet);
+    const neverSent = await phone.add('case', { title: 'Doe v. Poe' });
+    const file = await saveBackupFile(phone.store);
+
+    ahead += DAY_MS;
+    await tablet.edit(ids.meeting, { date: '2031-04-09', attendeeIds: [] });
+    await tablet.edit(ids.deadline, { done: true });
+    await tablet.edit(ids.hearing, { state: 'held' });
+    await tablet.remove(dropped);
+    await tablet.sync();
+    const before = await shownIn(tablet.store);
+
+    ahead += DAY_MS;
+    const laptop = await restoredFrom(file);
+    await syncAll(laptop, tablet);
+    for (const device of [laptop, tablet]) {
+      expect((await shownIn(device.store)).filter(({ id }) => id !== neverSent)).toEqual(before);
+      expect((await device.get(neverSent)).title).toBe('Doe v. Poe');
+    }
+  });
+
+  test('puts up for review a change in the file that never reached the account', async () => {
+    await phone.sync();
+    await phone.edit(ids.deadline, { date: '2031-03-28' });
+    ahead += 60000;
+    const laptop = await restoredFrom(await saveBackupFile(phone.store));
+    await laptop.sync();
+    expect((await laptop.get(ids.deadline)).conflicts.dueDate.map(({ value }) => value[0])).toEqual(['2031-03-28', '2031-04-01']);
+  });
+
+  test('deletes nothing in the account by an undo', async () => {
+    await phone.sync();
+    const before = await shownIn(phone.store);
+    const laptop = await restoredFrom(await saveBackupFile(phone.store));
+    await undoRestore(laptop.store);
+    await syncAll(laptop, phone);
+    for (const { store } of [laptop, phone]) expect(await shownIn(store)).toEqual(before);
+  });
 });
 
 test('restoring the same backup twice, and on a second device, leaves each record once everywhere', async () => {

@@ -1,43 +1,46 @@
 import { newDocument } from '../../rules/documents/document';
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { letOthersRun } from '../platform/letOthersRun';
-import { selectEntries } from '../store/entries';
+import { selectSlots } from '../store/slots';
 import { readCopy } from './copies';
+import { RECORDS_A_STEP } from './parts';
 
-const PAGE = 1000;
 const AFTER_EVERY_ID = '\uffff';
+const IN_RANGE = `WHERE id > ? AND id <= ? AND entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT ${RECORDS_A_STEP + 1}`;
+
+const emptySlotFor = ({ id, entity, parent, createdAt }) => ({ id, entity, document: newDocument(parent, createdAt) });
 
 /**
- * Walks a copy and the store side by side, both in the order of ids, and hands `visit` the differences in batches:
- * [{ entry, plan }], where a record that the store lacks has a new, empty entry. Returns the copy's summary.
+ * Walks a copy and the store side by side, both in the order of ids, and asks `planFor(slot, wanted)` of each record in either.
+ * `visit` gets the answers in batches, as [{ slot, plan }], with an empty slot for a record that the store lacks. Returns the summary.
  */
-export const compareWithCopy = async (db, copy, planFor, visit) => {
+export const compareWithCopy = async (db, copy, { planFor, visit, onProgress }) => {
   let afterId = '';
 
-  const report = (pairs) =>
-    visit(
-      pairs
-        .map(([entry, wanted]) => ({
-          entry: entry ?? { id: wanted.id, entity: wanted.entity, document: newDocument(wanted.parent, wanted.createdAt) },
-          plan: planFor(entry, wanted),
-        }))
-        .filter(({ plan }) => plan)
-    );
+  const report = async (pairs) => {
+    const differences = pairs
+      .map(([slot, wanted]) => ({ slot: slot ?? emptySlotFor(wanted), plan: planFor(slot, wanted) }))
+      .filter(({ plan }) => plan);
+    if (differences.length) await visit(differences);
+  };
 
   const compareThrough = async (lastId, records) => {
     const unmatched = new Map(records.map((record) => [record.id, record]));
     for (let more = true; more;) {
-      const entries = await selectEntries(db, `WHERE id > ? AND id <= ? AND entity != ? ORDER BY id LIMIT ${PAGE}`, [afterId, lastId, NOT_BACKED_UP]);
-      more = entries.length === PAGE;
-      afterId = more ? entries[PAGE - 1].id : lastId;
-      await report(entries.map((entry) => [entry, unmatched.get(entry.id)]));
-      for (const { id } of entries) unmatched.delete(id);
-      await letOthersRun();
+      const slots = await selectSlots(db, IN_RANGE, [afterId, lastId]);
+      more = slots.length > RECORDS_A_STEP;
+      afterId = more ? slots[slots.length - 1].id : lastId;
+      await report(slots.map((slot) => [slot, unmatched.get(slot.id)]));
+      for (const { id } of slots) unmatched.delete(id);
+      if (more) await letOthersRun();
     }
     await report([...unmatched.values()].map((wanted) => [undefined, wanted]));
   };
 
-  const summary = await readCopy(db, copy, (records) => compareThrough(records[records.length - 1].id, records));
+  const summary = await readCopy(db, copy, async (records, share) => {
+    await compareThrough(records[records.length - 1].id, records);
+    onProgress?.(share);
+  });
   await compareThrough(AFTER_EVERY_ID, []);
   return summary;
 };

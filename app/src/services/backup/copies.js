@@ -1,16 +1,34 @@
-// A copy is a snapshot `{ id, key }` kept on this device under a `name`: the safety copy, or a backup fetched so as to restore it.
+// A copy is a snapshot `{ id, key }` kept on this device under a `name`: a safety copy, or a backup fetched so as to restore it.
+import chunk from 'lodash/chunk';
 import { v4 as uuid } from 'uuid';
 import { letOthersRun } from '../platform/letOthersRun';
-import { readMeta } from '../store/meta';
-import { cutShort, damaged, partsOf } from './parts';
+import { readMeta, writeMeta } from '../store/meta';
+import { IN_LIST } from '../store/sql';
+import { cutShort, damaged, partsOf, RECORDS_A_STEP } from './parts';
 
-export const LAST_RESTORE = 'lastRestore';
+export const BACKUP_TOPIC = 'backup';
+
+const LAST = 'lastRestore';
+const EARLIER = 'earlierRestores';
 
 export const addPart = (tx, { name }, part, data) => tx.all('INSERT INTO backupParts VALUES (?, ?, ?)', [name, part, data]);
 
-/** Drops every copy but the safety copy of the last restore. */
-export const dropSpareCopies = async (tx) =>
-  tx.all('DELETE FROM backupParts WHERE copy IS NOT ?', [(await readMeta(tx, LAST_RESTORE))?.copy.name ?? null]);
+/** The `last` restore, if it can be undone, and the `earlier` ones, newest first. Each is `{ at, stamp, copy }`, with its safety copy. */
+export const readRestores = async (db) => ({ last: await readMeta(db, LAST), earlier: (await readMeta(db, EARLIER)) ?? [] });
+
+const dropSpareCopies = async (tx) => {
+  const { last, earlier } = await readRestores(tx);
+  const kept = [last, ...earlier].filter(Boolean).map(({ copy }) => copy.name);
+  await tx.all(`DELETE FROM backupParts WHERE copy NOT ${IN_LIST}`, [JSON.stringify(kept)]);
+};
+
+/** Every copy but their safety copies goes. */
+export const writeRestores = async (tx, { last, earlier }) => {
+  await writeMeta(tx, LAST, last);
+  await writeMeta(tx, EARLIER, earlier?.length ? earlier : undefined);
+  await dropSpareCopies(tx);
+  tx.announce(BACKUP_TOPIC);
+};
 
 /** Keeps the parts that `fetchParts(keep)` hands over in order, so that no restore waits for a network or a file. */
 export const fetchCopy = async (store, snapshot, fetchParts) => {
@@ -27,19 +45,26 @@ export const fetchCopy = async (store, snapshot, fetchParts) => {
   return copy;
 };
 
-/** Hands `visit` the records, a part at a time, and returns the snapshot's summary. */
+/** What the snapshot's last part says of it, with the number of `parts` before that one. */
+export const readSummary = async (db, copy) => {
+  const last = await db.get('SELECT part, data FROM backupParts WHERE copy = ? ORDER BY part DESC LIMIT 1', [copy.name]);
+  const { summary } = last ? await (await partsOf(copy)).open(last.part, last.data) : {};
+  if (!summary) throw cutShort();
+  return { ...summary, parts: last.part };
+};
+
+/** Hands `visit` the records, a few at a time, with the share of all that they complete. Returns the snapshot's summary. */
 export const readCopy = async (db, copy, visit) => {
   const { open } = await partsOf(copy);
-  const readPart = (part) => db.get('SELECT data FROM backupParts WHERE copy = ? AND part = ?', [copy.name, part]);
-  for (let part = 0; ; part++) {
-    const row = await readPart(part);
-    if (!row) throw cutShort();
-    const { records, summary } = open(part, row.data);
-    if (summary) {
-      if (await readPart(part + 1)) throw damaged();
-      return summary;
+  const summary = await readSummary(db, copy);
+  for (let part = 0; part < summary.parts; part++) {
+    const row = await db.get('SELECT data FROM backupParts WHERE copy = ? AND part = ?', [copy.name, part]);
+    const { records } = row ? await open(part, row.data) : {};
+    if (!records) throw damaged();
+    for (const some of chunk(records, RECORDS_A_STEP)) {
+      await letOthersRun();
+      await visit(some, (part + 1) / summary.parts);
     }
-    await visit(records);
-    await letOthersRun();
   }
+  return summary;
 };

@@ -9,7 +9,7 @@ import { addLongNotes, edit, fillPlanner, remove, shownIn } from '../../../test/
 import { startTestServer } from '../../../test/server';
 import { openTestStore } from '../../../test/sqlite';
 import { backUpNow, listBackups, restoreBackup } from './cloudBackups';
-import { readLastRestore } from './restore';
+import { readRestores } from './copies';
 
 let server, script, folder, file, session, backupId, backedUp, before, queue;
 
@@ -28,7 +28,7 @@ const expectUntouched = async (store) => {
   expect(await store.get('PRAGMA integrity_check')).toEqual({ integrity_check: 'ok' });
   expect(await shownIn(store)).toEqual(before);
   expect(await store.all('SELECT * FROM changeLog')).toEqual(queue);
-  expect(await readLastRestore(store, Date.now())).toBeNull();
+  expect(await readRestores(store)).toEqual({ earlier: [] });
 };
 
 beforeAll(async () => {

@@ -1,8 +1,9 @@
 // Two ways to read the live records in the order of their ids. `readPage(afterId)` gives [{ id, entity, document }].
 import uniqueId from 'lodash/uniqueId';
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
+import { RECORDS_A_STEP } from './parts';
 
-const PAGE = `entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT 500`;
+const PAGE = `entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT ${RECORDS_A_STEP}`;
 
 export const pagesIn = (tx) => (afterId) => tx.all(`SELECT id, entity, document FROM live WHERE id > ? AND ${PAGE}`, [afterId]);
 

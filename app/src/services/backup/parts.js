@@ -2,14 +2,20 @@
 // sealed with its snapshot's id and its own number, so one that is changed, moved or taken from another snapshot does not open.
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
-import { gunzipSync, gzipSync } from 'fflate';
+import { Gunzip, Gzip } from 'fflate';
 import { Refusal } from '../../rules/refusal';
 import { sealerFor } from '../cloud/sealing';
+import { letOthersRun } from '../platform/letOthersRun';
 
 export const BACKUP_FORMAT = 1;
 
 // A part ends at the first record past 256 kB, and the largest record that syncs is 2 MB.
 export const LARGEST_PART = 16e6;
+
+// Each is little enough work that a phone's screen stays alive.
+export const RECORDS_A_STEP = 100;
+const BYTES_TO_PACK_A_STEP = 32000;
+const BYTES_TO_UNPACK_A_STEP = 12000;
 
 export const damaged = () => new Refusal('This backup is damaged and cannot be restored. Nothing was changed. Try another backup.');
 
@@ -17,12 +23,27 @@ export const cutShort = () => new Refusal('This backup is cut short: its end is 
 
 export const tooNew = () => new Refusal('This backup was made by a newer version of the app. Nothing was changed. Update the app to restore it.');
 
-const unpack = (gzipped) => {
-  // fflate sets aside as much memory as the last four bytes of gzip ask for.
-  const length = new DataView(gzipped.buffer, gzipped.byteOffset).getUint32(gzipped.length - 4, true);
-  if (length > LARGEST_PART) throw damaged();
-  return JSON.parse(utf8toString(gunzipSync(gzipped)));
+/** All that comes out of one of fflate's streams when `bytes` go in, a step at a time. */
+const through = async (stream, bytes, bytesAStep) => {
+  const pieces = [];
+  let length = 0;
+  stream.ondata = (piece) => {
+    pieces.push([piece, length]);
+    length += piece.length;
+  };
+  for (let at = 0; at < bytes.length; at += bytesAStep) {
+    stream.push(bytes.subarray(at, at + bytesAStep), at + bytesAStep >= bytes.length);
+    if (length > LARGEST_PART) throw damaged();
+    await letOthersRun();
+  }
+  const whole = new Uint8Array(length);
+  for (const [piece, at] of pieces) whole.set(piece, at);
+  return whole;
 };
+
+const pack = (text) => through(new Gzip({ level: 3, mem: 4, mtime: 0 }), utf8fromString(text), BYTES_TO_PACK_A_STEP);
+
+const unpack = async (gzipped) => JSON.parse(utf8toString(await through(new Gunzip(), gzipped, BYTES_TO_UNPACK_A_STEP)));
 
 /** Seals and opens the parts of the snapshot `{ id, key }`, as base64. `part` is a number, or 'summary' for the server's list. */
 export const partsOf = async ({ id, key }) => {
@@ -30,12 +51,11 @@ export const partsOf = async ({ id, key }) => {
   const contextOf = (part) => `backup ${id} ${part}`;
   return {
     /** `json` is the text of the value of `name`. */
-    seal: (part, name, json) =>
-      seal(gzipSync(utf8fromString(`{"format":${BACKUP_FORMAT},"${name}":${json}}`), { level: 3, mtime: 0 }), contextOf(part)),
-    open: (part, data) => {
+    seal: async (part, name, json) => seal(await pack(`{"format":${BACKUP_FORMAT},"${name}":${json}}`), contextOf(part)),
+    open: async (part, data) => {
       let content;
       try {
-        content = unpack(unseal(data, contextOf(part)));
+        content = await unpack(unseal(data, contextOf(part)));
       } catch {
         throw damaged();
       }

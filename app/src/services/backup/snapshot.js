@@ -3,10 +3,13 @@ import { documentFromText } from '../../rules/documents/documentText';
 import { toSnapshotRecord } from '../../rules/documents/snapshot';
 import { digest } from '../cloud/sealing';
 import { letOthersRun } from '../platform/letOthersRun';
+import { lastStamp } from '../store/stamps';
 import { partsOf } from './parts';
 
-// Small enough that compressing one part does not hold up a touch.
 const PART_CHARACTERS = 256000;
+
+/** Its time is on the clock that edits are timed by, so that it can be told which of them came later. */
+export const aboutSnapshot = async (store, device) => ({ createdAt: (await lastStamp(store, store.now())).at, device });
 
 /** Hands `visit` the records as JSON lists, and returns `{ counts, fingerprint }`. Equal planners have equal fingerprints. */
 export const scanSnapshot = async (readPage, visit) => {
@@ -19,8 +22,8 @@ export const scanSnapshot = async (readPage, visit) => {
     const json = `[${texts.join()}]`;
     fingerprint = toHex(await digest(fingerprint + json));
     [texts, length] = [[], 0];
-    await visit?.(json);
     await letOthersRun();
+    await visit?.(json);
   };
 
   for (let rows = await readPage(''); rows.length; rows = await readPage(rows[rows.length - 1].id)) {
@@ -31,6 +34,7 @@ export const scanSnapshot = async (readPage, visit) => {
       length += text.length;
       if (length >= PART_CHARACTERS) await endPart();
     }
+    await letOthersRun();
   }
   if (texts.length) await endPart();
   return { counts, fingerprint };
@@ -38,11 +42,12 @@ export const scanSnapshot = async (readPage, visit) => {
 
 /**
  * Hands each sealed part to `keep(part, data, summary)`. Only the last comes with the summary, which is `about`
- * ({ createdAt, device }) with the counts and the fingerprint.
+ * ({ createdAt, device }) with the counts and the fingerprint. Returns that too.
  */
 export const writeSnapshot = async (readPage, snapshot, about, keep) => {
   const { seal } = await partsOf(snapshot);
   let part = 0;
-  const summary = { ...about, ...(await scanSnapshot(readPage, (json) => keep(part, seal(part++, 'records', json)))) };
-  await keep(part, seal(part, 'summary', JSON.stringify(summary)), summary);
+  const summary = { ...about, ...(await scanSnapshot(readPage, async (json) => keep(part, await seal(part++, 'records', json)))) };
+  await keep(part, await seal(part, 'summary', JSON.stringify(summary)), summary);
+  return summary;
 };

@@ -1,14 +1,15 @@
 import { holdsRecords } from '../../rules/documents/snapshot';
 import { countRecords } from '../planner/records';
 import { readMeta, writeMeta } from '../store/meta';
-import { dropSpareCopies, LAST_RESTORE } from './copies';
-import { readLastRestore } from './restore';
+import { BACKUP_TOPIC, readRestores, writeRestores } from './copies';
 
 const CLOUD = 'cloudBackups';
 const FILE = 'backupFileSavedAt';
 
-/** `{ lastAt, failures, error }` of an account's backups, as far as this device knows. */
-const readCloudStatus = async (db, userId) => {
+export const NO_FAILURE = { failures: 0, error: undefined, failedAt: undefined, refused: undefined };
+
+/** `{ lastAt, failures, error, failedAt, refused }` of an account's backups, as far as this device knows. */
+export const readCloudStatus = async (db, userId) => {
   const status = await readMeta(db, CLOUD);
   return status && status.userId === userId ? status : { userId, lastAt: null, failures: 0 };
 };
@@ -20,26 +21,25 @@ export const noteCloudStatus = async (store, { userId }, change) => {
   if (JSON.stringify(before) === JSON.stringify(after)) return;
   await store.transaction(async (tx) => {
     await writeMeta(tx, CLOUD, after);
-    tx.announce('backup');
+    tx.announce(BACKUP_TOPIC);
   });
 };
 
 export const noteFileSaved = (store, at) =>
   store.transaction(async (tx) => {
     await writeMeta(tx, FILE, at);
-    tx.announce('backup');
+    tx.announce(BACKUP_TOPIC);
   });
 
 export const readBackupStatus = async (store, userId) => ({
   cloud: await readCloudStatus(store, userId),
   fileSavedAt: await readMeta(store, FILE),
-  restoredAt: (await readLastRestore(store, store.now()))?.at,
+  restores: await readRestores(store),
   hasRecords: holdsRecords(await countRecords(store)),
 });
 
-/** For when the planner's records are removed from this device: the safety copy holds them too. */
+/** For when the planner's records are removed from this device: the safety copies hold them too. */
 export const forgetBackups = async (tx) => {
-  for (const name of [CLOUD, FILE, LAST_RESTORE]) await writeMeta(tx, name, undefined);
-  await dropSpareCopies(tx);
-  tx.announce('backup');
+  for (const name of [CLOUD, FILE]) await writeMeta(tx, name, undefined);
+  await writeRestores(tx, {});
 };

@@ -23,7 +23,7 @@ afterEach(() => link.close());
 
 test('a transfer that moves finishes however long it takes, in both directions, and tells of its progress', async () => {
   const caseId = await phone.add('case', { title: 'Smith v. Roe' });
-  for (let count = 0; count < 4; count++) await phone.add('note', { parentType: 'case', text: 'x'.repeat(75000) }, { parentId: caseId });
+  for (let count = 0; count < 4; count++) await phone.add('note', { parentType: 'case', text: 'Transcript. '.repeat(6250) }, { parentId: caseId });
   await phone.sync();
 
   const moves = [];

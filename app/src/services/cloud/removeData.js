@@ -1,10 +1,8 @@
 import { SHEET_OPTIONS_SETTING } from '../../rules/sheet/options';
 import { forgetBackups } from '../backup/status';
-import { SEARCH_TABLES } from '../derived/search';
 import { dropAllForms } from '../planner/unsavedForms';
-import { letOthersRun } from '../platform/letOthersRun';
 import { writeSetting } from '../platform/settings';
-import { forgetSlots, forSlots } from '../store/slots';
+import { forgetAllRecords } from '../store/rebuild';
 import { renewDeviceId } from '../store/stamps';
 import { resetSync } from '../sync/ownership';
 
@@ -14,10 +12,8 @@ import { resetSync } from '../sync/ownership';
  */
 export const removeData = async (store, session) => {
   await store.transaction(async (tx) => {
-    await forSlots(tx, 'true', [], (slots) => forgetSlots(tx, slots).then(letOthersRun));
-    // A search index keeps the words of removed rows until it is told to start again.
-    for (const { name: table } of SEARCH_TABLES) await tx.all(`INSERT INTO ${table} (${table}) VALUES ('delete-all')`);
-    for (const table of ['deviceContacts', 'arrivals']) await tx.all(`DELETE FROM ${table}`);
+    await forgetAllRecords(tx);
+    await tx.all('DELETE FROM deviceContacts');
     // Under its old id, an edit would claim to have seen all this device's earlier ones, and replace them unasked.
     await renewDeviceId(tx);
     await forgetBackups(tx);

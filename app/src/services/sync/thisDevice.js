@@ -4,6 +4,7 @@ import { backoffMs } from '../../rules/words/syncStatus';
 import { backUpIfDue } from '../backup/automatic';
 import { markRefused, readSession, refusesSession } from '../cloud/session';
 import { noteActivity, readActivity } from './activity';
+import { leaveCheckpointIfDue } from './checkpoints';
 import { syncInTurn } from './engine';
 import { noteOwnerGone } from './ownership';
 import { takeTurn } from './turns';
@@ -28,7 +29,7 @@ const noteFailure = (error) => {
   noteActivity({ error: explain(error), failures, retryAt: Date.now() + waitMs });
 };
 
-const run = async (store, signal) => {
+const run = async (store, signal, { budgetMs }) => {
   let session;
   try {
     session = await readSession();
@@ -37,6 +38,7 @@ const run = async (store, signal) => {
     const serverState = await syncInTurn(store, countingBytes(session), { signal, onProgress });
     noteActivity({ ...IDLE, error: null, failures: 0, retryAt: 0, succeeded: true });
     await backUpIfDue(store, session, { ...serverState, signal });
+    if (!budgetMs) await leaveCheckpointIfDue(store, session, { now: serverState.now, signal });
   } catch (error) {
     if (refusesSession(error)) await markRefused(session, error.code);
     else if (error.code !== 'stopped') noteFailure(error);
@@ -46,7 +48,7 @@ const run = async (store, signal) => {
 };
 
 /** Syncs, then backs up if that is due. A failure goes to the status dot. With no account it does nothing. */
-export const syncThisDevice = (store, options) => takeTurn(store, (signal) => run(store, signal), options);
+export const syncThisDevice = (store, options = {}) => takeTurn(store, (signal) => run(store, signal, options), options);
 
 /** At the user's word, whatever the backoff or the system's idea of the network. */
 export const syncNow = (store) => {
