@@ -18,7 +18,8 @@ AppState.addEventListener = (_, listener) => {
 export const resetPhone = async (os = 'ios') => {
   Platform.OS = os;
   await setStoreAside();
-  keychain.locked = false;
+  AppState.currentState = 'active';
+  Object.assign(keychain, { locked: false, stumbles: null, hasPasscode: true });
   for (const memory of [files, values, keychain.entries]) memory.clear();
 };
 
@@ -36,7 +37,14 @@ export const launchPhone = async ({ os, seed } = {}) => {
   return openApp();
 };
 
-export const returnToForeground = () => act(async () => appStateListeners.forEach((listener) => listener('active')));
+/** 'active', 'background', or on iOS 'inactive'. */
+export const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    appStateListeners.forEach((listener) => listener(state));
+  });
+
+export const returnToForeground = () => setAppState('active');
 
 export const press = async (name, role = 'button') => {
   const control = await screen.findByRole(role, { name });
@@ -47,11 +55,18 @@ export const press = async (name, role = 'button') => {
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
-/** Chooses 'YYYY-MM-DD' or 'HH:mm' in the system's picker. */
-export const pick = async (label, value) => {
+const pickInSystem = async (label, value) => {
   const picked = new Date(value.includes(':') ? `2000-01-01T${value}:00Z` : `${value}T12:00:00Z`);
   await press(label);
   if (Platform.OS === 'android') return act(async () => DateTimePickerAndroid.shown.onValueChange({}, picked));
   fireEvent(screen.getByTestId('picker'), 'valueChange', {}, picked);
   await press('Done');
+};
+
+/** Chooses 'HH:mm' in the system's picker, or 'YYYY-MM-DD' in the one at the foot of the diary's calendar. */
+export const pick = async (label, value) => {
+  if (value.includes(':')) return pickInSystem(label, value);
+  await press(label);
+  await pickInSystem('Chosen date', value);
+  await press('Choose');
 };

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -11,10 +11,16 @@ const Page = ({ underAddButton, children }) => {
   const content = useRef();
 
   // The page shrinks when the keyboard opens, which may leave the field below its new foot.
-  const revealFocusedField = () => {
+  const revealFocusedField = useCallback(() => {
     if (!Keyboard.isVisible()) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_, y) => scroll.current?.scrollTo({ y: Math.max(0, y - LABEL_HEIGHT) }));
-  };
+  }, []);
+
+  // iOS shrinks it first, and calls the keyboard visible only once it has slid in.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedField);
+    return () => subscription.remove();
+  }, [revealFocusedField]);
 
   return (
     <ScrollView ref={scroll} tabIndex={0} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>

@@ -1,7 +1,9 @@
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useShieldTap } from '../../state/ui/tapShield';
 import Button from '../controls/Button';
+import TapShield from '../controls/TapShield';
 import Text from '../Text';
 import AboveKeyboard from './AboveKeyboard';
 import Stack from './Stack';
@@ -9,24 +11,33 @@ import Stack from './Stack';
 const ORIENTATIONS = ['portrait', 'landscape'];
 
 /** A sheet at the foot of the screen, within a thumb's reach. It ends with Cancel. */
-const Popup = ({ title, onClose, children }) => (
-  <Modal transparent statusBarTranslucent aria-label={title} supportedOrientations={ORIENTATIONS} onRequestClose={onClose}>
-    <Scrim>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-      <Panel $bottom={useSafeAreaInsets().bottom}>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <Content gap={10}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {children}
-            <Button kind="plain" label="Cancel" onPress={onClose} />
-          </Content>
-        </ScrollView>
-      </Panel>
-    </Scrim>
-  </Modal>
-);
+const Popup = ({ title, onClose, children }) => {
+  const shieldTap = useShieldTap();
+  const { bottom } = useSafeAreaInsets();
+  const tapOutside = (event) => {
+    shieldTap(event);
+    onClose();
+  };
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} supportedOrientations={ORIENTATIONS} onRequestClose={onClose}>
+      <Scrim>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={tapOutside} />
+        <Panel $bottom={bottom}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Content gap={10}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {children}
+              <Button kind="plain" label="Cancel" onPress={onClose} />
+            </Content>
+          </ScrollView>
+        </Panel>
+      </Scrim>
+      <TapShield />
+    </Modal>
+  );
+};
 
 const Scrim = styled(AboveKeyboard)`
   flex: 1;
