@@ -6,6 +6,7 @@ import { describeHours } from '../meetings';
 import { oneLine } from '../sheet/outgoing';
 import { instantOf, momentKey, wallClockAt } from './dates';
 import { MINUTE_MS } from './milliseconds';
+import { isKnownZone } from './zone';
 
 const SEQUENCE_EPOCH = Date.UTC(2026, 0, 1);
 
@@ -16,6 +17,9 @@ export const timesOf = (meeting, timeZone) => {
   const start = wallClockAt(startsAt, timeZone);
   return { startsAt, endsAt, start, end: wallClockAt(endsAt, timeZone), isSkipped: momentKey(start) !== momentKey(meeting) };
 };
+
+/** The zone of the last invitation, so that the next names the same instant wherever the device is. */
+export const zoneOf = ({ invited }, deviceZone) => (isKnownZone(invited?.timeZone) ? invited.timeZone : deviceZone);
 
 export const describeZone = (timeZone) => `${timeZone.replace(/_/g, ' ')} time`;
 
@@ -63,7 +67,7 @@ export const removedFrom = (meeting, attendees) => {
   return differenceBy(gone, reachable(attendees), addressOf);
 };
 
-const namesOf = (people) => people.map(({ name }) => name).join(', ');
+export const namesOf = (people) => people.map(({ name }) => name).join(', ');
 
 /** Sentences for what the attendees have not heard since their last invitation. */
 export const newsOf = (meeting, attendees) => {

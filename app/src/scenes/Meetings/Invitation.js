@@ -2,13 +2,11 @@ import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { describeWhen, describeZone, isOff, lastToldOf, newsOf, removedFrom, timesOf } from '../../rules/calendar/invitation';
+import { describeWhen, describeZone, isOff, lastToldOf, namesOf, newsOf, removedFrom, timesOf, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
 import { leaveUntold, useSendInvitation } from '../../state/invitations';
-
-const namesOf = (people) => people.map(({ name }) => name).join(', ');
 
 const Removed = ({ meeting, people }) => {
   const send = useSendInvitation();
@@ -27,7 +25,7 @@ const Invitation = ({ meeting, attendees }) => {
   const send = useSendInvitation();
   const sender = useRecord(HEADER_ID);
   const told = lastToldOf(meeting, attendees);
-  const timeZone = told?.timeZone ?? deviceZone;
+  const timeZone = zoneOf(meeting, deviceZone);
   const ends = isOff(meeting);
   const { start, isSkipped } = timesOf(meeting, timeZone);
   const news = newsOf(meeting, attendees);

@@ -24,13 +24,16 @@ const DatesAway = ({ dates }) => {
   return <Notice tone="warning" message={`You are away on ${away.slice(0, MOST_NAMED).map(formats.date).join(', ')}${more}. You can still save.`} />;
 };
 
-const describePlan = ({ add, remove }, formats) =>
-  [
+const describePlan = ({ add, change, remove }, formats) => {
+  const moved = change.filter(({ item, values }) => values.date && values.date !== item.date);
+  return [
     add.length > 0 && `Adds ${plural(add.length, 'later date')}, up to ${formats.date(add[add.length - 1].date)}.`,
+    moved.length > 0 && `Moves ${plural(moved.length, 'later date')}.`,
     remove.length > 0 && `Deletes ${plural(remove.length, 'later date')}.`,
   ]
     .filter(Boolean)
     .join(' ');
+};
 
 /** How often `item` repeats and until when, with what that would do to its `series`. A form's own date comes before the item's. */
 const RepeatFields = ({ item: stored, series = [] }) => {

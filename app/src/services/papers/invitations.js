@@ -1,5 +1,5 @@
 import { wallClockAt } from '../../rules/calendar/dates';
-import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold } from '../../rules/calendar/invitation';
+import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
 import { listAttendees } from '../planner/meetings';
@@ -8,7 +8,7 @@ import { IN_LIST } from '../store/sql';
 
 /**
  * `{ message, sent }`: the mail for the composer, and what `recordInvitation` stores once it has gone. The time is read in
- * `timeZone` if given, or else in the zone of the last invitation, so that it stays the same instant wherever the device is.
+ * `timeZone` if given, or else in that of the last invitation, or else in the device's.
  */
 export const prepareInvitation = async (store, meeting, { formats, deviceZone, timeZone, toRemoved }) => {
   if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
@@ -19,7 +19,7 @@ export const prepareInvitation = async (store, meeting, { formats, deviceZone, t
     listAttendees(store, meeting.attendeeIds),
     getRecord(store, HEADER_ID),
   ]);
-  const zone = timeZone ?? meeting.invited?.timeZone ?? deviceZone;
+  const zone = timeZone ?? zoneOf(meeting, deviceZone);
   const { mail, method, event, sent } = invitationOf({ meeting, attendees, sender, toRemoved, formats, timeZone: zone, now: store.now() });
   const text = `${ical({ prodId: '//Legal Case Planner//Meetings//EN', method, events: [event] }).toString()}\r\n`;
   return { message: { ...mail, attachments: [{ name: 'invitation.ics', type: 'text/calendar', method, text }] }, sent };
