@@ -6,9 +6,12 @@ import { name } from './app.json';
 import App from './src/App';
 import { followZone } from './src/rules/calendar/zone';
 import { registerNotificationEvents } from './src/services/device/refresh';
-import { registerBackgroundSync } from './src/services/sync/background';
+import { registerBackgroundSync, scheduleBackgroundSync } from './src/services/sync/background';
 
 followZone(getTimeZone);
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => {
+  scheduleBackgroundSync();
+  return App;
+});
 registerBackgroundSync();
 registerNotificationEvents();

@@ -15,6 +15,12 @@ test('op-sqlite is built with encryption and full-text search', () => {
   expect(manifest['op-sqlite']).toEqual({ sqlcipher: true, fts5: true });
 });
 
+test('both projects carry the app’s version', () => {
+  expect(read('android/app/build.gradle')).toContain(`versionName "${manifest.version}"`);
+  const marketed = read('ios/LegalCasePlanner.xcodeproj/project.pbxproj').match(/(?<=MARKETING_VERSION = ).*(?=;)/g);
+  expect(marketed).toEqual([manifest.version, manifest.version]);
+});
+
 describe('iOS', () => {
   const info = plist.parse(read('ios/LegalCasePlanner/Info.plist'));
   const delegate = read('ios/LegalCasePlanner/AppDelegate.swift');
@@ -31,17 +37,36 @@ describe('iOS', () => {
     expect(filesOf('PBXResourcesBuildPhase')).toContain(at(`ios/LegalCasePlanner/${info.UILaunchStoryboardName}.storyboard`));
   });
 
-  test('builds the reminders module and the fonts, from files that exist', () => {
+  test('builds our own modules and the fonts, from files that exist', () => {
     const built = [...filesOf('PBXSourcesBuildPhase'), ...filesOf('PBXResourcesBuildPhase')];
-    expect(built).toEqual(expect.arrayContaining([at('ios/LegalCasePlanner/PlannerReminders.m'), ...fonts.map((font) => at('assets/fonts', font))]));
+    expect(built).toEqual(
+      expect.arrayContaining([
+        ...['Lock', 'Reminders'].map((name) => at(`ios/LegalCasePlanner/Planner${name}.m`)),
+        ...fonts.map((font) => at('assets/fonts', font)),
+      ])
+    );
     expect(built.filter((file) => !fs.existsSync(file))).toEqual([]);
     expect(new Set(info.UIAppFonts)).toEqual(new Set([...fonts, 'MaterialDesignIcons.ttf']));
   });
 
-  test.each(['Calendars', 'CalendarsFullAccess', 'Reminders', 'RemindersFullAccess', 'Contacts', 'PhotoLibrary', 'LocalNetwork'])(
+  test.each(['Calendars', 'CalendarsFullAccess', 'Reminders', 'RemindersFullAccess', 'Contacts', 'FaceID', 'PhotoLibrary', 'LocalNetwork'])(
     'says why it asks for %s',
     (permission) => expect(info[`NS${permission}UsageDescription`]).toMatch(/\w+ \w+.*\.$/)
   );
+
+  test('has one scene, which shows the window that React Native started in without it', () => {
+    const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } = info.UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const [appDelegate, sceneDelegate] = delegate.split(`class ${UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '')}:`);
+    expect(UIApplicationSupportsMultipleScenes).toBe(false);
+    expect(appDelegate).toMatch(/var window[^]*didFinishLaunchingWithOptions[^]*startReactNative/);
+    expect(sceneDelegate).toMatch(/AppDelegate\)\?\.window\s+window\?\.windowScene = windowScene[^]*makeKeyAndVisible/);
+  });
+
+  test('raises every pod target, resource bundles too, and imports no framework that is gone', () => {
+    expect(read('ios/Podfile')).toMatch(/react_native_post_install[^]*pods_project\.targets[^]*min_ios_version_supported/);
+    expect(read('../node_modules/react-native-contacts/ios/RCTContacts/RCTContacts.mm')).not.toContain('AssetsLibrary');
+  });
 
   test('may sync in the background', () => {
     expect(info).toMatchObject({ UIBackgroundModes: ['fetch'], BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'] });
@@ -76,10 +101,32 @@ describe('Android', () => {
     expect(activity).toMatch(/RNScreensFragmentFactory\(\)\s+RNBootSplash.init\(this, R.style.BootTheme\)\s+super.onCreate/);
   });
 
-  test.each(['INTERNET', 'READ_CALENDAR', 'WRITE_CALENDAR', 'READ_CONTACTS', 'WRITE_CONTACTS', 'POST_NOTIFICATIONS', 'USE_EXACT_ALARM'])(
-    'declares %s',
-    (permission) => expect(androidManifest).toContain(`<uses-permission android:name="android.permission.${permission}"`)
-  );
+  test.each([
+    'INTERNET',
+    'READ_CALENDAR',
+    'WRITE_CALENDAR',
+    'READ_CONTACTS',
+    'WRITE_CONTACTS',
+    'POST_NOTIFICATIONS',
+    'USE_BIOMETRIC',
+    'USE_EXACT_ALARM',
+  ])('declares %s', (permission) => expect(androidManifest).toContain(`<uses-permission android:name="android.permission.${permission}"`));
+
+  test('ends its own window and each Modal’s above the keyboard, and builds the lock', () => {
+    const application = main('java/org/legalcaseplanner/app/MainApplication.kt');
+    expect(activity).toContain('window.endAboveKeyboard()');
+    expect(application).toContain('addExtraWindowEventListener(ModalsAboveKeyboard)');
+    expect(read('../node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/views/modal/ReactModalHostView.kt')).toContain(
+      'onExtraWindowCreate(window)'
+    );
+    expect(application).toContain('+ PlannerPackage()');
+    expect(gradle).toContain('androidx.biometric:biometric');
+  });
+
+  test('has the calendar library write its dates in Western digits', () => {
+    const source = read('../node_modules/react-native-calendar-events/android/src/main/java/com/calendarevents/RNCalendarEvents.java');
+    expect(new Set(source.match(/new SimpleDateFormat\(.*/g).map((call) => call.endsWith('Locale.US);')))).toEqual(new Set([true]));
+  });
 
   test('can see mail apps', () => {
     expect(androidManifest).toMatch(/<queries>[^]*action.SENDTO" \/>\s*<data android:scheme="mailto"/);
@@ -125,7 +172,10 @@ describe('Android', () => {
   });
 });
 
-const PATCHED = ['@shopify/flash-list', ...['calendar-events', 'contacts', 'html-to-pdf', 'mail', 'print'].map((name) => `react-native-${name}`)];
+const PATCHED = [
+  '@shopify/flash-list',
+  ...['calendar-events', 'contacts', 'html-to-pdf', 'keychain', 'mail', 'print'].map((name) => `react-native-${name}`),
+];
 
 describe.each(PATCHED)('the patch of %s', (library) => {
   const patch = () => read(`../patches/${library.replace('/', '+')}+${manifest.dependencies[library]}.patch`);

@@ -38,11 +38,12 @@ export const launchPhone = async ({ os, seed } = {}) => {
 };
 
 /** 'active', 'background', or on iOS 'inactive'. */
-export const setAppState = (state) =>
-  act(async () => {
-    AppState.currentState = state;
-    appStateListeners.forEach((listener) => listener(state));
-  });
+export const moveApp = (state) => {
+  AppState.currentState = state;
+  appStateListeners.forEach((listener) => listener(state));
+};
+
+export const setAppState = (state) => act(async () => moveApp(state));
 
 export const returnToForeground = () => setAppState('active');
 

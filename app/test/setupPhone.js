@@ -12,6 +12,9 @@ for (const name of ['TextDecoder', 'structuredClone']) delete global[name];
 delete Array.prototype.toSorted;
 delete Intl.NumberFormat.prototype.formatToParts;
 
+// On iOS, Hermes hands the `calendar` option to the system under a name that it does not know. Only the tag can choose one.
+Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, { construct: (Format, [tag, options]) => new Format(tag, { ...options, calendar: undefined }) });
+
 // The app reads its store outside React's act(), as it does on a phone, and tests wait for what that puts on screen.
 const logError = console.error;
 console.error = (message, ...details) => /not wrapped in act|not configured to support act/.test(message) || logError(message, ...details);

@@ -5,14 +5,19 @@ export const files = new Map();
 
 export const isSQLCipher = () => true;
 
-export const open = ({ name, encryptionKey }) => {
+export const open = ({ name, encryptionKey, failOnCreate }) => {
+  if (failOnCreate && !files.has(name)) throw new Error('[op-sqlite] could not open database');
   if (!files.has(name)) files.set(name, { encryptionKey, connection: connectSqlite() });
   const file = files.get(name);
+  let closed = false;
   return {
     execute: async (sql, params) => {
+      if (closed) throw new Error('[op-sqlite][execute] database is closed');
       if (file.encryptionKey !== encryptionKey) throw new Error('file is not a database');
       return { rows: await file.connection.all(sql, params) };
     },
-    close: () => {},
+    close: () => {
+      closed = true;
+    },
   };
 };

@@ -6,11 +6,21 @@ import { Refusal } from '../../rules/refusal';
 // The native projects keep this folder out of the system's backups.
 const LOCATION = 'planner';
 
-/** A locked keychain rejects, which must never be taken for "no key yet". Each store has its own key, so none is ever replaced. */
+const exists = (name) => {
+  try {
+    open({ name, location: LOCATION, failOnCreate: true }).close();
+    return true;
+  } catch {
+    return false;
+  }
+};
+
+/** A key is made only for a store that does not exist yet, so a read that fails or finds nothing can never cost a store its key. */
 const keyOf = async (name) => {
   const service = `store.${name}`;
   const saved = await Keychain.getGenericPassword({ service });
   if (saved) return saved.password;
+  if (exists(name)) throw new Refusal('The keychain did not give the planner’s key. Restart the phone, and try again.');
   const key = toHex(global.crypto.getRandomValues(new Uint8Array(32)));
   const stored = await Keychain.setGenericPassword(name, key, {
     service,

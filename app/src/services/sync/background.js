@@ -24,8 +24,10 @@ const onWake = finishing(async (store) => {
 const onTimeout = finishing(stopSync);
 
 /** For the entry file: Android starts the app with no screen for these runs. */
-export const registerBackgroundSync = () => {
-  BackgroundFetch.registerHeadlessTask(({ taskId, timeout }) => (timeout ? onTimeout : onWake)(taskId));
-  // iOS rejects when the user has turned Background App Refresh off. The app then syncs whenever it is open.
-  BackgroundFetch.configure(EVERY_15_MINUTES, onWake, onTimeout).catch(() => {});
-};
+export const registerBackgroundSync = () => BackgroundFetch.registerHeadlessTask(({ taskId, timeout }) => (timeout ? onTimeout : onWake)(taskId));
+
+/**
+ * For when the app's screen starts, which on iOS it also does in the background. In one of Android's runs with no screen, this
+ * would end that very run. iOS rejects when Background App Refresh is off, and the app then syncs whenever it is open.
+ */
+export const scheduleBackgroundSync = () => BackgroundFetch.configure(EVERY_15_MINUTES, onWake, onTimeout).catch(() => {});

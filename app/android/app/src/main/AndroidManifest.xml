@@ -7,6 +7,7 @@
   <uses-permission android:name="android.permission.WRITE_CONTACTS" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+  <uses-permission android:name="android.permission.USE_BIOMETRIC" />
   <!-- Reminders on the minute. Android 13 and later grant the second to calendar apps without asking. -->
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" android:maxSdkVersion="32" tools:node="replace" />
   <uses-permission android:name="android.permission.USE_EXACT_ALARM" />
