@@ -1,5 +1,5 @@
 const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
-const TESTS = ['**/*.test.js', 'app/test/**', 'app/__mocks__/**'];
+const TESTS = ['**/*.test.js', '**/*.hermes.js', 'app/test/**', 'app/__mocks__/**'];
 
 const notOnHermes = (object, property) => ({ object, property, message: 'Hermes, the engine on phones, lacks this.' });
 const banImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });

@@ -12,6 +12,7 @@ import ScreenGuard from './components/layout/ScreenGuard';
 import Question from './components/Question';
 import StoreFailure from './scenes/Launch/StoreFailure';
 import Upgrading from './scenes/Launch/Upgrading';
+import AppLock from './scenes/Lock/AppLock';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
 import { useDeviceSync } from './state/useDeviceSync';
@@ -54,6 +55,7 @@ const Planner = () => {
         </Frame>
         <TapShield />
         <Question />
+        <AppLock />
       </PaperProvider>
     </ThemeProvider>
   );

@@ -9,6 +9,7 @@ import CloudSettings from '../Cloud/CloudSettings';
 import CountingSettings from '../Counting/CountingSettings';
 import DeviceSettings from '../Device/DeviceSettings';
 import HeaderSettings from '../Header/HeaderSettings';
+import LockSettings from '../Lock/LockSettings';
 
 const Link = ({ route, ...row }) => {
   const go = useGo();
@@ -31,6 +32,7 @@ const Settings = () => (
     <CloudSettings />
     <BackupSettings />
     <DeviceSettings />
+    <LockSettings />
   </Screen>
 );
 
