@@ -17,6 +17,9 @@ test('creating an account checks the form, and shows a recovery code that must b
   await button(page, 'Restore from file').scrollIntoViewIfNeeded();
   await auditScreen(page, 'settings-signed-out');
   await press(page, 'Create account');
+  await expect(field(page, 'E-mail')).toBeVisible();
+  await expect(field(page, 'Server address')).toHaveCount(0);
+  await press(page, 'Use another server');
   await expect(field(page, 'Server address')).toHaveValue(server.url);
   await fill(page, { 'E-mail': 'imogen', Password: 'short', 'Server address': 'http://planner.example.com' });
   await press(page, 'Create account');
@@ -65,7 +68,7 @@ test('a password change, a remote sign-out and a recovery each leave the other d
   await press(a, 'Set new password');
   await expect(text(a, 'Password changed')).toBeVisible();
 
-  await syncNow(b);
+  await goToSettings(b);
   await expect(text(b, 'Your password was changed on another device')).toBeVisible();
   await auditScreen(b, 'settings-refused');
   await addCase(b, { Title: 'Re Alder' });
@@ -74,25 +77,57 @@ test('a password change, a remote sign-out and a recovery each leave the other d
   await fill(b, { Password: 'five newer words of law' });
   await b.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expectSynced(b);
-  await syncNow(a);
   await openCase(a, 'Re Alder');
 
   await goToSettings(a);
   await press(a, 'Devices');
   await expect(text(a, 'This device')).toBeVisible();
+  await expect(text(a, /^Chrom.* on Linux 2$/).first()).toBeVisible();
+  await press(a, 'Rename this device');
+  await fill(a, { 'Device name': ' Chambers  desk' });
+  await auditScreen(a, 'device-name');
+  await press(a, 'Save');
+  await expect(text(a, 'Chambers desk')).toBeVisible();
   await auditScreen(a, 'devices');
   await a.getByRole('button', { name: /^Sign out Chrom/ }).click();
   await press(a, 'Sign it out');
   await expect(text(a, /^Last seen/)).toHaveCount(0);
 
-  await syncNow(b);
   await expect(text(b, 'This device was signed out from another one')).toBeVisible();
   await press(b, 'Enter password');
   await press(b, 'Forgotten? Use my recovery code');
   await fill(b, { 'Recovery code': code.toLowerCase(), 'New password': 'the third password' });
   await auditScreen(b, 'recover-account');
   await press(b, 'Set new password');
+  await press(b, 'Make a new code');
+  await expect(text(b, RECOVERY_CODE)).not.toHaveText(code);
+  await press(b, 'Continue');
   await expectSynced(b);
+  await expect(button(b, 'Make a new code')).toHaveCount(0);
+});
+
+test('when the reply to a sign-up is lost, signing in asks for a new recovery code until there is one', async ({ page, openPlanner }) => {
+  await openPlanner(page);
+  const credentials = newCredentials();
+  await page.route('**/auth/signup', (route) => route.fetch().then(() => route.abort()));
+  await goToSettings(page);
+  await press(page, 'Create account');
+  await fill(page, credentials);
+  await press(page, 'Create account');
+  await expect(text(page, 'The server cannot be reached.')).toBeVisible();
+
+  await submitSignIn(page, credentials);
+  await expect(text(page, 'Make a new recovery code?')).toBeVisible();
+  await press(page, 'Cancel');
+  await expectSynced(page);
+  await button(page, 'Make a new code').scrollIntoViewIfNeeded();
+  await auditScreen(page, 'settings-needs-code');
+  await press(page, 'Make a new code');
+  await fill(page, { 'Current password': credentials.Password });
+  await press(page, 'Make a new code');
+  await press(page, 'Continue');
+  await expectSynced(page);
+  await expect(text(page, 'never reached you')).toHaveCount(0);
 });
 
 test('signing out keeps the planner and its unsent edits; removing the data warns of them, and spares the account', async ({ page, openPlanner }) => {

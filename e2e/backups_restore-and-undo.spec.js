@@ -10,6 +10,7 @@ const PASSPHRASE = 'seven green ledgers';
 const seed = async (draft) => {
   const parentId = await draft.create('case', { title: 'Smith v. Roe' });
   await draft.create('hearing', { date: '2131-03-03', time: '09:30', purpose: 'Directions' }, { parentId });
+  await draft.create('note', { parentType: 'case', text: 'Counsel is briefed' }, { parentId });
   await draft.create('deadline', { date: '2131-02-20', description: 'File the bundle' }, { parentId });
 };
 
@@ -39,12 +40,12 @@ test('a cloud backup is listed, previewed, restored and undone', async ({ page, 
   await press(page, 'Restore from backup');
   await expect(text(page, /^Chrom.* on Linux$/)).toHaveCount(2);
   await auditScreen(page, 'backup-list');
-  await text(page, '1 case, 1 hearing, 1 deadline').click();
-  for (const name of ['Will go (1)', 'Will come back (3)']) await expect(button(page, name)).toBeVisible();
+  await text(page, '1 case, 1 hearing, 1 deadline, 1 note').click();
+  for (const name of ['Will go (1)', 'Will come back (4)']) await expect(button(page, name)).toBeVisible();
   for (const name of ['Re Alder', 'Directions', 'File the bundle']) await expect(text(page, name)).toBeVisible();
   await auditScreen(page, 'restore-preview');
   await press(page, 'Restore');
-  await expect(text(page, 'Restored: 4 records changed')).toBeVisible();
+  await expect(text(page, 'Restored: 5 records changed')).toBeVisible();
   await press(page, 'Dismiss');
   await goToCases(page);
   await expect(text(page, 'Smith v. Roe')).toBeVisible();
@@ -55,7 +56,8 @@ test('a cloud backup is listed, previewed, restored and undone', async ({ page, 
   await button(page, 'Undo restore').scrollIntoViewIfNeeded();
   await auditScreen(page, 'settings-backups');
   await press(page, 'Undo restore');
-  await expect(button(page, 'Will go (3)')).toBeVisible();
+  await expect(button(page, 'Will go (4)')).toBeVisible();
+  await expect(text(page, 'Counsel is briefed')).toBeVisible();
   await auditScreen(page, 'undo-preview');
   await press(page, 'Undo restore');
   await expect(text(page, 'Restore undone')).toBeVisible();
@@ -104,7 +106,7 @@ test('with no account, a backup file carries the planner to another browser, and
   await fill(fresh, { Passphrase: PASSPHRASE });
   await press(fresh, 'Continue');
   await press(fresh, 'Restore');
-  await expect(text(fresh, 'Restored: 3 records changed')).toBeVisible();
+  await expect(text(fresh, 'Restored: 4 records changed')).toBeVisible();
   await openCase(fresh, 'Smith v. Roe');
   expect(calls).toEqual([]);
 });

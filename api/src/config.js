@@ -24,7 +24,6 @@ const LIMITS = {
   unfinishedBackups: 5,
   unfinishedBackupMs: DAY,
   devices: 100,
-  bodyValues: 20000,
   // Under the minute after which nginx, and iOS, give up on a silent connection.
   newsWaitMs: 45000,
   waitsPerAccount: 200,

@@ -8,7 +8,7 @@ const CLI = path.join(__dirname, '../src/cli.js');
 /** Only what is given: no setting of the developer's own, in the environment or in a .env file, reaches the server. */
 const isolated = (env) => ({ cwd: os.tmpdir(), env: { PATH: process.env.PATH, DOTENV_PATH: os.devNull, ...env } });
 
-/** Starts the command on a free port, and gives `{ url, output, kill, close }` once it has printed its address. */
+/** Starts the command on a free port, and gives `{ url, pid, output, kill, close }` once it has printed its address. */
 const startProcess = async ({ dataDir, databaseUrl }, { env, command: [program, ...args] = [process.execPath, CLI] } = {}) => {
   const settings = { PORT: 0, DATA_DIR: dataDir, DATABASE_URL: databaseUrl, BCRYPT_COST: 4, ATTEMPTS_PER_ADDRESS: 1e6, ...env };
   const child = spawn(program, args, isolated(settings));
@@ -32,7 +32,7 @@ const startProcess = async ({ dataDir, databaseUrl }, { env, command: [program, 
     const [code] = await exited;
     return code;
   };
-  return { url, output: () => output, kill: stopWith('SIGKILL'), close: stopWith('SIGTERM') };
+  return { url, pid: child.pid, output: () => output, kill: stopWith('SIGKILL'), close: stopWith('SIGTERM') };
 };
 
 module.exports = { CLI, isolated, startProcess };

@@ -43,7 +43,7 @@ const signIn = async (page, credentials) => {
 /** Presses "Sync now", and waits for the server's answer. */
 const syncNow = async (page) => {
   await goToSettings(page);
-  await Promise.all([page.waitForResponse(/\/sync\//), press(page, 'Sync now')]);
+  await Promise.all([page.waitForResponse(/\/sync\/(pull|push)/), press(page, 'Sync now')]);
 };
 
 module.exports = { RECOVERY_CODE, createAccount, expectSynced, goToSettings, newCredentials, signIn, submitSignIn, syncNow };

@@ -79,4 +79,4 @@ const runBeside = async ([command, ...args]) => {
 
 if (require.main === module) runBeside(process.argv.slice(2));
 
-module.exports = { createDatabase, startPostgres };
+module.exports = { createDatabase, freePort, startPostgres };

@@ -15,10 +15,13 @@ const dialect = {
   forUpdate: '',
   lockSchema: async () => {},
   skipCompression: async () => {},
-  tableOf: (columns, rows) => ({
-    sql: `(SELECT ${Object.keys(columns).map((name) => `value ->> '${name}' AS "${name}"`)} FROM json_each($rows)) AS given`,
-    values: { rows: JSON.stringify(rows, Object.keys(columns)) },
-  }),
+  tableOf: (columns, rows) => {
+    const names = Object.keys(columns);
+    return {
+      sql: `(SELECT ${names.map((name, index) => `value ->> ${index} AS "${name}"`)} FROM jsonb_each($rows)) AS given`,
+      values: { rows: JSON.stringify(rows.map((row) => names.map((name) => row[name]))) },
+    };
+  },
 };
 
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'cache_size = -32000', 'wal_autocheckpoint = 8000'];

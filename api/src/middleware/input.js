@@ -1,7 +1,9 @@
 const express = require('express');
 const { z } = require('zod');
-const { LIMITS } = require('../config');
 const { Refusal } = require('../errors');
+
+// Far above what any real body holds: a full push has 2,000 values.
+const mostValuesIn = (limit) => Math.max(1000, limit / 400);
 
 const base64 = z.string().regex(/^[\w+/-]+={0,2}$/, 'must be base64');
 const uuid = z.guid().toLowerCase();
@@ -26,18 +28,18 @@ const parse = (schema, value) => {
 };
 
 /** Parsing takes time by the value, not by the byte. Each value but the first follows one of these signs, and base64 holds none of them. */
-const refuseManyValues = (req, res, bytes) => {
+const refuseMoreThan = (most) => (req, res, bytes) => {
   let count = 0;
   for (const sign of Buffer.from('[{,')) {
     for (let at = bytes.indexOf(sign); at >= 0; at = bytes.indexOf(sign, at + 1)) {
-      if (++count > LIMITS.bodyValues) throw new Refusal('bad_request', { message: `The body holds or nests over ${LIMITS.bodyValues} values.` });
+      if (++count > most) throw new Refusal('bad_request', { message: `The body holds or nests over ${most} values.` });
     }
   }
 };
 
 /** Reads a JSON body of up to `limit` bytes, and leaves in `req.body` only what the schema lets through. */
 const jsonBody = (schema, limit) => [
-  express.json({ limit, verify: refuseManyValues }),
+  express.json({ limit, verify: refuseMoreThan(mostValuesIn(limit)) }),
   (req, res, next) => {
     if (req.body === undefined) throw new Refusal('bad_request', { message: 'Send a JSON body, with Content-Type: application/json.' });
     req.body = parse(schema, req.body);

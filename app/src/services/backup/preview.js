@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { momentKey } from '../../rules/calendar/dates';
-import { toRecord } from '../../rules/documents/record';
+import { toRecord, valuesOfField } from '../../rules/documents/record';
 import { applyPlan, planRestore } from '../../rules/documents/restore';
 import { describeEntity } from '../../rules/entities';
 import { loadSlots } from '../store/slots';
@@ -22,7 +22,10 @@ const recordAfter = (slot, plan) => toRecord({ ...slot, document: applyPlan(slot
 
 /** A dated item as it is and as it would be, if either is today or later. */
 const upcomingChange = (slot, plan, fate, today) => {
-  if (!describeEntity(slot.entity).dateField) return undefined;
+  const { dateField } = describeEntity(slot.entity);
+  // Most of a planner is past, and working out a record is dear.
+  if (!dateField || ![slot.stored, valuesOfField(slot.entity, dateField, plan[dateField]?.[0] ?? null)].some((item) => item?.date >= today))
+    return undefined;
   const before = fate === 'back' ? undefined : slot.stored;
   const after = fate === 'goes' ? undefined : recordAfter(slot, plan);
   const ahead = [before, after].filter((item) => item?.date >= today);
