@@ -82,7 +82,6 @@ export default {
   lookups: (record) => [
     ['tiedInCase', isTied(record) && record.caseId],
     ['tiedToDeadline', isTied(record) && countOf(record).from === 'deadline' && record.count.fromId],
-    ['tiedHearing', isTied(record) && record.tiedHearingId],
     ['critical', record.critical && !record.done && dueDateOf(record)],
   ],
   words: { counting: { label: 'Count', write: writeCount }, tie: { label: 'Tie to a hearing', write: writeCount } },

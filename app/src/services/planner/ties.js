@@ -30,8 +30,6 @@ const followChains = async (db, ids) => {
 
 export const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
 
-export const getTiedHearing = getAnchor;
-
 const anchorIdOf = (deadline) => countOf(deadline)?.fromId;
 
 /** [{ deadline, anchor }] */

@@ -1,1 +1,0 @@
-export { checkTie, faultOf } from '../deadlines/ties';
