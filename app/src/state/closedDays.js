@@ -14,7 +14,9 @@ export const useCourt = queryHook(closedDays.readCourt, { reads: changesCourt })
 
 export const useYear = queryHook(closedDays.readYear, { reads: SETTINGS });
 
-export const useRegionName = queryHook(async (_, code) => (code ? (await closedDays.loadHolidays()).nameOfRegion(code) : ''), { reads: [] });
+export const useRegionName = queryHook(async (_, code, options) => (code ? (await closedDays.loadHolidays()).nameOfRegion(code, options) : ''), {
+  reads: [],
+});
 
 export const useRegions = queryHook(closedDays.findRegions, { reads: [] });
 

@@ -25,8 +25,10 @@ export const holidaysOf = (code) => {
   return unpacked.get(code);
 };
 
-/** "Bayern, Germany" */
-export const nameOfRegion = (code) =>
-  REGIONS[code] ? [REGIONS[code][0], parentOf(code) && nameOfRegion(parentOf(code))].filter(Boolean).join(', ') : code;
+/** "Bayern, Germany", or `alone` "Bayern". A region that is not known goes by its code. */
+export const nameOfRegion = (code, { alone } = {}) => {
+  const [name = code] = REGIONS[code] ?? [];
+  return alone || !parentOf(code) ? name : `${name}, ${nameOfRegion(parentOf(code))}`;
+};
 
 export const REGION_CODES = Object.keys(REGIONS);

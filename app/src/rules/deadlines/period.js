@@ -14,9 +14,9 @@ export const PERIOD_FIELDS = {
 
 /** A form's fields as a period to store, or undefined while its number is not a valid one. */
 export const periodFrom = ({ amount, unit, direction, service }) =>
-  amountFault(amount, unit) ? undefined : { amount: Number(amount), unit, direction, ...(service && service !== 'none' && { service }) };
+  amountFault(amount, unit) ? undefined : { amount: Number(amount), unit, direction, ...(service && { service }) };
 
-export const periodAsTyped = ({ amount = '', unit = 'days', direction = 'forward', service = 'none' }) => ({
+export const periodAsTyped = ({ amount = '', unit = 'days', direction = 'forward', service = null }) => ({
   amount: String(amount),
   unit,
   direction,

@@ -28,11 +28,7 @@ const HolidayRow = ({ day: { date, name } }) => {
   const go = useGo();
   const remove = () => go.open('ClosedDayForm', { initial: { date, name, kind: 'open' } });
   return (
-    <Row
-      lead={<DateBlock date={date} />}
-      title={name}
-      trailing={<Button compact kind="plain" label="Remove" name={`Remove ${name}`} onPress={remove} />}
-    />
+    <Row lead={<DateBlock date={date} />} title={name} trailing={<IconButton icon="close" name={`Remove ${name}`} tone="muted" onPress={remove} />} />
   );
 };
 
@@ -91,13 +87,14 @@ const ClosedDays = () => {
       {gap && <Notice tone="warning" message={`${gap}. Add those that matter to you.`} />}
     </>
   );
+  const add = <Button kind="primary" icon="plus" label="Add closed day" onPress={() => go.open('ClosedDayForm', {})} />;
   const credit = region && (
     <Text variant="detail" tone="muted">
       {CREDIT}
     </Text>
   );
   return (
-    <Screen title="Closed days" scroll={false} add={{ name: 'Add closed day', onPress: () => go.open('ClosedDayForm', {}) }}>
+    <Screen title="Closed days" scroll={false} footer={add}>
       <List
         data={added && sortBy([...holidays, ...added], 'date')}
         startOver={year}

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
@@ -64,7 +64,7 @@ const Overruled = ({ working, tied }) => {
 const CountFields = ({ caseId, starts: { shown, anchor, hearings, deadlines } }) => {
   const go = useGo();
   const court = useCourt(caseId);
-  const { getFieldState, formState } = useFormContext();
+  const { errors } = useFormState({ name: 'amount' });
   const values = useCountValues();
   const count = countFrom(values);
   const tied = shown?.tiedHearingId && isCountOf(count, shown, anchor) ? shown : undefined;
@@ -85,7 +85,7 @@ const CountFields = ({ caseId, starts: { shown, anchor, hearings, deadlines } })
       <StartFields caseId={caseId} hearings={hearings} deadlines={deadlines} />
       <PeriodFields method={court.method} />
       <AnswerField method={court.method} isNeeded={working && needsAnswer(working)} />
-      {Boolean(fault) && !getFieldState('amount', formState).error && <Notice tone="danger" message={fault} />}
+      {Boolean(fault) && !errors.amount && <Notice tone="danger" message={fault} />}
       {count && !start && <Notice tone="warning" message={`That ${count.from} has no date to count from, so the due date stays as it is.`} />}
       {working && (
         <Working working={working}>

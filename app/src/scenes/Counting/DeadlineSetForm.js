@@ -31,7 +31,7 @@ const LineFields = ({ lines, index, method, onRemove }) => {
   return (
     <Frame role="group" aria-label={`Deadline ${index + 1}`}>
       <TextField name={`${prefix}description`} label="Description" />
-      <PeriodFields method={method} prefix={prefix} />
+      <PeriodFields method={method} prefix={prefix} foldsService />
       {others.length > 0 && <ChoiceField name={`${prefix}fromKey`} label="Count from" options={[{ value: null, label: 'The start' }, ...others]} />}
       <ToggleField name={`${prefix}critical`} label="Critical" />
       {others.length > 0 && <Button compact kind="danger" label="Remove from the set" onPress={onRemove} />}

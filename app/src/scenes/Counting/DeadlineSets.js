@@ -42,7 +42,10 @@ const DeadlineSets = ({ route }) => {
   };
   const message = 'A set is a list that you use again, such as all that falls due before a trial. Add one, then apply it to a hearing or a date.';
   return (
-    <Screen title="Deadline sets" scroll={false} add={{ name: 'Add deadline set', onPress: () => go.open('DeadlineSetForm', {}) }}>
+    <Screen
+      title="Deadline sets"
+      scroll={false}
+      footer={<Button icon="plus" label="Add deadline set" onPress={() => go.open('DeadlineSetForm', {})} />}>
       <List
         data={useSets()}
         header={caseId && <FromCase caseId={caseId} />}

@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
+import styled from 'styled-components/native';
 import ChoiceField from '../../components/form/ChoiceField';
+import More from '../../components/form/More';
 import TextField from '../../components/form/TextField';
-import Stack from '../../components/layout/Stack';
 import { labelOfService } from '../../rules/deadlines/period';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
@@ -11,27 +12,36 @@ const UNITS = optionsOf({ days: 'Days', 'court-days': 'Court days', 'clear-days'
 const DIRECTIONS = optionsOf({ forward: 'After', backward: 'Before' });
 
 /** The fields of a period, with their names after `prefix`. The manner of service is asked only where `method` gives it an effect. */
-const PeriodFields = ({ method, prefix = '' }) => {
+const PeriodFields = ({ method, prefix = '', foldsService }) => {
   const [direction, service] = useWatch({ name: [`${prefix}direction`, `${prefix}service`] });
   const offered = Object.keys(method.services).filter((id) => direction === 'forward' || !method.services[id].forwardOnly);
-  const services = [...new Set(['none', ...offered, service])].map((value) => ({
+  const services = [...new Set([null, ...offered, service])].map((value) => ({
     value,
-    label: value === 'none' ? 'Nothing added' : labelOfService(value, method),
+    label: value ? labelOfService(value, method) : 'None',
   }));
+  const serviceField = <ChoiceField name={`${prefix}service`} label="Service" hint={method.serviceHint} options={services} />;
   return (
     <>
-      <Stack row gap={12} style={TOPS_ALIGNED}>
-        <Stack fill>
+      <Line>
+        <Amount>
           <TextField name={`${prefix}amount`} label="How many" inputMode="numeric" />
-        </Stack>
+        </Amount>
         <ChoiceField name={`${prefix}direction`} label="After or before" options={DIRECTIONS} />
-      </Stack>
+      </Line>
       <ChoiceField name={`${prefix}unit`} label="Unit" options={UNITS} />
-      {services.length > 1 && <ChoiceField name={`${prefix}service`} label="Service" hint={method.serviceHint} options={services} />}
+      {services.length > 1 && (foldsService ? <More fields={[`${prefix}service`]}>{serviceField}</More> : serviceField)}
     </>
   );
 };
 
-const TOPS_ALIGNED = { alignItems: 'flex-start' };
+const Line = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: 12px;
+`;
+
+const Amount = styled.View`
+  flex: 1 1 ${({ theme }) => 90 * theme.textScale}px;
+`;
 
 export default PeriodFields;

@@ -7,10 +7,10 @@ import { joinParts } from '../../rules/words/text';
 import { useRegionName } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 
-/** "US federal courts · Massachusetts, United States of America" */
+/** "US federal courts · Massachusetts" */
 export const useRulesName = (method, region) => {
   const name = nameOfMethod(method);
-  const place = useRegionName(region);
+  const place = useRegionName(region, { alone: true });
   return joinParts(name, region ? place !== name && place : 'no holidays');
 };
 

@@ -14,6 +14,7 @@ import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
 import { useRedate, useTick } from '../../state/deadlines';
+import { useIsOutOfStep } from '../../state/ties';
 import NotesSection from '../Notes/NotesSection';
 import DeadlineTie from './DeadlineTie';
 import { ClosedDayNotice } from './DueDateNotices';
@@ -21,6 +22,7 @@ import { ClosedDayNotice } from './DueDateNotices';
 const Deadline = ({ deadline }) => {
   const formats = useFormats();
   const tick = useTick();
+  const isOutOfStep = useIsOutOfStep(deadline.id);
   const redate = useRedate();
   const legalCase = useRecord(deadline.caseId);
   const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
@@ -45,7 +47,9 @@ const Deadline = ({ deadline }) => {
           Warnings: deadline.critical && WARNINGS_IN_WORDS,
         }}
       />
-      {canChange && !deadline.done && <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} onChoose={(date) => redate(deadline, date)} />}
+      {canChange && !deadline.done && isOutOfStep === false && (
+        <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} onChoose={(date) => redate(deadline, date)} />
+      )}
       {countOf(deadline) && <DeadlineTie deadline={deadline} />}
       <CaseLink legalCase={legalCase} />
       <NotesSection parent={deadline} />

@@ -11,7 +11,7 @@ import { countOf } from '../../rules/entities/deadline';
 import { COURT_PREFERENCES_ID } from '../../rules/entities/preferences';
 import { createFormats } from '../../rules/words/formats';
 import { describeHolidayGap, findRegions, readClosedDays, readYear, saveClosedDay, saveCourtPreferences } from './closedDays';
-import { saveDeadline, setDone } from './deadlines';
+import { saveDeadline, setDone, setDueDate } from './deadlines';
 import { applySet, readLinesOfCase, removeApplied } from './deadlineSets';
 import { postponeHearing } from './hearings';
 import { listChildren, listWithCases } from './records';
@@ -210,11 +210,13 @@ describe('a deadline set', () => {
 });
 
 test('a tie in calendar days keeps its meaning under any rules, until its count is changed', async () => {
-  const { a, caseId, hearingId, saveForm, proposals } = await practice('germany');
+  const { a, run, caseId, hearingId, saveForm, proposals } = await practice('germany');
   const id = await a.add('deadline', { description: 'Old', date: '2027-06-20', tiedHearingId: hearingId, tiedDays: -4 }, { parentId: caseId });
   await saveForm({ description: 'Older' }, id);
   await saveForm({ date: '2027-06-19' }, id);
   expect([await a.get(id), await proposals()]).toMatchObject([{ date: '2027-06-19', tiedDays: -5 }, []]);
+  await run(setDueDate, await a.get(id), '2027-06-18');
+  expect([(await a.get(id)).tiedDays, await proposals()]).toEqual([-6, []]);
   await saveForm({ amount: '7', date: '2027-06-16' }, id);
   expect(await a.get(id)).toMatchObject({ working: { method: 'germany', date: '2027-06-16' } });
   expect(await a.get(id)).not.toHaveProperty('tiedHearingId');

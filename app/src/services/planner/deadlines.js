@@ -1,10 +1,9 @@
-import { addDays } from '../../rules/calendar/dates';
+import { addDays, daysBetween } from '../../rules/calendar/dates';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../rules/deadlines/critical';
-import { countOf } from '../../rules/entities/deadline';
 import { saveWithNotes } from './notes';
 import { listOpenFirst } from './openFirst';
 import { listWithCases } from './records';
-import { getAnchor, valuesOfCount } from './ties';
+import { valuesOfCount } from './ties';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
@@ -18,12 +17,9 @@ export const saveDeadline = async (draft, { shown, caseId }, { count, ...values 
   return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
 };
 
-/** Gives a deadline another date, as its form would. */
-export const setDueDate = async (draft, shown, date) => {
-  const count = countOf(shown);
-  const anchor = await getAnchor(draft, count?.fromId);
-  await saveDeadline(draft, { shown }, { date, count: count && anchor ? { ...count, fromId: anchor.id } : count });
-};
+/** Gives a deadline that is in step another date. That overrules its count, while a tie in calendar days follows it. */
+export const setDueDate = (draft, shown, date) =>
+  draft.update(shown, { date, ...(shown.tiedHearingId && { tiedDays: shown.tiedDays + daysBetween(shown.date, date) }) });
 
 export const listCaseDeadlines = (db, page) => listOpenFirst(db, page, { status: 'open' });
 
@@ -31,7 +27,7 @@ const OVERDUE = `item.entity = 'deadline' AND item.status = 'open' AND item.sort
 
 /** [{ item, legalCase }], the most recently missed first. */
 export const listOverdue = (db, { today, limit }) =>
-  listWithCases(db, `WHERE ${OVERDUE} ORDER BY item.sortKey DESC, item.key DESC LIMIT ?`, [today, limit]);
+  listWithCases(db, `WHERE ${OVERDUE} ORDER BY item.sortKey DESC, item.id DESC LIMIT ?`, [today, limit]);
 
 export const countOverdue = async (db, today) => (await db.get(`SELECT count(*) AS count FROM live item WHERE ${OVERDUE}`, [today])).count;
 
@@ -39,7 +35,7 @@ export const countOverdue = async (db, today) => (await db.get(`SELECT count(*) 
 const listCritical = (db, from, to) =>
   listWithCases(
     db,
-    `WHERE item.key IN (SELECT key FROM lookups WHERE kind = 'critical' AND value > ? AND value <= ?) ORDER BY item.sortKey, item.key`,
+    `WHERE item.key IN (SELECT key FROM lookups WHERE kind = 'critical' AND value > ? AND value <= ?) ORDER BY item.sortKey, item.id`,
     [from, to]
   );
 
@@ -51,7 +47,7 @@ const listCriticalBeyondSoon = (db, today) => listCritical(db, addDays(today, SO
 
 /** [{ item, legalCase }], soonest first: the open deadlines of the 14 days after `today`, and the critical ones of the 90. */
 export const listDueSoon = async (db, { today, limit = -1 }) => {
-  const near = await listWithCases(db, `WHERE ${SOON} ORDER BY item.sortKey, item.key LIMIT ?`, [...soonAfter(today), limit]);
+  const near = await listWithCases(db, `WHERE ${SOON} ORDER BY item.sortKey, item.id LIMIT ?`, [...soonAfter(today), limit]);
   return near.length === limit ? near : [...near, ...(await listCriticalBeyondSoon(db, today))].slice(0, limit < 0 ? undefined : limit);
 };
 
@@ -74,7 +70,7 @@ export const seeWarning = (draft, { item, warning }) => draft.update(item, { war
 /** Every open deadline, soonest first, or every done one, latest first. */
 export const listDeadlines = (db, { status, limit }) => {
   const order = status === 'open' ? 'ASC' : 'DESC';
-  return listWithCases(db, `WHERE item.entity = 'deadline' AND item.status = ? ORDER BY item.sortKey ${order}, item.key ${order} LIMIT ?`, [
+  return listWithCases(db, `WHERE item.entity = 'deadline' AND item.status = ? ORDER BY item.sortKey ${order}, item.id ${order} LIMIT ?`, [
     status,
     limit,
   ]);

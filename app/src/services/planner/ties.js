@@ -28,7 +28,7 @@ const followChains = async (db, ids) => {
   };
 };
 
-export const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
+const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
 
 const anchorIdOf = (deadline) => countOf(deadline)?.fromId;
 

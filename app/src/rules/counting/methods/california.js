@@ -15,10 +15,10 @@ export default {
   shortMonthIsUnsettled: true,
   services: {
     electronic: { label: 'Electronic service', adds: [2, 'court-days'], rule: 'CCP 1010.6(a)(3)', served: { rule: 'CCP 1010.6(a)(4)' } },
-    mail: mail('Mail in California', 5),
-    'mail-other-state': mail('Mail to or from another state', 10),
+    mail: mail('Mail in state', 5),
+    'mail-other-state': mail('Out-of-state mail', 10),
     'mail-confidential': mail('Mail to a confidential address', 12),
-    'mail-abroad': mail('Mail to or from abroad', 20),
+    'mail-abroad': mail('Foreign mail', 20),
     overnight: express('Overnight delivery', 'CCP 1013(c)'),
     fax: express('Fax', 'CCP 1013(e)'),
   },
