@@ -1,16 +1,25 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
+import { isTooLateToRemind, UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
 import { date as dateRule, reminderOffset, time as timeRule } from '../../rules/entities/fields';
 import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
+import { ON_PHONE } from '../../state/device';
 import Choices from '../controls/Choices';
+import Notice from '../Notice';
 import Field from './Field';
-import ReminderNotice from './ReminderNotice';
+import NotificationsNotice from './NotificationsNotice';
 import TextField from './TextField';
 
 const NAME = 'reminderOffsetMin';
 const OTHER = 'other';
+
+/** Says when none will come, and why. */
+const ReminderNotice = ({ date, time, offsetMin }) => {
+  if (!ON_PHONE) return <Notice message="No reminder will come in the browser. It comes in the phone app, once that has synced." />;
+  if (isTooLateToRemind({ date, time }, offsetMin)) return <Notice tone="warning" message="That time has passed, so no reminder will come." />;
+  return <NotificationsNotice askFirstTime />;
+};
 
 /** One of a few `choices` of minutes, none, or any number typed. With `mayBeUntimed`, it says what an item with no time counts from. */
 const ReminderField = ({ choices, mayBeUntimed }) => {

@@ -106,6 +106,17 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await waitFor(() => expect(screen.queryByText('File the reply')).toBeNull());
   });
 
+  test('the evening summary is switched on in Settings, and a tap on it opens that day’s sheet', async () => {
+    const seed = async (draft) => draft.create('hearing', { date: '2127-03-04' }, { parentId: await aCase(draft) });
+    await launchPhone({ os, seed });
+    await press('Settings', 'tab');
+    await press('Evening summary', 'switch');
+    await waitFor(() => expect(notificationCentre.pending).toHaveLength(1));
+    await act(() => notificationCentre.tap(notificationCentre.pending[0].notification));
+    await screen.findByText('Daily sheet');
+    await waitFor(() => expect(JSON.stringify(screen.toJSON())).toMatch(/March.{1,4}2127/));
+  });
+
   test('a reminder that is shown makes room for the next', async () => {
     notificationCentre.allowed = true;
     const seed = async (draft) => {
