@@ -43,6 +43,7 @@ test('a week away is on each of its days, and booking into it warns', async ({ p
   await expect(field(page, 'Time')).toHaveCount(0);
   await fill(page, { 'First day': '2027-03-08', 'Last day': '2027-03-12' });
   await press(page, 'Save');
+  await expect(text(page, 'Personal entry added: Away · 8 Mar 2027')).toBeVisible();
   await showDay(page, '2027-03-10');
   await expect(row(page, 'Away')).toContainText('Day 3 of 5');
   await auditScreen(page, 'personal-away-day');

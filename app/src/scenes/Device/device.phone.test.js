@@ -101,9 +101,9 @@ describe.each(PLATFORMS)('on %s', (os) => {
     } else {
       await act(() => notificationCentre.tap(notification));
     }
-    await screen.findByText('File the reply');
+    await screen.findByRole('button', { name: 'Delete deadline' });
     await press('Back');
-    await waitFor(() => expect(screen.queryByText('File the reply')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Delete deadline' })).toBeNull());
   });
 
   test('the evening summary is switched on in Settings, and a tap on it opens that day’s sheet', async () => {

@@ -32,12 +32,12 @@ const WhenFields = ({ id }) => {
     <>
       <SideBySide>
         <MomentField name="date" label={away ? 'First day' : 'Date'} exceptId={id} />
-        {!away && <MomentField name="time" label="Time" mode="time" optional hint={!when.time && 'None for whole days.'} />}
+        {!away && <MomentField name="time" label="Time" mode="time" optional hint={!when.time && 'Leave empty for whole days.'} />}
       </SideBySide>
       {when.time ? (
         <TextField name="durationMin" label="Duration" hint="In minutes." placeholder={`${USUAL_MINUTES}`} inputMode="numeric" selectTextOnFocus />
       ) : (
-        <MomentField name="lastDate" label="Last day" optional hint="None for a single day." startAt={date} exceptId={id} />
+        <MomentField name="lastDate" label="Last day" optional hint="Leave empty for a single day." startAt={date} exceptId={id} />
       )}
       <DayHolds entity="personalEntry" date={date} time={when.time} durationMin={when.durationMin} lastDate={when.lastDate} exceptId={id} />
     </>
