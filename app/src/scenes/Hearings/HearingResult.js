@@ -19,8 +19,9 @@ import { cancel, hold, postpone } from './steps';
 
 const FATES = { held: 'Held', postponed: 'Postponed', cancelled: 'Cancelled' };
 
-// The calendar should be in view under it.
-const TWO_LINES = { minHeight: 68 };
+// The box for the outcome is one line high until its text needs more, so that the calendar is in view under it.
+const ONE_LINE = { rows: 1, style: { minHeight: 48 } };
+const FITS_ONE_LINE = /^.{0,30}$/;
 
 const { fields } = describeEntity('hearing');
 const schema = z.object({
@@ -32,7 +33,13 @@ const schema = z.object({
 });
 
 const Option = ({ label, checked, isFate, ...props }) => (
-  <Cell role="radio" aria-label={label} aria-checked={checked} $fill={checked ? (isFate ? 'accent' : 'accentTint') : isFate && 'card'} {...props}>
+  <Cell
+    role="radio"
+    aria-label={label}
+    aria-checked={checked}
+    $isFate={isFate}
+    $fill={checked ? (isFate ? 'accent' : 'accentTint') : isFate && 'card'}
+    {...props}>
     <Text variant={isFate ? 'label' : 'detail'} tone={checked ? (isFate ? 'onAccent' : 'accent') : 'text'} numberOfLines={2} centered>
       {label}
     </Text>
@@ -73,13 +80,13 @@ const FateChoices = ({ hearing, phrases }) => {
 const Fields = ({ hearing, phrases }) => {
   const formats = useFormats();
   const today = useToday();
-  const [state, date] = useWatch({ name: ['state', 'date'] });
+  const [state, said, date] = useWatch({ name: ['state', 'said', 'date'] });
   const isHeld = state === 'held';
   const early = hearing.date > today ? 'This hearing’s day has not come yet.' : `This hearing sits until ${formats.date(lastDayOf(hearing))}.`;
   return (
     <>
       <FateChoices hearing={hearing} phrases={phrases} />
-      <TextField name="said" label={isHeld ? 'Outcome' : 'Reason'} multiline style={TWO_LINES} />
+      <TextField name="said" label={isHeld ? 'Outcome' : 'Reason'} multiline {...(FITS_ONE_LINE.test(said) && ONE_LINE)} />
       {state !== 'cancelled' && <NewDateFields optional hearing={hearing} label="Next date" moves={!isHeld} />}
       {isHeld && Boolean(date) && <TextField name="purpose" label="Purpose of the next hearing" suggest />}
       {state === 'postponed' && !date && <Notice message="With no next date, it waits in Needs attention until you set one." />}
@@ -118,12 +125,14 @@ const Column = styled(Stack).attrs({ gap: 0 })`
   ${({ $stacked }) => ($stacked ? '' : 'flex: 1;')}
   overflow: hidden;
   border-radius: 12px;
-  border: 1.5px solid ${({ theme, $chosen }) => theme.colors[$chosen ? 'accent' : 'card']};
+  border: 1px solid ${({ theme, $chosen }) => theme.colors[$chosen ? 'accent' : 'outline']};
 `;
 
 const Cell = styled(Touchable)`
   justify-content: center;
   padding: 2px 4px;
+  border-top-width: ${({ $isFate }) => ($isFate ? 0 : 1)}px;
+  border-color: ${({ theme }) => theme.colors.card};
   background-color: ${({ theme, $fill }) => theme.colors[$fill || 'sheet']};
 `;
 

@@ -18,8 +18,8 @@ const Fields = ({ hearing, phrases }) => {
   const undated = useWatch({ name: 'undated' });
   return (
     <>
-      <ReasonField phrases={phrases.postponed} />
       {!undated && <NewDateFields moves hearing={hearing} />}
+      <ReasonField phrases={phrases.postponed} />
       <ToggleField name="undated" label="No date yet" hint="It waits in Needs attention until you set one." />
     </>
   );
