@@ -5,6 +5,7 @@ const SHIPPED_AS_SOURCE = [
   '@shopify/flash-list',
   '@exodus/bytes',
   '@notifee',
+  'saxen',
   'uuid',
   'react-error-boundary',
 ];
