@@ -7,3 +7,6 @@ const onPath = (name) =>
     .find((file) => fs.existsSync(file));
 
 exports.launchOptions = { executablePath: process.env.CHROMIUM_PATH || onPath('chromium'), args: ['--disable-quic'] };
+
+// Playwright's own protocol needs its own build of Firefox. This channel speaks WebDriver BiDi to the stock one.
+exports.firefoxOptions = { channel: 'moz-firefox', executablePath: process.env.FIREFOX_PATH || onPath('firefox-esr') || onPath('firefox'), args: [] };

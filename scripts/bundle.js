@@ -1,13 +1,15 @@
-// Proves what can be proved of the phone app without an SDK: it links, bundles, and compiles for Hermes.
+// Proves what can be proved of the phone app without an SDK: it links, bundles, compiles for Hermes, and loads on it.
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { loadBundle } = require('../app/test/hermes/loadBundle');
+const { HAS_HERMES } = require('../app/test/hermes/run');
 
 const APP = path.resolve(__dirname, '../app');
 const OUTPUT = path.join(APP, 'build');
 const PLATFORMS = ['ios', 'android'];
 const WEB_ONLY = /\.web\.m?[jt]sx?$|\/app\/web\/|\/node_modules\/(react-native-web|react-dom|@sqlite\.org)\//;
-const TEST_ONLY = /\/app\/(test|__mocks__)\/|\.test\.js$/;
+const TEST_ONLY = /\/app\/(test|__mocks__)\/|\.(test|hermes)\.js$/;
 const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' }[process.platform];
 
 const packageFolder = (name) =>
@@ -62,6 +64,11 @@ const bundle = (platform, linkedLibraries) => {
 
   run(path.join(packageFolder('hermes-compiler'), 'hermesc', HERMESC), ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
   console.log(`${platform}: ${sources.length} modules, ${(fs.statSync(bytecode).size / 1e6).toFixed(1)} MB in ${path.relative('.', bytecode)}`);
+  console.log(
+    HAS_HERMES
+      ? `${platform}: the app's ${loadBundle(script, sources)} modules load on Hermes.`
+      : 'Hermes has no command-line build for this processor.'
+  );
 };
 
 try {

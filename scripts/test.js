@@ -5,4 +5,5 @@ installAndBuild();
 // Loaded only now, as it needs Playwright.
 process.env.CHROMIUM_PATH = require('./helpers/chromium').ensureChromium();
 run('npx', ['jest']);
+run('node', ['app/test/hermes/rules.js']);
 run('npx', ['playwright', 'test']);
