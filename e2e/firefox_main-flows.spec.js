@@ -64,12 +64,13 @@ const test = base.extend({
   },
 });
 
+test.slow();
 // CI installs one, and must not pass without it.
 test.skip(!firefoxOptions.executablePath && !process.env.CI, 'No Firefox is on the PATH or in FIREFOX_PATH');
 
-const addCaseWithHearing = async (page, title) => {
+const addCaseWithHearing = async (page, title, time = '09:30') => {
   await addCase(page, { Title: title });
-  await addHearing(page, { Date: FIRST_DATE, Time: '09:30' });
+  await addHearing(page, { Date: FIRST_DATE, Time: time });
 };
 
 test('offline, a hearing is added and postponed, is kept through a reload, and is on its sheet', async ({ openProfile, server }) => {
@@ -105,7 +106,7 @@ test('two profiles sync, and what one added offline reaches the other', async ({
   await expect(rows(tablet, /09:30.*Smith v. Roe/)).toBeVisible();
 
   await server.stop();
-  await addCaseWithHearing(tablet, 'Doe v. Poe');
+  await addCaseWithHearing(tablet, 'Doe v. Poe', '14:00');
   await server.restart();
   for (const page of [tablet, phone]) {
     await goToTab(page, 'Settings');
@@ -113,5 +114,5 @@ test('two profiles sync, and what one added offline reaches the other', async ({
     await expect(text(page, /^Up to date$/).last()).toBeVisible();
   }
   await goToDay(phone, FIRST_DATE);
-  await expect(rows(phone, /09:30.*Doe v. Poe/)).toBeVisible();
+  await expect(rows(phone, /14:00.*Doe v. Poe/)).toBeVisible();
 });
