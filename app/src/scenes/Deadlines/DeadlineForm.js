@@ -18,7 +18,7 @@ import { useFormats } from '../../state/core/locale';
 import { nameRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { saveDeadline } from '../../state/deadlines';
-import { useStarts } from '../../state/ties';
+import { useReviewAfter, useStarts } from '../../state/ties';
 import { useToast } from '../../state/ui/feedback';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 import CountFields from '../Counting/CountFields';
@@ -57,18 +57,18 @@ const Form = ({ starts, date, ...params }) => {
   const today = useToday();
   const shown = useResumedForm()?.shown ?? starts.shown;
   const caseId = shown?.caseId ?? params.caseId;
-  const save = async (values) => {
+  const saving = useReviewAfter(async (values) => {
     const id = await saveDeadline({ shown, caseId }, values);
     // The screen that the form returns to may not show it.
     if (!shown) toast(`Deadline added for ${formats.moment(values)}: ${await nameRecord(id)}`);
-  };
+  });
   return (
     <FormScreen
       title={shown ? 'Edit deadline' : 'New deadline'}
       schema={deadlineFormSchema}
       shown={shown}
       initial={startingValues(starts, { date, today })}
-      onSave={save}>
+      {...saving}>
       <CaseTitle caseId={caseId} />
       <TextField name="description" label="Description" />
       <SideBySide>

@@ -8,7 +8,7 @@ import { readCourts } from '../planner/closedDays';
 import { findOutOfStep } from '../planner/ties';
 import { forRows, IN_LIST } from '../store/sql';
 
-const CHECKED_AT_ONCE = 200;
+const CHECKED_AT_ONCE = 100;
 
 const rules = ({ countingMethod, countingRegion }) => countingMethod && `${countingMethod} ${countingRegion}`;
 
