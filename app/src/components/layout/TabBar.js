@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
@@ -17,8 +17,9 @@ const TabBar = ({ state, descriptors, navigation, insets }) => (
         const selected = index === state.index;
         const tone = selected ? 'accent' : 'muted';
         const choose = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           if (!selected) navigation.dispatch({ ...CommonActions.navigate(route.name), target: state.key });
+          // The stack would do this itself on 'tabPress', but a frame later, and so close a screen that was opened meanwhile.
+          else if (route.state?.index > 0) navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
         };
         return (
           <Tab key={route.key} role="tab" repeats aria-label={title} aria-selected={selected} onPress={choose}>
