@@ -63,7 +63,7 @@ test('a meeting is booked with a contact added on the spot, and a clash warns bu
   await expect(button(page, 'E-mail Anna Smith')).toBeVisible();
   await auditScreen(page, 'meeting-detail');
   await showDay(page, '2027-03-09');
-  await expect(row(page, 'Conference')).toContainText(/Smith v. Roe.*Overlaps/);
+  await expect(row(page, 'Overlaps Directions')).toContainText(/Conference.*Smith v. Roe/);
 });
 
 test('an invitation follows its meeting through a move and a cancellation', async ({ page, openPlanner }) => {
@@ -91,6 +91,7 @@ test('an invitation follows its meeting through a move and a cancellation', asyn
   await press(page, 'Dismiss');
   const third = await send(page, 'Send cancellation');
   expect([third.event.uid, third.event.component.getFirstPropertyValue('status')]).toEqual([first.event.uid, 'CANCELLED']);
+  await expect(text(page, 'Cancellation sent to: Anna Smith.')).toBeVisible();
   await press(page, 'Reopen');
   await expect(button(page, 'Mark held')).toBeVisible();
   await press(page, 'Delete meeting');
@@ -113,7 +114,9 @@ test('a contact of another case is found, and a removed attendee and a deleted m
   await auditScreen(page, 'meeting-untold');
   const toAnna = await send(page, 'Send cancellation');
   expect(toAnna.mail.to.map(({ address }) => address)).toEqual(['anna@example.com']);
+  await expect(text(page, 'still invited')).toHaveCount(0);
   await send(page, 'Send invitation');
+  await expect(text(page, 'Invited: Stranger Elsewhere.')).toBeVisible();
 
   await press(page, 'Delete meeting');
   await expect(text(page, 'Tell the attendees?')).toBeVisible();
