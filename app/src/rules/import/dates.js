@@ -7,8 +7,12 @@ import { fold, squash } from '../words/text';
 
 const LANGUAGES = ['en', 'fr', 'de', 'es', 'it', 'pt', 'nl'];
 const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'the', 'de', 'del', 'feira', 'at', 'a', 'um', '年', '月', '日'];
-const TIME_AFTER_DATE = /(?:\s|(?<=\d)t)(\d{1,2}(?::\d\d|h\d*\b|(?:\.\d\d)?\s*[ap]\.?m).*)$/;
+const TIME_AFTER_DATE = /(?:\s|(?<=\d)t)(\d{1,2}(?::\d\d|h\d*\b|(?:\.\d\d)?\s*(?:[ap]\.?m|uhr|hrs)|\.\d\d(?:\.\d\d|\s*h)?$).*|noon)$/;
+const NOT_FIXED =
+  /\b(tb[acdf]|to be|not|awaiting|awaited|pending|week|w\/?c|before|after|from|between|or|about|approx|circa|early|mid|late|end|q[1-4]|provisional)\b|\?/;
 const LONGEST = 80;
+// As in POSIX: 68 is 2068, and 69 is 1969.
+const LAST_SHORT_YEAR = 68;
 
 /** [[name, index]] of the months or weekdays, in each language. */
 const namesOf = (options, dates) =>
@@ -32,8 +36,10 @@ const monthNamed = (word) => {
 
 const isPadding = (word) => FILLERS.includes(word) || (word.length > 1 && calendarWords().weekdays.some(([name]) => name.startsWith(word)));
 
+const inFull = (year) => (year.length === 2 ? `${year > LAST_SHORT_YEAR ? 19 : 20}${year}` : year);
+
 const toDate = (year, month, day) => {
-  const date = `${year.length === 2 ? `20${year}` : year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const date = `${inFull(year)}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return dateRule.safeParse(date).data;
 };
 
@@ -55,6 +61,8 @@ const readDay = (text) => {
   return { date: toDate(year, monthNamed(monthWord), day) };
 };
 
+export const isDate = ({ date, byOrder = {} }) => Boolean(date) || Object.keys(byOrder).length > 0;
+
 /**
  * What a cell says: `date` when it is certain, or `byOrder`, the date under each order of day, month and year that gives one.
  * `timeText` is a time that follows the date. Neither `date` nor `byOrder` is set for what is not a date.
@@ -63,8 +71,13 @@ export const readDate = (written) => {
   if (written.length > LONGEST) return {};
   const text = fold(written);
   const withTime = TIME_AFTER_DATE.exec(text);
-  return withTime ? { ...readDay(text.slice(0, withTime.index)), timeText: withTime[1] } : readDay(text);
+  const before = withTime && readDay(text.slice(0, withTime.index));
+  // In "Tue 18.03.31", what looked like a time is the date.
+  return before && isDate(before) ? { ...before, timeText: withTime[1] } : readDay(text);
 };
+
+/** Whether a cell that is not a date never meant to be one, as "TBC 2027" or "week of 3 March", rather than being mistyped. */
+export const isVague = (written) => NOT_FIXED.test(fold(written.slice(0, LONGEST))) || !/\d\D+\d|\d{5}/.test(written);
 
 /**
  * Whether the order matters to a column, from its cells as [{ written, byOrder }]. Gives undefined when it does not, else

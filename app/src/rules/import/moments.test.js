@@ -14,7 +14,12 @@ test.each([
   '18. März 2031',
   'mar, 18 de marzo de 2031',
   '2031-Mar-18',
+  'Tue 18 March 31',
 ])('“%s” is 18 March 2031', (written) => expect(readDate(written)).toEqual({ date: '2031-03-18' }));
+
+test('a two-digit year from 69 on is in the last century', () => {
+  expect(['18 March 98', '18 March 68'].map(readDate)).toEqual([{ date: '1998-03-18' }, { date: '2068-03-18' }]);
+});
 
 test.each([
   '2031-02-30',
@@ -38,6 +43,8 @@ test.each([
   ['March 18, 2031 at 1:00 PM', '13:00'],
   ['18 mars 2031 à 9h30', '09:30'],
   ['18 March 2031, 2pm', '14:00'],
+  ['18 March 2031 10.30', '10:30'],
+  ['18. März 2031, 9 Uhr', '09:00'],
 ])('“%s” holds its time', (written, time) => {
   const { date, timeText } = readDate(written);
   expect([date, readTime(timeText).time]).toEqual(['2031-03-18', time]);

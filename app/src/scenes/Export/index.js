@@ -1,1 +1,3 @@
-export default {};
+import ExportEverything from './ExportEverything';
+
+export default { ExportEverything };

@@ -1,69 +1,119 @@
-import Button from '../../components/controls/Button';
-import Empty from '../../components/Empty';
+import Choices from '../../components/controls/Choices';
 import Row from '../../components/layout/Row';
-import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
-import { plural } from '../../rules/words/text';
-import { useCaseImport } from '../../state/caseImport';
-import { useGo } from '../../state/core/navigation';
+import DateBlock from '../../components/records/DateBlock';
+import Text from '../../components/Text';
+import { joinParts, plural } from '../../rules/words/text';
+import { useFormats } from '../../state/core/locale';
+import { useImport } from '../../state/transfer';
+import ChoiceRow, { CharsetRow } from './ChoiceRow';
 import Columns from './Columns';
-import DateOrder from './DateOrder';
-import ImportProgress from './ImportProgress';
-import RowMessages from './RowMessages';
-import Summary from './Summary';
+import ImportFlow, { Summary } from './ImportFlow';
+import Messages from './Messages';
+import SameCases from './SameCases';
 
-const TITLE = 'Import cases';
+const INVITATION = {
+  title: 'Bring in your case list',
+  message:
+    'Choose an Excel workbook, or a CSV file from Numbers or another practice system, with a row for each case and, if you like, its next hearing and deadlines. You see a preview first.',
+};
+const ALWAYS_COUNTED = ['case', 'hearing'];
+const LEFT_OUT = 'Rows left out';
+const ORDERS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
+// Answers about one sheet's columns and rows say nothing of another's.
+const NO_ANSWERS = { fields: undefined, hasHeadings: undefined, dateOrder: undefined, sameAs: undefined };
 
-const ImportCases = () => {
-  const go = useGo();
-  const { table, choices, preview, busy, progress, added, failure, pick, choose, run } = useCaseImport();
-  const failed = Boolean(failure) && <Notice tone="danger" message={failure} />;
+const DateOrder = ({ dates: { orders, order, settled, example }, onChange }) => {
+  const formats = useFormats();
+  const options = orders.map((value) => ({
+    value,
+    label: example.byOrder[value] ? `${ORDERS[value]}: ${formats.date(example.byOrder[value])}` : ORDERS[value],
+  }));
+  const message = settled
+    ? `Only ${ORDERS[settled].toLowerCase()} fits every date in this file. Is that how “${example.written}” is meant?`
+    : `Which date is “${example.written}”? The file does not say whether the day or the month comes first.`;
+  return (
+    <Stack>
+      <Notice tone={order ? 'accent' : 'warning'} message={message} />
+      <Choices name="Order of dates" options={options} value={order} onChange={onChange} />
+    </Stack>
+  );
+};
 
-  if (!table)
-    return (
-      <Screen title={TITLE} footer={<Button kind="primary" icon="file-import-outline" label="Choose file" onPress={pick} />}>
-        {failed}
-        <Empty
-          icon="file-delimited-outline"
-          title="Bring in your case list"
-          message="Choose a CSV file saved from Excel, Numbers or another practice system, with a row for each case and, if you like, its next hearing. You see a preview first."
-        />
-      </Screen>
-    );
+const hearingOf = ({ children }) => children.find(({ entity }) => entity === 'hearing')?.values;
 
-  if (progress !== undefined)
-    return (
-      <Screen title={TITLE}>
-        <ImportProgress share={progress} />
-      </Screen>
-    );
+const hasAccents = ({ values }) => /[\u0080-\uffff]/.test(joinParts(values.title, values.court));
 
-  const { plan, dates, columns, waitsFor } = preview;
-  const leftOut = <RowMessages label="Rows left out" tone="danger" messages={plan?.problems} />;
-  if (added)
-    return (
-      <Screen title={TITLE} footer={<Button kind="primary" label="Done" onPress={go.back} />}>
-        <Empty icon="check" title={`Imported ${plural(added.cases, 'case')} and ${plural(added.hearings, 'hearing')}`} />
-        {leftOut}
-      </Screen>
-    );
-
-  const footer = (
+/** One case as it will be, to check the reading by: one with accents where the character set is in question. */
+const Example = ({ records, charset }) => {
+  const formats = useFormats();
+  const example = (charset && records.find(hasAccents)) || records.find(hearingOf) || records[0];
+  const hearing = hearingOf(example);
+  return (
     <>
-      {failed}
-      <Button kind="primary" label="Import" disabled={busy || !plan?.cases.length} onPress={run} />
+      <Text variant="label" tone="muted">
+        For example
+      </Text>
+      <Row
+        lead={hearing && <DateBlock date={hearing.date} />}
+        title={example.values.title}
+        subtitle={hearing && joinParts(hearing.time && formats.time(hearing.time), hearing.purpose)}
+        detail={joinParts(example.values.number, example.values.court)}
+      />
     </>
   );
+};
+
+const Preview = ({ flow: { preview, choices, choose } }) => {
+  const { plan, sheet, sheets, charset, dates, waitsFor } = preview;
   return (
-    <Screen title={TITLE} footer={footer}>
-      <Row icon="file-delimited-outline" title={table.name} subtitle="Choose another file" onPress={pick} />
+    <>
+      {sheets?.length > 1 && (
+        <ChoiceRow
+          icon="table"
+          title="Sheet"
+          subtitle={sheet}
+          detail={`One of ${sheets.length}. Import each that you need in turn.`}
+          question="Sheet"
+          options={sheets.map((name) => ({ value: name, label: name }))}
+          value={sheet}
+          onChange={(name) => choose({ ...NO_ANSWERS, sheet: name })}
+        />
+      )}
+      {charset && <CharsetRow charset={charset} onChange={(chosen) => choose({ charset: chosen })} />}
       {waitsFor === 'title' && <Notice tone="warning" message="Which column holds the cases’ titles? Press it below, and choose Title." />}
       {dates?.example && <DateOrder dates={dates} onChange={(dateOrder) => choose({ dateOrder })} />}
-      {plan && <Summary plan={plan} />}
-      {leftOut}
-      <RowMessages label="Good to know" messages={plan?.remarks} />
-      <Columns table={table} columns={columns} choices={choices} onChange={choose} />
-    </Screen>
+      {plan && (
+        <>
+          <Summary plan={plan} always={ALWAYS_COUNTED}>
+            {plan.existing > 0 && (
+              <Text tone="muted">{plural(plan.existing, 'case is', 'cases are')} already in the planner, and will not be changed.</Text>
+            )}
+            {plan.problems.length > 0 && (
+              <Notice
+                tone="warning"
+                message={`${plural(plan.problems.length, 'row')} will be left out. You can mend the file and import it again: nothing is doubled.`}
+              />
+            )}
+            {plan.records.length > 0 && <Example records={plan.records} charset={charset} />}
+          </Summary>
+          <SameCases questions={plan.questions} sameAs={choices.sameAs} onChange={(sameAs) => choose({ sameAs })} />
+          <Messages label={LEFT_OUT} tone="danger" messages={plan.problems} />
+          <Messages label="Good to know" messages={plan.remarks} />
+        </>
+      )}
+      <Columns preview={preview} hasHeadings={choices.hasHeadings} onChange={(changes) => choose({ ...changes, sameAs: undefined })} />
+    </>
+  );
+};
+
+const ImportCases = () => {
+  const flow = useImport('cases');
+  return (
+    <ImportFlow title="Import cases" icon="file-table-outline" invitation={INVITATION} always={ALWAYS_COUNTED} leftOutLabel={LEFT_OUT} flow={flow}>
+      <Preview flow={flow} />
+    </ImportFlow>
   );
 };
 

@@ -1,3 +1,4 @@
+import ImportCalendar from './ImportCalendar';
 import ImportCases from './ImportCases';
 
-export default { ImportCases };
+export default { ImportCalendar, ImportCases };

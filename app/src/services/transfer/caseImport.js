@@ -1,94 +1,73 @@
-import chunk from 'lodash/chunk';
-import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
+import pick from 'lodash/pick';
 import { wallClockAt } from '../../rules/calendar/dates';
-import { matchColumns } from '../../rules/import/columns';
-import { groupRows, planImport } from '../../rules/import/plan';
-import { rowReader } from '../../rules/import/rows';
-import { CaseIndex, identityOf } from '../../rules/import/sameCase';
+import { readCsv } from '../../rules/import/csv';
+import { readRows } from '../../rules/import/layout';
+import { planCases } from '../../rules/import/plan';
+import { groupRows } from '../../rules/import/sameCase';
+import { SPLIT } from '../../rules/import/table';
 import { Refusal } from '../../rules/refusal';
-import { addNote } from '../planner/notes';
-import { letOthersRun } from '../platform/letOthersRun';
 import { IN_LIST } from '../store/sql';
+import { countImport, listAllCases, loadFile, remembered, selectFor, writeImport } from './imports';
+import { inTurns } from './inTurns';
 
-const ROWS_A_TURN = 500;
+const MOST_BYTES = 20e6;
+const SAVE_AS = 'Save or export it as an Excel workbook (.xlsx) with no password, or as CSV. Then choose that file.';
+const OTHER_SPREADSHEET = /\.(xlsb|numbers|ods)$/i;
+const SIGNATURES = { zip: [0x50, 0x4b, 3, 4], oldOrLocked: [0xd0, 0xcf, 0x11, 0xe0] };
 
-/** How a table is read until the user says otherwise: { match, hasHeadings, dateOrder }. */
-export const firstChoices = (table) => ({ match: matchColumns(table.head.cells), hasHeadings: true });
+const startsWith = (bytes, signature) => signature.every((byte, at) => bytes[at] === byte);
 
-const layOut = ({ head, rows, recognised }, hasHeadings) => {
-  const body = hasHeadings ? rows.filter(({ row }) => row > head.row) : rows;
-  const width = recognised ? head.cells.length : body.slice(0, ROWS_A_TURN).reduce((most, { cells }) => Math.max(most, cells.length), 1);
-  const headings = Array.from({ length: width }, (_, column) => (hasHeadings && head.cells[column]?.trim()) || `Column ${column + 1}`);
-  return { headings, body, above: rows.filter(({ row }) => row < head.row) };
+/** The picked file, or a Refusal before any of it is read. */
+export const openFile = (picked) => {
+  if (OTHER_SPREADSHEET.test(picked.name)) throw new Refusal(`“${picked.name}” is a kind of spreadsheet that cannot be read here. ${SAVE_AS}`);
+  if (/\.ics$/i.test(picked.name)) throw new Refusal(`“${picked.name}” is a calendar. Choose “Import calendar” in Settings.`);
+  if (/\.zip$/i.test(picked.name)) throw new Refusal(`“${picked.name}” is a ZIP file. Unpack it, then choose the case list in it.`);
+  if (picked.size > MOST_BYTES) throw new Refusal(`“${picked.name}” is over 20 MB. ${SPLIT}`);
+  return loadFile(picked);
 };
 
-const indexPlanner = async (db) => {
-  const index = new CaseIndex();
-  const cases = await db.all(
-    `SELECT id, data ->> 'title' AS title, data ->> 'number' AS number, data ->> 'court' AS court FROM live
-     WHERE entity = 'case' AND status IN ('active', 'archived')`
-  );
-  for (const found of cases) index.add(identityOf(found), found);
-  return index;
+const tableIn = remembered((file, { read, ...choices }) => read(file, choices));
+const rowsIn = remembered(readRows);
+
+const readerFor = async ({ name, bytes }) => {
+  if (startsWith(bytes, SIGNATURES.oldOrLocked)) throw new Refusal(`“${name}” has a password, or is in Excel’s old format. ${SAVE_AS}`);
+  return startsWith(bytes, SIGNATURES.zip) || /\.xls[xm]$/i.test(name) ? (await import('../../rules/import/workbook')).readWorkbook : readCsv;
 };
 
-/** Deleted hearings count too: the user has seen to those. */
-const listKnownHearings = async (db, groups) => {
+/** Deleted hearings and deadlines count too: the user has seen to those. */
+function* indexDates(items) {
+  const times = new Map();
+  for (const { parentId, entity, date, time } of items) {
+    const key = `${parentId} ${entity} ${date}`;
+    yield times.set(key, [...(times.get(key) ?? []), time]);
+  }
+  return (caseId, entity, date) => times.get(`${caseId} ${entity} ${date}`);
+}
+
+const readTimes = async (db, groups) => {
   const caseIds = groups.filter(({ existing }) => existing).map(({ existing }) => existing.id);
-  const hearings = await db.all(`SELECT parentId, sortKey FROM records WHERE parentId ${IN_LIST} AND entity = 'hearing'`, [JSON.stringify(caseIds)]);
-  return new Set(hearings.map(({ parentId, sortKey }) => `${parentId} ${sortKey}`));
+  const sql = `SELECT parentId, entity, data ->> 'date' AS date, data ->> 'time' AS time FROM records
+               WHERE parentId ${IN_LIST} AND entity IN ('hearing', 'deadline')`;
+  return inTurns(indexDates(await selectFor(db, sql, caseIds)));
 };
 
-const planAgainst = async (db, rows, now) => {
-  const groups = groupRows(rows, await indexPlanner(db));
-  const plan = planImport({ groups, knownHearings: await listKnownHearings(db, groups), today: wallClockAt(now).date });
-  return { ...plan, hearings: sumBy(plan.cases, 'hearings.length') };
+const byRow = (messages) => messages.sort((one, other) => one.row - other.row);
+
+const preview = async (db, now, file, choices) => {
+  const table = await tableIn(file, { read: await readerFor(file), ...pick(choices, 'sheet', 'charset', 'language') });
+  const { rows, remarks, ...layout } = await rowsIn(table, pick(choices, 'hasHeadings', 'fields', 'dateOrder'));
+  const reading = { ...pick(table, 'sheet', 'sheets', 'charset', 'recognised'), ...layout };
+  if (!rows) return reading;
+  const { groups, questions } = await inTurns(groupRows(rows, await listAllCases(db), choices.sameAs));
+  const plan = await inTurns(planCases({ groups, timesOn: await readTimes(db, groups), today: wallClockAt(now).date }));
+  const told = { problems: byRow(plan.problems), remarks: byRow(remarks.concat(plan.remarks)) };
+  return { ...reading, plan: { ...plan, ...told, questions, counts: await countImport(plan.records) } };
 };
 
 /**
- * What importing `table` would do: `columns` ([{ heading, sample }]), `dates`, and either `plan` or, in `waitsFor`, what the user
- * must say first: 'title' or 'dateOrder'.
+ * What importing a file would do: how it is read (see `readRows`, `readCsv` and `readWorkbook`) and, unless that `waitsFor` an
+ * answer, the `plan`. `choices` is { language, charset, sheet, hasHeadings, fields, dateOrder, sameAs }, each of them optional.
  */
-export const previewImport = async (store, table, { match, hasHeadings, dateOrder }) => {
-  const { headings, body, above } = layOut(table, hasHeadings);
-  const columns = headings.map((heading, column) => ({ heading, sample: body.find(({ cells }) => cells[column]?.trim())?.cells[column].trim() }));
-  const { dates, read } = rowReader({ headings, rows: body, match, dateOrder });
-  if (match.title === undefined) return { columns, dates, waitsFor: 'title' };
-  if (dates && !dates.order) return { columns, dates, waitsFor: 'dateOrder' };
+export const previewImport = (store, file, choices = {}) => preview(store, store.now(), file, choices);
 
-  const all = [];
-  for (const rows of chunk(body, ROWS_A_TURN)) {
-    all.push(...rows.map(read));
-    await letOthersRun();
-  }
-  const rows = all.filter(({ values }) => values);
-  const plan = await planAgainst(store, rows, store.now());
-  const skipped = [
-    ...above.map(({ row }) => ({ row, message: 'Skipped, as it is above the headings.' })),
-    ...all.filter(({ values }) => !values).flatMap(({ row, remarks }) => remarks.map((message) => ({ row, message }))),
-  ];
-  return { columns, dates, rows, plan: { ...plan, problems: sortBy(plan.problems, 'row'), remarks: sortBy([...skipped, ...plan.remarks], 'row') } };
-};
-
-/** Writes a preview's new cases, all or none. Gives how many { cases, hearings } were added; `onProgress` gets a share from 0 to 1. */
-export const importCases = (store, { rows, waitsFor }, onProgress) =>
-  store.write(
-    async (draft) => {
-      if (waitsFor) throw new Refusal('Answer the question above first.');
-      // Planned again, because sync may have brought some of these cases since the preview.
-      const { cases, hearings } = await planAgainst(draft, rows, store.now());
-      for (const [index, { values, note, hearings: ofCase }] of cases.entries()) {
-        if (index % ROWS_A_TURN === 0) {
-          onProgress?.(index / cases.length);
-          await letOthersRun();
-        }
-        const parentId = await draft.create('case', { ...values, archivedAt: values.status === 'archived' ? store.now() : null });
-        for (const hearing of ofCase) await draft.create('hearing', hearing, { parentId });
-        await addNote(draft, { entity: 'case', id: parentId }, note);
-      }
-      return { cases: cases.length, hearings };
-    },
-    // A closed case arrives with its hearings. Only cases made here are written to.
-    { overrideArchive: true }
-  );
+export const runImport = (store, file, choices = {}, onProgress) => writeImport(store, (db) => preview(db, store.now(), file, choices), onProgress);

@@ -1,0 +1,54 @@
+// The diary as an .ics file. Its times have no zone, as in the planner: 09:30 is 09:30 wherever it is opened.
+import ICAL from 'ical.js';
+import upperFirst from 'lodash/upperFirst';
+import { DAY_MS, MINUTE_MS } from '../calendar/milliseconds';
+import { describeEntity } from '../entities';
+import { kindOf } from '../items';
+import { lastDayOf, momentsOf } from '../items/days';
+import { isSample } from '../sample';
+import { titleOf } from '../words/fieldWords';
+import { joinParts } from '../words/text';
+
+export const DIARY_START = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Legal Case Planner//Export//EN\r\nX-WR-CALNAME:Legal Case Planner\r\n';
+export const DIARY_END = 'END:VCALENDAR\r\n';
+
+// The space that starts a folded line counts towards the 75 bytes, and the library forgets it.
+ICAL.foldLength = 74;
+
+// eslint-disable-next-line no-control-regex
+const CONTROLS = /[\0-\x08\x0b-\x1f\x7f]/g;
+
+const isoAt = (ms, length) => new Date(ms).toISOString().slice(0, length);
+
+const whenOf = (item, { date, time }) => {
+  const extraDays = Date.parse(lastDayOf(item)) - Date.parse(item.date);
+  const property = (name, ms) => (time ? [name, {}, 'date-time', isoAt(ms, 19)] : [name, {}, 'date', isoAt(ms, 10)]);
+  const start = Date.parse(`${date}T${time ?? '00:00'}:00Z`);
+  const length = extraDays + (time ? (kindOf(item).minutesTaken(item) ?? 0) * MINUTE_MS : DAY_MS);
+  return [property('dtstart', start), ...(length ? [property('dtend', start + length)] : [])];
+};
+
+/** An item's event, and one more for each date that another device gave it meanwhile. `legalCase` is a `nameOf`. */
+export const eventsOf = (item, legalCase) => {
+  const moments = momentsOf(item);
+  const state = item.done ? 'done' : item.state !== 'scheduled' && item.state;
+  const marks = [isSample(item) && 'Sample', moments.length > 1 && 'Date conflict', state && upperFirst(state)]
+    .filter(Boolean)
+    .map((mark) => `[${mark}] `);
+  const texts = {
+    summary: marks.join('') + joinParts(titleOf(item), legalCase?.title),
+    location: item.place ?? (item.entity === 'hearing' && joinParts(legalCase?.court, item.room)),
+    description: [legalCase?.number, item.outcome, item.postponeReason, item.cancelReason, item.details].filter(Boolean).join('\n'),
+    categories: upperFirst(describeEntity(item.entity).label),
+    status: kindOf(item).isCalledOff(item) && 'CANCELLED',
+    class: item.shared === false && 'PRIVATE',
+  };
+  const said = Object.entries(texts).flatMap(([name, text]) => (text ? [[name, {}, 'text', text.replace(CONTROLS, '')]] : []));
+  return moments
+    .map((moment, index) => {
+      const uid = ['uid', {}, 'text', index ? `${item.id}-${index}` : item.id];
+      const stamp = ['dtstamp', {}, 'date-time', `${isoAt(item.updatedAt, 19)}Z`];
+      return `${ICAL.stringify.component(['vevent', [uid, stamp, ...whenOf(item, moment), ...said], []], ICAL.design.icalendar)}\r\n`;
+    })
+    .join('');
+};

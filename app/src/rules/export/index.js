@@ -1,0 +1,102 @@
+// Everything in the planner as one ZIP: a workbook, a CSV file of each table, and the diary.
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import kebabCase from 'lodash/kebabCase';
+import uniq from 'lodash/uniq';
+import Papa from 'papaparse';
+import { ENTITIES } from '../entities';
+import { kindOf } from '../items';
+import { columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
+import { DIARY_END, DIARY_START, eventsOf } from './diary';
+import { openWorkbook } from './workbook';
+import { openZip } from './zip';
+
+const CONFLICTS = 'Needs review';
+// Text that already starts with the apostrophe gets another, so that the import can take exactly one off.
+const FORMULA_LIKE = /^'*[=+@-]|^[\t\r]/;
+const PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,/;
+
+const READ_ME = `This is everything that Legal Case Planner held, apart from Recently deleted.
+It is NOT encrypted, and includes private notes and personal entries.
+
+planner.xlsx  A sheet for each kind of record. Text that is too long for a cell runs on after the last column.
+csv           The same tables as CSV files, in UTF-8. An apostrophe is put before text that starts with = + - or @,
+              so that a spreadsheet does not run it as a formula. A spreadsheet may still take a case number such as
+              0012 for a number: open the workbook there instead.
+diary.ics     Hearings, meetings, deadlines and personal entries, for any calendar. Times have no zone.
+
+"${CONFLICTS}" lists each value on which two devices disagreed. The columns that end in "ID" link the tables.
+"Import cases" reads csv/cases.csv, and "Import calendar" diary.ics. To move a whole planner, use a backup file.
+`.replace(/\n/g, '\r\n');
+
+/** The kinds of record in the order that they are written: those that others refer to come first. */
+export const EXPORTED = uniq(['case', 'contact', ...ENTITIES.keys()]);
+
+const csvLine = (values) => `${Papa.unparse([values], { escapeFormulae: FORMULA_LIKE })}\r\n`;
+
+/** Writes to `onBytes`. For each of EXPORTED call `startTable(entity)`, then `add(record)` for each of its records; then `end`. */
+export const openExport = (onBytes) => {
+  const zip = openZip(onBytes);
+  zip.add('README.txt', READ_ME);
+  const workbookPieces = [];
+  const workbook = openWorkbook([...[...ENTITIES.keys()].map(tableName), CONFLICTS], (piece) => workbookPieces.push(piece));
+  const diary = zip.open('diary.ics');
+  diary.write(DIARY_START);
+  const names = new Map();
+  const conflicts = [];
+  let table;
+
+  const switchTable = (name, columns) => {
+    table?.files.forEach((file) => file.end());
+    if (!name) return;
+    const [sheet, csv] = [workbook.openSheet(name, columns), zip.open(`csv/${kebabCase(name)}.csv`)];
+    // Without the mark, Excel does not take it for UTF-8.
+    csv.write(`\ufeff${csvLine(columns.map(({ heading }) => heading))}`);
+    const addRow = (subject) => {
+      const values = columns.map(({ read }) => read(subject, names));
+      sheet.addRow(values);
+      csv.write(csvLine(values));
+    };
+    table = { addRow, files: [sheet, csv] };
+  };
+
+  /** The logo is a file of its own, which its cell names. */
+  const withLogoOut = (record) => {
+    const [start, kind] = PICTURE.exec(record.logo) ?? [];
+    if (!start) return record;
+    const file = zip.open(`logo.${kind}`, { isPacked: true });
+    file.writeBytes(fromBase64(record.logo.slice(start.length)));
+    file.end();
+    return { ...record, logo: `logo.${kind}` };
+  };
+
+  const add = (record) => {
+    if (record.entity !== 'note') names.set(record.id, nameOf(record));
+    table.addRow(record.logo ? withLogoOut(record) : record);
+    if (kindOf(record)) diary.write(eventsOf(record, names.get(record.caseId)));
+    if (record.conflicts || record.contested) conflicts.push(...conflictsOf(record));
+  };
+
+  function* addConflicts() {
+    switchTable(CONFLICTS, CONFLICT_COLUMNS);
+    for (const conflict of conflicts) yield table.addRow(conflict);
+    switchTable();
+  }
+
+  function* addWorkbook() {
+    const file = zip.open('planner.xlsx', { isPacked: true });
+    for (const piece of workbookPieces) yield file.writeBytes(piece);
+    file.end();
+  }
+
+  /** `run` takes a generator to its end. */
+  const end = async (run) => {
+    await run(addConflicts());
+    diary.write(DIARY_END);
+    diary.end();
+    await workbook.end();
+    await run(addWorkbook());
+    await zip.end();
+  };
+
+  return { startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)), add, end };
+};

@@ -1,0 +1,45 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { Zip, ZipDeflate } from 'fflate';
+
+const CHARACTERS_A_STEP = 16384;
+
+/** A ZIP that is written as it grows, to `onBytes`. Several of its files may be open at once. */
+export const openZip = (onBytes) => {
+  const zip = new Zip();
+  const written = new Promise((resolve, reject) => {
+    zip.ondata = (error, bytes, isLast) => {
+      if (error) return reject(error);
+      onBytes(bytes);
+      if (isLast) resolve();
+    };
+  });
+
+  /** A file to `write` text or `writeBytes` to, and then `end`. The fastest level is used, for a phone's sake. */
+  const open = (name, { isPacked } = {}) => {
+    const file = new ZipDeflate(name, { level: isPacked ? 0 : 1 });
+    zip.add(file);
+    let waiting = '';
+    const push = (isLast) => {
+      file.push(utf8fromStringLoose(waiting), isLast);
+      waiting = '';
+    };
+    return {
+      write: (text) => (waiting += text).length >= CHARACTERS_A_STEP && push(false),
+      writeBytes: (bytes) => file.push(bytes),
+      end: () => push(true),
+    };
+  };
+
+  const add = (name, text) => {
+    const file = open(name);
+    file.write(text);
+    file.end();
+  };
+
+  const end = () => {
+    zip.end();
+    return written;
+  };
+
+  return { open, add, end };
+};

@@ -1,0 +1,129 @@
+// From an .ics file to its events, as it states them. A moment is { wall, isDate, zone }, where `wall` is ms whose UTC reading is
+// what is written, and `zone` a TZID, 'UTC', or nothing for a time that holds wherever one is.
+import ICAL from 'ical.js';
+import { Refusal } from '../../refusal';
+import { readText } from '../text';
+import { oneLine } from '../values';
+
+export const MOST_EVENTS = 50000;
+export const SPLIT = 'Export a shorter period, or one calendar at a time.';
+
+const MOMENT = /^(\d{4}-\d\d-\d\d)(?:T(?:(\d\d:\d\d):(?:\d\d)?(Z)?|::))?$/;
+const [RETURN, NEWLINE, SPACE, TAB] = [13, 10, 32, 9];
+
+/** Some programs fold a long line in the middle of a character, so lines are joined before they are read as text. */
+function* unfold(bytes) {
+  const joined = new Uint8Array(bytes.length);
+  let [length, from, lines] = [0, 0, 0];
+  const keep = (end) => {
+    joined.set(bytes.subarray(from, end), length);
+    length += end - from;
+  };
+  for (let at = bytes.indexOf(NEWLINE); at >= 0; at = bytes.indexOf(NEWLINE, at + 1)) {
+    if (bytes[at + 1] === SPACE || bytes[at + 1] === TAB) {
+      keep(bytes[at - 1] === RETURN ? at - 1 : at);
+      from = at + 2;
+    }
+    if (++lines % 100 === 0) yield;
+  }
+  keep(bytes.length);
+  return joined.subarray(0, length);
+}
+
+export const readMoment = (written, zone) => {
+  const [, date, time, utc] = MOMENT.exec(written);
+  const wall = Date.parse(`${date}T${time ?? '00:00'}:00Z`);
+  if (new Date(wall).getUTCDate() !== Number(date.slice(8))) throw new Error('No such day');
+  return { wall, isDate: !time, zone: time && (utc ? 'UTC' : zone) };
+};
+
+/** The properties of a parsed component, each of which is [name, parameters, type, ...values]. */
+export const propertiesOf = ([, properties]) => {
+  const all = (name) => properties.filter((property) => property[0] === name);
+  const value = (name) => properties.find((property) => property[0] === name)?.[3];
+  return {
+    all,
+    value,
+    text: (name) => String(value(name) ?? '').trim(),
+    // A period is [start, end].
+    moments: (name) => all(name).flatMap(([, { tzid }, , ...values]) => values.filter(Boolean).map((each) => readMoment([each].flat()[0], tzid))),
+  };
+};
+
+const lengthOf = (duration) => ICAL.Duration.fromString(duration).toSeconds() * 1000;
+
+const minutesOfAlarm = ([, , alarms]) => {
+  const [, parameters, type, trigger] = (alarms[0] && propertiesOf(alarms[0]).all('trigger')[0]) ?? [];
+  return type === 'duration' && parameters.related !== 'END' ? Math.round(-lengthOf(trigger.trim()) / 60000) : undefined;
+};
+
+const toEvent = (component) => {
+  const { all, value, text, moments } = propertiesOf(component);
+  const isTask = component[0] === 'vtodo';
+  const isWholeDays = text('x-microsoft-cdo-alldayevent') === 'TRUE';
+  const asMeant = (moment) => (moment && isWholeDays && moment.zone !== 'UTC' ? { wall: moment.wall, isDate: true } : moment);
+  return {
+    uid: text('uid'),
+    sequence: Number(value('sequence') ?? 0),
+    summary: oneLine(text('summary')),
+    location: oneLine(text('location')),
+    description: text('description'),
+    categories: all('categories').flatMap((property) => property.slice(3)),
+    isTask,
+    isCancelled: /^(cancell?ed|completed)$/i.test(text('status')),
+    isPrivate: /^private$/i.test(text('class')),
+    isAway: text('x-microsoft-cdo-busystatus') === 'OOF',
+    alarmMin: minutesOfAlarm(component),
+    start: asMeant(moments(isTask ? 'due' : 'dtstart')[0]),
+    end: asMeant(moments('dtend')[0]),
+    length: !isTask && text('duration') ? lengthOf(text('duration')) : undefined,
+    rules: all('rrule').map((property) => property[3]),
+    extraDates: moments('rdate'),
+    exceptions: moments('exdate'),
+    replaces: moments('recurrence-id')[0],
+    andLater: all('recurrence-id')[0]?.[1].range === 'THISANDFUTURE',
+  };
+};
+
+const lineOf = (block, name) => new RegExp(`^${name}[^:\\n]*:(.*)`, 'im').exec(block)?.[1].trim() ?? '';
+
+// Spaces after a line, which an editor may leave, would become part of a date.
+const parse = (block) => ICAL.parse(`BEGIN:VCALENDAR\n${block.replace(/[ \t]+(?=\n\S|$)/g, '')}\nEND:VCALENDAR`)[2][0];
+
+/** The calendar's own lines, and each of its events, tasks and zones. */
+function* cutIntoBlocks(name, text, visit) {
+  const damaged = () => new Refusal(`“${name}” is damaged or cut short, so nothing is imported from it. Export the calendar again.`);
+  if (!/^\s*(#.*\s+)*BEGIN:VCALENDAR/i.test(text.slice(0, 1000)))
+    throw new Refusal(`“${name}” is not a calendar. Choose an .ics file from Outlook, Google Calendar or Apple Calendar.`);
+  if (!/END:VCALENDAR/i.test(text.slice(-1000))) throw damaged();
+  const edges = /\n(BEGIN|END):(VEVENT|VTODO|VTIMEZONE)/gi;
+  for (let begin = edges.exec(text); begin; begin = edges.exec(text)) {
+    const end = edges.exec(text);
+    if (`${begin[1]} ${end?.[1]} ${end?.[2]}`.toUpperCase() !== `BEGIN END ${begin[2].toUpperCase()}`) throw damaged();
+    yield visit(begin[2].toUpperCase(), text.slice(begin.index + 1, edges.lastIndex));
+  }
+}
+
+/**
+ * { events, zones, charset }. `zones` holds the file's own definitions by TZID. An event that cannot be read is
+ * { uid, summary, isDamaged }.
+ */
+export function* readEvents({ name, bytes }, choices) {
+  const { text, charset } = yield* readText({ name, bytes: yield* unfold(bytes) }, choices);
+  const events = [];
+  const zones = new Map();
+  const isCancellation = /^METHOD:CANCEL/im.test(text.slice(0, 1000));
+  yield* cutIntoBlocks(name, text, (kind, block) => {
+    if (events.length >= MOST_EVENTS) throw new Refusal(`“${name}” has over ${MOST_EVENTS.toLocaleString('en')} events. ${SPLIT}`);
+    try {
+      const component = parse(block);
+      if (kind === 'VTIMEZONE') zones.set(propertiesOf(component).text('tzid').replace(/\\/g, ''), component);
+      else events.push({ ...toEvent(component), ...(isCancellation && { isCancelled: true }) });
+    } catch {
+      // A zone that cannot be read is asked about, as one that is not there.
+      if (kind !== 'VTIMEZONE') events.push({ uid: lineOf(block, 'UID'), summary: lineOf(block, 'SUMMARY'), isDamaged: true });
+    }
+  });
+  if (!events.length) throw new Refusal(`“${name}” has no events.`);
+  return { events, zones, charset };
+}

@@ -1,0 +1,83 @@
+// From a table and the user's choices to its columns and its rows, read.
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
+import { columnsOf } from '../export/columns';
+import { DEADLINE_FIELDS, isBareDate, matchColumns } from './columns';
+import { findDateOrder, isDate } from './dates';
+import { momentReaders } from './rowDates';
+import { clean, rowReader } from './rows';
+import { oneLine, quoted } from './values';
+
+const ROWS_TO_SAMPLE = 500;
+const CELLS_TO_SAMPLE = 20;
+const CASE_FIELDS = ['title', 'number', 'court', 'judge', 'client', 'opposingParty', 'status', 'id'];
+const TITLE_FIELDS = ['title', 'petitioner', 'respondent', 'description'];
+
+const samplesOf = (rows, column) => {
+  const samples = [];
+  for (const { cells } of rows) if (samples.length < CELLS_TO_SAMPLE && cells[column]?.trim()) samples.push(clean(cells[column]));
+  return samples.filter(Boolean);
+};
+
+const firstFields = (headings, samples, readers) => {
+  const holdsDates = (column) => !samples[column].length || samples[column].some((cell) => isDate(readers.date(cell)) || /^[3-6]\d{4}$/.test(cell));
+  const fields = matchColumns(headings, holdsDates);
+  if (!fields.includes('id')) return fields;
+  // The planner's own export also holds its bookkeeping, which is no use in a note.
+  const exported = columnsOf('case').map(({ heading }) => heading);
+  return fields.map((field, column) => (exported.includes(headings[column]) && !CASE_FIELDS.includes(field) ? 'nothing' : field));
+};
+
+function* findOrder(body, fields, readers) {
+  const columns = fields.flatMap((field, column) => (field === 'date' || DEADLINE_FIELDS.includes(field) ? [column] : []));
+  const open = new Set();
+  for (const { cells } of body) {
+    for (const column of columns) {
+      const day = readers.date(clean(cells[column]));
+      if (day.byOrder) open.add(day);
+    }
+    yield;
+  }
+  return findDateOrder([...open]);
+}
+
+/**
+ * { columns, fields, dates } and either `waitsFor`, what the user must say first ('title' or 'dateOrder'), or the `rows` that are
+ * cases and `remarks` on the others. `columns` is [{ heading, sample }]; `dates` is that of `findDateOrder`, with the `order` in use.
+ */
+export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder }) {
+  const above = hasHeadings ? all.findIndex(({ row }) => row === head.row) : 0;
+  const body = all.slice(hasHeadings ? above + 1 : 0);
+  const top = body.slice(0, ROWS_TO_SAMPLE);
+  const width = recognised ? head.cells.length : Math.max(head.cells.length, ...top.map(({ cells }) => cells.length));
+  const headings = Array.from({ length: width }, (_, column) => (hasHeadings && oneLine(head.cells[column] ?? '')) || `Column ${column + 1}`);
+  const samples = [];
+  for (let column = 0; column < width; column++) yield samples.push(samplesOf(top, column));
+  const readers = momentReaders();
+  const fields = chosen ?? firstFields(headings, samples, readers);
+  const found = yield* findOrder(body, fields, readers);
+  const order = found?.orders.includes(dateOrder) ? dateOrder : found?.settled;
+  const layout = {
+    columns: headings.map((heading, column) => ({ heading, sample: samples[column][0] })),
+    fields,
+    dates: found && { ...found, order },
+  };
+  if (!fields.some((field) => TITLE_FIELDS.includes(field))) return { ...layout, waitsFor: 'title' };
+  if (found && !order) return { ...layout, waitsFor: 'dateOrder' };
+
+  // Some exports end every row with a separator. A row longer than the others has its values in the wrong columns.
+  const [usualWidth = 0] = maxBy(Object.entries(countBy(top, ({ cells }) => cells.length)), 1) ?? [];
+  const read = rowReader({ headings, fields, usualWidth, dates: { order, readers } });
+  const remarks = all.slice(0, above).map(({ row }) => ({ row, message: 'Skipped, as it is above the headings.' }));
+  const dateHeading = headings[fields.indexOf('date')];
+  if (!chosen && isBareDate(dateHeading ?? ''))
+    remarks.push({ row: head.row, message: `${quoted(dateHeading)} is read as the next hearing. If it is another date, press it under Columns.` });
+  const rows = [];
+  for (const line of body) {
+    const result = read(line);
+    if (result.values) rows.push(result);
+    else remarks.push(...result.remarks.map((message) => ({ row: line.row, message })));
+    yield;
+  }
+  return { ...layout, rows, remarks };
+}

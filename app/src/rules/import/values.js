@@ -1,0 +1,21 @@
+// What both imports do with a value that they have read.
+import truncate from 'lodash/truncate';
+import { MINUTES_A_DAY } from '../calendar/dates';
+import { describeEntity } from '../entities';
+
+/** An imported deadline reminds as a typed one does. */
+export const DEADLINE_REMINDER_MIN = MINUTES_A_DAY;
+
+const SHORTEST_LIMIT = 50;
+
+export const brief = (text) => truncate(text, { length: 60, omission: '…' });
+
+export const quoted = (text) => `“${brief(text)}”`;
+
+export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
+
+/** { value, maximum }. Text that is too long for a field is cut to its `maximum`. */
+export const fitText = (entity, field, text) => {
+  const { maximum } = (text.length > SHORTEST_LIMIT && describeEntity(entity).fields[field].safeParse(text).error?.issues[0]) || {};
+  return { value: maximum ? `${text.slice(0, maximum - 1).replace(/[\ud800-\udbff]$/, '')}…` : text, maximum };
+};

@@ -1,0 +1,95 @@
+// The readers and writers of files are loaded only by those who import or export.
+import { useEffect, useRef, useState } from 'react';
+import { explain } from '../rules/refusal';
+import { saveFile, withPickedFile } from '../services/platform/files';
+import { useLocale } from './core/locale';
+import { withStore } from './core/queries';
+import { useToday } from './core/today';
+
+const IMPORTS = {
+  cases: () => import('../services/transfer/caseImport'),
+  calendar: () => import('../services/transfer/calendarImport'),
+};
+
+const pickFile = (kind) => withPickedFile({ maxBytes: Infinity }, async (picked) => (await IMPORTS[kind]()).openFile(picked));
+const previewImport = withStore(async (store, kind, ...args) => (await IMPORTS[kind]()).previewImport(store, ...args));
+const runImport = withStore(async (store, kind, ...args) => (await IMPORTS[kind]()).runImport(store, ...args));
+
+/** Progress in steps that are worth drawing. */
+const inSteps = (onProgress) => {
+  let told = 0;
+  return (share) => share - told >= 0.02 && onProgress((told = share));
+};
+
+/**
+ * An import of 'cases' or a 'calendar' from start to end: { file, choices, preview, progress, added, failure }, and the steps
+ * `pick()`, `choose(changes)` and `run()`. `busy` is set while the preview does not yet answer the choices.
+ */
+export const useImport = (kind) => {
+  const { tag: language, timeZone } = useLocale();
+  const [state, setState] = useState({});
+  const latest = useRef();
+  const update = (changes) => setState((before) => ({ ...before, ...changes }));
+
+  const pick = () =>
+    pickFile(kind)
+      .then(async (file) => {
+        if (!file) return;
+        const choices = (latest.current = { language, timeZone });
+        setState({ file, choices, previewed: choices, preview: await previewImport(kind, file, choices) });
+      })
+      .catch((error) => setState({ failure: explain(error) }));
+
+  /** A choice that the file cannot be read by is taken back. */
+  const choose = (changes) => {
+    const choices = (latest.current = { ...state.choices, ...changes });
+    const settle = (outcome) => latest.current === choices && update({ busy: false, ...outcome });
+    update({ choices, busy: true, failure: undefined });
+    return previewImport(kind, state.file, choices).then(
+      (preview) => settle({ preview, previewed: choices }),
+      (error) => settle({ choices: state.previewed, failure: explain(error) })
+    );
+  };
+
+  const run = () => {
+    update({ progress: 0, failure: undefined });
+    const onProgress = inSteps((progress) => update({ progress }));
+    return runImport(kind, state.file, state.choices, onProgress).then(
+      (added) => update({ added, progress: undefined }),
+      (error) => update({ progress: undefined, failure: `Nothing was imported. ${explain(error)}` })
+    );
+  };
+
+  return { ...state, pick, choose, run };
+};
+
+const loadZones = () => import('../rules/import/calendar/zoneSearch');
+
+/** The time zones that `search` finds or, until something is typed, that `hint` points to. Undefined while they load. */
+export const useZones = (search, hint) => {
+  const [zones, setZones] = useState();
+  useEffect(() => {
+    loadZones().then(setZones);
+  }, []);
+  return zones?.searchZones(search, hint);
+};
+
+const saveExport = withStore(async (store, name, onProgress) => {
+  const { exportEverything } = await import('../services/transfer/exportEverything');
+  return saveFile({ name, type: 'application/zip', fill: (append) => exportEverything(store, append, onProgress) });
+});
+
+/** { progress, savedAs, failure, run } */
+export const useExport = () => {
+  const name = `Planner export ${useToday()}.zip`;
+  const [state, setState] = useState({});
+  const run = () => {
+    setState({ progress: 0 });
+    const onProgress = inSteps((progress) => setState({ progress }));
+    return saveExport(name, onProgress).then(
+      (isSaved) => setState({ savedAs: isSaved && name }),
+      (error) => setState({ failure: `Nothing was exported. ${explain(error)}` })
+    );
+  };
+  return { ...state, run };
+};
