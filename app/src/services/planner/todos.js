@@ -1,7 +1,7 @@
 import { v5 as uuidFrom } from 'uuid';
 import { USUAL_REMINDER_MIN } from '../../rules/deadlines';
 import { listOpenFirst } from './openFirst';
-import { getRecord, listWithCases, saveRecord } from './records';
+import { listWithCases, saveRecord } from './records';
 
 export const listCaseTodos = (db, page) => listOpenFirst(db, page, { status: 'open' });
 
@@ -14,15 +14,16 @@ export const listTodos = (db, { limit }) =>
   );
 
 /** Two devices that date one to-do make one deadline, and if their dates differ it comes up for review. */
-const deadlineIdFor = async (draft, todo) => {
-  const id = uuidFrom('deadline', todo.id);
-  return (await getRecord(draft, id)) ? undefined : id;
+const deadlineIdFor = async (draft, lastId) => {
+  const id = uuidFrom('deadline', lastId);
+  // A to-do that was dated before, and brought back, leaves that deadline alone.
+  return (await draft.slot(id)) ? deadlineIdFor(draft, id) : id;
 };
 
 /** Adds a to-do or updates `shown`, and returns its id. Given a `date`, a deadline takes its place, and the id is that one's. */
 export const saveTodo = async (draft, { shown, caseId }, { date, ...values }) => {
   if (!date) return saveRecord(draft, { entity: 'todo', shown, parentId: caseId }, values);
-  const place = shown ? { id: await deadlineIdFor(draft, shown), parentId: shown.caseId } : { parentId: caseId };
+  const place = shown ? { id: await deadlineIdFor(draft, shown.id), parentId: shown.caseId } : { parentId: caseId };
   if (shown) await draft.remove(shown.id);
   return draft.create('deadline', { ...values, date, reminderOffsetMin: USUAL_REMINDER_MIN }, place);
 };
