@@ -3,26 +3,26 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { Client } = require('pg');
 const { connect, dataOf, newRow, signIn } = require('./client');
-const released = require('./fixtures/release-1.json');
 const { onEachDatabase, serve } = require('./harness');
 
 const fixture = (name) => path.join(__dirname, 'fixtures', name);
 
-const load = async ({ dataDir, databaseUrl }) => {
+const load = async (name, { dataDir, databaseUrl }) => {
+  const released = require(fixture(`${name}.json`));
   if (dataDir) {
-    fs.copyFileSync(fixture('release-1.sqlite'), path.join(dataDir, 'planner.sqlite'));
+    fs.copyFileSync(fixture(`${name}.sqlite`), path.join(dataDir, 'planner.sqlite'));
     return released.sqlite;
   }
   const client = new Client(databaseUrl);
   await client.connect();
-  await client.query(fs.readFileSync(fixture('release-1.sql'), 'utf8')).finally(() => client.end());
+  await client.query(fs.readFileSync(fixture(`${name}.sql`), 'utf8')).finally(() => client.end());
   return released.postgres;
 };
 
 onEachDatabase((emptyPlace) => {
-  test('the database of release 1 opens, with its account, tokens, records and backups', async () => {
+  test.each(['release-1', 'release-1.1'])('the database of %s opens, with its account, tokens, records and backups', async (name) => {
     const place = await emptyPlace();
-    const { credentials, token, position, rows, backups, parts } = await load(place);
+    const { credentials, token, position, rows, backups, parts, checkpoint } = await load(name, place);
     const { url } = await serve(place);
 
     const phone = connect(url, token);
@@ -30,6 +30,8 @@ onEachDatabase((emptyPlace) => {
     expect(dataOf(await phone.get('/backup'))).toEqual(backups);
     expect(dataOf(await phone.get(`/backup/${backups[0].id}?part=1`)).data).toBe(parts[1]);
     expect(dataOf(await phone.post('/auth/recovery/start', credentials)).recoveryWrappedKey).toBe(credentials.recoveryWrappedKey);
+    const offered = dataOf(await phone.get('/sync/checkpoint')).checkpoint;
+    expect(offered && { id: offered.id, ...dataOf(await phone.get(`/sync/checkpoint/${offered.id}`)) }).toEqual(checkpoint ?? null);
 
     const tablet = await signIn(url, credentials);
     const edit = newRow({ recordId: rows[0].recordId, baseVersion: rows[0].version });

@@ -9,7 +9,7 @@ import { getRecord } from '../src/services/planner/records';
 
 export const PASSPHRASE = 'seven green ledgers';
 
-/** One record of every entity that a backup holds, and a postponement. Returns their ids. */
+/** A case with its items, note, contact and money, a postponement, and the practice's details. Returns their ids. */
 export const fillPlanner = (store) =>
   store.write(async (draft) => {
     const caseId = await draft.create('case', { title: 'Smith v. Roe', number: 'CV-27-0114', client: 'Zoë Smith' });
@@ -68,3 +68,12 @@ export const openBackupFile = async (store, bytes, passphrase = PASSPHRASE) => {
   const file = { name: 'planner.lcpbackup', size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
   return unlockBackupFile(await fetchBackupFile(store, file), passphrase);
 };
+
+/** One record of each entity that `fillPlanner` leaves out. */
+export const fillDiary = (store, caseId) =>
+  store.write(async (draft) => {
+    await draft.create('personalEntry', { title: 'Lisbon', date: '2031-08-04', lastDate: '2031-08-15', away: true });
+    await draft.create('todo', { description: 'Ring the clerk' }, { parentId: caseId });
+    await draft.create('closedDay', { date: '2031-05-02', name: 'Court moves', kind: 'closed' });
+    await draft.create('deadlineSet', { name: 'Trial', lines: [{ key: 1, description: 'Bundle', amount: 7, unit: 'days', direction: 'backward' }] });
+  });

@@ -14,7 +14,7 @@ export const LARGEST_PART = 16e6;
 
 // Each is little enough work that a phone's screen stays alive.
 export const RECORDS_A_STEP = 100;
-const BYTES_TO_PACK_A_STEP = 32000;
+const CHARACTERS_TO_PACK_A_STEP = 12000;
 const BYTES_TO_UNPACK_A_STEP = 12000;
 
 export const damaged = () => new Refusal('This backup is damaged and cannot be restored. Nothing was changed. Try another backup.');
@@ -23,16 +23,17 @@ export const cutShort = () => new Refusal('This backup is cut short: its end is 
 
 export const tooNew = () => new Refusal('This backup was made by a newer version of the app. Nothing was changed. Update the app to restore it.');
 
-/** All that comes out of one of fflate's streams when `bytes` go in, a step at a time. */
-const through = async (stream, bytes, bytesAStep) => {
+/** All that comes out of one of fflate's streams. `take(at)` gives the next bytes to go in, and where they end in the `input`. */
+const through = async (stream, input, take) => {
   const pieces = [];
   let length = 0;
   stream.ondata = (piece) => {
     pieces.push([piece, length]);
     length += piece.length;
   };
-  for (let at = 0; at < bytes.length; at += bytesAStep) {
-    stream.push(bytes.subarray(at, at + bytesAStep), at + bytesAStep >= bytes.length);
+  for (let at = 0, bytes; at < input.length;) {
+    [bytes, at] = take(at);
+    stream.push(bytes, at >= input.length);
     if (length > LARGEST_PART) throw damaged();
     await letOthersRun();
   }
@@ -41,9 +42,19 @@ const through = async (stream, bytes, bytesAStep) => {
   return whole;
 };
 
-const pack = (text) => through(new Gzip({ level: 3, mem: 4, mtime: 0 }), utf8fromString(text), BYTES_TO_PACK_A_STEP);
+const pack = (text) =>
+  through(new Gzip({ level: 3, mem: 4, mtime: 0 }), text, (at) => {
+    // Never between the halves of a character.
+    const end = at + CHARACTERS_TO_PACK_A_STEP + Number(text.codePointAt(at + CHARACTERS_TO_PACK_A_STEP - 1) > 0xffff);
+    return [utf8fromString(text.slice(at, end)), end];
+  });
 
-const unpack = async (gzipped) => JSON.parse(utf8toString(await through(new Gunzip(), gzipped, BYTES_TO_UNPACK_A_STEP)));
+const unpack = async (gzipped) => {
+  const take = (at) => [gzipped.subarray(at, at + BYTES_TO_UNPACK_A_STEP), at + BYTES_TO_UNPACK_A_STEP];
+  const text = utf8toString(await through(new Gunzip(), gzipped, take));
+  await letOthersRun();
+  return JSON.parse(text);
+};
 
 /** Seals and opens the parts of the snapshot `{ id, key }`, as base64. `part` is a number, or 'summary' for the server's list. */
 export const partsOf = async ({ id, key }) => {

@@ -1,6 +1,7 @@
-import { edit, fillPlanner, openBackupFile, remove, saveBackupFile, shownIn } from '../../../test/planner';
+import { edit, fillDiary, fillPlanner, openBackupFile, remove, saveBackupFile, shownIn } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
 import { editDocument, newDocument } from '../../rules/documents/document';
+import { ENTITIES } from '../../rules/entities';
 import { listDay } from '../planner/agenda';
 import { getRecord } from '../planner/records';
 import { loadSlots, saveSlots } from '../store/slots';
@@ -48,6 +49,22 @@ test('a restore makes the planner equal the backup, and an undo puts it back', a
   expect(await shownIn(store)).toEqual(before);
   expect(await store.all('SELECT 1 FROM backupParts')).toEqual([]);
   await expect(undoRestore(store)).rejects.toThrow('There is no restore to undo.');
+});
+
+test('a backup carries every entity and any text, and each is previewed, restored and taken back', async () => {
+  await fillDiary(store, ids.caseId);
+  for (const start of ['', 'a'])
+    await store.write((draft) => draft.create('note', { parentType: 'case', text: start + '𝄞'.repeat(20000) }, { parentId: ids.caseId }));
+  const empty = await openTestStore();
+  const copy = await openBackupFile(empty, await saveBackupFile(store));
+  const { back } = await previewRestore(empty, copy, TODAY);
+  expect([...Object.keys(back.counts), 'device'].sort()).toEqual([...ENTITIES.keys()].sort());
+  expect(back.upcoming.map(({ item }) => item.title)).toContain('Lisbon');
+
+  await restoreCopy(empty, copy);
+  expect(await shownIn(empty)).toEqual(await shownIn(store));
+  await undoRestore(empty);
+  expect(await shownIn(empty)).toEqual([]);
 });
 
 test('restoring twice changes nothing the second time, and keeps the first undo', async () => {
