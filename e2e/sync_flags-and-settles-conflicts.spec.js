@@ -132,7 +132,7 @@ test('a contested delete, an arrival, a refused change and unreadable rows each 
   await press(page, 'Keep both');
   await expect(text(page, 'which is right?')).toBeHidden();
   await auditScreen(page, 'review-others');
-  for (const answer of ['Try again', 'Unarchive case', 'Dismiss']) {
+  for (const answer of ['Try again', 'Unarchive case', 'Leave it out']) {
     await press(page, answer);
     await expect(button(page, answer)).toBeHidden();
   }

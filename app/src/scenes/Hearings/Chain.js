@@ -24,14 +24,16 @@ const ChainStep = ({ hearing, current }) => {
   return (
     <Step onPress={() => go.open('HearingDetail', { id: hearing.id })}>
       <Mark>
-        <Icon name={isUndated(hearing) ? 'help' : ICONS[hearing.state]} size={18} tone={struck ? 'muted' : 'accent'} />
+        <Icon name={isUndated(hearing) || hearing.dispute ? 'help' : ICONS[hearing.state]} size={18} tone={struck ? 'muted' : 'accent'} />
       </Mark>
       <Stack fill gap={2}>
         <Text variant="label" tone={struck ? 'muted' : 'text'} struck={struck}>
           {describeSitting(hearing, formats)}
         </Text>
         <Text variant="detail" tone="muted" numberOfLines={3}>
-          {joinParts(upperFirst(hearing.state), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
+          {hearing.dispute
+            ? 'Devices disagree'
+            : joinParts(upperFirst(hearing.state), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
         </Text>
         {!current && <ItemFlags item={hearing} />}
       </Stack>

@@ -103,7 +103,7 @@ const Detail = ({ hearing }) => {
     'List number': hearing.listNumber,
     Judge: legalCase?.judge,
     Duration: hearing.durationMin && plural(hearing.durationMin, 'minute'),
-    Reason: reasonOf(hearing),
+    Reason: struck && reasonOf(hearing),
     Outcome: hearing.outcome,
   };
   return (
@@ -136,7 +136,9 @@ const Detail = ({ hearing }) => {
           onPress={() => go.open('HearingDetail', { id: nextHearing.id })}
         />
       )}
-      {legalCase && <Button icon="message-text-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
+      {legalCase && !dispute && (
+        <Button icon="message-text-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />
+      )}
       {chain.length > 1 && (
         <Section label="Postponements">
           <Chain hearings={chain} currentId={hearing.id} />

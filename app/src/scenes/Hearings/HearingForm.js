@@ -22,9 +22,9 @@ import { useGo } from '../../state/core/navigation';
 import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay, useWaiting } from '../../state/hearings';
 import { afterNewDate, afterPostponing } from './steps';
 
-const RARE = ['durationMin', 'listNumber', 'lastDate'];
+const RARE = ['listNumber', 'lastDate'];
 const { fields } = describeEntity('hearing');
-const editable = pick(fields, 'date', 'time', 'room', 'purpose', 'outcome', 'postponeReason', 'cancelReason', RARE);
+const editable = pick(fields, 'date', 'time', 'room', 'purpose', 'durationMin', 'outcome', 'postponeReason', 'cancelReason', RARE);
 const schema = withNotes(z.object({ ...editable, postponing: flag, reason: fields.postponeReason }));
 
 /** Once a new date has been typed, "Postpone" makes this form's Save a postponement to it. */
@@ -68,13 +68,11 @@ const Fields = ({ shown, caseId }) => {
       {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
       <TextField name="room" label="Court room" suggest />
       <TextField name="purpose" label="Purpose" suggest />
+      <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_MINUTES}.`} />
       <TextField name="outcome" label="Outcome" multiline />
       <NotesField />
       <More fields={RARE}>
-        <SideBySide>
-          <TextField name="listNumber" label="List number" hint="Its place in the court’s list." />
-          <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Empty counts as ${USUAL_MINUTES}.`} />
-        </SideBySide>
+        <TextField name="listNumber" label="List number" hint="Its place in the court’s list." />
         <MomentField
           optional
           name="lastDate"

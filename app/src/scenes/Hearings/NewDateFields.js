@@ -1,6 +1,6 @@
 import max from 'lodash/max';
 import { useController, useWatch } from 'react-hook-form';
-import Chip from '../../components/controls/Chip';
+import Button from '../../components/controls/Button';
 import MomentField from '../../components/form/MomentField';
 import SideBySide from '../../components/form/SideBySide';
 import WeeksLater from '../../components/form/WeeksLater';
@@ -42,11 +42,9 @@ const NewDateFields = ({ hearing, label = 'Date', optional, moves, startAt }) =>
           lastDate={lastDate}
           {...diary}
         />
-        <Stack row gap={6}>
-          {!startAt && <WeeksLater name="date" from={hearing.date} />}
-          {optional && Boolean(field.value) && <Chip label="No date" onPress={() => field.onChange('')} />}
-        </Stack>
+        {!startAt && <WeeksLater name="date" from={hearing.date} />}
         {optional && fields}
+        {optional && Boolean(field.value) && <Button compact kind="plain" icon="close" label="No date" onPress={() => field.onChange('')} />}
       </Stack>
     </Stack>
   );

@@ -39,7 +39,7 @@ const Unreadable = ({ id, entity, reason, record, related }) => {
   return (
     <MatterCard record={record} entity={entity} related={related}>
       <Asked about={about} message={`${way} ${here}`}>
-        {reason === 'damaged' && <Button compact label={record ? 'Use this device’s copy' : 'Dismiss'} onPress={() => replaceDamaged(id)} />}
+        {reason === 'damaged' && <Button compact label={record ? 'Use this device’s copy' : 'Leave it out'} onPress={() => replaceDamaged(id)} />}
       </Asked>
     </MatterCard>
   );
