@@ -30,6 +30,7 @@ export const keepStory = async (draft, shown, steps) => {
   const ids = sortBy(uniq(stories.flat().map(({ id }) => id)), depthOf);
   const heirId = steps[steps.length - 1].id;
 
+  // Stores the links that were only inferred, so that taking the answer back can restore them.
   for (const { id } of steps) await relinkNext(draft, id, 'held');
   const hearings = await getRecords(draft, ids);
   const dropped = ids.filter((id) => !steps.some((step) => step.id === id)).map((id) => hearings[id]);
@@ -44,6 +45,7 @@ export const keepStory = async (draft, shown, steps) => {
       await draft.undelete(step.id);
       await dropNoteCopies(draft, step.id, ids);
     }
+    await relinkNext(draft, step.id, step.state);
     const runsBackwards = index > 0 && previousId && isLater(steps[index - 1], step);
     await write(draft, step.id, { ...fateOf(step), ...(runsBackwards && { relisted: true }) }, true);
   }
