@@ -34,6 +34,8 @@ const through = async (stream, input, take) => {
   for (let at = 0, bytes; at < input.length;) {
     [bytes, at] = take(at);
     stream.push(bytes, at >= input.length);
+    // Until something has come out, fflate would save up 96 kB and pack it in one step.
+    if (!length && at < input.length) stream.flush?.();
     if (length > LARGEST_PART) throw damaged();
     await letOthersRun();
   }
