@@ -105,7 +105,7 @@ test('a set is written, applied to a hearing with one preview, and taken back wi
   await openPlanner(page, { now, seed: seedWith('california') });
   await showDay(page, '2027-06-24');
   await row(page, 'Trial').click();
-  await press(page, 'Deadline sets');
+  await press(page, 'Apply set');
   await press(page, 'Add deadline set');
   await fill(page, { Name: 'Before trial', Description: 'Expert reports', 'How many': '90' });
   await press(page, 'Add a deadline');

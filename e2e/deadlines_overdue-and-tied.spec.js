@@ -55,18 +55,18 @@ test('Acceptance 4: Overdue deadline', async ({ page, openPlanner }) => {
   await expect(row(page, 'File reply')).toContainText('done');
 });
 
-test('past five, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {
+test('past two, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {
   const many = Array.from({ length: 40 }, (_, index) => ({ description: `Missed ${index}`, date: '2027-02-01' }));
   await openPlanner(page, { now, seed: seedWith(many) });
   await press(page, 'Next day');
-  await expect(row(page, 'Missed')).toHaveCount(5);
+  await expect(row(page, 'Missed')).toHaveCount(2);
   await checkbox(page, 'Done: Missed 39').dblclick({ delay: 60 });
   await expect(text(page, 'Done: Missed 39 · Smith v. Roe')).toBeVisible();
   await press(page, 'Dismiss');
-  await press(page, '34 more overdue');
-  await expect(row(page, 'Missed')).toHaveCount(30);
+  await press(page, '37 more overdue');
+  await expect(row(page, 'Missed')).toHaveCount(27);
   await press(page, 'Show fewer');
-  await expect(row(page, 'Missed')).toHaveCount(5);
+  await expect(row(page, 'Missed')).toHaveCount(2);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
@@ -75,10 +75,13 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test('a deadline on 1 March with no time is on 1 March alone', async ({ page, openPlanner }) => {
       await openPlanner(page, { now: '2027-02-20T12:00:00Z', seed: seedWith([{ description: 'File reply', date: '2027-03-01' }]) });
       await showDay(page, '2027-02-28');
-      for (const [day, count] of Object.entries({ '28 February': 0, '1 March': 1, '2 March': 0 })) {
-        await expect(page.getByRole('heading', { name: day })).toBeVisible();
-        await expect(row(page, 'File reply')).toHaveCount(count);
+      await expect(page.getByRole('heading', { name: '28 February' })).toBeVisible();
+      await expect(text(page, 'Nothing scheduled')).toBeVisible();
+      for (const [day, count] of Object.entries({ '1 March': 1, '2 March': 0 })) {
         await press(page, 'Next day');
+        await expect(page.getByRole('heading', { name: day })).toBeVisible();
+        await expect(text(page, 'Nothing scheduled')).toHaveCount(0);
+        await expect(row(page, 'File reply')).toHaveCount(count);
       }
     });
   });

@@ -1,4 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import styled from 'styled-components/native';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
@@ -35,13 +36,13 @@ const DateNotices = ({ caseId }) => {
 
 const States = () => (
   <Stack gap={0}>
-    <Stack row gap={32}>
-      <Stack fill>
-        <ToggleField name="critical" label="Critical" />
-      </Stack>
-      <Stack fill>
+    <Stack row>
+      <Half>
+        <ToggleField role="checkbox" name="critical" label="Critical" />
+      </Half>
+      <Half>
         <ToggleField name="done" label="Done" />
-      </Stack>
+      </Half>
     </Stack>
     {useWatch({ name: 'critical' }) && (
       <Text variant="detail" tone="muted">
@@ -90,5 +91,9 @@ const DeadlineForm = ({ route }) => {
   const { id, caseId, date, hearingId } = route.params;
   return <Loaded record={useStarts({ id, caseId, hearingId })}>{(starts) => <Form starts={starts} caseId={caseId} date={date} />}</Loaded>;
 };
+
+const Half = styled.View`
+  flex: 1 1 ${({ theme }) => 120 * theme.textScale}px;
+`;
 
 export default DeadlineForm;

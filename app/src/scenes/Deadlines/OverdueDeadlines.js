@@ -6,7 +6,7 @@ import ItemRow from '../../components/records/ItemRow';
 import { useToday } from '../../state/core/today';
 import { useOverdue } from '../../state/deadlines';
 
-const FOLDED = 5;
+const FOLDED = 2;
 const STEP = 25;
 
 /** Heads every Day view. `except` is that day's own listings, which are listed right under these. */

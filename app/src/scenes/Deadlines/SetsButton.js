@@ -7,7 +7,7 @@ const SetsButton = ({ caseId, hearingId }) => {
   const go = useGo();
   return (
     <Stack row>
-      <Button compact kind="plain" icon="format-list-checks" label="Deadline sets" onPress={() => go.open('DeadlineSets', { caseId, hearingId })} />
+      <Button compact kind="plain" icon="format-list-checks" label="Apply set" onPress={() => go.open('DeadlineSets', { caseId, hearingId })} />
     </Stack>
   );
 };
