@@ -32,8 +32,9 @@ export const readerOn = ({ all }) => ({
   records: async (sql, params) => (await all(sql, params)).map((row) => JSON.parse(row.data)),
 });
 
-/** A well-formed document can still hold what no record can, such as a hearing without a date. */
-export const isUnfit = (error) => error instanceof TypeError || error instanceof RangeError || /constraint|bind|bound/i.test(error.message);
+/** A well-formed document can still hold what no record can, such as a hearing without a date. A module that did not load is no such fault. */
+export const isUnfit = ({ name, message }) =>
+  (['TypeError', 'RangeError'].includes(name) && !/\bmodule\b/.test(message)) || /constraint|\bbind/i.test(message);
 
 /** Calls `store(rows)`, halving the rows until it has found those that are unfit. */
 export const storeWarily = async (tx, rows, { store, onUnfit }) => {

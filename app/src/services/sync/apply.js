@@ -1,5 +1,6 @@
 // Applies a pull that has come in whole. A large one goes in steps, each a transaction that gives way to a save, in the order of a
 // push. Until the last step the position says what is still `lacking`.
+import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import { toRecord } from '../../rules/documents/record';
 import { writeRulesOf } from '../derived';
@@ -33,7 +34,7 @@ const merging = (store, pull, work) => {
   return attempt(false).catch((error) => (isUnfit(error) ? attempt(true) : Promise.reject(error)));
 };
 
-const arrive = (tx, { epoch, known, since }, { rolledBack }) => movePosition(tx, { epoch, known, since, rolledBack, lacking: undefined });
+const arrive = (tx, { epoch, known, since }, { rolledBack }) => movePosition(tx, { epoch, known, since, rolledBack, lacking: undefined, wholeFrom: undefined });
 
 /** For a pull of one block, which needs no staging. */
 export const applyAtOnce = ({ store }, pull, rows) =>
@@ -68,25 +69,30 @@ const finish = async (tx, pull, context) => {
   await arrive(tx, pull, context);
 };
 
+const lackingAt = (turn, { checkpoint }) => ({
+  lacking: turn === TURNS.rest ? 'rest' : 'items',
+  wholeFrom: turn === TURNS.past ? checkpoint.wholeFrom : undefined,
+});
+
 const applyStep = ({ store, wire, onProgress }, pull) =>
   merging(store, pull, async (tx, context) => {
     const until = Date.now() + STEP_MS;
     if (pull.from === 0 && pull.lastKeyBefore === undefined) await doubtAll(tx);
     let { done = 0 } = pull;
     let turn = await nextTurn(tx);
-    const hasItems = turn === TURNS.checkpointRest;
+    const lackingBefore = lackingAt(turn, pull);
 
     while (turn !== undefined) {
       done += await applyBlock(tx, turn, pull, context);
       onProgress({ step: 'saving', done, total: pull.count });
       await letOthersRun();
       turn = await nextTurn(tx);
-      if (tx.isAwaited() || wire.isStopped() || Date.now() > until || (turn === TURNS.checkpointRest && !hasItems)) break;
+      if (tx.isAwaited() || wire.isStopped() || Date.now() > until || !isEqual(lackingAt(turn, pull), lackingBefore)) break;
     }
 
     if (turn === undefined) return finish(tx, pull, context);
     await writeStagedPull(tx, { ...pull, done, lastKeyBefore: context.lastKeyBefore });
-    return movePosition(tx, { lacking: turn === TURNS.checkpointRest ? 'rest' : 'items' });
+    return movePosition(tx, lackingAt(turn, pull));
   });
 
 /** Applies what is left of a staged pull, if that is complete. It needs no network. */

@@ -2,6 +2,7 @@
 // a phone's screen stays alive, and whose garbage is collected young.
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { deflateSync, inflateSync } from 'fflate';
+import sumBy from 'lodash/sumBy';
 
 export const ROWS_A_BLOCK = 200;
 const CHARACTERS_A_BLOCK = 80000;
@@ -31,10 +32,45 @@ export const blockToRows = (heads, documents) => {
   return JSON.parse(heads).map(([id, entity, version], index) => ({ id, entity, version, text: lines[index] }));
 };
 
-export const packBlock = (rows) => deflateSync(utf8fromString(rowsToBlock(rows).join('\n')), { level: 3 });
+const packBlock = (rows) => deflateSync(utf8fromString(rowsToBlock(rows).join('\n')), { level: 3 });
 
 export const unpackBlock = (bytes) => {
   const text = utf8toString(inflateSync(bytes));
   const end = text.indexOf('\n');
   return blockToRows(text.slice(0, end), text.slice(end + 1));
+};
+
+// A checkpoint's part is a date (10 bytes), then frames: the block's stage (1 byte), its rows (1), its length (4) and the packed block.
+const DATE_BYTES = 10;
+const HEAD_BYTES = 6;
+
+export const toFrame = (rows, stage) => {
+  const packed = packBlock(rows);
+  const frame = new Uint8Array(HEAD_BYTES + packed.length);
+  frame.set([stage, rows.length]);
+  new DataView(frame.buffer).setUint32(2, packed.length);
+  frame.set(packed, HEAD_BYTES);
+  return frame;
+};
+
+export const toPart = (date, frames) => {
+  const pieces = [utf8fromString(date), ...frames];
+  const bytes = new Uint8Array(sumBy(pieces, 'length'));
+  let offset = 0;
+  for (const piece of pieces) {
+    bytes.set(piece, offset);
+    offset += piece.length;
+  }
+  return bytes;
+};
+
+/** { date, blocks: [{ stage, count, packed }] } */
+export const readPart = (bytes) => {
+  const view = new DataView(bytes.buffer, bytes.byteOffset);
+  const blocks = [];
+  for (let at = DATE_BYTES, end; at < bytes.length; at = end) {
+    end = at + HEAD_BYTES + view.getUint32(at + 2);
+    blocks.push({ stage: bytes[at], count: bytes[at + 1], packed: bytes.subarray(at + HEAD_BYTES, end) });
+  }
+  return { date: utf8toString(bytes.subarray(0, DATE_BYTES)), blocks };
 };

@@ -1,18 +1,16 @@
 // A checkpoint is the account's rows as they stood at one version, compressed and then sealed, for a new device to start from.
-// Each of its parts is a run of frames: whether the block is of the rest (1 byte), its rows (1), its length (4), the packed block.
+// It comes in three stages: the current cases, which hold all the days from some weeks ago on; the past; and the rest.
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
-import partition from 'lodash/partition';
 import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 import { v4 as uuid } from 'uuid';
-import { HOUR_MS } from '../../rules/calendar/milliseconds';
+import { DAY_MS, HOUR_MS } from '../../rules/calendar/milliseconds';
 import { CloudError } from '../cloud/http';
-import { writeRulesOf } from '../derived';
 import { countRecords } from '../planner/records';
 import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
-import { IN_LIST } from '../store/sql';
-import { inBlocks, packBlock, ROWS_A_BLOCK } from './blocks';
+import { inBlocks, readPart, ROWS_A_BLOCK, toFrame, toPart } from './blocks';
 import { movePosition, readPosition } from './position';
 import { stagePacked, TURNS, writeStagedPull } from './staging';
 import { openWire, sendAhead } from './wire';
@@ -22,41 +20,8 @@ const LAST_LOOK = 'checkpointLookedAt';
 const WORTH_A_CHECKPOINT = 2000;
 const MOST_BEHIND = 15000;
 const BYTES_A_PART = 100000;
-const HEAD_BYTES = 6;
-
-/** No day is drawn from these, so they may follow the first screen. */
-const REST = ['note', 'ledgerEntry', 'contact'];
-
-const toFrame = (rows, isRest) => {
-  const packed = packBlock(rows);
-  const frame = new Uint8Array(HEAD_BYTES + packed.length);
-  frame.set([Number(isRest), rows.length]);
-  new DataView(frame.buffer).setUint32(2, packed.length);
-  frame.set(packed, HEAD_BYTES);
-  return frame;
-};
-
-const joinFrames = (frames) => {
-  const bytes = new Uint8Array(frames.reduce((length, frame) => length + frame.length, 0));
-  let offset = 0;
-  for (const frame of frames) {
-    bytes.set(frame, offset);
-    offset += frame.length;
-  }
-  return bytes;
-};
-
-/** Gives how many rows it staged. */
-const stageFrames = async (tx, bytes) => {
-  const view = new DataView(bytes.buffer, bytes.byteOffset);
-  let count = 0;
-  for (let at = 0, end; at < bytes.length; at = end) {
-    end = at + HEAD_BYTES + view.getUint32(at + 2);
-    await stagePacked(tx, bytes[at] ? TURNS.checkpointRest : TURNS.checkpointItems, bytes.subarray(at + HEAD_BYTES, end));
-    count += bytes[at + 1];
-  }
-  return count;
-};
+const DAYS_BACK = 45;
+const TURN_OF_STAGE = [TURNS.current, TURNS.past, TURNS.rest];
 
 /** A server of 1.0.0 knows of no checkpoints, and any server forgets one that is replaced. */
 const unlessMissing = (error) => (error.status === 404 ? undefined : Promise.reject(error));
@@ -78,7 +43,9 @@ export const stageCheckpoint = async ({ store, wire, onProgress }, start) => {
     if (!bytes) return undefined;
     coming = await fetch(part + 1);
     await store.transaction(async (tx) => {
-      pull = { ...pull, count: pull.count + (await stageFrames(tx, bytes)), checkpoint: { ...pull.checkpoint, staged: part + 1 } };
+      const { date: wholeFrom, blocks } = readPart(bytes);
+      for (const { stage, packed } of blocks) await stagePacked(tx, TURN_OF_STAGE[stage], packed);
+      pull = { ...pull, count: pull.count + sumBy(blocks, 'count'), checkpoint: { ...pull.checkpoint, wholeFrom, staged: part + 1 } };
       await writeStagedPull(tx, pull);
       if (!part) await movePosition(tx, { lacking: 'items' });
     });
@@ -90,48 +57,46 @@ export const stageCheckpoint = async ({ store, wire, onProgress }, start) => {
 /** Only then is each document here the one that the server holds under its version. */
 const isLevel = async (tx) => (await tx.get('SELECT NOT EXISTS (SELECT 1 FROM changeLog) AND NOT EXISTS (SELECT 1 FROM keptAside) AS level')).level;
 
-/** Calls `visit` with the rows that meet `condition`, a page at a time, but not with tombstones that the server has purged. */
-const forPages = async (store, purgedThrough, [condition, list], visit) => {
-  const readPage = async (tx, after) => {
-    if (!(await isLevel(tx))) throw new CloudError('The planner was edited meanwhile.', { code: 'stopped' });
-    return tx.all(
-      `SELECT key, id, entity, version, document AS text, iif(entity ${IN_LIST}, NULL, data) AS data FROM records
-       WHERE key > ? AND ${condition} AND (+deletedAt IS NULL OR version > ?) ORDER BY key LIMIT ${ROWS_A_BLOCK}`,
-      [JSON.stringify(REST), after, JSON.stringify(list), purgedThrough]
-    );
-  };
-  for (let after = 0, page; (page = await store.transaction((tx) => readPage(tx, after))).length; after = page[page.length - 1].key)
-    await visit(page);
+// A case lies together, which is how its rows are indexed, with the later hearing of a chain before the earlier.
+const KEYS_OF_STAGE = `
+  WITH past AS MATERIALIZED (
+    SELECT id FROM live WHERE entity = 'case' AND status = 'archived' EXCEPT SELECT caseId FROM agenda WHERE day >= ?)
+  SELECT json_group_array(key) AS keys FROM (
+    SELECT key FROM records WHERE (deletedAt IS NULL OR version > ?)
+      AND iif(entity IN ('note', 'ledgerEntry', 'contact'), 2, coalesce(parentId, id) IN past) = ?
+    ORDER BY coalesce(parentId, id), parentId, entity, sortKey DESC, key)`;
+
+const requireLevel = async (tx) => {
+  if (!(await isLevel(tx))) throw new CloudError('The planner was edited meanwhile.', { code: 'stopped' });
 };
 
-const isLate = ({ entity, data }) => writeRulesOf(entity).isPushedLate?.(JSON.parse(data));
+const readRows = async (tx, keys) => {
+  await requireLevel(tx);
+  return tx.all('SELECT records.id, entity, version, document AS text FROM json_each(?) CROSS JOIN records ON records.key = value', [JSON.stringify(keys)]);
+};
 
-const upload = async (store, wire, { epoch, head: through, purgedThrough }, live) => {
+/** Tombstones that the server has purged are left out. */
+const upload = async (store, wire, { epoch, head: through, purgedThrough, now }, live) => {
   const checkpoint = { id: uuid(), epoch, through, live };
-  let [frames, bytes, part, sent] = [[], 0, 0, undefined];
+  const wholeFrom = new Date(now - DAYS_BACK * DAY_MS).toISOString().slice(0, 10);
+  let [frames, part, sent] = [[], 0, undefined];
   const send = async (last) => {
     await sent?.reply;
-    sent = await sendAhead(wire.sendPart(checkpoint, part++, joinFrames(frames), last));
-    [frames, bytes] = [[], 0];
-  };
-  const add = async (rows, isRest) => {
-    for (const block of inBlocks(rows, ({ text }) => text.length)) {
-      if (bytes >= BYTES_A_PART) await send(false);
-      frames.push(toFrame(block, isRest));
-      bytes += frames[frames.length - 1].length;
-      await letOthersRun();
-    }
+    sent = await sendAhead(wire.sendPart(checkpoint, part++, toPart(wholeFrom, frames), last));
+    frames = [];
   };
 
-  // In the order of a push, so that a checkpoint that is half applied leaves nothing half told either.
-  const lateKeys = [];
-  await forPages(store, purgedThrough, [`+entity NOT ${IN_LIST}`, REST], (rows) => {
-    const [late, others] = partition(rows, isLate);
-    lateKeys.push(...late.map(({ key }) => key));
-    return add(others, false);
-  });
-  for (const keys of chunk(lateKeys, ROWS_A_BLOCK)) await forPages(store, purgedThrough, [`key ${IN_LIST}`, keys], (rows) => add(rows, false));
-  await forPages(store, purgedThrough, [`+entity ${IN_LIST}`, REST], (rows) => add(rows, true));
+  for (const stage of TURN_OF_STAGE.keys()) {
+    const { keys } = await store.transaction((tx) => tx.get(KEYS_OF_STAGE, [wholeFrom, purgedThrough, stage]));
+    for (const some of chunk(JSON.parse(keys), ROWS_A_BLOCK)) {
+      for (const rows of inBlocks(await store.transaction((tx) => readRows(tx, some)), ({ text }) => text.length)) {
+        if (sumBy(frames, 'length') >= BYTES_A_PART) await send(false);
+        frames.push(toFrame(rows, stage));
+        await letOthersRun();
+      }
+    }
+  }
+  await store.transaction(requireLevel);
   await send(true);
   await sent.reply;
 };
@@ -141,7 +106,7 @@ const upload = async (store, wire, { epoch, head: through, purgedThrough }, live
  * new device only time, so none is reported.
  */
 export const leaveCheckpointIfDue = async (store, session, { now, signal, worthwhile = WORTH_A_CHECKPOINT }) => {
-  const [{ since }, lastLook] = [await readPosition(store), await readMeta(store, LAST_LOOK)];
+  const [{ epoch, since }, lastLook] = [await readPosition(store), await readMeta(store, LAST_LOOK)];
   if (lastLook && (lastLook.since === since || Math.abs(now - lastLook.now) < HOUR_MS)) return;
   const live = await store.transaction(async (tx) => (await isLevel(tx)) && sum(Object.values(await countRecords(tx))));
   if (!live || live < worthwhile) return;
@@ -151,7 +116,7 @@ export const leaveCheckpointIfDue = async (store, session, { now, signal, worthw
     const wire = await openWire(session, { signal, now: store.now });
     const state = await wire.describeCheckpoint();
     const isDue = !state.checkpoint || state.behind >= clamp(live / 5, worthwhile, MOST_BEHIND);
-    if (isDue && state.head === since) await upload(store, wire, { ...state, epoch: (await readPosition(store)).epoch }, live);
+    if (isDue && state.head === since) await upload(store, wire, { ...state, epoch }, live);
   } catch (error) {
     if (!(error instanceof CloudError)) throw error;
   }

@@ -1,15 +1,22 @@
 // Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`),
 // when it last had everything (`syncedAt`), and whether it has ever seen the epoch change (`rolledBack`). While a download is under
-// way, it is `lacking` 'items', so that any day may be incomplete, or only the 'rest': notes, ledger entries and contacts.
+// way, it is `lacking` 'items', so that any day before `wholeFrom`, or with none any at all, may be incomplete, or
+// only the 'rest': notes, ledger entries and contacts.
 import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
-const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false, lacking: undefined };
+const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false, lacking: undefined, wholeFrom: undefined };
 
 /** Announced when the position or the ChangeLog changes without a record changing. */
 export const SYNC_TOPIC = 'sync';
 
 export const readPosition = async (db) => (await readMeta(db, POSITION)) ?? NOWHERE;
+
+/** Whether a download has yet to bring items of some day from `date` on. */
+export const lacksDaysFrom = async (db, date) => {
+  const { lacking, wholeFrom } = await readPosition(db);
+  return lacking === 'items' && !(date >= wholeFrom);
+};
 
 export const movePosition = async (tx, changes) => {
   await writeMeta(tx, POSITION, { ...(await readPosition(tx)), ...changes });

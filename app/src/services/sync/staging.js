@@ -6,8 +6,8 @@ import { blockToRows, inBlocks, rowsToBlock, unpackBlock } from './blocks';
 
 const PULL = 'syncPull';
 
-/** The order in which blocks are applied: all that days are drawn from, and only then the rest of a checkpoint. */
-export const TURNS = { checkpointItems: -1, rows: 0, lateRows: 1, checkpointRest: 2 };
+/** The order in which blocks are applied: a checkpoint's current cases, the rows that came one by one, and its other two stages. */
+export const TURNS = { current: -1, rows: 0, lateRows: 1, past: 2, rest: 3 };
 const PAGES_A_TURN = 1e9;
 
 export const readStagedPull = (db) => readMeta(db, PULL);
