@@ -35,8 +35,15 @@ export const openStore = async (connection, { now = Date.now, onProgress = () =>
   /** Whether another transaction waits for this one, which long work takes as its cue to commit and queue again. */
   const isAwaited = () => inLine > 1;
 
-  const transaction = (work) =>
+  let waitsForDisk = true;
+
+  /** One that `canBeRedone` does not wait for the disk. A power cut may take it back whole, unless a later one has waited. */
+  const transaction = (work, { canBeRedone = false } = {}) =>
     enqueue(async () => {
+      if (waitsForDisk === canBeRedone) {
+        await connection.all(`PRAGMA synchronous = ${canBeRedone ? 'NORMAL' : 'FULL'}`);
+        waitsForDisk = !canBeRedone;
+      }
       const change = { topics: new Set(), ids: new Set() };
       /** Tells listeners, once the transaction ends, that a record (by entity and id) or any other topic has changed. */
       const announce = (topic, id) => {

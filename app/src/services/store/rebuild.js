@@ -8,7 +8,7 @@ import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
-import { EVERY_ID, IN_LIST, storeWarily } from './sql';
+import { EVERY_ID, IN_LIST, REDOABLE, storeWarily } from './sql';
 
 const SHAPE = 'derivedShape';
 const BATCH = 200;
@@ -84,7 +84,7 @@ const deriveSome = async (tx) => {
 export const rebuildIfOutdated = async (store, onProgress) => {
   if ((await readMeta(store, SHAPE)) !== shapeNow()) await store.transaction(startAfresh);
   const { total } = await store.get('SELECT count(*) AS total FROM underived');
-  for (let done = 0; done < total; done += await store.transaction(deriveSome)) {
+  for (let done = 0; done < total; done += await store.transaction(deriveSome, REDOABLE)) {
     onProgress({ done, total });
     await letOthersRun();
   }

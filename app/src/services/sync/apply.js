@@ -5,7 +5,7 @@ import partition from 'lodash/partition';
 import { toRecord } from '../../rules/documents/record';
 import { writeRulesOf } from '../derived';
 import { letOthersRun } from '../platform/letOthersRun';
-import { isUnfit } from '../store/sql';
+import { isUnfit, REDOABLE } from '../store/sql';
 import { lastStamp } from '../store/stamps';
 import { readOwnIds } from './clones';
 import { readRow } from './keptAside';
@@ -30,7 +30,7 @@ const merging = (store, pull, work) => {
       const lastKeyBefore = pull.lastKeyBefore ?? (await lastKey(tx));
       const now = store.now();
       return work(tx, { now, stamp: await lastStamp(tx, now), ownIds: await readOwnIds(tx), lastKeyBefore, epochChanged, rolledBack, warily });
-    });
+    }, REDOABLE);
   return attempt(false).catch((error) => (isUnfit(error) ? attempt(true) : Promise.reject(error)));
 };
 

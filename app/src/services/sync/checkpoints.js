@@ -10,6 +10,7 @@ import { CloudError } from '../cloud/http';
 import { countRecords } from '../planner/records';
 import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
+import { REDOABLE } from '../store/sql';
 import { inBlocks, readPart, ROWS_A_BLOCK, toFrame, toPart } from './blocks';
 import { movePosition, readPosition } from './position';
 import { stagePacked, TURNS, writeStagedPull } from './staging';
@@ -48,7 +49,7 @@ export const stageCheckpoint = async ({ store, wire, onProgress }, start) => {
       pull = { ...pull, count: pull.count + sumBy(blocks, 'count'), checkpoint: { ...pull.checkpoint, wholeFrom, staged: part + 1 } };
       await writeStagedPull(tx, pull);
       if (!part) await movePosition(tx, { lacking: 'items' });
-    });
+    }, REDOABLE);
     onProgress({ step: 'receiving', done: pull.count, total: Math.round((pull.count * parts) / (part + 1)) });
   }
   return pull;

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import { CloudError } from '../cloud/http';
+import { REDOABLE } from '../store/sql';
 import { applyAtOnce, applyStagedPull } from './apply';
 import { inBlocks } from './blocks';
 import { findCheckpoint, stageCheckpoint } from './checkpoints';
@@ -71,7 +72,7 @@ const download = async (run) => {
       await writeStagedPull(tx, pull);
       const sameEpoch = (position.epoch ?? pull.epoch) === pull.epoch;
       await movePosition(tx, { ...(sameEpoch && { epoch: pull.epoch, known: pull.known }), ...(pull.count && { lacking: 'items' }) });
-    });
+    }, REDOABLE);
     if (!following) return page;
     onProgress({ step: 'receiving', done: pull.count });
     page = await following.reply;

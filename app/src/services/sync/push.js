@@ -1,5 +1,5 @@
 import keyBy from 'lodash/keyBy';
-import { forRows, IN_LIST } from '../store/sql';
+import { forRows, IN_LIST, REDOABLE } from '../store/sql';
 import { parkKeptAside } from './keptAside';
 import { countWaiting, movePosition, readPosition, rewindBefore } from './position';
 import { sendAhead } from './wire';
@@ -14,7 +14,7 @@ const lastSeqOf = (batch) => Math.max(0, ...batch.map(({ seq }) => seq));
 const readBatch = async (tx, limit, onItsWay = []) => {
   const rows = await tx.all(
     `SELECT key, seq, id, entity, deletedAt, version, document FROM changeLog JOIN records USING (key)
-     WHERE parked IS NULL AND NOT (seq <= ? AND key ${IN_LIST}) ORDER BY rank, key LIMIT ?`,
+     WHERE parked IS NULL AND NOT (seq <= ? AND key ${IN_LIST}) ORDER BY rank, key LIMIT +?`,
     [lastSeqOf(onItsWay), JSON.stringify(onItsWay.map(({ key }) => key)), limit]
   );
   let characters = 0;
@@ -57,7 +57,7 @@ const sendQueue = async ({ store, wire }, limit, onSent) => {
     const next = await store.transaction(async (tx) => {
       if (answered) await acknowledge(tx, answered);
       return readBatch(tx, limit, batch);
-    });
+    }, REDOABLE);
     rows = next.map(wire.seal);
     const reply = await sent.reply.catch((error) => Promise.reject(Object.assign(error, { batch })));
     rebase(rows, reply);
