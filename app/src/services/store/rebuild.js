@@ -1,5 +1,5 @@
 // All that is derived from the documents is dropped and made again whenever the way of deriving it may have changed. The documents
-// wait in `underived` and are stored again as if they were arriving, a batch to a transaction, so a kill loses only that batch.
+// wait in `underived` and are stored again as if they were arriving, in steps, so a kill loses only the step that it cuts.
 import { version as release } from '../../../package.json';
 import { documentFromText } from '../../rules/documents/documentText';
 import { ENTITIES } from '../../rules/entities';
@@ -8,11 +8,11 @@ import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
-import { EVERY_ID, IN_LIST, REDOABLE, storeWarily } from './sql';
+import { EVERY_ID, IN_LIST, storeWarily } from './sql';
+import { REDOABLE, ROWS_A_BLOCK } from './steps';
 
 const SHAPE = 'derivedShape';
-const BATCH = 200;
-const BATCHES_A_COMMIT = 10;
+const BLOCKS_A_STEP = 10;
 
 const schema = () => DERIVATIONS.flatMap((derivation) => derivation.schema ?? []);
 
@@ -71,8 +71,8 @@ const setAside = async (tx, { key, id, entity, version, document }) => {
 
 const deriveSome = async (tx) => {
   let done = 0;
-  for (let batch = 0; batch < BATCHES_A_COMMIT; batch++) {
-    const rows = await tx.all('SELECT * FROM underived ORDER BY key LIMIT ?', [BATCH]);
+  for (let block = 0; block < BLOCKS_A_STEP; block++) {
+    const rows = await tx.all(`SELECT * FROM underived ORDER BY key LIMIT ${ROWS_A_BLOCK}`);
     if (!rows.length) break;
     await storeWarily(tx, rows, { store: (some) => derive(tx, some), onUnfit: (row) => setAside(tx, row) });
     await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);

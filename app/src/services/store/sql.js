@@ -5,9 +5,6 @@ const ROWS_A_STATEMENT = 200;
 // Long statements come in few lengths, so that a connection that keeps them prepared keeps few.
 const ROWS_A_STEP = 25;
 
-/** The options of a transaction whose work would simply be done again if it were lost. */
-export const REDOABLE = { canBeRedone: true };
-
 /** Announced in place of an id. */
 export const EVERY_ID = Symbol('every id');
 

@@ -5,8 +5,9 @@ import partition from 'lodash/partition';
 import { toRecord } from '../../rules/documents/record';
 import { writeRulesOf } from '../derived';
 import { letOthersRun } from '../platform/letOthersRun';
-import { isUnfit, REDOABLE } from '../store/sql';
+import { isUnfit } from '../store/sql';
 import { lastStamp } from '../store/stamps';
+import { REDOABLE, startStep } from '../store/steps';
 import { readOwnIds } from './clones';
 import { readRow } from './keptAside';
 import { mergeRows } from './merge';
@@ -14,9 +15,6 @@ import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
 import { movePosition, readPosition } from './position';
 import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from './staging';
 import { vouchForWanted } from './vouching';
-
-// A longer step would write fewer pages twice, but a save would wait longer for its commit.
-const STEP_MS = 700;
 
 const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;
 
@@ -76,7 +74,7 @@ const lackingAt = (turn, { checkpoint }) => ({
 
 const applyStep = ({ store, wire, onProgress }, pull) =>
   merging(store, pull, async (tx, context) => {
-    const until = Date.now() + STEP_MS;
+    const isOver = startStep(tx);
     if (pull.from === 0 && pull.lastKeyBefore === undefined) await doubtAll(tx);
     let { done = 0 } = pull;
     let turn = await nextTurn(tx);
@@ -87,7 +85,7 @@ const applyStep = ({ store, wire, onProgress }, pull) =>
       onProgress({ step: 'saving', done, total: pull.count });
       await letOthersRun();
       turn = await nextTurn(tx);
-      if (tx.isAwaited() || wire.isStopped() || Date.now() > until || !isEqual(lackingAt(turn, pull), lackingBefore)) break;
+      if (isOver() || wire.isStopped() || !isEqual(lackingAt(turn, pull), lackingBefore)) break;
     }
 
     if (turn === undefined) return finish(tx, pull, context);

@@ -1,25 +1,7 @@
-// Rows ({ id, entity, version, text }) are unsealed, staged, packed and applied a block at a time, which is little enough work that
-// a phone's screen stays alive, and whose garbage is collected young.
+// A block of rows ({ id, entity, version, text }) as it is staged, and as it is packed in a checkpoint.
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { deflateSync, inflateSync } from 'fflate';
 import sumBy from 'lodash/sumBy';
-
-export const ROWS_A_BLOCK = 200;
-const CHARACTERS_A_BLOCK = 80000;
-
-export const inBlocks = (rows, lengthOf) => {
-  const blocks = [];
-  let characters = Infinity;
-  for (const row of rows) {
-    if (characters >= CHARACTERS_A_BLOCK || blocks[blocks.length - 1].length === ROWS_A_BLOCK) {
-      blocks.push([]);
-      characters = 0;
-    }
-    blocks[blocks.length - 1].push(row);
-    characters += lengthOf(row);
-  }
-  return blocks;
-};
 
 /** [heads, documents]. One document a line, so that they need no escaping: the app never writes a line break in one. */
 export const rowsToBlock = (rows) => [

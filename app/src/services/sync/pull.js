@@ -1,8 +1,7 @@
 import clamp from 'lodash/clamp';
 import { CloudError } from '../cloud/http';
-import { REDOABLE } from '../store/sql';
+import { inBlocks, REDOABLE } from '../store/steps';
 import { applyAtOnce, applyStagedPull } from './apply';
-import { inBlocks } from './blocks';
 import { findCheckpoint, stageCheckpoint } from './checkpoints';
 import { movePosition, readPosition } from './position';
 import { dropStagedPull, readStagedPull, stageRows, TURNS, writeStagedPull } from './staging';

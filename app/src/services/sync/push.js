@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy';
-import { forRows, IN_LIST, REDOABLE } from '../store/sql';
+import { forRows, IN_LIST } from '../store/sql';
+import { REDOABLE } from '../store/steps';
 import { parkKeptAside } from './keptAside';
 import { countWaiting, movePosition, readPosition, rewindBefore } from './position';
 import { sendAhead } from './wire';

@@ -2,7 +2,8 @@
 //   { epoch, known, purgedThrough, from, since, count, checkpoint?, isComplete?, done?, lastKeyBefore? }
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { readMeta, writeMeta } from '../store/meta';
-import { blockToRows, inBlocks, rowsToBlock, unpackBlock } from './blocks';
+import { inBlocks } from '../store/steps';
+import { blockToRows, rowsToBlock, unpackBlock } from './blocks';
 
 const PULL = 'syncPull';
 
