@@ -34,4 +34,11 @@ export const FAULTS = {
     device.crashAfter(at);
     return (request, send) => send();
   },
+
+  // A save that waits makes a pull commit what it has applied so far, and the kill then leaves it so.
+  crashHalfApplied: ({ device, at }) => {
+    let blocks = at % 3;
+    const onProgress = ({ step }) => step === 'saving' && blocks-- === 0 && device.store.transaction(async () => device.crashAfter(1)).catch(() => {});
+    return Object.assign((request, send) => send(), { onProgress });
+  },
 };

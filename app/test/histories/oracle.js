@@ -1,83 +1,89 @@
-// Knows nothing of stamps, documents or merging. It notes what each user had on screen when they wrote, and from that alone
-// says what must still be on screen at the end.
-import { describeEntity } from '../../src/rules/entities';
+// Knows nothing of stamps, documents or merging. It notes what each user had on screen when they acted, and from that alone says what
+// must still be there at the end. An action tells it what it was meant to do:
+//   replaces  the values that the user typed over        confirms  the records whose dates they went by
+//   deletes   whether it may take records away           moves     whether it may change dates
+//   restores  whether a preview showed them every difference
+import assert from 'assert';
+import { dated, datesOf, isText, valuesIn, valuesOf } from './screen';
 
-/** The text field that histories write to in each entity. Every value written is unique, as is every date. */
-export const TEXT_FIELDS = { case: 'title', hearing: 'room', meeting: 'place', deadline: 'description', note: 'text', contact: 'name' };
-
-/** All live records by id, as screens read them. */
-export const readScreen = async (store) => {
-  const records = await store.transaction((tx) => tx.records(`SELECT data FROM live WHERE entity != 'device'`));
-  return new Map(records.map((record) => [record.id, record]));
-};
-
-export const datesShown = (record) =>
-  record.date ? [record.date, ...(record.conflicts?.[describeEntity(record.entity).dateField]?.map(({ value }) => value[0]) ?? [])] : [];
-
-/** A record's text and date, and those of its conflicts. */
-export const valuesShown = (record) => {
-  const field = TEXT_FIELDS[record.entity];
-  return [record[field], ...(record.conflicts?.[field]?.map(({ value }) => value) ?? []), ...datesShown(record)].filter(Boolean);
-};
-
-const firstOfChain = (record, firsts) => firsts.get(record.id) ?? record.id;
+const isHearing = ({ entity }) => entity === 'hearing';
 
 export class Oracle {
-  /** By record id: the values that nobody has knowingly replaced or deleted. */
-  owed = new Map();
-  /** By hearing id: the first hearing of its chain. */
-  firsts = new Map();
+  /** The values that nobody has knowingly replaced or deleted. */
+  owed = new Set();
+  /** The texts that nobody has knowingly replaced, and that have not had their 90 days. */
+  kept = new Set();
+  /** By hearing id: the hearing that was postponed to it. */
+  earlier = new Map();
   endedChains = new Set();
 
-  wrote(id, ...values) {
-    this.owed.set(id, new Set([...(this.owed.get(id) ?? []), ...values]));
+  release(value) {
+    this.owed.delete(value);
+    this.kept.delete(value);
   }
 
-  replaced(id, ...values) {
-    for (const value of values) this.owed.get(id)?.delete(value);
+  /** `typed` is { texts, dates }. */
+  acted({ before, after, typed }, { replaces = [], confirms = [], deletes, moves, restores }) {
+    for (const value of replaces) if (value) this.release(value);
+    for (const record of before.live.values()) {
+      const now = after.live.get(record.id);
+      if (now === undefined ? deletes || restores : moves || restores) {
+        const left = now ? valuesOf(now) : [];
+        for (const value of valuesOf(record)) {
+          if (left.includes(value)) continue;
+          if (now && restores) this.release(value);
+          else if (!now || !isText(value)) this.owed.delete(value);
+        }
+      }
+    }
+    if (restores) for (const [id, record] of before.deleted) if (!after.deleted.has(id)) for (const value of valuesOf(record)) this.kept.delete(value);
+
+    const [shown, held] = [valuesIn(after.live), valuesIn(after.live, after.deleted)];
+    const [wasShown, wasHeld] = [valuesIn(before.live), valuesIn(before.live, before.deleted)];
+    const dropped = (values, was, is) => [...values].filter((value) => was.has(value) && !is.has(value));
+    assert.deepEqual(dropped(this.owed, wasShown, shown), [], 'Invariant 1: an action took away a value that its user did not replace');
+    assert.deepEqual(dropped(this.kept, wasHeld, held), [], 'Invariant 9: an action erased a text that its user did not replace');
+
+    for (const text of typed.texts) for (const values of [this.owed, this.kept]) values.add(text);
+    for (const record of after.live.values()) {
+      for (const date of datesOf(record)) if (typed.dates.includes(date)) this.owed.add(dated(record.id, date));
+    }
+    for (const { id, date } of confirms) this.owed.add(dated(id, date));
+    this.noteEndings(before, after, restores);
   }
 
-  postponed(hearing, successorId) {
-    this.firsts.set(successorId, firstOfChain(hearing, this.firsts));
-  }
-
-  ended(hearing) {
-    this.endedChains.add(firstOfChain(hearing, this.firsts));
-  }
-
-  /** For a deletion: what left its author's screen went knowingly. Gives the records that went. */
-  deleted(before, after) {
-    const gone = [...before.values()].filter(({ id }) => !after.has(id));
-    for (const record of gone) this.replaced(record.id, ...valuesShown(record));
-    return gone;
-  }
-
-  /** For a restore or its undo, whose preview showed the user every difference. */
-  restored(before, after) {
-    for (const record of this.deleted(before, after)) this.ended(record);
-    for (const record of after.values()) {
-      const earlier = before.get(record.id);
-      if (earlier?.state !== record.state) this.ended(record);
-      if (!earlier) continue;
-      const [was, is] = [valuesShown(earlier), valuesShown(record)];
-      this.replaced(record.id, ...was.filter((value) => !is.includes(value)));
-      this.wrote(record.id, ...is.filter((value) => !was.includes(value)));
+  noteEndings(before, after, restores) {
+    for (const { id, previousId } of after.live.values()) if (previousId) this.earlier.set(id, previousId);
+    for (const hearing of [...before.live.values(), ...(restores ? after.live.values() : [])].filter(isHearing)) {
+      const [was, is] = [before.live.get(hearing.id), after.live.get(hearing.id)];
+      const hasEnded = !is || (is.state !== 'scheduled' && !is.postponedToId && (was?.state !== is.state || was.postponedToId || was.dispute));
+      if (hasEnded || (restores && was?.state !== is.state)) this.endedChains.add(this.firstOf(hearing.id));
     }
   }
 
-  /** The owed values that a settled screen lacks. */
-  lostOn(screen) {
-    return [...this.owed].flatMap(([id, values]) => [...values].filter((value) => !(screen.has(id) && valuesShown(screen.get(id)).includes(value))));
+  /** What was deleted may now be purged. */
+  ninetyDaysPassed() {
+    for (const text of this.kept) if (!this.owed.has(text)) this.kept.delete(text);
   }
 
-  /** `{ live, ended }` for each chain on a screen. A hearing that is up for review because one device has it scheduled is not lost. */
-  chainsOn(screen) {
+  /** A user removed their planner from a device. What only the server still holds is as safe as the server. */
+  keepOnlyWhatIsOn(screens) {
+    const [shown, held] = [valuesIn(...screens.map(({ shown }) => shown)), valuesIn(...screens.flatMap((each) => [each.shown, each.deleted]))];
+    for (const value of this.owed) if (!shown.has(value)) this.owed.delete(value);
+    for (const text of this.kept) if (!held.has(text)) this.kept.delete(text);
+  }
+
+  firstOf(id) {
+    return this.earlier.has(id) ? this.firstOf(this.earlier.get(id)) : id;
+  }
+
+  /** `{ hearings, ended }` for each chain on a screen. */
+  chainsOn({ live }) {
     const chains = new Map();
-    for (const hearing of [...screen.values()].filter(({ entity }) => entity === 'hearing')) {
-      const first = firstOfChain(hearing, this.firsts);
-      if (!chains.has(first)) chains.set(first, { live: 0, inReview: 0, ended: this.endedChains.has(first) });
-      if (hearing.state === 'scheduled') chains.get(first).live++;
-      else if (!hearing.postponedToId && hearing.conflicts?.state?.some(({ value }) => value === 'scheduled')) chains.get(first).inReview++;
+    for (const hearing of [...live.values()].filter(isHearing)) {
+      const first = this.firstOf(hearing.id);
+      if (!chains.has(first)) chains.set(first, { hearings: [], ended: this.endedChains.has(first) });
+      chains.get(first).hearings.push(hearing);
     }
     return [...chains.values()];
   }

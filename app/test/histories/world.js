@@ -3,6 +3,7 @@ import { join } from 'path';
 import { addDays } from '../../src/rules/calendar/dates';
 import { openStore } from '../../src/services/store/openStore';
 import { createTestAccount, deviceOn } from '../cloud';
+import { hasFirstRelease, openFirstReleaseDevice } from '../firstRelease';
 import { startTestServer } from '../server';
 import { connectSqlite } from '../sqlite';
 import { Oracle } from './oracle';
@@ -10,50 +11,66 @@ import { Oracle } from './oracle';
 export const CRASH = 'The app was killed.';
 
 /** From `crashAfter(count)` statements on, only a rollback gets through, as when SQLite opens the file after a kill. */
-const openMortalDevice = async (session, now, file) => {
-  const connection = connectSqlite(file);
+const openMortalDevice = async (name, session, { now, file, isFirstRelease }) => {
+  const sqlite = connectSqlite(file);
   let left = Infinity;
-  const all = (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? connection.all(sql, params) : Promise.reject(new Error(CRASH)));
-  const device = deviceOn(await openStore({ ...connection, all }, { now }), session);
-  return { ...device, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
+  const connection = { ...sqlite, all: (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? sqlite.all(sql, params) : Promise.reject(new Error(CRASH))) };
+  const device = { name, isFirstRelease, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
+  device.useSession = (next) => Object.assign(device, deviceOn(device.store, next));
+  device.upgrade = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), session), { isFirstRelease: false });
+  return isFirstRelease ? Object.assign(device, await openFirstReleaseDevice(session, { connection, now })) : device.upgrade();
 };
 
-/** Pages are short and the row limit is low, so that a small planner meets both. */
-export const openWorld = async ({ skews, pullRows }) => {
+/** Pages are short and the row limit is low, so that a small planner meets both. `played(name)` hears of each action that took place. */
+export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile }, played) => {
   let clock = Date.UTC(2027, 0, 4);
   let counter = 0;
   const now = () => (clock += 10);
   const server = await startTestServer({ now, limits: { pullRows, rowBytes: 15000 } });
   const account = await createTestAccount(server.url);
   // All sign in now, as a rollback would take later tokens away.
-  const spare = { copy: await account.signIn('Copy'), fresh: await account.signIn('Fresh') };
+  const spare = { clone: await account.signIn('Clone'), fresh: await account.signIn('Fresh'), again: await account.signIn('Again') };
   const stranger = await (await createTestAccount(server.url)).signIn();
   const devices = [];
-  for (const [index, skew] of skews.entries()) devices.push(await openMortalDevice(await account.signIn(`Device ${index}`), () => now() + skew));
+  for (const [index, skew] of skews.entries()) {
+    const options = { now: () => now() + skew, isFirstRelease: index === 1 && hasOldDevice && hasFirstRelease };
+    devices.push(await openMortalDevice('ABC'[index], await account.signIn(`Device ${index}`), options));
+  }
+  const numbers = new Map();
+  const lines = [];
 
-  return {
+  const world = {
     server,
     devices,
     stranger,
+    spare,
+    hasFile,
+    played,
+    now,
     oracle: new Oracle(),
-    /** In the order of their creation, so that a seed always picks the same. */
-    ids: [],
     oversized: new Set(),
-    nextText: () => `text ${++counter}`,
-    nextDate: () => addDays('2027-06-01', ++counter),
+    /** Records are numbered in the order of their creation, so that a seed always picks the same. */
+    numberOf: (id) => numbers.get(id) ?? numbers.set(id, numbers.size + 1).size,
+    nextText: () => `text-${++counter}`,
+    nextDate: () => addDays('2027-06-01', ++counter * 2),
     wait: (ms) => (clock += ms),
 
-    copyDevice: async ({ store }) => {
+    log: ({ name, isFirstRelease }, line) => lines.push(`${name}${isFirstRelease ? ' (1.0.0)' : ''}: ${line}`),
+    /** What has happened so far, and then `ending`, with each id as its number. */
+    tell: (ending) => [...lines, ending].join('\n').replace(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g, (id) => `#${world.numberOf(id)}`),
+
+    cloneDevice: async ({ store }) => {
       if (devices.length > skews.length) return;
-      const file = join(server.dataDir, '../copy.sqlite');
+      const file = join(server.dataDir, '../clone.sqlite');
       await store.all('VACUUM INTO ?', [file]);
-      devices.push(await openMortalDevice(spare.copy, now, file));
+      devices.push(await openMortalDevice('Clone', spare.clone, { now, file }));
     },
-    addFreshDevice: async () => devices.push(await openMortalDevice(spare.fresh, now)),
+    addFreshDevice: async () => devices[devices.push(await openMortalDevice('Fresh', spare.fresh, { now })) - 1],
 
     close: async () => {
       for (const { store } of devices) await store.close();
       await server.close();
     },
   };
+  return world;
 };

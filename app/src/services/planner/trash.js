@@ -5,7 +5,7 @@ import { getRecords } from './records';
 
 const OUTERMOST = `SELECT data FROM records gone INDEXED BY recordsDeleted
   WHERE deletedAt IS NOT NULL AND entity NOT IN ('header', 'preferences', 'device')
-    AND NOT EXISTS (SELECT 1 FROM records WHERE id = gone.parentId AND deletedAt IS NOT NULL)
+    AND (parentId IS NULL OR EXISTS (SELECT 1 FROM live WHERE id = gone.parentId))
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 
 const followedBy = (record) => writeRulesOf(record.entity).follows?.(record);

@@ -1,0 +1,61 @@
+import { isUndated } from '../../../src/rules/hearings';
+import { listAttention, settleListed, snooze } from '../../../src/services/planner/attention';
+import * as hearings from '../../../src/services/planner/hearings';
+import { doing, is, isIn, on } from './picking';
+
+const isScheduled = isIn('hearing', 'scheduled');
+const LATER = '2100-01-01';
+
+const postpone = (to) =>
+  on(isScheduled, (shown, user) =>
+    doing(user, (draft) => hearings.postponeHearing(draft, shown, { ...to(user), reason: user.text() }), {
+      replaces: [shown.postponeReason],
+      confirms: [shown],
+    })
+  );
+
+const concluding = (shown, replaced, typed) => ({
+  replaces: [replaced],
+  confirms: [shown],
+  moves: Boolean(shown.nextHearing),
+  undo: (user) => doing(user, (draft) => hearings.undoConclusion(draft, shown), { replaces: [typed], deletes: true, moves: true }),
+});
+
+const markHeld = (more) =>
+  on(isScheduled, (shown, user) => {
+    const outcome = user.text();
+    return doing(user, (draft) => hearings.markHeld(draft, shown, { outcome, ...more(user) }), concluding(shown, shown.outcome, outcome));
+  });
+
+export default {
+  postpone: postpone((user) => ({ date: user.date() })),
+  postponeWithNoDate: postpone(() => ({})),
+  setNewDate: on(isUndated, (shown, user) => doing(user, (draft) => hearings.setNewDate(draft, shown, { date: user.date() }))),
+  withdrawNewDate: on(
+    ({ postponedToId }) => postponedToId,
+    ({ id }, user) => doing(user, (draft) => hearings.withdrawNewDate(draft, id), { deletes: true })
+  ),
+  undoPostponement: on(isIn('hearing', 'postponed'), ({ id, postponeReason }, user) =>
+    doing(user, (draft) => hearings.undoPostponement(draft, id), { replaces: [postponeReason], deletes: true })
+  ),
+
+  markHeld: markHeld(() => ({})),
+  markHeldWithNext: markHeld((user) => ({ next: { date: user.date() } })),
+  cancelHearing: on(
+    (record) => isScheduled(record) || isUndated(record),
+    (shown, user) => {
+      const reason = user.text();
+      return doing(user, (draft) => hearings.cancelHearing(draft, shown, { reason }), concluding(shown, shown.cancelReason, reason));
+    }
+  ),
+  reopenHearing: on(isIn('hearing', 'held', 'cancelled'), ({ id, cancelReason }, user) =>
+    doing(user, (draft) => hearings.reopenHearing(draft, id, { withNext: user.choice % 2 === 0 }), { replaces: [cancelReason], deletes: true })
+  ),
+
+  settleList: async (user) => {
+    const chosen = { list: 'unreported', today: LATER };
+    const ids = (await listAttention(user.store, { ...chosen, limit: 2 })).map(({ record }) => record.id);
+    return doing(user, (draft) => settleListed(draft, { ...chosen, ids, as: user.choice % 2 ? 'held' : 'cancelled' }));
+  },
+  snooze: on(is('hearing', 'case', 'deadline'), ({ id }, user) => doing(user, (draft) => snooze(draft, [id], '2028-01-01'))),
+};

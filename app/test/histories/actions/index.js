@@ -1,0 +1,62 @@
+import sortBy from 'lodash/sortBy';
+import { readScreen } from '../screen';
+import onFirstRelease from './firstRelease';
+import forms from './forms';
+import hearings from './hearings';
+import items from './items';
+import review from './review';
+import wholePlanner from './wholePlanner';
+
+export const ACTIONS = { ...forms, ...hearings, ...items, ...review, ...wholePlanner };
+
+const perform = async (world, device, { name, choice }, action) => {
+  const before = await readScreen(device);
+  const typed = { texts: [], dates: [] };
+  const typing = (values, next) => () => values[values.push(next()) - 1];
+  const from = (index) => (list) => list.slice(index % (list.length || 1));
+  let picked;
+  const user = {
+    world,
+    device,
+    choice,
+    store: device.store,
+    screen: before,
+    write: device.store.write,
+    text: typing(typed.texts, world.nextText),
+    date: typing(typed.dates, world.nextDate),
+    pick: (test) => {
+      const [record] = from(choice)(sortBy([...before.live.values()].filter(test), ({ id }) => world.numberOf(id)));
+      picked ??= record;
+      return record;
+    },
+    /** A list of `{ record }`, from the chosen one on. */
+    among: (rows) => {
+      const rest = from(choice)(sortBy(rows, ({ record }) => world.numberOf(record.id)));
+      picked ??= rest[0]?.record;
+      return rest;
+    },
+  };
+
+  const told = () => [name, picked && `${picked.entity} ${picked.id}`, ...typed.texts, ...typed.dates].filter(Boolean).join(' ');
+  const meaning = await (async () => action(user))().catch((error) => {
+    if (['Refusal', 'CloudError'].includes(error.name)) return undefined;
+    world.log(device, `${told()}, which failed`);
+    throw error;
+  });
+  if (!meaning) return undefined;
+  const after = await readScreen(device);
+  const added = [...after.live.values()].filter(({ id }) => !before.live.has(id));
+  added.forEach(({ id }) => world.numberOf(id));
+  world.log(device, [told(), ...added.map(({ entity, id }) => `+${entity} ${id}`)].join(' '));
+  world.played(name);
+  world.oracle.acted({ before, after, typed }, meaning);
+  return meaning;
+};
+
+/** Does what the user of `device` asks, if the planner lets them. Now and then they take it back at once. Says whether it did. */
+export const act = async (world, device, { action: name, choice }) => {
+  const action = (device.isFirstRelease ? onFirstRelease : ACTIONS)[name];
+  const meaning = action && (await perform(world, device, { name, choice }, action));
+  if (meaning?.undo && choice % 5 === 4) await perform(world, device, { name: `${name}, undone`, choice }, meaning.undo);
+  return Boolean(meaning);
+};

@@ -1,0 +1,75 @@
+// Deleting, bringing back, and the answers of Needs review.
+import assert from 'assert';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import { valuesOfField } from '../../../src/rules/documents/record';
+import { describeEntity } from '../../../src/rules/entities';
+import { questionsOf } from '../../../src/rules/review';
+import { getRecord } from '../../../src/services/planner/records';
+import { listReview } from '../../../src/services/planner/review';
+import { deleteContested, dismissArrival, keepContested, keepValue } from '../../../src/services/planner/reviewAnswers';
+import { listDeleted } from '../../../src/services/planner/trash';
+import { dated, textsIn } from '../screen';
+import { doing, on, oneOf } from './picking';
+
+const NOT_SHOWN = 'Invariant 8: an answer is not what its device then shows';
+
+const checkStory = async (store, steps) => {
+  for (const [index, step] of steps.entries()) {
+    const hearing = await getRecord(store, step.id);
+    assert.deepEqual(pick(hearing, 'date', 'state'), pick(step, 'date', 'state'), NOT_SHOWN);
+    const next = hearing.postponedToId ?? (hearing.state === 'held' ? hearing.nextHearing?.id : undefined);
+    if (!step.goesOn) assert.equal(next, steps[index + 1]?.id, NOT_SHOWN);
+  }
+};
+
+const answerField = async (shown, field, user) => {
+  const rivals = shown.conflicts[field].map(({ value }) => value);
+  const value = oneOf(user, rivals);
+  const undo = await keepValue(user.store, shown, field, value);
+  const takeBack = () => undo().then(() => ({ deletes: true, moves: true }));
+  if (field === 'fate') {
+    await checkStory(user.store, value);
+    return { deletes: true, moves: true, confirms: value, undo: takeBack };
+  }
+
+  const [record, wanted] = [await getRecord(user.store, shown.id), valuesOfField(shown.entity, field, value)];
+  const isShown = Object.entries(wanted).every(([name, each]) => (field.includes('.') ? record[name].includes(each[0]) : isEqual(record[name], each)));
+  assert(isShown && !record.conflicts?.[field], NOT_SHOWN);
+  const losers = rivals.filter((rival) => rival !== value);
+  const isDate = field === describeEntity(shown.entity).dateField;
+  return {
+    replaces: isDate ? losers.map(([date]) => dated(shown.id, date)) : textsIn(losers),
+    confirms: isDate ? [record] : [],
+    undo: takeBack,
+  };
+};
+
+const answerContest = async (shown, { store, choice }) => {
+  const isKept = choice % 3 > 0;
+  await (isKept ? keepContested : deleteContested)(store, shown);
+  const record = await getRecord(store, shown.id);
+  assert(isKept ? record && !record.contested : !record, NOT_SHOWN);
+  return { deletes: !isKept };
+};
+
+export default {
+  remove: on(
+    ({ entity }) => !['header', 'preferences'].includes(entity),
+    ({ id }, user) => doing(user, (draft) => draft.remove(id), { deletes: true })
+  ),
+  bringBack: async (user) => {
+    const [{ record } = {}] = user.among(await listDeleted(user.store, 100));
+    return record && doing(user, (draft) => draft.undelete(record.id));
+  },
+
+  answer: async (user) => {
+    const { matters } = await listReview(user.store, 100);
+    const [{ kind, record } = {}] = user.among(matters.filter((matter) => ['disputed', 'arrival'].includes(matter.kind)));
+    if (!record) return undefined;
+    if (kind === 'arrival') return dismissArrival(user.store, record.id).then(() => ({}));
+    const { fields, contested } = questionsOf(record);
+    assert(fields.length || contested, 'Invariant 8: Needs review lists a record and asks nothing');
+    return fields.length ? answerField(record, fields[0], user) : answerContest(record, user);
+  },
+};

@@ -1,0 +1,43 @@
+// What befalls the server or a device, between its user's actions.
+import { DAY_MS, HOUR_MS } from '../../src/rules/calendar/milliseconds';
+import { enterAccount, leaveAccount } from '../../src/services/cloud/membership';
+import { leaveCheckpointIfDue } from '../../src/services/sync/checkpoints';
+import { purgeTombstones } from '../../src/services/sync/purge';
+import { readScreen } from './screen';
+
+const signOutAndIn = (removing) => async (world, device) => {
+  const session = world.spare.again;
+  if (!session || device.isFirstRelease) return;
+  delete world.spare.again;
+  if (removing) {
+    await device.sync();
+    world.oracle.keepOnlyWhatIsOn(await Promise.all(world.devices.filter((other) => other !== device).map(readScreen)));
+  }
+  await leaveAccount(device.store, { removing });
+  await enterAccount(device.store, session);
+  Object.assign(device, { form: undefined }).useSession(session);
+};
+
+export const leaveCheckpoint = async (world, device) => {
+  if (device.isFirstRelease) return;
+  world.wait(HOUR_MS);
+  await leaveCheckpointIfDue(device.store, device.session, { ...(await device.sync()), worthwhile: 1 });
+};
+
+export const EVENTS = {
+  monthsPass: async (world, device) => {
+    for (let month = 0; month < 5; month++) {
+      if (!device.isFirstRelease) await purgeTombstones(device.store);
+      world.wait(31 * DAY_MS);
+    }
+    await world.server.purge();
+    world.oracle.ninetyDaysPassed();
+  },
+  copyServer: ({ server }) => server.takeCopy(),
+  rollBackServer: ({ server }) => server.rollBack(),
+  cloneDevice: (world, device) => world.cloneDevice(device),
+  upgrade: (world, device) => device.isFirstRelease && device.upgrade(),
+  leaveCheckpoint,
+  signOutAndIn: signOutAndIn(false),
+  removeDataAndSignIn: signOutAndIn(true),
+};

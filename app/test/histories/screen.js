@@ -1,0 +1,44 @@
+// What a user can find on a device. Every text that histories type is unique, and so is every date.
+import { documentFromText } from '../../src/rules/documents/documentText';
+import { toRecord } from '../../src/rules/documents/record';
+import { describeEntity, parentIdOf } from '../../src/rules/entities';
+
+export const textsIn = (value) => JSON.stringify(value ?? null).match(/text-\d+\b/g) ?? [];
+
+/** A record's date, and any that another device gave it. */
+export const datesOf = (record) => {
+  const { dateField } = describeEntity(record.entity);
+  return dateField ? [record.date, ...(record.conflicts?.[dateField]?.map(({ value }) => value[0]) ?? [])] : [];
+};
+
+/** A text may be copied or moved to another record. A date is that of one record. */
+export const dated = (id, date) => `${date} of ${id}`;
+
+export const isText = (value) => value.startsWith('text');
+
+/** A record's texts and dates, those of its conflicts included. */
+export const valuesOf = (record) => [
+  ...textsIn({ ...record, conflicts: { ...record.conflicts, fate: null }, dispute: null }),
+  ...datesOf(record).map((date) => dated(record.id, date)),
+];
+
+/** Release 1.0.0 shows less than it holds, but all of it goes when its user deletes a case. */
+const readRecords = async (tx, isFirstRelease) =>
+  isFirstRelease
+    ? (await tx.all('SELECT id, entity, document FROM records')).map((row) => toRecord({ ...row, document: documentFromText(row.document) }))
+    : tx.records('SELECT data FROM records');
+
+/** { live, shown, deleted }: records by id. `shown` is the live ones that can be reached, and `deleted` what can be brought back. */
+export const readScreen = async ({ store, isFirstRelease }) => {
+  const all = new Map((await readRecords(store, isFirstRelease)).filter(({ entity }) => entity !== 'device').map((record) => [record.id, record]));
+  const holdsUpwards = (record, test) => Boolean(record) && test(record) && (!parentIdOf(record) || holdsUpwards(all.get(parentIdOf(record)), test));
+  const isHidden = ({ deletedAt, undone, caseId }) => deletedAt && undone && !all.get(caseId)?.deletedAt;
+  const those = (test) => new Map([...all].filter(([, record]) => test(record)));
+  return {
+    live: those(({ deletedAt }) => !deletedAt),
+    shown: those((record) => holdsUpwards(record, ({ deletedAt }) => !deletedAt)),
+    deleted: those((record) => record.deletedAt && holdsUpwards(record, (each) => !isHidden(each))),
+  };
+};
+
+export const valuesIn = (...groups) => new Set(groups.flatMap((records) => [...records.values()].flatMap(valuesOf)));

@@ -1,0 +1,51 @@
+// Plays random sync histories, bundled, which is several times quicker than under Jest.
+// Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--shrink] [--without rule]
+const fs = require('fs');
+const path = require('path');
+const { parseArgs } = require('util');
+const { dependencies } = require('../package.json');
+const { MUTATIONS } = require('../app/test/histories/mutations');
+
+const ROOT = path.join(__dirname, '..');
+const LEFT_TO_NODE = [...Object.keys(dependencies), 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
+const STAND_INS = ['@react-native-async-storage/async-storage', 'react-native-keychain'];
+
+const mutating = ([file, rule, replacement]) => ({
+  transform: (source, id) => {
+    if (id !== path.join(ROOT, file)) return undefined;
+    if (!source.includes(rule)) throw new Error(`${file} no longer holds "${rule}". Update mutations.js.`);
+    return source.replace(rule, replacement);
+  },
+});
+
+const bundle = async (mutation) => {
+  const { build } = await import('rolldown');
+  const file = path.join(ROOT, `build/node/histories-${process.pid}.cjs`);
+  await build({
+    input: path.join(ROOT, 'app/test/histories/run.js'),
+    platform: 'node',
+    external: LEFT_TO_NODE,
+    resolve: { alias: Object.fromEntries(STAND_INS.map((name) => [name, path.join(ROOT, `app/__mocks__/${name}.js`)])) },
+    transform: { define: { requestIdleCallback: 'setImmediate' } },
+    plugins: mutation ? [mutating(mutation)] : [],
+    output: { file, format: 'cjs', codeSplitting: false },
+  });
+  process.on('exit', () => fs.rmSync(file));
+  return require(file);
+};
+
+const main = async () => {
+  const text = (value) => ({ type: 'string', default: value });
+  const { values } = parseArgs({ options: { count: text('20'), seed: text('1'), shrink: { type: 'boolean' }, without: { type: 'string' } } });
+  if (values.without && !MUTATIONS[values.without]) throw new Error(`Choose a rule from ${Object.keys(MUTATIONS).join(', ')}.`);
+  // Its servers are thrown away, so they need not wait for a disk.
+  if (fs.existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
+
+  const { playHistories, PLAYABLE } = await bundle(MUTATIONS[values.without]);
+  const { played, failure } = await playHistories({ count: Number(values.count), seed: Number(values.seed), shrink: values.shrink });
+  const unplayed = PLAYABLE.filter((name) => !played[name]);
+  console.log(failure ?? `The invariants held in ${values.count} histories from seed ${values.seed}. Never played: ${unplayed.join(', ') || 'none'}.`);
+  process.exitCode = failure ? 1 : 0;
+};
+
+main();
