@@ -1,5 +1,5 @@
 // Plays random sync histories, bundled, which is several times quicker than under Jest.
-// Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--shrink] [--without rule]
+// Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--only number [--shrink]] [--without rule]
 const fs = require('fs');
 const path = require('path');
 const { parseArgs } = require('util');
@@ -9,6 +9,7 @@ const { MUTATIONS } = require('../app/test/histories/mutations');
 const ROOT = path.join(__dirname, '..');
 const LEFT_TO_NODE = [...Object.keys(dependencies), 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
 const STAND_INS = ['@react-native-async-storage/async-storage', 'react-native-keychain'];
+const STORIES_TOLD = 4;
 
 const mutating = ([file, rule, replacement]) => ({
   transform: (source, id) => {
@@ -36,16 +37,20 @@ const bundle = async (mutation) => {
 
 const main = async () => {
   const text = (value) => ({ type: 'string', default: value });
-  const { values } = parseArgs({ options: { count: text('20'), seed: text('1'), shrink: { type: 'boolean' }, without: { type: 'string' } } });
+  const { values } = parseArgs({ options: { count: text('20'), seed: text('1'), only: { type: 'string' }, shrink: { type: 'boolean' }, without: { type: 'string' } } });
   if (values.without && !MUTATIONS[values.without]) throw new Error(`Choose a rule from ${Object.keys(MUTATIONS).join(', ')}.`);
   // Its servers are thrown away, so they need not wait for a disk.
   if (fs.existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
 
   const { playHistories, PLAYABLE } = await bundle(MUTATIONS[values.without]);
-  const { played, failure } = await playHistories({ count: Number(values.count), seed: Number(values.seed), shrink: values.shrink });
-  const unplayed = PLAYABLE.filter((name) => !played[name]);
-  console.log(failure ?? `The invariants held in ${values.count} histories from seed ${values.seed}. Never played: ${unplayed.join(', ') || 'none'}.`);
-  process.exitCode = failure ? 1 : 0;
+  const [count, seed, only] = [values.count, values.seed, values.only].map((value) => value && Number(value));
+  const { played, failures } = await playHistories({ count, seed, only, shrink: values.shrink, isEnough: Boolean(values.without) });
+  const shortest = failures.sort((one, other) => one.story.length - other.story.length).slice(0, STORIES_TOLD);
+  for (const { number, story } of shortest) console.log(`History ${number} of seed ${seed}:\n${story}\n`);
+  const unplayed = PLAYABLE.filter((name) => !played[name]).join(', ') || 'none';
+  const failed = failures.map(({ number }) => number).join(', ');
+  console.log(failed ? `Failed: ${failed}.` : `The invariants held in ${only ? 1 : count} histories from seed ${seed}. Never played: ${unplayed}.`);
+  process.exitCode = failed ? 1 : 0;
 };
 
 main();

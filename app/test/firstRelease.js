@@ -9,11 +9,13 @@ import { connectSqlite } from './sqlite';
 const COMMIT = '63ad479';
 // From app/test, and from a bundle in build/node.
 const ROOT = join(__dirname, '../..');
-const BUNDLE = join(ROOT, `build/node/release-${COMMIT}.cjs`);
 
 const FEATURES = 'accounts agenda archive attention cases contacts deadlines hearings meetings notes records review reviewAnswers ties trash';
 const OTHERS = ['test/cloud', 'test/planner', 'src/services/store/openStore', 'src/services/backup/cloudBackups', 'src/services/backup/restore'];
 const EXPORTED = [...FEATURES.split(' ').map((name) => `src/services/${name}`), ...OTHERS];
+// Meetings have a `markHeld` too.
+const ENTRY = [...EXPORTED.map((path) => `export * from './${path}';`), `export { markHeld } from './src/services/hearings';`].join('\n');
+const BUNDLE = join(ROOT, `build/node/release-${COMMIT}-${ENTRY.length}.cjs`);
 
 const bundle = () => {
   mkdirSync(join(ROOT, 'build'), { recursive: true });
@@ -25,7 +27,7 @@ const bundle = () => {
   symlinkSync(join(ROOT, 'app/node_modules'), join(app, 'node_modules'));
   // Its stores are opened on today's SQLite driver.
   writeFileSync(join(app, 'test/sqlite.js'), 'export const openTestStore = undefined;');
-  writeFileSync(join(app, 'all.js'), EXPORTED.map((path) => `export * from './${path}';`).join('\n'));
+  writeFileSync(join(app, 'all.js'), ENTRY);
   renameSync(bundleForNode(join(app, 'all.js')), BUNDLE);
   rmSync(folder, { recursive: true });
 };

@@ -33,7 +33,7 @@ export const EVENTS = {
     await world.server.purge();
     world.oracle.ninetyDaysPassed();
   },
-  copyServer: ({ server }) => server.takeCopy(),
+  copyServer: ({ server, mayRollBack }) => mayRollBack && server.takeCopy(),
   rollBackServer: ({ server }) => server.rollBack(),
   cloneDevice: (world, device) => world.cloneDevice(device),
   upgrade: (world, device) => device.isFirstRelease && device.upgrade(),

@@ -1,7 +1,7 @@
-// What can go wrong in one sync. Each gets `{ device, at, meanwhile }` and gives a handler for test/network.js; `at` says which
+// What can go wrong in one sync. Each gets `{ device, at, meanwhile }` and gives a handler for link.js; `at` says which
 // request or statement it strikes.
 import assert from 'assert';
-import { cutConnection, isPush } from '../network';
+import { cutConnection } from './link';
 
 const strike =
   (fault) =>
@@ -17,9 +17,9 @@ export const FAULTS = {
 
   replayedPush: strike(async ({ request, send }) => {
     const first = await send();
-    if (!isPush(request) || first.status !== 200) return first;
+    if (request.url !== '/sync/push' || first.status !== 200) return first;
     const second = await send();
-    assert.equal(JSON.parse(second.data).data.head, JSON.parse(first.data).data.head, 'Invariant 3: a replayed push changed the account');
+    assert.equal(second.data.data.head, first.data.data.head, 'Invariant 3: a replayed push changed the account');
     return second;
   }),
 

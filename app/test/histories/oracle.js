@@ -31,7 +31,7 @@ export class Oracle {
         const left = now ? valuesOf(now) : [];
         for (const value of valuesOf(record)) {
           if (left.includes(value)) continue;
-          if (now && restores) this.release(value);
+          if (restores && !after.deleted.has(record.id)) this.release(value);
           else if (!now || !isText(value)) this.owed.delete(value);
         }
       }

@@ -1,46 +1,68 @@
 // A history is three devices, a real server, and a random run of user actions, syncs, faults and events.
 import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 import xorWith from 'lodash/xorWith';
 import { DAY_MS } from '../../src/rules/calendar/milliseconds';
-import { htmlReply, interfering, rowsOf } from '../network';
 import { act, ACTIONS } from './actions';
+import hearings from './actions/hearings';
+import items from './actions/items';
+import wholePlanner from './actions/wholePlanner';
 import { EVENTS, leaveCheckpoint } from './events';
 import { FAULTS } from './faults';
 import { checkDevicesAgree, checkNoChainIsDead, checkSettled, readAll } from './invariants';
+import { interfering } from './link';
 import { CRASH, openWorld } from './world';
 
-const USUAL = { editText: 8, editDate: 8, postpone: 8, remove: 6, answer: 6, openForm: 3, saveForm: 4, addNote: 3, bringBack: 3, useFile: 3 };
-const OFTEN = { undoPostponement: 3, markHeldWithNext: 2, setNewDate: 2, reopenHearing: 2, addHearing: 2, restore: 2 };
+const weighing = (actions, weight) => mapValues(actions, () => weight);
+
+const ALWAYS = { editText: 6, editDate: 8, remove: 5, answer: 8, openForm: 2, saveForm: 4, addNote: 3, bringBack: 3 };
+
+// Devices meet only where they work on the same few things, so each history has a theme: how it opens, and what is done most.
+const THEMES = [
+  { opening: ['addHearing', 'addNote'], weights: { ...weighing(hearings, 4), ...ALWAYS, postpone: 12, addTiedDeadline: 2, settleTie: 3, restore: 2 } },
+  {
+    opening: ['addHearing', 'addTiedDeadline', 'addMeeting', 'addTodo', 'addPersonalEntry', 'addDeadlineSet'],
+    weights: { ...weighing(items, 3), ...ALWAYS, moveSeries: 3, postpone: 3, restore: 2 },
+  },
+  {
+    opening: ['addHearing', 'addDeadline', 'addLedgerEntry', 'addContact'],
+    weights: { ...weighing(ACTIONS, 1), ...weighing(wholePlanner, 4), ...ALWAYS, postpone: 6, linkContact: 3, editAmount: 2, toggleArchive: 3 },
+  },
+];
 
 // Without a bias, numbers are as likely in the first history as in the last.
 const number = (max) => fc.noBias(fc.nat(max));
 const oneIn = (count) => number(count - 1).map((drawn) => drawn === count - 1);
-const weighted = (names, weights) => fc.constantFrom(...names.flatMap((name) => Array(weights[name] ?? 1).fill(name)));
+const weighted = (weights) => fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
 const anyDevice = number(11);
 
-const action = fc.record({ action: weighted(Object.keys(ACTIONS), { ...USUAL, ...OFTEN }), device: anyDevice, choice: number(999) });
-const event = fc.record({ event: weighted(Object.keys(EVENTS), { monthsPass: 2, rollBackServer: 2, leaveCheckpoint: 2 }), device: anyDevice });
-const sync = fc.record({
-  sync: weighted(Object.keys(FAULTS), { none: 5, lostReply: 2, crash: 2 }),
-  device: anyDevice,
-  at: number(80),
-  rowsAPush: fc.constantFrom(200, 200, 200, 2, 1),
-  meanwhile: fc.array(action, { minLength: 1, maxLength: 2 }),
-});
-const step = fc.oneof({ arbitrary: action, weight: 16 }, { arbitrary: sync, weight: 7 }, { arbitrary: event, weight: 1 });
+const event = fc.record({ event: weighted({ ...weighing(EVENTS, 1), monthsPass: 2, rollBackServer: 2, leaveCheckpoint: 2 }), device: anyDevice });
 
-export const histories = fc.noBias(
-  fc.record({
+const historyOf = ({ opening, weights }) => {
+  // The first of the `names` that can be done is.
+  const action = fc.record({ names: fc.array(weighted(weights), { minLength: 3, maxLength: 3 }), device: anyDevice, choice: number(999) });
+  const sync = fc.record({
+    sync: weighted({ ...weighing(FAULTS, 1), none: 6, lostReply: 2, crash: 2 }),
+    device: anyDevice,
+    at: number(80),
+    rowsAPush: fc.constantFrom(200, 200, 200, 2, 1),
+    meanwhile: fc.array(action, { minLength: 1, maxLength: 2 }),
+  });
+  const step = fc.oneof({ arbitrary: action, weight: 12 }, { arbitrary: sync, weight: 7 }, { arbitrary: event, weight: 1 });
+  return fc.record({
+    opening: fc.constant(['addCase', ...opening, 'backUp']),
     skews: fc.array(fc.constantFrom(0, 0, 90000, -3 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS), { minLength: 3, maxLength: 3 }),
-    pullRows: fc.constantFrom(5000, 8, 4),
+    pullRows: fc.constantFrom(5000, 5000, 12, 4),
     hasOldDevice: oneIn(4),
-    hasFile: oneIn(25),
+    hasFile: oneIn(5),
     endsWithCheckpoint: oneIn(4),
-    answers: fc.array(number(999), { minLength: 4, maxLength: 4 }),
-    steps: fc.array(step, { maxLength: 90, size: 'max' }),
-  })
-);
+    choices: fc.array(number(999), { minLength: 4, maxLength: 4 }),
+    steps: fc.array(step, { maxLength: 64, size: 'max' }),
+  });
+};
+
+export const histories = fc.noBias(fc.oneof(...THEMES.map(historyOf)));
 
 const deviceAt = ({ devices }, index) => devices[index % devices.length];
 
@@ -59,7 +81,7 @@ const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile:
   // The client reports whatever a handler throws as a broken connection, which must not hide a failed check.
   let hidden;
   const behindProxy = async (request, send) => {
-    if (rowsOf(request).length > rowsAPush) return htmlReply(request, 413);
+    if (request.data?.rows?.length > rowsAPush) return { status: 413, data: 'Too large' };
     return handler(request, send).catch((error) => Promise.reject(error.cut ? error : (hidden = error)));
   };
   world.log(device, fault === 'none' ? 'sync' : `sync with ${fault}`);
@@ -81,18 +103,16 @@ const settle = async ({ devices }) => {
   }
 };
 
-const OPENING = ['addCase', 'addHearing', 'addDeadline', 'addNote', 'backUp'];
-
-const play = async (world, { steps, endsWithCheckpoint, answers }) => {
+const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
   const [first, second] = world.devices;
-  for (const name of OPENING) await act(world, first, { action: name, choice: 0 });
+  for (const name of opening) await act(world, first, { names: [name], choice: choices[0] });
   // The third device starts with no data, and may write before its first sync.
   for (const device of [first, second]) await device.sync();
-  await world.server.takeCopy();
+  if (world.mayRollBack) await world.server.takeCopy();
 
   for (const next of steps) {
     const device = deviceAt(world, next.device);
-    if (next.action) {
+    if (next.names) {
       if (!(await act(world, device, next))) continue;
     } else if (next.sync) {
       await syncBadly(world, device, next);
@@ -107,16 +127,15 @@ const play = async (world, { steps, endsWithCheckpoint, answers }) => {
   world.log(first, 'all devices sync');
   await EVENTS.upgrade(world, second);
   // The first round can end with the discovery of a rollback, which the devices before it have missed.
-  for (const device of world.devices) await device.sync();
+  if (world.mayRollBack) for (const device of world.devices) await device.sync();
   await settle(world);
   if (endsWithCheckpoint) await leaveCheckpoint(world, first);
   const fresh = await world.addFreshDevice();
   await fresh.sync();
-  await settle(world);
   await checkSettled(world, fresh);
 
   let hasAnswered = false;
-  for (const choice of answers) hasAnswered = (await act(world, first, { action: 'answer', choice })) || hasAnswered;
+  for (const choice of choices) hasAnswered = (await act(world, first, { names: ['answer'], choice })) || hasAnswered;
   if (!hasAnswered) return;
   const answered = await readAll(world, first);
   await settle(world);

@@ -4,15 +4,20 @@ import { ACTIONS } from './actions';
 import { EVENTS } from './events';
 import { histories, playHistory } from './play';
 
-export const PLAYABLE = Object.keys({ ...ACTIONS, ...EVENTS }).filter((name) => !['openForm', 'backUp'].includes(name));
+export const PLAYABLE = Object.keys({ ...ACTIONS, ...EVENTS });
 
-/** Gives `{ played, failure? }`: how often each action took place, and the story of the history that failed. */
-export const playHistories = async ({ count, seed, shrink }) => {
+/**
+ * Gives how often each action was `played`, and the stories of the `failures`. It plays `count` histories, or stops at a first
+ * failure that `isEnough`, or plays `only` the history of that number.
+ */
+export const playHistories = async ({ count, seed, only, shrink, isEnough }) => {
   const played = {};
-  const note = (name) => (played[name] = (played[name] ?? 0) + 1);
-  const { failed, numRuns, errorInstance } = await fc.check(
-    fc.asyncProperty(histories, (history) => playHistory(history, note)),
-    { numRuns: count, seed, endOnFailure: !shrink }
-  );
-  return { played, ...(failed && { failure: `History ${numRuns} of seed ${seed}:\n${errorInstance.message}` }) };
+  const failures = [];
+  const play = (history) => playHistory(history, (name) => (played[name] = (played[name] ?? 0) + 1));
+  for (let number = only ?? 1; number <= (only ?? count) && !(isEnough && failures.length); number++) {
+    const options = { numRuns: 1, seed: seed * 100000 + number, endOnFailure: !shrink };
+    const { failed, errorInstance } = await fc.check(fc.asyncProperty(histories, play), options);
+    if (failed) failures.push({ number, story: errorInstance.message });
+  }
+  return { played, failures };
 };

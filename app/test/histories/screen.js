@@ -32,7 +32,7 @@ const readRecords = async (tx, isFirstRelease) =>
 export const readScreen = async ({ store, isFirstRelease }) => {
   const all = new Map((await readRecords(store, isFirstRelease)).filter(({ entity }) => entity !== 'device').map((record) => [record.id, record]));
   const holdsUpwards = (record, test) => Boolean(record) && test(record) && (!parentIdOf(record) || holdsUpwards(all.get(parentIdOf(record)), test));
-  const isHidden = ({ deletedAt, undone, caseId }) => deletedAt && undone && !all.get(caseId)?.deletedAt;
+  const isHidden = ({ entity, deletedAt, undone, caseId }) => entity === 'header' || (deletedAt && undone && !all.get(caseId)?.deletedAt);
   const those = (test) => new Map([...all].filter(([, record]) => test(record)));
   return {
     live: those(({ deletedAt }) => !deletedAt),

@@ -22,14 +22,15 @@ const openMortalDevice = async (name, session, { now, file, isFirstRelease }) =>
 };
 
 /** Pages are short and the row limit is low, so that a small planner meets both. `played(name)` hears of each action that took place. */
-export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile }, played) => {
+export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile, steps }, played) => {
   let clock = Date.UTC(2027, 0, 4);
   let counter = 0;
   const now = () => (clock += 10);
   const server = await startTestServer({ now, limits: { pullRows, rowBytes: 15000 } });
   const account = await createTestAccount(server.url);
   // All sign in now, as a rollback would take later tokens away.
-  const spare = { clone: await account.signIn('Clone'), fresh: await account.signIn('Fresh'), again: await account.signIn('Again') };
+  const signInFor = (pattern, name) => steps.some(({ event = '' }) => pattern.test(event)) && account.signIn(name);
+  const spare = { clone: await signInFor(/clone/, 'Clone'), again: await signInFor(/And.*In/, 'Again'), fresh: await account.signIn() };
   const stranger = await (await createTestAccount(server.url)).signIn();
   const devices = [];
   for (const [index, skew] of skews.entries()) {
@@ -45,6 +46,7 @@ export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile }, play
     stranger,
     spare,
     hasFile,
+    mayRollBack: steps.some(({ event }) => event === 'rollBackServer'),
     played,
     now,
     oracle: new Oracle(),
@@ -65,7 +67,7 @@ export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile }, play
       await store.all('VACUUM INTO ?', [file]);
       devices.push(await openMortalDevice('Clone', spare.clone, { now, file }));
     },
-    addFreshDevice: async () => devices[devices.push(await openMortalDevice('Fresh', spare.fresh, { now })) - 1],
+    addFreshDevice: async () => devices[devices.push(await openMortalDevice('Fresh', { ...spare.fresh, deviceLabel: undefined }, { now })) - 1],
 
     close: async () => {
       for (const { store } of devices) await store.close();

@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import zip from 'lodash/zip';
 import { searchTerms } from '../../rules/words/searchTerms';
+import { catchUpSearch } from '../derived/search';
 import { getRecords } from './records';
 
 // In notes and items, a shorter start would match most of them and be slow to read.
@@ -15,13 +16,11 @@ const LEADS = { aStep: 100, most: 2000 };
 /** An FTS5 query for records that have every word typed, or '' when none is. */
 export const matchWordStarts = (typed, shortest) => searchTerms(typed, shortest).join(' AND ');
 
+const readMatching = (db, index, match, limit) =>
+  db.records(`SELECT data FROM records WHERE key IN (SELECT rowid FROM ${index}Search(?) ORDER BY rowid DESC LIMIT +?) ORDER BY key DESC`, [match, limit]);
+
 /** The newest records of 'case', 'contact' or all other 'text' that match an FTS5 query. */
-export const findMatching = (db, index, match, limit, offset = 0) =>
-  db.records(`SELECT data FROM records WHERE key IN (SELECT rowid FROM ${index}Search(?) ORDER BY rowid DESC LIMIT ? OFFSET ?) ORDER BY key DESC`, [
-    match,
-    limit,
-    offset,
-  ]);
+export const findMatching = (store, index, match, limit) => catchUpSearch(store).then(() => readMatching(store, index, match, limit));
 
 /** [{ caseId, record }]: each record under each case that it belongs to. A personal entry, or a note on one, has no case. */
 const placeInCases = async (db, records) => {
@@ -86,8 +85,8 @@ export const searchCases = async (db, { typed, limit }) => {
   if (direct.length === limit) return { results: direct, more: true };
 
   const [contacts, texts] = await Promise.all([
-    findMatching(db, 'contact', match, limit),
-    findMatching(db, 'text', matchWordStarts(typed, SHORTEST_START_IN_TEXT), limit),
+    readMatching(db, 'contact', match, limit),
+    readMatching(db, 'text', matchWordStarts(typed, SHORTEST_START_IN_TEXT), limit),
   ]);
   const directIds = direct.map(({ legalCase }) => legalCase.id);
   const whole = (await placeInCases(db, [...contacts, ...texts]))

@@ -112,6 +112,7 @@ export default {
   // A form stays open while other things happen, and is saved over a record that may have changed.
   openForm: on(hasForm, (shown, { device }) => {
     device.form = shown;
+    return {};
   }),
   saveForm: (user) => {
     const { form } = user.device;

@@ -53,10 +53,13 @@ const perform = async (world, device, { name, choice }, action) => {
   return meaning;
 };
 
-/** Does what the user of `device` asks, if the planner lets them. Now and then they take it back at once. Says whether it did. */
-export const act = async (world, device, { action: name, choice }) => {
-  const action = (device.isFirstRelease ? onFirstRelease : ACTIONS)[name];
-  const meaning = action && (await perform(world, device, { name, choice }, action));
-  if (meaning?.undo && choice % 5 === 4) await perform(world, device, { name: `${name}, undone`, choice }, meaning.undo);
-  return Boolean(meaning);
+/** Does the first of `names` that the planner lets the user of `device` do, and says whether there was one. Some take it back at once. */
+export const act = async (world, device, { names, choice }) => {
+  for (const name of names) {
+    const action = (device.isFirstRelease ? onFirstRelease : ACTIONS)[name];
+    const meaning = action && (await perform(world, device, { name, choice }, action));
+    if (meaning?.undo && choice % 5 === 4) await perform(world, device, { name: `${name}, undone`, choice }, meaning.undo);
+    if (meaning) return true;
+  }
+  return false;
 };
