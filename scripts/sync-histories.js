@@ -37,7 +37,9 @@ const bundle = async (mutation) => {
 
 const main = async () => {
   const text = (value) => ({ type: 'string', default: value });
-  const { values } = parseArgs({ options: { count: text('20'), seed: text('1'), only: { type: 'string' }, shrink: { type: 'boolean' }, without: { type: 'string' } } });
+  const { values } = parseArgs({
+    options: { count: text('20'), seed: text('1'), only: { type: 'string' }, shrink: { type: 'boolean' }, without: { type: 'string' } },
+  });
   if (values.without && !MUTATIONS[values.without]) throw new Error(`Choose a rule from ${Object.keys(MUTATIONS).join(', ')}.`);
   // Its servers are thrown away, so they need not wait for a disk.
   if (fs.existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';

@@ -38,7 +38,8 @@ export const FAULTS = {
   // A save that waits makes a pull commit what it has applied so far, and the kill then leaves it so.
   crashHalfApplied: ({ device, at }) => {
     let blocks = at % 3;
-    const onProgress = ({ step }) => step === 'saving' && blocks-- === 0 && device.store.transaction(async () => device.crashAfter(1)).catch(() => {});
+    const onProgress = ({ step }) =>
+      step === 'saving' && blocks-- === 0 && device.store.transaction(async () => device.crashAfter(1)).catch(() => {});
     return Object.assign((request, send) => send(), { onProgress });
   },
 };

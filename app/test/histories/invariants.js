@@ -40,10 +40,16 @@ const checkNothingIsLost = async ({ oracle }, { store }, screen) => {
 };
 
 // Beside the records, what is derived from several at once, which must not hang on the order in which they arrived.
-const DERIVED = ['SELECT * FROM tallies WHERE kind != \'count\'', ...['watchList', 'outOfStep'].map((table) => `SELECT id FROM ${table} JOIN records USING (key) ORDER BY id`)];
+const DERIVED = [
+  "SELECT * FROM tallies WHERE kind != 'count'",
+  ...['watchList', 'outOfStep'].map((table) => `SELECT id FROM ${table} JOIN records USING (key) ORDER BY id`),
+];
 
 export const readAll = async ({ oversized }, device) => ({
-  records: sortBy([...(await readScreen(device)).live.values()].filter(({ id }) => !oversized.has(id)), 'id'),
+  records: sortBy(
+    [...(await readScreen(device)).live.values()].filter(({ id }) => !oversized.has(id)),
+    'id'
+  ),
   derived: JSON.stringify(await Promise.all(DERIVED.map((sql) => device.store.all(sql)))),
 });
 
@@ -61,7 +67,9 @@ export const checkDevicesAgree = async (world, expected, complaint) => {
 /** A checkpoint lacks the tombstones that its maker had purged. */
 const checkAgainstServer = async ({ server }, { store, session }) => {
   const db = new DatabaseSync(join(server.dataDir, 'planner.sqlite'), { readOnly: true });
-  const rows = db.prepare('SELECT record_id AS id, version, entity, data, deleted_at FROM records WHERE user_id = ? ORDER BY record_id').all(session.userId);
+  const rows = db
+    .prepare('SELECT record_id AS id, version, entity, data, deleted_at FROM records WHERE user_id = ? ORDER BY record_id')
+    .all(session.userId);
   db.close();
   const pulled = await store.all('SELECT id, version, document FROM records ORDER BY id');
   const { unseal } = await openWire(session, {});

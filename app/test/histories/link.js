@@ -13,7 +13,10 @@ const send = ({ baseURL, url, method, params = {}, data, headers }) =>
       reply.on('end', () => resolve({ status: reply.statusCode, data: JSON.parse(text) }));
     };
     const options = { method, headers: { ...headers, 'Content-Type': 'application/json' } };
-    http.request(`${baseURL}${url}?${query}`, options, onReply).on('error', reject).end(data && JSON.stringify(data));
+    http
+      .request(`${baseURL}${url}?${query}`, options, onReply)
+      .on('error', reject)
+      .end(data && JSON.stringify(data));
   });
 
 client.request = (request) => (handlers.get(request.headers.Authorization) ?? send)(request);

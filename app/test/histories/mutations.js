@@ -1,1 +1,20 @@
-module.exports={MUTATIONS:{}}
+// Rules that the histories must miss: [file, the rule as it is written, what takes its place].
+const SERVICES = 'app/src/services';
+
+const MUTATIONS = {
+  'replace-only-what-was-shown': [`${SERVICES}/store/draft.js`, 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],
+  'edits-vouch-for-their-record': [`${SERVICES}/store/draft.js`, 'if (!alreadyVouched) this.put', 'if (false) this.put'],
+  'an-answer-replaces-its-rivals': [`${SERVICES}/store/draft.js`, '(edit) => hasSeen(shown.seen, edit));', '() => false);'],
+  'revive-what-is-above-live-work': [`${SERVICES}/sync/vouching.js`, 'await findWanted(tx, ids)', '[]'],
+  'keep-work-whose-case-was-purged': [`${SERVICES}/sync/missing.js`, 'const wanted = await findWanted(tx)', 'const wanted = new Set()'],
+  'upload-again-after-a-rollback': [`${SERVICES}/sync/apply.js`, 'pull.epoch !== position.epoch', 'false'],
+  'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
+  'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: checkpoint.through', 'since: head'],
+  'tell-a-clone-apart': [`${SERVICES}/sync/merge.js`, 'await separateFromClones(tx, rows, context);', ''],
+  'a-fate-is-written-whole': [`${SERVICES}/planner/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
+  'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearingDisputes.js`, 'await draft.remove(id);', ''],
+  'notes-outlive-a-withdrawn-date': [`${SERVICES}/planner/hearingFollowers.js`, 'await copyNotes(draft, successor.id, leader.id);', ''],
+  'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
+};
+
+module.exports = { MUTATIONS };

@@ -36,7 +36,8 @@ export class Oracle {
         }
       }
     }
-    if (restores) for (const [id, record] of before.deleted) if (!after.deleted.has(id)) for (const value of valuesOf(record)) this.kept.delete(value);
+    if (restores)
+      for (const [id, record] of before.deleted) if (!after.deleted.has(id)) for (const value of valuesOf(record)) this.kept.delete(value);
 
     const [shown, held] = [valuesIn(after.live), valuesIn(after.live, after.deleted)];
     const [wasShown, wasHeld] = [valuesIn(before.live), valuesIn(before.live, before.deleted)];

@@ -12,6 +12,7 @@ import { EVENTS, leaveCheckpoint } from './events';
 import { FAULTS } from './faults';
 import { checkDevicesAgree, checkNoChainIsDead, checkSettled, readAll } from './invariants';
 import { interfering } from './link';
+import { textsIn } from './screen';
 import { CRASH, openWorld } from './world';
 
 const weighing = (actions, weight) => mapValues(actions, () => weight);
@@ -20,7 +21,10 @@ const ALWAYS = { editText: 6, editDate: 8, remove: 5, answer: 8, openForm: 2, sa
 
 // Devices meet only where they work on the same few things, so each history has a theme: how it opens, and what is done most.
 const THEMES = [
-  { opening: ['addHearing', 'addNote'], weights: { ...weighing(hearings, 4), ...ALWAYS, postpone: 12, addTiedDeadline: 2, settleTie: 3, restore: 2 } },
+  {
+    opening: ['addHearing', 'addNote'],
+    weights: { ...weighing(hearings, 4), ...ALWAYS, postpone: 12, addTiedDeadline: 2, settleTie: 3, restore: 2 },
+  },
   {
     opening: ['addHearing', 'addTiedDeadline', 'addMeeting', 'addTodo', 'addPersonalEntry', 'addDeadlineSet'],
     weights: { ...weighing(items, 3), ...ALWAYS, moveSeries: 3, postpone: 3, restore: 2 },
@@ -145,13 +149,21 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
 const differenceIn = ({ actual, expected }) =>
   JSON.stringify(Array.isArray(actual) ? xorWith(actual, expected, isEqual) : [actual, expected]).slice(0, 3000);
 
+const documentsNamedIn = async ({ devices: [device] }, complaint) => {
+  device.restart();
+  const rows = await device.store.all('SELECT id, document FROM records');
+  const isNamed = ({ id, document }) => complaint.includes(id) || textsIn(complaint).some((text) => textsIn(document).includes(text));
+  return rows.filter(isNamed).map(({ id, document }) => `${id} on ${device.name}: ${document}`);
+};
+
 /** A failure tells what had happened. */
 export const playHistory = async (history, played = () => {}) => {
   const world = await openWorld(history, played);
   try {
     await play(world, history);
   } catch (error) {
-    throw new Error(world.tell(error.code === 'ERR_ASSERTION' ? `${error.message}\n${differenceIn(error)}` : error.stack));
+    const complaint = error.code === 'ERR_ASSERTION' ? `${error.message}\n${differenceIn(error)}` : error.stack;
+    throw new Error(world.tell([complaint, ...(await documentsNamedIn(world, complaint))].join('\n')));
   } finally {
     await world.close();
   }

@@ -1,7 +1,8 @@
 // What a user can find on a device. Every text that histories type is unique, and so is every date.
 import { documentFromText } from '../../src/rules/documents/documentText';
-import { toRecord } from '../../src/rules/documents/record';
+import { isLive, toRecord } from '../../src/rules/documents/record';
 import { describeEntity, parentIdOf } from '../../src/rules/entities';
+import { listDeleted } from '../../src/services/planner/trash';
 
 export const textsIn = (value) => JSON.stringify(value ?? null).match(/text-\d+\b/g) ?? [];
 
@@ -30,15 +31,15 @@ const readRecords = async (tx, isFirstRelease) =>
 
 /** { live, shown, deleted }: records by id. `shown` is the live ones that can be reached, and `deleted` what can be brought back. */
 export const readScreen = async ({ store, isFirstRelease }) => {
-  const all = new Map((await readRecords(store, isFirstRelease)).filter(({ entity }) => entity !== 'device').map((record) => [record.id, record]));
-  const holdsUpwards = (record, test) => Boolean(record) && test(record) && (!parentIdOf(record) || holdsUpwards(all.get(parentIdOf(record)), test));
-  const isHidden = ({ entity, deletedAt, undone, caseId }) => entity === 'header' || (deletedAt && undone && !all.get(caseId)?.deletedAt);
+  const records = (await readRecords(store, isFirstRelease)).filter(({ entity }) => entity !== 'device');
+  const all = new Map(records.map((record) => [record.id, record]));
   const those = (test) => new Map([...all].filter(([, record]) => test(record)));
-  return {
-    live: those(({ deletedAt }) => !deletedAt),
-    shown: those((record) => holdsUpwards(record, ({ deletedAt }) => !deletedAt)),
-    deleted: those((record) => record.deletedAt && holdsUpwards(record, (each) => !isHidden(each))),
-  };
+  const listed = records.some(({ deletedAt }) => deletedAt) ? (await listDeleted(store, 1000)).map(({ record }) => record.id) : [];
+
+  const isShown = (record) => isLive(record) && (!parentIdOf(record) || isShown(all.get(parentIdOf(record))));
+  const canReturn = (record) =>
+    Boolean(record?.deletedAt) && (listed.includes(record.id) || canReturn(all.get(parentIdOf(record))) || canReturn(all.get(record.previousId)));
+  return { live: those(isLive), shown: those(isShown), deleted: those(canReturn) };
 };
 
 export const valuesIn = (...groups) => new Set(groups.flatMap((records) => [...records.values()].flatMap(valuesOf)));

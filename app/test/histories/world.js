@@ -14,7 +14,10 @@ export const CRASH = 'The app was killed.';
 const openMortalDevice = async (name, session, { now, file, isFirstRelease }) => {
   const sqlite = connectSqlite(file);
   let left = Infinity;
-  const connection = { ...sqlite, all: (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? sqlite.all(sql, params) : Promise.reject(new Error(CRASH))) };
+  const connection = {
+    ...sqlite,
+    all: (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? sqlite.all(sql, params) : Promise.reject(new Error(CRASH))),
+  };
   const device = { name, isFirstRelease, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
   device.useSession = (next) => Object.assign(device, deviceOn(device.store, next));
   device.upgrade = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), session), { isFirstRelease: false });

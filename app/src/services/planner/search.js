@@ -17,7 +17,10 @@ const LEADS = { aStep: 100, most: 2000 };
 export const matchWordStarts = (typed, shortest) => searchTerms(typed, shortest).join(' AND ');
 
 const readMatching = (db, index, match, limit) =>
-  db.records(`SELECT data FROM records WHERE key IN (SELECT rowid FROM ${index}Search(?) ORDER BY rowid DESC LIMIT +?) ORDER BY key DESC`, [match, limit]);
+  db.records(`SELECT data FROM records WHERE key IN (SELECT rowid FROM ${index}Search(?) ORDER BY rowid DESC LIMIT +?) ORDER BY key DESC`, [
+    match,
+    limit,
+  ]);
 
 /** The newest records of 'case', 'contact' or all other 'text' that match an FTS5 query. */
 export const findMatching = (store, index, match, limit) => catchUpSearch(store).then(() => readMatching(store, index, match, limit));

@@ -1,19 +1,23 @@
+import { deletionsOf } from '../../rules/documents/document';
 import { parentIdOf } from '../../rules/entities';
 import { writeRulesOf } from '../derived';
-import { loadSlots } from '../store/slots';
+import { loadSlots, selectSlots } from '../store/slots';
 import { getRecords } from './records';
 
-const OUTERMOST = `SELECT data FROM records gone INDEXED BY recordsDeleted
-  WHERE deletedAt IS NOT NULL AND entity NOT IN ('header', 'preferences', 'device')
+const OUTERMOST = `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('header', 'preferences', 'device')
     AND (parentId IS NULL OR EXISTS (SELECT 1 FROM live WHERE id = gone.parentId))
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 
 const followedBy = (record) => writeRulesOf(record.entity).follows?.(record);
 
-const keepListed = async (db, records) => {
+/** A record that went by taking something back is hidden, unless another deletion, which may know more of it, stands too. */
+const isHidden = ({ entity, stored, document }) => !writeRulesOf(entity).isListedWhenDeleted(stored) && deletionsOf(document).length === 1;
+
+const keepListed = async (db, slots) => {
+  const records = slots.filter((slot) => !isHidden(slot)).map(({ stored }) => stored);
   const followed = await loadSlots(db, records.map(followedBy).filter(Boolean));
-  const deletedIds = new Set(followed.filter(({ stored }) => stored.deletedAt).map(({ id }) => id));
-  return records.filter((record) => writeRulesOf(record.entity).isListedWhenDeleted(record) && !deletedIds.has(followedBy(record)));
+  const comingFirst = new Set(followed.filter((slot) => slot.stored.deletedAt && !isHidden(slot)).map(({ id }) => id));
+  return records.filter((record) => !comingFirst.has(followedBy(record)));
 };
 
 /**
@@ -22,7 +26,7 @@ const keepListed = async (db, records) => {
  */
 export const listDeleted = async (db, limit) => {
   const listed = [];
-  for (let offset = 0, page; listed.length < limit && (page = await db.records(OUTERMOST, [limit, offset])).length; offset += limit)
+  for (let offset = 0, page; listed.length < limit && (page = await selectSlots(db, OUTERMOST, [limit, offset])).length; offset += limit)
     listed.push(...(await keepListed(db, page)));
   const parents = await getRecords(db, listed.map(parentIdOf));
   return listed.slice(0, limit).map((record) => ({ record, parent: parents[parentIdOf(record)] }));

@@ -32,7 +32,8 @@ const merging = (store, pull, work) => {
   return attempt(false).catch((error) => (isUnfit(error) ? attempt(true) : Promise.reject(error)));
 };
 
-const arrive = (tx, { epoch, known, since }, { rolledBack }) => movePosition(tx, { epoch, known, since, rolledBack, lacking: undefined, wholeFrom: undefined });
+const arrive = (tx, { epoch, known, since }, { rolledBack }) =>
+  movePosition(tx, { epoch, known, since, rolledBack, lacking: undefined, wholeFrom: undefined });
 
 /** For a pull of one block, which needs no staging. */
 export const applyAtOnce = ({ store }, pull, rows) =>

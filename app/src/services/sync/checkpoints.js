@@ -73,7 +73,9 @@ const requireLevel = async (tx) => {
 
 const readRows = async (tx, keys) => {
   await requireLevel(tx);
-  return tx.all('SELECT records.id, entity, version, document AS text FROM json_each(?) CROSS JOIN records ON records.key = value', [JSON.stringify(keys)]);
+  return tx.all('SELECT records.id, entity, version, document AS text FROM json_each(?) CROSS JOIN records ON records.key = value', [
+    JSON.stringify(keys),
+  ]);
 };
 
 /** Tombstones that the server has purged are left out. */

@@ -19,7 +19,9 @@ export default {
   addHearing: onOwn(is('case'), ({ id }, user) =>
     doing(user, (draft) => draft.create('hearing', { date: user.date(), room: user.text() }, { parentId: id }))
   ),
-  addNote: onOwn(is('case', 'hearing', 'meeting', 'deadline'), (parent, user) => doing(user, (draft) => firstRelease().addNote(draft, parent, user.text()))),
+  addNote: onOwn(is('case', 'hearing', 'meeting', 'deadline'), (parent, user) =>
+    doing(user, (draft) => firstRelease().addNote(draft, parent, user.text()))
+  ),
   editText: onOwn(isKnown, (shown, user) => update(shown, user, { [FORMS[shown.entity].text]: user.text() }, shown[FORMS[shown.entity].text])),
   editDate: onOwn(
     (record) => isIn('hearing', 'scheduled')(record) || is('meeting', 'deadline')(record),
@@ -35,7 +37,9 @@ export default {
       })
   ),
   markHeldWithNext: onOwn(isIn('hearing', 'scheduled'), (shown, user) =>
-    doing(user, (draft) => firstRelease().markHeld(draft, shown, { outcome: user.text(), next: { date: user.date() } }), { replaces: [shown.outcome] })
+    doing(user, (draft) => firstRelease().markHeld(draft, shown, { outcome: user.text(), next: { date: user.date() } }), {
+      replaces: [shown.outcome],
+    })
   ),
   remove: onOwn(isKnown, ({ id }, user) => doing(user, (draft) => draft.remove(id), { deletes: true })),
 };

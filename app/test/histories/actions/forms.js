@@ -28,7 +28,13 @@ export const FORMS = {
   },
   meeting: {
     text: 'place',
-    fresh: (user, date) => ({ date, time: '14:00', durationMin: 30, attendeeIds: [user.pick(is('contact'))?.id].filter(Boolean), ...repeating(user, date) }),
+    fresh: (user, date) => ({
+      date,
+      time: '14:00',
+      durationMin: 30,
+      attendeeIds: [user.pick(is('contact'))?.id].filter(Boolean),
+      ...repeating(user, date),
+    }),
     save: inCase(saveMeeting),
   },
   deadline: { text: 'description', fresh: (user, date) => ({ date }), save: inCase(saveDeadline) },
@@ -36,7 +42,11 @@ export const FORMS = {
   personalEntry: { text: 'title', fresh: (user, date) => ({ date, away: user.choice % 2 === 0, ...repeating(user, date) }), save: savePersonalEntry },
   note: { text: 'text', save: plain('note') },
   contact: { text: 'name', save: saveContact },
-  ledgerEntry: { text: 'description', fresh: (user, date) => ({ date, type: 'income', amountMinor: 1 + user.choice, currency: 'EUR' }), save: plain('ledgerEntry') },
+  ledgerEntry: {
+    text: 'description',
+    fresh: (user, date) => ({ date, type: 'income', amountMinor: 1 + user.choice, currency: 'EUR' }),
+    save: plain('ledgerEntry'),
+  },
   closedDay: { text: 'name', fresh: (user, date) => ({ date: addDays(date, -user.choice % 20), kind: 'holiday' }), save: saveClosedDay },
   deadlineSet: {
     text: 'name',

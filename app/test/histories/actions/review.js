@@ -34,7 +34,9 @@ const answerField = async (shown, field, user) => {
   }
 
   const [record, wanted] = [await getRecord(user.store, shown.id), valuesOfField(shown.entity, field, value)];
-  const isShown = Object.entries(wanted).every(([name, each]) => (field.includes('.') ? record[name].includes(each[0]) : isEqual(record[name], each)));
+  const isShown = Object.entries(wanted).every(([name, each]) =>
+    field.includes('.') ? record[name].includes(each[0]) : isEqual(record[name], each)
+  );
   assert(isShown && !record.conflicts?.[field], NOT_SHOWN);
   const losers = rivals.filter((rival) => rival !== value);
   const isDate = field === describeEntity(shown.entity).dateField;
