@@ -8,7 +8,7 @@ import { remindersApp } from '../__mocks__/PlannerReminders';
 import { mergeDocuments } from '../src/rules/documents/document';
 import { followChange } from '../src/services/device/refresh';
 import { getRecord } from '../src/services/planner/records';
-import { loadEntries, saveEntries, selectEntries } from '../src/services/store/entries';
+import { loadSlots, saveSlots, selectSlots } from '../src/services/store/slots';
 import { openTestStore } from './sqlite';
 import { travelTo } from './travel';
 
@@ -45,11 +45,11 @@ export const openPlanner = async () => {
     remove: (id) => write((draft) => draft.remove(id)),
     /** Takes in another store's records, as a sync does. */
     receiveFrom: async (other) => {
-      const remote = await selectEntries(other, '');
+      const remote = await selectSlots(other, '');
       const merging = store.transaction(async (tx) => {
         for (const { id, entity, document } of remote) {
-          const [local] = await loadEntries(tx, [id]);
-          await saveEntries(tx, [local ? { ...local, document: mergeDocuments(document, local.document) } : { id, entity, document }]);
+          const [local] = await loadSlots(tx, [id]);
+          await saveSlots(tx, [local ? { ...local, document: mergeDocuments(document, local.document) } : { id, entity, document }]);
         }
       });
       await followed(merging);
@@ -57,8 +57,8 @@ export const openPlanner = async () => {
     /** Makes `changes` on another device, and syncs them in after `meanwhile` has run here. */
     async editElsewhere(id, changes, meanwhile = () => {}) {
       const other = await openTestStore({ now: () => Date.now() });
-      const copies = (await selectEntries(store, '')).map((entry) => ({ id: entry.id, entity: entry.entity, document: entry.document }));
-      await other.transaction((tx) => saveEntries(tx, copies));
+      const copies = (await selectSlots(store, '')).map((slot) => ({ id: slot.id, entity: slot.entity, document: slot.document }));
+      await other.transaction((tx) => saveSlots(tx, copies));
       await other.write(async (draft) => draft.update(await getRecord(draft, id), changes));
       await meanwhile();
       await this.receiveFrom(other);

@@ -173,14 +173,6 @@ export class Draft {
     if (this.unsaved.size >= MOST_UNSAVED) await this.flush();
   }
 
-  entry(id) {
-    return this.slot(id);
-  }
-
-  keepAlive(slot) {
-    return this.vouch(slot);
-  }
-
   async refuseIfArchived(slot) {
     if (this.overrideArchive || describeEntity(slot.entity).openWhenArchived) return;
     const { parent } = slot.document;

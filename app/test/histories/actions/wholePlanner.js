@@ -1,5 +1,6 @@
 import { backUpNow, listBackups, restoreBackup } from '../../../src/services/backup/cloudBackups';
 import { restoreCopy, undoRestore } from '../../../src/services/backup/restore';
+import { runImport } from '../../../src/services/transfer/caseImport';
 import { openBackupFile, saveBackupFile } from '../../planner';
 
 const RESTORES = { restores: true };
@@ -21,5 +22,11 @@ export default {
     }
     world.hasFile = false;
     return restoreCopy(store, await openBackupFile(store, world.file)).then(() => RESTORES);
+  },
+
+  importCases: async ({ store, text, date }) => {
+    const title = text();
+    const bytes = Buffer.from(`Title,Case number,Hearing date\n${title},CV-${title.slice(5)},${date()}\n`);
+    return runImport(store, { name: 'cases.csv', bytes }, { timeZone: 'Europe/London' }).then(() => ({}));
   },
 };

@@ -1,1 +1,0 @@
-export { SEARCH_TABLES } from '../derived/search';
