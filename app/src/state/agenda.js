@@ -4,8 +4,8 @@ import { monthBounds, weekBounds } from '../rules/calendar/dates';
 import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
 import { readDayHolds } from '../services/planner/agenda';
-import { isIncomplete, readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary';
-import { SYNC_TOPIC } from '../services/sync/position';
+import { readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary';
+import { lacksDaysFrom, SYNC_TOPIC } from '../services/sync/position';
 import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
@@ -59,4 +59,5 @@ export const useLoads = queryHook(readLoads, DIARY);
 
 export const useDayHolds = queryHook(readDayHolds, DIARY);
 
-export const useIsIncomplete = queryHook(isIncomplete, { reads: [SYNC_TOPIC] });
+/** Whether a download is under way that may yet add to a date, or to one after it. */
+export const useIsIncomplete = queryHook(lacksDaysFrom, { reads: [SYNC_TOPIC] });

@@ -18,7 +18,7 @@ const Holdings = ({ item }) => {
   const formats = useFormats();
   const today = useToday();
   const holds = useDayHolds(item);
-  const incomplete = useIsIncomplete();
+  const incomplete = useIsIncomplete(item.date);
   if (!holds) return null;
 
   const { from, to, listings, clashes, absences } = holds;

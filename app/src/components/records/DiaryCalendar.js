@@ -18,10 +18,10 @@ import Text from '../Text';
 import DayHolds from './DayHolds';
 
 const CELL_HEIGHT = 44;
-const HEAD_HEIGHT = 64;
+const MONTH_HEIGHT = 64 + 6 * CELL_HEIGHT;
 const HOLDINGS_HEIGHT = 132;
 const REMARKS_HEIGHT = 58;
-// On a lower screen a popup is as high as it can be, and so steady already.
+// A lower screen has no room to keep for the remarks as well.
 const TALL_SCREEN = 720;
 
 const Cell = ({ date, marking: day, onPress }) => {
@@ -70,9 +70,11 @@ const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnC
 
   const turn = (by) => setPage({ chosen, from: addMonths(page.from, by) });
   const grids = Object.values(groupBy(days, ({ date }) => date.slice(0, 7)));
+  const under = isTall ? REMARKS_HEIGHT + (closesOnChoice ? 0 : HOLDINGS_HEIGHT) : HOLDINGS_HEIGHT;
+  const minHeight = steady ? MONTH_HEIGHT + under : days.length ? 0 : MONTH_HEIGHT * months;
   return (
-    <Stack role="group" aria-label="Calendar">
-      <View style={[styles.months, { minHeight: (steady || !days.length ? 6 * CELL_HEIGHT + HEAD_HEIGHT : 0) * months }]}>
+    <Stack role="group" aria-label="Calendar" style={{ minHeight }}>
+      <View style={styles.months}>
         {grids.map((month, index) => (
           <View key={index}>
             <View style={styles.head}>
@@ -88,11 +90,10 @@ const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnC
           </View>
         ))}
       </View>
-      <Stack style={steady && isTall && { minHeight: REMARKS_HEIGHT + (closesOnChoice ? 0 : HOLDINGS_HEIGHT) }}>
-        {!closesOnChoice && <DayHolds date={chosen} {...item} />}
-        <Remarks days={days} />
-        <Doubts gap={gap} />
-      </Stack>
+
+      {!closesOnChoice && <DayHolds date={chosen} {...item} />}
+      <Remarks days={days} />
+      <Doubts from={page.from} gap={gap} />
     </Stack>
   );
 };

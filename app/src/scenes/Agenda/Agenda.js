@@ -58,13 +58,14 @@ const Agenda = () => {
   const addItem = () => go.open('AddItem', { date });
 
   const Week = wide ? WeekColumns : WeekPage;
-  const spread = { page, width, wide, chosen: isTablet ? date : undefined, top: <Notices gap={page?.gap} />, onOpenDay: openDay };
+  const top = <Notices page={page} />;
+  const spread = { page, width, wide, chosen: isTablet ? date : undefined, top, onOpenDay: openDay };
   // The title is that of the page on show, so that one day's items are never under another day's date.
   const head = <Head page={page} wide={wide} narrow={width < 375} onTurn={turn} onView={changeView} />;
   return (
     <Screen head={head} scroll={false}>
       <Swipe onTurn={turn}>
-        {page?.view === 'day' && <Day page={page} top={<Notices />} onAdd={addItem} onOpenDay={goTo} />}
+        {page?.view === 'day' && <Day page={page} top={top} onAdd={addItem} onOpenDay={goTo} />}
         {page?.view === 'week' && <Week {...spread} />}
         {page?.view === 'month' && <Month {...spread} />}
       </Swipe>

@@ -65,7 +65,7 @@ export const CourtListTools = ({ listings, byCourt, hideDone, filter, choose, on
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
   filter: { flexGrow: 1, flexBasis: 130 },
   order: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: 22 },
   choice: { justifyContent: 'center', paddingHorizontal: 11, borderRadius: 22 },

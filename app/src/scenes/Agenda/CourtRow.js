@@ -12,7 +12,7 @@ import { isDone, isInCourt } from '../../rules/calendar/courtList';
 import { describeEntity } from '../../rules/entities';
 import { isCalledOff, kindOf } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/core/locale';
+import { useFormats, useLocale } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
@@ -39,7 +39,9 @@ const Line = ({ listing, byCourt }) => {
   const go = useGo();
   const { fill, border } = useLooks();
   const view = { formats: useFormats(), today: useToday(), inDay: true };
-  const lines = useLargeText() ? 3 : 1;
+  const largeText = useLargeText();
+  const { hour12 } = useLocale();
+  const lines = largeText ? 3 : 1;
   const { item, legalCase, date, time, overlaps, inSlot } = listing;
   const isOpenBeside = useContext(OpenBeside) === item.id;
   const { icon, screen, Control, liveTags } = KINDS[item.entity];
@@ -54,9 +56,8 @@ const Line = ({ listing, byCourt }) => {
 
   return (
     <View aria-current={isOpenBeside || undefined} style={[styles.row, border.line, isOpenBeside && fill.accentTint]} {...STEPS_BY_ARROWS}>
-      {inSlot && <View style={[styles.bracket, fill.warningTint]} />}
-      <Touchable style={styles.main} onPress={() => go.open(screen, { id: item.id })}>
-        <View style={[styles.when, !inCourt && fill[`${ink}Tint`]]}>
+      <Touchable style={[styles.main, largeText && styles.stacked]} onPress={() => go.open(screen, { id: item.id })}>
+        <View style={[styles.when, hour12 && styles.wider, !inCourt && fill[`${ink}Tint`], inSlot && [styles.bracket, fill.warningTint]]}>
           {!inCourt && <Icon name={icon} size={16} tone={ink} />}
           <Text variant={time ? 'label' : 'caption'} tone={ink} struck={struck} centered>
             {time ? view.formats.time(time) : untimed}
@@ -114,11 +115,14 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 8,
     borderTopRightRadius: 8,
   },
-  bracket: { position: 'absolute', top: -1, bottom: 0, left: 0, width: 58 },
+
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, borderTopWidth: 1 },
   main: { flex: 1, flexDirection: 'row', gap: 6, minHeight: 48, paddingVertical: 3, paddingRight: 4 },
-  when: { minWidth: 58, maxWidth: '35%', alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
-  words: { flex: 1, justifyContent: 'center' },
+  when: { minWidth: 58, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  wider: { minWidth: 70 },
+  bracket: { marginVertical: -3, borderRadius: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingLeft: 8 },
+  words: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
   clash: { flexDirection: 'row', gap: 4 },
   others: { flexShrink: 0 },
 });

@@ -22,8 +22,8 @@ const Holiday = ({ date }) => {
   return [...remarksOf(holiday), gap].filter(Boolean).map((tag) => <Tag key={tag.label} {...tag} />);
 };
 
-const Nothing = ({ next, onAdd, onOpenDay }) => {
-  if (useIsIncomplete() !== false) return null;
+const Nothing = ({ date, next, onAdd, onOpenDay }) => {
+  if (useIsIncomplete(date) !== false) return null;
   return (
     <>
       <Empty icon="calendar-blank-outline" title="Nothing scheduled">
@@ -62,7 +62,7 @@ const Day = ({ page: { date, listings, next }, top, onAdd, onOpenDay }) => {
       {tools.filter ? 'Nothing on this list matches.' : 'All done.'}
     </Text>
   ) : (
-    <Nothing next={next} onAdd={onAdd} onOpenDay={onOpenDay} />
+    <Nothing date={date} next={next} onAdd={onAdd} onOpenDay={onOpenDay} />
   );
   return <DayList date={date} rows={rows} compact={compact} byCourt={tools.byCourt} header={header} empty={empty} />;
 };

@@ -108,7 +108,7 @@ const Head = ({ page, wide, narrow, onTurn, onView }) => {
     </View>
   );
   return (
-    <View style={[styles.band, { paddingTop: top + (wide ? 10 : 4) }, wide && styles.wideBand]}>
+    <View style={[styles.band, { paddingTop: top + (wide ? 10 : 6) }, wide && styles.wideBand]}>
       <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>
         Agenda
       </Text>
@@ -130,10 +130,10 @@ const Head = ({ page, wide, narrow, onTurn, onView }) => {
 };
 
 const styles = StyleSheet.create({
-  band: { paddingLeft: 16, paddingRight: 6, paddingBottom: 8, gap: 2 },
+  band: { paddingLeft: 16, paddingRight: 6, paddingBottom: 8, gap: 4 },
   wideBand: { paddingBottom: 12 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  wraps: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  wraps: { flexWrap: 'wrap' },
   spoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   shrinks: { flexShrink: 1 },
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
   pill: { flexGrow: 1, maxWidth: 300 },
   widePill: { minWidth: 210, marginHorizontal: 8 },
-  turns: { flexDirection: 'row', alignItems: 'center' },
+  turns: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   today: { justifyContent: 'center' },
 });
 

@@ -4,10 +4,10 @@ import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';
 
 /** What heads every page of the Agenda, when there is anything to say. */
-const Notices = ({ gap }) => (
+const Notices = ({ page: { date, from = date, gap } }) => (
   <>
     <SampleNotice />
-    <Doubts gap={gap} />
+    <Doubts from={from} gap={gap} />
     <AgendaNotices />
     <ReviewNotice />
   </>

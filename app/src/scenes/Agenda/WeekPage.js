@@ -8,6 +8,7 @@ import { describeCounts } from '../../rules/calendar/load';
 import { firstFew, glanceAt } from '../../rules/calendar/spread';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import { useLargeText } from '../../state/ui/useLargeText';
 import { Mark } from './Glance';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
 
@@ -16,14 +17,14 @@ const MOST_LINES = 6;
 const Line = ({ listing, view }) => {
   const { title, subtitle, part, time, ...mark } = glanceAt(listing, view);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, view.largeText && styles.wraps]}>
       <Mark entity={listing.item.entity} size={15} {...mark} />
       {Boolean(time) && (
         <Text variant="label" tone={mark.tone} style={styles.whole}>
           {time}
         </Text>
       )}
-      <Text variant="detail" tone="muted" numberOfLines={1}>
+      <Text variant="detail" tone="muted" numberOfLines={view.largeText ? 3 : 1}>
         <Text variant="label" tone={['danger', 'muted'].includes(mark.tone) ? mark.tone : 'text'}>
           {title}
         </Text>
@@ -82,7 +83,7 @@ const DayCard = ({ day, view, onOpen }) => {
 
 /** The week on a phone: seven days down the page, each of which opens its own. */
 const WeekPage = ({ page, top, onOpenDay }) => {
-  const view = { formats: useFormats(), today: useToday() };
+  const view = { formats: useFormats(), today: useToday(), largeText: useLargeText() };
   return (
     <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN} contentContainerStyle={styles.page}>
       {top}
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
   load: { marginHorizontal: 10, marginBottom: 3 },
   lines: { flex: 1, justifyContent: 'center', gap: 3, paddingVertical: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wraps: { flexWrap: 'wrap', rowGap: 0, paddingBottom: 6 },
   whole: { flexShrink: 0 },
 });
 

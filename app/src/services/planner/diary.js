@@ -5,7 +5,6 @@ import max from 'lodash/max';
 import { addDays, datesFrom } from '../../rules/calendar/dates';
 import { sumUpDay } from '../../rules/calendar/load';
 import { takingPlace } from '../../rules/calendar/spread';
-import { readPosition } from '../sync/position';
 import { countDays, findNextListing, listDays, listFirstOfDays, readDay } from './agenda';
 import { describeHolidayGap, readClosedDays } from './closedDays';
 import { listAbsences } from './personalEntries';
@@ -46,6 +45,3 @@ export const readSpread = async (db, { from, to, each }) => {
   const [loads, listings] = await Promise.all([readLoads(db, { from, to }), readListings()]);
   return { ...loads, days: loads.days.map((day) => ({ ...day, listings: takingPlace(listings[day.date], day.absenceIds) })) };
 };
-
-/** Whether a download is under way that may yet add to any day. */
-export const isIncomplete = async (db) => (await readPosition(db)).lacking === 'items';
