@@ -1,4 +1,4 @@
-import { atom, useAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { monthBounds, weekBounds } from '../rules/calendar/dates';
 import { date as dateRule } from '../rules/entities/fields';
@@ -24,21 +24,27 @@ export const agendaSpreadsAtom = atom((get) => get(viewAtom) !== 'day');
 
 export const isDate = (value) => dateRule.safeParse(value).success;
 
-/** Where the Agenda is open: { date, view, goTo(date, view?) }. `view` is 'day', 'week' or 'month'. */
+/** `goTo(date, view?)`, for what moves the Agenda but need not be drawn again when it moves. */
+export const useGoToDate = () => {
+  const today = useToday();
+  const choose = useSetAtom(chosenDateAtom);
+  const setView = useSetAtom(viewAtom);
+  return (date, view) => {
+    if (!isDate(date)) return;
+    choose(date === today ? null : date);
+    if (view) setView(view);
+  };
+};
+
+/** Where the Agenda is open: { date, view, goTo }. `view` is 'day', 'week' or 'month'. */
 export const useAgendaPlace = () => {
   const today = useToday();
   const [chosen, choose] = useAtom(chosenDateAtom);
-  const [view, setView] = useAtom(viewAtom);
   // A day that was chosen ahead of time becomes today too, and is followed from then on.
   useEffect(() => {
     if (chosen === today) choose(null);
   }, [chosen, today, choose]);
-  const goTo = (date, nextView = view) => {
-    if (!isDate(date)) return;
-    choose(date === today ? null : date);
-    setView(nextView);
-  };
-  return { date: chosen ?? today, view, goTo };
+  return { date: chosen ?? today, view: useAtomValue(viewAtom), goTo: useGoToDate() };
 };
 
 const READERS = { day: readDayPage, week: readSpread, month: (store, range) => (range.each ? readSpread : readLoads)(store, range) };

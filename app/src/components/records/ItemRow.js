@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { isCalledOff, kindOf } from '../../rules/items';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -38,4 +39,4 @@ const ItemRow = ({ inDay, inCase, ...listing }) => {
   );
 };
 
-export default ItemRow;
+export default memo(ItemRow);

@@ -1,4 +1,3 @@
-import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
@@ -31,12 +30,12 @@ const spanOf = (listing, hours, daysAfter, crowded) => {
   const inCourt = kindOf(item)?.inCourt;
   const [start, end] = [hours.start, hours.end].map((minutes) => minutes + daysAfter * MINUTES_A_DAY);
   const isMention = crowded && !item.durationMin && !sitsAllDay(item);
-  return { listing, start, end, venue: inCourt && once(() => venueOf(listing)), endInCourt: isMention ? start + MENTION_MINUTES : end };
+  return { listing, start, end, venue: inCourt && venueOf(listing), endInCourt: isMention ? start + MENTION_MINUTES : end };
 };
 
 const clash = (one, other) =>
   one.venue && other.venue
-    ? one.start < other.endInCourt && other.start < one.endInCourt && one.venue() !== other.venue()
+    ? one.start < other.endInCourt && other.start < one.endInCourt && one.venue !== other.venue
     : one.start < other.end && other.start < one.end;
 
 const takesTime = ({ item, legalCase }) => isOpen(item) && kindOf(item).minutesTaken(item) > 0 && legalCase?.status !== 'archived';
@@ -64,15 +63,11 @@ export const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.ent
  */
 export const findOverlaps = (listings, neighbours = {}) => {
   const spans = sortBy(spansAround(listings, neighbours, isCourtList(listings)), 'start');
-  const overlaps = new Map();
   const note = (span, other) => {
-    const [{ item }, rival] = [span.listing, other.listing];
-    const known = overlaps.get(item.id);
     const sameSlot = Boolean(span.venue && other.venue) && span.start === other.start;
-    const others = known ? known.others + 1 : 0;
     // One of another time or kind is the easier to overlook, and so is the one to name.
-    if (known && (sameSlot || !known.sameSlot)) known.others = others;
-    else overlaps.set(item.id, { name: nameOf(rival), caseTitle: rival.legalCase?.title, isPersonal: !rival.item.caseId, others, sameSlot });
+    if (!span.found || (span.found.sameSlot && !sameSlot)) span.found = { rival: other.listing, sameSlot, others: span.found?.others ?? -1 };
+    span.found.others += 1;
   };
   spans.forEach((span, index) => {
     for (let next = index + 1; spans[next]?.start < span.end; next++) {
@@ -81,7 +76,8 @@ export const findOverlaps = (listings, neighbours = {}) => {
       note(spans[next], span);
     }
   });
-  return overlaps;
+  const describe = ({ rival, ...found }) => ({ name: nameOf(rival), caseTitle: rival.legalCase?.title, isPersonal: !rival.item.caseId, ...found });
+  return new Map(spans.filter(({ found }) => found).map(({ listing, found }) => [listing.item.id, describe(found)]));
 };
 
 /** The listings that `candidate` ({ item, legalCase }, whose item need not be whole yet) would clash with on their day. */

@@ -20,16 +20,22 @@ export const remarksOf = ({ closed, absences = [] }, { withWeekend } = {}) => [
   ...absences.map((absence) => ({ label: describeAbsence(absence), tone: absence.entity, icon: 'bag-suitcase-outline' })),
 ];
 
+const countsBy = (countOf) =>
+  Object.keys(ITEM_KINDS)
+    .map((entity) => ({ entity, count: countOf(entity) }))
+    .filter(({ count }) => count > 0);
+
+export const countKinds = (listings) => countsBy((entity) => listings.filter(({ item }) => item.entity === entity).length);
+
 /**
  * A day in a calendar: { date, counts, fullness, isWeekend, remarks, absenceIds }, from its row of `countDays`. `counts` is
  * [{ entity, count }] without absences, and `fullness` runs from 0 to 1.
  */
 export const sumUpDay = ({ date, row = {}, closed, absences: all }) => {
   const absences = all.filter((absence) => absence.date <= date && date <= absence.lastDate);
-  const countOf = (entity) => (row[entity] ?? 0) - absences.filter((absence) => absence.entity === entity).length;
   return {
     date,
-    counts: Object.keys(ITEM_KINDS).flatMap((entity) => (countOf(entity) > 0 ? { entity, count: countOf(entity) } : [])),
+    counts: countsBy((entity) => (row[entity] ?? 0) - absences.filter((absence) => absence.entity === entity).length),
     fullness: Math.min(1, (row.minutes ?? 0) / FULL_DAY_MINUTES),
     isWeekend: Boolean(closed?.weekend),
     remarks: remarksOf({ closed, absences }),

@@ -1,10 +1,12 @@
 // How Week and Month set out a day's listings, where there is room for only a few words of each.
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import zip from 'lodash/zip';
 import { isCalledOff, isOpen, kindOf } from '../items';
 import { describeDayOf } from '../items/days';
 import { hoursOf } from './clashes';
-import { isInCourt } from './courtList';
+import { isDone } from './courtList';
 import { MINUTES_A_DAY } from './dates';
 
 const OFFICE_HOURS = { from: 8, to: 18 };
@@ -12,12 +14,17 @@ const OFFICE_HOURS = { from: 8, to: 18 };
 /** Of a day's listings, those that will take place. Its absences are shown with the day itself. */
 export const takingPlace = (listings = [], absenceIds) => listings.filter(({ item }) => !isCalledOff(item) && !absenceIds.includes(item.id));
 
-/** At most `most` of them, in their order. What takes no time, as a deadline, is kept first, and a long court list last. */
+/** At most `most` of them, in their order. The kinds take turns, so that a long court list never hides a deadline; what is over comes last. */
 export const firstFew = (listings, most) => {
   if (listings.length <= most) return listings;
-  const isLong = listings.filter(isInCourt).length > most;
+  const kinds = Object.values(groupBy(listings, ({ item }) => `${item.entity} ${isOpen(item)}`));
   const kept = new Set(
-    sortBy(listings, [({ item }) => kindOf(item).minutesTaken(item) > 0, (listing) => isLong && isInCourt(listing)]).slice(0, most)
+    sortBy(
+      zip(...kinds)
+        .flat()
+        .filter(Boolean),
+      isDone
+    ).slice(0, most)
   );
   return listings.filter((listing) => kept.has(listing));
 };

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { wallClockAt } from '../calendar/dates';
 
 const WITH_YEAR = { year: 'numeric' };
@@ -8,10 +9,10 @@ export const createFormats = ({ tag, hour12 }) => {
   const gregorian = `${tag.split('-u-')[0]}-u-ca-gregory`;
   const writer = (options, toIso = (date) => `${date}T00:00:00Z`) => {
     let format;
-    return (value) => {
+    return memoize((value) => {
       format ??= new Intl.DateTimeFormat(gregorian, { timeZone: 'UTC', ...options });
       return format.format(new Date(toIso(value)));
-    };
+    });
   };
 
   const date = writer({ day: 'numeric', month: 'short', ...WITH_YEAR });

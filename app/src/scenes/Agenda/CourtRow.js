@@ -35,7 +35,7 @@ export const CourtHeading = ({ heading, count, slot, courts }) => {
   );
 };
 
-const Line = ({ listing, byCourt }) => {
+const Line = ({ byCourt, ...listing }) => {
   const go = useGo();
   const { fill, border } = useLooks();
   const view = { formats: useFormats(), today: useToday(), inDay: true };

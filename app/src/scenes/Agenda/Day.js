@@ -7,7 +7,8 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { isCourtList } from '../../rules/calendar/courtList';
 import { remarksOf } from '../../rules/calendar/load';
-import { useHoliday, useIsIncomplete } from '../../state/agenda';
+import { useGoToDate, useHoliday, useIsIncomplete } from '../../state/agenda';
+import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import DueSoon from '../Deadlines/DueSoon';
 import OverdueDeadlines from '../Deadlines/OverdueDeadlines';
@@ -22,19 +23,21 @@ const Holiday = ({ date }) => {
   return [...remarksOf(holiday), gap].filter(Boolean).map((tag) => <Tag key={tag.label} {...tag} />);
 };
 
-const Nothing = ({ date, next, onAdd, onOpenDay }) => {
+const Nothing = ({ date, next }) => {
+  const go = useGo();
+  const goTo = useGoToDate();
   if (useIsIncomplete(date) !== false) return null;
   return (
     <>
       <Empty icon="calendar-blank-outline" title="Nothing scheduled">
-        <Button kind="primary" icon="plus" label="Add item" onPress={onAdd} />
+        <Button kind="primary" icon="plus" label="Add item" onPress={() => go.open('AddItem', { date })} />
         {!next && <SampleOffer />}
       </Empty>
       {next && (
         <Stack gap={0}>
           <Stack row style={styles.next}>
             <Text variant="strong">Coming next</Text>
-            <Button compact kind="plain" label="Go to that day" onPress={() => onOpenDay(next.date)} />
+            <Button compact kind="plain" label="Go to that day" onPress={() => goTo(next.date)} />
           </Stack>
           <ItemRow {...next} />
         </Stack>
@@ -43,7 +46,7 @@ const Nothing = ({ date, next, onAdd, onOpenDay }) => {
   );
 };
 
-const Day = ({ page: { date, listings, next }, top, onAdd, onOpenDay }) => {
+const Day = ({ page: { date, listings, next }, top }) => {
   const isToday = useToday() === date;
   const compact = isCourtList(listings);
   const { rows, ...tools } = useCourtList(date, listings, compact);
@@ -62,7 +65,7 @@ const Day = ({ page: { date, listings, next }, top, onAdd, onOpenDay }) => {
       {tools.filter ? 'Nothing on this list matches.' : 'All done.'}
     </Text>
   ) : (
-    <Nothing date={date} next={next} onAdd={onAdd} onOpenDay={onOpenDay} />
+    <Nothing date={date} next={next} />
   );
   return <DayList date={date} rows={rows} compact={compact} byCourt={tools.byCourt} header={header} empty={empty} />;
 };

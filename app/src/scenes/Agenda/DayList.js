@@ -1,70 +1,65 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { STEPS_BY_ARROWS } from '../../components/controls/keyboard';
 import ItemRow from '../../components/records/ItemRow';
 import { useLastingState } from '../../state/ui/useLastingState';
 import { CourtHeading, CourtRow } from './CourtRow';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
 
-// A row that arrives at the top must be seen, not scrolled past.
-const STAY_AT_TOP = { disabled: true };
-const SCROLLER = { style: SCROLLS_ONLY_DOWN };
+// The least that a row is high, and that the band, the dock and the tabs take of the window.
+const ROW_HEIGHTS = { card: 88, line: 48 };
+const AROUND = 220;
 
-const keyOf = (row) => row.item?.id ?? row.heading ?? row.slot;
+const offsets = new Map();
 
-const renderCard = ({ item: listing }) => (
-  <View style={styles.card} {...STEPS_BY_ARROWS}>
+const drawCard = (listing) => (
+  <View key={listing.item.id} style={styles.card} {...STEPS_BY_ARROWS}>
     <ItemRow {...listing} inDay />
   </View>
 );
 
-const renderLine = ({ item: row, extraData: byCourt }) => (row.item ? <CourtRow listing={row} byCourt={byCourt} /> : <CourtHeading {...row} />);
-
-const goToPlace = (list, place) =>
-  place?.index < list.props.data.length
-    ? list.scrollToIndex({ index: place.index, viewOffset: place.within, animated: false })
-    : list.scrollToOffset({ offset: 0, animated: false });
-
-/** A day's `rows`: cards, or `compact` lines under any headings. Each day is found again where it was left. */
+/**
+ * A day's `rows`: cards, or `compact` lines under any headings. It draws a screenful, and more as it is scrolled. A list that
+ * recycles its rows would only know a place in them roughly, and here each day is found again exactly where it was left.
+ */
 const DayList = ({ date, rows, compact, byCourt, header, empty }) => {
-  const list = useRef();
-  const [places] = useLastingState('placesInDays', new Map());
-  useEffect(() => {
-    goToPlace(list.current, places.get(date));
-  }, [date, places]);
+  const scroll = useRef();
+  const { height } = useWindowDimensions();
+  const screenful = Math.max(4, Math.ceil((height - AROUND) / ROW_HEIGHTS[compact ? 'line' : 'card']));
 
-  // By row, because the list only knows the heights of the rows that it has drawn.
-  const notePlace = ({ nativeEvent: { contentOffset } }) => {
-    const index = list.current.getFirstVisibleIndex();
-    const top = list.current.getFirstItemOffset() + list.current.getLayout(index)?.y;
-    places.set(date, contentOffset.y > 0 && index >= 0 ? { index, within: contentOffset.y - top } : undefined);
+  const [counts, setCounts] = useLastingState('rowsDrawnInDays', {});
+  const count = Math.max(counts[date] ?? 0, screenful);
+
+  useLayoutEffect(() => {
+    scroll.current.scrollTo({ y: offsets.get(date) ?? 0, animated: false });
+  }, [date]);
+
+  const follow = ({ nativeEvent: { contentOffset, contentSize } }) => {
+    offsets.set(date, contentOffset.y);
+    // The last screen of the content is blank while there is more, so that the list can always be scrolled to it.
+    if (count < rows.length && contentSize.height - contentOffset.y < 3 * height) setCounts({ ...counts, [date]: count + 2 * screenful });
   };
 
+  const drawLine = (row) =>
+    row.item ? <CourtRow key={row.item.id} {...row} byCourt={byCourt} /> : <CourtHeading key={row.heading ?? row.slot} {...row} />;
   return (
-    <FlashList
-      ref={list}
+    <ScrollView
+      ref={scroll}
       tabIndex={0}
-      data={rows}
-      extraData={byCourt}
-      keyExtractor={keyOf}
-      getItemType={(row) => (compact ? (row.item ? 'line' : 'heading') : 'card')}
-      renderItem={compact ? renderLine : renderCard}
-      drawDistance={60}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={empty}
+      style={SCROLLS_ONLY_DOWN}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
-      overrideProps={SCROLLER}
-      onLoad={() => places.get(date) && goToPlace(list.current, places.get(date))}
-      onScroll={notePlace}
-    />
+      scrollEventThrottle={32}
+      onScroll={follow}>
+      <View style={styles.header}>{header}</View>
+      {rows.length ? rows.slice(0, count).map(compact ? drawLine : drawCard) : empty}
+      {count < rows.length && <View style={{ height }} />}
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 12 },
+  content: { padding: 16, paddingVertical: 12 },
   header: { gap: 8 },
   card: { paddingTop: 8 },
 });

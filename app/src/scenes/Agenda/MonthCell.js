@@ -41,12 +41,12 @@ export const CountsCell = (props) => {
         <Icon key={index} name={icon} size={14} tone={tone} />
       ))}
       {counts.map(({ entity, count }) => (
-        <View key={entity} style={styles.count}>
+        <GridText key={entity} tone={entity}>
           <Icon name={KINDS[entity].icon} size={13} tone={entity} />
-          <GridText tone={entity}>{count}</GridText>
-        </View>
+          {` ${count}`}
+        </GridText>
       ))}
-      <LoadBar counts={counts} fullness={fullness} style={styles.foot} />
+      <LoadBar plain counts={counts} fullness={fullness} style={styles.foot} />
     </Ground>
   );
 };
@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
   narrow: { alignItems: 'center', paddingTop: 2, paddingBottom: 12 },
   wide: { gap: 1, padding: 3 },
   number: { flexShrink: 0, minWidth: 25, overflow: 'hidden', paddingVertical: 2, borderRadius: 12 },
-  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   foot: { position: 'absolute', left: 6, right: 6, bottom: 5 },
   head: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingRight: 3 },
   beside: { flex: 1 },

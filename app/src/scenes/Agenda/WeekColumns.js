@@ -24,7 +24,8 @@ const LINE_HEIGHT = 16;
 const STRIP_HEIGHT = 18;
 const LEAST_HEIGHT = 45;
 const LEAST_LANE_WIDTH = 64;
-const MOST_UNTIMED = 3;
+const MOST_UNTIMED = 2;
+const MOST_STRIPS = 12;
 
 const heightOf = (minutes) => (minutes * HOUR_HEIGHT) / 60;
 
@@ -63,7 +64,7 @@ const ItemBlock = ({ listing, height, view, style }) => {
 const CrowdBlock = ({ listings, height, view, style, onOpenDay }) => {
   const { fill, border } = useLooks();
   const [{ date }] = listings;
-  const room = Math.floor((height - 6) / STRIP_HEIGHT);
+  const room = Math.min(MOST_STRIPS, Math.floor((height - 6) / STRIP_HEIGHT));
   const shown = firstFew(listings, listings.length > room ? room - 1 : room);
   return (
     <Touchable style={[styles.crowd, fill.card, border.line, { height }, style]} onPress={() => onOpenDay(date)}>

@@ -1,10 +1,11 @@
+import difference from 'lodash/difference';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import LoadBar from '../../components/calendar/LoadBar';
 import { groundOf, useLooks } from '../../components/calendar/looks';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
-import { describeCounts } from '../../rules/calendar/load';
+import { countKinds, describeCounts } from '../../rules/calendar/load';
 import { firstFew, glanceAt } from '../../rules/calendar/spread';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
@@ -73,7 +74,7 @@ const DayCard = ({ day, view, onOpen }) => {
         ))}
         {listings.length > shown.length && (
           <Text variant="detail" tone="accent">
-            and {listings.length - shown.length} more: {describeCounts(counts)} in all
+            More: {describeCounts(countKinds(difference(listings, shown)))}
           </Text>
         )}
       </View>
