@@ -3,7 +3,7 @@ import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
 import { isOpen, kindOf } from '../items';
-import { lastDayOf, momentsOf } from '../items/days';
+import { lastDayOf } from '../items/days';
 import { joinParts, plural } from '../words/text';
 import { isCourtList, venueOf } from './courtList';
 import { MINUTES_A_DAY, minutesOf } from './dates';
@@ -45,9 +45,8 @@ export const passesMidnight = ({ item, time }) => hoursOf(item, time)?.end > MIN
 const spansAround = (listings, { before = [], after = [] }, crowded) => {
   const spansOf = (day, daysAfter) =>
     day.filter(takesTime).flatMap((listing) => {
-      const { item, continues } = listing;
-      const { time } = continues ? momentsOf(item).find((moment) => passesMidnight({ item, time: moment.time })) : listing;
-      const hours = hoursOf(item, time);
+      const { item, time, continues, since } = listing;
+      const hours = hoursOf(item, continues ? since : time);
       return hours ? spanOf(listing, hours, continues ? daysAfter - 1 : daysAfter, crowded) : [];
     });
   return uniqBy([...spansOf(listings, 0), ...spansOf(before, -1), ...spansOf(after, 1)], ({ listing }) => listing.item.id);

@@ -1,6 +1,7 @@
+import differenceBy from 'lodash/differenceBy';
+import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import range from 'lodash/range';
-import uniqBy from 'lodash/uniqBy';
 import { addDays, daysBetween, MINUTES_A_DAY, minutesOf } from '../calendar/dates';
 import { valuesOfField } from '../documents/record';
 import { describeEntity } from '../entities';
@@ -22,25 +23,36 @@ const spread = ({ date, time, lastDate }) => {
   return range(dayCount).map((index) => ({ date: addDays(date, index), time, dayNumber: index + 1, dayCount }));
 };
 
+/** Whether a day of `daysOf` lies between an item's first and last. Those two were chosen; a court may be closed on any other. */
+export const isMidRange = ({ dayNumber, dayCount, chosen }) => dayNumber > 1 && dayNumber < dayCount && !chosen;
+
+/** The days of rival versions of one item, each date once. One that any of them starts or ends on is `chosen`. */
+export const mergeDays = (days) =>
+  Object.values(groupBy(days, 'date')).map(([first, ...others]) =>
+    isMidRange(first) && others.some((day) => !isMidRange(day)) ? { ...first, chosen: true } : first
+  );
+
 /**
- * [{ date, time, continues, dayNumber, dayCount }], the days that an item is shown on: each from its date to its last, those that
- * another device gave it meanwhile, and the morning after when it runs past midnight. Only an item of several days numbers them.
+ * [{ date, time, continues, since, dayNumber, dayCount }], the days that an item is shown on: each from its date to its last, those
+ * that another device gave it meanwhile, and the morning after, where it `continues` `since` a time of the evening before. Only an
+ * item of several days numbers them.
  */
 export const daysOf = (item) => {
+  const runsOn = ({ time }) => time && minutesOf(time) + (item.durationMin ?? 0) > MINUTES_A_DAY;
+  if (!item.conflicts && !item.lastDate && !runsOn(item)) return [{ date: item.date, time: item.time }];
   const [own, ...rivals] = momentsOf(item);
   const starts = [{ ...own, lastDate: lastDayOf(item) }, ...rivals].flatMap(spread);
-  const overnight = starts.filter(({ time }) => time && minutesOf(time) + (item.durationMin ?? 0) > MINUTES_A_DAY);
-  return uniqBy([...starts, ...overnight.map(({ date }) => ({ date: addDays(date, 1), continues: true }))], 'date');
+  const mornings = starts.filter(runsOn).map(({ date, time }) => ({ date: addDays(date, 1), continues: true, since: time }));
+  return mergeDays([...starts, ...differenceBy(mornings, starts, 'date')]);
 };
-
-/** Whether a day of `daysOf` lies between an item's first and last. Those two were chosen; a court may be closed on any other. */
-export const isMidRange = ({ dayNumber, dayCount }) => dayNumber > 1 && dayNumber < dayCount;
 
 /** Of an item's `daysOf`, those on which a court sits, numbered anew. `closedDays` is { [date]: anything }. */
 export const sittingDays = (days, closedDays) => {
   const kept = days.filter((day) => !(isMidRange(day) && closedDays[day.date]));
-  const numbered = kept.filter(({ dayNumber }) => dayNumber);
-  return kept.map((day) => (day.dayNumber ? { ...day, dayNumber: numbered.indexOf(day) + 1, dayCount: numbered.length } : day));
+  const ranges = groupBy(kept, ({ date, dayNumber }) => dayNumber && addDays(date, -dayNumber));
+  return Object.values(ranges).flatMap((sitting) =>
+    sitting.map((day, index) => (day.dayNumber ? { ...day, dayNumber: index + 1, dayCount: sitting.length } : day))
+  );
 };
 
 /** "Day 2 of 4", for a listing of an item that takes several days. */

@@ -4,14 +4,14 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
-import memoize from 'lodash/memoize';
-import pick from 'lodash/pick';
+import max from 'lodash/max';
+import min from 'lodash/min';
 import uniqBy from 'lodash/uniqBy';
 import { findClashes, findOverlaps, passesMidnight } from '../../rules/calendar/clashes';
 import { inDayOrder } from '../../rules/calendar/courtList';
 import { addDays, datesFrom } from '../../rules/calendar/dates';
 import { isCalledOff, ITEM_KINDS, kindOf } from '../../rules/items';
-import { daysOf, isMidRange, lastDayOf, sittingDays } from '../../rules/items/days';
+import { daysOf, isMidRange, sittingDays } from '../../rules/items/days';
 import { readClosedDays } from './closedDays';
 import { listAbsences } from './personalEntries';
 import { getRecord } from './records';
@@ -21,7 +21,8 @@ export const listDaysOf = async (db, item) => {
   const kind = kindOf(item);
   const days = (kind?.daysOf ?? daysOf)(item);
   if (!kind?.inCourt || !days.some(isMidRange)) return days;
-  return sittingDays(days, await readClosedDays(db, { from: item.date, to: lastDayOf(item), caseId: item.caseId }));
+  const dates = days.filter(isMidRange).map(({ date }) => date);
+  return sittingDays(days, await readClosedDays(db, { from: min(dates), to: max(dates), caseId: item.caseId }));
 };
 
 const selectListings = async (db, source, params) => {
@@ -30,17 +31,20 @@ const selectListings = async (db, source, params) => {
      FROM (${source}) agenda CROSS JOIN records item USING (key) LEFT JOIN live owner ON owner.id = agenda.caseId`,
     params
   );
-  const numberedDays = memoize(
-    async (item) => keyBy(await listDaysOf(db, item), 'date'),
-    (item) => item.id
-  );
   const listings = [];
+  const spreads = new Map();
   for (const row of rows) {
     const item = JSON.parse(row.item);
-    const legalCase = item.caseId && JSON.parse(row.owner);
-    const listing = { item, legalCase, date: row.day, time: row.time || undefined, continues: row.continues === 1 };
-    const day = item.lastDate || item.conflicts ? (await numberedDays(item))[row.day] : {};
-    if (day) listings.push(day.dayNumber ? { ...listing, ...pick(day, 'dayNumber', 'dayCount') } : listing);
+    const listing = {
+      item,
+      legalCase: item.caseId && JSON.parse(row.owner),
+      date: row.day,
+      time: row.time || undefined,
+      continues: row.continues === 1,
+    };
+    if (!spreads.has(item.id) && kindOf(item).daysOf(item).length > 1) spreads.set(item.id, keyBy(await listDaysOf(db, item), 'date'));
+    const day = spreads.has(item.id) ? spreads.get(item.id)[row.day] : {};
+    if (day) listings.push({ ...day, ...listing });
   }
   return listings;
 };

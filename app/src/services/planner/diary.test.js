@@ -5,7 +5,7 @@ import { describeOverlaps } from '../../rules/calendar/clashes';
 import { filterListings, groupByCourt, markSlots, progressOf } from '../../rules/calendar/courtList';
 import { runsOfRemarks, warningsOf } from '../../rules/calendar/load';
 import { firstFew, intoLanes } from '../../rules/calendar/spread';
-import { daysOf, MOST_DAYS } from '../../rules/items/days';
+import { daysOf, MOST_DAYS, sittingDays } from '../../rules/items/days';
 import { createFormats } from '../../rules/words/formats';
 import { listDays, readDay, readDayHolds } from './agenda';
 import { getNextItem } from './cases';
@@ -80,6 +80,12 @@ describe('an item of several days', () => {
     expect(await getNextItem(store, { caseId, today: '2027-03-11' })).toMatchObject({ date: '2027-03-11' });
     const { clashes } = await readDayHolds(store, { entity: 'hearing', date: '2027-03-05', lastDate: '2027-03-10' });
     expect(clashes.map(({ item }) => item.purpose ?? item.subject)).toEqual(['Trial', 'Lunch']);
+  });
+
+  test('is also on a closed day inside it that another device gave it', () => {
+    const startsAt = [{ value: ['2027-03-12', null] }, { value: ['2027-03-14', null] }];
+    const days = daysOf({ entity: 'hearing', date: '2027-03-12', lastDate: '2027-03-15', conflicts: { startsAt } });
+    expect(sittingDays(days, { '2027-03-13': true, '2027-03-14': true }).map(({ date }) => date)).toEqual(['2027-03-12', '2027-03-14', '2027-03-15']);
   });
 
   test('keeps its own date when that is moved past its last, and the later end while devices disagree', () => {
