@@ -118,7 +118,7 @@ test('a court list of 40 shows eight or more, by time or court, and keeps its pl
 
   await rows(page, /Charter Communications/).hover();
   await page.mouse.wheel(0, 900);
-  await expect.poll(inView).not.toContainEqual(expect.stringContaining('09:00'));
+  await expect.poll(async () => (await inView())[0]).toMatch(/^10:/);
   const place = await inView();
   for (const [away, back] of [
     [() => press(page, 'Next day'), () => press(page, 'Today')],

@@ -47,19 +47,18 @@ const DayList = ({ date, rows, compact, byCourt, header, empty }) => {
       ref={scroll}
       tabIndex={0}
       style={SCROLLS_ONLY_DOWN}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, count < rows.length && { paddingBottom: height }]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={follow}>
       <View style={styles.header}>{header}</View>
       {rows.length ? rows.slice(0, count).map(compact ? drawLine : drawCard) : empty}
-      {count < rows.length && <View style={{ height }} />}
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { padding: 16, paddingVertical: 12 },
+  content: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 12 },
   header: { gap: 8 },
   card: { paddingTop: 8 },
 });
