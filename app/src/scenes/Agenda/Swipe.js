@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { endDrag } from '../../components/calendar/endDrag';
 
 const SIDEWAYS = [-16, 16];
 const SCROLLING = [-12, 12];
@@ -12,16 +13,14 @@ export const SCROLLS_ONLY_DOWN = { touchAction: 'pan-y pinch-zoom' };
 
 /** Turns the page on a sideways drag: `onTurn(1)` to the left, `onTurn(-1)` to the right. */
 const Swipe = ({ onTurn, children }) => {
-  const [dragging, setDragging] = useState(false);
   const [shift] = useState(() => new Animated.Value(0));
   const pan = usePanGesture({
     activeOffsetX: SIDEWAYS,
     failOffsetY: SCROLLING,
-    onActivate: () => setDragging(true),
     onUpdate: ({ translationX }) => shift.setValue(translationX * FOLLOWS_BY),
     onDeactivate: ({ translationX, canceled }) => {
       shift.setValue(0);
-      setDragging(false);
+      endDrag();
       if (!canceled && Math.abs(translationX) > TURNS_AT) onTurn(-Math.sign(translationX));
     },
   });
@@ -29,16 +28,12 @@ const Swipe = ({ onTurn, children }) => {
   return (
     <GestureDetector gesture={pan} touchAction={SCROLLS_ONLY_DOWN.touchAction}>
       <View collapsable={false} style={styles.fill}>
-        <Animated.View style={[styles.fill, dragging && styles.untouchable, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
+        <Animated.View style={[styles.fill, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 };
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // A drag with a mouse would otherwise end in a click on the row under it.
-  untouchable: { pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default Swipe;
