@@ -1,15 +1,18 @@
 import { NavigationContext, CommonActions } from '@react-navigation/native';
 import { memo, useContext, useEffect, useRef } from 'react';
+import AgendaNotices from '../../components/AgendaNotices';
+import Doubts from '../../components/calendar/Doubts';
 import { useListWidth } from '../../components/layout/ListBesideDetail';
 import Screen from '../../components/layout/Screen';
 import { addDays, addMonths } from '../../rules/calendar/dates';
 import { useAgendaPlace, useGoToDate, usePage } from '../../state/agenda';
 import { InListPane, useGo } from '../../state/core/navigation';
+import ReviewNotice from '../Review/ReviewNotice';
+import SampleNotice from '../Sample/SampleNotice';
 import Day from './Day';
 import Dock from './Dock';
 import Head from './Head';
 import Month from './Month';
-import Notices from './Notices';
 import Swipe from './Swipe';
 import WeekColumns from './WeekColumns';
 import WeekPage from './WeekPage';
@@ -38,6 +41,16 @@ const useFollowBeside = (date) => {
     }
   }, [date, isTablet, navigation]);
 };
+
+/** What heads every page, when there is anything to say. */
+const Notices = ({ page: { date, from = date, gap } }) => (
+  <>
+    <SampleNotice />
+    <Doubts from={from} gap={gap} />
+    <AgendaNotices />
+    <ReviewNotice />
+  </>
+);
 
 // Memoised, so that the page that is being left is not drawn once more while the next is read.
 const Page = memo(({ page, width, chosen }) => {

@@ -15,6 +15,7 @@ export const SCROLLS_ONLY_DOWN = { touchAction: 'pan-y pinch-zoom' };
 const Swipe = ({ onTurn, children }) => {
   const [shift] = useState(() => new Animated.Value(0));
   const pan = usePanGesture({
+    testID: 'swipe',
     activeOffsetX: SIDEWAYS,
     failOffsetY: SCROLLING,
     onUpdate: ({ translationX }) => shift.setValue(translationX * FOLLOWS_BY),
