@@ -58,5 +58,5 @@ test('a calendar asks about its zone, proposes its events for cases, and imports
   await expect(button(page, 'Import')).toBeDisabled();
 
   await openCase(page, 'Smith v. Roe');
-  await expect(text(page, /18 Mar 2031, 09:30/).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /18 Mar 2031.*motion hearing 09:30.*Court 4/i })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { momentKey, wallClockAt } from '../calendar/dates';
 import { valuesOfField } from '../documents/record';
 import { describeEntity, parentIdOf } from '../entities';
 import { describeStory } from '../hearings/storyWords';
+import { labelOfMany } from '../import/values';
 import { describeCurrency } from '../money/money';
 import { isSample } from '../sample';
 import { titleOf, wordsFor } from '../words/fieldWords';
@@ -30,8 +31,7 @@ const HEADINGS = {
 const FREE_STANDING = ['case', 'contact', 'personalEntry', 'header', 'preferences', 'closedDay', 'deadlineSet', 'device'];
 const MINUTES_KEPT = 1000;
 
-/** "ledger entry" as "Ledger entries". */
-export const tableName = (entity) => upperFirst(`${describeEntity(entity).label.replace(/y$/, 'ie')}s`);
+export const tableName = (entity) => upperFirst(labelOfMany(entity));
 
 const writeMinute = memoize((minute) => momentKey(wallClockAt(minute * 60000)));
 

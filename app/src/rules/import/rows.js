@@ -38,7 +38,8 @@ const makeTitle = (cell) => {
 
 /** "CS 123/2024" from three columns. A number that is more than a serial is whole already, and "Family" is no part of a number. */
 const makeNumber = (cell) => {
-  const [serial, type, year] = ['number', 'numberType', 'numberYear'].map(cell);
+  // Some exports write every whole number with ".0".
+  const [serial, type, year] = ['number', 'numberType', 'numberYear'].map((field) => cell(field).replace(/^(\d+)\.0$/, '$1'));
   const isSerial = /^\D*\d{1,7}\D*$/.test(serial);
   const withYear = isSerial && /^(\d\d){1,2}$/.test(year);
   const withType = isSerial && type && /^\d/.test(serial) && (withYear || !/[a-z]{4}/.test(type));

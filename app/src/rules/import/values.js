@@ -1,4 +1,4 @@
-// What both imports do with a value that they have read.
+// The words and values that both imports share.
 import truncate from 'lodash/truncate';
 import { MINUTES_A_DAY } from '../calendar/dates';
 import { describeEntity } from '../entities';
@@ -7,6 +7,9 @@ import { describeEntity } from '../entities';
 export const DEADLINE_REMINDER_MIN = MINUTES_A_DAY;
 
 const SHORTEST_LIMIT = 50;
+
+/** "ledger entry" as "ledger entries". */
+export const labelOfMany = (entity) => `${describeEntity(entity).label.replace(/([^aeiou])y$/, '$1ie')}s`;
 
 export const brief = (text) => truncate(text, { length: 60, omission: '…' });
 

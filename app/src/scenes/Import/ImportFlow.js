@@ -7,6 +7,7 @@ import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
+import { labelOfMany } from '../../rules/import/values';
 import { plural } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
 import Messages from './Messages';
@@ -15,10 +16,9 @@ const COUNTED = ['case', 'hearing', 'meeting', 'deadline', 'personalEntry'];
 
 /** "2 cases, 1 hearing and 3 deadlines". `always` names the kinds that are counted even when there is none. */
 export const describeCounts = (counts, always = []) => {
-  const parts = COUNTED.filter((entity) => counts[entity] || always.includes(entity)).map((entity) => {
-    const { label } = describeEntity(entity);
-    return plural(counts[entity] ?? 0, label, `${label.replace(/y$/, 'ie')}s`);
-  });
+  const parts = COUNTED.filter((entity) => counts[entity] || always.includes(entity)).map((entity) =>
+    plural(counts[entity] ?? 0, describeEntity(entity).label, labelOfMany(entity))
+  );
   return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
 };
 

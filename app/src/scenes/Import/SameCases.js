@@ -1,6 +1,7 @@
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
 import Row from '../../components/layout/Row';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { joinParts } from '../../rules/words/text';
 import PagedSection from './PagedSection';
@@ -23,18 +24,17 @@ const SameCases = ({ questions, sameAs, onChange }) => {
     const { row, values, other, isSame } = question;
     const answer = (value) => onChange({ ...sameAs, ...answerTo(question, value) });
     return (
-      <Row
-        key={row}
-        title={`Row ${row}: ${values.title}`}
-        detail={particularsOf(values)}
-        footer={<Choices name={`Row ${row}`} options={ANSWERS} value={isSame} onChange={answer} />}>
-        <Text variant="label">{`${other.id ? 'In the planner' : `Row ${other.row}`}: ${other.title}`}</Text>
-        {Boolean(particularsOf(other)) && (
-          <Text variant="detail" tone="muted">
-            {particularsOf(other)}
-          </Text>
-        )}
-      </Row>
+      <Stack key={row}>
+        <Row title={`Row ${row}: ${values.title}`} detail={particularsOf(values)}>
+          <Text variant="strong">{`${other.id ? 'In the planner' : `Row ${other.row}`}: ${other.title}`}</Text>
+          {Boolean(particularsOf(other)) && (
+            <Text variant="detail" tone="muted">
+              {particularsOf(other)}
+            </Text>
+          )}
+        </Row>
+        <Choices name={`Row ${row}`} options={ANSWERS} value={isSame} onChange={answer} />
+      </Stack>
     );
   };
   return (

@@ -100,6 +100,7 @@ test('a repeat with no end stops two years ahead, and those that cannot be follo
   const file = calendarOf(
     repeating('Endless', 'FREQ=WEEKLY'),
     repeating('Ticking', 'FREQ=SECONDLY'),
+    repeating('Weeks', 'FREQ=YEARLY;BYDAY=21MO'),
     repeating('Never', 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'),
     repeating('Ancient', 'FREQ=DAILY;UNTIL=20270107', '20000101')
   );
@@ -107,7 +108,7 @@ test('a repeat with no end stops two years ahead, and those that cannot be follo
   expect([plan.records.length, plan.records.at(-1).values.date]).toEqual([105, '2029-01-01']);
   expect(messagesOf(plan.remarks)).toEqual([expect.stringMatching(/^Endless: .*no end.*up to 2029-01-06/)]);
   expect(messagesOf(plan.problems)).toEqual(
-    [/^Ticking: .*cannot follow/, /^Never: .*cannot follow/, /^Ancient: .*over 5,000 times/].map(expect.stringMatching)
+    [/^Ticking: .*cannot follow/, /^Weeks: .*cannot follow/, /^Never: .*cannot follow/, /^Ancient: .*over 5,000 times/].map(expect.stringMatching)
   );
   expect((await planOf(file, { fromToday: true })).records).toHaveLength(104 + 2);
 });

@@ -168,7 +168,11 @@ test.each([
 });
 
 test('titles come from the parties or the description, and numbers are put together', async () => {
-  const file = ['Case Type,Case No,Year,Petitioner,Respondent,Description', 'CS,123,2024,Rao,Shah,Rent', 'Family,24-2671,2025,Iyer,,Estate of Iyer'];
+  const file = [
+    'Case Type,Case No,Year,Petitioner,Respondent,Description',
+    'CS,123.0,2024.0,Rao,Shah,Rent',
+    'Family,24-2671,2025,Iyer,,Estate of Iyer',
+  ];
   expect(await casesOf(file)).toMatchObject([
     { title: 'Rao v. Shah', number: 'CS 123/2024', note: 'Description: Rent' },
     { title: 'Estate of Iyer', number: '24-2671', note: 'Case Type: Family\nYear: 2025\nPetitioner: Iyer' },

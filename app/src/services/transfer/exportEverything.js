@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { EXPORTED, openExport } from '../../rules/export';
 import { inTurns, pause } from './inTurns';
 
-const RECORDS_A_READ = 500;
+const RECORDS_A_READ = 250;
 
 /** The keys of each entity's live records, in the order of its lists. */
 const listKeys = async (db) => {

@@ -58,7 +58,7 @@ test('each kind of record has its table, in words, and what is deleted is left o
   expect(table('meetings')).toMatchObject([{ Attendees: 'Ada Whitlock', 'Duration (minutes)': '60' }]);
   expect(table('notes')).toMatchObject([{ Case: 'Smith v. Roe', On: 'Directions, 2031-04-10', Text: 'Bring the 山田 exhibits ⚖️' }]);
   expect(table('ledger-entries')).toMatchObject([{ Amount: '1500.00', Currency: 'EUR', Type: 'income' }]);
-  expect(table('deadlines')).toEqual([]);
+  expect([table('deadlines'), table('closed-days')]).toEqual([[], []]);
   expect([table('headers')[0].Logo, [...files['logo.png']]]).toEqual(['logo.png', [1, 2, 3]]);
   expect(strFromU8(files['README.txt'])).toContain('NOT encrypted');
   for (const entity of ENTITIES.keys()) expect((await sheet(tableName(entity)))[0]).toEqual(columnsOf(entity).map(({ heading }) => heading));

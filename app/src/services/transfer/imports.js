@@ -70,13 +70,11 @@ const sharedIds = async (db, records) => {
     sum = toHex(await digest(sum + JSON.stringify(some)));
     await pause();
   }
-  for (; ; sum = toHex(await digest(sum))) {
-    const start = sum.replace(/(.{8})(.{4})(.{3})(.{3})(.{6}).*/, '$1-$2-8$3-8$4-$5');
-    // They are taken if this import was made before, and then deleted.
-    if (await db.get('SELECT 1 FROM records WHERE id > ? AND id < ? LIMIT 1', [start, `${start}~`])) continue;
-    let count = 0;
-    return () => start + (count++).toString(16).padStart(6, '0');
-  }
+  const start = sum.replace(/(.{8})(.{4})(.{3})(.{3})(.{6}).*/, '$1-$2-8$3-8$4-$5');
+  // They are taken if this import was made before, and then deleted.
+  if (await db.get('SELECT 1 FROM records WHERE id > ? AND id < ? LIMIT 1', [start, `${start}~`])) return uuid;
+  let count = 0;
+  return () => start + (count++).toString(16).padStart(6, '0');
 };
 
 /**

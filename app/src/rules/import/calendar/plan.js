@@ -1,4 +1,6 @@
 // From events that have their dates to what an import will write, and what it must tell the user.
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import { momentKey } from '../../calendar/dates';
 import { describeEntity } from '../../entities';
 import { isCalledOff } from '../../items';
@@ -81,6 +83,14 @@ function* planEvent(plan, placed, index, context) {
   if (count || answer) plan.proposals.push({ index, summary: event.summary, date, time, count, kind, kinds, legalCase: shownCase });
 }
 
+function* byDate(proposals) {
+  const days = groupBy(proposals, ({ date }) => date);
+  yield;
+  return Object.keys(days)
+    .sort()
+    .flatMap((date) => days[date]);
+}
+
 /**
  * { records, proposals, existing, cancelled, past, problems, remarks }, where `past` counts by kind. A proposal is what one event
  * becomes; `answers[index]` overrules it with { kind, caseId }, and with no kind leaves it out. `imported` has by key the items of
@@ -93,5 +103,7 @@ export function* planEvents(events, { cases, answers = {}, ...planner }) {
     yield* planEvent(plan, placed, index, context);
     yield;
   }
-  return plan;
+  // What is ahead comes first, as it matters most.
+  const [ahead, past] = partition(plan.proposals, ({ date }) => date >= planner.today);
+  return { ...plan, proposals: [...(yield* byDate(ahead)), ...(yield* byDate(past)).reverse()] };
 }

@@ -25,11 +25,14 @@ class BoundedIterator extends ICAL.RecurIterator {
 /** Outlook writes "the 30th, or the month's last day" as the last of the 28th, 29th and 30th. */
 const picksLastDay = (rule) => !rule.byday && rule.bymonthday && String(rule.bysetpos) === '-1';
 
+/** The library misreads the others, or takes too long over them. Calendar programs do not offer them. */
 const canFollow = (rule) =>
   FREQUENCIES.includes(rule.freq) &&
   !(rule.interval > LONGEST_INTERVAL) &&
   !rule.byweekno &&
   !rule.rscale &&
+  !/\d\d/.test(listOf(rule.byday).join()) &&
+  !(rule.freq === 'MONTHLY' && rule.bymonth && rule.interval > 1) &&
   ['byhour', 'byminute', 'bysecond'].every((part) => listOf(rule[part]).length < 2) &&
   (!rule.bysetpos || picksLastDay(rule) || (rule.byday && !rule.bymonthday && (rule.freq === 'MONTHLY' || (rule.freq === 'YEARLY' && rule.bymonth))));
 
