@@ -43,14 +43,14 @@ test('a long list is counted in full, and its chosen rows or all are put off or 
   await openPlanner(page, { now, seed: withHearings(140) });
   await press(page, 'Needs attention (141)');
   await auditScreen(page, 'attention');
-  await press(page, `Choose from ${list}`);
+  await press(page, `Choose several: ${list}`);
   for (const number of [140, 138]) await page.getByRole('checkbox', { name: `Review ${number}.` }).click();
   await auditScreen(page, 'attention-choose');
   await press(page, 'Put off');
   await saveForm(page);
   await expect(button(page, `${list} (138)`)).toBeVisible();
 
-  await press(page, `Choose from ${list}`);
+  await press(page, `Choose several: ${list}`);
   await page.getByRole('checkbox', { name: 'All 138' }).click();
   await press(page, 'Settle');
   await press(page, 'Mark held');

@@ -2,6 +2,7 @@ import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { useAttentionCounts, useAttentionList } from '../../state/attention';
 import { useGo } from '../../state/core/navigation';
@@ -23,15 +24,24 @@ const Rows = ({ list, snoozed }) => {
   );
 };
 
-const NeedsAttention = () => {
+const ChooseButton = ({ list }) => {
   const go = useGo();
+  return (
+    <Stack row>
+      <Button
+        compact
+        kind="plain"
+        icon="checkbox-multiple-marked-outline"
+        label="Choose several"
+        name={`Choose several: ${LISTS[list].label}`}
+        onPress={() => go.open('ChooseFromList', { list })}
+      />
+    </Stack>
+  );
+};
+
+const NeedsAttention = () => {
   const counts = useAttentionCounts(useToday());
-  const chooseIn = (list) => ({
-    label: 'Choose',
-    name: `Choose from ${LISTS[list].label}`,
-    icon: 'checkbox-multiple-marked-outline',
-    onPress: () => go.open('ChooseFromList', { list }),
-  });
   return (
     <Screen title="Needs attention">
       {counts?.total === 0 && (
@@ -44,7 +54,8 @@ const NeedsAttention = () => {
       {Object.entries(LISTS).map(
         ([list, { label }]) =>
           counts?.[list] > 0 && (
-            <Section key={list} label={label} count={counts[list]} add={counts[list] > 1 && chooseIn(list)}>
+            <Section key={list} label={label} count={counts[list]}>
+              {counts[list] > 1 && <ChooseButton list={list} />}
               <Rows list={list} />
             </Section>
           )
