@@ -1,10 +1,9 @@
-import uniqBy from 'lodash/uniqBy';
 import { addMinutes } from '../calendar/dates';
 import entity from '../entities/hearing';
 import { describePrevious, describeState, isUndated, reasonOf } from '../hearings';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
-import { daysOf, describeDayOf, lastDayOf } from './days';
+import { daysOf, describeDayOf, lastDayOf, mergeDays } from './days';
 
 /** What a hearing with no duration counts as. */
 export const USUAL_MINUTES = 60;
@@ -17,7 +16,7 @@ const isCalledOff = (hearing) => ['postponed', 'cancelled'].includes(hearing.sta
 const sittingDaysOf = (hearing) => {
   if (!hearing.dispute) return daysOf(hearing);
   const sittings = [hearing, ...hearing.dispute.sittings].map((sitting) => ({ ...hearing, lastDate: undefined, ...sitting, conflicts: undefined }));
-  return uniqBy(sittings.flatMap(daysOf), 'date');
+  return mergeDays(sittings.flatMap(daysOf));
 };
 
 /** In a day it leads with its case; elsewhere with its purpose. */
