@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
@@ -27,15 +26,17 @@ export const hoursOf = (item, time, minutes = kindOf(item).minutesTaken(item)) =
 
 const spanOf = (listing, hours, daysAfter, crowded) => {
   const { item } = listing;
-  const inCourt = kindOf(item)?.inCourt;
-  const [start, end] = [hours.start, hours.end].map((minutes) => minutes + daysAfter * MINUTES_A_DAY);
+  const start = hours.start + daysAfter * MINUTES_A_DAY;
+  const end = hours.end + daysAfter * MINUTES_A_DAY;
   const isMention = crowded && !item.durationMin && !sitsAllDay(item);
-  return { listing, start, end, venue: inCourt && venueOf(listing), endInCourt: isMention ? start + MENTION_MINUTES : end };
+  return { listing, start, end, inCourt: kindOf(item)?.inCourt, endInCourt: isMention ? start + MENTION_MINUTES : end };
 };
 
+const venueIn = (span) => (span.venue ??= venueOf(span.listing));
+
 const clash = (one, other) =>
-  one.venue && other.venue
-    ? one.start < other.endInCourt && other.start < one.endInCourt && one.venue !== other.venue
+  one.inCourt && other.inCourt
+    ? one.start < other.endInCourt && other.start < one.endInCourt && venueIn(one) !== venueIn(other)
     : one.start < other.end && other.start < one.end;
 
 const takesTime = ({ item, legalCase }) => isOpen(item) && kindOf(item).minutesTaken(item) > 0 && legalCase?.status !== 'archived';
@@ -61,9 +62,9 @@ export const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.ent
  * of the days on either side. What is finished, untimed or archived takes up no time, and those in one court room wait their turn.
  */
 export const findOverlaps = (listings, neighbours = {}) => {
-  const spans = sortBy(spansAround(listings, neighbours, isCourtList(listings)), 'start');
+  const spans = spansAround(listings, neighbours, isCourtList(listings)).sort((one, other) => one.start - other.start);
   const note = (span, other) => {
-    const sameSlot = Boolean(span.venue && other.venue) && span.start === other.start;
+    const sameSlot = Boolean(span.inCourt && other.inCourt) && span.start === other.start;
     // One of another time or kind is the easier to overlook, and so is the one to name.
     if (!span.found || (span.found.sameSlot && !sameSlot)) span.found = { rival: other.listing, sameSlot, others: span.found?.others ?? -1 };
     span.found.others += 1;
@@ -75,7 +76,13 @@ export const findOverlaps = (listings, neighbours = {}) => {
       note(spans[next], span);
     }
   });
-  const describe = ({ rival, ...found }) => ({ name: nameOf(rival), caseTitle: rival.legalCase?.title, isPersonal: !rival.item.caseId, ...found });
+  const describe = ({ rival, others, sameSlot }) => ({
+    name: nameOf(rival),
+    caseTitle: rival.legalCase?.title,
+    isPersonal: !rival.item.caseId,
+    others,
+    sameSlot,
+  });
   return new Map(spans.filter(({ found }) => found).map(({ listing, found }) => [listing.item.id, describe(found)]));
 };
 

@@ -3,6 +3,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import range from 'lodash/range';
+import { DAY_MS } from './milliseconds';
 import { fromWall, toWall } from './zone';
 
 dayjs.extend(utc);
@@ -14,13 +15,15 @@ export const MINUTES_A_DAY = 1440;
 export const FIRST_DATE = '1900-01-01';
 export const LAST_DATE = '2199-12-31';
 
-export const addDays = (date, days) => dayjs.utc(date).add(days, 'day').format(DATE);
+// Whole days are plain sums, which every list and grid does by the hundred.
+export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toJSON()?.slice(0, DATE.length);
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
 export const addMonths = (date, months) => dayjs.utc(date).add(months, 'month').format(DATE);
-export const daysBetween = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
 export const monthBounds = (date) => [dayjs.utc(date).startOf('month').format(DATE), dayjs.utc(date).endOf('month').format(DATE)];
 
 /** 0 is Sunday. */
-export const weekdayOf = (date) => dayjs.utc(date).day();
+export const weekdayOf = (date) => new Date(date).getUTCDay();
 
 /** Each date from `from` to `to`. */
 export const datesFrom = (from, to) => range(0, daysBetween(from, to) + 1, 1).map((days) => addDays(from, days));

@@ -26,6 +26,7 @@ export default {
        open INTEGER NOT NULL, continues INTEGER NOT NULL, minutes INTEGER NOT NULL, ifSitting INTEGER NOT NULL,
        PRIMARY KEY (day, time, key)) WITHOUT ROWID`,
     `CREATE INDEX agendaOpenByCase ON agenda (caseId, day, time, key) WHERE open = 1`,
+    `CREATE INDEX agendaIfSitting ON agenda (day) WHERE ifSitting = 1`,
   ],
   update: rowsOfEach({ table: 'agenda', primaryKey: ['day', 'time', 'key'], rowsOf }),
 };

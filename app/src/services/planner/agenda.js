@@ -43,8 +43,9 @@ const selectListings = async (db, source, params) => {
       continues: row.continues === 1,
     };
     if (!spreads.has(item.id) && kindOf(item).daysOf(item).length > 1) spreads.set(item.id, keyBy(await listDaysOf(db, item), 'date'));
-    const day = spreads.has(item.id) ? spreads.get(item.id)[row.day] : {};
-    if (day) listings.push({ ...day, ...listing });
+    const spread = spreads.get(item.id);
+    if (!spread) listings.push(listing);
+    else if (spread[row.day]) listings.push({ ...spread[row.day], ...listing });
   }
   return listings;
 };
@@ -69,7 +70,8 @@ export const listDays = async (db, { from, to }) => {
   return datesFrom(from, to).map((date) => {
     const listings = days[date] ?? [];
     const overlaps = findOverlaps(listings, neighboursOf(days, date));
-    return { date, listings: listings.map((listing) => ({ ...listing, overlaps: overlaps.get(listing.item.id) })) };
+    for (const listing of listings) listing.overlaps = overlaps.get(listing.item.id);
+    return { date, listings };
   });
 };
 
@@ -121,21 +123,21 @@ export const readDayHolds = async (db, item) => {
   };
 };
 
-const COUNTS = Object.keys(ITEM_KINDS).map((entity) => `sum(entity = '${entity}') AS ${entity}`);
-
-const NOT_EXCEPTED = 'key IS NOT (SELECT key FROM records WHERE id = ?)';
+const COUNTS = Object.keys(ITEM_KINDS).map((entity) => `count(*) FILTER (WHERE entity = '${entity}') AS ${entity}`);
 
 /** [{ day, minutes, and a count for each kind }] for the days that have any. What is called off is not counted, nor is `exceptId`. */
-export const countDays = async (db, from, to, exceptId = null) => {
-  const params = [from, to, exceptId];
-  const where = `day BETWEEN ? AND ? AND counted AND ${NOT_EXCEPTED}`;
-  const days = await db.all(
-    `SELECT day, sum(minutes) AS minutes, max(ifSitting) AS unsure, ${COUNTS} FROM agenda WHERE ${where} GROUP BY day`,
-    params
-  );
-  if (!days.some((day) => day.unsure)) return days;
+export const countDays = async (db, from, to, exceptId) => {
+  const where = `day BETWEEN ? AND ? AND counted ${exceptId ? 'AND key IS NOT (SELECT key FROM records WHERE id = ?)' : ''}`;
+  const params = exceptId ? [from, to, exceptId] : [from, to];
+  const [days, unsure] = await Promise.all([
+    db.all(`SELECT day, sum(minutes) AS minutes, ${COUNTS} FROM agenda WHERE ${where} GROUP BY day`, params),
+    db.all(
+      `SELECT day, minutes, data FROM agenda INDEXED BY agendaIfSitting CROSS JOIN records USING (key) WHERE ifSitting = 1 AND ${where}`,
+      params
+    ),
+  ]);
+  if (!unsure.length) return days;
 
-  const unsure = await db.all(`SELECT day, minutes, data FROM agenda CROSS JOIN records USING (key) WHERE ifSitting AND ${where}`, params);
   for (const [data, rows] of Object.entries(groupBy(unsure, 'data'))) {
     const item = JSON.parse(data);
     const sitting = keyBy(await listDaysOf(db, item), 'date');
