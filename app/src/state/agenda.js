@@ -5,7 +5,7 @@ import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
 import { readDayHolds } from '../services/planner/agenda';
 import { readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary';
-import { readPosition, SYNC_TOPIC } from '../services/sync/position';
+import { lacksDaysFrom, SYNC_TOPIC } from '../services/sync/position';
 import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
@@ -66,4 +66,4 @@ export const useLoads = queryHook(readLoads, DIARY);
 export const useDayHolds = queryHook(readDayHolds, DIARY);
 
 /** Whether a download is under way that may yet add to a date, or to one after it. */
-export const useIsIncomplete = queryHook(async (store) => (await readPosition(store)).lacking === 'items', { reads: [SYNC_TOPIC] });
+export const useIsIncomplete = queryHook(lacksDaysFrom, { reads: [SYNC_TOPIC] });
