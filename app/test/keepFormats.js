@@ -2,7 +2,7 @@ import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'fs';
 import { join } from 'path';
 import { gzipSync } from 'zlib';
 import { getRecord } from '../src/services/planner/records';
-import { edit, fillPlanner, remove, saveBackupFile } from './planner';
+import { edit, fillDiary, fillPlanner, remove, saveBackupFile } from './planner';
 import { openTestStore } from './sqlite';
 
 /** Writes a store and a backup file that hold every entity, a conflict and a deletion. A folder that exists is never written to. */
@@ -11,6 +11,7 @@ export const keepFormats = async (folder) => {
   const file = join(folder, 'store.sqlite');
   const store = await openTestStore({ file });
   const { caseId, deadline } = await fillPlanner(store);
+  await fillDiary(store, caseId);
   await store.write((draft) => draft.create('device', { name: 'iPad' }));
   await remove(store, await store.write((draft) => draft.create('note', { parentType: 'case', text: 'Struck out' }, { parentId: caseId })));
 

@@ -13,7 +13,14 @@ import { openTestStore } from './sqlite';
 
 const RELEASED = join(__dirname, 'released');
 
-const expectThePlanner = async (store) => {
+const SINCE_THE_FIRST = {
+  personalEntry: [{ title: 'Lisbon', date: '2031-08-04', lastDate: '2031-08-15', away: true }],
+  todo: [{ description: 'Ring the clerk' }],
+  closedDay: [{ date: '2031-05-02', kind: 'closed' }],
+  deadlineSet: [{ name: 'Trial', lines: [{ description: 'Bundle', amount: 7 }] }],
+};
+
+const expectThePlanner = async (store, later) => {
   const all = (entity) => store.records('SELECT data FROM live WHERE entity = ? ORDER BY sortKey', [entity]);
   const [{ id: caseId }] = await all('case');
   const [{ id: contactId }] = await all('contact');
@@ -31,6 +38,7 @@ const expectThePlanner = async (store) => {
     ledgerEntry: [{ caseId, type: 'income', amountMinor: 150000, currency: 'EUR' }],
     header: [{ name: 'Imogen Hale' }],
     preferences: [{ currency: 'EUR' }],
+    ...later,
   };
   for (const entity in expected) expect(await all(entity)).toMatchObject(expected[entity]);
 
@@ -42,11 +50,12 @@ const expectThePlanner = async (store) => {
 
 describe.each(readdirSync(RELEASED))('from version %s', (version) => {
   const read = (name) => readFileSync(join(RELEASED, version, name));
+  const later = version === '1.0.0' ? {} : SINCE_THE_FIRST;
 
   test('the backup file restores', async () => {
     const store = await openTestStore();
     await restoreCopy(store, await openBackupFile(store, read('planner.lcpbackup')));
-    await expectThePlanner(store);
+    await expectThePlanner(store, later);
   });
 
   test('the device store opens with today’s tables, its deleted note and its unsent edits', async () => {
@@ -57,8 +66,8 @@ describe.each(readdirSync(RELEASED))('from version %s', (version) => {
     expect(await store.records('SELECT data FROM records WHERE deletedAt IS NOT NULL')).toMatchObject([{ text: 'Struck out' }]);
     const schemaOf = (db) => db.all('SELECT sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY name');
     expect(await schemaOf(store)).toEqual(await schemaOf(await openTestStore()));
-    expect(await countUnsent(store)).toBe(12);
-    await expectThePlanner(store);
+    expect(await countUnsent(store)).toBe(12 + Object.keys(later).length);
+    await expectThePlanner(store, later);
     await store.close();
     rmSync(folder, { recursive: true });
   });
