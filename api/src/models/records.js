@@ -44,7 +44,7 @@ const PAGE_END = `(
 
 /** Removes the earliest rows, which lie together on disk. Gives how many. */
 const removeSome = async (tx, userId) => {
-  const page = { userId, since: 0, maxRows: 2000, maxBytes: 4e6 };
+  const page = { userId, since: 0, maxRows: 1000, maxBytes: 4e6 };
   return (await tx.all(`DELETE FROM records WHERE ${AFTER_CURSOR} AND version <= ${PAGE_END} RETURNING size`, page)).length;
 };
 
