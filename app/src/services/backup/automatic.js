@@ -21,10 +21,10 @@ const isWithin = (ms, at, now) => Boolean(at) && Math.abs(now - at) < ms;
  * For the end of a sync whose pull is complete, and never before: a device that lacks records must not push good backups out.
  * Both times are the server's, so the 24 hours count for the whole account. A failure is kept for Settings.
  */
-export const backUpIfDue = async (store, session, { lastBackupAt, now, signal }) => {
+export const backUpIfDue = async (store, session, { lastBackupAt, now, ...options }) => {
   if (isWithin(DAY_MS, lastBackupAt, now)) return noteCloudStatus(store, session, () => ({ lastAt: lastBackupAt, ...NO_FAILURE }));
   await noteCloudStatus(store, session, () => ({ lastAt: lastBackupAt }));
   const status = await readCloudStatus(store, session.userId);
   if (isWithin(waitAfter(status), status.failedAt, store.now()) || !holdsRecords(await countRecords(store))) return undefined;
-  await backUpNow(store, session, { signal }).catch(() => {});
+  await backUpNow(store, session, options).catch(() => {});
 };

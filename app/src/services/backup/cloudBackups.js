@@ -31,10 +31,10 @@ const describe = async (session, { id, createdAt, summary }) => {
 export const listBackups = async (session, { signal } = {}) =>
   Promise.all((await request(session, 'get', '/backup', { signal })).map((backup) => describe(session, backup)));
 
-const upload = async (store, session, counts, signal) => {
+const upload = async (store, session, counts, { signal, betweenParts }) => {
   const [newest] = await listBackups(session, { signal });
   return withFrozenPages(store, async (readPage) => {
-    if (isEqual(newest?.counts, counts) && (await scanSnapshot(readPage)).fingerprint === newest.fingerprint) {
+    if (isEqual(newest?.counts, counts) && (await scanSnapshot(readPage, betweenParts)).fingerprint === newest.fingerprint) {
       return { unchanged: true, ...(await request(session, 'post', `/backup/${newest.id}/checked`, { signal })) };
     }
     const snapshot = snapshotOf(session, uuid());
@@ -43,17 +43,18 @@ const upload = async (store, session, counts, signal) => {
     await writeSnapshot(readPage, snapshot, await aboutSnapshot(store, session.deviceLabel), async (part, data, summary) => {
       const body = { id: snapshot.id, part, data, summary: summary && (await seal('summary', 'summary', JSON.stringify(summary))) };
       reply = await request(session, 'post', '/backup', { body, signal });
+      await betweenParts?.();
     });
     return reply;
   });
 };
 
 /** Stores a snapshot, unless the newest one says the same already. Returns `{ id, lastBackupAt }` or `{ unchanged, lastBackupAt }`. */
-export const backUpNow = async (store, session, { signal } = {}) => {
+export const backUpNow = async (store, session, options = {}) => {
   const counts = omit(await countRecords(store), NOT_BACKED_UP);
   if (!holdsRecords(counts)) throw new Refusal('The planner is empty, so there is nothing to back up.');
   try {
-    const result = await upload(store, session, counts, signal);
+    const result = await upload(store, session, counts, options);
     await noteCloudStatus(store, session, () => ({ lastAt: result.lastBackupAt, ...NO_FAILURE }));
     return result;
   } catch (error) {

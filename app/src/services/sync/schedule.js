@@ -38,7 +38,7 @@ export const startSchedule = (store) => {
     running = true;
     while (wanted && !stopped) {
       wanted = false;
-      if (readActivity().online) await syncThisDevice(store).catch(ignore);
+      if (readActivity().online) await syncThisDevice(store, { isBehind }).catch(ignore);
     }
     running = false;
     planNext();
@@ -52,13 +52,17 @@ export const startSchedule = (store) => {
     if (!stopped) timer = setTimeout(() => (isBackingOff() ? planNext() : sync()), inSight ? waitMs : OUT_OF_SIGHT_EVERY_MS);
   };
 
+  /** It tells of any news once. */
+  const isBehind = async () => {
+    const head = heardHead;
+    heardHead = undefined;
+    return (head !== undefined && head !== (await readPosition(store)).since) || (await countWaiting(store)) > 0;
+  };
+
   // Sync's own writes come this way too. A run that is under way may yet do what is needed, and looks again when it ends.
   const syncIfBehind = async () => {
     missed = running;
-    if (running || isBackingOff()) return;
-    const head = heardHead;
-    heardHead = undefined;
-    if ((head !== undefined && head !== (await readPosition(store)).since) || (await countWaiting(store))) sync();
+    if (!running && !isBackingOff() && (await isBehind())) sync();
   };
   const catchUp = () => syncIfBehind().catch(ignore);
   const afterEdit = debounce(catchUp, AFTER_EDIT_MS, { maxWait: LONGEST_AFTER_EDIT_MS });

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { startProcess } from '../../../../api/test/process';
 import { createTestAccount, deviceOn, openDevice } from '../../../test/cloud';
 import { resetPhone, returnToForeground } from '../../../test/phone';
+import { addLongNotes } from '../../../test/planner';
 import { readSession, saveSession } from '../cloud/session';
 import { listBackups } from '../backup/cloudBackups';
 import { client, request } from '../cloud/http';
@@ -96,6 +97,19 @@ test('it syncs on signing in, on a return, each minute, and just after an edit; 
   await addCase();
   expect([await wait(100), await wait(100)]).toEqual([[], ['/sync/push']]);
   expect(await listBackups(session)).toHaveLength(1);
+});
+
+test('an edit does not wait for a long backup to end', async () => {
+  await addLongNotes(phone.store, await addCase());
+  await signIn();
+  const editing = client.interceptors.request.use(async (config) => {
+    if (config.url === '/backup' && config.data?.part === 1) await addCase();
+    return config;
+  });
+  await launch();
+  client.interceptors.request.eject(editing);
+  expect(paths.slice(paths.lastIndexOf('/sync/push') - 1, paths.lastIndexOf('/sync/push') + 2)).toEqual(['/backup', '/sync/push', '/backup']);
+  expect([await countWaiting(phone.store), (await listBackups(await readSession()))[0].counts.case]).toEqual([0, 1]);
 });
 
 test('offline it does not try, and it syncs on reconnecting', async () => {

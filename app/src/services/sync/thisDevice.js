@@ -29,7 +29,7 @@ const noteFailure = (error) => {
   noteActivity({ error: explain(error), failures, retryAt: Date.now() + waitMs });
 };
 
-const run = async (store, signal, { budgetMs }) => {
+const run = async (store, signal, { budgetMs, isBehind }) => {
   let session;
   try {
     session = await readSession();
@@ -37,7 +37,8 @@ const run = async (store, signal, { budgetMs }) => {
     if (!session || session.refused) return;
     const serverState = await syncInTurn(store, countingBytes(session), { signal, onProgress });
     noteActivity({ ...IDLE, error: null, failures: 0, retryAt: 0, succeeded: true });
-    await backUpIfDue(store, session, { ...serverState, signal });
+    const betweenParts = async () => (await isBehind?.()) && syncInTurn(store, session, { signal });
+    await backUpIfDue(store, session, { ...serverState, signal, betweenParts });
     if (!budgetMs) await leaveCheckpointIfDue(store, session, { now: serverState.now, signal });
   } catch (error) {
     if (refusesSession(error)) await markRefused(session, error.code);
@@ -47,7 +48,10 @@ const run = async (store, signal, { budgetMs }) => {
   }
 };
 
-/** Syncs, then backs up if that is due. A failure goes to the status dot. With no account it does nothing. */
+/**
+ * Syncs, then backs up if that is due. A failure goes to the status dot. With no account it does nothing. A long backup makes way for
+ * another sync whenever `isBehind()`.
+ */
 export const syncThisDevice = (store, options = {}) => takeTurn(store, (signal) => run(store, signal, options), options);
 
 /** At the user's word, whatever the backoff or the system's idea of the network. */
