@@ -70,7 +70,7 @@ const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnC
 
   const turn = (by) => setPage({ chosen, from: addMonths(page.from, by) });
   const grids = Object.values(groupBy(days, ({ date }) => date.slice(0, 7)));
-  const under = isTall ? REMARKS_HEIGHT + (closesOnChoice ? 0 : HOLDINGS_HEIGHT) : HOLDINGS_HEIGHT;
+  const under = closesOnChoice ? REMARKS_HEIGHT : HOLDINGS_HEIGHT + (isTall ? REMARKS_HEIGHT : 0);
   const minHeight = steady ? MONTH_HEIGHT + under : days.length ? 0 : MONTH_HEIGHT * months;
   return (
     <Stack role="group" aria-label="Calendar" style={{ minHeight }}>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { isCalledOff, kindOf } from '../../rules/items';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -9,12 +10,16 @@ import ItemFlags from './ItemFlags';
 import { KINDS } from './kinds';
 import TimeBlock from './TimeBlock';
 
+// Below this width a control's label would leave the title a word to a line.
+const NARROW = 360;
+
 /** Any item of the agenda. `inDay` leads with the time rather than the date; `inCase` leaves out the case. */
 const ItemRow = ({ inDay, inCase, ...listing }) => {
   const go = useGo();
   const { item, legalCase, date = item.date, time } = listing;
   const { icon, screen, Control } = KINDS[item.entity];
   const { untimed, tone, ...words } = kindOf(item).row(listing, { formats: useFormats(), today: useToday(), inDay, inCase });
+  const isNarrow = useWindowDimensions().width < NARROW;
   const struck = isCalledOff(item);
   const archived = legalCase?.status === 'archived';
   const rowTone = tone || (struck || archived ? 'muted' : undefined);
@@ -31,7 +36,7 @@ const ItemRow = ({ inDay, inCase, ...listing }) => {
       tone={rowTone}
       ink={item.entity}
       struck={struck}
-      trailing={Control && !archived && <Control item={item} date={date} />}
+      trailing={Control && !archived && <Control compact={isNarrow} item={item} date={date} />}
       opens={item.id}
       onPress={() => go.open(screen, { id: item.id })}>
       <ItemFlags withState {...listing} legalCase={inCase ? undefined : legalCase} />

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormats } from '../../state/core/locale';
+import { useFormats, useLocale } from '../../state/core/locale';
 import { useLooks } from '../calendar/looks';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -8,9 +8,10 @@ import Text from '../Text';
 /** The time of an item in the Day view, on a tile in its kind's `tone`. `otherwise` stands in for a missing time. */
 const TimeBlock = ({ time, icon, tone, otherwise = 'No time', struck }) => {
   const formats = useFormats();
+  const { hour12 } = useLocale();
   const { fill } = useLooks();
   return (
-    <View style={[styles.tile, fill[`${tone}Tint`]]}>
+    <View style={[styles.tile, hour12 && styles.wider, fill[`${tone}Tint`]]}>
       <Icon name={icon} size={20} tone={tone} />
       <Text variant={time ? 'label' : 'caption'} tone={tone} struck={struck} centered>
         {time ? formats.time(time) : otherwise}
@@ -33,6 +34,7 @@ const styles = StyleSheet.create({
     padding: 3,
     borderRadius: 12,
   },
+  wider: { minWidth: 74 },
 });
 
 export default memo(TimeBlock);

@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import DayButton from '../../components/calendar/DayButton';
 import GridText from '../../components/calendar/GridText';
 import LoadBar from '../../components/calendar/LoadBar';
@@ -18,16 +19,15 @@ import { useToday } from '../../state/core/today';
 import { Mark, Strip } from './Glance';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
 
-const HOUR_HEIGHT = 50;
-const GUTTER = 60;
+// An hour's height is the window's, less what lies around the hours, shared among an office day's.
+const HOUR = { around: 310, hours: 10, least: 48, most: 90 };
+const GUTTER = 68;
 const LINE_HEIGHT = 16;
 const STRIP_HEIGHT = 18;
 const LEAST_HEIGHT = 45;
 const LEAST_LANE_WIDTH = 64;
 const MOST_UNTIMED = 2;
 const MOST_STRIPS = 12;
-
-const heightOf = (minutes) => (minutes * HOUR_HEIGHT) / 60;
 
 const ItemBlock = ({ listing, height, view, style }) => {
   const go = useGo();
@@ -61,7 +61,7 @@ const ItemBlock = ({ listing, height, view, style }) => {
 };
 
 /** More items than can lie side by side. It names the first, and opens their day. */
-const CrowdBlock = ({ listings, height, view, style, onOpenDay }) => {
+const CrowdBlock = ({ listings, height, view, roomy, style, onOpenDay }) => {
   const { fill, border } = useLooks();
   const [{ date }] = listings;
   const room = Math.min(MOST_STRIPS, Math.floor((height - 6) / STRIP_HEIGHT));
@@ -71,7 +71,13 @@ const CrowdBlock = ({ listings, height, view, style, onOpenDay }) => {
       {shown.map((listing) => {
         const { time, title, tone, warning } = glanceAt(listing, view);
         return (
-          <Strip key={listing.item.id} entity={listing.item.entity} title={[time, title].filter(Boolean).join(' ')} tone={tone} warning={warning} />
+          <Strip
+            key={listing.item.id}
+            entity={listing.item.entity}
+            title={roomy && time ? `${time} ${title}` : title}
+            tone={tone}
+            warning={warning}
+          />
         );
       })}
       {listings.length > shown.length && <GridText tone="accent"> and {listings.length - shown.length} more</GridText>}
@@ -110,9 +116,11 @@ const DayHead = ({ day, isChosen, view, onOpenDay }) => {
 /** The week on a tablet: seven columns with hours, under what has no hour. */
 const WeekColumns = ({ page: { days }, width, chosen, top, onOpenDay }) => {
   const { fill, border } = useLooks();
-  const shared = { view: { formats: useFormats(), today: useToday() }, onOpenDay };
   const mostLanes = Math.max(1, Math.floor((width - GUTTER) / 7 / LEAST_LANE_WIDTH));
-  const parts = days.map(({ listings }) => splitByHours(listings, (LEAST_HEIGHT * 60) / HOUR_HEIGHT));
+  const shared = { view: { formats: useFormats(), today: useToday() }, roomy: mostLanes > 1, onOpenDay };
+  const hourHeight = clamp(Math.floor((useWindowDimensions().height - HOUR.around) / HOUR.hours), HOUR.least, HOUR.most);
+  const heightOf = (minutes) => (minutes * hourHeight) / 60;
+  const parts = days.map(({ listings }) => splitByHours(listings, (LEAST_HEIGHT * 60) / hourHeight));
   const { from, to } = hoursAround(parts.flatMap(([spans]) => spans));
   return (
     <ScrollView tabIndex={0} style={SCROLLS_ONLY_DOWN} stickyHeaderIndices={[1]}>
@@ -133,9 +141,9 @@ const WeekColumns = ({ page: { days }, width, chosen, top, onOpenDay }) => {
           </View>
         ))}
       </View>
-      <View style={[styles.week, styles.hours, { height: (to - from) * HOUR_HEIGHT }]}>
+      <View style={[styles.week, styles.hours, { height: (to - from) * hourHeight }]}>
         {range(from, to).map((hour) => (
-          <View key={hour} aria-hidden style={[styles.hour, border.line, { top: (hour - from) * HOUR_HEIGHT }]}>
+          <View key={hour} aria-hidden style={[styles.hour, border.line, { top: (hour - from) * hourHeight }]}>
             <GridText tone="muted">{shared.view.formats.time(`${String(hour % 24).padStart(2, '0')}:00`)}</GridText>
           </View>
         ))}
