@@ -1,8 +1,8 @@
 // Beside its own fields, a hearing's record is given what hangs on its followers (services/derived/hearingLinks.js):
 //   postponedToId, postponedTo  its successor, which makes it postponed whatever its own `state` says
 //   nextHearing                 { id, date, time } of the hearing that the court set at this one
-//   dispute                     while devices tell different stories of it: the `startId` at which they part, their `endings`, its own
-//                               `sittings` in them, whether it `isAtStake` (missing from one), and whether `isAllAsked` by them
+//   dispute                     while devices tell different stories of it: their `endings`, its own `sittings` in them, whether
+//                               it `isAtStake` (missing from one), and whether they leave nothing else to ask (`isAllAsked`)
 //   conflicts.fate              those stories, on the hearing at which they part
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';

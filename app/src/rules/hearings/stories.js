@@ -108,7 +108,6 @@ export const disputeFor = (id, stories) => {
   const told = stories.map(({ value }) => value);
   const lastSteps = told.map((steps) => steps[steps.length - 1]);
   return {
-    startId: told[0][0].id,
     endings: distinctSittings(lastSteps),
     sittings: distinctSittings(told.flat().filter((step) => step.id === id)),
     isAtStake: told.some((steps) => !steps.some((step) => step.id === id)),

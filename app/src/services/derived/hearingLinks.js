@@ -38,7 +38,9 @@ const toNodes = async (tx, changes) => {
   const candidates = [...nodes, ...others].filter(({ hearing }) => isLive(hearing) && leaderKeyOf(hearing));
   const byLeader = groupBy(sortBy(candidates, [({ hearing }) => momentKey(hearing), 'hearing.id']), ({ hearing }) => leaderKeyOf(hearing));
   for (const node of nodes) {
-    const followers = keysOf(node).flatMap((key) => byLeader[key] ?? []);
+    const followers = keysOf(node)
+      .flatMap((key) => byLeader[key] ?? [])
+      .filter(({ hearing }) => hearing.caseId === node.hearing.caseId);
     [node.successors, node.nexts] = partition(followers, 'hearing.previousId');
   }
   return nodes;
