@@ -15,17 +15,25 @@ export const DIARY_END = 'END:VCALENDAR\r\n';
 // The space that starts a folded line counts towards the 75 bytes, and the library forgets it.
 ICAL.foldLength = 74;
 
+const LONGEST_UNFOLDED = 60;
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /[\0-\x08\x0b-\x1f\x7f]/g;
 
-const isoAt = (ms, length) => new Date(ms).toISOString().slice(0, length);
+/** As 20310318T093000. */
+const stampOf = (ms) => new Date(ms).toISOString().slice(0, 19).replace(/[-:]/g, '');
 
 const whenOf = (item, { date, time }) => {
-  const extraDays = Date.parse(lastDayOf(item)) - Date.parse(item.date);
-  const property = (name, ms) => (time ? [name, {}, 'date-time', isoAt(ms, 19)] : [name, {}, 'date', isoAt(ms, 10)]);
+  const extraDays = item.lastDate ? Date.parse(lastDayOf(item)) - Date.parse(item.date) : 0;
+  const line = (name, ms) => (time ? `${name}:${stampOf(ms)}\r\n` : `${name};VALUE=DATE:${stampOf(ms).slice(0, 8)}\r\n`);
   const start = Date.parse(`${date}T${time ?? '00:00'}:00Z`);
   const length = extraDays + (time ? (kindOf(item).minutesTaken(item) ?? 0) * MINUTE_MS : DAY_MS);
-  return [property('dtstart', start), ...(length ? [property('dtend', start + length)] : [])];
+  return line('DTSTART', start) + (length ? line('DTEND', start + length) : '');
+};
+
+/** Escaped by the library, which folds a line a character at a time and so is spared that for a short one. */
+const textLine = (name, text) => {
+  const isShort = text.length <= LONGEST_UNFOLDED && /^[\w .-]*$/.test(text);
+  return `${ICAL.stringify.property([name, {}, 'text', text.replace(CONTROLS, '')], ICAL.design.icalendar, isShort)}\r\n`;
 };
 
 /** An item's event, and one more for each date that another device gave it meanwhile. `legalCase` is a `nameOf`. */
@@ -43,12 +51,8 @@ export const eventsOf = (item, legalCase) => {
     status: kindOf(item).isCalledOff(item) && 'CANCELLED',
     class: item.shared === false && 'PRIVATE',
   };
-  const said = Object.entries(texts).flatMap(([name, text]) => (text ? [[name, {}, 'text', text.replace(CONTROLS, '')]] : []));
-  return moments
-    .map((moment, index) => {
-      const uid = ['uid', {}, 'text', index ? `${item.id}-${index}` : item.id];
-      const stamp = ['dtstamp', {}, 'date-time', `${isoAt(item.updatedAt, 19)}Z`];
-      return `${ICAL.stringify.component(['vevent', [uid, stamp, ...whenOf(item, moment), ...said], []], ICAL.design.icalendar)}\r\n`;
-    })
-    .join('');
+  const said = Object.entries(texts).map(([name, text]) => (text ? textLine(name, text) : ''));
+  const eventOn = (moment, index) =>
+    `BEGIN:VEVENT\r\nUID:${item.id}${index ? `-${index}` : ''}\r\nDTSTAMP:${stampOf(item.updatedAt)}Z\r\n${whenOf(item, moment)}${said.join('')}END:VEVENT\r\n`;
+  return moments.map(eventOn).join('');
 };

@@ -76,6 +76,7 @@ const typesOf = (parts) =>
 
 /** Text that is too long for a cell runs on in those after the last column. */
 const withOverflow = (values) => {
+  if (!values.some((value) => value?.length > LONGEST_CELL)) return values;
   const rest = [];
   const cut = values.map((value) => {
     if (!(value?.length > LONGEST_CELL)) return value;
@@ -111,17 +112,17 @@ export const openWorkbook = (sheetNames, onBytes) => {
 
   const places = new Map();
   const placeOf = (text) => {
-    if (!places.has(text)) {
-      places.set(text, places.size);
-      strings.write(`<si><t xml:space="preserve">${escapeText(text)}</t></si>`);
-    }
-    return places.get(text);
+    const known = places.get(text);
+    if (known !== undefined) return known;
+    // What a user types is stored without spaces at its ends, but a piece of a long note may have them.
+    strings.write(`<si><t${text.trim() === text ? '' : ' xml:space="preserve"'}>${escapeText(text)}</t></si>`);
+    return places.set(text, places.size).size - 1;
   };
   const writeCell = (address, value, type) => {
     const number = typeof value === 'number' ? value : NUMBER_OF[type]?.(value);
     if (Number.isFinite(number)) return `<c r="${address}"${STYLE_OF[type] ?? ''}><v>${number}</v></c>`;
-    const style = type === 'heading' ? type : /^[=+@-]/.test(value) && 'formulaLike';
-    return `<c r="${address}" t="s"${STYLE_OF[style] ?? ''}><v>${placeOf(String(value))}</v></c>`;
+    const style = type === 'heading' ? type : '=+@-'.includes(value[0]) && 'formulaLike';
+    return `<c r="${address}" t="s"${STYLE_OF[style] ?? ''}><v>${placeOf(value)}</v></c>`;
   };
 
   const openSheet = (name, columns) => {
@@ -129,10 +130,11 @@ export const openWorkbook = (sheetNames, onBytes) => {
     let row = 0;
     const addRow = (values, type) => {
       row++;
-      const cells = withOverflow(values).map((value, at) =>
-        value === undefined || value === '' ? '' : writeCell(lettersOf(at) + row, value, type ?? columns[at]?.type)
-      );
-      file.write(`<row r="${row}">${cells.join('')}</row>`);
+      let cells = '';
+      withOverflow(values).forEach((value, at) => {
+        if (value !== undefined && value !== '') cells += writeCell(lettersOf(at) + row, value, type ?? columns[at]?.type);
+      });
+      file.write(`<row r="${row}">${cells}</row>`);
     };
     file.write(sheetStart(columns));
     addRow(

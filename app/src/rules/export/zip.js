@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Zip, ZipDeflate } from 'fflate';
 
-const CHARACTERS_A_STEP = 16384;
+const CHARACTERS_A_STEP = 32768;
 
 /** A ZIP that is written as it grows, to `onBytes`. Several of its files may be open at once. */
 export const openZip = (onBytes) => {
@@ -16,7 +16,7 @@ export const openZip = (onBytes) => {
 
   /** A file to `write` text or `writeBytes` to, and then `end`. The fastest level is used, for a phone's sake. */
   const open = (name, { isPacked } = {}) => {
-    const file = new ZipDeflate(name, { level: isPacked ? 0 : 1 });
+    const file = new ZipDeflate(name, { level: isPacked ? 0 : 1, mem: 4 });
     zip.add(file);
     let waiting = '';
     const push = (isLast) => {

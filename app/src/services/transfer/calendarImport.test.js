@@ -129,11 +129,11 @@ describe('events that name a case', () => {
     [['SUMMARY:Trial bundle due: Smith v Roe', 'DTSTART:20270303'], 'deadline', 0],
     [['SUMMARY:Hearing prep\\, Smith v. Roe', AT_TEN], 'meeting', 0],
     [['SUMMARY:Due Diligence Ltd v. Oak', AT_TEN], 'meeting', 1],
-    [['SUMMARY:Seminar in room 12', AT_TEN], 'personalEntry'],
-    [['SUMMARY:Smith v. Roebuck', AT_TEN], 'personalEntry'],
-    [['SUMMARY:Divorce hearing', AT_TEN], 'personalEntry'],
-    [['SUMMARY:Smith v. Roe', 'CLASS:PRIVATE', AT_TEN], 'personalEntry'],
-    [['SUMMARY:Old v. Older hearing', AT_TEN], 'personalEntry'],
+    [['SUMMARY:Seminar in room 12', AT_TEN], 'personalEntry', undefined],
+    [['SUMMARY:Smith v. Roebuck', AT_TEN], 'personalEntry', undefined],
+    [['SUMMARY:Divorce hearing', AT_TEN], 'personalEntry', undefined],
+    [['SUMMARY:Smith v. Roe', 'CLASS:PRIVATE', AT_TEN], 'personalEntry', undefined],
+    [['SUMMARY:Old v. Older hearing', AT_TEN], 'personalEntry', undefined],
     [['SUMMARY:Old v. Older hearing', 'DTSTART:20200303T100000'], 'hearing', 4],
   ])('%j is a %s', async (lines, entity, place) => {
     const { store, ids } = await openPlanner(...CASES);

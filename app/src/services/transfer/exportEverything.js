@@ -4,6 +4,9 @@ import { EXPORTED, openExport } from '../../rules/export';
 import { inTurns, pause } from './inTurns';
 
 const RECORDS_A_READ = 250;
+const BYTES_AN_APPEND = 2 ** 17;
+
+const IN_ORDER = 'SELECT data FROM json_each(?) wanted CROSS JOIN records ON records.key = wanted.value ORDER BY wanted.key';
 
 /** The keys of each entity's live records, in the order of its lists. */
 const listKeys = async (db) => {
@@ -15,34 +18,43 @@ function* addAll(zip, rows) {
   for (const { data } of rows) yield zip.add(JSON.parse(data));
 }
 
+/** Takes about as much as is worth one call to the file system off the front of `pieces`. */
+const takeBytes = (pieces) => {
+  let [count, length] = [0, 0];
+  while (count < pieces.length && length < BYTES_AN_APPEND) length += pieces[count++].length;
+  const bytes = new Uint8Array(length);
+  for (const piece of pieces.splice(0, count).reverse()) bytes.set(piece, (length -= piece.length));
+  return bytes;
+};
+
 /**
- * Gives the ZIP to `append` piece by piece, and returns how many records it holds. `onProgress` gets a share from 0 to 1. It is one
- * transaction, so that a sync cannot bring half of a postponement into it.
+ * Gives the ZIP to `append` piece by piece. `onProgress` gets a share from 0 to 1. It is one transaction, so that a sync cannot bring
+ * half of a postponement into it.
  */
 export const exportEverything = (store, append, onProgress) =>
   store.transaction(async (tx) => {
     const pieces = [];
-    const handOver = async () => {
-      for (const piece of pieces.splice(0)) {
-        await append(piece);
+    const handOver = async (leaving) => {
+      while (sumBy(pieces, 'length') > leaving) {
+        await append(takeBytes(pieces));
         await pause();
       }
     };
-    const zip = openExport((piece) => piece.length && pieces.push(piece));
+    const zip = openExport((piece) => pieces.push(piece));
     const tables = await listKeys(tx);
     const total = sumBy(tables, 'keys.length');
     let done = 0;
     for (const { entity, keys } of tables) {
       zip.startTable(entity);
-      for (const some of chunk(keys, RECORDS_A_READ)) {
-        const sql = 'SELECT data FROM json_each(?) wanted CROSS JOIN records ON records.key = wanted.value ORDER BY wanted.key';
-        await inTurns(addAll(zip, await tx.all(sql, [JSON.stringify(some)])));
-        await handOver();
-        onProgress?.((done += some.length) / total);
+      let rows = [];
+      // Each page is written while the database reads the next.
+      for (const some of [...chunk(keys, RECORDS_A_READ), []]) {
+        done += rows.length;
+        [rows] = await Promise.all([tx.all(IN_ORDER, [JSON.stringify(some)]), inTurns(addAll(zip, rows))]);
+        await handOver(BYTES_AN_APPEND);
+        if (done) onProgress?.(done / total);
       }
-      await pause();
     }
     await zip.end(inTurns);
-    await handOver();
-    return total;
+    await handOver(0);
   });
