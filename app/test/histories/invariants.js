@@ -41,8 +41,9 @@ const checkNothingIsLost = async ({ oracle }, { store }, screen) => {
 
 // Beside the records, what is derived from several at once, which must not hang on the order in which they arrived.
 const DERIVED = [
-  "SELECT * FROM tallies WHERE kind != 'count'",
-  ...['watchList', 'outOfStep'].map((table) => `SELECT id FROM ${table} JOIN records USING (key) ORDER BY id`),
+  `SELECT * FROM tallies WHERE kind != 'count'`,
+  'SELECT id, day, time, counted, open FROM agenda JOIN records USING (key) ORDER BY id, day',
+  ...['watchList', 'outOfStep', 'reminders', 'lookups'].map((table) => `SELECT id FROM ${table} JOIN records USING (key) ORDER BY id`),
 ];
 
 export const readAll = async ({ oversized }, device) => ({

@@ -47,7 +47,8 @@ export class Oracle {
 
     for (const text of typed.texts) for (const values of [this.owed, this.kept]) values.add(text);
     for (const record of after.live.values()) {
-      for (const date of datesOf(record)) if (typed.dates.includes(date)) this.owed.add(dated(record.id, date));
+      for (const date of datesOf(record))
+        if (typed.dates.includes(date) && !wasShown.has(dated(record.id, date))) this.owed.add(dated(record.id, date));
     }
     for (const { id, date } of confirms) this.owed.add(dated(id, date));
     this.noteEndings(before, after, restores);
