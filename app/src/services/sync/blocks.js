@@ -1,7 +1,8 @@
 // A block of rows ({ id, entity, version, text }) as it is staged, and as it is packed in a checkpoint.
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
-import { deflateSync, inflateSync } from 'fflate';
+import { Deflate, inflateSync } from 'fflate';
 import sumBy from 'lodash/sumBy';
+import { letOthersRun } from '../platform/letOthersRun';
 
 /** [heads, documents]. One document a line, so that they need no escaping: the app never writes a line break in one. */
 export const rowsToBlock = (rows) => [
@@ -14,7 +15,29 @@ export const blockToRows = (heads, documents) => {
   return JSON.parse(heads).map(([id, entity, version], index) => ({ id, entity, version, text: lines[index] }));
 };
 
-const packBlock = (rows) => deflateSync(utf8fromString(rowsToBlock(rows).join('\n')), { level: 3 });
+// Compressing a whole block would hold a phone's thread too long.
+const BYTES_A_SLICE = 24000;
+
+const joinBytes = (pieces) => {
+  const bytes = new Uint8Array(sumBy(pieces, 'length'));
+  let offset = 0;
+  for (const piece of pieces) {
+    bytes.set(piece, offset);
+    offset += piece.length;
+  }
+  return bytes;
+};
+
+const packBlock = async (rows) => {
+  const bytes = utf8fromString(rowsToBlock(rows).join('\n'));
+  const pieces = [];
+  const deflate = new Deflate({ level: 3 }, (piece) => pieces.push(piece));
+  for (let at = 0; at < bytes.length; at += BYTES_A_SLICE) {
+    await letOthersRun();
+    deflate.push(bytes.subarray(at, at + BYTES_A_SLICE), at + BYTES_A_SLICE >= bytes.length);
+  }
+  return joinBytes(pieces);
+};
 
 export const unpackBlock = (bytes) => {
   const text = utf8toString(inflateSync(bytes));
@@ -26,8 +49,8 @@ export const unpackBlock = (bytes) => {
 const DATE_BYTES = 10;
 const HEAD_BYTES = 6;
 
-export const toFrame = (rows, stage) => {
-  const packed = packBlock(rows);
+export const toFrame = async (rows, stage) => {
+  const packed = await packBlock(rows);
   const frame = new Uint8Array(HEAD_BYTES + packed.length);
   frame.set([stage, rows.length]);
   new DataView(frame.buffer).setUint32(2, packed.length);
@@ -35,16 +58,7 @@ export const toFrame = (rows, stage) => {
   return frame;
 };
 
-export const toPart = (date, frames) => {
-  const pieces = [utf8fromString(date), ...frames];
-  const bytes = new Uint8Array(sumBy(pieces, 'length'));
-  let offset = 0;
-  for (const piece of pieces) {
-    bytes.set(piece, offset);
-    offset += piece.length;
-  }
-  return bytes;
-};
+export const toPart = (date, frames) => joinBytes([utf8fromString(date), ...frames]);
 
 /** { date, blocks: [{ stage, count, packed }] } */
 export const readPart = (bytes) => {

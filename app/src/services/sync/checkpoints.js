@@ -8,7 +8,6 @@ import { v4 as uuid } from 'uuid';
 import { DAY_MS, HOUR_MS } from '../../rules/calendar/milliseconds';
 import { CloudError } from '../cloud/http';
 import { countRecords } from '../planner/records';
-import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
 import { inBlocks, REDOABLE, ROWS_A_BLOCK } from '../store/steps';
 import { readPart, toFrame, toPart } from './blocks';
@@ -79,7 +78,7 @@ const readRows = async (tx, keys) => {
 };
 
 /** Tombstones that the server has purged are left out. */
-const upload = async (store, wire, { epoch, head: through, purgedThrough, now }, live) => {
+export const uploadCheckpoint = async (store, wire, { epoch, head: through, purgedThrough, now }, live) => {
   const checkpoint = { id: uuid(), epoch, through, live };
   const wholeFrom = new Date(now - DAYS_BACK * DAY_MS).toISOString().slice(0, 10);
   let [frames, part, sent] = [[], 0, undefined];
@@ -94,8 +93,7 @@ const upload = async (store, wire, { epoch, head: through, purgedThrough, now },
     for (const some of chunk(JSON.parse(keys), ROWS_A_BLOCK)) {
       for (const rows of inBlocks(await store.transaction((tx) => readRows(tx, some)), ({ text }) => text.length)) {
         if (sumBy(frames, 'length') >= BYTES_A_PART) await send(false);
-        frames.push(toFrame(rows, stage));
-        await letOthersRun();
+        frames.push(await toFrame(rows, stage));
       }
     }
   }
@@ -119,7 +117,7 @@ export const leaveCheckpointIfDue = async (store, session, { now, signal, worthw
     const wire = await openWire(session, { signal, now: store.now });
     const state = await wire.describeCheckpoint();
     const isDue = !state.checkpoint || state.behind >= clamp(live / 5, worthwhile, MOST_BEHIND);
-    if (isDue && state.head === since) await upload(store, wire, { ...state, epoch }, live);
+    if (isDue && state.head === since) await uploadCheckpoint(store, wire, { ...state, epoch }, live);
   } catch (error) {
     if (!(error instanceof CloudError)) throw error;
   }

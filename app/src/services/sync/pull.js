@@ -8,14 +8,14 @@ import { dropStagedPull, readStagedPull, stageRows, TURNS, writeStagedPull } fro
 import { sendAhead } from './wire';
 
 const MOST_STARTS = 5;
-const PAGE = { rows: 1000, leastBytes: 100000, mostBytes: 1000000, ms: 4000 };
+const PAGE = { leastBytes: 100000, mostBytes: 1000000, ms: 4000 };
 
 /** Gives `fetch(place)` for pages that start small, and are then as large as the link has shown it can bring in a few seconds. */
 const pager = (wire) => {
   let bytes = PAGE.leastBytes;
   return async (place) => {
     const start = Date.now();
-    const page = await wire.pull(place, { limit: PAGE.rows, bytes });
+    const page = await wire.pull(place, bytes);
     bytes = Math.round(clamp((bytes * PAGE.ms) / Math.max(1, Date.now() - start), PAGE.leastBytes, Math.min(bytes * 4, PAGE.mostBytes)));
     return page;
   };

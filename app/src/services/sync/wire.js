@@ -27,7 +27,7 @@ export const openWire = async (session, { signal, now }) => {
 
   return {
     push: ({ epoch, known, since }, rows) => call('post', '/sync/push', { body: { epoch, known, since, rows, unlessPurged: true } }),
-    pull: ({ epoch, known, since }, size) => call('get', '/sync/pull', { params: { epoch, known, since, ...size } }),
+    pull: ({ epoch, known, since }, bytes) => call('get', '/sync/pull', { params: { epoch, known, since, bytes } }),
 
     describeCheckpoint: () => call('get', '/sync/checkpoint'),
     sendPart: (checkpoint, part, bytes, last) =>
