@@ -1,6 +1,6 @@
-import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
-import { monthBounds, weekBounds } from '../rules/calendar/dates';
+import { addDays, addMonths, monthBounds, weekBounds } from '../rules/calendar/dates';
 import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
 import { readDayHolds } from '../services/planner/agenda';
@@ -24,19 +24,22 @@ export const agendaSpreadsAtom = atom((get) => get(viewAtom) !== 'day');
 
 export const isDate = (value) => dateRule.safeParse(value).success;
 
-/** `goTo(date, view?)`, for what moves the Agenda but need not be drawn again when it moves. */
-export const useGoToDate = () => {
+const TURNS = { day: addDays, week: (date, pages) => addDays(date, 7 * pages), month: addMonths };
+
+/** { goTo(date, view?), turn(pages), show(view) }, for what moves the Agenda but need not be drawn again when it moves. */
+export const useAgendaMoves = () => {
   const today = useToday();
-  const choose = useSetAtom(chosenDateAtom);
-  const setView = useSetAtom(viewAtom);
-  return (date, view) => {
+  const { get, set } = useStore();
+  const show = (view) => set(viewAtom, view);
+  const goTo = (date, view) => {
     if (!isDate(date)) return;
-    choose(date === today ? null : date);
-    if (view) setView(view);
+    set(chosenDateAtom, date === today ? null : date);
+    if (view) show(view);
   };
+  return { goTo, show, turn: (pages) => goTo(TURNS[get(viewAtom)](get(chosenDateAtom) ?? today, pages)) };
 };
 
-/** Where the Agenda is open: { date, view, goTo }. `view` is 'day', 'week' or 'month'. */
+/** Where the Agenda is open: { date, view }. `view` is 'day', 'week' or 'month'. */
 export const useAgendaPlace = () => {
   const today = useToday();
   const [chosen, choose] = useAtom(chosenDateAtom);
@@ -44,7 +47,7 @@ export const useAgendaPlace = () => {
   useEffect(() => {
     if (chosen === today) choose(null);
   }, [chosen, today, choose]);
-  return { date: chosen ?? today, view: useAtomValue(viewAtom), goTo: useGoToDate() };
+  return { date: chosen ?? today, view: useAtomValue(viewAtom) };
 };
 
 const READERS = { day: readDayPage, week: readSpread, month: (store, range) => (range.each ? readSpread : readLoads)(store, range) };

@@ -4,8 +4,7 @@ import AgendaNotices from '../../components/AgendaNotices';
 import Doubts from '../../components/calendar/Doubts';
 import { useListWidth } from '../../components/layout/ListBesideDetail';
 import Screen from '../../components/layout/Screen';
-import { addDays, addMonths } from '../../rules/calendar/dates';
-import { useAgendaPlace, useGoToDate, usePage } from '../../state/agenda';
+import { useAgendaMoves, useAgendaPlace, usePage } from '../../state/agenda';
 import { InListPane, useGo } from '../../state/core/navigation';
 import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';
@@ -21,14 +20,12 @@ import WeekPage from './WeekPage';
 const WIDE = 600;
 const NARROW = 375;
 
-const TURNS = { day: addDays, week: (date, pages) => addDays(date, 7 * pages), month: addMonths };
-
 const SHOW_A_DATE = ['AgendaDay', 'DailySheet', 'WeekSheet', 'AddItem'];
 
 const topRouteOf = (navigation) => navigation.getState().routes.slice(-1)[0].name;
 
-/** On a tablet, what is open beside the Agenda on its date goes with it to the next. */
-const useFollowBeside = (date) => {
+/** On a tablet, what is open beside the Agenda on its date goes with it to the next. A day beside the Day view closes. */
+const useFollowBeside = (date, view) => {
   const navigation = useContext(NavigationContext);
   const isTablet = useContext(InListPane);
   const followed = useRef(date);
@@ -40,6 +37,9 @@ const useFollowBeside = (date) => {
       if (SHOW_A_DATE.includes(name)) navigation.dispatch({ ...CommonActions.setParams({ date }), source: key });
     }
   }, [date, isTablet, navigation]);
+  useEffect(() => {
+    if (view === 'day' && topRouteOf(navigation) === 'AgendaDay') navigation.goBack();
+  }, [view, navigation]);
 };
 
 /** What heads every page, when there is anything to say. */
@@ -55,7 +55,7 @@ const Notices = ({ page: { date, from = date, gap } }) => (
 // Memoised, so that the page that is being left is not drawn once more while the next is read.
 const Page = memo(({ page, width, chosen }) => {
   const go = useGo();
-  const goTo = useGoToDate();
+  const { goTo } = useAgendaMoves();
   const navigation = useContext(NavigationContext);
   const isTablet = useContext(InListPane);
   const openDay = (date) => {
@@ -68,26 +68,19 @@ const Page = memo(({ page, width, chosen }) => {
 });
 
 const Agenda = () => {
-  const go = useGo();
-  const navigation = useContext(NavigationContext);
   const isTablet = useContext(InListPane);
   const width = useListWidth();
-  const { date, view, goTo } = useAgendaPlace();
+  const { date, view } = useAgendaPlace();
+  const { turn } = useAgendaMoves();
   const page = usePage({ view, date, withTitles: width >= WIDE });
-  useFollowBeside(date);
-
-  const turn = (pages) => goTo(TURNS[view](date, pages));
-  const changeView = (next) => {
-    if (next === 'day' && topRouteOf(navigation) === 'AgendaDay') go.back();
-    goTo(date, next);
-  };
+  useFollowBeside(date, view);
 
   // The title is that of the page on show, so that one day's items are never under another day's date.
-  const head = <Head page={page} wide={width >= WIDE} narrow={width < NARROW} onTurn={turn} onView={changeView} />;
+  const head = <Head page={page} wide={width >= WIDE} narrow={width < NARROW} />;
   return (
     <Screen head={head} scroll={false}>
       <Swipe onTurn={turn}>{page && <Page page={page} width={width} chosen={isTablet && page.view !== 'day' ? date : undefined} />}</Swipe>
-      <Dock view={view} date={date} onAdd={() => go.open('AddItem', { date })} />
+      <Dock view={view} date={date} whole />
     </Screen>
   );
 };

@@ -7,7 +7,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { isCourtList } from '../../rules/calendar/courtList';
 import { remarksOf } from '../../rules/calendar/load';
-import { useGoToDate, useHoliday, useIsIncomplete } from '../../state/agenda';
+import { useAgendaMoves, useHoliday, useIsIncomplete } from '../../state/agenda';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import DueSoon from '../Deadlines/DueSoon';
@@ -25,7 +25,7 @@ const Holiday = ({ date }) => {
 
 const Nothing = ({ date, next }) => {
   const go = useGo();
-  const goTo = useGoToDate();
+  const { goTo } = useAgendaMoves();
   if (useIsIncomplete(date) !== false) return null;
   return (
     <>

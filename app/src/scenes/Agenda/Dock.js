@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GridText from '../../components/calendar/GridText';
 import { useLooks } from '../../components/calendar/looks';
@@ -15,7 +16,7 @@ import { useLargeText } from '../../state/ui/useLargeText';
 import OverdueLeftOut from '../DailySheet/OverdueLeftOut';
 
 /** It holds its place whatever the count, which arrives after the day and must not shift the bar under a finger. */
-const Attention = ({ withLabel }) => {
+const Attention = memo(({ withLabel }) => {
   const go = useGo();
   const { fill } = useLooks();
   const total = useAttentionCounts(useToday())?.total;
@@ -41,10 +42,10 @@ const Attention = ({ withLabel }) => {
       </View>
     </Touchable>
   );
-};
+});
 
-/** The bar at the foot of a page, within a thumb's reach. The add button lies in it, and so covers nothing. */
-const Dock = ({ view, date, onAdd }) => {
+/** The bar at the foot of a page, within a thumb's reach. The add button lies in the `whole` bar, and so covers nothing. */
+const Dock = ({ view, date, whole }) => {
   const go = useGo();
   const { border } = useLooks();
   const largeText = useLargeText();
@@ -63,13 +64,13 @@ const Dock = ({ view, date, onAdd }) => {
     <View style={[styles.dock, border.line]}>
       {view === 'day' && <OverdueLeftOut date={date} />}
       <View style={styles.bar}>
-        {onAdd && <Attention withLabel={!largeText} />}
+        {whole && <Attention withLabel={!largeText} />}
         <View style={[styles.actions, view !== 'day' && styles.few]}>
           {actions.map(({ label, ...action }) =>
             largeText ? <IconButton key={label} name={label} {...action} /> : <Shortcut key={label} label={label} {...action} />
           )}
         </View>
-        {onAdd && <AddButton docked name="Add to this day" onPress={onAdd} />}
+        {whole && <AddButton docked name="Add to this day" onPress={() => go.open('AddItem', { date })} />}
       </View>
     </View>
   );
@@ -91,4 +92,4 @@ const styles = StyleSheet.create({
   few: { justifyContent: 'flex-start', paddingLeft: 14 },
 });
 
-export default Dock;
+export default memo(Dock);

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useRef, useState } from 'react';
+import { memo, useContext, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CalendarPopup from '../../components/calendar/CalendarPopup';
@@ -14,7 +14,7 @@ import SyncDot from '../../components/SyncDot';
 import Text from '../../components/Text';
 import { daysBetween } from '../../rules/calendar/dates';
 import { letterheadOf } from '../../rules/sheet/letterhead';
-import { isDate, useAgendaPlace } from '../../state/agenda';
+import { isDate, useAgendaMoves, useAgendaPlace } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
@@ -42,7 +42,8 @@ const Title = ({ page, narrow }) => {
   const { fill } = useLooks();
   const largeText = useLargeText();
   const { heading, under, logo } = letterheadOf(useHeader());
-  const { date, view, goTo } = useAgendaPlace();
+  const { date, view } = useAgendaPlace();
+  const { goTo } = useAgendaMoves();
   const [choosing, setChoosing] = useState(false);
   // A date that is being typed passes through values that are no date. They last only while the page stays where it is.
   const [unfinished, setUnfinished] = useState(null);
@@ -86,27 +87,46 @@ const Title = ({ page, narrow }) => {
   );
 };
 
-/** The Agenda's band: two lines, or one where it is `wide`. */
-const Head = ({ page, wide, narrow, onTurn, onView }) => {
-  const go = useGo();
-  const today = useToday();
-  const { top } = useSafeAreaInsets();
-  const { view, goTo } = useAgendaPlace();
-  const name = useRef();
-  useScreenFocus(name, useContext(NavigationContext), true);
+// Memoised, as these stay the same from page to page.
+const Views = memo(({ view, wide }) => (
+  <Segments tight name="View" options={VIEWS} value={view} onChange={useAgendaMoves().show} style={wide ? styles.widePill : styles.pill} />
+));
 
-  const views = <Segments tight name="View" options={VIEWS} value={view} onChange={onView} style={wide ? styles.widePill : styles.pill} />;
-  const turns = (
+const Turns = memo(({ view }) => {
+  const today = useToday();
+  const { goTo, turn } = useAgendaMoves();
+  return (
     <View style={styles.turns}>
-      <IconButton repeats icon="chevron-left" name={`Previous ${view}`} tone="onBand" onPress={() => onTurn(-1)} />
+      <IconButton repeats icon="chevron-left" name={`Previous ${view}`} tone="onBand" onPress={() => turn(-1)} />
       <Touchable repeats aria-label="Today" style={styles.today} onPress={() => goTo(today)}>
         <Text variant="label" tone="onBand" centered>
           Today
         </Text>
       </Touchable>
-      <IconButton repeats icon="chevron-right" name={`Next ${view}`} tone="onBand" onPress={() => onTurn(1)} />
+      <IconButton repeats icon="chevron-right" name={`Next ${view}`} tone="onBand" onPress={() => turn(1)} />
     </View>
   );
+});
+
+const Tools = memo(() => {
+  const go = useGo();
+  return (
+    <>
+      <SyncDot />
+      <IconButton icon="magnify" name="Search cases" tone="onBand" onPress={() => go.open('Search')} />
+    </>
+  );
+});
+
+/** The Agenda's band: two lines, or one where it is `wide`. */
+const Head = ({ page, wide, narrow }) => {
+  const { top } = useSafeAreaInsets();
+  const { view } = useAgendaPlace();
+  const name = useRef();
+  useScreenFocus(name, useContext(NavigationContext), true);
+
+  const views = <Views view={view} wide={wide} />;
+  const turns = <Turns view={view} />;
   return (
     <View style={[styles.band, { paddingTop: top + (wide ? 10 : 6) }, wide && styles.wideBand]}>
       <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>
@@ -116,8 +136,7 @@ const Head = ({ page, wide, narrow, onTurn, onView }) => {
         <Title page={page} narrow={narrow} />
         {wide && turns}
         {wide && views}
-        <SyncDot />
-        <IconButton icon="magnify" name="Search cases" tone="onBand" onPress={() => go.open('Search')} />
+        <Tools />
       </View>
       {!wide && (
         <View style={[styles.line, styles.wraps]}>
