@@ -8,7 +8,7 @@ import { KINDS } from '../../components/records/kinds';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
-import { undeleteRecord, useLimit } from '../../state/core/records';
+import { nameRecord, undeleteRecord, useLimit } from '../../state/core/records';
 import { useDeleted } from '../../state/trash';
 import { useToast } from '../../state/ui/feedback';
 
@@ -20,7 +20,7 @@ const DeletedRow = ({ record, parent }) => {
   const label = upperFirst(describeEntity(record.entity).label);
   const bringBack = async () => {
     await undeleteRecord(record.id);
-    toast(`${label} brought back`);
+    toast(`${label} brought back: ${await nameRecord(record.id)}`);
   };
   return (
     <Row

@@ -8,6 +8,7 @@ import { v4 as uuid } from 'uuid';
 import { DAY_MS, HOUR_MS } from '../../rules/calendar/milliseconds';
 import { CloudError } from '../cloud/http';
 import { countRecords } from '../planner/records';
+import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
 import { inBlocks, REDOABLE, ROWS_A_BLOCK } from '../store/steps';
 import { readPart, toFrame, toPart } from './blocks';
@@ -83,7 +84,7 @@ export const uploadCheckpoint = async (store, wire, { epoch, head: through, purg
   const wholeFrom = new Date(now - DAYS_BACK * DAY_MS).toISOString().slice(0, 10);
   let [frames, part, sent] = [[], 0, undefined];
   const send = async (last) => {
-    await sent?.reply;
+    await Promise.all([sent?.reply, letOthersRun()]);
     sent = await sendAhead(wire.sendPart(checkpoint, part++, toPart(wholeFrom, frames), last));
     frames = [];
   };
