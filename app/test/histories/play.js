@@ -50,7 +50,7 @@ const historyOf = ({ opening, weights }) => {
     sync: weighted({ ...weighing(FAULTS, 1), none: 6, lostReply: 2, crash: 2 }),
     device: anyDevice,
     at: number(80),
-    rowsAPush: fc.constantFrom(200, 200, 200, 2, 1),
+    rowsAPush: fc.constantFrom(200, 200, 200, 2, 1, 1),
     meanwhile: fc.array(action, { minLength: 1, maxLength: 2 }),
   });
   const step = fc.oneof({ arbitrary: action, weight: 12 }, { arbitrary: sync, weight: 7 }, { arbitrary: event, weight: 1 });
@@ -84,6 +84,7 @@ const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile:
   const handler = FAULTS[fault]({ device, at, meanwhile });
   // The client reports whatever a handler throws as a broken connection, which must not hide a failed check.
   let hidden;
+  let wasCut = false;
   const behindProxy = async (request, send) => {
     if (request.data?.rows?.length > rowsAPush) return { status: 413, data: 'Too large' };
     return handler(request, send).catch((error) => Promise.reject(error.cut ? error : (hidden = error)));
@@ -92,9 +93,17 @@ const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile:
   await interfering(device.session, behindProxy, () => device.sync({ onProgress: handler.onProgress })).catch((error) => {
     if (!EXPECTED_FAILURES.includes(error.code) && error.message !== CRASH) throw error;
     world.log(device, 'that sync was cut');
+    wasCut = true;
   });
   device.restart();
   if (hidden) throw hidden;
+  if (!wasCut || rowsAPush > 2) return;
+
+  // Only now may the server hold half of what one action wrote.
+  const witness = deviceAt(world, world.devices.indexOf(device) + 1);
+  world.log(witness, 'sync');
+  await witness.sync();
+  await checkNoChainIsDead(world, witness);
 };
 
 /** Syncs the devices in turn until a whole round, less the last that sent anything, has brought the server nothing. */

@@ -98,3 +98,17 @@ test('an edit that contests a deletion keeps its whole chain, even a hearing tha
     expect([(await device.get(hearingId)).postponedToId, (await device.get(secondId)).postponedToId]).toEqual([secondId, thirdId]);
   }
 });
+
+test.each([
+  ['stay small on a slow link', 50, [100000, 200000]],
+  ['grow on a quick one', 1e6, [100000, 400000, 1000000]],
+])('pages %s', async (_, bytesAMs, sizes) => {
+  const { a, b } = await practice();
+  await addCases(a, 45);
+  await a.sync();
+  let elapsed = 0;
+  const readClock = jest.spyOn(Date, 'now').mockImplementation(() => clock + elapsed);
+  const { requests } = await recordSync(b, (request, send) => send().finally(() => (elapsed += request.params.bytes / bytesAMs)));
+  readClock.mockRestore();
+  expect([...new Set(requests.map(({ params }) => Math.round(params.bytes / 1e5) * 1e5))]).toEqual(sizes);
+});
