@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addMonths, FIRST_DATE, LAST_DATE, monthBounds } from '../../rules/calendar/dates';
@@ -50,57 +49,48 @@ const Cell = ({ date, marking: day, onPress }) => {
   );
 };
 
-const firstOf = (date) => monthBounds(date)[0];
-
 /**
  * The calendar that dates are chosen in. It shows each day's load, holidays and absences, and what the chosen day holds, for which
  * it takes the props of DayHolds. While it has no `value` it opens on `startAt`, or today. `closesOnChoice` says that a tap ends it.
  * `steady` keeps its height, for a popup, which grows upwards and would move the days from under the finger.
  */
-const DiaryCalendar = ({ value, onChange, startAt, months = 1, steady, closesOnChoice, ...item }) => {
+const DiaryCalendar = ({ value, onChange, startAt, steady, closesOnChoice, ...item }) => {
   const formats = useFormats();
   const today = useToday();
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const chosen = isDate(value) ? value : undefined;
-  const [page, setPage] = useState({ chosen, from: firstOf(chosen ?? (isDate(startAt) ? startAt : today)) });
-  const to = monthBounds(addMonths(page.from, months - 1))[1];
+  const [page, setPage] = useState({ chosen, month: chosen ?? (isDate(startAt) ? startAt : today) });
   // A date that is set from outside turns the page to it.
-  if (chosen !== page.chosen) setPage({ chosen, from: !chosen || (page.from <= chosen && chosen <= to) ? page.from : firstOf(chosen) });
-  const { days = [], gap } = useLoads({ from: page.from, to, caseId: item.caseId, exceptId: item.exceptId }) ?? {};
+  if (chosen !== page.chosen) setPage({ chosen, month: chosen ?? page.month });
+  const [from, to] = monthBounds(page.month);
+  const { days, gap } = useLoads({ from, to, caseId: item.caseId, exceptId: item.exceptId }) ?? {};
 
-  const turn = (by) => setPage({ chosen, from: addMonths(page.from, by) });
-  const grids = Object.values(groupBy(days, ({ date }) => date.slice(0, 7)));
+  const turn = (months) => setPage({ chosen, month: addMonths(from, months) });
   const under = closesOnChoice ? REMARKS_HEIGHT : HOLDINGS_HEIGHT + (isTall ? REMARKS_HEIGHT : 0);
-  const minHeight = steady ? MONTH_HEIGHT + under : days.length ? 0 : MONTH_HEIGHT * months;
+  const height = { minHeight: MONTH_HEIGHT + (steady ? under : 0) };
+  if (!days) return <View style={height} />;
   return (
-    <Stack role="group" aria-label="Calendar" style={{ minHeight }}>
-      <View style={styles.months}>
-        {grids.map((month, index) => (
-          <View key={index}>
-            <View style={styles.head}>
-              <Text variant="strong" aria-live="polite" style={styles.title}>
-                {formats.monthAndYear(month[0].date)}
-              </Text>
-              {index === 0 && (
-                <IconButton repeats icon="chevron-left" name="Earlier month" disabled={page.from <= FIRST_DATE} onPress={() => turn(-1)} />
-              )}
-              {index === 0 && <IconButton repeats icon="chevron-right" name="Later month" disabled={to >= LAST_DATE} onPress={() => turn(1)} />}
-            </View>
-            <MonthGrid days={month} chosen={chosen} Cell={Cell} shared={{ repeats: !closesOnChoice }} onChoose={onChange} />
-          </View>
-        ))}
+    <Stack role="group" aria-label="Calendar" style={steady && height}>
+      <View style={styles.month}>
+        <View style={styles.head}>
+          <Text variant="strong" aria-live="polite" style={styles.title}>
+            {formats.monthAndYear(days[0].date)}
+          </Text>
+          <IconButton repeats icon="chevron-left" name="Earlier month" disabled={from <= FIRST_DATE} onPress={() => turn(-1)} />
+          <IconButton repeats icon="chevron-right" name="Later month" disabled={to >= LAST_DATE} onPress={() => turn(1)} />
+        </View>
+        <MonthGrid days={days} chosen={chosen} Cell={Cell} shared={{ repeats: !closesOnChoice }} onChoose={onChange} />
       </View>
-
       {!closesOnChoice && <DayHolds date={chosen} {...item} />}
       <Remarks days={days} />
-      <Doubts from={page.from} gap={gap} />
+      <Doubts from={from} gap={gap} />
     </Stack>
   );
 };
 
 const styles = StyleSheet.create({
   // Seven targets of 44 points need nearly all of a 320-point screen.
-  months: { marginHorizontal: -10 },
+  month: { marginHorizontal: -10 },
   head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: 10 },
   title: { flex: 1 },
   cell: { height: CELL_HEIGHT },
