@@ -62,8 +62,9 @@ test.describe('in Germany', () => {
     await addCase(page, { Title: 'Smith v. Roe' });
     await press(page, 'Add entry');
     await fill(page, { Amount: '1,500' });
-    await press(page, 'Save');
     await expect(text(page, '“1,500” could mean thousands or decimals. Type 1500 or 1,50.')).toBeVisible();
+    await press(page, 'Save');
+    await expect(text(page, 'Check the marked field.')).toBeVisible();
     await auditScreen(page, 'entry-form');
     await fill(page, { Amount: '1.500', Category: 'Fee' });
     await expect(text(page, 'Read as 1.500,00 €')).toBeVisible();
@@ -86,7 +87,7 @@ test.describe('in Germany', () => {
     await fill(page, { Amount: '99,9' });
     await page.getByRole('button', { name: /^Currency/ }).click();
     await auditScreen(page, 'currencies');
-    await chooseCurrency('chf', 'CHF, Swiss Franc');
+    await chooseCurrency('switzerland', 'CHF, Swiss Franc');
     await press(page, 'Save');
     await expect(figure(page, 'Balance 99,90 CHF')).toBeVisible();
   });

@@ -1,10 +1,11 @@
 const fs = require('fs');
 const Papa = require('papaparse');
-const { DAY, longList } = require('../app/test/courtDay');
+const { HEADER_ID } = require('../app/src/rules/entities/header');
+const { DAY, HEADER, longList } = require('../app/test/courtDay');
 const { expect, outsideData, test } = require('./fixtures');
 const { goToTab, press } = require('./steps/common');
 const { chooseFile, openImport } = require('./steps/import');
-const { openSheet, print, toPdf } = require('./steps/sheet');
+const { openSheet, print, switchOptions, toPdf } = require('./steps/sheet');
 
 const now = `${DAY}T08:00:00Z`;
 
@@ -22,11 +23,11 @@ for (const [locale, paper, size] of [
   test.describe(locale, () => {
     test.use({ locale });
 
-    test(`a real list of 40 hearings is complete on ${paper}`, async ({ page, openPlanner }) => {
+    test(`a real list of 40 hearings is complete on ${paper}, and compact on two pages`, async ({ page, openPlanner }) => {
       const file = outsideData('real-cases.csv');
       const listed = Papa.parse(fs.readFileSync(file, 'utf8'), { header: true }).data.filter((row) => row['Hearing date'] === DAY);
       expect(listed).toHaveLength(40);
-      await openPlanner(page, { now });
+      await openPlanner(page, { now, seed: (draft) => draft.create('header', HEADER, { id: HEADER_ID }) });
       await openImport(page);
       await chooseFile(page, file);
       await press(page, 'Import');
@@ -37,6 +38,12 @@ for (const [locale, paper, size] of [
       for (const row of listed) expect(pdf.pages.join(' ')).toContain(row['Case number']);
       expectDatedAndNumbered(pdf.pages);
       expect(pdf.pages.at(-1)).toContain('End of sheet · 40 items');
+
+      await openSheet(page);
+      await switchOptions(page, 'Compact');
+      const { pages } = await toPdf(page, await print(page), `real-list-compact-${paper}`);
+      expect(pages).toHaveLength(2);
+      for (const row of listed) expect(pages.join(' ')).toContain(row['Case number']);
     });
 
     test(`300 items with a ten-page note are complete on ${paper}, and only that item is split`, async ({ page, openPlanner }) => {

@@ -92,3 +92,37 @@ export const longList = async (draft, count, notesOf = () => []) => {
     await add('hearing', { time, purpose: 'Mention' }, ...notesOf(index));
   }
 };
+
+/** The full day, with a past, a week and a ledger for Smith v. Roe, and its client as a contact. */
+export const fullCase = async (draft) => {
+  const ids = await fullDay(draft);
+  const add = (entity, values) => draft.create(entity, values, { parentId: ids.caseId });
+  await draft.create('contact', { name: 'Zoë Smith', role: 'Client', email: 'zoe@example.com', phone: '07700 900123', caseIds: [ids.caseId] });
+  await add('hearing', {
+    date: '2030-11-12',
+    time: '10:00',
+    purpose: 'First hearing',
+    room: '2',
+    state: 'held',
+    outcome: 'Defence to be filed in 28 days',
+  });
+  await add('hearing', { date: '2030-12-17', purpose: 'Application to strike out', state: 'cancelled', cancelReason: 'Withdrawn by consent' });
+  await add('hearing', { date: '2031-03-20', lastDate: '2031-03-25', time: '10:00', purpose: 'Trial', room: '4', listNumber: '3' });
+  await add('meeting', { date: '2030-10-02', time: '15:00', durationMin: 60, subject: 'First interview', place: 'Chambers', state: 'held' });
+  await add('deadline', { date: '2031-03-12', description: 'Pay the hearing fee' });
+  await add('deadline', { date: '2031-03-28', description: 'Serve the expert’s report', critical: true });
+  await add('note', { parentType: 'case', text: 'The lease was assigned in 2027.' });
+  await add('note', { parentType: 'case', text: 'Client is slow to pay', offSheet: true });
+  await draft.create('closedDay', { date: '2031-03-17', name: 'St Patrick’s Day', kind: 'holiday' });
+  await draft.create('personalEntry', { date: '2031-03-19', time: '13:00', durationMin: 45, title: 'Dentist' });
+  await draft.create('personalEntry', { date: '2031-03-22', lastDate: '2031-03-23', title: 'Bar conference', away: true, shared: true });
+  for (const [date, type, amountMinor, category, description] of [
+    ['2030-10-02', 'income', 150000, 'Fee', 'Advice on merits'],
+    ['2030-10-20', 'expense', 45500, 'Court fee', 'Issue of the claim'],
+    ['2031-01-15', 'income', 240000, 'Fee', 'Drafting the reply, and the witness statements of Ms Smith and Mr Adeyemi'],
+    ['2031-02-04', 'expense', 3840, 'Travel'],
+  ]) {
+    await add('ledgerEntry', { date, type, amountMinor, currency: 'GBP', category, description });
+  }
+  return ids;
+};

@@ -15,6 +15,13 @@ const openSheet = async (page) => {
   await expect(preview(page)).toContainText('End of sheet');
 };
 
+/** Turns these of the sheet's options over. */
+const switchOptions = async (page, ...names) => {
+  await press(page, 'Options');
+  for (const name of names) await page.getByRole('switch', { name }).click();
+  await press(page, 'Done');
+};
+
 /** Presses Print, or the button `name`, and gives the HTML of the frame that the browser was asked to print. */
 const print = async (page, name = 'Print') => {
   await page.evaluate(() => {
@@ -38,10 +45,10 @@ const toPdf = async (page, html, name) => {
   return { size, pages: (await extractText(pdf)).text.map((text) => text.replace(/\s+/g, ' ')) };
 };
 
-/** Presses E-mail, and reads the draft that is downloaded. */
-const email = async (page) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'E-mail')]);
+/** Presses E-mail, or the button `name`, and reads the draft that is downloaded. */
+const email = async (page, name = 'E-mail') => {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
   return { fileName: download.suggestedFilename(), ...(await PostalMime.parse(fs.readFileSync(await download.path()))) };
 };
 
-module.exports = { email, openSheet, preview, previewHtml, print, toPdf };
+module.exports = { email, openSheet, preview, previewHtml, print, switchOptions, toPdf };

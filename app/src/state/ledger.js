@@ -8,18 +8,19 @@ import { pagedHook, useRecord } from './core/records';
 // For a device whose language names no country.
 const LAST_RESORT = 'USD';
 
-const readPage = async (store, { filter, limit }) => {
-  const totals = await accounts.getTotals(store, filter);
-  const cases = totals.length ? await accounts.listCaseTotals(store, { filter, limit }) : [];
+const readPage = async (store, { filter, period, limit }) => {
+  const [totals, cases] = await Promise.all([accounts.getTotals(store, filter, period), accounts.listCaseTotals(store, { filter, period, limit })]);
   return { totals, cases, more: cases.length === limit };
 };
 
 const usePages = pagedHook(readPage, 30, 90);
 
-/** { totals, cases, showMore } for 'all', 'active' or 'archived' cases. */
-export const useAccounts = (filter) => usePages(filter, { filter });
+/** { totals, cases, showMore } for 'all', 'active' or 'archived' cases, in a period or with none for all time. */
+export const useAccounts = (filter, period) => usePages(JSON.stringify([filter, period]), { filter, period });
 
-export const useCaseTotals = queryHook(accounts.getCaseTotals);
+export const useCaseTotals = queryHook(accounts.getCaseTotals, { reads: ['ledgerEntry'] });
+
+export const useLedgerYears = queryHook(accounts.listYears, { reads: ['ledgerEntry'] });
 
 /** The currency that the user chose, else the locale's; undefined while loading. */
 export const useDefaultCurrency = () => {

@@ -1,13 +1,19 @@
 import { composeMail } from '../services/platform/mail';
 import { useToast } from './ui/feedback';
 
-/** `composeMail`, followed by what the user can do when no composer opened. `onHandedOver()` runs unless the user gives it up. */
+/**
+ * `composeMail`, followed by what the user can do when no composer opened. `onHandedOver()` runs unless the user gives it up.
+ * Gives whether a mail program has the message.
+ */
 export const useComposeMail = () => {
   const toast = useToast();
   return async (message, onHandedOver) => {
     const { share, copy, cancelled } = await composeMail(message);
     const shareInstead = async () => (await share()).cancelled || onHandedOver?.();
-    if (share) return toast('No mail account configured', { label: 'Share', onPress: shareInstead });
+    if (share) {
+      toast('No mail account configured', { label: 'Share', onPress: shareInstead });
+      return false;
+    }
     if (!cancelled) await onHandedOver?.();
     if (copy) {
       toast('Draft downloaded. Open it in your mail program.', {
@@ -15,5 +21,6 @@ export const useComposeMail = () => {
         onPress: () => copy().then(() => toast('Copied. Paste it into a new message.')),
       });
     }
+    return !cancelled;
   };
 };

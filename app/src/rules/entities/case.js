@@ -22,6 +22,7 @@ export default {
     court: text(),
     judge: text(),
     client: text(500),
+    clientContactId: optional(z.uuid()),
     opposingParty: text(500),
     status: z.enum(['active', 'archived']).default('active'),
     archivedAt: optional(z.number()),
@@ -30,7 +31,14 @@ export default {
   },
   groups: { status: ['status', 'archivedAt'], ...COURT_RULE_GROUP },
   quiet: ['archivedAt', 'snoozedUntil'],
-  words: { number: 'Case number', ...COURT_RULE_WORDS },
+  words: {
+    number: 'Case number',
+    clientContactId: {
+      label: 'Client’s contact',
+      write: ({ clientContactId }, { related }) => related[clientContactId]?.name ?? 'One that is deleted',
+    },
+    ...COURT_RULE_WORDS,
+  },
   title: (record) => record.title,
   status: (record) => record.status,
   sortKey: (record) => fold(record.title),

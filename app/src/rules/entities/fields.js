@@ -32,13 +32,27 @@ export const duration = wholeNumber(5, 1440, 'Enter from 5 to 1,440 minutes.');
 
 export const reminderOffset = optional(wholeNumber(0, LIMITS.reminderMin, 'Enter from 0 to 20,160 minutes (14 days).'));
 
-export const email = optional(
-  z
-    .string()
-    .trim()
-    .max(254, tooLong(254))
-    .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/, 'Enter an address like name@example.com.')
-);
+const NOT_AN_ADDRESS = 'Enter an address like name@example.com.';
+// As mail programs copy one: Jane Roe <jane@example.com>, or "jane@example.com" <mailto:jane@example.com>.
+const NAMED_ADDRESS = /^(?:"[^"]*"\s*|[^<>@]*)<([^<>]*)>$/;
+const STRAY_DOT = /^\.|\.\.|\.@|@\.|\.$/;
+
+const address = z
+  .string()
+  .trim()
+  .overwrite((typed) =>
+    typed
+      .replace(NAMED_ADDRESS, '$1')
+      .replace(/^\s*mailto:/i, '')
+      .trim()
+  )
+  .max(254, { error: tooLong(254), abort: true })
+  .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/, { error: NOT_AN_ADDRESS, abort: true });
+
+export const email = optional(address.refine((typed) => !STRAY_DOT.test(typed), NOT_AN_ADDRESS));
+
+/** The name of an account that exists. No mail is sent to it, so a stray dot in it must not lock its owner out. */
+export const registeredEmail = optional(address);
 
 export const currency = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.');
 

@@ -15,5 +15,6 @@ const logo = z
 export default {
   label: 'header',
   fields: { name: text(), title: text(), practiceName: text(), practiceAddress: text(500), phone: text(50), email, logo: optional(logo) },
+  words: { logo: { write: () => 'This logo', picture: true } },
   title: () => 'Planner header',
 };

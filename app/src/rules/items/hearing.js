@@ -15,7 +15,13 @@ const isCalledOff = (hearing) => ['postponed', 'cancelled'].includes(hearing.sta
 
 const sittingDaysOf = (hearing) => {
   if (!hearing.dispute) return daysOf(hearing);
-  const sittings = [hearing, ...hearing.dispute.sittings].map((sitting) => ({ ...hearing, lastDate: undefined, ...sitting, conflicts: undefined }));
+  const sittings = [hearing, ...hearing.dispute.sittings].map((sitting) => ({
+    ...hearing,
+    time: undefined,
+    lastDate: undefined,
+    ...sitting,
+    conflicts: undefined,
+  }));
   return mergeDays(sittings.flatMap(daysOf));
 };
 
@@ -54,20 +60,19 @@ const sheetLine = ({ item, legalCase, ...day }, { previous }, formats) => ({
   kind: 'Hearing',
   title: isolate(legalCase?.title ?? entity.title(item)),
   subtitle: joinParts(legalCase && isolate(item.purpose), describeDayOf(day)) || undefined,
+  position: item.listNumber && `No. ${isolate(item.listNumber)}`,
+  place: isolate(legalCase?.court),
   where: labelled([
-    ['Court', isolate(legalCase?.court)],
     ['Room', isolate(item.room)],
-    ['List number', isolate(item.listNumber)],
-    ['Judge', isolate(legalCase?.judge)],
+    ['Judge', isolate(legalCase?.judge), { isMinor: true }],
   ]),
   facts: labelled([
     ['For', isolate(legalCase?.client)],
-    ['Against', isolate(legalCase?.opposingParty)],
+    ['Against', isolate(legalCase?.opposingParty), { isMinor: true }],
     ['Previous', previous[item.id] && describePrevious(previous[item.id], formats, isolate)],
-    ['Result', item.state === 'held' && describeState(item, formats)],
   ]),
-  outcome: isolate(item.outcome),
-  ...(isCalledOff(item) && { fate: describeState(item, formats), reason: isolate(reasonOf(item)) }),
+  state: !isOpen(item) && describeState(item, formats),
+  said: isolate(joinParts(reasonOf(item), item.outcome)),
 });
 
 export default {

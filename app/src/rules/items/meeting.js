@@ -19,9 +19,9 @@ const sheetLine = ({ item, legalCase }, { contacts }) => {
     kind: 'Meeting',
     title: isolate(entity.title(item)),
     subtitle: isolate(legalCase?.title),
-    where: labelled([['Place', isolate(item.place)]]),
+    place: isolate(item.place),
     facts: labelled([['With', attendees.map(describeAttendee).sort().join(', ')]]),
-    ...(item.state === 'cancelled' && { fate: 'Cancelled' }),
+    state: STATES[item.state]?.[0].label,
   };
 };
 

@@ -1,7 +1,7 @@
 import entity from '../entities/personalEntry';
 import { describeHours, endOf, overnightEndOf } from '../meetings';
 import { USUAL_MINUTES } from '../personalEntries';
-import { isolate, labelled } from '../sheet/direction';
+import { isolate } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
 /** While devices disagree on whether it is private, it is. */
@@ -32,12 +32,11 @@ const tags = (item) =>
 const sheetLine = ({ item }) => {
   const { title, place } = outsideWordsOf(item);
   return {
-    kind: item.away && !isPrivate(item) ? 'Away' : 'Personal',
+    kind: !isPrivate(item) && (item.away ? 'Away' : 'Personal'),
     untimed: 'All day',
     title: isolate(title),
-    where: labelled([['Place', isolate(place)]]),
-    facts: [],
-    ...(item.state === 'cancelled' && { fate: 'Cancelled' }),
+    place: isolate(place),
+    state: item.state === 'cancelled' && 'Cancelled',
   };
 };
 

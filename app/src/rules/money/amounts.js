@@ -18,6 +18,13 @@ const toPlain = (text) =>
     .replace(/\u066b/g, '.')
     .replace(/[’\u066c]/g, "'");
 
+// "50.-" and "500/-" say that there are no cents.
+const NO_CENTS = /^(.*\d) ?(?:([.,]) ?[-–—]{1,2}|\/[-–=])(?=\D*$)/;
+
+/** Without the dot of "Rs." or the dash of "50.-", which would pass for a decimal point and a minus sign. */
+const withoutFlourishes = (text) =>
+  text.replace(/([\p{L}\p{M}])\./gu, '$1 ').replace(NO_CENTS, (_, number, mark = '') => (number.includes(mark) ? number : number + mark));
+
 const refuse = (message) => {
   throw new Refusal(message, 'amount');
 };
@@ -27,6 +34,7 @@ const signOf = (text) => text.replace(/[\d\s.,']/g, '').toUpperCase();
 /** The currency's own code or symbol may stand beside the number. Anything else might be another currency, or "k" for thousands. */
 const isOwnSign = (sign, currency, tag) =>
   sign === currency ||
+  describeCurrency(currency).symbols.some((symbol) => signOf(toPlain(symbol)) === sign) ||
   [tag, 'en'].some((each) => [sign, sign.replace(/^\$$/, `${currency.slice(0, 2)}$`)].includes(signOf(toPlain(formatMoney(0, currency, each)))));
 
 /** The amount as its field shows it for editing, with no grouping. */
@@ -50,7 +58,7 @@ const splitAtDecimals = (number, { digits }, decimalMark) => {
 
 /** Minor units from what was typed in `locale` ({ tag, decimalSeparator }), or a Refusal that says why it cannot be read for sure. */
 export const readAmount = (typed, currency, locale) => {
-  const text = toPlain(typed ?? '').trim();
+  const text = withoutFlourishes(toPlain(typed ?? '').trim());
   const [number] = NUMBER.exec(text) ?? refuse('Enter an amount.');
   const rest = text.replace(number, '');
   if (/[-−–(]/.test(rest)) refuse('Enter the amount with no minus sign, and choose Income or Expense.');

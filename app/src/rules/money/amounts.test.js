@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { readAmount, writeAmount } from './amounts';
+import { findCurrencies } from './currencySearch';
 import { CURRENCIES, formatMoney } from './money';
 
 const localeOf = (tag) => ({ tag, decimalSeparator: new Intl.NumberFormat(tag).formatToParts(0.5).find(({ type }) => type === 'decimal').value });
@@ -23,6 +24,14 @@ test.each([
   ['1.500', 'KWD', 'en-US', 1500],
   ['١٬٥٠٠٫٢٥', 'EGP', 'ar-EG', 150025],
   ['1,000,000,000.00', 'USD', 'en-US', 1e11],
+  ['Rs. 500/-', 'INR', 'en-IN', 50000],
+  ['Rs.500', 'INR', 'en-IN', 50000],
+  ['Rs.1,50,000/-', 'PKR', 'en-PK', 15000000],
+  ['KSh 500/=', 'KES', 'en-KE', 50000],
+  ['50.-', 'CHF', 'de-CH', 5000],
+  ['Fr. 1’250.–', 'CHF', 'de-CH', 125000],
+  ['1.500,- €', 'EUR', 'en-GB', 150000],
+  ['1.500.-', 'EUR', 'de-DE', 150000],
 ])('“%s” %s in %s is %d minor units', (typed, currency, tag, amountMinor) => expect(read(typed, currency, tag)).toBe(amountMinor));
 
 test.each([
@@ -34,6 +43,9 @@ test.each([
   ['0.125', 'USD', 'en-US', 'USD has 2 decimal places'],
   ['10.5', 'JPY', 'en-US', 'JPY has no decimal places'],
   ['-30', 'USD', 'en-US', 'no minus sign'],
+  ['30-', 'USD', 'en-US', 'no minus sign'],
+  ['-50.-', 'CHF', 'de-CH', 'no minus sign'],
+  ['Rs. 500/-', 'USD', 'en-US', 'The currency is USD'],
   ['(30)', 'USD', 'en-US', 'no minus sign'],
   ['€30', 'USD', 'en-US', 'The currency is USD'],
   ['15k', 'USD', 'en-US', 'only the number'],
@@ -72,3 +84,18 @@ test('each currency is shown with its own decimals', () => {
     '$0.00',
   ]);
 });
+
+test.each([
+  ['£', 'GBP'],
+  ['₹', 'INR'],
+  ['Rs', 'INR'],
+  ['$', 'USD'],
+  ['zł', 'PLN'],
+  ['india', 'INR'],
+  ['Switzerland', 'CHF'],
+  ['new zeal', 'NZD'],
+  ['UK', 'GBP'],
+  ['germany', 'EUR'],
+  ['yen', 'JPY'],
+  ['all', 'ALL'],
+])('a search for “%s” finds %s first', (search, code) => expect(findCurrencies(search)[0].code).toBe(code));

@@ -13,5 +13,5 @@ export const isolate = (text) =>
         .join('')
     : text;
 
-/** [label, text] pairs as [{ label, text }], without those that have no text. */
-export const labelled = (pairs) => pairs.filter(([, text]) => text).map(([label, text]) => ({ label, text }));
+/** [label, text, { isMinor }?] as [{ label, text, isMinor }], without those that have no text. A short paper leaves out a minor one. */
+export const labelled = (pairs) => pairs.filter(([, text]) => text).map(([label, text, marks]) => ({ label, text, ...marks }));

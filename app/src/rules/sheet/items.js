@@ -1,11 +1,12 @@
-// What the sheet says of one item.
+// What a paper says of one item: its kind's `sheetLine`, with what all kinds share. A line gives its `kind` and `title`, and any of
+// `subtitle`, `position` in a list, `place`, `where` and `facts` (both `labelled`), `ticked`, its `state` and what was `said` of that.
 import { addMinutes } from '../calendar/dates';
-import { kindOf } from '../items';
+import { isCalledOff, isOpen, kindOf } from '../items';
 import { momentsOf } from '../items/days';
 import { flagsOf } from '../items/flags';
 import { isolate } from './direction';
 
-const describeTimes = ({ item, time, continues }, date, untimed, formats) => {
+const describeTimes = ({ item, date, time, continues }, untimed, formats) => {
   if (continues) {
     const ends = momentsOf(item).map((start) => start.time && addMinutes(start, item.durationMin));
     return { from: 'Continues', to: `until ${formats.time(ends.find((end) => end?.date === date).time)}` };
@@ -15,16 +16,46 @@ const describeTimes = ({ item, time, continues }, date, untimed, formats) => {
   return { from: formats.time(time), to: end && `to ${formats.time(end.time)}${end.date === date ? '' : ' next day'}` };
 };
 
-// While devices disagree on "Keep off the sheet", the note stays off.
-const mayBePrinted = (note) => !note.offSheet && !note.conflicts?.offSheet;
+/** While devices disagree on "Keep off the sheet", the note stays off. */
+export const mayBePrinted = (note) => !note.offSheet && !note.conflicts?.offSheet;
 
-export const describeItem = (entry, day, { withNotes }, formats) => {
-  const { untimed = 'No time', ...line } = kindOf(entry.item).sheetLine(entry, day, formats);
+/** A note that was made for an earlier date of its item is labelled with that. */
+export const describeNotes = (notes = [], formats) =>
+  notes.filter(mayBePrinted).map(({ text, forDate }) => ({ text, label: forDate && `Note for ${formats.date(forDate)}` }));
+
+/** A row of the form 'block'. `around` is { previous, contacts, notes }, each by id. */
+export const describeItem = (listing, around, formats) => {
+  const { item, legalCase } = listing;
+  const {
+    untimed = 'No time',
+    where = [],
+    facts = [],
+    ...line
+  } = kindOf(item).sheetLine(listing, { previous: {}, contacts: {}, ...around }, formats);
   return {
+    form: 'block',
+    entity: item.entity,
+    inCourt: kindOf(item).inCourt,
     ...line,
-    ...describeTimes(entry, day.date, untimed, formats),
-    caseNumber: isolate(entry.legalCase?.number),
-    flags: flagsOf(entry, formats).map(({ label }) => label),
-    notes: withNotes ? (day.notes[entry.item.id] ?? []).filter(mayBePrinted).map((note) => note.text) : [],
+    where,
+    facts,
+    ...describeTimes(listing, untimed, formats),
+    caseNumber: isolate(legalCase?.number),
+    isOff: isCalledOff(item),
+    awaitsResult: kindOf(item).inCourt && isOpen(item),
+    flags: flagsOf(listing, formats).map(({ label }) => label),
+    notes: describeNotes(around.notes?.[item.id], formats),
   };
 };
+
+/** The same in a line or two. What it overlaps lies just above or below, and needs no naming. */
+export const describeBriefly = ({ overlaps, ...listing }, around, formats) => {
+  const row = describeItem(listing, around, formats);
+  return { ...row, form: 'line', facts: row.facts.filter(({ isMinor }) => !isMinor), flags: [...row.flags, ...(overlaps ? ['Overlaps'] : [])] };
+};
+
+/** An item as a listing of its own first day. */
+export const listingOf = ({ item, legalCase }) => ({ item, legalCase, date: item.date, time: item.time });
+
+/** The `from` and `to` of a row in a list of many days. */
+export const dateAndTimeOf = ({ date, time }, formats) => ({ from: formats.date(date), to: time && formats.time(time), isDated: true });

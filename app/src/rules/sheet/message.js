@@ -1,4 +1,4 @@
-// The sheet as a mail. Android keeps only paragraphs, line breaks and emphasis, and webmail drops style blocks and embedded pictures.
+// A paper as a mail. Android keeps only paragraphs, line breaks and emphasis, and webmail drops style blocks and embedded pictures.
 import { markup } from '../words/html';
 import { joinParts } from '../words/text';
 
@@ -7,29 +7,37 @@ const TICKS = { true: '☑ ', false: '☐ ' };
 
 const asFact = ({ label, text }) => `${label}: ${text}`;
 
-const itemParagraph = (item) => ({
-  style: RULE,
-  lines: [
-    { text: joinParts([item.from, item.to].filter(Boolean).join(' '), item.kind), bold: true, struck: item.fate },
-    { text: `${TICKS[item.ticked] ?? ''}${item.title}`, bold: true, struck: item.fate },
-    { text: joinParts(item.caseNumber, item.subtitle), struck: item.fate },
-    ...[joinParts(item.fate, item.reason), ...item.flags].map((text) => ({ text, bold: true })),
-    { text: joinParts(...item.where.map(asFact)) },
-    ...item.facts.map((fact) => ({ text: asFact(fact) })),
-    { text: item.outcome && `Outcome: ${item.outcome}` },
-    ...item.notes.map((note) => ({ text: `Note: ${note}` })),
-  ],
-});
+const itemLines = (item) => [
+  { text: joinParts([item.from, item.to].filter(Boolean).join(item.isDated ? ', ' : ' '), item.kind, item.position), bold: true, struck: item.isOff },
+  { text: `${TICKS[item.ticked] ?? ''}${item.title}`, bold: true, struck: item.isOff },
+  { text: joinParts(item.caseNumber, item.subtitle), struck: item.isOff },
+  ...[item.state, ...item.flags].map((text) => ({ text, bold: true })),
+  { text: item.said },
+  { text: joinParts(item.place, ...item.where.map(asFact)) },
+  ...item.facts.map((fact) => ({ text: asFact(fact) })),
+  ...item.notes.map(({ label = 'Note', text }) => ({ text: asFact({ label, text }) })),
+];
+
+const figureLines = ({ date, title, subtitle, flags, income, expense, balance, isTotal }) => [
+  { text: joinParts(date, title, subtitle), bold: true },
+  { text: joinParts(income && `Income: ${income}`, expense && `Expenditure: ${expense}`, `Balance: ${balance}`), bold: isTotal },
+  ...flags.map((text) => ({ text, bold: true })),
+];
+
+const ROW_LINES = { block: itemLines, line: itemLines, figures: figureLines, remark: ({ text }) => [{ text }] };
+
+const rowParagraph = (row) => ({ style: RULE, lines: ROW_LINES[row.form](row) });
 
 const headingParagraph = (text, size, ...under) => ({
   lines: [{ text, bold: true, size }, ...under.map((line) => ({ text: line }))],
 });
 
-const listParagraphs = ({ letterhead, longDate, summary, groups, closing }) =>
+const listParagraphs = ({ letterhead, subject, summary, facts, warnings, sections, closing }) =>
   [
     headingParagraph(letterhead.heading, 18, letterhead.under, joinParts(...letterhead.reach)),
-    headingParagraph(`Daily sheet for ${longDate}`, 20, summary || 'No items'),
-    ...groups.flatMap(({ heading, items }) => [headingParagraph(heading, 17), ...items.map(itemParagraph)]),
+    headingParagraph(subject, 20, summary, ...facts.map(asFact)),
+    { lines: warnings.map((text) => ({ text, bold: true })) },
+    ...sections.flatMap(({ heading, rows }) => [headingParagraph(heading, 17), ...rows.map(rowParagraph)]),
     { style: `${RULE}; font-size: 12px`, lines: [{ text: closing }] },
   ]
     .map(({ style, lines }) => ({ style, lines: lines.filter(({ text }) => text) }))
@@ -45,11 +53,12 @@ const writeLine = ({ text, bold, size, struck }) => {
 
 const writeParagraph = ({ style, lines }) => markup`<p dir="ltr" style="margin: 0 0 12px; ${style}">${onLines(lines.map(writeLine))}</p>\n`;
 
-/** `{ subject, html, text }` for a sheet from `describeSheet`. */
-export const writeMessage = (sheet) => {
-  const paragraphs = listParagraphs(sheet);
+/** `{ to, subject, html, text }` for a paper as model.js describes it. */
+export const writeMessage = (paper) => {
+  const paragraphs = listParagraphs(paper);
   return {
-    subject: joinParts(`Daily sheet for ${sheet.longDate}`, sheet.letterhead.heading),
+    to: paper.to,
+    subject: joinParts(paper.subject, paper.letterhead.heading),
     html: markup`<div style="max-width: 640px; font: 14px/1.45 Arial, sans-serif">\n${paragraphs.map(writeParagraph)}</div>`.source,
     text: paragraphs.map(({ lines }) => lines.map(({ text }) => text).join('\n')).join('\n\n'),
   };

@@ -1,33 +1,18 @@
-// The one description of a day's sheet. The page and the mail only set it out.
+// The one description of a paper. The page and the mail only set it out.
+//
+// A paper has a `name` for its file, a `title` that says what it is, a `heading`, a mail's `subject` and whom it goes `to`, and any
+// of a `summary`, `facts`, `warnings` and column `heads`. Its `sections` are [{ heading, rows }], and a row's `form` is 'block' or
+// 'line' (see items.js), 'figures' (see statement.js) or 'remark' ({ text }). Its `layout` names its columns' widths.
 import countBy from 'lodash/countBy';
-import { joinParts, plural, squash } from '../words/text';
-import { isolate } from './direction';
-import { describeItem } from './items';
+import { pluralOf } from '../calendar/load';
+import { describeEntity } from '../entities';
+import { ITEM_KINDS } from '../items';
+import { isSample } from '../sample';
+import { joinParts, plural } from '../words/text';
+import { isolate, labelled } from './direction';
 import { letterheadOf } from './letterhead';
 
-/** Courts in the order of their first hearing, then all that is not in a court. */
-const groupByCourt = (entries) => {
-  const courts = new Map();
-  const unplaced = { heading: 'Court not given', entries: [] };
-  const others = { heading: 'Meetings and deadlines', entries: [] };
-  for (const entry of entries) {
-    const court = entry.item.entity === 'hearing' && entry.legalCase?.court;
-    if (court) {
-      const key = squash(court);
-      if (!courts.has(key)) courts.set(key, { heading: isolate(court), entries: [] });
-      courts.get(key).entries.push(entry);
-    } else {
-      (entry.item.entity === 'hearing' ? unplaced : others).entries.push(entry);
-    }
-  }
-  return [...courts.values(), unplaced, others];
-};
-
-const summarise = (items) => {
-  const counts = countBy(items, ({ kind, fate }) => (fate ? 'off' : kind.toLowerCase()));
-  const kinds = ['hearing', 'meeting', 'deadline'].map((kind) => counts[kind] && plural(counts[kind], kind));
-  return joinParts(...kinds, counts.off && `${counts.off} postponed or cancelled`);
-};
+const STILL_DOWNLOADING = 'This device is still downloading the planner, so this may be incomplete.';
 
 const isolateLetterhead = ({ heading, under, reach, logo }) => ({
   heading: isolate(heading),
@@ -39,24 +24,42 @@ const isolateLetterhead = ({ heading, under, reach, logo }) => ({
 const describeSync = ({ signedIn, lastSyncedAt }, formats) =>
   signedIn && (lastSyncedAt ? `This device last synced ${formats.instant(lastSyncedAt)}` : 'This device has not synced yet');
 
-/** `day` is what `readSheetDay` gives, and `options` what `sheetOptions` does. */
-export const describeSheet = (day, { groupBy, withNotes, paper }, formats) => {
-  const groups = (groupBy === 'court' ? groupByCourt(day.entries) : [{ entries: day.entries }])
-    .filter(({ entries }) => entries.length)
-    .map(({ heading, entries }) => ({ heading, items: entries.map((entry) => describeItem(entry, day, { withNotes }, formats)) }));
-  return {
-    name: `Daily sheet ${day.date}`,
-    longDate: formats.longDate(day.date),
-    shortDate: formats.date(day.date),
-    paper,
-    letterhead: isolateLetterhead(letterheadOf(day.header)),
-    summary: summarise(groups.flatMap(({ items }) => items)),
-    groups,
-    closing: joinParts(
-      plural(day.entries.length, 'item'),
-      !withNotes && 'Notes left out',
-      `Made ${formats.instant(day.readAt)}`,
-      describeSync(day, formats)
-    ),
-  };
+/** Completes a paper with what all share. `read` is what `readPaper` gives, and `options` what `sheetOptions` does. */
+export const finishPaper = ({ facts = [], warnings = [], to = [], closing = [], ...own }, read, options, formats) => ({
+  ...own,
+  facts,
+  to,
+  letterhead: isolateLetterhead(letterheadOf(read.header)),
+  size: options.paper,
+  warnings: [read.isIncomplete && STILL_DOWNLOADING, ...warnings].filter(Boolean),
+  closing: joinParts(...closing, `Made ${formats.instant(read.readAt)}`, describeSync(read, formats)),
+});
+
+/** "2 hearings · 1 meeting", of rows that have their `entity`. One that keeps its kind to itself is not counted by it. */
+export const summarise = (rows) => {
+  const counts = countBy(rows, ({ isOff, kind, entity }) => (isOff ? 'off' : kind ? entity : 'unnamed'));
+  return joinParts(
+    ...Object.keys(ITEM_KINDS).map((entity) => counts[entity] && plural(counts[entity], describeEntity(entity).label, pluralOf(entity))),
+    counts.unnamed && plural(counts.unnamed, 'other engagement'),
+    counts.off && `${counts.off} postponed or cancelled`
+  );
 };
+
+/** What heads a paper about one case. The date comes before the case in its name, where no length of title can cut it off. */
+export const aboutCase = (title, legalCase, today) => ({
+  title,
+  name: `${title} ${today} ${legalCase.title}`,
+  subject: `${title}: ${isolate(legalCase.title)}`,
+  heading: isolate(legalCase.title),
+  facts: labelled([
+    ['Case number', isolate(legalCase.number)],
+    ['Court', isolate(legalCase.court)],
+    ['Judge', isolate(legalCase.judge)],
+    ['Client', isolate(legalCase.client)],
+    ['Opposing party', isolate(legalCase.opposingParty)],
+  ]),
+  warnings: isSample(legalCase) ? ['Sample: this case is made up.'] : [],
+});
+
+/** A closed day's name. A weekend that is nothing more has none. */
+export const describeClosing = (closed) => closed && (closed.name || !closed.weekend) && joinParts('Court closed', isolate(closed.name));

@@ -7,13 +7,16 @@ const LONGEST_FILE_NAME = 60;
 
 export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
-/** A name that is safe in a path, a URL and a mail header. Its end is kept, for the extension. */
-export const plainFileName = (name) =>
-  deburr(name)
-    .replace(/[^\w.-]+/g, '-')
-    .slice(-LONGEST_FILE_NAME)
-    .replace(/^[.-]*(?=\.\w+$)/, 'file')
-    .replace(/^[.-]+/, '');
+/** A name that is safe in a path, a URL and a mail header. A long one keeps its start, where its date belongs, and its extension. */
+export const plainFileName = (name) => {
+  const [, stem, extension = ''] = /^(.*?)(\.\w+)?$/.exec(deburr(name).replace(/[^\w.-]+/g, '-'));
+  return `${
+    stem
+      .replace(/^[.-]+/, '')
+      .slice(0, LONGEST_FILE_NAME)
+      .replace(/[.-]+$/, '') || 'file'
+  }${extension}`;
+};
 
 export const addressFault = (addresses) => {
   const wrong = addresses.find((address) => !email.safeParse(address).data);
@@ -23,5 +26,5 @@ export const addressFault = (addresses) => {
 export const checkMail = ({ to = [], subject, attachments = [], ...bodies }) => {
   const fault = addressFault(to);
   if (fault) throw new Refusal(fault);
-  return { ...bodies, to: to.map(oneLine), subject: oneLine(subject), attachments };
+  return { ...bodies, to: to.map((address) => email.parse(address)), subject: oneLine(subject), attachments };
 };

@@ -19,10 +19,14 @@ header img { max-width: 12rem; max-height: 5.2rem; }
 .reach { max-width: 38%; margin-left: auto; color: #333; font-size: 0.9rem; text-align: right; }
 
 thead { break-inside: avoid; }
-.day { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 1rem; padding-bottom: 0.6rem; }
+.top { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 1rem; padding-bottom: 0.6rem; }
 h1 { font: 700 1.6rem/1.25 ${SERIF}; }
-.day .label { flex: 1 0 100%; }
+.top .label { flex: 1 0 100%; }
 .summary { color: #333; font-size: 0.9rem; }
+.parties { display: flex; flex-wrap: wrap; gap: 0.4rem 2.2rem; padding: 0.6rem 0 0.9rem; border-top: 0.5pt solid #888; }
+.parties .fact { display: block; font-size: 1rem; }
+.parties .label { display: block; }
+.warning { margin-bottom: 0.6rem; padding: 0.25rem 0.6rem; border: 1pt solid #000; font-weight: 700; }
 .columns { display: flex; gap: 1.1rem; }
 .heads { padding: 0.35rem 0; border-top: 1.5pt solid #000; border-bottom: 0.5pt solid #000; }
 .when { flex: 0 0 5.9rem; }
@@ -43,7 +47,7 @@ h3 { font: 700 1.12rem/1.25 ${SERIF}; white-space: pre-line; }
 .fact { display: flex; align-items: baseline; font-size: 0.92rem; white-space: pre-line; }
 .fact .label { flex: 0 0 5.1rem; }
 .where .fact .label { flex-basis: 3.6rem; }
-.where .first { margin-bottom: 0.1rem; font-weight: 600; }
+.place { margin-bottom: 0.1rem; font-weight: 600; }
 .flag { display: inline-block; margin: 0.3rem 0.3rem 0 0; padding: 0 0.4rem; border: 1pt solid #000; border-radius: 2pt; font-size: 0.88rem; font-weight: 700; }
 .tick { display: inline-block; width: 1.1rem; height: 1.1rem; margin-right: 0.5rem; border: 1pt solid #000; font: 700 0.95rem/0.95rem ${SANS}; text-align: center; vertical-align: -0.1rem; overflow: hidden; }
 .box { display: flex; flex-direction: column; height: 100%; min-height: 5.6rem; border: 0.5pt solid #000; font-size: 0.92rem; white-space: pre-line; }
@@ -51,13 +55,75 @@ h3 { font: 700 1.12rem/1.25 ${SERIF}; white-space: pre-line; }
 .box .written { flex: 1; }
 .box .label { display: block; font-size: 0.66rem; }
 .box .next { padding: 0.5rem 0.4rem; border-top: 0.5pt dotted #444; }
-.fate { white-space: pre-line; }
-.fate b { display: block; }
+.state { white-space: pre-line; }
+.state b { display: block; }
+.position { font-weight: 700; }
 .off .when b, .off h3, .off .subtitle > * { color: #444; text-decoration: line-through; }
 .note { margin: 0.5rem 0 0 7rem; padding: 0 0.7rem; border-inline-start: 1.5pt solid #888; font: 0.98rem/1.4 ${SERIF}; white-space: pre-wrap; unicode-bidi: plaintext; orphans: 3; widows: 3; }
-.empty { padding: 6rem 0; border-top: 1.5pt solid #000; border-bottom: 0.5pt solid #888; font: italic 1.6rem ${SERIF}; text-align: center; }
+.note .label { font-family: ${SANS}; }
+.ruled { margin-left: 7rem; break-inside: avoid; }
+.ruled p { height: 2.2rem; }
+.ruled p:not(:last-child) { border-bottom: 0.5pt dotted #444; }
+.ruled p:last-child { height: 1.5rem; }
+.remark { padding: 0.5rem 0; border-bottom: 0.5pt solid #888; font: italic 700 1.05rem/1.3 ${SERIF}; }
+.faint { color: #555; font-weight: 400; }
+.prose { font: 0.98rem/1.4 ${SERIF}; white-space: pre-wrap; unicode-bidi: plaintext; }
+.alone { padding: 6rem 0; border-top: 1.5pt solid #000; font: italic 1.6rem ${SERIF}; text-align: center; }
 footer { padding-top: 0.7rem; color: #333; font-size: 0.88rem; text-align: center; break-before: avoid; }
 .dated { display: none; }
+`;
+
+const LINES = `
+.line { padding: 0.3rem 0; }
+.line .when b, .line h3 { font-size: 1rem; line-height: 1.25; }
+.line h3, .line .what > p, .line .where > p, .line .state b, .line .subtitle b { display: inline; margin: 0 0.35rem 0 0; }
+.line .subtitle b { font-weight: 600; }
+.line .label { font-size: 0.7rem; letter-spacing: 0.04em; }
+.line .where { font-size: 0.92rem; }
+.line .flag { margin: 0; padding: 0 0.25rem; border-width: 0.5pt; font-size: 0.78rem; line-height: 1.2; }
+.line .tick { width: 0.9rem; height: 0.9rem; font-size: 0.78rem; line-height: 0.75rem; }
+.line .note { margin-top: 0.2rem; }
+.line.due .when { flex-basis: 6.8rem; }
+.line.due .where:empty { display: none; }
+`;
+
+const COMPACT = `
+html.compact { font-size: 8pt; line-height: 1.22; }
+.compact header { padding-bottom: 0.7rem; margin-bottom: 0.8rem; }
+.compact .when { flex-basis: 5.2rem; }
+.compact .where { flex-basis: 13rem; }
+.compact .line { padding: 0.25rem 0; }
+.compact h2 { padding: 0.7rem 0 0.15rem; font-size: 1.1rem; }
+.compact .note, .compact .ruled { margin-left: 6.3rem; }
+.compact .ruled p:nth-child(-n + 2) { display: none; }
+`;
+
+const DIARY = `
+.diary .row { display: flex; gap: 1.1rem; }
+.diary .row > :last-child { flex: 1 1 0; min-width: 0; }
+.diary .day, .diary h2, .diary .again { flex: 0 0 7rem; }
+.diary h2, .diary .again { padding: 0.3rem 0; border: 0; }
+.diary .again { color: #555; font-size: 0.85rem; }
+.diary .line, .diary .remark { padding: 0.35rem 0; border-bottom-color: #ccc; }
+.diary .last .row { border-bottom: 0.75pt solid #000; }
+.diary .last .row > * { border-bottom: 0; }
+.airy .last .row { min-height: 5.6rem; }
+`;
+
+const HISTORY = `
+.history .when { flex-basis: 7.2rem; }
+.history .when b { font-size: 1rem; }
+.history .result { flex-basis: 16rem; }
+.history .note { margin-left: 8.3rem; }
+`;
+
+const LEDGER = `
+.ledger .when { flex-basis: 6.6rem; }
+.income, .expense, .balance { flex: 0 0 8rem; font-variant-numeric: tabular-nums; text-align: right; }
+.figures { padding: 0.45rem 0; }
+.figures .what { white-space: pre-line; }
+.category { color: #444; font: italic 0.95rem ${SERIF}; }
+.total { padding: 0.7rem 0; border-top: 1pt solid #000; border-bottom: 2.25pt double #000; font-weight: 700; }
 `;
 
 // iOS repeats no table head and prints nothing in the margins, so there each item carries the date.
@@ -66,14 +132,15 @@ const ON_IOS_PAPER = `@media print { @supports (-webkit-touch-callout: none) { .
 // On a phone the same page folds its columns, rather than shrinking past reading.
 const ON_SCREEN = `
 @media screen { body { padding: 2rem; } }
-@media screen and (max-width: 680px) { html { font-size: 10.5px; } body { padding: 1.4rem 1.2rem; } }
+@media screen and (max-width: 680px) { html, html.compact { font-size: 10.5px; } body { padding: 1.4rem 1.2rem; } }
 @media screen and (max-width: 520px) {
-  html { font-size: 13px; }
+  html, html.compact { font-size: 13px; }
   body { padding: 1.1rem 1rem; }
-  header { flex-wrap: wrap; }
-  .reach { flex: 1 0 100%; max-width: none; text-align: left; }
-  .reach p { display: inline; }
-  .reach p + p::before { content: ' · '; }
+  header { gap: 0.7rem; padding-bottom: 0.5rem; margin-bottom: 0.6rem; }
+  header img { max-width: 6rem; max-height: 2.4rem; }
+  .who b { font-size: 1.1rem; }
+  .who p { font-size: 0.9rem; }
+  .reach { display: none; }
   h1 { font-size: 1.45rem; }
   .heads { padding: 0; border-bottom: 0; }
   .heads > * { display: none; }
@@ -82,7 +149,18 @@ const ON_SCREEN = `
   .where .fact .label { flex-basis: 5.1rem; }
   .where:empty, .result:empty { display: none; }
   .box { min-height: 4.6rem; }
-  .note { margin-left: 6.2rem; padding-right: 0; }
+  .note, .ruled { margin-left: 6.2rem; padding-right: 0; }
+  .line .where { margin-top: 0.1rem; }
+  .due .columns { grid-template-columns: 6.8rem minmax(0, 1fr); }
+  .history .note { margin-left: 7.4rem; }
+  .parties { gap: 0.4rem 1.4rem; }
+  .diary .row { display: block; min-height: 0; }
+  .diary h2 { padding-top: 0.7rem; font-size: 1.2rem; }
+  .diary .again { display: none; }
+  .figures .columns { grid-template-columns: 6.8rem minmax(0, 1fr); }
+  .figures .income, .figures .expense, .figures .balance { grid-column: 2; display: flex; justify-content: space-between; }
+  .figures p:empty:not(.when) { display: none; }
+  .figures [data-head]::before { content: attr(data-head); color: #444; font-weight: 400; }
 }`;
 
 // The empty box at the top keeps the browser's own title and address out of the margin.
@@ -93,5 +171,5 @@ export const pageStyle = (paper) => `
   @top-left { content: ''; }
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt ${SANS}; color: #333; }
 }
-${ON_PAPER}${ON_IOS_PAPER}${ON_SCREEN}
+${ON_PAPER}${LINES}${COMPACT}${DIARY}${HISTORY}${LEDGER}${ON_IOS_PAPER}${ON_SCREEN}
 @media screen { body { max-width: ${PAPERS[paper].width}pt; margin: auto; } }`;

@@ -4,7 +4,6 @@ import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
 import { valuesOfField } from '../documents/record';
 import { describeEntity } from '../entities';
-import { formatMoney } from '../money/money';
 import { describeReminder, describeSpan } from './spans';
 
 const writeWhen = (values, { formats }) =>
@@ -21,9 +20,6 @@ const COMMON = {
   email: 'E-mail',
   text: { isProse: true },
   details: { isProse: true },
-
-  amount: { write: ({ amountMinor, currency, type }, { localeTag }) => `${formatMoney(amountMinor, currency, localeTag)} ${type}` },
-  logo: { write: () => 'This logo', picture: true },
 };
 
 export const wordsFor = (entity, field) => {

@@ -1,21 +1,20 @@
-import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import SearchPopup from '../../components/controls/SearchPopup';
 import Row from '../../components/layout/Row';
-import { CURRENCIES, describeCurrency } from '../../rules/money/money';
-import { fold } from '../../rules/words/text';
-
-const MOST_USED = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR'];
+import { findCurrencies } from '../../rules/money/currencySearch';
+import { describeCurrency } from '../../rules/money/money';
+import { joinParts } from '../../rules/words/text';
 
 const describe = ({ code, name }) => `${code}, ${name}`;
 
-const findCurrencies = (search) => {
-  const wanted = fold(search.trim());
-  const found = CURRENCIES.filter((currency) => fold(describe(currency)).includes(wanted));
-  return sortBy(found, [({ code }) => fold(code) !== wanted, ({ code }) => (MOST_USED.includes(code) ? MOST_USED.indexOf(code) : Infinity)]).map(
-    (currency) => ({ key: currency.code, value: currency.code, title: describe(currency) })
-  );
-};
+const optionsFor = (search) =>
+  findCurrencies(search).map(({ code, name, symbols, country }) => ({
+    key: code,
+    value: code,
+    name: describe({ code, name }),
+    title: describe({ code, name }),
+    detail: joinParts(...symbols.filter((symbol) => symbol !== code), country),
+  }));
 
 /** Shows a currency, and opens the list of all to change it. */
 const CurrencyRow = ({ label, value, onChange }) => {
@@ -27,8 +26,8 @@ const CurrencyRow = ({ label, value, onChange }) => {
         <SearchPopup
           title={label}
           searchName="Search currencies"
-          useOptions={findCurrencies}
-          none="No currency has that code or name."
+          useOptions={optionsFor}
+          none="No currency has that code, name, symbol or country."
           onChoose={onChange}
           onClose={() => setChoosing(false)}
         />

@@ -1,3 +1,4 @@
+import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
@@ -9,8 +10,9 @@ import { useCaseTotals } from '../../state/ledger';
 import EntryRow from './EntryRow';
 import Totals from './Totals';
 
+/** All of a case's entries. Its statement starts on the `period` that Accounts showed. */
 const Ledger = ({ route }) => {
-  const { caseId } = route.params;
+  const { caseId, period } = route.params;
   const go = useGo();
   const totals = useCaseTotals(caseId);
   const [limit, showMore] = useLimit(50, 100);
@@ -18,7 +20,13 @@ const Ledger = ({ route }) => {
   return (
     <Loaded record={useRecord(caseId)}>
       {(legalCase) => (
-        <Screen title="Ledger" add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }} scroll={false}>
+        <Screen
+          title="Ledger"
+          actions={
+            <Button compact kind="onBand" icon="file-document-outline" label="Statement" onPress={() => go.open('Statement', { caseId, period })} />
+          }
+          add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }}
+          scroll={false}>
           <List
             data={items}
             header={

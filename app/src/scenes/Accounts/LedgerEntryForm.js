@@ -1,6 +1,10 @@
+import attempt from 'lodash/attempt';
+import { useController } from 'react-hook-form';
 import { z } from 'zod';
+import Input from '../../components/controls/Input';
 import CaseTitle from '../../components/form/CaseTitle';
 import ChoiceField from '../../components/form/ChoiceField';
+import Field from '../../components/form/Field';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import TextField from '../../components/form/TextField';
@@ -11,8 +15,8 @@ import { readAmount, writeAmount } from '../../rules/money/amounts';
 import { useLocale } from '../../state/core/locale';
 import { saveRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
-import { useDefaultCurrency } from '../../state/ledger';
-import AmountFields from './AmountFields';
+import { useDefaultCurrency, useMoney } from '../../state/ledger';
+import CurrencyRow from './CurrencyRow';
 
 const entity = 'ledgerEntry';
 const schema = describeEntity(entity).schema.omit({ amountMinor: true }).extend({ amount: z.string() });
@@ -21,6 +25,32 @@ const TYPES = [
   { value: 'income', label: 'Income' },
   { value: 'expense', label: 'Expense' },
 ];
+
+/** The amount, with how it is being read or why it cannot be, and its currency. */
+const AmountFields = () => {
+  const money = useMoney();
+  const { field: currency } = useController({ name: 'currency' });
+  const { field, fieldState } = useController({ name: 'amount' });
+  const read = attempt(readAmount, field.value, currency.value, useLocale());
+  const isRead = Number.isInteger(read);
+  const error = !isRead && (field.value.trim() || fieldState.invalid) ? read : undefined;
+  return (
+    <>
+      <Field label="Amount" hint={isRead ? `Read as ${money(read, currency.value)}` : `In ${currency.value}`} error={error}>
+        <Input
+          ref={field.ref}
+          name="Amount"
+          inputMode="decimal"
+          invalid={Boolean(error)}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+        />
+      </Field>
+      <CurrencyRow label="Currency" value={currency.value} onChange={currency.onChange} />
+    </>
+  );
+};
 
 /** `{ id }` edits an entry; `{ caseId }` adds one. */
 const LedgerEntryForm = ({ route }) => {

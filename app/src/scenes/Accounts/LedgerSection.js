@@ -1,3 +1,4 @@
+import Button from '../../components/controls/Button';
 import ChildSection from '../../components/records/ChildSection';
 import { useGo } from '../../state/core/navigation';
 import { useCaseTotals } from '../../state/ledger';
@@ -6,6 +7,7 @@ import Totals from './Totals';
 
 const LedgerSection = ({ legalCase: { id: caseId } }) => {
   const go = useGo();
+  const totals = useCaseTotals(caseId);
   return (
     <ChildSection
       label="Ledger entries"
@@ -13,7 +15,8 @@ const LedgerSection = ({ legalCase: { id: caseId } }) => {
       entity="ledgerEntry"
       add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }}
       renderRow={(entry) => <EntryRow entry={entry} />}>
-      <Totals totals={useCaseTotals(caseId)} />
+      <Totals totals={totals} />
+      {totals?.length > 0 && <Button compact icon="file-document-outline" label="Statement" onPress={() => go.open('Statement', { caseId })} />}
     </ChildSection>
   );
 };

@@ -1,3 +1,4 @@
+import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
@@ -6,6 +7,8 @@ import Notice from '../../components/Notice';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import Loaded from '../../components/records/Loaded';
+import { useClientContact } from '../../state/clients';
+import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
 import { useOfferToTell } from '../../state/invitations';
 import LedgerSection from '../Accounts/LedgerSection';
@@ -22,17 +25,20 @@ import Timeline from './Timeline';
 // The band has room for about this much on a small phone.
 const TITLE_IN_BAND = 36;
 
-const factsOf = ({ title, number, court, judge, client, opposingParty }) => ({
+const factsOf = ({ title, number, court, judge, client, opposingParty }, clientContact) => ({
   Title: title.length > TITLE_IN_BAND && title,
   'Case number': number,
   Court: court,
   Judge: judge,
-  Client: client,
+  Client: client ?? clientContact?.name,
+  'Client’s contact': client && clientContact?.name !== client && clientContact?.name,
   'Opposing party': opposingParty,
 });
 
 const CaseDetail = ({ route }) => {
+  const go = useGo();
   const offerToTell = useOfferToTell();
+  const clientContact = useClientContact(route.params.id);
   return (
     <Loaded record={useRecord(route.params.id)}>
       {(legalCase) => (
@@ -42,7 +48,7 @@ const CaseDetail = ({ route }) => {
           ) : (
             <Notice message="This case is archived. Only its notes and ledger can change." />
           )}
-          <Facts facts={factsOf(legalCase)} />
+          <Facts facts={factsOf(legalCase, clientContact)} />
           <HearingsSection legalCase={legalCase} />
           <MeetingsSection legalCase={legalCase} />
           <DeadlinesSection legalCase={legalCase} />
@@ -54,6 +60,7 @@ const CaseDetail = ({ route }) => {
             <Timeline legalCase={legalCase} />
           </Section>
           <Stack>
+            <Button icon="file-document-outline" label="Case history" onPress={() => go.open('CaseHistory', { caseId: legalCase.id })} />
             <ArchiveButton legalCase={legalCase} />
             <DeleteButton
               record={legalCase}

@@ -8,6 +8,7 @@ import { LIMITS, text } from '../../rules/entities/fields';
 import { saveCase } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
 import CourtRuleFields from '../Counting/CourtRuleFields';
+import ClientContactField from '../Papers/ClientContactField';
 
 const schema = describeEntity('case').schema.extend({ note: text(LIMITS.note) });
 
@@ -53,7 +54,8 @@ const CaseForm = ({ route }) => {
       <RelatedCases id={id} field="opposingParty" />
       <ChoiceField name="status" label="Status" options={STATUSES} />
       {!id && <TextField name="note" label="Initial note" multiline />}
-      <More fields={['countingMethod']}>
+      <More fields={['countingMethod', 'clientContactId']}>
+        {id && <ClientContactField caseId={id} />}
         <CourtRuleFields />
       </More>
     </RecordForm>

@@ -1,43 +1,40 @@
-import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
-import Segments from '../../components/controls/Segments';
-import HtmlPage from '../../components/HtmlPage';
-import Screen from '../../components/layout/Screen';
-import { useSheetHtml, useSheetOptions } from '../../state/dailySheet';
-import OutputButtons from './OutputButtons';
-import SheetOptions from './SheetOptions';
+import Choices from '../../components/controls/Choices';
+import Toggle from '../../components/controls/Toggle';
+import Field from '../../components/form/Field';
+import Stack from '../../components/layout/Stack';
+import PaperScreen from '../Papers/PaperScreen';
+import OverdueLeftOut from './OverdueLeftOut';
+import RecipientsRow from './RecipientsRow';
 
-const GROUPINGS = { time: 'By time', court: 'By court' };
+const GROUPINGS = [
+  { value: 'time', label: 'By time' },
+  { value: 'court', label: 'By court' },
+];
 
-// The page takes the room that is left, and the screen scrolls only when large text leaves it too little.
-const CONTENT = { flexGrow: 1, gap: 10, padding: 16, paddingBottom: 10 };
+const SWITCHES = {
+  withNotes: { label: 'Notes' },
+  compact: { label: 'Compact', hint: 'A line or two for each item' },
+  roomToWrite: { label: 'Room to write', hint: 'Ruled lines under hearings and meetings' },
+  withDeadlines: { label: 'Overdue and coming deadlines', hint: 'In a closing block' },
+};
+
+const renderOptions = ({ options, change, close }) => (
+  <>
+    <Field label="Order">
+      <Choices name="Order" options={GROUPINGS} value={options.groupBy} onChange={(groupBy) => change({ groupBy })} />
+    </Field>
+    <Stack gap={4}>
+      {Object.entries(SWITCHES).map(([name, words]) => (
+        <Toggle key={name} {...words} value={options[name]} onChange={(value) => change({ [name]: value })} />
+      ))}
+    </Stack>
+    <RecipientsRow options={options} close={close} />
+  </>
+);
 
 const DailySheet = ({ route }) => {
   const { date } = route.params;
-  const [options, change] = useSheetOptions();
-  const html = useSheetHtml(date, options);
-  if (!options) return <Screen title="Daily sheet" />;
-  return (
-    <Screen
-      title="Daily sheet"
-      scroll={false}
-      band={<Segments name="Grouping" options={GROUPINGS} value={options.groupBy} onChange={(groupBy) => change({ groupBy })} />}>
-      <ScrollView contentContainerStyle={CONTENT}>
-        <SheetOptions options={options} change={change} />
-        <Paper>{html && <HtmlPage name="Sheet preview" html={html} />}</Paper>
-        <OutputButtons date={date} />
-      </ScrollView>
-    </Screen>
-  );
+  return <PaperScreen title="Daily sheet" asked={{ kind: 'day', date }} notice={<OverdueLeftOut date={date} />} renderOptions={renderOptions} />;
 };
-
-const Paper = styled.View`
-  flex: 1;
-  min-height: 220px;
-  overflow: hidden;
-  border: 1px solid ${({ theme }) => theme.colors.line};
-  border-radius: 4px;
-  background-color: ${({ theme }) => theme.colors.paper};
-`;
 
 export default DailySheet;

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
 import { pdfEngine } from 'react-native-html-to-pdf';
 import { mailApp } from 'react-native-mail';
@@ -53,7 +53,9 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await launch();
     jest.setSystemTime(MORNING);
     await press('Daily sheet');
+    await press('Options');
     await press('Letter', 'radio');
+    await press('Done');
     const { source, javaScriptEnabled, onShouldStartLoadWithRequest } = (await screen.findByLabelText('Sheet preview')).props;
     expect([javaScriptEnabled, onShouldStartLoadWithRequest({ url: 'https://example.com' })]).toEqual([false, false]);
     jest.setSystemTime(MORNING);
@@ -87,6 +89,23 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await waitFor(() => expect(FileSystem.files.size).toBe(0));
   });
 
+  test('"Tell client" opens a text to the client’s number, and keeps a mail that was given up', async () => {
+    mailApp.closesWith = 'cancelled';
+    await launch();
+    await press(/Directions/);
+    await press('Tell client');
+    await press('Dr Ada Whitlock', 'radio');
+    await type('Message', 'Room 4 & not 5?');
+    if (os === 'ios') {
+      await press('Open to send');
+      await screen.findByText(/The message has not gone/);
+    }
+    await press('Text message', 'radio');
+    Linking.openURL.mockClear().mockResolvedValueOnce();
+    await press('Open to send');
+    await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(`sms:07700900461${os === 'ios' ? '&' : '?'}body=Room%204%20%26%20not%205%3F`));
+  });
+
   test('two pages asked for at once are both printed', async () => {
     await resetPhone(os);
     await Promise.all(['One', 'Two'].map((name) => printHtml({ name, html: name })));
@@ -97,14 +116,17 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 test('Android’s flattened body reads line by line, for the remembered recipients', async () => {
   await launchPhone({ os: 'android', seed: threeItems });
   await press('Daily sheet');
+  await press('Options');
   await press('Recipients');
   await type('E-mail the sheet to', 'clerk@example.com');
   await press('Save');
+  await press('Options');
   await screen.findByText('E-mail goes to clerk@example.com');
+  await press('Done');
   await finish('E-mail');
   const { body, recipients } = await first(mailApp.composed);
   expect(recipients).toEqual(['clerk@example.com']);
-  expect(body).toContain('\n\n09:30 to 11:00 · Hearing\nSmith v. Roe\nCV-31-0114 · Directions\nCourt: Central County Court · Room: 4');
+  expect(body).toContain('\n\n09:30 to 11:00 · Hearing\nSmith v. Roe\nCV-31-0114 · Directions\nCentral County Court · Room: 4');
   expect(body).not.toMatch(/[<>{}]/);
 });
 

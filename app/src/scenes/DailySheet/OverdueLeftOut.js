@@ -1,5 +1,5 @@
 import Text from '../../components/Text';
-import { useOverdueLeftOut } from '../../state/dailySheet';
+import { useOverdueLeftOut } from '../../state/papers';
 
 /** Goes beside every way to the sheet. */
 const OverdueLeftOut = ({ date }) =>

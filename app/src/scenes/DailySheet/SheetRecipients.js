@@ -2,7 +2,7 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/layout/Screen';
 import { recipientsSchema } from '../../rules/sheet/options';
-import { useSheetOptions } from '../../state/dailySheet';
+import { useSheetOptions } from '../../state/papers';
 
 const SheetRecipients = () => {
   const [options, change] = useSheetOptions();

@@ -1,4 +1,5 @@
 import DailySheet from './DailySheet';
 import SheetRecipients from './SheetRecipients';
+import WeekSheet from './WeekSheet';
 
-export default { DailySheet, SheetRecipients };
+export default { DailySheet, SheetRecipients, WeekSheet };

@@ -1,1 +1,5 @@
-export default {};
+import CaseHistory from './CaseHistory';
+import Statement from './Statement';
+import TellClient from './TellClient';
+
+export default { CaseHistory, Statement, TellClient };

@@ -1,50 +1,61 @@
 import groupBy from 'lodash/groupBy';
-import { HEADER_ID } from '../../rules/entities/header';
-import { readDay } from '../planner/agenda';
-import { listOverdue } from '../planner/deadlines';
-import { getRecord, getRecords } from '../planner/records';
-import { IN_LIST } from '../store/sql';
-import { lastSyncedAt } from '../sync/lastSynced';
+import max from 'lodash/max';
+import { addDays } from '../../rules/calendar/dates';
+import { listDays } from '../planner/agenda';
+import { describeHolidayGap, readClosedDays } from '../planner/closedDays';
+import { listDueSoon, listOverdue } from '../planner/deadlines';
+import { findPrevious, listEarlierNotes } from '../planner/hearingChains';
+import { getRecords, listWithCases } from '../planner/records';
+import { listNotes, readPaper } from './readPaper';
 
-/** By hearing: the one that was postponed to it, or else its case's last before `date` that was not cancelled. */
-const findPrevious = async (db, hearings, date) => {
-  const rows = await db.all(
-    `SELECT hearing.id, earlier.data FROM records hearing JOIN records earlier ON earlier.key = coalesce(
-       (SELECT key FROM live WHERE id = hearing.data ->> 'previousId'),
-       (SELECT key FROM live WHERE parentId = hearing.parentId AND entity = 'hearing' AND sortKey < ? AND +status != 'cancelled'
-          AND id != hearing.id ORDER BY sortKey DESC LIMIT 1))
-     WHERE hearing.id ${IN_LIST}`,
-    [date, JSON.stringify(hearings.map(({ id }) => id))]
-  );
-  return Object.fromEntries(rows.map(({ id, data }) => [id, JSON.parse(data)]));
+const MOST_DUE = 100;
+
+/** { overdue, coming }, each { listings, isCut }: the open deadlines of other days, up to those that are due soon after `date`. */
+const readDue = async (db, { date, today }) => {
+  const limit = MOST_DUE + 1;
+  const latest = max([date, today]);
+  const overdue = await listOverdue(db, { today, limit });
+  const coming = [
+    ...(await listWithCases(
+      db,
+      `WHERE item.entity = 'deadline' AND item.status = 'open' AND item.sortKey >= ? AND item.sortKey < ? ORDER BY item.sortKey, item.id LIMIT ?`,
+      [today, addDays(latest, 1), limit]
+    )),
+    ...(await listDueSoon(db, { today: latest, limit })),
+  ];
+  const cut = (all) => ({ listings: all.slice(0, MOST_DUE).filter(({ item }) => item.date !== date), isCut: all.length > MOST_DUE });
+  return { overdue: cut(overdue), coming: cut(coming) };
 };
 
-const listNotes = async (db, items) =>
-  groupBy(
-    await db.records(`SELECT data FROM live WHERE parentId ${IN_LIST} AND entity = 'note' ORDER BY parentId, sortKey, key`, [
-      JSON.stringify(items.map(({ id }) => id)),
-    ]),
-    'parentId'
-  );
+/** All that a day's sheet shows. An item's notes start with those of the dates that it was postponed from. */
+export const readDailySheet = readPaper(async (db, { date, today, withDeadlines }) => {
+  const range = { from: date, to: date };
+  const [{ listings }] = await listDays(db, range);
+  const items = listings.map(({ item }) => item);
+  const ids = items.map(({ id }) => id);
+  const hearingIds = items.filter(({ entity }) => entity === 'hearing').map(({ id }) => id);
+  const [earlierNotes, ownNotes] = [await listEarlierNotes(db, hearingIds), groupBy(await listNotes(db, ids), 'parentId')];
+  return {
+    date,
+    listings,
+    closed: (await readClosedDays(db, range))[date],
+    previous: await findPrevious(db, hearingIds),
+    notes: Object.fromEntries(ids.map((id) => [id, [...(earlierNotes[id] ?? []), ...(ownNotes[id] ?? [])]])),
+    contacts: await getRecords(
+      db,
+      items.flatMap((item) => item.attendeeIds ?? [])
+    ),
+    due: withDeadlines && (await readDue(db, { date, today })),
+  };
+});
 
-/** All that a day's sheet shows. It is read in a transaction, so that half of a sync or a postponement is never printed. */
-export const readSheetDay = (store, date) =>
-  store.transaction(async (tx) => {
-    const { entries } = await readDay(tx, date);
-    const items = entries.map(({ item }) => item);
-    const hearings = items.filter(({ entity }) => entity === 'hearing');
-    const attendeeIds = items.flatMap((item) => item.attendeeIds ?? []);
-    return {
-      date,
-      entries,
-      previous: await findPrevious(tx, hearings, date),
-      notes: await listNotes(tx, items),
-      contacts: await getRecords(tx, attendeeIds),
-      header: await getRecord(tx, HEADER_ID),
-      lastSyncedAt: await lastSyncedAt(tx),
-      readAt: store.now(),
-    };
-  });
+export const readWeekSheet = readPaper(async (db, { from, to }) => ({
+  from,
+  to,
+  days: await listDays(db, { from, to }),
+  closedDays: await readClosedDays(db, { from, to }),
+  gap: await describeHolidayGap(db, { from, to }),
+}));
 
 /** Whether an overdue deadline is missing from the sheet of `date`. Those due on that very day are on it. */
 export const leavesOutOverdue = async (db, { date, today }) => {

@@ -2,44 +2,62 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { PREFERENCES_ID } from '../../rules/entities/preferences';
-import { IS_MONEY, readSums } from '../store/accountTallies';
+import { IS_MONEY, readSums } from '../derived/ledger';
 import { IN_LIST } from '../store/sql';
 
 const STATUSES = { all: ['active', 'archived'], active: ['active'], archived: ['archived'] };
 
-/** [{ currency, income, expense, balance }], in minor units. Currencies are never added together. */
+/** [{ currency, income, expense, balance, disputed? }], in minor units. Currencies are never added together. */
 const toTotals = (sums) =>
-  sortBy(Object.entries(groupBy(sums, 'name')), 0).map(([currency, rows]) => {
-    const [income, expense] = ['income', 'expense'].map((type) => sumBy(rows, ({ kind, total }) => (kind === type ? total : 0)));
-    return { currency, income, expense, balance: income - expense };
+  sortBy(Object.entries(groupBy(sums, 'currency')), 0).map(([currency, rows]) => {
+    const [income, expense, disputes] = ['income', 'expense', 'disputed'].map((type) =>
+      sumBy(rows, ({ kind, total }) => (kind === type ? total : 0))
+    );
+    return { currency, income, expense, balance: income - expense, ...(disputes > 0 && { disputed: true }) };
   });
 
-export const getCaseTotals = async (db, caseId) => toTotals(await readSums(db, [caseId]));
+/** A `period` is { from, to }, here and below. With none, it is all time. */
+export const getCaseTotals = async (db, caseId, period) => toTotals(await readSums(db, [caseId], period));
 
 /** The totals of 'all', 'active' or 'archived' cases. */
-export const getTotals = async (db, filter) => toTotals(await readSums(db, STATUSES[filter]));
+export const getTotals = async (db, filter, period) => toTotals(await readSums(db, STATUSES[filter], period));
 
-// One walk of the index for each status, which SQLite merges and stops at the limit.
-const WITH_LEDGER = `SELECT data, sortKey FROM live WHERE entity = 'case' AND status = ?
-  AND EXISTS (SELECT 1 FROM tallies WHERE ${IS_MONEY} AND scope = live.id)`;
+const ENTRIES = `live entry WHERE entry.entity = 'ledgerEntry'`;
 
-// With few ledgers that walk would pass nearly every case, so it is quicker to start from the ledgers and sort them.
+// With few ledgers a walk of the cases would pass nearly all of them, so it is quicker to start from the ledgers and sort them.
 const FEW_LEDGERS = 300;
 
-const casesWithLedger = async (db, statuses, limit) => {
-  const sums = await db.all(`SELECT scope FROM tallies WHERE ${IS_MONEY} LIMIT ${FEW_LEDGERS}`);
-  if (sums.length === FEW_LEDGERS)
-    return db.records(`${statuses.map(() => WITH_LEDGER).join(' UNION ALL ')} ORDER BY sortKey LIMIT ?`, [...statuses, limit]);
-  const lists = [sums.map(({ scope }) => scope), statuses].map((list) => JSON.stringify(list));
-  return db.records(`SELECT data FROM live WHERE id ${IN_LIST} AND +status ${IN_LIST} ORDER BY sortKey, key LIMIT ?`, [...lists, limit]);
+const casesWithLedger = async (db, statuses, period, limit) => {
+  const [ledgers, dates] = period
+    ? [`SELECT DISTINCT entry.parentId AS scope FROM ${ENTRIES} AND entry.sortKey BETWEEN ? AND ?`, [period.from, period.to]]
+    : [`SELECT scope FROM tallies WHERE ${IS_MONEY}`, []];
+  const found = await db.all(`${ledgers} LIMIT ${FEW_LEDGERS}`, dates);
+  if (found.length < FEW_LEDGERS) {
+    const lists = [found.map(({ scope }) => scope), statuses].map((list) => JSON.stringify(list));
+    return db.records(`SELECT data FROM live WHERE id ${IN_LIST} AND +status ${IN_LIST} ORDER BY sortKey, key LIMIT ?`, [...lists, limit]);
+  }
+  // One walk of the index for each status, which SQLite merges and stops at the limit.
+  const walk = `SELECT data, sortKey FROM live WHERE entity = 'case' AND status = ? AND EXISTS (${ledgers} AND scope = live.id)`;
+  const params = statuses.flatMap((status) => [status, ...dates]);
+  return db.records(`${statuses.map(() => walk).join(' UNION ALL ')} ORDER BY sortKey LIMIT ?`, [...params, limit]);
 };
 
 /** [{ legalCase, totals }] by title, for the cases that have entries. */
-export const listCaseTotals = async (db, { filter, limit }) => {
-  const cases = await casesWithLedger(db, STATUSES[filter], limit);
+export const listCaseTotals = async (db, { filter, period, limit }) => {
+  const cases = await casesWithLedger(db, STATUSES[filter], period, limit);
   const caseIds = cases.map(({ id }) => id);
-  const sums = groupBy(await readSums(db, caseIds), 'scope');
+  const sums = groupBy(await readSums(db, caseIds, period), 'scope');
   return cases.map((legalCase) => ({ legalCase, totals: toTotals(sums[legalCase.id]) }));
 };
+
+/** The years that have entries, latest first. It steps from each to the one before, and so reads one entry a year. */
+export const listYears = async (db) =>
+  (
+    await db.all(
+      `WITH RECURSIVE years (year) AS (
+         SELECT '9999' UNION ALL SELECT (SELECT substr(max(sortKey), 1, 4) FROM ${ENTRIES} AND sortKey < year) FROM years WHERE year IS NOT NULL)
+       SELECT year FROM years WHERE year < '9999'`
+    )
+  ).map(({ year }) => year);
 
 export const setDefaultCurrency = (draft, currency) => draft.create('preferences', { currency }, { id: PREFERENCES_ID });

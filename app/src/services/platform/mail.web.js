@@ -13,6 +13,10 @@ const copy = ({ html, text }) =>
 export const composeMail = async (unchecked) => {
   const message = checkMail(unchecked);
   const { writeDraft } = await import('./mailDraft');
-  await saveFile({ name: plainFileName(`${message.subject}.eml`), type: 'message/rfc822', bytes: new TextEncoder().encode(writeDraft(message)) });
+  await saveFile({
+    name: plainFileName(`${message.page?.name ?? message.subject}.eml`),
+    type: 'message/rfc822',
+    bytes: new TextEncoder().encode(writeDraft(message)),
+  });
   return { copy: () => copy(message) };
 };

@@ -15,7 +15,7 @@ test('a draft has its recipients, both bodies and its attachment, and is marked 
   expect(mail.to.map(({ address }) => address)).toEqual(['clerk@example.com', "o'neil@example.org"]);
   expect([lines(mail.text), lines(mail.html)]).toEqual(['Text', '<p>HTML</p>']);
   expect(mail.headers).toContainEqual(expect.objectContaining({ key: 'x-unsent', value: '1' }));
-  expect(mail.attachments).toMatchObject([{ filename: 'Reunion-1-.ics', mimeType: 'text/calendar' }]);
+  expect(mail.attachments).toMatchObject([{ filename: 'Reunion-1.ics', mimeType: 'text/calendar' }]);
   expect(Buffer.from(mail.attachments[0].content).toString()).toContain('SUMMARY:Zoë');
 });
 
@@ -35,15 +35,20 @@ test('any subject and body come back as they were, on short ASCII lines, and add
   );
 });
 
-test.each(['a@example.com\r\nBcc: b@example.com', '"<b>"@example.com', 'a@example.com, b@example.com', ''])(
-  'the recipient %j is refused',
-  (address) => {
-    expect(() => draftOf({ to: [address] })).toThrow('is not an e-mail address');
-  }
-);
+test.each([
+  'a@example.com\r\nBcc: b@example.com',
+  '"<b>"@example.com',
+  'a@example.com, b@example.com',
+  'a@example.com, B <b@example.com>',
+  'clerk@example..com',
+  '',
+])('the recipient %j is refused', (address) => {
+  expect(() => draftOf({ to: [address] })).toThrow('is not an e-mail address');
+});
 
 test.each([
   ['Daily sheet 2031-03-18.pdf', 'Daily-sheet-2031-03-18.pdf'],
   ['../../Roe/Doe.ics', 'Roe-Doe.ics'],
   ['山田.ics', 'file.ics'],
+  [`Statement 2031-03-18 ${'x'.repeat(200)}.eml`, `Statement-2031-03-18-${'x'.repeat(39)}.eml`],
 ])('the file name %j becomes %j', (name, plain) => expect(plainFileName(name)).toBe(plain));

@@ -7,8 +7,11 @@ export const shareText = async ({ title, text }) => {
     await navigator.clipboard.writeText(text);
     return { copied: true };
   }
-  await navigator.share({ title, text }).catch((error) => {
+  try {
+    await navigator.share({ title, text });
+    return { copied: false };
+  } catch (error) {
     if (error.name !== 'AbortError') throw error;
-  });
-  return { copied: false };
+    return { copied: false, cancelled: true };
+  }
 };

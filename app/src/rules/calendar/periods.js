@@ -1,0 +1,21 @@
+// A period is { from, to }, with both days in it. None is all time.
+import { z } from 'zod';
+import { date } from '../entities/fields';
+import { daysBetween } from './dates';
+
+export const yearPeriod = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+/** "All time", "2027", or "1 Mar 2027 – 5 Apr 2027". */
+export const describePeriod = (period, formats) => {
+  if (!period) return 'All time';
+  const year = period.from.slice(0, 4);
+  const whole = yearPeriod(year);
+  if (period.from === whole.from && period.to === whole.to) return year;
+  return period.from === period.to ? formats.date(period.from) : `${formats.date(period.from)} – ${formats.date(period.to)}`;
+};
+
+export const periodSchema = (mostDays = Infinity) =>
+  z
+    .object({ from: date, to: date })
+    .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day cannot be before the first.' })
+    .refine(({ from, to }) => daysBetween(from, to) < mostDays, { path: ['to'], error: `Choose up to ${mostDays} days.` });

@@ -1,0 +1,33 @@
+// What a client is told of a hearing. Its outcome, reasons and notes are the lawyer's own, and stay out.
+import { isUndated } from './index';
+
+const describeWhen = ({ date, time, lastDate }, formats) =>
+  [formats.longDate(date), time && ` at ${formats.time(time)}`, lastDate > date && `, until ${formats.longDate(lastDate)}`].filter(Boolean).join('');
+
+const describeNews = (hearing, earlier, formats) => {
+  const theOneOf = ({ date }) => `The hearing of ${formats.longDate(date)}`;
+  if (isUndated(hearing)) return `${theOneOf(hearing)} has been postponed. There is no new date yet.`;
+  if (hearing.state === 'cancelled') return `${theOneOf(hearing)} has been cancelled.`;
+  if (hearing.state === 'held') return `${theOneOf(hearing)} has taken place.`;
+  const when = describeWhen(hearing, formats);
+  if (earlier) return `${theOneOf(earlier)} has been ${hearing.date > earlier.date ? 'postponed' : 'moved'} to ${when}.`;
+  return `The ${hearing.afterId ? 'next ' : ''}hearing is on ${when}.`;
+};
+
+/** { subject, text }, from what `readClientNews` gives. */
+export const writeToClient = ({ hearing, earlier, legalCase, header }, formats) => {
+  const caption = legalCase.number ? `${legalCase.title} (${legalCase.number})` : legalCase.title;
+  const toAttend = hearing.state === 'scheduled' && [
+    legalCase.court && `Court: ${legalCase.court}`,
+    hearing.room && `Room: ${hearing.room}`,
+    !hearing.time && 'There is no time yet.',
+  ];
+  const paragraphs = [[caption], [describeNews(hearing, earlier, formats), ...(toAttend || [])], [header?.name, header?.practiceName]];
+  return {
+    subject: `Hearing: ${caption}`,
+    text: paragraphs
+      .map((lines) => lines.filter(Boolean).join('\n'))
+      .join('\n\n')
+      .trim(),
+  };
+};

@@ -1,0 +1,55 @@
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import partition from 'lodash/partition';
+import upperFirst from 'lodash/upperFirst';
+import { pluralOf } from '../calendar/load';
+import { isOpen, ITEM_KINDS, kindOf } from '../items';
+import { lastDayOf } from '../items/days';
+import { joinParts } from '../words/text';
+import { dateAndTimeOf, describeItem, describeNotes, listingOf } from './items';
+import { aboutCase, finishPaper } from './model';
+
+/** `read` is what `readCaseHistory` gives. Its rows leave out the case, which heads the paper. */
+export const describeCaseHistory = (read, options, formats) => {
+  const { legalCase, items, today } = read;
+  // It goes to others, who have no call on a witness's phone number.
+  const contacts = mapValues(read.contacts, ({ name }) => ({ name }));
+  const notes = groupBy(read.notes, 'parentId');
+  const isAhead = (item) => isOpen(item) && lastDayOf(item) >= today;
+
+  const describe = (item) => {
+    const row = describeItem(listingOf({ item }), { contacts, notes }, formats);
+    const [ownState] = kindOf(item).tags(item, { formats, today });
+    return {
+      ...row,
+      ...dateAndTimeOf(item, formats),
+      kind: isAhead(item) && row.kind,
+      subtitle: joinParts(row.subtitle, lastDayOf(item) > item.date && `Until ${formats.date(lastDayOf(item))}`),
+      state: row.state || (!isAhead(item) && (ownState?.label ?? (row.awaitsResult && 'No result recorded'))),
+      awaitsResult: false,
+    };
+  };
+
+  const [ahead, past] = partition(items, isAhead);
+  const caseNotes = describeNotes(notes[legalCase.id], formats);
+  const sections = [
+    { heading: 'Ahead', rows: ahead.length ? ahead.map(describe) : [{ form: 'remark', text: 'Nothing is scheduled.', isFaint: true }] },
+    ...Object.keys(ITEM_KINDS).map((entity) => ({
+      heading: upperFirst(pluralOf(entity)),
+      rows: past.filter((item) => item.entity === entity).map(describe),
+    })),
+    { heading: 'Notes', rows: caseNotes.map(({ text }) => ({ form: 'remark', text, isProse: true })) },
+  ];
+  return finishPaper(
+    {
+      ...aboutCase('Case history', legalCase, today),
+      summary: joinParts(legalCase.status === 'archived' && 'Archived', `As of ${formats.date(today)}`),
+      layout: 'history',
+      sections: sections.filter(({ rows }) => rows.length),
+      closing: ['End of history'],
+    },
+    read,
+    options,
+    formats
+  );
+};

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import styled from 'styled-components/native';
+import Button from '../../components/controls/Button';
+import Choices from '../../components/controls/Choices';
+import IconButton from '../../components/controls/IconButton';
+import Field from '../../components/form/Field';
+import HtmlPage from '../../components/HtmlPage';
+import Popup from '../../components/layout/Popup';
+import Screen from '../../components/layout/Screen';
+import Stack from '../../components/layout/Stack';
+import Loaded from '../../components/records/Loaded';
+import { PAPERS } from '../../rules/sheet/paper';
+import { usePaperHtml, usePaperOutputs, useSheetOptions } from '../../state/papers';
+import { useLargeText } from '../../state/ui/useLargeText';
+
+const SIZES = Object.keys(PAPERS).map((paper) => ({ value: paper, label: paper }));
+
+const Outputs = ({ asked }) => {
+  const { print, email, share } = usePaperOutputs(asked);
+  const Output = useLargeText() ? WideIcon : WideButton;
+  return (
+    <Stack row gap={6}>
+      <Output label="Print" icon="printer-outline" kind="primary" onPress={print} />
+      <Output label="E-mail" icon="email-outline" onPress={email} />
+      <Output label="Share PDF" icon="share-variant-outline" onPress={share} />
+    </Stack>
+  );
+};
+
+/**
+ * Any paper (`asked`: see state/papers.js), with the whole screen for its preview. `renderOptions({ options, change, close })` gives
+ * its own options, and `notice` goes over the buttons.
+ */
+const PaperScreen = ({ title, asked, band, notice, renderOptions }) => {
+  const html = usePaperHtml(asked);
+  const [options, change] = useSheetOptions();
+  const [choosing, setChoosing] = useState(false);
+  const close = () => setChoosing(false);
+  if (html === null) return <Loaded record={null} />;
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      band={band}
+      actions={<Button compact kind="onBand" icon="tune-variant" label="Options" onPress={() => setChoosing(true)} />}
+      footer={
+        <>
+          {notice}
+          <Outputs asked={asked} />
+        </>
+      }>
+      <Paper>{html && <HtmlPage name="Sheet preview" html={html} />}</Paper>
+      {choosing && options && (
+        <Popup title="Options" appliesAtOnce onClose={close}>
+          <Field label="Paper">
+            <Choices name="Paper" options={SIZES} value={options.paper} onChange={(paper) => change({ paper })} />
+          </Field>
+          {renderOptions?.({ options, change, close })}
+        </Popup>
+      )}
+    </Screen>
+  );
+};
+
+const Paper = styled.View`
+  flex: 1;
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.colors.line};
+  background-color: ${({ theme }) => theme.colors.paper};
+`;
+
+const WideButton = styled(Button).attrs({ compact: true })`
+  flex-grow: 1;
+  padding: 8px 6px;
+`;
+
+const WideIcon = styled(IconButton).attrs(({ label }) => ({ name: label }))`
+  flex-grow: 1;
+`;
+
+export default PaperScreen;

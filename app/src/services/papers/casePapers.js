@@ -1,0 +1,58 @@
+import { addDays, FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
+import { ITEM_KINDS } from '../../rules/items';
+import { mayBePrinted } from '../../rules/sheet/items';
+import { getCaseTotals } from '../planner/ledger';
+import { getRecord, getRecords } from '../planner/records';
+import { IN_LIST } from '../store/sql';
+import { findClientContact } from './clients';
+import { listNotes, readPaper } from './readPaper';
+
+const listItems = (db, caseId) =>
+  db.records(`SELECT data FROM live WHERE parentId = ? AND entity ${IN_LIST} ORDER BY sortKey, id`, [
+    caseId,
+    JSON.stringify(Object.keys(ITEM_KINDS)),
+  ]);
+
+/** [{ note, item }] that a case's history may carry: its own notes, which have no item, and its items'. None is private. */
+export const listHistoryNotes = async (db, caseId) => {
+  const items = new Map((await listItems(db, caseId)).map((item) => [item.id, item]));
+  return (await listNotes(db, [caseId, ...items.keys()])).filter(mayBePrinted).map((note) => ({ note, item: items.get(note.parentId) }));
+};
+
+/** Of the case's notes it has only those in `noteIds`. */
+export const readCaseHistory = readPaper(async (db, { caseId, today, noteIds = [] }) => {
+  const legalCase = await getRecord(db, caseId);
+  if (!legalCase) return null;
+  const items = await listItems(db, caseId);
+  const notes = noteIds.length ? await listNotes(db, [caseId, ...items.map(({ id }) => id)]) : [];
+  return {
+    legalCase,
+    today,
+    items,
+    notes: notes.filter(({ id }) => noteIds.includes(id)),
+    contacts: await getRecords(
+      db,
+      items.flatMap((item) => item.attendeeIds ?? [])
+    ),
+  };
+});
+
+/** A case's entries in a period, or with none all, and its totals `before` and `during` it. */
+export const readStatement = readPaper(async (db, { caseId, period, today, localeTag }) => {
+  const legalCase = await getRecord(db, caseId);
+  if (!legalCase) return null;
+  const { from, to } = period ?? { from: FIRST_DATE, to: LAST_DATE };
+  return {
+    legalCase,
+    period,
+    today,
+    localeTag,
+    clientContact: await findClientContact(db, caseId),
+    entries: await db.records(
+      `SELECT data FROM live WHERE parentId = ? AND entity = 'ledgerEntry' AND sortKey BETWEEN ? AND ? ORDER BY sortKey, data ->> 'createdAt', id`,
+      [caseId, from, to]
+    ),
+    before: await getCaseTotals(db, caseId, { from: FIRST_DATE, to: addDays(from, -1) }),
+    during: await getCaseTotals(db, caseId, period),
+  };
+});

@@ -1,0 +1,33 @@
+import { HEADER_ID } from '../../rules/entities/header';
+import { squash } from '../../rules/words/text';
+import { listCaseContacts } from '../planner/contacts';
+import { getRecord } from '../planner/records';
+
+/** The contact that was chosen as a case's client, while it is still the case's; with none chosen, its only one of that name. Or null. */
+export const findClientContact = async (db, caseId) => {
+  const [legalCase, contacts] = await Promise.all([getRecord(db, caseId), listCaseContacts(db, caseId)]);
+  const { clientContactId, client } = legalCase ?? {};
+  const found = contacts.filter(({ id, name }) => (clientContactId ? id === clientContactId : client && squash(name) === squash(client)));
+  return found.length === 1 ? found[0] : null;
+};
+
+/** What became of a hearing in the end. Even a damaged store that links hearings in a ring gives an answer. */
+const followOn = async (db, hearing, passed = new Set()) => {
+  const next = await getRecord(db, hearing.postponedToId ?? hearing.nextHearing?.id);
+  return next && !passed.has(next.id) ? followOn(db, next, passed.add(hearing.id)) : hearing;
+};
+
+/** { hearing, earlier, legalCase, clientContact, header }, where `earlier` was postponed to `hearing`; null when it or its case is gone. */
+export const readClientNews = async (db, hearingId) => {
+  const asked = await getRecord(db, hearingId);
+  const legalCase = asked && (await getRecord(db, asked.caseId));
+  if (!legalCase) return null;
+  const hearing = await followOn(db, asked);
+  return {
+    hearing,
+    legalCase,
+    earlier: await getRecord(db, hearing.previousId),
+    clientContact: await findClientContact(db, legalCase.id),
+    header: await getRecord(db, HEADER_ID),
+  };
+};

@@ -1,1 +1,0 @@
-export { IS_MONEY, readSums } from '../derived/ledger';

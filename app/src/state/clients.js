@@ -1,0 +1,29 @@
+import { findClientContact, readClientNews } from '../services/papers/clients';
+import { textContact } from '../services/platform/reach';
+import { shareText } from '../services/platform/share';
+import { queryHook } from './core/queries';
+import { useComposeMail } from './mail';
+import { useToast } from './ui/feedback';
+
+export const useClientContact = queryHook(findClientContact, { reads: ['case', 'contact'] });
+
+/** As it was when the screen opened, like all that a form shows. */
+export const useClientNews = queryHook(readClientNews, { once: true });
+
+/** By way, `(contact, { subject, text })`, which opens another app on the message and gives whether that has it. */
+export const useWaysToTell = () => {
+  const composeMail = useComposeMail();
+  const toast = useToast();
+  return {
+    mail: (contact, message) => composeMail({ ...message, to: contact?.email ? [contact.email] : [] }),
+    text: async (contact, { text }) => {
+      await textContact(contact ?? {}, text);
+      return true;
+    },
+    share: async (_, { subject, text }) => {
+      const { copied, cancelled } = await shareText({ title: subject, text });
+      if (copied) toast('Copied. Paste it into a new message.');
+      return !cancelled;
+    },
+  };
+};
