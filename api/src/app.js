@@ -26,11 +26,17 @@ const logLine = (tokens, req, res) =>
 
 const neverCache = (req, res, next) => {
   res.set('Cache-Control', 'no-store');
+  // Only a cache would read it.
+  res.sendDate = false;
   next();
 };
 
 // Ciphertext holds no repeats to find: the quickest setting wins back the quarter that base64 adds, and no other wins more.
-const compact = compression({ threshold: 4000, level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } });
+const compact = compression({
+  filter: (req, res) => res.get('Content-Length') > 4000,
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+});
 
 const notFound = () => {
   throw new Refusal('not_found');
@@ -45,7 +51,7 @@ const createApp = (context) => {
     morgan(logLine, { skip: () => !logRequests, stream: { write: (line) => log(line.trimEnd()) } }),
     helmet.xContentTypeOptions(),
     // Tokens travel in a header, never in a cookie, so another origin gains nothing by being let in.
-    cors({ origin: allowedOrigins, methods: ['GET', 'POST', 'DELETE'], maxAge: 86400 }),
+    cors((req, use) => use(null, { origin: Boolean(req.get('origin')) && allowedOrigins, methods: ['GET', 'POST', 'DELETE'], maxAge: 86400 })),
     neverCache,
   ];
 

@@ -2,7 +2,11 @@ const { inMegabytes } = require('../config');
 const { Refusal, describeFailure } = require('../errors');
 
 /** Makes a route of a function that returns the reply's `data`. */
-const answer = (handle) => async (req, res) => res.json({ ok: true, data: (await handle(req, res)) ?? {} });
+const answer = (handle) => async (req, res) => {
+  const body = Buffer.from(JSON.stringify({ ok: true, data: (await handle(req, res)) ?? {} }));
+  // Express would add a charset, which JSON does not have.
+  res.setHeader('Content-Type', 'application/json').setHeader('Content-Length', body.length).end(body);
+};
 
 const tooMany = (what, waitMs) => {
   const retryAfter = Math.ceil(waitMs / 1000);

@@ -14,8 +14,8 @@ export class CloudError extends Refusal {
   }
 }
 
-// Every reply is JSON, so an Accept header would only add bytes to each minute's request.
-export const client = axios.create({ maxRedirects: 0, validateStatus: null, headers: { Accept: false } });
+// Every reply is JSON, and the server reads neither header, so they would only add bytes to each request.
+export const client = axios.create({ maxRedirects: 0, validateStatus: null, headers: { Accept: false, 'User-Agent': false } });
 
 /** Sends a request and gives its reply, whatever the status. `onMoved(bytes)` hears of each part that goes or comes. */
 const transfer = async (config, { signal, onMoved, silenceMs = SILENCE_MS }) => {
