@@ -132,6 +132,12 @@ export class Draft {
     return this.loaded.get(id);
   }
 
+  /** Reads these records in one statement, for the edits that follow until the next flush. */
+  async load(ids) {
+    const missing = ids.filter((id) => !this.loaded.has(id));
+    for (const slot of await loadSlots(this.tx, missing)) this.loaded.set(slot.id, slot);
+  }
+
   async existing(id) {
     const slot = await this.slot(id);
     if (!slot) throw new Refusal('This is no longer in the planner.');

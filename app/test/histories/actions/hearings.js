@@ -1,6 +1,7 @@
 import { isUndated } from '../../../src/rules/hearings';
 import { listAttention, settleListed, snooze } from '../../../src/services/planner/attention';
 import * as hearings from '../../../src/services/planner/hearings';
+import { addNote } from '../../../src/services/planner/notes';
 import { doing, is, isIn, on } from './picking';
 
 const isScheduled = isIn('hearing', 'scheduled');
@@ -31,6 +32,10 @@ export default {
   postpone: postpone((user) => ({ date: user.date() })),
   postponeWithNoDate: postpone(() => ({})),
   setNewDate: on(isUndated, (shown, user) => doing(user, (draft) => hearings.setNewDate(draft, shown, { date: user.date() }))),
+  noteOnNewDate: on(
+    ({ previousId }) => previousId,
+    (shown, user) => doing(user, (draft) => addNote(draft, shown, user.text()))
+  ),
   withdrawNewDate: on(
     ({ postponedToId }) => postponedToId,
     ({ id }, user) => doing(user, (draft) => hearings.withdrawNewDate(draft, id), { deletes: true })
