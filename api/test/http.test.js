@@ -54,7 +54,7 @@ test('a page on another origin may call the API, unless the operator lists the o
     'access-control-allow-origin': '*',
     'access-control-allow-headers': 'authorization',
   });
-  expect((await connect(server.url).pull()).headers.get('access-control-allow-origin')).toBe('*');
+  expect((await connect(server.url, undefined, { origin: 'https://a.example' }).pull()).headers.get('access-control-allow-origin')).toBe('*');
 
   const strict = await serve({ dataDir: temporaryFolder() }, { allowedOrigins: ['https://a.example'] });
   expect(await preflight(strict, 'https://a.example')).toHaveProperty('access-control-allow-origin', 'https://a.example');

@@ -1,7 +1,7 @@
 // The rules of what is typed to reach an account or a backup file.
 import { toBase32crockford } from '@exodus/bytes/base32.js';
 import { z } from 'zod';
-import { email as optionalEmail } from './entities/fields';
+import { email as optionalEmail, registeredEmail } from './entities/fields';
 
 const SHORTEST_SECRET = 10;
 const LONGEST_SECRET = 1000;
@@ -35,7 +35,7 @@ const recoveryCode = z
   .pipe(z.string().regex(/^\w{4}(-\w{4}){7}$/, 'Enter all 32 letters and digits of the code.'));
 
 /** The keys are salted with it, so it is normalised exactly as the server does. */
-const email = optionalEmail.pipe(z.string('Enter your e-mail address.')).transform((address) => address.normalize('NFC').toLowerCase());
+const accountEmail = (rule) => rule.pipe(z.string('Enter your e-mail address.')).transform((address) => address.normalize('NFC').toLowerCase());
 
 const secret = (missing) => z.string(missing).min(1, missing).max(LONGEST_SECRET, 'Keep this to 1,000 characters or fewer.');
 
@@ -67,10 +67,10 @@ const currentPassword = secret('Enter your current password.');
 
 /** The rules of each account form's fields. */
 export const accountForms = ({ allowsPlainHttp }) => {
-  const place = { email, server: server(allowsPlainHttp) };
+  const place = { email: accountEmail(registeredEmail), server: server(allowsPlainHttp) };
   return {
     signIn: z.object({ ...place, password: secret('Enter your password.') }),
-    signUp: z.object({ ...place, password: newSecret }),
+    signUp: z.object({ ...place, email: accountEmail(optionalEmail), password: newSecret }),
     recover: z.object({ ...place, code: recoveryCode, password: newSecret }),
     changePassword: z.object({ currentPassword, password: newSecret }),
     nameDevice: z.object({ name: deviceName }),
