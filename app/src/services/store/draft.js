@@ -163,7 +163,7 @@ export class Draft {
 
   /**
    * An edit vouches for its record, so that a deletion made meanwhile is contested, and for any above it that are deleted here
-   * already. A record that `isArriving` also vouches for the one that it follows. For the rest, see sync/vouching.js.
+   * already. A record that `isArriving` also vouches for the one that it follows. For the rest, see sync/pull/vouching.js.
    */
   async vouch(edited, { isArriving = false } = {}) {
     const vouched = new Set([edited]);

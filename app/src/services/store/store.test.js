@@ -6,7 +6,7 @@ import { mergeDocuments } from '../../rules/documents/document';
 import { countDays, listDay } from '../planner/agenda';
 import { countRecords, getRecord, listPhrases, lookUp } from '../planner/records';
 import { searchCases } from '../planner/search';
-import { vouchForWanted } from '../sync/vouching';
+import { vouchForWanted } from '../sync/pull/vouching';
 import { forgetSlots, loadSlots, saveSlots, selectSlots } from './slots';
 import { lastStamp } from './stamps';
 

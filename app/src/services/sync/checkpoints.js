@@ -11,8 +11,8 @@ import { countRecords } from '../planner/records';
 import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
 import { inBlocks, REDOABLE, ROWS_A_BLOCK } from '../store/steps';
-import { readPart, toFrame, toPart } from './blocks';
 import { movePosition, readPosition } from './position';
+import { readPart, toFrame, toPart } from './pull/blocks';
 import { stagePacked, TURNS, writeStagedPull } from './staging';
 import { openWire, sendAhead } from './wire';
 

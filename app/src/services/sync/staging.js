@@ -3,7 +3,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { readMeta, writeMeta } from '../store/meta';
 import { inBlocks } from '../store/steps';
-import { blockToRows, rowsToBlock, unpackBlock } from './blocks';
+import { blockToRows, rowsToBlock, unpackBlock } from './pull/blocks';
 
 const PULL = 'syncPull';
 

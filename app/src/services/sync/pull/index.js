@@ -1,11 +1,11 @@
 import clamp from 'lodash/clamp';
-import { CloudError } from '../cloud/http';
-import { inBlocks, REDOABLE } from '../store/steps';
+import { CloudError } from '../../cloud/http';
+import { inBlocks, REDOABLE } from '../../store/steps';
+import { findCheckpoint, stageCheckpoint } from '../checkpoints';
+import { movePosition, readPosition } from '../position';
+import { dropStagedPull, readStagedPull, stageRows, TURNS, writeStagedPull } from '../staging';
+import { sendAhead } from '../wire';
 import { applyAtOnce, applyStagedPull } from './apply';
-import { findCheckpoint, stageCheckpoint } from './checkpoints';
-import { movePosition, readPosition } from './position';
-import { dropStagedPull, readStagedPull, stageRows, TURNS, writeStagedPull } from './staging';
-import { sendAhead } from './wire';
 
 const MOST_STARTS = 5;
 const PAGE = { leastBytes: 100000, mostBytes: 1000000, ms: 4000 };

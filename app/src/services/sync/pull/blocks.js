@@ -2,7 +2,7 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { Deflate, inflateSync } from 'fflate';
 import sumBy from 'lodash/sumBy';
-import { letOthersRun } from '../platform/letOthersRun';
+import { letOthersRun } from '../../platform/letOthersRun';
 
 /** [heads, documents]. One document a line, so that they need no escaping: the app never writes a line break in one. */
 export const rowsToBlock = (rows) => [

@@ -2,18 +2,18 @@
 // push. Until the last step the position says what is still `lacking`.
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
-import { toRecord } from '../../rules/documents/record';
-import { writeRulesOf } from '../derived';
-import { letOthersRun } from '../platform/letOthersRun';
-import { isUnfit } from '../store/sql';
-import { lastStamp } from '../store/stamps';
-import { REDOABLE, startStep } from '../store/steps';
-import { readOwnIds } from './clones';
-import { readRow } from './keptAside';
+import { toRecord } from '../../../rules/documents/record';
+import { writeRulesOf } from '../../derived';
+import { letOthersRun } from '../../platform/letOthersRun';
+import { isUnfit } from '../../store/sql';
+import { lastStamp } from '../../store/stamps';
+import { REDOABLE, startStep } from '../../store/steps';
+import { readOwnIds } from '../clones';
+import { readRow } from '../keptAside';
+import { movePosition, readPosition } from '../position';
+import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
-import { movePosition, readPosition } from './position';
-import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from './staging';
 import { vouchForWanted } from './vouching';
 
 const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;

@@ -1,11 +1,11 @@
-import { addCases, openDevice, openPair, syncAll } from '../../../test/cloud';
-import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../test/network';
-import { startTestServer } from '../../../test/server';
-import { postponeHearing } from '../planner/hearings';
-import { countRecords, getRecord } from '../planner/records';
-import { forgetSlots, loadSlots } from '../store/slots';
-import { readPosition } from './position';
-import { TOMBSTONE_MS } from './purge';
+import { addCases, openDevice, openPair, syncAll } from '../../../../test/cloud';
+import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../../test/network';
+import { startTestServer } from '../../../../test/server';
+import { postponeHearing } from '../../planner/hearings';
+import { countRecords, getRecord } from '../../planner/records';
+import { forgetSlots, loadSlots } from '../../store/slots';
+import { readPosition } from '../position';
+import { TOMBSTONE_MS } from '../purge';
 
 let server;
 let clock = Date.UTC(2027, 0, 4);

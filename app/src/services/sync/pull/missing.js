@@ -1,10 +1,10 @@
 // The records that this store holds and a pull from 0 did not bring. The server lost them if its epoch changed, and otherwise they
 // were deleted so long ago that it has purged their tombstones.
 import partition from 'lodash/partition';
-import { addPurgedDeletion, editDocument } from '../../rules/documents/document';
-import { forgetSlots, forSlots, idsAbove, queueSlots, saveSlots } from '../store/slots';
-import { IN_LIST } from '../store/sql';
-import { nextStamp } from '../store/stamps';
+import { addPurgedDeletion, editDocument } from '../../../rules/documents/document';
+import { forgetSlots, forSlots, idsAbove, queueSlots, saveSlots } from '../../store/slots';
+import { IN_LIST } from '../../store/sql';
+import { nextStamp } from '../../store/stamps';
 
 const UNCONFIRMED = '+id IN unconfirmed AND id NOT IN (SELECT id FROM keptAside)';
 const GONE = `+deletedAt IS NULL AND version > 0 AND ${UNCONFIRMED}`;

@@ -1,12 +1,12 @@
 import partition from 'lodash/partition';
-import { mergeDocuments } from '../../rules/documents/document';
-import { documentToText } from '../../rules/documents/documentText';
-import { yieldToAccount } from '../../rules/documents/restore';
-import { loadSlots, queueSlots, saveSlots } from '../store/slots';
-import { IN_LIST, storeWarily } from '../store/sql';
-import { noteArrivals } from './arrivals';
-import { readOwnIds, separateFromClones } from './clones';
-import { keepAside } from './keptAside';
+import { mergeDocuments } from '../../../rules/documents/document';
+import { documentToText } from '../../../rules/documents/documentText';
+import { yieldToAccount } from '../../../rules/documents/restore';
+import { loadSlots, queueSlots, saveSlots } from '../../store/slots';
+import { IN_LIST, storeWarily } from '../../store/sql';
+import { noteArrivals } from '../arrivals';
+import { readOwnIds, separateFromClones } from '../clones';
+import { keepAside } from '../keptAside';
 
 /** A record that then holds more than the server's copy is queued, and any other is not. Gives the slots that changed. */
 const mergeReadable = async (tx, given, context) => {

@@ -1,9 +1,9 @@
 // An edit writes only its own record, so a deletion made meanwhile of a record above it shows when documents merge: as a live record
 // under a tombstone. That one then comes back, contested.
-import { contestDeletion, deletionsOf, hasSeen } from '../../rules/documents/document';
-import { writeRulesOf } from '../derived';
-import { idsAbove, queueSlots, saveSlots, selectSlots } from '../store/slots';
-import { IN_LIST } from '../store/sql';
+import { contestDeletion, deletionsOf, hasSeen } from '../../../rules/documents/document';
+import { writeRulesOf } from '../../derived';
+import { idsAbove, queueSlots, saveSlots, selectSlots } from '../../store/slots';
+import { IN_LIST } from '../../store/sql';
 
 const HAS_LIVE_CHILD = 'EXISTS (SELECT 1 FROM live child WHERE child.parentId = records.id)';
 
