@@ -18,7 +18,7 @@ const runImport = withStore(async (store, kind, ...args) => (await IMPORTS[kind]
 /** Progress in steps that are worth drawing. */
 const inSteps = (onProgress) => {
   let told = 0;
-  return (share) => share - told >= 0.02 && onProgress((told = share));
+  return (share) => share - told >= 0.04 && onProgress((told = share));
 };
 
 /**

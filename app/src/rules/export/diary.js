@@ -20,7 +20,11 @@ const LONGEST_UNFOLDED = 60;
 const CONTROLS = /[\0-\x08\x0b-\x1f\x7f]/g;
 
 /** As 20310318T093000. */
-const stampOf = (ms) => new Date(ms).toISOString().slice(0, 19).replace(/[-:]/g, '');
+const stampOf = (ms) => {
+  const at = new Date(ms);
+  const day = at.getUTCFullYear() * 1e4 + (at.getUTCMonth() + 1) * 100 + at.getUTCDate();
+  return `${day}T${String(at.getUTCHours() * 1e4 + at.getUTCMinutes() * 100 + at.getUTCSeconds()).padStart(6, '0')}`;
+};
 
 const whenOf = (item, { date, time }) => {
   const extraDays = item.lastDate ? Date.parse(lastDayOf(item)) - Date.parse(item.date) : 0;

@@ -11,6 +11,9 @@ import { openWorkbook } from './workbook';
 import { openZip } from './zip';
 
 const CONFLICTS = 'Needs review';
+// Packing is the slowest part, above all on a phone. Past this many records, only the workbook is packed.
+const MOST_PACKED = 20000;
+const ROWS_A_WRITE = 20;
 // Text that already starts with the apostrophe gets another, so that the import can take exactly one off.
 const FORMULA_LIKE = /^'*[=+@-]|^[\t\r]/;
 const PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,/;
@@ -31,39 +34,47 @@ diary.ics     Hearings, meetings, deadlines and personal entries, for any calend
 /** The kinds of record in the order that they are written: those that others refer to come first. */
 export const EXPORTED = uniq(['case', 'contact', ...ENTITIES.keys()]);
 
-const csvLine = (values) => `${Papa.unparse([values], { escapeFormulae: FORMULA_LIKE })}\r\n`;
+const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_LIKE })}\r\n`;
 
-/** Writes to `onBytes`. For each of EXPORTED call `startTable(entity)`, then `add(record)` for each of its records; then `end`. */
-export const openExport = (onBytes) => {
+/** Writes to `onBytes`. For each of EXPORTED call `startTable(entity)`, then `add(record)` for each of its records; then `finish`. */
+export const openExport = (recordCount, onBytes) => {
   const zip = openZip(onBytes);
+  const plainFile = { isStored: recordCount > MOST_PACKED };
   zip.add('README.txt', READ_ME);
   const workbookPieces = [];
   const workbook = openWorkbook([...[...ENTITIES.keys()].map(tableName), CONFLICTS], (piece) => workbookPieces.push(piece));
-  const diary = zip.open('diary.ics');
+  const diary = zip.open('diary.ics', plainFile);
   diary.write(DIARY_START);
   const names = new Map();
   const conflicts = [];
   let table;
 
   const switchTable = (name, columns) => {
-    table?.files.forEach((file) => file.end());
+    table?.end();
     if (!name) return;
-    const [sheet, csv] = [workbook.openSheet(name, columns), zip.open(`csv/${kebabCase(name)}.csv`)];
+    const [sheet, csv] = [workbook.openSheet(name, columns), zip.open(`csv/${kebabCase(name)}.csv`, plainFile)];
     // Without the mark, Excel does not take it for UTF-8.
-    csv.write(`\ufeff${csvLine(columns.map(({ heading }) => heading))}`);
+    csv.write('\ufeff');
+    const rows = [columns.map(({ heading }) => heading)];
     const addRow = (subject) => {
       const values = columns.map(({ read }) => read(subject, names));
       sheet.addRow(values);
-      csv.write(csvLine(values));
+      if (rows.length === ROWS_A_WRITE) csv.write(csvLines(rows.splice(0)));
+      rows.push(values);
     };
-    table = { addRow, files: [sheet, csv] };
+    const end = () => {
+      csv.write(csvLines(rows));
+      csv.end();
+      sheet.end();
+    };
+    table = { addRow, end };
   };
 
   /** The logo is a file of its own, which its cell names. */
   const withLogoOut = (record) => {
     const [start, kind] = PICTURE.exec(record.logo) ?? [];
     if (!start) return record;
-    const file = zip.open(`logo.${kind}`, { isPacked: true });
+    const file = zip.open(`logo.${kind}`, { isStored: true });
     file.writeBytes(fromBase64(record.logo.slice(start.length)));
     file.end();
     return { ...record, logo: `logo.${kind}` };
@@ -83,13 +94,13 @@ export const openExport = (onBytes) => {
   }
 
   function* addWorkbook() {
-    const file = zip.open('planner.xlsx', { isPacked: true });
+    const file = zip.open('planner.xlsx', { isStored: true });
     for (const piece of workbookPieces) yield file.writeBytes(piece);
     file.end();
   }
 
   /** `run` takes a generator to its end. */
-  const end = async (run) => {
+  const finish = async (run) => {
     await run(addConflicts());
     diary.write(DIARY_END);
     diary.end();
@@ -98,5 +109,5 @@ export const openExport = (onBytes) => {
     await zip.end();
   };
 
-  return { startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)), add, end };
+  return { startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)), add, finish };
 };

@@ -1,5 +1,6 @@
 // An .xlsx workbook, written a row at a time. Its text is in the table of strings, where nothing is ever a formula.
 import escape from 'lodash/escape';
+import { MINUTES_A_DAY, minutesOf } from '../calendar/dates';
 import { DAY_MS } from '../calendar/milliseconds';
 import { openZip } from './zip';
 
@@ -45,12 +46,14 @@ const STYLE_SHEET = [
   ),
 ].join('');
 
-const daysTo = (iso) => (Date.parse(iso) - DAY_ZERO) / DAY_MS;
+const daysTo = (date) => (Date.UTC(date.slice(0, 4), date.slice(5, 7) - 1, date.slice(8, 10)) - DAY_ZERO) / DAY_MS;
+
+const shareOfDay = (time) => minutesOf(time) / MINUTES_A_DAY;
 
 const NUMBER_OF = {
   date: (date) => (date >= FIRST_COUNTED_DAY ? daysTo(date) : NaN),
-  time: (time) => Date.parse(`1970-01-01T${time}:00Z`) / DAY_MS,
-  instant: (moment) => daysTo(`${moment.replace(' ', 'T')}:00Z`),
+  time: shareOfDay,
+  instant: (moment) => daysTo(moment) + shareOfDay(moment.slice(11)),
   amount: Number,
 };
 

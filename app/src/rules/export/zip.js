@@ -15,8 +15,8 @@ export const openZip = (onBytes) => {
   });
 
   /** A file to `write` text or `writeBytes` to, and then `end`. The fastest level is used, for a phone's sake. */
-  const open = (name, { isPacked } = {}) => {
-    const file = new ZipDeflate(name, { level: isPacked ? 0 : 1, mem: 4 });
+  const open = (name, { isStored } = {}) => {
+    const file = new ZipDeflate(name, { level: isStored ? 0 : 1, mem: 4 });
     zip.add(file);
     let waiting = '';
     const push = (isLast) => {

@@ -4,12 +4,14 @@ import { describeEntity } from '../../rules/entities';
 import { readEvents, SPLIT } from '../../rules/import/calendar/events';
 import { placeEvents } from '../../rules/import/calendar/occurrences';
 import { keysOf, planEvents } from '../../rules/import/calendar/plan';
+import { nameCases } from '../../rules/import/calendar/propose';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
 import { countImport, listAllCases, loadFile, remembered, selectFor, writeImport } from './imports';
 import { inTurns } from './inTurns';
 
 const MOST_BYTES = 50e6;
+const CASES_A_READ = 100;
 
 /** The picked file, or a Refusal before any of it is read. */
 export const openFile = (picked) => {
@@ -21,16 +23,21 @@ export const openFile = (picked) => {
 const eventsIn = remembered(readEvents);
 const datesOf = remembered(placeEvents);
 
+const IMPORTED = `SELECT value AS name, data FROM lookups CROSS JOIN records USING (key) WHERE kind = 'importedAs' AND value ${IN_LIST}`;
+const EXPORTED = `SELECT id AS name, data FROM live WHERE id ${IN_LIST}`;
+const IN_CASES = `SELECT data FROM live WHERE parentId ${IN_LIST} AND entity IN ('hearing', 'meeting', 'deadline')`;
+const PERSONAL = `SELECT data FROM live WHERE entity = 'personalEntry' AND status IN ('scheduled', 'cancelled') AND sortKey BETWEEN ? AND ?`;
+
 function* listWanted(events) {
-  const [keys, days] = [[], new Set()];
+  const [keys, years] = [[], new Set()];
   for (const event of events) {
     keys.push(...keysOf(event));
-    yield event.occurrences?.forEach(({ date }) => days.add(date));
+    yield event.occurrences?.forEach(({ date }) => years.add(date.slice(0, 4)));
   }
-  return { keys, days: [...days], uids: events.map(({ uid }) => uid) };
+  return { keys, years, uids: events.map(({ uid }) => uid) };
 }
 
-function* indexItems(earlier, onDays) {
+function* indexItems(earlier, others) {
   const imported = new Map();
   const importedIds = new Set();
   for (const { name, data } of earlier) {
@@ -38,23 +45,23 @@ function* indexItems(earlier, onDays) {
     yield importedIds.add(imported.get(name).id);
   }
   const byDay = new Map();
-  for (const { day, data } of onDays) {
+  for (const { data } of others) {
     const item = JSON.parse(data);
-    const place = `${day} ${item.entity} ${item.caseId}`;
+    const place = `${item.date} ${item.entity} ${item.caseId}`;
     if (!byDay.has(place)) byDay.set(place, []);
-    if (!importedIds.has(item.id) && item.date === day) byDay.get(place).push({ time: item.time, title: describeEntity(item.entity).title(item) });
+    if (!importedIds.has(item.id)) byDay.get(place).push({ time: item.time, title: describeEntity(item.entity).title(item) });
     yield;
   }
   return { imported, itemsOn: (date, kind, caseId) => byDay.get(`${date} ${kind} ${caseId}`) ?? [] };
 }
 
-/** What the planner holds of these events: by an earlier import, as the source of its own export or invitation, or on their days. */
-const readKnown = async (db, events) => {
-  const { keys, days, uids } = await inTurns(listWanted(events));
-  const byKey = `SELECT value AS name, data FROM lookups JOIN records USING (key) WHERE kind = 'importedAs' AND value ${IN_LIST}`;
-  const earlier = (await selectFor(db, byKey, keys)).concat(await selectFor(db, `SELECT id AS name, data FROM live WHERE id ${IN_LIST}`, uids));
-  const onDays = await selectFor(db, `SELECT day, data FROM agenda JOIN records USING (key) WHERE day ${IN_LIST}`, days, 20);
-  return inTurns(indexItems(earlier, onDays));
+/** What the planner may hold of these events: by an earlier import, as the source of its own export or invitation, or typed by hand. */
+const readKnown = async (db, events, caseIds) => {
+  const { keys, years, uids } = await inTurns(listWanted(events));
+  const earlier = [await selectFor(db, IMPORTED, keys), await selectFor(db, EXPORTED, uids)];
+  const others = [await selectFor(db, IN_CASES, [...new Set(caseIds)], CASES_A_READ)];
+  for (const year of years) others.push(await db.all(PERSONAL, [year, `${year}~`]));
+  return inTurns(indexItems(earlier.flat(), others.flat()));
 };
 
 const preview = async (db, now, file, choices) => {
@@ -63,7 +70,10 @@ const preview = async (db, now, file, choices) => {
   const { unknownZones, events } = await datesOf(calendar, { today, ...pick(choices, 'timeZone', 'zoneAnswers', 'fromToday') });
   const reading = { charset: calendar.charset, unknownZones };
   if (!events) return reading;
-  const planner = { cases: await listAllCases(db), ...(await readKnown(db, events)) };
+  const cases = await listAllCases(db);
+  const named = await inTurns(nameCases(events, cases));
+  const caseIds = [...named.map(([first]) => first?.id), ...Object.values(choices.answers ?? {}).map(({ caseId }) => caseId)].filter(Boolean);
+  const planner = { cases, named, ...(await readKnown(db, events, caseIds)) };
   const plan = await inTurns(planEvents(events, { ...planner, today, answers: choices.answers }));
   return { ...reading, plan: { ...plan, counts: await countImport(plan.records) } };
 };

@@ -257,8 +257,8 @@ describe('a long file', () => {
     const store = await watchedStore(() => statements++);
     const shares = [];
     await runImport(store, file, {}, (share) => shares.push(share));
-    expect(shares).toEqual(Array.from({ length: 20 }, (_, step) => (step + 1) / 20));
-    expect(statements).toBeLessThan(500);
+    expect(shares).toEqual([0.15, 0.3, 0.45, 0.6, 0.75, 0.9]);
+    expect(statements).toBeLessThan(250);
   });
 
   test('leaves nothing behind when the disk fills part of the way', async () => {

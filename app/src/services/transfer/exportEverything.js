@@ -40,9 +40,9 @@ export const exportEverything = (store, append, onProgress) =>
         await pause();
       }
     };
-    const zip = openExport((piece) => pieces.push(piece));
     const tables = await listKeys(tx);
     const total = sumBy(tables, 'keys.length');
+    const zip = openExport(total, (piece) => pieces.push(piece));
     let done = 0;
     for (const { entity, keys } of tables) {
       zip.startTable(entity);
@@ -55,6 +55,6 @@ export const exportEverything = (store, append, onProgress) =>
         if (done) onProgress?.(done / total);
       }
     }
-    await zip.end(inTurns);
+    await zip.finish(inTurns);
     await handOver(0);
   });

@@ -11,7 +11,7 @@ import { inTurns, pause } from './inTurns';
 
 const BYTES_A_READ = 2 ** 17;
 const ROWS_A_READ = 500;
-const RECORDS_A_STEP = 50;
+const RECORDS_A_STEP = 150;
 // The server sees ids. It could guess all that a smaller import holds, and check its guess by them.
 const FEWEST_FOR_SHARED_IDS = 10;
 

@@ -6,7 +6,7 @@ import { describeEntity } from '../../entities';
 import { isCalledOff } from '../../items';
 import { brief, quoted } from '../values';
 import { IMPORTED_KINDS, kindsFor, toItem } from './items';
-import { caseFinder, guessKind } from './propose';
+import { guessKind } from './propose';
 
 /** What each occurrence is remembered by, in `importedAs`. */
 export const keysOf = ({ uid, occurrences = [] }) => {
@@ -17,8 +17,7 @@ export const keysOf = ({ uid, occurrences = [] }) => {
   });
 };
 
-const propose = ({ event, occurrences }, kinds, { findCases, today }, remark) => {
-  const named = event.isPrivate ? [] : findCases(event);
+const propose = ({ event, occurrences }, named, kinds, today, remark) => {
   const [legalCase] = named;
   if (named.length > 1) remark(`It could belong to any of ${named.length} cases, so none is chosen.`);
   else if (legalCase?.status === 'archived' && occurrences.some(({ lastDate }) => lastDate >= today))
@@ -58,7 +57,7 @@ function* planEvent(plan, placed, index, context) {
   const answeredCase = answer?.caseId && context.casesById.get(answer.caseId);
   const { kind, legalCase } = answer
     ? { kind: answer.kind && (answeredCase && kinds.includes(answer.kind) ? answer.kind : 'personalEntry'), legalCase: answeredCase }
-    : propose(placed, kinds, context, remark);
+    : propose(placed, context.named[index], kinds, context.today, remark);
   const inCase = kind && kind !== 'personalEntry' ? legalCase : undefined;
   let count = 0;
   for (const occurrence of kind ? fresh : []) {
@@ -93,12 +92,12 @@ function* byDate(proposals) {
 
 /**
  * { records, proposals, existing, cancelled, past, problems, remarks }, where `past` counts by kind. A proposal is what one event
- * becomes; `answers[index]` overrules it with { kind, caseId }, and with no kind leaves it out. `imported` has by key the items of
+ * becomes; `answers[index]` overrules it with { kind, caseId }, and with no kind leaves it out. `named` is from `nameCases`. `imported` has by key the items of
  * earlier imports, and `itemsOn(date, kind, caseId)` gives the planner's others, each of which is taken for one occurrence only.
  */
 export function* planEvents(events, { cases, answers = {}, ...planner }) {
   const plan = { records: [], proposals: [], existing: 0, cancelled: 0, past: {}, problems: [], remarks: [] };
-  const context = { ...planner, answers, findCases: yield* caseFinder(cases), casesById: new Map(cases.map((each) => [each.id, each])) };
+  const context = { ...planner, answers, casesById: new Map(cases.map((each) => [each.id, each])) };
   for (const [index, placed] of events.entries()) {
     yield* planEvent(plan, placed, index, context);
     yield;

@@ -27,7 +27,7 @@ const tokensOf = (text) =>
 const isTellingNumber = (tokens) => /\d/.test(tokens.join('')) && (tokens.length > 1 || tokens[0].length > 4);
 
 /** Gives `find(event)`, which gives the cases that it names best. A number says more than a title, and counts in its description too. */
-export function* caseFinder(cases) {
+function* caseFinder(cases) {
   const names = new Map();
   const lengthsByFirstWord = new Map();
   const add = (tokens, name) => {
@@ -62,6 +62,14 @@ export function* caseFinder(cases) {
     const active = named.filter(({ status }) => status === 'active');
     return active.length ? active : named;
   };
+}
+
+/** For each event, the cases that it names. One that is marked private names none. */
+export function* nameCases(events, cases) {
+  const find = yield* caseFinder(cases);
+  const named = [];
+  for (const { event, problem } of events) yield named.push(problem || event.isPrivate ? [] : find(event));
+  return named;
 }
 
 /** One of `kinds`. The case's own title, which may hold any word, is not listened to. */
