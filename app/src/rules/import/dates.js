@@ -3,7 +3,7 @@ import pickBy from 'lodash/pickBy';
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import { date as dateRule } from '../entities/fields';
-import { fold, squash } from '../words/text';
+import { fold, squash, wordsOf } from '../words/text';
 
 const LANGUAGES = ['en', 'fr', 'de', 'es', 'it', 'pt', 'nl'];
 const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'the', 'de', 'del', 'feira', 'at', 'a', 'um', '年', '月', '日'];
@@ -77,7 +77,11 @@ export const readDate = (written) => {
 };
 
 /** Whether a cell that is not a date never meant to be one, as "TBC 2027" or "week of 3 March", rather than being mistyped. */
-export const isVague = (written) => NOT_FIXED.test(fold(written.slice(0, LONGEST))) || !/\d\D+\d|\d{5}/.test(written);
+export const isVague = (written) => {
+  const text = fold(written.slice(0, LONGEST));
+  const namesDay = /(^|\D)\d\d?(?!\d)/.test(text) && wordsOf(text.replace(/\d/g, ' ')).some(monthNamed);
+  return NOT_FIXED.test(text) || !(namesDay || /\d\D+\d|\d{5}/.test(text));
+};
 
 /**
  * Whether the order matters to a column, from its cells as [{ written, byOrder }]. Gives undefined when it does not, else

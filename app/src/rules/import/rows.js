@@ -44,6 +44,7 @@ const makeNumber = (cell) => {
   const withYear = isSerial && /^(\d\d){1,2}$/.test(year);
   const withType = isSerial && type && /^\d/.test(serial) && (withYear || !/[a-z]{4}/.test(type));
   return {
+    isSerial,
     text: `${withType ? `${type} ` : ''}${serial}${withYear ? `/${year}` : ''}`,
     used: [withType && 'numberType', withYear && 'numberYear'],
   };
@@ -110,7 +111,7 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     for (const column of noted) result.noteLines.push(`${headings[column]}: ${cleaned[column]}`);
     result.identity = identityOf(result.values, {
       id: cell('id'),
-      marks: spare.filter((field) => field !== 'description').map(cell),
+      marks: spare.filter((field) => PARTIES.includes(field) || (number.isSerial && field !== 'description')).map(cell),
       details: [cell('note'), cell('judge'), ...noted.map((column) => cleaned[column])],
       dates: [result.hearing, ...result.deadlines].map((moment) => moment?.date),
     });

@@ -143,7 +143,7 @@ test('a bare “Date” is the hearing where there is no other, and the preview 
 });
 
 test('a date and time in one cell, an old year and a date still to be fixed', async () => {
-  const file = ['Title,Hearing date', 'A,15/01/2027 10.30', 'B,18 March 98', 'C,TBC 2027', 'D,week of 3 March 2031', 'E,18 Mrach 2031'];
+  const file = ['Title,Hearing date', 'A,15/01/2027 10.30', 'B,18 March 98', 'C,TBC 2027', 'D,week of 3 March 2031', 'E,18 Mrach 2031', 'F,18 March'];
   expect(await casesOf(file)).toMatchObject([
     { items: [{ date: '2027-01-15', time: '10:30' }] },
     { items: [{ date: '1998-03-18' }] },
@@ -151,7 +151,7 @@ test('a date and time in one cell, an old year and a date still to be fixed', as
     { items: [], note: 'Hearing date: week of 3 March 2031' },
   ]);
   const { problems, remarks } = await planOf(file);
-  expect([problems.map(({ row }) => row), remarks.map(({ row }) => row)]).toEqual([[6], [4, 5]]);
+  expect([problems.map(({ row }) => row), remarks.map(({ row }) => row)]).toEqual([[6, 7], [4, 5]]);
 });
 
 test.each([
@@ -257,7 +257,7 @@ describe('a long file', () => {
     const store = await watchedStore(() => statements++);
     const shares = [];
     await runImport(store, file, {}, (share) => shares.push(share));
-    expect(shares).toEqual([0.15, 0.3, 0.45, 0.6, 0.75, 0.9]);
+    expect(shares).toEqual([0.2, 0.4, 0.6, 0.8, 1]);
     expect(statements).toBeLessThan(250);
   });
 

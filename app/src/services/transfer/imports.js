@@ -4,14 +4,13 @@ import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import { v7 as uuid } from 'uuid';
 import { Refusal } from '../../rules/refusal';
-import { isSample } from '../../rules/sample';
 import { digest } from '../cloud/sealing';
 import { IN_LIST } from '../store/sql';
 import { inTurns, pause } from './inTurns';
 
 const BYTES_A_READ = 2 ** 17;
 const ROWS_A_READ = 500;
-const RECORDS_A_STEP = 150;
+const RECORDS_A_STEP = 100;
 // The server sees ids. It could guess all that a smaller import holds, and check its guess by them.
 const FEWEST_FOR_SHARED_IDS = 10;
 
@@ -41,7 +40,7 @@ export const selectFor = async (db, sql, values, valuesARead = ROWS_A_READ) => {
   return rows;
 };
 
-/** Every case, active or archived, but the sample's: what is added to one of those goes when the sample does. */
+/** Every case, active or archived. */
 export const listAllCases = async (db) => {
   const { keys } = await db.get(`SELECT json_group_array(key) AS keys FROM live WHERE entity = 'case' AND status IN ('active', 'archived')`);
   const cases = [];
@@ -49,7 +48,7 @@ export const listAllCases = async (db) => {
     cases.push(...(await db.records(`SELECT data FROM records WHERE key ${IN_LIST}`, [JSON.stringify(some)])));
     await pause();
   }
-  return cases.filter((legalCase) => !isSample(legalCase));
+  return cases;
 };
 
 function* tally(records, counts = {}) {
@@ -89,25 +88,21 @@ export const writeImport = (store, preview, onProgress) =>
       if (!plan) throw new Refusal('Answer the question above first.');
       const nextId = plan.records.length < FEWEST_FOR_SHARED_IDS ? uuid : await sharedIds(draft, plan.records);
       const seriesIds = new Map();
-      let written = 0;
 
       const write = async ({ entity, values, children = [], note, series }, parentId) => {
         if (series && !seriesIds.has(series)) seriesIds.set(series, nextId());
         const made = { ...(series && { seriesId: seriesIds.get(series) }), ...(values.status === 'archived' && { archivedAt: store.now() }) };
         const id = await draft.create(entity, { ...values, ...made }, { id: nextId(), isNew: true, parentId });
-        written++;
+        await pause();
         for (const child of children) await write(child, id);
         if (note) await write({ entity: 'note', values: { ...note, parentType: entity } }, id);
       };
-      for (const [index, record] of plan.records.entries()) {
-        await write(record, record.parentId);
-        if (written >= RECORDS_A_STEP) {
-          written = 0;
-          await pause();
-          await draft.flush();
-          onProgress?.((index + 1) / plan.records.length);
-        }
-        await pause();
+      const steps = chunk(plan.records, RECORDS_A_STEP);
+      for (const [index, records] of steps.entries()) {
+        await draft.load(records.flatMap(({ parentId }) => parentId ?? []));
+        for (const record of records) await write(record, record.parentId);
+        await draft.flush();
+        onProgress?.((index + 1) / steps.length);
       }
       return plan.counts;
     },

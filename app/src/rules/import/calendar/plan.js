@@ -29,8 +29,10 @@ const propose = ({ event, occurrences }, named, kinds, today, remark) => {
 /** What the user should hear of an occurrence that the planner has from an earlier import. It is never changed. */
 const describeChange = (known, { isCancelled, date, time }) => {
   if (isCancelled) return !isCalledOff(known) && `Cancelled in the file, but still in the planner on ${momentKey(known)}. Cancel it there.`;
-  const differs = known.date !== date || Boolean(known.time && time && known.time !== time);
-  return differs && `The file has it on ${momentKey({ date, time })}, and the planner on ${momentKey(known)}. Move it there if the file is right.`;
+  const held = known.postponedTo ?? known;
+  const agrees = (other) => other.date === date && (!other.time || !time || other.time === time);
+  if (agrees(known) || agrees(held)) return undefined;
+  return `The file has it on ${momentKey({ date, time })}, and the planner on ${momentKey(held)}. Move it there if the file is right.`;
 };
 
 function* planEvent(plan, placed, index, context) {
