@@ -1,8 +1,9 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
-import { Dirs, FileSystem } from 'react-native-file-access';
+import { FileSystem } from 'react-native-file-access';
 import { Refusal } from '../../rules/refusal';
 import { refuseIfLarger } from '../../rules/words/fileSize';
+import { withOutgoingFiles } from './outgoingFiles';
 
 const unlessCancelled = (asking) =>
   asking.catch((error) => {
@@ -34,16 +35,18 @@ export const withPickedFile = async ({ maxBytes }, work) => {
   }
 };
 
-/** Lets the user keep a file: `bytes`, or all that `fill(append)` appends. False on cancel. */
-export const saveFile = async ({ name, type, bytes, fill = (append) => append(bytes) }) => {
-  const path = `${Dirs.CacheDir}/${name}`;
-  await FileSystem.writeFile(path, '');
-  try {
-    await fill((piece) => FileSystem.appendFile(path, toBase64(piece), 'base64'));
-    const [saved] = await unlessCancelled(saveDocuments({ sourceUris: [encodeURI(`file://${path}`)], fileName: name, mimeType: type, copy: true }));
-    if (saved?.error) throw new Refusal(`“${name}” could not be saved: ${saved.error}`);
-    return Boolean(saved);
-  } finally {
-    await FileSystem.unlink(path);
-  }
-};
+/**
+ * Lets the user keep a file: `bytes`, or all that `fill(append)` appends. False on cancel. As an outgoing file, its copy in the cache is
+ * removed even when the app is killed meanwhile.
+ */
+export const saveFile = ({ name, type, bytes, fill = (append) => append(bytes) }) =>
+  withOutgoingFiles([{ name, type, text: '' }], async ([{ path }]) => {
+    try {
+      await fill((piece) => FileSystem.appendFile(path, toBase64(piece), 'base64'));
+      const [saved] = await unlessCancelled(saveDocuments({ sourceUris: [encodeURI(`file://${path}`)], fileName: name, mimeType: type, copy: true }));
+      if (saved?.error) throw new Refusal(`“${name}” could not be saved: ${saved.error}`);
+      return Boolean(saved);
+    } finally {
+      await FileSystem.unlink(path);
+    }
+  });

@@ -151,7 +151,10 @@ test('a date and time in one cell, an old year and a date still to be fixed', as
     { items: [], note: 'Hearing date: week of 3 March 2031' },
   ]);
   const { problems, remarks } = await planOf(file);
-  expect([problems.map(({ row }) => row), remarks.map(({ row }) => row)]).toEqual([[6, 7], [4, 5]]);
+  expect([problems.map(({ row }) => row), remarks.map(({ row }) => row)]).toEqual([
+    [6, 7],
+    [4, 5],
+  ]);
 });
 
 test.each([
