@@ -81,7 +81,7 @@ const saveExport = withStore(async (store, name, onProgress) => {
 
 /** { progress, savedAs, failure, run } */
 export const useExport = () => {
-  const name = `Planner export ${useToday()}.zip`;
+  const name = `Planner-export-${useToday()}.zip`;
   const [state, setState] = useState({});
   const run = () => {
     setState({ progress: 0 });

@@ -34,7 +34,7 @@ test('a calendar is imported, and its entry is in the export that the phone save
   await press('Export');
   await screen.findByText('Exported');
   const [{ name, bytes }] = documents.saved;
-  expect(name).toMatch(/^Planner export .*\.zip$/);
+  expect(name).toMatch(/^Planner-export-.*\.zip$/);
   const { rows } = await inTurns(readWorkbook({ name, bytes: unzipSync(bytes)['planner.xlsx'] }, { sheet: 'Personal entries' }));
   expect(rows[1].cells.slice(0, 4)).toEqual(['Dentist', '2031-03-18', '9:30', '30']);
 });
