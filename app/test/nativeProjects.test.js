@@ -46,7 +46,7 @@ describe('iOS', () => {
       ])
     );
     expect(built.filter((file) => !fs.existsSync(file))).toEqual([]);
-    expect(new Set(info.UIAppFonts)).toEqual(new Set([...fonts, 'MaterialDesignIcons.ttf']));
+    expect(new Set(info.UIAppFonts)).toEqual(new Set(fonts));
   });
 
   test.each(['Calendars', 'CalendarsFullAccess', 'Reminders', 'RemindersFullAccess', 'Contacts', 'FaceID', 'PhotoLibrary', 'LocalNetwork'])(

@@ -18,7 +18,7 @@
 
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  src: url('../assets/fonts/MaterialDesignIcons.ttf');
   font-display: block;
 }
 
