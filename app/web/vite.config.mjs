@@ -1,15 +1,28 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig, transformWithOxc } from 'vite';
+import { transform } from 'oxc-transform-react';
+import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = ['.web.js', '.web.mjs', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 // React Native code, ours and the libraries', keeps its JSX in .js files.
 const moduleTypes = { '.js': 'jsx' };
-const jsxInOurFiles = {
-  name: 'jsx-in-js',
+const DRAWS = /\/app\/src\/(App\w*|(scenes|components|state)\/.*)\.js$/;
+
+// The React Compiler, as in babel.config.js but in its native port, which builds five times as fast.
+const compileOurFiles = {
+  name: 'compile-our-files',
   enforce: 'pre',
-  transform: (code, id) => (/\/app\/src\/.*\.js$/.test(id) ? transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' } }) : null),
+  async transform(source, file) {
+    if (!DRAWS.test(file)) return null;
+    const { code, map, fatal, errors } = await transform(file, source, {
+      lang: 'jsx',
+      jsx: { runtime: 'automatic' },
+      reactCompiler: {},
+      sourcemap: true,
+    });
+    return fatal ? this.error(errors.map(({ message, codeframe }) => `${message}\n${codeframe}`).join('\n')) : { code, map };
+  },
 };
 
 // Has Chromium compile the whole script as it loads, off the page's thread, rather than each screen's code when it first opens.
@@ -36,7 +49,7 @@ const offline = VitePWA({
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  plugins: [jsxInOurFiles, react(), offline],
+  plugins: [compileOurFiles, react(), offline],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

@@ -19,21 +19,11 @@ const NOT_SAVED = 'Check the marked field.';
  * Saving at the leave prompt goes where the user was going, unless `leadsOn(result)` says that `onSaved` has a step still to take.
  *
  * What is typed is kept on the device until it is saved or discarded, with the record `shown` that it was typed over. A form that
- * holds a secret must switch off `keepsTyping` or `askOnLeave`.
+ * holds a secret must switch off `askOnLeave`.
  */
-const FormScreen = ({
-  title,
-  schema,
-  initial,
-  shown,
-  onSave,
-  onSaved,
-  leadsOn,
-  saveLabel = 'Save',
-  askOnLeave = true,
-  keepsTyping = true,
-  children,
-}) => {
+const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, saveLabel = 'Save', askOnLeave = true, children }) => {
+  // react-hook-form changes `form` in place, which the React Compiler cannot see.
+  'use no memo';
   const go = useGo();
   const toast = useToast();
   const resumed = useResumedForm();
@@ -42,7 +32,7 @@ const FormScreen = ({
   const saved = useRef(null);
   const saveButton = useRef();
   const changed = askOnLeave && (form.formState.isDirty || Boolean(resumed));
-  const dropTyping = useKeepTyping({ form, changed: changed && keepsTyping, title, shown });
+  const dropTyping = useKeepTyping({ form, changed, title, shown });
 
   // An Undo left over from the last form would be taken for this one's.
   useEffect(() => toast(), [toast]);

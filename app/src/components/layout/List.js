@@ -5,14 +5,18 @@ import { STEPS_BY_ARROWS } from '../controls/keyboard';
 import { ADD_BUTTON_CLEARANCE } from './Page';
 
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
+// FlashList would draw two rows, lay out the page, and so on until the screen is full.
+const ROWS_AT_ONCE = 6;
 // A row that arrives at the top must be seen, not scrolled past.
 const STAY_AT_TOP = { disabled: true };
+
+const idOf = (item) => item.id;
 
 /**
  * A long list, for a `Screen` with `scroll={false}`. `onMore` is called near the end; give it only while there may be more.
  * It goes back to its top when `startOver` changes.
  */
-const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, header, empty, ...props }) => {
+const List = ({ data, renderRow, keyOf = idOf, onMore, startOver, header, empty, ...props }) => {
   const list = useRef();
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -34,6 +38,7 @@ const List = ({ data, renderRow, keyOf = (item) => item.id, onMore, startOver, h
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}
+      overrideProps={{ initialDrawBatchSize: ROWS_AT_ONCE, ...props.overrideProps }}
     />
   );
 };

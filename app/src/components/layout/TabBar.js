@@ -1,4 +1,5 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
@@ -6,35 +7,43 @@ import Text from '../Text';
 import Toast from '../Toast';
 import UpdateOffer from '../UpdateOffer';
 
-/** Its labels keep one size, as the system's do: five of them cannot grow on a phone. */
-const TabBar = ({ state, descriptors, navigation, insets }) => (
-  <>
-    <UpdateOffer />
-    <Toast open={(screen, params) => navigation.navigate(state.routes[state.index].name, { screen, params })} />
-    <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
-      {state.routes.map((route, index) => {
-        const { title, icon } = descriptors[route.key].options;
-        const selected = index === state.index;
-        const tone = selected ? 'accent' : 'muted';
-        const choose = () => {
-          if (!selected) navigation.dispatch({ ...CommonActions.navigate(route.name), target: state.key });
-          // The stack would do this itself on 'tabPress', but a frame later, and so close a screen that was opened meanwhile.
-          else if (route.state?.index > 0) navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
-        };
-        return (
-          <Tab key={route.key} role="tab" repeats aria-label={title} aria-selected={selected} onPress={choose}>
-            <Mark $selected={selected}>
-              <Icon name={icon} tone={tone} />
-            </Mark>
-            <Label variant="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
-              {title}
-            </Label>
-          </Tab>
-        );
-      })}
-    </Bar>
-  </>
-);
+/** Its label keeps one size, as the system's do: five of them cannot grow on a phone. */
+const Tab = memo(({ name, title, icon, selected, navigation }) => {
+  const tone = selected ? 'accent' : 'muted';
+  const choose = () => {
+    const { key, routes } = navigation.getState();
+    const stack = routes.find((route) => route.name === name).state;
+    if (!selected) navigation.dispatch({ ...CommonActions.navigate(name), target: key });
+    // The stack would do this itself on 'tabPress', but a frame later, and so close a screen that was opened meanwhile.
+    else if (stack?.index > 0) navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
+  };
+  return (
+    <Target role="tab" repeats aria-label={title} aria-selected={selected} onPress={choose}>
+      <Mark $selected={selected}>
+        <Icon name={icon} tone={tone} />
+      </Mark>
+      <Label variant="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
+        {title}
+      </Label>
+    </Target>
+  );
+});
+
+const TabBar = ({ state, descriptors, navigation, insets }) => {
+  const shown = state.routes[state.index].name;
+  return (
+    <>
+      <UpdateOffer />
+      <Toast open={(screen, params) => navigation.navigate(shown, { screen, params })} />
+      <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
+        {state.routes.map(({ key, name }) => {
+          const { title, icon } = descriptors[key].options;
+          return <Tab key={key} name={name} title={title} icon={icon} selected={name === shown} navigation={navigation} />;
+        })}
+      </Bar>
+    </>
+  );
+};
 
 const Bar = styled.View`
   flex-direction: row;
@@ -45,7 +54,7 @@ const Bar = styled.View`
   background-color: ${({ theme }) => theme.colors.sheet};
 `;
 
-const Tab = styled(Touchable)`
+const Target = styled(Touchable)`
   flex: 1;
   max-width: 140px;
   align-items: center;

@@ -16,7 +16,8 @@ const NARROW = 360;
 /** Any item of the agenda. `inDay` leads with the time rather than the date; `inCase` leaves out the case. */
 const ItemRow = ({ inDay, inCase, ...listing }) => {
   const go = useGo();
-  const { item, legalCase, date = item.date, time } = listing;
+  const { item, legalCase, time } = listing;
+  const date = listing.date ?? item.date;
   const { icon, screen, Control } = KINDS[item.entity];
   const { untimed, tone, ...words } = kindOf(item).row(listing, { formats: useFormats(), today: useToday(), inDay, inCase });
   const isNarrow = useWindowDimensions().width < NARROW;
