@@ -56,7 +56,7 @@ test.describe('in Germany', () => {
   test('an ambiguous amount is refused, currencies stay apart, and an entry can be edited and deleted', async ({ page, openPlanner }) => {
     const chooseCurrency = async (search, name) => {
       await fill(page, { 'Search currencies': search });
-      await press(page, name);
+      await page.getByRole('button', { name }).last().click();
     };
     await openPlanner(page);
     await addCase(page, { Title: 'Smith v. Roe' });

@@ -60,7 +60,7 @@ for (const [locale, paper, size] of [
       expect(paragraphs.filter((_, index) => pageOf(`Paragraph ${index}.`) < 0)).toEqual([]);
       expect([pageOf('N-1000'), pageOf('Paragraph 0.')]).toEqual([0, 0]);
       expect(pageOf('Paragraph 129.')).toBeGreaterThanOrEqual(9);
-      for (let index = 1; index < 300; index++) expect(pages[pageOf(`Claimant ${index} `)].split(`N-${1000 + index}`)).toHaveLength(3);
+      for (let index = 1; index < 300; index++) expect(pages[pageOf(`v. Respondent ${index} N-`)].split(`N-${1000 + index}`)).toHaveLength(3);
       expectDatedAndNumbered(pages);
       expect(pages.at(-1)).toContain('End of sheet · 300 items');
     });

@@ -76,7 +76,8 @@ footer { padding-top: 0.7rem; color: #333; font-size: 0.88rem; text-align: cente
 const LINES = `
 .line { padding: 0.3rem 0; }
 .line .when b, .line h3 { font-size: 1rem; line-height: 1.25; }
-.line h3, .line .what > p, .line .where > p, .line .state b, .line .subtitle b { display: inline; margin: 0 0.35rem 0 0; }
+.line h3, .line .what > p, .line .where > p, .line .state b { display: inline; margin: 0 0.35rem 0 0; }
+.line .what > .fact, .line .where > .fact { display: inline-block; }
 .line .subtitle b { font-weight: 600; }
 .line .label { font-size: 0.7rem; letter-spacing: 0.04em; }
 .line .where { font-size: 0.92rem; }
@@ -93,6 +94,7 @@ html.compact { font-size: 8pt; line-height: 1.22; }
 .compact .when { flex-basis: 5.2rem; }
 .compact .where { flex-basis: 13rem; }
 .compact .line { padding: 0.25rem 0; }
+.compact:not(.diary) .line h3 { display: block; }
 .compact h2 { padding: 0.7rem 0 0.15rem; font-size: 1.1rem; }
 .compact .note, .compact .ruled { margin-left: 6.3rem; }
 .compact .ruled p:nth-child(-n + 2) { display: none; }
@@ -107,14 +109,16 @@ const DIARY = `
 .diary .line, .diary .remark { padding: 0.35rem 0; border-bottom-color: #ccc; }
 .diary .last .row { border-bottom: 0.75pt solid #000; }
 .diary .last .row > * { border-bottom: 0; }
-.airy .last .row { min-height: 5.6rem; }
+html.airy { font-size: 9pt; }
+.airy .last .row { min-height: 4.4rem; }
 `;
 
 const HISTORY = `
-.history .when { flex-basis: 7.2rem; }
+.history .when { flex-basis: 7.8rem; }
 .history .when b { font-size: 1rem; }
+.history .when p:not(:empty) { display: inline-block; margin: 0 0.4rem 0 0; }
 .history .result { flex-basis: 16rem; }
-.history .note { margin-left: 8.3rem; }
+.history .note { margin-left: 8.9rem; }
 `;
 
 const LEDGER = `
@@ -144,20 +148,20 @@ const ON_SCREEN = `
   h1 { font-size: 1.45rem; }
   .heads { padding: 0; border-bottom: 0; }
   .heads > * { display: none; }
-  .columns { display: grid; grid-template-columns: 5.6rem minmax(0, 1fr); gap: 0 0.6rem; }
+  .columns { display: grid; grid-template: auto auto 1fr / 5.6rem minmax(0, 1fr); gap: 0 0.6rem; }
+  article .when { grid-row: 1 / span 3; }
   .where, .result { grid-column: 2; margin-top: 0.4rem; }
   .where .fact .label { flex-basis: 5.1rem; }
   .where:empty, .result:empty { display: none; }
   .box { min-height: 4.6rem; }
   .note, .ruled { margin-left: 6.2rem; padding-right: 0; }
   .line .where { margin-top: 0.1rem; }
-  .due .columns { grid-template-columns: 6.8rem minmax(0, 1fr); }
+  .due .columns, .figures .columns { grid-template-columns: 6.8rem minmax(0, 1fr); }
   .history .note { margin-left: 7.4rem; }
   .parties { gap: 0.4rem 1.4rem; }
-  .diary .row { display: block; min-height: 0; }
+  .diary .row, .diary .last .row { display: block; min-height: 0; }
   .diary h2 { padding-top: 0.7rem; font-size: 1.2rem; }
   .diary .again { display: none; }
-  .figures .columns { grid-template-columns: 6.8rem minmax(0, 1fr); }
   .figures .income, .figures .expense, .figures .balance { grid-column: 2; display: flex; justify-content: space-between; }
   .figures p:empty:not(.when) { display: none; }
   .figures [data-head]::before { content: attr(data-head); color: #444; font-weight: 400; }

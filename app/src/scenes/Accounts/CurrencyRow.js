@@ -11,7 +11,6 @@ const optionsFor = (search) =>
   findCurrencies(search).map(({ code, name, symbols, country }) => ({
     key: code,
     value: code,
-    name: describe({ code, name }),
     title: describe({ code, name }),
     detail: joinParts(...symbols.filter((symbol) => symbol !== code), country),
   }));

@@ -117,7 +117,7 @@ test('Android’s flattened body reads line by line, for the remembered recipien
   await launchPhone({ os: 'android', seed: threeItems });
   await press('Daily sheet');
   await press('Options');
-  await press('Recipients');
+  await press(/^Recipients/);
   await type('E-mail the sheet to', 'clerk@example.com');
   await press('Save');
   await press('Options');

@@ -9,7 +9,7 @@ const RecipientsRow = ({ options: { recipients }, close }) => {
     go.open('SheetRecipients');
   };
   const detail = recipients.length ? `E-mail goes to ${recipients.join(', ')}` : 'The addresses that E-mail fills in';
-  return <Row icon="email-outline" name="Recipients" title="Recipients" detail={detail} onPress={open} />;
+  return <Row icon="email-outline" title="Recipients" detail={detail} onPress={open} />;
 };
 
 export default RecipientsRow;

@@ -35,6 +35,8 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions }) => {
   const html = usePaperHtml(asked);
   const [options, change] = useSheetOptions();
   const [choosing, setChoosing] = useState(false);
+  const largeText = useLargeText();
+  const open = () => setChoosing(true);
   const close = () => setChoosing(false);
   if (html === null) return <Loaded record={null} />;
   return (
@@ -42,7 +44,13 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions }) => {
       title={title}
       scroll={false}
       band={band}
-      actions={<Button compact kind="onBand" icon="tune-variant" label="Options" onPress={() => setChoosing(true)} />}
+      actions={
+        largeText ? (
+          <IconButton icon="tune-variant" name="Options" tone="onBand" onPress={open} />
+        ) : (
+          <Button compact kind="onBand" icon="tune-variant" label="Options" onPress={open} />
+        )
+      }
       footer={
         <>
           {notice}
