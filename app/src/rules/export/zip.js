@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Zip, ZipDeflate } from 'fflate';
 
-const CHARACTERS_A_STEP = 32768;
+const CHARACTERS_A_STEP = 12288;
 
 /** A ZIP that is written as it grows, to `onBytes`. Several of its files may be open at once. */
 export const openZip = (onBytes) => {
