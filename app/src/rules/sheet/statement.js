@@ -41,7 +41,7 @@ export const describeStatement = (read, options, formats) => {
     {
       ...aboutCase('Statement', legalCase, today),
       to: clientContact?.email ? [clientContact.email] : [],
-      summary: period ? describePeriod(period, formats) : `All entries, as of ${formats.date(today)}`,
+      summary: period ? `Period: ${describePeriod(period, formats)}` : `All entries, as of ${formats.date(today)}`,
       layout: 'ledger',
       heads: sections.length > 0 && { when: 'Date', what: 'Description', income: 'Income', expense: 'Expenditure', balance: 'Balance' },
       sections: sections.length ? sections : [{ rows: [{ form: 'remark', text: 'No entries', isAlone: true }] }],

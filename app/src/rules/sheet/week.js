@@ -6,7 +6,7 @@ import { describeClosing, finishPaper, summarise } from './model';
 export const MOST_SHEET_DAYS = 31;
 
 // A week of no more items than this leaves room on its page to give each day some.
-const FEW_ITEMS = 12;
+const FEW_ITEMS = 8;
 
 /** `read` is what `readWeekSheet` gives. A day's rows all carry it, as the day may run on to another page. */
 export const describeWeekSheet = (read, options, formats) => {
