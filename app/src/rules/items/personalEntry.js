@@ -26,7 +26,7 @@ const row = ({ item, time = item.time, continues }, { formats }) => ({
 const tags = (item) =>
   [
     item.state === 'cancelled' && { label: 'Cancelled', tone: 'muted' },
-    item.away && item.title && { label: 'Away', icon: 'bag-suitcase-outline' },
+    item.away && item.title && { label: 'Away', tone: 'personalEntry', icon: 'bag-suitcase-outline' },
   ].filter(Boolean);
 
 const sheetLine = ({ item }) => {

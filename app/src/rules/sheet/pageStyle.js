@@ -133,9 +133,9 @@ const LEDGER = `
 // iOS repeats no table head and prints nothing in the margins, so there each item carries the date.
 const ON_IOS_PAPER = `@media print { @supports (-webkit-touch-callout: none) { .dated { display: block; font-size: 0.8rem; } } }`;
 
-// On a phone the same page folds its columns, rather than shrinking past reading.
+// Only the rows in sight are laid out. On a phone the same page folds its columns, rather than shrinking past reading.
 const ON_SCREEN = `
-@media screen { body { padding: 2rem; } }
+@media screen { body { padding: 2rem; } .row { content-visibility: auto; contain-intrinsic-size: auto 6rem; } }
 @media screen and (max-width: 680px) { html, html.compact { font-size: 10.5px; } body { padding: 1.4rem 1.2rem; } }
 @media screen and (max-width: 520px) {
   html, html.compact { font-size: 13px; }
