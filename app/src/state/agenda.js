@@ -4,13 +4,14 @@ import { addDays, addMonths, monthBounds, weekBounds } from '../rules/calendar/d
 import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
 import { readDayHolds } from '../services/planner/agenda';
+import { CASE_COURT, COURT_SETTINGS } from '../services/planner/closedDays';
 import { readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary';
 import { lacksDaysFrom, SYNC_TOPIC } from '../services/sync/position';
 import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
 
-const DIARY = { reads: [...Object.keys(ITEM_KINDS), 'case', 'closedDay', 'preferences'] };
+const DIARY = { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT] };
 
 // The most titles that a cell of the month has room for.
 const TITLES_A_DAY = 6;
@@ -62,7 +63,7 @@ export const usePage = ({ view, date, withTitles }) => {
   return usePageOf(view, view === 'day' ? { date, today } : { from, to, each: view === 'month' && withTitles ? TITLES_A_DAY : undefined });
 };
 
-export const useHoliday = queryHook(readHoliday, { reads: ['closedDay', 'preferences'] });
+export const useHoliday = queryHook(readHoliday, { reads: COURT_SETTINGS });
 
 export const useLoads = queryHook(readLoads, DIARY);
 

@@ -1,7 +1,9 @@
 import { describeEntity } from '../rules/entities';
+import { ITEM_KINDS } from '../rules/items';
 import { Refusal } from '../rules/refusal';
 import { plural } from '../rules/words/text';
 import * as attention from '../services/planner/attention';
+import { CASE_COURT } from '../services/planner/closedDays';
 import * as chains from '../services/planner/hearingChains';
 import { SNOOZED_VALUES } from '../services/planner/ties';
 import { useFormats } from './core/locale';
@@ -10,7 +12,7 @@ import { nameRecord } from './core/records';
 import { useMoveInStep } from './ties';
 import { useUndoable } from './ui/useUndoable';
 
-const reads = ['case', 'hearing', 'meeting', 'deadline', 'closedDay', 'preferences'];
+const reads = [...Object.keys(ITEM_KINDS), ...CASE_COURT];
 
 export const useAttentionCounts = queryHook(attention.countAttention, { reads });
 export const useAttentionList = queryHook(attention.listAttention, { reads });

@@ -1,4 +1,5 @@
 import { Refusal } from '../rules/refusal';
+import { CASE_COURT } from '../services/planner/closedDays';
 import * as sets from '../services/planner/deadlineSets';
 import { action, queryHook } from './core/queries';
 
@@ -16,7 +17,7 @@ export const useSetPreview = queryHook(
       throw error;
     }
   },
-  { reads: ['deadline', 'hearing', 'case', 'closedDay', 'preferences'] }
+  { reads: ['deadline', 'hearing', ...CASE_COURT] }
 );
 
 export const applySet = action(sets.applySet);

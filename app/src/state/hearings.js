@@ -1,6 +1,7 @@
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
 import { listDaysOf } from '../services/planner/agenda';
+import { CASE_COURT } from '../services/planner/closedDays';
 import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
 import * as hearings from '../services/planner/hearings';
 import { getRecord, listPhrases } from '../services/planner/records';
@@ -23,7 +24,7 @@ export const useDayCount = queryHook(
     const hearing = await getRecord(store, id);
     return hearing?.lastDate && (await listDaysOf(store, hearing))[0].dayCount;
   },
-  { reads: ['hearing', 'closedDay'] }
+  { reads: ['hearing', ...CASE_COURT] }
 );
 
 /** The last day that it would have if it were postponed to `date`, which may be half typed. */
@@ -32,7 +33,7 @@ export const useMovedLastDay = queryHook(
     const hearing = id && isDate(date) && (await getRecord(store, id));
     return hearing && (await moveSitting(store, hearing, { date })).lastDate;
   },
-  { reads: ['closedDay'] }
+  { reads: ['hearing', ...CASE_COURT] }
 );
 
 /** What a form that records a hearing's fate opens with: { hearing, legalCase, previous, phrases }, or null when it is gone. */

@@ -1,6 +1,7 @@
 import { wallClockAt } from '../rules/calendar/dates';
 import { countOf } from '../rules/entities/deadline';
 import { plural } from '../rules/words/text';
+import { CASE_COURT } from '../services/planner/closedDays';
 import { getRecord } from '../services/planner/records';
 import * as ties from '../services/planner/ties';
 import { useFormats } from './core/locale';
@@ -9,7 +10,7 @@ import { action, queryHook, withStore } from './core/queries';
 import { nameRecord } from './core/records';
 import { useUndoable } from './ui/useUndoable';
 
-const ALL_IT_HANGS_ON = { reads: ['deadline', 'hearing', 'case', 'closedDay', 'preferences'] };
+const ALL_IT_HANGS_ON = { reads: ['deadline', 'hearing', ...CASE_COURT] };
 
 export const useTie = queryHook(ties.readTie, ALL_IT_HANGS_ON);
 

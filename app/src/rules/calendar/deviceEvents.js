@@ -2,6 +2,7 @@
 import { kindOf } from '../items';
 import { describeDayOf, momentsOf } from '../items/days';
 import { joinParts } from '../words/text';
+import { hoursOf } from './clashes';
 import { addDays, daysBetween, instantOf, wallClockAt } from './dates';
 import { headlineOf } from './reminders';
 
@@ -24,6 +25,11 @@ const stretchesOf = (days) => {
   return stretches;
 };
 
+const minutesFrom = (item, time) => {
+  const { start, end } = hoursOf({ ...item, time }, time) ?? {};
+  return time ? end - start : kindOf(item).minutesTaken({ ...item, time });
+};
+
 /**
  * One event for each date that the item may be on, or each stretch of its `days` when it takes several. `startsAt` is an instant,
  * so a change of zone changes a timed event.
@@ -41,7 +47,7 @@ export const eventsOf = ({ item, legalCase }, days) => {
       time,
       lastDate,
       startsAt: time && instantOf({ date, time }),
-      minutes: kindOf(item).minutesTaken({ ...item, time }),
+      minutes: minutesFrom(item, time),
     }))
     .filter(({ date }) => !archivedOn || date < archivedOn);
 };

@@ -1,4 +1,5 @@
 // How full a day is, and what else must be known of it before anything is booked there.
+import { describeClosed } from '../deadlines/courts';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
 import { plural } from '../words/text';
@@ -8,15 +9,13 @@ const FULL_DAY_MINUTES = 7 * 60;
 const NEARLY_FULL = 0.75;
 
 /** "Away", or "Away: Annual leave" where it has a title of its own. */
-export const describeAbsence = ({ title }) => (title ? `Away: ${title}` : 'Away');
+const describeAbsence = ({ title }) => (title ? `Away: ${title}` : 'Away');
 
-export const describeClosed = ({ name, weekend }) => name ?? (weekend ? 'Weekend' : 'Closed');
+const labelOfClosed = ({ name, weekend }) => name ?? (weekend ? 'Weekend' : 'Closed');
 
 /** [{ label, tone, icon }] for a closed day and for absences. A weekend that is nothing more needs no remark unless `withWeekend`. */
 export const remarksOf = ({ closed, absences = [] }, { withWeekend } = {}) => [
-  ...(closed && (withWeekend || closed.name || !closed.weekend)
-    ? [{ label: describeClosed(closed), tone: 'warning', icon: 'bank-off-outline' }]
-    : []),
+  ...(closed && (withWeekend || closed.name || !closed.weekend) ? [{ label: labelOfClosed(closed), tone: 'warning', icon: 'bank-off-outline' }] : []),
   ...absences.map((absence) => ({ label: describeAbsence(absence), tone: absence.entity, icon: 'bag-suitcase-outline' })),
 ];
 
@@ -43,9 +42,7 @@ export const sumUpDay = ({ date, row = {}, closed, absences: all }) => {
   };
 };
 
-const many = (label) => `${label.replace(/y$/, 'ie')}s`;
-
-export const pluralOf = (entity) => many(describeEntity(entity).label);
+export const pluralOf = (entity) => `${describeEntity(entity).label.replace(/y$/, 'ie')}s`;
 
 /** "2 hearings, 1 meeting" */
 export const describeCounts = (counts) => counts.map(({ entity, count }) => plural(count, describeEntity(entity).label, pluralOf(entity))).join(', ');
@@ -72,11 +69,10 @@ export const runsOfRemarks = (days) => {
 };
 
 /** The sentences that warn of booking an item where `readDayHolds` says. A closed day matters only to an item of a case. */
-export const warningsOf = ({ from, to, closed, absences }, { caseId }, formats) => {
-  const closedAs = closed && (closed.name ?? (closed.weekend ? `a ${formats.longWeekday(from)}` : 'a closed day'));
+export const warningsOf = ({ from, to, closed, absences }, { caseId }) => {
   const titles = absences.map(({ title }) => title).filter(Boolean);
   return [
-    caseId && closed && `${from === to ? 'That' : 'The first'} day is ${closedAs}.`,
+    caseId && closed && `${from === to ? 'That' : 'The first'} day is ${describeClosed(from, closed)}.`,
     absences.length > 0 && `You are away ${from === to ? 'that day' : 'in those days'}${titles.length ? ` (${titles.join(', ')})` : ''}.`,
   ].filter(Boolean);
 };

@@ -1,7 +1,17 @@
 // A period is { from, to }, with both days in it. None is all time.
 import { z } from 'zod';
 import { date } from '../entities/fields';
+import { Refusal } from '../refusal';
 import { daysBetween } from './dates';
+
+const RUNS_BACKWARDS = 'The last day cannot be before the first.';
+
+/** Refuses a `lastDate` that lies before its `date`, or, in the words `tooLong`, one that makes more than `mostDays`. */
+export const requireRange = ({ date: first, lastDate }, mostDays, tooLong) => {
+  if (!lastDate) return;
+  if (lastDate < first) throw new Refusal(RUNS_BACKWARDS, 'lastDate');
+  if (daysBetween(first, lastDate) >= mostDays) throw new Refusal(tooLong, 'lastDate');
+};
 
 export const yearPeriod = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
@@ -17,5 +27,5 @@ export const describePeriod = (period, formats) => {
 export const periodSchema = (mostDays = Infinity) =>
   z
     .object({ from: date, to: date })
-    .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day cannot be before the first.' })
+    .refine(({ from, to }) => from <= to, { path: ['to'], error: RUNS_BACKWARDS })
     .refine(({ from, to }) => daysBetween(from, to) < mostDays, { path: ['to'], error: `Choose up to ${mostDays} days.` });

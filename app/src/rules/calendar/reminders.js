@@ -1,15 +1,15 @@
 // What the device notifies of. A reminder is { id, at, title, body }, with the `item` or the `date` of the sheet that a tap opens.
 // Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed.
-import countBy from 'lodash/countBy';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
 import { describeEntity } from '../entities';
-import { isOpen, ITEM_KINDS, kindOf } from '../items';
-import { describeDayOf, momentsOf } from '../items/days';
+import { isOpen, kindOf } from '../items';
+import { describeDayOf, isInDoubt, momentsOf } from '../items/days';
 import { isSample } from '../sample';
 import { joinParts, plural } from '../words/text';
 import { addDays, addMinutes, instantOf, MINUTES_A_DAY, momentKey } from './dates';
+import { countKinds, describeCounts } from './load';
 
 export const UNTIMED_DEADLINE_AT = '09:00';
 
@@ -26,7 +26,7 @@ const withKind = (item) => {
 
 /** An item in a few words, for use outside the app: "Deadline: File the reply", or other `words`, marked while its date is in doubt. */
 export const headlineOf = (item, words = withKind(item)) =>
-  [momentsOf(item).length > 1 && '(Check the date)', isSample(item) && 'Sample:', words].filter(Boolean).join(' ');
+  [isInDoubt(item) && '(Check the date)', isSample(item) && 'Sample:', words].filter(Boolean).join(' ');
 
 const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time ?? UNTIMED_DEADLINE_AT }, -offsetMin);
 
@@ -57,32 +57,20 @@ export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
     item: { entity: item.entity, id: item.id },
   }));
 
-const countOf = (count, label) => plural(count, label, `${label.replace(/y$/, 'ie')}s`);
-
-const countInWords = (listings) => {
-  const counts = countBy(listings, 'item.entity');
-  return Object.keys(ITEM_KINDS)
-    .filter((entity) => counts[entity])
-    .map((entity) => countOf(counts[entity], describeEntity(entity).label))
-    .join(', ');
-};
-
-/** The reminder that sums up a day's listings at `time` on the evening before, or nothing for a day with none still open. */
+/** The reminder that sums up a day's open listings at `time` on the evening before. */
 export const summaryOf = ({ date, listings, time }, { formats, discreet }) => {
-  const open = listings.filter(({ item, continues }) => isOpen(item) && !continues);
-  if (!open.length) return undefined;
   const lineOf = (listing) => {
     const { item, legalCase } = listing;
     const words = discreet ? kindNameOf(item) : joinParts(shortTitleOf(item, 60), legalCase && shortTitleOf(legalCase, 60));
     return joinParts(listing.time && formats.time(listing.time), headlineOf(item, words), describeDayOf(listing));
   };
-  const rest = open.length - MOST_SUMMED_UP;
+  const rest = listings.length - MOST_SUMMED_UP;
   const rings = { date: addDays(date, -1), time };
   return {
     id: `evening ${momentKey(rings)}`,
     at: instantOf(rings),
-    title: `Tomorrow, ${formats.weekdayAndDate(date)}: ${countInWords(open)}`,
-    body: [...open.slice(0, MOST_SUMMED_UP).map(lineOf), ...(rest > 0 ? [`and ${rest} more`] : [])].join('\n'),
+    title: `Tomorrow, ${formats.weekdayAndDate(date)}: ${describeCounts(countKinds(listings))}`,
+    body: [...listings.slice(0, MOST_SUMMED_UP).map(lineOf), ...(rest > 0 ? [`and ${rest} more`] : [])].join('\n'),
     date,
   };
 };

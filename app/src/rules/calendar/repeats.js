@@ -30,7 +30,7 @@ const dateAfter = (date, weeks, repeat) =>
   repeat === 'monthly' ? addMonths(date, Math.round(weeks / REPEATS.monthly.weeks)) : addDays(date, weeks * 7);
 
 /** The dates of `item` once it starts on `date`. A range keeps its length. */
-const datesFrom = (item, date) => ({ date, ...(item.lastDate && { lastDate: addDays(date, daysBetween(item.date, item.lastDate)) }) });
+const startingOn = (item, date) => ({ date, ...(item.lastDate && { lastDate: addDays(date, daysBetween(item.date, item.lastDate)) }) });
 
 /** The values that a user gives an item of a series, the empty ones as null. */
 const ownValuesOf = (item) => {
@@ -81,7 +81,7 @@ export const planRepeat = (item, series, rule) => {
   if (!repeat) return { add: [], change: [], remove: pending };
 
   const seriesId = item.seriesId ?? item.id;
-  const copyOf = (pattern, { seriesWeek, date }) => ({ ...ownValuesOf(pattern), ...datesFrom(pattern, date), seriesId, seriesWeek, repeat });
+  const copyOf = (pattern, { seriesWeek, date }) => ({ ...ownValuesOf(pattern), ...startingOn(pattern, date), seriesId, seriesWeek, repeat });
 
   if ([item, ...followers].every((member) => member.repeat === repeat)) {
     const pattern = patternOf(item, series);
@@ -93,7 +93,7 @@ export const planRepeat = (item, series, rule) => {
   const places = placesAfter(item, rule);
   const [wanted, present] = [keyBy(places, 'seriesWeek'), keyBy(followers, 'seriesWeek')];
   const staying = followers.filter(({ seriesWeek, state }) => wanted[seriesWeek] || state === 'held');
-  const redate = (member) => member.state === 'scheduled' && !member.movedAlone && datesFrom(member, wanted[member.seriesWeek].date);
+  const redate = (member) => member.state === 'scheduled' && !member.movedAlone && startingOn(member, wanted[member.seriesWeek].date);
   return {
     add: places.filter(({ seriesWeek }) => !present[seriesWeek]).map((place) => copyOf(item, place)),
     change: [
@@ -128,5 +128,5 @@ export const carryOver = (shown, values, member) => {
   const moved = { ...shown, ...changes };
   const onPattern = member.repeat === shown.repeat && dateAfter(moved.date, member.seriesWeek - shown.seriesWeek, shown.repeat);
   const date = changes.date ? onPattern || addDays(member.date, daysBetween(shown.date, moved.date)) : member.date;
-  return { ...carried, ...pick(changes, 'time', 'lastDate'), ...datesFrom(moved, date) };
+  return { ...carried, ...pick(changes, 'time', 'lastDate'), ...startingOn(moved, date) };
 };

@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import zip from 'lodash/zip';
 import { isCalledOff, isOpen, kindOf } from '../items';
-import { describeDayOf } from '../items/days';
+import { describeDayOf, isInDoubt } from '../items/days';
 import { hoursOf } from './clashes';
 import { isDone } from './courtList';
 import { MINUTES_A_DAY } from './dates';
@@ -33,7 +33,7 @@ export const firstFew = (listings, most) => {
 export const glanceAt = (listing, { formats, today }) => {
   const { item, time, overlaps } = listing;
   const { title, subtitle, tone } = kindOf(item).row(listing, { formats, today, inDay: true });
-  const warning = (item.conflicts && 'Needs review') || (tone === 'danger' && 'Overdue') || (overlaps && 'Overlaps');
+  const warning = ((item.conflicts || isInDoubt(item)) && 'Needs review') || (tone === 'danger' && 'Overdue') || (overlaps && 'Overlaps');
   return {
     title,
     subtitle,

@@ -17,7 +17,7 @@ const offsetsOfClock = (options) => {
 };
 
 /** A function that gives the ms by which a named zone is ahead of UTC at an instant. Throws for a name that the system lacks. */
-export const offsetsIn = memoize((timeZone) => offsetsOfClock({ timeZone }));
+const offsetsIn = memoize((timeZone) => offsetsOfClock({ timeZone }));
 
 export const isKnownZone = memoize((timeZone) => Boolean(timeZone) && !isError(attempt(offsetsIn, timeZone)));
 

@@ -11,7 +11,7 @@ import { WEEKDAYS } from '../entities/preferences';
 const PLAIN = { method: 'plain' };
 
 /** Counts as told, and knows only Saturday and Sunday. */
-export const PLAIN_COURT = openCourt(PLAIN);
+const PLAIN_COURT = openCourt(PLAIN);
 
 const rulesOf = (record) =>
   record?.countingMethod && { method: record.countingMethod, region: record.countingRegion ?? METHODS[record.countingMethod]?.regions?.[0] };

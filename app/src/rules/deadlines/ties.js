@@ -1,21 +1,31 @@
 // A count ties a deadline to its start: a date, or an anchor, which is a hearing or another deadline. It proposes dates and never
 // sets one.
+import min from 'lodash/min';
 import { addDays } from '../calendar/dates';
-import { countOf } from '../entities/deadline';
+import { countOf, isTied } from '../entities/deadline';
+import { isInDoubt, momentsOf } from '../items/days';
 import { tryCount } from './courts';
 import { describePeriod } from './period';
 
 /** The next step towards the record that stands for an anchor now, or undefined when this is that record. */
 export const nextInChain = (anchor) => (anchor.deletedAt ? anchor.previousId : anchor.postponedToId);
 
-/** Why an anchor gives no date to count from: 'deleted', 'cancelled' or 'undated'. */
+/** The deadline that this one follows, if it follows one. */
+export const deadlineAbove = (deadline) => (isTied(deadline) && countOf(deadline).from === 'deadline' ? deadline.count.fromId : undefined);
+
+const goingAhead = ({ dispute }) => dispute?.endings.filter(({ state }) => state === 'scheduled') ?? [];
+
+/** Why an anchor gives no date to count from: 'deleted', 'cancelled' or 'undated'. It gives one while any device has it going ahead. */
 export const whyNoDate = (anchor) => {
   if (!anchor || anchor.deletedAt) return 'deleted';
-  return { cancelled: 'cancelled', postponed: 'undated' }[anchor.state];
+  return goingAhead(anchor).length ? undefined : { cancelled: 'cancelled', postponed: 'undated' }[anchor.state];
 };
 
+/** The date of an anchor: the earliest, while devices disagree. */
+export const dateOfAnchor = (anchor) => min([...momentsOf(anchor), ...goingAhead(anchor)].map(({ date }) => date));
+
 /** The date that a count runs from now, if there is one. */
-export const startOf = (count, anchor) => (count.from === 'date' ? count.start : whyNoDate(anchor) ? undefined : anchor.date);
+export const startOf = (count, anchor) => (count.from === 'date' ? count.start : whyNoDate(anchor) ? undefined : dateOfAnchor(anchor));
 
 /**
  * `{ reason, proposedDate?, working? }` for a deadline whose count no longer comes out as the user last saw it, or else null.
@@ -53,7 +63,7 @@ export const explainTie = (deadline, anchor, formats) => {
   const count = countOf(deadline);
   if (count.from === 'date') return `${describeTie(deadline, formats)}.`;
   const name = count.from === 'deadline' && anchor ? `“${anchor.description}”` : `the ${count.from}`;
-  const now = NO_DATE[whyNoDate(anchor)] ?? `is on ${formats.date(anchor.date)}`;
+  const now = NO_DATE[whyNoDate(anchor)] ?? `${isInDoubt(anchor) ? 'may be as early as' : 'is on'} ${formats.date(dateOfAnchor(anchor))}`;
   if (deadline.done && startOf(count, anchor) !== countedFrom(deadline)) return `${describeTie(deadline, formats)}. Now ${name} ${now}.`;
   return `${inWords(count, name)}, which ${now}.`;
 };

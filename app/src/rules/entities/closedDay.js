@@ -5,7 +5,7 @@ import { date, optional, text } from './fields';
 /** Rules tell these apart: in Germany a holiday gives more time, and a closed office gives none. */
 export const CLOSED_DAY_KINDS = { holiday: 'Legal holiday', closed: 'Office closed', open: 'Court is open' };
 
-export const describeDays = (days, formats) => [days.date, days.lastDate].filter(Boolean).map(formats.date).join(' to ');
+const describeDays = (days, formats) => [days.date, days.lastDate].filter(Boolean).map(formats.date).join(' to ');
 
 export default {
   label: 'closed day',

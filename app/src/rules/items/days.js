@@ -14,6 +14,9 @@ const rivalsOf = (item, field) => (item.conflicts?.[field]?.slice(1) ?? []).map(
 /** Every date and time that an item may be on: its own, then any that another device gave it meanwhile. */
 export const momentsOf = (item) => [{ date: item.date, time: item.time }, ...rivalsOf(item, describeEntity(item.entity).dateField)];
 
+/** Whether devices disagree on when, or whether, it takes place. */
+export const isInDoubt = (item) => Boolean(item.dispute) || momentsOf(item).length > 1;
+
 /** The day that it ends on, and the latest while devices disagree. A `lastDate` that its date has been moved past counts for nothing. */
 export const lastDayOf = (item) => max([item.date, item.lastDate, ...rivalsOf(item, 'lastDate').map(({ lastDate }) => lastDate)]);
 

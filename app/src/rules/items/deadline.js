@@ -37,6 +37,7 @@ const reminderOffsets = ({ reminderOffsetMin, critical }) =>
 
 export default {
   isOpen: ({ done }) => !done,
+  staysDue: true,
   minutesTaken: () => 0,
   row,
   tags,

@@ -17,6 +17,8 @@ const USUAL = {
   isCalledOff: ({ state }) => state === 'cancelled',
   /** Whether it is heard in a court: several make a court list, those in one room do not clash, and it sits on open days only. */
   inCourt: false,
+  /** Whether it is a thing to be done by its date, and so is still pending once that has passed. */
+  staysDue: false,
   /** [{ date, time, continues }], the days that it is shown on. */
   daysOf,
   /** The minutes that it keeps its lawyer busy for, from its time. */
@@ -34,6 +36,8 @@ const USUAL = {
 };
 
 export const ITEM_KINDS = mapValues({ hearing, meeting, deadline, personalEntry }, (description) => ({ ...USUAL, ...description }));
+
+export const DUE_KINDS = Object.keys(ITEM_KINDS).filter((entity) => ITEM_KINDS[entity].staysDue);
 
 /** Undefined for a record that is no item of the agenda. */
 export const kindOf = (record) => ITEM_KINDS[record.entity];

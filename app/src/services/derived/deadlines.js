@@ -1,10 +1,10 @@
 // The deadlines that are out of step. Whether one is hangs on its anchor, its case, the rules and the closed days, so each is checked
 // again when one of those changes, by the same rules that the screens use.
 import chunk from 'lodash/chunk';
-import { faultOf } from '../../rules/deadlines/ties';
+import { dateOfAnchor, deadlineAbove, faultOf, whyNoDate } from '../../rules/deadlines/ties';
 import { isLive } from '../../rules/documents/record';
 import deadlineEntity, { countOf, isTied } from '../../rules/entities/deadline';
-import { readCourts } from '../planner/closedDays';
+import { COURT_SETTINGS, readCourts } from '../planner/closedDays';
 import { findOutOfStep } from '../planner/ties';
 import { forRows, IN_LIST } from '../store/sql';
 
@@ -15,11 +15,11 @@ const rules = ({ countingMethod, countingRegion }) => countingMethod && `${count
 /** All that a check reads of each kind of live record. A change to anything else costs no query. */
 const FACTS = {
   case: (record) => (record.status === 'archived' ? record.status : rules(record)),
-  hearing: ({ state, postponedToId, date }) => `${state} ${postponedToId} ${date}`,
+  hearing: (record) => `${whyNoDate(record)} ${record.postponedToId} ${dateOfAnchor(record)}`,
   deadline: (record) =>
     isTied(record)
       ? JSON.stringify([countOf(record), record.date, record.working?.date, deadlineEntity.sortKey(record), record.snoozedUntil, record.snoozedOver])
-      : record.date,
+      : dateOfAnchor(record),
   closedDay: (record) => `${record.date} ${record.lastDate} ${record.kind} ${rules(record)}`,
   preferences: (record) => (record.countingMethod || record.weekend) && `${rules(record)} ${record.weekend}`,
 };
@@ -29,10 +29,17 @@ const factsOf = (record) => (isLive(record) ? FACTS[record.entity]?.(record) : r
 
 const wasOrIsTied = ({ entity, before, after }) => entity === 'deadline' && [before, after].some((record) => record && isTied(record));
 
+// Any deadline of a circle may close or open it, for all the others.
+const mayChangeCircle = ({ before, after }) => {
+  const [was, is] = [before, after].map((record) => (isLive(record) ? deadlineAbove(record) : undefined));
+  return was !== is;
+};
+
 const keysToCheck = async (tx, changed) => {
   const of = (...entities) => changed.filter(({ entity }) => entities.includes(entity));
-  const caseIds = [...of('case').map(({ id }) => id), ...of('hearing').map(({ before, after }) => (after ?? before).caseId)];
-  const rows = of('closedDay', 'preferences').length
+  const farReaching = [...of('hearing'), ...of('deadline').filter(mayChangeCircle)];
+  const caseIds = [...of('case').map(({ id }) => id), ...farReaching.map(({ before, after }) => (after ?? before).caseId)];
+  const rows = of(...COURT_SETTINGS).length
     ? await tx.all(`SELECT key FROM lookups WHERE kind = 'tiedInCase'`)
     : await tx.all(
         `SELECT key FROM lookups WHERE kind = 'tiedInCase' AND value ${IN_LIST}

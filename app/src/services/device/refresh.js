@@ -1,6 +1,7 @@
 // Keeps all that the planner puts on the device right: notifications, calendar, reminder list and address book.
 import { ITEM_KINDS } from '../../rules/items';
 import { explain } from '../../rules/refusal';
+import { COURT_SETTINGS } from '../planner/closedDays';
 import { deviceStore } from '../store/deviceStore';
 import { syncContacts } from './contactLinks';
 import { listenToNotifications } from './notifier';
@@ -8,9 +9,6 @@ import { reconcileSection } from './reconcile';
 import { REMINDER_SETTINGS, scheduleReminders } from './reminders';
 import { SECTIONS } from './sections';
 import { lastFailure, recordFailure } from './switches';
-
-// These decide the days on which a court is closed, and so those of any trial.
-const CLOSING = ['closedDay', 'preferences'];
 
 /**
  * Runs `work(store, ids)` one run at a time; requests that come meanwhile join the next. No ids means every record, as does a run
@@ -44,20 +42,25 @@ const job = (name, topics, work) => {
   return { name, topics, request };
 };
 
-const notifications = job('notifications', ['case', ...Object.keys(ITEM_KINDS), ...CLOSING], (store, ids) =>
+const notifications = job('notifications', ['case', ...Object.keys(ITEM_KINDS), ...COURT_SETTINGS], (store, ids) =>
   scheduleReminders(store, { thorough: !ids })
 );
 
 const sectionJob = (name, topics) => job(name, ['case', ...SECTIONS[name].entities, ...topics], (store, ids) => reconcileSection(store, name, ids));
 
-const JOBS = [notifications, sectionJob('calendarSync', CLOSING), sectionJob('remindersSync', []), job('contactsSync', ['contact'], syncContacts)];
+const JOBS = [
+  notifications,
+  sectionJob('calendarSync', COURT_SETTINGS),
+  sectionJob('remindersSync', []),
+  job('contactsSync', ['contact'], syncContacts),
+];
 
 /** Goes through everything, or through the one job named. */
 export const refreshDevice = (store, only) => Promise.all(JOBS.filter(({ name }) => !only || name === only).map(({ request }) => request(store)));
 
 /** Follows one change of the store, whether an edit, a sync or a restore made it. */
 export const followChange = (store, { topics, ids }) => {
-  const changed = CLOSING.some((topic) => topics.has(topic)) ? undefined : ids;
+  const changed = COURT_SETTINGS.some((topic) => topics.has(topic)) ? undefined : ids;
   return Promise.all(JOBS.filter((each) => each.topics.some((topic) => topics.has(topic))).map(({ request }) => request(store, changed)));
 };
 

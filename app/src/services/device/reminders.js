@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { remindersOf, summaryOf } from '../../rules/calendar/reminders';
 import { createFormats } from '../../rules/words/formats';
-import { listDay } from '../planner/agenda';
+import { findNextOpenDay } from '../planner/agenda';
 import { readLocale } from '../platform/locale';
 import { readSetting } from '../platform/settings';
 import { loadItems, selectIds } from './items';
@@ -32,13 +32,9 @@ const listSummaries = async (store, now, wording) => {
   const time = (await readSetting('eveningSummary'))?.time;
   const summaries = [];
   for (let date = wallClockAt(now).date; time && summaries.length < MOST_EVENINGS;) {
-    const next = await store.transaction(async (tx) => {
-      const row = await tx.get('SELECT day FROM agenda WHERE day > ? AND open ORDER BY day LIMIT 1', [date]);
-      return row && { date: row.day, listings: await listDay(tx, row.day) };
-    });
+    const next = await store.transaction((tx) => findNextOpenDay(tx, date));
     if (!next) break;
-    const summary = summaryOf({ ...next, time }, wording);
-    if (summary) summaries.push(summary);
+    summaries.push(summaryOf({ ...next, time }, wording));
     date = next.date;
   }
   return summaries;

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import without from 'lodash/without';
 import { addDays } from '../../rules/calendar/dates';
 import { recordIdOf } from '../../rules/calendar/deviceEvents';
-import { ITEM_KINDS } from '../../rules/items';
+import { DUE_KINDS, ITEM_KINDS } from '../../rules/items';
 import { readMeta, writeMeta } from '../store/meta';
 import { forRows } from '../store/sql';
 import calendarApp from './calendarApp';
@@ -11,20 +11,18 @@ import remindersApp, { hasRemindersApp } from './remindersApp';
 
 const DAYS_TO_ADOPT = 3653;
 
-const LISTED = ['deadline'];
-
 /** A section holds its `entities` from some days back on or, with `whileOpen`, for as long as they are open. */
 export const SECTIONS = {
   calendarSync: {
     title: 'Planner – Hearings & Meetings',
     color: '#007e70',
-    entities: without(Object.keys(ITEM_KINDS), ...LISTED),
+    entities: without(Object.keys(ITEM_KINDS), ...DUE_KINDS),
     app: () => calendarApp,
   },
   remindersSync: {
     title: 'Planner – Deadlines',
     color: '#ae1d20',
-    entities: LISTED,
+    entities: DUE_KINDS,
     whileOpen: true,
     app: () => (hasRemindersApp() ? remindersApp : calendarApp),
   },

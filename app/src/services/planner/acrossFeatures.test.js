@@ -11,6 +11,7 @@ import { markHeld, postponeHearing, undoConclusion } from './hearings';
 import { countRecords, getRecord, listPhrases } from './records';
 import { addSample } from './sample';
 import { searchCases } from './search';
+import { setRepeat } from './series';
 
 const TODAY = '2027-03-10';
 
@@ -55,7 +56,7 @@ test('a form saved after its case was deleted keeps what was typed, in sight and
   await remove(caseId);
   await act(saveDeadline, { shown }, { description: 'File the reply' });
   const contested = expect.any(Object);
-  expect((await readDay(store, TODAY)).entries).toMatchObject([{ item: { description: 'File the reply', contested }, legalCase: { contested } }]);
+  expect((await readDay(store, TODAY)).listings).toMatchObject([{ item: { description: 'File the reply', contested }, legalCase: { contested } }]);
 });
 
 test('a hearing whose case has not arrived still needs attention', async () => {
@@ -84,4 +85,10 @@ test.each(['a\0b', 'half \ud83d', '__proto__', '"; --x', '\u202eabc'])(
 
 test('a search result quotes little of a note that has no spaces', () => {
   expect(describeMatch({ found: [{ entity: 'note', text: '期日'.repeat(40000) }] }, '期')).toBe(`Found in note: ${'期日'.repeat(149)}期…`);
+});
+
+test('a repeat chosen for a meeting that went with its case meanwhile is refused in words', async () => {
+  const id = await add('meeting', { date: TODAY, time: '10:00', durationMin: 60 });
+  await remove(caseId);
+  await expect(act(setRepeat, id, { repeat: 'weekly', repeatUntil: '2027-04-01' })).rejects.toThrow('no longer in the planner');
 });

@@ -10,7 +10,7 @@ import uniqBy from 'lodash/uniqBy';
 import { findClashes, findOverlaps, passesMidnight } from '../../rules/calendar/clashes';
 import { inDayOrder } from '../../rules/calendar/courtList';
 import { addDays, datesFrom } from '../../rules/calendar/dates';
-import { isCalledOff, ITEM_KINDS, kindOf } from '../../rules/items';
+import { isCalledOff, isOpen, ITEM_KINDS, kindOf } from '../../rules/items';
 import { daysOf, isMidRange, sittingDays } from '../../rules/items/days';
 import { readClosedDays } from './closedDays';
 import { listAbsences } from './personalEntries';
@@ -76,10 +76,7 @@ export const listDays = async (db, { from, to }) => {
 };
 
 /** { date, listings } */
-export const readDay = async (db, date) => {
-  const [day] = await listDays(db, { from: date, to: date });
-  return { ...day, entries: day.listings };
-};
+export const readDay = async (db, date) => (await listDays(db, { from: date, to: date }))[0];
 
 /** { [date]: listings }: of what will take place, at least the first `each` of every kind on each day. */
 export const listFirstOfDays = async (db, { from, to, each }) =>
@@ -92,11 +89,12 @@ export const listFirstOfDays = async (db, { from, to, each }) =>
     )
   );
 
-/** The first listing after `date` that is still to happen or be done, or null. */
-export const findNextListing = async (db, date) => {
+/** { date, listings } of the first day after `date` that holds anything still to happen or be done, with only that; or null. */
+export const findNextOpenDay = async (db, date) => {
   const next = await db.get('SELECT day FROM agenda WHERE day > ? AND open ORDER BY day LIMIT 1', [date]);
   if (!next) return null;
-  return (await listDay(db, next.day)).find(({ item, continues }) => !continues && kindOf(item).isOpen(item)) ?? findNextListing(db, next.day);
+  const listings = (await listDay(db, next.day)).filter(({ item, continues }) => !continues && isOpen(item));
+  return listings.length ? { date: next.day, listings } : findNextOpenDay(db, next.day);
 };
 
 /**

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
-import { daysOf } from '../../rules/items/days';
+import { kindOf } from '../../rules/items';
 import { setDone } from './deadlines';
 import { cancelHearing } from './hearings';
 import { setMeetingState } from './meetings';
@@ -19,7 +19,7 @@ export const listStillOpen = async (store, caseId) => {
   const isAhead = ({ date, time = '24:00' }) => momentKey({ date, time }) >= momentKey(now);
   const open = await store.records(`SELECT data FROM live WHERE parentId = ? AND status IN ('scheduled', 'undated', 'open')`, [caseId]);
   return sortBy(
-    open.filter((item) => item.entity === 'deadline' || (CLOSERS[item.entity] && (isUndated(item) || daysOf(item).some(isAhead)))),
+    open.filter((item) => CLOSERS[item.entity] && (kindOf(item).staysDue || isUndated(item) || kindOf(item).daysOf(item).some(isAhead))),
     momentKey
   );
 };

@@ -49,7 +49,7 @@ const select = (db, columns, { list, today, snoozed, limit = -1 }) => {
 export const listAttention = async (db, options) => {
   const { list, today, snoozed, limit = -1 } = options;
   if (list === 'outOfStep') {
-    const found = await listOutOfStep(db, { today, putOff: snoozed, limit });
+    const found = await listOutOfStep(db, { today, snoozed, limit });
     return found.map((outOfStep) => ({ record: outOfStep.deadline, legalCase: outOfStep.legalCase, outOfStep }));
   }
   const rows = await select(db, `live.data AS record, ${LISTS[list].owner} AS owner`, options);

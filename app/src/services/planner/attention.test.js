@@ -71,11 +71,11 @@ test('a deadline that is put off comes back on its day, or as soon as its hearin
   await moveHearing('2027-04-20');
   await store.write((draft) => snooze(draft, [id], '2027-03-17'));
   expect([await countOn('2027-03-16'), await countOn('2027-03-17')]).toEqual([0, 1]);
-  expect(await listOutOfStep(store, { today: TODAY, putOff: true })).toMatchObject([{ deadline: { id, snoozedUntil: '2027-03-17' } }]);
+  expect(await listOutOfStep(store, { today: TODAY, snoozed: true })).toMatchObject([{ deadline: { id, snoozedUntil: '2027-03-17' } }]);
 
   await moveHearing('2027-03-26');
   expect(await countOn(TODAY)).toBe(1);
-  expect(await listOutOfStep(store, { today: TODAY, putOff: true })).toEqual([]);
+  expect(await listOutOfStep(store, { today: TODAY, snoozed: true })).toEqual([]);
   await store.write((draft) => snooze(draft, [id], '2027-03-11'));
   await store.write((draft) => snooze(draft, [id], null));
   expect(await countOn(TODAY)).toBe(1);

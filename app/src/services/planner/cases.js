@@ -1,14 +1,17 @@
 import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
+import { DUE_KINDS } from '../../rules/items';
 import { partyKeys } from '../../rules/words/parties';
 import { squash } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
+import { listDaysOf } from './agenda';
 import { addNote } from './notes';
 import { listPhrases } from './records';
 
 /** What a case's next event may be: an open item from the day bound to this on, or an overdue deadline. */
-const IS_PENDING = `open = 1 AND (day >= ? OR agenda.entity = 'deadline')`;
+const IS_PENDING = `open = 1 AND (day >= ? OR agenda.entity IN (${DUE_KINDS.map((entity) => `'${entity}'`)}))`;
 
 /** A condition on `live`: active cases with no next event. */
 export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND NOT EXISTS (SELECT 1 FROM agenda WHERE caseId = live.id AND ${IS_PENDING})`;
@@ -18,7 +21,7 @@ const IN_COURT = `AND +live.key IN (SELECT key FROM lookups WHERE kind = 'court'
 // Walks the agenda forward and stops at the limit, so its cost does not grow with the planner. CROSS JOIN fixes that order.
 // The plus keeps SQLite from compiling the statement a second time for the limit's value.
 const withNextEvent = (inCourt) => `
-  SELECT live.data, next.day, next.time, next.entity FROM agenda next CROSS JOIN live ON live.id = next.caseId
+  SELECT live.data, next.day, next.time, next.entity, next.ifSitting FROM agenda next CROSS JOIN live ON live.id = next.caseId
   WHERE next.day >= ? AND next.open = 1 AND live.status = 'active'
     AND (next.day, next.key) = (SELECT day, key FROM agenda WHERE open = 1 AND caseId = next.caseId AND day >= ? ORDER BY day, time LIMIT 1)
     ${inCourt} ORDER BY next.day, next.time LIMIT +?`;
@@ -29,10 +32,35 @@ const onlyOverdue = (inCourt) => `
   WHERE item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ? AND live.status = 'active'
     AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?) ${inCourt} GROUP BY +item.parentId ORDER BY day LIMIT +?`;
 
-const toResult = ({ data, day, time, entity }) => ({ legalCase: JSON.parse(data), ...(day && { next: { date: day, time, entity } }) });
-
 /** The soonest from the day bound to it twice, or else the longest overdue. */
 const nextOf = (caseId) => `FROM agenda WHERE caseId = ${caseId} AND ${IS_PENDING} ORDER BY day < ?, day, time LIMIT 1`;
+
+/** { item, date, time }, or null when the case has nothing ahead and nothing overdue. */
+export const getNextItem = async (db, { caseId, today }) => {
+  for (let passed = 0; ; passed++) {
+    const next = await db.get(`SELECT data, day, time, ifSitting FROM (SELECT * ${nextOf('?')} OFFSET ?) JOIN records USING (key)`, [
+      caseId,
+      today,
+      today,
+      passed,
+    ]);
+    if (!next) return null;
+    const item = JSON.parse(next.data);
+    if (!next.ifSitting || (await listDaysOf(db, item)).some(({ date }) => date === next.day)) return { item, date: next.day, time: next.time };
+  }
+};
+
+/** A row whose day lies in the middle of a trial is looked at again, as the court may be closed on it. */
+const toResults = async (db, rows, today) => {
+  const results = [];
+  for (const { data, day, time, entity, ifSitting } of rows) {
+    const legalCase = JSON.parse(data);
+    const sitting = ifSitting && (await getNextItem(db, { caseId: legalCase.id, today }));
+    const next = sitting ? { date: sitting.date, time: sitting.time, entity: sitting.item.entity } : day && { date: day, time, entity };
+    results.push(next ? { legalCase, next } : { legalCase });
+  }
+  return results;
+};
 
 const ORDERS = {
   title: (inCourt) => `live WHERE entity = 'case' AND status = ? ${inCourt} ORDER BY sortKey`,
@@ -41,13 +69,14 @@ const ORDERS = {
 
 const inOrder = async (db, { status, order, today, limit }, inCourt, court) => {
   const rows = await db.all(
-    `SELECT data, (SELECT json_array(day, time, entity) ${nextOf('live.id')}) AS next FROM ${ORDERS[order](inCourt)} LIMIT ?`,
+    `SELECT data, (SELECT json_object('day', day, 'time', time, 'entity', entity, 'ifSitting', ifSitting) ${nextOf('live.id')}) AS next FROM ${ORDERS[order](inCourt)} LIMIT ?`,
     [today, today, status, ...court, limit]
   );
-  return rows.map(({ data, next }) => {
-    const [day, time, entity] = (status === 'active' && JSON.parse(next)) || [];
-    return toResult({ data, day, time, entity });
-  });
+  return toResults(
+    db,
+    rows.map(({ data, next }) => ({ data, ...(status === 'active' && JSON.parse(next)) })),
+    today
+  );
 };
 
 /**
@@ -69,17 +98,12 @@ export const listCases = async (db, { status, court, order = 'next', today, limi
           limit - ahead.length,
         ])
       : [];
-  return [...overdue, ...ahead, ...idle].map(toResult);
+  const pending = sortBy(await toResults(db, [...overdue, ...ahead], today), ['next.date', 'next.time']);
+  return [...pending, ...(await toResults(db, idle, today))];
 };
 
 /** The courts that cases name, most used first, each in its commonest spelling. */
 export const listCourts = async (db) => uniqBy(await listPhrases(db, 'court'), ({ text }) => squash(text));
-
-/** { item, date, time }, or null when the case has nothing ahead and nothing overdue. */
-export const getNextItem = async (db, { caseId, today }) => {
-  const next = await db.get(`SELECT data, day, time FROM (SELECT key, day, time ${nextOf('?')}) JOIN records USING (key)`, [caseId, today, today]);
-  return next ? { item: JSON.parse(next.data), date: next.day, time: next.time } : null;
-};
 
 /** [{ record, date, time }] for all that has a date in a case, and its notes and its items' by when they were written. Latest first. */
 export const listTimeline = async (db, { caseId, limit }) => {

@@ -66,3 +66,20 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s, the timeline puts
   });
   expect((await listTimeline(store, { caseId, limit: 10 })).map(({ time }) => time)).toEqual(['14:00', '12:00', '10:00']);
 });
+
+test('a case’s next event is never a closed day in the middle of its trial', async () => {
+  const store = await openTestStore();
+  const saturday = '2027-03-13';
+  const caseId = await store.write(async (draft) => {
+    const sunday = { date: '2027-03-14', time: '11:00', durationMin: 60 };
+    await draft.create('meeting', sunday, { parentId: await draft.create('case', { title: 'Birch' }) });
+    const parentId = await draft.create('case', { title: 'Alder' });
+    await draft.create('hearing', { date: '2027-03-11', lastDate: '2027-03-17' }, { parentId });
+    return parentId;
+  });
+  const listed = async (order) =>
+    (await listCases(store, { status: 'active', order, today: saturday, limit: 10 })).map(({ legalCase, next }) => `${legalCase.title} ${next.date}`);
+  expect(await getNextItem(store, { caseId, today: saturday })).toMatchObject({ date: '2027-03-15' });
+  expect(await listed('next')).toEqual(['Birch 2027-03-14', 'Alder 2027-03-15']);
+  expect(await listed('title')).toEqual(['Alder 2027-03-15', 'Birch 2027-03-14']);
+});

@@ -1,15 +1,19 @@
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
-import { datesFrom, daysBetween } from '../../rules/calendar/dates';
+import { datesFrom } from '../../rules/calendar/dates';
+import { requireRange } from '../../rules/calendar/periods';
 import { suitsMethod } from '../../rules/counting/court.js';
 import { METHODS } from '../../rules/counting/methods/index.js';
 import * as courts from '../../rules/deadlines/courts';
 import { COURT_PREFERENCES_ID } from '../../rules/entities/preferences';
-import { Refusal } from '../../rules/refusal';
 import { wordsOf } from '../../rules/words/text';
 import { saveRecord } from './records';
 
 const LONGEST_CLOSING = 366;
+
+/** The entities that decide the usual court's rules and closed days, and those that decide a case's. */
+export const COURT_SETTINGS = ['closedDay', 'preferences'];
+export const CASE_COURT = ['case', ...COURT_SETTINGS];
 
 /** The holidays of every region, which a launch does not wait for. */
 export const loadHolidays = () => import('../../rules/counting/holidays.js');
@@ -80,10 +84,8 @@ export const readYear = async (db, year) => {
 };
 
 export const saveClosedDay = (draft, shown, values) => {
-  const days = values.lastDate ? daysBetween(values.date, values.lastDate) + 1 : 1;
-  if (days < 1) throw new Refusal('The last day cannot be before the first.', 'lastDate');
-  if (days > LONGEST_CLOSING) throw new Refusal(`A range can be up to ${LONGEST_CLOSING} days long.`, 'lastDate');
-  return saveRecord(draft, { entity: 'closedDay', shown }, { ...values, lastDate: days > 1 ? values.lastDate : null });
+  requireRange(values, LONGEST_CLOSING, `A range can be up to ${LONGEST_CLOSING} days long.`);
+  return saveRecord(draft, { entity: 'closedDay', shown }, { ...values, lastDate: values.lastDate > values.date ? values.lastDate : null });
 };
 
 /** The usual { countingMethod, countingRegion, weekend }. `shown` is their record, once there is one. */

@@ -95,7 +95,7 @@ test('a snooze covers only the fault that was seen', async () => {
   const id = await saveForm(BUNDLE);
   await a.edit(hearingId, { date: '2027-06-25' });
   await run(snoozeDeadline, await a.get(id), '2027-03-08');
-  const counts = () => Promise.all([countOutOfStep(a.store, { today }), countOutOfStep(a.store, { today, putOff: true })]);
+  const counts = () => Promise.all([countOutOfStep(a.store, { today }), countOutOfStep(a.store, { today, snoozed: true })]);
   expect(await counts()).toEqual([0, 1]);
   await a.edit(hearingId, { date: '2027-06-29' });
   expect(await counts()).toEqual([1, 0]);
@@ -278,4 +278,20 @@ test('after any changes on two devices, the table holds exactly the deadlines th
     if (index % 10 === 9) await syncAll(a, b).then(() => expectTrue(b));
   }
   expect(sizes.size).toBeGreaterThan(2);
+});
+
+test('a circle that two devices close between them proposes no date, and ends when any of it is untied', async () => {
+  const { account, a, saveForm, proposals, settle } = await practice();
+  const after = (deadlineId, date) => ({ isCounted: true, from: 'deadline', deadlineId, amount: '7', date });
+  const first = await saveForm({ isCounted: false, date: '2027-06-01' });
+  const second = await saveForm(after(first, '2027-06-08'));
+  const third = await saveForm({ isCounted: false, date: '2027-06-15' });
+  const b = await openDevice(await account.signIn());
+  await syncAll(a, b);
+  await saveForm(after(second, '2027-06-15'), third);
+  await b.edit(first, { count: { from: 'deadline', fromId: third, amount: 14, unit: 'days', direction: 'forward' } });
+  await syncAll(a, b);
+  expect(await proposals()).toEqual(['2027-06-01 circle', '2027-06-08 circle', '2027-06-15 circle']);
+  await settle(keepDate);
+  expect(await countOutOfStep(a.store)).toBe(0);
 });

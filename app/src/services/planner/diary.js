@@ -5,7 +5,7 @@ import max from 'lodash/max';
 import { addDays, datesFrom } from '../../rules/calendar/dates';
 import { sumUpDay } from '../../rules/calendar/load';
 import { takingPlace } from '../../rules/calendar/spread';
-import { countDays, findNextListing, listDays, listFirstOfDays, readDay } from './agenda';
+import { countDays, findNextOpenDay, listDays, listFirstOfDays, readDay } from './agenda';
 import { describeHolidayGap, readClosedDays } from './closedDays';
 import { listAbsences } from './personalEntries';
 
@@ -28,7 +28,8 @@ export const readLoads = async (db, { from, to, caseId, exceptId }) => {
 /** { date, listings, next }. An empty day has the listing that comes `next`, after it and after `today`. */
 export const readDayPage = async (db, { date, today }) => {
   const day = await readDay(db, date);
-  return { ...day, next: day.listings.length ? undefined : await findNextListing(db, max([date, addDays(today, -1)])) };
+  if (day.listings.length) return day;
+  return { ...day, next: (await findNextOpenDay(db, max([date, addDays(today, -1)])))?.listings[0] ?? null };
 };
 
 /** { date, closed, gap }. It is apart from the day's page, so that a launch does not wait for the holidays to load. */

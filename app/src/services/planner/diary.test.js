@@ -6,7 +6,6 @@ import { filterListings, groupByCourt, markSlots, progressOf } from '../../rules
 import { runsOfRemarks, warningsOf } from '../../rules/calendar/load';
 import { firstFew, intoLanes } from '../../rules/calendar/spread';
 import { daysOf, MOST_DAYS, sittingDays } from '../../rules/items/days';
-import { createFormats } from '../../rules/words/formats';
 import { listDays, readDay, readDayHolds } from './agenda';
 import { getNextItem } from './cases';
 import { readDayPage, readLoads, readSpread } from './diary';
@@ -215,7 +214,7 @@ test('an absence is named, is no load, and warns of what is booked into it, as a
   expect(runsOfRemarks(days)).toMatchObject([{ label: 'Away: Leave', from: '2027-03-11', to: '2027-03-15' }]);
   expect(days.flatMap(({ counts }) => counts)).toEqual([]);
 
-  const warnings = async (item) => warningsOf(await readDayHolds(store, item), item, createFormats({ tag: 'en-GB' }));
+  const warnings = async (item) => warningsOf(await readDayHolds(store, item), item);
   expect(await warnings({ date: '2027-03-13', caseId: id })).toEqual(['That day is a Saturday.', 'You are away that day (Leave).']);
   expect(await warnings({ date: '2027-03-13', id })).toEqual([]);
 });

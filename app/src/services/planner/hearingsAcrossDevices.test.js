@@ -1,5 +1,7 @@
 import { openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
+import { eventsOf } from '../../rules/calendar/deviceEvents';
+import { glanceAt } from '../../rules/calendar/spread';
 import { isCalledOff } from '../../rules/items';
 import { flagsOf } from '../../rules/items/flags';
 import { describeQuestion, questionsOf } from '../../rules/review';
@@ -8,6 +10,7 @@ import { cancelHearing, editHearing, markHeld, postponeHearing, undoPostponement
 import { listChildren } from './records';
 import { countReview, listReview } from './review';
 import { deleteContested, keepValue } from './reviewAnswers';
+import { countOutOfStep, listOutOfStep } from './ties';
 import { listDeleted } from './trash';
 
 let server;
@@ -192,4 +195,58 @@ describe('a new date that one device takes back while the other works on it', ()
     await deleteContested(a.store, (await hearingsOn(a))[1]);
     expect(await listDeleted(a.store, 9)).toMatchObject([{ record: { room: '4B' } }]);
   });
+});
+
+describe('a deadline a week before a hearing that two devices disagree on', () => {
+  const WEEK_BEFORE = { from: 'hearing', amount: 7, unit: 'days', direction: 'backward' };
+  const countBack = (day) => (draft, shown) =>
+    draft.create('deadline', { description: 'Bundle', date: inYear(day), count: { ...WEEK_BEFORE, fromId: shown.id } }, { parentId: shown.caseId });
+  const proposals = async ({ store }) => {
+    const found = await listOutOfStep(store);
+    expect(await countOutOfStep(store)).toBe(found.length);
+    return found.map(({ proposedDate, reason }) => proposedDate?.slice(5) ?? reason);
+  };
+
+  test('passes from a next hearing that loses to the date that is kept, and back on Undo', async () => {
+    const { a, b, play, settle, question } = await twoDevices();
+    await play(a, [hold('04-08'), countBack('04-01')]);
+    await play(b, [postpone('04-15')]);
+    await settle();
+    const undo = await (await question(a)).keep('Postponed to 04-15');
+    expect(await proposals(a)).toEqual(['04-08']);
+    await undo();
+    const { headlines, keep } = await question(a);
+    await keep(headlines[0]);
+    expect([headlines[0], await proposals(a)]).toEqual(['Held on 03-03, next hearing 04-08', []]);
+  });
+
+  test('is counted from the earlier date until the answer', async () => {
+    const { a, b, play, settle, question } = await twoDevices();
+    await play(a, [countBack('02-24'), move('03-10')]);
+    await play(b, [move('03-24')]);
+    await settle();
+    expect(await proposals(a)).toEqual(['03-03']);
+    await (await question(a)).keep('03-24');
+    expect(await proposals(a)).toEqual(['03-17']);
+  });
+
+  test('is not told that the hearing was cancelled while it may go ahead', async () => {
+    const { a, b, play, settle } = await twoDevices();
+    await play(a, [countBack('02-24'), move('03-01')]);
+    await play(b, [cancelHearing]);
+    await settle();
+    expect(await proposals(a)).toEqual(['02-22']);
+  });
+});
+
+test('each date of a dispute is marked in the week and in the device’s calendar', async () => {
+  const { a, b, play, settle } = await twoDevices();
+  await play(a, [hold('04-08')]);
+  await play(b, [postpone('04-15')]);
+  await settle();
+  for (const day of ['04-08', '04-15']) {
+    const [listing] = await listDay(a.store, inYear(day));
+    expect(glanceAt(listing, { formats }).warning).toBe('Needs review');
+    expect(eventsOf(listing, [listing])).toMatchObject([{ title: expect.stringContaining('(Check the date)') }]);
+  }
 });

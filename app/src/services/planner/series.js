@@ -2,6 +2,7 @@
 import sortBy from 'lodash/sortBy';
 import { v5 as derivedId } from 'uuid';
 import { carryOver, faultOfRepeat, followersOf, movesIt, planRepeat } from '../../rules/calendar/repeats';
+import { Refusal } from '../../rules/refusal';
 import { getRecord, lookUp } from './records';
 
 /** The live records of a series, in order. */
@@ -12,6 +13,7 @@ const listFollowers = async (db, item) => followersOf(item, await listSeries(db,
 /** Makes a record repeat by `rule` ({ repeat, repeatUntil }) from its own date on. Returns what `planRepeat` planned. */
 export const setRepeat = async (draft, id, rule) => {
   const item = await getRecord(draft, id);
+  if (!item) throw new Refusal('This is no longer in the planner.');
   const fault = faultOfRepeat(item, rule);
   if (fault) throw fault;
   const plan = planRepeat(item, await listSeries(draft, item.seriesId), rule);

@@ -1,17 +1,15 @@
 // When a hearing sits: from its date and time, on each day that the court is open, up to its last day.
 import { addDays, daysBetween } from '../../rules/calendar/dates';
+import { requireRange } from '../../rules/calendar/periods';
 import { checkValues } from '../../rules/entities/checkValues';
 import { MOST_DAYS } from '../../rules/items/days';
-import { Refusal } from '../../rules/refusal';
 import { readClosedDays } from './closedDays';
 
 export const SITTING = ['date', 'time', 'lastDate'];
 
 export const checkSitting = ({ date, time, lastDate }) => {
   const sitting = checkValues('hearing', { date, time, lastDate: lastDate === date ? null : lastDate }, { partial: true });
-  if (!sitting.lastDate) return sitting;
-  if (sitting.lastDate < date) throw new Refusal('The last day cannot come before the first.', 'lastDate');
-  if (daysBetween(date, sitting.lastDate) >= MOST_DAYS) throw new Refusal('Choose a last day within two years of the first.', 'lastDate');
+  requireRange(sitting, MOST_DAYS, 'Choose a last day within two years of the first.');
   return sitting;
 };
 

@@ -4,7 +4,7 @@ import { daysBetween } from '../../rules/calendar/dates';
 import { needsAnswer, workOut } from '../../rules/deadlines/courts';
 import { isCountOf, START_FIELDS } from '../../rules/deadlines/form';
 import { CIRCLE } from '../../rules/deadlines/sets';
-import { checkTie, faultOf, nextInChain, startOf } from '../../rules/deadlines/ties';
+import { checkTie, deadlineAbove, faultOf, nextInChain, startOf } from '../../rules/deadlines/ties';
 import { countOf, isTied } from '../../rules/entities/deadline';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
@@ -13,19 +13,31 @@ import { getRecord, listWithCases } from './records';
 
 const MOST_OFFERED = 12;
 
-/** `anchorOf(id)` for these ids: the record that stands for each now, at the end of its chain. It may be deleted, or null. */
-const followChains = async (db, ids) => {
+/** `pathOf(id)` for these ids: its record, and each that `nextOf` leads on to, once. A record may be deleted; a missing one is undefined. */
+const followLinks = async (db, ids, nextOf) => {
   const known = {};
   for (let wanted = uniq(ids.filter(Boolean)); wanted.length;) {
     const found = await db.records(`SELECT data FROM records WHERE id ${IN_LIST}`, [JSON.stringify(wanted)]);
     Object.assign(known, keyBy(found, 'id'));
-    wanted = found.map(nextInChain).filter((id) => id && !known[id]);
+    wanted = found.map(nextOf).filter((id) => id && !known[id]);
   }
   return (id) => {
-    const chain = new Set([known[id]]);
-    for (const anchor of chain) if (anchor && nextInChain(anchor)) chain.add(known[nextInChain(anchor)]);
-    return [...chain].pop() ?? null;
+    const path = new Set([known[id]]);
+    for (const record of path) if (record && nextOf(record)) path.add(known[nextOf(record)]);
+    return [...path];
   };
+};
+
+/** `anchorOf(id)` for these ids: the record that stands for each now, at the end of its chain. It may be deleted, or null. */
+const followChains = async (db, ids) => {
+  const pathOf = await followLinks(db, ids, nextInChain);
+  return (id) => pathOf(id).pop() ?? null;
+};
+
+/** `isInCircle(deadline)` for these deadlines. Saving refuses a circle, but two devices can each add a part of one. */
+const findCircles = async (db, deadlines) => {
+  const pathOf = await followLinks(db, deadlines.map(deadlineAbove), (record) => !record.deletedAt && deadlineAbove(record));
+  return (deadline) => pathOf(deadlineAbove(deadline)).some((above) => above?.id === deadline.id);
 };
 
 const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
@@ -45,15 +57,13 @@ export const withAnchors = async (db, deadlines) => {
 export const findOutOfStep = async (db, listings, courtOf) => {
   const watched = listings.filter(({ item, legalCase }) => isTied(item) && legalCase?.status !== 'archived');
   if (!watched.length) return [];
-  const anchorOf = await followChains(
-    db,
-    watched.map(({ item }) => anchorIdOf(item))
-  );
+  const deadlines = watched.map(({ item }) => item);
+  const [anchorOf, isInCircle] = [await followChains(db, deadlines.map(anchorIdOf)), await findCircles(db, deadlines)];
   const courts = courtOf ?? (await readCourts(db));
   const found = [];
   for (const { item: deadline, legalCase } of watched) {
     const anchor = anchorOf(anchorIdOf(deadline));
-    const fault = checkTie(deadline, anchor, await courts(legalCase));
+    const fault = isInCircle(deadline) ? { reason: 'circle' } : checkTie(deadline, anchor, await courts(legalCase));
     if (fault) found.push({ deadline, legalCase, anchor, ...fault });
   }
   return found;
@@ -95,16 +105,16 @@ const isSnoozed = (snoozed) => `snoozedUntil ${snoozed ? '>' : '<='} ?`;
 
 /**
  * What `findOutOfStep` gives, soonest first, for the whole planner or the chain of `hearingId`. Given `today`, the whole planner's
- * list leaves out those that are snoozed, or with `putOff` holds only those.
+ * list leaves out those that are snoozed, or with `snoozed` holds only those.
  */
-export const listOutOfStep = async (db, { hearingId, today = AFTER_EVERY_DATE, putOff = false, limit = 100 } = {}) => {
+export const listOutOfStep = async (db, { hearingId, today = AFTER_EVERY_DATE, snoozed = false, limit = 100 } = {}) => {
   if (hearingId) return (await outOfStepInChain(db, hearingId)).slice(0, limit);
-  const clause = `WHERE item.key IN (SELECT key FROM outOfStep WHERE ${isSnoozed(putOff)} ORDER BY sortKey, key LIMIT ?) ORDER BY item.sortKey, item.key`;
+  const clause = `WHERE item.key IN (SELECT key FROM outOfStep WHERE ${isSnoozed(snoozed)} ORDER BY sortKey, key LIMIT ?) ORDER BY item.sortKey, item.key`;
   return findOutOfStep(db, await listWithCases(db, clause, [today, limit]));
 };
 
-export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, putOff = false } = {}) =>
-  (await db.get(`SELECT count(*) AS count FROM outOfStep WHERE ${isSnoozed(putOff)}`, [today])).count;
+export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, snoozed = false } = {}) =>
+  (await db.get(`SELECT count(*) AS count FROM outOfStep WHERE ${isSnoozed(snoozed)}`, [today])).count;
 
 export const isOutOfStep = async (db, id) => Boolean(await db.get('SELECT 1 FROM records JOIN outOfStep USING (key) WHERE id = ?', [id]));
 
@@ -198,11 +208,14 @@ export const snoozeDeadline = async (draft, deadline, until) => {
   await draft.update(deadline, { snoozedUntil: until, snoozedOver: until && fault ? faultOf(fault) : null });
 };
 
-/** Ties what counts from a withdrawn hearing to the one that takes its place. No date changes. */
-export const retie = async (draft, { fromId, toId }) => {
+/** Ties what counts from a withdrawn hearing, or `only` some of that, to the one that takes its place. No date changes. Returns their ids. */
+export const retie = async (draft, { fromId, toId, only }) => {
   const { caseId } = (await getAnchor(draft, toId)) ?? {};
-  for (const deadline of await listCounted(draft, caseId ?? null)) {
-    if (anchorIdOf(deadline) !== fromId) continue;
+  const tied = (await listCounted(draft, caseId ?? null)).filter(
+    (deadline) => anchorIdOf(deadline) === fromId && (only?.includes(deadline.id) ?? true)
+  );
+  for (const deadline of tied) {
     await draft.update(deadline, deadline.tiedHearingId ? { tiedHearingId: toId } : { count: { ...deadline.count, fromId: toId } });
   }
+  return tied.map(({ id }) => id);
 };
