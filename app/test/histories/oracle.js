@@ -28,7 +28,9 @@ export class Oracle {
     for (const record of before.live.values()) {
       const now = after.live.get(record.id);
       if (now === undefined ? deletes || restores : moves || restores) {
-        const left = now ? valuesOf(now) : [];
+        // A restore that takes back a decision also takes back what that said of the date.
+        const isUndecided = restores && (now?.state !== record.state || now?.done !== record.done);
+        const left = now ? valuesOf(now).filter((value) => isText(value) || !isUndecided) : [];
         for (const value of valuesOf(record)) {
           if (left.includes(value)) continue;
           if (restores && !after.deleted.has(record.id)) this.release(value);

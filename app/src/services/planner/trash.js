@@ -4,7 +4,7 @@ import { writeRulesOf } from '../derived';
 import { loadSlots, selectSlots } from '../store/slots';
 import { getRecords } from './records';
 
-const OUTERMOST = `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('header', 'preferences', 'device')
+const OUTERMOST = `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('preferences', 'device')
     AND (parentId IS NULL OR EXISTS (SELECT 1 FROM live WHERE id = gone.parentId))
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import { addDays } from '../../../src/rules/calendar/dates';
 import { describeEntity } from '../../../src/rules/entities';
+import { HEADER_ID } from '../../../src/rules/entities/header';
 import { saveCase } from '../../../src/services/planner/cases';
 import { saveClosedDay } from '../../../src/services/planner/closedDays';
 import { linkContact, saveContact } from '../../../src/services/planner/contacts';
@@ -11,6 +12,7 @@ import { saveMeeting } from '../../../src/services/planner/meetings';
 import { savePersonalEntry } from '../../../src/services/planner/personalEntries';
 import { saveRecord } from '../../../src/services/planner/records';
 import { saveTodo } from '../../../src/services/planner/todos';
+import { textsIn } from '../screen';
 import { dateOf, doing, is, on, oneOf } from './picking';
 
 const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };
@@ -97,7 +99,8 @@ export default {
   addPersonalEntry: (user) => add('personalEntry', user),
   addClosedDay: (user) => add('closedDay', user),
   addDeadlineSet: (user) => add('deadlineSet', user),
-  addHeader: (user) => !user.pick(is('header')) && add('header', user),
+  // There is only one, so a new one takes the place of any that was deleted.
+  addHeader: (user) => !user.pick(is('header')) && add('header', user).then(() => ({ replaces: textsIn(user.screen.deleted.get(HEADER_ID)) })),
   addNote: on(is('case', 'hearing', 'meeting', 'deadline'), ({ id, entity }, user) => add('note', user, { parentId: id, parentType: entity })),
   addOversizedNote: on(is('case'), async ({ id }, { world, write }) => {
     world.oversized.add(await write((draft) => FORMS.note.save(draft, undefined, { parentType: 'case', text: 'long '.repeat(4000) }, id)));
