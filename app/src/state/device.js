@@ -10,7 +10,7 @@ export const setSwitch = withStore(device.setSwitch);
 export const retryOnDevice = withStore(refreshDevice);
 export const linkCard = withStore(device.linkCard);
 export const unlinkContact = withStore(device.unlinkContact);
-export const useIsLinked = queryHook(device.isLinked);
+export const useIsLinked = queryHook(device.isLinked, { reads: ['contact'] });
 
 export const allowNotifications = withStore(device.allowNotifications);
 

@@ -84,6 +84,23 @@ test.each([
   expect([read(words).date, stepsOf(words)]).toEqual([date, steps]);
 });
 
+test.each([
+  ['us-federal US 2020-05-20 +30 days', '2020-06-19'],
+  ['us-federal US 2021-05-19 +30 days', '2021-06-21'],
+  ['california - 2021-09-23 +1 court-days', '2021-09-24'],
+  ['california - 2022-09-22 +1 court-days', '2022-09-26'],
+  ['england-wales - 2020-05-06 +2 days', '2020-05-11'],
+  ['england-wales - 2022-09-15 +3 days', '2022-09-21'],
+  ['germany DE-NI 2016-10-17 +2 weeks', '2016-10-31'],
+  ['germany DE-NW 2017-10-17 +2 weeks', '2017-11-02'],
+  ['germany DE-BE 2020-04-08 +1 months', '2020-05-11'],
+  ['france - 1978-04-08 +1 months', '1978-05-08'],
+  ['italy - 2011-02-15 +30 days', '2011-03-18'],
+  ['italy - 2014-05-20 +1 years', '2015-07-06'],
+])('%s is %s, by the holidays and suspensions of its own year', (words, date) => {
+  expect(read(words).date).toBe(date);
+});
+
 test('a closed office gives more time only where the rules say so, and a holiday of the user’s own everywhere', () => {
   const on = (words, kind) => read(words, { closedDays: [{ date: '2027-06-10', lastDate: '2027-06-11', kind }] }).date.slice(5);
   const kinds = (words) => ['closed', 'holiday'].map((kind) => on(words, kind));
