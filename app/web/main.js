@@ -1,7 +1,10 @@
-import { AppRegistry } from 'react-native';
-import { name } from '../app.json';
-import App from '../src/App';
+// Small, so that the database's worker starts while the rest of the planner loads.
 import { isLatestBuild } from '../src/services/platform/updates.web';
+import { deviceStore } from '../src/services/store/deviceStore';
 
-AppRegistry.registerComponent(name, () => App);
-isLatestBuild().then((isLatest) => isLatest && AppRegistry.runApplication(name, { rootTag: document.getElementById('root') }));
+isLatestBuild().then((isLatest) => {
+  if (!isLatest) return;
+  // The planner asks again, and shows a failure.
+  deviceStore().catch(() => {});
+  import('./planner');
+});

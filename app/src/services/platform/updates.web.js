@@ -1,6 +1,5 @@
 // A new build waits in its service worker until the page is loaded again, so an open tab keeps every file of the build that it runs.
 import { MINUTE_MS } from '../../rules/calendar/milliseconds';
-import { onForeground } from './foreground';
 
 const LAST_BUILD = 'lastBuild';
 // The script's address holds a hash of its content.
@@ -61,9 +60,9 @@ export const onUpdateReady = (listener) => {
   };
   look();
   const timer = setInterval(look, MINUTE_MS);
-  const stop = onForeground(look);
+  document.addEventListener('visibilitychange', look);
   return () => {
     clearInterval(timer);
-    stop();
+    document.removeEventListener('visibilitychange', look);
   };
 };

@@ -1,35 +1,15 @@
-import { catchUpSearch } from '../derived/search';
-import { letOthersRun } from '../platform/letOthersRun';
 import { readSetting, writeSetting } from '../platform/settings';
-import { readPosition } from '../sync/position';
 import { connect } from './connection';
-import { openStore } from './openStore';
 
 let opening;
 let onProgress;
 
 const storeNumber = async () => (await readSetting('storeNumber')) ?? 1;
 
-/** So that a search seldom has to. A download is let through first. */
-const indexWhenIdle = (store) => {
-  let isWaiting = false;
-  const index = async () => {
-    if (isWaiting) return;
-    isWaiting = true;
-    await letOthersRun();
-    isWaiting = false;
-    if (!(await readPosition(store)).lacking) await catchUpSearch(store);
-  };
-  // A store that was closed meanwhile catches up when it is next opened.
-  const listener = () => index().catch(() => {});
-  store.subscribe(listener);
-  listener();
-};
-
+// The code that uses the database loads while the database starts, which in a browser is a quarter of the launch.
 const open = async () => {
-  const store = await openStore(await connect(`planner-${await storeNumber()}.sqlite`), { onProgress: (progress) => onProgress?.(progress) });
-  indexWhenIdle(store);
-  return store;
+  const [connection, { openPlanner }] = await Promise.all([connect(`planner-${await storeNumber()}.sqlite`), import('./openPlanner')]);
+  return openPlanner(connection, { onProgress: (progress) => onProgress?.(progress) });
 };
 
 /** This device's store, opened once for the screens and for background runs. `onProgress` is that of `openStore`. */

@@ -1,0 +1,6 @@
+import { AppRegistry } from 'react-native';
+import { name } from '../app.json';
+import App from '../src/App';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
