@@ -37,6 +37,7 @@ const Line = styled.View`
 
 const Message = styled(Text)`
   flex: 1000 1 180px;
+  padding: 4px 12px 4px 0;
 `;
 
 const Offers = styled.View`

@@ -32,9 +32,15 @@ const excerptOf = (text, wanted) => {
   return truncate(excerpt, { length: EXCERPT.length, omission: '…' });
 };
 
+/** The values that make up a record's search text, kept apart. */
+const textOf = (record) => {
+  const { fields, searchText } = describeEntity(record.entity);
+  return joinParts(...Object.keys(fields).map((name) => searchText({ [name]: record[name] })?.trim()));
+};
+
 const inRecord = (record, wanted, formats) => {
-  const { label, searchText } = describeEntity(record.entity);
-  const words = record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(searchText(record), wanted);
+  const { label } = describeEntity(record.entity);
+  const words = record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted);
   return `${label}${record.date ? ` of ${formats.date(record.date)}` : ''}: ${words}`;
 };
 

@@ -95,7 +95,20 @@ const Cases = () => {
       <IconButton icon="tune-variant" name="Sort and filter" tone="onBand" onPress={() => setSorting(true)} />
     </Line>
   );
-  const filter = court && <Button compact icon="close" label={court} name={`Show all courts, not only ${court}`} onPress={() => setCourt(null)} />;
+  const filter = (court || order !== 'next') && (
+    <Stack row>
+      {order !== 'next' && (
+        <Button
+          compact
+          icon="close"
+          label={`By ${ORDERS.find(({ value }) => value === order).label.toLowerCase()}`}
+          name="Sort by next event again"
+          onPress={() => setOrder('next')}
+        />
+      )}
+      {court && <Button compact icon="close" label={court} name={`Show all courts, not only ${court}`} onPress={() => setCourt(null)} />}
+    </Stack>
+  );
   return (
     <Screen title="Cases" actions={actions} band={band} add={{ name: 'Add case', onPress: () => go.open('CaseForm') }} scroll={false}>
       <CaseList status={status} search={search} court={court} order={order} header={filter} empty={<NoCases status={status} court={court} />} />

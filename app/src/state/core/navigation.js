@@ -1,5 +1,5 @@
 import { CommonActions, NavigationContext, StackActions } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useId, useMemo, useRef } from 'react';
+import { createContext, useContext, useEffect, useId, useRef } from 'react';
 
 /** True inside the list that a tablet shows beside its detail. */
 export const InListPane = createContext(false);
@@ -13,18 +13,17 @@ export const useShowingNavigation = () => {
 export const useGo = () => {
   const navigation = useContext(NavigationContext);
   const inListPane = useContext(InListPane);
-  return useMemo(
-    () => ({
-      /** From a list pane, the screen takes the place of the detail. The second tap of a double tap opens nothing. */
-      open: (name, params) => {
-        if (inListPane) navigation.dispatch((state) => CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] }));
-        else if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
-      },
-      replace: (name, params) => navigation.dispatch(StackActions.replace(name, params)),
-      back: () => navigation.goBack(),
-    }),
-    [navigation, inListPane]
-  );
+  // Aimed so, an action acts on the caller's own screen or, when that has been left meanwhile, on none.
+  const onOwnScreen = (action) => navigation.dispatch({ ...action, target: navigation.getState().key });
+  return {
+    /** From a list pane, the screen takes the place of the detail. The second tap of a double tap opens nothing. */
+    open: (name, params) => {
+      if (inListPane) navigation.dispatch((state) => CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] }));
+      else if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
+    },
+    replace: (name, params) => onOwnScreen(StackActions.replace(name, params)),
+    back: () => (inListPane ? navigation.goBack() : onOwnScreen(StackActions.pop())),
+  };
 };
 
 const waiting = new Map();
