@@ -44,18 +44,18 @@ test.describe('a new build', () => {
   let server;
   let webDir;
 
-  /** Gives the script another name and the page another title, as a build of other source would. */
+  /** Gives the scripts other names and the page another title, as a build of other source would. */
   const deploy = (title) => {
-    const read = (file) => fs.readFileSync(path.join(webDir, file), 'utf8');
-    const [script] = read('index.html').match(/index-[\w-]+\.js/);
-    const renamed = `index-${title}.js`;
-    fs.renameSync(path.join(webDir, 'assets', script), path.join(webDir, 'assets', renamed));
-    for (const file of fs.readdirSync(webDir, { recursive: true }).filter((name) => /\.(js|html)$/.test(name))) {
-      const content = read(file)
-        .replaceAll(script, renamed)
-        .replace(/<title>[\w ]+/, (old) => (file === 'index.html' ? `<title>${title}` : old))
+    const at = (file) => path.join(webDir, file);
+    const files = fs.readdirSync(webDir, { recursive: true }).filter((name) => /\.(js|html)$/.test(name));
+    const scripts = files.filter((file) => file.startsWith('assets')).map((file) => path.basename(file));
+    const rename = (words) => scripts.reduce((renamed, script) => renamed.replaceAll(script, `${title}-${script}`), words);
+    for (const file of files) {
+      const content = rename(fs.readFileSync(at(file), 'utf8'))
+        .replace('<title>Legal Case Planner', `<title>${title}`)
         .replace(/(url:"index.html",revision:")\w+/, `$1${title}`);
-      fs.writeFileSync(path.join(webDir, file), content);
+      fs.rmSync(at(file));
+      fs.writeFileSync(at(rename(file)), content);
     }
   };
 

@@ -1,4 +1,4 @@
-import { daysBetween } from './calendar/dates';
+import { requireRange } from './calendar/periods';
 import { Refusal } from './refusal';
 
 export const USUAL_MINUTES = 60;
@@ -13,6 +13,5 @@ export const timedOrWholeDays = (values) =>
 
 export const checkPersonalEntry = ({ title, away, date, lastDate }) => {
   if (!title && !away) throw new Refusal('Enter a title.', 'title');
-  if (lastDate && lastDate < date) throw new Refusal('The last day cannot be before the first.', 'lastDate');
-  if (lastDate && daysBetween(date, lastDate) >= MOST_DAYS) throw new Refusal('One entry covers a year at most. Add another after it.', 'lastDate');
+  requireRange({ date, lastDate }, MOST_DAYS, 'One entry covers a year at most. Add another after it.');
 };

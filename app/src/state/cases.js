@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { ITEM_KINDS } from '../rules/items';
 import * as cases from '../services/planner/cases';
+import { CASE_COURT } from '../services/planner/closedDays';
 import { searchCases } from '../services/planner/search';
 import { action, queryHook } from './core/queries';
 import { pagedHook } from './core/records';
@@ -29,7 +30,7 @@ export const useCaseList = (status, search, options) => {
 
 export const useCourts = queryHook(cases.listCourts, { reads: ['case'] });
 
-export const useNextItem = queryHook(cases.getNextItem, { reads: Object.keys(ITEM_KINDS) });
+export const useNextItem = queryHook(cases.getNextItem, { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT] });
 
 export const useTimeline = queryHook(cases.listTimeline);
 

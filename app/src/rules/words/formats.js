@@ -33,7 +33,6 @@ export const createFormats = ({ tag, hour12 }) => {
     dayAndMonth: writer({ day: 'numeric', month: 'short' }),
     monthAndYear: writer({ month: 'long', ...WITH_YEAR }),
     weekday: writer({ weekday: 'short' }),
-    longWeekday: writer({ weekday: 'long' }),
     month: writer({ month: 'short' }),
   };
 };
