@@ -1,7 +1,8 @@
-const { test, expect } = require('./fixtures');
+const { test, expect, outsideData } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { addCase, goToCases, openCase } = require('./steps/cases');
 const { button, field, fill, press, text } = require('./steps/common');
+const { chooseFile, openImport } = require('./steps/import');
 
 const NOW = '2027-03-01T09:00:00Z';
 
@@ -131,4 +132,27 @@ test('a save that the store refuses keeps the form, says why and writes nothing'
   await expect(button(page, 'Delete case')).toBeVisible();
   await goToCases(page);
   await expect(page.getByRole('button', { name: 'Re Alder' })).toHaveCount(1);
+});
+
+test('a phone shows six real cases whole, in each order', async ({ page, openPlanner }) => {
+  const file = outsideData('real-cases.csv');
+  await openPlanner(page, { now: '2031-03-18T08:00:00Z' });
+  await openImport(page);
+  await chooseFile(page, file);
+  await press(page, 'Import');
+  await expect(text(page, 'Imported 300 cases')).toBeVisible();
+  await goToCases(page);
+
+  const cases = page.getByRole('button', { name: /Hearing \d|Nothing ahead/ });
+  const expectSixInView = async () => {
+    for (let place = 0; place < 6; place++) await expect(cases.nth(place)).toBeInViewport({ ratio: 1 });
+  };
+  await expectSixInView();
+  for (const order of ['Title', 'Case number']) {
+    const first = await cases.first().textContent();
+    await press(page, 'Sort and filter');
+    await page.getByRole('radio', { name: order }).click();
+    await expect(cases.first()).not.toHaveText(first);
+    await expectSixInView();
+  }
 });

@@ -3,8 +3,10 @@ import { v5 as uuidFrom } from 'uuid';
 
 const NAMESPACE = '6d0f7b52-6a41-4c0e-9d55-0f3a8f1c2b7e';
 
+export const TENANTS = ['Baird', 'Costa', 'Devlin', 'Eze', 'Farrow', 'Greer', 'Hale'];
+
 /** The sample's records that lie under no other: its cases, contacts and personal entries. */
-const ROOTS = ['harlow', 'quill', 'duval', 'miriam', 'tomas', 'elise', 'dentist', 'leave'];
+const ROOTS = ['harlow', 'quill', 'duval', 'miriam', 'tomas', 'elise', 'dentist', 'leave', ...TENANTS];
 
 export const sampleId = (name) => uuidFrom(name, NAMESPACE);
 

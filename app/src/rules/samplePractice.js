@@ -1,6 +1,7 @@
 import { addDays, weekdayOf } from './calendar/dates';
+import { PLAIN_COURT, workOut } from './deadlines/courts';
 import { successorIdOf } from './hearings';
-import { sampleId as idOf } from './sample';
+import { sampleId as idOf, TENANTS } from './sample';
 
 const CASES = {
   harlow: {
@@ -28,10 +29,34 @@ const CONTACTS = {
   elise: { name: 'Élise Duval', role: 'Executor', email: 'elise@example.com', of: 'duval' },
 };
 
+const PURPOSES = ['Possession', 'Rent arrears', 'Stay of eviction'];
+
+/** A landlord's claims, all called on `date`: enough of them to make a court list. */
+const possessionList = (date) =>
+  TENANTS.flatMap((tenant, index) => [
+    [
+      'case',
+      { title: `Wren Housing v. ${tenant}`, number: `PC-${2210 + 7 * index}`, court: 'County Court', client: 'Wren Housing', opposingParty: tenant },
+      { id: idOf(tenant) },
+    ],
+    [
+      'hearing',
+      { date, time: index < 4 ? '10:00' : '11:30', room: 'Room 2', purpose: PURPOSES[index % 3], listNumber: `${3 + 2 * index}` },
+      { parentId: idOf(tenant) },
+    ],
+  ]);
+
+/** A deadline's values for a `count` that runs from the date `start`. */
+const counted = (count, start) => {
+  const working = workOut(count, start, PLAIN_COURT);
+  return { date: working.date, count, working };
+};
+
 /** A made-up practice around `today`, as [entity, values, { id, parentId }], parents first. */
 export const samplePractice = (today, currency) => {
   const on = (days) => addDays(today, days);
   const toMonday = 8 - (weekdayOf(today) || 7);
+  const workday = (count) => [1, 2, 3, 4, 5].map(on).filter((date) => weekdayOf(date) % 6)[count - 1];
   const within = (parent, entity, values, name) => [entity, values, { parentId: idOf(parent), id: name && idOf(name) }];
   const [postponed, trial] = [idOf('postponed'), idOf('trial')];
   const directions = successorIdOf(postponed);
@@ -77,20 +102,28 @@ export const samplePractice = (today, currency) => {
     }),
     within('quill', 'hearing', { date: today, time: '11:30', room: 'Room 12', purpose: 'Disclosure application' }),
     within('quill', 'hearing', { date: on(toMonday + 21), time: '10:00', room: 'Room 12', purpose: 'Trial', lastDate: on(toMonday + 24) }, 'trial'),
-    within('quill', 'deadline', { date: on(toMonday + 7), description: 'Serve witness statements', tiedHearingId: trial, tiedDays: -14 }),
+    within('quill', 'deadline', {
+      description: 'Serve witness statements',
+      ...counted({ from: 'hearing', fromId: trial, amount: 10, unit: 'court-days', direction: 'backward' }, on(toMonday + 21)),
+    }),
+    ...[0, 1, 2, 3, 4, 5].map((seriesWeek) => {
+      const call = { subject: 'Trial team call', date: addDays(workday(3), 7 * seriesWeek), time: '17:15', durationMin: 30 };
+      return within('quill', 'meeting', { ...call, repeat: 'weekly', seriesId: idOf('call'), seriesWeek }, seriesWeek === 0 ? 'call' : undefined);
+    }),
     within('duval', 'deadline', { date: on(-1), description: 'File the inventory' }),
     within('duval', 'meeting', {
       subject: 'Sign the accounts',
-      date: on(2),
-      time: '10:00',
+      date: workday(2),
+      time: '14:00',
       durationMin: 60,
       place: 'Chambers',
       attendeeIds: [idOf('elise')],
     }),
     within('harlow', 'deadline', { date: on(toMonday + 52), description: 'Limitation: claim against the architect', critical: true }),
     within('harlow', 'todo', { description: 'Chase the insurer for the policy' }),
-    ['personalEntry', { title: 'Dentist', date: on(1), time: '08:15', durationMin: 45 }, { id: idOf('dentist') }],
-    ['personalEntry', { title: 'Leave', date: on(toMonday + 10), lastDate: on(toMonday + 13), away: true }, { id: idOf('leave') }],
+    ['personalEntry', { title: 'Dentist', date: workday(1), time: '08:15', durationMin: 45 }, { id: idOf('dentist') }],
+    ['personalEntry', { title: 'Leave', date: on(toMonday + 8), lastDate: on(toMonday + 10), away: true }, { id: idOf('leave') }],
+    ...possessionList(workday(2)),
     within('duval', 'note', { parentType: 'case', text: 'The valuation of the cottage is still to come.' }),
   ];
 };

@@ -11,7 +11,7 @@ import Text from '../../components/Text';
 import { useAttentionCounts } from '../../state/attention';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
-import { useSheetOutputs } from '../../state/dailySheet';
+import { usePaperOutputs } from '../../state/papers';
 import { useLargeText } from '../../state/ui/useLargeText';
 import OverdueLeftOut from '../DailySheet/OverdueLeftOut';
 
@@ -49,7 +49,7 @@ const Dock = ({ view, date, whole }) => {
   const go = useGo();
   const { border } = useLooks();
   const largeText = useLargeText();
-  const { print, email } = useSheetOutputs(date);
+  const { print, email } = usePaperOutputs({ kind: 'day', date });
   const sheet = (label, route) => ({ icon: 'file-document-outline', label, onPress: () => go.open(route, { date }) });
   const actions = {
     day: [

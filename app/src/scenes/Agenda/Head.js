@@ -22,7 +22,7 @@ import { useHeader } from '../../state/header';
 import { useLargeText } from '../../state/ui/useLargeText';
 
 const VIEWS = { day: 'Day', week: 'Week', month: 'Month' };
-const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const NEIGHBOURS = { '-1': 'Yesterday', 1: 'Tomorrow' };
 
 /** { words, inFull, near } for a page. */
 const titleOf = ({ view, date, from, to }, today, formats) => {
@@ -31,8 +31,8 @@ const titleOf = ({ view, date, from, to }, today, formats) => {
     const until = (format) => `${formats.dayAndMonth(from)} – ${format(to)}`;
     return { words: until(to.slice(0, 4) === today.slice(0, 4) ? formats.dayAndMonth : formats.date), inFull: until(formats.date) };
   }
-  const near = NEAR_DAYS[daysBetween(today, date)];
-  return { words: (near ? formats.weekdayAndDate : formats.shortDate)(date), inFull: formats.longDate(date), near };
+  const near = NEIGHBOURS[daysBetween(today, date)];
+  return { words: (near || date === today ? formats.weekdayAndDate : formats.shortDate)(date), inFull: formats.longDate(date), near };
 };
 
 /** The page's date under the owner's name, as a paper diary prints them. It opens the calendar. */
@@ -92,16 +92,20 @@ const Views = memo(({ view, wide }) => (
   <Segments tight name="View" options={VIEWS} value={view} onChange={useAgendaMoves().show} style={wide ? styles.widePill : styles.pill} />
 ));
 
-const Turns = memo(({ view }) => {
+/** "Today" is lit while today is the day on show. */
+const Turns = memo(({ view, isToday }) => {
   const today = useToday();
+  const { fill } = useLooks();
   const { goTo, turn } = useAgendaMoves();
   return (
     <View style={styles.turns}>
       <IconButton repeats icon="chevron-left" name={`Previous ${view}`} tone="onBand" onPress={() => turn(-1)} />
-      <Touchable repeats aria-label="Today" style={styles.today} onPress={() => goTo(today)}>
-        <Text variant="label" tone="onBand" centered>
-          Today
-        </Text>
+      <Touchable repeats aria-label="Today" aria-current={isToday ? 'date' : undefined} style={styles.today} onPress={() => goTo(today)}>
+        <View style={[styles.lamp, isToday && fill.onBand]}>
+          <Text variant="label" tone={isToday ? 'pill' : 'onBand'} centered>
+            Today
+          </Text>
+        </View>
       </Touchable>
       <IconButton repeats icon="chevron-right" name={`Next ${view}`} tone="onBand" onPress={() => turn(1)} />
     </View>
@@ -122,11 +126,12 @@ const Tools = memo(() => {
 const Head = ({ page, wide, narrow }) => {
   const { top } = useSafeAreaInsets();
   const { view } = useAgendaPlace();
+  const today = useToday();
   const name = useRef();
   useScreenFocus(name, useContext(NavigationContext), true);
 
   const views = <Views view={view} wide={wide} />;
-  const turns = <Turns view={view} />;
+  const turns = <Turns view={view} isToday={page?.view === 'day' && page.date === today} />;
   return (
     <View style={[styles.band, { paddingTop: top + (wide ? 10 : 6) }, wide && styles.wideBand]}>
       <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>
@@ -165,6 +170,7 @@ const styles = StyleSheet.create({
   widePill: { minWidth: 210, marginHorizontal: 8 },
   turns: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   today: { justifyContent: 'center' },
+  lamp: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: 12 },
 });
 
 export default Head;

@@ -45,7 +45,7 @@ const DeadlineSets = ({ route }) => {
     <Screen
       title="Deadline sets"
       scroll={false}
-      footer={<Button icon="plus" label="Add deadline set" onPress={() => go.open('DeadlineSetForm', {})} />}>
+      footer={<Button kind={caseId ? undefined : 'primary'} icon="plus" label="Add deadline set" onPress={() => go.open('DeadlineSetForm', {})} />}>
       <List
         data={useSets()}
         header={caseId && <FromCase caseId={caseId} />}

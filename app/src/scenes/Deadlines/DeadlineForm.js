@@ -1,5 +1,5 @@
-import { useFormContext, useWatch } from 'react-hook-form';
-import styled from 'styled-components/native';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import Chip from '../../components/controls/Chip';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
@@ -7,7 +7,6 @@ import NotesField from '../../components/form/NotesField';
 import ReminderField from '../../components/form/ReminderField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
-import ToggleField from '../../components/form/ToggleField';
 import Stack from '../../components/layout/Stack';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
@@ -34,15 +33,17 @@ const DateNotices = ({ caseId }) => {
   return <DueDateNotices date={date} caseId={caseId} onChoose={(day) => setValue('date', day, { shouldDirty: true })} />;
 };
 
-const States = () => (
-  <Stack gap={0}>
+const Switch = ({ name, label }) => {
+  const { field } = useController({ name });
+  return <Chip role="switch" label={label} checked={Boolean(field.value)} onPress={() => field.onChange(!field.value)} />;
+};
+
+const Switches = () => (
+  <Stack>
     <Stack row>
-      <Half>
-        <ToggleField role="checkbox" name="critical" label="Critical" />
-      </Half>
-      <Half>
-        <ToggleField name="done" label="Done" />
-      </Half>
+      <Switch name="isCounted" label="Count" />
+      <Switch name="critical" label="Critical" />
+      <Switch name="done" label="Done" />
     </Stack>
     {useWatch({ name: 'critical' }) && (
       <Text variant="detail" tone="muted">
@@ -76,11 +77,10 @@ const Form = ({ starts, date, ...params }) => {
         <MomentField name="date" label="Due date" caseId={caseId} exceptId={shown?.id} />
         <MomentField name="time" label="Time" mode="time" optional />
       </SideBySide>
-      <ToggleField name="isCounted" label="Count" />
+      <Switches />
       <CountFields caseId={caseId} starts={{ ...starts, shown }} />
       <DateNotices caseId={caseId} />
       <ReminderField choices={REMINDERS} mayBeUntimed />
-      <States />
       <NotesField />
     </FormScreen>
   );
@@ -91,9 +91,5 @@ const DeadlineForm = ({ route }) => {
   const { id, caseId, date, hearingId } = route.params;
   return <Loaded record={useStarts({ id, caseId, hearingId })}>{(starts) => <Form starts={starts} caseId={caseId} date={date} />}</Loaded>;
 };
-
-const Half = styled.View`
-  flex: 1 1 ${({ theme }) => 120 * theme.textScale}px;
-`;
 
 export default DeadlineForm;

@@ -20,10 +20,11 @@ const TodoForm = ({ route }) => {
   const toast = useToast();
 
   const save = async (values, shown) => {
-    const deadlineId = await saveTodo({ shown, caseId }, values);
-    if (!values.date) return;
-    const undo = shown && { label: 'Undo', onPress: () => undateTodo({ todoId: id, deadlineId }), about: [deadlineId] };
-    toast(`Due ${formats.date(values.date)}: ${await nameRecord(deadlineId)}`, undo);
+    const savedId = await saveTodo({ shown, caseId }, values);
+    if (shown && !values.date) return;
+    const undo = shown && { label: 'Undo', onPress: () => undateTodo({ todoId: id, deadlineId: savedId }), about: [savedId] };
+    // The screen that the form returns to may not show it.
+    toast(`${values.date ? `Due ${formats.date(values.date)}` : 'To-do added'}: ${await nameRecord(savedId)}`, undo);
   };
 
   return (

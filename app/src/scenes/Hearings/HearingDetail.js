@@ -125,9 +125,9 @@ const Detail = ({ hearing }) => {
       </Stack>
       {archived && <Notice message="Its case is archived, so only notes can be added." />}
       {canChange && <TiedDeadlinesPrompt hearing={hearing} />}
-      <Clashes item={hearing} />
       <CaseLink legalCase={legalCase} />
       <Facts facts={facts} />
+      <Clashes item={hearing} />
       {nextHearing && (
         <Row
           icon="gavel"

@@ -19,7 +19,9 @@ import { USUAL_MINUTES } from '../../rules/items/hearing';
 import { withNotes } from '../../rules/notes';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
+import { nameRecord } from '../../state/core/records';
 import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay, useWaiting } from '../../state/hearings';
+import { useToast } from '../../state/ui/feedback';
 import { afterNewDate, afterPostponing } from './steps';
 
 const RARE = ['listNumber', 'lastDate'];
@@ -68,7 +70,12 @@ const Fields = ({ shown, caseId }) => {
       {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
       <TextField name="room" label="Court room" suggest />
       <TextField name="purpose" label="Purpose" suggest />
-      <TextField name="durationMin" label="Duration" inputMode="numeric" hint={`In minutes. Left empty, it counts as ${USUAL_MINUTES}.`} />
+      <TextField
+        name="durationMin"
+        label="Duration"
+        inputMode="numeric"
+        hint={`In minutes. Left empty, it ${typedLastDate ? 'fills each day' : `counts as ${USUAL_MINUTES}`}.`}
+      />
       <TextField name="outcome" label="Outcome" multiline />
       <NotesField />
       <More fields={RARE}>
@@ -100,10 +107,18 @@ const WaitingNotice = ({ caseId }) => {
 };
 
 const NewHearing = ({ caseId, date }) => {
+  const formats = useFormats();
+  const toast = useToast();
   const last = useLastSitting(caseId);
   if (!last) return <Screen title="New hearing" />;
+
+  const save = async (values) => {
+    const id = await scheduleHearing(caseId, values);
+    // The day that the form returns to does not show it.
+    if (date && values.date !== date) toast(`Hearing added for ${formats.moment(values)}: ${await nameRecord(id)}`);
+  };
   return (
-    <RecordForm entity="hearing" schema={schema} initial={{ date, ...last }} onSave={(values) => scheduleHearing(caseId, values)}>
+    <RecordForm entity="hearing" schema={schema} initial={{ date, ...last }} onSave={save}>
       <WaitingNotice caseId={caseId} />
       <Fields caseId={caseId} />
     </RecordForm>

@@ -97,9 +97,9 @@ const Meeting = ({ meeting }) => {
           Reminder: meeting.state === 'scheduled' && describeReminder(meeting.reminderOffsetMin),
         }}
       />
-      <Clashes item={meeting} />
-      {canChange && <NextSteps meeting={meeting} cancel={cancel} reopen={reopen} />}
       <CaseLink legalCase={legalCase} />
+      {canChange && <NextSteps meeting={meeting} cancel={cancel} reopen={reopen} />}
+      <Clashes item={meeting} />
       <RepeatRow item={meeting} canChange={canChange} />
       {attendees?.length > 0 && <Attendees attendees={attendees} />}
       {canInvite && attendees && <Invitation meeting={meeting} attendees={attendees} />}

@@ -1,7 +1,13 @@
+import styled from 'styled-components/native';
+import Touchable from '../../components/controls/Touchable';
+import Icon from '../../components/Icon';
+import Card from '../../components/layout/Card';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
+import Stack from '../../components/layout/Stack';
 import SyncDot from '../../components/SyncDot';
+import Text from '../../components/Text';
 import { useGo } from '../../state/core/navigation';
 import CurrencySettings from '../Accounts/CurrencySettings';
 import BackupSettings from '../Backups/BackupSettings';
@@ -16,6 +22,22 @@ const Link = ({ route, ...row }) => {
   return <Row {...row} opens={route} onPress={() => go.open(route)} />;
 };
 
+const Tile = ({ icon, title, route }) => {
+  const go = useGo();
+  return (
+    <Place>
+      <Card opens={route}>
+        <Face aria-label={title} onPress={() => go.open(route)}>
+          <Icon name={icon} tone="accent" />
+          <Text variant="label" centered>
+            {title.replace(' ', '\n')}
+          </Text>
+        </Face>
+      </Card>
+    </Place>
+  );
+};
+
 const Settings = () => (
   <Screen title="Settings" actions={<SyncDot />}>
     <Section label="Practice">
@@ -25,9 +47,11 @@ const Settings = () => (
     </Section>
     <CountingSettings />
     <Section label="Import and export">
-      <Link icon="file-import-outline" title="Import cases" route="ImportCases" />
-      <Link icon="calendar-import" title="Import calendar" route="ImportCalendar" />
-      <Link icon="file-export-outline" title="Export everything" route="ExportEverything" />
+      <Stack row>
+        <Tile icon="file-import-outline" title="Import cases" route="ImportCases" />
+        <Tile icon="calendar-import" title="Import calendar" route="ImportCalendar" />
+        <Tile icon="file-export-outline" title="Export everything" route="ExportEverything" />
+      </Stack>
     </Section>
     <CloudSettings />
     <BackupSettings />
@@ -35,5 +59,16 @@ const Settings = () => (
     <LockSettings />
   </Screen>
 );
+
+const Place = styled.View`
+  flex: 1 1 ${({ theme }) => 84 * theme.textScale}px;
+`;
+
+const Face = styled(Touchable)`
+  align-items: center;
+  gap: 4px;
+  padding: 12px 4px;
+  border-radius: 16px;
+`;
 
 export default Settings;

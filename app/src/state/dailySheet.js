@@ -1,3 +1,0 @@
-import { usePaperOutputs } from './papers';
-
-export const useSheetOutputs = (date) => usePaperOutputs({ kind: 'day', date });
