@@ -3,7 +3,7 @@ const { openCase } = require('./steps/cases');
 const { button, field, goToTab, press, text } = require('./steps/common');
 
 const now = '2027-03-03T08:00:00Z';
-const MOST_STOPS = 80;
+const MOST_STOPS = 60;
 
 const seed = async (draft) => {
   const parentId = await draft.create('case', { title: 'Smith v. Roe' });
@@ -62,7 +62,9 @@ for (const [device, viewport] of Object.entries({ phone: { width: 390, height: 8
       await expect(title(page, 'Agenda')).toBeFocused();
       await enter(page, button(page, 'What happened?'));
       await expect(title(page, 'What happened?')).toBeFocused();
-      await enter(page, button(page, 'Back'));
+      await page.keyboard.press('Shift+Tab');
+      await expect(button(page, 'Back')).toBeFocused();
+      await page.keyboard.press('Enter');
       await expect(button(page, 'What happened?')).toBeFocused();
 
       await page.keyboard.press('Enter');

@@ -62,7 +62,7 @@ const ChooseFromList = ({ route }) => {
     </Stack>
   );
   return (
-    <Screen title={ids.length ? `${ids.length} chosen` : 'Choose'} scroll={false} footer={footer}>
+    <Screen title={ids.length ? `${ids.length} chosen` : 'Choose several'} scroll={false} footer={footer}>
       <List
         data={rows}
         keyOf={({ record }) => record.id}

@@ -10,7 +10,7 @@ const SampleNotice = () => {
   return (
     <Line row>
       <Label>
-        <Tag tone="warning" icon="flask-outline" label="Sample practice, made up" />
+        <Tag tone="warning" icon="flask-outline" label="Made-up practice" />
       </Label>
       <Button compact kind="plain" label="Remove sample" onPress={removeSample} />
     </Line>
