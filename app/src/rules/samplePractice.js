@@ -1,5 +1,6 @@
 import { addDays, weekdayOf } from './calendar/dates';
-import { PLAIN_COURT, workOut } from './deadlines/courts';
+import { openCourt } from './counting/court.js';
+import { workOut } from './deadlines/courts';
 import { successorIdOf } from './hearings';
 import { sampleId as idOf, TENANTS } from './sample';
 
@@ -48,7 +49,7 @@ const possessionList = (date) =>
 
 /** A deadline's values for a `count` that runs from the date `start`. */
 const counted = (count, start) => {
-  const working = workOut(count, start, PLAIN_COURT);
+  const working = workOut(count, start, openCourt({ method: 'plain' }));
   return { date: working.date, count, working };
 };
 

@@ -23,7 +23,7 @@ const OpenItemClashes = ({ item }) => {
   const holds = useDayHolds({ ...pick(item, 'entity', 'id', 'caseId', 'date', 'time', 'durationMin', 'room'), lastDate: lastDayOf(item) });
   if (!holds) return null;
 
-  const warnings = warningsOf(holds, item, formats);
+  const warnings = warningsOf(holds, item);
   const clashes = kindOf(item).minutesTaken(item) > 0 ? holds.clashes : [];
   const shown = unfolded ? clashes : clashes.slice(0, FOLDED);
   if (!warnings.length && !clashes.length) return null;

@@ -14,6 +14,7 @@ export const ProposalTags = ({ outOfStep: { deadline, reason, proposedDate, work
   const closed = proposedDate && court && closedOn(proposedDate, court);
   return [
     reason === 'uncountable' && 'It can no longer be counted',
+    reason === 'circle' && 'These deadlines count from each other in a circle',
     proposedDate < today && 'Proposed date has passed',
     closed && `Proposed date falls on ${describeClosed(proposedDate, closed)}`,
     working && hasCautions(working) && 'Read the new working',
