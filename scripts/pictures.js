@@ -108,7 +108,7 @@ const tour = async (page) => {
   await page.clock.setFixedTime(`${LIST_DAY}T10:30:00Z`);
   await page.reload();
   await record('Directions given');
-  await record('Not reached', '25 February 2027');
+  await record('At a party’s request', '25 February 2027');
   await saveSideBySide('court-list', await shoot(page), await after(goToTab(page, 'Week')));
 
   await goToDay(page, '2027-02-15');
