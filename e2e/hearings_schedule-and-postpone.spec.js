@@ -118,6 +118,19 @@ test.describe('from the Day’s row', () => {
   }
 });
 
+test('the result sheet says, with no scrolling, that the next date falls in a leave', async ({ page, openPlanner }) => {
+  const withLeave = async (draft) => {
+    await seed(draft);
+    await draft.create('personalEntry', { title: 'Leave', date: '2027-03-22', lastDate: '2027-03-23', away: true });
+  };
+  await openPlanner(page, { now: ON_THE_DAY, seed: withLeave });
+  await press(page, 'What happened?');
+  await tapDay(page, '23 March 2027');
+  await expect(text(page, 'Next date: Tue 23 Mar · Away: Leave')).toBeInViewport({ ratio: 1 });
+  await tapDay(page, '24 March 2027');
+  await expect(text(page, /^Next date: Wed 24 Mar$/)).toBeVisible();
+});
+
 test('a date typed in Edit becomes the postponement’s, and the old one stays', async ({ page, openPlanner }) => {
   await openPlanner(page, { now: BEFORE, seed });
   await openHearing(page);

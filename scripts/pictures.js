@@ -109,7 +109,7 @@ const tour = async (page) => {
   await page.reload();
   await record('Directions given');
   await record('At a party’s request', '25 February 2027');
-  await saveSideBySide('court-list', await shoot(page), await after(goToTab(page, 'Week')));
+  await saveSideBySide('court-list', await shoot(page));
 
   await goToDay(page, '2027-02-15');
   const deadline = await after(open('Serve witness statements'));

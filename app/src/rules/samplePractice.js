@@ -94,7 +94,7 @@ export const samplePractice = (today, currency) => {
       description: 'Filing fee',
     }),
     within('quill', 'hearing', {
-      date: on(-45),
+      date: on(-42),
       time: '11:00',
       room: 'Room 12',
       purpose: 'Case management',
@@ -105,10 +105,10 @@ export const samplePractice = (today, currency) => {
     within('quill', 'hearing', { date: on(toMonday + 21), time: '10:00', room: 'Room 12', purpose: 'Trial', lastDate: on(toMonday + 24) }, 'trial'),
     within('quill', 'deadline', {
       description: 'Serve witness statements',
-      ...counted({ from: 'hearing', fromId: trial, amount: 10, unit: 'court-days', direction: 'backward' }, on(toMonday + 21)),
+      ...counted({ from: 'hearing', fromId: trial, amount: 2, unit: 'weeks', direction: 'backward' }, on(toMonday + 21)),
     }),
     ...[0, 1, 2, 3, 4, 5].map((seriesWeek) => {
-      const call = { subject: 'Trial team call', date: addDays(workday(3), 7 * seriesWeek), time: '17:15', durationMin: 30 };
+      const call = { subject: 'Trial team call', date: addDays(workday(3), 7 * seriesWeek), time: '08:30', durationMin: 30 };
       return within('quill', 'meeting', { ...call, repeat: 'weekly', seriesId: idOf('call'), seriesWeek }, seriesWeek === 0 ? 'call' : undefined);
     }),
     within('duval', 'deadline', { date: on(-1), description: 'File the inventory' }),

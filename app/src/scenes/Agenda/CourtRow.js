@@ -75,11 +75,15 @@ const Line = ({ byCourt, ...listing }) => {
           <Text variant="detail" tone="muted" numberOfLines={lines}>
             {facts}
           </Text>
-          {tags.map(({ label, tone: tagTone = 'accent' }) => (
-            <Text key={label} variant="caption" tone={tagTone}>
-              {label}
-            </Text>
-          ))}
+          {tags.length > 0 && (
+            <View style={styles.tags}>
+              {tags.map(({ label, tone: tagTone = 'accent' }) => (
+                <Text key={label} variant="caption" tone={tagTone}>
+                  {label}
+                </Text>
+              ))}
+            </View>
+          )}
           {overlaps && !(inSlot && overlaps.sameSlot) && (
             <View style={styles.clash}>
               <Text variant="caption" tone="warning" numberOfLines={1}>
@@ -123,6 +127,7 @@ const styles = StyleSheet.create({
   bracket: { marginVertical: -3, borderRadius: 0 },
   stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingLeft: 8 },
   words: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   clash: { flexDirection: 'row', gap: 4 },
   others: { flexShrink: 0 },
 });

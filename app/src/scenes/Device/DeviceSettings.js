@@ -1,10 +1,70 @@
+import Button from '../../components/controls/Button';
+import Choices from '../../components/controls/Choices';
+import Toggle from '../../components/controls/Toggle';
+import FailureNotice from '../../components/FailureNotice';
 import NotificationsNotice from '../../components/form/NotificationsNotice';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
-import { ON_PHONE } from '../../state/device';
-import EveningSummary from './EveningSummary';
-import SyncSwitch from './SyncSwitch';
+import { useFormats } from '../../state/core/locale';
+import { useSetting } from '../../state/core/settings';
+import { allowNotifications, ON_PHONE, openSystemSettings, setSwitch } from '../../state/device';
+import { useHandler, useToast } from '../../state/ui/feedback';
+
+const TIMES = ['17:00', '18:00', '19:00', '20:00', '21:00'];
+const USUAL_TIME = '18:00';
+
+const EveningSummary = () => {
+  const formats = useFormats();
+  const [setting, save] = useSetting('eveningSummary');
+  const change = async (on) => {
+    await save(on ? { time: USUAL_TIME } : null);
+    if (on) await allowNotifications();
+  };
+  return (
+    <Stack>
+      <Toggle
+        label="Evening summary"
+        hint="A notification that sums up tomorrow, and opens its sheet."
+        value={Boolean(setting)}
+        disabled={!ON_PHONE}
+        onChange={change}
+      />
+      {setting && (
+        <Choices
+          name="Time of the summary"
+          options={TIMES.map((value) => ({ value, label: formats.time(value) }))}
+          value={setting.time}
+          onChange={(time) => save({ time })}
+        />
+      )}
+    </Stack>
+  );
+};
+
+/** `place` is what it needs access to, and `warning` what the user is told on switching it on. */
+const SyncSwitch = ({ name, label, hint, place, warning }) => {
+  const [setting] = useSetting(name);
+  const toast = useToast();
+  const [change] = useHandler(async (on) => {
+    if (await setSwitch(name, on)) toast(warning);
+  });
+
+  return (
+    <Stack>
+      <Toggle label={label} hint={hint} value={setting?.on} disabled={!ON_PHONE} onChange={change} />
+      {setting?.reason === 'denied' && (
+        <Notice tone="warning" message={`${label} is off, because the planner has no access to your ${place}. Allow it, then turn this on again.`}>
+          <Button compact label="Open system settings" onPress={openSystemSettings} />
+        </Notice>
+      )}
+      {setting?.reason === 'deleted' && (
+        <Notice tone="warning" message={`${label} is off, because what it writes to was deleted twice. Turn it on to start again.`} />
+      )}
+      <FailureNotice name={name} message={`${label} is not up to date.`} />
+    </Stack>
+  );
+};
 
 const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload the events with their case titles.';
 

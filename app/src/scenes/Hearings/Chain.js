@@ -65,7 +65,7 @@ const step = `
   flex-direction: row;
   align-items: center;
   gap: 4px;
-  padding: 8px 14px 8px 4px;
+  padding: 11px 14px 11px 4px;
   border-radius: 16px;
 `;
 

@@ -1,20 +1,60 @@
+import unionBy from 'lodash/unionBy';
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import Button from '../../components/controls/Button';
+import Toggle from '../../components/controls/Toggle';
 import CaseTitle from '../../components/form/CaseTitle';
+import Field from '../../components/form/Field';
 import More from '../../components/form/More';
 import NotesField from '../../components/form/NotesField';
 import RecordForm from '../../components/form/RecordForm';
 import ReminderField from '../../components/form/ReminderField';
 import TextField from '../../components/form/TextField';
+import Stack from '../../components/layout/Stack';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
 import { withRepeats } from '../../rules/calendar/repeats';
 import { describeEntity } from '../../rules/entities';
 import { withNotes } from '../../rules/notes';
+import { useCaseContacts } from '../../state/contacts';
+import { useGo, useHandBack } from '../../state/core/navigation';
+import { useLimit } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
-import { saveMeeting } from '../../state/meetings';
+import { saveMeeting, useAttendees } from '../../state/meetings';
+import ContactPicker from '../Contacts/ContactPicker';
 import FollowingField from '../Repeats/FollowingField';
 import RepeatFields, { REPEAT_FIELDS } from '../Repeats/RepeatFields';
 import { useSeriesForm } from '../Repeats/useSeriesForm';
-import AttendeesField from './AttendeesField';
 import WhenFields from './WhenFields';
+
+/** The case's contacts, and whoever attends without being one. */
+const AttendeesField = ({ caseId }) => {
+  const go = useGo();
+  const { field, fieldState, formState } = useController({ name: 'attendeeIds' });
+  const [limit, showMore] = useLimit(12, 50);
+  const [choosing, setChoosing] = useState(false);
+  const chosen = field.value;
+  const attendees = useAttendees([...formState.defaultValues.attendeeIds, ...chosen]);
+  const contacts = unionBy(useCaseContacts(caseId), attendees, 'id');
+  const listed = contacts.filter(({ id }, index) => index < limit || chosen.includes(id));
+  const flip = (id) => field.onChange(xor(chosen, [id]).sort());
+  const onSaved = useHandBack(flip);
+  return (
+    <Field label="Attendees" error={fieldState.error}>
+      <Stack role="group" aria-label="Attendees" gap={2}>
+        {listed.map(({ id, name, role }) => (
+          <Toggle key={id} role="checkbox" label={name} hint={role} value={chosen.includes(id)} onChange={() => flip(id)} />
+        ))}
+      </Stack>
+      <Stack row>
+        {contacts.length > listed.length && <Button compact kind="plain" label="Show more contacts" onPress={showMore} />}
+        <Button compact icon="account-search-outline" label="Find a contact" onPress={() => setChoosing(true)} />
+        <Button compact icon="account-plus-outline" label="Add contact" onPress={() => go.open('ContactForm', { caseId, onSaved })} />
+      </Stack>
+      {choosing && <ContactPicker title="Find a contact" except={chosen} onChoose={({ id }) => flip(id)} onClose={() => setChoosing(false)} />}
+    </Field>
+  );
+};
 
 const schema = withRepeats(withNotes(describeEntity('meeting').schema));
 
