@@ -13,7 +13,7 @@ const Question = () => {
     question.answer(value);
   };
   return (
-    <Popup title={question.title} onClose={() => answer(undefined)}>
+    <Popup title={question.title} closeLabel={question.closeLabel} onClose={() => answer(undefined)}>
       {Boolean(question.message) && <Text tone="muted">{question.message}</Text>}
       {question.choices.map(({ value, ...button }) => (
         <Button key={button.label} {...button} onPress={() => answer(value)} />

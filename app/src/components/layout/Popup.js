@@ -10,8 +10,8 @@ import Stack from './Stack';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
-/** A sheet at the foot of the screen, within a thumb's reach. It ends with Cancel, or with Done where it `appliesAtOnce`. */
-const Popup = ({ title, onClose, appliesAtOnce, children }) => {
+/** A sheet at the foot of the screen, within a thumb's reach. Its last button closes it. */
+const Popup = ({ title, onClose, closeLabel = 'Cancel', children }) => {
   const shieldTap = useShieldTap();
   const { bottom } = useSafeAreaInsets();
   const tapOutside = (event) => {
@@ -29,7 +29,7 @@ const Popup = ({ title, onClose, appliesAtOnce, children }) => {
                 {title}
               </Text>
               {children}
-              <Button kind="plain" label={appliesAtOnce ? 'Done' : 'Cancel'} onPress={onClose} />
+              <Button kind="plain" label={closeLabel} onPress={onClose} />
             </Content>
           </ScrollView>
         </Panel>

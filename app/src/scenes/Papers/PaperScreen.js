@@ -59,7 +59,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions }) => {
       }>
       <Paper>{html && <HtmlPage name="Sheet preview" html={html} />}</Paper>
       {choosing && options && (
-        <Popup title="Options" appliesAtOnce onClose={close}>
+        <Popup title="Options" closeLabel="Done" onClose={close}>
           <Field label="Paper">
             <Choices name="Paper" options={SIZES} value={options.paper} onChange={(paper) => change({ paper })} />
           </Field>

@@ -37,7 +37,7 @@ export const useShownToast = () => {
   return [toast, dismiss];
 };
 
-/** `await ask({ title, message?, choices: [{ label, value, kind? }] })` gives the chosen value, or undefined for Cancel. */
+/** `await ask({ title, message?, choices: [{ label, value, kind? }], closeLabel? })` gives the chosen value, or undefined if it is closed. */
 export const useAsk = () => {
   const setQuestion = useSetAtom(questionAtom);
   return useCallback((question) => new Promise((answer) => setQuestion({ ...question, answer })), [setQuestion]);
