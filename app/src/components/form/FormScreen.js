@@ -30,6 +30,7 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
   const form = useForm({ resolver: zodResolver(schema), defaultValues: resumed?.values ?? initial });
   const [failure, setFailure] = useState(null);
   const saved = useRef(null);
+  const saving = useRef(false);
   const saveButton = useRef();
   const changed = askOnLeave && (form.formState.isDirty || Boolean(resumed));
   const dropTyping = useKeepTyping({ form, changed, title, shown });
@@ -55,7 +56,9 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
 
   const save = async () => {
     setFailure(null);
+    saving.current = true;
     await form.handleSubmit(store, () => setFailure(NOT_SAVED))();
+    saving.current = false;
     return Boolean(saved.current);
   };
 
@@ -70,7 +73,7 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
     return false;
   };
 
-  useLeavePrompt({ title, changed, settled: saved, save: saveAtPrompt, saveLabel, discard: settle });
+  useLeavePrompt({ title, changed, settled: saved, saving, save: saveAtPrompt, saveLabel, discard: settle });
 
   const isMended = failure === NOT_SAVED && !Object.keys(form.formState.errors).length;
   const footer = (

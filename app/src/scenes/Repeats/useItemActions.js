@@ -28,7 +28,12 @@ export const useItemActions = (item, legalCase) => {
       { label: 'Only this one', value: [item] },
       { label: 'This and those that follow', value: [item, ...later] },
     ];
-    return ask({ title: `${verb} this ${label}?`, message: `${name}\n\nIt is followed by ${plural(later.length, 'later date')}.`, choices });
+    return ask({
+      title: `${verb} this ${label}?`,
+      message: `${name}\n\nIt is followed by ${plural(later.length, 'later date')}.`,
+      choices,
+      closeLabel: 'Leave it',
+    });
   };
 
   const report = (done, items) =>

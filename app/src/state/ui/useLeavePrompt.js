@@ -10,9 +10,9 @@ export const DropChanges = createContext(() => {});
 
 /**
  * Asks before the changed form `title` is left. `save()` and `discard()` tell whether to go on leaving; `settled` is a ref that
- * lets the form go unasked.
+ * lets the form go unasked, and `saving` one that holds it until it leaves by itself, or has an error to show.
  */
-export const useLeavePrompt = ({ title, changed, settled, save, saveLabel, discard }) => {
+export const useLeavePrompt = ({ title, changed, settled, saving, save, saveLabel, discard }) => {
   const navigation = useNavigation();
   const { params } = useRoute();
   const ask = useAsk();
@@ -21,6 +21,7 @@ export const useLeavePrompt = ({ title, changed, settled, save, saveLabel, disca
 
   usePreventRemove(changed, async ({ data }) => {
     if (settled.current) return navigation.dispatch(data.action);
+    if (saving.current) return;
     const choice = await ask({
       title: 'Save your changes?',
       message: joinParts(title, await nameSubject(params)),
