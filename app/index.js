@@ -6,7 +6,7 @@ import { name } from './app.json';
 import App from './src/App';
 import { followZone } from './src/rules/calendar/zone';
 import { registerNotificationEvents } from './src/services/device/refresh';
-import { registerBackgroundSync, scheduleBackgroundSync } from './src/services/sync/background';
+import { registerBackgroundSync, scheduleBackgroundSync } from './src/services/sync/timing/background';
 
 followZone(getTimeZone);
 AppRegistry.registerComponent(name, () => {

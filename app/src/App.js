@@ -13,12 +13,12 @@ import Question from './components/Question';
 import StoreFailure from './scenes/Launch/StoreFailure';
 import Upgrading from './scenes/Launch/Upgrading';
 import AppLock from './scenes/Lock/AppLock';
+import { useDeviceSync } from './state/background/useDeviceSync';
+import { useHeaderMirror } from './state/background/useHeaderMirror';
+import { useOutgoingCleanup } from './state/background/useOutgoingCleanup';
+import { useSyncSchedule } from './state/background/useSyncSchedule';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
-import { useDeviceSync } from './state/useDeviceSync';
-import { useHeaderMirror } from './state/useHeaderMirror';
-import { useOutgoingCleanup } from './state/useOutgoingCleanup';
-import { useSyncSchedule } from './state/useSyncSchedule';
 import { createTheme } from './utils/theme';
 
 const SIDES = ['left', 'right'];

@@ -3,7 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'f
 import { tmpdir } from 'os';
 import { join } from 'path';
 import { gunzipSync } from 'zlib';
-import { listDay } from '../src/services/planner/agenda';
+import { listDay } from '../src/services/planner/diary/agenda';
 import { restoreCopy } from '../src/services/backup/restore';
 import { getRecord } from '../src/services/planner/records';
 import { searchCases } from '../src/services/planner/search';

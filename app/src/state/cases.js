@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { ITEM_KINDS } from '../rules/items';
 import * as cases from '../services/planner/cases';
-import { CASE_COURT } from '../services/planner/closedDays';
+import { CASE_COURT } from '../services/planner/deadlines/closedDays';
 import { searchCases } from '../services/planner/search';
 import { action, queryHook } from './core/queries';
 import { pagedHook } from './core/records';

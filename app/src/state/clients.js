@@ -1,6 +1,6 @@
 import { findClientContact, readClientNews } from '../services/papers/clients';
-import { textContact } from '../services/platform/reach';
-import { shareText } from '../services/platform/share';
+import { textContact } from '../services/platform/outgoing/reach';
+import { shareText } from '../services/platform/outgoing/share';
 import { queryHook } from './core/queries';
 import { useComposeMail } from './mail';
 import { useToast } from './ui/feedback';

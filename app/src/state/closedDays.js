@@ -1,4 +1,4 @@
-import * as closedDays from '../services/planner/closedDays';
+import * as closedDays from '../services/planner/deadlines/closedDays';
 import { action, queryHook, touches } from './core/queries';
 
 const changesCourt = (change, caseId) =>

@@ -1,6 +1,6 @@
 import { Refusal } from '../rules/refusal';
-import { CASE_COURT } from '../services/planner/closedDays';
-import * as sets from '../services/planner/deadlineSets';
+import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import * as sets from '../services/planner/deadlines/sets';
 import { action, queryHook } from './core/queries';
 
 export const useSets = queryHook(sets.listSets, { reads: ['deadlineSet'] });

@@ -1,4 +1,4 @@
-import * as deadlines from '../services/planner/deadlines';
+import * as deadlines from '../services/planner/deadlines/deadlines';
 import { useFormats } from './core/locale';
 import { action, queryHook } from './core/queries';
 import { nameRecord } from './core/records';

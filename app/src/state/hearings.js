@@ -1,12 +1,12 @@
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
-import { listDaysOf } from '../services/planner/agenda';
-import { CASE_COURT } from '../services/planner/closedDays';
-import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain } from '../services/planner/hearingChains';
-import * as hearings from '../services/planner/hearings';
+import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import { listOutOfStep } from '../services/planner/deadlines/ties';
+import { listDaysOf } from '../services/planner/diary/agenda';
+import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain } from '../services/planner/hearings/chains';
+import * as hearings from '../services/planner/hearings/hearings';
+import { moveSitting } from '../services/planner/hearings/sittings';
 import { getRecord, listPhrases } from '../services/planner/records';
-import { moveSitting } from '../services/planner/sittings';
-import { listOutOfStep } from '../services/planner/ties';
 import { isDate } from './agenda';
 import { useGo } from './core/navigation';
 import { action, queryHook, withStore } from './core/queries';

@@ -1,4 +1,4 @@
-import { composeMail } from '../services/platform/mail';
+import { composeMail } from '../services/platform/outgoing/mail';
 import { useToast } from './ui/feedback';
 
 /**

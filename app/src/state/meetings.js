@@ -1,4 +1,4 @@
-import * as meetings from '../services/planner/meetings';
+import * as meetings from '../services/planner/diary/meetings';
 import { action, queryHook } from './core/queries';
 import { useToday } from './core/today';
 

@@ -1,4 +1,4 @@
-import * as entries from '../services/planner/personalEntries';
+import * as entries from '../services/planner/diary/personalEntries';
 import { action, queryHook } from './core/queries';
 
 export const useAbsences = queryHook(entries.listAbsences, { reads: ['personalEntry'] });

@@ -1,6 +1,6 @@
 import { recoveryPage, recoveryText } from '../rules/sheet/recoveryPaper';
-import { printHtml } from '../services/platform/print';
-import { shareText } from '../services/platform/share';
+import { printHtml } from '../services/platform/outgoing/print';
+import { shareText } from '../services/platform/outgoing/share';
 
 export const printRecoveryCode = (facts) => printHtml(recoveryPage(facts));
 

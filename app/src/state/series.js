@@ -1,5 +1,5 @@
 import { followersOf } from '../rules/calendar/repeats';
-import * as series from '../services/planner/series';
+import * as series from '../services/planner/diary/series';
 import { action, queryHook } from './core/queries';
 
 /** By its id; empty when there is none, and undefined while loading. */

@@ -2,9 +2,9 @@ import { useSyncExternalStore } from 'react';
 import { describeSync } from '../rules/words/syncStatus';
 import { ACCOUNT_SETTING } from '../services/cloud/session';
 import { countHeld } from '../services/planner/review';
-import { onActivity, readActivity } from '../services/sync/activity';
 import { countWaiting, readPosition } from '../services/sync/position';
-import * as thisDevice from '../services/sync/thisDevice';
+import { onActivity, readActivity } from '../services/sync/timing/activity';
+import * as thisDevice from '../services/sync/timing/thisDevice';
 import { queryHook, withStore } from './core/queries';
 import { useSetting } from './core/settings';
 

@@ -1,9 +1,9 @@
 import { wallClockAt } from '../rules/calendar/dates';
 import { countOf } from '../rules/entities/deadline';
 import { plural } from '../rules/words/text';
-import { CASE_COURT } from '../services/planner/closedDays';
+import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import * as ties from '../services/planner/deadlines/ties';
 import { getRecord } from '../services/planner/records';
-import * as ties from '../services/planner/ties';
 import { useFormats } from './core/locale';
 import { useGo } from './core/navigation';
 import { action, queryHook, withStore } from './core/queries';

@@ -1,4 +1,4 @@
-import * as todos from '../services/planner/todos';
+import * as todos from '../services/planner/deadlines/todos';
 import { action, queryHook } from './core/queries';
 
 export const useCaseTodos = queryHook(todos.listCaseTodos, { reads: ['todo'] });

@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { join } from 'path';
 import { request } from '../../src/services/cloud/http';
-import { listDay } from '../../src/services/planner/agenda';
+import { listDay } from '../../src/services/planner/diary/agenda';
 import { runSync } from '../../src/services/sync/engine';
 import { openWire } from '../../src/services/sync/wire';
 import { datesOf, readScreen, valuesIn } from './screen';

@@ -8,7 +8,7 @@ import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { describeEntity } from '../entities';
 import { date as dateRule, flag, optional } from '../entities/fields';
-import { seriesFields } from '../entities/series';
+import { seriesFields } from '../entities/parts/series';
 import { Refusal } from '../refusal';
 import { addDays, addMonths, daysBetween, monthBounds } from './dates';
 

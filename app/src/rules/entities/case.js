@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { partyKeys } from '../words/parties';
 import { tailsOf } from '../words/searchTerms';
 import { fold, squash, wordsOf } from '../words/text';
-import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './courtRules';
 import { date, optional, requiredText, text } from './fields';
-import { phrasesOf } from './phrases';
+import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
+import { phrasesOf } from './parts/phrases';
 
 /** Sorts "CV-9" before "CV-10", and a case without a number last. */
 const numberOrder = ({ number, title }) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './courtRules';
 import { date, optional, text } from './fields';
+import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
 
 /** Rules tell these apart: in Germany a holiday gives more time, and a closed office gives none. */
 export const CLOSED_DAY_KINDS = { holiday: 'Legal holiday', closed: 'Office closed', open: 'Court is open' };

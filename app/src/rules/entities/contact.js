@@ -1,6 +1,6 @@
 import { fold } from '../words/text';
 import { email, ids, requiredText, text } from './fields';
-import { phrasesOf } from './phrases';
+import { phrasesOf } from './parts/phrases';
 
 export default {
   label: 'contact',

@@ -9,7 +9,7 @@ import { momentKey } from '../calendar/dates';
 import { isUndated, SAID_IN } from '../hearings';
 import { leaderKeyOf } from '../hearings/links';
 import { date, duration, LIMITS, optional, text, time } from './fields';
-import { phrasesOf } from './phrases';
+import { phrasesOf } from './parts/phrases';
 
 // Anything longer was written for one hearing, and is not offered for others.
 const LONGEST_PHRASE = 60;

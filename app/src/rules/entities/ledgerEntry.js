@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatMoney } from '../money/money';
 import { currency, date, LIMITS, text } from './fields';
-import { phrasesOf } from './phrases';
+import { phrasesOf } from './parts/phrases';
 
 export const MOST_MINOR_UNITS = 1e11;
 

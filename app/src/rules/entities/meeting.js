@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
 import { date, duration, ids, optional, reminderOffset, text, time } from './fields';
-import { phrasesOf } from './phrases';
-import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './series';
+import { phrasesOf } from './parts/phrases';
+import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './parts/series';
 
 const person = z.object({ id: z.uuid(), name: z.string(), email: z.string() });
 

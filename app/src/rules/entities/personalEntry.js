@@ -2,8 +2,8 @@ import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import { addMonths, momentKey } from '../calendar/dates';
 import { date, duration, flag, LIMITS, optional, reminderOffset, text, time } from './fields';
-import { phrasesOf } from './phrases';
-import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './series';
+import { phrasesOf } from './parts/phrases';
+import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './parts/series';
 
 /** [{ date, lastDate }]: the days that it covers, and any others that another device gave it meanwhile. */
 export const rangesOf = (entry) =>

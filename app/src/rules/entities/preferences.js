@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './courtRules';
 import { currency, optional } from './fields';
+import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
 
 // Each subject has one record of preferences, with the same id on every device.
 export const PREFERENCES_ID = '00000000-0000-4000-8000-000000000002';

@@ -14,7 +14,7 @@ import Text from '../../components/Text';
 import { FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { CLOSED_DAY_KINDS } from '../../rules/entities/closedDay';
-import { nameOfMethod } from '../../rules/entities/courtRules';
+import { nameOfMethod } from '../../rules/entities/parts/courtRules';
 import { joinParts } from '../../rules/words/text';
 import { useRegionName, useYear } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';

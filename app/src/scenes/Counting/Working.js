@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { wordWorking } from '../../rules/deadlines/working';
-import { nameOfMethod } from '../../rules/entities/courtRules';
+import { nameOfMethod } from '../../rules/entities/parts/courtRules';
 import { joinParts } from '../../rules/words/text';
 import { useRegionName } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';

@@ -8,7 +8,7 @@ import { shareSheet } from 'react-native-share';
 import { DAY, threeItems } from '../../../test/courtDay';
 import { launchPhone, press, resetPhone, returnToForeground, type } from '../../../test/phone';
 import { instantOf } from '../../rules/calendar/dates';
-import { printHtml } from '../../services/platform/print';
+import { printHtml } from '../../services/platform/outgoing/print';
 
 const HOUR_MS = 3600000;
 const MORNING = instantOf({ date: DAY, time: '08:00' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { launchPhone, pick, press, type } from '../../../test/phone';
 import { travelTo } from '../../../test/travel';
 import { wallClockAt } from '../../rules/calendar/dates';
-import { listDay } from '../../services/planner/agenda';
+import { listDay } from '../../services/planner/diary/agenda';
 
 test.each([
   ['ios', 'America/Los_Angeles'],

@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import { launchPhone, press } from '../../../test/phone';
 import { calendarOf } from '../../../test/transfer';
 import { readWorkbook } from '../../rules/import/workbook';
-import { listDay } from '../../services/planner/agenda';
+import { listDay } from '../../services/planner/diary/agenda';
 import { inTurns } from '../../services/transfer/inTurns';
 
 test('a file from the phone’s picker is imported once the order of its dates is answered', async () => {

@@ -2,7 +2,7 @@ import { edit, fillDiary, fillPlanner, openBackupFile, remove, saveBackupFile, s
 import { openTestStore } from '../../../test/sqlite';
 import { editDocument, newDocument } from '../../rules/documents/document';
 import { ENTITIES } from '../../rules/entities';
-import { listDay } from '../planner/agenda';
+import { listDay } from '../planner/diary/agenda';
 import { getRecord } from '../planner/records';
 import { loadSlots, saveSlots } from '../store/slots';
 import { readRestores } from './copies';

@@ -4,8 +4,8 @@ import chunk from 'lodash/chunk';
 import { dateOfAnchor, deadlineAbove, faultOf, whyNoDate } from '../../rules/deadlines/ties';
 import { isLive } from '../../rules/documents/record';
 import deadlineEntity, { countOf, isTied } from '../../rules/entities/deadline';
-import { COURT_SETTINGS, readCourts } from '../planner/closedDays';
-import { findOutOfStep } from '../planner/ties';
+import { COURT_SETTINGS, readCourts } from '../planner/deadlines/closedDays';
+import { findOutOfStep } from '../planner/deadlines/ties';
 import { forRows, IN_LIST } from '../store/sql';
 
 const CHECKED_AT_ONCE = 100;

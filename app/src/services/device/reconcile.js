@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import { addDays, wallClockAt } from '../../rules/calendar/dates';
 import { eventsOf, recordIdOf } from '../../rules/calendar/deviceEvents';
-import { listDaysOf } from '../planner/agenda';
+import { listDaysOf } from '../planner/diary/agenda';
 import { IN_LIST } from '../store/sql';
 import { loadItems, selectIds } from './items';
 import { openSection, saveLinks, SECTIONS } from './sections';

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { remindersOf, summaryOf } from '../../rules/calendar/reminders';
 import { createFormats } from '../../rules/words/formats';
-import { findNextOpenDay } from '../planner/agenda';
+import { findNextOpenDay } from '../planner/diary/agenda';
 import { readLocale } from '../platform/locale';
 import { readSetting } from '../platform/settings';
 import { loadItems, selectIds } from './items';

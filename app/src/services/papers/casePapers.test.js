@@ -10,7 +10,7 @@ import { plainFileName } from '../../rules/sheet/outgoing';
 import { writePage } from '../../rules/sheet/page';
 import { describeStatement } from '../../rules/sheet/statement';
 import { createFormats } from '../../rules/words/formats';
-import { cancelHearing, markHeld, postponeHearing } from '../planner/hearings';
+import { cancelHearing, markHeld, postponeHearing } from '../planner/hearings/hearings';
 import { getRecord, listChildren } from '../planner/records';
 import { listHistoryNotes, readCaseHistory, readStatement } from './casePapers';
 import { findClientContact, readClientNews } from './clients';

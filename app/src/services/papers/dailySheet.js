@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import { addDays } from '../../rules/calendar/dates';
-import { listDays } from '../planner/agenda';
-import { describeHolidayGap, readClosedDays } from '../planner/closedDays';
-import { listDueSoon, listOverdue } from '../planner/deadlines';
-import { findPrevious, listEarlierNotes } from '../planner/hearingChains';
+import { describeHolidayGap, readClosedDays } from '../planner/deadlines/closedDays';
+import { listDueSoon, listOverdue } from '../planner/deadlines/deadlines';
+import { listDays } from '../planner/diary/agenda';
+import { findPrevious, listEarlierNotes } from '../planner/hearings/chains';
 import { getRecords, listWithCases } from '../planner/records';
 import { listNotes, readPaper } from './readPaper';
 

@@ -13,7 +13,7 @@ import { email } from '../../rules/entities/fields';
 import { recipientsSchema, sheetOptions } from '../../rules/sheet/options';
 import { writePage } from '../../rules/sheet/page';
 import { leavesOutOverdue, readDailySheet, readWeekSheet } from './dailySheet';
-import { markHeld, postponeHearing } from '../planner/hearings';
+import { markHeld, postponeHearing } from '../planner/hearings/hearings';
 import { movePosition } from '../sync/position';
 import { getRecord } from '../planner/records';
 import { addSample } from '../planner/sample';

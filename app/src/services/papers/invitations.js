@@ -2,7 +2,7 @@ import { wallClockAt } from '../../rules/calendar/dates';
 import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
-import { listAttendees } from '../planner/meetings';
+import { listAttendees } from '../planner/diary/meetings';
 import { getRecord } from '../planner/records';
 import { IN_LIST } from '../store/sql';
 

@@ -11,7 +11,7 @@ import { createFormats } from '../../rules/words/formats';
 import { oneLine } from '../../rules/sheet/outgoing';
 import { leaveUntold, listUntold, prepareInvitation, recordInvitation } from './invitations';
 import { archiveCase } from '../planner/archive';
-import { listAttendees, markHeld, saveMeeting, setMeetingState } from '../planner/meetings';
+import { listAttendees, markHeld, saveMeeting, setMeetingState } from '../planner/diary/meetings';
 import { addNote } from '../planner/notes';
 import { getRecord } from '../planner/records';
 

@@ -3,8 +3,8 @@ import { ACCOUNT_SETTING } from '../cloud/session';
 import { getRecord } from '../planner/records';
 import { readSetting } from '../platform/settings';
 import { IN_LIST } from '../store/sql';
-import { lastSyncedAt } from '../sync/lastSynced';
 import { readPosition } from '../sync/position';
+import { lastSyncedAt } from '../sync/timing/lastSynced';
 
 /** Whether a download is under way that may yet add anything. */
 export const isDownloading = async (db) => Boolean((await readPosition(db)).lacking);

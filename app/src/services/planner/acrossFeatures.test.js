@@ -2,16 +2,16 @@
 import { openTestStore } from '../../../test/sqlite';
 import { sampleIds } from '../../rules/sample';
 import { describeMatch } from '../../rules/words/matches';
-import { readDay } from './agenda';
+import { readDay } from './diary/agenda';
 import { archiveCase } from './archive';
 import { countAttention } from './attention';
 import { saveCase } from './cases';
-import { saveDeadline } from './deadlines';
-import { markHeld, postponeHearing, undoConclusion } from './hearings';
+import { saveDeadline } from './deadlines/deadlines';
+import { markHeld, postponeHearing, undoConclusion } from './hearings/hearings';
 import { countRecords, getRecord, listPhrases } from './records';
 import { addSample } from './sample';
 import { searchCases } from './search';
-import { setRepeat } from './series';
+import { setRepeat } from './diary/series';
 
 const TODAY = '2027-03-10';
 

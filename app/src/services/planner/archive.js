@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
 import { kindOf } from '../../rules/items';
-import { setDone } from './deadlines';
-import { cancelHearing } from './hearings';
-import { setMeetingState } from './meetings';
+import { setDone } from './deadlines/deadlines';
+import { setMeetingState } from './diary/meetings';
+import { cancelHearing } from './hearings/hearings';
 
 const CLOSERS = {
   hearing: cancelHearing,

@@ -6,12 +6,12 @@ import { archiveCase, listStillOpen, unarchiveCase } from './archive';
 import { snooze } from './attention';
 import { saveCase } from './cases';
 import { linkContact, saveContact } from './contacts';
-import { saveDeadline, setDone } from './deadlines';
-import * as hearings from './hearings';
-import * as meetings from './meetings';
+import { saveDeadline, setDone } from './deadlines/deadlines';
+import * as hearings from './hearings/hearings';
+import * as meetings from './diary/meetings';
 import { addNote } from './notes';
 import { getRecord, getRecords } from './records';
-import { untie } from './ties';
+import { untie } from './deadlines/ties';
 
 const MEETING = { date: '2027-03-05', time: '10:00', durationMin: 60 };
 const ENTRY = { date: '2027-03-01', type: 'income', amountMinor: 100, currency: 'USD' };

@@ -2,9 +2,9 @@
 import sum from 'lodash/sum';
 import { archiveCase } from './archive';
 import { HAS_NOTHING_AHEAD } from './cases';
-import { concludeAll } from './hearings';
+import { countOutOfStep, listOutOfStep, snoozeDeadline } from './deadlines/ties';
+import { concludeAll } from './hearings/hearings';
 import { getRecords } from './records';
-import { countOutOfStep, listOutOfStep, snoozeDeadline } from './ties';
 
 const hearings = (condition, order) => ({
   from: 'watchList',

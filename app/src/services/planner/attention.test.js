@@ -1,8 +1,8 @@
 import { openTestStore } from '../../../test/sqlite';
 import { countAttention, listAttention, settleListed, snooze } from './attention';
-import { cancelHearing, editHearing } from './hearings';
+import { cancelHearing, editHearing } from './hearings/hearings';
 import { getRecord, getRecords } from './records';
-import { listOutOfStep } from './ties';
+import { listOutOfStep } from './deadlines/ties';
 
 const TODAY = '2027-03-10';
 

@@ -6,7 +6,7 @@ import { DUE_KINDS } from '../../rules/items';
 import { partyKeys } from '../../rules/words/parties';
 import { squash } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
-import { listDaysOf } from './agenda';
+import { listDaysOf } from './diary/agenda';
 import { addNote } from './notes';
 import { listPhrases } from './records';
 

@@ -2,7 +2,7 @@
 import isEqual from 'lodash/isEqual';
 import { SYNC_TOPIC } from '../sync/position';
 import { unarchiveCase } from './archive';
-import { bringBackDropped, keepStory, retellStory } from './hearingDisputes';
+import { bringBackDropped, keepStory, retellStory } from './hearings/disputes';
 
 // A dispute in an archived case has to be settled too.
 const answer = (store, work) => store.write(work, { overrideArchive: true });

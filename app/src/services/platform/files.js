@@ -3,7 +3,7 @@ import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-do
 import { FileSystem } from 'react-native-file-access';
 import { Refusal } from '../../rules/refusal';
 import { refuseIfLarger } from '../../rules/words/fileSize';
-import { withOutgoingFiles } from './outgoingFiles';
+import { withOutgoingFiles } from './outgoing/files';
 
 const unlessCancelled = (asking) =>
   asking.catch((error) => {

@@ -8,7 +8,7 @@ import { startTestServer } from '../../../test/server';
 import { connectSqlite, openTestStore } from '../../../test/sqlite';
 import { describeEntity } from '../../rules/entities';
 import { text } from '../../rules/entities/fields';
-import { listDay } from '../planner/agenda';
+import { listDay } from '../planner/diary/agenda';
 import { countRecords, getRecord, lookUp } from '../planner/records';
 import { writeMeta } from './meta';
 import { openStore } from './openStore';

@@ -3,7 +3,7 @@ import { tmpdir } from 'os';
 import { join } from 'path';
 import { connectSqlite, openTestStore } from '../../../test/sqlite';
 import { mergeDocuments } from '../../rules/documents/document';
-import { countDays, listDay } from '../planner/agenda';
+import { countDays, listDay } from '../planner/diary/agenda';
 import { countRecords, getRecord, listPhrases, lookUp } from '../planner/records';
 import { searchCases } from '../planner/search';
 import { vouchForWanted } from '../sync/pull/vouching';

@@ -3,7 +3,7 @@ import { firstRelease, openFirstReleaseDevice, testWithFirstRelease } from '../.
 import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
 import { DAY_MS } from '../../rules/calendar/milliseconds';
-import { postponeHearing } from '../planner/hearings';
+import { postponeHearing } from '../planner/hearings/hearings';
 import { countRecords, getRecord } from '../planner/records';
 import { countReview } from '../planner/review';
 import { deleteContested, keepContested } from '../planner/reviewAnswers';

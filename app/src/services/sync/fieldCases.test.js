@@ -1,6 +1,6 @@
 import { openDevice, openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
-import { listDay } from '../planner/agenda';
+import { listDay } from '../planner/diary/agenda';
 import { countUnsent } from './position';
 
 const DAY = 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import { isUndated } from '../../../src/rules/hearings';
 import { listAttention, settleListed, snooze } from '../../../src/services/planner/attention';
-import * as hearings from '../../../src/services/planner/hearings';
+import * as hearings from '../../../src/services/planner/hearings/hearings';
 import { addNote } from '../../../src/services/planner/notes';
 import { doing, is, isIn, on } from './picking';
 

@@ -1,13 +1,13 @@
 import { COURT_PREFERENCES_ID } from '../../../src/rules/entities/preferences';
 import { archiveCase, listStillOpen, unarchiveCase } from '../../../src/services/planner/archive';
-import { saveCourtPreferences } from '../../../src/services/planner/closedDays';
-import { saveDeadline, setDone } from '../../../src/services/planner/deadlines';
-import { applySet, removeApplied } from '../../../src/services/planner/deadlineSets';
+import { saveCourtPreferences } from '../../../src/services/planner/deadlines/closedDays';
+import { saveDeadline, setDone } from '../../../src/services/planner/deadlines/deadlines';
+import { applySet, removeApplied } from '../../../src/services/planner/deadlines/sets';
 import { setDefaultCurrency } from '../../../src/services/planner/ledger';
-import { markHeld, setMeetingState } from '../../../src/services/planner/meetings';
-import { makeCase, unmakeCase } from '../../../src/services/planner/personalEntries';
-import { keepDate, listOutOfStep, moveInStep, untie } from '../../../src/services/planner/ties';
-import { saveTodo, undateTodo } from '../../../src/services/planner/todos';
+import { markHeld, setMeetingState } from '../../../src/services/planner/diary/meetings';
+import { makeCase, unmakeCase } from '../../../src/services/planner/diary/personalEntries';
+import { keepDate, listOutOfStep, moveInStep, untie } from '../../../src/services/planner/deadlines/ties';
+import { saveTodo, undateTodo } from '../../../src/services/planner/deadlines/todos';
 import { dateOf, doing, is, isIn, on, oneOf } from './picking';
 
 const takingBack = (work) => (user) => doing(user, work, { deletes: true });

@@ -1,7 +1,7 @@
 import { addCases, openDevice, openPair, syncAll } from '../../../../test/cloud';
 import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../../test/network';
 import { startTestServer } from '../../../../test/server';
-import { postponeHearing } from '../../planner/hearings';
+import { postponeHearing } from '../../planner/hearings/hearings';
 import { countRecords, getRecord } from '../../planner/records';
 import { forgetSlots, loadSlots } from '../../store/slots';
 import { readPosition } from '../position';

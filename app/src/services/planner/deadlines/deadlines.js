@@ -1,0 +1,77 @@
+import { addDays, daysBetween } from '../../../rules/calendar/dates';
+import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../../rules/deadlines/critical';
+import { saveWithNotes } from '../notes';
+import { listOpenFirst } from '../openFirst';
+import { listWithCases } from '../records';
+import { valuesOfCount } from './ties';
+
+// Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
+const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
+
+/** Ticks a deadline, or a to-do, which has no date to write. */
+export const setDone = (draft, shown, done) => draft.update(shown, { done }, { rewrite: rewrittenOnTick(shown, done) });
+
+/** Adds a deadline or updates `shown`. Its `count` may be null for none; left out, its tie stays as it is. */
+export const saveDeadline = async (draft, { shown, caseId }, { count, ...values }) => {
+  const tie = count !== undefined && (await valuesOfCount(draft, { shown, caseId }, { count, date: values.date }));
+  return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
+};
+
+/** Gives a deadline that is in step another date. That overrules its count, while a tie in calendar days follows it. */
+export const setDueDate = (draft, shown, date) =>
+  draft.update(shown, { date, ...(shown.tiedHearingId && { tiedDays: shown.tiedDays + daysBetween(shown.date, date) }) });
+
+export const listCaseDeadlines = (db, page) => listOpenFirst(db, page, { status: 'open' });
+
+const OVERDUE = `item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ?`;
+
+/** [{ item, legalCase }], the most recently missed first. */
+export const listOverdue = (db, { today, limit }) =>
+  listWithCases(db, `WHERE ${OVERDUE} ORDER BY item.sortKey DESC, item.id DESC LIMIT ?`, [today, limit]);
+
+export const countOverdue = async (db, today) => (await db.get(`SELECT count(*) AS count FROM live item WHERE ${OVERDUE}`, [today])).count;
+
+/** Open critical deadlines due after `from` and by `to`, soonest first. */
+const listCritical = (db, from, to) =>
+  listWithCases(
+    db,
+    `WHERE item.key IN (SELECT key FROM lookups WHERE kind = 'critical' AND value > ? AND value <= ?) ORDER BY item.sortKey, item.id`,
+    [from, to]
+  );
+
+const SOON = `item.entity = 'deadline' AND item.status = 'open' AND item.sortKey >= ? AND item.sortKey < ?`;
+
+const soonAfter = (today) => [addDays(today, 1), addDays(today, SOON_DAYS.usual + 1)];
+
+const listCriticalBeyondSoon = (db, today) => listCritical(db, addDays(today, SOON_DAYS.usual), addDays(today, SOON_DAYS.critical));
+
+/** [{ item, legalCase }], soonest first: the open deadlines of the 14 days after `today`, and the critical ones of the 90. */
+export const listDueSoon = async (db, { today, limit = -1 }) => {
+  const near = await listWithCases(db, `WHERE ${SOON} ORDER BY item.sortKey, item.id LIMIT ?`, [...soonAfter(today), limit]);
+  return near.length === limit ? near : [...near, ...(await listCriticalBeyondSoon(db, today))].slice(0, limit < 0 ? undefined : limit);
+};
+
+export const countDueSoon = async (db, today) => {
+  const [near, critical] = await Promise.all([
+    db.get(`SELECT count(*) AS count FROM live item WHERE ${SOON}`, soonAfter(today)),
+    listCriticalBeyondSoon(db, today),
+  ]);
+  return near.count + critical.length;
+};
+
+/** [{ item, legalCase, warning }] for the critical deadlines whose latest warning has not been seen. */
+export const listWarnings = async (db, today) =>
+  (await listCritical(db, today, addDays(today, WARNING_DAYS[0])))
+    .map((listing) => ({ ...listing, warning: pendingWarning(listing.item, today) }))
+    .filter(({ warning }) => warning);
+
+export const seeWarning = (draft, { item, warning }) => draft.update(item, { warningSeen: warning });
+
+/** Every open deadline, soonest first, or every done one, latest first. */
+export const listDeadlines = (db, { status, limit }) => {
+  const order = status === 'open' ? 'ASC' : 'DESC';
+  return listWithCases(db, `WHERE item.entity = 'deadline' AND item.status = ? ORDER BY item.sortKey ${order}, item.id ${order} LIMIT ?`, [
+    status,
+    limit,
+  ]);
+};

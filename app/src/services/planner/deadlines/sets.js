@@ -1,0 +1,50 @@
+import { USUAL_REMINDER_MIN } from '../../../rules/deadlines';
+import { linesFrom, planSet } from '../../../rules/deadlines/sets';
+import { MOST_LINES } from '../../../rules/entities/deadlineSet';
+import { getRecord, listChildren } from '../records';
+import { readCourt } from './closedDays';
+import { listStarts, refusingFaults, requireAnswer, requireStart, withAnchors } from './ties';
+
+export const listSets = (db) => db.records(`SELECT data FROM live WHERE entity = 'deadlineSet' AND status = 'kept' ORDER BY sortKey, id`);
+
+/** { start, lines, leftOut } for a new set, from the latest deadlines of a case. */
+export const readLinesOfCase = async (db, { caseId, today }) => {
+  const all = await listChildren(db, { parentId: caseId, entity: 'deadline' });
+  const deadlines = all.slice(-MOST_LINES);
+  const { hearings } = await listStarts(db, { caseId, today: deadlines[deadlines.length - 1]?.date ?? today });
+  const made = linesFrom(await withAnchors(db, deadlines), hearings[0]?.date ?? deadlines[0]?.date ?? today);
+  return { ...made, leftOut: all.length - deadlines.length };
+};
+
+/**
+ * What applying a set would add: `planSet`'s lines, each with the `existingId` of a deadline that the case already has with that
+ * description and date. `start` is { from, start | fromId, answer? }.
+ */
+export const previewSet = async (db, { set, caseId, start }) => {
+  const [date, court] = [await requireStart(db, start), await readCourt(db, caseId)];
+  const existing = await listChildren(db, { parentId: caseId, entity: 'deadline' });
+  return refusingFaults(() => planSet(set, { date, answer: start.answer }, court)).map((planned) => ({
+    ...planned,
+    existingId: existing.find((deadline) => deadline.description === planned.line.description && deadline.date === planned.working.date)?.id,
+  }));
+};
+
+/** Adds the deadlines that `previewSet` shows, and gives their ids. */
+export const applySet = async (draft, { set, caseId, start }) => {
+  const idOf = new Map();
+  const added = [];
+  for (const { line, count, working, existingId } of await previewSet(draft, { set, caseId, start })) {
+    idOf.set(line.key, existingId);
+    if (existingId) continue;
+    requireAnswer(working);
+    const from = idOf.get(line.fromKey) ? { from: 'deadline', fromId: idOf.get(line.fromKey) } : start;
+    const values = { description: line.description, critical: line.critical, date: working.date, reminderOffsetMin: USUAL_REMINDER_MIN };
+    idOf.set(line.key, await draft.create('deadline', { ...values, count: { ...from, ...count }, working }, { parentId: caseId }));
+    added.push(idOf.get(line.key));
+  }
+  return added;
+};
+
+export const removeApplied = async (draft, ids) => {
+  for (const id of ids) if (await getRecord(draft, id)) await draft.remove(id);
+};

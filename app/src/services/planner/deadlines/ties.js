@@ -1,0 +1,221 @@
+import keyBy from 'lodash/keyBy';
+import uniq from 'lodash/uniq';
+import { daysBetween } from '../../../rules/calendar/dates';
+import { needsAnswer, workOut } from '../../../rules/deadlines/courts';
+import { isCountOf, START_FIELDS } from '../../../rules/deadlines/form';
+import { CIRCLE } from '../../../rules/deadlines/sets';
+import { checkTie, deadlineAbove, faultOf, nextInChain, startOf } from '../../../rules/deadlines/ties';
+import { countOf, isTied } from '../../../rules/entities/deadline';
+import { Refusal } from '../../../rules/refusal';
+import { IN_LIST } from '../../store/sql';
+import { getRecord, listWithCases } from '../records';
+import { readCourt, readCourts } from './closedDays';
+
+const MOST_OFFERED = 12;
+
+/** `pathOf(id)` for these ids: its record, and each that `nextOf` leads on to, once. A record may be deleted; a missing one is undefined. */
+const followLinks = async (db, ids, nextOf) => {
+  const known = {};
+  for (let wanted = uniq(ids.filter(Boolean)); wanted.length;) {
+    const found = await db.records(`SELECT data FROM records WHERE id ${IN_LIST}`, [JSON.stringify(wanted)]);
+    Object.assign(known, keyBy(found, 'id'));
+    wanted = found.map(nextOf).filter((id) => id && !known[id]);
+  }
+  return (id) => {
+    const path = new Set([known[id]]);
+    for (const record of path) if (record && nextOf(record)) path.add(known[nextOf(record)]);
+    return [...path];
+  };
+};
+
+/** `anchorOf(id)` for these ids: the record that stands for each now, at the end of its chain. It may be deleted, or null. */
+const followChains = async (db, ids) => {
+  const pathOf = await followLinks(db, ids, nextInChain);
+  return (id) => pathOf(id).pop() ?? null;
+};
+
+/** `isInCircle(deadline)` for these deadlines. Saving refuses a circle, but two devices can each add a part of one. */
+const findCircles = async (db, deadlines) => {
+  const pathOf = await followLinks(db, deadlines.map(deadlineAbove), (record) => !record.deletedAt && deadlineAbove(record));
+  return (deadline) => pathOf(deadlineAbove(deadline)).some((above) => above?.id === deadline.id);
+};
+
+const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
+
+const anchorIdOf = (deadline) => countOf(deadline)?.fromId;
+
+/** [{ deadline, anchor }] */
+export const withAnchors = async (db, deadlines) => {
+  const anchorOf = await followChains(db, deadlines.map(anchorIdOf));
+  return deadlines.map((deadline) => ({ deadline, anchor: anchorOf(anchorIdOf(deadline)) }));
+};
+
+/**
+ * Of these listings, those that are out of step: [{ deadline, legalCase, anchor, reason, proposedDate?, working? }]. Deadlines of
+ * archived cases cannot change, and never are. `courtOf` is that of `readCourts`.
+ */
+export const findOutOfStep = async (db, listings, courtOf) => {
+  const watched = listings.filter(({ item, legalCase }) => isTied(item) && legalCase?.status !== 'archived');
+  if (!watched.length) return [];
+  const deadlines = watched.map(({ item }) => item);
+  const [anchorOf, isInCircle] = [await followChains(db, deadlines.map(anchorIdOf)), await findCircles(db, deadlines)];
+  const courts = courtOf ?? (await readCourts(db));
+  const found = [];
+  for (const { item: deadline, legalCase } of watched) {
+    const anchor = anchorOf(anchorIdOf(deadline));
+    const fault = isInCircle(deadline) ? { reason: 'circle' } : checkTie(deadline, anchor, await courts(legalCase));
+    if (fault) found.push({ deadline, legalCase, anchor, ...fault });
+  }
+  return found;
+};
+
+const listCounted = (db, caseId) =>
+  db.records(
+    `SELECT data FROM live WHERE parentId = ? AND entity = 'deadline' AND coalesce(data ->> 'tiedHearingId', data ->> 'count') IS NOT NULL
+     ORDER BY sortKey, id`,
+    [caseId]
+  );
+
+/** [{ deadline, anchor }] for the deadlines, done ones too, that count from any hearing of this one's chain, or from one that does. */
+export const listTiedTo = async (db, hearingId) => {
+  const last = await getAnchor(db, hearingId);
+  if (!last) return [];
+  const counted = await withAnchors(db, await listCounted(db, last.caseId));
+  const reached = new Set([last.id]);
+  for (let known = 0; known < reached.size;) {
+    known = reached.size;
+    for (const { deadline, anchor } of counted) if (reached.has(anchor?.id)) reached.add(deadline.id);
+  }
+  return counted.filter(({ deadline }) => reached.has(deadline.id));
+};
+
+const outOfStepInChain = async (db, hearingId) => {
+  const tied = await listTiedTo(db, hearingId);
+  const legalCase = await getRecord(db, tied[0]?.deadline.caseId);
+  return findOutOfStep(
+    db,
+    tied.map(({ deadline }) => ({ item: deadline, legalCase }))
+  );
+};
+
+// With no day given, nothing counts as snoozed.
+const AFTER_EVERY_DATE = '9';
+
+const isSnoozed = (snoozed) => `snoozedUntil ${snoozed ? '>' : '<='} ?`;
+
+/**
+ * What `findOutOfStep` gives, soonest first, for the whole planner or the chain of `hearingId`. Given `today`, the whole planner's
+ * list leaves out those that are snoozed, or with `snoozed` holds only those.
+ */
+export const listOutOfStep = async (db, { hearingId, today = AFTER_EVERY_DATE, snoozed = false, limit = 100 } = {}) => {
+  if (hearingId) return (await outOfStepInChain(db, hearingId)).slice(0, limit);
+  const clause = `WHERE item.key IN (SELECT key FROM outOfStep WHERE ${isSnoozed(snoozed)} ORDER BY sortKey, key LIMIT ?) ORDER BY item.sortKey, item.key`;
+  return findOutOfStep(db, await listWithCases(db, clause, [today, limit]));
+};
+
+export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, snoozed = false } = {}) =>
+  (await db.get(`SELECT count(*) AS count FROM outOfStep WHERE ${isSnoozed(snoozed)}`, [today])).count;
+
+export const isOutOfStep = async (db, id) => Boolean(await db.get('SELECT 1 FROM records JOIN outOfStep USING (key) WHERE id = ?', [id]));
+
+/** { anchor, fault? } of one deadline. */
+export const readTie = async (db, id) => {
+  const listings = await listWithCases(db, 'WHERE item.id = ?', [id]);
+  const [fault] = await findOutOfStep(db, listings);
+  return { anchor: await getAnchor(db, listings[0] && anchorIdOf(listings[0].item)), fault };
+};
+
+/** What a form offers to count from, nearest to today first, and the `anchor` that `anchorId` leads to, which is always among them. */
+export const listStarts = async (db, { caseId, anchorId, exceptId = null, today }) => {
+  const anchor = await getAnchor(db, anchorId);
+  const nearest = async (entity, statuses) => [
+    ...(anchor?.entity === entity ? [anchor] : []),
+    ...(await db.records(
+      `SELECT data FROM live WHERE parentId = ? AND entity = ? AND +status ${IN_LIST} AND id IS NOT ? AND id IS NOT ?
+       ORDER BY abs(julianday(sortKey) - julianday(?)) LIMIT ${MOST_OFFERED}`,
+      [caseId, entity, JSON.stringify(statuses), anchor?.id ?? null, exceptId, today]
+    )),
+  ];
+  const [hearings, deadlines] = await Promise.all([nearest('hearing', ['scheduled', 'held']), nearest('deadline', ['open', 'done'])]);
+  return { anchor, hearings, deadlines };
+};
+
+/** The date that a count starts on, or a Refusal beside the field of its start. */
+export const requireStart = async (db, count) => {
+  const start = startOf(count, await getAnchor(db, count.fromId));
+  if (!start) throw new Refusal(`That ${count.from} has no date to count from. Choose another start.`, START_FIELDS[count.from]);
+  return start;
+};
+
+export const requireAnswer = (working) => {
+  if (needsAnswer(working)) throw new Refusal('The date depends on this. Choose an answer.', 'answer');
+};
+
+/** What `work` gives, with a count that cannot be made refused beside its field. */
+export const refusingFaults = (work) => {
+  try {
+    return work();
+  } catch (error) {
+    throw error.field ? new Refusal(error.message, error.field) : error;
+  }
+};
+
+const refuseCircle = async (db, id, first) => {
+  const met = new Set();
+  for (let count = first; count?.from === 'deadline' && !met.has(count.fromId); count = countOf((await getRecord(db, count.fromId)) ?? {})) {
+    if (count.fromId === id) throw new Refusal(CIRCLE, START_FIELDS.deadline);
+    met.add(count.fromId);
+  }
+};
+
+const UNTIED = { count: null, working: null, tiedHearingId: null, tiedDays: null };
+
+/**
+ * The values that store a form's `count` on a deadline that will be due on `date`. A form that changes neither leaves the tie as it
+ * is, in step or not. A tie in calendar days stays one until its count is changed, and follows a new date.
+ */
+export const valuesOfCount = async (db, { shown, caseId }, { count, date }) => {
+  if (!count) return UNTIED;
+  const anchor = shown && (await getAnchor(db, anchorIdOf(shown)));
+  if (isCountOf(count, shown, anchor)) {
+    const start = startOf(count, anchor);
+    if (date === shown.date || !start) return {};
+    if (shown.tiedHearingId) return { tiedDays: daysBetween(start, date) };
+  }
+  await refuseCircle(db, shown?.id, count);
+  const [start, court] = [await requireStart(db, count), await readCourt(db, shown?.caseId ?? caseId)];
+  const working = refusingFaults(() => workOut(count, start, court));
+  requireAnswer(working);
+  return { ...UNTIED, count, working };
+};
+
+/** The values that settling or snoozing may change, for an Undo. */
+export const MOVED_VALUES = ['date', 'working'];
+export const KEPT_VALUES = Object.keys(UNTIED);
+export const SNOOZED_VALUES = ['snoozedUntil', 'snoozedOver'];
+
+/** Takes the proposed date. */
+export const moveInStep = (draft, { deadline, proposedDate, working }) => draft.update(deadline, { date: proposedDate, ...(working && { working }) });
+
+export const untie = (draft, deadline) => draft.update(deadline, UNTIED);
+
+/** Leaves the date as it is. With a new working to overrule, the deadline stays tied; with none, it is untied. */
+export const keepDate = (draft, { deadline, working }) => (working ? draft.update(deadline, { working }) : untie(draft, deadline));
+
+/** Keeps an out-of-step deadline out of Needs attention until a date, or with null brings it back. */
+export const snoozeDeadline = async (draft, deadline, until) => {
+  const { fault } = await readTie(draft, deadline.id);
+  await draft.update(deadline, { snoozedUntil: until, snoozedOver: until && fault ? faultOf(fault) : null });
+};
+
+/** Ties what counts from a withdrawn hearing, or `only` some of that, to the one that takes its place. No date changes. Returns their ids. */
+export const retie = async (draft, { fromId, toId, only }) => {
+  const { caseId } = (await getAnchor(draft, toId)) ?? {};
+  const tied = (await listCounted(draft, caseId ?? null)).filter(
+    (deadline) => anchorIdOf(deadline) === fromId && (only?.includes(deadline.id) ?? true)
+  );
+  for (const deadline of tied) {
+    await draft.update(deadline, deadline.tiedHearingId ? { tiedHearingId: toId } : { count: { ...deadline.count, fromId: toId } });
+  }
+  return tied.map(({ id }) => id);
+};

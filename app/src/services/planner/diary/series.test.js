@@ -1,0 +1,239 @@
+import fc from 'fast-check';
+import { openPair, syncAll } from '../../../../test/cloud';
+import { openFirstReleaseDevice, testWithFirstRelease } from '../../../../test/firstRelease';
+import { startTestServer } from '../../../../test/server';
+import { openTestStore } from '../../../../test/sqlite';
+import { travelTo } from '../../../../test/travel';
+import { addDays, addMonths } from '../../../rules/calendar/dates';
+import { saveMeeting } from './meetings';
+import { addNote } from '../notes';
+import { savePersonalEntry } from './personalEntries';
+import { getRecord, listChildren } from '../records';
+import { listSeries, removeAll, setRepeat, setStates } from './series';
+
+const MEETING = { subject: 'Review', date: '2027-03-01', time: '10:00', durationMin: 30, attendeeIds: [] };
+const WEEKLY = { repeat: 'weekly', repeatUntil: '2027-03-29' };
+
+const seriesOn = (store, id) => ({
+  store,
+  id,
+  all: () => listSeries(store, id),
+  days: async () => (await listSeries(store, id)).map(({ date }) => date.slice(5)),
+  at: async (index) => (await listSeries(store, id))[index] ?? getRecord(store, id),
+  async save(index, values) {
+    const shown = await this.at(index);
+    return store.write((draft) => saveMeeting(draft, { shown }, values));
+  },
+  async repeat(index, rule) {
+    const item = await this.at(index);
+    return store.write((draft) => setRepeat(draft, item.id, rule));
+  },
+});
+
+const book = async (values) => {
+  const store = await openTestStore();
+  const { id } = await store.write(async (draft) =>
+    saveMeeting(draft, { caseId: await draft.create('case', { title: 'Smith v. Roe' }) }, { ...MEETING, ...values })
+  );
+  return seriesOn(store, id);
+};
+
+test.each([
+  ['weekly', '2027-03-01', '2027-03-21', ['03-01', '03-08', '03-15']],
+  ['fortnightly', '2027-03-01', '2027-03-29', ['03-01', '03-15', '03-29']],
+  ['monthly', '2027-12-31', '2028-04-30', ['12-31', '01-31', '02-29', '03-31', '04-30']],
+])('%s from %s until %s', async (repeat, date, repeatUntil, days) => {
+  expect(await (await book({ date, repeat, repeatUntil })).days()).toEqual(days);
+});
+
+test.each([
+  [null, 'Choose the date'],
+  ['2027-03-07', 'too soon'],
+  ['2029-03-02', 'at most two years'],
+])('a repeat until %s is refused beside its field', async (repeatUntil, words) => {
+  await expect(book({ repeat: 'weekly', repeatUntil })).rejects.toMatchObject({ field: 'repeatUntil', message: expect.stringContaining(words) });
+});
+
+test('the note goes on the first alone', async () => {
+  const series = await book({ ...WEEKLY, notes: 'Bring the lease' });
+  const notes = await Promise.all((await series.all()).map(({ id }) => listChildren(series.store, { parentId: id, entity: 'note' })));
+  expect(notes.map(({ length }) => length)).toEqual([1, 0, 0, 0, 0]);
+});
+
+test('one moved alone stays where it was put when the others move, and those held or cancelled stay too', async () => {
+  const series = await book({ repeat: 'weekly', repeatUntil: '2027-04-05' });
+  await series.save(2, { date: '2027-03-18', time: '16:00' });
+  expect(await series.days()).toEqual(['03-01', '03-08', '03-18', '03-22', '03-29', '04-05']);
+  const fourth = await series.at(3);
+  await series.store.write((draft) => setStates(draft, [fourth], 'cancelled'));
+  await series.save(1, { date: '2027-03-09', time: '11:00', place: 'Chambers', following: true });
+  expect((await series.all()).map(({ date, time, place }) => [date.slice(5), time, place])).toEqual([
+    ['03-01', '10:00', undefined],
+    ['03-09', '11:00', 'Chambers'],
+    ['03-18', '16:00', 'Chambers'],
+    ['03-22', '10:00', undefined],
+    ['03-30', '11:00', 'Chambers'],
+    ['04-06', '11:00', 'Chambers'],
+  ]);
+});
+
+test('those that follow take only what was changed, and keep an attendee of their own', async () => {
+  const series = await book({ repeat: 'weekly', repeatUntil: '2027-03-08' });
+  const [anna, owen] = await series.store.write(async (draft) => [
+    await draft.create('contact', { name: 'Anna' }),
+    await draft.create('contact', { name: 'Owen' }),
+  ]);
+  await series.save(1, { subject: 'Experts', attendeeIds: [owen] });
+  await series.save(0, { ...MEETING, attendeeIds: [anna], following: true });
+  expect(await series.at(1)).toMatchObject({ subject: 'Experts', attendeeIds: [anna, owen].sort() });
+  await series.save(0, { ...MEETING, following: true });
+  expect((await series.at(1)).attendeeIds).toEqual([owen]);
+});
+
+test('a longer series carries on from its pattern, and does not bring back one deleted from its middle', async () => {
+  const series = await book(WEEKLY);
+  await series.save(4, { date: '2027-04-01', time: '08:00' });
+  const { id } = await series.at(1);
+  await series.store.write((draft) => removeAll(draft, [id]));
+  await series.repeat(0, { repeat: 'weekly', repeatUntil: '2027-04-05' });
+  expect(await series.days()).toEqual(['03-01', '03-15', '03-22', '04-01', '04-05']);
+  expect((await series.at(4)).time).toBe('10:00');
+
+  const monthly = await book({ date: '2027-01-31', repeat: 'monthly', repeatUntil: '2027-02-28' });
+  await monthly.repeat(1, { repeat: 'monthly', repeatUntil: '2027-03-31' });
+  expect(await monthly.days()).toEqual(['01-31', '02-28', '03-31']);
+});
+
+test('a series that is cut short and made longer again gets its notes back', async () => {
+  const series = await book(WEEKLY);
+  const last = await series.at(4);
+  await series.store.write((draft) => addNote(draft, last, 'Year end'));
+  await series.repeat(1, { repeat: null });
+  expect(await series.days()).toEqual(['03-01', '03-08']);
+  await series.repeat(1, WEEKLY);
+  expect((await series.at(4)).id).toBe(last.id);
+  expect(await listChildren(series.store, { parentId: last.id, entity: 'note' })).toMatchObject([{ text: 'Year end' }]);
+});
+
+test('it can become rarer from one date on', async () => {
+  const series = await book(WEEKLY);
+  await series.repeat(1, { repeat: 'monthly', repeatUntil: '2027-05-08' });
+  expect(await series.days()).toEqual(['03-01', '03-08', '04-08', '05-08']);
+});
+
+const ZONES = ['Europe/London', 'America/Los_Angeles', 'Pacific/Auckland', 'Australia/Lord_Howe', 'America/Santiago'];
+const anyDate = fc.integer({ min: 0, max: 730 }).map((days) => addDays('2027-01-01', days));
+const anyRepeat = fc.constantFrom('weekly', 'fortnightly', 'monthly');
+
+/** Walks the calendar a day at a time, with none of the planner's arithmetic. */
+const expectedDates = (first, repeat, until) => {
+  const dates = [];
+  const wanted = Number(first.slice(8));
+  for (let days = 0, day = new Date(first); day <= new Date(until); days++, day = new Date(+day + 864e5)) {
+    const endsMonth = new Date(+day + 864e5).getUTCDate() === 1;
+    const isMonthly = day.getUTCDate() === wanted || (endsMonth && day.getUTCDate() < wanted);
+    if ({ weekly: days % 7 === 0, fortnightly: days % 14 === 0, monthly: isMonthly }[repeat]) dates.push(day.toISOString().slice(0, 10));
+  }
+  return dates;
+};
+
+test('in any zone, a series has its dates at one clock time or with one length, and moves as a whole', async () => {
+  const store = await openTestStore();
+  const extent = fc.constantFrom({ time: '01:30' }, { time: '23:30' }, { extraDays: 0 }, { extraDays: 4 });
+  const property = async (zone, date, repeat, months, { time, extraDays }, shift) => {
+    travelTo(zone);
+    const from = (first) => ({ title: 'Seminar', date: first, time, lastDate: extraDays ? addDays(first, extraDays) : null });
+    const expectOn = async (dates) =>
+      expect((await listSeries(store, id)).map((entry) => [entry.date, entry.time, entry.lastDate ?? null])).toEqual(
+        dates.map((day) => [day, time, from(day).lastDate])
+      );
+    const repeatUntil = addMonths(date, months);
+    const { id } = await store.write((draft) => savePersonalEntry(draft, null, { ...from(date), repeat, repeatUntil }));
+    const dates = expectedDates(date, repeat, repeatUntil);
+    await expectOn(dates);
+
+    const moved = addDays(date, shift);
+    await store.write(async (draft) => savePersonalEntry(draft, await getRecord(draft, id), { ...from(moved), following: true }));
+    await expectOn(expectedDates(moved, repeat, addMonths(moved, 26)).slice(0, dates.length));
+  };
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...ZONES),
+      anyDate,
+      anyRepeat,
+      fc.integer({ min: 1, max: 24 }),
+      extent,
+      fc.integer({ min: -9, max: 9 }),
+      property
+    ),
+    { seed: 12, numRuns: 40 }
+  );
+});
+
+describe('on two devices', () => {
+  let server;
+  beforeAll(async () => {
+    server = await startTestServer();
+  });
+  afterAll(() => server.close());
+
+  const practice = async (pair, values) => {
+    const { a, b, caseId } = pair ?? (await openPair(server.url));
+    const { id } = await a.store.write((draft) => saveMeeting(draft, { caseId }, { ...MEETING, ...values }));
+    await syncAll(a, b);
+    return { here: seriesOn(a.store, id), there: seriesOn(b.store, id), sync: () => syncAll(a, b) };
+  };
+
+  test('both repeat it, for any lengths: it is there once, and nothing needs review', async () => {
+    const pair = await openPair(server.url);
+    const months = fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 1, maxLength: 2 }).map((list) => list.sort());
+    const property = async (date, repeat, mine, theirs) => {
+      const { here, there, sync } = await practice(pair, { date });
+      for (const count of mine) await here.repeat(0, { repeat, repeatUntil: addMonths(date, count) });
+      for (const count of theirs) await there.repeat(0, { repeat, repeatUntil: addMonths(date, count) });
+      await sync();
+      const dates = expectedDates(date, repeat, addMonths(date, Math.max(...mine, ...theirs)));
+      for (const series of [here, there]) {
+        expect((await series.all()).map((meeting) => [meeting.date, meeting.conflicts])).toEqual(dates.map((day) => [day, undefined]));
+      }
+    };
+    await fc.assert(fc.asyncProperty(anyDate, anyRepeat, months, months, property), {
+      seed: 5,
+      numRuns: 8,
+      examples: [['2027-01-31', 'monthly', [1, 4], [3]]],
+    });
+  });
+
+  test('one repeats it weekly and the other every two weeks: no date is there twice', async () => {
+    const { here, there, sync } = await practice();
+    await here.repeat(0, WEEKLY);
+    await there.repeat(0, { repeat: 'fortnightly', repeatUntil: '2027-04-12' });
+    await sync();
+    expect(await there.days()).toEqual(['03-01', '03-08', '03-15', '03-22', '03-29', '04-12']);
+  });
+
+  testWithFirstRelease('a 1.0.0 device shows and edits the meetings, and carries series and personal entries untouched', async () => {
+    const pair = await openPair(server.url);
+    const old = await openFirstReleaseDevice(await pair.account.signIn());
+    const { here } = await practice(pair, WEEKLY);
+    const yoga = await pair.a.store.write((draft) => savePersonalEntry(draft, null, { title: 'Yoga', date: '2027-03-01', ...WEEKLY }));
+    const before = [await here.all(), await listSeries(here.store, yoga.id)];
+    await syncAll(pair.a, old);
+    await old.edit(before[0][2].id, { place: 'Chambers' });
+    expect(await old.get(before[0][4].id)).toMatchObject({ subject: 'Review', date: '2027-03-29' });
+    await syncAll(old, pair.a);
+    expect(await listSeries(here.store, yoga.id)).toEqual(before[1]);
+    await here.save(0, { time: '12:00', following: true });
+    expect((await here.all()).map(({ time, place }) => [time, place])).toEqual(
+      [0, 1, 2, 3, 4].map((index) => ['12:00', index === 2 ? 'Chambers' : undefined])
+    );
+  });
+
+  test('one moves it before repeating it: the dates are disputed, not doubled', async () => {
+    const { here, there, sync } = await practice();
+    await here.repeat(0, WEEKLY);
+    await there.save(0, { date: '2027-03-02', repeat: 'weekly', repeatUntil: '2027-03-30' });
+    await sync();
+    expect((await here.all()).map(({ conflicts }) => conflicts?.startsAt.length)).toEqual([undefined, 2, 2, 2, 2]);
+  });
+});

@@ -1,5 +1,0 @@
-import { useEffect } from 'react';
-import { startSchedule } from '../services/sync/schedule';
-import { startWithStore } from './core/queries';
-
-export const useSyncSchedule = () => useEffect(() => startWithStore(startSchedule), []);
