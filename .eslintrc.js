@@ -1,4 +1,7 @@
 const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
+// A scene imports only from those after it, so there is never a circle.
+const SCENES = `Agenda Attention Export Import Launch Personal Settings Trash Review DailySheet Cases Lock Header Cloud Backups
+  Sample Papers Meetings Hearings Archive Accounts Repeats Contacts Deadlines Device Notes Counting`.split(/\s+/);
 const TESTS = ['**/*.test.js', '**/*.hermes.js', 'app/test/**', 'app/__mocks__/**'];
 
 const notOnHermes = (object, property) => ({ object, property, message: 'Hermes, the engine on phones, lacks this.' });
@@ -55,9 +58,16 @@ module.exports = {
           {
             basePath: `${__dirname}/app/src`,
             zones: [
-              ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
-              { target: ['scenes', 'components'], from: 'services' },
-            ].map((zone) => ({ ...zone, message: `Imports go one way: ${LAYERS.join(' → ')}, and screens reach services through state.` })),
+              ...[
+                ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+                { target: ['scenes', 'components'], from: 'services' },
+              ].map((zone) => ({ ...zone, message: `Imports go one way: ${LAYERS.join(' → ')}, and screens reach services through state.` })),
+              ...SCENES.slice(1).map((scene, index) => ({
+                target: `scenes/${scene}`,
+                from: SCENES.slice(0, index + 1).map((name) => `scenes/${name}`),
+                message: 'This could close a circle of scenes. What two of them share goes in components/records/.',
+              })),
+            ],
           },
         ],
       },

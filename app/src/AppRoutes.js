@@ -1,71 +1,109 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStackNavigator } from '@react-navigation/stack';
-import { atom, useAtomValue } from 'jotai';
-import { Platform, useWindowDimensions } from 'react-native';
-import Empty from './components/Empty';
-import ListBesideDetail from './components/layout/ListBesideDetail';
-import Screen from './components/layout/Screen';
-import ScreenGuard from './components/layout/ScreenGuard';
-import TabBar from './components/layout/TabBar';
-import screens from './scenes';
+import TabsAndStacks from './components/layout/TabsAndStacks';
+import Accounts from './scenes/Accounts/Accounts';
+import Ledger from './scenes/Accounts/Ledger';
+import LedgerEntryForm from './scenes/Accounts/LedgerEntryForm';
+import AddItem from './scenes/Agenda/AddItem';
+import Agenda from './scenes/Agenda/Agenda';
+import AgendaDay from './scenes/Agenda/AgendaDay';
+import ArchiveCase from './scenes/Archive/ArchiveCase';
+import ChooseFromList from './scenes/Attention/ChooseFromList';
+import NeedsAttention from './scenes/Attention/NeedsAttention';
+import Snooze from './scenes/Attention/Snooze';
+import BackupList from './scenes/Backups/BackupList';
+import OpenBackupFile from './scenes/Backups/OpenBackupFile';
+import RestorePreview from './scenes/Backups/RestorePreview';
+import SaveBackupFile from './scenes/Backups/SaveBackupFile';
+import CaseDetail from './scenes/Cases/CaseDetail';
+import CaseForm from './scenes/Cases/CaseForm';
+import Cases from './scenes/Cases/Cases';
+import Search from './scenes/Cases/Search';
+import ChangePassword from './scenes/Cloud/ChangePassword';
+import CreateAccount from './scenes/Cloud/CreateAccount';
+import DeviceName from './scenes/Cloud/DeviceName';
+import Devices from './scenes/Cloud/Devices';
+import NewRecoveryCode from './scenes/Cloud/NewRecoveryCode';
+import RecoverAccount from './scenes/Cloud/RecoverAccount';
+import RecoveryCode from './scenes/Cloud/RecoveryCode';
+import SignIn from './scenes/Cloud/SignIn';
+import ContactDetail from './scenes/Contacts/ContactDetail';
+import ContactForm from './scenes/Contacts/ContactForm';
+import Contacts from './scenes/Contacts/Contacts';
+import ApplySet from './scenes/Counting/ApplySet';
+import ClosedDayForm from './scenes/Counting/ClosedDayForm';
+import ClosedDays from './scenes/Counting/ClosedDays';
+import CountingRules from './scenes/Counting/CountingRules';
+import DeadlineSetForm from './scenes/Counting/DeadlineSetForm';
+import DeadlineSets from './scenes/Counting/DeadlineSets';
+import DailySheet from './scenes/DailySheet/DailySheet';
+import SheetRecipients from './scenes/DailySheet/SheetRecipients';
+import WeekSheet from './scenes/DailySheet/WeekSheet';
+import AllDeadlines from './scenes/Deadlines/AllDeadlines';
+import DeadlineDetail from './scenes/Deadlines/DeadlineDetail';
+import DeadlineForm from './scenes/Deadlines/DeadlineForm';
+import TiedDeadlines from './scenes/Deadlines/TiedDeadlines';
+import TodoForm from './scenes/Deadlines/TodoForm';
+import DeviceContacts from './scenes/Device/DeviceContacts';
+import ExportEverything from './scenes/Export/ExportEverything';
+import HeaderForm from './scenes/Header/HeaderForm';
+import CancelHearing from './scenes/Hearings/CancelHearing';
+import HearingDetail from './scenes/Hearings/HearingDetail';
+import HearingForm from './scenes/Hearings/HearingForm';
+import HearingResult from './scenes/Hearings/HearingResult';
+import PostponeHearing from './scenes/Hearings/PostponeHearing';
+import SetNewDate from './scenes/Hearings/SetNewDate';
+import ImportCalendar from './scenes/Import/ImportCalendar';
+import ImportCases from './scenes/Import/ImportCases';
+import MeetingDetail from './scenes/Meetings/MeetingDetail';
+import MeetingForm from './scenes/Meetings/MeetingForm';
+import MeetingHeld from './scenes/Meetings/MeetingHeld';
+import MoveMeeting from './scenes/Meetings/MoveMeeting';
+import NoteForm from './scenes/Notes/NoteForm';
+import CaseHistory from './scenes/Papers/CaseHistory';
+import Statement from './scenes/Papers/Statement';
+import TellClient from './scenes/Papers/TellClient';
+import MakeCase from './scenes/Personal/MakeCase';
+import PersonalEntryDetail from './scenes/Personal/PersonalEntryDetail';
+import PersonalEntryForm from './scenes/Personal/PersonalEntryForm';
+import ChangeRepeat from './scenes/Repeats/ChangeRepeat';
+import NeedsReview from './scenes/Review/NeedsReview';
+import Settings from './scenes/Settings/Settings';
+import RecentlyDeleted from './scenes/Trash/RecentlyDeleted';
 import { agendaSpreadsAtom } from './state/agenda';
 
-const TABLET_WIDTH = 740;
-
 const TABS = [
-  { title: 'Agenda', icon: 'calendar-blank-outline', prompt: 'Choose an item', spreadsAtom: agendaSpreadsAtom },
-  { title: 'Cases', icon: 'briefcase-outline', prompt: 'Choose a case' },
-  { title: 'Contacts', icon: 'account-outline', prompt: 'Choose a contact' },
-  { title: 'Accounts', icon: 'cash-multiple', prompt: 'Choose a case to see its ledger' },
-  { title: 'Settings', icon: 'cog-outline', prompt: 'Choose a setting' },
+  { title: 'Agenda', Root: Agenda, icon: 'calendar-blank-outline', prompt: 'Choose an item', spreadsAtom: agendaSpreadsAtom },
+  { title: 'Cases', Root: Cases, icon: 'briefcase-outline', prompt: 'Choose a case' },
+  { title: 'Contacts', Root: Contacts, icon: 'account-outline', prompt: 'Choose a contact' },
+  { title: 'Accounts', Root: Accounts, icon: 'cash-multiple', prompt: 'Choose a case to see its ledger' },
+  { title: 'Settings', Root: Settings, icon: 'cog-outline', prompt: 'Choose a setting' },
 ];
 
-const Tabs = createBottomTabNavigator();
-const Stack = createStackNavigator();
-
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-
-// In the browser a detached screen has no size, so its list would lose its place and draw every row. page.css hides it instead.
-const DETACH = Platform.OS !== 'web';
-
-const guard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
-
-// Every stack can show every screen, so that following a link never leaves the tab.
-const pushedScreens = Object.entries(screens)
-  .filter(([name]) => !TABS.some(({ title }) => title === name))
-  .map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />);
-
-const NEVER = atom(false);
-
-const TabStack = ({ title, icon, prompt, spreadsAtom = NEVER }) => {
-  const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
-  const spreads = useAtomValue(isTablet ? spreadsAtom : NEVER);
-  const Root = screens[title];
-  const nothingChosen = !spreads && (
-    <Screen>
-      <Empty icon={icon} title={prompt} />
-    </Screen>
-  );
-  return (
-    <Stack.Navigator
-      detachInactiveScreens={DETACH}
-      screenOptions={STACK_OPTIONS}
-      screenLayout={guard}
-      layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} spreads={spreads} />}>
-      <Stack.Screen name={title}>{() => (isTablet ? nothingChosen : <Root />)}</Stack.Screen>
-      {pushedScreens}
-    </Stack.Navigator>
-  );
+/** Every other screen, by its route's name. A line is a folder of scenes/. */
+const SCREENS = {
+  ...{ Ledger, LedgerEntryForm },
+  ...{ AddItem, AgendaDay },
+  ...{ ArchiveCase },
+  ...{ NeedsAttention, ChooseFromList, Snooze },
+  ...{ BackupList, OpenBackupFile, RestorePreview, SaveBackupFile },
+  ...{ CaseDetail, CaseForm, Search },
+  ...{ ChangePassword, CreateAccount, DeviceName, Devices, NewRecoveryCode, RecoverAccount, RecoveryCode, SignIn },
+  ...{ ContactDetail, ContactForm },
+  ...{ ApplySet, ClosedDayForm, ClosedDays, CountingRules, DeadlineSetForm, DeadlineSets },
+  ...{ DailySheet, SheetRecipients, WeekSheet },
+  ...{ AllDeadlines, DeadlineDetail, DeadlineForm, TiedDeadlines, TodoForm },
+  ...{ DeviceContacts },
+  ...{ ExportEverything },
+  ...{ HeaderForm },
+  ...{ HearingDetail, HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing },
+  ...{ ImportCalendar, ImportCases },
+  ...{ ChangeRepeat, MeetingDetail, MeetingForm, MeetingHeld, MoveMeeting },
+  ...{ NoteForm },
+  ...{ CaseHistory, Statement, TellClient },
+  ...{ MakeCase, PersonalEntryDetail, PersonalEntryForm },
+  ...{ NeedsReview },
+  ...{ RecentlyDeleted },
 };
 
-const AppRoutes = () => (
-  <Tabs.Navigator detachInactiveScreens={DETACH} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-    {TABS.map((tab) => (
-      <Tabs.Screen key={tab.title} name={`${tab.title}Tab`} options={{ title: tab.title, icon: tab.icon }}>
-        {() => <TabStack {...tab} />}
-      </Tabs.Screen>
-    ))}
-  </Tabs.Navigator>
-);
+const AppRoutes = () => <TabsAndStacks tabs={TABS} screens={SCREENS} />;
 
 export default AppRoutes;

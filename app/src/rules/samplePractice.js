@@ -1,7 +1,7 @@
 import { addDays, weekdayOf } from './calendar/dates';
 import { openCourt } from './counting/court.js';
 import { workOut } from './deadlines/courts';
-import { successorIdOf } from './hearings';
+import { successorIdOf } from './hearings/links';
 import { sampleId as idOf, TENANTS } from './sample';
 
 const CASES = {

@@ -11,9 +11,9 @@ const MUTATIONS = {
   'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
   'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: checkpoint.through', 'since: head'],
   'tell-a-clone-apart': [`${SERVICES}/sync/pull/merge.js`, 'await separateFromClones(tx, rows, context);', ''],
-  'a-fate-is-written-whole': [`${SERVICES}/planner/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
-  'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearingDisputes.js`, 'await draft.remove(id);', ''],
-  'notes-outlive-a-withdrawn-date': [`${SERVICES}/planner/hearingFollowers.js`, 'await copyNotes(draft, successor.id, leader.id);', ''],
+  'a-fate-is-written-whole': [`${SERVICES}/planner/hearings/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
+  'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, 'await draft.remove(id);', ''],
+  'notes-outlive-a-withdrawn-date': [`${SERVICES}/planner/hearings/followers.js`, 'await copyNotes(draft, successor.id, leader.id);', ''],
   'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
 };
 

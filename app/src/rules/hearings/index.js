@@ -1,8 +1,6 @@
 import { Refusal } from '../refusal';
 import { joinParts } from '../words/text';
 
-export { successorIdOf } from './links';
-
 /** The document fields that say when a hearing sits and what became of it. They are always written, and settled, together. */
 export const FATE_FIELDS = ['startsAt', 'lastDate', 'state'];
 

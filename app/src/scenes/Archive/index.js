@@ -1,3 +1,0 @@
-import ArchiveCase from './ArchiveCase';
-
-export default { ArchiveCase };

@@ -1,3 +1,0 @@
-import DeviceContacts from './DeviceContacts';
-
-export default { DeviceContacts };

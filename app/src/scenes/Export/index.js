@@ -1,3 +1,0 @@
-import ExportEverything from './ExportEverything';
-
-export default { ExportEverything };

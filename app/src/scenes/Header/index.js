@@ -1,3 +1,0 @@
-import HeaderForm from './HeaderForm';
-
-export default { HeaderForm };

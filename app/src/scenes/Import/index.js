@@ -1,4 +1,0 @@
-import ImportCalendar from './ImportCalendar';
-import ImportCases from './ImportCases';
-
-export default { ImportCalendar, ImportCases };

@@ -1,3 +1,0 @@
-import NoteForm from './NoteForm';
-
-export default { NoteForm };

@@ -1,3 +1,0 @@
-import NeedsReview from './NeedsReview';
-
-export default { NeedsReview };

@@ -1,3 +1,0 @@
-import Settings from './Settings';
-
-export default { Settings };

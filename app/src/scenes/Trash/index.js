@@ -1,3 +1,0 @@
-import RecentlyDeleted from './RecentlyDeleted';
-
-export default { RecentlyDeleted };
