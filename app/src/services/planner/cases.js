@@ -98,8 +98,9 @@ export const listCases = async (db, { status, court, order = 'next', today, limi
           limit - ahead.length,
         ])
       : [];
-  const pending = sortBy(await toResults(db, [...overdue, ...ahead], today), ['next.date', 'next.time']);
-  return [...pending, ...(await toResults(db, idle, today))];
+  const results = await toResults(db, [...overdue, ...ahead, ...idle], today);
+  // Only a trial's closed day can have put a case out of its place.
+  return ahead.some(({ ifSitting }) => ifSitting) ? sortBy(results, ['next.date', 'next.time']) : results;
 };
 
 /** The courts that cases name, most used first, each in its commonest spelling. */
