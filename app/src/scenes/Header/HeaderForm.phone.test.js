@@ -31,7 +31,9 @@ test.each(['ios', 'android'])('on %s a 12-megapixel logo is scaled down, queued 
   screen.unmount();
   await openApp();
   await screen.findByText('Imogen Hale');
-  expect(screen.getByLabelText('Logo')).toBeOnTheScreen();
+  await press('Settings', 'tab');
+  await press(/^Header/);
+  expect(await screen.findByLabelText('Logo')).toBeOnTheScreen();
 });
 
 test.each([
