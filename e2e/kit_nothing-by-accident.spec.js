@@ -69,6 +69,17 @@ test('an Undo names its item, covers no control, and goes when a form opens or i
   await expect(button(page, 'Undo')).toBeHidden({ timeout: 5000 });
 });
 
+test('a tab pressed while a form is being saved asks nothing, and the item is stored once', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed });
+  await openCase(page, 'Smith v. Roe');
+  await press(page, 'Add note');
+  await fill(page, { Note: 'In a hurry' });
+  const controls = [await button(page, 'Save').elementHandle(), await page.getByRole('tab', { name: 'Cases' }).elementHandle()];
+  await page.evaluate((both) => both.forEach((control) => control.click()), controls);
+  await expect(button(page, 'Notes (2)')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('Archived, saved at the leave prompt, still leads to archiving', async ({ page, openPlanner }) => {
   await openPlanner(page, { now, seed });
   await openCase(page, 'Smith v. Roe');

@@ -1,8 +1,27 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { fold } from '../../rules/words/text';
+import { usePhrases } from '../../state/core/records';
+import Chip from '../controls/Chip';
 import Input from '../controls/Input';
+import Stack from '../layout/Stack';
 import Field from './Field';
-import Suggestions from './Suggestions';
+
+const MOST_SUGGESTED = 4;
+
+const Suggestions = ({ field, typed, onChoose }) => {
+  const phrases = usePhrases(field) ?? [];
+  const wanted = fold(typed.trim());
+  const matches = phrases.filter(({ folded }) => folded.includes(wanted)).slice(0, MOST_SUGGESTED);
+  if (!matches.length || phrases.some(({ text }) => text === typed)) return null;
+  return (
+    <Stack row gap={6}>
+      {matches.map(({ text }) => (
+        <Chip key={text} label={text} onPress={() => onChoose(text)} />
+      ))}
+    </Stack>
+  );
+};
 
 /** With `suggest`, it offers what was typed before in fields of this name. Other props go to the TextInput. */
 const TextField = ({ name, label, hint, suggest, ...props }) => {

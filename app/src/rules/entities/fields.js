@@ -22,7 +22,7 @@ export const date = z.iso
 
 export const time = z.iso.time({ precision: -1, error: 'Choose a time.' });
 
-export const wholeNumber = (min, max, message) =>
+const wholeNumber = (min, max, message) =>
   z.preprocess(
     (value) => (typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? Number(value) : value),
     z.int(message).min(min, message).max(max, message)

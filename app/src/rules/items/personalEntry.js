@@ -8,7 +8,7 @@ import { joinParts } from '../words/text';
 export const isPrivate = (entry) => !entry.shared || Boolean(entry.conflicts?.shared);
 
 /** All that may be said of it outside the planner. */
-export const outsideWordsOf = (entry) => (isPrivate(entry) ? { title: 'Busy' } : { title: entity.title(entry), place: entry.place });
+const outsideWordsOf = (entry) => (isPrivate(entry) ? { title: 'Busy' } : { title: entity.title(entry), place: entry.place });
 
 /** "14:00 – 15:00", or "3 May 2027 – 7 May 2027"; nothing for one whole day. */
 export const describeExtent = ({ date, time, durationMin = USUAL_MINUTES, lastDate }, formats) =>
