@@ -73,7 +73,9 @@ export class Oracle {
   /** A user removed their planner from a device. What only the server still holds is as safe as the server. */
   keepOnlyWhatIsOn(screens) {
     const [shown, held] = [valuesIn(...screens.map((each) => each.shown)), valuesIn(...screens.flatMap((each) => [each.shown, each.deleted]))];
-    for (const value of this.owed) if (!shown.has(value)) this.owed.delete(value);
+    // The removed edits may have been all that stood against another user's deletion.
+    const deleted = valuesIn(...screens.map((each) => each.deleted));
+    for (const value of this.owed) if (!shown.has(value) || (!isText(value) && deleted.has(value))) this.owed.delete(value);
     for (const text of this.kept) if (!held.has(text)) this.kept.delete(text);
   }
 

@@ -25,6 +25,9 @@ const linkOnReturn = async (draft, hearing) => {
 export const hearingWriteRules = {
   follows: ({ previousId }) => previousId,
   isPushedLate: ({ state, deletedAt }) => state === 'postponed' || Boolean(deletedAt),
+  // A date that was taken back is not, unless it holds more than its leader was given, as another device's work on it is.
+  isListedWhenDeleted: ({ undone, state, conflicts, listNumber, postponeReason, cancelReason }) =>
+    !undone || state !== 'scheduled' || Boolean(conflicts || listNumber || postponeReason || cancelReason),
   beforeRemove: async (draft, hearing) => {
     if (hearing.postponedToId) throw new Refusal('This hearing was postponed to a later one. Undo the postponement first.');
     // It was taken back once, and kept alive by work on another device. That work must show in Recently deleted.

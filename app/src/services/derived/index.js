@@ -22,7 +22,8 @@ const USUAL_RULES = {
   follows: undefined,
   /** `(record)` says whether it must reach the server after the record that carries it on. */
   isPushedLate: undefined,
-  isListedWhenDeleted: ({ undone }) => !undone,
+  /** Whether Recently deleted lists it. */
+  isListedWhenDeleted: () => true,
   /** `(draft, record)`, with the record as it was before. Each may refuse, or make further edits. */
   beforeRemove: () => {},
   beforeUndelete: () => {},

@@ -13,7 +13,7 @@ import { readMeta, writeMeta } from '../store/meta';
 import { inBlocks, REDOABLE, ROWS_A_BLOCK } from '../store/steps';
 import { movePosition, readPosition } from './position';
 import { readPart, toFrame, toPart } from './pull/blocks';
-import { stagePacked, TURNS, writeStagedPull } from './staging';
+import { stagePacked, TURN_OF_STAGE, writeStagedPull } from './staging';
 import { openWire, sendAhead } from './wire';
 
 const LAST_LOOK = 'checkpointLookedAt';
@@ -22,7 +22,6 @@ const WORTH_A_CHECKPOINT = 2000;
 const MOST_BEHIND = 15000;
 const BYTES_A_PART = 100000;
 const DAYS_BACK = 45;
-const TURN_OF_STAGE = [TURNS.current, TURNS.past, TURNS.rest];
 
 /** A server of 1.0.0 knows of no checkpoints, and any server forgets one that is replaced. */
 const unlessMissing = (error) => (error.status === 404 ? undefined : Promise.reject(error));

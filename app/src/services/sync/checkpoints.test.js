@@ -138,3 +138,14 @@ test('the log that a large transaction leaves is cut back', async () => {
   expect(statSync(`${file}-wal`).size).toBeLessThan(5e6);
   await device.store.close();
 });
+
+test('a deletion that was purged after the checkpoint was left is not on a new device', async () => {
+  const { a, fresh, hearingId } = await practice();
+  await a.remove(hearingId);
+  await addCases(a, 150);
+  await leaveCheckpoint(a);
+  clock += TOMBSTONE_MS + 1000;
+  await server.purge();
+  expect((await recordSync(fresh)).requests.some(isPart)).toBe(true);
+  expect(await fresh.store.all('SELECT id FROM records WHERE deletedAt IS NOT NULL')).toEqual([]);
+});

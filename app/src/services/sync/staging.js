@@ -9,6 +9,9 @@ const PULL = 'syncPull';
 
 /** The order in which blocks are applied: a checkpoint's current cases, the rows that came one by one, and its other two stages. */
 export const TURNS = { current: -1, rows: 0, lateRows: 1, past: 2, rest: 3 };
+
+/** The turn of each of a checkpoint's stages. */
+export const TURN_OF_STAGE = [TURNS.current, TURNS.past, TURNS.rest];
 const PAGES_A_TURN = 1e9;
 
 export const readStagedPull = (db) => readMeta(db, PULL);

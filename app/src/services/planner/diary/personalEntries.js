@@ -33,7 +33,9 @@ export const savePersonalEntry = async (draft, shown, { repeat, ...values }) => 
  * was brought back never overwrites the one that it made before.
  */
 export const makeCase = async (draft, entry, { title, client, opposingParty, ...when }) => {
-  const isFirstTime = !(await draft.slot(derivedId('case', entry.id)));
+  // Another device's meeting can arrive before its case.
+  const made = await Promise.all(['case', 'meeting', 'note'].map((name) => draft.slot(derivedId(name, entry.id))));
+  const isFirstTime = !made.some(Boolean);
   const idFor = (name) => (isFirstTime ? derivedId(name, entry.id) : undefined);
   const caseId = await draft.create('case', { title, client, opposingParty }, { id: idFor('case') });
   const meeting = { ...pick(entry, 'place', 'reminderOffsetMin', 'importedAs'), ...when, subject: entry.title };

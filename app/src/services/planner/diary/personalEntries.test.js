@@ -5,6 +5,7 @@ import { openTestStore } from '../../../../test/sqlite';
 import { travelTo } from '../../../../test/travel';
 import { addDays } from '../../../rules/calendar/dates';
 import { kindOf } from '../../../rules/items';
+import { forgetSlots } from '../../store/slots';
 import { listDay } from './agenda';
 import { listAbsences, makeCase, savePersonalEntry, unmakeCase } from './personalEntries';
 import { countRecords, getRecord, listChildren } from '../records';
@@ -80,6 +81,16 @@ test('one that is brought back never overwrites the case that it made', async ()
   await store.write((draft) => draft.undelete(entry.id));
   await store.write((draft) => makeCase(draft, entry, { ...AS_CASE, title: 'Okafor estate' }));
   expect((await getRecord(store, first)).title).toBe('Okafor v. Lane');
+});
+
+test('nor a meeting that has arrived without its case', async () => {
+  const store = await openTestStore();
+  const entry = await add(store, VISIT);
+  const caseId = await store.write((draft) => makeCase(draft, entry, AS_CASE));
+  const [meeting] = await listChildren(store, { parentId: caseId, entity: 'meeting' });
+  await store.write(async (draft) => forgetSlots(draft, [await draft.slot(caseId)]));
+  await store.write((draft) => makeCase(draft, entry, { ...AS_CASE, date: '2027-06-01' }));
+  expect(await getRecord(store, meeting.id)).toEqual(meeting);
 });
 
 describe('on two devices', () => {

@@ -2,6 +2,7 @@ import { openPair, syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
 import { eventsOf } from '../../../rules/calendar/deviceEvents';
 import { glanceAt } from '../../../rules/calendar/spread';
+import { successorIdOf } from '../../../rules/hearings/links';
 import { isCalledOff } from '../../../rules/items';
 import { flagsOf } from '../../../rules/items/flags';
 import { describeQuestion, questionsOf } from '../../../rules/review';
@@ -249,4 +250,26 @@ test('each date of a dispute is marked in the week and in the device’s calenda
     expect(glanceAt(listing, { formats }).warning).toBe('Needs review');
     expect(eventsOf(listing, [listing])).toMatchObject([{ title: expect.stringContaining('(Check the date)') }]);
   }
+});
+
+describe('a date that was taken back is in Recently deleted', () => {
+  const listed = async ({ store }) => (await listDeleted(store, 9)).map(({ record }) => record);
+
+  test('when it holds what another device wrote on the same successor', async () => {
+    const { a, b, hearingId, play, settle } = await twoDevices();
+    await play(a, [postpone('04-07'), (draft) => undoPostponement(draft, hearingId)]);
+    await play(b, [postpone('04-07'), postpone(undefined, 'Interpreter absent')]);
+    await b.remove(successorIdOf(hearingId));
+    await settle();
+    expect(await listed(a)).toMatchObject([{ postponeReason: 'Interpreter absent' }]);
+  });
+
+  test('when a deleted note lies under it', async () => {
+    const { a, hearingId, play } = await twoDevices();
+    await play(a, [postpone('04-07'), note('Bring the plans')]);
+    const [{ id }] = await listChildren(a.store, { parentId: successorIdOf(hearingId), entity: 'note' });
+    await a.remove(id);
+    await a.store.write((draft) => undoPostponement(draft, hearingId));
+    expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
+  });
 });

@@ -2,6 +2,8 @@
 // push. Until the last step the position says what is still `lacking`.
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
+import reject from 'lodash/reject';
+import { isTombstone } from '../../../rules/documents/document';
 import { toRecord } from '../../../rules/documents/record';
 import { writeRulesOf } from '../../derived';
 import { letOthersRun } from '../../platform/letOthersRun';
@@ -11,7 +13,7 @@ import { REDOABLE, startStep } from '../../store/steps';
 import { readOwnIds } from '../clones';
 import { readRow } from '../keptAside';
 import { movePosition, readPosition } from '../position';
-import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from '../staging';
+import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURN_OF_STAGE, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
 import { vouchForWanted } from './vouching';
@@ -52,7 +54,9 @@ const isLate = (row) => {
 
 /** Gives how many rows it merged. */
 const applyBlock = async (tx, turn, pull, context) => {
-  const rows = (await takeStagedRows(tx)).map(readRow);
+  // A checkpoint can be older than the server's last purge.
+  const isPurged = ({ version, document }) => TURN_OF_STAGE.includes(turn) && version <= pull.purgedThrough && document && isTombstone(document);
+  const rows = reject((await takeStagedRows(tx)).map(readRow), isPurged);
   const [late, due] = turn === TURNS.rows ? partition(rows, isLate) : [[], rows];
   await stageRows(tx, TURNS.lateRows, late);
   context.mayBeOvertaken = turn !== TURNS.rows && !context.epochChanged;
