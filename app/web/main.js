@@ -2,9 +2,11 @@
 import { isLatestBuild } from '../src/services/platform/updates.web';
 import { deviceStore } from '../src/services/store/deviceStore';
 
-isLatestBuild().then((isLatest) => {
+const loading = import('./planner');
+
+isLatestBuild().then(async (isLatest) => {
   if (!isLatest) return;
   // The planner asks again, and shows a failure.
   deviceStore().catch(() => {});
-  import('./planner');
+  (await loading).showPlanner();
 });

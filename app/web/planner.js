@@ -3,4 +3,5 @@ import { name } from '../app.json';
 import App from '../src/App';
 
 AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+export const showPlanner = () => AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
