@@ -92,7 +92,7 @@ test('the agenda follows midnight while it is on today, and only then', async ({
   await expect(text(page, 'Tomorrow')).toBeVisible();
   await expect(heading(page, '6 March 2027')).toBeVisible();
   await page.clock.fastForward('24:00:00');
-  await expect(text(page, /^Today$/)).toHaveCount(2);
+  await expect(button(page, 'Today')).toHaveAttribute('aria-current', 'date');
   await page.clock.fastForward('24:00:00');
   await expect(heading(page, '7 March 2027')).toBeVisible();
 });

@@ -55,7 +55,7 @@ test('a date is chosen in a calendar that shows each day’s load and absences, 
 
   await press(page, 'Calendar for Date');
   await fill(page, { 'Chosen date': '2027-04-14' });
-  await expect(page.locator('[aria-current=date]')).toHaveText(/^14/);
+  await expect(page.getByRole('dialog').locator('[aria-current=date]')).toHaveText(/^14/);
   await press(page, 'Choose');
   await expect(text(page, 'You are away that day (Leave).')).toBeVisible();
   await fill(page, { Date: '2027-04-17' });
