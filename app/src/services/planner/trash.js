@@ -2,10 +2,12 @@ import { deletionsOf } from '../../rules/documents/document';
 import { parentIdOf } from '../../rules/entities';
 import { writeRulesOf } from '../derived';
 import { loadSlots, selectSlots } from '../store/slots';
+import { readPosition } from '../sync/position';
 import { getRecords } from './records';
 
-const OUTERMOST = `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('preferences', 'device')
-    AND (parentId IS NULL OR EXISTS (SELECT 1 FROM live WHERE id = gone.parentId))
+// During a download a parent may still be to come. Otherwise one that is missing has been purged.
+const outermost = (isDownloading) => `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('preferences', 'device')
+    AND (parentId IS NULL OR coalesce((SELECT deletedAt IS NULL FROM records WHERE id = gone.parentId), ${isDownloading}))
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 
 const followedBy = (record) => writeRulesOf(record.entity).follows?.(record);
@@ -25,8 +27,9 @@ const keepListed = async (db, slots) => {
  * is listed once that one is back.
  */
 export const listDeleted = async (db, limit) => {
+  const clause = outermost(Boolean((await readPosition(db)).lacking));
   const listed = [];
-  for (let offset = 0, page; listed.length < limit && (page = await selectSlots(db, OUTERMOST, [limit, offset])).length; offset += limit)
+  for (let offset = 0, page; listed.length < limit && (page = await selectSlots(db, clause, [limit, offset])).length; offset += limit)
     listed.push(...(await keepListed(db, page)));
   const parents = await getRecords(db, listed.map(parentIdOf));
   return listed.slice(0, limit).map((record) => ({ record, parent: parents[parentIdOf(record)] }));

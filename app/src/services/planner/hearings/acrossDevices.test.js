@@ -6,6 +6,8 @@ import { successorIdOf } from '../../../rules/hearings/links';
 import { isCalledOff } from '../../../rules/items';
 import { flagsOf } from '../../../rules/items/flags';
 import { describeQuestion, questionsOf } from '../../../rules/review';
+import { forgetSlots } from '../../store/slots';
+import { movePosition } from '../../sync/position';
 import { listDay } from '../diary/agenda';
 import { cancelHearing, editHearing, markHeld, postponeHearing, undoPostponement, withdrawNewDate } from './hearings';
 import { listChildren } from '../records';
@@ -272,4 +274,22 @@ describe('a date that was taken back is in Recently deleted', () => {
     await a.store.write((draft) => undoPostponement(draft, hearingId));
     expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
   });
+});
+
+test('taking back a new date keeps a room that was typed on the old one since, and asks', async () => {
+  const { a, hearingId, play } = await twoDevices();
+  await play(a, [postpone('04-07')]);
+  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
+  await a.edit(hearingId, { room: 'Room 9' });
+  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
+  expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
+});
+
+test('a hearing deleted while its case is still downloading is in Recently deleted', async () => {
+  const { a, hearingId } = await twoDevices();
+  const { caseId } = await a.get(hearingId);
+  await a.store.write(async (draft) => forgetSlots(draft, [await draft.slot(caseId)]));
+  await a.store.transaction((tx) => movePosition(tx, { lacking: 'items' }));
+  await a.remove(hearingId);
+  expect(await listDeleted(a.store, 9)).toMatchObject([{ record: { id: hearingId } }]);
 });

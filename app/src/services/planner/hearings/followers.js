@@ -1,4 +1,5 @@
 // Making, relinking and withdrawing the hearings that follow another: see rules/hearings/links.js.
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import { v5 as uuidFrom } from 'uuid';
 import { followerIdOf, ownKeysOf } from '../../../rules/hearings/links';
@@ -55,7 +56,15 @@ export const dropNoteCopies = async (draft, fromId, heirIds) => {
 export const withdrawSuccessor = async (draft, successor, leader) => {
   const { document } = await draft.existing(successor.id);
   const changed = SETTING.filter((name) => successor[name] && !document.edits.some(({ values }) => values.previousId && values[name]));
-  await draft.update(leader, pick(successor, changed));
+  const slot = await draft.existing(leader.id);
+  const isRetyped = (name) => slot.document.edits.some(({ at, values }) => at > document.createdAt && values[name]);
+  const [rivals, handedOn] = partition(changed, isRetyped);
+  await draft.update(leader, pick(successor, handedOn));
+  // What the leader was given since the postponement stays, and Needs review asks.
+  if (rivals.length) {
+    draft.put(slot, pick(successor, rivals), () => false);
+    await draft.vouch(slot);
+  }
   await copyNotes(draft, successor.id, leader.id);
   await addNote(draft, leader, successor.outcome);
   await retie(draft, { fromId: successor.id, toId: leader.id });
