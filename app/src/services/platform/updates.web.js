@@ -17,9 +17,11 @@ const leaves = (worker, states) =>
 
 /** The worker of a build that is stored and not yet in use, if there is one. Offline, the server is not asked. */
 const findWaiting = async (registration) => {
+  // The first worker stores this page's build. Asking now would be answered after that, and a later build taken for this one.
+  if (!registration.active) return null;
   await registration.update().catch(() => {});
   await leaves(registration.installing, ['parsed', 'installing']);
-  return registration.active && registration.waiting;
+  return registration.waiting;
 };
 
 const activate = (worker) => {
