@@ -29,7 +29,7 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['app/android', 'app/ios', 'app/web/dist', 'build', '!.eslintrc.js'],
+  ignorePatterns: ['app/android', 'app/ios', 'app/web/dist', 'build', 'coverage', 'playwright-report', 'test-results', '!.eslintrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs'] } }, 'import/ignore': ['node_modules'] },
   rules: {
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],

@@ -42,7 +42,8 @@ export class Oracle {
       for (const [id, record] of before.deleted) if (!after.deleted.has(id)) for (const value of valuesOf(record)) this.kept.delete(value);
 
     const [shown, held] = [valuesIn(after.live), valuesIn(after.live, after.deleted)];
-    const [wasShown, wasHeld] = [valuesIn(before.live), valuesIn(before.live, before.deleted)];
+    // A record whose parent is still to arrive is on no screen, deleted or not. It is looked for once the devices are level.
+    const [wasShown, wasHeld] = [valuesIn(before.live), valuesIn(before.shown, before.deleted)];
     const dropped = (values, was, is) => [...values].filter((value) => was.has(value) && !is.has(value));
     assert.deepEqual(dropped(this.owed, wasShown, shown), [], 'Invariant 1: an action took away a value that its user did not replace');
     assert.deepEqual(dropped(this.kept, wasHeld, held), [], 'Invariant 9: an action erased a text that its user did not replace');
