@@ -18,7 +18,7 @@ const renewId = async (tx, ownIds) => {
 /**
  * Looks among `pairs` ({ document, local }) for remote edits that bear one of `ownIds` but were not made here. The store then
  * takes a new id, and where both edited one record, gives its own edits to that id, so that the merge keeps both.
- * The clone knew all of ours that were sent, unless the server has ever been `rolledBack`.
+ * The clone knew all of ours that were sent, unless the server may ever have forgotten some (`rolledBack`).
  */
 export const separateFromClones = async (tx, pairs, { ownIds, rolledBack }) => {
   for (const id of [...ownIds]) {

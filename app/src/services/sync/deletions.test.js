@@ -1,3 +1,4 @@
+import { join } from 'path';
 import { createTestAccount, openDevice, openPair, syncAll } from '../../../test/cloud';
 import { firstRelease, openFirstReleaseDevice, testWithFirstRelease } from '../../../test/firstRelease';
 import { cutConnection, htmlReply, recordSync, rowsOf } from '../../../test/network';
@@ -170,6 +171,24 @@ describe('a device that syncs only after the server has purged the deletion', ()
   test('with no work on the case lets it go', async () => {
     const { b, caseId } = await awayFor100Days(() => {});
     expect([await holds(b, caseId), await countReview(b.store)]).toEqual([false, 0]);
+  });
+
+  test('keeps its edit, though its clone’s later one was purged before they met', async () => {
+    const { account, a, b, caseId, hearingId } = await practice();
+    const file = join(server.dataDir, '../clone.sqlite');
+    await b.store.all('VACUUM INTO ?', [file]);
+    const clone = await openDevice(await account.signIn('Clone'), { now, file });
+    await clone.store.all('UPDATE device SET seq = seq + 100000000');
+    await clone.edit(hearingId, { room: 'Clone’s room' });
+    await b.edit(hearingId, { room: 'Own room' });
+    await syncAll(clone, a);
+    await a.remove(caseId);
+    await a.sync();
+    clock += 100 * DAY_MS;
+    await server.purge();
+    await syncAll(b, a);
+
+    for (const device of [a, b]) expect(JSON.stringify(await device.get(hearingId))).toMatch(/Own room.*Clone’s room|Clone’s room.*Own room/);
   });
 });
 

@@ -1,6 +1,7 @@
 // Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`),
-// when it last had everything (`syncedAt`), and whether it has ever seen the epoch change (`rolledBack`). While a download is under
-// way, it is `lacking` 'items', so that any day before `wholeFrom`, or with none any at all, may be incomplete, or
+// when it last had everything (`syncedAt`), and whether the server may ever have forgotten an edit without its knowing (`rolledBack`): the
+// epoch changed, or it was away for long enough to miss a purge. While a download is under way,
+// it is `lacking` 'items', so that any day before `wholeFrom`, or with none any at all, may be incomplete, or
 // only the 'rest': notes, ledger entries and contacts.
 import { readMeta, writeMeta } from '../store/meta';
 

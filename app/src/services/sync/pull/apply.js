@@ -13,6 +13,7 @@ import { REDOABLE, startStep } from '../../store/steps';
 import { readOwnIds } from '../clones';
 import { readRow } from '../keptAside';
 import { movePosition, readPosition } from '../position';
+import { TOMBSTONE_MS } from '../purge';
 import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURN_OF_STAGE, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
@@ -26,9 +27,10 @@ const merging = (store, pull, work) => {
     store.transaction(async (tx) => {
       const position = await readPosition(tx);
       const epochChanged = pull.epoch !== position.epoch;
-      const rolledBack = epochChanged || position.rolledBack;
-      const lastKeyBefore = pull.lastKeyBefore ?? (await lastKey(tx));
       const now = store.now();
+      const mayHaveMissedPurge = now - (position.syncedAt ?? now) >= TOMBSTONE_MS;
+      const rolledBack = epochChanged || mayHaveMissedPurge || position.rolledBack;
+      const lastKeyBefore = pull.lastKeyBefore ?? (await lastKey(tx));
       return work(tx, { now, stamp: await lastStamp(tx, now), ownIds: await readOwnIds(tx), lastKeyBefore, epochChanged, rolledBack, warily });
     }, REDOABLE);
   return attempt(false).catch((error) => (isUnfit(error) ? attempt(true) : Promise.reject(error)));
