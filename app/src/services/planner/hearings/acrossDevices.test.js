@@ -285,6 +285,16 @@ test('taking back a new date keeps a room that was typed on the old one since, a
   expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
 });
 
+test('taking back a new date keeps a room that another device typed before the postponement and sent after it', async () => {
+  const { a, b, hearingId, play } = await twoDevices();
+  await b.edit(hearingId, { room: 'Room 9' });
+  await play(a, [postpone('04-07')]);
+  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
+  await syncAll(b, a);
+  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
+  expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
+});
+
 test('a hearing deleted while its case is still downloading is in Recently deleted', async () => {
   const { a, hearingId } = await twoDevices();
   const { caseId } = await a.get(hearingId);

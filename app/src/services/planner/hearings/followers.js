@@ -57,10 +57,13 @@ export const withdrawSuccessor = async (draft, successor, leader) => {
   const { document } = await draft.existing(successor.id);
   const changed = SETTING.filter((name) => successor[name] && !document.edits.some(({ values }) => values.previousId && values[name]));
   const slot = await draft.existing(leader.id);
-  const isRetyped = (name) => slot.document.edits.some(({ at, values }) => at > document.createdAt && values[name]);
+  // Another device's edit may be older than the postponement and still have arrived after it.
+  const postponer = document.edits.find(({ values }) => values.previousId)?.by;
+  const mayBeUncopied = ({ at, by }) => at > document.createdAt || (by !== postponer && at > slot.document.createdAt);
+  const isRetyped = (name) => slot.document.edits.some((edit) => mayBeUncopied(edit) && edit.values[name]);
   const [rivals, handedOn] = partition(changed, isRetyped);
   await draft.update(leader, pick(successor, handedOn));
-  // What the leader was given since the postponement stays, and Needs review asks.
+  // What the postponement did not copy from the leader stays, and Needs review asks.
   if (rivals.length) {
     draft.put(slot, pick(successor, rivals), () => false);
     await draft.vouch(slot);
