@@ -36,7 +36,8 @@ export const EVENTS = {
   copyServer: ({ server, mayRollBack }) => mayRollBack && server.takeCopy(),
   rollBackServer: ({ server }) => server.rollBack(),
   cloneDevice: (world, device) => world.cloneDevice(device),
-  upgrade: (world, device) => device.isFirstRelease && device.upgrade(),
+  // On 1.0.0, this is the upgrade.
+  relaunch: (world, device) => device.launch(),
   leaveCheckpoint,
   signOutAndIn: signOutAndIn(false),
   removeDataAndSignIn: signOutAndIn(true),

@@ -41,7 +41,10 @@ const oneIn = (count) => number(count - 1).map((drawn) => drawn === count - 1);
 const weighted = (weights) => fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
 const anyDevice = number(11);
 
-const event = fc.record({ event: weighted({ ...weighing(EVENTS, 1), monthsPass: 2, rollBackServer: 2, leaveCheckpoint: 2 }), device: anyDevice });
+const event = fc.record({
+  event: weighted({ ...weighing(EVENTS, 1), monthsPass: 2, rollBackServer: 2, leaveCheckpoint: 2, relaunch: 3 }),
+  device: anyDevice,
+});
 
 const historyOf = ({ opening, weights }) => {
   // The first of the `names` that can be done is.
@@ -53,7 +56,7 @@ const historyOf = ({ opening, weights }) => {
     rowsAPush: fc.constantFrom(200, 200, 200, 2, 1, 1),
     meanwhile: fc.array(action, { minLength: 1, maxLength: 2 }),
   });
-  const step = fc.oneof({ arbitrary: action, weight: 12 }, { arbitrary: sync, weight: 7 }, { arbitrary: event, weight: 1 });
+  const step = fc.oneof({ arbitrary: action, weight: 60 }, { arbitrary: sync, weight: 35 }, { arbitrary: event, weight: 6 });
   return fc.record({
     opening: fc.constant(['addCase', ...opening, 'backUp']),
     skews: fc.array(fc.constantFrom(0, 0, 90000, -3 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS), { minLength: 3, maxLength: 3 }),
@@ -138,7 +141,7 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
   }
 
   world.log(first, 'all devices sync');
-  await EVENTS.upgrade(world, second);
+  await second.launch();
   // The first round can end with the discovery of a rollback, which the devices before it have missed.
   if (world.mayRollBack) for (const device of world.devices) await device.sync();
   await settle(world);

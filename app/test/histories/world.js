@@ -18,10 +18,10 @@ const openMortalDevice = async (name, session, { now, file, isFirstRelease }) =>
     ...sqlite,
     all: (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? sqlite.all(sql, params) : Promise.reject(new Error(CRASH))),
   };
-  const device = { name, isFirstRelease, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
+  const device = { name, session, isFirstRelease, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
   device.useSession = (next) => Object.assign(device, deviceOn(device.store, next));
-  device.upgrade = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), session), { isFirstRelease: false });
-  return isFirstRelease ? Object.assign(device, await openFirstReleaseDevice(session, { connection, now })) : device.upgrade();
+  device.launch = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), device.session), { isFirstRelease: false });
+  return isFirstRelease ? Object.assign(device, await openFirstReleaseDevice(session, { connection, now })) : device.launch();
 };
 
 /** Pages are short and the row limit is low, so that a small planner meets both. `played(name)` hears of each action that took place. */

@@ -1,6 +1,7 @@
+import { deviceOf } from '../documents/editors';
 import { text } from './fields';
 
-export const deviceRecordId = (deviceId) => `device-${deviceId}`;
+export const deviceRecordId = (editor) => `device-${deviceOf(editor)}`;
 
 /** Names the device behind an edit, for the others to show. */
 export default { label: 'device', fields: { name: text() }, quiet: ['name'], title: (record) => record.name };

@@ -37,13 +37,15 @@ export default {
     afterId: optional(z.uuid()),
     // Its date was set after a postponement with no date, and so need not be the later one.
     relisted: mark,
+    // The times of the later edits of its leader's room, purpose and duration that it took over.
+    tookOver: optional(z.array(z.number())),
     // Deleted by taking back the step that made it, with nothing left in it for Recently deleted to keep.
     undone: mark,
     snoozedUntil: optional(date),
   },
   groups: { startsAt: ['date', 'time'] },
   dateField: 'startsAt',
-  quiet: ['snoozedUntil', 'undone', 'wasUndated', 'previousId', 'afterId', 'relisted'],
+  quiet: ['snoozedUntil', 'undone', 'wasUndated', 'previousId', 'afterId', 'relisted', 'tookOver'],
   words: {
     lastDate: 'Last day',
     room: 'Court room',

@@ -6,6 +6,7 @@ import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import uniqWith from 'lodash/uniqWith';
 import { editsNewestFirst } from '../documents/document';
+import { isOnSameDevice } from '../documents/editors';
 import { isLater, SAID_IN } from './index';
 
 /** { step, author } for each fate that a device has given this hearing, the newest first. */
@@ -57,7 +58,8 @@ export const isUnsettled = (node) => {
   return Boolean(first) && (others.some(({ step }) => !isEqual(step, first.step)) || followersIn(node, first).length > 1);
 };
 
-const nearestTo = ({ author }, options) => maxBy(options, (option) => (option.author.by === author.by) + (option.author.seq === author.seq));
+const nearestTo = ({ author }, options) =>
+  maxBy(options, (option) => isOnSameDevice(option.author, author) * (1 + (option.author.seq === author.seq)));
 
 /** Each claim and each sequel at least once, joined with the one that the same edit or device made. */
 const pairUp = (claims, sequels) => [

@@ -1,4 +1,5 @@
 import Button from '../../components/controls/Button';
+import { deviceOf } from '../../rules/documents/editors';
 import { describeEntity } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
 import { questionsOf } from '../../rules/review';
@@ -28,11 +29,11 @@ const ContestedDelete = ({ record, origin }) => {
   );
 };
 
-const Dispute = ({ record, related, ownIds }) => {
+const Dispute = ({ record, related, deviceId }) => {
   const formats = useFormats();
   const { fields, contested } = questionsOf(record);
   const originOf = ({ by, at }) => {
-    const device = ownIds.includes(by) ? 'this device' : (related[deviceRecordId(by)]?.name ?? 'another device');
+    const device = deviceOf(by) === deviceId ? 'this device' : (related[deviceRecordId(by)]?.name ?? 'another device');
     return `on ${device}, ${formats.instant(at)}`;
   };
   return (

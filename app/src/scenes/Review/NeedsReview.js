@@ -52,7 +52,7 @@ const NeedsReview = () => {
   const review = useReview(limit);
   const renderRow = (matter) => {
     const Matter = MATTERS[matter.kind];
-    return <Matter key={matter.id} {...matter} related={review.related} ownIds={review.ownIds} />;
+    return <Matter key={matter.id} {...matter} related={review.related} deviceId={review.deviceId} />;
   };
   return (
     <Screen title="Needs review" scroll={false}>

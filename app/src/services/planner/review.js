@@ -2,8 +2,8 @@
 import { parentIdOf } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
 import { ITEM_KINDS } from '../../rules/items';
+import { readDeviceId } from '../store/stamps';
 import { OPEN_ARRIVALS } from '../sync/arrivals';
-import { readOwnIds } from '../sync/clones';
 import { KEPT_ASIDE } from '../sync/keptAside';
 import { getRecords } from './records';
 
@@ -49,5 +49,5 @@ export const listReview = async (db, limit) => {
   const ids = records.flatMap((record) => [parentIdOf(record), ...idsNamedBy(record), ...authorsOf(record).map(deviceRecordId)]);
   const related = await getRecords(db, ids);
   Object.assign(related, await getRecords(db, Object.values(related).map(parentIdOf)));
-  return { matters, related, ownIds: await readOwnIds(db) };
+  return { matters, related, deviceId: await readDeviceId(db) };
 };

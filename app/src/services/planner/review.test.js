@@ -1,4 +1,3 @@
-import { join } from 'path';
 import { openDevice, openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
 import { deviceRecordId } from '../../rules/entities/device';
@@ -91,19 +90,4 @@ describe('an item added while its case is archived elsewhere', () => {
     await syncAll(a, b, fresh);
     expect(await counts(a, b, fresh)).toEqual([0, 0, 0]);
   });
-});
-
-test.each(['original', 'copy'])('a store and its copy, the %s syncing first, part ways and lose neither’s edit', async (first) => {
-  const { account, a, hearingId } = await openPair(server.url);
-  const file = join(server.dataDir, `../${first}.sqlite`);
-  await a.store.all('VACUUM INTO ?', [file]);
-  const copy = await openDevice(await account.signIn('Phone'), { file });
-  await a.edit(hearingId, { date: '2027-03-10' });
-  await copy.edit(hearingId, { date: '2027-03-12' });
-  await syncAll(...(first === 'copy' ? [copy, a] : [a, copy]));
-
-  expect(await copy.store.get('SELECT id FROM device')).not.toEqual(await a.store.get('SELECT id FROM device'));
-  for (const device of [a, copy])
-    expect((await device.get(hearingId)).conflicts.startsAt.map(({ value }) => value[0]).sort()).toEqual(['2027-03-10', '2027-03-12']);
-  await copy.store.close();
 });

@@ -1,3 +1,4 @@
+import { v4 as uuid } from 'uuid';
 import { oneAtATime } from '../oneAtATime';
 import { Draft } from './draft';
 import { migrate } from './migrations';
@@ -24,7 +25,8 @@ const PRAGMAS = [
  * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
  */
 export const openStore = async (connection, { now = Date.now, onProgress = () => {} } = {}) => {
-  const reader = readerOn(connection);
+  // `opening` goes into each stamp.
+  const reader = { ...readerOn(connection), opening: uuid().slice(0, 6) };
   const listeners = new Set();
   const inTurn = oneAtATime();
   let inLine = 0;

@@ -1,5 +1,6 @@
 // An archived case is out of sight, so an item that one device adds or changes while another archives the case is put up for review.
 import { editsNewestFirst, hasSeen } from '../../rules/documents/document';
+import { isOnSameDevice } from '../../rules/documents/editors';
 import { toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { selectSlots } from '../store/slots';
@@ -31,7 +32,7 @@ const itemsUnknownToArchiver = async (tx, pairs) => {
     const archiving = editsNewestFirst(document).find(({ values }) => values.status);
     const later = `version > ? OR data ->> 'updatedAt' > ? OR key IN (SELECT key FROM changeLog)`;
     const children = await selectSlots(tx, `WHERE parentId = ? AND (${later})`, [id, version, archiving.at]);
-    unknown.push(...children.filter((child) => isItem(child) && hasEditUnseenBy(child.document, { seen: { [archiving.by]: Infinity } })));
+    unknown.push(...children.filter((child) => isItem(child) && !child.document.edits.every((edit) => isOnSameDevice(edit, archiving))));
   }
   return unknown;
 };

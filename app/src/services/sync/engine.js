@@ -1,13 +1,15 @@
 import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
 import { getRecord } from '../planner/records';
-import { noteServerTime } from '../store/stamps';
+import { readMeta, writeMeta } from '../store/meta';
+import { noteServerTime, readDeviceId } from '../store/stamps';
 import { dropSettledArrivals } from './arrivals';
 import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';
 import { countWaiting, movePosition, readPosition } from './position';
 import { pullChanges } from './pull';
 import { applyStagedPull } from './pull/apply';
+import { resendContested } from './purge';
 import { pushChanges } from './push';
 import { readStagedPull } from './staging';
 import { takeTurn } from './turns';
@@ -15,11 +17,16 @@ import { openWire } from './wire';
 
 const MOST_ROUNDS = 5;
 const NO_ROOM = 507;
+const INTRODUCED_AS = 'introducedAs';
 
-/** Tells the other devices what this one is called, for "Needs review". */
+/** Tells the other devices what this one is called, for "Needs review". It says a name once, as a clone may give the record another. */
 const introduceDevice = async (store, name) => {
-  const id = deviceRecordId((await store.get('SELECT id FROM device')).id);
-  if (name && (await getRecord(store, id))?.name !== name) await store.write((draft) => draft.create('device', { name }, { id }));
+  const id = deviceRecordId(await readDeviceId(store));
+  if (!name || ((await readMeta(store, INTRODUCED_AS)) === name && (await getRecord(store, id)))) return;
+  await store.write(async (draft) => {
+    await draft.create('device', { name }, { id });
+    await writeMeta(draft, INTRODUCED_AS, name);
+  });
 };
 
 /** A new device cannot know whether its days are empty until it has asked. */
@@ -47,11 +54,12 @@ export const syncInTurn = async (store, session, { signal, onProgress = () => {}
   await introduceDevice(store, session.deviceLabel);
 
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const { lastBackupAt, now, clockOffset } = await pushThenPull(run);
+    const { lastBackupAt, now, clockOffset, purgedThrough } = await pushThenPull(run);
     const waiting = await store.transaction(async (tx) => {
       await movePosition(tx, { syncedAt: store.now(), lacking: undefined });
       await noteServerTime(tx, { now, clockOffset });
       await dropSettledArrivals(tx);
+      await resendContested(tx, purgedThrough, store.now());
       await parkKeptAside(tx);
       return countWaiting(tx);
     });

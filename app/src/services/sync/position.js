@@ -1,12 +1,10 @@
-// Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`),
-// when it last had everything (`syncedAt`), and whether the server may ever have forgotten an edit without its knowing (`rolledBack`): the
-// epoch changed, or it was away for long enough to miss a purge. While a download is under way,
-// it is `lacking` 'items', so that any day before `wholeFrom`, or with none any at all, may be incomplete, or
-// only the 'rest': notes, ledger entries and contacts.
+// Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`), and
+// when it last had everything (`syncedAt`). While a download is under way, it is `lacking` 'items', so that any day before
+// `wholeFrom`, or with none any at all, may be incomplete, or only the 'rest': notes, ledger entries and contacts.
 import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
-const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, rolledBack: false, lacking: undefined, wholeFrom: undefined };
+const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, lacking: undefined, wholeFrom: undefined };
 
 /** Announced when the position or the ChangeLog changes without a record changing. */
 export const SYNC_TOPIC = 'sync';

@@ -1,9 +1,8 @@
 import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { markTime, sureAge } from '../store/age';
-import { forgetSlots, selectFamily, selectSlots } from '../store/slots';
-import { trimIssuedSeqs } from '../store/stamps';
+import { forgetSlots, queueSlots, selectFamily, selectSlots } from '../store/slots';
+import { lastStamp } from '../store/stamps';
 import { readOwner } from './ownership';
-import { countUnsent } from './position';
 
 export const TOMBSTONE_MS = 90 * DAY_MS;
 
@@ -39,8 +38,17 @@ export const purgeTombstones = async (store) => {
     const owner = await readOwner(tx);
     const hasAccount = Boolean(owner) && !owner.gone;
     await noteTombstones(tx, store.now(), hasAccount ? 'SELECT key FROM changeLog' : '');
-    if (!hasAccount || !(await countUnsent(tx))) await trimIssuedSeqs(tx);
     return sureAge(tx, store.now());
   });
   while (await store.transaction((tx) => purgeSome(tx, age - TOMBSTONE_MS)));
+};
+
+const PURGED_WHILE_CONTESTED = `WHERE +version BETWEEN 1 AND ? AND +deletedAt IS NOT NULL AND parentId IN (
+  WITH contested AS (SELECT id FROM live WHERE review = 1 AND data -> 'contested' IS NOT NULL)
+  SELECT id FROM contested UNION ALL SELECT id FROM records WHERE parentId IN contested)`;
+
+/** The server cannot tell that a deletion waits for an answer, so what it has purged of one is sent again. */
+export const resendContested = async (tx, purgedThrough, now) => {
+  const purged = purgedThrough ? await selectSlots(tx, PURGED_WHILE_CONTESTED, [purgedThrough]) : [];
+  if (purged.length) await queueSlots(tx, purged, await lastStamp(tx, now));
 };

@@ -53,8 +53,11 @@ export default {
       return doing(user, (draft) => hearings.cancelHearing(draft, shown, { reason }), concluding(shown, shown.cancelReason, reason));
     }
   ),
-  reopenHearing: on(isIn('hearing', 'held', 'cancelled'), ({ id, cancelReason }, user) =>
-    doing(user, (draft) => hearings.reopenHearing(draft, id, { withNext: user.choice % 2 === 0 }), { replaces: [cancelReason], deletes: true })
+  reopenHearing: on(isIn('hearing', 'held', 'cancelled'), ({ id, state, cancelReason }, user) =>
+    doing(user, (draft) => hearings.reopenHearing(draft, id, { withNext: user.choice % 2 === 0 }), {
+      replaces: [state === 'cancelled' && cancelReason],
+      deletes: true,
+    })
   ),
 
   settleList: async (user) => {

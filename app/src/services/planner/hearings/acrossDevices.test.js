@@ -9,7 +9,7 @@ import { describeQuestion, questionsOf } from '../../../rules/review';
 import { forgetSlots } from '../../store/slots';
 import { movePosition } from '../../sync/position';
 import { listDay } from '../diary/agenda';
-import { cancelHearing, editHearing, markHeld, postponeHearing, undoPostponement, withdrawNewDate } from './hearings';
+import { cancelHearing, editHearing, markHeld, postponeHearing, reopenHearing, undoPostponement, withdrawNewDate } from './hearings';
 import { listChildren } from '../records';
 import { countReview, listReview } from '../review';
 import { deleteContested, keepValue } from '../reviewAnswers';
@@ -293,6 +293,25 @@ test('taking back a new date keeps a room that another device typed before the p
   await syncAll(b, a);
   await a.store.write((draft) => withdrawNewDate(draft, hearingId));
   expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
+});
+
+test('taking back a new date asks nothing about a room that another device typed and the postponement took over', async () => {
+  const { a, b, hearingId, play } = await twoDevices();
+  await b.edit(hearingId, { room: 'Room 9' });
+  await syncAll(b, a);
+  await play(a, [postpone('04-07')]);
+  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
+  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
+  expect([(await a.get(hearingId)).room, await countReview(a.store)]).toEqual(['Room 7', 0]);
+});
+
+test('taking back Held keeps the reason of a cancellation that lost', async () => {
+  const { a, hearingId } = await twoDevices();
+  await a.edit(hearingId, { cancelReason: 'Settled' });
+  const before = await a.get(hearingId);
+  await a.store.write((draft) => markHeld(draft, before));
+  await a.store.write((draft) => reopenHearing(draft, hearingId));
+  expect(await a.get(hearingId)).toMatchObject({ state: 'scheduled', cancelReason: 'Settled' });
 });
 
 test('a hearing deleted while its case is still downloading is in Recently deleted', async () => {

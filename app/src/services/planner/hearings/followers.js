@@ -9,13 +9,21 @@ import { addNote } from '../notes';
 import { getRecord, listChildren } from '../records';
 
 /** What a successor takes over from the hearing that was postponed. */
-export const SETTING = ['room', 'purpose', 'durationMin'];
+const SETTING = ['room', 'purpose', 'durationMin'];
+
+/** The edits that have given one of `names` a value since the hearing was made. */
+const retypingsOf = ({ edits, createdAt }, names) => edits.filter(({ at, values }) => at !== createdAt && names.some((name) => values[name]));
 
 /** No id is used twice, so a deleted follower stays as it was. Returns the new one's id. */
 export const addFollower = async (draft, leader, link, values) => {
   let taken = 0;
   while (await draft.slot(followerIdOf(leader.id, link, taken))) taken++;
   return draft.create('hearing', { ...values, [link]: leader.id }, { id: followerIdOf(leader.id, link, taken), parentId: leader.caseId });
+};
+
+export const addSuccessor = async (draft, leader, values) => {
+  const tookOver = retypingsOf((await draft.existing(leader.id)).document, SETTING).map(({ at }) => at);
+  return addFollower(draft, leader, 'previousId', { ...pick(leader, SETTING), ...values, ...(tookOver.length && { tookOver }) });
 };
 
 /**
@@ -57,10 +65,7 @@ export const withdrawSuccessor = async (draft, successor, leader) => {
   const { document } = await draft.existing(successor.id);
   const changed = SETTING.filter((name) => successor[name] && !document.edits.some(({ values }) => values.previousId && values[name]));
   const slot = await draft.existing(leader.id);
-  // Another device's edit may be older than the postponement and still have arrived after it.
-  const postponer = document.edits.find(({ values }) => values.previousId)?.by;
-  const mayBeUncopied = ({ at, by }) => at > document.createdAt || (by !== postponer && at > slot.document.createdAt);
-  const isRetyped = (name) => slot.document.edits.some((edit) => mayBeUncopied(edit) && edit.values[name]);
+  const isRetyped = (name) => retypingsOf(slot.document, [name]).some(({ at }) => !successor.tookOver?.includes(at));
   const [rivals, handedOn] = partition(changed, isRetyped);
   await draft.update(leader, pick(successor, handedOn));
   // What the postponement did not copy from the leader stays, and Needs review asks.

@@ -7,7 +7,7 @@ import { FATE_FIELDS, isLater, isUndated, requireChainOrder, requireLater, requi
 import { Refusal } from '../../../rules/refusal';
 import { saveWithNotes } from '../notes';
 import { getRecord } from '../records';
-import { addFollower, relinkNext, SETTING, withdrawSuccessor } from './followers';
+import { addFollower, addSuccessor, relinkNext, withdrawSuccessor } from './followers';
 import { checkSitting, moveSitting, SITTING } from './sittings';
 
 /** The stored hearing, for a step that decides its fate. Such a step would tangle a dispute further. */
@@ -27,8 +27,6 @@ const decide = async (draft, shown, changes) => {
   if (shown.nextHearing) await relinkNext(draft, shown.id, changes.state ?? shown.state);
   await draft.update(shown, { snoozedUntil: null, ...changes }, { rewrite: FATE_FIELDS });
 };
-
-const addSuccessor = (draft, hearing, values) => addFollower(draft, hearing, 'previousId', { ...pick(hearing, SETTING), ...values });
 
 /** Returns the new hearing's id. */
 export const scheduleHearing = (draft, caseId, values) => saveWithNotes(draft, { entity: 'hearing', caseId }, { ...values, ...checkSitting(values) });
@@ -124,8 +122,8 @@ export const undoPostponement = async (draft, id) => {
 export const reopenHearing = async (draft, id, { withNext = false, ...changes } = {}) => {
   const hearing = await undisputed(draft, id);
   if (!['held', 'cancelled'].includes(hearing.state)) throw new Refusal('Only a held or cancelled hearing can be reopened.');
-  const state = hearing.state === 'cancelled' && hearing.wasUndated ? 'postponed' : 'scheduled';
-  await decide(draft, hearing, { state, cancelReason: null, wasUndated: null, ...changes });
+  const uncancelled = hearing.state === 'cancelled' && { state: hearing.wasUndated ? 'postponed' : 'scheduled', cancelReason: null };
+  await decide(draft, hearing, { state: 'scheduled', wasUndated: null, ...uncancelled, ...changes });
   if (!withNext || !hearing.nextHearing) return;
   requireUntouched(await getRecord(draft, hearing.nextHearing.id));
   await draft.remove(hearing.nextHearing.id);
@@ -133,7 +131,7 @@ export const reopenHearing = async (draft, id, { withNext = false, ...changes } 
 
 /** Puts back what `markHeld` or `cancelHearing` changed in `before`, its next hearing included. */
 export const undoConclusion = async (draft, before) => {
-  await reopenHearing(draft, before.id, { outcome: before.outcome, withNext: !before.nextHearing });
+  await reopenHearing(draft, before.id, { outcome: before.outcome, cancelReason: before.cancelReason, withNext: !before.nextHearing });
   const next = await getRecord(draft, before.nextHearing?.id);
   if (next) await editHearing(draft, next, { date: before.nextHearing.date, time: before.nextHearing.time });
 };

@@ -10,10 +10,8 @@ import { letOthersRun } from '../../platform/letOthersRun';
 import { isUnfit } from '../../store/sql';
 import { lastStamp } from '../../store/stamps';
 import { REDOABLE, startStep } from '../../store/steps';
-import { readOwnIds } from '../clones';
 import { readRow } from '../keptAside';
 import { movePosition, readPosition } from '../position';
-import { TOMBSTONE_MS } from '../purge';
 import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURN_OF_STAGE, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
@@ -25,25 +23,21 @@ const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS las
 const merging = (store, pull, work) => {
   const attempt = (warily) =>
     store.transaction(async (tx) => {
-      const position = await readPosition(tx);
-      const epochChanged = pull.epoch !== position.epoch;
+      const epochChanged = pull.epoch !== (await readPosition(tx)).epoch;
       const now = store.now();
-      const mayHaveMissedPurge = now - (position.syncedAt ?? now) >= TOMBSTONE_MS;
-      const rolledBack = epochChanged || mayHaveMissedPurge || position.rolledBack;
       const lastKeyBefore = pull.lastKeyBefore ?? (await lastKey(tx));
-      return work(tx, { now, stamp: await lastStamp(tx, now), ownIds: await readOwnIds(tx), lastKeyBefore, epochChanged, rolledBack, warily });
+      return work(tx, { now, stamp: await lastStamp(tx, now), lastKeyBefore, epochChanged, warily });
     }, REDOABLE);
   return attempt(false).catch((error) => (isUnfit(error) ? attempt(true) : Promise.reject(error)));
 };
 
-const arrive = (tx, { epoch, known, since }, { rolledBack }) =>
-  movePosition(tx, { epoch, known, since, rolledBack, lacking: undefined, wholeFrom: undefined });
+const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known, since, lacking: undefined, wholeFrom: undefined });
 
 /** For a pull of one block, which needs no staging. */
 export const applyAtOnce = ({ store }, pull, rows) =>
   merging(store, pull, async (tx, context) => {
     await vouchForWanted(tx, context.stamp, await mergeRows(tx, rows.map(readRow), context));
-    await arrive(tx, pull, context);
+    await arrive(tx, pull);
   });
 
 const isLate = (row) => {
@@ -71,7 +65,7 @@ const finish = async (tx, pull, context) => {
   if (pull.from === 0) await settleUnconfirmed(tx, pull, context);
   await vouchForWanted(tx, context.stamp);
   await dropStagedPull(tx);
-  await arrive(tx, pull, context);
+  await arrive(tx, pull);
 };
 
 const lackingAt = (turn, { checkpoint }) => ({

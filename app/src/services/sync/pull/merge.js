@@ -5,7 +5,7 @@ import { yieldToAccount } from '../../../rules/documents/restore';
 import { loadSlots, queueSlots, saveSlots } from '../../store/slots';
 import { IN_LIST, storeWarily } from '../../store/sql';
 import { noteArrivals } from '../arrivals';
-import { readOwnIds, separateFromClones } from '../clones';
+import { separateFromClones } from '../clones';
 import { keepAside } from '../keptAside';
 
 /** A record that then holds more than the server's copy is queued, and any other is not. Gives the slots that changed. */
@@ -16,7 +16,7 @@ const mergeReadable = async (tx, given, context) => {
   // A row that waited for its turn may find a later version of itself here.
   const rows = context.mayBeOvertaken ? given.filter(({ version, local }) => !(local?.version > version)) : given;
   for (const { local, document } of rows) if (local) local.document = yieldToAccount(local.document, document);
-  await separateFromClones(tx, rows, context);
+  await separateFromClones(tx, rows, context.stamp);
   await noteArrivals(tx, rows, context.lastKeyBefore);
 
   const [changed, ahead, level] = [[], [], []];
@@ -46,10 +46,7 @@ export const mergeRows = async (tx, rows, context) => {
 
   const changed = [];
   await storeWarily(tx, readable, {
-    store: async (some) => {
-      context.ownIds = await readOwnIds(tx);
-      changed.push(...(await mergeReadable(tx, some, context)));
-    },
+    store: async (some) => changed.push(...(await mergeReadable(tx, some, context))),
     onUnfit: (row) => keepAside(tx, [{ ...row, reason: 'damaged' }]),
   });
   return changed;
