@@ -10,7 +10,7 @@ const MUTATIONS = {
   'upload-again-after-a-rollback': [`${SERVICES}/sync/pull/apply.js`, 'pull.epoch !== (await readPosition(tx)).epoch', 'false'],
   'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
   'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: checkpoint.through', 'since: head'],
-  'tell-a-clone-apart': [`${SERVICES}/store/openStore.js`, 'uuid().slice(0, 6)', '0'],
+  'tell-a-clone-apart': [`${SERVICES}/store/stamps.js`, 'uuid().slice(0, 6)', '0'],
   'a-fate-is-written-whole': [`${SERVICES}/planner/hearings/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
   'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, 'await draft.remove(id);', ''],
   'notes-outlive-a-withdrawn-date': [`${SERVICES}/planner/hearings/followers.js`, 'await copyNotes(draft, successor.id, leader.id);', ''],

@@ -7,6 +7,7 @@ import { DAY_MS } from '../../src/rules/calendar/milliseconds';
 import { act, ACTIONS } from './actions';
 import hearings from './actions/hearings';
 import items from './actions/items';
+import meetings from './actions/meetings';
 import wholePlanner from './actions/wholePlanner';
 import { EVENTS, leaveCheckpoint } from './events';
 import { FAULTS } from './faults';
@@ -27,7 +28,7 @@ const THEMES = [
   },
   {
     opening: ['addHearing', 'addTiedDeadline', 'addMeeting', 'addTodo', 'addPersonalEntry', 'addDeadlineSet'],
-    weights: { ...weighing(items, 3), ...ALWAYS, moveSeries: 3, postpone: 3, restore: 2 },
+    weights: { ...weighing(items, 3), ...weighing(meetings, 2), ...ALWAYS, moveSeries: 3, postpone: 3, restore: 2 },
   },
   {
     opening: ['addHearing', 'addDeadline', 'addLedgerEntry', 'addContact'],

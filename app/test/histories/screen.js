@@ -17,9 +17,9 @@ export const dated = (id, date) => `${date} of ${id}`;
 
 export const isText = (value) => value.startsWith('text');
 
-/** A record's texts and dates, those of its conflicts included. */
+/** A record's texts and dates, those of its conflicts included, and not what an invitation once said. */
 export const valuesOf = (record) => [
-  ...textsIn({ ...record, conflicts: { ...record.conflicts, fate: null }, dispute: null }),
+  ...textsIn({ ...record, conflicts: { ...record.conflicts, fate: null }, dispute: null, invited: null, invitedTo: null }),
   ...datesOf(record).map((date) => dated(record.id, date)),
 ];
 

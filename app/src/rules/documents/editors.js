@@ -1,6 +1,6 @@
-// The `by` of an edit is a device's id, with the opening of its store in which the edit was made. Release 1.0.0 gives the id alone.
+// The `by` of an edit is a device's id, with the stint of its store (services/store/stamps.js). Release 1.0.0 gives the id alone.
 
-export const editorOf = (deviceId, opening) => `${deviceId}/${opening}`;
+export const editorOf = (deviceId, stint) => `${deviceId}/${stint}`;
 
 export const deviceOf = (editor) => editor.split('/')[0];
 

@@ -3,7 +3,6 @@ import { forgetBackups } from '../backup/status';
 import { dropAllForms } from '../planner/unsavedForms';
 import { writeSetting } from '../platform/settings';
 import { forgetAllRecords } from '../store/rebuild';
-import { renewDeviceId } from '../store/stamps';
 import { resetSync } from '../sync/ownership';
 
 /**
@@ -14,8 +13,6 @@ export const removeData = async (store, session) => {
   await store.transaction(async (tx) => {
     await forgetAllRecords(tx);
     await tx.all('DELETE FROM deviceContacts');
-    // Under its old id, an edit would claim to have seen all this device's earlier ones, and replace them unasked.
-    await renewDeviceId(tx);
     await forgetBackups(tx);
     await dropAllForms(tx);
     await resetSync(tx, session);

@@ -28,7 +28,7 @@ export class Draft {
   }
 
   constructor(tx, stamp, overrideArchive) {
-    Object.assign(this, { tx, stamp, overrideArchive, loaded: new Map(), unsaved: new Set(), announce: tx.announce });
+    Object.assign(this, { tx, stamp, overrideArchive, loaded: new Map(), unsaved: new Set(), announce: tx.announce, stint: tx.stint });
     const all = async (sql, params) => {
       await this.flush();
       return tx.all(sql, params);

@@ -1,9 +1,9 @@
-import { v4 as uuid } from 'uuid';
 import { oneAtATime } from '../oneAtATime';
 import { Draft } from './draft';
 import { migrate } from './migrations';
 import { rebuildIfOutdated } from './rebuild';
 import { EVERY_ID, readerOn } from './sql';
+import { beginStint } from './stamps';
 
 // Past this, a change is announced without its ids, so that a first sync or a restore does not hold them all in memory.
 const MOST_IDS = 1000;
@@ -25,8 +25,7 @@ const PRAGMAS = [
  * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
  */
 export const openStore = async (connection, { now = Date.now, onProgress = () => {} } = {}) => {
-  // `opening` goes into each stamp.
-  const reader = { ...readerOn(connection), opening: uuid().slice(0, 6) };
+  const reader = { ...readerOn(connection), stint: beginStint({}) };
   const listeners = new Set();
   const inTurn = oneAtATime();
   let inLine = 0;

@@ -9,6 +9,7 @@ import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
 import { EVERY_ID, IN_LIST, storeWarily } from './sql';
+import { beginStint } from './stamps';
 import { REDOABLE, ROWS_A_BLOCK } from './steps';
 
 const SHAPE = 'derivedShape';
@@ -36,6 +37,7 @@ const emptyDerived = async (tx) => {
 
 /** Removes every record without trace, so other devices are not told. */
 export const forgetAllRecords = async (tx) => {
+  beginStint(tx.stint);
   await emptyDerived(tx);
   for (const table of ['changeLog', 'unfit', 'ageing', 'arrivals']) await tx.all(`DELETE FROM ${table}`);
   for (const entity of ENTITIES.keys()) tx.announce(entity, EVERY_ID);

@@ -7,6 +7,7 @@ import { toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { DERIVATIONS, writeRulesOf } from '../derived';
 import { forRows, IN_LIST } from './sql';
+import { beginStint } from './stamps';
 
 /** Slots from a clause on `records`, tombstones included. */
 export const selectSlots = async (db, clause, params) =>
@@ -144,6 +145,8 @@ export const queueSlots = (tx, slots, { seq, at }) =>
 
 /** Removes records without trace or tombstone, so other devices are not told. */
 export const forgetSlots = async (tx, slots) => {
+  if (!slots.length) return;
+  beginStint(tx.stint);
   const keys = JSON.stringify(slots.map(({ key }) => key));
   await tx.all(`DELETE FROM records WHERE key ${IN_LIST}`, [keys]);
   await applyChanges(

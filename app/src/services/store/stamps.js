@@ -1,5 +1,7 @@
-// A stamp ({ by, seq, at }) says who made an edit, in which user action, and when. Merging takes the edits of one `by` to follow one
-// another. So `by` names one opening of the store, which a copy of its file can never carry on.
+// A stamp ({ by, seq, at }) says who made an edit, in which user action, and when. Merging takes an edit to know all earlier ones with
+// the same `by`. So `by` names one stint of the store, which lasts from its opening until it is closed or forgets a record.
+// A copy of its file can therefore never carry one on.
+import { v4 as uuid } from 'uuid';
 import { editorOf } from '../../rules/documents/editors';
 
 // A reply's time on the way is part of the measured offset, so smaller differences mean nothing.
@@ -9,9 +11,12 @@ const SET_BACK_MS = 60000;
 /** The server's time. An offset that leads to before the last sync was measured on a clock that has been set back since. */
 const timeOf = (now, { clockOffset, serverTime }) => (now + clockOffset >= serverTime - SET_BACK_MS ? now + clockOffset : Math.max(now, serverTime));
 
+/** Gives a store's `stint` a new name. */
+export const beginStint = (stint) => Object.assign(stint, { name: uuid().slice(0, 6) });
+
 const stampFrom = async (db, sql, now) => {
   const device = await db.get(sql);
-  return { by: editorOf(device.id, db.opening), seq: device.seq, at: timeOf(now, device) };
+  return { by: editorOf(device.id, db.stint.name), seq: device.seq, at: timeOf(now, device) };
 };
 
 export const nextStamp = (tx, now) => stampFrom(tx, 'UPDATE device SET seq = seq + 1 RETURNING *', now);
@@ -29,5 +34,3 @@ export const noteServerTime = (tx, { now, clockOffset }) =>
   ]);
 
 export const readDeviceId = async (db) => (await db.get('SELECT id FROM device')).id;
-
-export const renewDeviceId = (tx) => tx.all('UPDATE device SET id = lower(hex(randomblob(8)))');

@@ -5,7 +5,7 @@ import { deviceOf } from '../../rules/documents/editors';
 
 const HAVE_PARTED = 'SELECT 1 FROM changeLog WHERE key = ? AND ? IN issuedSeqs AND ? NOT IN issuedSeqs';
 
-/** Where both sides of one of `pairs` ({ document, local }) hold such edits, the local ones pass to this opening, so that both are kept. */
+/** Where both sides of one of `pairs` ({ document, local }) hold such edits, the local ones pass to this stint, so that both are kept. */
 export const separateFromClones = async (tx, pairs, { by }) => {
   const id = deviceOf(by);
   for (const { document, local } of pairs) {

@@ -72,7 +72,7 @@ test('a store and a clone of another name come to rest', async () => {
   expect(await readPosition(clone.store)).toMatchObject({ since });
 });
 
-test('an edit replaces that of an earlier opening with no question', async () => {
+test('an edit replaces that of an earlier stint with no question', async () => {
   const { a, b, hearingId } = await openPair(server.url, { now });
   await b.edit(hearingId, { room: '4' });
   await syncAll(b, a);

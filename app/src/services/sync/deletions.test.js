@@ -231,6 +231,20 @@ describe('the device’s own purge', () => {
     expect(await holds(a, hearingId)).toBe(false);
   });
 
+  test('a record that is made again after it does not claim to know the edits that it took', async () => {
+    const { a, b, caseId, hearingId } = await practice();
+    await a.edit(hearingId, { room: 'Before' });
+    await syncAll(a, b);
+    await b.edit(hearingId, { purpose: 'Trial' });
+    await a.remove(hearingId);
+    await a.sync();
+    await openDaily(a, 93);
+    await server.purge();
+    await a.add('hearing', { date: '2027-09-01' }, { id: hearingId, parentId: caseId });
+    await syncAll(a, b);
+    expect(await a.get(hearingId)).toMatchObject({ room: 'Before', purpose: 'Trial' });
+  });
+
   test('waits for no server once the account is gone', async () => {
     const { a, hearingId } = await practice();
     await a.store.transaction(async (tx) => writeMeta(tx, 'syncOwner', { ...(await readMeta(tx, 'syncOwner')), gone: true }));

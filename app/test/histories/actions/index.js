@@ -4,10 +4,11 @@ import onFirstRelease from './firstRelease';
 import forms from './forms';
 import hearings from './hearings';
 import items from './items';
+import meetings from './meetings';
 import review from './review';
 import wholePlanner from './wholePlanner';
 
-export const ACTIONS = { ...forms, ...hearings, ...items, ...review, ...wholePlanner };
+export const ACTIONS = { ...forms, ...hearings, ...items, ...meetings, ...review, ...wholePlanner };
 
 const perform = async (world, device, { name, choice }, action) => {
   const before = await readScreen(device);

@@ -1,14 +1,22 @@
 import { COURT_PREFERENCES_ID } from '../../../src/rules/entities/preferences';
 import { archiveCase, listStillOpen, unarchiveCase } from '../../../src/services/planner/archive';
+import { saveCase } from '../../../src/services/planner/cases';
 import { saveCourtPreferences } from '../../../src/services/planner/deadlines/closedDays';
-import { saveDeadline, setDone } from '../../../src/services/planner/deadlines/deadlines';
+import { saveDeadline, seeWarning, setDone, setDueDate } from '../../../src/services/planner/deadlines/deadlines';
+import { getRecords } from '../../../src/services/planner/records';
 import { applySet, removeApplied } from '../../../src/services/planner/deadlines/sets';
 import { setDefaultCurrency } from '../../../src/services/planner/ledger';
 import { markHeld, setMeetingState } from '../../../src/services/planner/diary/meetings';
 import { makeCase, unmakeCase } from '../../../src/services/planner/diary/personalEntries';
 import { keepDate, listOutOfStep, moveInStep, untie } from '../../../src/services/planner/deadlines/ties';
 import { saveTodo, undateTodo } from '../../../src/services/planner/deadlines/todos';
+import { putBack } from '../../../src/services/planner/undo';
 import { dateOf, doing, is, isIn, on, oneOf } from './picking';
+
+const COURT_RULES = [
+  { countingMethod: 'us-federal', countingRegion: 'US' },
+  { countingMethod: 'england-wales', countingRegion: 'GB-ENG' },
+];
 
 const takingBack = (work) => (user) => doing(user, work, { deletes: true });
 
@@ -27,13 +35,21 @@ export default {
   tick: on(is('deadline', 'todo'), (shown, user) =>
     doing(user, (draft) => setDone(draft, shown, !shown.done), { confirms: shown.date && !shown.done ? [shown] : [] })
   ),
+  redate: on(is('deadline'), async (shown, user) => {
+    const date = user.date();
+    await user.write((draft) => setDueDate(draft, shown, date));
+    const change = { before: [shown], after: await getRecords(user.store, [shown.id]) };
+    const meaning = { replaces: [dateOf({ ...shown, date })], confirms: [shown] };
+    return { replaces: [dateOf(shown)], undo: (later) => doing(later, (draft) => putBack(draft, change, ['date', 'tiedDays']), meaning) };
+  }),
+  seeWarning: on(is('deadline'), (item, user) => doing(user, (draft) => seeWarning(draft, { item, warning: `${item.date} 7` }))),
   dateTodo: on(is('todo'), async (shown, user) => {
     const deadlineId = await user.write((draft) => saveTodo(draft, { shown }, { description: shown.description, date: user.date() }));
     return { deletes: true, undo: takingBack((draft) => undateTodo(draft, { todoId: shown.id, deadlineId })) };
   }),
 
   addTiedDeadline: on(is('hearing', 'deadline'), ({ id, entity, caseId }, user) => {
-    const count = { from: entity, fromId: id, amount: 1 + (user.choice % 20), unit: 'days', direction: 'forward' };
+    const count = { from: entity, fromId: id, amount: 1 + (user.choice % 20), unit: oneOf(user, ['days', 'court-days']), direction: 'forward' };
     return doing(user, (draft) => saveDeadline(draft, { caseId }, { description: user.text(), date: user.date(), count }));
   }),
   settleTie: async (user) => {
@@ -54,6 +70,13 @@ export default {
         ? setDefaultCurrency(draft, oneOf(user, ['EUR', 'GBP']))
         : saveCourtPreferences(draft, user.screen.live.get(COURT_PREFERENCES_ID), { weekend: oneOf(user, [[0], [5, 6]]) })
     ),
+  chooseCourtRules: on(is('case'), (shown, user) =>
+    doing(user, (draft) =>
+      user.choice % 2
+        ? saveCase(draft, shown, oneOf(user, COURT_RULES))
+        : saveCourtPreferences(draft, user.screen.live.get(COURT_PREFERENCES_ID), oneOf(user, COURT_RULES))
+    )
+  ),
 
   toggleArchive: on(is('case'), async (shown, user) => {
     if (shown.status === 'archived') return doing(user, (draft) => unarchiveCase(draft, shown));

@@ -1,0 +1,37 @@
+// Invitations, and what is done to a whole series.
+import { addDays } from '../../../src/rules/calendar/dates';
+import { followersOf } from '../../../src/rules/calendar/repeats';
+import { createFormats } from '../../../src/rules/words/formats';
+import { leaveUntold, prepareInvitation, recordInvitation } from '../../../src/services/papers/invitations';
+import { listSeries, removeAll, setRepeat, setStates, undeleteAll } from '../../../src/services/planner/diary/series';
+import { doing, is, on, oneOf } from './picking';
+
+const SENDING = { formats: createFormats({ tag: 'en-GB', hour12: false }), deviceZone: 'Europe/London' };
+
+/** An action on one of a series and those that follow it. */
+const fromHereOn = (act) =>
+  on(
+    ({ seriesId }) => seriesId,
+    async (shown, user) => act([shown, ...followersOf(shown, await listSeries(user.store, shown.seriesId))], user)
+  );
+
+export default {
+  invite: on(is('meeting'), async (shown, user) => {
+    const { sent } = await prepareInvitation(user.store, shown, SENDING);
+    return doing(user, (draft) => recordInvitation(draft, shown.id, sent));
+  }),
+  leaveUntold: on(
+    ({ invited, invitedTo }) => invited && invitedTo,
+    (shown, user) => doing(user, (draft) => leaveUntold(draft, shown, shown.invited.people))
+  ),
+
+  changeRepeat: on(is('meeting', 'personalEntry'), (shown, user) => {
+    const rule = { repeat: 'weekly', repeatUntil: addDays(shown.date, oneOf(user, [7, 21])) };
+    return doing(user, (draft) => setRepeat(draft, shown.id, rule), { deletes: true, moves: true });
+  }),
+  cancelSeries: fromHereOn((items, user) => doing(user, (draft) => setStates(draft, items, 'cancelled'), { confirms: items })),
+  removeSeries: fromHereOn((items, user) => {
+    const ids = items.map(({ id }) => id);
+    return doing(user, (draft) => removeAll(draft, ids), { deletes: true, undo: (later) => doing(later, (draft) => undeleteAll(draft, ids)) });
+  }),
+};
