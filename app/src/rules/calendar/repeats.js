@@ -111,6 +111,10 @@ const changesTo = (shown, values) => {
   return pickBy(values, (value, name) => name in before && !isEqual(value ?? null, before[name]));
 };
 
+/** Whether giving a `member` these `values` would replace any of its words. */
+export const hasOtherText = (member, values) =>
+  Object.keys(changesTo(member, values)).some((name) => typeof member[name] === 'string' && !WHEN.includes(name));
+
 export const movesIt = (shown, values) => WHEN.some((name) => name in changesTo(shown, values));
 
 /** What a later `member` takes when `shown` is given `values` with those that follow. One that was moved alone keeps its date and time. */

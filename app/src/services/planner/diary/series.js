@@ -1,7 +1,7 @@
 // What meetings and personal entries share: they may repeat, and be changed alone or with those that follow.
 import sortBy from 'lodash/sortBy';
 import { v5 as derivedId } from 'uuid';
-import { carryOver, faultOfRepeat, followersOf, movesIt, planRepeat } from '../../../rules/calendar/repeats';
+import { carryOver, faultOfRepeat, followersOf, hasOtherText, movesIt, planRepeat } from '../../../rules/calendar/repeats';
 import { Refusal } from '../../../rules/refusal';
 import { getRecord, lookUp } from '../records';
 
@@ -9,6 +9,18 @@ import { getRecord, lookUp } from '../records';
 export const listSeries = async (db, seriesId) => (seriesId ? sortBy(await lookUp(db, 'series', seriesId), 'seriesWeek') : []);
 
 const listFollowers = async (db, item) => followersOf(item, await listSeries(db, item.seriesId));
+
+/**
+ * One that was deleted comes back, with its notes and with what its attendees were told. If that would overwrite a text of its own,
+ * it stays in Recently deleted, and another takes its place.
+ */
+const addMember = async (draft, item, values, id) => {
+  const former = await draft.slot(id);
+  if (!former) return draft.create(item.entity, values, { id, parentId: item.caseId });
+  if (hasOtherText(former.stored, values)) return addMember(draft, item, values, derivedId('again', id));
+  await draft.undelete(id);
+  return draft.update(await getRecord(draft, id), { ...values, state: 'scheduled', movedAlone: null });
+};
 
 /** Makes a record repeat by `rule` ({ repeat, repeatUntil }) from its own date on. Returns what `planRepeat` planned. */
 export const setRepeat = async (draft, id, rule) => {
@@ -19,16 +31,7 @@ export const setRepeat = async (draft, id, rule) => {
   const plan = planRepeat(item, await listSeries(draft, item.seriesId), rule);
   for (const member of plan.remove) await draft.remove(member.id);
   for (const change of plan.change) await draft.update(change.item, change.values);
-  for (const values of plan.add) {
-    const memberId = derivedId(String(values.seriesWeek), values.seriesId);
-    if (await draft.slot(memberId)) {
-      // It was deleted, and comes back with its notes and with what its attendees were told.
-      await draft.undelete(memberId);
-      await draft.update(await getRecord(draft, memberId), { ...values, state: 'scheduled', movedAlone: null });
-    } else {
-      await draft.create(item.entity, values, { id: memberId, parentId: item.caseId });
-    }
-  }
+  for (const values of plan.add) await addMember(draft, item, values, derivedId(String(values.seriesWeek), values.seriesId));
   return plan;
 };
 

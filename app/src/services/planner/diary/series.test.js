@@ -10,6 +10,7 @@ import { addNote } from '../notes';
 import { savePersonalEntry } from './personalEntries';
 import { getRecord, listChildren } from '../records';
 import { listSeries, removeAll, setRepeat, setStates } from './series';
+import { listDeleted } from '../trash';
 
 const MEETING = { subject: 'Review', date: '2027-03-01', time: '10:00', durationMin: 30, attendeeIds: [] };
 const WEEKLY = { repeat: 'weekly', repeatUntil: '2027-03-29' };
@@ -113,6 +114,15 @@ test('a series that is cut short and made longer again gets its notes back', asy
   await series.repeat(1, WEEKLY);
   expect((await series.at(4)).id).toBe(last.id);
   expect(await listChildren(series.store, { parentId: last.id, entity: 'note' })).toMatchObject([{ text: 'Year end' }]);
+});
+
+test('one that was cut off with a text of its own stays in Recently deleted when the series is made longer again', async () => {
+  const series = await book(WEEKLY);
+  await series.save(4, { place: 'At the expert’s' });
+  await series.repeat(3, { repeat: null });
+  await series.repeat(3, WEEKLY);
+  expect([(await series.days()).length, (await series.at(4)).place]).toEqual([5, undefined]);
+  expect(await listDeleted(series.store, 9)).toMatchObject([{ record: { place: 'At the expert’s' } }]);
 });
 
 test('it can become rarer from one date on', async () => {
