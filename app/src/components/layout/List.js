@@ -2,11 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import { STEPS_BY_ARROWS } from '../controls/keyboard';
+import ListCell from './ListCell';
 import { ADD_BUTTON_CLEARANCE } from './Page';
 
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: ADD_BUTTON_CLEARANCE };
 // FlashList would draw two rows, lay out the page, and so on until the screen is full.
-const ROWS_AT_ONCE = 6;
+const ROWS_AT_ONCE = 14;
 // A row that arrives at the top must be seen, not scrolled past.
 const STAY_AT_TOP = { disabled: true };
 
@@ -14,26 +15,28 @@ const idOf = (item) => item.id;
 
 /**
  * A long list, for a `Screen` with `scroll={false}`. `onMore` is called near the end; give it only while there may be more.
- * It goes back to its top when `startOver` changes.
+ * It is drawn once it has `data`, and goes back to its top when `startOver` changes.
  */
 const List = ({ data, renderRow, keyOf = idOf, onMore, startOver, header, empty, ...props }) => {
   const list = useRef();
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [startOver]);
   const renderItem = useCallback(({ item }) => <Slot {...STEPS_BY_ARROWS}>{renderRow(item)}</Slot>, [renderRow]);
+  if (!data) return null;
   return (
     <FlashList
       ref={list}
       tabIndex={0}
-      data={data ?? []}
+      data={data}
       keyExtractor={keyOf}
       renderItem={renderItem}
       onEndReached={onMore}
       onEndReachedThreshold={1}
       drawDistance={150}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header && <Header>{header}</Header>}
-      ListEmptyComponent={data ? empty : null}
+      ListEmptyComponent={empty}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
