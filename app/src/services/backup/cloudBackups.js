@@ -6,6 +6,7 @@ import { holdsRecords, NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { explain, Refusal } from '../../rules/refusal';
 import { request } from '../cloud/http';
 import { countRecords } from '../planner/records';
+import { sendAhead } from '../sync/wire';
 import { fetchCopy } from './copies';
 import { withFrozenPages } from './pages';
 import { partsOf } from './parts';
@@ -67,10 +68,11 @@ export const backUpNow = async (store, session, options = {}) => {
 /** Downloads a backup as a copy, to preview and restore. `onProgress` hears the share that is done. */
 export const fetchBackup = (store, session, id, { onProgress } = {}) =>
   fetchCopy(store, snapshotOf(session, id), async (keep) => {
-    for (let part = 0, parts = 1; part < parts; part++) {
-      const reply = await request(session, 'get', `/backup/${id}`, { params: { part } });
-      parts = reply.parts;
-      await keep(reply.data);
+    const fetch = (part) => sendAhead(request(session, 'get', `/backup/${id}`, { params: { part } }));
+    for (let part = 0, coming = await fetch(0); coming; part++) {
+      const { parts, data } = await coming.reply;
+      coming = part + 1 < parts && (await fetch(part + 1));
+      await keep(data);
       onProgress?.((part + 1) / parts);
     }
   });

@@ -4,6 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
+import { REDOABLE } from '../store/steps';
 import { cutShort, damaged, partsOf, RECORDS_A_STEP } from './parts';
 
 export const BACKUP_TOPIC = 'backup';
@@ -37,7 +38,7 @@ export const fetchCopy = async (store, snapshot, fetchParts) => {
   await store.transaction(dropSpareCopies);
   let part = 0;
   try {
-    await fetchParts((data) => store.transaction((tx) => addPart(tx, copy, part++, data)));
+    await fetchParts((data) => store.transaction((tx) => addPart(tx, copy, part++, data), REDOABLE));
   } catch (error) {
     await store.transaction((tx) => tx.all('DELETE FROM backupParts WHERE copy = ?', [copy.name]));
     throw error;

@@ -6,6 +6,7 @@ import { Gunzip, Gzip } from 'fflate';
 import { Refusal } from '../../rules/refusal';
 import { sealerFor } from '../cloud/sealing';
 import { letOthersRun } from '../platform/letOthersRun';
+import { PACE } from '../platform/pace';
 
 export const BACKUP_FORMAT = 1;
 
@@ -13,9 +14,9 @@ export const BACKUP_FORMAT = 1;
 export const LARGEST_PART = 16e6;
 
 // Each is little enough work that a phone's screen stays alive.
-export const RECORDS_A_STEP = 100;
+export const RECORDS_A_STEP = 100 * PACE;
 const CHARACTERS_TO_PACK_A_STEP = 12000;
-const BYTES_TO_UNPACK_A_STEP = 12000;
+const BYTES_TO_UNPACK_A_STEP = 12000 * PACE;
 
 export const damaged = () => new Refusal('This backup is damaged and cannot be restored. Nothing was changed. Try another backup.');
 

@@ -5,6 +5,7 @@ import { documentFromText } from '../../rules/documents/documentText';
 import { ENTITIES } from '../../rules/entities';
 import { DERIVATIONS } from '../derived';
 import { letOthersRun } from '../platform/letOthersRun';
+import { PACE } from '../platform/pace';
 import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
@@ -74,7 +75,7 @@ const setAside = async (tx, { key, id, entity, version, document }) => {
 const deriveSome = async (tx) => {
   let done = 0;
   for (let block = 0; block < BLOCKS_A_STEP; block++) {
-    const rows = await tx.all(`SELECT * FROM underived ORDER BY key LIMIT ${ROWS_A_BLOCK}`);
+    const rows = await tx.all(`SELECT * FROM underived ORDER BY key LIMIT ${ROWS_A_BLOCK * PACE}`);
     if (!rows.length) break;
     await storeWarily(tx, rows, { store: (some) => derive(tx, some), onUnfit: (row) => setAside(tx, row) });
     await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);

@@ -1,6 +1,8 @@
 // A pull waits on disk, in blocks, until all of it is in. Beside the blocks is its own place:
 //   { epoch, known, purgedThrough, from, since, count, checkpoint?, isComplete?, done?, lastKeyBefore? }
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import sortBy from 'lodash/sortBy';
+import { PACE } from '../platform/pace';
 import { readMeta, writeMeta } from '../store/meta';
 import { inBlocks } from '../store/steps';
 import { blockToRows, rowsToBlock, unpackBlock } from './pull/blocks';
@@ -46,8 +48,11 @@ export const nextTurn = async (tx) => {
   return page === null ? undefined : Math.floor(page / PAGES_A_TURN);
 };
 
-/** Takes the next block off the disk, which frees its room for the records, and gives its rows. */
-export const takeStagedRows = async (tx) => {
-  const { heads, documents } = await tx.get('DELETE FROM stagedPages WHERE page = (SELECT min(page) FROM stagedPages) RETURNING heads, documents');
-  return heads ? blockToRows(heads, documents) : unpackBlock(fromBase64(documents));
+const TAKE = `DELETE FROM stagedPages WHERE page IN (SELECT page FROM stagedPages WHERE page < ? ORDER BY page LIMIT ${PACE}) RETURNING *`;
+
+/** Takes the next blocks of this turn off the disk, which frees their room for the records, and gives the last row of each record. */
+export const takeStagedRows = async (tx, turn) => {
+  const blocks = sortBy(await tx.all(TAKE, [(turn + 1) * PAGES_A_TURN]), 'page');
+  const rows = blocks.flatMap(({ heads, documents }) => (heads ? blockToRows(heads, documents) : unpackBlock(fromBase64(documents))));
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
 };

@@ -52,7 +52,7 @@ const isLate = (row) => {
 const applyBlock = async (tx, turn, pull, context) => {
   // A checkpoint can be older than the server's last purge.
   const isPurged = ({ version, document }) => TURN_OF_STAGE.includes(turn) && version <= pull.purgedThrough && document && isTombstone(document);
-  const rows = reject((await takeStagedRows(tx)).map(readRow), isPurged);
+  const rows = reject((await takeStagedRows(tx, turn)).map(readRow), isPurged);
   const [late, due] = turn === TURNS.rows ? partition(rows, isLate) : [[], rows];
   await stageRows(tx, TURNS.lateRows, late);
   context.mayBeOvertaken = turn !== TURNS.rows && !context.epochChanged;

@@ -1,4 +1,5 @@
 // Runs with this device's own session, which the status dot follows.
+import throttle from 'lodash/throttle';
 import { explain } from '../../../rules/refusal';
 import { backoffMs } from '../../../rules/words/syncStatus';
 import { backUpIfDue } from '../../backup/automatic';
@@ -15,13 +16,18 @@ const BYTES_WORTH_SHOWING = 50000;
 
 const IDLE = { asked: false, progress: null, movedBytes: 0 };
 
+// Drawing each step of it would take a fifth of a download's time.
+const SHOWN_EVERY_MS = 250;
+const showBytes = throttle(noteActivity, SHOWN_EVERY_MS, { trailing: false });
+const showProgress = throttle(noteActivity, SHOWN_EVERY_MS, { trailing: false });
+
 /** On a slow link, a single batch takes long enough to need progress of its own. */
 const countingBytes = (session) => {
   let movedBytes = 0;
-  return { ...session, onMoved: (bytes) => (movedBytes += bytes) > BYTES_WORTH_SHOWING && noteActivity({ movedBytes }) };
+  return { ...session, onMoved: (bytes) => (movedBytes += bytes) > BYTES_WORTH_SHOWING && showBytes({ movedBytes }) };
 };
 
-const onProgress = (progress) => (progress.total ?? progress.done) > WORTH_SHOWING && noteActivity({ progress });
+const onProgress = (progress) => (progress.total ?? progress.done) > WORTH_SHOWING && showProgress({ progress });
 
 const noteFailure = (error) => {
   const failures = readActivity().failures + 1;
