@@ -13,6 +13,9 @@ import { action, queryHook, withStore } from './core/queries';
 import { nameRecord } from './core/records';
 import { useToast } from './ui/feedback';
 
+// Some may be one phrase in two spellings.
+const PHRASES_READ = 10;
+
 export const useChain = queryHook(listChain, { reads: ['hearing'] });
 export const useCaseChains = queryHook(listCaseChains, { reads: ['hearing'] });
 export const useWaiting = queryHook(findWaiting, { reads: ['hearing'] });
@@ -45,7 +48,7 @@ export const useStepStart = queryHook(
       state,
       usualPhrases(
         state,
-        (await listPhrases(store, field)).map(({ text }) => text)
+        (await listPhrases(store, field, PHRASES_READ)).map(({ text }) => text)
       ),
     ];
     const [legalCase, previous, ...phrases] = await Promise.all([

@@ -24,6 +24,7 @@ const negated = ([kind, scope, name, amount]) => [kind, scope, name, -amount];
 export default {
   schema: [
     `CREATE TABLE tallies (kind TEXT NOT NULL, scope TEXT NOT NULL, name TEXT NOT NULL, total INTEGER NOT NULL, PRIMARY KEY (kind, scope, name)) WITHOUT ROWID`,
+    `CREATE INDEX repeatedPhrases ON tallies (scope, total DESC, name) WHERE kind = 'phrase' AND total > 1`,
   ],
   update: (tx, changes) =>
     addToTallies(

@@ -45,12 +45,13 @@ export const lookUp = (db, kind, value, limit = -1) =>
 export const countRecords = async (db) =>
   Object.fromEntries((await db.all(`SELECT name, total FROM tallies WHERE kind = 'count'`)).map(({ name, total }) => [name, total]));
 
+// Most phrases are typed once, and need no sorting.
+const PHRASES = `SELECT * FROM (SELECT name FROM tallies WHERE kind = 'phrase' AND scope = ? AND total > 1 ORDER BY total DESC, name LIMIT ?)
+  UNION ALL SELECT name FROM tallies WHERE kind = 'phrase' AND scope = ? AND total = 1 LIMIT ?`;
+
 /** What was typed before in a field, most used first. */
-export const listPhrases = async (db, field) =>
-  (await db.all(`SELECT name FROM tallies WHERE kind = 'phrase' AND scope = ? ORDER BY total DESC LIMIT 500`, [field])).map(({ name }) => ({
-    text: name,
-    folded: fold(name),
-  }));
+export const listPhrases = async (db, field, limit = 500) =>
+  (await db.all(PHRASES, [field, limit, field, limit])).map(({ name }) => ({ text: name, folded: fold(name) }));
 
 /** Updates `shown`, or adds a record when there is none. Returns the id. `rewrite` is that of the draft's `update`. */
 export const saveRecord = async (draft, { entity, shown, parentId, rewrite }, values) => {

@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
 import zip from 'lodash/zip';
 import { searchTerms } from '../../rules/words/searchTerms';
 import { catchUpSearch } from '../derived/search';
@@ -37,14 +38,14 @@ const MATCHING_KEYS = ['case', 'contact', 'text'].map((index) => `SELECT rowid F
 
 const FIRST_MATCH_IN_CASES = `
   WITH cases (id) AS (SELECT value FROM json_each(?)),
-  members (caseId, key, rank) AS (
+  members (caseId, key, rank) AS MATERIALIZED (
     SELECT id, key, 0 FROM cases CROSS JOIN records USING (id)
     UNION ALL SELECT cases.id, key, key FROM cases CROSS JOIN records ON parentId = cases.id
     UNION ALL SELECT cases.id, note.key, note.key FROM cases CROSS JOIN records item ON item.parentId = cases.id
       CROSS JOIN records note ON note.parentId = item.id
-    UNION ALL SELECT cases.id, key, key FROM cases CROSS JOIN lookups ON kind = 'contactOf' AND value = cases.id)
-  SELECT caseId, data FROM (SELECT caseId, key, min(rank) FROM members WHERE +key IN (${MATCHING_KEYS}) GROUP BY caseId)
-    CROSS JOIN records USING (key)`;
+    UNION ALL SELECT cases.id, key, key FROM cases CROSS JOIN lookups ON kind = 'contactOf' AND value = cases.id),
+  matching AS (SELECT rowid FROM (${MATCHING_KEYS}) WHERE +rowid IN (SELECT key FROM members))
+  SELECT caseId, data FROM (SELECT caseId, key, min(rank) FROM members WHERE +key IN matching GROUP BY caseId) CROSS JOIN records USING (key)`;
 
 /** Those of the cases that hold every term somewhere, as [{ caseId, found }]. A term is its query for each of the three indexes. */
 const keepHoldingAll = async (db, caseIds, terms) => {
@@ -57,20 +58,33 @@ const keepHoldingAll = async (db, caseIds, terms) => {
   return kept.map(({ caseId, found }) => ({ caseId, found: uniqBy(found, 'id').filter(({ id }) => id !== caseId) }));
 };
 
+/** { term, count } of the term with the fewest matches, or of the first with so few that one step reads them all. */
+const findRarest = async (db, terms) => {
+  let rarest = { count: Infinity };
+  for (const term of terms) {
+    const { count } = await db.get(`SELECT count(*) AS count FROM (${MATCHING_KEYS} LIMIT ${LEADS.most})`, term);
+    if (count < rarest.count) rarest = { term, count };
+    if (count <= LEADS.aStep) break;
+  }
+  return rarest;
+};
+
 const findApart = async (db, typed, { except, wanted }) => {
   const inNames = searchTerms(typed);
   if (inNames.length < 2 || wanted <= 0) return [];
   const terms = zip(inNames, inNames, searchTerms(typed, SHORTEST_START_IN_TEXT));
-  const counts = await Promise.all(terms.map((term) => db.get(`SELECT count(*) AS count FROM (${MATCHING_KEYS} LIMIT ${LEADS.most})`, term)));
-  const [rarest, ...others] = sortBy(zip(terms, counts), '1.count');
+  const rarest = await findRarest(db, terms);
 
   const tried = new Set(except);
   const results = [];
-  for (let offset = 0; offset < rarest[1].count && results.length < wanted; offset += LEADS.aStep) {
-    const leads = await db.records(`SELECT data FROM records WHERE key IN (${MATCHING_KEYS} LIMIT ${LEADS.aStep} OFFSET ?)`, [...rarest[0], offset]);
+  for (let offset = 0; offset < rarest.count && results.length < wanted; offset += LEADS.aStep) {
+    const leads = await db.records(`SELECT data FROM records WHERE key IN (${MATCHING_KEYS} LIMIT ${LEADS.aStep} OFFSET ?)`, [
+      ...rarest.term,
+      offset,
+    ]);
     const caseIds = uniq((await placeInCases(db, leads)).map(({ caseId }) => caseId)).filter((id) => id && !tried.has(id));
     caseIds.forEach((id) => tried.add(id));
-    results.push(...(await keepHoldingAll(db, caseIds, [...others.map(([term]) => term), rarest[0]])));
+    results.push(...(await keepHoldingAll(db, caseIds, [...without(terms, rarest.term), rarest.term])));
   }
   return results;
 };
