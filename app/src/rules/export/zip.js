@@ -1,5 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Zip, ZipDeflate } from 'fflate';
+import { PACK_AS_IT_COMES } from '../packing';
 
 const CHARACTERS_A_STEP = 12288;
 
@@ -16,7 +17,7 @@ export const openZip = (onBytes) => {
 
   /** A file to `write` text or `writeBytes` to, and then `end`. The fastest level is used, for a phone's sake. */
   const open = (name, { isStored } = {}) => {
-    const file = new ZipDeflate(name, { level: isStored ? 0 : 1, mem: 4 });
+    const file = new ZipDeflate(name, { ...PACK_AS_IT_COMES, level: isStored ? 0 : 1, mem: 4 });
     zip.add(file);
     let waiting = '';
     const push = (isLast) => {

@@ -1,5 +1,5 @@
 // What a client is told of a hearing. Its outcome, reasons and notes are the lawyer's own, and stay out.
-import { isUndated } from './index';
+import { isUndated, roomOf } from './index';
 
 const describeWhen = ({ date, time, lastDate }, formats) =>
   [formats.longDate(date), time && ` at ${formats.time(time)}`, lastDate > date && `, until ${formats.longDate(lastDate)}`].filter(Boolean).join('');
@@ -19,7 +19,7 @@ export const writeToClient = ({ hearing, earlier, legalCase, header }, formats) 
   const caption = legalCase.number ? `${legalCase.title} (${legalCase.number})` : legalCase.title;
   const toAttend = hearing.state === 'scheduled' && [
     legalCase.court && `Court: ${legalCase.court}`,
-    hearing.room && `Room: ${hearing.room}`,
+    hearing.room && `Room: ${roomOf(hearing)}`,
     !hearing.time && 'There is no time yet.',
   ];
   const paragraphs = [[caption], [describeNews(hearing, earlier, formats), ...(toAttend || [])], [header?.name, header?.practiceName]];

@@ -47,3 +47,6 @@ export const describePrevious = (hearing, formats, quote = (words) => words) => 
   const said = joinParts(reasonOf(hearing), hearing.outcome);
   return said ? `${when}: ${quote(said)}` : when;
 };
+
+/** A hearing's room, to follow the label "Room". */
+export const roomOf = ({ room }) => room?.replace(/^room\s+/i, '');

@@ -1,6 +1,6 @@
 import { addMinutes } from '../calendar/dates';
 import entity from '../entities/hearing';
-import { describePrevious, describeState, isUndated, reasonOf } from '../hearings';
+import { describePrevious, describeState, isUndated, reasonOf, roomOf } from '../hearings';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
 import { daysOf, describeDayOf, lastDayOf, mergeDays } from './days';
@@ -63,7 +63,7 @@ const sheetLine = ({ item, legalCase, ...day }, { previous }, formats) => ({
   position: item.listNumber && `No. ${isolate(item.listNumber)}`,
   place: isolate(legalCase?.court),
   where: labelled([
-    ['Room', isolate(item.room)],
+    ['Room', isolate(roomOf(item))],
     ['Judge', isolate(legalCase?.judge), { isMinor: true }],
   ]),
   facts: labelled([

@@ -3,6 +3,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { Gunzip, Gzip } from 'fflate';
+import { PACK_AS_IT_COMES } from '../../rules/packing';
 import { Refusal } from '../../rules/refusal';
 import { sealerFor } from '../cloud/sealing';
 import { letOthersRun } from '../platform/letOthersRun';
@@ -35,8 +36,6 @@ const through = async (stream, input, take) => {
   for (let at = 0, bytes; at < input.length;) {
     [bytes, at] = take(at);
     stream.push(bytes, at >= input.length);
-    // Until something has come out, fflate would save up 96 kB and pack it in one step.
-    if (!length && at < input.length) stream.flush?.();
     if (length > LARGEST_PART) throw damaged();
     await letOthersRun();
   }
@@ -46,7 +45,7 @@ const through = async (stream, input, take) => {
 };
 
 const pack = (text) =>
-  through(new Gzip({ level: 3, mem: 4, mtime: 0 }), text, (at) => {
+  through(new Gzip({ ...PACK_AS_IT_COMES, level: 3, mem: 4, mtime: 0 }), text, (at) => {
     // Never between the halves of a character.
     const end = at + CHARACTERS_TO_PACK_A_STEP + Number(text.codePointAt(at + CHARACTERS_TO_PACK_A_STEP - 1) > 0xffff);
     return [utf8fromString(text.slice(at, end)), end];

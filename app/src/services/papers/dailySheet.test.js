@@ -67,6 +67,13 @@ With: Dr Ada Whitlock (07700 900461)
 End of sheet · 3 items · Made 18 Mar 2031, 08:00`);
 });
 
+test('a room that was typed with the word is not called a room twice', async () => {
+  const store = await plannerWith(async (draft) => {
+    await draft.create('hearing', { date: DAY, room: 'Room 4' }, { parentId: await draft.create('case', { title: 'Smith v. Roe' }) });
+  });
+  expect(writeMessage(await sheetOf(store)).text).toContain('\nRoom: 4\n');
+});
+
 test('the page holds every word of the model', async () => {
   const { to, subject, ...sheet } = await sheetOf(await plannerWith(fullDay), { groupBy: 'court', withDeadlines: true });
   const wordsIn = (value) => (typeof value === 'string' ? [value] : Object.values(omit(value, 'form', 'entity')).flatMap(wordsIn));

@@ -2,6 +2,7 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { Deflate, inflateSync } from 'fflate';
 import sumBy from 'lodash/sumBy';
+import { PACK_AS_IT_COMES } from '../../../rules/packing';
 import { letOthersRun } from '../../platform/letOthersRun';
 
 /** [heads, documents]. One document a line, so that they need no escaping: the app never writes a line break in one. */
@@ -31,7 +32,7 @@ const joinBytes = (pieces) => {
 const packBlock = async (rows) => {
   const bytes = utf8fromString(rowsToBlock(rows).join('\n'));
   const pieces = [];
-  const deflate = new Deflate({ level: 3 }, (piece) => pieces.push(piece));
+  const deflate = new Deflate({ ...PACK_AS_IT_COMES, level: 3 }, (piece) => pieces.push(piece));
   for (let at = 0; at < bytes.length; at += BYTES_A_SLICE) {
     await letOthersRun();
     deflate.push(bytes.subarray(at, at + BYTES_A_SLICE), at + BYTES_A_SLICE >= bytes.length);
