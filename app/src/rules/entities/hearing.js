@@ -37,8 +37,8 @@ export default {
     afterId: optional(z.uuid()),
     // Its date was set after a postponement with no date, and so need not be the later one.
     relisted: mark,
-    // The times of the later edits of its leader's room, purpose and duration that it took over.
-    tookOver: optional(z.array(z.number())),
+    // The later edits of its leader's room, purpose and duration that it took over.
+    tookOver: optional(z.array(z.object({ by: z.string(), seq: z.int() }))),
     // Deleted by taking back the step that made it, with nothing left in it for Recently deleted to keep.
     undone: mark,
     snoozedUntil: optional(date),

@@ -13,7 +13,8 @@ import { createFormats } from '../../../rules/words/formats';
 import { describeHolidayGap, findRegions, readClosedDays, readYear, saveClosedDay, saveCourtPreferences } from './closedDays';
 import { saveDeadline, setDone, setDueDate } from './deadlines';
 import { applySet, readLinesOfCase, removeApplied } from './sets';
-import { postponeHearing } from '../hearings/hearings';
+import { forgetSlots } from '../../store/slots';
+import { postponeHearing, setNewDate } from '../hearings/hearings';
 import { listChildren, listWithCases } from '../records';
 import { countOutOfStep, findOutOfStep, keepDate, listOutOfStep, listStarts, moveInStep, readTie, snoozeDeadline } from './ties';
 
@@ -294,4 +295,14 @@ test('a circle that two devices close between them proposes no date, and ends wh
   expect(await proposals()).toEqual(['2027-06-01 circle', '2027-06-08 circle', '2027-06-15 circle']);
   await settle(keepDate);
   expect(await countOutOfStep(a.store)).toBe(0);
+});
+
+test('a deadline follows its hearing’s chain after the date that it was counted from is deleted and purged', async () => {
+  const { a, run, hearingId, saveForm, proposals } = await practice();
+  const mistakenId = await run(postponeHearing, await a.get(hearingId), { date: '2027-07-15' });
+  await saveForm({ from: 'hearing', hearingId: mistakenId, amount: '7', unit: 'days', direction: 'backward', date: '2027-07-08' });
+  await a.remove(mistakenId);
+  await run(setNewDate, await a.get(hearingId), { date: '2027-07-22' });
+  await run(async (draft) => forgetSlots(draft, [await draft.slot(mistakenId)]));
+  expect(await proposals()).toEqual(['2027-07-08 2027-07-15']);
 });

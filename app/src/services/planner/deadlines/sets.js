@@ -3,7 +3,7 @@ import { linesFrom, planSet } from '../../../rules/deadlines/sets';
 import { MOST_LINES } from '../../../rules/entities/deadlineSet';
 import { getRecord, listChildren } from '../records';
 import { readCourt } from './closedDays';
-import { listStarts, refusingFaults, requireAnswer, requireStart, withAnchors } from './ties';
+import { fromFirstOfChain, listStarts, refusingFaults, requireAnswer, requireStart, withAnchors } from './ties';
 
 export const listSets = (db) => db.records(`SELECT data FROM live WHERE entity = 'deadlineSet' AND status = 'kept' ORDER BY sortKey, id`);
 
@@ -37,7 +37,7 @@ export const applySet = async (draft, { set, caseId, start }) => {
     idOf.set(line.key, existingId);
     if (existingId) continue;
     requireAnswer(working);
-    const from = idOf.get(line.fromKey) ? { from: 'deadline', fromId: idOf.get(line.fromKey) } : start;
+    const from = idOf.get(line.fromKey) ? { from: 'deadline', fromId: idOf.get(line.fromKey) } : await fromFirstOfChain(draft, start);
     const values = { description: line.description, critical: line.critical, date: working.date, reminderOffsetMin: USUAL_REMINDER_MIN };
     idOf.set(line.key, await draft.create('deadline', { ...values, count: { ...from, ...count }, working }, { parentId: caseId }));
     added.push(idOf.get(line.key));

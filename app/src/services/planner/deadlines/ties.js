@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 import { daysBetween } from '../../../rules/calendar/dates';
@@ -41,6 +42,13 @@ const findCircles = async (db, deadlines) => {
 };
 
 const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
+
+/** A count or start as it is stored: from the first hearing of a chain, which leads to whichever is the last, even once others are purged. */
+export const fromFirstOfChain = async (db, count) => {
+  if (count.from !== 'hearing') return count;
+  const pathOf = await followLinks(db, [count.fromId], ({ previousId }) => previousId);
+  return { ...count, fromId: findLast(pathOf(count.fromId)).id };
+};
 
 const anchorIdOf = (deadline) => countOf(deadline)?.fromId;
 
@@ -186,7 +194,7 @@ export const valuesOfCount = async (db, { shown, caseId }, { count, date }) => {
   const [start, court] = [await requireStart(db, count), await readCourt(db, shown?.caseId ?? caseId)];
   const working = refusingFaults(() => workOut(count, start, court));
   requireAnswer(working);
-  return { ...UNTIED, count, working };
+  return { ...UNTIED, count: await fromFirstOfChain(db, count), working };
 };
 
 /** The values that settling or snoozing may change, for an Undo. */

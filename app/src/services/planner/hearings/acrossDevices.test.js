@@ -6,7 +6,7 @@ import { successorIdOf } from '../../../rules/hearings/links';
 import { isCalledOff } from '../../../rules/items';
 import { flagsOf } from '../../../rules/items/flags';
 import { describeQuestion, questionsOf } from '../../../rules/review';
-import { forgetSlots } from '../../store/slots';
+import { forgetSlots, loadSlots, saveSlots } from '../../store/slots';
 import { movePosition } from '../../sync/position';
 import { listDay } from '../diary/agenda';
 import { cancelHearing, editHearing, markHeld, postponeHearing, reopenHearing, undoPostponement, withdrawNewDate } from './hearings';
@@ -303,6 +303,16 @@ test('taking back a new date asks nothing about a room that another device typed
   await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
   await a.store.write((draft) => withdrawNewDate(draft, hearingId));
   expect([(await a.get(hearingId)).room, await countReview(a.store)]).toEqual(['Room 7', 0]);
+});
+
+test('taking back a new date that arrived ahead of its leader keeps the room that it took over', async () => {
+  const { a, b, hearingId, play } = await twoDevices();
+  await b.edit(hearingId, { room: 'Room 9' });
+  await play(b, [postpone('04-07')]);
+  const [{ id, entity, document }] = await loadSlots(b.store, [successorIdOf(hearingId)]);
+  await a.store.transaction((tx) => saveSlots(tx, [{ id, entity, document }]));
+  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
+  expect((await a.get(hearingId)).room).toBe('Room 9');
 });
 
 test('taking back Held keeps the reason of a cancellation that lost', async () => {

@@ -2,6 +2,7 @@
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import { v5 as uuidFrom } from 'uuid';
+import { hasSeen, includesEdit } from '../../../rules/documents/document';
 import { followerIdOf, ownKeysOf } from '../../../rules/hearings/links';
 import { findFollowers } from '../../derived/hearingLinks';
 import { retie } from '../deadlines/ties';
@@ -11,8 +12,8 @@ import { getRecord, listChildren } from '../records';
 /** What a successor takes over from the hearing that was postponed. */
 const SETTING = ['room', 'purpose', 'durationMin'];
 
-/** The edits that have given one of `names` a value since the hearing was made. */
-const retypingsOf = ({ edits, createdAt }, names) => edits.filter(({ at, values }) => at !== createdAt && names.some((name) => values[name]));
+/** The edits that have changed one of `names` since the hearing was made. */
+const retypingsOf = ({ edits, createdAt }, names) => edits.filter(({ at, values }) => at !== createdAt && names.some((name) => name in values));
 
 /** No id is used twice, so a deleted follower stays as it was. Returns the new one's id. */
 export const addFollower = async (draft, leader, link, values) => {
@@ -22,7 +23,7 @@ export const addFollower = async (draft, leader, link, values) => {
 };
 
 export const addSuccessor = async (draft, leader, values) => {
-  const tookOver = retypingsOf((await draft.existing(leader.id)).document, SETTING).map(({ at }) => at);
+  const tookOver = retypingsOf((await draft.existing(leader.id)).document, SETTING).map((edit) => pick(edit, 'by', 'seq'));
   return addFollower(draft, leader, 'previousId', { ...pick(leader, SETTING), ...values, ...(tookOver.length && { tookOver }) });
 };
 
@@ -63,9 +64,13 @@ export const dropNoteCopies = async (draft, fromId, heirIds) => {
 /** Deletes a successor. Its notes, its tied deadlines and what was changed in its setting pass to `leader`. */
 export const withdrawSuccessor = async (draft, successor, leader) => {
   const { document } = await draft.existing(successor.id);
-  const changed = SETTING.filter((name) => successor[name] && !document.edits.some(({ values }) => values.previousId && values[name]));
   const slot = await draft.existing(leader.id);
-  const isRetyped = (name) => retypingsOf(slot.document, [name]).some(({ at }) => !successor.tookOver?.includes(at));
+  const { tookOver = [] } = successor;
+  // A successor can arrive ahead of the edits that it took over.
+  const isKnownCopy = (name) =>
+    tookOver.every((edit) => hasSeen(slot.document.seen, edit)) && document.edits.some(({ values }) => values.previousId && values[name]);
+  const changed = SETTING.filter((name) => successor[name] && !isKnownCopy(name));
+  const isRetyped = (name) => retypingsOf(slot.document, [name]).some((edit) => !includesEdit(tookOver, edit));
   const [rivals, handedOn] = partition(changed, isRetyped);
   await draft.update(leader, pick(successor, handedOn));
   // What the postponement did not copy from the leader stays, and Needs review asks.
