@@ -13,6 +13,8 @@ export class Oracle {
   owed = new Set();
   /** The texts that nobody has knowingly replaced, and that have not had their 90 days. */
   kept = new Set();
+  /** The values that somebody has replaced, though another may have confirmed them since. */
+  replaced = new Set();
   /** By hearing id: the hearing that was postponed to it. */
   earlier = new Map();
   endedChains = new Set();
@@ -20,6 +22,7 @@ export class Oracle {
   release(value) {
     this.owed.delete(value);
     this.kept.delete(value);
+    this.replaced.add(value);
   }
 
   /** `typed` is { texts, dates }. */
@@ -74,9 +77,10 @@ export class Oracle {
   /** A user removed their planner from a device. What only the server still holds is as safe as the server. */
   keepOnlyWhatIsOn(screens) {
     const [shown, held] = [valuesIn(...screens.map((each) => each.shown)), valuesIn(...screens.flatMap((each) => [each.shown, each.deleted]))];
-    // The removed edits may have been all that stood against another user's deletion.
+    // The removed edits may have been all that stood against another user's deletion or edit.
     const deleted = valuesIn(...screens.map((each) => each.deleted));
-    for (const value of this.owed) if (!shown.has(value) || (!isText(value) && deleted.has(value))) this.owed.delete(value);
+    for (const value of this.owed)
+      if (!shown.has(value) || this.replaced.has(value) || (!isText(value) && deleted.has(value))) this.owed.delete(value);
     for (const text of this.kept) if (!held.has(text)) this.kept.delete(text);
   }
 

@@ -266,6 +266,16 @@ describe('a date that was taken back is in Recently deleted', () => {
     expect(await listed(a)).toMatchObject([{ postponeReason: 'Interpreter absent' }]);
   });
 
+  test('when another device wrote a note on it and deleted that', async () => {
+    const { a, b, hearingId, play, settle } = await twoDevices();
+    await play(a, [postpone('04-07')]);
+    await settle();
+    await b.remove(await b.add('note', { parentType: 'hearing', text: 'Bring the plans' }, { parentId: successorIdOf(hearingId) }));
+    await a.store.write((draft) => undoPostponement(draft, hearingId));
+    await settle();
+    expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
+  });
+
   test('when a deleted note lies under it', async () => {
     const { a, hearingId, play } = await twoDevices();
     await play(a, [postpone('04-07'), note('Bring the plans')]);

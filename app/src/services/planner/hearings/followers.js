@@ -81,8 +81,6 @@ export const withdrawSuccessor = async (draft, successor, leader) => {
   await copyNotes(draft, successor.id, leader.id);
   await addNote(draft, leader, successor.outcome);
   await retie(draft, { fromId: successor.id, toId: leader.id });
-  // A deleted note can be brought back only through its hearing, which must then be listed.
-  const hasDeletedNote = await draft.get('SELECT 1 FROM records WHERE parentId = ? AND deletedAt IS NOT NULL', [successor.id]);
   await draft.remove(successor.id);
-  if (!hasDeletedNote) await draft.annotate(successor.id, { undone: true });
+  await draft.annotate(successor.id, { undone: true });
 };
