@@ -2,6 +2,7 @@
 //   { format, parent, createdAt, seen: { [deviceId]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
 // It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
 import isEmpty from 'lodash/isEmpty';
+import mapKeys from 'lodash/mapKeys';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
@@ -82,4 +83,12 @@ export const reassignEdits = (document, from, to) => ({
   ...document,
   seen: { ...omit(document.seen, from), [to]: Math.max(document.seen[to] ?? 0, document.seen[from]) },
   edits: document.edits.map((edit) => (edit.by === from ? { ...edit, by: to } : edit)),
+});
+
+/** The document for another record. Its editors get other names, as what they know of the original says nothing of edits to the copy. */
+export const copyDocument = (document, parent) => ({
+  ...document,
+  parent,
+  seen: mapKeys(document.seen, (_, by) => `${by}/copy`),
+  edits: document.edits.map((edit) => ({ ...edit, by: `${edit.by}/copy` })),
 });

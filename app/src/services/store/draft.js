@@ -3,7 +3,16 @@ import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
-import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, mergeDocuments, newDocument } from '../../rules/documents/document';
+import {
+  copyDocument,
+  deletionsOf,
+  editDocument,
+  hasSeen,
+  includesEdit,
+  isTombstone,
+  mergeDocuments,
+  newDocument,
+} from '../../rules/documents/document';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
@@ -51,7 +60,7 @@ export class Draft {
   /** Gives a record, with its dates and rival values, a twin under another parent. One that was made before is brought up to date. */
   async copy(sourceId, { id, parentId }) {
     const { entity, document } = await this.existing(sourceId);
-    const copied = { ...document, parent: parentId };
+    const copied = copyDocument(document, parentId);
     const slot = (await this.slot(id)) ?? { id, entity };
     slot.document = slot.document ? mergeDocuments(slot.document, copied) : copied;
     this.loaded.set(id, slot);

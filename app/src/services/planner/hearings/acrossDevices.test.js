@@ -325,6 +325,17 @@ test('taking back a new date that arrived ahead of its leader keeps the room tha
   expect((await a.get(hearingId)).room).toBe('Room 9');
 });
 
+test('a note that is handed on a second time leaves what was typed on its first copy', async () => {
+  const { a, hearingId, play } = await twoDevices();
+  await play(a, [postpone('04-07'), note('Bring the plans')]);
+  const notesOnLeader = () => listChildren(a.store, { parentId: hearingId, entity: 'note' });
+  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
+  await a.edit((await notesOnLeader())[0].id, { text: 'Bring the deeds' });
+  await a.store.write((draft) => draft.undelete(successorIdOf(hearingId)));
+  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
+  expect(await notesOnLeader()).toMatchObject([{ text: 'Bring the deeds' }]);
+});
+
 test('taking back Held keeps the reason of a cancellation that lost', async () => {
   const { a, hearingId } = await twoDevices();
   await a.edit(hearingId, { cancelReason: 'Settled' });
