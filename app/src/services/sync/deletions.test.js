@@ -167,6 +167,11 @@ describe('a device that syncs only after the server has purged the deletion', ()
     expect([await countRecords(b.store), await countReview(b.store)]).toMatchObject([WHOLE, 0]);
   });
 
+  test('with a note that it wrote and deleted keeps the case, so that the note can be brought back', async () => {
+    const { b, caseId } = await awayFor100Days(async (pair) => pair.b.remove(await addNote(pair.b, pair.caseId)));
+    expect([(await b.get(caseId)).contested, await listDeleted(b.store, 9)]).toMatchObject([{}, [{ record: { text: 'Call the clerk' } }]]);
+  });
+
   test('with no work on the case lets it go', async () => {
     const { b, caseId } = await awayFor100Days(() => {});
     expect([await holds(b, caseId), await countReview(b.store)]).toEqual([false, 0]);

@@ -42,7 +42,8 @@ const findWanted = async (tx) => {
   }
 
   const worked = await tx.all(`SELECT id FROM records WHERE ${GONE} AND (key IN (SELECT key FROM changeLog) OR EXISTS (
-    SELECT 1 FROM live child WHERE child.parentId = records.id AND (child.version = 0 OR child.id NOT IN unconfirmed)))`);
+    SELECT 1 FROM records child WHERE child.parentId = records.id
+      AND iif(child.deletedAt IS NULL, child.version = 0 OR child.id NOT IN unconfirmed, child.key IN (SELECT key FROM changeLog))))`);
   const wanted = new Set(worked.map(({ id }) => id));
   for (const id of wanted) for (const neighbour of neighbours.get(id)) wanted.add(neighbour);
   return wanted;
