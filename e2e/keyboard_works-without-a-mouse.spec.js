@@ -76,6 +76,9 @@ for (const [device, viewport] of Object.entries({ phone: { width: 390, height: 8
       await page.keyboard.type('04042027');
       await enter(page, button(page, 'Save'));
       await expect(page.getByRole('button', { name: /Judge ill.*Postponed to 4 Apr 2027, 09:30/ })).toBeVisible();
+      // The Agenda takes the focus in the frame after the form has gone.
+      await expect(title(page, 'What happened?')).toBeHidden();
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await enter(page, button(page, 'Undo'));
       await expect(button(page, 'What happened?')).toBeVisible();
     });
