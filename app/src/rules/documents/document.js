@@ -1,5 +1,5 @@
 // A document is all that is known of a record (documentText.js has the form in which it is stored and travels):
-//   { format, parent, createdAt, seen: { [deviceId]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
+//   { format, parent, createdAt, seen: { [editor]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
 // It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
 import isEmpty from 'lodash/isEmpty';
 import mapKeys from 'lodash/mapKeys';
