@@ -1,18 +1,14 @@
-import { openPair, syncAll } from '../../../../test/cloud';
+import { syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
+import { formats, hold, inYear, move, note, postpone, twoDevices } from '../../../../test/twoDevices';
 import { eventsOf } from '../../../rules/calendar/deviceEvents';
 import { glanceAt } from '../../../rules/calendar/spread';
-import { successorIdOf } from '../../../rules/hearings/links';
 import { isCalledOff } from '../../../rules/items';
 import { flagsOf } from '../../../rules/items/flags';
-import { describeQuestion, questionsOf } from '../../../rules/review';
-import { forgetSlots, loadSlots, saveSlots } from '../../store/slots';
-import { movePosition } from '../../sync/position';
 import { listDay } from '../diary/agenda';
-import { cancelHearing, editHearing, markHeld, postponeHearing, reopenHearing, undoPostponement, withdrawNewDate } from './hearings';
-import { listChildren } from '../records';
-import { countReview, listReview } from '../review';
-import { deleteContested, keepValue } from '../reviewAnswers';
+import { cancelHearing, undoPostponement, withdrawNewDate } from './hearings';
+import { countReview } from '../review';
+import { deleteContested } from '../reviewAnswers';
 import { countOutOfStep, listOutOfStep } from '../deadlines/ties';
 import { listDeleted } from '../trash';
 
@@ -21,50 +17,6 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
-
-const formats = { moment: ({ date }) => date.slice(5), date: (date) => date.slice(5) };
-const inYear = (day) => `2027-${day}`;
-
-// Each step acts on the latest scheduled hearing that the device shows.
-const postpone = (day, reason) => (draft, shown) => postponeHearing(draft, shown, { date: day && inYear(day), reason });
-const move = (day, values) => (draft, shown) => editHearing(draft, shown, { date: inYear(day), ...values });
-const hold = (day) => (draft, shown) => markHeld(draft, shown, { next: day && { date: inYear(day) } });
-const note = (notes) => (draft, shown) => editHearing(draft, shown, { notes });
-
-/** Two devices with one hearing on 3 March. */
-const twoDevices = async () => {
-  const { a, b, caseId, hearingId } = await openPair(server.url);
-  const hearingsOn = ({ store }) => listChildren(store, { parentId: caseId, entity: 'hearing' });
-  const play = async (device, steps) => {
-    for (const step of steps) {
-      const shown = (await hearingsOn(device)).findLast(({ state }) => state === 'scheduled');
-      await device.store.write((draft) => step(draft, shown));
-    }
-  };
-  const settle = async () => {
-    await syncAll(a, b);
-    expect(await hearingsOn(b)).toEqual(await hearingsOn(a));
-  };
-  const diary = async () => {
-    await settle();
-    return (await hearingsOn(a)).map(({ date, state }) => `${date.slice(5)} ${state}`).join(', ');
-  };
-  const question = async ({ store }) => {
-    const { matters } = await listReview(store, 9);
-    expect(matters.map(({ record }) => questionsOf(record))).toEqual([{ fields: ['fate'] }]);
-    const { record } = matters[0];
-    const { answers } = describeQuestion(record, 'fate', { formats });
-    const keep = (headline) => keepValue(store, record, 'fate', answers.find((answer) => answer.headline === headline).value);
-    return { headlines: answers.map(({ headline }) => headline).sort(), keep };
-  };
-  const notes = async () => {
-    const held = await Promise.all(
-      (await hearingsOn(a)).map(async (hearing) => [hearing, await listChildren(a.store, { parentId: hearing.id, entity: 'note' })])
-    );
-    return held.flatMap(([{ date }, list]) => list.map(({ text }) => `${date.slice(5)} ${text}`));
-  };
-  return { a, b, hearingId, hearingsOn, play, settle, diary, question, notes };
-};
 
 const POSTPONED = { 'Postponed to 04-07': '03-03 postponed, 04-07 scheduled' };
 
@@ -104,7 +56,7 @@ const DISPUTES = [
 
 describe.each(DISPUTES.map(([onA, onB, diaries]) => [Object.keys(diaries).join('” or “'), onA, onB, diaries]))('“%s”', (_, onA, onB, diaries) => {
   test('is one question, flagged on each live date, whose either answer comes true on both devices and can be undone', async () => {
-    const { a, b, play, settle, diary, question } = await twoDevices();
+    const { a, b, play, settle, diary, question } = await twoDevices(server);
     await play(a, onA);
     await play(b, onB);
     await settle();
@@ -125,7 +77,7 @@ describe.each(DISPUTES.map(([onA, onB, diaries]) => [Object.keys(diaries).join('
   });
 
   test('is asked again when each device gives another answer', async () => {
-    const { a, b, play, settle, diary, question } = await twoDevices();
+    const { a, b, play, settle, diary, question } = await twoDevices(server);
     await play(a, onA);
     await play(b, onB);
     await settle();
@@ -143,14 +95,14 @@ test.each([
   ['record the same next hearing', hold('05-10'), hold('05-10'), '03-03 held, 05-10 scheduled'],
   ['postpone it, one knowing the date', postpone(), postpone('04-10'), '03-03 postponed, 04-10 scheduled'],
 ])('two devices that %s leave nothing to review', async (_, onA, onB, expected) => {
-  const { a, b, play, diary } = await twoDevices();
+  const { a, b, play, diary } = await twoDevices(server);
   await play(a, [onA]);
   await play(b, [onB]);
   expect([await diary(), await countReview(a.store)]).toEqual([expected, 0]);
 });
 
 test('the date that loses waits in Recently deleted, its notes pass to the one that is kept, and Undo takes them back', async () => {
-  const { a, b, play, settle, question, notes } = await twoDevices();
+  const { a, b, play, settle, question, notes } = await twoDevices(server);
   await play(a, [postpone('04-07'), note('Bring the plan')]);
   await play(b, [move('04-21')]);
   await settle();
@@ -161,7 +113,7 @@ test('the date that loses waits in Recently deleted, its notes pass to the one t
 });
 
 test('a disputed hearing takes no further step, nor an answer to a question that has changed since', async () => {
-  const { a, b, play, settle, question } = await twoDevices();
+  const { a, b, play, settle, question } = await twoDevices(server);
   await play(a, [move('03-10')]);
   await play(b, [move('03-12')]);
   await settle();
@@ -174,7 +126,7 @@ test('a disputed hearing takes no further step, nor an answer to a question that
 
 describe('a new date that one device takes back while the other works on it', () => {
   const takenBack = async (takeBack) => {
-    const pair = await twoDevices();
+    const pair = await twoDevices(server);
     const { a, b, hearingId, play, settle } = pair;
     await play(a, [postpone('04-10'), note('Bring the plan')]);
     await settle();
@@ -211,7 +163,7 @@ describe('a deadline a week before a hearing that two devices disagree on', () =
   };
 
   test('passes from a next hearing that loses to the date that is kept, and back on Undo', async () => {
-    const { a, b, play, settle, question } = await twoDevices();
+    const { a, b, play, settle, question } = await twoDevices(server);
     await play(a, [hold('04-08'), countBack('04-01')]);
     await play(b, [postpone('04-15')]);
     await settle();
@@ -224,7 +176,7 @@ describe('a deadline a week before a hearing that two devices disagree on', () =
   });
 
   test('is counted from the earlier date until the answer', async () => {
-    const { a, b, play, settle, question } = await twoDevices();
+    const { a, b, play, settle, question } = await twoDevices(server);
     await play(a, [countBack('02-24'), move('03-10')]);
     await play(b, [move('03-24')]);
     await settle();
@@ -234,7 +186,7 @@ describe('a deadline a week before a hearing that two devices disagree on', () =
   });
 
   test('is not told that the hearing was cancelled while it may go ahead', async () => {
-    const { a, b, play, settle } = await twoDevices();
+    const { a, b, play, settle } = await twoDevices(server);
     await play(a, [countBack('02-24'), move('03-01')]);
     await play(b, [cancelHearing]);
     await settle();
@@ -243,7 +195,7 @@ describe('a deadline a week before a hearing that two devices disagree on', () =
 });
 
 test('each date of a dispute is marked in the week and in the device’s calendar', async () => {
-  const { a, b, play, settle } = await twoDevices();
+  const { a, b, play, settle } = await twoDevices(server);
   await play(a, [hold('04-08')]);
   await play(b, [postpone('04-15')]);
   await settle();
@@ -252,104 +204,4 @@ test('each date of a dispute is marked in the week and in the device’s calenda
     expect(glanceAt(listing, { formats }).warning).toBe('Needs review');
     expect(eventsOf(listing, [listing])).toMatchObject([{ title: expect.stringContaining('(Check the date)') }]);
   }
-});
-
-describe('a date that was taken back is in Recently deleted', () => {
-  const listed = async ({ store }) => (await listDeleted(store, 9)).map(({ record }) => record);
-
-  test('when it holds what another device wrote on the same successor', async () => {
-    const { a, b, hearingId, play, settle } = await twoDevices();
-    await play(a, [postpone('04-07'), (draft) => undoPostponement(draft, hearingId)]);
-    await play(b, [postpone('04-07'), postpone(undefined, 'Interpreter absent')]);
-    await b.remove(successorIdOf(hearingId));
-    await settle();
-    expect(await listed(a)).toMatchObject([{ postponeReason: 'Interpreter absent' }]);
-  });
-
-  test('when another device wrote a note on it and deleted that', async () => {
-    const { a, b, hearingId, play, settle } = await twoDevices();
-    await play(a, [postpone('04-07')]);
-    await settle();
-    await b.remove(await b.add('note', { parentType: 'hearing', text: 'Bring the plans' }, { parentId: successorIdOf(hearingId) }));
-    await a.store.write((draft) => undoPostponement(draft, hearingId));
-    await settle();
-    expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
-  });
-
-  test('when a deleted note lies under it', async () => {
-    const { a, hearingId, play } = await twoDevices();
-    await play(a, [postpone('04-07'), note('Bring the plans')]);
-    const [{ id }] = await listChildren(a.store, { parentId: successorIdOf(hearingId), entity: 'note' });
-    await a.remove(id);
-    await a.store.write((draft) => undoPostponement(draft, hearingId));
-    expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
-  });
-});
-
-test('taking back a new date keeps a room that was typed on the old one since, and asks', async () => {
-  const { a, hearingId, play } = await twoDevices();
-  await play(a, [postpone('04-07')]);
-  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
-  await a.edit(hearingId, { room: 'Room 9' });
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
-});
-
-test('taking back a new date keeps a room that another device typed before the postponement and sent after it', async () => {
-  const { a, b, hearingId, play } = await twoDevices();
-  await b.edit(hearingId, { room: 'Room 9' });
-  await play(a, [postpone('04-07')]);
-  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
-  await syncAll(b, a);
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
-});
-
-test('taking back a new date asks nothing about a room that another device typed and the postponement took over', async () => {
-  const { a, b, hearingId, play } = await twoDevices();
-  await b.edit(hearingId, { room: 'Room 9' });
-  await syncAll(b, a);
-  await play(a, [postpone('04-07')]);
-  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect([(await a.get(hearingId)).room, await countReview(a.store)]).toEqual(['Room 7', 0]);
-});
-
-test('taking back a new date that arrived ahead of its leader keeps the room that it took over', async () => {
-  const { a, b, hearingId, play } = await twoDevices();
-  await b.edit(hearingId, { room: 'Room 9' });
-  await play(b, [postpone('04-07')]);
-  const [{ id, entity, document }] = await loadSlots(b.store, [successorIdOf(hearingId)]);
-  await a.store.transaction((tx) => saveSlots(tx, [{ id, entity, document }]));
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect((await a.get(hearingId)).room).toBe('Room 9');
-});
-
-test('a note that is handed on a second time leaves what was typed on its first copy', async () => {
-  const { a, hearingId, play } = await twoDevices();
-  await play(a, [postpone('04-07'), note('Bring the plans')]);
-  const notesOnLeader = () => listChildren(a.store, { parentId: hearingId, entity: 'note' });
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  await a.edit((await notesOnLeader())[0].id, { text: 'Bring the deeds' });
-  await a.store.write((draft) => draft.undelete(successorIdOf(hearingId)));
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect(await notesOnLeader()).toMatchObject([{ text: 'Bring the deeds' }]);
-});
-
-test('taking back Held keeps the reason of a cancellation that lost', async () => {
-  const { a, hearingId } = await twoDevices();
-  await a.edit(hearingId, { cancelReason: 'Settled' });
-  const before = await a.get(hearingId);
-  await a.store.write((draft) => markHeld(draft, before));
-  await a.store.write((draft) => reopenHearing(draft, hearingId));
-  expect(await a.get(hearingId)).toMatchObject({ state: 'scheduled', cancelReason: 'Settled' });
-});
-
-test('a hearing deleted while its case is still downloading is in Recently deleted', async () => {
-  const { a, hearingId } = await twoDevices();
-  const { caseId } = await a.get(hearingId);
-  await a.store.write(async (draft) => forgetSlots(draft, [await draft.slot(caseId)]));
-  await a.store.transaction((tx) => movePosition(tx, { lacking: 'items' }));
-  await a.remove(hearingId);
-  expect(await listDeleted(a.store, 9)).toMatchObject([{ record: { id: hearingId } }]);
 });
