@@ -30,7 +30,7 @@ test('a hearing with no date is given one through its case’s “What next?”,
   await saveForm(page);
   await press(page, 'Back');
   await press(page, 'Put off');
-  await expect(text(page, 'Smith v. Roe')).toBeVisible();
+  await expect(text(page, /^Smith v\. Roe$/)).toBeVisible();
   await saveForm(page, { Until: '2027-03-20' });
   await expect(text(page, 'Put off until 20 Mar 2027: Smith v. Roe')).toBeVisible();
   await press(page, 'Put off for now');
