@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { fold } from '../../rules/words/text';
@@ -9,8 +10,8 @@ import Field from './Field';
 
 const MOST_SUGGESTED = 4;
 
-const Suggestions = ({ field, typed, onChoose }) => {
-  const phrases = usePhrases(field) ?? [];
+const Suggestions = ({ field, usual = [], typed, onChoose }) => {
+  const phrases = uniqBy([...(usePhrases(field) ?? []), ...usual.map((text) => ({ text, folded: fold(text) }))], 'text');
   const wanted = fold(typed.trim());
   const matches = phrases.filter(({ folded }) => folded.includes(wanted)).slice(0, MOST_SUGGESTED);
   if (!matches.length || phrases.some(({ text }) => text === typed)) return null;
@@ -23,8 +24,8 @@ const Suggestions = ({ field, typed, onChoose }) => {
   );
 };
 
-/** With `suggest`, it offers what was typed before in fields of this name. Other props go to the TextInput. */
-const TextField = ({ name, label, hint, suggest, ...props }) => {
+/** With `suggest`, it offers what was typed before in fields of this name, then any `usual` values. Other props go to the TextInput. */
+const TextField = ({ name, label, hint, suggest, usual, ...props }) => {
   const { field, fieldState } = useController({ name });
   // Suggestions stay when focus leaves: pressing one takes the focus, and the form must not shift under a finger.
   const [visited, setVisited] = useState(false);
@@ -41,7 +42,7 @@ const TextField = ({ name, label, hint, suggest, ...props }) => {
         onBlur={field.onBlur}
         {...props}
       />
-      {suggest && visited && <Suggestions field={name} typed={typed} onChoose={field.onChange} />}
+      {suggest && visited && <Suggestions field={name} usual={usual} typed={typed} onChoose={field.onChange} />}
     </Field>
   );
 };

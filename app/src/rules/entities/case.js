@@ -19,11 +19,15 @@ export default {
   fields: {
     title: requiredText('Enter a title.'),
     number: text(100),
+    // The practice's own file number, where `number` is the court's.
+    reference: text(100),
     court: text(),
     judge: text(),
     client: text(500),
     clientContactId: optional(z.uuid()),
     opposingParty: text(500),
+    ourSide: text(),
+    stage: text(),
     status: z.enum(['active', 'archived']).default('active'),
     archivedAt: optional(z.number()),
     snoozedUntil: optional(date),
@@ -33,6 +37,7 @@ export default {
   quiet: ['archivedAt', 'snoozedUntil'],
   words: {
     number: 'Case number',
+    reference: 'Our reference',
     clientContactId: {
       label: 'Client’s contact',
       write: ({ clientContactId }, { related }) => related[clientContactId]?.name ?? 'One that is deleted',
@@ -42,13 +47,13 @@ export default {
   title: (record) => record.title,
   status: (record) => record.status,
   sortKey: (record) => fold(record.title),
-  searchText: (record) =>
-    [record.title, record.number, record.client, record.opposingParty, record.court, record.judge, ...tailsOf(record.number)].join(' '),
+  searchText: ({ title, number, reference, client, opposingParty, court, judge, ourSide, stage }) =>
+    [title, number, reference, client, opposingParty, court, judge, ourSide, stage, ...tailsOf(number), ...tailsOf(reference)].join(' '),
   lookups: (record) => [
     ['number', squash(record.number)],
     ['court', squash(record.court)],
     [`${record.status}ByNumber`, numberOrder(record)],
     ...['client', 'opposingParty'].flatMap((side) => partyKeys(record[side]).map((key) => [side, key])),
   ],
-  tallies: (record) => phrasesOf(record, 'court', 'judge'),
+  tallies: (record) => phrasesOf(record, 'court', 'judge', 'ourSide', 'stage'),
 };

@@ -4,7 +4,18 @@ import { describeEntity } from '../entities';
 import { indexedWords } from './searchTerms';
 import { joinParts, squash, wordsOf } from './text';
 
-const CASE_FIELDS = { title: 'title', number: 'case number', client: 'client', opposingParty: 'opposing party', court: 'court', judge: 'judge' };
+const CASE_FIELDS = {
+  title: 'title',
+  number: 'case number',
+  reference: 'our reference',
+  client: 'client',
+  opposingParty: 'opposing party',
+  court: 'court',
+  judge: 'judge',
+  ourSide: 'our side',
+  stage: 'stage',
+};
+const FOUND_BY_ANY_PART = ['number', 'reference'];
 const EXCERPT = { before: 4, after: 12, length: 300 };
 
 const startsAWord = (text, wanted) => ` ${indexedWords(text ?? '')}`.includes(` ${wanted}`);
@@ -13,7 +24,7 @@ const wantedIn = (typed) => [...wordsOf(typed), ...typed.split(/\s+/).map(squash
 
 /** For each word typed, the first field that has it. */
 const inCase = (legalCase, wanted) => {
-  const has = (name, word) => (name === 'number' ? squash(legalCase.number).includes(word) : startsAWord(legalCase[name], word));
+  const has = (name, word) => (FOUND_BY_ANY_PART.includes(name) ? squash(legalCase[name]).includes(word) : startsAWord(legalCase[name], word));
   const names = Object.keys(CASE_FIELDS);
   const matched = wanted.map((word) => names.find((name) => has(name, word)));
   return names.filter((name) => matched.includes(name)).map((name) => (name === 'title' ? 'title' : `${CASE_FIELDS[name]}: ${legalCase[name]}`));

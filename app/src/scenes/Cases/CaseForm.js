@@ -17,6 +17,9 @@ const STATUSES = [
   { value: 'archived', label: 'Archived' },
 ];
 
+const SIDES = ['Claimant', 'Defendant', 'Plaintiff', 'Respondent', 'Applicant', 'Petitioner', 'Appellant', 'Prosecution', 'Third party'];
+const STAGES = ['Pleadings', 'Discovery', 'Trial', 'Appeal', 'Pre-action', 'Evidence', 'Arguments', 'Judgment', 'Enforcement'];
+
 /** `{ id }` edits a case. A new one then opens its detail, or the screen `next` ({ name, params }) with its `caseId`. */
 const CaseForm = ({ route }) => {
   const { id, next, title } = route.params ?? {};
@@ -54,7 +57,10 @@ const CaseForm = ({ route }) => {
       <RelatedCases id={id} field="opposingParty" />
       <ChoiceField name="status" label="Status" options={STATUSES} />
       {!id && <TextField name="note" label="Initial note" multiline />}
-      <More fields={['countingMethod', 'clientContactId']}>
+      <More fields={['reference', 'ourSide', 'stage', 'countingMethod', 'clientContactId']}>
+        <TextField name="reference" label="Our reference" autoCapitalize="characters" autoCorrect={false} />
+        <TextField name="ourSide" label="Our side" suggest usual={SIDES} />
+        <TextField name="stage" label="Stage" suggest usual={STAGES} />
         {id && <ClientContactField caseId={id} />}
         <CourtRuleFields />
       </More>

@@ -12,7 +12,13 @@ beforeAll(async () => {
   store = await openTestStore();
   ids = await store.write(async (draft) => {
     const obrien = await draft.create('case', { title: 'O’Brien v. Lloyd-Webb', client: 'Siobhán O’Brien', number: '24-2671' });
-    const roe = await draft.create('case', { title: 'Smith v. Roe', client: 'Zoë Smith' });
+    const roe = await draft.create('case', {
+      title: 'Smith v. Roe',
+      client: 'Zoë Smith',
+      reference: 'HC/5508',
+      ourSide: 'Appellant',
+      stage: 'Pleadings',
+    });
     const add = (entity, values, parentId = roe) => draft.create(entity, values, { parentId });
     const hearing = await add('hearing', { date: '2027-03-05', purpose: 'Directions', state: 'held', outcome: 'Disclosure ordered' });
     for (let index = 0; index < 150; index++) await add('note', { parentType: 'case', text: 'The roof leaks' }, obrien);
@@ -38,6 +44,9 @@ test.each([
   ["o'brien", 'obrien'],
   ['lloydwebb', 'obrien'],
   ['24 2671', 'obrien'],
+  ['508', 'roe'],
+  ['appellant', 'roe'],
+  ['pleadings', 'roe'],
   ['disclosure', 'hearing'],
   ['directions', 'hearing'],
   ['interpreter', 'postponed'],
