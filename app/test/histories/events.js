@@ -7,7 +7,7 @@ import { readScreen } from './screen';
 
 const signOutAndIn = (removing) => async (world, device) => {
   const session = world.spare.again;
-  if (!session || device.isFirstRelease) return;
+  if (!session) return;
   delete world.spare.again;
   if (removing) {
     await device.sync();
@@ -19,7 +19,6 @@ const signOutAndIn = (removing) => async (world, device) => {
 };
 
 export const leaveCheckpoint = async (world, device) => {
-  if (device.isFirstRelease) return;
   world.wait(HOUR_MS);
   await leaveCheckpointIfDue(device.store, device.session, { ...(await device.sync()), worthwhile: 1 });
 };
@@ -27,7 +26,7 @@ export const leaveCheckpoint = async (world, device) => {
 export const EVENTS = {
   monthsPass: async (world, device) => {
     for (let month = 0; month < 5; month++) {
-      if (!device.isFirstRelease) await purgeTombstones(device.store);
+      await purgeTombstones(device.store);
       world.wait(31 * DAY_MS);
     }
     await world.server.purge();
@@ -36,7 +35,6 @@ export const EVENTS = {
   copyServer: ({ server, mayRollBack }) => mayRollBack && server.takeCopy(),
   rollBackServer: ({ server }) => server.rollBack(),
   cloneDevice: (world, device) => world.cloneDevice(device),
-  // On 1.0.0, this is the upgrade.
   relaunch: (world, device) => device.launch(),
   leaveCheckpoint,
   signOutAndIn: signOutAndIn(false),

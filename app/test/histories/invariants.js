@@ -13,7 +13,6 @@ const isScheduled = ({ state }) => state === 'scheduled';
 
 /** Holds on every device at every moment. */
 export const checkNoChainIsDead = async ({ oracle }, device) => {
-  if (device.isFirstRelease) return;
   for (const { hearings, ended } of oracle.chainsOn(await readScreen(device))) {
     const isAlive = hearings.some((hearing) => isScheduled(hearing) || hearing.dispute || hearing.contested);
     assert(isAlive || ended, `Invariant 4: nobody ended the chain of ${hearings[0].id}, which has no live hearing`);

@@ -62,7 +62,6 @@ const historyOf = ({ opening, weights }) => {
     opening: fc.constant(['addCase', ...opening, 'backUp']),
     skews: fc.array(fc.constantFrom(0, 0, 90000, -3 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS), { minLength: 3, maxLength: 3 }),
     pullRows: fc.constantFrom(5000, 5000, 12, 4),
-    hasOldDevice: oneIn(4),
     hasFile: oneIn(5),
     endsWithCheckpoint: oneIn(4),
     choices: fc.array(number(999), { minLength: 4, maxLength: 4 }),
@@ -142,7 +141,6 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
   }
 
   world.log(first, 'all devices sync');
-  await second.launch();
   // The first round can end with the discovery of a rollback, which the devices before it have missed.
   if (world.mayRollBack) for (const device of world.devices) await device.sync();
   await settle(world);

@@ -1,6 +1,5 @@
 // What a user can find on a device. Every text that histories type is unique, and so is every date.
-import { documentFromText } from '../../src/rules/documents/documentText';
-import { isLive, toRecord } from '../../src/rules/documents/record';
+import { isLive } from '../../src/rules/documents/record';
 import { describeEntity, parentIdOf } from '../../src/rules/entities';
 import { listDeleted } from '../../src/services/planner/trash';
 
@@ -23,15 +22,9 @@ export const valuesOf = (record) => [
   ...datesOf(record).map((date) => dated(record.id, date)),
 ];
 
-/** Release 1.0.0 shows less than it holds, but all of it goes when its user deletes a case. */
-const readRecords = async (tx, isFirstRelease) =>
-  isFirstRelease
-    ? (await tx.all('SELECT id, entity, document FROM records')).map((row) => toRecord({ ...row, document: documentFromText(row.document) }))
-    : tx.records('SELECT data FROM records');
-
 /** { live, shown, deleted }: records by id. `shown` is the live ones that can be reached, and `deleted` what can be brought back. */
-export const readScreen = async ({ store, isFirstRelease }) => {
-  const records = (await readRecords(store, isFirstRelease)).filter(({ entity }) => entity !== 'device');
+export const readScreen = async ({ store }) => {
+  const records = (await store.records('SELECT data FROM records')).filter(({ entity }) => entity !== 'device');
   const all = new Map(records.map((record) => [record.id, record]));
   const those = (test) => new Map([...all].filter(([, record]) => test(record)));
   const listed = records.some(({ deletedAt }) => deletedAt) ? (await listDeleted(store, 1000)).map(({ record }) => record.id) : [];

@@ -3,7 +3,6 @@ import { join } from 'path';
 import { addDays } from '../../src/rules/calendar/dates';
 import { openStore } from '../../src/services/store/openStore';
 import { createTestAccount, deviceOn } from '../cloud';
-import { hasFirstRelease, openFirstReleaseDevice } from '../firstRelease';
 import { startTestServer } from '../server';
 import { connectSqlite } from '../sqlite';
 import { Oracle } from './oracle';
@@ -11,21 +10,21 @@ import { Oracle } from './oracle';
 export const CRASH = 'The app was killed.';
 
 /** From `crashAfter(count)` statements on, only a rollback gets through, as when SQLite opens the file after a kill. */
-const openMortalDevice = async (name, session, { now, file, isFirstRelease }) => {
+const openMortalDevice = async (name, session, { now, file }) => {
   const sqlite = connectSqlite(file);
   let left = Infinity;
   const connection = {
     ...sqlite,
     all: (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? sqlite.all(sql, params) : Promise.reject(new Error(CRASH))),
   };
-  const device = { name, session, isFirstRelease, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
+  const device = { name, session, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
   device.useSession = (next) => Object.assign(device, deviceOn(device.store, next));
-  device.launch = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), device.session), { isFirstRelease: false });
-  return isFirstRelease ? Object.assign(device, await openFirstReleaseDevice(session, { connection, now })) : device.launch();
+  device.launch = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), device.session));
+  return device.launch();
 };
 
 /** Pages are short and the row limit is low, so that a small planner meets both. `played(name)` hears of each action that took place. */
-export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile, steps }, played) => {
+export const openWorld = async ({ skews, pullRows, hasFile, steps }, played) => {
   let clock = Date.UTC(2027, 0, 4);
   let counter = 0;
   const now = () => (clock += 10);
@@ -37,7 +36,7 @@ export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile, steps 
   const stranger = await (await createTestAccount(server.url)).signIn();
   const devices = [];
   for (const [index, skew] of skews.entries()) {
-    const options = { now: () => now() + skew, isFirstRelease: index === 1 && hasOldDevice && hasFirstRelease };
+    const options = { now: () => now() + skew };
     devices.push(await openMortalDevice('ABC'[index], await account.signIn(`Device ${index}`), options));
   }
   const numbers = new Map();
@@ -60,7 +59,7 @@ export const openWorld = async ({ skews, pullRows, hasOldDevice, hasFile, steps 
     nextDate: () => addDays('2027-06-01', ++counter * 2),
     wait: (ms) => (clock += ms),
 
-    log: ({ name, isFirstRelease }, line) => lines.push(`${name}${isFirstRelease ? ' (1.0.0)' : ''}: ${line}`),
+    log: ({ name }, line) => lines.push(`${name}: ${line}`),
     /** What has happened so far, and then `ending`, with each id as its number. */
     tell: (ending) => [...lines, ending].join('\n').replace(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g, (id) => `#${world.numberOf(id)}`),
 

@@ -1,6 +1,5 @@
 import sortBy from 'lodash/sortBy';
 import { readScreen } from '../screen';
-import onFirstRelease from './firstRelease';
 import forms from './forms';
 import hearings from './hearings';
 import items from './items';
@@ -57,8 +56,7 @@ const perform = async (world, device, { name, choice }, action) => {
 /** Does the first of `names` that the planner lets the user of `device` do, and says whether there was one. Some take it back at once. */
 export const act = async (world, device, { names, choice }) => {
   for (const name of names) {
-    const action = (device.isFirstRelease ? onFirstRelease : ACTIONS)[name];
-    const meaning = action && (await perform(world, device, { name, choice }, action));
+    const meaning = await perform(world, device, { name, choice }, ACTIONS[name]);
     if (meaning?.undo && choice % 5 === 4) await perform(world, device, { name: `${name}, undone`, choice }, meaning.undo);
     if (meaning) return true;
   }
