@@ -1,6 +1,6 @@
 const fs = require('fs');
 const Papa = require('papaparse');
-const { COURT_PREFERENCES_ID } = require('../app/src/rules/entities/preferences');
+const { PREFERENCES_ID } = require('../app/src/rules/entities/preferences');
 const { test, expect, outsideData } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { button, field, fill, goToTab, press, text } = require('./steps/common');
@@ -70,7 +70,7 @@ test('a date is chosen in a calendar that shows each day’s load and absences, 
 });
 
 test('a holiday is named in Day, Week, Month and the calendar, and a year without holidays says so', async ({ page, openPlanner }) => {
-  const bavaria = (draft) => draft.create('preferences', { countingMethod: 'germany', countingRegion: 'DE-BY' }, { id: COURT_PREFERENCES_ID });
+  const bavaria = (draft) => draft.create('preferences', { countingMethod: 'germany', countingRegion: 'DE-BY' }, { id: PREFERENCES_ID });
   await openPlanner(page, { now: '2027-03-26T08:00:00Z', seed: bavaria });
   for (const [date, words] of [
     ['2027-03-26', /Good Friday|Karfreitag/],

@@ -5,10 +5,10 @@ const { button, field, fill, goToTab, press, text } = require('./steps/common');
 const { row, showDay } = require('./steps/items');
 
 const now = '2027-03-02T09:00:00Z';
-const COURT_PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c0';
+const PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c1';
 
 const seedWith = (countingMethod, more) => async (draft) => {
-  if (countingMethod) await draft.create('preferences', { countingMethod }, { id: COURT_PREFERENCES_ID });
+  if (countingMethod) await draft.create('preferences', { countingMethod }, { id: PREFERENCES_ID });
   const parentId = await draft.create('case', { title: 'Smith v. Roe' });
   await draft.create('hearing', { date: '2027-06-24', time: '10:00', purpose: 'Trial' }, { parentId });
   await more?.((entity, values) => draft.create(entity, values, { parentId }), draft);

@@ -11,12 +11,15 @@ const seedWith = (deadlines) => async (draft) => {
   const caseId = await draft.create('case', { title: 'Smith v. Roe' });
   await draft.create('hearing', { date: '2027-03-02', time: '08:00', purpose: 'Directions' }, { parentId: caseId });
   const trialId = await draft.create('hearing', { date: '2027-03-24', time: '10:00', purpose: 'Trial' }, { parentId: caseId });
-  for (const values of deadlines) await draft.create('deadline', { ...values, tiedHearingId: values.tiedDays && trialId }, { parentId: caseId });
+  for (const { daysBefore: amount, ...values } of deadlines) {
+    const count = amount && { from: 'hearing', fromId: trialId, amount, unit: 'days', direction: 'backward', method: 'plain' };
+    await draft.create('deadline', { ...values, count }, { parentId: caseId });
+  }
 };
 
 const TIED = [
-  { description: 'File the bundle', date: '2027-03-10', tiedDays: -14 },
-  { description: 'Serve skeleton', date: '2027-03-21', tiedDays: -3 },
+  { description: 'File the bundle', date: '2027-03-10', daysBefore: 14 },
+  { description: 'Serve skeleton', date: '2027-03-21', daysBefore: 3 },
 ];
 
 const openTrial = async (page) => {

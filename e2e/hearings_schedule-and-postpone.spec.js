@@ -232,7 +232,8 @@ test('a new hearing starts from the last room and time, and warns of an overlap 
 test('moving a hearing asks about its tied deadline, which waits in Needs attention until it is settled', async ({ page, openPlanner }) => {
   const withTie = async (draft) => {
     const { caseId, id } = await seed(draft);
-    await draft.create('deadline', { date: '2027-03-02', description: 'File bundle', tiedHearingId: id, tiedDays: -1 }, { parentId: caseId });
+    const count = { from: 'hearing', fromId: id, amount: 1, unit: 'days', direction: 'backward', method: 'plain' };
+    await draft.create('deadline', { date: '2027-03-02', description: 'File bundle', count }, { parentId: caseId });
   };
   await openPlanner(page, { now: BEFORE, seed: withTie });
   await openHearing(page);

@@ -3,16 +3,17 @@ import { join } from 'path';
 import { restoreCopy } from '../src/services/backup/restore';
 import { listReview } from '../src/services/planner/review';
 import { createTestAccount, syncAll } from './cloud';
-import { firstRelease, openFirstReleaseDevice, testWithFirstRelease } from './firstRelease';
+import { release100 } from './releases';
 import { openBackupFile } from './planner';
 import { startTestServer } from './server';
 import { openTestStore } from './sqlite';
 
-const postpone = (day) => (draft, shown) => firstRelease().postponeHearing(draft, shown, { date: day && `2027-${day}`, reason: 'Judge ill' });
-const move = (day) => (draft, shown) => firstRelease().editHearing(draft, shown, { date: `2027-${day}` });
-const hold = (day) => (draft, shown) => firstRelease().markHeld(draft, shown, { outcome: 'Directions given', next: day && { date: `2027-${day}` } });
-const cancel = (draft, shown) => firstRelease().cancelHearing(draft, shown);
-const reopen = (draft, shown, first) => firstRelease().reopenHearing(draft, first.id);
+const postpone = (day) => (draft, shown) => release100.code().postponeHearing(draft, shown, { date: day && `2027-${day}`, reason: 'Judge ill' });
+const move = (day) => (draft, shown) => release100.code().editHearing(draft, shown, { date: `2027-${day}` });
+const hold = (day) => (draft, shown) =>
+  release100.code().markHeld(draft, shown, { outcome: 'Directions given', next: day && { date: `2027-${day}` } });
+const cancel = (draft, shown) => release100.code().cancelHearing(draft, shown);
+const reopen = (draft, shown, first) => release100.code().reopenHearing(draft, first.id);
 const holdFirst = (day) => (draft, shown, first) => hold(day)(draft, first);
 
 /** Each starts from a hearing on 5 March. `a` and `b` are done offline; then Needs review `kept` the value that matches. */
@@ -28,7 +29,7 @@ const CHAINS = {
   'waiting for a date': { a: [postpone()] },
 };
 
-const hearingsIn = (store, caseId) => firstRelease().listChildren(store, { parentId: caseId, entity: 'hearing' });
+const hearingsIn = (store, caseId) => release100.code().listChildren(store, { parentId: caseId, entity: 'hearing' });
 
 const breakChain = async ([a, b], title, chain) => {
   const caseId = await a.add('case', { title });
@@ -46,7 +47,7 @@ const breakChain = async ([a, b], title, chain) => {
   await syncAll(a, b);
   for (const hearing of chain.kept ? await hearingsIn(a.store, caseId) : []) {
     for (const [field, rivals] of Object.entries(hearing.conflicts ?? {}))
-      await firstRelease().keepValue(a.store, hearing, field, rivals.find(({ value }) => String(value).match(chain.kept)).value);
+      await release100.code().keepValue(a.store, hearing, field, rivals.find(({ value }) => String(value).match(chain.kept)).value);
   }
 };
 
@@ -60,16 +61,16 @@ const casesAsked = async (store) => {
   return matters.map(({ record }) => related[record.caseId].title).sort();
 };
 
-testWithFirstRelease('a store and a backup file of 1.0.0 open whole, and each chain at odds with itself is asked about', async () => {
+release100.test('a store and a backup file of 1.0.0 open whole, and each chain at odds with itself is asked about', async () => {
   const server = await startTestServer();
   const { signIn } = await createTestAccount(server.url);
   const file = join(server.dataDir, '../old.sqlite');
   let ticks = 0;
   const now = () => Date.now() + ++ticks;
-  const devices = [await openFirstReleaseDevice(await signIn(), { file, now }), await openFirstReleaseDevice(await signIn(), { now })];
+  const devices = [await release100.openDevice(await signIn(), { file, now }), await release100.openDevice(await signIn(), { now })];
   for (const [title, chain] of Object.entries(CHAINS)) await breakChain(devices, title, chain);
   const [{ store: old }] = devices;
-  const [diary, backup] = [await diaryIn(old), await firstRelease().saveBackupFile(old)];
+  const [diary, backup] = [await diaryIn(old), await release100.code().saveBackupFile(old)];
   await old.close();
 
   const [upgraded, restored] = [await openTestStore({ file }), await openTestStore()];

@@ -4,6 +4,7 @@ import mapValues from 'lodash/mapValues';
 import { v5 as uuidFrom } from 'uuid';
 import { HEADER_ID } from '../src/rules/entities/header';
 import { PREFERENCES_ID } from '../src/rules/entities/preferences';
+import { toPlainCount } from '../src/rules/upgrade/ties';
 import { fetchBackupFile, unlockBackupFile, writeBackupFile } from '../src/services/backup/backupFile';
 import { getRecord } from '../src/services/planner/records';
 
@@ -44,6 +45,9 @@ export const addLongNotes = (store, caseId, count = 12) =>
       await draft.create('note', { parentType: 'case', text: `Transcript ${index}. `.repeat(5000) }, { parentId: caseId });
     }
   });
+
+/** The count that a tie of format 1 becomes: `days` calendar days after that hearing, or before it when negative. */
+export const plainTie = (fromId, days) => toPlainCount([fromId, days]);
 
 export const edit = (store, id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes));
 

@@ -3,6 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'f
 import { tmpdir } from 'os';
 import { join } from 'path';
 import { gunzipSync } from 'zlib';
+import { PREFERENCES_ID } from '../src/rules/entities/preferences';
 import { listDay } from '../src/services/planner/diary/agenda';
 import { restoreCopy } from '../src/services/backup/restore';
 import { getRecord } from '../src/services/planner/records';
@@ -37,10 +38,10 @@ const expectThePlanner = async (store, later) => {
     contact: [{ name: 'Ada Whitlock', caseIds: [caseId] }],
     ledgerEntry: [{ caseId, type: 'income', amountMinor: 150000, currency: 'EUR' }],
     header: [{ name: 'Imogen Hale' }],
-    preferences: [{ currency: 'EUR' }],
     ...later,
   };
   for (const entity in expected) expect(await all(entity)).toMatchObject(expected[entity]);
+  expect(await getRecord(store, PREFERENCES_ID)).toMatchObject({ currency: 'EUR' });
 
   for (const disputed of ['2031-04-02', '2031-04-03']) expect(await listDay(store, disputed)).toMatchObject([{ item: { entity: 'deadline' } }]);
   expect((await searchCases(store, { typed: 'zoe', status: 'active', today: '2031-01-01', limit: 10 })).results).toHaveLength(1);
@@ -66,7 +67,8 @@ describe.each(readdirSync(RELEASED))('from version %s', (version) => {
     expect(await store.records('SELECT data FROM records WHERE deletedAt IS NOT NULL')).toMatchObject([{ text: 'Struck out' }]);
     const schemaOf = (db) => db.all('SELECT sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY name');
     expect(await schemaOf(store)).toEqual(await schemaOf(await openTestStore()));
-    expect(await countUnsent(store)).toBe(12 + Object.keys(later).length);
+    // Its twelve, and today's record of preferences.
+    expect(await countUnsent(store)).toBe(13 + Object.keys(later).length);
     await expectThePlanner(store, later);
     await store.close();
     rmSync(folder, { recursive: true });

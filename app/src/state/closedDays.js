@@ -1,4 +1,5 @@
 import * as closedDays from '../services/planner/deadlines/closedDays';
+import { savePreferences } from '../services/planner/preferences';
 import { action, queryHook, touches } from './core/queries';
 
 const changesCourt = (change, caseId) =>
@@ -17,4 +18,4 @@ export const useRegions = queryHook(closedDays.findRegions, { reads: [] });
 
 export const saveClosedDay = action(closedDays.saveClosedDay);
 
-export const saveCourtPreferences = action(closedDays.saveCourtPreferences);
+export const saveCourtPreferences = action(savePreferences);

@@ -34,7 +34,7 @@ export const useRedate = () => {
   const offerUndo = useUndoable();
   return async (deadline, date) => {
     await setDueDate(deadline, date);
-    await offerUndo(`Moved to ${formats.date(date)}: ${await nameRecord(deadline.id)}`, [deadline], ['date', 'tiedDays']);
+    await offerUndo(`Moved to ${formats.date(date)}: ${await nameRecord(deadline.id)}`, [deadline], ['date', 'working']);
   };
 };
 

@@ -1,5 +1,4 @@
 import { wallClockAt } from '../rules/calendar/dates';
-import { countOf } from '../rules/entities/deadline';
 import { plural } from '../rules/words/text';
 import { CASE_COURT } from '../services/planner/deadlines/closedDays';
 import * as ties from '../services/planner/deadlines/ties';
@@ -25,7 +24,7 @@ export const useStarts = queryHook(
   async (store, { id, caseId, hearingId }) => {
     const shown = id && (await getRecord(store, id));
     if (shown === null) return null;
-    const from = shown ? { caseId: shown.caseId, anchorId: countOf(shown)?.fromId, exceptId: id } : { caseId, anchorId: hearingId };
+    const from = shown ? { caseId: shown.caseId, anchorId: shown.count?.fromId, exceptId: id } : { caseId, anchorId: hearingId };
     return { shown, ...(await ties.listStarts(store, { ...from, today: wallClockAt().date })) };
   },
   { once: true }

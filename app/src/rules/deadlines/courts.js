@@ -47,7 +47,7 @@ export const courtFrom = (setup, holidaysOf) => {
  * has no answer to it, this is the earlier date, and its last step is 'unasked'.
  */
 export const workOut = (count, start, court) => {
-  const { method, calendar, problem } = count.asTold ? PLAIN_COURT : court;
+  const { method, calendar, problem } = count.method === PLAIN.method ? PLAIN_COURT : court;
   if (problem) throw new CountError(problem, 'amount');
   const answers = Object.keys(method.question?.answers ?? { [method.id]: true });
   const results = (answers.includes(count.answer) ? [count.answer] : answers).map((id) => runCount({ ...count, start }, METHODS[id], calendar));

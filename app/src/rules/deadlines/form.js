@@ -2,7 +2,7 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
 import { amountFault } from '../counting/checkCount.js';
-import deadlineEntity, { countOf } from '../entities/deadline';
+import deadlineEntity from '../entities/deadline';
 import { date as dateRule } from '../entities/fields';
 import { withNotes } from '../notes';
 import { USUAL_REMINDER_MIN } from './index';
@@ -60,7 +60,7 @@ export const startAsTyped = ({ count, anchor, hearings }, today) => {
 };
 
 export const startingValues = ({ shown, anchor, hearings }, { date = '', today }) => {
-  const count = shown && countOf(shown);
+  const count = shown?.count;
   return {
     ...(shown ? pick(shown, OWN_FIELDS) : { date, description: '', reminderOffsetMin: USUAL_REMINDER_MIN, done: false, critical: false }),
     isCounted: Boolean(count ?? anchor),
@@ -73,7 +73,7 @@ const SAID = ['from', 'start', 'fromId', 'amount', 'unit', 'direction', 'service
 
 /** Whether a form's `count` is still that of the deadline `shown`, whose anchor leads to `anchor` now. */
 export const isCountOf = (count, shown, anchor) => {
-  const old = shown && countOf(shown);
+  const old = shown?.count;
   const now = old && { ...old, fromId: anchor?.id ?? old.fromId };
   return Boolean(count && now) && SAID.every((name) => count[name] === now[name]);
 };

@@ -4,7 +4,6 @@ import pick from 'lodash/pick';
 import { z } from 'zod';
 import { daysBetween } from '../calendar/dates';
 import { amountFault } from '../counting/checkCount.js';
-import { countOf } from '../entities/deadline';
 import setEntity, { lineDescription } from '../entities/deadlineSet';
 import { workOut } from './courts';
 import { addFault, startFault, startFrom } from './form';
@@ -74,7 +73,7 @@ export const planSet = ({ lines }, { date, answer }, court) => {
 export const linesFrom = (deadlines, otherwise) => {
   const keyOf = (id) => deadlines.findIndex(({ deadline }) => deadline.id === id);
   const sources = deadlines.map(({ deadline, anchor }) => {
-    const count = countOf(deadline);
+    const count = deadline.count;
     const fromKey = count?.from === 'deadline' ? keyOf(count.fromId) : -1;
     return { deadline, count, fromKey, start: count && fromKey < 0 ? startOf(count, anchor) : undefined };
   });

@@ -2,7 +2,7 @@
 // sets one.
 import min from 'lodash/min';
 import { addDays } from '../calendar/dates';
-import { countOf, isTied } from '../entities/deadline';
+import { isTied } from '../entities/deadline';
 import { isInDoubt, momentsOf } from '../items/days';
 import { tryCount } from './courts';
 import { describePeriod } from './period';
@@ -11,7 +11,7 @@ import { describePeriod } from './period';
 export const nextInChain = (anchor) => (anchor.deletedAt ? anchor.previousId : anchor.postponedToId);
 
 /** The deadline that this one follows, if it follows one. */
-export const deadlineAbove = (deadline) => (isTied(deadline) && countOf(deadline).from === 'deadline' ? deadline.count.fromId : undefined);
+export const deadlineAbove = (deadline) => (isTied(deadline) && deadline.count.from === 'deadline' ? deadline.count.fromId : undefined);
 
 const goingAhead = ({ dispute }) => dispute?.endings.filter(({ state }) => state === 'scheduled') ?? [];
 
@@ -32,26 +32,26 @@ export const startOf = (count, anchor) => (count.from === 'date' ? count.start :
  * A date that they overruled is in step for as long as the count stays the same.
  */
 export const checkTie = (deadline, anchor, court) => {
-  const count = countOf(deadline);
+  const count = deadline.count;
   const start = startOf(count, anchor);
   if (!start) return { reason: whyNoDate(anchor) };
   const { working } = tryCount(count, start, court);
   if (!working) return { reason: 'uncountable' };
-  if (working.date === deadline.date || (!count.asTold && working.date === deadline.working?.date)) return null;
-  return { reason: 'moved', proposedDate: working.date, working: count.asTold ? undefined : working };
+  if (working.date === deadline.date || working.date === deadline.working?.date) return null;
+  return { reason: 'moved', proposedDate: working.date, working };
 };
 
 /** Snoozing covers only the fault that the user saw. If the count changes again, the deadline is back at once. */
 export const faultOf = ({ reason, proposedDate }) => proposedDate ?? reason;
 
-const inWords = (count, start) => describePeriod(count, start).replace(/^(\S+) (days?) /, count.asTold ? '$1 calendar $2 ' : '$&');
+const inWords = (count, start) => describePeriod(count, start).replace(/^(\S+) (days?) /, count.method ? '$1 calendar $2 ' : '$&');
 
 /** The day that a deadline was counted from, whatever has become of its anchor since. */
-const countedFrom = (deadline) => (deadline.tiedHearingId ? addDays(deadline.date, -deadline.tiedDays) : deadline.working?.start);
+const countedFrom = ({ date, count, working }) => working?.start ?? addDays(date, count.direction === 'forward' ? -count.amount : count.amount);
 
 /** "14 days before the hearing". A done deadline no longer follows its anchor, so it names the day that it was counted from. */
 export const describeTie = (deadline, formats) => {
-  const count = countOf(deadline);
+  const count = deadline.count;
   if (count.from === 'date' || deadline.done) return inWords(count, formats.date(count.start ?? countedFrom(deadline)));
   return inWords(count, count.from === 'hearing' ? 'the hearing' : 'another deadline');
 };
@@ -60,7 +60,7 @@ const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', undated: '
 
 /** "14 days before the hearing, which is on 9 Mar 2027." */
 export const explainTie = (deadline, anchor, formats) => {
-  const count = countOf(deadline);
+  const count = deadline.count;
   if (count.from === 'date') return `${describeTie(deadline, formats)}.`;
   const name = count.from === 'deadline' && anchor ? `“${anchor.description}”` : `the ${count.from}`;
   const now = NO_DATE[whyNoDate(anchor)] ?? `${isInDoubt(anchor) ? 'may be as early as' : 'is on'} ${formats.date(dateOfAnchor(anchor))}`;

@@ -1,13 +1,18 @@
 // A document is all that is known of a record (documentText.js has the form in which it is stored and travels):
 //   { format, parent, createdAt, seen: { [editor]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
-// It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both.
+// It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both. Beside those of
+// its entity, a document has these fields:
+//   parent   once it was moved. Until then it lies under the `parent` that it was made under.
+//   entity   once its kind was changed or confirmed
+//   deleted  false, true, or the id of the record above it whose deletion took it along
 import isEmpty from 'lodash/isEmpty';
 import mapKeys from 'lodash/mapKeys';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
+import { documentAsKind, valuesAsKind } from './kinds';
 
-export const DOCUMENT_FORMAT = 1;
+export const DOCUMENT_FORMAT = 2;
 
 export const newDocument = (parent, createdAt) => ({ format: DOCUMENT_FORMAT, parent, createdAt, seen: {}, edits: [] });
 
@@ -20,11 +25,19 @@ const keepValues = (edits, keeps) =>
     .map((edit) => ({ ...edit, values: pickBy(edit.values, (value, field) => keeps(edit, field, value)) }))
     .filter((edit) => !isEmpty(edit.values));
 
-/**
- * Writes `values` as the edit `stamp` ({ by, seq, at }). Of the values that those fields hold, only the ones for which
- * `replaces(edit, field, value)` is true go. The new values are timed after those that stay, so they win on any clock.
- */
-export const editDocument = (document, stamp, values, replaces) => {
+/** The value of a field that is shown, or undefined if no edit holds one. */
+export const winnerOf = ({ edits }, field) => {
+  let winner;
+  for (const edit of edits) if (field in edit.values && !(winner?.at > edit.at)) winner = edit;
+  return winner?.values[field];
+};
+
+export const parentOf = (document) => {
+  const movedTo = winnerOf(document, 'parent');
+  return movedTo === undefined ? document.parent : (movedTo ?? undefined);
+};
+
+const addEdit = (document, stamp, values, replaces) => {
   const kept = keepValues(document.edits, (edit, field, value) => !(field in values && (isSameEdit(edit, stamp) || replaces(edit, field, value))));
   const own = kept.find((edit) => isSameEdit(edit, stamp));
   const others = kept.filter((edit) => edit !== own);
@@ -37,10 +50,18 @@ export const editDocument = (document, stamp, values, replaces) => {
   };
 };
 
+/**
+ * Writes `values` as the edit `stamp` ({ by, seq, at }). Of the values that those fields hold, only the ones for which
+ * `replaces(edit, field, value)` is true go. The new values are timed after those that stay, so they win on any clock.
+ */
+export const editDocument = (document, stamp, values, replaces) => {
+  const kind = values.entity ?? winnerOf(document, 'entity');
+  return kind ? addEdit(documentAsKind(document, kind), stamp, valuesAsKind(values, kind), replaces) : addEdit(document, stamp, values, replaces);
+};
+
 const countValues = (edits) => edits.reduce((count, edit) => count + Object.keys(edit.values).length, 0);
 
-/** Keeps each value that both sides hold, or that one holds and the other has not seen. Returns `remote` itself when `local` adds nothing. */
-export const mergeDocuments = (remote, local) => {
+const mergeValues = (remote, local) => {
   const heldLocally = (edit, field) => local.edits.some((other) => isSameEdit(edit, other) && field in other.values);
   const kept = keepValues(remote.edits, (edit, field) => !hasSeen(local.seen, edit) || heldLocally(edit, field));
   const ahead = pickBy(local.seen, (seq, by) => !hasSeen(remote.seen, { by, seq }));
@@ -53,11 +74,21 @@ export const mergeDocuments = (remote, local) => {
   };
 };
 
+/** Keeps each value that both sides hold, or that one holds and the other has not seen. Returns `remote` itself when `local` adds nothing. */
+export const mergeDocuments = (remote, local) => {
+  const merged = mergeValues(remote, local);
+  const kind = winnerOf(merged, 'entity');
+  if (!kind) return merged;
+  const theirs = documentAsKind(remote, kind);
+  const ofOneKind = mergeValues(theirs, documentAsKind(local, kind));
+  return ofOneKind === theirs ? remote : ofOneKind;
+};
+
 /** On a tie, the edit that reached the server later, which is later in the list, comes first. */
 export const editsNewestFirst = (document) => [...document.edits].reverse().sort((one, other) => other.at - one.at);
 
 /** The edits whose deletion of this document still stands. */
-export const deletionsOf = (document) => document.edits.filter((edit) => edit.values.deleted === true);
+export const deletionsOf = (document) => document.edits.filter((edit) => edit.values.deleted);
 
 export const isTombstone = (document) => document.edits.every((edit) => edit.values.deleted !== false) && deletionsOf(document).length > 0;
 
@@ -77,6 +108,12 @@ export const addPurgedDeletion = (document, at) =>
   editDocument(document, { by: '~', seq: nextSeqOf(document, '~'), at }, { deleted: true }, () => false);
 
 export const includesEdit = (edits, edit) => edits.some((other) => isSameEdit(edit, other));
+
+/** Takes deletions back without an edit. `seen` still covers them, so a merge takes them out of every other copy too. */
+export const dropDeletions = (document, deletions) => ({
+  ...document,
+  edits: keepValues(document.edits, (edit, field) => field !== 'deleted' || !includesEdit(deletions, edit)),
+});
 
 /** The document as if device `to` had made the edits of device `from`. */
 export const reassignEdits = (document, from, to) => ({

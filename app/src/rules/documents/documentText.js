@@ -1,20 +1,41 @@
 // A document as the text that is stored and sealed:
-//   [format, parent, createdAt, seen, [device, seqsBack, msAfterCreation, values], …]
-// An edit names its device by its place in `seen`, and counts its seq back from that device's entry there.
+//   [format, parent, createdAt, seen, [editor, seqsBack, msAfterCreation, values], …]
+// `seen` names each device once, with its stints and their seqs in base 36: { phone: '/a1:pc/f4:q2' }. An edit names its editor by
+// its place among those, and counts its seq back from that editor's.
 import isObject from 'lodash/isObject';
+import { deviceOf } from './editors';
 
-export const documentToText = ({ format, parent = null, createdAt, seen, edits }) => {
-  const devices = Object.keys(seen);
-  const packed = edits.map(({ by, seq, at, values }) => [devices.indexOf(by), seen[by] - seq, at - createdAt, values]);
-  return JSON.stringify([format, parent, createdAt, seen, ...packed]);
+const STINT = /([^:]*):([0-9a-z]+)/g;
+
+const packSeen = (seen) => {
+  const byDevice = {};
+  for (const editor in seen) (byDevice[deviceOf(editor)] ??= []).push(editor);
+  const packed = {};
+  for (const device in byDevice)
+    packed[device] = byDevice[device].map((editor) => `${editor.slice(device.length)}:${seen[editor].toString(36)}`).join('');
+  return { packed, editors: Object.values(byDevice).flat() };
 };
 
-export const documentFromText = (text) => {
-  const [format, parent, createdAt, seen, ...packed] = JSON.parse(text);
-  const devices = Object.keys(seen);
-  const edits = packed.map(([device, back, after, values]) => ({
-    by: devices[device],
-    seq: seen[devices[device]] - back,
+const unpackSeen = (packed) => {
+  const seen = {};
+  for (const device in packed) for (let match; (match = STINT.exec(packed[device]));) seen[device + match[1]] = parseInt(match[2], 36);
+  return seen;
+};
+
+export const documentToText = ({ format, parent = null, createdAt, seen, edits }) => {
+  const { packed, editors } = packSeen(seen);
+  const packedEdits = edits.map(({ by, seq, at, values }) => [editors.indexOf(by), seen[by] - seq, at - createdAt, values]);
+  return JSON.stringify([format, parent, createdAt, packed, ...packedEdits]);
+};
+
+/** `readSeen` gives `{ [editor]: seq }` from what the text holds in that place. */
+export const documentFromText = (text, readSeen = unpackSeen) => {
+  const [format, parent, createdAt, packed, ...packedEdits] = JSON.parse(text);
+  const seen = readSeen(packed);
+  const editors = Object.keys(seen);
+  const edits = packedEdits.map(([editor, back, after, values]) => ({
+    by: editors[editor],
+    seq: seen[editors[editor]] - back,
     at: createdAt + after,
     values,
   }));

@@ -2,7 +2,10 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { describeEntity } from '../entities';
-import { deletionsOf, editsNewestFirst, isTombstone } from './document';
+import { deletionsOf, editsNewestFirst, isTombstone, parentOf, winnerOf } from './document';
+
+/** The fields that say where a record lies and what it is, which no entity describes. */
+export const PLACE_FIELDS = ['parent', 'entity'];
 
 /** The document fields that hold a record's values: a group is one field, and so is each member of a set. */
 export const fieldsOf = (entity, values) => {
@@ -23,7 +26,7 @@ const assignField = (record, { groups, sets, singles }, field, value) => {
     record[field] = value;
   } else if (groups[field]) {
     groups[field].forEach((name, index) => {
-      if (value[index] !== null) record[name] = value[index];
+      if ((value[index] ?? null) !== null) record[name] = value[index];
     });
   } else {
     const [name, member] = field.split('.');
@@ -37,6 +40,7 @@ export const valuesOfField = (entity, field, value) => assignField({}, describeE
 
 /** Whether two values of a field say the same, leaving aside bookkeeping that nobody would be asked about. */
 export const agree = (entity, field, one, other) => {
+  if (PLACE_FIELDS.includes(field)) return one === other;
   const { quiet } = describeEntity(entity);
   return isEqual(omit(valuesOfField(entity, field, one), quiet), omit(valuesOfField(entity, field, other), quiet));
 };
@@ -51,11 +55,13 @@ const distinctValues = (entity, field, newestFirst) =>
  * The newer value of a field wins. Rival values are in `conflicts[field]`, winner first. A record that was both deleted and
  * edited is live, and `contested`.
  */
-export const toRecord = ({ id, entity, document }) => {
+export const toRecord = ({ id, entity: lastKnownAs, document }) => {
+  const entity = winnerOf(document, 'entity') ?? lastKnownAs;
+  const parent = parentOf(document);
   const description = describeEntity(entity);
   const newestFirst = editsNewestFirst(document);
   const record = { id, entity, createdAt: document.createdAt, updatedAt: newestFirst[0]?.at, seen: document.seen };
-  if (document.parent) record[description.parentKey] = document.parent;
+  if (parent) record[description.parentKey] = parent;
   for (const name of description.sets) record[name] = [];
 
   const settled = new Set(['deleted']);

@@ -5,6 +5,8 @@ import omitBy from 'lodash/omitBy';
 import union from 'lodash/union';
 import { describeEntity } from '../entities';
 import { editDocument, isTombstone } from './document';
+import { documentAsKind } from './kinds';
+import { PLACE_FIELDS } from './record';
 import { candidatesOf, fieldsIn, toSnapshotRecord } from './snapshot';
 
 /** Rival values must come from different edits, so a restore takes this many `seq`s, ending with its stamp's. */
@@ -18,7 +20,7 @@ const RESTORE = 'restore-';
 /** A restore edits as a device of its own, and its `seq` is the time at which its snapshot was made. */
 export const restoreStamp = (name, madeAt, at) => ({ by: RESTORE + name, seq: Math.max(madeAt, SEQS_OF_A_RESTORE), at });
 
-const isRestore = (by) => by.startsWith(RESTORE);
+export const isRestore = (by) => by.startsWith(RESTORE);
 
 export const CLOSING_FIELDS = ['state', 'done'];
 
@@ -29,10 +31,12 @@ export const planRestore = (slot, wanted) => {
   if (!wanted) return isTombstone(slot.document) ? undefined : { deleted: [true] };
   if (!slot) return planFor(wanted, [...fieldsIn(wanted), 'deleted']);
 
-  const held = toSnapshotRecord(slot);
-  const fields = union(fieldsIn(held), fieldsIn(wanted)).filter((field) => !isEqual(candidatesOf(held, field), candidatesOf(wanted, field)));
+  const held = toSnapshotRecord(slot.entity === wanted.entity ? slot : { ...slot, document: documentAsKind(slot.document, wanted.entity) });
+  const fields = union(PLACE_FIELDS, fieldsIn(held), fieldsIn(wanted)).filter(
+    (field) => !isEqual(candidatesOf(held, field), candidatesOf(wanted, field))
+  );
   // As when the user postpones or ticks an item: a date changed elsewhere meanwhile must show as a conflict.
-  const { dateField } = describeEntity(slot.entity);
+  const { dateField } = describeEntity(wanted.entity);
   if (dateField && fields.some((field) => CLOSING_FIELDS.includes(field))) fields.push(dateField);
   return fields.length ? planFor(wanted, fields) : undefined;
 };

@@ -3,7 +3,8 @@
 // `rivals` are the losing sides of unsettled conflicts, newest first; a contested deletion is the rival `true` of `deleted`.
 import isEqual from 'lodash/isEqual';
 import { describeEntity } from '../entities';
-import { editsNewestFirst } from './document';
+import { editsNewestFirst, parentOf } from './document';
+import { PLACE_FIELDS } from './record';
 
 /** The names of devices describe the account, not the planner, so a restore leaves them alone. */
 export const NOT_BACKED_UP = 'device';
@@ -28,10 +29,10 @@ export const toSnapshotRecord = ({ id, entity, document }) => {
   }
   if (held.get('deleted')?.length > 1) held.set('deleted', [false, true]);
 
-  const record = { id, entity, parent: document.parent, createdAt: document.createdAt, values: {} };
+  const record = { id, entity, parent: parentOf(document), createdAt: document.createdAt, values: {} };
   for (const field of [...held.keys()].sort()) {
     const [winner, ...rivals] = held.get(field);
-    if (!isBlank(description, field, winner)) record.values[field] = winner;
+    if (!PLACE_FIELDS.includes(field) && !isBlank(description, field, winner)) record.values[field] = winner;
     if (rivals.length) record.rivals = { ...record.rivals, [field]: rivals };
   }
   return record;
@@ -40,9 +41,9 @@ export const toSnapshotRecord = ({ id, entity, document }) => {
 export const fieldsIn = ({ values, rivals }) => Object.keys(rivals ? { ...values, ...rivals } : values);
 
 /** Every value of a snapshot record's field, winner first. */
-export const candidatesOf = ({ entity, values, rivals }, field) => [
-  values[field] ?? blankOf(describeEntity(entity), field),
-  ...(rivals?.[field] ?? []),
+export const candidatesOf = (record, field) => [
+  (PLACE_FIELDS.includes(field) ? record : record.values)[field] ?? blankOf(describeEntity(record.entity), field),
+  ...(record.rivals?.[field] ?? []),
 ];
 
 /** Whether these counts, by entity, hold anything worth a backup. */

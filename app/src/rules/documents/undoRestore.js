@@ -2,12 +2,14 @@
 import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
-import { describeEntity } from '../entities';
+import { describeEntity, parentIdOf } from '../entities';
 import { isTombstone } from './document';
+import { documentAsKind } from './kinds';
 import { CLOSING_FIELDS, planRestore, SEQS_OF_A_RESTORE } from './restore';
 
-/** Whether a field says that a record exists, when it is, or what became of it. */
-const isFate = (entity, field) => field === 'deleted' || field === describeEntity(entity).dateField || CLOSING_FIELDS.includes(field);
+/** Whether a field says that a record exists, where and when it is, or what became of it. */
+const isFate = (entity, field) =>
+  ['deleted', 'parent'].includes(field) || field === describeEntity(entity).dateField || CLOSING_FIELDS.includes(field);
 
 /**
  * From each record whose fate was changed later, to all whose fate is one decision with it: the other hearings of its chain, the
@@ -29,8 +31,9 @@ export const undoPlanner = ({ by, seq }) => {
   const fates = new Map();
   let spared;
 
-  const isAsRestored = ({ document }, field) => {
-    const edits = document.edits.filter((edit) => field in edit.values);
+  const isAsRestored = ({ entity, document }, wanted, field) => {
+    const named = wanted && wanted.entity !== entity ? documentAsKind(document, wanted.entity) : document;
+    const edits = named.edits.filter((edit) => field in edit.values);
     return edits.length > 0 && edits.every((edit) => edit.by === by && edit.seq <= seq && edit.seq > seq - SEQS_OF_A_RESTORE);
   };
 
@@ -38,15 +41,15 @@ export const undoPlanner = ({ by, seq }) => {
     const fields = Object.keys((slot && planRestore(slot, wanted)) ?? {}).filter((field) => isFate(slot.entity, field));
     if (!fields.length) return;
     const { id, document, stored } = slot;
-    const changedLater = fields.some((field) => !isAsRestored(slot, field));
+    const changedLater = fields.some((field) => !isAsRestored(slot, wanted, field));
     const leader = stored.previousId ?? stored.afterId;
-    fates.set(id, { id, parent: document.parent, leader, live: !isTombstone(document), goes: !wanted, changedLater });
+    fates.set(id, { id, parent: parentIdOf(stored), leader, live: !isTombstone(document), goes: !wanted, changedLater });
   };
 
   const plan = (slot, wanted) => {
     spared ??= spread(fates);
     if (!slot || spared.has(slot.id)) return undefined;
-    const fields = pickBy(planRestore(slot, wanted), (_, field) => isAsRestored(slot, field));
+    const fields = pickBy(planRestore(slot, wanted), (_, field) => isAsRestored(slot, wanted, field));
     return isEmpty(fields) ? undefined : fields;
   };
 

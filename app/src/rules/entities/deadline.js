@@ -16,6 +16,8 @@ const count = z.object({
   fromId: z.uuid().optional(),
   ...PERIOD_FIELDS,
   answer: z.string().optional(),
+  // Counted in calendar days, whatever the rules of its case.
+  method: z.literal('plain').optional(),
 });
 
 // How the count came out when the user last saw it. Where its `date` is not the deadline's, they overruled it.
@@ -27,27 +29,11 @@ const working = z.object({
   steps: z.array(z.looseObject({ step: z.string() })),
 });
 
-/**
- * What a deadline counts from, if anything. A tie in calendar days, which release 1.0 makes, is a count that is taken `asTold`,
- * whatever the rules. Saving a count clears that tie, so where there are both, the tie is the later.
- */
-export const countOf = ({ tiedHearingId, tiedDays, count: own }) =>
-  tiedHearingId
-    ? {
-        from: 'hearing',
-        fromId: tiedHearingId,
-        amount: Math.abs(tiedDays),
-        unit: 'days',
-        direction: tiedDays > 0 ? 'forward' : 'backward',
-        asTold: true,
-      }
-    : own;
-
 /** Whether it is open and counted, and so can fall out of step. */
-export const isTied = (record) => !record.done && Boolean(record.tiedHearingId ?? record.count);
+export const isTied = (record) => !record.done && Boolean(record.count);
 
 const writeCount = (values, { formats, related }) => {
-  const { from, fromId, start, ...period } = countOf(values);
+  const { from, fromId, start, ...period } = values.count;
   if (from === 'date') return describeWithService(period, formats.date(start));
   return describeWithService(period, related[fromId] ? `the ${from} of ${formats.moment(related[fromId])}` : `a deleted ${from}`);
 };
@@ -65,14 +51,11 @@ export default {
     warningSeen: optional(z.string()),
     count: optional(count),
     working: optional(working),
-    // Due `tiedDays` after that hearing, or before it when negative.
-    tiedHearingId: optional(z.uuid()),
-    tiedDays: optional(z.int()),
     // Snoozed while out of step, and over which fault: see `faultOf`.
     snoozedUntil: optional(date),
     snoozedOver: optional(z.string()),
   },
-  groups: { dueDate: ['date', 'time'], counting: ['count', 'working'], tie: ['tiedHearingId', 'tiedDays'], snooze: ['snoozedUntil', 'snoozedOver'] },
+  groups: { dueDate: ['date', 'time'], counting: ['count', 'working'], snooze: ['snoozedUntil', 'snoozedOver'] },
   quiet: ['snoozedUntil', 'snoozedOver', 'warningSeen', 'working'],
   dateField: 'dueDate',
   title: (record) => record.description,
@@ -81,8 +64,8 @@ export default {
   searchText: (record) => record.description,
   lookups: (record) => [
     ['tiedInCase', isTied(record) && record.caseId],
-    ['tiedToDeadline', isTied(record) && countOf(record).from === 'deadline' && record.count.fromId],
+    ['tiedToDeadline', isTied(record) && record.count.from === 'deadline' && record.count.fromId],
     ['critical', record.critical && !record.done && dueDateOf(record)],
   ],
-  words: { counting: { label: 'Count', write: writeCount }, tie: { label: 'Tie to a hearing', write: writeCount } },
+  words: { counting: { label: 'Count', write: writeCount } },
 };

@@ -11,6 +11,7 @@ import ledgerEntry from './ledgerEntry';
 import meeting from './meeting';
 import note from './note';
 import { importable } from './parts/importable';
+import { mergeable } from './parts/mergeable';
 import personalEntry from './personalEntry';
 import preferences from './preferences';
 import todo from './todo';
@@ -57,17 +58,17 @@ const complete = (description) => {
 };
 
 const descriptions = {
-  case: importable(legalCase),
+  case: importable(mergeable(legalCase)),
   hearing: importable(hearing),
   meeting: importable(meeting),
   deadline: importable(deadline),
   personalEntry: importable(personalEntry),
   todo,
   note,
-  contact,
+  contact: mergeable(contact),
   ledgerEntry,
   header,
-  preferences,
+  preferences: mergeable(preferences),
   closedDay,
   deadlineSet,
   device,
@@ -80,4 +81,5 @@ const UNKNOWN = complete({});
 
 export const describeEntity = (entity) => ENTITIES.get(entity) ?? UNKNOWN;
 
-export const parentIdOf = (record) => record[describeEntity(record.entity).parentKey];
+/** A record that was merged into another lies under that one, and so is deleted, brought back and purged with it. */
+export const parentIdOf = (record) => record.mergedInto ?? record[describeEntity(record.entity).parentKey];

@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { currency, optional } from './fields';
 import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
 
-// Each subject has one record of preferences, with the same id on every device.
-export const PREFERENCES_ID = '00000000-0000-4000-8000-000000000002';
-export const COURT_PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c0';
+/** The one record of preferences has the same id on every device. */
+export const PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c1';
 
 /** 0 is Sunday. */
 export const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -17,7 +16,7 @@ export default {
     weekend: optional(z.array(z.int().min(0).max(6)).max(6, 'Choose at least one working day.')),
   },
   groups: COURT_RULE_GROUP,
-  title: ({ id }) => (id === COURT_PREFERENCES_ID ? 'Counting rules' : 'Default currency'),
+  title: () => 'Settings',
   words: {
     currency: 'Default currency',
     ...COURT_RULE_WORDS,

@@ -3,7 +3,6 @@ import { MINUTES_A_DAY } from '../calendar/dates';
 import { describeDaysLeft, isOverdue } from '../deadlines';
 import { WARNING_DAYS } from '../deadlines/critical';
 import { describeTie } from '../deadlines/ties';
-import { countOf } from '../entities/deadline';
 import { isolate } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
@@ -12,7 +11,7 @@ const row = ({ item, legalCase }, { formats, today, inDay, inCase }) => ({
   tone: (isOverdue(item, today) && 'danger') || (item.done && 'muted'),
   title: item.description,
   subtitle: !inCase && legalCase?.title,
-  detail: joinParts(!inDay && item.time && formats.time(item.time), countOf(item) && describeTie(item, formats)),
+  detail: joinParts(!inDay && item.time && formats.time(item.time), item.count && describeTie(item, formats)),
 });
 
 const tags = (item, { today }) => {

@@ -17,6 +17,8 @@ const COMMON = {
   reminderOffsetMin: { label: 'Reminder', write: ({ reminderOffsetMin }) => describeReminder(reminderOffsetMin) },
   state: { label: 'Status', write: ({ state }) => upperFirst(state) },
   status: { write: ({ status }) => upperFirst(status) },
+  parent: 'Case',
+  entity: 'Kind',
   email: 'E-mail',
   text: { isProse: true },
   details: { isProse: true },
@@ -43,6 +45,8 @@ export const valueInWords = (entity, field, value, context) => {
     const member = context.related[memberId];
     return `${value ? 'With' : 'Without'} ${member ? titleOf(member) : 'one that is deleted'}`;
   }
+  if (field === 'entity') return upperFirst(describeEntity(value).label);
+  if (field === 'parent' && value) return context.related[value] ? titleOf(context.related[value]) : 'One that is deleted';
   const values = valuesOfField(entity, field, value);
   if (!Object.keys(values).length) return 'None';
   if (write) return write(values, context);

@@ -19,8 +19,6 @@ test.each([
   ['deadline', 'reminderOffsetMin', 2880, 'Reminder: 2 days before'],
   ['deadline', 'reminderOffsetMin', 0, 'Reminder: At the time'],
   ['deadline', 'done', false, 'Done: No'],
-  ['deadline', 'tie', ['h1', -14], 'Tie to a hearing: 14 days before the hearing of 2027-03-03'],
-  ['deadline', 'tie', [null, null], 'Tie to a hearing: None'],
   ['ledgerEntry', 'amount', [150000, 'USD', 'income'], 'Amount: $1,500.00 income'],
   ['header', 'logo', 'data:image/png;base64,AAAA', 'Logo: This logo'],
 ])('%s %s %j reads "%s"', (entity, field, value, words) => {

@@ -4,11 +4,10 @@ import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { daysBetween } from '../../rules/calendar/dates';
 import { amountFault } from '../../rules/counting/checkCount.js';
 import { needsAnswer, tryCount } from '../../rules/deadlines/courts';
 import { countFrom, isCountOf } from '../../rules/deadlines/form';
-import { describeTie, startOf } from '../../rules/deadlines/ties';
+import { startOf } from '../../rules/deadlines/ties';
 import { date as dateRule } from '../../rules/entities/fields';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
@@ -35,18 +34,17 @@ const useFollowCount = (count, countedDate) => {
   }, [said, countedDate, setValue]);
 };
 
-/** Says so when the due date is not the count's. A tie in calendar days that the user redates follows the new date. */
-const Overruled = ({ working, tied }) => {
+/** Says so when the due date is not the count's. */
+const Overruled = ({ working }) => {
   const formats = useFormats();
   const { setValue } = useFormContext();
   const date = dateRule.safeParse(useWatch({ name: 'date' })).data;
   if (date === working.date) return null;
-  const follows = date && tied && date !== tied.date && describeTie({ ...tied, done: false, tiedDays: daysBetween(working.start, date) }, formats);
   return (
     <>
       {date && (
         <Text variant="detail" tone="warning">
-          The due date is {formats.shortDate(date)} instead.{follows && ` It will be saved as: ${follows}.`}
+          The due date is {formats.shortDate(date)} instead.
         </Text>
       )}
       <Stack row>
@@ -67,14 +65,14 @@ const CountFields = ({ caseId, starts: { shown, anchor, hearings, deadlines } })
   const { errors } = useFormState({ name: 'amount' });
   const values = useCountValues();
   const count = countFrom(values);
-  const tied = shown?.tiedHearingId && isCountOf(count, shown, anchor) ? shown : undefined;
+  const method = isCountOf(count, shown, anchor) ? shown.count.method : undefined;
   const start =
     count &&
     startOf(
       count,
       [...hearings, ...deadlines].find(({ id }) => id === count.fromId)
     );
-  const { working, error } = start && court ? tryCount({ ...count, asTold: Boolean(tied) }, start, court) : {};
+  const { working, error } = start && court ? tryCount({ ...count, method }, start, court) : {};
   useFollowCount(count, working?.date);
   if (!values.isCounted || !court) return null;
 
@@ -89,8 +87,8 @@ const CountFields = ({ caseId, starts: { shown, anchor, hearings, deadlines } })
       {count && !start && <Notice tone="warning" message={`That ${count.from} has no date to count from, so the due date stays as it is.`} />}
       {working && (
         <Working working={working}>
-          <Overruled working={working} tied={tied} />
-          {hasNoRules && !tied && (
+          <Overruled working={working} />
+          {hasNoRules && !method && (
             <Stack row>
               <Button compact label="Choose your court’s rules" onPress={() => go.open('CountingRules')} />
             </Stack>

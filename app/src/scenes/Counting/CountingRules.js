@@ -8,7 +8,7 @@ import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { USUAL_WEEKEND } from '../../rules/counting/calendar.js';
 import { describeEntity } from '../../rules/entities';
-import { COURT_PREFERENCES_ID, WEEKDAYS } from '../../rules/entities/preferences';
+import { PREFERENCES_ID, WEEKDAYS } from '../../rules/entities/preferences';
 import { saveCourtPreferences } from '../../state/closedDays';
 import { useShownRecord } from '../../state/core/records';
 import { useReviewAfter } from '../../state/ties';
@@ -43,7 +43,7 @@ const WorkingWeek = () => {
 
 /** The usual rules, region and working week. */
 const CountingRules = () => {
-  const stored = useShownRecord(COURT_PREFERENCES_ID);
+  const stored = useShownRecord(PREFERENCES_ID);
   const shown = useResumedForm()?.shown ?? stored;
   const saving = useReviewAfter((values) => saveCourtPreferences(shown, values));
   if (shown === undefined) return <Screen title="Counting rules" />;

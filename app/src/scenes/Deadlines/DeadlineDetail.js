@@ -9,7 +9,6 @@ import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { WARNINGS_IN_WORDS } from '../../rules/deadlines/critical';
-import { countOf } from '../../rules/entities/deadline';
 import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
@@ -50,7 +49,7 @@ const Deadline = ({ deadline }) => {
       {canChange && !deadline.done && isOutOfStep === false && (
         <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} onChoose={(date) => redate(deadline, date)} />
       )}
-      {countOf(deadline) && <DeadlineTie deadline={deadline} />}
+      {deadline.count && <DeadlineTie deadline={deadline} />}
       <CaseLink legalCase={legalCase} />
       <NotesSection parent={deadline} />
       {canChange && <DeleteButton record={deadline} />}

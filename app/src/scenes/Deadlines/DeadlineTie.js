@@ -4,7 +4,6 @@ import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
 import { explainTie, whyNoDate } from '../../rules/deadlines/ties';
 import { describeEntity } from '../../rules/entities';
-import { countOf } from '../../rules/entities/deadline';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useTie } from '../../state/ties';
@@ -14,7 +13,7 @@ import OutOfStepChoices, { ProposalTags } from './OutOfStepChoices';
 const AnchorRow = ({ deadline, anchor }) => {
   const go = useGo();
   const formats = useFormats();
-  const { from } = countOf(deadline);
+  const { from } = deadline.count;
   const isThere = whyNoDate(anchor) !== 'deleted';
   return (
     <Row
@@ -30,8 +29,8 @@ const AnchorRow = ({ deadline, anchor }) => {
 const DeadlineTie = ({ deadline }) => {
   const formats = useFormats();
   const { anchor, fault } = useTie(deadline.id) ?? {};
-  const { from, asTold } = countOf(deadline);
-  const working = !asTold && deadline.working;
+  const { from } = deadline.count;
+  const { working } = deadline;
   return (
     <>
       {fault && (

@@ -59,7 +59,7 @@ test.each([
   ['a part added at the end', () => join([...frames, frames[2]]), /damaged/],
   ['a changed byte in the header', () => flipped(file.indexOf('"salt"') + 10), /damaged/],
   ['a changed byte in the last part', () => flipped(file.length - 5), /damaged/],
-  ['a newer format', () => withHeader({ format: 2 }), /newer version/],
+  ['a newer format', () => withHeader({ format: 3 }), /newer version/],
   ['a newer key derivation', () => withHeader({ kdfVersion: 2 }), /newer version/],
 ])('%s is refused, and nothing changes', async (_, bytes, message, passphrase = undefined) => {
   const other = await openTestStore();

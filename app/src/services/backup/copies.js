@@ -1,6 +1,7 @@
 // A copy is a snapshot `{ id, key }` kept on this device under a `name`: a safety copy, or a backup fetched so as to restore it.
 import chunk from 'lodash/chunk';
 import { v4 as uuid } from 'uuid';
+import { OLD_FORMAT, snapshotUpgrader } from '../../rules/upgrade';
 import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
@@ -58,11 +59,12 @@ export const readSummary = async (db, copy) => {
 export const readCopy = async (db, copy, visit) => {
   const { open } = await partsOf(copy);
   const summary = await readSummary(db, copy);
+  const upgrade = snapshotUpgrader();
   for (let part = 0; part < summary.parts; part++) {
     const row = await db.get('SELECT data FROM backupParts WHERE copy = ? AND part = ?', [copy.name, part]);
-    const { records } = row ? await open(part, row.data) : {};
+    const { format, records } = row ? await open(part, row.data) : {};
     if (!records) throw damaged();
-    for (const some of chunk(records, RECORDS_A_STEP)) {
+    for (const some of chunk(format === OLD_FORMAT ? upgrade(records, part === summary.parts - 1) : records, RECORDS_A_STEP)) {
       await letOthersRun();
       await visit(some, (part + 1) / summary.parts);
     }

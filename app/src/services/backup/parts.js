@@ -9,7 +9,7 @@ import { sealerFor } from '../cloud/sealing';
 import { letOthersRun } from '../platform/letOthersRun';
 import { PACE } from '../platform/pace';
 
-export const BACKUP_FORMAT = 1;
+export const BACKUP_FORMAT = 2;
 
 // A part ends at the first record past 256 kB, and the largest record that syncs is 2 MB.
 export const LARGEST_PART = 16e6;

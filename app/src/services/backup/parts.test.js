@@ -16,7 +16,7 @@ test('a part packed in steps is ordinary gzip, and opens as it was', async () =>
   const { unseal } = await sealerFor(KEY);
   const holds = async (text) => {
     const sealed = await seal(3, 'records', JSON.stringify([text]));
-    const content = { format: 1, records: [text] };
+    const content = { format: 2, records: [text] };
     expect(JSON.parse(gunzipSync(unseal(sealed, 'backup snapshot 3')))).toEqual(content);
     expect(await open(3, sealed)).toEqual(content);
   };

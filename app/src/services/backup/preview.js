@@ -29,13 +29,13 @@ const upcomingChange = (slot, plan, fate, today) => {
   const before = fate === 'back' ? undefined : slot.stored;
   const after = fate === 'goes' ? undefined : recordAfter(slot, plan);
   const ahead = [before, after].filter((item) => item?.date >= today);
-  return ahead.length ? { item: after ?? before, caseId: slot.document.parent, before, soonest: ahead.map(momentKey).sort()[0] } : undefined;
+  return ahead.length ? { item: after ?? before, caseId: (after ?? before).caseId, before, soonest: ahead.map(momentKey).sort()[0] } : undefined;
 };
 
 /** A note whose words would be lost or replaced. */
-const noteChange = ({ id, entity, document, stored }, plan, fate) =>
+const noteChange = ({ id, entity, stored }, plan, fate) =>
   entity === 'note' &&
-  (fate === 'goes' || (fate === 'changes' && plan.text)) && { id, caseId: document.parent, before: stored.text, after: plan.text?.[0] };
+  (fate === 'goes' || (fate === 'changes' && plan.text)) && { id, caseId: stored.parentId, before: stored.text, after: plan.text?.[0] };
 
 /** Gives each change the title of its case. A note's `caseId` may be that of an item, which stands for the item's case. */
 const nameCases = async (db, copy, changes) => {

@@ -3,7 +3,7 @@
 import chunk from 'lodash/chunk';
 import { dateOfAnchor, deadlineAbove, faultOf, whyNoDate } from '../../rules/deadlines/ties';
 import { isLive } from '../../rules/documents/record';
-import deadlineEntity, { countOf, isTied } from '../../rules/entities/deadline';
+import deadlineEntity, { isTied } from '../../rules/entities/deadline';
 import { COURT_SETTINGS, readCourts } from '../planner/deadlines/closedDays';
 import { findOutOfStep } from '../planner/deadlines/ties';
 import { forRows, IN_LIST } from '../store/sql';
@@ -18,7 +18,7 @@ const FACTS = {
   hearing: (record) => `${whyNoDate(record)} ${record.postponedToId} ${dateOfAnchor(record)}`,
   deadline: (record) =>
     isTied(record)
-      ? JSON.stringify([countOf(record), record.date, record.working?.date, deadlineEntity.sortKey(record), record.snoozedUntil, record.snoozedOver])
+      ? JSON.stringify([record.count, record.date, record.working?.date, deadlineEntity.sortKey(record), record.snoozedUntil, record.snoozedOver])
       : dateOfAnchor(record),
   closedDay: (record) => `${record.date} ${record.lastDate} ${record.kind} ${rules(record)}`,
   preferences: (record) => (record.countingMethod || record.weekend) && `${rules(record)} ${record.weekend}`,

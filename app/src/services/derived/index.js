@@ -2,6 +2,7 @@
 //   schema                      its CREATE statements, for tables or for indexes on `records`
 //   link(tx, changes, include)  runs before the rows are written, and may add to each `after` what hangs on other records.
 //                               `await include(ids)` appends those records to `changes`, derived anew from their documents.
+//                               It may give `finish(change)`, for the records that a later link includes.
 //   update(tx, changes)         runs after the rows are written, in the order of the list below
 // A change is { key, id, entity, before, after }. Either record may be missing or deleted, and records arrive in any order.
 // None of this needs a migration: see store/rebuild.js.
@@ -10,12 +11,13 @@ import deadlines from './deadlines';
 import hearings, { hearingWriteRules } from './hearings';
 import ledger from './ledger';
 import lookups from './lookups';
+import merges from './merges';
 import records from './records';
 import reminders from './reminders';
 import search from './search';
 import tallies from './tallies';
 
-export const DERIVATIONS = [records, agenda, lookups, search, reminders, ledger, tallies, hearings, deadlines];
+export const DERIVATIONS = [records, merges, agenda, lookups, search, reminders, ledger, tallies, hearings, deadlines];
 
 const USUAL_RULES = {
   /** `(record)` gives the id of a sibling that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */

@@ -1,4 +1,4 @@
-import { shownIn } from '../../../test/planner';
+import { shownIn, plainTie } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
 import { instantOf } from '../../rules/calendar/dates';
 import { getCaseTotals } from './ledger';
@@ -32,7 +32,7 @@ const practice = async () => {
       undated: await add('hearing', { date: '2027-02-01', state: 'postponed' }),
       held: await add('hearing', { date: '2027-01-04', state: 'held' }),
       meeting: await add('meeting', MEETING),
-      overdue: await add('deadline', { date: '2027-02-20', description: 'Reply', tiedHearingId: hearing, tiedDays: -17 }),
+      overdue: await add('deadline', { date: '2027-02-20', description: 'Reply', count: plainTie(hearing, -17) }),
       done: await add('deadline', { date: '2027-04-01', description: 'Bundle', done: true }),
       note: await add('note', { parentType: 'case', text: 'Settled' }),
       entry: await add('ledgerEntry', ENTRY),

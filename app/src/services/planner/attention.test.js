@@ -1,3 +1,4 @@
+import { plainTie } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
 import { countAttention, listAttention, settleListed, snooze } from './attention';
 import { cancelHearing, editHearing } from './hearings/hearings';
@@ -56,7 +57,7 @@ test('the chosen rows of a list are settled at once, but not one that has left i
 test('a deadline whose hearing is cancelled is counted', async () => {
   const { store, ids } = await planner([{ date: '2027-04-15' }]);
   await store.write(async (draft) => {
-    await draft.create('deadline', { date: '2027-04-01', description: 'File', tiedHearingId: ids[1], tiedDays: -14 }, { parentId: ids[0] });
+    await draft.create('deadline', { date: '2027-04-01', description: 'File', count: plainTie(ids[1], -14) }, { parentId: ids[0] });
     await cancelHearing(draft, await getRecord(draft, ids[1]));
   });
   expect(await countAttention(store, TODAY)).toEqual({ ...NOTHING, outOfStep: 1, total: 1 });
@@ -66,7 +67,7 @@ test('a deadline that is put off comes back on its day, or as soon as its hearin
   const { store, ids } = await planner([{ date: '2027-04-15' }]);
   const moveHearing = (date) => store.write(async (draft) => editHearing(draft, await getRecord(draft, ids[1]), { date }));
   const countOn = async (day) => (await countAttention(store, day)).outOfStep;
-  const tied = { date: '2027-04-01', description: 'File', tiedHearingId: ids[1], tiedDays: -14 };
+  const tied = { date: '2027-04-01', description: 'File', count: plainTie(ids[1], -14) };
   const id = await store.write((draft) => draft.create('deadline', tied, { parentId: ids[0] }));
   await moveHearing('2027-04-20');
   await store.write((draft) => snooze(draft, [id], '2027-03-17'));

@@ -2,17 +2,12 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import header, { HEADER_ID } from '../../rules/entities/header';
 import { readSetting, writeSetting } from '../platform/settings';
-import { getRecord } from './records';
+import { getRecord, saveTheOnly } from './records';
 
 export const HEADER_SETTING = 'header';
 
 /** `shown` is the header that the form opened on, or null when there was none. */
-export const saveHeader = async (draft, shown, values) => {
-  if (shown) return draft.update(shown, values);
-  // One that arrived meanwhile was never shown, so none of its values is replaced.
-  if (await getRecord(draft, HEADER_ID)) return draft.update({ id: HEADER_ID, entity: 'header', seen: {} }, values);
-  await draft.create('header', values, { id: HEADER_ID });
-};
+export const saveHeader = (draft, shown, values) => saveTheOnly(draft, { id: HEADER_ID, entity: 'header', shown }, values);
 
 /** Copies the record to AsyncStorage. The transaction keeps copies in order, and an unfinished restore out of them. */
 const mirrorHeader = (store) =>

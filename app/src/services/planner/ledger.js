@@ -4,6 +4,8 @@ import sumBy from 'lodash/sumBy';
 import { PREFERENCES_ID } from '../../rules/entities/preferences';
 import { IS_MONEY, readSums } from '../derived/ledger';
 import { IN_LIST } from '../store/sql';
+import { savePreferences } from './preferences';
+import { getRecord } from './records';
 
 const STATUSES = { all: ['active', 'archived'], active: ['active'], archived: ['archived'] };
 
@@ -60,4 +62,4 @@ export const listYears = async (db) =>
     )
   ).map(({ year }) => year);
 
-export const setDefaultCurrency = (draft, currency) => draft.create('preferences', { currency }, { id: PREFERENCES_ID });
+export const setDefaultCurrency = async (draft, currency) => savePreferences(draft, await getRecord(draft, PREFERENCES_ID), { currency });

@@ -59,3 +59,11 @@ export const saveRecord = async (draft, { entity, shown, parentId, rewrite }, va
   await draft.update(shown, values, { rewrite });
   return shown.id;
 };
+
+/** Saves a record of which every device has the one, under the same `id`. `shown` is null when there was none. */
+export const saveTheOnly = async (draft, { id, entity, shown }, values) => {
+  if (shown) return draft.update(shown, values);
+  // One that arrived meanwhile was never shown, so none of its values is replaced.
+  if (await getRecord(draft, id)) return draft.update({ id, entity, seen: {} }, values);
+  await draft.create(entity, values, { id });
+};

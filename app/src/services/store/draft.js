@@ -14,10 +14,12 @@ import {
   newDocument,
 } from '../../rules/documents/document';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
-import { describeEntity } from '../../rules/entities';
+import { CLOSING_FIELDS } from '../../rules/documents/restore';
+import { describeEntity, parentIdOf } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
+import { passOnLateEdits } from './lateEdits';
 import { idsAbove, loadSlots, queueSlots, saveSlots, selectFamily } from './slots';
 import { readerOn } from './sql';
 import { nextStamp } from './stamps';
@@ -76,9 +78,40 @@ export class Draft {
     const before = fieldsOf(shown.entity, shown);
     const after = fieldsOf(shown.entity, { ...shown, ...checkValues(shown.entity, changes, { partial: true }) });
     for (const setMember in before) if (!(setMember in after)) after[setMember] = false;
+    for (const alias in shown.aliases) if (after[shown.aliases[alias]] === false) after[alias] = false;
     const values = pickBy(after, (value, field) => rewrite.includes(field) || !isEqual(value, before[field]));
     if (isEmpty(values)) return;
+    // What became of an item is said of its kind, so a change of kind made meanwhile comes up for review.
+    if (describeEntity(shown.entity).dateField && CLOSING_FIELDS.some((field) => field in values)) values.entity = shown.entity;
+    await this.replaceShown(shown, values);
+  }
 
+  /** Puts a record, with all that is under it, under another parent. */
+  async move(shown, parentId) {
+    await this.relocate(shown, { parent: parentId });
+  }
+
+  /** Makes an item another kind. It keeps the values that the two kinds share, but for `changes`. A personal entry has no `parentId`. */
+  async changeKind(shown, entity, changes, { parentId } = { parentId: shown.caseId }) {
+    const { id, document } = await this.existing(shown.id);
+    const asOtherKind = editDocument(document, this.stamp, { entity }, everything);
+    const kept = toRecord({ id, entity, document: asOtherKind });
+    const [before, after] = [kept, checkValues(entity, { ...kept, ...changes })].map((values) => fieldsOf(entity, values));
+    const values = { ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity };
+    await this.relocate({ ...shown, entity }, parentId === shown.caseId ? values : { ...values, parent: parentId ?? null });
+  }
+
+  /** Neither the case that it leaves nor the one that it comes to may be archived. */
+  async relocate(shown, values) {
+    await this.replaceShown(shown, values);
+    await this.flush();
+    const slot = await this.existing(shown.id);
+    await this.refuseIfArchived(slot);
+    await this.vouch(slot);
+  }
+
+  /** Writes document fields in place of the values that `shown` had on screen. */
+  async replaceShown(shown, values) {
     const slot = await this.existing(shown.id);
     if (!(slot.entity === 'case' && values.status)) await this.refuseIfArchived(slot);
     const isRival = (field, value) => shown.conflicts?.[field]?.slice(1).some((rival) => agree(shown.entity, field, rival.value, value));
@@ -106,7 +139,8 @@ export class Draft {
   /** Deletes a record and all that is under it. */
   async remove(id) {
     const slot = await this.cleared(id, 'beforeRemove');
-    for (const member of await this.family(slot)) if (!isTombstone(member.document)) this.put(member, { deleted: true }, exceptDeletions);
+    for (const member of await this.family(slot))
+      if (!isTombstone(member.document)) this.put(member, { deleted: member === slot || id }, exceptDeletions);
   }
 
   /** Brings back a deleted or contested record, with whatever went in the same deletion and nothing else. */
@@ -134,6 +168,7 @@ export class Draft {
     this.loaded.clear();
     await saveSlots(this.tx, slots);
     await queueSlots(this.tx, slots, this.stamp);
+    await passOnLateEdits(this.tx, this.stamp, slots);
   }
 
   async slot(id) {
@@ -181,7 +216,7 @@ export class Draft {
       if (!alreadyVouched) this.put(slot, { deleted: false }, exceptDeletions);
       for (const id of idsAbove(slot)) {
         const above = await this.slot(id);
-        const isFollowed = isArriving && slot === edited && id !== slot.document.parent;
+        const isFollowed = isArriving && slot === edited && id !== parentIdOf(slot.stored ?? toRecord(slot));
         if (above && (isFollowed || isTombstone(above.document))) vouched.add(above);
       }
     }
@@ -190,7 +225,7 @@ export class Draft {
 
   async refuseIfArchived(slot) {
     if (this.overrideArchive || describeEntity(slot.entity).openWhenArchived) return;
-    const { parent } = slot.document;
+    const parent = parentIdOf(slot.stored ?? toRecord(slot));
     const owner = parent ? await this.slot(parent) : slot;
     if (owner?.entity === 'case' && toRecord(owner).status === 'archived') {
       throw new Refusal('This case is archived, so only its notes and ledger can change. Unarchive it first.');

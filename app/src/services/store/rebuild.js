@@ -1,16 +1,18 @@
 // All that is derived from the documents is dropped and made again whenever the way of deriving it may have changed. The documents
 // wait in `underived` and are stored again as if they were arriving, in steps, so a kill loses only the step that it cuts.
 import { version as release } from '../../../package.json';
-import { documentFromText } from '../../rules/documents/documentText';
+import { DOCUMENT_FORMAT } from '../../rules/documents/document';
 import { ENTITIES } from '../../rules/entities';
+import { readDocument } from '../../rules/upgrade';
 import { DERIVATIONS } from '../derived';
 import { letOthersRun } from '../platform/letOthersRun';
 import { PACE } from '../platform/pace';
+import { passOnLateEdits } from './lateEdits';
 import { readMeta, writeMeta } from './meta';
 import { KEPT_TABLES } from './migrations';
 import { saveSlots } from './slots';
 import { EVERY_ID, IN_LIST, storeWarily } from './sql';
-import { beginStint } from './stamps';
+import { beginStint, lastStamp } from './stamps';
 import { REDOABLE, ROWS_A_BLOCK } from './steps';
 
 const SHAPE = 'derivedShape';
@@ -22,6 +24,7 @@ const schema = () => DERIVATIONS.flatMap((derivation) => derivation.schema ?? []
 const shapeNow = () =>
   JSON.stringify([
     release,
+    DOCUMENT_FORMAT,
     schema(),
     [...ENTITIES].map(([entity, { fields, groups, sets, quiet, parentKey }]) => [entity, Object.keys(fields), groups, sets, quiet, parentKey]),
   ]);
@@ -59,11 +62,10 @@ const startAfresh = async (tx) => {
   await writeMeta(tx, SHAPE, shapeNow());
 };
 
-const derive = (tx, rows) =>
-  saveSlots(
-    tx,
-    rows.map((row) => ({ ...row, text: row.document, document: documentFromText(row.document) }))
-  );
+const derive = async (tx, rows) => {
+  const slots = rows.map((row) => ({ ...row, ...readDocument({ ...row, text: row.document }) }));
+  await saveSlots(tx, slots);
+};
 
 /** It is listed as unreadable, and the next rebuild tries it again. */
 const setAside = async (tx, { key, id, entity, version, document }) => {
@@ -81,6 +83,7 @@ const deriveSome = async (tx) => {
     await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);
     done += rows.length;
   }
+  if (!(await tx.get('SELECT 1 FROM underived LIMIT 1'))) await passOnLateEdits(tx, await lastStamp(tx, 0));
   return done;
 };
 

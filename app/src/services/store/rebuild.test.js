@@ -1,8 +1,8 @@
 import { mkdtempSync, rmSync } from 'fs';
 import { tmpdir } from 'os';
 import { join } from 'path';
-import { addCases, createTestAccount, deviceOn, openDevice, syncAll } from '../../../test/cloud';
-import { openFirstReleaseDevice, testWithFirstRelease } from '../../../test/firstRelease';
+import { addCases, createTestAccount, deviceOn, syncAll } from '../../../test/cloud';
+import { release100, release110 } from '../../../test/releases';
 import { fillPlanner } from '../../../test/planner';
 import { startTestServer } from '../../../test/server';
 import { connectSqlite, openTestStore } from '../../../test/sqlite';
@@ -31,12 +31,12 @@ const closeOutdated = async (store) => {
   await store.close();
 };
 
-testWithFirstRelease('an entity that 1.0.0 pulled is on the agenda after the upgrade, with no further sync', async () => {
+release100.test('an entity that 1.0.0 pulled is on the agenda after the upgrade, with no further sync', async () => {
   const server = await startTestServer();
   const account = await createTestAccount(server.url);
-  const [today, old] = [await openDevice(await account.signIn()), await openFirstReleaseDevice(await account.signIn(), { file })];
-  await today.add('personalEntry', { title: 'Dentist', date: '2031-05-06' });
-  await syncAll(today, old);
+  const [newer, old] = [await release110.openDevice(await account.signIn()), await release100.openDevice(await account.signIn(), { file })];
+  await newer.add('personalEntry', { title: 'Dentist', date: '2031-05-06' });
+  await syncAll(newer, old);
   await old.store.close();
   await server.close();
 

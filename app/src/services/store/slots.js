@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import { documentFromText, documentToText } from '../../rules/documents/documentText';
 import { toRecord } from '../../rules/documents/record';
-import { describeEntity } from '../../rules/entities';
+import { describeEntity, parentIdOf } from '../../rules/entities';
 import { DERIVATIONS, writeRulesOf } from '../derived';
 import { forRows, IN_LIST } from './sql';
 import { beginStint } from './stamps';
@@ -41,11 +41,27 @@ export const selectFamily = async (db, roots) => {
 };
 
 /** Its parent and the record that it follows, neither of which may be deleted while it is live. */
-export const idsAbove = (slot) => [slot.document.parent, writeRulesOf(slot.entity).follows?.(toRecord(slot))].filter(Boolean);
+export const idsAbove = (slot) => {
+  const record = slot.stored ?? toRecord(slot);
+  return [parentIdOf(record), writeRulesOf(record.entity).follows?.(record)].filter(Boolean);
+};
 
 const changeOf = (slot, after) => ({ key: slot.key, id: slot.id, entity: slot.entity, before: slot.stored, after, slot });
 
-const rederive = (slot) => changeOf(slot, toRecord(slot));
+const rederive = (slot) => {
+  const after = toRecord(slot);
+  slot.entity = after.entity;
+  return changeOf(slot, after);
+};
+
+/** To what is derived, a change of kind is one record that goes and another that comes. */
+const byKind = (change) =>
+  change.before && change.before.entity !== change.entity
+    ? [
+        { ...change, entity: change.before.entity, after: undefined },
+        { ...change, before: undefined },
+      ]
+    : change;
 
 const assignKeys = async (tx, slots) => {
   const added = slots.filter((slot) => !slot.key);
@@ -57,7 +73,14 @@ const assignKeys = async (tx, slots) => {
 /** The indexed columns that an edit can change. */
 const placeOf = (record) => {
   const { status, sortKey } = describeEntity(record.entity);
-  return [status(record), sortKey(record), record.deletedAt ?? null, record.conflicts || record.contested ? 1 : 0];
+  return [
+    record.entity,
+    parentIdOf(record) ?? null,
+    status(record),
+    sortKey(record),
+    record.deletedAt ?? null,
+    record.conflicts || record.contested ? 1 : 0,
+  ];
 };
 
 const contentOf = ({ slot, after }) => [slot.version ?? 0, JSON.stringify(after), slot.text ?? documentToText(slot.document)];
@@ -65,14 +88,7 @@ const contentOf = ({ slot, after }) => [slot.version ?? 0, JSON.stringify(after)
 const insertRows = (tx, changes) =>
   forRows(
     tx,
-    changes.map((change) => [
-      change.key,
-      change.id,
-      change.entity,
-      change.slot.document.parent ?? null,
-      ...placeOf(change.after),
-      ...contentOf(change),
-    ]),
+    changes.map((change) => [change.key, change.id, ...placeOf(change.after), ...contentOf(change)]),
     (values) => `INSERT OR FAIL INTO records ${values}`
   );
 
@@ -84,8 +100,8 @@ const updateRows = async (tx, changes) => {
     '(version, data, document) = (column2, column3, column4)'
   );
   await update(
-    changes.filter(({ before, after }) => !isEqual(placeOf(before), placeOf(after))).map(({ key, after }) => [key, ...placeOf(after)]),
-    '(status, sortKey, deletedAt, review) = (column2, column3, column4, column5)'
+    changes.filter(({ slot, after }) => !isEqual(placeOf(slot.stored), placeOf(after))).map(({ key, after }) => [key, ...placeOf(after)]),
+    '(entity, parentId, status, sortKey, deletedAt, review) = (column2, column3, column4, column5, column6, column7)'
   );
 };
 
@@ -93,26 +109,30 @@ const updateRows = async (tx, changes) => {
 const applyChanges = async (tx, given) => {
   if (!given.length) return;
   const linked = [...given];
+  const finishers = [];
   const include = async (ids) => {
     if (!ids.length) return;
     const included = new Set(linked.map(({ id }) => id));
     const missing = ids.filter((id) => !included.has(id));
-    linked.push(...(await loadSlots(tx, missing)).map(rederive));
+    for (const change of (await loadSlots(tx, missing)).map(rederive)) {
+      for (const finish of finishers) finish?.(change);
+      linked.push(change);
+    }
   };
-  for (const { link } of DERIVATIONS) if (link) await link(tx, linked, include);
+  for (const { link } of DERIVATIONS) if (link) finishers.push(await link(tx, linked, include));
   const isGiven = new Set(given);
   const changes = linked.filter((change) => isGiven.has(change) || !isEqual(change.before, change.after));
 
   const [existing, added] = partition(
     changes.filter(({ after }) => after),
-    'before'
+    'slot.stored'
   );
   await insertRows(tx, added);
   await updateRows(tx, existing);
   for (const { update } of DERIVATIONS) if (update) await update(tx, changes);
-  for (const { slot, after } of changes) {
+  for (const { slot, entity, after } of changes) {
     slot.stored = after;
-    tx.announce(slot.entity, slot.id);
+    tx.announce(entity, slot.id);
   }
 };
 
@@ -122,7 +142,7 @@ const applyChanges = async (tx, given) => {
  */
 export const saveSlots = async (tx, slots) => {
   await assignKeys(tx, slots);
-  await applyChanges(tx, slots.map(rederive));
+  await applyChanges(tx, slots.map(rederive).flatMap(byKind));
 };
 
 /**

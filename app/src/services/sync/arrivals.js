@@ -1,5 +1,5 @@
 // An archived case is out of sight, so an item that one device adds or changes while another archives the case is put up for review.
-import { editsNewestFirst, hasSeen } from '../../rules/documents/document';
+import { editsNewestFirst, hasSeen, parentOf } from '../../rules/documents/document';
 import { isOnSameDevice } from '../../rules/documents/editors';
 import { toRecord } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
@@ -14,11 +14,11 @@ const incomingItems = async (tx, pairs, lastKeyBefore) => {
   const items = pairs.filter((pair) => isItem(pair) && hasEditUnseenBy(pair.document, pair.local?.document));
   if (!items.length) return [];
   const archived = await tx.all(`SELECT id FROM records WHERE id ${IN_LIST} AND +status = 'archived' AND +key <= ?`, [
-    JSON.stringify(items.map(({ document }) => document.parent)),
+    JSON.stringify(items.map(({ document }) => parentOf(document))),
     lastKeyBefore,
   ]);
   const archivedIds = new Set(archived.map(({ id }) => id));
-  return items.filter(({ document }) => archivedIds.has(document.parent));
+  return items.filter(({ document }) => archivedIds.has(parentOf(document)));
 };
 
 /**

@@ -1,7 +1,7 @@
 import { join } from 'path';
 import { v4 as uuid } from 'uuid';
 import { createTestAccount, openDevice, openPair, syncAll } from '../../../test/cloud';
-import { openFirstReleaseDevice, testWithFirstRelease } from '../../../test/firstRelease';
+import { release100 } from '../../../test/releases';
 import { startTestServer } from '../../../test/server';
 import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { countReview } from '../planner/review';
@@ -82,15 +82,15 @@ test('an edit replaces that of an earlier stint with no question', async () => {
   expect([(await a.get(hearingId)).room, await countReview(a.store)]).toEqual(['5', 0]);
 });
 
-testWithFirstRelease('the edits that a store of 1.0.0 and its clone left unsent both outlast the upgrade', async () => {
+release100.test('the edits that a store of 1.0.0 and its clone left unsent both outlast the upgrade', async () => {
   const account = await createTestAccount(server.url);
-  const first = await openFirstReleaseDevice(await account.signIn(), { now });
+  const first = await release100.openDevice(await account.signIn(), { now });
   const hearingId = await first.add('hearing', { date: '2027-03-03' }, { parentId: await first.add('case', { title: 'Smith v. Roe' }) });
   await first.sync();
   const upgraded = [];
   for (const room of ['Own', 'Clone’s']) {
     const [session, file] = [await account.signIn(), await copyOf(first)];
-    const old = await openFirstReleaseDevice(session, { now, file });
+    const old = await release100.openDevice(session, { now, file });
     await old.edit(hearingId, { room });
     await old.store.close();
     upgraded.push(await openDevice(session, { now, file }));

@@ -1,6 +1,7 @@
 // A server row that this device cannot read is neither applied nor overwritten: it is listed, and local edits to it are parked.
 import { DOCUMENT_FORMAT } from '../../rules/documents/document';
-import { documentFromText, formatOfText, isWellFormed } from '../../rules/documents/documentText';
+import { formatOfText, isWellFormed } from '../../rules/documents/documentText';
+import { OLD_FORMAT, readDocument } from '../../rules/upgrade';
 import { readMeta, writeMeta } from '../store/meta';
 import { loadSlots, queueSlots } from '../store/slots';
 import { forRows } from '../store/sql';
@@ -12,19 +13,19 @@ export const KEPT_ASIDE = 'keptAside';
 
 const FORMAT_READ = 'syncFormat';
 
-const parse = (text) => {
+const parse = (row) => {
   try {
-    const document = documentFromText(text);
-    return isWellFormed(document) ? document : undefined;
+    const read = readDocument(row);
+    return isWellFormed(read.document) ? read : undefined;
   } catch {
     return undefined;
   }
 };
 
-/** Gives the row its `document`, or the `reason` why it has none. */
+/** Gives the row its `document`, with its `text` in today's format, or the `reason` why it has none. */
 export const readRow = (row) => {
   const format = formatOfText(row.text);
-  row.document = format === DOCUMENT_FORMAT ? parse(row.text) : undefined;
+  if (format === DOCUMENT_FORMAT || format === OLD_FORMAT) Object.assign(row, parse(row));
   if (!row.document) row.reason = format > DOCUMENT_FORMAT ? 'newer' : 'damaged';
   return row;
 };

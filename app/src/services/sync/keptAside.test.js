@@ -70,7 +70,7 @@ test('a pull from 0 does not take a record for purged when its row cannot be rea
 
 test('a row in a newer format is never overwritten, and is fetched again after an update', async () => {
   const { a, b, hearingId } = await openPair(server.url);
-  const version = await overwrite(a, hearingId, () => '[2]');
+  const version = await overwrite(a, hearingId, () => '[3]');
   await b.edit(hearingId, { room: '4' });
   await b.sync();
   await replaceDamaged(b.store, hearingId);

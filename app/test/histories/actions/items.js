@@ -1,7 +1,7 @@
-import { COURT_PREFERENCES_ID } from '../../../src/rules/entities/preferences';
+import { PREFERENCES_ID } from '../../../src/rules/entities/preferences';
 import { archiveCase, listStillOpen, unarchiveCase } from '../../../src/services/planner/archive';
 import { saveCase } from '../../../src/services/planner/cases';
-import { saveCourtPreferences } from '../../../src/services/planner/deadlines/closedDays';
+import { savePreferences } from '../../../src/services/planner/preferences';
 import { saveDeadline, seeWarning, setDone, setDueDate } from '../../../src/services/planner/deadlines/deadlines';
 import { getRecords } from '../../../src/services/planner/records';
 import { applySet, removeApplied } from '../../../src/services/planner/deadlines/sets';
@@ -40,7 +40,7 @@ export default {
     await user.write((draft) => setDueDate(draft, shown, date));
     const change = { before: [shown], after: await getRecords(user.store, [shown.id]) };
     const meaning = { replaces: [dateOf({ ...shown, date })], confirms: [shown] };
-    return { replaces: [dateOf(shown)], undo: (later) => doing(later, (draft) => putBack(draft, change, ['date', 'tiedDays']), meaning) };
+    return { replaces: [dateOf(shown)], undo: (later) => doing(later, (draft) => putBack(draft, change, ['date', 'working']), meaning) };
   }),
   seeWarning: on(is('deadline'), (item, user) => doing(user, (draft) => seeWarning(draft, { item, warning: `${item.date} 7` }))),
   dateTodo: on(is('todo'), async (shown, user) => {
@@ -68,13 +68,13 @@ export default {
     doing(user, (draft) =>
       user.choice % 2
         ? setDefaultCurrency(draft, oneOf(user, ['EUR', 'GBP']))
-        : saveCourtPreferences(draft, user.screen.live.get(COURT_PREFERENCES_ID), { weekend: oneOf(user, [[0], [5, 6]]) })
+        : savePreferences(draft, user.screen.live.get(PREFERENCES_ID), { weekend: oneOf(user, [[0], [5, 6]]) })
     ),
   chooseCourtRules: on(is('case'), (shown, user) =>
     doing(user, (draft) =>
       user.choice % 2
         ? saveCase(draft, shown, oneOf(user, COURT_RULES))
-        : saveCourtPreferences(draft, user.screen.live.get(COURT_PREFERENCES_ID), oneOf(user, COURT_RULES))
+        : savePreferences(draft, user.screen.live.get(PREFERENCES_ID), oneOf(user, COURT_RULES))
     )
   ),
 

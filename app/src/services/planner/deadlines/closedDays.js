@@ -5,7 +5,7 @@ import { requireRange } from '../../../rules/calendar/periods';
 import { suitsMethod } from '../../../rules/counting/court.js';
 import { METHODS } from '../../../rules/counting/methods/index.js';
 import * as courts from '../../../rules/deadlines/courts';
-import { COURT_PREFERENCES_ID } from '../../../rules/entities/preferences';
+import { PREFERENCES_ID } from '../../../rules/entities/preferences';
 import { wordsOf } from '../../../rules/words/text';
 import { saveRecord } from '../records';
 
@@ -30,7 +30,7 @@ export const findRegions = async (_, { method, search }) => {
 const readSettings = async (db, caseId = null) => {
   const records = await db.records(
     `SELECT data FROM live WHERE id IN (?, ?) UNION ALL SELECT data FROM live WHERE entity = 'closedDay' AND status = 'added'`,
-    [COURT_PREFERENCES_ID, caseId]
+    [PREFERENCES_ID, caseId]
   );
   const of = (kind) => records.filter(({ entity }) => entity === kind);
   return { preferences: of('preferences')[0], legalCase: of('case')[0], closedDays: of('closedDay') };
@@ -87,7 +87,3 @@ export const saveClosedDay = (draft, shown, values) => {
   requireRange(values, LONGEST_CLOSING, `A range can be up to ${LONGEST_CLOSING} days long.`);
   return saveRecord(draft, { entity: 'closedDay', shown }, { ...values, lastDate: values.lastDate > values.date ? values.lastDate : null });
 };
-
-/** The usual { countingMethod, countingRegion, weekend }. `shown` is their record, once there is one. */
-export const saveCourtPreferences = (draft, shown, values) =>
-  shown ? draft.update(shown, values) : draft.create('preferences', values, { id: COURT_PREFERENCES_ID });

@@ -1,9 +1,11 @@
-import { addDays, daysBetween } from '../../../rules/calendar/dates';
+import { addDays } from '../../../rules/calendar/dates';
+import { workOut } from '../../../rules/deadlines/courts';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../../rules/deadlines/critical';
 import { saveWithNotes } from '../notes';
 import { listOpenFirst } from '../openFirst';
 import { listWithCases } from '../records';
-import { valuesOfCount } from './ties';
+import { readCourt } from './closedDays';
+import { requireStart, valuesOfCount } from './ties';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
@@ -17,9 +19,12 @@ export const saveDeadline = async (draft, { shown, caseId }, { count, ...values 
   return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
 };
 
-/** Gives a deadline that is in step another date. That overrules its count, while a tie in calendar days follows it. */
-export const setDueDate = (draft, shown, date) =>
-  draft.update(shown, { date, ...(shown.tiedHearingId && { tiedDays: shown.tiedDays + daysBetween(shown.date, date) }) });
+/** Gives a deadline that is in step another date. That overrules its count, whose working is stored if it never was. */
+export const setDueDate = async (draft, shown, date) => {
+  const { count, working } = shown;
+  const overruled = count && !working && { working: workOut(count, await requireStart(draft, count), await readCourt(draft, shown.caseId)) };
+  await draft.update(shown, { date, ...overruled });
+};
 
 export const listCaseDeadlines = (db, page) => listOpenFirst(db, page, { status: 'open' });
 

@@ -1,4 +1,5 @@
 import { createTestAccount, openDevice, syncAll } from '../../../../test/cloud';
+import { plainTie } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { isOverdue } from '../../../rules/deadlines';
 import { listDay } from '../diary/agenda';
@@ -80,7 +81,7 @@ test('a deadline tied on one device while its hearing moves on another is out of
   const { a, b, add } = await practice();
   const hearingId = await add('hearing', { date: '2027-03-24' });
   await syncAll(a, b);
-  await add('deadline', { date: today, tiedHearingId: hearingId, tiedDays: -14 });
+  await add('deadline', { date: today, count: plainTie(hearingId, -14) });
   await b.edit(hearingId, { date: '2027-04-14' });
   await syncAll(a, b);
   for (const { store } of [a, b]) expect(await listOutOfStep(store)).toMatchObject([{ deadline: { date: today }, proposedDate: '2027-03-31' }]);

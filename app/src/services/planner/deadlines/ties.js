@@ -1,12 +1,11 @@
 import findLast from 'lodash/findLast';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
-import { daysBetween } from '../../../rules/calendar/dates';
 import { needsAnswer, workOut } from '../../../rules/deadlines/courts';
 import { isCountOf, START_FIELDS } from '../../../rules/deadlines/form';
 import { CIRCLE } from '../../../rules/deadlines/sets';
 import { checkTie, deadlineAbove, faultOf, nextInChain, startOf } from '../../../rules/deadlines/ties';
-import { countOf, isTied } from '../../../rules/entities/deadline';
+import { isTied } from '../../../rules/entities/deadline';
 import { Refusal } from '../../../rules/refusal';
 import { IN_LIST } from '../../store/sql';
 import { getRecord, listWithCases } from '../records';
@@ -50,7 +49,7 @@ export const fromFirstOfChain = async (db, count) => {
   return { ...count, fromId: findLast(pathOf(count.fromId)).id };
 };
 
-const anchorIdOf = (deadline) => countOf(deadline)?.fromId;
+const anchorIdOf = (deadline) => deadline.count?.fromId;
 
 /** [{ deadline, anchor }] */
 export const withAnchors = async (db, deadlines) => {
@@ -79,7 +78,7 @@ export const findOutOfStep = async (db, listings, courtOf) => {
 
 const listCounted = (db, caseId) =>
   db.records(
-    `SELECT data FROM live WHERE parentId = ? AND entity = 'deadline' AND coalesce(data ->> 'tiedHearingId', data ->> 'count') IS NOT NULL
+    `SELECT data FROM live WHERE parentId = ? AND entity = 'deadline' AND data ->> 'count' IS NOT NULL
      ORDER BY sortKey, id`,
     [caseId]
   );
@@ -170,26 +169,23 @@ export const refusingFaults = (work) => {
 
 const refuseCircle = async (db, id, first) => {
   const met = new Set();
-  for (let count = first; count?.from === 'deadline' && !met.has(count.fromId); count = countOf((await getRecord(db, count.fromId)) ?? {})) {
+  for (let count = first; count?.from === 'deadline' && !met.has(count.fromId); count = (await getRecord(db, count.fromId))?.count) {
     if (count.fromId === id) throw new Refusal(CIRCLE, START_FIELDS.deadline);
     met.add(count.fromId);
   }
 };
 
-const UNTIED = { count: null, working: null, tiedHearingId: null, tiedDays: null };
+const UNTIED = { count: null, working: null };
 
 /**
  * The values that store a form's `count` on a deadline that will be due on `date`. A form that changes neither leaves the tie as it
- * is, in step or not. A tie in calendar days stays one until its count is changed, and follows a new date.
+ * is, in step or not. A count in calendar days stays one until it is changed.
  */
-export const valuesOfCount = async (db, { shown, caseId }, { count, date }) => {
-  if (!count) return UNTIED;
+export const valuesOfCount = async (db, { shown, caseId }, { count: typed, date }) => {
+  if (!typed) return UNTIED;
   const anchor = shown && (await getAnchor(db, anchorIdOf(shown)));
-  if (isCountOf(count, shown, anchor)) {
-    const start = startOf(count, anchor);
-    if (date === shown.date || !start) return {};
-    if (shown.tiedHearingId) return { tiedDays: daysBetween(start, date) };
-  }
+  const count = isCountOf(typed, shown, anchor) ? shown.count : typed;
+  if (count !== typed && (date === shown.date || !startOf(count, anchor))) return {};
   await refuseCircle(db, shown?.id, count);
   const [start, court] = [await requireStart(db, count), await readCourt(db, shown?.caseId ?? caseId)];
   const working = refusingFaults(() => workOut(count, start, court));
@@ -223,7 +219,7 @@ export const retie = async (draft, { fromId, toId, only }) => {
     (deadline) => anchorIdOf(deadline) === fromId && (only?.includes(deadline.id) ?? true)
   );
   for (const deadline of tied) {
-    await draft.update(deadline, deadline.tiedHearingId ? { tiedHearingId: toId } : { count: { ...deadline.count, fromId: toId } });
+    await draft.update(deadline, { count: { ...deadline.count, fromId: toId } });
   }
   return tied.map(({ id }) => id);
 };

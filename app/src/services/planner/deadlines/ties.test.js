@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { plainTie } from '../../../../test/planner';
 import { openTestStore } from '../../../../test/sqlite';
 import { travelTo } from '../../../../test/travel';
 import { setDone } from './deadlines';
@@ -49,7 +50,7 @@ const STEPS = {
     isLive,
     async (draft, model, { days }) => {
       const due = last(model).day + days;
-      const values = { description: 'File', date: dateOf(due), tiedHearingId: last(model).id, tiedDays: days };
+      const values = { description: 'File', date: dateOf(due), count: plainTie(last(model).id, days) };
       model.deadlines.push({ id: await draft.create('deadline', values, { parentId: model.caseId }), due, days, watched: true });
     },
   ],

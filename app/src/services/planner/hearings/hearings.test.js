@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { plainTie } from '../../../../test/planner';
 import { openTestStore } from '../../../../test/sqlite';
 import { travelTo } from '../../../../test/travel';
 import { DAY_MS } from '../../../rules/calendar/milliseconds';
@@ -181,11 +182,11 @@ test('a postponed hearing is told what happened last time, and given the notes o
 
 test('a deadline tied to an undone date is tied to the old one, and does not move', async () => {
   const { store, run, get, caseId, hearing } = await planner();
-  const tiedHearingId = await run('postponeHearing', hearing, { date: '2027-04-10' });
-  const values = { date: '2027-04-03', description: 'File', tiedHearingId, tiedDays: -7 };
+  const nextId = await run('postponeHearing', hearing, { date: '2027-04-10' });
+  const values = { date: '2027-04-03', description: 'File', count: plainTie(nextId, -7) };
   const id = await store.write((draft) => draft.create('deadline', values, { parentId: caseId }));
   await run('undoPostponement', hearing.id);
-  expect(await get(id)).toMatchObject({ ...values, tiedHearingId: hearing.id });
+  expect(await get(id)).toMatchObject({ ...values, count: plainTie(hearing.id, -7) });
 });
 
 test('a date typed into a form that was open during a postponement is refused', async () => {

@@ -3,7 +3,7 @@ export default [
   // `parked` says why it is not being sent.
   `CREATE TABLE changeLog (key INTEGER PRIMARY KEY, rank INTEGER NOT NULL, seq INTEGER NOT NULL, createdAt INTEGER NOT NULL, parked TEXT)`,
   `CREATE INDEX changeLogInOrder ON changeLog (parked, rank)`,
-  // Only release 1.0.0 adds to it: see sync/clones.js.
+  // Only release 1.0.0 adds to it: see upgrade/clones.js.
   `CREATE TABLE issuedSeqs (seq INTEGER PRIMARY KEY)`,
 
   // The pages of a pull that is under way, unsealed.

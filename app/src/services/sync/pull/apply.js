@@ -7,6 +7,7 @@ import { isTombstone } from '../../../rules/documents/document';
 import { toRecord } from '../../../rules/documents/record';
 import { writeRulesOf } from '../../derived';
 import { letOthersRun } from '../../platform/letOthersRun';
+import { passOnLateEdits } from '../../store/lateEdits';
 import { isUnfit } from '../../store/sql';
 import { lastStamp } from '../../store/stamps';
 import { REDOABLE, startStep } from '../../store/steps';
@@ -15,6 +16,7 @@ import { movePosition, readPosition } from '../position';
 import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURN_OF_STAGE, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
+import { spareMovedAway } from './movedAway';
 import { vouchForWanted } from './vouching';
 
 const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;
@@ -33,10 +35,17 @@ const merging = (store, pull, work) => {
 
 const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known, since, lacking: undefined, wholeFrom: undefined });
 
+/** Settles what only shows between records. It looks around the `merged` slots, or with none given everywhere. */
+const reconcile = async (tx, { stamp }, merged) => {
+  const spared = await spareMovedAway(tx, stamp, merged);
+  await vouchForWanted(tx, stamp, merged && [...merged, ...spared]);
+  await passOnLateEdits(tx, stamp);
+};
+
 /** For a pull of one block, which needs no staging. */
 export const applyAtOnce = ({ store }, pull, rows) =>
   merging(store, pull, async (tx, context) => {
-    await vouchForWanted(tx, context.stamp, await mergeRows(tx, rows.map(readRow), context));
+    await reconcile(tx, context, await mergeRows(tx, rows.map(readRow), context));
     await arrive(tx, pull);
   });
 
@@ -63,7 +72,7 @@ const applyBlock = async (tx, turn, pull, context) => {
 
 const finish = async (tx, pull, context) => {
   if (pull.from === 0) await settleUnconfirmed(tx, pull, context);
-  await vouchForWanted(tx, context.stamp);
+  await reconcile(tx, context);
   await dropStagedPull(tx);
   await arrive(tx, pull);
 };

@@ -4,8 +4,8 @@ import { documentToText } from '../../../rules/documents/documentText';
 import { yieldToAccount } from '../../../rules/documents/restore';
 import { loadSlots, queueSlots, saveSlots } from '../../store/slots';
 import { IN_LIST, storeWarily } from '../../store/sql';
+import { separateFromClones } from '../../upgrade/clones';
 import { noteArrivals } from '../arrivals';
-import { separateFromClones } from '../clones';
 import { keepAside } from '../keptAside';
 
 /** A record that then holds more than the server's copy is queued, and any other is not. Gives the slots that changed. */

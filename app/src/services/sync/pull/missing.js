@@ -2,6 +2,7 @@
 // were deleted so long ago that it has purged their tombstones.
 import partition from 'lodash/partition';
 import { addPurgedDeletion, editDocument } from '../../../rules/documents/document';
+import { parentIdOf } from '../../../rules/entities';
 import { forgetSlots, forSlots, idsAbove, queueSlots, saveSlots } from '../../store/slots';
 import { IN_LIST } from '../../store/sql';
 import { nextStamp } from '../../store/stamps';
@@ -51,7 +52,7 @@ const findWanted = async (tx) => {
 
 /** The outermost of them are put up for review, as if their deletion had arrived. The vouch outlives that one, should it ever. */
 const keepWanted = async (tx, slots, wanted, { purgedThrough }, stamp) => {
-  const outermost = slots.filter(({ document }) => !wanted.has(document.parent));
+  const outermost = slots.filter(({ stored }) => !wanted.has(parentIdOf(stored)));
   for (const slot of outermost) slot.document = editDocument(addPurgedDeletion(slot.document, purgedThrough), stamp, { deleted: false }, () => false);
   await saveSlots(tx, outermost);
   await sendAnew(tx, slots, stamp);

@@ -1,6 +1,7 @@
 // An edit writes only its own record, so a deletion made meanwhile of a record above it shows when documents merge: as a live record
 // under a tombstone. That one then comes back, contested.
 import { contestDeletion, deletionsOf, hasSeen } from '../../../rules/documents/document';
+import { parentIdOf } from '../../../rules/entities';
 import { writeRulesOf } from '../../derived';
 import { idsAbove, queueSlots, saveSlots, selectSlots } from '../../store/slots';
 import { IN_LIST } from '../../store/sql';
@@ -13,7 +14,7 @@ const MAYBE_FOLLOWED = `EXISTS (
 
 /** A deletion reaches the server children first, but a chain in any order: a follower counts only once the deletion has met it too. */
 const isFollowed = async (tx, gone) => {
-  const siblings = await selectSlots(tx, 'WHERE parentId = ? AND entity = ? AND deletedAt IS NULL', [gone.document.parent, gone.entity]);
+  const siblings = await selectSlots(tx, 'WHERE parentId = ? AND entity = ? AND deletedAt IS NULL', [parentIdOf(gone.stored), gone.entity]);
   return siblings
     .filter(({ stored }) => writeRulesOf(gone.entity).follows?.(stored) === gone.id)
     .some(({ stored }) => stored.contested || deletionsOf(gone.document).some((deletion) => hasSeen(stored.seen, deletion)));

@@ -1,0 +1,37 @@
+// A deletion takes along what lay under its record on that device. Whatever another device has moved or merged away from there
+// meanwhile is spared, with all that is under it.
+import keyBy from 'lodash/keyBy';
+import { deletionsOf, dropDeletions } from '../../../rules/documents/document';
+import { queueSlots, saveSlots, selectFamily, selectSlots } from '../../store/slots';
+import { IN_LIST } from '../../store/sql';
+
+const ANCESTORS = `WITH RECURSIVE above (id) AS (SELECT ? UNION SELECT parentId FROM above JOIN records USING (id) WHERE parentId IS NOT NULL)
+  SELECT id, key FROM above LEFT JOIN records USING (id)`;
+
+const DELETED = `SELECT key FROM records WHERE deletedAt IS NOT NULL UNION ALL SELECT key FROM live WHERE review = 1`;
+const NEAR = `SELECT key FROM records WHERE id ${IN_LIST} OR id IN (SELECT parentId FROM records WHERE id ${IN_LIST})`;
+
+// A document's second element is the parent that it was made under.
+const WAS_MOVED = `(parentId IS NOT document ->> 1 OR instr(document, '"parent":') OR instr(document, '"merge":'))`;
+
+const strayDeletionsOf = async (tx, { id, document, stored }) => {
+  const deletions = deletionsOf(document);
+  const line = deletions.length ? await tx.all(ANCESTORS, [id]) : [];
+  if (line.some(({ key }) => !key)) return [];
+  const isMergedMeanwhile = stored.mergedInto && stored.contested;
+  return deletions.filter(({ values: { deleted } }) => (deleted === true ? isMergedMeanwhile : !line.some((above) => above.id === deleted)));
+};
+
+/** Looks at the `merged` slots, or with none given at all that is deleted. Gives the slots that it spared. */
+export const spareMovedAway = async (tx, stamp, merged) => {
+  const ids = merged && !merged.some(({ stored }) => stored.mergedInto) && JSON.stringify(merged.map(({ id }) => id));
+  const moved = await selectSlots(tx, `WHERE key IN (${ids ? NEAR : DELETED}) AND ${WAS_MOVED}`, ids ? [ids, ids] : []);
+  const spared = [];
+  for (const slot of Object.values(keyBy(await selectFamily(tx, moved), 'id'))) {
+    const strays = await strayDeletionsOf(tx, slot);
+    if (strays.length) spared.push(Object.assign(slot, { document: dropDeletions(slot.document, strays) }));
+  }
+  await saveSlots(tx, spared);
+  await queueSlots(tx, spared, stamp);
+  return spared;
+};
