@@ -13,6 +13,7 @@ const { healthRoutes } = require('./controllers/health');
 const { newsRoutes } = require('./controllers/news');
 const { syncRoutes } = require('./controllers/sync');
 const { Refusal } = require('./errors');
+const { declared } = require('./formats');
 const { authenticate } = require('./middleware/authenticate');
 const { limitRequests } = require('./middleware/limitRequests');
 const { refuse } = require('./middleware/reply');
@@ -59,12 +60,12 @@ const createApp = (context) => {
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', trustProxy)
-    .use('/sync', api, signedIn, limited)
+    .use('/sync', api, signedIn, limited, declared)
     .use('/sync/news', newsRoutes(context))
     .use('/sync/checkpoint', compact, checkpointRoutes(context))
     .use('/sync/pull', compact)
     .use('/sync', syncRoutes(context))
-    .use('/backup', api, signedIn, limited, compact, backupRoutes(context))
+    .use('/backup', api, signedIn, limited, declared, compact, backupRoutes(context))
     .use('/devices', api, signedIn, deviceRoutes(context))
     .use('/account', api, signedIn, accountRoutes(context))
     .use('/auth', api, authRoutes(context))

@@ -11,6 +11,10 @@ const REFUSALS = {
   stale: [409, 'Some of these records have changed on the server. Pull, merge and push again.'],
   epoch_changed: [409, 'The server was put back from a copy. Pull everything, merge and push again.'],
   purged: [409, 'Deletions that this device never heard of have been purged. Pull everything, merge and push again.'],
+  update_needed: [
+    409,
+    'Update the app on this device: another one has a newer version. Until then, dates here may be out of date. Your changes are kept.',
+  ],
   checkpoint_refused: [409, 'The account has changed since this checkpoint was begun.'],
   part_missing: [409, 'An earlier part of this backup is missing. Start the upload again.'],
   too_large: [413, 'The request is too large.'],

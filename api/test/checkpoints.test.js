@@ -48,7 +48,7 @@ onEachDatabase((emptyPlace) => {
     expect((await phone.post(ROUTE, { ...rival, part: 1, data: sealed(1000) })).status).toBe(413);
   });
 
-  test('it goes with the purge of a later deletion, whose record it may hold, and a push can ask to hear of that purge', async () => {
+  test('it goes with the purge of a later deletion, whose record it may hold, and a push that missed that purge is refused', async () => {
     dataOf(await phone.post(ROUTE, { ...first, last: true }));
     dataOf(await phone.push([newRow({ op: 'delete' })]));
     server.clock.time += 91 * DAY;
@@ -57,9 +57,13 @@ onEachDatabase((emptyPlace) => {
     expect(await db.all('SELECT part FROM checkpoint_parts WHERE user_id = $userId', phone)).toEqual([]);
 
     const position = { epoch: first.epoch, known: first.through, since: first.through };
-    expect(await phone.push(newRows(1), { ...position, unlessPurged: true })).toMatchObject({ status: 409, code: 'purged' });
+    expect(await phone.push(newRows(1), position)).toMatchObject({ status: 409, code: 'purged' });
     expect(await phone.pullAll()).toHaveLength(3);
-    dataOf(await phone.push(newRows(1), position));
+  });
+
+  test('a pull can leave out the live rows that a checkpoint holds', async () => {
+    const [later] = dataOf(await phone.push(newRows(1))).accepted;
+    expect(await phone.pullAll({ liveAfter: first.through, limit: 1 })).toMatchObject([{ op: 'delete' }, { recordId: later.recordId }]);
   });
 
   test('a pull can ask for a page of few bytes, and gets at least one row', async () => {

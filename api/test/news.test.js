@@ -59,6 +59,22 @@ onEachDatabase((emptyPlace) => {
 });
 
 onPostgres((emptyPlace) => {
+  test('a client that leaves while its token is looked up keeps no place', async () => {
+    const place = await emptyPlace();
+    const server = await serve(place, { limits: { ...ENDLESS.limits, waitsPerAccount: 1 } });
+    const phone = await signUp(server.url);
+    await (
+      await inspect(place)
+    ).write(async (tx) => {
+      await tx.run('LOCK TABLE devices');
+      const leaving = fetch(`${server.url}/sync/news`, { headers: { authorization: `Bearer ${phone.token}` }, signal: AbortSignal.timeout(150) });
+      await expect(leaving).rejects.toMatchObject({ name: 'TimeoutError' });
+      await pause(150);
+    });
+    await pause(150);
+    expect(await phone.get('/sync/news?head=1')).toMatchObject({ status: 200 });
+  });
+
   test('news crosses from one server to another, also when it came while their listening was cut', async () => {
     const place = await emptyPlace();
     const [one, other] = [await serve(place, ENDLESS), await serve(place, ENDLESS)];

@@ -83,7 +83,7 @@ onEachDatabase((emptyPlace) => {
     expect(replies.filter(({ ok, code }) => !ok && code !== 'account_deleted')).toEqual([]);
     const left = Object.entries(await stored.dump()).filter(([, rows]) => rows.length);
     // The count for a network address belongs to no account.
-    expect(left).toEqual([['attempts', [expect.objectContaining({ key: '127.0.0.1' })]]]);
+    expect(left).toEqual([['attempts', [expect.objectContaining({ key: '127.0.0.1 password' })]]]);
     expect(await tablet.pull()).toMatchObject({ status: 401, code: 'account_deleted' });
     expect(await (await signUp(alone.url, phone.credentials)).pullAll()).toEqual([]);
   });

@@ -45,12 +45,27 @@ onEachDatabase((emptyPlace) => {
     expect(statuses).toEqual([403, 403, 200, 403, 403, 200]);
   });
 
-  test('every route that checks a key shares the count', async () => {
+  test.each([
+    ['password', 'signin', 'recovery/renew', 'password'],
+    ['recovery/start', 'recovery/finish', 'recovery/start', 'recovery/finish'],
+  ])('%s shares its count with %s', async (...routes) => {
     const server = await serve(place, { limits });
     const phone = await signUp(server.url);
-    const routes = ['password', 'recovery/start', 'recovery/finish', 'recovery/renew'];
     const wrong = { ...phone.credentials, ...newPassword(), currentSignInKey: sealed(), recoveryKey: sealed() };
     expect(await inTurn(4, (turn) => phone.post(`/auth/${routes[turn]}`, wrong))).toEqual([403, 403, 403, 429]);
+  });
+
+  test('whoever is shut out by wrong passwords can use the recovery code, and then the new password', async () => {
+    const server = await serve(place, { limits: { ...limits, attemptsPerAddress: 5 }, trustProxy: 1 });
+    const credentials = newCredentials();
+    await from(server, '192.0.2.1').post('/auth/signup', credentials);
+    const [home, office] = [from(server, '192.0.2.2'), from(server, '192.0.2.3')];
+    expect(await inTurn(4, () => guess(home, credentials))).toEqual([403, 403, 403, 429]);
+    expect(await inTurn(6, () => guess(office, credentials))).toEqual([403, 403, 403, 429, 429, 429]);
+
+    const recovered = { ...credentials, ...newPassword() };
+    for (const step of ['start', 'finish']) expect((await office.post(`/auth/recovery/${step}`, recovered)).ok).toBe(true);
+    expect((await home.post('/auth/signin', recovered)).ok).toBe(true);
   });
 
   test('guesses made at once on two servers share one count', async () => {

@@ -36,5 +36,12 @@ onEachDatabase((emptyPlace) => {
     const tablet = await signIn(url, credentials);
     const edit = newRow({ recordId: rows[0].recordId, baseVersion: rows[0].version });
     expect(dataOf(await tablet.push([edit], position)).head).toBeGreaterThan(rows.at(-1).version);
+
+    const updated = connect(url, token, { 'planner-format': '2' });
+    const before = await tablet.pullAll();
+    await updated.backUp();
+    expect(await updated.pullAll()).toEqual(before);
+    expect(dataOf(await updated.get('/backup')).slice(1)).toEqual(backups);
+    expect((await tablet.pull()).code).toBe('update_needed');
   });
 });

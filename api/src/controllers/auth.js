@@ -7,6 +7,7 @@ const { authenticate } = require('../middleware/authenticate');
 const { base64, deviceLabel, jsonBody } = require('../middleware/input');
 const { limitAttempts } = require('../middleware/limitAttempts');
 const { answer } = require('../middleware/reply');
+const { forgetAccount } = require('../models/attempts');
 const devices = require('../models/devices');
 const users = require('../models/users');
 
@@ -27,8 +28,8 @@ const authRoutes = (context) => {
   const signedIn = authenticate(context);
   const attempts = limitAttempts(context);
   const body = (fields) => jsonBody(z.object(fields), limits.smallBodyBytes);
-  const guarded = (fields) => [body(fields), attempts.byAddress, attempts.byAccount];
-  const passwordGuarded = (fields) => [...guarded(fields), attempts.byAccountAnywhere];
+  const codeGuarded = (fields) => [body(fields), attempts.code];
+  const passwordGuarded = (fields) => [body(fields), attempts.password];
   const hash = (secret) => bcrypt.hash(secret, bcryptCost);
   // Checked in place of a missing account's hash, so that the time taken does not tell who has one.
   const nobodysHash = bcrypt.genSaltSync(bcryptCost).padEnd(60, '.');
@@ -37,7 +38,7 @@ const authRoutes = (context) => {
   const prove = async (req, hashName, givenKey) => {
     const user = await users.findByEmail(db, (req.user ?? req.body).email);
     if (!(await bcrypt.compare(givenKey, user?.[hashName] ?? nobodysHash))) throw new Refusal('wrong_credentials');
-    await attempts.forgive(req, { wasPassword: hashName === 'signInHash' });
+    await attempts.forgive(req, hashName === 'signInHash' ? 'password' : 'code');
     return { ...user, provedBy: hashName };
   };
 
@@ -86,8 +87,12 @@ const authRoutes = (context) => {
     news.tell(user.id);
   };
 
+  /** It can be sent again after a lost reply: the new key proves as much as the old one did. */
   const changePassword = async (req) => {
-    const proved = await prove(req, 'signInHash', req.body.currentSignInKey);
+    const { currentSignInKey, signInKey } = req.body;
+    const proved = await prove(req, 'signInHash', currentSignInKey).catch((error) =>
+      error.code === 'wrong_credentials' ? prove(req, 'signInHash', signInKey) : Promise.reject(error)
+    );
     const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey) };
     await asProved(proved, (tx) => replacePassword(tx, changed, req.user.deviceId));
     news.tell(proved.id);
@@ -103,6 +108,8 @@ const authRoutes = (context) => {
     const changed = { ...proved, ...req.body, signInHash: await hash(req.body.signInKey), codeDoubt: 'used' };
     const device = await asProved(proved, async (tx) => {
       await replacePassword(tx, changed);
+      // Guesses at the old password must not keep the owner's other devices from using the new one.
+      await forgetAccount(tx, changed.email);
       await users.setCodeDoubt(tx, changed.id, changed.codeDoubt);
       return addDevice(tx, changed, req.body.deviceLabel);
     });
@@ -117,12 +124,12 @@ const authRoutes = (context) => {
   };
 
   return Router()
-    .post('/signup', body({ email, ...password, ...recovery, deviceLabel }), attempts.byAddress, answer(signUp))
+    .post('/signup', body({ email, ...password, ...recovery, deviceLabel }), attempts.signUp, answer(signUp))
     .post('/signin', passwordGuarded({ email, signInKey: key, deviceLabel }), answer(signIn))
     .post('/signout', signedIn, answer(signOut))
     .post('/password', signedIn, passwordGuarded({ currentSignInKey: key, ...password }), answer(changePassword))
-    .post('/recovery/start', guarded({ email, recoveryKey: key }), answer(startRecovery))
-    .post('/recovery/finish', guarded({ email, recoveryKey: key, ...password, deviceLabel }), answer(finishRecovery))
+    .post('/recovery/start', codeGuarded({ email, recoveryKey: key }), answer(startRecovery))
+    .post('/recovery/finish', codeGuarded({ email, recoveryKey: key, ...password, deviceLabel }), answer(finishRecovery))
     .post('/recovery/renew', signedIn, passwordGuarded({ currentSignInKey: key, ...recovery }), answer(renewRecovery));
 };
 

@@ -2,6 +2,7 @@ const { Router } = require('express');
 const { z } = require('zod');
 const { inMegabytes } = require('../config');
 const { Refusal } = require('../errors');
+const { writeInFormat } = require('../formats');
 const { base64, idParams, jsonBody, parse, partQuery, uuid } = require('../middleware/input');
 const { answer } = require('../middleware/reply');
 const backups = require('../models/backups');
@@ -12,8 +13,9 @@ const noSuchBackup = () => new Refusal('not_found', { message: 'This backup, or 
 const backupRoutes = ({ db, now, limits }) => {
   const partBody = z.object({ id: uuid, part: z.int32().min(0), data: base64, summary: base64.max(limits.summaryBytes).nullable().default(null) });
 
-  const upload = ({ user: caller, body }) =>
-    users.withLock(db, caller.id, async (tx, user) => {
+  const upload = (req) =>
+    writeInFormat(db, req, async (tx, user) => {
+      const { body } = req;
       const { id, part, data, summary } = body;
       const all = await backups.list(tx, user.id);
       const backup = all.find((candidate) => candidate.id === id) ?? { parts: 0, size: 0, summary: null };

@@ -2,6 +2,7 @@ const { Router } = require('express');
 const { z } = require('zod');
 const { inMegabytes } = require('../config');
 const { Refusal } = require('../errors');
+const { writeInFormat } = require('../formats');
 const { base64, idParams, jsonBody, parse, partQuery, uuid } = require('../middleware/input');
 const { answer } = require('../middleware/reply');
 const checkpoints = require('../models/checkpoints');
@@ -27,8 +28,9 @@ const checkpointRoutes = ({ db, now, limits }) => {
     return isWhole ? { epoch, through, parts: 0, size: 0 } : undefined;
   };
 
-  const upload = ({ user: caller, body }) =>
-    users.withLock(db, caller.id, async (tx, user) => {
+  const upload = (req) =>
+    writeInFormat(db, req, async (tx, user) => {
+      const { body } = req;
       const { id, part, data, last } = body;
       const all = await checkpoints.list(tx, user.id);
       const checkpoint = all.find((candidate) => candidate.id === id) ?? (await begin(tx, user, body));

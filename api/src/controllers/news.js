@@ -1,3 +1,4 @@
+const { finished } = require('node:stream');
 const { Router } = require('express');
 const { z } = require('zod');
 const { identify } = require('../middleware/authenticate');
@@ -11,7 +12,8 @@ const newsRoutes = ({ db, news, limits }) => {
   const waitForNews = async (req, res) => {
     const heard = parse(newsQuery, req.query).head;
     const wait = news.beginWait(req.user, limits.newsWaitMs);
-    res.on('close', wait.end);
+    // Unlike the event 'close', this also tells of a client that left while its token was being looked up.
+    finished(res, wait.end);
     for (;;) {
       const woken = wait.next();
       const { epoch, head } = await identify(db, req);

@@ -2,6 +2,7 @@ const { Router } = require('express');
 const { z } = require('zod');
 const { inMegabytes } = require('../config');
 const { Refusal } = require('../errors');
+const { requireFormat, writeInFormat } = require('../formats');
 const { jsonBody, parse, version } = require('../middleware/input');
 const { answer } = require('../middleware/reply');
 const records = require('../models/records');
@@ -10,12 +11,12 @@ const { sortOutRows } = require('./pushedRows');
 
 const position = { epoch: z.string().max(64).nullish(), known: version, since: version };
 const atMost = z.coerce.number().int().min(1).default(Infinity);
-const pullQuery = z.object({ ...position, limit: atMost, bytes: atMost });
+const pullQuery = z.object({ ...position, liveAfter: version, limit: atMost, bytes: atMost });
 
 const totalSize = (rows) => rows.reduce((total, row) => total + row.size, 0);
 
 const syncRoutes = ({ db, news, now, limits }) => {
-  const pushBody = z.object({ ...position, unlessPurged: z.boolean().default(false), rows: z.array(z.unknown()).max(limits.pushRows) });
+  const pushBody = z.object({ ...position, rows: z.array(z.unknown()).max(limits.pushRows) });
   const stateOf = (user) => users.stateOf(user, now());
 
   const storeRows = async (tx, user, rows) => {
@@ -47,18 +48,19 @@ const syncRoutes = ({ db, news, now, limits }) => {
     return { head, accepted: stored.map((row) => ({ seq: rows.get(row.recordId).seq, recordId: row.recordId, version: row.version })) };
   };
 
-  const push = async ({ user: caller, body }) => {
+  const push = async (req) => {
+    const { body } = req;
     const { rows, rejected } = sortOutRows(body.rows, limits);
-    const { user, written } = await users.withLock(db, caller.id, async (tx, locked) => {
+    const { user, written } = await writeInFormat(db, req, async (tx, locked) => {
       const current = await users.renewEpochIfRolledBack(tx, locked, body);
       const sameEpoch = !body.epoch || body.epoch === current.epoch;
-      const missedPurge = body.unlessPurged && body.since > 0 && body.since < current.purgedThrough;
+      const missedPurge = body.since > 0 && body.since < current.purgedThrough;
       if (sameEpoch && missedPurge) throw new Refusal('purged', { data: stateOf(current) });
       return { user: current, written: sameEpoch && (await storeRows(tx, current, rows)) };
     });
     // Thrown only now, because a new epoch has to be committed.
     if (!written) throw new Refusal('epoch_changed', { data: stateOf(user) });
-    if (written.accepted.length) news.tell(user.id, { exceptDeviceId: caller.deviceId });
+    if (written.accepted.length) news.tell(user.id, { exceptDeviceId: req.user.deviceId });
     // A device that had everything before its push has everything after it, and need not download its own rows.
     const serverTime = body.since === user.head ? written.head : body.since;
     return { ...stateOf(user), ...written, rejected, serverTime };
@@ -72,9 +74,10 @@ const syncRoutes = ({ db, news, now, limits }) => {
     if (query.since >= user.head) return { ...stateOf(user), serverTime: user.head, more: false, rows: [] };
 
     const maxRows = Math.min(query.limit, limits.pullRows);
-    const page = await records.readPage(db, { userId: user.id, since: query.since, maxRows, maxBytes: Math.min(query.bytes, limits.pullBytes) });
+    const page = await records.readPage(db, { ...query, userId: user.id, maxRows, maxBytes: Math.min(query.bytes, limits.pullBytes) });
     if (!page) throw new Refusal('account_deleted');
     const { state, rows, more } = page;
+    requireFormat(state, req.format);
     return { ...stateOf(state), serverTime: more ? rows.at(-1).version : state.head, more, rows };
   };
 

@@ -1,4 +1,8 @@
-const MIGRATIONS = [require('./migrations/001-accounts-records-backups'), require('./migrations/002-checkpoints-and-upkeep')];
+const MIGRATIONS = [
+  require('./migrations/001-accounts-records-backups'),
+  require('./migrations/002-checkpoints-and-upkeep'),
+  require('./migrations/003-formats-and-files'),
+];
 
 /** All pending migrations run in one transaction under one lock, so processes may start together and a crash leaves no half schema. */
 const migrate = (db) =>

@@ -8,7 +8,7 @@ const ADDRESSES_PER_ACCOUNT = 10;
 /**
  * Counts live in the database, so that all processes share them. Wrong keys count for an account *from one network address*: a stranger
  * who guesses at an account shuts out only their own address. Passwords, unlike recovery codes, can be guessed, so they are also capped
- * for all addresses together. Strangers who reach that cap leave the owner the recovery code, and every device that is signed in.
+ * for all addresses together. Codes are counted apart, so wrong passwords always leave the owner the recovery code.
  */
 const limitAttempts = ({ db, now, limits }) => {
   const limiter = (limit, keyGenerator) =>
@@ -29,20 +29,22 @@ const limitAttempts = ({ db, now, limits }) => {
       handler: (req, res, next) => next(tooMany('attempts', req.rateLimit.resetTime - now())),
     });
 
-  const addressKey = (req) => ipKeyGenerator(req.ip);
+  const addressKey = (req, secret) => `${ipKeyGenerator(req.ip)} ${secret}`;
   const accountKey = (req, part) => `${attempts.accountPrefix((req.user ?? req.body).email)} ${part}`;
-  const fromHereKey = (req) => accountKey(req, addressKey(req));
+  const fromHereKey = (req, secret) => accountKey(req, addressKey(req, secret));
   const fromAnywhereKey = (req) => accountKey(req, req.user ? 'devices' : 'strangers');
+  const byAddress = (secret) => limiter(limits.attemptsPerAddress, (req) => addressKey(req, secret));
+  const byAccount = (secret) => limiter(limits.failuresPerAccount, (req) => fromHereKey(req, secret));
 
   return {
-    byAddress: limiter(limits.attemptsPerAddress, addressKey),
-    byAccount: limiter(limits.failuresPerAccount, fromHereKey),
-    byAccountAnywhere: limiter(limits.failuresPerAccount * ADDRESSES_PER_ACCOUNT, fromAnywhereKey),
-    /** For a right key. It clears its own address's count, but not the guesses that others have made. */
-    forgive: (req, { wasPassword }) =>
+    signUp: byAddress('password'),
+    password: [byAddress('password'), byAccount('password'), limiter(limits.failuresPerAccount * ADDRESSES_PER_ACCOUNT, fromAnywhereKey)],
+    code: [byAddress('code'), byAccount('code')],
+    /** For a right 'password' or 'code'. It clears its own address's count, but not the guesses that others have made. */
+    forgive: (req, secret) =>
       db.write(async (tx) => {
-        await attempts.forget(tx, fromHereKey(req));
-        if (wasPassword) await attempts.uncount(tx, fromAnywhereKey(req));
+        await attempts.forget(tx, fromHereKey(req, secret));
+        if (secret === 'password') await attempts.uncount(tx, fromAnywhereKey(req));
       }),
   };
 };

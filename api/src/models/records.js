@@ -5,6 +5,7 @@ const ROW_OVERHEAD = 150;
 const COLUMNS = { recordId: 'text', entity: 'text', version: 'bigint', deletedAt: 'bigint', size: 'integer', data: 'text' };
 // The condition on size is that of the index records_by_version.
 const AFTER_CURSOR = 'user_id = $userId AND version > $since AND size > 0';
+const TOMBSTONES = 'SELECT version FROM records WHERE user_id = $userId AND deleted_at IS NOT NULL';
 const EXPIRED = 'deleted_at IS NOT NULL AND deleted_at <= $cutoff';
 
 const sizeOf = (data) => data.length + ROW_OVERHEAD;
@@ -37,15 +38,15 @@ const store = (tx, userId, rows, { allNew }) => {
 };
 
 /** The last version of a page. It is found from the index alone, so no data is read for it. */
-const PAGE_END = `(
-  WITH next AS (SELECT version, size FROM records WHERE ${AFTER_CURSOR} ORDER BY version LIMIT $maxRows),
+const pageEnd = (wanted) => `(
+  WITH next AS (SELECT version, size FROM records WHERE ${wanted} ORDER BY version LIMIT $maxRows),
     running AS (SELECT version, SUM(size) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) - size AS earlier FROM next)
   SELECT MAX(version) FROM running WHERE earlier < $maxBytes)`;
 
 /** Removes the earliest rows, which lie together on disk. Gives how many. */
 const removeSome = async (tx, userId) => {
   const page = { userId, since: 0, maxRows: 1000, maxBytes: 4e6 };
-  return (await tx.all(`DELETE FROM records WHERE ${AFTER_CURSOR} AND version <= ${PAGE_END} RETURNING size`, page)).length;
+  return (await tx.all(`DELETE FROM records WHERE ${AFTER_CURSOR} AND version <= ${pageEnd(AFTER_CURSOR)} RETURNING size`, page)).length;
 };
 
 const countAfter = async (db, cursor) =>
@@ -59,11 +60,12 @@ const countLive = async (db, userId) => {
 };
 
 /** The account's state and a page of its rows, in one statement so that they come from one snapshot. Gives nothing when the account is gone. */
-const readPage = async (db, { userId, since, maxRows, maxBytes }) => {
+const readPage = async (db, { userId, since, liveAfter, maxRows, maxBytes }) => {
+  const wanted = since < liveAfter ? `${AFTER_CURSOR} AND (version > $liveAfter OR version IN (${TOMBSTONES}))` : AFTER_CURSOR;
   const found = await db.all(
     `SELECT ${STATE}, entity, record_id, deleted_at, version, data FROM users
-     LEFT JOIN records ON ${AFTER_CURSOR} AND version <= ${PAGE_END} WHERE id = $userId AND erasing = 0`,
-    { userId, since, maxRows, maxBytes }
+     LEFT JOIN records ON ${wanted} AND version <= ${pageEnd(wanted)} WHERE id = $userId AND erasing = 0`,
+    { userId, since, liveAfter, maxRows, maxBytes }
   );
   if (!found.length) return undefined;
   const rows = found

@@ -2,7 +2,7 @@ const { randomBytes } = require('node:crypto');
 const { Refusal } = require('../errors');
 const heads = require('./heads');
 
-const STATE = 'epoch, head, purged_through AS "purgedThrough", last_backup_at AS "lastBackupAt"';
+const STATE = 'format, epoch, head, purged_through AS "purgedThrough", last_backup_at AS "lastBackupAt"';
 const KEYS = `email, kdf_version AS "kdfVersion", sign_in_hash AS "signInHash", wrapped_key AS "wrappedKey",
   recovery_hash AS "recoveryHash", recovery_wrapped_key AS "recoveryWrappedKey", code_doubt AS "codeDoubt"`;
 
@@ -39,6 +39,8 @@ const setRecovery = (tx, user) =>
   tx.run('UPDATE users SET recovery_hash = $recoveryHash, recovery_wrapped_key = $recoveryWrappedKey, code_doubt = NULL WHERE id = $id', user);
 
 const setCodeDoubt = (tx, id, doubt) => tx.run('UPDATE users SET code_doubt = $doubt WHERE id = $id', { id, doubt });
+
+const setFormat = (tx, id, format) => tx.run('UPDATE users SET format = $format WHERE id = $id', { id, format });
 
 const setLastBackup = (tx, id, at) => tx.run('UPDATE users SET last_backup_at = $at WHERE id = $id', { id, at });
 
@@ -81,6 +83,7 @@ module.exports = {
   listClosed,
   renewEpochIfRolledBack,
   setCodeDoubt,
+  setFormat,
   setLastBackup,
   setPassword,
   setRecovery,

@@ -13,6 +13,9 @@ export const RECOVERY_CODE_BYTES = 20;
 export const NEW_CODE_NEEDED =
   'This account’s recovery code has been used, or never reached you. Without one that you have kept, a forgotten password loses the account.';
 
+export const PASSWORD_IN_DOUBT =
+  'The server did not answer, so the password may or may not have changed. Once connected, enter the same old and new passwords again: the new one then holds either way.';
+
 export const DELETION_WORD = 'DELETE';
 export const CONNECT_TO_DELETE = 'Connect to delete your cloud account';
 

@@ -1,7 +1,8 @@
-import { accountForms, NEW_CODE_NEEDED } from '../rules/credentials';
+import { accountForms, NEW_CODE_NEEDED, PASSWORD_IN_DOUBT } from '../rules/credentials';
 import { explain, Refusal } from '../rules/refusal';
 import * as cloud from '../services/cloud/cloudAccount';
 import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
+import { wentUnanswered } from '../services/cloud/http';
 import * as membership from '../services/cloud/membership';
 import { ACCOUNT_SETTING, amendSession, markRefused, readSession, refusesSession } from '../services/cloud/session';
 import { readSetting, writeSetting } from '../services/platform/settings';
@@ -114,14 +115,21 @@ export const confirmRecoveryCode = withSession((session) => amendSession(session
 export const renewRecoveryCode = withSession(async (session, values) => {
   const code = await cloud.renewRecoveryCode(session, values).catch(async (error) => {
     // With no answer, the old code may have been replaced by one that nobody saw.
-    if (error.code === 'unreachable') await amendSession(session, { needsNewCode: true });
+    if (wentUnanswered(error)) await amendSession(session, { needsNewCode: true });
     throw error;
   });
   await amendSession(session, { codeUnconfirmed: true, needsNewCode: false });
   return code;
 });
 
-export const changePassword = withSession(async (session, values) => amendSession(session, await cloud.changePassword(session, values)));
+export const changePassword = withSession(async (session, values) => {
+  const changes = await cloud.changePassword(session, values).catch(async (error) => {
+    if (!wentUnanswered(error)) throw error;
+    await amendSession(session, { passwordInDoubt: true });
+    throw new Refusal(PASSWORD_IN_DOUBT);
+  });
+  await amendSession(session, { ...changes, passwordInDoubt: false });
+});
 
 export const listDevices = withSession(cloud.listDevices);
 

@@ -1,7 +1,7 @@
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import Notice from '../../components/Notice';
-import { NEW_CODE_NEEDED } from '../../rules/credentials';
+import { NEW_CODE_NEEDED, PASSWORD_IN_DOUBT } from '../../rules/credentials';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useSyncNow, useSyncStatus } from '../../state/sync';
@@ -45,6 +45,11 @@ const SignedIn = ({ account }) => {
         detail={status.lastSyncedAt ? `Last synced ${formats.instant(status.lastSyncedAt)}` : 'Not synced yet'}
         footer={!refused && <Button compact label="Sync now" onPress={syncNow} />}
       />
+      {!refused && account.passwordInDoubt && (
+        <Notice tone="warning" message={PASSWORD_IN_DOUBT}>
+          <Button compact kind="primary" label="Finish the change" onPress={() => go.open('ChangePassword')} />
+        </Notice>
+      )}
       {!refused && account.needsNewCode && (
         <Notice tone="warning" message={NEW_CODE_NEEDED}>
           <Button compact kind="primary" label="Make a new code" onPress={() => go.open('NewRecoveryCode')} />

@@ -1,7 +1,7 @@
 // The account's routes. Whatever takes `email`, `server` or `code` expects it as the rules of rules/credentials.js leave it.
 import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/credentials';
 import { Refusal } from '../../rules/refusal';
-import { request } from './http';
+import { request, wentUnanswered } from './http';
 import { KDF_VERSION, KDF_VERSIONS, passwordKeys, recoveryKeys } from './keys';
 import { randomBytes } from './sealing';
 
@@ -80,10 +80,14 @@ export const recoverAccount = async ({ server, email, code, password, deviceLabe
   );
 };
 
-/** Signs the other devices out. Returns what changes in the session. */
+/** Signs the other devices out. Returns what changes in the session. The server takes the same change twice, so a lost reply is asked for again. */
 export const changePassword = async (session, { currentPassword, password }) => {
   const fields = await passwordFields(password, session.email, session.accountKey);
-  await post(session, '/auth/password', { currentSignInKey: await proveCurrent(session, currentPassword), ...fields }).catch(wrongCurrent);
+  const currentSignInKey = await proveCurrent(session, currentPassword);
+  const send = () => post(session, '/auth/password', { currentSignInKey, ...fields });
+  await send()
+    .catch((error) => (wentUnanswered(error) ? send() : Promise.reject(error)))
+    .catch(wrongCurrent);
   return { kdfVersion: fields.kdfVersion };
 };
 
@@ -96,9 +100,7 @@ export const renewRecoveryCode = async (session, { currentPassword }) => {
 
 export const listDevices = (session) => request(session, 'get', '/devices');
 
-/** A server of 1.0.0 keeps the first name in its list. */
-export const renameDevice = (session, label) =>
-  post(session, '/devices/current', { label }).catch((error) => error.code === 'not_found' || Promise.reject(error));
+export const renameDevice = (session, label) => post(session, '/devices/current', { label });
 
 /** The session under a name that no other device of the account has: a second "iPhone" is "iPhone 2". A failure leaves it as it is. */
 export const withDistinctName = async (session) => {
@@ -121,7 +123,7 @@ export const eraseAccount = async (session) => {
   try {
     await request(session, 'delete', '/account');
   } catch (error) {
-    if (['unreachable', 'not_our_server'].includes(error.code)) throw new Refusal(CONNECT_TO_DELETE);
+    if (wentUnanswered(error)) throw new Refusal(CONNECT_TO_DELETE);
     // Already gone: another device deleted it, or the reply to an earlier try was lost.
     if (error.code !== 'account_deleted') throw error;
   }

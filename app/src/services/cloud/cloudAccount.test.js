@@ -1,3 +1,4 @@
+import { cutConnection, interfering } from '../../../test/network';
 import { startTestServer } from '../../../test/server';
 import { accountForms } from '../../rules/credentials';
 import { client } from './http';
@@ -52,6 +53,21 @@ test('changing the password needs the old one, keeps the key and signs the other
   await expect(listDevices(tablet)).rejects.toMatchObject({ code: 'password_changed' });
   await expect(signIn(typed)).rejects.toThrow('wrong');
   expect((await signIn({ ...typed, password: 'a new password' })).accountKey).toEqual(session.accountKey);
+});
+
+test('a password change whose reply is lost is asked for again, and can be repeated with the same two passwords', async () => {
+  const losing = (replies, passwords) =>
+    interfering(
+      session,
+      (request, send) => (replies-- > 0 ? send().then(cutConnection) : send()),
+      () => changePassword(session, passwords)
+    );
+  await losing(1, { currentPassword: typed.password, password: 'a new password' });
+
+  const passwords = { currentPassword: 'a new password', password: 'a third password' };
+  await expect(losing(2, passwords)).rejects.toMatchObject({ code: 'unreachable' });
+  await changePassword(session, passwords);
+  expect((await signIn({ ...typed, password: 'a third password' })).accountKey).toEqual(session.accountKey);
 });
 
 test('the recovery code, copied loosely from paper, sets a new password until it is replaced', async () => {

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { DOCUMENT_FORMAT } from '../../rules/documents/document';
 import { Refusal } from '../../rules/refusal';
 
 // A request may take any time while it moves. It is given up after this long in which nothing did.
@@ -13,6 +14,9 @@ export class CloudError extends Refusal {
     Object.assign(this, { name: 'CloudError', code, status, data });
   }
 }
+
+/** Whether a failed request may have been carried out all the same. */
+export const wentUnanswered = (error) => ['unreachable', 'not_our_server'].includes(error.code);
 
 // Every reply is JSON, and the server reads neither header, so they would only add bytes to each request.
 export const client = axios.create({ maxRedirects: 0, validateStatus: null, headers: { Accept: false, 'User-Agent': false } });
@@ -57,7 +61,7 @@ const fromSomethingElse = (status) =>
 
 /** Calls the API at `server`, with `token` if there is one, and gives the reply's `data`. The session may also hold the options of `transfer`. */
 export const request = async ({ server, token, ...watch }, method, path, { body, params, signal } = {}) => {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const headers = token ? { Authorization: `Bearer ${token}`, 'Planner-Format': DOCUMENT_FORMAT } : {};
   const { status, data: reply } = await transfer({ baseURL: server, url: path, method, data: body, params, headers }, { ...watch, signal });
   if (status === 200 && reply?.ok === true && reply.data) return reply.data;
   if (reply?.ok === false && reply.code && reply.error) throw new CloudError(reply.error, { code: reply.code, status, data: reply.data });

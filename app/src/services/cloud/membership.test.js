@@ -7,6 +7,7 @@ import { fillPlanner, openBackupFile, saveBackupFile } from '../../../test/plann
 import { startTestServer } from '../../../test/server';
 import { HEADER_ID } from '../../rules/entities/header';
 import { restoreCopy } from '../backup/restore';
+import { readDeviceId } from '../store/stamps';
 import { enterAccount, findOtherOwner, leaveAccount } from './membership';
 import { readSession, saveSession } from './session';
 
@@ -16,7 +17,7 @@ beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => (account = await createTestAccount(server.url)));
 
-test('removing the data leaves no word of it in the store’s files', async () => {
+test('removing the data leaves no word of it, nor the device’s id, in the store’s files', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'planner-removed-'));
   const onDisk = () =>
     readdirSync(folder)
@@ -28,7 +29,7 @@ test('removing the data leaves no word of it in the store’s files', async () =
   await phone.remove(meeting);
   await restoreCopy(phone.store, await openBackupFile(phone.store, file));
   await phone.sync();
-  const words = /smith|whitlock|exhibits|directions|conference|imogen|example\.org|lastRestore/i;
+  const words = new RegExp(`smith|whitlock|exhibits|directions|conference|imogen|example\\.org|lastRestore|${await readDeviceId(phone.store)}`, 'i');
   expect(onDisk()).toMatch(words);
 
   await leaveAccount(phone.store, { removing: true });

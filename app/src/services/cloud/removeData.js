@@ -3,6 +3,7 @@ import { forgetBackups } from '../backup/status';
 import { dropAllForms } from '../planner/unsavedForms';
 import { writeSetting } from '../platform/settings';
 import { forgetAllRecords } from '../store/rebuild';
+import { renewDeviceId } from '../store/stamps';
 import { resetSync } from '../sync/ownership';
 
 /**
@@ -15,6 +16,7 @@ export const removeData = async (store, session) => {
     await tx.all('DELETE FROM deviceContacts');
     await forgetBackups(tx);
     await dropAllForms(tx);
+    await renewDeviceId(tx);
     await resetSync(tx, session);
   });
   // It remembers whom the daily sheet was sent to.

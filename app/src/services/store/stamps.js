@@ -34,3 +34,6 @@ export const noteServerTime = (tx, { now, clockOffset }) =>
   ]);
 
 export const readDeviceId = async (db) => (await db.get('SELECT id FROM device')).id;
+
+/** Nothing then links this device's next edits to its earlier ones. */
+export const renewDeviceId = (tx) => tx.all('UPDATE device SET id = ?', [uuid().replaceAll('-', '').slice(-16)]);

@@ -1,4 +1,4 @@
-// A checkpoint is the account's rows as they stood at one version, compressed and then sealed, for a new device to start from.
+// A checkpoint is the account's live rows as they stood at one version, compressed and then sealed, for a new device to start from.
 // It comes in three stages: the current cases, which hold all the days from some weeks ago on; the past; and the rest.
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
@@ -23,13 +23,13 @@ const MOST_BEHIND = 15000;
 const BYTES_A_PART = 100000;
 const DAYS_BACK = 45;
 
-/** A server of 1.0.0 knows of no checkpoints, and any server forgets one that is replaced. */
+/** The server forgets a checkpoint that is replaced. */
 const unlessMissing = (error) => (error.status === 404 ? undefined : Promise.reject(error));
 
 /** The start of a pull from the account's checkpoint, if it has one. */
 export const findCheckpoint = async (wire) => {
-  const { checkpoint, epoch, head, purgedThrough } = (await wire.describeCheckpoint().catch(unlessMissing)) ?? {};
-  return checkpoint && { epoch, known: head, purgedThrough, from: 0, since: checkpoint.through, count: 0, checkpoint: { ...checkpoint, staged: 0 } };
+  const { checkpoint, epoch, head, purgedThrough } = await wire.describeCheckpoint();
+  return checkpoint?.parts && { epoch, known: head, purgedThrough, from: 0, since: 0, count: 0, checkpoint: { ...checkpoint, staged: 0 } };
 };
 
 /** Stages the parts that `pull` still lacks, and gives the pull as it then is, or nothing if one is gone or does not open. */
@@ -62,7 +62,7 @@ const KEYS_OF_STAGE = `
   WITH past AS MATERIALIZED (
     SELECT id FROM live WHERE entity = 'case' AND status = 'archived' EXCEPT SELECT caseId FROM agenda WHERE day >= ?)
   SELECT json_group_array(key) AS keys FROM (
-    SELECT key FROM records WHERE (deletedAt IS NULL OR version > ?)
+    SELECT key FROM records WHERE deletedAt IS NULL
       AND iif(entity IN ('note', 'ledgerEntry', 'contact'), 2, coalesce(parentId, id) IN past) = ?
     ORDER BY coalesce(parentId, id), parentId, entity, sortKey DESC, key)`;
 
@@ -77,8 +77,8 @@ const readRows = async (tx, keys) => {
   ]);
 };
 
-/** Tombstones that the server has purged are left out. */
-export const uploadCheckpoint = async (store, wire, { epoch, head: through, purgedThrough, now }, live) => {
+/** Tombstones are left out, as the server could not purge them from it. A new device pulls them as rows. */
+export const uploadCheckpoint = async (store, wire, { epoch, head: through, now }, live) => {
   const checkpoint = { id: uuid(), epoch, through, live };
   const wholeFrom = new Date(now - DAYS_BACK * DAY_MS).toISOString().slice(0, 10);
   let [frames, part, sent] = [[], 0, undefined];
@@ -89,7 +89,7 @@ export const uploadCheckpoint = async (store, wire, { epoch, head: through, purg
   };
 
   for (const stage of TURN_OF_STAGE.keys()) {
-    const { keys } = await store.transaction((tx) => tx.get(KEYS_OF_STAGE, [wholeFrom, purgedThrough, stage]));
+    const { keys } = await store.transaction((tx) => tx.get(KEYS_OF_STAGE, [wholeFrom, stage]));
     for (const some of chunk(JSON.parse(keys), ROWS_A_BLOCK)) {
       for (const rows of inBlocks(await store.transaction((tx) => readRows(tx, some)), ({ text }) => text.length)) {
         if (sumBy(frames, 'length') >= BYTES_A_PART) await send(false);

@@ -11,7 +11,9 @@ import { countReview } from '../planner/review';
 import { forgetSlots, loadSlots } from '../store/slots';
 import { leaveCheckpointIfDue } from './checkpoints';
 import { countUnsent, readPosition } from './position';
+import { readPart, unpackBlock } from './pull/blocks';
 import { TOMBSTONE_MS } from './purge';
+import { openWire } from './wire';
 
 let server;
 let clock = Date.UTC(2027, 0, 4);
@@ -104,6 +106,30 @@ test('a checkpoint that is replaced halfway, or has a part that does not open, c
   });
   expect(error).toBeUndefined();
   await expectLevel(other, a);
+});
+
+test.each([0, 1, 2])('a checkpoint that is said to end after %d of its parts is not believed', async (parts) => {
+  const { a, fresh } = await practice();
+  await recordSync(fresh, async (request, send) => {
+    const reply = await send();
+    return request.url === '/sync/checkpoint' ? { ...reply, data: reply.data.replace(/"parts":\d+/, `"parts":${parts}`) } : reply;
+  });
+  await expectLevel(fresh, a);
+});
+
+test('a checkpoint holds nothing that is deleted, and a new device has that all the same', async () => {
+  const { a, fresh, caseId } = await practice();
+  await a.remove(caseId);
+  await addCases(a, 150);
+  await leaveCheckpoint(a);
+
+  const wire = await openWire(a.session, { now });
+  const { checkpoint } = await wire.describeCheckpoint();
+  const rows = readPart(await wire.fetchPart(checkpoint, 0)).blocks.flatMap(({ packed }) => unpackBlock(packed));
+  expect([checkpoint.parts, rows.filter(({ entity }) => entity === 'case').length]).toEqual([1, 600]);
+  expect(JSON.stringify(rows)).not.toContain('Smith v. Roe');
+  expect((await recordSync(fresh)).requests.some(isPart)).toBe(true);
+  await expectLevel(fresh, a);
 });
 
 test('a checkpoint from before a purge does not bring back what was deleted', async () => {

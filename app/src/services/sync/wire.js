@@ -5,8 +5,8 @@ import { letOthersRun } from '../platform/letOthersRun';
 
 const contextOf = (entity, id) => `record ${entity} ${id}`;
 
-// The 1 is the checkpoint's format: one of another does not open, and the device pulls row by row.
-const contextOfPart = ({ id, through }, part) => `checkpoint 1 ${id} ${through} ${part}`;
+// The 2 is the checkpoint's format: one of another does not open, and the device pulls row by row. Nor does one that ends early.
+const contextOfPart = ({ id, through }, part, last) => `checkpoint 2 ${id} ${through} ${part} ${last ? 'last' : 'more'}`;
 
 const orNull = (open) => {
   try {
@@ -26,16 +26,17 @@ export const openWire = async (session, { signal, now }) => {
   };
 
   return {
-    push: ({ epoch, known, since }, rows) => call('post', '/sync/push', { body: { epoch, known, since, rows, unlessPurged: true } }),
-    pull: ({ epoch, known, since }, bytes) => call('get', '/sync/pull', { params: { epoch, known, since, bytes } }),
+    push: ({ epoch, known, since }, rows) => call('post', '/sync/push', { body: { epoch, known, since, rows } }),
+    pull: ({ epoch, known, since, checkpoint }, bytes) =>
+      call('get', '/sync/pull', { params: { epoch, known, since, bytes, liveAfter: checkpoint?.through } }),
 
     describeCheckpoint: () => call('get', '/sync/checkpoint'),
     sendPart: (checkpoint, part, bytes, last) =>
-      call('post', '/sync/checkpoint', { body: { ...checkpoint, part, last, data: seal(bytes, contextOfPart(checkpoint, part)) } }),
+      call('post', '/sync/checkpoint', { body: { ...checkpoint, part, last, data: seal(bytes, contextOfPart(checkpoint, part, last)) } }),
     /** A part's bytes, or null when it does not open. */
     fetchPart: async (checkpoint, part) => {
       const { data } = await call('get', `/sync/checkpoint/${checkpoint.id}`, { params: { part } });
-      return orNull(() => unseal(data, contextOfPart(checkpoint, part)));
+      return orNull(() => unseal(data, contextOfPart(checkpoint, part, part === checkpoint.parts - 1)));
     },
 
     seal: ({ seq, entity, id, deletedAt, version, document }) => ({

@@ -36,7 +36,7 @@ beforeAll(async () => {
   client.interceptors.request.use((config) => {
     if (config.url === '/sync/news') {
       waits.push(config);
-      // As a server of 1.0.0 would, so that the tests of polling see polling alone.
+      // Refused, so that the tests of polling see polling alone.
       return hasNews ? config : { ...config, url: '/sync/nothing' };
     }
     paths.push(config.url);
