@@ -6,22 +6,39 @@ const contentOf = (path) => {
   return files.get(path);
 };
 
-export const Dirs = { CacheDir: '/phone/Library/Caches', DocumentDir: '/phone/Documents' };
+const within = (folder) => [...files.keys()].filter((path) => path.startsWith(`${folder}/`));
+
+const freeBytes = () => FileSystem.capacity - [...files.values()].reduce((used, { length }) => used + length, 0);
+
+export const Dirs = { CacheDir: '/phone/Library/Caches', DocumentDir: '/phone/Documents', LibraryDir: '/phone/Library' };
 
 export const FileSystem = {
   files,
-  exists: async (path) => files.has(path),
+  capacity: Infinity,
+  df: async () => ({ internal_free: freeBytes() }),
+  exists: async (path) => files.has(path) || within(path).length > 0,
+  mkdir: async (path) => {
+    if (within(path).length) throw new Error(`'${path}' already exists.`);
+  },
+  ls: async (folder) => [...new Set(within(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
   stat: async (path) => ({ path, size: contentOf(path).length, type: 'file' }),
   readFile: async (path, encoding = 'utf8') => contentOf(path).toString(encoding),
-  readFileChunk: async (path, offset, length, encoding = 'utf8') => contentOf(path).toString(encoding, offset, offset + length),
+  // Android pads a read past the end with zeros.
+  readFileChunk: async (path, offset, length, encoding = 'utf8') =>
+    Buffer.concat([contentOf(path).subarray(offset, offset + length)], length).toString(encoding),
+  // A write that fails leaves what it had written.
   writeFile: async (path, data, encoding = 'utf8') => {
-    files.set(path, Buffer.from(data, encoding));
+    const bytes = Buffer.from(data, encoding);
+    files.delete(path);
+    files.set(path, bytes.subarray(0, Math.min(freeBytes(), bytes.length)));
+    if (files.get(path).length < bytes.length) throw new Error('write failed: ENOSPC (No space left on device)');
   },
   appendFile: async (path, data, encoding = 'utf8') => {
     files.set(path, Buffer.concat([contentOf(path), Buffer.from(data, encoding)]));
+    if (freeBytes() < 0) throw new Error('iOS has ended the app.');
   },
   unlink: async (path) => {
-    contentOf(path);
-    files.delete(path);
+    if (!within(path).length) contentOf(path);
+    for (const gone of [path, ...within(path)]) files.delete(gone);
   },
 };

@@ -2,6 +2,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
 import * as Keychain from 'react-native-keychain';
 import { Refusal } from '../../rules/refusal';
+import { openVault } from './vault';
 
 // The native projects keep this folder out of the system's backups.
 const LOCATION = 'planner';
@@ -35,5 +36,5 @@ export const connect = async (name) => {
   if (!isSQLCipher()) throw new Refusal('This build of the app cannot encrypt the planner.');
   // In this form SQLCipher takes the key as it is, and skips the slow derivation meant for passwords.
   const db = open({ name, location: LOCATION, encryptionKey: `x'${await keyOf(name)}'` });
-  return { all: async (sql, params) => (await db.execute(sql, params)).rows, close: async () => db.close() };
+  return { all: async (sql, params) => (await db.execute(sql, params)).rows, close: async () => db.close(), vault: openVault(name) };
 };

@@ -1,6 +1,7 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import once from 'lodash/once';
 import { Refusal } from '../../rules/refusal';
+import { openVault } from './vault';
 
 // A reloaded page can start before the old one has let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
@@ -38,5 +39,5 @@ export const connect = async (name) => {
       throw new Error(error.message.replace(/^.*Original error: /, ''));
     }
   };
-  return { all, close: () => db.closeAsync() };
+  return { all, close: () => db.closeAsync(), vault: openVault(name) };
 };

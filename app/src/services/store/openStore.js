@@ -19,7 +19,7 @@ const PRAGMAS = [
 ];
 
 /**
- * The planner's store on one SQLite connection ({ all, close }). `onProgress` hears `{ done, total }` if it has to be rebuilt first.
+ * The planner's store on one SQLite connection ({ all, close, vault }). `onProgress` hears `{ done, total }` if it has to be rebuilt first.
  *
  * Reads on the store itself never wait, so they can see a transaction that is still open; listeners hear of its end, even a
  * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
@@ -68,6 +68,7 @@ export const openStore = async (connection, { now = Date.now, onProgress = () =>
   const store = {
     ...reader,
     now,
+    vault: connection.vault,
     transaction,
     /** One user action: all that `work` does with its draft is stored together or not at all. */
     write: (work, options) =>
