@@ -1,16 +1,38 @@
-// A table is { head, recognised, rows }. `head` and each row are { row, cells }, numbered as a spreadsheet shows them.
+// A table is { head, recognised, rows }. `head` and each row are { row, cells }, numbered as a spreadsheet shows them. A row
+// may end at its last filled cell.
 import maxBy from 'lodash/maxBy';
+import { LIMITS } from '../entities/fields';
 import { Refusal } from '../refusal';
 import { countHeadings } from './columns';
 
 export const MOST_COLUMNS = 500;
 // As many as a spreadsheet has, which may save its empty ones too.
 export const MOST_ROWS = 2 ** 20;
+const MOST_FILLED_ROWS = 100000;
+export const MOST_CELLS = 5e6;
+const MOST_CHARACTERS = 50e6;
 export const ROWS_TO_LOOK_AT = 50;
 export const SPLIT = 'Split it into smaller files, each with the headings, and import them in turn.';
 
 export const tooManyRows = (name) => new Refusal(`“${name}” has over a million rows. ${SPLIT}`);
 export const tooManyColumns = (name) => new Refusal(`“${name}” has over ${MOST_COLUMNS} columns. Delete those that you do not need.`);
+export const tooManyCells = (name) => new Refusal(`“${name}” has over ${MOST_CELLS / 1e6} million cells. ${SPLIT}`);
+export const cellTooLong = (name) =>
+  new Refusal(`“${name}” has a cell of over ${LIMITS.note.toLocaleString('en')} characters. Shorten it, then choose the file again.`);
+
+/**
+ * Gives `count({ rows, cells, text })`, which refuses the file once it holds too much. A file's size does not tell: a workbook
+ * stores a text once, however many cells show it, and nothing for the gaps in a row.
+ */
+export const contentCounter = (name) => {
+  const total = { rows: 0, cells: 0, characters: 0 };
+  return ({ rows = 0, cells = 0, text = '' }) => {
+    if (text.length > LIMITS.note) throw cellTooLong(name);
+    if ((total.cells += cells) > MOST_CELLS) throw tooManyCells(name);
+    if ((total.rows += rows) > MOST_FILLED_ROWS) throw new Refusal(`“${name}” has over ${MOST_FILLED_ROWS.toLocaleString('en')} filled rows. ${SPLIT}`);
+    if ((total.characters += text.length) > MOST_CHARACTERS) throw new Refusal(`“${name}” has over ${MOST_CHARACTERS / 1e6} million characters. ${SPLIT}`);
+  };
+};
 
 // Rules drawn across a report are as good as empty.
 export const isFilled = (cell) => /[^\s`=_*~-]/.test(cell);

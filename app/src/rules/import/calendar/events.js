@@ -71,7 +71,7 @@ const toEvent = (component) => {
     categories: all('categories').flatMap((property) => property.slice(3)),
     isTask,
     isCancelled: /^(cancell?ed|completed)$/i.test(text('status')),
-    isPrivate: /^private$/i.test(text('class')),
+    isPrivate: /^(private|confidential)$/i.test(text('class')),
     isAway: text('x-microsoft-cdo-busystatus') === 'OOF',
     alarmMin: minutesOfAlarm(component),
     start: asMeant(moments(isTask ? 'due' : 'dtstart')[0]),
@@ -87,13 +87,34 @@ const toEvent = (component) => {
 
 const lineOf = (block, name) => new RegExp(`^${name}[^:\\n]*:(.*)`, 'im').exec(block)?.[1].trim() ?? '';
 
-// Spaces after a line, which an editor may leave, would become part of a date.
-const parse = (block) => ICAL.parse(`BEGIN:VCALENDAR\n${block.replace(/[ \t]+(?=\n\S|$)/g, '')}\nEND:VCALENDAR`)[2][0];
+const SAYS_NOTHING = /^(\w+=|(COUNT|INTERVAL)=(0+|-\d+))?$/;
+
+/** A rule without the parts that calendar programs pass over, such as "COUNT=-1". An empty one is no rule. */
+const tidyRule = (line) => {
+  const parts = line.slice('RRULE:'.length).toUpperCase().replace(/\s/g, '').split(';');
+  const rule = parts.filter((part) => !SAYS_NOTHING.test(part)).join(';');
+  return rule && `RRULE:${rule}`;
+};
+
+// Spaces after a line, which an editor may leave, would become part of a date. Before a fold, they are text.
+const tidyLine = (line, at, lines) => {
+  if (/^[ \t]/.test(lines[at + 1] ?? '')) return line;
+  return /^RRULE:/i.test(line) ? tidyRule(line) : line.trimEnd();
+};
+
+const parse = (block) => ICAL.parse(['BEGIN:VCALENDAR', ...block.split('\n').map(tidyLine), 'END:VCALENDAR'].join('\n'))[2][0];
+
+/** Some feeds start with lines of comment. */
+const firstLineOf = (text) =>
+  text
+    .slice(0, 1000)
+    .split('\n')
+    .find((line) => /^\s*[^\s#]/.test(line)) ?? '';
 
 /** The calendar's own lines, and each of its events, tasks and zones. */
 function* cutIntoBlocks(name, text, visit) {
   const damaged = () => new Refusal(`“${name}” is damaged or cut short, so nothing is imported from it. Export the calendar again.`);
-  if (!/^\s*(#.*\s+)*BEGIN:VCALENDAR/i.test(text.slice(0, 1000)))
+  if (!/^\s*BEGIN:VCALENDAR/i.test(firstLineOf(text)))
     throw new Refusal(`“${name}” is not a calendar. Choose an .ics file from Outlook, Google Calendar or Apple Calendar.`);
   if (!/END:VCALENDAR/i.test(text.slice(-1000))) throw damaged();
   const edges = /\n(BEGIN|END):(VEVENT|VTODO|VTIMEZONE)/gi;

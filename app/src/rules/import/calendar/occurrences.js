@@ -1,5 +1,7 @@
 // From a file's events to each time that they take place, on the clock of one zone.
 import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
 import { FIRST_DATE, LAST_DATE } from '../../calendar/dates';
 import { DAY_MS, MINUTE_MS } from '../../calendar/milliseconds';
 import { instantAtWall } from '../../calendar/zone';
@@ -9,6 +11,8 @@ import { followRule, placeInSeries } from './repeats';
 import { findZones } from './zones';
 
 const MOST_OF_A_REPEAT = 5000;
+// Dates that are past, or whose repeat is left out, take time too.
+const MOST_WORKED_OUT = 4 * MOST_EVENTS;
 const ENDLESS_MS = 731 * DAY_MS;
 // A place's midnight in UTC is up to ten hours after ours, or thirteen before.
 const HALF_THE_WORLD_MS = 13.5 * 60 * MINUTE_MS;
@@ -43,10 +47,11 @@ const place = (event, wall, zones) => {
 };
 
 /** { walls, endsOn }: every start of an event, before any is moved or left out. `endsOn` is where a repeat with no end was cut. */
-function* listStarts({ start, rules, extraDates }, zones, { today, fromToday }) {
+function* listStarts({ start, rules, extraDates }, zones, { today, fromToday, onDate }) {
   const now = Date.parse(today);
   const walls = new Set([start.wall, ...extraDates.map((moment) => onClockOf(start, moment, zones))]);
   const add = (wall) => {
+    if (onDate() > MOST_WORKED_OUT) throw new Error('Too many dates');
     if (fromToday && wall < now - 366 * DAY_MS) return;
     if (walls.add(wall).size > MOST_OF_A_REPEAT) throw new Refusal(`It repeats over ${MOST_OF_A_REPEAT.toLocaleString('en')} times.`);
   };
@@ -74,7 +79,8 @@ function* listOccurrences({ main, changes }, zones, choices) {
   };
   const [isLeftOut, isChanged] = [among(main?.exceptions ?? []), among(changes.map(({ replaces }) => replaces))];
   const inherit = (change) => ({ ...main, ...pickBy(change), end: change.end, length: change.length ?? (main && lengthOf(main, zones)) });
-  const lasting = changes.filter(({ andLater }) => andLater).sort((one, other) => other.replaces.wall - one.replaces.wall);
+  const lasting = sortBy(changes.filter(({ andLater }) => andLater), ({ replaces }) => wallOf(replaces));
+  const lastingFrom = lasting.map(({ replaces }) => wallOf(replaces));
 
   const occurrences = [];
   const add = (event, original, wall, more) => {
@@ -83,11 +89,15 @@ function* listOccurrences({ main, changes }, zones, choices) {
     occurrences.push({ event, slot, series, isCancelled: event.isCancelled, ...place(event, wall, zones), ...more });
   };
   for (const wall of walls) {
-    const change = lasting.find(({ replaces }) => wallOf(replaces) < wall);
+    const change = lasting[sortedIndex(lastingFrom, wall) - 1];
     const moved = change ? change.start.wall + wall - wallOf(change.replaces) : wall;
     if (!isChanged(wall)) yield add(change ? inherit(change) : main, wall, moved, isLeftOut(wall) && { isCancelled: true });
   }
-  for (const change of changes) yield add(inherit(change), wallOf(change.replaces), change.start.wall, { isMoved: true });
+  for (const change of changes) {
+    // A date that was moved and then deleted may leave its change behind. Only a later revision outweighs the exclusion.
+    const wasDeleted = isLeftOut(wallOf(change.replaces)) && change.sequence <= main.sequence;
+    yield add(inherit(change), wallOf(change.replaces), change.start.wall, { isMoved: true, ...(wasDeleted && { isCancelled: true }) });
+  }
   return { occurrences: occurrences.sort((one, other) => one.date.localeCompare(other.date)), endsOn };
 }
 
@@ -140,10 +150,11 @@ export function* placeEvents(calendar, { timeZone, zoneAnswers, ...choices }) {
   const zones = yield* findZones(calendar, timeZone, zoneAnswers);
   if (zones.unknown.some((name) => !zones.named.get(name))) return { unknownZones: zones.unknown };
   const events = [];
-  let count = 0;
+  let [count, workedOut] = [0, 0];
+  const onDate = () => workedOut++;
   for (const group of yield* gather(calendar.events)) {
-    const expanded = yield* expand(group, zones, choices);
-    if ((count += expanded.occurrences?.length ?? 0) > MOST_EVENTS)
+    const expanded = yield* expand(group, zones, { ...choices, onDate });
+    if ((count += expanded.occurrences?.length ?? 0) > MOST_EVENTS || workedOut > MOST_WORKED_OUT)
       throw new Refusal(`With its repeats, this calendar has over ${MOST_EVENTS.toLocaleString('en')} dates. ${SPLIT}`);
     yield events.push({ uid: group.uid, event: group.main ?? group.changes[0], ...expanded });
   }

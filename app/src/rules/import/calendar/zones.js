@@ -9,6 +9,7 @@ import { followRule } from './repeats';
 // Exchange starts its rules in 1601. Years that no diary needs are not worked out.
 const [FIRST_YEAR, LAST_WALL] = [1980, Date.UTC(2100, 0)];
 const MOST_CHANGES = 2000;
+const LONGEST_NAME = 100;
 const NAMES_OF_UTC = /^(z|utc|gmt|etc\/(utc|gmt)|tzone:\/\/microsoft\/utc)$/i;
 
 const UTC = () => 0;
@@ -52,7 +53,7 @@ function* definedZone([, , periods]) {
 function* findZone(name, definition) {
   if (NAMES_OF_UTC.test(name)) return UTC;
   // Some programs put their own name before it: /mozilla.org/20050126_1/America/New_York.
-  const [systemName] = /[A-Z][A-Za-z]+\/[\w/+-]+$/.exec(name) ?? [];
+  const [systemName] = /[A-Z][A-Za-z]+\/[\w/+-]+$/.exec(name.slice(-LONGEST_NAME)) ?? [];
   if (isKnownZone(systemName)) return systemZone(systemName);
   try {
     return definition && (yield* definedZone(definition));

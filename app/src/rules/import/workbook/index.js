@@ -1,10 +1,18 @@
+import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import { getFormatFromId } from 'numfmt';
 import { Refusal } from '../../refusal';
-import { findHead, tableOf } from '../table';
+import { contentCounter, findHead, MOST_CELLS, tableOf, tooManyCells } from '../table';
 import { numberWriter, unescapeText } from './cells';
 import { openParts } from './parts';
 import { gatherWords, readSheet } from './sheet';
+
+// No spreadsheet writes more of these, so a workbook that has more counts as damaged.
+const MOST = { links: 5000, styles: 2 ** 16, patternLength: 255 };
+
+const requireAtMost = (most, count) => {
+  if (count > most) throw new Error('More than a workbook holds');
+};
 
 /** [{ id, type, path }] of the parts that a part refers to. */
 function* readLinks(readPart, path) {
@@ -13,29 +21,38 @@ function* readLinks(readPart, path) {
   const open = (tag, attributes) => {
     if (tag !== 'Relationship') return;
     const { Id: id, Type: type, Target: target } = attributes();
+    requireAtMost(MOST.links, links.length);
     links.push({ id, type: type.split('/').pop(), path: target.startsWith('/') ? target.slice(1) : folder + target.replace(/^\.\//, '') });
   };
   yield* readPart(`${folder}_rels/${path.slice(folder.length)}.rels`, { open });
   return links;
 }
 
-function* readStrings(readPart, path) {
+function* readStrings(readPart, path, name) {
   const strings = [];
-  const words = gatherWords('t');
-  yield* readPart(path, { ...words, close: (tag) => (tag === 'si' ? strings.push(unescapeText(words.take() ?? '')) : words.close(tag)) });
+  const words = gatherWords(['t'], name);
+  const close = (tag) => {
+    if (tag !== 'si') words.close(tag);
+    else if (strings.push(unescapeText(words.take() ?? '')) > MOST_CELLS) throw tooManyCells(name);
+  };
+  yield* readPart(path, { ...words, close });
   return strings;
 }
 
 /** For each style of cell, the function that writes its numbers. */
 function* readWriters(readPart, path, dateSystem) {
-  const patterns = {};
+  const patterns = new Map();
   const writers = [];
-  const writerOf = memoize((id) => numberWriter(patterns[id] ?? getFormatFromId(Number(id)), dateSystem));
+  const writerOf = memoize((id) => numberWriter(patterns.get(String(id)) ?? getFormatFromId(Number(id)), dateSystem));
   let list;
   const open = (tag, attributes) => {
     if (/(Fmts|[xX]fs)$/.test(tag)) list = tag;
-    if (tag === 'numFmt' && list === 'numFmts') patterns[attributes().numFmtId] = attributes().formatCode;
-    if (tag === 'xf' && list === 'cellXfs') writers.push(writerOf(attributes().numFmtId ?? 0));
+    if (tag === 'numFmt' && list === 'numFmts') {
+      const { numFmtId, formatCode } = attributes();
+      requireAtMost(MOST.patternLength, formatCode.length);
+      requireAtMost(MOST.styles, patterns.set(numFmtId, formatCode).size);
+    }
+    if (tag === 'xf' && list === 'cellXfs') requireAtMost(MOST.styles, writers.push(writerOf(attributes().numFmtId ?? 0)));
   };
   yield* readPart(path, { open });
   return writers;
@@ -45,13 +62,15 @@ function* openBook(file) {
   const readPart = openParts(file);
   const { path } = (yield* readLinks(readPart, '')).find(({ type }) => type === 'officeDocument');
   const links = yield* readLinks(readPart, path);
+  const linksById = new Map(links.map((link) => [link.id, link]));
   const sheets = [];
   let dateSystem = 1900;
   const open = (tag, attributes) => {
     if (tag === 'workbookPr' && /1|true/.test(attributes().date1904)) dateSystem = 1904;
     if (tag !== 'sheet') return;
     const { name, id, state = 'visible' } = attributes();
-    const link = links.find((each) => each.id === id);
+    const link = linksById.get(id);
+    requireAtMost(links.length, sheets.length);
     if (link.type === 'worksheet' && state === 'visible') sheets.push({ name, path: link.path });
   };
   yield* readPart(path, { open });
@@ -59,8 +78,9 @@ function* openBook(file) {
   return {
     name: file.name,
     readPart,
+    count: contentCounter(file.name),
     sheets,
-    strings: strings ? yield* readStrings(readPart, strings) : [],
+    strings: strings ? yield* readStrings(readPart, strings, file.name) : [],
     writers: styles ? yield* readWriters(readPart, styles, dateSystem) : [],
   };
 }
@@ -75,7 +95,10 @@ function* readTable(file, chosen) {
     if (best?.head.named > 2) break;
   }
   if (!best) throw new Refusal(chosen ? `The sheet “${chosen}” is empty.` : `“${file.name}” has no sheet with anything on it.`);
-  return { ...tableOf(best.rows, best.head), sheet: best.sheet, sheets: book.sheets.map(({ name }) => name) };
+  const table = tableOf(best.rows, best.head);
+  // A column with no heading is a column all the same.
+  const cells = Array.from(maxBy(table.rows, 'cells.length').cells, (_, column) => table.head.cells[column] ?? '');
+  return { ...table, head: { ...table.head, cells }, sheet: best.sheet, sheets: book.sheets.map(({ name }) => name) };
 }
 
 /** One sheet as a table, with the names of that `sheet` and of all `sheets`. Unless one is chosen, it is the first that looks like a case list. */

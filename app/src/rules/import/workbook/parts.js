@@ -4,9 +4,11 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { Inflate, ZipPassThrough } from 'fflate';
 import { Parser } from 'saxen';
 import { Refusal } from '../../refusal';
-import { SPLIT } from '../table';
+import { cellTooLong, SPLIT } from '../table';
 
 const MOST_UNPACKED = 100e6;
+// The parser holds what has not ended yet, and reads it again with each piece. The longest cell fits, however it is escaped.
+const LONGEST_UNBROKEN = 1e6;
 const PACKED_A_STEP = 2048;
 const UNPACKED_A_STEP = 16384;
 const DIRECTORY_END = 0x06054b50;
@@ -67,18 +69,23 @@ export const openParts = ({ name, bytes }) => {
     const part = parts.get(path.toLowerCase());
     if ((total += part.size) > MOST_UNPACKED) throw new Refusal(`“${name}” unpacks to over ${MOST_UNPACKED / 1e6} MB. ${SPLIT}`);
     const parser = new Parser();
-    parser.on('openTag', (tag, attributes, decode) =>
+    let unbroken = 0;
+    parser.on('openTag', (tag, attributes, decode) => {
+      unbroken = 0;
       open(withoutPrefix(tag), () => {
         const found = {};
         const written = attributes();
         for (const key in written) found[withoutPrefix(key)] = decode(written[key]);
         return found;
-      })
-    );
+      });
+    });
     if (close) parser.on('closeTag', (tag) => close(withoutPrefix(tag)));
     if (text) parser.on('text', (words, decode) => text(decode(words))).on('cdata', (words) => text(words));
     const decoder = new TextDecoder();
-    yield* unpack(part, (piece) => parser.write(decoder.decode(piece, { stream: true })));
+    yield* unpack(part, (piece) => {
+      if ((unbroken += piece.length) > LONGEST_UNBROKEN) throw cellTooLong(name);
+      parser.write(decoder.decode(piece, { stream: true }));
+    });
     parser.end();
   };
 };

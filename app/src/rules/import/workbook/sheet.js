@@ -1,4 +1,5 @@
-import { isFilled, MOST_COLUMNS, MOST_ROWS, tooManyColumns, tooManyRows } from '../table';
+import { LIMITS } from '../../entities/fields';
+import { cellTooLong, isFilled, MOST_COLUMNS, MOST_ROWS, tooManyColumns, tooManyRows } from '../table';
 import { unescapeText } from './cells';
 
 /** "C7" as { column: 2, row: 7 }. */
@@ -10,7 +11,7 @@ const placeOf = (address) => {
 };
 
 /** Gathers the words inside the tags named, but for the readings that Japanese text carries in `rPh`. `take()` gives them. */
-export const gatherWords = (...tags) => {
+export const gatherWords = (tags, fileName) => {
   let words;
   let isInside = false;
   let isReading = false;
@@ -24,7 +25,10 @@ export const gatherWords = (...tags) => {
     words = undefined;
     return taken;
   };
-  return { open: mark(true), close: mark(false), text: (more) => isInside && (words += more), take };
+  const text = (more) => {
+    if (isInside && (words += more).length > LIMITS.note) throw cellTooLong(fileName);
+  };
+  return { open: mark(true), close: mark(false), text, take };
 };
 
 const writeCell = ({ t: type = 'n', s: style = 0, hasFormula }, value, { strings, writers }) => {
@@ -37,19 +41,28 @@ const writeCell = ({ t: type = 'n', s: style = 0, hasFormula }, value, { strings
 };
 
 /** A cell merged down over several rows speaks for each of them. */
-const fillDown = (byRow, range) => {
+const fillDown = (byRow, range, put) => {
   const [from, to = from] = range.split(':').map(placeOf);
   const value = byRow.get(from.row)?.[from.column];
-  for (let row = from.row + 1; value && row <= to.row && byRow.has(row); row++) byRow.get(row)[from.column] = value;
+  for (let row = from.row + 1; value && row <= to.row && byRow.has(row); row++) put(row, from.column, value);
 };
 
-/** The rows of one sheet that are not empty, all of one length. */
+/** The rows of one sheet that are not empty. */
 export function* readSheet(book, path) {
   const byRow = new Map();
   const merged = [];
-  const words = gatherWords('v', 't');
-  let [row, column, width] = [0, 0, 0];
+  const words = gatherWords(['v', 't'], book.name);
+  let [row, column] = [0, 0];
   let cell;
+
+  const put = (number, at, text) => {
+    if (at >= MOST_COLUMNS) throw tooManyColumns(book.name);
+    const cells = byRow.get(number) ?? [];
+    book.count({ rows: cells.length ? 0 : 1, cells: Math.max(at + 1 - cells.length, 1), text });
+    while (cells.length < at) cells.push('');
+    cells[at] = text;
+    byRow.set(number, cells);
+  };
 
   const open = (tag, attributes) => {
     if (tag === 'c') {
@@ -59,24 +72,22 @@ export function* readSheet(book, path) {
       [row, column] = [Number(attributes().r ?? row + 1), -1];
       if (row > MOST_ROWS) throw tooManyRows(book.name);
     } else if (tag === 'f' && cell) cell.hasFormula = true;
-    else if (tag === 'mergeCell') merged.push(attributes().ref);
-    else words.open(tag);
+    else if (tag === 'mergeCell') {
+ book.count({ cells: 2 });
+ merged.push(attributes().ref);
+ } else words.open(tag);
   };
   const close = (tag) => {
     if (tag !== 'c') return words.close(tag);
     const value = writeCell(cell, words.take(), book);
-    if (!value) return;
-    if (column >= MOST_COLUMNS) throw tooManyColumns(book.name);
-    if (!byRow.has(row)) byRow.set(row, []);
-    byRow.get(row)[column] = value;
-    width = Math.max(width, column + 1);
+    if (value) put(row, column, value);
   };
   yield* book.readPart(path, { open, close, text: words.text });
 
-  for (const range of merged) yield fillDown(byRow, range);
+  for (const range of merged) yield fillDown(byRow, range, put);
   const rows = [];
-  for (const [number, filled] of byRow) {
-    if (filled.some(isFilled)) rows.push({ row: number, cells: Array.from({ length: width }, (_, at) => filled[at] ?? '') });
+  for (const [number, cells] of byRow) {
+    if (cells.some(isFilled)) rows.push({ row: number, cells });
     yield;
   }
   return rows;
