@@ -4,6 +4,7 @@ import { shareText } from '../services/platform/outgoing/share';
 import { queryHook } from './core/queries';
 import { useComposeMail } from './mail';
 import { useToast } from './ui/feedback';
+import { useChooseNumber } from './ui/useChooseNumber';
 
 export const useClientContact = queryHook(findClientContact, { reads: ['case', 'contact'] });
 
@@ -14,11 +15,13 @@ export const useClientNews = queryHook(readClientNews, { once: true });
 export const useWaysToTell = () => {
   const composeMail = useComposeMail();
   const toast = useToast();
+  const chooseNumber = useChooseNumber();
   return {
     mail: (contact, message) => composeMail({ ...message, to: contact?.email ? [contact.email] : [] }),
     text: async (contact, { text }) => {
-      await textContact(contact ?? {}, text);
-      return true;
+      const number = await chooseNumber(contact);
+      if (number) await textContact(number, text);
+      return Boolean(number);
     },
     share: async (_, { subject, text }) => {
       const { copied, cancelled } = await shareText({ title: subject, text });

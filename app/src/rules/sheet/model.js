@@ -53,10 +53,13 @@ export const aboutCase = (title, legalCase, today) => ({
   heading: isolate(legalCase.title),
   facts: labelled([
     ['Case number', isolate(legalCase.number)],
+    ['Our reference', isolate(legalCase.reference)],
     ['Court', isolate(legalCase.court)],
     ['Judge', isolate(legalCase.judge)],
     ['Client', isolate(legalCase.client)],
+    ['Our side', isolate(legalCase.ourSide)],
     ['Opposing party', isolate(legalCase.opposingParty)],
+    ['Stage', isolate(legalCase.stage)],
   ]),
   warnings: isSample(legalCase) ? ['Sample: this case is made up.'] : [],
 });

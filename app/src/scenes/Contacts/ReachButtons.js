@@ -1,14 +1,22 @@
 import styled from 'styled-components/native';
 import Shortcut from '../../components/controls/Shortcut';
-import { phoneAddress } from '../../rules/reach';
+import { phoneNumbers } from '../../rules/reach';
 import { callContact, writeToContact } from '../../state/contacts';
+import { useChooseNumber } from '../../state/ui/useChooseNumber';
+
+const CallButton = ({ contact }) => {
+  const chooseNumber = useChooseNumber();
+  const call = async () => {
+    const number = await chooseNumber(contact);
+    if (number) await callContact(number);
+  };
+  return <Shortcut icon="phone-outline" label="Call" name={`Call ${contact.name}`} onPress={call} />;
+};
 
 /** Call and e-mail, for a Row's `trailing`. */
 const ReachButtons = ({ contact }) => (
   <Line>
-    {Boolean(phoneAddress(contact.phone)) && (
-      <Shortcut icon="phone-outline" label="Call" name={`Call ${contact.name}`} onPress={() => callContact(contact)} />
-    )}
+    {phoneNumbers(contact.phone).length > 0 && <CallButton contact={contact} />}
     {Boolean(contact.email) && (
       <Shortcut icon="email-outline" label="E-mail" name={`E-mail ${contact.name}`} onPress={() => writeToContact(contact)} />
     )}

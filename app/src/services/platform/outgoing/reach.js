@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { mailAddress, phoneAddress } from '../../../rules/reach';
+import { mailAddress } from '../../../rules/reach';
 import { Refusal } from '../../../rules/refusal';
 
 const open = (address, failure) =>
@@ -7,12 +7,13 @@ const open = (address, failure) =>
     throw new Refusal(failure);
   });
 
-export const callContact = ({ phone }) => open(phoneAddress(phone), `This device cannot make calls. The number is ${phone}.`);
+/** Takes one of a contact's `phoneNumbers`. */
+export const callContact = ({ written, address }) => open(address, `This device cannot make calls. The number is ${written}.`);
 
 export const writeToContact = ({ email }) => open(mailAddress(email), 'No mail account configured');
 
 /** Opens the phone's messages on `text`, to a number if there is one. A message cannot go to an extension. */
-export const textContact = ({ phone }, text) => {
-  const number = phoneAddress(phone)?.replace(/^tel:|,.*/g, '') ?? '';
+export const textContact = ({ address = '' }, text) => {
+  const number = address.replace(/^tel:|,.*/g, '');
   return open(`sms:${number}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`, 'This device cannot send text messages.');
 };
