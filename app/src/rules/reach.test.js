@@ -18,7 +18,13 @@ test.each([
   ['555-0134 24/7', 'tel:5550134'],
   ['555-0134 9-5pm, fax 555-0178', 'tel:5550134 tel:5550178'],
   ['ask the clerk', ''],
-])('“%s” is dialled as %s', (phone, addresses) => expect(phoneNumbers(phone).map(({ address }) => address).join(' ')).toBe(addresses));
+])('“%s” is dialled as %s', (phone, addresses) =>
+  expect(
+    phoneNumbers(phone)
+      .map(({ address }) => address)
+      .join(' ')
+  ).toBe(addresses)
+);
 
 test('each number is offered as it was written, without its remark', () =>
   expect(phoneNumbers('(212) 555-0134 x12 (office)/555-0178 (24h)').map(({ written }) => written)).toEqual(['(212) 555-0134 ext. 12', '555-0178']));

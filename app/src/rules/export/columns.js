@@ -1,11 +1,13 @@
 // The table of each kind of record, from its entity's description, so that no field is ever left out.
 import lowerCase from 'lodash/lowerCase';
 import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import { momentKey, wallClockAt } from '../calendar/dates';
 import { valuesOfField } from '../documents/record';
 import { describeEntity, parentIdOf } from '../entities';
+import { IMPORT_VALUES } from '../entities/parts/importable';
 import { describeStory } from '../hearings/storyWords';
 import { labelOfMany } from '../import/values';
 import { describeCurrency } from '../money/money';
@@ -29,6 +31,8 @@ const HEADINGS = {
   state: 'Status',
 };
 const FREE_STANDING = ['case', 'contact', 'personalEntry', 'header', 'preferences', 'closedDay', 'deadlineSet', 'device'];
+// Fields that came after their table was released. Their columns come last, so that the others keep their places.
+const LATER_FIELDS = ['reference', 'ourSide', 'stage', 'mergedInto', 'mergeSaw'];
 const MINUTES_KEPT = 1000;
 
 export const tableName = (entity) => upperFirst(labelOfMany(entity));
@@ -80,11 +84,12 @@ const ID = { heading: 'Planner ID', read: ({ id }) => id };
 
 /**
  * [{ heading, type?, read(record, names) }]. `type` is 'date', 'time', 'instant' or 'amount', whose values are text too. `names` has
- * the `nameOf` each record that may be referred to. What the planner keeps for itself comes last.
+ * the `nameOf` each record that may be referred to. What the planner keeps for itself follows what the user typed.
  */
 export const columnsOf = memoize((entity) => {
   const { fields, quiet, parentKey } = describeEntity(entity);
-  const own = Object.entries(fields).flatMap(([name, rule]) => (name === 'importedAs' ? [] : columnsOfField(entity, name, rule)));
+  const all = Object.entries(fields).flatMap(([name, rule]) => (IMPORT_VALUES.includes(name) ? [] : columnsOfField(entity, name, rule)));
+  const [later, own] = partition(all, ({ name }) => LATER_FIELDS.includes(name));
   const hasParent = !FREE_STANDING.includes(entity);
   const isOnAnything = parentKey !== 'caseId';
   return [
@@ -97,6 +102,7 @@ export const columnsOf = memoize((entity) => {
     { heading: 'Sample', read: (record, names) => (isSample({ id: caseIdOf(record, names) ?? record.id }) ? 'Yes' : undefined) },
     ID,
     ...(hasParent ? [{ heading: isOnAnything ? 'On ID' : 'Case ID', read: parentIdOf }] : []),
+    ...later,
   ];
 });
 

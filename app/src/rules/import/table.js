@@ -29,8 +29,10 @@ export const contentCounter = (name) => {
   return ({ rows = 0, cells = 0, text = '' }) => {
     if (text.length > LIMITS.note) throw cellTooLong(name);
     if ((total.cells += cells) > MOST_CELLS) throw tooManyCells(name);
-    if ((total.rows += rows) > MOST_FILLED_ROWS) throw new Refusal(`“${name}” has over ${MOST_FILLED_ROWS.toLocaleString('en')} filled rows. ${SPLIT}`);
-    if ((total.characters += text.length) > MOST_CHARACTERS) throw new Refusal(`“${name}” has over ${MOST_CHARACTERS / 1e6} million characters. ${SPLIT}`);
+    if ((total.rows += rows) > MOST_FILLED_ROWS)
+      throw new Refusal(`“${name}” has over ${MOST_FILLED_ROWS.toLocaleString('en')} filled rows. ${SPLIT}`);
+    if ((total.characters += text.length) > MOST_CHARACTERS)
+      throw new Refusal(`“${name}” has over ${MOST_CHARACTERS / 1e6} million characters. ${SPLIT}`);
   };
 };
 

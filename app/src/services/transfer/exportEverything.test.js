@@ -10,6 +10,7 @@ import { openTestStore } from '../../../test/sqlite';
 import { fileOf, recordsOf } from '../../../test/transfer';
 import { ENTITIES } from '../../rules/entities';
 import { HEADER_ID } from '../../rules/entities/header';
+import { IMPORT_VALUES } from '../../rules/entities/parts/importable';
 import { columnsOf, tableName } from '../../rules/export/columns';
 import { readWorkbook } from '../../rules/import/workbook';
 import * as calendarImport from './calendarImport';
@@ -37,7 +38,7 @@ const addCases = (store, cases) =>
 
 test.each([...ENTITIES.keys()])('every field of a %s has a column, under a heading of its own', (entity) => {
   const columns = columnsOf(entity);
-  const fields = Object.keys(ENTITIES.get(entity).fields).filter((name) => name !== 'importedAs');
+  const fields = Object.keys(ENTITIES.get(entity).fields).filter((name) => !IMPORT_VALUES.includes(name));
   expect(new Set(columns.map(({ name }) => name).filter(Boolean))).toEqual(new Set(fields));
   expect(columns.map(({ heading }) => heading)).toEqual([...new Set(columns.map(({ heading }) => heading))]);
 });

@@ -1,10 +1,21 @@
 import { z } from 'zod';
 import { optional } from '../fields';
 
-/** Lets a kind of record remember the rows or events that it was imported from, so that they are known again whatever is edited. */
+const importFields = {
+  // The rows or events that it came from, so that they are known again whatever is edited.
+  importedAs: optional(z.array(z.string())),
+  importUndoneAt: optional(z.number()),
+};
+
+export const IMPORT_VALUES = Object.keys(importFields);
+
+/** Whether it went with Undo import, and so counts as never having been there. */
+export const isUnimported = ({ deletedAt, importUndoneAt }) => Boolean(deletedAt) && deletedAt === importUndoneAt;
+
+/** For a kind of record that an import makes. Items of the agenda can be looked up by their events. */
 export const importable = ({ fields, quiet = [], lookups = () => [], ...description }) => ({
   ...description,
-  fields: { ...fields, importedAs: optional(z.array(z.string())) },
-  quiet: [...quiet, 'importedAs'],
-  lookups: (record) => [...lookups(record), ...(record.importedAs ?? []).map((key) => ['importedAs', key])],
+  fields: { ...fields, ...importFields },
+  quiet: [...quiet, ...IMPORT_VALUES],
+  lookups: description.dateField ? (record) => [...lookups(record), ...(record.importedAs ?? []).map((key) => ['importedAs', key])] : lookups,
 });

@@ -79,7 +79,10 @@ function* listOccurrences({ main, changes }, zones, choices) {
   };
   const [isLeftOut, isChanged] = [among(main?.exceptions ?? []), among(changes.map(({ replaces }) => replaces))];
   const inherit = (change) => ({ ...main, ...pickBy(change), end: change.end, length: change.length ?? (main && lengthOf(main, zones)) });
-  const lasting = sortBy(changes.filter(({ andLater }) => andLater), ({ replaces }) => wallOf(replaces));
+  const lasting = sortBy(
+    changes.filter(({ andLater }) => andLater),
+    ({ replaces }) => wallOf(replaces)
+  );
   const lastingFrom = lasting.map(({ replaces }) => wallOf(replaces));
 
   const occurrences = [];

@@ -73,9 +73,9 @@ export function* readSheet(book, path) {
       if (row > MOST_ROWS) throw tooManyRows(book.name);
     } else if (tag === 'f' && cell) cell.hasFormula = true;
     else if (tag === 'mergeCell') {
- book.count({ cells: 2 });
- merged.push(attributes().ref);
- } else words.open(tag);
+      book.count({ cells: 2 });
+      merged.push(attributes().ref);
+    } else words.open(tag);
   };
   const close = (tag) => {
     if (tag !== 'c') return words.close(tag);
