@@ -1,6 +1,10 @@
 // For the tests of one hearing on two devices.
+import reject from 'lodash/reject';
+import sortBy from 'lodash/sortBy';
+import { isWithdrawn } from '../src/rules/hearings';
 import { describeQuestion, questionsOf } from '../src/rules/review';
 import { editHearing, markHeld, postponeHearing } from '../src/services/planner/hearings/hearings';
+import { listNotePreviews } from '../src/services/planner/notes';
 import { listChildren } from '../src/services/planner/records';
 import { listReview } from '../src/services/planner/review';
 import { keepValue } from '../src/services/planner/reviewAnswers';
@@ -18,7 +22,7 @@ export const note = (notes) => (draft, shown) => editHearing(draft, shown, { not
 /** Two devices with one hearing on 3 March. */
 export const twoDevices = async (server) => {
   const { a, b, caseId, hearingId } = await openPair(server.url);
-  const hearingsOn = ({ store }) => listChildren(store, { parentId: caseId, entity: 'hearing' });
+  const hearingsOn = async ({ store }) => sortBy(await listChildren(store, { parentId: caseId, entity: 'hearing' }), 'date', 'id');
   const play = async (device, steps) => {
     for (const step of steps) {
       const shown = (await hearingsOn(device)).findLast(({ state }) => state === 'scheduled');
@@ -31,7 +35,9 @@ export const twoDevices = async (server) => {
   };
   const diary = async () => {
     await settle();
-    return (await hearingsOn(a)).map(({ date, state }) => `${date.slice(5)} ${state}`).join(', ');
+    return reject(await hearingsOn(a), isWithdrawn)
+      .map(({ date, state }) => `${date.slice(5)} ${state}`)
+      .join(', ');
   };
   const question = async ({ store }) => {
     const { matters } = await listReview(store, 9);
@@ -41,11 +47,10 @@ export const twoDevices = async (server) => {
     const keep = (headline) => keepValue(store, record, 'fate', answers.find((answer) => answer.headline === headline).value);
     return { headlines: answers.map(({ headline }) => headline).sort(), keep };
   };
+  /** The notes that the latest date that stands shows. */
   const notes = async () => {
-    const held = await Promise.all(
-      (await hearingsOn(a)).map(async (hearing) => [hearing, await listChildren(a.store, { parentId: hearing.id, entity: 'note' })])
-    );
-    return held.flatMap(([{ date }, list]) => list.map(({ text }) => `${date.slice(5)} ${text}`));
+    const { id, date } = reject(await hearingsOn(a), isWithdrawn).at(-1);
+    return (await listNotePreviews(a.store, { parentId: id, limit: 9 })).items.map(({ text }) => `${date.slice(5)} ${text}`);
   };
   return { a, b, hearingId, hearingsOn, play, settle, diary, question, notes };
 };

@@ -1,9 +1,10 @@
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
+import { asPostponed } from '../rules/hearings/trials';
 import { CASE_COURT } from '../services/planner/deadlines/closedDays';
 import { listOutOfStep } from '../services/planner/deadlines/ties';
 import { listDaysOf } from '../services/planner/diary/agenda';
-import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain } from '../services/planner/hearings/chains';
+import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain, listChainDates } from '../services/planner/hearings/chains';
 import * as hearings from '../services/planner/hearings/hearings';
 import { moveSitting } from '../services/planner/hearings/sittings';
 import { getRecord, listPhrases } from '../services/planner/records';
@@ -17,29 +18,26 @@ import { useToast } from './ui/feedback';
 const PHRASES_READ = 10;
 
 export const useChain = queryHook(listChain, { reads: ['hearing'] });
+export const useChainDates = queryHook(listChainDates, { reads: ['hearing'] });
 export const useCaseChains = queryHook(listCaseChains, { reads: ['hearing'] });
 export const useWaiting = queryHook(findWaiting, { reads: ['hearing'] });
 export const useLastSitting = queryHook(lastSitting, { once: true });
 
-/** On how many days a hearing with a last day sits. */
-export const useDayCount = queryHook(
-  async (store, id) => {
-    const hearing = await getRecord(store, id);
-    return hearing?.lastDate && (await listDaysOf(store, hearing))[0].dayCount;
-  },
-  { reads: ['hearing', ...CASE_COURT] }
-);
+/** The days on which a trial sits. A hearing of one day has none. */
+const listTrialDays = async (store, hearing) => (hearing?.lastDate ? (await listDaysOf(store, hearing)).map(({ date }) => date) : []);
+
+export const useTrialDays = queryHook(async (store, id) => listTrialDays(store, await getRecord(store, id)), { reads: ['hearing', ...CASE_COURT] });
 
 /** The last day that it would have if it were postponed to `date`, which may be half typed. */
 export const useMovedLastDay = queryHook(
-  async (store, id, date) => {
+  async (store, id, date, satUntil) => {
     const hearing = id && isDate(date) && (await getRecord(store, id));
-    return hearing && (await moveSitting(store, hearing, { date })).lastDate;
+    return hearing && (await moveSitting(store, asPostponed(hearing, isDate(satUntil) && satUntil), { date })).lastDate;
   },
   { reads: ['hearing', ...CASE_COURT] }
 );
 
-/** What a form that records a hearing's fate opens with: { hearing, legalCase, previous, phrases }, or null when it is gone. */
+/** What a form that records a hearing's fate opens with: { hearing, legalCase, previous, phrases, days }, or null when it is gone. */
 export const useStepStart = queryHook(
   async (store, id) => {
     const hearing = await getRecord(store, id);
@@ -56,7 +54,7 @@ export const useStepStart = queryHook(
       findPrevious(store, [id]),
       ...Object.entries(SAID_IN).map(phrasesFor),
     ]);
-    return { hearing, legalCase, previous: previous[id], phrases: Object.fromEntries(phrases) };
+    return { hearing, legalCase, previous: previous[id], phrases: Object.fromEntries(phrases), days: await listTrialDays(store, hearing) };
   },
   { once: true }
 );
@@ -69,7 +67,9 @@ export const markHeld = action(hearings.markHeld);
 export const cancelHearing = action(hearings.cancelHearing);
 export const withdrawNewDate = action(hearings.withdrawNewDate);
 export const undoPostponement = action(hearings.undoPostponement);
+export const undoPostponing = action(hearings.undoPostponing);
 export const reopenHearing = action(hearings.reopenHearing);
+export const restoreOutcome = action(hearings.restoreOutcome);
 export const undoConclusion = action(hearings.undoConclusion);
 
 const findOutOfStep = withStore(listOutOfStep);

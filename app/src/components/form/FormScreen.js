@@ -19,9 +19,9 @@ const NOT_SAVED = 'Check the marked field.';
  * Saving at the leave prompt goes where the user was going, unless `leadsOn(result)` says that `onSaved` has a step still to take.
  *
  * What is typed is kept on the device until it is saved or discarded, with the record `shown` that it was typed over. A form that
- * holds a secret must switch off `askOnLeave`.
+ * holds a secret must switch off `askOnLeave`. What is `overSave` stays in view with the button.
  */
-const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, saveLabel = 'Save', askOnLeave = true, children }) => {
+const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, saveLabel = 'Save', askOnLeave = true, overSave, children }) => {
   // react-hook-form changes `form` in place, which the React Compiler cannot see.
   'use no memo';
   const go = useGo();
@@ -78,6 +78,7 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
   const isMended = failure === NOT_SAVED && !Object.keys(form.formState.errors).length;
   const footer = (
     <>
+      {overSave}
       {failure && !isMended && <Notice tone="danger" message={failure} />}
       <Button ref={saveButton} kind="primary" label={saveLabel} onPress={saveAndLeave} />
     </>

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addMonths, FIRST_DATE, LAST_DATE, monthBounds } from '../../rules/calendar/dates';
@@ -39,7 +40,14 @@ const Cell = ({ date, marking: day, onPress }) => {
       <GridText size={15} tone={isChosen ? 'onAccent' : isWeekend ? 'muted' : 'text'} centered>
         {date.day}
       </GridText>
-      <LoadBar counts={day.counts} fullness={day.fullness} inked={isChosen} style={styles.load} />
+      {day.counts.length > 0 && (
+        <View style={styles.load}>
+          <LoadBar counts={day.counts} fullness={day.fullness} inked={isChosen} style={styles.bar} />
+          <GridText size={11} tone={isChosen ? 'onAccent' : day.counts[0].entity} style={styles.count}>
+            {sumBy(day.counts, 'count')}
+          </GridText>
+        </View>
+      )}
       {remarks.length > 0 && (
         <View style={styles.mark}>
           <Icon name={remarks[remarks.length - 1].icon} size={10} tone={isChosen ? 'onAccent' : remarks[remarks.length - 1].tone} />
@@ -94,8 +102,10 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', minHeight: 44, paddingLeft: 10 },
   title: { flex: 1 },
   cell: { height: CELL_HEIGHT },
-  inside: { paddingTop: 7 },
-  load: { marginTop: 3, marginHorizontal: 8 },
+  inside: { paddingTop: 4 },
+  load: { flexDirection: 'row', alignItems: 'center', gap: 2, marginHorizontal: 4 },
+  bar: { flex: 1, overflow: 'hidden' },
+  count: { flexShrink: 0 },
   mark: { position: 'absolute', top: 2, right: 2 },
 });
 

@@ -10,8 +10,9 @@ import Shortcut from '../controls/Shortcut';
 const WhatHappened = ({ item, compact }) => {
   const askWhatHappened = useWhatHappened();
   const today = useToday();
-  if (useLargeText() || !isOpen(item) || item.date > today) return null;
-  if (compact) return <IconButton icon="clipboard-edit-outline" name="What happened?" onPress={() => askWhatHappened(item)} />;
+  const largeText = useLargeText();
+  if (!isOpen(item) || item.date > today) return null;
+  if (compact || largeText) return <IconButton icon="clipboard-edit-outline" name="What happened?" onPress={() => askWhatHappened(item)} />;
   return <Tucked icon="clipboard-edit-outline" label={'What\nhappened?'} name="What happened?" onPress={() => askWhatHappened(item)} />;
 };
 

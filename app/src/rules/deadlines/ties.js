@@ -8,17 +8,17 @@ import { tryCount } from './courts';
 import { describePeriod } from './period';
 
 /** The next step towards the record that stands for an anchor now, or undefined when this is that record. */
-export const nextInChain = (anchor) => (anchor.deletedAt ? anchor.previousId : anchor.postponedToId);
+export const nextInChain = (anchor) => (anchor.deletedAt ? anchor.previousId : (anchor.postponedToId ?? anchor.replacedById));
 
 /** The deadline that this one follows, if it follows one. */
 export const deadlineAbove = (deadline) => (isTied(deadline) && deadline.count.from === 'deadline' ? deadline.count.fromId : undefined);
 
 const goingAhead = ({ dispute }) => dispute?.endings.filter(({ state }) => state === 'scheduled') ?? [];
 
-/** Why an anchor gives no date to count from: 'deleted', 'cancelled' or 'undated'. It gives one while any device has it going ahead. */
+/** Why an anchor gives no date to count from: 'deleted', 'cancelled', 'withdrawn' or 'undated'. It gives one while any device has it going ahead. */
 export const whyNoDate = (anchor) => {
   if (!anchor || anchor.deletedAt) return 'deleted';
-  return goingAhead(anchor).length ? undefined : { cancelled: 'cancelled', postponed: 'undated' }[anchor.state];
+  return goingAhead(anchor).length ? undefined : { cancelled: 'cancelled', postponed: 'undated', withdrawn: 'withdrawn' }[anchor.state];
 };
 
 /** The date of an anchor: the earliest, while devices disagree. */
@@ -27,9 +27,12 @@ export const dateOfAnchor = (anchor) => min([...momentsOf(anchor), ...goingAhead
 /** The date that a count runs from now, if there is one. */
 export const startOf = (count, anchor) => (count.from === 'date' ? count.start : whyNoDate(anchor) ? undefined : dateOfAnchor(anchor));
 
+/** A working as it is stored. */
+export const asSeenWith = (working, anchor) => (anchor && isInDoubt(anchor) ? { ...working, inDoubt: true } : working);
+
 /**
  * `{ reason, proposedDate?, working? }` for a deadline whose count no longer comes out as the user last saw it, or else null.
- * A date that they overruled is in step for as long as the count stays the same.
+ * A date that they overruled is in step for as long as the count stays the same, and no doubt about its start has been settled since.
  */
 export const checkTie = (deadline, anchor, court) => {
   const count = deadline.count;
@@ -37,8 +40,9 @@ export const checkTie = (deadline, anchor, court) => {
   if (!start) return { reason: whyNoDate(anchor) };
   const { working } = tryCount(count, start, court);
   if (!working) return { reason: 'uncountable' };
-  if (working.date === deadline.date || working.date === deadline.working?.date) return null;
-  return { reason: 'moved', proposedDate: working.date, working };
+  const isOverruled = working.date === deadline.working?.date && (!deadline.working.inDoubt || isInDoubt(anchor));
+  if (working.date === deadline.date || isOverruled) return null;
+  return { reason: 'moved', proposedDate: working.date, working: asSeenWith(working, anchor) };
 };
 
 /** Snoozing covers only the fault that the user saw. If the count changes again, the deadline is back at once. */
@@ -56,7 +60,7 @@ export const describeTie = (deadline, formats) => {
   return inWords(count, count.from === 'hearing' ? 'the hearing' : 'another deadline');
 };
 
-const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', undated: 'is postponed with no date yet' };
+const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', withdrawn: 'was withdrawn', undated: 'is postponed with no date yet' };
 
 /** "14 days before the hearing, which is on 9 Mar 2027." */
 export const explainTie = (deadline, anchor, formats) => {

@@ -6,7 +6,6 @@
 //   entity   once its kind was changed or confirmed
 //   deleted  false, true, or the id of the record above it whose deletion took it along
 import isEmpty from 'lodash/isEmpty';
-import mapKeys from 'lodash/mapKeys';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
@@ -120,12 +119,4 @@ export const reassignEdits = (document, from, to) => ({
   ...document,
   seen: { ...omit(document.seen, from), [to]: Math.max(document.seen[to] ?? 0, document.seen[from]) },
   edits: document.edits.map((edit) => (edit.by === from ? { ...edit, by: to } : edit)),
-});
-
-/** The document for another record. Its editors get other names, as what they know of the original says nothing of edits to the copy. */
-export const copyDocument = (document, parent) => ({
-  ...document,
-  parent,
-  seen: mapKeys(document.seen, (_, by) => `${by}/copy`),
-  edits: document.edits.map((edit) => ({ ...edit, by: `${edit.by}/copy` })),
 });

@@ -26,6 +26,8 @@ const working = z.object({
   region: z.string().optional(),
   start: date,
   date,
+  // Devices disagreed on the date that it starts from.
+  inDoubt: z.boolean().optional(),
   steps: z.array(z.looseObject({ step: z.string() })),
 });
 

@@ -1,4 +1,8 @@
-// Beside its own fields, a hearing's record is given what hangs on its followers (services/derived/hearingLinks.js):
+// Beside its own fields, a hearing's record is given what hangs on its leader and followers (services/derived/hearingLinks.js):
+//   chainId                     the first date of its chain, if that is another
+//   room, purpose, durationMin  those of the hearing that was postponed to it, unless it has its own; and always that one's case
+//   formerLeader                the id of what it followed, while that is no hearing
+//   replacedById                on a withdrawn date, the one that has taken its place
 //   postponedToId, postponedTo  its successor, which makes it postponed whatever its own `state` says
 //   nextHearing                 { id, date, time } of the hearing that the court set at this one
 //   dispute                     while devices tell different stories of it: their `endings`, its own `sittings` in them, whether
@@ -7,7 +11,7 @@
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
 import { isUndated, SAID_IN } from '../hearings';
-import { leaderKeyOf } from '../hearings/links';
+import { leaderIdOf, SETTING } from '../hearings/links';
 import { date, duration, LIMITS, optional, text, time } from './fields';
 import { phrasesOf } from './parts/phrases';
 
@@ -27,7 +31,8 @@ export default {
     room: text(),
     purpose: text(),
     outcome: text(LIMITS.paragraph),
-    state: z.enum(['scheduled', 'held', 'postponed', 'cancelled']).default('scheduled'),
+    // A date is withdrawn when the step that made it is taken back. It stays in its chain, and is on no day.
+    state: z.enum(['scheduled', 'held', 'postponed', 'cancelled', 'withdrawn']).default('scheduled'),
     postponeReason: text(LIMITS.paragraph),
     cancelReason: text(LIMITS.paragraph),
     // Cancelled while it waited for a date, so that reopening it does not bring back the old one.
@@ -37,15 +42,15 @@ export default {
     afterId: optional(z.uuid()),
     // Its date was set after a postponement with no date, and so need not be the later one.
     relisted: mark,
-    // The later edits of its leader's room, purpose and duration that it took over.
-    tookOver: optional(z.array(z.object({ by: z.string(), seq: z.int() }))),
-    // Deleted by taking back the step that made it, with nothing left in it for Recently deleted to keep.
-    undone: mark,
+    // What the user has emptied on this date, although its leader has it.
+    notInherited: optional(z.array(z.enum(SETTING))),
+    // See hearings/trials.js.
+    listedUntil: optional(date),
     snoozedUntil: optional(date),
   },
   groups: { startsAt: ['date', 'time'] },
   dateField: 'startsAt',
-  quiet: ['snoozedUntil', 'undone', 'wasUndated', 'previousId', 'afterId', 'relisted', 'tookOver'],
+  quiet: ['snoozedUntil', 'wasUndated', 'previousId', 'afterId', 'relisted', 'notInherited', 'listedUntil'],
   words: {
     lastDate: 'Last day',
     room: 'Court room',
@@ -57,6 +62,9 @@ export default {
   status: (record) => (isUndated(record) ? 'undated' : record.state),
   sortKey: momentKey,
   searchText: (record) => [record.purpose, record.outcome, record.postponeReason, record.cancelReason, record.room, record.listNumber].join(' '),
-  lookups: (record) => [['follows', leaderKeyOf(record)]],
+  lookups: (record) => [
+    ['follows', leaderIdOf(record) ?? record.formerLeader],
+    ['chain', record.chainId],
+  ],
   tallies: (record) => phrasesOf(record, 'purpose', 'room', ...Object.values(SAID_IN).filter((name) => record[name]?.length <= LONGEST_PHRASE)),
 };

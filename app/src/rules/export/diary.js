@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 import upperFirst from 'lodash/upperFirst';
 import { DAY_MS, MINUTE_MS } from '../calendar/milliseconds';
 import { describeEntity } from '../entities';
+import { isWithdrawn } from '../hearings';
 import { kindOf } from '../items';
 import { lastDayOf, momentsOf } from '../items/days';
 import { isSample } from '../sample';
@@ -42,7 +43,7 @@ const textLine = (name, text) => {
 
 /** An item's event, and one more for each date that another device gave it meanwhile. `legalCase` is a `nameOf`. */
 export const eventsOf = (item, legalCase) => {
-  const moments = momentsOf(item);
+  const moments = isWithdrawn(item) ? [] : momentsOf(item);
   const state = item.done ? 'done' : item.state !== 'scheduled' && item.state;
   const marks = [isSample(item) && 'Sample', moments.length > 1 && 'Date conflict', state && upperFirst(state)]
     .filter(Boolean)

@@ -1,15 +1,19 @@
 // What a client is told of a hearing. Its outcome, reasons and notes are the lawyer's own, and stay out.
 import { isUndated, roomOf } from './index';
+import { isCutShort, isPartHeard } from './trials';
 
 const describeWhen = ({ date, time, lastDate }, formats) =>
   [formats.longDate(date), time && ` at ${formats.time(time)}`, lastDate > date && `, until ${formats.longDate(lastDate)}`].filter(Boolean).join('');
 
 const describeNews = (hearing, earlier, formats) => {
   const theOneOf = ({ date }) => `The hearing of ${formats.longDate(date)}`;
+  if (isPartHeard(hearing)) return `${theOneOf(hearing)} has begun, and will go on at a later date. There is no date yet.`;
   if (isUndated(hearing)) return `${theOneOf(hearing)} has been postponed. There is no new date yet.`;
+  if (hearing.state === 'cancelled' && isCutShort(hearing)) return `${theOneOf(hearing)} has begun, and its remaining days have been cancelled.`;
   if (hearing.state === 'cancelled') return `${theOneOf(hearing)} has been cancelled.`;
   if (hearing.state === 'held') return `${theOneOf(hearing)} has taken place.`;
   const when = describeWhen(hearing, formats);
+  if (earlier && isPartHeard(earlier)) return `${theOneOf(earlier)} will go on from ${when}.`;
   if (earlier) return `${theOneOf(earlier)} has been ${hearing.date > earlier.date ? 'postponed' : 'moved'} to ${when}.`;
   return `The ${hearing.afterId ? 'next ' : ''}hearing is on ${when}.`;
 };

@@ -1,10 +1,13 @@
 import { Refusal } from '../refusal';
 import { joinParts } from '../words/text';
+import { isCutShort, isPartHeard } from './trials';
 
 /** The document fields that say when a hearing sits and what became of it. They are always written, and settled, together. */
-export const FATE_FIELDS = ['startsAt', 'lastDate', 'state'];
+export const FATE_FIELDS = ['startsAt', 'lastDate', 'listedUntil', 'state'];
 
 export const isUndated = (hearing) => hearing.state === 'postponed' && !hearing.postponedToId;
+
+export const isWithdrawn = ({ state }) => state === 'withdrawn';
 
 /** On one day, only a later time is later: giving an untimed hearing its time is an edit. */
 export const isLater = (one, other) => (one.date === other.date ? Boolean(one.time && other.time) && one.time > other.time : one.date > other.date);
@@ -29,10 +32,12 @@ export const requireChainOrder = (edited, { earlier, later }) => {
 };
 
 /** What became of a hearing, in a few words, or undefined while it is scheduled. */
-export const describeState = ({ state, postponedTo, nextHearing }, formats) => {
+export const describeState = (hearing, formats) => {
+  const { state, postponedTo, nextHearing } = hearing;
+  if (isPartHeard(hearing)) return postponedTo ? `Part-heard, goes on ${formats.moment(postponedTo)}` : 'Part-heard, no date yet';
   if (state === 'postponed') return postponedTo ? `Postponed to ${formats.moment(postponedTo)}` : 'Postponed, no date yet';
   if (state === 'held') return nextHearing ? `Held, next hearing ${formats.moment(nextHearing)}` : 'Held';
-  return state === 'cancelled' ? 'Cancelled' : undefined;
+  return { cancelled: isCutShort(hearing) ? 'Later days cancelled' : 'Cancelled', withdrawn: 'Withdrawn' }[state];
 };
 
 /** The field that holds what is said of a hearing in each state. */
@@ -41,9 +46,11 @@ export const SAID_IN = { held: 'outcome', postponed: 'postponeReason', cancelled
 /** The reason that goes with its present state. */
 export const reasonOf = (hearing) => ({ postponed: hearing.postponeReason, cancelled: hearing.cancelReason })[hearing.state];
 
+export const stateInWords = (hearing) => (isPartHeard(hearing) ? 'part-heard' : hearing.state);
+
 /** "3 Feb 2027, postponed: Judge ill". `quote` is given the user's own words. */
 export const describePrevious = (hearing, formats, quote = (words) => words) => {
-  const when = hearing.state === 'scheduled' ? formats.date(hearing.date) : `${formats.date(hearing.date)}, ${hearing.state}`;
+  const when = hearing.state === 'scheduled' ? formats.date(hearing.date) : `${formats.date(hearing.date)}, ${stateInWords(hearing)}`;
   const said = joinParts(reasonOf(hearing), hearing.outcome);
   return said ? `${when}: ${quote(said)}` : when;
 };

@@ -1,6 +1,8 @@
 // A hearing may follow another, its leader: as the successor that it was postponed to (`previousId`), or as the next hearing that
 // the court set there (`afterId`). Only the follower stores the link.
+import pick from 'lodash/pick';
 import { v5 as uuidFrom } from 'uuid';
+import { isWithdrawn } from './index';
 
 const SEEDS = { previousId: 'next', afterId: 'after' };
 
@@ -9,18 +11,22 @@ export const followerIdOf = (leaderId, link, taken = 0) => uuidFrom(taken ? `${S
 
 export const successorIdOf = (id) => followerIdOf(id, 'previousId');
 
-// Release 1.0.0 stores no link to a next hearing, but makes it at the very instant at which it marks its leader held.
-const instantIn = ({ caseId }, at) => `${at} ${caseId}`;
+export const leaderIdOf = ({ previousId, afterId }) => previousId ?? afterId;
 
-/** The instants at which 1.0.0 marked this hearing held. Later releases write `lastDate` with every state. */
-export const heldInstantsOf = (hearing, document) =>
-  document.edits
-    .filter(({ at, values }) => values.state === 'held' && !('lastDate' in values) && at !== document.createdAt)
-    .map(({ at }) => instantIn(hearing, at));
+/** Its leader's id, if they are in one chain. A next hearing starts a chain of its own, unless it is withdrawn. */
+export const chainedTo = (hearing) => (isWithdrawn(hearing) ? leaderIdOf(hearing) : hearing.previousId);
 
-/** What a hearing follows: its leader's id or, for one that 1.0.0 made (with `undone: false`), the instant of its making. */
-export const leaderKeyOf = (hearing) =>
-  hearing.previousId ?? hearing.afterId ?? (hearing.undone === false ? instantIn(hearing, hearing.createdAt) : undefined);
+/** What a successor inherits, unless it has its own. */
+export const SETTING = ['room', 'purpose', 'durationMin'];
 
-/** What this hearing's followers may have as their `leaderKeyOf`. */
-export const ownKeysOf = (hearing, document) => [hearing.id, ...heldInstantsOf(hearing, document)];
+/** What a hearing's record is given by the `leader` that it is chained to. */
+export const inheritedFrom = (leader, hearing) => ({
+  ...pick(
+    leader,
+    SETTING.filter((name) => hearing.previousId && !hearing[name] && !hearing.notInherited?.includes(name))
+  ),
+  chainId: leader.chainId ?? leader.id,
+});
+
+/** The date that has taken the place of a withdrawn one, if any has. */
+export const replacementOf = (withdrawn, leader) => withdrawn.previousId ?? leader.postponedToId ?? leader.nextHearing?.id ?? leader.replacedById;

@@ -1,3 +1,4 @@
+import escapeRegExp from 'lodash/escapeRegExp';
 import uniqBy from 'lodash/uniqBy';
 import { fold } from '../words/text';
 
@@ -10,9 +11,18 @@ const TO_START_WITH = {
 /** The few phrases to offer for a hearing that ends in `state`: those `used` before, the most used first, then common ones. */
 export const usualPhrases = (state, used) => uniqBy([...used, ...TO_START_WITH[state]], fold).slice(0, TO_START_WITH[state].length);
 
-/** What is said once `phrase` is chosen. It takes the place of another of `phrases`, and is added to words of the user's own. */
+/** The user's own words: `said` without those of `phrases` that stand in it as a sentence or a clause. */
+export const withoutPhrases = (said, phrases) => {
+  const anyPhrase = new RegExp(`(^|[.,;\\n]\\s*)(?:${phrases.map(escapeRegExp).join('|')})(?=[.,;:\\n]|$)`, 'g');
+  return said
+    .trim()
+    .replace(anyPhrase, '')
+    .replace(/^[.,;:\s]+/, '');
+};
+
+/** What is said once `phrase` is chosen. It takes the place of any other of `phrases`, and is added to words of the user's own. */
 export const withPhrase = (said, phrase, phrases) => {
-  const own = phrases.includes(said) ? '' : said.trim();
-  if (!phrase || own.includes(phrase)) return own;
+  const own = withoutPhrases(said, phrases);
+  if (own.includes(phrase)) return own;
   return own ? `${own.replace(/\.$/, '')}. ${phrase}` : phrase;
 };

@@ -1,22 +1,31 @@
 // What became of a hearing is spread over its own document and those of its followers. Where these disagree they tell several
-// stories, each a list of steps { id, date, time, lastDate, state, said, goesOn }, and the user chooses one whole.
-// A node is { hearing, document, successors, nexts }, with its live followers as nodes and `hearing` as its own document gives it.
+// stories, each a list of steps { id, date, time, lastDate, listedUntil, state, said, goesOn }, and the user chooses one whole.
+// A node is { hearing, document, followers }, with its live followers as nodes and `hearing` as its own document gives it.
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
+import reject from 'lodash/reject';
 import uniqWith from 'lodash/uniqWith';
 import { editsNewestFirst } from '../documents/document';
 import { isOnSameDevice } from '../documents/editors';
-import { isLater, SAID_IN } from './index';
+import { isLater, isWithdrawn, SAID_IN } from './index';
+
+/** A withdrawal counts only while no other device has given that date a fate, or postponed it. */
+const stands = (node) => !isWithdrawn(node.hearing) || Boolean(node.hearing.conflicts?.state) || successorsOf(node).length > 0;
+
+export const successorsOf = ({ followers }) => followers.filter((node) => node.hearing.previousId && stands(node));
+
+export const nextsOf = ({ hearing, followers }) =>
+  followers.filter((node) => !node.hearing.previousId && node.hearing.caseId === hearing.caseId && stands(node));
 
 /** { step, author } for each fate that a device has given this hearing, the newest first. */
 const versionsOf = ({ hearing, document }) => {
-  const version = ({ by, seq, at }, { startsAt: [date, time], lastDate = hearing.lastDate, state }) => ({
-    step: { id: hearing.id, date, time: time ?? undefined, lastDate: lastDate ?? undefined, state },
+  const version = ({ by, seq, at }, { startsAt: [date, time], lastDate = hearing.lastDate, listedUntil = hearing.listedUntil, state }) => ({
+    step: { id: hearing.id, date, time: time ?? undefined, lastDate: lastDate ?? undefined, listedUntil: listedUntil ?? undefined, state },
     author: { by, seq, at },
   });
   const edits = editsNewestFirst(document).filter(({ values }) => values.startsAt || values.state);
-  // Release 1.0.0 also writes a date without a state, and a state without a date.
+  // An edit may hold a date without a state, or a state without a date: a restore, for one, writes only what differs.
   const loneStates = edits.filter(({ values }) => !values.startsAt).map(({ values }) => values.state);
   const hasLoneDate = edits.some(({ values }) => !values.state);
   return edits.flatMap((edit) => {
@@ -37,7 +46,7 @@ const asState = ({ step, author }, state, maker) => ({
 const claimsOf = (node) => {
   const claims = versionsOf(node);
   if (!claims.length) return [];
-  const [[successor], [next]] = [node.successors, node.nexts];
+  const [[successor], [next]] = [successorsOf(node), nextsOf(node)];
   // A successor can arrive ahead of the news that its leader was postponed.
   const isOutdated = ({ step, author: { at } }) => step.state === 'scheduled' && (at === node.hearing.createdAt || at < successor.hearing.createdAt);
   if (successor && claims.length === 1 && isOutdated(claims[0])) return [asState(claims[0], 'postponed')];
@@ -46,15 +55,15 @@ const claimsOf = (node) => {
   if (successor && lacks('postponed')) claims.push(asState(claims[0], 'postponed', successor));
   if (next && lacks('held', 'scheduled')) claims.push(asState(claims[0], 'held', next));
   const runsBackwards = ({ step }) =>
-    step.state === 'postponed' && node.successors.some(({ hearing }) => !hearing.relisted && datesOf(hearing).every((to) => isLater(step, to)));
+    step.state === 'postponed' && successorsOf(node).some(({ hearing }) => !hearing.relisted && datesOf(hearing).every((to) => isLater(step, to)));
   return [...claims, ...claims.filter(runsBackwards).map((claim) => asState(claim, 'scheduled'))];
 };
 
-const followersIn = (node, { step }) => ({ postponed: node.successors, held: node.nexts })[step.state] ?? [];
+const followersIn = (node, { step }) => ({ postponed: successorsOf, held: nextsOf })[step.state]?.(node) ?? [];
 
 /** Whether this hearing has more than one fate, or more than one follower in it. */
 export const isUnsettled = (node) => {
-  const [first, ...others] = claimsOf(node);
+  const [first, ...others] = stands(node) ? claimsOf(node) : [];
   return Boolean(first) && (others.some(({ step }) => !isEqual(step, first.step)) || followersIn(node, first).length > 1);
 };
 
@@ -93,9 +102,13 @@ const tell = (node, isCertain) => {
   return distinct(stories);
 };
 
+/** To reach a date and withdraw it is no other story than one that never reaches it. */
+const isDetour = ({ steps }, _, stories) =>
+  steps.some((step) => isWithdrawn(step) && stories.some((story) => !story.steps.some(({ id }) => id === step.id)));
+
 /** The stories that start at an unsettled hearing, in the form of a conflict's rivals: [{ value: steps, by, at }]. */
 export const storiesFrom = (node) =>
-  distinct(tell(node, true))
+  reject(distinct(tell(node, true)), isDetour)
     .map(({ steps, author: { by, at } }) => ({ value: steps, by, at }))
     .sort((one, other) => other.at - one.at);
 

@@ -9,7 +9,7 @@ export const describeSitting = ({ date, time, lastDate }, formats) =>
 const isSameSitting = (one, other) => one.date === other.date && one.time === other.time && one.lastDate === other.lastDate;
 
 const ARRIVALS = { successor: 'postponed to', next: 'next hearing', moved: 'moved to' };
-const ON_ITS_DATE = { scheduled: 'still on', held: 'held on', cancelled: 'cancelled on' };
+const ON_ITS_DATE = { scheduled: 'still on', held: 'held on', cancelled: 'cancelled on', withdrawn: 'withdrawn from' };
 
 /** How each step came to its date. Of the first that is told only where the stories differ on its date. */
 const arrivalsOf = (hearing, steps) => {
@@ -41,7 +41,7 @@ export const describeStory = (hearing, steps, formats) => {
   return { headline: upperFirst(phrases.filter(Boolean).join(', ')), detail: joinParts(leftDate, ...steps.map(({ said }) => said)) };
 };
 
-const ENDINGS = { held: 'held', cancelled: 'cancelled', postponed: 'no date yet' };
+const ENDINGS = { held: 'held', cancelled: 'cancelled', postponed: 'no date yet', withdrawn: 'withdrawn' };
 
 /** "7 Apr 2027 or cancelled": where each story of a dispute ends. */
 export const describeEndings = ({ endings }, formats) => {

@@ -1,6 +1,7 @@
 import { addMinutes } from '../calendar/dates';
 import entity from '../entities/hearing';
-import { describePrevious, describeState, isUndated, reasonOf, roomOf } from '../hearings';
+import { describePrevious, describeState, isUndated, isWithdrawn, reasonOf, roomOf } from '../hearings';
+import { isCutShort } from '../hearings/trials';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
 import { daysOf, describeDayOf, lastDayOf, mergeDays } from './days';
@@ -11,9 +12,10 @@ export const USUAL_MINUTES = 60;
 // While devices disagree, it counts as going ahead if any of them says so.
 const isOpen = (hearing) => [hearing, ...(hearing.dispute?.sittings ?? [])].some(({ state }) => state === 'scheduled');
 
-const isCalledOff = (hearing) => ['postponed', 'cancelled'].includes(hearing.state) && !isOpen(hearing);
+const isCalledOff = (hearing) => isWithdrawn(hearing) || !(isOpen(hearing) || hearing.state === 'held' || isCutShort(hearing));
 
 const sittingDaysOf = (hearing) => {
+  if (isWithdrawn(hearing)) return [];
   if (!hearing.dispute) return daysOf(hearing);
   const sittings = [hearing, ...hearing.dispute.sittings].map((sitting) => ({
     ...hearing,

@@ -5,13 +5,14 @@ import { DOCUMENT_FORMAT, newDocument } from '../documents/document';
 import { documentFromText, documentToText, formatOfText } from '../documents/documentText';
 import { applyPlan, planRestore, restoreStamp } from '../documents/restore';
 import { toSnapshotRecord } from '../documents/snapshot';
+import { upgradeHearing } from './hearings';
 import { joinPreferences, upgradePreferences } from './preferences';
 import { upgradeTie } from './ties';
 
 export const OLD_FORMAT = 1;
 
 /** By entity, `(document, id)` gives the document as it is written today. */
-const UPGRADES = { deadline: upgradeTie, preferences: upgradePreferences };
+const UPGRADES = { deadline: upgradeTie, hearing: upgradeHearing, preferences: upgradePreferences };
 
 /** `{ document, text }` in today's format, from a row's `text` in either. */
 export const readDocument = ({ id, entity, text }) => {

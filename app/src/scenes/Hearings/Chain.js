@@ -6,14 +6,14 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/layout/Stack';
 import ItemFlags from '../../components/records/ItemFlags';
 import Text from '../../components/Text';
-import { isUndated, reasonOf } from '../../rules/hearings';
+import { isUndated, isWithdrawn, reasonOf, stateInWords } from '../../rules/hearings';
 import { describeSitting } from '../../rules/hearings/storyWords';
 import { isCalledOff } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 
-const ICONS = { scheduled: 'gavel', held: 'check', postponed: 'arrow-down', cancelled: 'close' };
+const ICONS = { scheduled: 'gavel', held: 'check', postponed: 'arrow-down', cancelled: 'close', withdrawn: 'undo' };
 
 /** One date of a chain, with what became of it. The `current` one is the hearing on show, and leads nowhere. */
 const ChainStep = ({ hearing, current }) => {
@@ -33,7 +33,7 @@ const ChainStep = ({ hearing, current }) => {
         <Text variant="detail" tone="muted" numberOfLines={3}>
           {hearing.dispute
             ? 'Devices disagree'
-            : joinParts(upperFirst(hearing.state), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
+            : joinParts(upperFirst(stateInWords(hearing)), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
         </Text>
         {!current && <ItemFlags item={hearing} />}
       </Stack>
@@ -44,7 +44,7 @@ const ChainStep = ({ hearing, current }) => {
 /** Dates of one chain, earliest first, on one card. The children follow them. */
 const Chain = ({ hearings, currentId, children }) => {
   const go = useGo();
-  const earlierId = hearings[0]?.previousId;
+  const earlierId = hearings.find((hearing) => !isWithdrawn(hearing))?.previousId;
   return (
     <Card>
       {Boolean(earlierId) && <Button compact kind="plain" label="Earlier dates" onPress={() => go.open('HearingDetail', { id: earlierId })} />}

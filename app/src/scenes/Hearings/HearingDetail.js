@@ -13,19 +13,17 @@ import EditButton from '../../components/records/EditButton';
 import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
-import { isUndated, reasonOf } from '../../rules/hearings';
+import { isUndated, isWithdrawn, reasonOf } from '../../rules/hearings';
 import { isCalledOff } from '../../rules/items';
 import { lastDayOf } from '../../rules/items/days';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
-import { useChain, useDayCount } from '../../state/hearings';
-import { useNotePreviews } from '../../state/notes';
+import { useChain, useChainDates, useTrialDays } from '../../state/hearings';
 import { useOutOfStep } from '../../state/ties';
 import { useWhatHappened } from '../../state/useWhatHappened';
 import HearingDeadlines from '../Deadlines/HearingDeadlines';
-import NoteRow from '../Notes/NoteRow';
 import NotesSection from '../Notes/NotesSection';
 import Chain from './Chain';
 import TakeBack from './TakeBack';
@@ -40,22 +38,6 @@ const TiedDeadlinesPrompt = ({ hearing }) => {
     <Notice tone="warning" message={`${plural(count, 'tied deadline is', 'tied deadlines are')} out of step with this hearing.`}>
       <Button compact label="Review deadlines" onPress={() => go.open('TiedDeadlines', { hearingId: hearing.id })} />
     </Notice>
-  );
-};
-
-const MOST_EARLIER_NOTES = 5;
-
-/** What was noted for an earlier date of the chain, as it usually still applies on the new one. */
-const EarlierNotes = ({ hearing }) => {
-  const formats = useFormats();
-  const { items, count } = useNotePreviews({ parentId: hearing.id, limit: MOST_EARLIER_NOTES }) ?? {};
-  if (!count) return null;
-  return (
-    <Section label={`Notes for ${formats.date(hearing.date)}`} count={count}>
-      {items.map((note) => (
-        <NoteRow key={note.id} note={note} />
-      ))}
-    </Section>
   );
 };
 
@@ -82,20 +64,12 @@ const Detail = ({ hearing }) => {
   const go = useGo();
   const formats = useFormats();
   const legalCase = useRecord(hearing.caseId);
-  const chain = useChain(hearing.id) ?? [];
-  const dayCount = useDayCount(hearing.id);
-  const earlierDates = chain
-    .slice(
-      0,
-      Math.max(
-        0,
-        chain.findIndex(({ id }) => id === hearing.id)
-      )
-    )
-    .reverse();
+  const chain = useChain(isWithdrawn(hearing) ? (hearing.chainId ?? null) : hearing.id) ?? [];
+  const withdrawn = useChainDates(hearing.id)?.filter(isWithdrawn) ?? [];
+  const dayCount = useTrialDays(hearing.id)?.length;
   const { nextHearing, dispute } = hearing;
   const archived = legalCase?.status === 'archived';
-  const canChange = legalCase !== undefined && !archived;
+  const canChange = legalCase !== undefined && !archived && !isWithdrawn(hearing);
   const struck = isCalledOff(hearing);
   const facts = {
     Purpose: hearing.purpose,
@@ -103,7 +77,7 @@ const Detail = ({ hearing }) => {
     'List number': hearing.listNumber,
     Judge: legalCase?.judge,
     Duration: hearing.durationMin && plural(hearing.durationMin, 'minute'),
-    Reason: struck && reasonOf(hearing),
+    Reason: reasonOf(hearing),
     Outcome: hearing.outcome,
   };
   return (
@@ -136,18 +110,20 @@ const Detail = ({ hearing }) => {
           onPress={() => go.open('HearingDetail', { id: nextHearing.id })}
         />
       )}
-      {legalCase && !dispute && (
+      {legalCase && !dispute && !isWithdrawn(hearing) && (
         <Button icon="message-text-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />
       )}
-      {chain.length > 1 && (
-        <Section label="Postponements">
+      {chain.some(({ id }) => id !== hearing.id) && (
+        <Section label={isWithdrawn(hearing) ? 'Dates that stand' : 'Postponements'}>
           <Chain hearings={chain} currentId={hearing.id} />
         </Section>
       )}
+      {withdrawn.some(({ id }) => id !== hearing.id) && (
+        <Section label="Withdrawn dates" count={withdrawn.length}>
+          <Chain hearings={withdrawn} currentId={hearing.id} />
+        </Section>
+      )}
       <NotesSection parent={hearing} />
-      {earlierDates.map((earlier) => (
-        <EarlierNotes key={earlier.id} hearing={earlier} />
-      ))}
       <HearingDeadlines hearing={hearing} legalCase={legalCase} />
       {canChange && (
         <Stack>

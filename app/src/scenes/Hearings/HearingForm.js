@@ -20,14 +20,15 @@ import { withNotes } from '../../rules/notes';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { nameRecord } from '../../state/core/records';
-import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay, useWaiting } from '../../state/hearings';
+import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay, useTrialDays, useWaiting } from '../../state/hearings';
 import { useToast } from '../../state/ui/feedback';
+import DaysSatField, { satUntilRule } from './DaysSatField';
 import { afterNewDate, afterPostponing } from './steps';
 
 const RARE = ['listNumber', 'lastDate'];
 const { fields } = describeEntity('hearing');
 const editable = pick(fields, 'date', 'time', 'room', 'purpose', 'durationMin', 'outcome', 'postponeReason', 'cancelReason', RARE);
-const schema = withNotes(z.object({ ...editable, postponing: flag, reason: fields.postponeReason }));
+const schema = withNotes(z.object({ ...editable, postponing: flag, reason: fields.postponeReason, satUntil: satUntilRule }));
 
 /** Once a new date has been typed, "Postpone" makes this form's Save a postponement to it. */
 const Postpone = ({ shown }) => {
@@ -35,6 +36,7 @@ const Postpone = ({ shown }) => {
   const formats = useFormats();
   const { setValue } = useFormContext();
   const [date, time, postponing] = useWatch({ name: ['date', 'time', 'postponing'] });
+  const days = useTrialDays(shown.id) ?? [];
   const setPostponing = (value) => setValue('postponing', value, { shouldDirty: true });
   const isRetyped = date !== shown.date || (time || undefined) !== shown.time;
   if (!postponing) {
@@ -46,6 +48,7 @@ const Postpone = ({ shown }) => {
       <Notice message={`Saving postpones it to this date. ${formats.moment(shown)} stays in the diary, struck through.`}>
         <Button compact label="Only correct the date" onPress={() => setPostponing(false)} />
       </Notice>
+      <DaysSatField days={days} state="postponed" />
       <TextField name="reason" label="Reason" />
     </>
   );

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import MomentField from '../../components/form/MomentField';
 import SideBySide from '../../components/form/SideBySide';
+import TextField from '../../components/form/TextField';
 import WeeksLater from '../../components/form/WeeksLater';
 import Stack from '../../components/layout/Stack';
 import DiaryCalendar from '../../components/records/DiaryCalendar';
@@ -13,56 +14,57 @@ import { joinParts, plural } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
-import { useDayCount, useMovedLastDay } from '../../state/hearings';
+import { useMovedLastDay } from '../../state/hearings';
 
-/** One line over the calendar, as a phone has no room for the full warnings under it, and the days must not move under the finger. */
-const Chosen = ({ label, item }) => {
+/** The hearing that the form's values would make. */
+const useNewHearing = ({ id, caseId, room, durationMin, lastDate }, moves) => {
+  const [date, time, satUntil] = useWatch({ name: ['date', 'time', 'satUntil'] });
+  const movedLastDate = useMovedLastDay(moves && lastDate ? id : null, date, satUntil);
+  return { entity: 'hearing', caseId, room, date, time, lastDate: movedLastDate || undefined, durationMin: moves ? durationMin : undefined };
+};
+
+/** The new date with all that speaks against it, in short. It belongs over Save, where it is in view however the date was chosen. */
+export const ChosenDate = ({ hearing, label = 'New date', moves = true }) => {
   const formats = useFormats();
-  const holds = useDayHolds(item);
+  const item = useNewHearing(hearing, moves);
+  const holds = useDayHolds({ ...item, id: hearing.id, time: timeRule.safeParse(item.time).data });
+  if (!isDate(item.date)) return null;
   const remarks = holds ? remarksOf(holds, { withWeekend: true }).map((remark) => remark.label) : [];
-  const doubts = joinParts(...remarks, holds?.clashes.length > 0 && plural(holds.clashes.length, 'overlap'));
+  const doubts = joinParts(...remarks, holds?.clashes?.length > 0 && plural(holds.clashes.length, 'overlap'));
   return (
-    <Text variant="label" tone={doubts ? 'warning' : 'text'} numberOfLines={1}>
-      {joinParts(`${label}: ${formats.weekdayAndDate(item.date)}`, doubts)}
+    <Text variant="label" tone={doubts ? 'warning' : 'text'} numberOfLines={3}>
+      {joinParts(`${label}: ${formats.weekdayAndDate(item.date)}`, item.lastDate && `to ${formats.dayAndMonth(item.lastDate)}`, doubts)}
     </Text>
   );
 };
 
+export const NextPurposeField = ({ inherited }) => (
+  <TextField name="purpose" label="Purpose of the next hearing" hint={inherited && `Left empty, it stays “${inherited}”.`} suggest />
+);
+
 /**
- * The fields `date` and `time` of what follows `hearing`, with the diary's calendar. With `moves`, all its days go there. An
- * `optional` date is mostly tapped, so its calendar comes first.
+ * The fields `date` and `time` of what follows `hearing`, with the diary's calendar. If it `moves`, the days that it has left go
+ * there. An `optional` date is mostly tapped, so its calendar comes first.
  */
-const NewDateFields = ({ hearing, label = 'Date', optional, moves, startAt }) => {
+const NewDateFields = ({ hearing, label = 'Date', optional, moves = true, startAt }) => {
   const { field } = useController({ name: 'date' });
-  const time = useWatch({ name: 'time' });
-  const today = useToday();
-  const { id, caseId, room, durationMin } = hearing;
-  const dayCount = useDayCount(id);
-  const lastDate = useMovedLastDay(moves && dayCount ? id : null, field.value);
-  const diary = { caseId, exceptId: id, startAt: startAt ?? max([today, hearing.date]) };
-  const sitting = { entity: 'hearing', room, durationMin: moves ? durationMin : undefined };
-  const heading = isDate(field.value) ? (
-    <Chosen
-      label={label}
-      item={{ ...sitting, id, caseId, date: field.value, time: timeRule.safeParse(time).data, lastDate: lastDate || undefined }}
-    />
-  ) : (
-    <Text variant="label">{label}, if there is one</Text>
-  );
+  const { date, ...item } = useNewHearing(hearing, moves);
+  const from = max([useToday(), hearing.date]);
+  const diary = { caseId: hearing.caseId, exceptId: hearing.id, startAt: startAt ?? from };
   const fields = (
     <SideBySide>
-      <MomentField name="date" label={label} hint={moves && dayCount && `Its ${dayCount} days move together.`} {...diary} />
+      <MomentField name="date" label={label} {...diary} />
       <MomentField name="time" label="Time" mode="time" optional />
     </SideBySide>
   );
   return (
-    <Stack gap={optional ? 0 : 4}>
-      {optional ? heading : fields}
+    <Stack gap={optional ? 0 : 8}>
+      {!optional && fields}
+      {!startAt && <WeeksLater name="date" from={from} />}
       <Stack>
-        <DiaryCalendar value={field.value} onChange={field.onChange} time={time} lastDate={lastDate} {...sitting} {...diary} />
-        {!startAt && <WeeksLater name="date" from={hearing.date} />}
+        <DiaryCalendar value={date} onChange={field.onChange} {...item} {...diary} />
         {optional && fields}
-        {optional && Boolean(field.value) && <Button compact kind="plain" icon="close" label="No date" onPress={() => field.onChange('')} />}
+        {optional && Boolean(date) && <Button compact kind="plain" icon="close" label="No date" onPress={() => field.onChange('')} />}
       </Stack>
     </Stack>
   );

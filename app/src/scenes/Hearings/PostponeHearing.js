@@ -3,27 +3,32 @@ import { z } from 'zod';
 import ToggleField from '../../components/form/ToggleField';
 import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
-import NewDateFields from './NewDateFields';
+import DaysSatField, { satUntilRule as satUntil } from './DaysSatField';
+import NewDateFields, { ChosenDate, NextPurposeField } from './NewDateFields';
 import ReasonField from './ReasonField';
 import StepForm from './StepForm';
 import { postpone } from './steps';
 
-const { date, time, postponeReason: reason } = describeEntity('hearing').fields;
+const { date, time, purpose, postponeReason: reason } = describeEntity('hearing').fields;
 const schema = z.discriminatedUnion('undated', [
-  z.object({ undated: z.literal(false), date, time, reason }),
-  z.object({ undated: z.literal(true), reason }),
+  z.object({ undated: z.literal(false), date, time, purpose, reason, satUntil }),
+  z.object({ undated: z.literal(true), reason, satUntil }),
 ]);
 
-const Fields = ({ hearing, phrases }) => {
+const Fields = ({ hearing, phrases, days }) => {
   const undated = useWatch({ name: 'undated' });
   return (
     <>
-      {!undated && <NewDateFields moves hearing={hearing} />}
+      <DaysSatField days={days} state="postponed" />
+      {!undated && <NewDateFields hearing={hearing} />}
       <ReasonField phrases={phrases.postponed} />
+      {!undated && <NextPurposeField inherited={hearing.purpose} />}
       <ToggleField name="undated" label="No date yet" hint="It waits in Needs attention until you set one." />
     </>
   );
 };
+
+const Chosen = ({ hearing }) => !useWatch({ name: 'undated' }) && <ChosenDate hearing={hearing} />;
 
 const PostponeHearing = ({ route }) => {
   const formats = useFormats();
@@ -33,8 +38,9 @@ const PostponeHearing = ({ route }) => {
       title="Postpone"
       schema={schema}
       initial={(hearing) => ({ undated: false, date: '', time: hearing.time, reason: '' })}
-      onSave={(hearing, values) => postpone(hearing, values, formats)}>
-      {(hearing, phrases) => <Fields hearing={hearing} phrases={phrases} />}
+      onSave={(hearing, values) => postpone(hearing, values, formats)}
+      OverSave={Chosen}>
+      {(start) => <Fields {...start} />}
     </StepForm>
   );
 };

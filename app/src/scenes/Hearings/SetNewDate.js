@@ -1,7 +1,7 @@
 import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
-import NewDateFields from './NewDateFields';
+import NewDateFields, { ChosenDate } from './NewDateFields';
 import StepForm from './StepForm';
 import { relist } from './steps';
 
@@ -16,8 +16,9 @@ const SetNewDate = ({ route }) => {
       title="Set new date"
       schema={schema}
       initial={({ time }) => ({ date: '', time })}
-      onSave={(hearing, values) => relist(hearing, values, formats)}>
-      {(hearing) => <NewDateFields moves hearing={hearing} startAt={today} />}
+      onSave={(hearing, values) => relist(hearing, values, formats)}
+      OverSave={ChosenDate}>
+      {({ hearing }) => <NewDateFields hearing={hearing} startAt={today} />}
     </StepForm>
   );
 };

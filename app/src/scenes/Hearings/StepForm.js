@@ -30,10 +30,10 @@ const Subject = ({ hearing, legalCase, previous }) => {
 };
 
 /**
- * A short form that records what became of the hearing `id`. `initial(hearing)` gives its values, and `children(hearing, phrases)`
- * its fields. `onSave(hearing, values)` gives `{ message, undo, newId }` for the toast that follows.
+ * A short form that records what became of the hearing `id`. `initial(hearing)` gives its values, and `children({ hearing, phrases, days })`
+ * its fields. `OverSave` is given the hearing. `onSave(hearing, values)` gives `{ message, undo, newId }` for the toast that follows.
  */
-const StepForm = ({ id, initial, onSave, children, ...props }) => {
+const StepForm = ({ id, initial, onSave, OverSave, children, ...props }) => {
   const start = useStepStart(id);
   const resumed = useResumedForm();
   const { announce, leaving } = useHearingStep(id);
@@ -44,10 +44,11 @@ const StepForm = ({ id, initial, onSave, children, ...props }) => {
           shown={hearing}
           initial={initial(hearing)}
           onSave={async (values) => announce(await onSave(hearing, values))}
+          overSave={OverSave && <OverSave hearing={hearing} />}
           {...leaving}
           {...props}>
           <Subject {...start} hearing={hearing} />
-          {children(hearing, start.phrases)}
+          {children({ ...start, hearing })}
         </FormScreen>
       )}
     </Loaded>

@@ -16,7 +16,7 @@ const Reopen = ({ hearing }) => {
       message: `${await nameRecord(hearing.id)}\n\nIts next hearing is on ${formats.moment(next)}. If you keep that and record another date, it moves there.`,
       choices: [
         { label: 'Keep the next hearing', value: { withNext: false }, kind: 'primary' },
-        { label: 'Delete the next hearing', value: { withNext: true }, kind: 'danger' },
+        { label: 'Withdraw the next hearing', value: { withNext: true }, kind: 'danger' },
       ],
     });
     return options && reopenHearing(hearing.id, options);
@@ -37,7 +37,7 @@ const UndoPostponement = ({ hearing }) => {
     const restore = { label: 'Restore the old date', value: undoPostponement };
     const wait = successor && { label: 'Wait for a date again', value: withdrawNewDate };
     const [likeliest, ...others] = (successor?.relisted ? [wait, restore] : [restore, wait]).filter(Boolean);
-    const dropped = successor ? ` ${formats.moment(successor)} goes. Its notes, purpose, room and duration pass to the old date.` : '';
+    const dropped = successor ? ` ${formats.moment(successor)} is marked withdrawn. Its notes and tied deadlines stay with the hearing.` : '';
     const takeBack = await ask({
       title: 'Undo the postponement?',
       message: `${await nameRecord(postponed.id)}\n\nIt was set for ${formats.moment(postponed)}.${dropped}`,

@@ -1,9 +1,24 @@
 // What each answer does to a hearing, as the `{ message, undo, newId }` of the toast that follows.
-import { cancelHearing, markHeld, postponeHearing, setNewDate, undoConclusion, undoPostponement, withdrawNewDate } from '../../state/hearings';
+import {
+  cancelHearing,
+  editHearing,
+  markHeld,
+  postponeHearing,
+  restoreOutcome,
+  setNewDate,
+  undoConclusion,
+  undoPostponing,
+  withdrawNewDate,
+} from '../../state/hearings';
 
-export const afterPostponing = ({ id }, to, newId, formats) => ({
-  message: newId ? `Postponed to ${formats.moment(to)}` : 'Postponed, and waiting in Needs attention',
-  undo: () => undoPostponement(id),
+const describePostponing = (isPartHeard, when) => {
+  if (isPartHeard) return when ? `Part-heard, goes on ${when}` : 'Part-heard, and waiting in Needs attention';
+  return when ? `Postponed to ${when}` : 'Postponed, and waiting in Needs attention';
+};
+
+export const afterPostponing = (hearing, to, newId, formats) => ({
+  message: describePostponing(to.satUntil, newId && formats.moment(to)),
+  undo: () => undoPostponing(hearing),
   newId,
 });
 
@@ -13,12 +28,18 @@ export const postpone = async (hearing, values, formats) => afterPostponing(hear
 
 export const relist = async (hearing, values, formats) => afterNewDate(hearing, values, await setNewDate(hearing, values), formats);
 
-export const hold = async (hearing, { outcome, ...next }, formats) => {
-  const newId = await markHeld(hearing, { outcome, next: next.date ? next : undefined });
+export const hold = async (hearing, { outcome, satUntil, ...next }, formats) => {
+  const newId = await markHeld(hearing, { outcome, satUntil, next: next.date ? next : undefined });
   return { message: newId ? `Held, next hearing ${formats.moment(next)}` : 'Held', undo: () => undoConclusion(hearing), newId };
 };
 
-export const cancel = async (hearing, { reason }) => {
-  await cancelHearing(hearing, { reason });
+/** A day of a trial is over, and the trial is not. */
+export const goOn = async (hearing, { outcome }) => {
+  await editHearing(hearing, { outcome });
+  return { message: 'The trial goes on', undo: () => restoreOutcome(hearing) };
+};
+
+export const cancel = async (hearing, { reason, satUntil }) => {
+  await cancelHearing(hearing, { reason, satUntil });
   return { message: 'Cancelled', undo: () => undoConclusion(hearing) };
 };

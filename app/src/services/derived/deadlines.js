@@ -1,9 +1,10 @@
 // The deadlines that are out of step. Whether one is hangs on its anchor, its case, the rules and the closed days, so each is checked
 // again when one of those changes, by the same rules that the screens use.
 import chunk from 'lodash/chunk';
-import { dateOfAnchor, deadlineAbove, faultOf, whyNoDate } from '../../rules/deadlines/ties';
+import { dateOfAnchor, deadlineAbove, faultOf, nextInChain, whyNoDate } from '../../rules/deadlines/ties';
 import { isLive } from '../../rules/documents/record';
 import deadlineEntity, { isTied } from '../../rules/entities/deadline';
+import { isInDoubt } from '../../rules/items/days';
 import { COURT_SETTINGS, readCourts } from '../planner/deadlines/closedDays';
 import { findOutOfStep } from '../planner/deadlines/ties';
 import { forRows, IN_LIST } from '../store/sql';
@@ -15,11 +16,19 @@ const rules = ({ countingMethod, countingRegion }) => countingMethod && `${count
 /** All that a check reads of each kind of live record. A change to anything else costs no query. */
 const FACTS = {
   case: (record) => (record.status === 'archived' ? record.status : rules(record)),
-  hearing: (record) => `${whyNoDate(record)} ${record.postponedToId} ${dateOfAnchor(record)}`,
+  hearing: (record) => `${whyNoDate(record)} ${nextInChain(record)} ${dateOfAnchor(record)} ${isInDoubt(record)}`,
   deadline: (record) =>
     isTied(record)
-      ? JSON.stringify([record.count, record.date, record.working?.date, deadlineEntity.sortKey(record), record.snoozedUntil, record.snoozedOver])
-      : dateOfAnchor(record),
+      ? JSON.stringify([
+          record.count,
+          record.date,
+          record.working?.date,
+          deadlineEntity.sortKey(record),
+          record.snoozedUntil,
+          record.snoozedOver,
+          isInDoubt(record),
+        ])
+      : `${dateOfAnchor(record)} ${isInDoubt(record)}`,
   closedDay: (record) => `${record.date} ${record.lastDate} ${record.kind} ${rules(record)}`,
   preferences: (record) => (record.countingMethod || record.weekend) && `${rules(record)} ${record.weekend}`,
 };

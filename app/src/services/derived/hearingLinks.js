@@ -1,108 +1,134 @@
-// Gives each hearing's record what hangs on its followers: see rules/entities/hearing.js.
-import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
+// Gives each hearing's record what hangs on its leader and its followers: see rules/entities/hearing.js.
+import difference from 'lodash/difference';
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import { momentKey } from '../../rules/calendar/dates';
+import { winnerOf } from '../../rules/documents/document';
 import { isLive } from '../../rules/documents/record';
-import { heldInstantsOf, leaderKeyOf, ownKeysOf } from '../../rules/hearings/links';
-import { disputeFor, isUnsettled, storiesFrom } from '../../rules/hearings/stories';
+import { FATE_FIELDS, isWithdrawn } from '../../rules/hearings';
+import { chainedTo, inheritedFrom, leaderIdOf, replacementOf } from '../../rules/hearings/links';
+import { disputeFor, isUnsettled, nextsOf, storiesFrom, successorsOf } from '../../rules/hearings/stories';
 import { questionsOf } from '../../rules/review';
-import { forRows, IN_LIST } from '../store/sql';
+import { IN_LIST } from '../store/sql';
+
+const FOLLOWERS = `FROM lookups CROSS JOIN records USING (key) WHERE kind = 'follows' AND value ${IN_LIST}`;
+const NEIGHBOURS = `SELECT data FROM records WHERE id ${IN_LIST} UNION ALL SELECT data ${FOLLOWERS}`;
 
 const isHearing = ({ entity }) => entity === 'hearing';
 
-/** The live hearings that follow any of these `ownKeysOf`. */
-export const findFollowers = (db, keys) =>
-  db.records(`SELECT data FROM lookups CROSS JOIN records USING (key) WHERE kind = 'follows' AND value ${IN_LIST}`, [JSON.stringify(keys)]);
-
 /** All that a leader reads of its follower. */
 const placeOf = (hearing) =>
-  isLive(hearing) && [leaderKeyOf(hearing), momentKey(hearing), hearing.relisted, hearing.conflicts?.startsAt?.length].join();
+  isLive(hearing) &&
+  [leaderIdOf(hearing), hearing.caseId, momentKey(hearing), isWithdrawn(hearing), hearing.relisted, hearing.conflicts?.startsAt?.length].join();
 
-const findLeaderIds = async (tx, changes) => {
-  const moved = changes.filter(({ before, after }) => placeOf(before) !== placeOf(after));
-  const hearings = moved.flatMap(({ before, after }) => [before, after]).filter((hearing) => hearing && leaderKeyOf(hearing));
-  const [linked, unlinked] = partition(hearings, ({ previousId, afterId }) => previousId ?? afterId);
-  const inferred = unlinked.length
-    ? await tx.all(`SELECT id FROM heldInstants WHERE instant ${IN_LIST}`, [JSON.stringify(unlinked.map(leaderKeyOf))])
-    : [];
-  return [...linked.map(leaderKeyOf), ...inferred.map(({ id }) => id)];
+const leaderIdsOf = (hearings) => hearings.flatMap((hearing) => (hearing && leaderIdOf(hearing)) ?? []);
+
+/** Each leader before its followers. The hearings of a damaged ring are left out. */
+const leadersFirst = (nodes) => {
+  const ordered = nodes.filter(({ leader }) => !leader?.document);
+  for (const { followers } of ordered) ordered.push(...followers.filter(({ document }) => document));
+  return ordered;
 };
 
-/** A node of rules/hearings/stories.js for each hearing among `changes`. */
+/** A link to what is no longer a hearing counts as none. */
+const cutLink = (hearing) => {
+  hearing.formerLeader = leaderIdOf(hearing);
+  delete hearing.previousId;
+  delete hearing.afterId;
+};
+
+/**
+ * The `nodes`, { hearing, document, leader, followers }, of the changed hearings, leaders first. A neighbour that is not among them has
+ * no `document`, and such a follower is also listed as `leftOut`.
+ */
 const toNodes = async (tx, changes) => {
-  const changedIds = new Set(changes.map(({ id }) => id));
-  const nodes = changes.filter((change) => isHearing(change) && change.after).map(({ after, slot }) => ({ hearing: after, document: slot.document }));
-  const keysOf = ({ hearing, document }) => ownKeysOf(hearing, document);
-  const others = (await findFollowers(tx, nodes.flatMap(keysOf))).filter(({ id }) => !changedIds.has(id)).map((hearing) => ({ hearing }));
-  const candidates = [...nodes, ...others].filter(({ hearing }) => isLive(hearing) && leaderKeyOf(hearing));
-  const byLeader = groupBy(sortBy(candidates, [({ hearing }) => momentKey(hearing), 'hearing.id']), ({ hearing }) => leaderKeyOf(hearing));
-  for (const node of nodes) {
-    const followers = keysOf(node)
-      .flatMap((key) => byLeader[key] ?? [])
-      .filter(({ hearing }) => hearing.caseId === node.hearing.caseId);
-    [node.successors, node.nexts] = partition(followers, 'hearing.previousId');
+  const changed = new Map(changes.map(({ id, after }) => [id, after]));
+  const hearings = changes.filter(isHearing);
+  const nodes = hearings.filter(({ after }) => after).map(({ after, slot }) => ({ hearing: after, document: slot.document, followers: [] }));
+  const ids = [leaderIdsOf(hearings.map(({ after }) => after)), hearings.map(({ id }) => id)];
+  const stored = (
+    await tx.records(
+      NEIGHBOURS,
+      ids.map((list) => JSON.stringify(list))
+    )
+  ).filter(({ id }) => !changed.has(id));
+
+  const ofOtherKinds = new Set([...changed.values(), ...stored].filter((record) => record && !isHearing(record)).map(({ id }) => id));
+  for (const { hearing } of nodes) if (ofOtherKinds.has(leaderIdOf(hearing))) cutLink(hearing);
+
+  const neighbours = stored.filter(isHearing).map((hearing) => ({ hearing, followers: [] }));
+  const byId = new Map([...nodes, ...neighbours].map((node) => [node.hearing.id, node]));
+  const linked = [...byId.values()].filter(({ hearing }) => byId.has(leaderIdOf(hearing)));
+  for (const node of sortBy(linked, [({ hearing }) => momentKey(hearing), 'hearing.id'])) {
+    node.leader = byId.get(leaderIdOf(node.hearing));
+    if (isLive(node.hearing)) node.leader.followers.push(node);
   }
-  return nodes;
+  const ordered = leadersFirst(nodes);
+  for (const { hearing, leader } of ordered) if (chainedTo(hearing) && leader) hearing.caseId = leader.hearing.caseId;
+  return { nodes: ordered, leftOut: stored.filter((hearing) => isLive(hearing) && changed.has(leaderIdOf(hearing))) };
 };
 
-/** Walks down from the hearings that follow none, so that a dispute is told once, from its start, and a damaged ring not at all. */
-const markDisputes = (nodes) => {
-  const live = nodes.filter(({ hearing }) => isLive(hearing));
-  const byId = new Map(live.map(({ hearing }) => [hearing.id, hearing]));
-  const followersOf = ({ successors, nexts }) => [...successors, ...nexts].filter(({ hearing }) => byId.has(hearing.id));
-  const following = new Set(live.flatMap(followersOf));
-  const inOrder = new Set(live.filter((node) => !following.has(node)));
-  for (const node of inOrder) {
-    for (const follower of followersOf(node)) inOrder.add(follower);
-    if (node.hearing.dispute || !isUnsettled(node)) continue;
-    const stories = storiesFrom(node);
-    node.hearing.conflicts = { fate: stories, ...node.hearing.conflicts };
-    for (const id of new Set(stories.flatMap(({ value }) => value.map((step) => step.id)))) {
-      const hearing = Object.assign(byId.get(id), { dispute: disputeFor(id, stories) });
-      const { fields, contested } = questionsOf(hearing);
-      hearing.dispute.isAllAsked = !fields.length && !contested;
-    }
+/** A dispute, or a change to what later dates inherit, is rare and may reach far down a chain, so its whole case is derived again. */
+const gatherNodes = async (tx, changes, include, wholeCaseIds = []) => {
+  const { nodes, leftOut } = await toNodes(tx, changes);
+  const inDoubt = [...nodes.filter(isUnsettled).map(({ hearing }) => hearing), ...changes.flatMap(({ before }) => (before?.dispute ? before : []))];
+  const reached = inDoubt.length ? [...inDoubt, ...leftOut] : leftOut.filter(({ chainId }) => chainId);
+  const caseIds = difference(
+    reached.map(({ caseId }) => caseId),
+    wholeCaseIds
+  );
+  if (!caseIds.length) return nodes;
+  const siblings = await tx.all(`SELECT id FROM live WHERE parentId ${IN_LIST} AND entity = 'hearing'`, [JSON.stringify(caseIds)]);
+  await include(siblings.map(({ id }) => id));
+  return gatherNodes(tx, changes, include, [...wholeCaseIds, ...caseIds]);
+};
+
+const markDispute = (node, nodes) => {
+  const stories = storiesFrom(node);
+  node.hearing.conflicts = { fate: stories, ...node.hearing.conflicts };
+  const ids = stories.flatMap(({ value }) => value.map((step) => step.id));
+  for (const { hearing } of nodes.filter((each) => ids.includes(each.hearing.id))) {
+    hearing.dispute = disputeFor(hearing.id, stories);
+    const { fields, contested } = questionsOf(hearing);
+    hearing.dispute.isAllAsked = !fields.length && !contested;
+    // It is not withdrawn until the user says so.
+    if (isWithdrawn(hearing)) hearing.state = hearing.dispute.sittings.find((sitting) => !isWithdrawn(sitting))?.state ?? 'scheduled';
   }
 };
 
-const markFollowers = ({ hearing, successors: [successor], nexts: [next] }) => {
+const markFollowers = (node) => {
+  const { hearing } = node;
+  const [[successor], [next]] = [successorsOf(node), nextsOf(node)];
   const whenOf = ({ hearing: { date, time } }) => ({ date, time });
   if (successor) Object.assign(hearing, { state: 'postponed', postponedToId: successor.hearing.id, postponedTo: whenOf(successor) });
   if (next) hearing.nextHearing = { id: next.hearing.id, ...whenOf(next) };
 };
 
-const link = async (tx, changes, include) => {
+/** Nobody is asked when a hearing would have been that every device has withdrawn. */
+const markWithdrawn = ({ hearing, leader }) => {
+  const asked = omit(hearing.conflicts, FATE_FIELDS);
+  hearing.conflicts = isEmpty(asked) ? undefined : asked;
+  hearing.replacedById = replacementOf(hearing, leader?.hearing ?? {});
+};
+
+const includeFollowersOfNewKinds = async (tx, changes, include) => {
+  const ids = changes.filter(({ before, after, slot }) => !(before && after) && winnerOf(slot.document, 'entity')).map(({ id }) => id);
+  if (ids.length) await include((await tx.all(`SELECT id ${FOLLOWERS}`, [JSON.stringify(ids)])).map(({ id }) => id));
+};
+
+export const linkHearings = async (tx, changes, include) => {
+  await includeFollowersOfNewKinds(tx, changes, include);
   if (!changes.some(isHearing)) return;
-  await include(await findLeaderIds(tx, changes.filter(isHearing)));
-  let nodes = await toNodes(tx, changes);
-
-  // A dispute is rare, and may reach far down a chain, so its whole case is derived again.
-  const inDoubt = [...nodes.filter(isUnsettled).map(({ hearing }) => hearing), ...changes.flatMap(({ before }) => (before?.dispute ? before : []))];
-  if (inDoubt.length) {
-    const caseIds = inDoubt.map(({ caseId }) => caseId);
-    const siblings = await tx.all(`SELECT id FROM live WHERE parentId ${IN_LIST} AND entity = 'hearing'`, [JSON.stringify(caseIds)]);
-    await include(siblings.map(({ id }) => id));
-    nodes = await toNodes(tx, changes);
-    markDisputes(nodes.filter(({ hearing }) => caseIds.includes(hearing.caseId)));
+  const moved = changes.filter((change) => isHearing(change) && placeOf(change.before) !== placeOf(change.after));
+  await include(leaderIdsOf(moved.flatMap(({ before, after }) => [before, after])));
+  const nodes = await gatherNodes(tx, changes, include);
+  for (const { hearing, leader } of nodes.filter((node) => chainedTo(node.hearing)))
+    Object.assign(hearing, isLive(leader?.hearing) ? inheritedFrom(leader.hearing, hearing) : { chainId: chainedTo(hearing) });
+  // In this order a dispute is told once, from its start.
+  for (const node of nodes) {
+    if (isLive(node.hearing) && !node.hearing.dispute && isUnsettled(node)) markDispute(node, nodes);
+    markFollowers(node);
+    if (isWithdrawn(node.hearing)) markWithdrawn(node);
   }
-  nodes.forEach(markFollowers);
-};
-
-const update = async (tx, changes) => {
-  const hearings = changes.filter(isHearing);
-  const wereHeld = hearings.filter(({ before }) => before && (before.state !== 'scheduled' || before.conflicts)).map(({ id }) => id);
-  if (wereHeld.length) await tx.all(`DELETE FROM heldInstants WHERE id ${IN_LIST}`, [JSON.stringify(wereHeld)]);
-  const rows = hearings.flatMap(({ id, after, slot }) => (after ? heldInstantsOf(after, slot.document).map((instant) => [instant, id]) : []));
-  await forRows(tx, rows, (values) => `INSERT OR IGNORE INTO heldInstants ${values}`);
-};
-
-export default {
-  schema: [
-    // By `heldInstantsOf`: where a next hearing that 1.0.0 made finds its leader.
-    `CREATE TABLE heldInstants (instant TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (instant, id)) WITHOUT ROWID`,
-    `CREATE INDEX heldInstantsById ON heldInstants (id)`,
-  ],
-  link,
-  update,
 };

@@ -1,39 +1,42 @@
-import { isLater, isUndated } from '../../rules/hearings';
+import pick from 'lodash/pick';
+import { deletionsOf, includesEdit } from '../../rules/documents/document';
+import { isLater, isUndated, isWithdrawn } from '../../rules/hearings';
+import { chainedTo, inheritedFrom, leaderIdOf, SETTING } from '../../rules/hearings/links';
 import { Refusal } from '../../rules/refusal';
-import links from './hearingLinks';
+import { linkHearings } from './hearingLinks';
 import watchList from './watchList';
 
-export default {
-  schema: [...links.schema, ...watchList.schema],
-  link: links.link,
-  update: async (tx, changes) => {
-    await links.update(tx, changes);
-    await watchList.update(tx, changes);
-  },
-};
+export default { ...watchList, link: linkHearings };
 
 /** The link of a deleted hearing once it is back. Where its leader has gone another way since, it is a hearing of its own. */
 const linkOnReturn = async (draft, hearing) => {
-  const leaderId = hearing.previousId ?? hearing.afterId;
-  const leader = leaderId && (await draft.slot(leaderId))?.stored;
-  if (!leader) return {};
-  if (hearing.afterId) return leader.state === 'held' && !leader.nextHearing ? {} : { afterId: null, undone: null };
-  if (!isUndated(leader)) return { previousId: null, undone: null };
+  const leader = leaderIdOf(hearing) && (await draft.slot(leaderIdOf(hearing)))?.stored;
+  if (!leader || isWithdrawn(hearing)) return {};
+  if (hearing.afterId) return leader.state === 'held' && !leader.nextHearing ? {} : { afterId: null };
+  if (!isUndated(leader)) return { ...pick({ ...hearing, ...inheritedFrom(leader, hearing) }, SETTING), previousId: null };
   return isLater(hearing, leader) ? {} : { relisted: true };
 };
 
+/** Deleted or not. They go and come back with the hearing that they follow. */
+const listWithdrawnFollowers = (db, { id, caseId }) =>
+  db.records(
+    `SELECT data FROM records WHERE parentId = ? AND entity = 'hearing' AND +status = 'withdrawn'
+       AND coalesce(data ->> 'previousId', data ->> 'afterId') = ?`,
+    [caseId, id]
+  );
+
 export const hearingWriteRules = {
-  follows: ({ previousId }) => previousId,
-  isPushedLate: ({ state, deletedAt }) => state === 'postponed' || Boolean(deletedAt),
-  // A date that was taken back is not, unless it holds more than its leader was given, as another device's work on it is.
-  isListedWhenDeleted: ({ undone, state, conflicts, listNumber, postponeReason, cancelReason }) =>
-    !undone || state !== 'scheduled' || Boolean(conflicts || listNumber || postponeReason || cancelReason),
+  follows: chainedTo,
+  isPushedLate: ({ state, deletedAt }) => ['postponed', 'withdrawn'].includes(state) || Boolean(deletedAt),
   beforeRemove: async (draft, hearing) => {
     if (hearing.postponedToId) throw new Refusal('This hearing was postponed to a later one. Undo the postponement first.');
-    // It was taken back once, and kept alive by work on another device. That work must show in Recently deleted.
-    if (hearing.undone) await draft.annotate(hearing.id, { undone: null });
+    for (const { id, deletedAt } of await listWithdrawnFollowers(draft, hearing)) if (!deletedAt) await draft.remove(id);
   },
   beforeUndelete: async (draft, hearing) => {
+    const deletionsIn = async ({ id }) => deletionsOf((await draft.existing(id)).document);
+    const deletions = await deletionsIn(hearing);
     if (hearing.deletedAt) await draft.annotate(hearing.id, await linkOnReturn(draft, hearing));
+    for (const follower of await listWithdrawnFollowers(draft, hearing))
+      if ((await deletionsIn(follower)).some((edit) => includesEdit(deletions, edit))) await draft.undelete(follower.id);
   },
 };

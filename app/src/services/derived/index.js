@@ -6,6 +6,7 @@
 //   update(tx, changes)         runs after the rows are written, in the order of the list below
 // A change is { key, id, entity, before, after }. Either record may be missing or deleted, and records arrive in any order.
 // None of this needs a migration: see store/rebuild.js.
+import nextHearings from '../upgrade/nextHearings';
 import agenda from './agenda';
 import deadlines from './deadlines';
 import hearings, { hearingWriteRules } from './hearings';
@@ -17,19 +18,16 @@ import reminders from './reminders';
 import search from './search';
 import tallies from './tallies';
 
-export const DERIVATIONS = [records, merges, agenda, lookups, search, reminders, ledger, tallies, hearings, deadlines];
+export const DERIVATIONS = [records, merges, agenda, lookups, search, reminders, ledger, tallies, nextHearings, hearings, deadlines];
 
 const USUAL_RULES = {
   /** `(record)` gives the id of a sibling that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */
   follows: undefined,
   /** `(record)` says whether it must reach the server after the record that carries it on. */
   isPushedLate: undefined,
-  /** Whether Recently deleted lists it. */
-  isListedWhenDeleted: () => true,
   /** `(draft, record)`, with the record as it was before. Each may refuse, or make further edits. */
   beforeRemove: () => {},
   beforeUndelete: () => {},
-  afterUndelete: () => {},
 };
 
 const WRITE_RULES = { hearing: { ...USUAL_RULES, ...hearingWriteRules } };

@@ -1,4 +1,6 @@
+import reject from 'lodash/reject';
 import { addDays, FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
+import { isWithdrawn } from '../../rules/hearings';
 import { ITEM_KINDS } from '../../rules/items';
 import { mayBePrinted } from '../../rules/sheet/items';
 import { getCaseTotals } from '../planner/ledger';
@@ -19,17 +21,18 @@ export const listHistoryNotes = async (db, caseId) => {
   return (await listNotes(db, [caseId, ...items.keys()])).filter(mayBePrinted).map((note) => ({ note, item: items.get(note.parentId) }));
 };
 
-/** Of the case's notes it has only those in `noteIds`. */
+/** Of the case's notes it has only those in `noteIds`. A withdrawn date is left out, and its notes go under the first date of its chain. */
 export const readCaseHistory = readPaper(async (db, { caseId, today, noteIds = [] }) => {
   const legalCase = await getRecord(db, caseId);
   if (!legalCase) return null;
   const items = await listItems(db, caseId);
   const notes = noteIds.length ? await listNotes(db, [caseId, ...items.map(({ id }) => id)]) : [];
+  const chainIds = new Map(items.filter(isWithdrawn).map(({ id, chainId }) => [id, chainId]));
   return {
     legalCase,
     today,
-    items,
-    notes: notes.filter(({ id }) => noteIds.includes(id)),
+    items: reject(items, isWithdrawn),
+    notes: notes.filter(({ id }) => noteIds.includes(id)).map((note) => ({ ...note, parentId: chainIds.get(note.parentId) ?? note.parentId })),
     contacts: await getRecords(
       db,
       items.flatMap((item) => item.attendeeIds ?? [])

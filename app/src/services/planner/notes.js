@@ -1,4 +1,5 @@
-import { countChildren, saveRecord } from './records';
+import { IN_CHAIN } from './hearings/chains';
+import { saveRecord } from './records';
 
 const PREVIEW_LENGTH = 600;
 
@@ -14,13 +15,19 @@ export const saveWithNotes = async (draft, { entity, shown, caseId, rewrite }, {
   return id;
 };
 
-/** A record's notes, latest first. Only the start of each text leaves the database, so a long note costs a list little. */
+const NOTES = `FROM live WHERE parentId ${IN_CHAIN} AND entity = 'note'`;
+
+/**
+ * The notes of a record, or of a hearing's whole chain, latest first; one made for another date has that as `forDate`.
+ * Only the start of each text leaves the database.
+ */
 export const listNotePreviews = async (db, { parentId, limit }) => {
   const previews = db.records(
-    `SELECT json_set(data, '$.text', substr(data ->> 'text', 1, ${PREVIEW_LENGTH})) AS data
-     FROM live WHERE parentId = ? AND entity = 'note' ORDER BY sortKey DESC, key DESC LIMIT ?`,
-    [parentId, limit]
+    `SELECT json_set(data, '$.text', substr(data ->> 'text', 1, ${PREVIEW_LENGTH}),
+       '$.forDate', (SELECT other.data ->> 'date' FROM records other WHERE other.id = live.parentId AND other.id != ?)) AS data
+     ${NOTES} ORDER BY sortKey DESC, key DESC LIMIT ?`,
+    [parentId, parentId, limit]
   );
-  const [items, count] = await Promise.all([previews, countChildren(db, { parentId, entity: 'note' })]);
+  const [items, { count }] = await Promise.all([previews, db.get(`SELECT count(*) AS count ${NOTES}`, [parentId])]);
   return { items, count };
 };

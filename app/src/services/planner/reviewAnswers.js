@@ -2,7 +2,7 @@
 import isEqual from 'lodash/isEqual';
 import { SYNC_TOPIC } from '../sync/position';
 import { unarchiveCase } from './archive';
-import { bringBackDropped, keepStory, retellStory } from './hearings/disputes';
+import { keepStory, retellStory } from './hearings/disputes';
 
 // A dispute in an archived case has to be settled too.
 const answer = (store, work) => store.write(work, { overrideArchive: true });
@@ -18,18 +18,23 @@ const putRival = async (draft, id, values) => {
   await draft.vouch(slot);
 };
 
+/** A deadline's date keeps the working that it was set with. Beside the other device's it would pass for overruled. */
+const settle = async (draft, shown, field, value) => {
+  const { edits } = (await draft.existing(shown.id)).document;
+  const counting = field === 'dueDate' && edits.find(({ values }) => isEqual(values.dueDate, value))?.values.counting;
+  await draft.settle(shown, field, value);
+  if (counting && !shown.conflicts.counting) await draft.settle(shown, 'counting', counting);
+};
+
 /** Settles the conflict in a document field, or in a hearing's 'fate'. Returns `undo()`, which puts the question again. */
 export const keepValue = async (store, shown, field, value) => {
   const losers = shown.conflicts[field].map((rival) => rival.value).filter((other) => !isEqual(other, value));
   if (field !== 'fate') {
-    await answer(store, (draft) => draft.settle(shown, field, value));
+    await answer(store, (draft) => settle(draft, shown, field, value));
     return () => reopenWith(store, losers, (draft, loser) => putRival(draft, shown.id, { [field]: loser }));
   }
-  const withdrawn = await answer(store, (draft) => keepStory(draft, shown, value));
-  return async () => {
-    await answer(store, (draft) => bringBackDropped(draft, withdrawn));
-    await reopenWith(store, losers, (draft, steps) => retellStory(draft, steps, value));
-  };
+  await answer(store, (draft) => keepStory(draft, shown, value));
+  return () => reopenWith(store, losers, (draft, steps) => retellStory(draft, steps, value));
 };
 
 export const keepContested = (store, shown) => answer(store, (draft) => draft.undelete(shown.id));

@@ -1,7 +1,6 @@
-import { deletionsOf, includesEdit } from '../../rules/documents/document';
 import { parentIdOf } from '../../rules/entities';
 import { writeRulesOf } from '../derived';
-import { loadSlots, selectFamily, selectSlots } from '../store/slots';
+import { loadSlots, selectSlots } from '../store/slots';
 import { readPosition } from '../sync/position';
 import { getRecords } from './records';
 
@@ -12,30 +11,11 @@ const outermost = (isDownloading) => `gone INDEXED BY recordsDeleted WHERE delet
 
 const followedBy = (record) => writeRulesOf(record.entity).follows?.(record);
 
-/** The ids of those that went by taking something back, unless another deletion, of one or of anything under it, may know more. */
-const findHidden = async (db, slots) => {
-  const takenBack = slots.filter(
-    ({ entity, stored, document }) => !writeRulesOf(entity).isListedWhenDeleted(stored) && deletionsOf(document).length === 1
-  );
-  const hidden = new Set();
-  for (const slot of takenBack) {
-    const [deletion] = deletionsOf(slot.document);
-    if ((await selectFamily(db, [slot])).every(({ document }) => includesEdit(deletionsOf(document), deletion))) hidden.add(slot.id);
-  }
-  return hidden;
-};
-
 const keepListed = async (db, slots) => {
-  const followed = (
-    await loadSlots(
-      db,
-      slots.flatMap(({ stored }) => followedBy(stored) ?? [])
-    )
-  ).filter(({ stored }) => stored.deletedAt);
-  const hidden = await findHidden(db, [...slots, ...followed]);
-  const records = slots.filter(({ id }) => !hidden.has(id)).map(({ stored }) => stored);
-  const comingFirst = new Set(followed.map(({ id }) => id).filter((id) => !hidden.has(id)));
-  return records.filter((record) => !comingFirst.has(followedBy(record)));
+  const records = slots.map(({ stored }) => stored);
+  const followed = await loadSlots(db, records.map(followedBy).filter(Boolean));
+  const comingFirst = followed.filter(({ stored }) => stored.deletedAt).map(({ id }) => id);
+  return records.filter((record) => !comingFirst.includes(followedBy(record)));
 };
 
 /**

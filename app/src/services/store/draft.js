@@ -3,16 +3,7 @@ import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
-import {
-  copyDocument,
-  deletionsOf,
-  editDocument,
-  hasSeen,
-  includesEdit,
-  isTombstone,
-  mergeDocuments,
-  newDocument,
-} from '../../rules/documents/document';
+import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { CLOSING_FIELDS } from '../../rules/documents/restore';
 import { describeEntity, parentIdOf } from '../../rules/entities';
@@ -57,17 +48,6 @@ export class Draft {
     this.put(slot, { ...(existing ? fields : pickBy(fields, (value) => value !== null)), deleted: false }, everything);
     await this.vouch(slot, { isArriving: true });
     return slot.id;
-  }
-
-  /** Gives a record, with its dates and rival values, a twin under another parent. One that was made before is brought up to date. */
-  async copy(sourceId, { id, parentId }) {
-    const { entity, document } = await this.existing(sourceId);
-    const copied = copyDocument(document, parentId);
-    const slot = (await this.slot(id)) ?? { id, entity };
-    slot.document = slot.document ? mergeDocuments(slot.document, copied) : copied;
-    this.loaded.set(id, slot);
-    this.put(slot, { deleted: false }, everything);
-    await this.vouch(slot);
   }
 
   /**
@@ -146,14 +126,12 @@ export class Draft {
   /** Brings back a deleted or contested record, with whatever went in the same deletion and nothing else. */
   async undelete(id) {
     const slot = await this.cleared(id, 'beforeUndelete');
-    const { stored } = slot;
     const deletions = deletionsOf(slot.document);
     for (const member of await this.family(slot)) {
       const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
       if (wentWithIt) this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
     }
     await this.vouch(slot, { isArriving: true });
-    await writeRulesOf(slot.entity).afterUndelete(this, stored);
   }
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */

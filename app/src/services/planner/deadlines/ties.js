@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import { needsAnswer, workOut } from '../../../rules/deadlines/courts';
 import { isCountOf, START_FIELDS } from '../../../rules/deadlines/form';
 import { CIRCLE } from '../../../rules/deadlines/sets';
-import { checkTie, deadlineAbove, faultOf, nextInChain, startOf } from '../../../rules/deadlines/ties';
+import { asSeenWith, checkTie, deadlineAbove, faultOf, nextInChain, startOf } from '../../../rules/deadlines/ties';
 import { isTied } from '../../../rules/entities/deadline';
 import { Refusal } from '../../../rules/refusal';
 import { IN_LIST } from '../../store/sql';
@@ -190,7 +190,7 @@ export const valuesOfCount = async (db, { shown, caseId }, { count: typed, date 
   const [start, court] = [await requireStart(db, count), await readCourt(db, shown?.caseId ?? caseId)];
   const working = refusingFaults(() => workOut(count, start, court));
   requireAnswer(working);
-  return { ...UNTIED, count: await fromFirstOfChain(db, count), working };
+  return { ...UNTIED, count: await fromFirstOfChain(db, count), working: asSeenWith(working, await getAnchor(db, count.fromId)) };
 };
 
 /** The values that settling or snoozing may change, for an Undo. */
@@ -210,16 +210,4 @@ export const keepDate = (draft, { deadline, working }) => (working ? draft.updat
 export const snoozeDeadline = async (draft, deadline, until) => {
   const { fault } = await readTie(draft, deadline.id);
   await draft.update(deadline, { snoozedUntil: until, snoozedOver: until && fault ? faultOf(fault) : null });
-};
-
-/** Ties what counts from a withdrawn hearing, or `only` some of that, to the one that takes its place. No date changes. Returns their ids. */
-export const retie = async (draft, { fromId, toId, only }) => {
-  const { caseId } = (await getAnchor(draft, toId)) ?? {};
-  const tied = (await listCounted(draft, caseId ?? null)).filter(
-    (deadline) => anchorIdOf(deadline) === fromId && (only?.includes(deadline.id) ?? true)
-  );
-  for (const deadline of tied) {
-    await draft.update(deadline, { count: { ...deadline.count, fromId: toId } });
-  }
-  return tied.map(({ id }) => id);
 };

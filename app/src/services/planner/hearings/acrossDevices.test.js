@@ -8,9 +8,8 @@ import { flagsOf } from '../../../rules/items/flags';
 import { listDay } from '../diary/agenda';
 import { cancelHearing, undoPostponement, withdrawNewDate } from './hearings';
 import { countReview } from '../review';
-import { deleteContested } from '../reviewAnswers';
-import { countOutOfStep, listOutOfStep } from '../deadlines/ties';
-import { listDeleted } from '../trash';
+import { keepValue } from '../reviewAnswers';
+import { countOutOfStep, keepDate, listOutOfStep, listTiedTo, moveInStep } from '../deadlines/ties';
 
 let server;
 beforeAll(async () => {
@@ -101,15 +100,15 @@ test.each([
   expect([await diary(), await countReview(a.store)]).toEqual([expected, 0]);
 });
 
-test('the date that loses waits in Recently deleted, its notes pass to the one that is kept, and Undo takes them back', async () => {
-  const { a, b, play, settle, question, notes } = await twoDevices(server);
+test('the date that loses is withdrawn, its notes are read from the one that is kept, and Undo brings it back', async () => {
+  const { a, b, play, settle, question, notes, hearingsOn } = await twoDevices(server);
   await play(a, [postpone('04-07'), note('Bring the plan')]);
   await play(b, [move('04-21')]);
   await settle();
   const undo = await (await question(a)).keep('Moved to 04-21');
-  expect([await notes(), await listDeleted(a.store, 9)]).toMatchObject([['04-21 Bring the plan'], [{ record: { date: '2027-04-07' } }]]);
+  expect([await notes(), (await hearingsOn(a))[0]]).toMatchObject([['04-21 Bring the plan'], { date: '2027-04-07', state: 'withdrawn' }]);
   await undo();
-  expect(await notes()).toEqual(['04-07 Bring the plan']);
+  expect(await listDay(a.store, '2027-04-07')).toMatchObject([{ item: { state: 'scheduled' } }]);
 });
 
 test('a disputed hearing takes no further step, nor an answer to a question that has changed since', async () => {
@@ -124,14 +123,14 @@ test('a disputed hearing takes no further step, nor an answer to a question that
   await expect(keep('03-10')).rejects.toThrow('changed again');
 });
 
-describe('a new date that one device takes back while the other works on it', () => {
+describe('a new date that one device takes back while the other gives it a time', () => {
   const takenBack = async (takeBack) => {
     const pair = await twoDevices(server);
     const { a, b, hearingId, play, settle } = pair;
     await play(a, [postpone('04-10'), note('Bring the plan')]);
     await settle();
     await a.store.write((draft) => takeBack(draft, hearingId));
-    await play(b, [move('04-10', { room: '4B' })]);
+    await play(b, [move('04-10', { time: '14:00' })]);
     await settle();
     return pair;
   };
@@ -145,10 +144,10 @@ describe('a new date that one device takes back while the other works on it', ()
     expect([await diary(), await notes(), await countReview(a.store)]).toEqual([expected, [`${day} Bring the plan`], 0]);
   });
 
-  test('keeps that work in Recently deleted when it is deleted after all', async () => {
-    const { a, hearingsOn } = await takenBack(withdrawNewDate);
-    await deleteContested(a.store, (await hearingsOn(a))[1]);
-    expect(await listDeleted(a.store, 9)).toMatchObject([{ record: { room: '4B' } }]);
+  test('stays on its day until the answer', async () => {
+    const { a, question } = await takenBack(withdrawNewDate);
+    expect((await question(a)).headlines).toEqual(['Postponed to 04-10', 'Postponed to 04-10, then withdrawn']);
+    expect(await listDay(a.store, '2027-04-10')).toMatchObject([{ item: { state: 'scheduled' } }]);
   });
 });
 
@@ -183,6 +182,31 @@ describe('a deadline a week before a hearing that two devices disagree on', () =
     expect(await proposals(a)).toEqual(['03-03']);
     await (await question(a)).keep('03-24');
     expect(await proposals(a)).toEqual(['03-17']);
+  });
+
+  test('is out of step once the earlier date wins, although its date was kept while the later might', async () => {
+    const { a, b, play, settle, question } = await twoDevices(server);
+    await play(a, [move('03-24'), countBack('03-17')]);
+    await play(b, [move('03-10')]);
+    await settle();
+    await a.store.write(async (draft) => keepDate(draft, (await listOutOfStep(draft))[0]));
+    expect(await proposals(a)).toEqual([]);
+    await (await question(a)).keep('03-10');
+    expect(await proposals(a)).toEqual(['03-03']);
+  });
+
+  test('is out of step when it is given one device’s date, and the hearing the other’s', async () => {
+    const { a, b, hearingId, play, settle } = await twoDevices(server);
+    const follow = async (draft) => moveInStep(draft, (await listOutOfStep(draft))[0]);
+    await play(a, [countBack('02-24')]);
+    await settle();
+    await play(a, [move('03-24'), follow]);
+    await play(b, [move('03-10'), follow]);
+    await settle();
+    const [[{ deadline }], hearing] = [await listTiedTo(a.store, hearingId), await a.get(hearingId)];
+    await keepValue(a.store, deadline, 'dueDate', ['2027-03-17', null]);
+    await keepValue(a.store, hearing, 'fate', hearing.conflicts.fate.find(({ value }) => value[0].date === '2027-03-10').value);
+    expect(await proposals(a)).toEqual(['03-03']);
   });
 
   test('is not told that the hearing was cancelled while it may go ahead', async () => {

@@ -2,12 +2,16 @@
 // may have changed meanwhile.
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
 import { checkValues } from '../../../rules/entities/checkValues';
-import { FATE_FIELDS, isLater, isUndated, requireChainOrder, requireLater, requireScheduled } from '../../../rules/hearings';
+import { FATE_FIELDS, isLater, isUndated, isWithdrawn, requireChainOrder, requireLater, requireScheduled } from '../../../rules/hearings';
+import { SETTING } from '../../../rules/hearings/links';
+import { backOnItsDays, cutShort, asPostponed } from '../../../rules/hearings/trials';
 import { Refusal } from '../../../rules/refusal';
 import { saveWithNotes } from '../notes';
 import { getRecord } from '../records';
-import { addFollower, addSuccessor, relinkNext, withdrawSuccessor } from './followers';
+import { addFollower, releaseNext } from './followers';
 import { checkSitting, moveSitting, SITTING } from './sittings';
 
 /** The stored hearing, for a step that decides its fate. Such a step would tangle a dispute further. */
@@ -24,21 +28,34 @@ const requireUntouched = (later) => {
 
 /** Writes the whole fate, so that whatever another device decided meanwhile meets it as a rival story. */
 const decide = async (draft, shown, changes) => {
-  if (shown.nextHearing) await relinkNext(draft, shown.id, changes.state ?? shown.state);
+  if (shown.nextHearing) await releaseNext(draft, shown.id, changes.state ?? shown.state);
   await draft.update(shown, { snoozedUntil: null, ...changes }, { rewrite: FATE_FIELDS });
+};
+
+const withdraw = async (draft, id) => {
+  const follower = await undisputed(draft, id);
+  requireUntouched(follower);
+  await decide(draft, follower, { state: 'withdrawn' });
+  return follower;
 };
 
 /** Returns the new hearing's id. */
 export const scheduleHearing = (draft, caseId, values) => saveWithNotes(draft, { entity: 'hearing', caseId }, { ...values, ...checkSitting(values) });
 
-/** To `date` and `time`, or with no `date` to a day not yet known. Returns the new hearing's id, if there is one. */
-export const postponeHearing = async (draft, shown, { reason, ...to }) => {
+/**
+ * To `date` and `time`, perhaps for another `purpose`, or with no `date` to a day not yet known. A trial that `satUntil` one of its
+ * days goes part-heard: only the rest move. A next hearing that is already listed for that date gives way to the new one, whose id
+ * is returned.
+ */
+export const postponeHearing = async (draft, shown, { reason, purpose, satUntil, ...to }) => {
   const hearing = await undisputed(draft, shown.id);
   requireScheduled(hearing, 'postponed');
-  const sitting = to.date && (await moveSitting(draft, hearing, to));
-  if (sitting) requireLater(sitting, hearing);
-  await decide(draft, shown, { state: 'postponed', postponeReason: reason });
-  return sitting ? addSuccessor(draft, hearing, sitting) : undefined;
+  const sitting = to.date && (await moveSitting(draft, asPostponed(hearing, satUntil), to));
+  if (sitting) requireLater(sitting, satUntil ? { date: satUntil } : hearing);
+  const listed = sitting && hearing.nextHearing?.date === sitting.date ? await withdraw(draft, hearing.nextHearing.id) : {};
+  await decide(draft, shown, { state: 'postponed', postponeReason: reason, ...cutShort(hearing, satUntil) });
+  const own = pickBy({ ...pick(listed, SETTING), ...(purpose && { purpose }) }, (value, name) => value !== hearing[name]);
+  return sitting ? addFollower(draft, hearing, 'previousId', { ...sitting, ...own, listNumber: listed.listNumber }) : undefined;
 };
 
 /** For a hearing that was postponed with no date. The court may list it again for any day. Returns the new hearing's id. */
@@ -46,26 +63,32 @@ export const setNewDate = async (draft, shown, to) => {
   const hearing = await undisputed(draft, shown.id);
   if (!isUndated(hearing)) throw new Refusal('This hearing is no longer waiting for a date.');
   await decide(draft, shown, { state: 'postponed' });
-  return addSuccessor(draft, hearing, { ...(await moveSitting(draft, hearing, to)), relisted: true });
+  return addFollower(draft, hearing, 'previousId', { ...(await moveSitting(draft, hearing, to)), relisted: true });
 };
 
 const correctSitting = async (draft, shown, to) => {
   const hearing = await undisputed(draft, shown.id);
   if (hearing.state !== shown.state) throw new Refusal(`This hearing became ${hearing.state} while you were editing. Open it again.`, 'date');
-  const sitting = await moveSitting(draft, shown, to);
+  const sitting = await moveSitting(draft, omit(shown, 'listedUntil'), to);
   const [earlier, later] = [await getRecord(draft, hearing.previousId), await getRecord(draft, hearing.postponedToId)];
   requireChainOrder({ ...hearing, ...sitting }, { earlier, later });
   await decide(draft, shown, sitting);
 };
 
+/** Keeps empty what the user has emptied on a successor, which would otherwise be inherited again. */
+const keptEmpty = (shown, values) => {
+  const emptied = SETTING.filter((name) => shown.previousId && shown[name] && name in values && !values[name]);
+  return emptied.length > 0 && { notInherited: union(shown.notInherited, emptied) };
+};
+
 /**
- * A new date corrects the old one. With `postponing` (and a `reason`), or on a hearing that waits for a date, it becomes that of a
+ * A new date corrects the old one. With `postponing` (a `reason`, `satUntil`), or on a hearing that waits for a date, it becomes that of a
  * successor instead, whose id is returned.
  */
-export const editHearing = async (draft, shown, { postponing, reason, ...values }) => {
-  await saveWithNotes(draft, { entity: 'hearing', shown }, omit(values, SITTING));
+export const editHearing = async (draft, shown, { postponing, reason, satUntil, ...values }) => {
+  await saveWithNotes(draft, { entity: 'hearing', shown }, { ...omit(values, SITTING), ...keptEmpty(shown, values) });
   const to = pick({ ...shown, ...values }, SITTING);
-  if (postponing) return postponeHearing(draft, shown, { ...to, reason });
+  if (postponing) return postponeHearing(draft, shown, { ...(to.lastDate === shown.lastDate ? omit(to, 'lastDate') : to), reason, satUntil });
   if (isUndated(shown) && to.date !== shown.date) return setNewDate(draft, shown, to);
   if (SITTING.some((name) => (to[name] || undefined) !== shown[name])) await correctSitting(draft, shown, to);
   return undefined;
@@ -82,19 +105,24 @@ const setNextHearing = async (draft, hearing, { purpose, ...to }) => {
   return next.id;
 };
 
-/** `next` ({ date, time, purpose }) is the hearing that the court set at this one. Returns its id, if there is one. */
-export const markHeld = async (draft, shown, { outcome = shown.outcome, next } = {}) => {
+/**
+ * `next` ({ date, time, purpose }) is the hearing that the court set at this one. With none, one that was recorded before is withdrawn.
+ * A trial that `satUntil` one of its days ends early. Returns the next hearing's id, if there is one.
+ */
+export const markHeld = async (draft, shown, { next, satUntil, ...said } = {}) => {
   const hearing = await undisputed(draft, shown.id);
   requireScheduled(hearing, 'marked held');
-  await decide(draft, shown, { state: 'held', outcome });
+  await decide(draft, shown, { state: 'held', ...pick(said, 'outcome'), ...cutShort(hearing, satUntil) });
+  if (!next && shown.nextHearing && hearing.nextHearing) await withdraw(draft, hearing.nextHearing.id);
   return next && setNextHearing(draft, hearing, next);
 };
 
-/** A hearing that waits for a date can be cancelled too, as when the case settles meanwhile. */
-export const cancelHearing = async (draft, shown, { reason } = {}) => {
+/** A hearing that waits for a date can be cancelled too, as when the case settles meanwhile. A trial keeps the days that it `satUntil`. */
+export const cancelHearing = async (draft, shown, { reason, satUntil } = {}) => {
   const hearing = await undisputed(draft, shown.id);
   if (!isUndated(hearing)) requireScheduled(hearing, 'cancelled');
-  await decide(draft, shown, { state: 'cancelled', cancelReason: reason, wasUndated: isUndated(hearing) || null });
+  const days = isUndated(hearing) ? { wasUndated: true } : { wasUndated: null, ...cutShort(hearing, satUntil) };
+  await decide(draft, shown, { state: 'cancelled', cancelReason: reason, ...days });
 };
 
 /** Marks a whole list 'held' or 'cancelled'. They must have been read in this draft, and be scheduled or waiting for a date. */
@@ -102,36 +130,46 @@ export const concludeAll = async (draft, hearings, state) => {
   for (const hearing of hearings) await decide(draft, hearing, { state, wasUndated: isUndated(hearing) || null });
 };
 
-/** Takes back the date that the hearing `id` was postponed to, so that it waits for one. What was written on that date passes to it. */
+/** Takes back the date that the hearing `id` was postponed to, so that it waits for one. */
 export const withdrawNewDate = async (draft, id) => {
   const hearing = await undisputed(draft, id);
-  if (!hearing.postponedToId) return;
-  const successor = await undisputed(draft, hearing.postponedToId);
-  requireUntouched(successor);
-  await withdrawSuccessor(draft, successor, hearing);
+  if (hearing.postponedToId) await withdraw(draft, hearing.postponedToId);
 };
 
 /** Puts a postponed hearing back on its own date. */
 export const undoPostponement = async (draft, id) => {
   if ((await undisputed(draft, id)).state !== 'postponed') throw new Refusal('This hearing is not postponed.');
   await withdrawNewDate(draft, id);
-  await decide(draft, await getRecord(draft, id), { state: 'scheduled', postponeReason: null });
+  const hearing = await getRecord(draft, id);
+  await decide(draft, hearing, { ...backOnItsDays(hearing), postponeReason: null });
 };
 
-/** Takes back a mistaken Held or Cancelled. The outcome stays, and so does the next hearing unless `withNext`, which deletes it. */
+/** Takes back a mistaken Held or Cancelled. The outcome stays, and so does the next hearing unless `withNext`, which withdraws it. */
 export const reopenHearing = async (draft, id, { withNext = false, ...changes } = {}) => {
   const hearing = await undisputed(draft, id);
   if (!['held', 'cancelled'].includes(hearing.state)) throw new Refusal('Only a held or cancelled hearing can be reopened.');
-  const uncancelled = hearing.state === 'cancelled' && { state: hearing.wasUndated ? 'postponed' : 'scheduled', cancelReason: null };
-  await decide(draft, hearing, { state: 'scheduled', wasUndated: null, ...uncancelled, ...changes });
-  if (!withNext || !hearing.nextHearing) return;
-  requireUntouched(await getRecord(draft, hearing.nextHearing.id));
-  await draft.remove(hearing.nextHearing.id);
+  const isCancelled = hearing.state === 'cancelled';
+  const fate = isCancelled && hearing.wasUndated ? { state: 'postponed' } : backOnItsDays(hearing);
+  await decide(draft, hearing, { ...fate, wasUndated: null, ...(isCancelled && { cancelReason: null }), ...changes });
+  if (withNext && hearing.nextHearing) await withdraw(draft, hearing.nextHearing.id);
+};
+
+const restoreNextHearing = async (draft, before) => {
+  const next = await getRecord(draft, before.nextHearing?.id);
+  if (next && isWithdrawn(next)) await decide(draft, next, { state: 'scheduled' });
+  else if (next) await editHearing(draft, next, { afterId: before.id, date: before.nextHearing.date, time: before.nextHearing.time });
+};
+
+/** Puts back what `postponeHearing` changed in `before`, its next hearing included. */
+export const undoPostponing = async (draft, before) => {
+  await undoPostponement(draft, before.id);
+  await restoreNextHearing(draft, before);
 };
 
 /** Puts back what `markHeld` or `cancelHearing` changed in `before`, its next hearing included. */
 export const undoConclusion = async (draft, before) => {
   await reopenHearing(draft, before.id, { outcome: before.outcome, cancelReason: before.cancelReason, withNext: !before.nextHearing });
-  const next = await getRecord(draft, before.nextHearing?.id);
-  if (next) await editHearing(draft, next, { date: before.nextHearing.date, time: before.nextHearing.time });
+  await restoreNextHearing(draft, before);
 };
+
+export const restoreOutcome = async (draft, { id, outcome }) => draft.update(await undisputed(draft, id), { outcome });

@@ -2,6 +2,7 @@
 import { addDays, daysBetween } from '../../../rules/calendar/dates';
 import { requireRange } from '../../../rules/calendar/periods';
 import { checkValues } from '../../../rules/entities/checkValues';
+import { isCutShort } from '../../../rules/hearings/trials';
 import { MOST_DAYS } from '../../../rules/items/days';
 import { readClosedDays } from '../deadlines/closedDays';
 
@@ -21,15 +22,23 @@ const openDaysAfter = async (db, { caseId, date, span }) => {
 // Room for the weekends, and for a court's vacation that the new dates run into.
 const SPARE_DAYS = 90;
 
-/** The sitting of `hearing` once it starts at `to`. Unless `to` gives it another last day, it keeps its number of sitting days. */
+/** How many days a trial sits after `date`, up to `lastDate`, which counts even if the court is closed. */
+const countDaysAfter = async (db, { caseId, date, lastDate }) =>
+  lastDate > date ? (await openDaysAfter(db, { caseId, date, span: daysBetween(date, lastDate) - 1 })).length + 1 : 0;
+
+/** How many days of a hearing are still to be sat. */
+const countDaysLeft = async (db, hearing) => {
+  const { caseId, date, lastDate = date, listedUntil } = hearing;
+  return isCutShort(hearing) ? countDaysAfter(db, { caseId, date: lastDate, lastDate: listedUntil }) : 1 + (await countDaysAfter(db, hearing));
+};
+
+/** The sitting of the days that `hearing` has left, once they start at `to`, which may give them another last day. */
 export const moveSitting = async (db, hearing, { date, time, lastDate = hearing.lastDate }) => {
-  if (!lastDate || lastDate !== hearing.lastDate) return checkSitting({ date, time, lastDate });
+  const isAsGiven = (lastDate ?? undefined) !== hearing.lastDate || (date === hearing.date && !isCutShort(hearing));
+  if (isAsGiven) return checkSitting({ date, time, lastDate });
   const start = checkSitting({ date, time });
-  const { caseId } = hearing;
-  const span = daysBetween(hearing.date, lastDate);
-  if (span <= 0) return start;
-  if (date === hearing.date) return { ...start, lastDate };
-  const between = await openDaysAfter(db, { caseId, date: hearing.date, span: span - 1 });
-  const open = await openDaysAfter(db, { caseId, date, span: span + SPARE_DAYS });
-  return checkSitting({ date, time, lastDate: open[between.length] ?? addDays(date, span) });
+  const moreDays = (await countDaysLeft(db, hearing)) - 1;
+  if (moreDays < 1) return start;
+  const open = await openDaysAfter(db, { caseId: hearing.caseId, date, span: 2 * moreDays + SPARE_DAYS });
+  return checkSitting({ date, time, lastDate: open[moreDays - 1] ?? addDays(date, moreDays) });
 };

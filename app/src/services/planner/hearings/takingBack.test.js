@@ -1,10 +1,12 @@
-import { syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
-import { note, postpone, twoDevices } from '../../../../test/twoDevices';
+import { hold, note, postpone, twoDevices } from '../../../../test/twoDevices';
 import { successorIdOf } from '../../../rules/hearings/links';
-import { forgetSlots, loadSlots, saveSlots } from '../../store/slots';
+import { forgetSlots } from '../../store/slots';
 import { movePosition } from '../../sync/position';
-import { markHeld, reopenHearing, undoPostponement, withdrawNewDate } from './hearings';
+import { mayBePrinted } from '../../../rules/sheet/items';
+import { readDailySheet } from '../../papers/dailySheet';
+import { listDay } from '../diary/agenda';
+import { editHearing, markHeld, reopenHearing, undoConclusion, undoPostponement, undoPostponing } from './hearings';
 import { listChildren } from '../records';
 import { countReview } from '../review';
 import { listDeleted } from '../trash';
@@ -15,86 +17,80 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-describe('a date that was taken back is in Recently deleted', () => {
-  const listed = async ({ store }) => (await listDeleted(store, 9)).map(({ record }) => record);
-
-  test('when it holds what another device wrote on the same successor', async () => {
-    const { a, b, hearingId, play, settle } = await twoDevices(server);
-    await play(a, [postpone('04-07'), (draft) => undoPostponement(draft, hearingId)]);
-    await play(b, [postpone('04-07'), postpone(undefined, 'Interpreter absent')]);
-    await b.remove(successorIdOf(hearingId));
-    await settle();
-    expect(await listed(a)).toMatchObject([{ postponeReason: 'Interpreter absent' }]);
-  });
-
-  test('when another device wrote a note on it and deleted that', async () => {
-    const { a, b, hearingId, play, settle } = await twoDevices(server);
-    await play(a, [postpone('04-07')]);
-    await settle();
-    await b.remove(await b.add('note', { parentType: 'hearing', text: 'Bring the plans' }, { parentId: successorIdOf(hearingId) }));
-    await a.store.write((draft) => undoPostponement(draft, hearingId));
-    await settle();
-    expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
-  });
-
-  test('when a deleted note lies under it', async () => {
-    const { a, hearingId, play } = await twoDevices(server);
+describe('a note on a date that one device withdraws', () => {
+  test.each([
+    ['makes it private', (device, id) => device.edit(id, { offSheet: true }), ['03-03 Bring the plans'], []],
+    ['deletes it', (device, id) => device.remove(id), [], []],
+    ['corrects it', (device, id) => device.edit(id, { text: 'Bring the deeds' }), ['03-03 Bring the deeds'], ['Bring the deeds']],
+  ])('is as the other leaves it, which %s', async (_, change, shown, printed) => {
+    const { a, b, hearingId, play, settle, diary, notes } = await twoDevices(server);
     await play(a, [postpone('04-07'), note('Bring the plans')]);
-    const [{ id }] = await listChildren(a.store, { parentId: successorIdOf(hearingId), entity: 'note' });
-    await a.remove(id);
+    await settle();
+    const [{ id }] = await listChildren(b.store, { parentId: successorIdOf(hearingId), entity: 'note' });
+    await change(b, id);
     await a.store.write((draft) => undoPostponement(draft, hearingId));
-    expect(await listed(a)).toMatchObject([{ date: '2027-04-07' }]);
+    expect([await diary(), await notes(), await countReview(a.store)]).toEqual(['03-03 scheduled', shown, 0]);
+    const sheet = await readDailySheet(a.store, { date: '2027-03-03' });
+    expect(sheet.notes[hearingId].filter(mayBePrinted).map(({ text }) => text)).toEqual(printed);
   });
 });
 
-test('taking back a new date keeps a room that was typed on the old one since, and asks', async () => {
+test('a new date has the room that another device gave the old one meanwhile, until it is given its own or none', async () => {
+  const { a, b, hearingId, hearingsOn, play, settle } = await twoDevices(server);
+  const rooms = async () => (await hearingsOn(a)).map(({ room }) => room);
+  await a.edit(hearingId, { room: '9' });
+  await play(b, [postpone('04-07'), postpone('05-07')]);
+  await settle();
+  expect(await rooms()).toEqual(['9', '9', '9']);
+  await a.edit(successorIdOf(hearingId), { room: '7' });
+  expect(await rooms()).toEqual(['9', '7', '7']);
+  await play(a, [(draft, shown) => editHearing(draft, shown, { room: '' })]);
+  expect(await rooms()).toEqual(['9', '7', undefined]);
+});
+
+test('a hearing that one device moves to another case takes along the date that the other postponed it to', async () => {
+  const { a, b, hearingId, play, settle } = await twoDevices(server);
+  const [parentId, shown] = [await a.add('case', { title: 'Doe v. Poe' }), await a.get(hearingId)];
+  await a.store.write((draft) => draft.move(shown, parentId));
+  await play(b, [postpone('04-07'), postpone('05-07')]);
+  await settle();
+  for (const { store } of [a, b]) expect(await listChildren(store, { parentId, entity: 'hearing' })).toHaveLength(3);
+});
+
+test('a successor stands alone for as long as its leader is of another kind', async () => {
   const { a, hearingId, play } = await twoDevices(server);
   await play(a, [postpone('04-07')]);
-  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
-  await a.edit(hearingId, { room: 'Room 9' });
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
+  const become = async (entity, values) => {
+    const shown = await a.get(hearingId);
+    await a.store.write((draft) => draft.changeKind(shown, entity, values));
+    return (await a.get(successorIdOf(hearingId))).previousId;
+  };
+  expect(await become('meeting', { state: 'scheduled', time: '10:00', durationMin: 30 })).toBeUndefined();
+  expect(await become('hearing', { state: 'postponed' })).toBe(hearingId);
+  expect((await a.get(hearingId)).postponedToId).toBe(successorIdOf(hearingId));
 });
 
-test('taking back a new date keeps a room that another device typed before the postponement and sent after it', async () => {
-  const { a, b, hearingId, play } = await twoDevices(server);
-  await b.edit(hearingId, { room: 'Room 9' });
-  await play(a, [postpone('04-07')]);
-  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
-  await syncAll(b, a);
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect((await a.get(hearingId)).conflicts.room.map(({ value }) => value)).toEqual(['Room 7', 'Room 9']);
+test('a withdrawn date is on no day, and goes and comes back with its hearing', async () => {
+  const { a, hearingId, hearingsOn, play, notes } = await twoDevices(server);
+  await play(a, [postpone('04-07'), note('Bring the plans'), (draft) => undoPostponement(draft, hearingId)]);
+  expect(await listDay(a.store, '2027-04-07')).toEqual([]);
+  await a.remove(hearingId);
+  expect([await hearingsOn(a), await listDeleted(a.store, 9)]).toMatchObject([[], [{ record: { id: hearingId } }]]);
+  await a.store.write((draft) => draft.undelete(hearingId));
+  expect(await notes()).toEqual(['03-03 Bring the plans']);
 });
 
-test('taking back a new date asks nothing about a room that another device typed and the postponement took over', async () => {
-  const { a, b, hearingId, play } = await twoDevices(server);
-  await b.edit(hearingId, { room: 'Room 9' });
-  await syncAll(b, a);
-  await play(a, [postpone('04-07')]);
-  await a.edit(successorIdOf(hearingId), { room: 'Room 7' });
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect([(await a.get(hearingId)).room, await countReview(a.store)]).toEqual(['Room 7', 0]);
-});
-
-test('taking back a new date that arrived ahead of its leader keeps the room that it took over', async () => {
-  const { a, b, hearingId, play } = await twoDevices(server);
-  await b.edit(hearingId, { room: 'Room 9' });
-  await play(b, [postpone('04-07')]);
-  const [{ id, entity, document }] = await loadSlots(b.store, [successorIdOf(hearingId)]);
-  await a.store.transaction((tx) => saveSlots(tx, [{ id, entity, document }]));
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect((await a.get(hearingId)).room).toBe('Room 9');
-});
-
-test('a note that is handed on a second time leaves what was typed on its first copy', async () => {
-  const { a, hearingId, play } = await twoDevices(server);
-  await play(a, [postpone('04-07'), note('Bring the plans')]);
-  const notesOnLeader = () => listChildren(a.store, { parentId: hearingId, entity: 'note' });
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  await a.edit((await notesOnLeader())[0].id, { text: 'Bring the deeds' });
-  await a.store.write((draft) => draft.undelete(successorIdOf(hearingId)));
-  await a.store.write((draft) => withdrawNewDate(draft, hearingId));
-  expect(await notesOnLeader()).toMatchObject([{ text: 'Bring the deeds' }]);
+test.each([
+  ['held with no date', hold(), '03-03 held', undoConclusion],
+  ['postponed to that date', postpone('05-10'), '03-03 postponed, 05-10 scheduled', undoPostponing],
+])('the next hearing of one that is reopened and %s is withdrawn, until Undo', async (_, step, expected, undo) => {
+  const { a, hearingId, play, diary } = await twoDevices(server);
+  await play(a, [hold('05-10'), (draft) => reopenHearing(draft, hearingId)]);
+  const reopened = await a.get(hearingId);
+  await a.store.write((draft) => step(draft, reopened));
+  expect(await diary()).toBe(expected);
+  await a.store.write((draft) => undo(draft, reopened));
+  expect([await diary(), (await a.get(hearingId)).nextHearing]).toEqual(['03-03 scheduled, 05-10 scheduled', reopened.nextHearing]);
 });
 
 test('taking back Held keeps the reason of a cancellation that lost', async () => {
