@@ -59,6 +59,8 @@ import MeetingHeld from './scenes/Meetings/MeetingHeld';
 import MoveMeeting from './scenes/Meetings/MoveMeeting';
 import NoteForm from './scenes/Notes/NoteForm';
 import CaseHistory from './scenes/Papers/CaseHistory';
+import Changes from './scenes/Papers/Changes';
+import DeadlineList from './scenes/Papers/DeadlineList';
 import Statement from './scenes/Papers/Statement';
 import TellClient from './scenes/Papers/TellClient';
 import MakeCase from './scenes/Personal/MakeCase';
@@ -67,6 +69,8 @@ import PersonalEntryForm from './scenes/Personal/PersonalEntryForm';
 import ChangeRepeat from './scenes/Repeats/ChangeRepeat';
 import NeedsReview from './scenes/Review/NeedsReview';
 import Settings from './scenes/Settings/Settings';
+import AdvanceDateSettings from './scenes/Ticklers/AdvanceDateSettings';
+import ReviewOn from './scenes/Ticklers/ReviewOn';
 import RecentlyDeleted from './scenes/Trash/RecentlyDeleted';
 import { agendaSpreadsAtom } from './state/agenda';
 
@@ -98,7 +102,8 @@ const SCREENS = {
   ...{ ImportCalendar, ImportCases },
   ...{ ChangeRepeat, MeetingDetail, MeetingForm, MeetingHeld, MoveMeeting },
   ...{ NoteForm },
-  ...{ CaseHistory, Statement, TellClient },
+  ...{ CaseHistory, Changes, DeadlineList, Statement, TellClient },
+  ...{ AdvanceDateSettings, ReviewOn },
   ...{ MakeCase, PersonalEntryDetail, PersonalEntryForm },
   ...{ NeedsReview },
   ...{ RecentlyDeleted },

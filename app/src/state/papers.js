@@ -2,7 +2,9 @@
 import { useMemo } from 'react';
 import { ITEM_KINDS } from '../rules/items';
 import { Refusal } from '../rules/refusal';
+import { describeChanges } from '../rules/sheet/changes';
 import { describeDailySheet } from '../rules/sheet/daily';
+import { describeDeadlineList } from '../rules/sheet/deadlineList';
 import { describeCaseHistory } from '../rules/sheet/history';
 import { writeMessage } from '../rules/sheet/message';
 import { SHEET_OPTIONS_SETTING, sheetOptions } from '../rules/sheet/options';
@@ -10,7 +12,9 @@ import { writePage } from '../rules/sheet/page';
 import { describeStatement } from '../rules/sheet/statement';
 import { describeWeekSheet } from '../rules/sheet/week';
 import { listHistoryNotes, readCaseHistory, readStatement } from '../services/papers/casePapers';
+import { readChanges } from '../services/papers/changes';
 import { leavesOutOverdue, readDailySheet, readWeekSheet } from '../services/papers/dailySheet';
+import { readDeadlineList } from '../services/papers/deadlineList';
 import { isDownloading } from '../services/papers/readPaper';
 import { printHtml } from '../services/platform/outgoing/print';
 import { SHARE_PDF_HINT, sharePdf } from '../services/platform/outgoing/share';
@@ -29,6 +33,8 @@ const PAPERS = {
   week: { read: readWeekSheet, describe: describeWeekSheet },
   history: { read: readCaseHistory, describe: describeCaseHistory },
   statement: { read: readStatement, describe: describeStatement },
+  changes: { read: readChanges, describe: describeChanges },
+  deadlines: { read: readDeadlineList, describe: describeDeadlineList },
 };
 
 const ITEMS = Object.keys(ITEM_KINDS);
@@ -37,7 +43,7 @@ const readAsked = (store, asked) => PAPERS[asked.kind].read(store, asked);
 
 // A sync that brings nothing leaves the preview, and the reader's place in it, alone.
 const useRead = queryHook((store, asked) => asked && readAsked(store, asked), {
-  reads: [...ITEMS, 'case', 'note', 'contact', 'ledgerEntry', 'header', 'closedDay', 'preferences'],
+  reads: [...ITEMS, 'todo', 'case', 'note', 'contact', 'ledgerEntry', 'header', 'closedDay', 'preferences'],
 });
 const useDownloading = queryHook(isDownloading, { reads: [SYNC_TOPIC] });
 const useLeavesOutOverdue = queryHook(leavesOutOverdue, { reads: ['deadline'] });

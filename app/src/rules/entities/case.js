@@ -5,6 +5,7 @@ import { fold, squash, wordsOf } from '../words/text';
 import { date, optional, requiredText, text } from './fields';
 import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
 import { phrasesOf } from './parts/phrases';
+import { reviewLookups } from './parts/reviewOn';
 
 /** Sorts "CV-9" before "CV-10", and a case without a number last. */
 const numberOrder = ({ number, title }) =>
@@ -31,6 +32,7 @@ export default {
     status: z.enum(['active', 'archived']).default('active'),
     archivedAt: optional(z.number()),
     snoozedUntil: optional(date),
+    reviewOn: optional(date),
     ...COURT_RULE_FIELDS,
   },
   groups: { status: ['status', 'archivedAt'], ...COURT_RULE_GROUP },
@@ -52,6 +54,7 @@ export default {
   lookups: (record) => [
     ['number', squash(record.number)],
     ['court', squash(record.court)],
+    ...reviewLookups(record),
     [`${record.status}ByNumber`, numberOrder(record)],
     ...['client', 'opposingParty'].flatMap((side) => partyKeys(record[side]).map((key) => [side, key])),
   ],

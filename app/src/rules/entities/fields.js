@@ -32,6 +32,8 @@ export const duration = wholeNumber(5, 1440, 'Enter from 5 to 1,440 minutes.');
 
 export const reminderOffset = optional(wholeNumber(0, LIMITS.reminderMin, 'Enter from 0 to 20,160 minutes (14 days).'));
 
+export const advanceDays = optional(wholeNumber(1, 365, 'Enter from 1 to 365 days.'));
+
 const NOT_AN_ADDRESS = 'Enter an address like name@example.com.';
 // As mail programs copy one: Jane Roe <jane@example.com>, or "jane@example.com" <mailto:jane@example.com>.
 const NAMED_ADDRESS = /^(?:"[^"]*"\s*|[^<>@]*)<([^<>]*)>$/;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currency, optional } from './fields';
+import { advanceDays, currency, optional } from './fields';
 import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
 
 /** The one record of preferences has the same id on every device. */
@@ -12,6 +12,7 @@ export default {
   label: 'setting',
   fields: {
     currency: optional(currency),
+    advanceDays,
     ...COURT_RULE_FIELDS,
     weekend: optional(z.array(z.int().min(0).max(6)).max(6, 'Choose at least one working day.')),
   },
@@ -19,6 +20,7 @@ export default {
   title: () => 'Settings',
   words: {
     currency: 'Default currency',
+    advanceDays: 'Days in advance',
     ...COURT_RULE_WORDS,
     weekend: { label: 'Working week', write: ({ weekend }) => WEEKDAYS.filter((_, day) => !weekend.includes(day)).join(', ') },
   },

@@ -39,7 +39,7 @@ export const tableName = (entity) => upperFirst(labelOfMany(entity));
 
 const writeMinute = memoize((minute) => momentKey(wallClockAt(minute * 60000)));
 
-const writeInstant = (ms) => {
+export const writeInstant = (ms) => {
   if (writeMinute.cache.size > MINUTES_KEPT) writeMinute.cache.clear();
   return ms && writeMinute(Math.floor(ms / 60000));
 };
@@ -75,7 +75,7 @@ const columnsOfField = (entity, name, rule) => {
 
 const caseIdOf = (record, names) => record.caseId ?? names.get(parentIdOf(record))?.caseId ?? parentIdOf(record);
 
-const CASE = [
+export const CASE = [
   { heading: 'Case', read: (record, names) => names.get(caseIdOf(record, names))?.title },
   { heading: 'Case number', read: (record, names) => names.get(caseIdOf(record, names))?.number },
 ];
@@ -109,7 +109,7 @@ export const columnsOf = memoize((entity) => {
 /** What other records' rows and events say of this one. */
 export const nameOf = (record) => ({
   title: record.date ? `${titleOf(record)}, ${momentKey(record)}` : titleOf(record),
-  ...(record.entity === 'case' ? { number: record.number, court: record.court } : { caseId: record.caseId }),
+  ...(record.entity === 'case' ? { number: record.number, court: record.court } : { caseId: record.caseId, date: record.date, time: record.time }),
 });
 
 export const CONFLICT_COLUMNS = [
@@ -123,7 +123,7 @@ export const CONFLICT_COLUMNS = [
   { ...ID, read: ({ record }) => record.id },
 ];
 
-const PLAIN_FORMATS = { date: String, time: String, moment: momentKey };
+export const PLAIN_FORMATS = { date: String, time: String, moment: momentKey };
 
 const writeRival = (record, field, value, names) => {
   const { entity } = record;

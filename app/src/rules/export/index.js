@@ -7,9 +7,11 @@ import { ENTITIES } from '../entities';
 import { kindOf } from '../items';
 import { columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
 import { DIARY_END, DIARY_START, eventsOf } from './diary';
+import { HISTORY_COLUMNS, historyRowsOf } from './history';
 import { openWorkbook } from './workbook';
 import { openZip } from './zip';
 
+const HISTORY = 'History';
 const CONFLICTS = 'Needs review';
 // Packing is the slowest part, above all on a phone. Past this many records, only the workbook is packed.
 const MOST_PACKED = 20000;
@@ -27,6 +29,7 @@ csv           The same tables as CSV files, in UTF-8. An apostrophe is put befor
               0012 for a number: open the workbook there instead.
 diary.ics     Hearings, meetings, deadlines and personal entries, for any calendar. Times have no zone.
 
+"${HISTORY}" lists the changes to each hearing, meeting, deadline and to-do, those in Recently deleted too.
 "${CONFLICTS}" lists each value on which two devices disagreed. The columns that end in "ID" link the tables.
 "Import cases" reads csv/cases.csv, and "Import calendar" diary.ics. To move a whole planner, use a backup file.
 `.replace(/\n/g, '\r\n');
@@ -36,13 +39,16 @@ export const EXPORTED = uniq(['case', 'contact', ...ENTITIES.keys()]);
 
 const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_LIKE })}\r\n`;
 
-/** Writes to `onBytes`. For each of EXPORTED call `startTable(entity)`, then `add(record)` for each of its records; then `finish`. */
+/**
+ * Writes to `onBytes`. For each of EXPORTED call `startTable(entity)`, then `add(record)` for each of its records. Then call
+ * `startHistory()`, `addHistory(slot)` for each item, and `finish`.
+ */
 export const openExport = (recordCount, onBytes) => {
   const zip = openZip(onBytes);
   const plainFile = { isStored: recordCount > MOST_PACKED };
   zip.add('README.txt', READ_ME);
   const workbookPieces = [];
-  const workbook = openWorkbook([...[...ENTITIES.keys()].map(tableName), CONFLICTS], (piece) => workbookPieces.push(piece));
+  const workbook = openWorkbook([...[...ENTITIES.keys()].map(tableName), HISTORY, CONFLICTS], (piece) => workbookPieces.push(piece));
   const diary = zip.open('diary.ics', plainFile);
   diary.write(DIARY_START);
   const names = new Map();
@@ -87,6 +93,10 @@ export const openExport = (recordCount, onBytes) => {
     if (record.conflicts || record.contested) conflicts.push(...conflictsOf(record));
   };
 
+  const startHistory = () => switchTable(HISTORY, HISTORY_COLUMNS);
+
+  const addHistory = (slot) => historyRowsOf(slot, names).forEach(table.addRow);
+
   function* addConflicts() {
     switchTable(CONFLICTS, CONFLICT_COLUMNS);
     for (const conflict of conflicts) yield table.addRow(conflict);
@@ -109,5 +119,5 @@ export const openExport = (recordCount, onBytes) => {
     await zip.end();
   };
 
-  return { startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)), add, finish };
+  return { startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)), add, startHistory, addHistory, finish };
 };

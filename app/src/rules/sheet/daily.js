@@ -4,6 +4,7 @@ import { plural } from '../words/text';
 import { isolate } from './direction';
 import { dateAndTimeOf, describeBriefly, describeItem, listingOf } from './items';
 import { describeClosing, finishPaper, summarise } from './model';
+import { describeTicklers } from './ticklers';
 
 const HEADS = { when: 'Time', what: 'Matter', where: 'Court or place' };
 
@@ -19,7 +20,7 @@ const dueSection = (heading, { listings, isCut }, formats) => ({
 /** `day` is what `readDailySheet` gives. */
 export const describeDailySheet = (day, options, formats) => {
   const { groupBy, withNotes, compact, roomToWrite, recipients } = options;
-  const { date, listings, due } = day;
+  const { date, listings, ticklers, due } = day;
   const describe = (listing) => {
     const { item } = listing;
     const row = (compact ? describeBriefly : describeItem)(listing, { ...day, notes: withNotes ? day.notes : {} }, formats);
@@ -43,7 +44,8 @@ export const describeDailySheet = (day, options, formats) => {
       layout: compact ? 'compact' : 'full',
       heads: rows.length > 0 && (compact ? HEADS : { ...HEADS, result: 'Outcome' }),
       sections: [
-        ...(rows.length ? groups : [{ rows: [{ form: 'remark', text: 'No items', isAlone: true }] }]),
+        ...(rows.length ? groups : [{ rows: [{ form: 'remark', text: 'No items', isAlone: !ticklers.length }] }]),
+        ...(ticklers.length ? [{ heading: 'Advance dates and reviews', rows: describeTicklers(ticklers, date, formats) }] : []),
         ...(due ? [dueSection('Overdue deadlines', due.overdue, formats), dueSection('Coming deadlines', due.coming, formats)] : []),
       ],
       closing: ['End of sheet', plural(rows.length, 'item'), !withNotes && 'Notes left out'],

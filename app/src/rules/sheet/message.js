@@ -24,7 +24,16 @@ const figureLines = ({ date, title, subtitle, flags, income, expense, balance, i
   ...flags.map((text) => ({ text, bold: true })),
 ];
 
-const ROW_LINES = { block: itemLines, line: itemLines, figures: figureLines, remark: ({ text }) => [{ text }] };
+// Plain text cannot be struck through.
+const changeLines = ({ time, device, headline, kind, title, caseNumber, subtitle, flags, changes }) => [
+  { text: joinParts(time, headline, device, ...flags), bold: true },
+  { text: joinParts(title, kind, caseNumber, subtitle) },
+  ...changes.map(({ label, struck, value = 'None' }) => ({
+    text: asFact({ label, text: struck.length ? `${struck.join('; ')} → ${value}` : value }),
+  })),
+];
+
+const ROW_LINES = { block: itemLines, line: itemLines, figures: figureLines, change: changeLines, remark: ({ text }) => [{ text }] };
 
 const rowParagraph = (row) => ({ style: RULE, lines: ROW_LINES[row.form](row) });
 

@@ -2,7 +2,8 @@
 //
 // A paper has a `name` for its file, a `title` that says what it is, a `heading`, a mail's `subject` and whom it goes `to`, and any
 // of a `summary`, `facts`, `warnings` and column `heads`. Its `sections` are [{ heading, rows }], and a row's `form` is 'block' or
-// 'line' (see items.js), 'figures' (see statement.js) or 'remark' ({ text }). Its `layout` names its columns' widths.
+// 'line' (see items.js), 'figures' (see statement.js), 'change' (see changes.js) or 'remark' ({ text }).
+// Its `layout` names its columns' widths.
 import countBy from 'lodash/countBy';
 import { pluralOf } from '../calendar/load';
 import { describeEntity } from '../entities';

@@ -55,7 +55,17 @@ const figures = (row, { heads }) =>
     ${['income', 'expense', 'balance'].map((column) => markup`<p class="${column}" data-head="${heads[column]}">${row[column]}</p>`)}
   </div></article>`;
 
+const writeChange = ({ label, struck, value }) =>
+  markup`<p><span class="label">${label} </span>${struck.map((old) => markup`<del dir="auto">${old}</del> `)}<span dir="auto">${value}</span></p>`;
+
+const change = (row) =>
+  markup`<article class="change"><div class="columns">
+    <div class="when"><b>${row.time}</b><p>${row.device}</p></div>
+    <div class="what">${writeTitle(row)}${writeSubtitle(row)}<p class="label">${row.kind}</p>${writeFlags(row)}</div>
+    <div class="result"><p><b>${row.headline}</b></p>${row.changes.map(writeChange)}</div>
+  </div></article>`;
+
 const remark = ({ text, isAlone, isFaint, isProse }) =>
   markup`<p class="remark ${isAlone && 'alone'} ${isFaint && 'faint'} ${isProse && 'prose'}" dir="auto">${text}</p>`;
 
-export const ROW_WRITERS = { block, line, figures, remark };
+export const ROW_WRITERS = { block, line, figures, change, remark };

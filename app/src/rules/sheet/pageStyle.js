@@ -130,6 +130,15 @@ const LEDGER = `
 .total { padding: 0.7rem 0; border-top: 1pt solid #000; border-bottom: 2.25pt double #000; font-weight: 700; }
 `;
 
+const CHANGES = `
+.change { padding: 0.45rem 0; }
+.changes .when { flex-basis: 7.5rem; }
+.changes .result { flex-basis: 25rem; }
+.change .when p { color: #444; font-size: 0.85rem; }
+.change .when b, .change h3 { font-size: 1rem; }
+.change del { margin-right: 0.2rem; color: #444; }
+`;
+
 // iOS repeats no table head and prints nothing in the margins, so there each item carries the date.
 const ON_IOS_PAPER = `@media print { @supports (-webkit-touch-callout: none) { .dated { display: block; font-size: 0.8rem; } } }`;
 
@@ -175,5 +184,5 @@ export const pageStyle = (paper) => `
   @top-left { content: ''; }
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt ${SANS}; color: #333; }
 }
-${ON_PAPER}${LINES}${COMPACT}${DIARY}${HISTORY}${LEDGER}${ON_IOS_PAPER}${ON_SCREEN}
+${ON_PAPER}${LINES}${COMPACT}${DIARY}${HISTORY}${LEDGER}${CHANGES}${ON_IOS_PAPER}${ON_SCREEN}
 @media screen { body { max-width: ${PAPERS[paper].width}pt; margin: auto; } }`;

@@ -51,8 +51,10 @@ const textOf = (record) => {
 
 const inRecord = (record, wanted, formats) => {
   const { label } = describeEntity(record.entity);
-  const words = record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted);
-  return `${label}${record.date ? ` of ${formats.date(record.date)}` : ''}: ${words}`;
+  const name = record.date ? `${label} of ${formats.date(record.date)}` : label;
+  const onlyFormerly = wanted.some((word) => startsAWord(record.formerWords, word) && !startsAWord(textOf(record), word));
+  if (onlyFormerly) return `History of ${name}: ${excerptOf(record.formerWords, wanted)}`;
+  return `${name}: ${record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted)}`;
 };
 
 /** For a result of `searchCases`: "Found in hearing of 5 Mar 2027: Adjourned for the report". */

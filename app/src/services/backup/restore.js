@@ -7,6 +7,8 @@ import { applyPlan, planRestore, restoreStamp, UNDO_DAYS } from '../../rules/doc
 import { holdsRecords } from '../../rules/documents/snapshot';
 import { undoPlanner } from '../../rules/documents/undoRestore';
 import { deviceRecordId } from '../../rules/entities/device';
+import { addsLines } from '../../rules/history/lines';
+import { writeHistory } from '../../rules/history/write';
 import { Refusal } from '../../rules/refusal';
 import { randomBytes } from '../cloud/sealing';
 import { hasPassed, markTime } from '../store/age';
@@ -22,24 +24,33 @@ const UNDO_MS = UNDO_DAYS * DAY_MS;
 /** What Needs review calls the maker of a restore's edits. */
 const EDITOR = { name: ['Restored backup'], deleted: [false] };
 
+/** An item that needs no `fields` written may still lack lines of History that the copy has. */
+const withLines = (planFor) => (slot, wanted) => {
+  const fields = planFor(slot, wanted);
+  return (fields || (slot && addsLines(wanted?.history, slot))) && { fields, restored: wanted?.history };
+};
+
 /** Returns the stamp of its edits, and how many records they changed. */
-const writeDifferences = async (tx, copy, planFor, { now, onProgress }) => {
+const writeDifferences = async (tx, copy, planFor, { now, cause, onProgress }) => {
   const action = await nextStamp(tx, now);
   const stamp = restoreStamp(toHex(randomBytes(6)), (await readSummary(tx, copy)).createdAt, action.at);
   const write = async (differences) => {
-    const slots = differences.map(({ slot, plan }) => ({ ...slot, document: applyPlan(slot.document, plan, stamp) }));
+    const slots = differences.map(({ slot, plan: { fields, restored } }) => {
+      const document = fields ? applyPlan(slot.document, fields, stamp) : slot.document;
+      return { ...slot, document: writeHistory(slot, document, { stamp: action, cause, restored }) };
+    });
     await saveSlots(tx, slots);
     await queueSlots(tx, slots, action);
   };
 
   let changed = 0;
   const visit = (differences) => {
-    changed += differences.length;
+    changed += differences.filter(({ plan }) => plan.fields).length;
     return write(differences);
   };
-  await compareWithCopy(tx, copy, { planFor, visit, onProgress });
+  await compareWithCopy(tx, copy, { planFor: withLines(planFor), visit, onProgress });
   const editor = { id: deviceRecordId(stamp.by), entity: 'device', document: newDocument(undefined, stamp.at) };
-  if (changed) await write([{ slot: editor, plan: EDITOR }]);
+  if (changed) await write([{ slot: editor, plan: { fields: EDITOR } }]);
   return { stamp, changed };
 };
 
@@ -52,7 +63,7 @@ export const restoreCopy = (store, copy, { onProgress } = {}) =>
     const now = store.now();
     const safetyCopy = { name: uuid(), id: uuid(), key: toBase64(randomBytes(32)) };
     const { counts } = await writeSnapshot(pagesIn(tx), safetyCopy, { createdAt: now }, (part, data) => addPart(tx, safetyCopy, part, data));
-    const { stamp, changed } = await writeDifferences(tx, copy, planRestore, { now, onProgress });
+    const { stamp, changed } = await writeDifferences(tx, copy, planRestore, { now, cause: 'restore', onProgress });
 
     const { last, earlier } = await readRestores(tx);
     const made = { at: now, mark: await markTime(tx, now), stamp, copy: safetyCopy, wasEmpty: !holdsRecords(counts) };
@@ -91,7 +102,7 @@ export const planUndo = async (db) => {
 export const undoRestore = (store, { onProgress } = {}) =>
   store.transaction(async (tx) => {
     const { copy, planFor } = await planUndo(tx);
-    const { changed } = await writeDifferences(tx, copy, planFor, { now: store.now(), onProgress });
+    const { changed } = await writeDifferences(tx, copy, planFor, { now: store.now(), cause: 'undoRestore', onProgress });
     await writeRestores(tx, { earlier: (await readRestores(tx)).earlier });
     return changed;
   });

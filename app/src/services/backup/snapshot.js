@@ -1,6 +1,7 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { documentFromText } from '../../rules/documents/documentText';
 import { toSnapshotRecord } from '../../rules/documents/snapshot';
+import { historyInOrder } from '../../rules/history/lines';
 import { digest } from '../cloud/sealing';
 import { letOthersRun } from '../platform/letOthersRun';
 import { lastStamp } from '../store/stamps';
@@ -28,7 +29,8 @@ export const scanSnapshot = async (readPage, visit) => {
 
   for (let rows = await readPage(''); rows.length; rows = await readPage(rows[rows.length - 1].id)) {
     for (const { id, entity, document } of rows) {
-      const text = JSON.stringify(toSnapshotRecord({ id, entity, document: documentFromText(document) }));
+      const slot = { id, entity, document: documentFromText(document) };
+      const text = JSON.stringify({ ...toSnapshotRecord(slot), history: historyInOrder(slot) });
       counts[entity] = (counts[entity] ?? 0) + 1;
       texts.push(text);
       length += text.length;

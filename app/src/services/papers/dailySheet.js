@@ -3,6 +3,7 @@ import max from 'lodash/max';
 import { addDays } from '../../rules/calendar/dates';
 import { describeHolidayGap, readClosedDays } from '../planner/deadlines/closedDays';
 import { listDueSoon, listOverdue } from '../planner/deadlines/deadlines';
+import { listTicklers } from '../planner/deadlines/ticklers';
 import { listDays } from '../planner/diary/agenda';
 import { findPrevious, listEarlierNotes } from '../planner/hearings/chains';
 import { getRecords, listWithCases } from '../planner/records';
@@ -38,6 +39,7 @@ export const readDailySheet = readPaper(async (db, { date, today, withDeadlines 
   return {
     date,
     listings,
+    ticklers: await listTicklers(db, { date, today }),
     closed: (await readClosedDays(db, range))[date],
     previous: await findPrevious(db, hearingIds),
     notes: Object.fromEntries(ids.map((id) => [id, [...(earlierNotes[id] ?? []), ...(ownNotes[id] ?? [])]])),

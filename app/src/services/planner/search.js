@@ -6,6 +6,7 @@ import without from 'lodash/without';
 import zip from 'lodash/zip';
 import { searchTerms } from '../../rules/words/searchTerms';
 import { catchUpSearch } from '../derived/search';
+import { addFormerWords } from './history';
 import { getRecords } from './records';
 
 // In notes and items, a shorter start would match most of them and be slow to read.
@@ -113,6 +114,10 @@ export const searchCases = async (db, { typed, limit }) => {
   const apart = await findApart(db, typed, { except: [...directIds, ...whole.map(({ caseId }) => caseId)], wanted });
 
   const leads = [...whole, ...apart];
+  await addFormerWords(
+    db,
+    leads.flatMap(({ found }) => found)
+  );
   const caseIds = leads.flatMap(({ caseId }) => caseId ?? []);
   const cases = caseIds.length ? await getRecords(db, caseIds) : {};
   const indirect = leads.filter(({ caseId }) => !caseId || cases[caseId]).map(({ caseId, found }) => ({ legalCase: cases[caseId], found }));

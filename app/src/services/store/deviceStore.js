@@ -8,8 +8,12 @@ const storeNumber = async () => (await readSetting('storeNumber')) ?? 1;
 
 // The code that uses the database loads while the database starts, which in a browser is a quarter of the launch.
 const open = async () => {
-  const [connection, { openPlanner }] = await Promise.all([connect(`planner-${await storeNumber()}.sqlite`), import('./openPlanner')]);
-  return openPlanner(connection, { onProgress: (progress) => onProgress?.(progress) });
+  const [connection, { openPlanner }, { deviceLabel }] = await Promise.all([
+    connect(`planner-${await storeNumber()}.sqlite`),
+    import('./openPlanner'),
+    import('../cloud/deviceName'),
+  ]);
+  return openPlanner(connection, { deviceLabel: deviceLabel(), onProgress: (progress) => onProgress?.(progress) });
 };
 
 /** This device's store, opened once for the screens and for background runs. `onProgress` is that of `openStore`. */

@@ -20,12 +20,13 @@ const PRAGMAS = [
 
 /**
  * The planner's store on one SQLite connection ({ all, close, vault }). `onProgress` hears `{ done, total }` if it has to be rebuilt first.
+ * History calls this device by its `deviceLabel` until it has a name in an account.
  *
  * Reads on the store itself never wait, so they can see a transaction that is still open; listeners hear of its end, even a
  * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
  */
-export const openStore = async (connection, { now = Date.now, onProgress = () => {} } = {}) => {
-  const reader = { ...readerOn(connection), stint: beginStint({}) };
+export const openStore = async (connection, { now = Date.now, onProgress = () => {}, deviceLabel } = {}) => {
+  const reader = { ...readerOn(connection), stint: beginStint({}), deviceLabel };
   const listeners = new Set();
   const inTurn = oneAtATime();
   let inLine = 0;

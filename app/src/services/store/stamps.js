@@ -1,4 +1,4 @@
-// A stamp ({ by, seq, at }) says who made an edit, in which user action, and when. Merging takes an edit to know all earlier ones with
+// A stamp ({ by, seq, at, deviceName }) says who made an edit, in which user action, and when. Merging takes an edit to know all earlier ones with
 // the same `by`. So `by` names one stint of the store, which lasts from its opening until it is closed or forgets a record.
 // A copy of its file can therefore never carry one on.
 import { v4 as uuid } from 'uuid';
@@ -16,10 +16,14 @@ export const beginStint = (stint) => Object.assign(stint, { name: uuid().slice(0
 
 const stampFrom = async (db, sql, now) => {
   const device = await db.get(sql);
-  return { by: editorOf(device.id, db.stint.name), seq: device.seq, at: timeOf(now, device) };
+  return { by: editorOf(device.id, db.stint.name), seq: device.seq, at: timeOf(now, device), deviceName: device.name ?? db.deviceLabel };
 };
 
-export const nextStamp = (tx, now) => stampFrom(tx, 'UPDATE device SET seq = seq + 1 RETURNING *', now);
+/** The meta value that holds this device's name in its account. */
+export const INTRODUCED_AS = 'introducedAs';
+
+export const nextStamp = (tx, now) =>
+  stampFrom(tx, `UPDATE device SET seq = seq + 1 RETURNING *, (SELECT value ->> '$' FROM meta WHERE name = '${INTRODUCED_AS}') AS name`, now);
 
 /** The stamp under which sync queues a record that no user action changed. */
 export const lastStamp = (db, now) => stampFrom(db, 'SELECT * FROM device', now);

@@ -2,7 +2,7 @@ import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
 import { getRecord } from '../planner/records';
 import { readMeta, writeMeta } from '../store/meta';
-import { noteServerTime, readDeviceId } from '../store/stamps';
+import { noteServerTime, readDeviceId, INTRODUCED_AS } from '../store/stamps';
 import { dropSettledArrivals } from './arrivals';
 import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';
@@ -17,7 +17,6 @@ import { openWire } from './wire';
 
 const MOST_ROUNDS = 5;
 const NO_ROOM = 507;
-const INTRODUCED_AS = 'introducedAs';
 
 /** Tells the other devices what this one is called, for "Needs review". It says a name once, as a clone may give the record another. */
 const introduceDevice = async (store, name) => {

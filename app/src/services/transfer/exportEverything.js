@@ -1,6 +1,9 @@
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import { EXPORTED, openExport } from '../../rules/export';
+import { KINDS_WITH_HISTORY } from '../../rules/history/lines';
+import { forSlots } from '../store/slots';
+import { IN_LIST } from '../store/sql';
 import { inTurns, pause } from './inTurns';
 
 const RECORDS_A_READ = 250;
@@ -16,6 +19,10 @@ const listKeys = async (db) => {
 
 function* addAll(zip, rows) {
   for (const { data } of rows) yield zip.add(JSON.parse(data));
+}
+
+function* addHistories(zip, slots) {
+  for (const slot of slots) yield zip.addHistory(slot);
 }
 
 /** Takes about as much as is worth one call to the file system off the front of `pieces`. */
@@ -55,6 +62,11 @@ export const exportEverything = (store, append, onProgress) =>
         if (done) onProgress?.(done / total);
       }
     }
+    zip.startHistory();
+    await forSlots(tx, `+entity ${IN_LIST}`, [JSON.stringify([...KINDS_WITH_HISTORY, 'personalEntry'])], async (slots) => {
+      await inTurns(addHistories(zip, slots));
+      await handOver(BYTES_AN_APPEND);
+    });
     await zip.finish(inTurns);
     await handOver(0);
   });

@@ -1,0 +1,28 @@
+// A tickler brings something before the lawyer on a day on which nothing is due: a deadline's advance date, or the day on which a case
+// or a to-do is to be reviewed. It is { item, legalCase, date, done }.
+import { addDays } from '../calendar/dates';
+import { dueDateOf } from '../entities/deadline';
+import { titleOf } from '../words/fieldWords';
+import { closedOn } from './courts';
+
+export const USUAL_ADVANCE_DAYS = 7;
+
+/** How far an advance date goes back to find an open day. Deeper than that in a court's closing, it stays where its lead puts it. */
+export const MOST_DAYS_BACK = 45;
+
+/** The last open day that leaves the whole lead before the due date. It is never stored, and so follows its deadline and the calendar. */
+export const advanceDateOf = (deadline, court) => {
+  const byLead = addDays(dueDateOf(deadline), -deadline.advanceDays);
+  for (let back = 0; back <= MOST_DAYS_BACK; back++) if (!closedOn(addDays(byLead, -back), court)) return addDays(byLead, -back);
+  return byLead;
+};
+
+export const isAdvanceDone = (deadline) => deadline.advanceDoneFor === dueDateOf(deadline);
+
+/** { kind, title, caseTitle, due }, in words. */
+export const describeTickler = ({ item, legalCase }, formats) => ({
+  kind: item.entity === 'deadline' ? 'Advance date' : 'Review',
+  title: titleOf(item),
+  caseTitle: item.entity !== 'case' && legalCase.title,
+  due: item.entity === 'deadline' && `Due ${formats.date(dueDateOf(item))}`,
+});

@@ -1,0 +1,58 @@
+// The one writer of History, for drafts and for restores. It compares an item before and after, so no action has to say what it did.
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import size from 'lodash/size';
+import uniqWith from 'lodash/uniqWith';
+import { deletionsOf } from '../documents/document';
+import { toRecord } from '../documents/record';
+import { aspectsOf, rivalAspectsOf } from './aspects';
+import { hasHistory, historyOf, lineId } from './lines';
+
+/** `earlier` has the aspects that were shown, then those of any rivals that are gone with them. */
+const changesBetween = (earlier, now) => {
+  const changes = {};
+  for (const name in Object.assign({}, now, ...earlier)) {
+    const others = earlier.map((aspects) => aspects[name]).filter((value) => !isEqual(value, now[name]));
+    if (others.length) changes[name] = [now[name] ?? null, ...uniqWith(others.filter(Boolean), isEqual)];
+  }
+  return changes;
+};
+
+const eventBetween = (was, is, settledFields) => {
+  if (was.deletedAt && !is.deletedAt) return 'back';
+  if (is.deletedAt && !was.deletedAt) return 'deleted';
+  return settledFields.length || (was.contested && !is.contested) ? 'settled' : 'changed';
+};
+
+/** [event, changes], or nothing if no aspect differs. */
+const compare = (before, after) => {
+  const is = toRecord(after);
+  if (!before.document.edits.length) return ['entered', changesBetween([{}], omit(aspectsOf(is), 'entity', 'caseId'))];
+
+  const was = toRecord(before);
+  const settledFields = Object.keys(was.conflicts ?? {}).filter((field) => was.entity === is.entity && !is.conflicts?.[field]);
+  const changes = changesBetween([aspectsOf(was), ...settledFields.flatMap((field) => rivalAspectsOf(was, field))], aspectsOf(is));
+  const event = eventBetween(was, is, settledFields);
+  if (event === 'deleted' && deletionsOf(after.document).some(({ values }) => values.deleted === is.caseId)) return ['deletedWithCase', changes];
+  return event === 'changed' && isEmpty(changes) ? undefined : [event, changes];
+};
+
+/**
+ * `document` with the one line that tells how it differs from `before`, the slot as the action found it. Called again in the same
+ * action, it writes that line anew. `stamp` is the action's, and a restore gives the lines that its copy has as `restored`.
+ */
+export const writeHistory = (before, document, { stamp, cause, restored }) => {
+  if (!hasHistory(before) && before.entity !== 'personalEntry') return document;
+  const [event, changes] = compare(before, { ...before, document }) ?? [];
+  if (!hasHistory(before) && !restored && !changes?.entity) return omit(document, 'history');
+
+  const isNew = event === 'entered';
+  const isBack = isNew && cause === 'restore';
+  const entered = { 0: [document.createdAt, null, 'entered', {}] };
+  const held = isNew ? isBack && !restored && entered : (historyOf(before) ?? entered);
+  const history = { ...restored, ...held };
+  if (event)
+    history[lineId(size(history), stamp.by)] = [stamp.at, stamp.deviceName ?? null, isBack ? 'back' : event, changes, ...(cause ? [cause] : [])];
+  return { ...document, history };
+};

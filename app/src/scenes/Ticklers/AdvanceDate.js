@@ -1,0 +1,52 @@
+import { useController, useWatch } from 'react-hook-form';
+import Chip from '../../components/controls/Chip';
+import Toggle from '../../components/controls/Toggle';
+import TextField from '../../components/form/TextField';
+import Row from '../../components/layout/Row';
+import { advanceDateOf, isAdvanceDone } from '../../rules/deadlines/ticklers';
+import { advanceDays as leadRule, date as dateRule } from '../../rules/entities/fields';
+import { useCourt } from '../../state/closedDays';
+import { useFormats } from '../../state/core/locale';
+import { useTickAdvance, useUsualAdvanceDays } from '../../state/ticklers';
+
+const NAME = 'advanceDays';
+
+export const AdvanceBox = ({ deadline }) => {
+  const tick = useTickAdvance();
+  const done = isAdvanceDone(deadline);
+  return <Toggle role="checkbox" name={`Advance date: ${deadline.description}`} value={done} onChange={() => tick(deadline, !done)} />;
+};
+
+/** For the screen of a deadline that has one. */
+export const AdvanceDateRow = ({ deadline, canChange }) => {
+  const formats = useFormats();
+  const court = useCourt(deadline.caseId);
+  return (
+    <Row
+      icon="calendar-range"
+      title="Advance date"
+      detail={court ? formats.longDate(advanceDateOf(deadline, court)) : ' '}
+      trailing={canChange && !deadline.done && <AdvanceBox deadline={deadline} />}
+    />
+  );
+};
+
+/** For a deadline's form. Switched on, it takes the lead from Settings. */
+export const AdvanceDateSwitch = () => {
+  const { field } = useController({ name: NAME });
+  const usual = useUsualAdvanceDays();
+  const isOn = (field.value ?? null) !== null;
+  return <Chip role="switch" label="Advance date" checked={isOn} onPress={() => field.onChange(isOn ? null : usual)} />;
+};
+
+/** The lead and the day that it gives, while the switch is on. */
+export const AdvanceDateField = ({ caseId }) => {
+  const formats = useFormats();
+  const court = useCourt(caseId);
+  const [typedLead = null, typedDate] = useWatch({ name: [NAME, 'date'] });
+  if (typedLead === null) return null;
+  const [advanceDays, date] = [leadRule.safeParse(typedLead).data, dateRule.safeParse(typedDate).data];
+  const hint =
+    court && advanceDays && date ? formats.longDate(advanceDateOf({ date, advanceDays }, court)) : 'It needs a number of days, and a due date.';
+  return <TextField name={NAME} label="Days in advance" inputMode="numeric" hint={hint} selectTextOnFocus />;
+};

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import Button from '../../components/controls/Button';
+import Row from '../../components/layout/Row';
+import Stack from '../../components/layout/Stack';
+import { KINDS } from '../../components/records/kinds';
+import TimeBlock from '../../components/records/TimeBlock';
+import { describeTickler } from '../../rules/deadlines/ticklers';
+import { joinParts } from '../../rules/words/text';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useReviewOn } from '../../state/ticklers';
+import { AdvanceBox } from './AdvanceDate';
+
+const FOLDED = 3;
+const STEP = 25;
+
+const TicklerRow = ({ tickler, date }) => {
+  const go = useGo();
+  const formats = useFormats();
+  const reviewOn = useReviewOn();
+  const { item } = tickler;
+  const { kind, title, caseTitle, due } = describeTickler(tickler, formats);
+  return (
+    <Row
+      lead={<TimeBlock icon={KINDS[item.entity].icon} tone="accent" otherwise={kind.replace(' ', '\n')} />}
+      title={title}
+      subtitle={caseTitle}
+      detail={joinParts(due, tickler.date < date && `Since ${formats.date(tickler.date)}`)}
+      tone={tickler.done ? 'muted' : undefined}
+      trailing={
+        due ? (
+          <AdvanceBox deadline={item} />
+        ) : (
+          <Button compact kind="plain" label="Reviewed" name={`Reviewed: ${title}`} onPress={() => reviewOn(item)} />
+        )
+      }
+      opens={item.id}
+      onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}
+    />
+  );
+};
+
+/** The advance dates and reviews of the day `date`. */
+const Ticklers = ({ ticklers, date }) => {
+  const [limit, setLimit] = useState(FOLDED);
+  if (!ticklers.length) return null;
+  return (
+    <Stack role="group" aria-label="Advance dates and reviews">
+      {ticklers.slice(0, limit).map((tickler) => (
+        <TicklerRow key={tickler.item.id} tickler={tickler} date={date} />
+      ))}
+      {ticklers.length > limit && (
+        <Button
+          compact
+          kind="plain"
+          icon="chevron-down"
+          label={`${(ticklers.length - limit).toLocaleString('en')} more to look at`}
+          onPress={() => setLimit(limit + STEP)}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export default Ticklers;

@@ -1,0 +1,53 @@
+// Advance dates and days of review: see rules/deadlines/ticklers.js.
+import sortBy from 'lodash/sortBy';
+import { addDays } from '../../../rules/calendar/dates';
+import { advanceDateOf, isAdvanceDone, MOST_DAYS_BACK } from '../../../rules/deadlines/ticklers';
+import { dueDateOf } from '../../../rules/entities/deadline';
+import { listWithCases } from '../records';
+import { readCourts } from './closedDays';
+
+/** The listings, with the `advanceDate` of each that has one. */
+export const withAdvanceDates = async (db, listings) => {
+  if (!listings.some(({ item }) => item.advanceDays)) return listings;
+  const courtOf = await readCourts(db);
+  const dated = async (listing) => ({ ...listing, advanceDate: advanceDateOf(listing.item, await courtOf(listing.legalCase)) });
+  return Promise.all(listings.map((listing) => (listing.item.advanceDays ? dated(listing) : listing)));
+};
+
+const FILED = 'item.key IN (SELECT key FROM lookups WHERE kind = ? AND value BETWEEN ? AND ?)';
+
+/** The ticklers of a day, outside the archive. Today also has those that were missed, for as long as their deadline is still to come. */
+export const listTicklers = async (db, { date, today }) => {
+  const from = date === today ? '' : date;
+  const advances = await listWithCases(db, `WHERE ${FILED} AND +item.sortKey >= ?`, [
+    'advance',
+    from,
+    addDays(date, MOST_DAYS_BACK),
+    addDays(date, 1),
+  ]);
+  const reviews = await listWithCases(db, `WHERE ${FILED}`, ['review', from, date]);
+  const ticklers = [
+    ...(await withAdvanceDates(db, advances)).map(({ item, legalCase, advanceDate }) => ({
+      item,
+      legalCase,
+      date: advanceDate,
+      done: isAdvanceDone(item),
+    })),
+    ...reviews.map(({ item, legalCase }) => ({ item, legalCase: item.entity === 'case' ? item : legalCase, date: item.reviewOn, done: false })),
+  ];
+  const isShown = (tickler) =>
+    tickler.legalCase?.status === 'active' && (tickler.date === date || (date === today && tickler.date < date && !tickler.done));
+  return sortBy(ticklers.filter(isShown), ['item.date', 'date', 'item.id']);
+};
+
+/** The tick is for the due date as it stands, so a deadline that moves has its advance date to come again. */
+export const setAdvanceDone = (draft, shown, done) => draft.update(shown, { advanceDoneFor: done ? dueDateOf(shown) : null });
+
+/** For a case or a to-do; with null, it has been reviewed. */
+export const setReviewOn = (draft, shown, reviewOn) => draft.update(shown, { reviewOn });
+
+/** The first day on which a case, or a to-do in it, is to be reviewed; null if there is none. */
+export const firstReviewIn = (caseId) =>
+  `(SELECT min(reviewed.data ->> 'reviewOn') FROM lookups CROSS JOIN records reviewed USING (key) WHERE kind = 'reviewInCase' AND value = ${caseId})`;
+
+export const readFirstReview = async (db, caseId) => (await db.get(`SELECT ${firstReviewIn('?')} AS date`, [caseId])).date;
