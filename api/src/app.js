@@ -9,6 +9,7 @@ const { authRoutes } = require('./controllers/auth');
 const { backupRoutes } = require('./controllers/backup');
 const { checkpointRoutes } = require('./controllers/checkpoints');
 const { deviceRoutes } = require('./controllers/devices');
+const { fileRoutes } = require('./controllers/files');
 const { healthRoutes } = require('./controllers/health');
 const { newsRoutes } = require('./controllers/news');
 const { syncRoutes } = require('./controllers/sync');
@@ -66,6 +67,7 @@ const createApp = (context) => {
     .use('/sync/pull', compact)
     .use('/sync', syncRoutes(context))
     .use('/backup', api, signedIn, limited, declared, compact, backupRoutes(context))
+    .use('/files', api, signedIn, limited, declared, fileRoutes(context))
     .use('/devices', api, signedIn, deviceRoutes(context))
     .use('/account', api, signedIn, accountRoutes(context))
     .use('/auth', api, authRoutes(context))

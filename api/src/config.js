@@ -23,6 +23,12 @@ const LIMITS = {
   summaryBytes: 16 * KB,
   unfinishedBackups: 5,
   unfinishedBackupMs: DAY,
+  // A document of 50 MB, once it is sealed.
+  fileBytes: 51 * MB,
+  fileChunks: 1000,
+  chunkBytes: MB,
+  filesBytes: 5000 * MB,
+  unlistedFileMs: 30 * DAY,
   devices: 100,
   // Under the minute after which nginx, and iOS, give up on a silent connection.
   newsWaitMs: 45000,
@@ -79,6 +85,7 @@ const environment = z
     FAILURES_PER_ACCOUNT: wholeNumber(1, 1e9),
     ACCOUNT_LIMIT_MB: wholeNumber(1, 1e6).transform((size) => size * MB),
     BACKUP_LIMIT_MB: wholeNumber(1, 1e6).transform((size) => size * MB),
+    FILES_LIMIT_MB: wholeNumber(0, 1e6).transform((size) => size * MB),
   })
   .partial();
 
@@ -100,6 +107,7 @@ const optionsFromEnvironment = (variables) => {
       failuresPerAccount: env.FAILURES_PER_ACCOUNT,
       accountBytes: env.ACCOUNT_LIMIT_MB,
       backupBytes: env.BACKUP_LIMIT_MB,
+      filesBytes: env.FILES_LIMIT_MB,
     },
   };
 };

@@ -11,7 +11,12 @@ const removeSomeParts = (table, owner) => async (tx, userId) => {
   return (await tx.all(`DELETE FROM ${table} WHERE user_id = $userId AND (${owner}, part) IN (${some}) RETURNING part`, { userId })).length;
 };
 
-const STEPS = [records.removeSome, removeSomeParts('backup_parts', 'backup_id'), removeSomeParts('checkpoint_parts', 'checkpoint_id')];
+const STEPS = [
+  records.removeSome,
+  removeSomeParts('backup_parts', 'backup_id'),
+  removeSomeParts('checkpoint_parts', 'checkpoint_id'),
+  removeSomeParts('file_chunks', 'file_id'),
+];
 
 /** Removes what a closed account holds, in transactions short enough to hold nobody up. If it is cut, the next purge goes on. */
 const eraseAccount = async (db, userId) => {
@@ -20,4 +25,4 @@ const eraseAccount = async (db, userId) => {
   await db.emptyLog();
 };
 
-module.exports = { eraseAccount };
+module.exports = { BETWEEN_STEPS_MS, eraseAccount };

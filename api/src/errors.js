@@ -23,6 +23,7 @@ const REFUSALS = {
   server_error: [500, 'The server failed. Try again later.'],
   unavailable: [503, 'The server cannot reach its database. Try again later.'],
   account_full: [507, "This account's storage is full."],
+  files_full: [507, "This account's room for documents is full."],
   disk_full: [507, "The server's disk is full or cannot be written. Nothing was stored."],
 };
 

@@ -60,13 +60,13 @@ const signUp = (url, credentials = newCredentials()) => openSession(url, '/auth/
 
 const signIn = (url, credentials, deviceLabel = 'Tablet') => openSession(url, '/auth/signin', { ...credentials, deviceLabel });
 
-const newRow = ({ baseVersion = 0, data = sealed(), ...row } = {}) => ({
+const newRow = ({ baseVersion = 0, data = sealed(), files, ...row } = {}) => ({
   seq: 1,
   entity: 'hearing',
   recordId: randomUUID(),
   op: 'upsert',
   ...row,
-  payload: { baseVersion, data },
+  payload: { baseVersion, data, files },
 });
 
 const newRows = (count, bytes) => Array.from({ length: count }, (_, index) => newRow({ seq: index + 1, data: sealed(bytes) }));

@@ -19,6 +19,7 @@ const GUARDED_ROUTES = [
   ...['/devices', '/sync/pull', '/sync/news', '/sync/checkpoint', `/sync/checkpoint/${randomUUID()}`, '/backup', `/backup/${randomUUID()}`].map(
     (route) => ['get', route]
   ),
+  ...['/files', `/files/${randomUUID()}/0`].flatMap((route) => ['get', 'post'].map((method) => [method, route])),
   ...['/account', `/devices/${randomUUID()}`].map((route) => ['delete', route]),
 ];
 
@@ -26,11 +27,14 @@ const GUARDED_ROUTES = [
 const busyAccount = async (server) => {
   const phone = await signUp(server.url);
   const tablet = await signIn(server.url, phone.credentials);
-  const rows = [newRow(), newRow({ op: 'delete' })];
+  const files = [randomUUID()];
+  dataOf(await phone.post('/files', { id: files[0], chunks: 2, size: 20 }));
+  dataOf(await connect(server.url, phone.token, { 'content-type': 'application/octet-stream' }).post(`/files/${files[0]}/0`, sealed(6)));
+  const rows = [newRow({ files }), newRow({ op: 'delete' })];
   const { epoch, head } = dataOf(await phone.push(rows));
   dataOf(await phone.post('/sync/checkpoint', { id: randomUUID(), epoch, through: head, live: 1, part: 0, data: sealed(), last: true }));
   const backupId = await phone.backUp([sealed(), sealed()]);
-  dataOf(await phone.post('/backup', { id: randomUUID(), part: 0, data: sealed() }));
+  dataOf(await phone.post('/backup', { id: randomUUID(), part: 0, data: sealed(), files }));
   await connect(server.url).post('/auth/signin', { ...phone.credentials, signInKey: sealed() });
   return { phone, tablet, rows, backupId };
 };

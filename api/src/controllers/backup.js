@@ -6,12 +6,19 @@ const { writeInFormat } = require('../formats');
 const { base64, idParams, jsonBody, parse, partQuery, uuid } = require('../middleware/input');
 const { answer } = require('../middleware/reply');
 const backups = require('../models/backups');
+const files = require('../models/files');
 const users = require('../models/users');
 
 const noSuchBackup = () => new Refusal('not_found', { message: 'This backup, or this part of it, is not on the server.' });
 
 const backupRoutes = ({ db, now, limits }) => {
-  const partBody = z.object({ id: uuid, part: z.int32().min(0), data: base64, summary: base64.max(limits.summaryBytes).nullable().default(null) });
+  const partBody = z.object({
+    id: uuid,
+    part: z.int32().min(0),
+    data: base64,
+    summary: base64.max(limits.summaryBytes).nullable().default(null),
+    files: z.array(uuid).default([]),
+  });
 
   const upload = (req) =>
     writeInFormat(db, req, async (tx, user) => {
@@ -22,7 +29,7 @@ const backupRoutes = ({ db, now, limits }) => {
       if (part < backup.parts) return { id, complete: backups.isComplete(backup), lastBackupAt: user.lastBackupAt };
       if (backups.isComplete(backup)) throw new Refusal('bad_request', { message: 'This backup is already complete.' });
       if (part > backup.parts) throw new Refusal('part_missing');
-      const size = backup.size + data.length;
+      const size = backup.size + data.length + body.files.join('').length;
       if (size > limits.backupBytes || part >= limits.backupParts) {
         throw new Refusal('backup_too_large', {
           message: `A backup holds at most ${inMegabytes(limits.backupBytes)}, in ${limits.backupParts} parts.`,
@@ -33,6 +40,7 @@ const backupRoutes = ({ db, now, limits }) => {
       const others = all.filter((other) => other !== backup && backups.isComplete(other) === complete);
       const at = now();
       await backups.addPart(tx, { ...body, userId: user.id, size, at });
+      await files.listForBackup(tx, user.id, body);
       await backups.remove(tx, user.id, others.slice((complete ? limits.backupsKept : limits.unfinishedBackups) - 1));
       const lastBackupAt = complete ? at : user.lastBackupAt;
       if (complete) await users.setLastBackup(tx, user.id, lastBackupAt);

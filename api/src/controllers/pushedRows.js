@@ -1,6 +1,8 @@
 const { z } = require('zod');
 const { inMegabytes } = require('../config');
-const { base64, describeIssue } = require('../middleware/input');
+const { base64, describeIssue, uuid } = require('../middleware/input');
+
+const MOST_FILES = 20;
 
 const name = z.string().regex(/^[\w.:-]{1,64}$/, 'must be 1 to 64 letters, digits or _ . : -');
 
@@ -9,7 +11,7 @@ const pushedRow = z.object({
   entity: name,
   recordId: name,
   op: z.enum(['upsert', 'delete']),
-  payload: z.object({ baseVersion: z.int().min(0).nullish(), data: base64 }),
+  payload: z.object({ baseVersion: z.int().min(0).nullish(), data: base64, files: z.array(uuid).max(MOST_FILES).optional() }),
 });
 
 // A bad row is named by whatever of these it has, and nothing else of it is sent back.

@@ -5,6 +5,7 @@ const { Refusal } = require('../errors');
 const { requireFormat, writeInFormat } = require('../formats');
 const { jsonBody, parse, version } = require('../middleware/input');
 const { answer } = require('../middleware/reply');
+const files = require('../models/files');
 const records = require('../models/records');
 const users = require('../models/users');
 const { sortOutRows } = require('./pushedRows');
@@ -29,13 +30,14 @@ const syncRoutes = ({ db, news, now, limits }) => {
 
     const time = now();
     const firstVersion = Math.max(user.head + 1, time);
-    const stored = Array.from(rows.values(), ({ recordId, entity, op, payload: { data } }, index) => ({
+    const stored = Array.from(rows.values(), ({ recordId, entity, op, payload }, index) => ({
       recordId,
       entity,
       version: firstVersion + index,
       deletedAt: op === 'delete' ? time : null,
-      size: records.sizeOf(data),
-      data,
+      size: records.sizeOf(payload.data),
+      data: payload.data,
+      files: payload.files,
     }));
     const recordBytes = user.recordBytes + totalSize(stored) - totalSize(replaced);
     if (recordBytes > Math.max(limits.accountBytes, user.recordBytes)) {
@@ -44,6 +46,7 @@ const syncRoutes = ({ db, news, now, limits }) => {
 
     const head = stored.at(-1).version;
     await records.store(tx, user.id, stored, { allNew: !replaced.length });
+    await files.listForRecords(tx, user.id, stored);
     await users.issueHead(tx, { id: user.id, head, recordBytes });
     return { head, accepted: stored.map((row) => ({ seq: rows.get(row.recordId).seq, recordId: row.recordId, version: row.version })) };
   };

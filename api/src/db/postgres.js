@@ -10,7 +10,7 @@ const RELISTEN_MS = 1000;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const dialect = {
-  types: { uuid: 'UUID', key: 'TEXT COLLATE "C"' },
+  types: { uuid: 'UUID', key: 'TEXT COLLATE "C"', bytes: 'BYTEA' },
   begin: 'BEGIN',
   forUpdate: 'FOR UPDATE',
   lockSchema: (tx) => tx.run(`SELECT pg_advisory_xact_lock(${SCHEMA_LOCK})`),

@@ -9,7 +9,7 @@ const PATIENCE_MS = 30000;
 const LOG_PATIENCE_MS = 10000;
 
 const dialect = {
-  types: { uuid: 'TEXT', key: 'TEXT' },
+  types: { uuid: 'TEXT', key: 'TEXT', bytes: 'BLOB' },
   // A write transaction holds the whole file, so it needs no further lock.
   begin: 'BEGIN IMMEDIATE',
   forUpdate: '',
