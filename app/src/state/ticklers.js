@@ -1,10 +1,16 @@
 import { USUAL_ADVANCE_DAYS } from '../rules/deadlines/ticklers';
 import { PREFERENCES_ID } from '../rules/entities/preferences';
+import { CASE_COURT } from '../services/planner/deadlines/closedDays';
 import * as ticklers from '../services/planner/deadlines/ticklers';
 import { useFormats } from './core/locale';
 import { action, queryHook } from './core/queries';
 import { nameRecord, useRecord } from './core/records';
 import { useUndoable } from './ui/useUndoable';
+
+/** { date, ticklers }. While the next day's are on their way, they are still the last's. */
+export const useTicklers = queryHook(async (store, day) => ({ date: day.date, ticklers: await ticklers.listTicklers(store, day) }), {
+  reads: ['deadline', 'todo', ...CASE_COURT],
+});
 
 export const useFirstReview = queryHook(ticklers.readFirstReview, { reads: ['case', 'todo'] });
 

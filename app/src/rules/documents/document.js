@@ -1,10 +1,11 @@
 // A document is all that is known of a record (documentText.js has the form in which it is stored and travels):
-//   { format, parent, createdAt, seen: { [editor]: seq }, edits: [{ by, seq, at, values: { [field]: value } }] }
+//   { format, parent, createdAt, seen: { [editor]: seq }, edits: [{ by, seq, at, values: { [field]: value } }], history }
 // It keeps every value that nobody has knowingly replaced, so a field edited on two devices at once holds both. Beside those of
 // its entity, a document has these fields:
 //   parent   once it was moved. Until then it lies under the `parent` that it was made under.
 //   entity   once its kind was changed or confirmed
 //   deleted  false, true, or the id of the record above it whose deletion took it along
+// An item's `history` has lines by id, which are only ever added: see history/lines.js.
 import isEmpty from 'lodash/isEmpty';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
@@ -73,14 +74,23 @@ const mergeValues = (remote, local) => {
   };
 };
 
-/** Keeps each value that both sides hold, or that one holds and the other has not seen. Returns `remote` itself when `local` adds nothing. */
-export const mergeDocuments = (remote, local) => {
+const mergeEdits = (remote, local) => {
   const merged = mergeValues(remote, local);
   const kind = winnerOf(merged, 'entity');
   if (!kind) return merged;
   const theirs = documentAsKind(remote, kind);
   const ofOneKind = mergeValues(theirs, documentAsKind(local, kind));
   return ofOneKind === theirs ? remote : ofOneKind;
+};
+
+/**
+ * Keeps each value that both sides hold, or that one holds and the other has not seen, and every line of either's history. Returns
+ * `remote` itself when `local` adds nothing.
+ */
+export const mergeDocuments = (remote, local) => {
+  const merged = mergeEdits(remote, local);
+  const addsLines = Object.keys(local.history ?? {}).some((id) => !remote.history?.[id]);
+  return addsLines ? { ...merged, history: { ...local.history, ...remote.history } } : merged;
 };
 
 /** On a tie, the edit that reached the server later, which is later in the list, comes first. */

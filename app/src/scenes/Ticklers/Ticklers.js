@@ -8,7 +8,8 @@ import { describeTickler } from '../../rules/deadlines/ticklers';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useReviewOn } from '../../state/ticklers';
+import { useToday } from '../../state/core/today';
+import { useReviewOn, useTicklers } from '../../state/ticklers';
 import { AdvanceBox } from './AdvanceDate';
 
 const FOLDED = 3;
@@ -41,9 +42,10 @@ const TicklerRow = ({ tickler, date }) => {
 };
 
 /** The advance dates and reviews of the day `date`. */
-const Ticklers = ({ ticklers, date }) => {
+const Ticklers = ({ date }) => {
   const [limit, setLimit] = useState(FOLDED);
-  if (!ticklers.length) return null;
+  const { ticklers, date: answered } = useTicklers({ date, today: useToday() }) ?? {};
+  if (answered !== date || !ticklers.length) return null;
   return (
     <Stack role="group" aria-label="Advance dates and reviews">
       {ticklers.slice(0, limit).map((tickler) => (

@@ -10,6 +10,7 @@ import nextHearings from '../upgrade/nextHearings';
 import agenda from './agenda';
 import deadlines from './deadlines';
 import hearings, { hearingWriteRules } from './hearings';
+import history from './history';
 import ledger from './ledger';
 import lookups from './lookups';
 import merges from './merges';
@@ -18,7 +19,7 @@ import reminders from './reminders';
 import search from './search';
 import tallies from './tallies';
 
-export const DERIVATIONS = [records, merges, agenda, lookups, search, reminders, ledger, tallies, nextHearings, hearings, deadlines];
+export const DERIVATIONS = [records, merges, agenda, lookups, history, search, reminders, ledger, tallies, nextHearings, hearings, deadlines];
 
 const USUAL_RULES = {
   /** `(record)` gives the id of a sibling that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */

@@ -6,7 +6,7 @@ import { idsNamedIn } from '../../rules/history/words';
 import { joinParts } from '../../rules/words/text';
 import { loadSlots } from '../store/slots';
 import { IN_LIST } from '../store/sql';
-import { listChain } from './hearings/chains';
+import { listChainDates } from './hearings/chains';
 
 /** The lines of these slots, oldest first, each with its `item`. */
 export const linesOfAll = (slots) =>
@@ -23,7 +23,7 @@ export const readNamedIn = async (db, lines) => {
 
 /** { lines, related } of an item. A hearing has those of every date in its chain. */
 export const readHistory = async (db, id) => {
-  const dates = await listChain(db, id);
+  const dates = await listChainDates(db, id);
   const slots = keyBy(await loadSlots(db, map(dates, 'id')), 'id');
   const lines = linesOfAll(dates.flatMap((date) => slots[date.id] ?? []));
   return { lines, related: await readNamedIn(db, lines) };

@@ -1,5 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
@@ -8,6 +9,7 @@ import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { CLOSING_FIELDS } from '../../rules/documents/restore';
 import { describeEntity, parentIdOf } from '../../rules/entities';
 import { checkValues } from '../../rules/entities/checkValues';
+import { writeHistory } from '../../rules/history/write';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
 import { passOnLateEdits } from './lateEdits';
@@ -30,12 +32,26 @@ export class Draft {
   }
 
   constructor(tx, stamp, overrideArchive) {
-    Object.assign(this, { tx, stamp, overrideArchive, loaded: new Map(), unsaved: new Set(), announce: tx.announce, stint: tx.stint });
+    Object.assign(this, {
+      tx,
+      stamp,
+      overrideArchive,
+      loaded: new Map(),
+      found: new Map(),
+      unsaved: new Set(),
+      announce: tx.announce,
+      stint: tx.stint,
+    });
     const all = async (sql, params) => {
       await this.flush();
       return tx.all(sql, params);
     };
     Object.assign(this, readerOn({ all }));
+  }
+
+  /** Has History say that this action is an 'import'. */
+  markAs(cause) {
+    this.cause = cause;
   }
 
   /** Adds a record and returns its id. Given the id of one that exists, deleted or not, it rewrites every field. `isNew` spares that look. */
@@ -136,6 +152,7 @@ export class Draft {
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */
   put(slot, values, replaces) {
+    if (!this.found.has(slot.id)) this.found.set(slot.id, pick(slot, 'id', 'entity', 'document'));
     slot.document = editDocument(slot.document, this.stamp, values, replaces);
     this.unsaved.add(slot);
   }
@@ -144,6 +161,9 @@ export class Draft {
     const slots = [...this.unsaved];
     this.unsaved.clear();
     this.loaded.clear();
+    for (const slot of slots) {
+      slot.document = writeHistory(this.found.get(slot.id), slot.document, { stamp: this.stamp, cause: this.cause });
+    }
     await saveSlots(this.tx, slots);
     await queueSlots(this.tx, slots, this.stamp);
     await passOnLateEdits(this.tx, this.stamp, slots);
