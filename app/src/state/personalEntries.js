@@ -4,7 +4,3 @@ import { action, queryHook } from './core/queries';
 export const useAbsences = queryHook(entries.listAbsences, { reads: ['personalEntry'] });
 
 export const savePersonalEntry = action(entries.savePersonalEntry);
-
-export const makeCase = action(entries.makeCase);
-
-export const unmakeCase = action(entries.unmakeCase);

@@ -6,5 +6,3 @@ export const useCaseTodos = queryHook(todos.listCaseTodos, { reads: ['todo'] });
 export const useTodos = queryHook(todos.listTodos, { reads: ['todo', 'case'] });
 
 export const saveTodo = action(todos.saveTodo);
-
-export const undateTodo = action(todos.undateTodo);

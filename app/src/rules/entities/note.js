@@ -5,11 +5,12 @@ import { flag, LIMITS, requiredText } from './fields';
 export default {
   label: 'note',
   fields: {
-    parentType: z.enum(['case', 'hearing', 'meeting', 'deadline']),
+    parentType: z.enum(['case', 'hearing', 'meeting', 'deadline', 'personalEntry', 'contact']),
     text: requiredText('Write the note first.', LIMITS.note),
     offSheet: flag,
     isMinutes: flag,
   },
+  quiet: ['parentType'],
   words: { offSheet: 'Kept off the daily sheet', isMinutes: 'Minutes of the meeting' },
   parentKey: 'parentId',
   openWhenArchived: true,

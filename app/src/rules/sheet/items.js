@@ -44,7 +44,7 @@ export const describeItem = (listing, around, formats) => {
     isOff: isCalledOff(item),
     awaitsResult: kindOf(item).inCourt && isOpen(item),
     flags: flagsOf(listing, formats).map(({ label }) => label),
-    notes: describeNotes(around.notes?.[item.id], formats),
+    notes: item.entity === 'personalEntry' ? [] : describeNotes(around.notes?.[item.id], formats),
   };
 };
 

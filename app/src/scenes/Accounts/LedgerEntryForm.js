@@ -16,6 +16,7 @@ import { useLocale } from '../../state/core/locale';
 import { saveRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { useDefaultCurrency, useMoney } from '../../state/ledger';
+import Corrections from '../Slips/Corrections';
 import CurrencyRow from './CurrencyRow';
 
 const entity = 'ledgerEntry';
@@ -77,6 +78,7 @@ const LedgerEntryForm = ({ route }) => {
           <MomentField name="date" label="Date" />
           <TextField name="category" label="Category" placeholder="Fee, court fee, travel…" suggest />
           <TextField name="description" label="Description" multiline />
+          {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </FormScreen>
       )}

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import IconButton from '../../components/controls/IconButton';
-import SearchPopup from '../../components/controls/SearchPopup';
 import Field from '../../components/form/Field';
 import Row from '../../components/layout/Row';
+import CasePicker from '../../components/records/CasePicker';
 import { joinParts } from '../../rules/words/text';
-import { useCaseList } from '../../state/cases';
 import LinkedCases from './LinkedCases';
 
 /** The contact form's links to cases. Those to archived cases are shown, and cannot be changed. */
@@ -15,12 +14,6 @@ const CasesField = () => {
   const { field, fieldState } = useController({ name: 'caseIds' });
   const [choosing, setChoosing] = useState(false);
   const caseIds = field.value;
-
-  const useOptions = (search) =>
-    useCaseList('active', search)
-      .results?.map(({ legalCase }) => legalCase)
-      .filter(({ id, status }) => status === 'active' && !caseIds.includes(id))
-      .map(({ id, title, number, court }) => ({ key: id, value: id, title, detail: joinParts(number, court) }));
 
   const renderLink = ({ id, title, number, status }) => (
     <Row
@@ -35,12 +28,11 @@ const CasesField = () => {
       <LinkedCases caseIds={caseIds} renderRow={renderLink} />
       <Button icon="briefcase-plus-outline" label="Link a case" onPress={() => setChoosing(true)} />
       {choosing && (
-        <SearchPopup
+        <CasePicker
           title="Link a case"
-          searchName="Search active cases"
-          useOptions={useOptions}
+          except={caseIds}
           none="No active case to link."
-          onChoose={(id) => field.onChange([...caseIds, id])}
+          onChoose={({ id }) => field.onChange([...caseIds, id])}
           onClose={() => setChoosing(false)}
         />
       )}

@@ -8,25 +8,31 @@ import EditButton from '../../components/records/EditButton';
 import Loaded from '../../components/records/Loaded';
 import { useRecord } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
+import NotesIfAny from '../Notes/NotesIfAny';
+import { useMerge } from '../Slips/useMerge';
 import LinkedCases from './LinkedCases';
 import ReachButtons from './ReachButtons';
 
 const LEAVES_ITS_CASES = 'It leaves every case that it is linked to, archived ones too. It can be brought back for 90 days.';
 
-const ContactDetail = ({ route }) => (
-  <Loaded record={useRecord(route.params.id)}>
-    {(contact) => (
-      <Screen title="Contact" actions={<EditButton form="ContactForm" record={contact} />}>
-        <Row tone="accent" icon="account-outline" title={contact.name} subtitle={contact.role} trailing={<ReachButtons contact={contact} />} />
-        <Facts facts={{ Phone: contact.phone, 'E-mail': contact.email, Address: contact.address }} />
-        <Section label="Cases">
-          <LinkedCases caseIds={contact.caseIds} renderRow={(legalCase) => <CaseLink legalCase={legalCase} />} />
-        </Section>
-        <LinkDeviceContact contact={contact} />
-        <DeleteButton record={contact} warning={contact.caseIds.length > 0 && LEAVES_ITS_CASES} />
-      </Screen>
-    )}
-  </Loaded>
-);
+const Contact = ({ contact }) => {
+  const merge = useMerge(contact.id, ContactPicker);
+  return (
+    <Screen title="Contact" actions={<EditButton form="ContactForm" record={contact} />}>
+      <Row tone="accent" icon="account-outline" title={contact.name} subtitle={contact.role} trailing={<ReachButtons contact={contact} />} />
+      <Facts facts={{ Phone: contact.phone, 'E-mail': contact.email, Address: contact.address }} />
+      <Section label="Cases">
+        <LinkedCases caseIds={contact.caseIds} renderRow={(legalCase) => <CaseLink legalCase={legalCase} />} />
+      </Section>
+      <NotesIfAny parent={contact} />
+      <LinkDeviceContact contact={contact} />
+      {merge.button}
+      {merge.picker}
+      <DeleteButton record={contact} warning={contact.caseIds.length > 0 && LEAVES_ITS_CASES} />
+    </Screen>
+  );
+};
+
+const ContactDetail = ({ route }) => <Loaded record={useRecord(route.params.id)}>{(contact) => <Contact contact={contact} />}</Loaded>;
 
 export default ContactDetail;

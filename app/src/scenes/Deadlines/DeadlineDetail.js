@@ -15,6 +15,7 @@ import { useRecord } from '../../state/core/records';
 import { useRedate, useTick } from '../../state/deadlines';
 import { useIsOutOfStep } from '../../state/ties';
 import NotesSection from '../Notes/NotesSection';
+import Corrections from '../Slips/Corrections';
 import DeadlineTie from './DeadlineTie';
 import { ClosedDayNotice } from './DueDateNotices';
 
@@ -52,6 +53,7 @@ const Deadline = ({ deadline }) => {
       {deadline.count && <DeadlineTie deadline={deadline} />}
       <CaseLink legalCase={legalCase} />
       <NotesSection parent={deadline} />
+      {canChange && <Corrections record={deadline} />}
       {canChange && <DeleteButton record={deadline} />}
     </Screen>
   );

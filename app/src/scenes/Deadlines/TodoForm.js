@@ -8,8 +8,10 @@ import { describeEntity } from '../../rules/entities';
 import { date, optional } from '../../rules/entities/fields';
 import { useFormats } from '../../state/core/locale';
 import { nameRecord } from '../../state/core/records';
-import { saveTodo, undateTodo } from '../../state/todos';
+import { useSlipUndo } from '../../state/slips';
+import { saveTodo } from '../../state/todos';
 import { useToast } from '../../state/ui/feedback';
+import Corrections from '../Slips/Corrections';
 
 const schema = describeEntity('todo').schema.extend({ date: optional(date) });
 
@@ -18,13 +20,15 @@ const TodoForm = ({ route }) => {
   const { id, caseId } = route.params;
   const formats = useFormats();
   const toast = useToast();
+  const offerUndo = useSlipUndo();
 
   const save = async (values, shown) => {
-    const savedId = await saveTodo({ shown, caseId }, values);
-    if (shown && !values.date) return;
-    const undo = shown && { label: 'Undo', onPress: () => undateTodo({ todoId: id, deadlineId: savedId }), about: [savedId] };
+    const { id: savedId, steps } = await saveTodo({ shown, caseId }, values);
+    if (shown && !steps) return;
     // The screen that the form returns to may not show it.
-    toast(`${values.date ? `Due ${formats.date(values.date)}` : 'To-do added'}: ${await nameRecord(savedId)}`, undo);
+    const message = `${values.date ? `Due ${formats.date(values.date)}` : 'To-do added'}: ${await nameRecord(savedId)}`;
+    if (steps) offerUndo(message, steps);
+    else toast(message);
   };
 
   return (
@@ -35,6 +39,7 @@ const TodoForm = ({ route }) => {
           <TextField name="description" label="Description" />
           <MomentField name="date" label="Due date" hint="A to-do needs none. With a date, it becomes a deadline." optional />
           {shown && <ToggleField name="done" label="Done" />}
+          {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </>
       )}

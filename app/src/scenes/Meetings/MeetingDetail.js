@@ -22,6 +22,7 @@ import ReachButtons from '../Contacts/ReachButtons';
 import NotesSection from '../Notes/NotesSection';
 import RepeatRow from '../Repeats/RepeatRow';
 import { useItemActions } from '../Repeats/useItemActions';
+import Corrections from '../Slips/Corrections';
 import Invitation from './Invitation';
 
 const NextSteps = ({ meeting, cancel, reopen }) => {
@@ -104,6 +105,7 @@ const Meeting = ({ meeting }) => {
       {attendees?.length > 0 && <Attendees attendees={attendees} />}
       {canInvite && attendees && <Invitation meeting={meeting} attendees={attendees} />}
       <NotesSection parent={meeting} />
+      {canChange && <Corrections record={meeting} />}
       {canChange && <Button kind="danger" icon="delete-outline" label="Delete meeting" onPress={remove} />}
     </Screen>
   );

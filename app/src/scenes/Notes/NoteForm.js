@@ -1,5 +1,6 @@
 import RecordForm from '../../components/form/RecordForm';
 import DeleteButton from '../../components/records/DeleteButton';
+import Corrections from '../Slips/Corrections';
 import NoteFields from './NoteFields';
 import NoteParent from './NoteParent';
 
@@ -11,6 +12,7 @@ const NoteForm = ({ route }) => {
         <>
           <NoteParent id={shown?.parentId ?? parentId} />
           <NoteFields name="text" label={shown?.isMinutes ? 'Minutes' : 'Note'} autoFocus={!shown} />
+          {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </>
       )}

@@ -8,11 +8,11 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 
 /** The start of a note, in plain type: a note has no title for a Row to show. */
-const NoteRow = ({ note }) => {
+const NoteRow = ({ note, form = 'NoteForm' }) => {
   const go = useGo();
   const formats = useFormats();
   return (
-    <Card onPress={() => go.open('NoteForm', { id: note.id })}>
+    <Card onPress={() => go.open(form, { id: note.id })}>
       <Text numberOfLines={6}>{note.text}</Text>
       <Stack row gap={6}>
         <Text variant="caption" tone="muted">

@@ -12,8 +12,11 @@ const NotesSection = ({ parent }) => {
       entity="note"
       usePage={useNotePreviews}
       add={{ name: 'Add note', onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
-      renderRow={(note) => <NoteRow note={note} />}
-    />
+      renderRow={(note) => <NoteRow note={note} />}>
+      {parent.details && parent.entity !== 'personalEntry' && (
+        <NoteRow note={{ id: parent.id, text: parent.details, createdAt: parent.createdAt, offSheet: true }} form="DetailsForm" />
+      )}
+    </ChildSection>
   );
 };
 

@@ -8,8 +8,7 @@ import { whenSchema } from '../../rules/meetings';
 import { USUAL_MINUTES } from '../../rules/personalEntries';
 import { handBack, useGo } from '../../state/core/navigation';
 import { useShownRecord } from '../../state/core/records';
-import { makeCase, unmakeCase } from '../../state/personalEntries';
-import { useToast } from '../../state/ui/feedback';
+import { makeCase, useSlipUndo } from '../../state/slips';
 import WhenFields from '../Meetings/WhenFields';
 
 const { title, client, opposingParty } = describeEntity('case').fields;
@@ -19,11 +18,11 @@ const schema = whenSchema.extend({ title, client, opposingParty });
 const MakeCase = ({ route }) => {
   const { id, onMade } = route.params;
   const go = useGo();
-  const toast = useToast();
+  const offerUndo = useSlipUndo();
 
   const save = async (entry, values) => {
-    const caseId = await makeCase(entry, values);
-    toast(`Case made, with its meeting: ${values.title}`, { label: 'Undo', about: [caseId], onPress: () => unmakeCase(entry, caseId) });
+    const { caseId, steps } = await makeCase(entry, values);
+    offerUndo(`Case made, with its meeting: ${values.title}`, steps);
     return caseId;
   };
 

@@ -13,8 +13,10 @@ import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
+import NotesIfAny from '../Notes/NotesIfAny';
 import RepeatRow from '../Repeats/RepeatRow';
 import { useItemActions } from '../Repeats/useItemActions';
+import Corrections from '../Slips/Corrections';
 
 const Entry = ({ entry, onMade }) => {
   const go = useGo();
@@ -49,6 +51,8 @@ const Entry = ({ entry, onMade }) => {
         <Button compact label={isCancelled ? 'Reopen' : 'Cancel entry'} onPress={isCancelled ? reopen : cancel} />
       </Stack>
       <RepeatRow item={entry} />
+      <NotesIfAny parent={entry} />
+      <Corrections record={entry} />
       <Button kind="danger" icon="delete-outline" label="Delete personal entry" onPress={remove} />
     </Screen>
   );

@@ -17,7 +17,8 @@ export const addToTallies = async (tx, amounts) => {
   await forRows(tx, lowered, (values) => `DELETE FROM tallies WHERE total = 0 AND (kind, scope, name) IN (SELECT * FROM (${values}))`);
 };
 
-const talliesOf = (record) => (isLive(record) ? [['count', '', record.entity, 1], ...describeEntity(record.entity).tallies(record)] : []);
+const talliesOf = (record) =>
+  isLive(record) && !record.mergedInto ? [['count', '', record.entity, 1], ...describeEntity(record.entity).tallies(record)] : [];
 
 const negated = ([kind, scope, name, amount]) => [kind, scope, name, -amount];
 

@@ -1,10 +1,12 @@
+import { undoSteps } from '../slips/undo';
+import { listDeleted } from '../trash';
 import { createTestAccount, openDevice, syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
 import { addDays, MINUTES_A_DAY, wallClockAt } from '../../../rules/calendar/dates';
 import { kindOf } from '../../../rules/items';
 import { countDueSoon, countOverdue, listDueSoon, listWarnings, seeWarning } from './deadlines';
 import { listChildren } from '../records';
-import { listTodos, saveTodo, undateTodo } from './todos';
+import { listTodos, saveTodo } from './todos';
 
 const today = wallClockAt().date;
 
@@ -59,16 +61,17 @@ test('a critical deadline warns on each of its days until that warning is seen, 
 test('a to-do is never overdue, becomes one deadline even when dated on two devices, and can be undated', async () => {
   const { a, b, caseId } = await practice();
   const save = (device, target, values) => device.store.write((draft) => saveTodo(draft, target, { description: 'Ring the expert', ...values }));
-  const todoId = await save(a, { caseId });
+  const { id: todoId } = await save(a, { caseId });
   expect([namesOf(await listTodos(a.store, { limit: 5 })), await countOverdue(a.store, '2199-01-01')]).toEqual(['Ring the expert', 0]);
 
-  const deadlineId = await save(a, { shown: await a.get(todoId) }, { date: '2031-03-03' });
+  const { steps } = await save(a, { shown: await a.get(todoId) }, { date: '2031-03-03' });
   expect(await listTodos(a.store, { limit: 5 })).toEqual([]);
-  await a.store.write((draft) => undateTodo(draft, { todoId, deadlineId }));
+  await a.store.write((draft) => undoSteps(draft, steps));
   await syncAll(a, b);
   await save(a, { shown: await a.get(todoId) }, { date: '2031-03-04' });
   await save(b, { shown: await b.get(todoId) }, { date: '2031-03-05' });
   await syncAll(a, b);
   const deadlines = await listChildren(b.store, { parentId: caseId, entity: 'deadline' });
-  expect([deadlines.length, deadlines[0].conflicts.dueDate.length, await b.get(todoId)]).toEqual([1, 2, null]);
+  expect([deadlines.length, deadlines[0].conflicts.dueDate.length, deadlines[0].id]).toEqual([1, 2, todoId]);
+  expect(await listDeleted(b.store, 9)).toEqual([]);
 });

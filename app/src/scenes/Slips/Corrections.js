@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
+import CasePicker from '../../components/records/CasePicker';
+import { parentIdOf } from '../../rules/entities';
+import { CHANGEABLE_KINDS } from '../../rules/slips/kinds';
+import { describeMove } from '../../rules/slips/words';
+import { useGo } from '../../state/core/navigation';
+import { nameRecord, useRecord } from '../../state/core/records';
+import { moveToCase, planMove, useSlipUndo } from '../../state/slips';
+import { useAsk } from '../../state/ui/feedback';
+
+const ALL = { label: 'Move', kind: 'primary', value: { alone: false } };
+const ALONE = { label: 'Move only this date', value: { alone: true } };
+
+/** Move to another case and Change kind, as far as they suit the record. One that has only a form leaves it once it is moved. */
+const Corrections = ({ record }) => {
+  const go = useGo();
+  const ask = useAsk();
+  const offerUndo = useSlipUndo();
+  const from = useRecord(record.caseId);
+  const [isChoosing, setChoosing] = useState(false);
+  const isItem = CHANGEABLE_KINDS.includes(record.entity);
+
+  const moveTo = async (to) => {
+    const plan = await planMove(record, { caseId: to.id });
+    const answer = await ask({
+      title: `Move to “${to.title}”?`,
+      message: [await nameRecord(record.id), ...describeMove(record, plan, { from, to })].join('\n\n'),
+      choices: record.seriesId && plan.dates.length > 1 ? [ALL, ALONE] : [ALL],
+    });
+    if (!answer) return;
+    const steps = await moveToCase(record, { caseId: to.id, ...answer });
+    if (!isItem) go.back();
+    offerUndo(`Moved: ${await nameRecord(record.id)}`, steps);
+  };
+
+  return (
+    <Stack row>
+      {parentIdOf(record) && (
+        <Button compact kind="plain" icon="folder-move-outline" label="Move to another case" onPress={() => setChoosing(true)} />
+      )}
+      {isItem && <Button compact kind="plain" icon="swap-horizontal" label="Change kind" onPress={() => go.open('ChangeKind', { id: record.id })} />}
+      {isChoosing && <CasePicker title="Move to another case" except={[parentIdOf(record)]} onChoose={moveTo} onClose={() => setChoosing(false)} />}
+    </Stack>
+  );
+};
+
+export default Corrections;
