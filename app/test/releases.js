@@ -58,7 +58,7 @@ export const release100 = release(
 export const release110 = release('1.1.0', 'c72f674', [
   ...within('src/services/planner', 'hearings/hearings archive cases contacts ledger notes records review reviewAnswers trash'),
   ...within('src/services/planner', 'deadlines/closedDays deadlines/deadlines deadlines/ties diary/agenda diary/meetings diary/personalEntries'),
-  'src/services/sync/position',
+  ...within('src/services/sync', 'checkpoints position'),
 ]);
 
 export const RELEASES = [release100, release110];

@@ -10,6 +10,7 @@ import { useRecord } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
 import NotesIfAny from '../Notes/NotesIfAny';
 import { useMerge } from '../Slips/useMerge';
+import ContactPicker from './ContactPicker';
 import LinkedCases from './LinkedCases';
 import ReachButtons from './ReachButtons';
 
