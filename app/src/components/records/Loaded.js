@@ -1,8 +1,23 @@
+import { useGo } from '../../state/core/navigation';
+import Button from '../controls/Button';
 import Empty from '../Empty';
 import Screen from '../layout/Screen';
+import { KINDS } from './kinds';
+
+const Merged = ({ record }) => {
+  const go = useGo();
+  return (
+    <Screen>
+      <Empty icon="call-merge" title="Merged with another" message="All that it held is there now.">
+        <Button kind="primary" label="Open" onPress={() => go.replace(KINDS[record.entity].screen, { id: record.mergedInto })} />
+      </Empty>
+    </Screen>
+  );
+};
 
 /** The screen `children(record)`, once its record has loaded, or else word that the record is gone. */
 const Loaded = ({ record, children }) => {
+  if (record?.mergedInto) return <Merged record={record} />;
   if (record) return children(record);
   return (
     <Screen>

@@ -11,9 +11,11 @@ const BYTES_AN_APPEND = 2 ** 17;
 
 const IN_ORDER = 'SELECT data FROM json_each(?) wanted CROSS JOIN records ON records.key = wanted.value ORDER BY wanted.key';
 
+const IS_NOT_MERGED = `key NOT IN (SELECT key FROM merges JOIN records USING (id) WHERE parentId IS NOT NULL)`;
+
 /** The keys of each entity's live records, in the order of its lists. */
 const listKeys = async (db) => {
-  const rows = await db.all('SELECT entity, json_group_array(key ORDER BY sortKey, id) AS keys FROM live GROUP BY entity');
+  const rows = await db.all(`SELECT entity, json_group_array(key ORDER BY sortKey, id) AS keys FROM live WHERE ${IS_NOT_MERGED} GROUP BY entity`);
   return EXPORTED.map((entity) => ({ entity, keys: JSON.parse(rows.find((row) => row.entity === entity)?.keys ?? '[]') }));
 };
 

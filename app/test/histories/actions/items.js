@@ -7,9 +7,10 @@ import { getRecords } from '../../../src/services/planner/records';
 import { applySet, removeApplied } from '../../../src/services/planner/deadlines/sets';
 import { setDefaultCurrency } from '../../../src/services/planner/ledger';
 import { markHeld, setMeetingState } from '../../../src/services/planner/diary/meetings';
-import { makeCase, unmakeCase } from '../../../src/services/planner/diary/personalEntries';
+import { makeCase } from '../../../src/services/planner/slips/changeKind';
+import { undoSteps } from '../../../src/services/planner/slips/undo';
 import { keepDate, listOutOfStep, moveInStep, untie } from '../../../src/services/planner/deadlines/ties';
-import { saveTodo, undateTodo } from '../../../src/services/planner/deadlines/todos';
+import { saveTodo } from '../../../src/services/planner/deadlines/todos';
 import { putBack } from '../../../src/services/planner/undo';
 import { dateOf, doing, is, isIn, on, oneOf } from './picking';
 
@@ -28,8 +29,8 @@ export default {
     doing(user, (draft) => setMeetingState(draft, shown, shown.state === 'scheduled' ? 'cancelled' : 'scheduled'), { confirms: [shown] })
   ),
   makeCase: on(is('personalEntry'), async (entry, user) => {
-    const caseId = await user.write((draft) => makeCase(draft, entry, { title: user.text(), date: user.date(), time: '10:00', durationMin: 30 }));
-    return { deletes: true, undo: takingBack((draft) => unmakeCase(draft, entry, caseId)) };
+    const { steps } = await user.write((draft) => makeCase(draft, entry, { title: user.text(), date: user.date(), time: '10:00', durationMin: 30 }));
+    return { deletes: true, undo: takingBack((draft) => undoSteps(draft, steps)) };
   }),
 
   tick: on(is('deadline', 'todo'), (shown, user) =>
@@ -44,8 +45,8 @@ export default {
   }),
   seeWarning: on(is('deadline'), (item, user) => doing(user, (draft) => seeWarning(draft, { item, warning: `${item.date} 7` }))),
   dateTodo: on(is('todo'), async (shown, user) => {
-    const deadlineId = await user.write((draft) => saveTodo(draft, { shown }, { description: shown.description, date: user.date() }));
-    return { deletes: true, undo: takingBack((draft) => undateTodo(draft, { todoId: shown.id, deadlineId })) };
+    const { steps } = await user.write((draft) => saveTodo(draft, { shown }, { description: shown.description, date: user.date() }));
+    return { deletes: true, undo: takingBack((draft) => undoSteps(draft, steps)) };
   }),
 
   addTiedDeadline: on(is('hearing', 'deadline'), ({ id, entity, caseId }, user) => {

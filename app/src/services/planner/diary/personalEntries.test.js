@@ -64,7 +64,7 @@ test('in any zone, an absence is on each of its days and on no other, until it i
   await fc.assert(ranges, { seed: 9, numRuns: 60, examples: [-1, 0, 40, 41].map((probe) => ['America/Santiago', 240, 40, probe]) });
 });
 
-test('it becomes a case with that meeting, its details a private note, and can be taken back', async () => {
+test('it becomes a case with that meeting, its details kept, and can be taken back', async () => {
   const store = await openTestStore();
   const entry = await add(store, VISIT);
   const { steps } = await store.write((draft) => makeCase(draft, entry, AS_CASE));
