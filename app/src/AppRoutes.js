@@ -5,6 +5,7 @@ import LedgerEntryForm from './scenes/Accounts/LedgerEntryForm';
 import AddItem from './scenes/Agenda/AddItem';
 import Agenda from './scenes/Agenda/Agenda';
 import AgendaDay from './scenes/Agenda/AgendaDay';
+import ItemDetail from './scenes/Agenda/ItemDetail';
 import ArchiveCase from './scenes/Archive/ArchiveCase';
 import ChooseFromList from './scenes/Attention/ChooseFromList';
 import NeedsAttention from './scenes/Attention/NeedsAttention';
@@ -38,7 +39,6 @@ import DailySheet from './scenes/DailySheet/DailySheet';
 import SheetRecipients from './scenes/DailySheet/SheetRecipients';
 import WeekSheet from './scenes/DailySheet/WeekSheet';
 import AllDeadlines from './scenes/Deadlines/AllDeadlines';
-import DeadlineDetail from './scenes/Deadlines/DeadlineDetail';
 import DeadlineForm from './scenes/Deadlines/DeadlineForm';
 import TiedDeadlines from './scenes/Deadlines/TiedDeadlines';
 import TodoForm from './scenes/Deadlines/TodoForm';
@@ -46,17 +46,16 @@ import DeviceContacts from './scenes/Device/DeviceContacts';
 import ExportEverything from './scenes/Export/ExportEverything';
 import HeaderForm from './scenes/Header/HeaderForm';
 import CancelHearing from './scenes/Hearings/CancelHearing';
-import HearingDetail from './scenes/Hearings/HearingDetail';
 import HearingForm from './scenes/Hearings/HearingForm';
 import HearingResult from './scenes/Hearings/HearingResult';
 import PostponeHearing from './scenes/Hearings/PostponeHearing';
 import SetNewDate from './scenes/Hearings/SetNewDate';
 import ImportCalendar from './scenes/Import/ImportCalendar';
 import ImportCases from './scenes/Import/ImportCases';
-import MeetingDetail from './scenes/Meetings/MeetingDetail';
 import MeetingForm from './scenes/Meetings/MeetingForm';
 import MeetingHeld from './scenes/Meetings/MeetingHeld';
 import MoveMeeting from './scenes/Meetings/MoveMeeting';
+import DetailsForm from './scenes/Notes/DetailsForm';
 import NoteForm from './scenes/Notes/NoteForm';
 import CaseHistory from './scenes/Papers/CaseHistory';
 import Changes from './scenes/Papers/Changes';
@@ -64,11 +63,12 @@ import DeadlineList from './scenes/Papers/DeadlineList';
 import Statement from './scenes/Papers/Statement';
 import TellClient from './scenes/Papers/TellClient';
 import MakeCase from './scenes/Personal/MakeCase';
-import PersonalEntryDetail from './scenes/Personal/PersonalEntryDetail';
 import PersonalEntryForm from './scenes/Personal/PersonalEntryForm';
 import ChangeRepeat from './scenes/Repeats/ChangeRepeat';
 import NeedsReview from './scenes/Review/NeedsReview';
 import Settings from './scenes/Settings/Settings';
+import ChangeKind from './scenes/Slips/ChangeKind';
+import Merge from './scenes/Slips/Merge';
 import AdvanceDateSettings from './scenes/Ticklers/AdvanceDateSettings';
 import ReviewOn from './scenes/Ticklers/ReviewOn';
 import RecentlyDeleted from './scenes/Trash/RecentlyDeleted';
@@ -84,6 +84,7 @@ const TABS = [
 
 /** Every other screen, by its route's name. A line is a folder of scenes/. */
 const SCREENS = {
+  ...{ DeadlineDetail: ItemDetail, HearingDetail: ItemDetail, MeetingDetail: ItemDetail, PersonalEntryDetail: ItemDetail },
   ...{ Ledger, LedgerEntryForm },
   ...{ AddItem, AgendaDay },
   ...{ ArchiveCase },
@@ -94,18 +95,19 @@ const SCREENS = {
   ...{ ContactDetail, ContactForm },
   ...{ ApplySet, ClosedDayForm, ClosedDays, CountingRules, DeadlineSetForm, DeadlineSets },
   ...{ DailySheet, SheetRecipients, WeekSheet },
-  ...{ AllDeadlines, DeadlineDetail, DeadlineForm, TiedDeadlines, TodoForm },
+  ...{ AllDeadlines, DeadlineForm, TiedDeadlines, TodoForm },
   ...{ DeviceContacts },
   ...{ ExportEverything },
   ...{ HeaderForm },
-  ...{ HearingDetail, HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing },
+  ...{ HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing },
   ...{ ImportCalendar, ImportCases },
-  ...{ ChangeRepeat, MeetingDetail, MeetingForm, MeetingHeld, MoveMeeting },
-  ...{ NoteForm },
+  ...{ ChangeRepeat, MeetingForm, MeetingHeld, MoveMeeting },
+  ...{ DetailsForm, NoteForm },
   ...{ CaseHistory, Changes, DeadlineList, Statement, TellClient },
   ...{ AdvanceDateSettings, ReviewOn },
-  ...{ MakeCase, PersonalEntryDetail, PersonalEntryForm },
+  ...{ MakeCase, PersonalEntryForm },
   ...{ NeedsReview },
+  ...{ ChangeKind, Merge },
   ...{ RecentlyDeleted },
 };
 
