@@ -2,7 +2,7 @@ const { test, expect } = require('./fixtures');
 const { addEntry, figure } = require('./steps/accounts');
 const { auditScreen } = require('./steps/audit');
 const { addCase, openCase } = require('./steps/cases');
-const { button, fill, goOffline, goToTab, press, text } = require('./steps/common');
+const { button, fill, goOffline, goToTab, press, pressMore, text } = require('./steps/common');
 
 test('Acceptance 5: Case ledger balance', async ({ page, openPlanner }) => {
   await openPlanner(page);
@@ -36,7 +36,7 @@ test('Acceptance 6: Archive totals', async ({ page, openPlanner }) => {
   await openPlanner(page, { seed });
   for (const title of ['Abbott estate', 'Oak v. Elm']) {
     await openCase(page, title);
-    await press(page, 'Archive');
+    await pressMore(page, 'Archive');
     await expect(button(page, 'Unarchive')).toBeVisible();
     await press(page, 'Dismiss');
   }

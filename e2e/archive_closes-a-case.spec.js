@@ -2,7 +2,7 @@ const { test, expect } = require('./fixtures');
 const { addEntry, figure } = require('./steps/accounts');
 const { auditScreen } = require('./steps/audit');
 const { openCase } = require('./steps/cases');
-const { button, fill, goToTab, press, text } = require('./steps/common');
+const { button, fill, goToTab, press, pressMore, text } = require('./steps/common');
 
 const now = '2027-03-01T09:00:00Z';
 
@@ -17,7 +17,7 @@ const seed = async (draft) => {
 test('archiving offers to close what is open, and leaves only notes and the ledger to change', async ({ page, openPlanner }) => {
   await openPlanner(page, { now, seed });
   await openCase(page, 'Smith v. Roe');
-  await press(page, 'Archive');
+  await pressMore(page, 'Archive');
   await expect(text(page, '3 items are still open')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Close them all' }).click();
   await page.getByRole('checkbox', { name: 'Close Return the papers' }).click();

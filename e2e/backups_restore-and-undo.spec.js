@@ -3,7 +3,7 @@ const { expect, test } = require('./fixtures');
 const { createAccount, goToSettings } = require('./steps/account');
 const { auditScreen } = require('./steps/audit');
 const { addCase, goToCases, openCase } = require('./steps/cases');
-const { button, fill, press, text } = require('./steps/common');
+const { button, fill, press, pressMore, text } = require('./steps/common');
 
 const PASSPHRASE = 'seven green ledgers';
 
@@ -29,7 +29,7 @@ test('a cloud backup is listed, previewed, restored and undone', async ({ page, 
   await press(page, 'Dismiss');
 
   await openCase(page, 'Smith v. Roe');
-  await press(page, 'Delete case');
+  await pressMore(page, 'Delete case');
   await press(page, 'Delete');
   await press(page, 'Dismiss');
   await addCase(page, { Title: 'Re Alder' });

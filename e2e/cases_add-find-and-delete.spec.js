@@ -1,7 +1,7 @@
 const { test, expect, outsideData } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { addCase, goToCases, openCase } = require('./steps/cases');
-const { button, field, fill, press, text } = require('./steps/common');
+const { button, field, fill, press, pressMore, text } = require('./steps/common');
 const { chooseFile, openImport } = require('./steps/import');
 
 const NOW = '2027-03-01T09:00:00Z';
@@ -95,7 +95,7 @@ test('deleting a case asks first, takes its children and can be undone', async (
   await auditScreen(page, 'case-detail');
   await press(page, 'Timeline');
   await expect(text(page, 'Bring the surveyor’s report')).toBeVisible();
-  await press(page, 'Delete case');
+  await pressMore(page, 'Delete case');
   await press(page, 'Delete');
   await expect(caseTitles(page)).toHaveCount(2);
   await press(page, 'Undo');
@@ -129,7 +129,7 @@ test('a save that the store refuses keeps the form, says why and writes nothing'
 
   await fill(page, { 'Initial note': '' });
   await press(page, 'Save');
-  await expect(button(page, 'Delete case')).toBeVisible();
+  await expect(button(page, 'Timeline')).toBeVisible();
   await goToCases(page);
   await expect(page.getByRole('button', { name: 'Re Alder' })).toHaveCount(1);
 });

@@ -1,7 +1,7 @@
 const { test, expect } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { openCase } = require('./steps/cases');
-const { button, fill, goToTab, press, text } = require('./steps/common');
+const { button, fill, goToTab, press, pressMore, text } = require('./steps/common');
 
 const choose = (page, name) => page.getByRole('dialog').getByRole('button', { name }).click();
 
@@ -55,10 +55,10 @@ test('the form cannot unlink an archived case, and keeps the link to a deleted o
   };
   await openPlanner(page, { seed });
   await openCase(page, 'Archived v. Case');
-  await press(page, 'Archive');
+  await pressMore(page, 'Archive');
   await press(page, 'Dismiss');
   await openCase(page, 'Deleted v. Case');
-  await press(page, 'Delete case');
+  await pressMore(page, 'Delete case');
   await press(page, 'Delete');
   await press(page, 'Dismiss');
 

@@ -1,6 +1,6 @@
 const { test, expect } = require('./fixtures');
 const { openCase } = require('./steps/cases');
-const { button, field, fill, goToTab, press, text } = require('./steps/common');
+const { button, field, fill, goToTab, press, pressMore, text } = require('./steps/common');
 
 const now = '2027-03-02T09:00:00Z';
 
@@ -33,6 +33,7 @@ for (const gap of [80, 300]) {
     await press(page, 'Back');
     await expect(text(page, 'Next: File the defence')).toBeVisible();
 
+    await press(page, 'More actions');
     await doubleTap(page, button(page, 'Archive'), gap);
     await expect(page.getByRole('heading', { name: /^Archive/ })).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -59,7 +60,7 @@ test('an Undo names its item, covers no control, and goes when a form opens or i
   await expect(button(page, 'Undo')).toBeHidden();
   await press(page, 'Back');
 
-  await press(page, 'Delete case');
+  await pressMore(page, 'Delete case');
   await expect(page.getByRole('dialog')).toContainText('Smith v. Roe');
   await press(page, 'Delete');
   await expect(button(page, 'Undo')).toBeVisible();

@@ -38,7 +38,7 @@ test('a note is written, kept off the sheet, deleted and brought back', async ({
   await auditScreen(page, 'case-sections');
   await row(page, 'Rang the clerk').click();
   await press(page, 'Delete note');
-  await expect(button(page, 'Notes (0)')).toBeVisible();
+  await expect(text(page, 'Add note')).toBeVisible();
   await press(page, 'Undo');
   await expect(row(page, 'Rang the clerk')).toBeVisible();
 });

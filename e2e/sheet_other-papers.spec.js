@@ -3,7 +3,7 @@ const { expect, test } = require('./fixtures');
 const { figure } = require('./steps/accounts');
 const { auditScreen } = require('./steps/audit');
 const { openCase } = require('./steps/cases');
-const { button, field, fill, goToTab, press, text } = require('./steps/common');
+const { button, field, fill, goToTab, press, pressMore, text } = require('./steps/common');
 const { email, openSheet, preview, previewHtml, print, switchOptions, toPdf } = require('./steps/sheet');
 
 const now = `${DAY}T08:00:00Z`;
@@ -61,7 +61,7 @@ test('room to write and the closing block are remembered', async ({ page, openPl
 test('a case’s history gains a note only when it is ticked', async ({ page, openPlanner }) => {
   await openPlanner(page, { now, seed: fullCase });
   await openCase(page, 'Smith v. Roe');
-  await press(page, 'Case history');
+  await pressMore(page, 'Case history');
   await expect(preview(page)).toContainText('Withdrawn by consent');
   await expect(preview(page)).not.toContainText('lease');
   await auditScreen(page, 'case-history');

@@ -1,7 +1,7 @@
 const { test, expect } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { openCase } = require('./steps/cases');
-const { button, goToTab, press, text } = require('./steps/common');
+const { button, goToTab, press, pressMore, text } = require('./steps/common');
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -21,7 +21,7 @@ const openTrash = async (page) => {
 test('a case comes back with what went with it, and what was deleted before is offered again', async ({ page, openPlanner }) => {
   await openPlanner(page, { seed });
   await openCase(page, 'Smith v. Roe');
-  await press(page, 'Delete case');
+  await pressMore(page, 'Delete case');
   await press(page, 'Delete');
   await press(page, 'Dismiss');
   await goToTab(page, 'Contacts');
@@ -33,7 +33,8 @@ test('a case comes back with what went with it, and what was deleted before is o
   await press(page, 'Bring back Smith v. Roe');
   await expect(button(page, 'Bring back File reply')).toBeVisible();
   await openCase(page, 'Smith v. Roe');
-  for (const section of ['Hearings (1)', 'Deadlines (0)', 'Contacts (1)']) await expect(button(page, section)).toBeVisible();
+  for (const section of ['Hearings (1)', 'Contacts (1)']) await expect(button(page, section)).toBeVisible();
+  await expect(text(page, 'Add deadline')).toBeVisible();
 });
 
 test('a launch with the clock a year ahead erases nothing', async ({ page, openPlanner }) => {
@@ -55,5 +56,5 @@ test('deleting from a changed form does not offer to save it', async ({ page, op
   await page.getByRole('button', { name: 'Ring the clerk' }).click();
   await page.getByRole('textbox').fill('Ring the clerk again');
   await press(page, 'Delete note');
-  await expect(button(page, 'Notes (0)')).toBeVisible();
+  await expect(text(page, 'Add note')).toBeVisible();
 });

@@ -21,7 +21,7 @@ test.each(['ios', 'android'])('a case is added through the screens on %s, into a
   await press('Add case');
   await type('Title', 'Smith v. Roe');
   await press('Save');
-  await screen.findByRole('button', { name: 'Delete case' });
+  await screen.findByRole('button', { name: 'Timeline' });
   expect(await countRecords(store)).toEqual({ case: 1 });
   expect(files.get('planner-1.sqlite').encryptionKey).toBe(`x'${keychain.entries.get('store.planner-1.sqlite').password}'`);
 });

@@ -14,13 +14,13 @@ const addCase = async (page, values) => {
   await press(page, 'Add case');
   await fill(page, values);
   await press(page, 'Save');
-  await expect(button(page, 'Delete case')).toBeVisible();
+  await expect(button(page, 'Timeline')).toBeVisible();
 };
 
 const openCase = async (page, title) => {
   await goToCases(page);
   await page.getByRole('button', { name: title }).click();
-  await expect(button(page, 'Delete case')).toBeVisible();
+  await expect(button(page, 'Timeline')).toBeVisible();
 };
 
 module.exports = { addCase, goToCases, openCase };

@@ -7,6 +7,12 @@ const text = (page, words) => page.getByText(words).filter({ visible: true });
 
 const press = (page, name) => button(page, name).click();
 
+/** Presses one of a screen's rarer actions. */
+const pressMore = async (page, name) => {
+  await press(page, 'More actions');
+  await press(page.getByRole('dialog'), name);
+};
+
 const goToTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** `values` is { label: text }. */
@@ -22,4 +28,4 @@ const goOffline = async (page) => {
   await expect(page.getByRole('tab', { name: 'Agenda' })).toBeVisible();
 };
 
-module.exports = { button, field, fill, goOffline, goToTab, press, text };
+module.exports = { button, field, fill, goOffline, goToTab, press, pressMore, text };

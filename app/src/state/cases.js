@@ -1,8 +1,8 @@
 import uniqBy from 'lodash/uniqBy';
-import { ITEM_KINDS } from '../rules/items';
+import { findClientContact } from '../services/papers/clients';
 import * as cases from '../services/planner/cases';
-import { CASE_COURT } from '../services/planner/deadlines/closedDays';
 import { searchCases } from '../services/planner/search';
+import { readStanding } from '../services/planner/standing';
 import { action, queryHook } from './core/queries';
 import { pagedHook } from './core/records';
 import { useToday } from './core/today';
@@ -30,7 +30,10 @@ export const useCaseList = (status, search, options) => {
 
 export const useCourts = queryHook(cases.listCourts, { reads: ['case'] });
 
-export const useNextItem = queryHook(cases.getNextItem, { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT] });
+export const useStanding = queryHook(async (store, options) => ({
+  ...(await readStanding(store, options)),
+  clientContact: await findClientContact(store, options.caseId),
+}));
 
 export const useTimeline = queryHook(cases.listTimeline);
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../controls/Button';
 import Touchable from '../controls/Touchable';
@@ -6,9 +6,38 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Stack from './Stack';
 
-/** A collapsible part of a screen, headed "Label (count)". `add` is `{ name, onPress }`. */
-const Section = ({ label, count, add, startsOpen = true, children }) => {
+// Within `Sections`, which of them are being drawn: the 'empty' or the 'filled'.
+const Drawing = createContext(null);
+
+/** Sections of which the empty take no room: their add buttons share one row, above the others. */
+export const Sections = ({ children }) => (
+  <>
+    <Stack row gap={6}>
+      <Drawing value="empty">{children}</Drawing>
+    </Stack>
+    <Drawing value="filled">{children}</Drawing>
+  </>
+);
+
+/**
+ * A collapsible part of a screen, headed "Label (count)". `add` is `{ name, onPress }`. `alsoAdd` is another way to fill it, which
+ * follows its children and stays on offer while it is empty.
+ */
+const Section = ({ label, count, add, alsoAdd, startsOpen = true, children }) => {
   const [open, setOpen] = useState(startsOpen);
+  const drawing = useContext(Drawing);
+  if (drawing === 'empty') {
+    return (
+      count === 0 && (
+        <>
+          {add && <Button compact label={add.name} {...add} />}
+          {alsoAdd}
+        </>
+      )
+    );
+  }
+  if (drawing === 'filled' && !count) return null;
+
   const heading = count === undefined ? label : `${label} (${count})`;
   return (
     <Stack>
@@ -20,6 +49,7 @@ const Section = ({ label, count, add, startsOpen = true, children }) => {
         {add && <Button compact kind="plain" icon="plus" label="Add" {...add} />}
       </Head>
       {open && children}
+      {open && alsoAdd && <Stack row>{alsoAdd}</Stack>}
     </Stack>
   );
 };

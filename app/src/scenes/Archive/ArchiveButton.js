@@ -6,7 +6,8 @@ import { useGo } from '../../state/core/navigation';
 const ArchiveButton = ({ legalCase }) => {
   const go = useGo();
   const archive = useArchive();
-  if (legalCase.status === 'archived') return <Button icon="archive-arrow-up-outline" label="Unarchive" onPress={() => unarchiveCase(legalCase)} />;
+  if (legalCase.status === 'archived')
+    return <Button compact kind="primary" icon="archive-arrow-up-outline" label="Unarchive" onPress={() => unarchiveCase(legalCase)} />;
   const begin = async () => ((await listStillOpen(legalCase.id)).length ? go.open('ArchiveCase', { caseId: legalCase.id }) : archive(legalCase));
   return <Button icon="archive-outline" label="Archive" onPress={begin} />;
 };

@@ -2,7 +2,6 @@ import ChildSection from '../../components/records/ChildSection';
 import ItemRow from '../../components/records/ItemRow';
 import { useGo } from '../../state/core/navigation';
 import { useCaseDeadlines } from '../../state/deadlines';
-import SetsButton from './SetsButton';
 
 const DeadlinesSection = ({ legalCase }) => {
   const go = useGo();
@@ -13,9 +12,8 @@ const DeadlinesSection = ({ legalCase }) => {
       entity="deadline"
       usePage={useCaseDeadlines}
       add={legalCase.status === 'active' && { name: 'Add deadline', onPress: () => go.open('DeadlineForm', { caseId: legalCase.id }) }}
-      renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}>
-      {legalCase.status === 'active' && <SetsButton caseId={legalCase.id} />}
-    </ChildSection>
+      renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}
+    />
   );
 };
 

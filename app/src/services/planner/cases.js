@@ -33,13 +33,15 @@ const onlyOverdue = (inCourt) => `
     AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?) ${inCourt} GROUP BY +item.parentId ORDER BY day LIMIT +?`;
 
 /** The soonest from the day bound to it twice, or else the longest overdue. */
-const nextOf = (caseId) => `FROM agenda WHERE caseId = ${caseId} AND ${IS_PENDING} ORDER BY day < ?, day, time LIMIT 1`;
+const nextOf = (caseId, condition = '') => `FROM agenda WHERE caseId = ${caseId} ${condition} AND ${IS_PENDING} ORDER BY day < ?, day, time LIMIT 1`;
 
-/** { item, date, time }, or null when the case has nothing ahead and nothing overdue. */
-export const getNextItem = async (db, { caseId, today }) => {
+/** { item, date, time }, or null when the case has nothing ahead and nothing overdue. With an `entity`, only those count. */
+export const getNextItem = async (db, { caseId, today, entity = null }) => {
+  const source = nextOf('?', 'AND entity = coalesce(?, entity)');
   for (let passed = 0; ; passed++) {
-    const next = await db.get(`SELECT data, day, time, ifSitting FROM (SELECT * ${nextOf('?')} OFFSET ?) JOIN records USING (key)`, [
+    const next = await db.get(`SELECT data, day, time, ifSitting FROM (SELECT * ${source} OFFSET ?) JOIN records USING (key)`, [
       caseId,
+      entity,
       today,
       today,
       passed,

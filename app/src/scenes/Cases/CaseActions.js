@@ -1,0 +1,33 @@
+import Button from '../../components/controls/Button';
+import MoreActions from '../../components/controls/MoreActions';
+import DeleteButton from '../../components/records/DeleteButton';
+import EditButton from '../../components/records/EditButton';
+import { useGo } from '../../state/core/navigation';
+import { useOfferToTell } from '../../state/invitations';
+import ArchiveButton from '../Archive/ArchiveButton';
+import LinkDeviceContact from '../Device/LinkDeviceContact';
+
+const CaseActions = ({ legalCase }) => {
+  const go = useGo();
+  const offerToTell = useOfferToTell();
+  const caseId = legalCase.id;
+  const isActive = legalCase.status === 'active';
+  return (
+    <>
+      {isActive && <EditButton form="CaseForm" record={legalCase} />}
+      <MoreActions>
+        <Button icon="file-document-outline" label="Case history" onPress={() => go.open('CaseHistory', { caseId })} />
+        {isActive && <Button icon="format-list-checks" label="Apply set" onPress={() => go.open('DeadlineSets', { caseId })} />}
+        {isActive && <LinkDeviceContact caseId={caseId} />}
+        {isActive && <ArchiveButton legalCase={legalCase} />}
+        <DeleteButton
+          record={legalCase}
+          onDeleted={() => offerToTell([caseId])}
+          warning="Its hearings, meetings, deadlines, to-dos, notes and ledger go with it; its contacts stay. It can be brought back for 90 days."
+        />
+      </MoreActions>
+    </>
+  );
+};
+
+export default CaseActions;

@@ -1,0 +1,111 @@
+import styled from 'styled-components/native';
+import Shortcut from '../../components/controls/Shortcut';
+import Stack from '../../components/layout/Stack';
+import { KINDS } from '../../components/records/kinds';
+import WhatHappened from '../../components/records/WhatHappened';
+import { daysBetween } from '../../rules/calendar/dates';
+import { isOpen, kindOf } from '../../rules/items';
+import { phoneAddress } from '../../rules/reach';
+import { titleOf } from '../../rules/words/fieldWords';
+import { joinParts, plural } from '../../rules/words/text';
+import { useStanding } from '../../state/cases';
+import { callContact, textContact, writeToContact } from '../../state/contacts';
+import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
+import { useCaseTotals, useMoney } from '../../state/ledger';
+import Answer from './Answer';
+import AtRisk from './AtRisk';
+
+const inDays = (days) => ['today', 'tomorrow'][days] ?? `in ${plural(days, 'day')}`;
+
+const Next = ({ label, next: { item, date, time } }) => {
+  const go = useGo();
+  const formats = useFormats();
+  return (
+    <Answer
+      tinted
+      tone="accent"
+      about={`${label}: ${titleOf(item)}`}
+      answer={`${formats.weekday(date)} ${formats.moment({ date, time })}`}
+      detail={inDays(daysBetween(useToday(), date))}
+      onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}
+    />
+  );
+};
+
+const Last = ({ item, minutes, canChange }) => {
+  const go = useGo();
+  const view = { formats: useFormats(), today: useToday(), inCase: true };
+  const { inCourt, row, tags } = kindOf(item);
+  const said = inCourt ? row({ item }, view).detail : minutes;
+  const unreported = inCourt && isOpen(item);
+  return (
+    <Answer
+      tone={unreported ? 'warning' : undefined}
+      about={joinParts(`Last: ${titleOf(item)}`, view.formats.date(item.date))}
+      answer={isOpen(item) ? 'Nothing recorded' : tags(item, view)[0].label}
+      detail={said}
+      onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}>
+      {unreported && canChange && <WhatHappened item={item} />}
+    </Answer>
+  );
+};
+
+const Client = ({ legalCase: { client }, contact, hearing }) => {
+  const go = useGo();
+  if (!client && !contact) return null;
+  const hasPhone = Boolean(phoneAddress(contact?.phone));
+  const message = () => (hasPhone ? textContact(contact, '') : writeToContact(contact));
+  return (
+    <Answer about="Client" answer={client ?? contact.name} detail={client && contact?.name !== client && contact?.name}>
+      {hasPhone && <Shortcut icon="phone-outline" label="Call" name="Call client" onPress={() => callContact(contact)} />}
+      {Boolean(hasPhone || contact?.email) && <Shortcut icon="message-text-outline" label="Message" name="Message client" onPress={message} />}
+      {hearing && <Shortcut icon="email-fast-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
+    </Answer>
+  );
+};
+
+const Balance = ({ caseId }) => {
+  const go = useGo();
+  const money = useMoney();
+  const totals = useCaseTotals(caseId);
+  if (!totals?.length) return null;
+  return (
+    <Answer
+      about="Balance"
+      answer={totals.map(({ balance, currency }) => money(balance, currency)).join('\n')}
+      detail={totals.some(({ disputed }) => disputed) && 'Holds a disputed amount'}
+      onPress={() => go.open('Ledger', { caseId })}
+    />
+  );
+};
+
+/** A case's first screen, in the order in which a client who rings asks. */
+const Standing = ({ legalCase }) => {
+  const standing = useStanding({ caseId: legalCase.id, today: useToday() });
+  if (!standing) return null;
+  const { next, nextHearing, last, minutes, lastHearing, clientContact } = standing;
+  const isActive = legalCase.status === 'active';
+  return (
+    <Stack>
+      {isActive && <AtRisk {...standing} />}
+      <Answers role="group" aria-label="At a glance">
+        {isActive && !next && <Answer tinted tone="warning" about="Next" answer="Nothing ahead" detail="add a hearing, meeting or deadline" />}
+        {isActive && next && <Next label="Next" next={next} />}
+        {isActive && nextHearing && nextHearing.item.id !== next.item.id && <Next label="Next hearing" next={nextHearing} />}
+        {last && <Last item={last} minutes={minutes} canChange={isActive} />}
+        <Client legalCase={legalCase} contact={clientContact} hearing={nextHearing?.item ?? lastHearing} />
+        <Balance caseId={legalCase.id} />
+      </Answers>
+    </Stack>
+  );
+};
+
+const Answers = styled.View`
+  gap: 2px;
+  border-radius: 16px;
+  overflow: hidden;
+`;
+
+export default Standing;
