@@ -1,12 +1,10 @@
-import { findClientContact, readClientNews } from '../services/papers/clients';
+import { readClientNews } from '../services/papers/clients';
 import { textContact } from '../services/platform/outgoing/reach';
 import { shareText } from '../services/platform/outgoing/share';
 import { queryHook } from './core/queries';
 import { useComposeMail } from './mail';
 import { useToast } from './ui/feedback';
 import { useChooseNumber } from './ui/useChooseNumber';
-
-export const useClientContact = queryHook(findClientContact, { reads: ['case', 'contact'] });
 
 /** As it was when the screen opened, like all that a form shows. */
 export const useClientNews = queryHook(readClientNews, { once: true });

@@ -2,7 +2,7 @@ import * as contacts from '../services/planner/contacts';
 import { action, queryHook } from './core/queries';
 import { pagedHook } from './core/records';
 
-export { callContact, textContact, writeToContact } from '../services/platform/outgoing/reach';
+export { callContact, writeToContact } from '../services/platform/outgoing/reach';
 
 const readPage = async (store, { typed, limit }) => {
   const results = await contacts.listContacts(store, { typed, limit });

@@ -1,7 +1,6 @@
 import Facts from '../../components/Facts';
 import Screen from '../../components/layout/Screen';
 import Section, { Sections } from '../../components/layout/Section';
-import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Loaded from '../../components/records/Loaded';
 import { useRecord } from '../../state/core/records';

@@ -5,15 +5,17 @@ import { KINDS } from '../../components/records/kinds';
 import WhatHappened from '../../components/records/WhatHappened';
 import { daysBetween } from '../../rules/calendar/dates';
 import { isOpen, kindOf } from '../../rules/items';
-import { phoneAddress } from '../../rules/reach';
+import { phoneNumbers } from '../../rules/reach';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts, plural } from '../../rules/words/text';
 import { useStanding } from '../../state/cases';
-import { callContact, textContact, writeToContact } from '../../state/contacts';
+import { useWaysToTell } from '../../state/clients';
+import { writeToContact } from '../../state/contacts';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useCaseTotals, useMoney } from '../../state/ledger';
+import { CallButton } from '../Contacts/ReachButtons';
 import Answer from './Answer';
 import AtRisk from './AtRisk';
 
@@ -54,12 +56,13 @@ const Last = ({ item, minutes, canChange }) => {
 
 const Client = ({ legalCase: { client }, contact, hearing }) => {
   const go = useGo();
+  const ways = useWaysToTell();
   if (!client && !contact) return null;
-  const hasPhone = Boolean(phoneAddress(contact?.phone));
-  const message = () => (hasPhone ? textContact(contact, '') : writeToContact(contact));
+  const hasPhone = phoneNumbers(contact?.phone).length > 0;
+  const message = () => (hasPhone ? ways.text(contact, { text: '' }) : writeToContact(contact));
   return (
     <Answer about="Client" answer={client ?? contact.name} detail={client && contact?.name !== client && contact?.name}>
-      {hasPhone && <Shortcut icon="phone-outline" label="Call" name="Call client" onPress={() => callContact(contact)} />}
+      {hasPhone && <CallButton contact={contact} name="Call client" />}
       {Boolean(hasPhone || contact?.email) && <Shortcut icon="message-text-outline" label="Message" name="Message client" onPress={message} />}
       {hearing && <Shortcut icon="email-fast-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
     </Answer>

@@ -4,13 +4,13 @@ import { phoneNumbers } from '../../rules/reach';
 import { callContact, writeToContact } from '../../state/contacts';
 import { useChooseNumber } from '../../state/ui/useChooseNumber';
 
-const CallButton = ({ contact }) => {
+export const CallButton = ({ contact, name = `Call ${contact.name}` }) => {
   const chooseNumber = useChooseNumber();
   const call = async () => {
     const number = await chooseNumber(contact);
     if (number) await callContact(number);
   };
-  return <Shortcut icon="phone-outline" label="Call" name={`Call ${contact.name}`} onPress={call} />;
+  return <Shortcut icon="phone-outline" label="Call" name={name} onPress={call} />;
 };
 
 /** Call and e-mail, for a Row's `trailing`. */
