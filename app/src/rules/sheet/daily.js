@@ -1,6 +1,6 @@
 import { groupByCourt } from '../calendar/courtList';
 import { isOpen, kindOf } from '../items';
-import { plural } from '../words/text';
+import { joinParts, plural } from '../words/text';
 import { isolate } from './direction';
 import { dateAndTimeOf, describeBriefly, describeItem, listingOf } from './items';
 import { describeClosing, finishPaper, summarise } from './model';
@@ -16,6 +16,9 @@ const dueSection = (heading, { listings, isCut }, formats) => ({
     ...(isCut ? [{ form: 'remark', text: 'More are in the planner than are listed here.' }] : []),
   ],
 });
+
+const warnIfCritical = ({ item, legalCase }) =>
+  item.critical && !item.done && `Critical deadline on this day: ${isolate(joinParts(item.description, legalCase?.title))}`;
 
 /** `day` is what `readDailySheet` gives. */
 export const describeDailySheet = (day, options, formats) => {
@@ -40,7 +43,7 @@ export const describeDailySheet = (day, options, formats) => {
       heading: formats.longDate(date),
       shortDate: formats.date(date),
       summary: summarise(rows),
-      warnings: [describeClosing(day.closed)],
+      warnings: [...listings.map(warnIfCritical), describeClosing(day.closed)],
       layout: compact ? 'compact' : 'full',
       heads: rows.length > 0 && (compact ? HEADS : { ...HEADS, result: 'Outcome' }),
       sections: [

@@ -24,6 +24,7 @@ import { useChain, useChainDates, useTrialDays } from '../../state/hearings';
 import { useOutOfStep } from '../../state/ties';
 import { useWhatHappened } from '../../state/useWhatHappened';
 import HearingDeadlines from '../Deadlines/HearingDeadlines';
+import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
 import Chain from './Chain';
 import TakeBack from './TakeBack';
@@ -124,6 +125,7 @@ const Detail = ({ hearing }) => {
         </Section>
       )}
       <NotesSection parent={hearing} />
+      <HistorySection item={hearing} />
       <HearingDeadlines hearing={hearing} legalCase={legalCase} />
       {canChange && (
         <Stack>
