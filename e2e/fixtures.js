@@ -26,11 +26,13 @@ const test = base.test.extend({
 
   /**
    * `openPlanner(page, { now, seed })` opens the planner, with the clock stopped at `now` if given, on a store that `seed(draft)`
-   * has filled. Returns what `seed` returns. An uncaught error in the page fails the test.
+   * has filled. Returns what `seed` returns. An uncaught error in the page fails the test. The browser promises to keep the store,
+   * unless it `isEvictable`.
    */
   openPlanner: async ({ server }, provide) => {
     const errors = [];
-    await provide(async (page, { now, seed } = {}) => {
+    await provide(async (page, { now, seed, isEvictable = false } = {}) => {
+      await page.addInitScript(`if (navigator.storage) navigator.storage.persist = async () => ${!isEvictable}`);
       page.on('pageerror', (error) => errors.push(error.stack));
       const seeded = seed && (await installSeed(page, server.url, seed));
       if (now) await page.clock.setFixedTime(now);

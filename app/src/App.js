@@ -19,6 +19,7 @@ import { useOutgoingCleanup } from './state/background/useOutgoingCleanup';
 import { useSyncSchedule } from './state/background/useSyncSchedule';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
+import { DownloadProvider } from './state/download';
 import { createTheme } from './utils/theme';
 
 const SIDES = ['left', 'right'];
@@ -46,10 +47,12 @@ const Planner = () => {
           {launch.error && <StoreFailure {...launch} />}
           {launch.ready && (
             <ScreenGuard>
-              <NavigationContainer theme={theme.navigation} documentTitle={NO_DOCUMENT_TITLE}>
-                <AppRoutes />
-                <BackgroundWork />
-              </NavigationContainer>
+              <DownloadProvider>
+                <NavigationContainer theme={theme.navigation} documentTitle={NO_DOCUMENT_TITLE}>
+                  <AppRoutes />
+                  <BackgroundWork />
+                </NavigationContainer>
+              </DownloadProvider>
             </ScreenGuard>
           )}
         </Frame>

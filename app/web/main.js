@@ -4,9 +4,12 @@ import { deviceStore } from '../src/services/store/deviceStore';
 
 const loading = import('./planner');
 
-isLatestBuild().then(async (isLatest) => {
-  if (!isLatest) return;
-  // The planner asks again, and shows a failure.
-  deviceStore().catch(() => {});
-  (await loading).showPlanner();
-});
+// It fails where site data is blocked, which the planner then explains.
+isLatestBuild()
+  .catch(() => true)
+  .then(async (isLatest) => {
+    if (!isLatest) return;
+    // The planner asks again, and shows a failure.
+    deviceStore().catch(() => {});
+    (await loading).showPlanner();
+  });

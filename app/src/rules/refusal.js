@@ -7,6 +7,9 @@ export class Refusal extends Error {
   }
 }
 
+/** For a store that is fine, but cannot be opened from here. */
+export const blocked = (title, message) => Object.assign(new Refusal(message), { title, blocked: true });
+
 const STORAGE_FULL = /SQLITE_FULL|disk is full|quota|no space left/i;
 
 export const explain = (error) => {

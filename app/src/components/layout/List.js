@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
+import { useIsPartial } from '../../state/download';
 import { STEPS_BY_ARROWS } from '../controls/keyboard';
+import NotDownloaded from '../NotDownloaded';
 import ListCell from './ListCell';
 import { ADD_BUTTON_CLEARANCE } from './Page';
 
@@ -15,9 +17,11 @@ const idOf = (item) => item.id;
 
 /**
  * A long list, for a `Screen` with `scroll={false}`. `onMore` is called near the end; give it only while there may be more.
- * It is drawn once it has `data`, and goes back to its top when `startOver` changes.
+ * It is drawn once it has `data`, and goes back to its top when `startOver` changes. A list that is `ofRecords` is not called `empty`
+ * during a download.
  */
-const List = ({ data, renderRow, keyOf = idOf, onMore, startOver, header, empty, ...props }) => {
+const List = ({ data, renderRow, keyOf = idOf, onMore, startOver, header, empty, ofRecords = true, ...props }) => {
+  const isPartial = useIsPartial() && ofRecords;
   const list = useRef();
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -36,7 +40,7 @@ const List = ({ data, renderRow, keyOf = idOf, onMore, startOver, header, empty,
       drawDistance={150}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header && <Header>{header}</Header>}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={empty && isPartial ? <NotDownloaded /> : empty}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"

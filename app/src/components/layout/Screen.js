@@ -1,5 +1,7 @@
 import styled from 'styled-components/native';
+import { useIsPartial } from '../../state/download';
 import AddButton from '../controls/AddButton';
+import DownloadNotice from '../DownloadNotice';
 import AboveKeyboard from './AboveKeyboard';
 import Band from './Band';
 import Page from './Page';
@@ -20,6 +22,7 @@ const Screen = ({ title, actions, band, head, footer, add, scroll = true, childr
       </Band>
     )}
     <Sheet>
+      {useIsPartial() && <DownloadNotice />}
       {scroll ? <Page underAddButton={Boolean(add)}>{children}</Page> : children}
       {add && <AddButton {...add} />}
       {footer && <Footer>{footer}</Footer>}

@@ -2,6 +2,7 @@ import { NavigationContext, CommonActions } from '@react-navigation/native';
 import { memo, useContext, useEffect, useRef } from 'react';
 import AgendaNotices from '../../components/AgendaNotices';
 import Doubts from '../../components/calendar/Doubts';
+import EvictionNotice from '../../components/EvictionNotice';
 import { useListWidth } from '../../components/layout/ListBesideDetail';
 import Screen from '../../components/layout/Screen';
 import { useAgendaMoves, useAgendaPlace, usePage } from '../../state/agenda';
@@ -43,10 +44,11 @@ const useFollowBeside = (date, view) => {
 };
 
 /** What heads every page, when there is anything to say. */
-const Notices = ({ page: { date, from = date, gap } }) => (
+const Notices = ({ page: { gap } }) => (
   <>
     <SampleNotice />
-    <Doubts from={from} gap={gap} />
+    <Doubts gap={gap} />
+    <EvictionNotice />
     <AgendaNotices />
     <ReviewNotice />
   </>

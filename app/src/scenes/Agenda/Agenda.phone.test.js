@@ -30,7 +30,7 @@ test('while the diary is still coming down, no day is called empty', async () =>
   const store = await launchPhone();
   await screen.findByText('Nothing scheduled');
   await act(() => store.transaction((tx) => movePosition(tx, { lacking: 'items' })));
-  await screen.findByText('Still downloading your diary. Days may be incomplete.');
+  await screen.findByText('Some of your planner was never downloaded. Sign in to get the rest.');
   expect(screen.queryByText('Nothing scheduled')).toBeNull();
   await act(() => store.transaction((tx) => movePosition(tx, { lacking: 'rest' })));
   await screen.findByText('Nothing scheduled');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Fetched from '../../components/Fetched';
@@ -29,19 +29,21 @@ const RestorePreview = ({ route }) => {
   const [failure, setFailure] = useState(null);
   const [step, setStep] = useState(backupId ? 'Downloading…' : `${COMPARING}…`);
   const [restoring, setRestoring] = useState(null);
+  const copy = useRef(givenCopy);
 
   const fetched = useFetched(async () => {
-    const copy = backupId ? await fetchBackup(backupId, showing('Downloading', setStep)) : givenCopy;
-    return { copy, ...(await preview(copy, showing(COMPARING, setStep))) };
+    if (backupId && !copy.current) copy.current = await fetchBackup(backupId, showing('Downloading', setStep));
+    return preview(copy.current, showing(COMPARING, setStep));
   });
 
   const confirm = async () => {
     try {
-      const progress = showing('Restoring', setRestoring);
-      const changed = await (undo ? undoRestore(progress) : restoreCopy(fetched.data.copy, progress));
+      const options = { ...showing('Restoring', setRestoring), previewed: fetched.data.fingerprint };
+      const changed = await (undo ? undoRestore(options) : restoreCopy(copy.current, options));
       if (navigation.isFocused()) navigation.popToTop();
       toast(`${undo ? 'Restore undone' : 'Restored'}: ${plural(changed, 'record')} changed`);
     } catch (error) {
+      if (error.isStale) await fetched.reload();
       setRestoring(null);
       setFailure(explain(error));
     }

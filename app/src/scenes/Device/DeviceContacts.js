@@ -44,6 +44,7 @@ const DeviceContacts = ({ route }) => {
         data={people}
         header={limited || undefined}
         empty={empty}
+        ofRecords={false}
         renderRow={({ card, name, detail }) => <Row icon="account-outline" title={name} detail={detail} onPress={() => link(card)} />}
       />
     </Screen>

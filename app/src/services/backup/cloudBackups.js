@@ -6,6 +6,7 @@ import { holdsRecords, NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { explain, Refusal } from '../../rules/refusal';
 import { request } from '../cloud/http';
 import { countRecords } from '../planner/records';
+import { requireWhole } from '../sync/position';
 import { sendAhead } from '../sync/wire';
 import { fetchCopy } from './copies';
 import { withFrozenPages } from './pages';
@@ -52,6 +53,7 @@ const upload = async (store, session, counts, { signal, betweenParts }) => {
 
 /** Stores a snapshot, unless the newest one says the same already. Returns `{ id, lastBackupAt }` or `{ unchanged, lastBackupAt }`. */
 export const backUpNow = async (store, session, options = {}) => {
+  await requireWhole(store);
   const counts = omit(await countRecords(store), NOT_BACKED_UP);
   if (!holdsRecords(counts)) throw new Refusal('The planner is empty, so there is nothing to back up.');
   try {

@@ -1,27 +1,40 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { newDocument } from '../../rules/documents/document';
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
+import { Refusal } from '../../rules/refusal';
+import { digest } from '../cloud/sealing';
 import { letOthersRun } from '../platform/letOthersRun';
 import { selectSlots } from '../store/slots';
+import { requireWhole } from '../sync/position';
 import { readCopy } from './copies';
 import { RECORDS_A_STEP } from './parts';
 
 const AFTER_EVERY_ID = '\uffff';
 const IN_RANGE = `WHERE id > ? AND id <= ? AND entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT ${RECORDS_A_STEP + 1}`;
 
+const staleRefusal = () =>
+  Object.assign(new Refusal('Your planner has changed meanwhile, so nothing was restored. Look through the list again first.'), { isStale: true });
+
 const emptySlotFor = ({ id, entity, parent, createdAt }) => ({ id, entity, document: newDocument(parent, createdAt) });
 
 /**
  * Walks a copy and the store side by side, both in the order of ids, and asks `planFor(slot, wanted)` of each record in either.
- * `visit` gets the answers in batches, as [{ slot, plan }], with an empty slot for a record that the store lacks. Returns the summary.
+ * `visit` gets the answers in batches, as [{ slot, plan }], with an empty slot for a record that the store lacks.
+ * `onProgress` hears the share that is done.
+ *
+ * Returns the copy's `summary`, and a `fingerprint` of the records that differ. Given the one that was `previewed`, it refuses any other.
  */
-export const compareWithCopy = async (db, copy, { planFor, visit, onProgress }) => {
-  let afterId = '';
+export const compareWithCopy = async (db, copy, { planFor, visit, onProgress, previewed }) => {
+  await requireWhole(db);
+  let [afterId, fingerprint] = ['', 'none'];
 
   const report = async (pairs) => {
     const differences = pairs
       .map(([slot, wanted]) => ({ slot: slot ?? emptySlotFor(wanted), plan: planFor(slot, wanted) }))
       .filter(({ plan }) => plan);
-    if (differences.length) await visit(differences);
+    if (!differences.length) return;
+    fingerprint = toHex(await digest(fingerprint + JSON.stringify(differences.map(({ slot }) => [slot.id, slot.document.seen]))));
+    await visit(differences);
   };
 
   const compareThrough = async (lastId, records) => {
@@ -42,5 +55,6 @@ export const compareWithCopy = async (db, copy, { planFor, visit, onProgress }) 
     onProgress?.(share);
   });
   await compareThrough(AFTER_EVERY_ID, []);
-  return summary;
+  if (previewed && previewed !== fingerprint) throw staleRefusal();
+  return { summary, fingerprint };
 };

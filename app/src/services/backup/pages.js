@@ -1,6 +1,7 @@
 // Two ways to read the live records in the order of their ids. `readPage(afterId)` gives [{ id, entity, document }].
 import uniqueId from 'lodash/uniqueId';
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
+import { requireWhole } from '../sync/position';
 import { RECORDS_A_STEP } from './parts';
 
 const PAGE = `entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT ${RECORDS_A_STEP}`;
@@ -15,6 +16,7 @@ export const withFrozenPages = async (store, work) => {
   const before = uniqueId('before');
   const events = { INSERT: 'NEW', UPDATE: 'OLD', DELETE: 'OLD' };
   await store.transaction(async (tx) => {
+    await requireWhole(tx);
     await tx.all(`CREATE TEMP TABLE ${before} (id TEXT PRIMARY KEY, entity TEXT, document TEXT)`);
     for (const [event, row] of Object.entries(events)) {
       await tx.all(

@@ -79,17 +79,17 @@ const preview = async (db, { copy, planFor }, today, onProgress) => {
     }
     for (const group of Object.values(fates)) group.upcoming = sortBy(group.upcoming, 'soonest').slice(0, MOST_NAMED);
   };
-  const summary = await compareWithCopy(db, copy, { planFor, visit, onProgress });
+  const { summary, fingerprint } = await compareWithCopy(db, copy, { planFor, visit, onProgress });
   await nameCases(
     db,
     copy,
     Object.values(fates).flatMap(({ upcoming, notes }) => [...upcoming, ...notes])
   );
-  return { summary, total, ...fates };
+  return { summary, fingerprint, total, ...fates };
 };
 
 /**
- * What restoring a copy would do, having read all of it: `{ summary, total, back, changes, goes }`. Each of the last three is
+ * What restoring a copy would do, having read all of it: `{ summary, fingerprint, total, back, changes, goes }`. The last three are
  * `{ counts, cases, upcomingCount, upcoming: [{ item, before, caseTitle }], noteCount, notes: [{ id, before, after, caseTitle }] }`,
  * with a few cases' titles, the soonest dates, and a few notes' text.
  */

@@ -31,9 +31,12 @@ export const noteFileSaved = (store, at) =>
     tx.announce(BACKUP_TOPIC);
   });
 
+/** Null when no file was ever saved. */
+export const readFileSavedAt = async (db) => (await readMeta(db, FILE)) ?? null;
+
 export const readBackupStatus = async (store, userId) => ({
   cloud: await readCloudStatus(store, userId),
-  fileSavedAt: await readMeta(store, FILE),
+  fileSavedAt: await readFileSavedAt(store),
   restores: await readRestores(store),
   hasRecords: holdsRecords(await countRecords(store)),
 });

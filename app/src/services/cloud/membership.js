@@ -2,6 +2,8 @@
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { readSetting } from '../platform/settings';
 import { noteOwnerGone, readOwner, resetSync } from '../sync/ownership';
+import { movePosition, readPosition, requireWhole } from '../sync/position';
+import { applyStagedPull } from '../sync/pull/apply';
 import { withoutSync } from '../sync/turns';
 import { endToken, eraseAccount } from './cloudAccount';
 import { removeData } from './removeData';
@@ -19,6 +21,18 @@ export const findOtherOwner = async (db, userId) => {
   return isOther && (await db.get('SELECT 1 FROM records WHERE entity != ? LIMIT 1', [NOT_BACKED_UP])) ? owner : undefined;
 };
 
+const awaitFirstDownload = async (tx) => {
+  const { syncedAt, lacking = 'items' } = await readPosition(tx);
+  if (!syncedAt) await movePosition(tx, { lacking });
+};
+
+/** For a download that cannot be finished: what has come in counts as the planner. */
+export const stopAwaitingDownload = (store) =>
+  withoutSync(store, async () => {
+    await applyStagedPull({ store, onProgress: () => {} });
+    await store.transaction((tx) => movePosition(tx, { lacking: undefined, wholeFrom: undefined }));
+  });
+
 /** Signs this device in. Another account's records go into this one only if `choice` is 'copy', and are removed if it is 'remove'. */
 export const enterAccount = (store, session, choice) =>
   withoutSync(store, async () => {
@@ -26,6 +40,8 @@ export const enterAccount = (store, session, choice) =>
     if (choice === 'copy') await store.transaction((tx) => resetSync(tx, session));
     else if (choice === 'remove') await removeData(store, session);
     else if (owner && owner.userId !== session.userId && !(await findOtherOwner(store, session.userId))) await removeData(store, session);
+    // Only a sign-up has a code to confirm, and its account is empty.
+    if (!session.codeUnconfirmed) await store.transaction(awaitFirstDownload);
     const former = await readSetting(ACCOUNT_SETTING);
     await saveSession(session);
     abandon(former);
@@ -43,6 +59,7 @@ export const leaveAccount = (store, { removing = false } = {}) =>
 
 export const deleteAccount = (store, session) =>
   withoutSync(store, async () => {
+    await requireWhole(store);
     await eraseAccount(session);
     await noteOwnerGone(store, session);
     await dropSession();

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { isUndated } from '../../rules/hearings';
 import { kindOf } from '../../rules/items';
+import { requireAllUnder } from '../sync/position';
 import { setDone } from './deadlines/deadlines';
 import { setMeetingState } from './diary/meetings';
 import { cancelHearing } from './hearings/hearings';
@@ -26,6 +27,7 @@ export const listStillOpen = async (store, caseId) => {
 
 /** Archives the case and, in the same action, closes `toClose`: items of `listStillOpen`, as the user saw them. */
 export const archiveCase = async (draft, shown, toClose = []) => {
+  await requireAllUnder(draft, shown.id);
   for (const item of toClose) await CLOSERS[item.entity](draft, item);
   await draft.update(shown, { status: 'archived', archivedAt: draft.stamp.at });
 };

@@ -1,15 +1,12 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import once from 'lodash/once';
-import { Refusal } from '../../rules/refusal';
+import { blocked, Refusal } from '../../rules/refusal';
 import { openVault } from './vault';
 
 // A reloaded page can start before the old one has let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
 
 const STORAGE_REFUSED = 'The browser would not store this, most likely because its storage is full. Free some space, then try again.';
-
-/** A store that is fine, but cannot be opened from here. */
-const blocked = (title, message) => Object.assign(new Refusal(message), { title, blocked: true });
 
 /** Held for as long as this tab lives, because only one tab can have the database file open. */
 const claimForThisTab = once(
@@ -23,11 +20,7 @@ const claimForThisTab = once(
 );
 
 export const connect = async (name) => {
-  if (!window.isSecureContext) {
-    throw blocked('This address is not secure', 'A browser keeps the planner only at an https address, or at localhost. Open it at one of those.');
-  }
   await claimForThisTab();
-  navigator.storage.persist();
   const db = await openAsync({ name });
   const all = async (sql, params) => {
     try {

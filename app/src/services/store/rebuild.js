@@ -2,6 +2,7 @@
 // wait in `underived` and are stored again as if they were arriving, in steps, so a kill loses only the step that it cuts.
 import { version as release } from '../../../package.json';
 import { DOCUMENT_FORMAT } from '../../rules/documents/document';
+import { breaksRules } from '../../rules/documents/fitness';
 import { ENTITIES } from '../../rules/entities';
 import { readDocument } from '../../rules/upgrade';
 import { DERIVATIONS } from '../derived';
@@ -62,10 +63,7 @@ const startAfresh = async (tx) => {
   await writeMeta(tx, SHAPE, shapeNow());
 };
 
-const derive = async (tx, rows) => {
-  const slots = rows.map((row) => ({ ...row, ...readDocument({ ...row, text: row.document }) }));
-  await saveSlots(tx, slots);
-};
+const toSlot = (row) => ({ ...row, ...readDocument({ ...row, text: row.document }) });
 
 /** It is listed as unreadable, and the next rebuild tries it again. */
 const setAside = async (tx, { key, id, entity, version, document }) => {
@@ -79,7 +77,11 @@ const deriveSome = async (tx) => {
   for (let block = 0; block < BLOCKS_A_STEP; block++) {
     const rows = await tx.all(`SELECT * FROM underived ORDER BY key LIMIT ${ROWS_A_BLOCK * PACE}`);
     if (!rows.length) break;
-    await storeWarily(tx, rows, { store: (some) => derive(tx, some), onUnfit: (row) => setAside(tx, row) });
+    await storeWarily(tx, rows, {
+      store: (some) => saveSlots(tx, some.map(toSlot)),
+      isUnfit: (row) => breaksRules(toSlot(row)),
+      onUnfit: (row) => setAside(tx, row),
+    });
     await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);
     done += rows.length;
   }

@@ -23,21 +23,20 @@ export const readerOn = ({ all }) => ({
   records: async (sql, params) => (await all(sql, params)).map((row) => JSON.parse(row.data)),
 });
 
-/** A well-formed document can still hold what no record can, such as a hearing without a date. A module that did not load is no such fault. */
-export const isUnfit = ({ name, message }) =>
-  (['TypeError', 'RangeError'].includes(name) && !/\bmodule\b/.test(message)) || /constraint|\bbind/i.test(message);
+/** Whether a document could have caused this error. So could a fault in the code, but not a full disk or a closed store. */
+export const mayBeUnfit = ({ name, message }) => ['TypeError', 'RangeError'].includes(name) || /constraint|\bbind/i.test(message);
 
-/** Calls `store(rows)`, halving the rows until it has found those that are unfit. */
-export const storeWarily = async (tx, rows, { store, onUnfit }) => {
+/** Calls `store(rows)`, halving the rows until it has found those that fail. It throws the failure of any but one that `isUnfit`. */
+export const storeWarily = async (tx, rows, { store, isUnfit, onUnfit }) => {
   await tx.all('SAVEPOINT wary');
   try {
     await store(rows);
   } catch (error) {
-    if (!isUnfit(error)) throw error;
+    if (!mayBeUnfit(error) || !rows.some(isUnfit)) throw error;
     await tx.all('ROLLBACK TO wary');
     const half = rows.length / 2;
     if (rows.length === 1) await onUnfit(rows[0]);
-    else for (const part of [rows.slice(0, half), rows.slice(half)]) await storeWarily(tx, part, { store, onUnfit });
+    else for (const part of [rows.slice(0, half), rows.slice(half)]) await storeWarily(tx, part, { store, isUnfit, onUnfit });
   }
   await tx.all('RELEASE wary');
 };

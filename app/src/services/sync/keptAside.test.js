@@ -1,6 +1,7 @@
 import { openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
 import { documentFromText, documentToText } from '../../rules/documents/documentText';
+import { describeEntity } from '../../rules/entities';
 import { listReview } from '../planner/review';
 import { writeMeta } from '../store/meta';
 import { recordSync } from '../../../test/network';
@@ -45,6 +46,17 @@ test.each([
   await b.sync();
   expect([(await b.get(caseId)).court, (await b.get(hearingId)).date]).toEqual(['High Court', '2027-03-03']);
   expect((await listReview(b.store, 10)).matters).toMatchObject([{ kind: 'unreadable', id: hearingId, reason: 'damaged' }]);
+});
+
+test('a fault in the code is reported as one, and the row arrives once it is mended', async () => {
+  const { a, b, hearingId } = await openPair(server.url);
+  await a.edit(hearingId, { room: '4' });
+  await a.sync();
+  const fault = jest.spyOn(describeEntity('hearing'), 'sortKey').mockImplementation((hearing) => hearing.nothing.here);
+  await expect(b.sync()).rejects.toThrow(TypeError);
+  fault.mockRestore();
+  await b.sync();
+  expect([(await b.get(hearingId)).room, (await listReview(b.store, 10)).matters]).toEqual(['4', []]);
 });
 
 test('edits to a damaged row are parked until the user sends this device’s copy in its place', async () => {

@@ -1,6 +1,7 @@
 // Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`), and
 // when it last had everything (`syncedAt`). While a download is under way, it is `lacking` 'items', so that any day before
 // `wholeFrom`, or with none any at all, may be incomplete, or only the 'rest': notes, ledger entries and contacts.
+import { Refusal } from '../../rules/refusal';
 import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
@@ -10,6 +11,22 @@ const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, lacking: unde
 export const SYNC_TOPIC = 'sync';
 
 export const readPosition = async (db) => (await readMeta(db, POSITION)) ?? NOWHERE;
+
+/** Whether a download has yet to bring anything. */
+export const isPartial = async (db) => Boolean((await readPosition(db)).lacking);
+
+const notYetWhole = () => new Refusal('This device has not downloaded all of your planner yet. Let sync finish, then try again.');
+
+/** For whatever takes this store for the whole planner: a backup, a restore, an export or an import. */
+export const requireWhole = async (db) => {
+  if (await isPartial(db)) throw notYetWhole();
+};
+
+/** For whatever acts on a record and all under it. A first download brings a record before its notes, and a case before its past. */
+export const requireAllUnder = async (db, id) => {
+  const { lacking, syncedAt } = await readPosition(db);
+  if (lacking && !syncedAt && (await db.get('SELECT 1 FROM records WHERE id = ? AND version > 0', [id]))) throw notYetWhole();
+};
 
 /** Whether a download has yet to bring items of some day from `date` on. */
 export const lacksDaysFrom = async (db, date) => {

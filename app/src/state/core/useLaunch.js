@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { hideSplash, relaunch } from '../../services/platform/launch';
+import { claimStorage } from '../../services/platform/storage';
 import { deviceStore, setStoreAside } from '../../services/store/deviceStore';
 import { cache } from './cache';
 
@@ -14,6 +15,7 @@ export const useLaunch = () => {
       hideSplash();
     };
     try {
+      await claimStorage();
       await deviceStore({ onProgress });
       setOutcome({ ready: true });
     } catch (error) {

@@ -2,18 +2,16 @@
 // push. Until the last step the position says what is still `lacking`.
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
-import reject from 'lodash/reject';
-import { isTombstone } from '../../../rules/documents/document';
 import { toRecord } from '../../../rules/documents/record';
 import { writeRulesOf } from '../../derived';
 import { letOthersRun } from '../../platform/letOthersRun';
 import { passOnLateEdits } from '../../store/lateEdits';
-import { isUnfit } from '../../store/sql';
+import { mayBeUnfit } from '../../store/sql';
 import { lastStamp } from '../../store/stamps';
 import { REDOABLE, startStep } from '../../store/steps';
 import { readRow } from '../keptAside';
 import { movePosition, readPosition } from '../position';
-import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURN_OF_STAGE, TURNS, writeStagedPull } from '../staging';
+import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
 import { spareMovedAway } from './movedAway';
@@ -30,7 +28,7 @@ const merging = (store, pull, work) => {
       const lastKeyBefore = pull.lastKeyBefore ?? (await lastKey(tx));
       return work(tx, { now, stamp: await lastStamp(tx, now), lastKeyBefore, epochChanged, warily });
     }, REDOABLE);
-  return attempt(false).catch((error) => (isUnfit(error) ? attempt(true) : Promise.reject(error)));
+  return attempt(false).catch((error) => (mayBeUnfit(error) ? attempt(true) : Promise.reject(error)));
 };
 
 const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known, since, lacking: undefined, wholeFrom: undefined });
@@ -59,9 +57,7 @@ const isLate = (row) => {
 
 /** Gives how many rows it merged. */
 const applyBlock = async (tx, turn, pull, context) => {
-  // A checkpoint can be older than the server's last purge.
-  const isPurged = ({ version, document }) => TURN_OF_STAGE.includes(turn) && version <= pull.purgedThrough && document && isTombstone(document);
-  const rows = reject((await takeStagedRows(tx, turn)).map(readRow), isPurged);
+  const rows = (await takeStagedRows(tx, turn)).map(readRow);
   const [late, due] = turn === TURNS.rows ? partition(rows, isLate) : [[], rows];
   await stageRows(tx, TURNS.lateRows, late);
   context.mayBeOvertaken = turn !== TURNS.rows && !context.epochChanged;
@@ -95,7 +91,7 @@ const applyStep = ({ store, wire, onProgress }, pull) =>
       onProgress({ step: 'saving', done, total: pull.count });
       await letOthersRun();
       turn = await nextTurn(tx);
-      if (isOver() || wire.isStopped() || !isEqual(lackingAt(turn, pull), lackingBefore)) break;
+      if (isOver() || wire?.isStopped() || !isEqual(lackingAt(turn, pull), lackingBefore)) break;
     }
 
     if (turn === undefined) return finish(tx, pull, context);
@@ -103,10 +99,10 @@ const applyStep = ({ store, wire, onProgress }, pull) =>
     return movePosition(tx, lackingAt(turn, pull));
   });
 
-/** Applies what is left of a staged pull, if that is complete. It needs no network. */
+/** Applies what is left of a staged pull, if that is complete. It needs no network, and without a `wire` is never stopped. */
 export const applyStagedPull = async (run) => {
   for (let pull; (pull = await readStagedPull(run.store))?.isComplete;) {
-    run.wire.throwIfStopped();
+    run.wire?.throwIfStopped();
     await applyStep(run, pull);
   }
 };

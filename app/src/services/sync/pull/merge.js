@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import { mergeDocuments } from '../../../rules/documents/document';
 import { documentToText } from '../../../rules/documents/documentText';
+import { breaksRules } from '../../../rules/documents/fitness';
 import { yieldToAccount } from '../../../rules/documents/restore';
 import { loadSlots, queueSlots, saveSlots } from '../../store/slots';
 import { IN_LIST, storeWarily } from '../../store/sql';
@@ -47,6 +48,7 @@ export const mergeRows = async (tx, rows, context) => {
   const changed = [];
   await storeWarily(tx, readable, {
     store: async (some) => changed.push(...(await mergeReadable(tx, some, context))),
+    isUnfit: breaksRules,
     onUnfit: (row) => keepAside(tx, [{ ...row, reason: 'damaged' }]),
   });
   return changed;

@@ -1,0 +1,36 @@
+import styled from 'styled-components/native';
+import { useAccount } from '../state/cloudAccount';
+import { keepWhatIsHere } from '../state/download';
+import { useAsk } from '../state/ui/feedback';
+import Button from './controls/Button';
+import Notice from './Notice';
+
+const UNDER_WAY = 'Still downloading your planner. Some of it is not here yet.';
+const STOPPED = 'Some of your planner was never downloaded. Sign in to get the rest.';
+
+const GIVE_UP = {
+  title: 'Go on without the rest?',
+  message: 'Cases, dates and notes may be missing on this device, and from its papers, backups and exports, until it syncs with its account again.',
+  choices: [{ label: 'Keep what is here', value: true, kind: 'danger' }],
+};
+
+/** Heads every screen while the planner on this device is not whole. */
+const DownloadNotice = () => {
+  const account = useAccount();
+  const ask = useAsk();
+  const isStopped = account === null || Boolean(account?.refused);
+  const giveUp = async () => (await ask(GIVE_UP)) && keepWhatIsHere();
+  return (
+    <Margin>
+      <Notice tone="warning" message={isStopped ? STOPPED : UNDER_WAY}>
+        {isStopped && <Button compact label="Go on without it" onPress={giveUp} />}
+      </Notice>
+    </Margin>
+  );
+};
+
+const Margin = styled.View`
+  padding: 12px 16px 0;
+`;
+
+export default DownloadNotice;
