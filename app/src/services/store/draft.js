@@ -12,6 +12,7 @@ import { checkValues } from '../../rules/entities/checkValues';
 import { writeHistory } from '../../rules/history/write';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
+import { requireAllUnder } from '../sync/position';
 import { passOnLateEdits } from './lateEdits';
 import { idsAbove, loadSlots, queueSlots, saveSlots, selectFamily } from './slots';
 import { readerOn } from './sql';
@@ -134,6 +135,7 @@ export class Draft {
 
   /** Deletes a record and all that is under it. */
   async remove(id) {
+    await requireAllUnder(this.tx, id);
     const slot = await this.cleared(id, 'beforeRemove');
     for (const member of await this.family(slot))
       if (!isTombstone(member.document)) this.put(member, { deleted: member === slot || id }, exceptDeletions);
