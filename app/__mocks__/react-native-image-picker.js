@@ -1,5 +1,7 @@
 // The photo picker, which always resolves. It shrinks only when given both limits, and on iOS never a GIF.
 import { Platform } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { v4 as uuid } from 'uuid';
 
 /** `toPick` is { type, width, height }, { errorCode, errorMessage }, or nothing for Cancel. */
 export const photos = { toPick: undefined };
@@ -17,4 +19,16 @@ export const launchImageLibrary = async ({ maxWidth, maxHeight, includeBase64 })
   const bytes = Buffer.alloc(Math.ceil(width * height * BYTES_A_PIXEL[type]), 7);
   const asset = { uri: 'file:///phone/tmp/picked', type: isIos ? type.replace('jpeg', 'jpg') : type, width, height, fileSize: bytes.length };
   return { assets: [{ ...asset, base64: includeBase64 ? bytes.toString('base64') : undefined }] };
+};
+
+/** `shots` are the `{ bytes, width, height }` or `{ errorCode }` that the camera gives next; with none left, the user cancels. */
+export const camera = { shots: [], options: undefined };
+
+export const launchCamera = async (options) => {
+  camera.options = options;
+  const { bytes, ...shot } = camera.shots.shift() ?? { didCancel: true };
+  if (!bytes) return shot;
+  const path = Platform.OS === 'ios' ? `/phone/tmp/${uuid().toUpperCase()}.jpg` : `${Dirs.CacheDir}/rn_image_picker_lib_temp_${uuid()}.jpg`;
+  FileSystem.files.set(path, bytes);
+  return { assets: [{ ...shot, uri: `file://${path}`, fileSize: bytes.length }] };
 };

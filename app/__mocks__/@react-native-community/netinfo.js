@@ -5,6 +5,7 @@ let shouldProbe = () => true;
 
 export const network = {
   isConnected: true,
+  type: 'wifi',
   probed: false,
   set(isConnected) {
     network.isConnected = isConnected;
@@ -17,6 +18,7 @@ export default {
     shouldProbe = reachabilityShouldRun;
     listeners.clear();
   },
+  fetch: async () => ({ type: network.type, isConnected: network.isConnected, details: { isConnectionExpensive: network.type === 'cellular' } }),
   addEventListener: (listener) => {
     network.probed ||= shouldProbe();
     listeners.add(listener);

@@ -1,4 +1,5 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { v4 as uuid } from 'uuid';
 
 export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
 
@@ -13,7 +14,7 @@ export const pick = async () => {
 };
 
 export const keepLocalCopy = async ({ files: [{ uri, fileName }] }) => {
-  const path = `${Dirs.CacheDir}/local copy/${fileName}`;
+  const path = `${Dirs.CacheDir}/${uuid()}/${fileName}`;
   FileSystem.files.set(path, Buffer.from(documents.toPick.bytes));
   return [{ status: 'success', sourceUri: uri, localUri: encodeURI(`file://${path}`) }];
 };

@@ -12,9 +12,6 @@ import { takeTurn } from '../services/sync/turns';
 import { readDeviceName, withSession, withStoreAndSession } from './cloudAccount';
 import { queryHook, withStore } from './core/queries';
 
-// As much as the server takes for one snapshot.
-const LARGEST_FILE = 500e6;
-
 export const useBackupStatus = queryHook(readBackupStatus, { reads: [BACKUP_TOPIC, ...ENTITIES.keys()] });
 
 /** It takes its turn among the syncs, so that it neither doubles an automatic backup nor outlasts a sign-out. */
@@ -39,7 +36,7 @@ export const saveBackupFile = withStore(async (store, { passphrase }) => {
 
 /** `{ name, header }`, or null on cancel. */
 export const pickBackupFile = () =>
-  withPickedFile({ maxBytes: LARGEST_FILE }, async (picked) => ({ name: picked.name, header: await withStore(file.fetchBackupFile)(picked) }));
+  withPickedFile({ maxBytes: Infinity }, async (picked) => ({ name: picked.name, header: await withStore(file.fetchBackupFile)(picked) }));
 
 export const { unlockBackupFile } = file;
 

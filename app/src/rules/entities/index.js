@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import attachment from './attachment';
 import legalCase from './case';
 import closedDay from './closedDay';
 import contact from './contact';
@@ -10,6 +11,7 @@ import hearing from './hearing';
 import ledgerEntry from './ledgerEntry';
 import meeting from './meeting';
 import note from './note';
+import { detailed } from './parts/detailed';
 import { importable } from './parts/importable';
 import { mergeable } from './parts/mergeable';
 import personalEntry from './personalEntry';
@@ -59,12 +61,13 @@ const complete = (description) => {
 
 const descriptions = {
   case: importable(mergeable(legalCase)),
-  hearing: importable(hearing),
-  meeting: importable(meeting),
-  deadline: importable(deadline),
+  hearing: importable(detailed(hearing)),
+  meeting: importable(detailed(meeting)),
+  deadline: importable(detailed(deadline)),
   personalEntry: importable(personalEntry),
   todo,
   note: importable(note),
+  attachment,
   contact: importable(mergeable(contact)),
   ledgerEntry,
   header,

@@ -5,7 +5,8 @@ import uniq from 'lodash/uniq';
 import Papa from 'papaparse';
 import { ENTITIES } from '../entities';
 import { kindOf } from '../items';
-import { columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
+import { LACKING_LIST, pathGiver } from './attachments';
+import { CASE, columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
 import { DIARY_END, DIARY_START, eventsOf } from './diary';
 import { HISTORY_COLUMNS, historyRowsOf } from './history';
 import { openWorkbook } from './workbook';
@@ -28,6 +29,7 @@ csv           The same tables as CSV files, in UTF-8. An apostrophe is put befor
               so that a spreadsheet does not run it as a formula. A spreadsheet may still take a case number such as
               0012 for a number: open the workbook there instead.
 diary.ics     Hearings, meetings, deadlines and personal entries, for any calendar. Times have no zone.
+documents     The attached files, in a folder for each case. "${LACKING_LIST}" names any that are not here.
 
 "${HISTORY}" lists the changes to each hearing, meeting, deadline and to-do, those in Recently deleted too.
 "${CONFLICTS}" lists each value on which two devices disagreed. The columns that end in "ID" link the tables.
@@ -41,7 +43,8 @@ const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_LIKE 
 
 /**
  * Writes to `onBytes`. For each of EXPORTED call `startTable(entity)`, then `add(record)` for each of its records. Then call
- * `startHistory()`, `addHistory(slot)` for each item, and `finish`.
+ * `startHistory()`, `addHistory(slot)` for each item, and `finishTables`. That gives the `{ path, attachment }` of each document, for
+ * `openFile(path)`. Last comes `end`, with the paths that were left out.
  */
 export const openExport = (recordCount, onBytes) => {
   const zip = openZip(onBytes);
@@ -86,9 +89,19 @@ export const openExport = (recordCount, onBytes) => {
     return { ...record, logo: `logo.${kind}` };
   };
 
+  const pathOf = pathGiver();
+  const files = [];
+
+  const withFileOut = (attachment) => {
+    const path = pathOf(attachment, CASE[0].read(attachment, names));
+    files.push({ path, attachment });
+    return { ...attachment, file: path };
+  };
+
   const add = (record) => {
     if (record.entity !== 'note') names.set(record.id, nameOf(record));
-    table.addRow(record.logo ? withLogoOut(record) : record);
+    if (record.file) table.addRow(withFileOut(record));
+    else table.addRow(record.logo ? withLogoOut(record) : record);
     if (kindOf(record)) diary.write(eventsOf(record, names.get(record.caseId)));
     if (record.conflicts || record.contested) conflicts.push(...conflictsOf(record));
   };
@@ -110,14 +123,27 @@ export const openExport = (recordCount, onBytes) => {
   }
 
   /** `run` takes a generator to its end. */
-  const finish = async (run) => {
+  const finishTables = async (run) => {
     await run(addConflicts());
     diary.write(DIARY_END);
     diary.end();
     await workbook.end();
     await run(addWorkbook());
-    await zip.end();
+    return files;
   };
 
-  return { startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)), add, startHistory, addHistory, finish };
+  const end = (lackingPaths) => {
+    if (lackingPaths.length) zip.add(LACKING_LIST, lackingPaths.join('\r\n'));
+    return zip.end();
+  };
+
+  return {
+    startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)),
+    add,
+    startHistory,
+    addHistory,
+    finishTables,
+    openFile: (path) => zip.open(path, { isStored: true }),
+    end,
+  };
 };

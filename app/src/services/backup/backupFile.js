@@ -1,9 +1,15 @@
 // A backup file is MAGIC and then frames, each a 4-byte length and its bytes: a plain header, the header's digest, and the parts.
+// Before the parts lie the sealed chunks of the documents that the header lists.
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import isEqual from 'lodash/isEqual';
+import sumBy from 'lodash/sumBy';
 import { v4 as uuid } from 'uuid';
+import { sealedSize } from '../../rules/attachments/chunks';
+import { sliceOf } from '../../rules/attachments/sources';
 import { Refusal } from '../../rules/refusal';
+import { refuseIfLarger } from '../../rules/words/fileSize';
+import { appendSealed, listSound, takeSealed } from '../attachments/carrying';
 import { KDF_VERSION, stretchSecret } from '../cloud/keys';
 import { digest, randomBytes, sealerFor } from '../cloud/sealing';
 import { fetchCopy } from './copies';
@@ -12,6 +18,9 @@ import { BACKUP_FORMAT, cutShort, damaged, LARGEST_PART, tooNew } from './parts'
 import { aboutSnapshot, writeSnapshot } from './snapshot';
 
 const MAGIC = utf8fromString('Legal Case Planner backup\n');
+
+// As much as the server takes for one.
+const LARGEST_SNAPSHOT = 500e6;
 
 const keyOf = ({ salt, kdfVersion }, passphrase) => stretchSecret(passphrase, fromBase64(salt), { kdfVersion, length: 32 });
 
@@ -28,8 +37,11 @@ export const writeBackupFile = async (store, { passphrase, device }, append) => 
   const key = await keyOf(header, passphrase);
   // With the digest, this tells a wrong passphrase from a damaged file.
   const proof = (await sealerFor(key)).sealText(header.id, 'passphrase');
-  const headerBytes = utf8fromString(JSON.stringify({ ...header, proof }));
+  const attachments = await listSound(store);
+  const files = attachments.map(({ file: { id, size } }) => ({ id, size }));
+  const headerBytes = utf8fromString(JSON.stringify({ ...header, proof, files }));
   for (const piece of [MAGIC, framed(headerBytes), framed(await digest(headerBytes))]) await append(piece);
+  for (const attachment of attachments) await appendSealed(store, attachment, append);
   const about = await aboutSnapshot(store, device);
   await withFrozenPages(store, (readPage) =>
     writeSnapshot(readPage, { id: header.id, key: toBase64(key) }, about, (_, data) => append(framed(fromBase64(data))))
@@ -55,9 +67,13 @@ export const fetchBackupFile = async (store, { name, size, read }) => {
   if (start.some((byte, index) => byte !== MAGIC[index])) throw new Refusal(`“${name}” is not a backup file of this planner. Nothing was changed.`);
   const headerBytes = await takeFrame();
   if (!isEqual([...(await takeFrame())], [...(await digest(headerBytes))])) throw damaged();
-  const header = JSON.parse(utf8toString(headerBytes));
+  const { files = [], ...header } = JSON.parse(utf8toString(headerBytes));
   if (header.format > BACKUP_FORMAT || header.kdfVersion > KDF_VERSION) throw tooNew();
 
+  const partsStart = offset + sumBy(files, sealedSize);
+  if (partsStart >= size) throw cutShort();
+  refuseIfLarger({ name, size: size - partsStart }, LARGEST_SNAPSHOT);
+  for (const file of files) await takeSealed(store, file, sliceOf({ read }, offset, (offset += sealedSize(file))));
   return fetchCopy(store, header, async (keep) => {
     while (offset < size) await keep(toBase64(await takeFrame()));
   });

@@ -63,10 +63,11 @@ export const restoreCopy = (store, copy, { onProgress } = {}) =>
     const now = store.now();
     const safetyCopy = { name: uuid(), id: uuid(), key: toBase64(randomBytes(32)) };
     const { counts } = await writeSnapshot(pagesIn(tx), safetyCopy, { createdAt: now }, (part, data) => addPart(tx, safetyCopy, part, data));
+    const files = (await tx.all('SELECT file FROM attachments WHERE deletedAt IS NULL')).map(({ file }) => file);
     const { stamp, changed } = await writeDifferences(tx, copy, planRestore, { now, cause: 'restore', onProgress });
 
     const { last, earlier } = await readRestores(tx);
-    const made = { at: now, mark: await markTime(tx, now), stamp, copy: safetyCopy, wasEmpty: !holdsRecords(counts) };
+    const made = { at: now, mark: await markTime(tx, now), stamp, copy: safetyCopy, files, wasEmpty: !holdsRecords(counts) };
     // A restore that changed nothing must not cost the user the undo of the one before.
     await writeRestores(tx, changed ? { last: made, earlier: last && !last.wasEmpty ? [last, ...earlier] : earlier } : { last, earlier });
     return changed;

@@ -1,6 +1,7 @@
 import { edit, fillDiary, fillPlanner, openBackupFile, remove, saveBackupFile, shownIn } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
 import { editDocument, newDocument } from '../../rules/documents/document';
+import { attach } from '../../../test/attachments';
 import { ENTITIES } from '../../rules/entities';
 import { listDay } from '../planner/diary/agenda';
 import { getRecord } from '../planner/records';
@@ -53,6 +54,7 @@ test('a restore makes the planner equal the backup, and an undo puts it back', a
 
 test('a backup carries every entity and any text, and each is previewed, restored and taken back', async () => {
   await fillDiary(store, ids.caseId);
+  await attach(store, ids.hearing);
   for (const start of ['', 'a'])
     await store.write((draft) => draft.create('note', { parentType: 'case', text: start + '𝄞'.repeat(20000) }, { parentId: ids.caseId }));
   const empty = await openTestStore();

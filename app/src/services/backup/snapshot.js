@@ -12,25 +12,28 @@ const PART_CHARACTERS = 256000;
 /** Its time is on the clock that edits are timed by, so that it can be told which of them came later. */
 export const aboutSnapshot = async (store, device) => ({ createdAt: (await lastStamp(store, store.now())).at, device });
 
-/** Hands `visit` the records as JSON lists, and returns `{ counts, fingerprint }`. Equal planners have equal fingerprints. */
+/** Hands `visit` the records as JSON lists, each with the ids of its files, and returns `{ counts, fingerprint }`. Equal planners have equal fingerprints. */
 export const scanSnapshot = async (readPage, visit) => {
   const counts = {};
   let fingerprint = '';
   let texts = [];
   let length = 0;
+  const files = [];
 
   const endPart = async () => {
     const json = `[${texts.join()}]`;
     fingerprint = toHex(await digest(fingerprint + json));
     [texts, length] = [[], 0];
     await letOthersRun();
-    await visit?.(json);
+    await visit?.(json, files.splice(0));
   };
 
   for (let rows = await readPage(''); rows.length; rows = await readPage(rows[rows.length - 1].id)) {
     for (const { id, entity, document } of rows) {
       const slot = { id, entity, document: documentFromText(document) };
-      const text = JSON.stringify({ ...toSnapshotRecord(slot), history: historyInOrder(slot) });
+      const record = toSnapshotRecord(slot);
+      if (record.values.file) files.push(record.values.file.id);
+      const text = JSON.stringify({ ...record, history: historyInOrder(slot) });
       counts[entity] = (counts[entity] ?? 0) + 1;
       texts.push(text);
       length += text.length;
@@ -43,13 +46,14 @@ export const scanSnapshot = async (readPage, visit) => {
 };
 
 /**
- * Hands each sealed part to `keep(part, data, summary)`. Only the last comes with the summary, which is `about`
+ * Hands each sealed part to `keep(part, data, summary, files)`. Only the last comes with the summary, which is `about`
  * ({ createdAt, device }) with the counts and the fingerprint. Returns that too.
  */
 export const writeSnapshot = async (readPage, snapshot, about, keep) => {
   const { seal } = await partsOf(snapshot);
   let part = 0;
-  const summary = { ...about, ...(await scanSnapshot(readPage, async (json) => keep(part, await seal(part++, 'records', json)))) };
+  const keepRecords = async (json, files) => keep(part, await seal(part++, 'records', json), undefined, files);
+  const summary = { ...about, ...(await scanSnapshot(readPage, keepRecords)) };
   await keep(part, await seal(part, 'summary', JSON.stringify(summary)), summary);
   return summary;
 };

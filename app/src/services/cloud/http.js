@@ -1,3 +1,4 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import axios from 'axios';
 import { DOCUMENT_FORMAT } from '../../rules/documents/document';
 import { Refusal } from '../../rules/refusal';
@@ -6,6 +7,8 @@ import { Refusal } from '../../rules/refusal';
 const SILENCE_MS = 60000;
 // What has been handed to the system counts as sent, and may need as long again as this, at 64 kbit/s.
 const BYTES_A_MS = 8;
+
+const BYTES = 'application/octet-stream';
 
 /** A failed request. `code` is the API's, or `unreachable`, `not_our_server` or `stopped`. */
 export class CloudError extends Refusal {
@@ -18,7 +21,7 @@ export class CloudError extends Refusal {
 /** Whether a failed request may have been carried out all the same. */
 export const wentUnanswered = (error) => ['unreachable', 'not_our_server'].includes(error.code);
 
-// Every reply is JSON, and the server reads neither header, so they would only add bytes to each request.
+// The server reads neither header, so they would only add bytes to each request.
 export const client = axios.create({ maxRedirects: 0, validateStatus: null, headers: { Accept: false, 'User-Agent': false } });
 
 /** Sends a request and gives its reply, whatever the status. `onMoved(bytes)` hears of each part that goes or comes. */
@@ -59,10 +62,26 @@ const fromSomethingElse = (status) =>
         status,
       });
 
-/** Calls the API at `server`, with `token` if there is one, and gives the reply's `data`. The session may also hold the options of `transfer`. */
-export const request = async ({ server, token, ...watch }, method, path, { body, params, signal } = {}) => {
+const jsonIn = (bytes) => {
+  try {
+    return JSON.parse(utf8toString(bytes));
+  } catch {
+    return undefined;
+  }
+};
+
+/**
+ * Calls the API at `server`, with `token` if there is one, and gives the reply's `data`. The session may also hold the options of `transfer`.
+ * A file's chunk is sent as `bytes`, and asked for with `givesBytes`.
+ */
+export const request = async ({ server, token, ...watch }, method, path, { body, bytes, givesBytes, params, signal } = {}) => {
   const headers = token ? { Authorization: `Bearer ${token}`, 'Planner-Format': DOCUMENT_FORMAT } : {};
-  const { status, data: reply } = await transfer({ baseURL: server, url: path, method, data: body, params, headers }, { ...watch, signal });
+  const config = { baseURL: server, url: path, method, data: body, params, headers, responseType: givesBytes ? 'arraybuffer' : undefined };
+  // Of a view, axios would send all of the buffer behind it.
+  if (bytes) Object.assign(config, { data: new Uint8Array(bytes).buffer, headers: { ...headers, 'Content-Type': BYTES } });
+  const { status, data, headers: replied } = await transfer(config, { ...watch, signal });
+  if (givesBytes && status === 200 && replied['content-type'] === BYTES) return new Uint8Array(data);
+  const reply = givesBytes ? jsonIn(new Uint8Array(data)) : data;
   if (status === 200 && reply?.ok === true && reply.data) return reply.data;
   if (reply?.ok === false && reply.code && reply.error) throw new CloudError(reply.error, { code: reply.code, status, data: reply.data });
   throw fromSomethingElse(status);

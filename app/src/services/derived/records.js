@@ -1,3 +1,5 @@
+const FILE = `data ->> '$.file.id'`;
+
 export default {
   schema: [
     `CREATE VIEW live AS SELECT * FROM records WHERE deletedAt IS NULL`,
@@ -5,5 +7,11 @@ export default {
     `CREATE INDEX recordsByStatus ON records (entity, status, sortKey) WHERE status IS NOT NULL AND deletedAt IS NULL`,
     `CREATE INDEX recordsDeleted ON records (deletedAt) WHERE deletedAt IS NOT NULL`,
     `CREATE INDEX recordsToReview ON records (review) WHERE review = 1 AND deletedAt IS NULL`,
+    `CREATE INDEX recordsByFile ON records (${FILE}) WHERE entity = 'attachment'`,
+    // Deleted ones too, as they can be brought back.
+    `CREATE VIEW attachments AS
+       SELECT key, records.id, parentId, sortKey, deletedAt, data, ${FILE} AS file, coalesce(damaged, 0) AS isDamaged,
+         coalesce(held = chunks AND NOT damaged, 0) AS isHere, ${FILE} IN cloudFiles AS isInCloud
+       FROM records LEFT JOIN heldFiles ON heldFiles.id = ${FILE} WHERE entity = 'attachment'`,
   ],
 };

@@ -1,3 +1,4 @@
+import { Refusal } from '../../rules/refusal';
 import { refuseIfLarger } from '../../rules/words/fileSize';
 
 const DOWNLOAD_START_MS = 60000;
@@ -13,19 +14,47 @@ const askForFile = () =>
     input.click();
   });
 
+export const sourceOfBlob = (blob, name = blob.name) => ({
+  name,
+  blob,
+  size: blob.size,
+  read: async (offset, length) => {
+    try {
+      return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+    } catch {
+      throw new Refusal(`“${name}” could not be read. It may be a folder, or have been moved or changed meanwhile.`);
+    }
+  },
+});
+
 export const withPickedFile = async ({ maxBytes }, work) => {
   const file = await askForFile();
   if (!file) return null;
   refuseIfLarger(file, maxBytes);
-  const read = async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
-  return work({ name: file.name, size: file.size, read });
+  return work(sourceOfBlob(file));
 };
 
-export const saveFile = async ({ name, type, bytes, fill = (append) => append(bytes) }) => {
+/** Hands `listener` the sources of the files that are dropped on the page, unless another has taken them. Returns the function that stops it. */
+export const watchDroppedFiles = (listener) => {
+  const watching = new AbortController();
+  const take = (event) => {
+    if (event.defaultPrevented || !event.dataTransfer.types.includes('Files')) return;
+    event.preventDefault();
+    if (event.type === 'drop') listener(Array.from(event.dataTransfer.files, (file) => sourceOfBlob(file)));
+  };
+  for (const type of ['dragover', 'drop']) window.addEventListener(type, take, { signal: watching.signal });
+  return () => watching.abort();
+};
+
+export const blobOf = async ({ type, bytes, fill = (append) => append(bytes) }) => {
   const pieces = [];
   // The browser may keep a blob on disk, so a large file does not fill memory.
   await fill((piece) => pieces.push(new Blob([piece])));
-  const href = URL.createObjectURL(new Blob(pieces, { type }));
+  return new Blob(pieces, { type });
+};
+
+export const saveFile = async ({ name, ...content }) => {
+  const href = URL.createObjectURL(await blobOf(content));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
   return true;

@@ -1,4 +1,5 @@
 // A store belongs to the first account that it syncs with, and is sent to no other until `resetSync` hands it over.
+import { forgetCloudFiles } from '../attachments/holdings';
 import { CloudError } from '../cloud/http';
 import { readMeta, writeMeta } from '../store/meta';
 import { forSlots, queueSlots } from '../store/slots';
@@ -26,13 +27,16 @@ export const claimStore = async (tx, session) => {
 export const noteOwnerGone = (store, { userId }) =>
   store.transaction(async (tx) => {
     const owner = await readOwner(tx);
-    if (owner?.userId === userId && !owner.gone) await writeMeta(tx, OWNER, { ...owner, gone: true });
+    if (owner?.userId !== userId || owner.gone) return;
+    await writeMeta(tx, OWNER, { ...owner, gone: true });
+    await forgetCloudFiles(tx);
   });
 
 /** Forgets the server, queues every record, and gives the store to `session`, or to nobody. Call it inside `withoutSync`. */
 export const resetSync = async (tx, session) => {
   await writeOwner(tx, session);
   await forgetPosition(tx);
+  await forgetCloudFiles(tx);
   await dropStagedPull(tx);
   await tx.all('DELETE FROM keptAside');
   await tx.all('UPDATE records SET version = 0');

@@ -39,12 +39,12 @@ export const openWire = async (session, { signal, now }) => {
       return orNull(() => unseal(data, contextOfPart(checkpoint, part, part === checkpoint.parts - 1)));
     },
 
-    seal: ({ seq, entity, id, deletedAt, version, document }) => ({
+    seal: ({ seq, entity, id, deletedAt, version, document, file }) => ({
       seq,
       entity,
       recordId: id,
       op: deletedAt === null ? 'upsert' : 'delete',
-      payload: { baseVersion: version, data: sealText(document, contextOf(entity, id)) },
+      payload: { baseVersion: version, data: sealText(document, contextOf(entity, id)), files: file ? [file] : undefined },
     }),
 
     /** The document's text, or null when it does not open. */

@@ -1,7 +1,11 @@
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import { EXPORTED, openExport } from '../../rules/export';
+import { ROOM_FOR_FILES } from '../../rules/export/attachments';
 import { KINDS_WITH_HISTORY } from '../../rules/history/lines';
+import { isSound } from '../attachments/carrying';
+import { readFile } from '../attachments/sealedFiles';
+import { countRecords } from '../planner/records';
 import { forSlots } from '../store/slots';
 import { IN_LIST } from '../store/sql';
 import { inTurns, pause } from './inTurns';
@@ -36,22 +40,12 @@ const takeBytes = (pieces) => {
   return bytes;
 };
 
-/**
- * Gives the ZIP to `append` piece by piece. `onProgress` gets a share from 0 to 1. It is one transaction, so that a sync cannot bring
- * half of a postponement into it.
- */
-export const exportEverything = (store, append, onProgress) =>
+/** It is one transaction, so that a sync cannot bring half of a postponement into it. */
+const addTables = (store, open, handOver, onProgress) =>
   store.transaction(async (tx) => {
-    const pieces = [];
-    const handOver = async (leaving) => {
-      while (sumBy(pieces, 'length') > leaving) {
-        await append(takeBytes(pieces));
-        await pause();
-      }
-    };
     const tables = await listKeys(tx);
     const total = sumBy(tables, 'keys.length');
-    const zip = openExport(total, (piece) => pieces.push(piece));
+    const zip = open(total);
     let done = 0;
     for (const { entity, keys } of tables) {
       zip.startTable(entity);
@@ -60,15 +54,52 @@ export const exportEverything = (store, append, onProgress) =>
       for (const some of [...chunk(keys, RECORDS_A_READ), []]) {
         done += rows.length;
         [rows] = await Promise.all([tx.all(IN_ORDER, [JSON.stringify(some)]), inTurns(addAll(zip, rows))]);
-        await handOver(BYTES_AN_APPEND);
-        if (done) onProgress?.(done / total);
+        await handOver();
+        if (done) onProgress(done / total);
       }
     }
     zip.startHistory();
     await forSlots(tx, `+entity ${IN_LIST}`, [JSON.stringify([...KINDS_WITH_HISTORY, 'personalEntry'])], async (slots) => {
       await inTurns(addHistories(zip, slots));
-      await handOver(BYTES_AN_APPEND);
+      await handOver();
     });
-    await zip.finish(inTurns);
-    await handOver(0);
+    return { zip, files: await zip.finishTables(inTurns) };
   });
+
+/** Gives those that it left out. */
+const addFiles = async (store, { zip, files }, handOver, onProgress) => {
+  const lacking = [];
+  const room = { ...ROOM_FOR_FILES };
+  for (const [index, { path, attachment }] of files.entries()) {
+    if (room.count && attachment.file.size <= room.bytes && (await isSound(store, attachment))) {
+      const file = zip.openFile(path);
+      await readFile(store, attachment, (bytes) => {
+        file.writeBytes(bytes);
+        return handOver();
+      });
+      file.end();
+      room.count--;
+      room.bytes -= attachment.file.size;
+    } else lacking.push({ path, name: attachment.name });
+    onProgress((index + 1) / files.length);
+  }
+  return lacking;
+};
+
+/** Gives the ZIP to `append` piece by piece, and returns the names of the documents that it lacks. `onProgress` gets a share from 0 to 1. */
+export const exportEverything = async (store, append, onProgress = () => {}) => {
+  const pieces = [];
+  const handOver = async (leaving = BYTES_AN_APPEND) => {
+    while (sumBy(pieces, 'length') > leaving) {
+      await append(takeBytes(pieces));
+      await pause();
+    }
+  };
+  const open = (total) => openExport(total, (piece) => pieces.push(piece));
+  const forTables = (await countRecords(store)).attachment ? 0.5 : 1;
+  const written = await addTables(store, open, handOver, (share) => onProgress(share * forTables));
+  const lacking = await addFiles(store, written, handOver, (share) => onProgress(forTables + share * (1 - forTables)));
+  await written.zip.end(lacking.map(({ path }) => path));
+  await handOver(0);
+  return lacking.map(({ name }) => name);
+};

@@ -10,7 +10,7 @@ export const SHARE_PDF_HINT = undefined;
 /** Gives `{ copied: true }` where there is no share sheet and the text went to the clipboard. */
 export const shareText = async ({ title, text }) => ({ ...(await open({ title, subject: title, message: text })), copied: false });
 
-/** `file` is `{ name, type, text | base64 }`. Gives `{ cancelled }`. */
+/** `file` is `{ name, type, text | base64 | fill }`. Gives `{ cancelled }`. */
 export const shareFile = ({ title, file }) =>
   withOutgoingFiles([file], ([{ path, type }]) => open({ title, subject: title, url: `file://${path}`, type }));
 

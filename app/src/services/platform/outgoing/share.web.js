@@ -2,6 +2,9 @@ export { printHtml as sharePdf } from './print';
 
 export const SHARE_PDF_HINT = 'In the print dialog, choose “Save as PDF”.';
 
+/** A browser saves a file instead. */
+export const shareFile = undefined;
+
 export const shareText = async ({ title, text }) => {
   if (!navigator.share) {
     await navigator.clipboard.writeText(text);

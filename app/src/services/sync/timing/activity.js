@@ -2,7 +2,7 @@
 
 const FRESH = { asked: false, progress: null, movedBytes: 0, error: null, failures: 0, retryAt: 0, succeeded: false };
 
-let activity = { ...FRESH, online: true };
+let activity = { ...FRESH, online: true, syncs: 0 };
 const listeners = new Set();
 
 export const readActivity = () => activity;

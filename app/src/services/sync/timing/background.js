@@ -1,4 +1,5 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import { transferOnThisDevice } from '../../attachments/schedule';
 import { refreshDevice } from '../../device/refresh';
 import { deviceStore } from '../../store/deviceStore';
 import { stopSync } from '../turns';
@@ -17,8 +18,11 @@ const finishing = (work) => (taskId) =>
     .then(() => BackgroundFetch.finish(taskId));
 
 const onWake = finishing(async (store) => {
+  const endsAt = Date.now() + SYNC_BUDGET_MS;
   if (!isBackingOff()) await syncThisDevice(store, { budgetMs: SYNC_BUDGET_MS });
   await refreshDevice(store);
+  const budgetMs = endsAt - Date.now();
+  if (budgetMs > 0) await transferOnThisDevice(store, { budgetMs });
 });
 
 const onTimeout = finishing(stopSync);

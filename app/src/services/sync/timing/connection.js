@@ -5,3 +5,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Calls `listener(online)` now and at each change, until the function that it returns is called. */
 export const watchConnection = (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+
+export const isOnMobileData = async () => {
+  const { type, details } = await NetInfo.fetch();
+  // Another phone's hotspot is Wi-Fi, but expensive.
+  return type === 'cellular' || Boolean(details?.isConnectionExpensive);
+};

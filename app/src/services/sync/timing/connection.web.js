@@ -7,3 +7,6 @@ export const watchConnection = (listener) => {
   tell();
   return () => EVENTS.forEach((event) => window.removeEventListener(event, tell));
 };
+
+/** Only Chromium on a phone tells. */
+export const isOnMobileData = async () => navigator.connection?.type === 'cellular' || Boolean(navigator.connection?.saveData);

@@ -42,7 +42,7 @@ const run = async (store, signal, { budgetMs, isBehind }) => {
     if (session?.refused === 'account_deleted') await noteOwnerGone(store, session);
     if (!session || session.refused) return;
     const serverState = await syncInTurn(store, countingBytes(session), { signal, onProgress });
-    noteActivity({ ...IDLE, error: null, failures: 0, retryAt: 0, succeeded: true });
+    noteActivity({ ...IDLE, error: null, failures: 0, retryAt: 0, succeeded: true, syncs: readActivity().syncs + 1 });
     const betweenParts = async () => (await isBehind?.()) && syncInTurn(store, session, { signal });
     await backUpIfDue(store, session, { ...serverState, signal, betweenParts });
     if (!budgetMs) await leaveCheckpointIfDue(store, session, { now: serverState.now, signal });

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { requiredText } from './fields';
+import note from './note';
+
+export default {
+  label: 'document',
+  fields: {
+    name: requiredText('Give the document a name.'),
+    /** Its bytes, which never change. They are sealed with `key`, and kept and sent apart from the record, under a random id. */
+    file: z.object({ id: z.uuid(), key: z.base64(), size: z.int().min(1), type: z.string() }),
+  },
+  parentKey: 'parentId',
+  title: (record) => record.name,
+  sortKey: note.sortKey,
+  searchText: (record) => record.name,
+};

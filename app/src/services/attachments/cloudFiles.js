@@ -1,0 +1,74 @@
+// One document's way to the server and back. Each chunk is opened on the way, so a damaged one is neither sent nor kept.
+import range from 'lodash/range';
+import { countChunks, sealedSize } from '../../rules/attachments/chunks';
+import { Refusal } from '../../rules/refusal';
+import { request } from '../cloud/http';
+import { letOthersRun } from '../platform/letOthersRun';
+import { readMeta, writeMeta } from '../store/meta';
+import { CLOUD_LISTING, FILES_TOPIC, noteFiles, noteHeld, readHolding } from './holdings';
+import { damagedHere, openerOf, readerOf } from './sealedFiles';
+import { asTransfer, moveChunks } from './transfers';
+
+// A kill costs a download no more chunks than this.
+const CHUNKS_A_NOTE = 16;
+
+/** Brings `cloudFiles` up to date. */
+export const askWhatCloudHas = async (store, session, { signal } = {}) => {
+  const known = await readMeta(store, CLOUD_LISTING);
+  const { ids, ...listing } = await request(session, 'get', '/files', { params: { tag: known?.tag }, signal });
+  if (!ids) return;
+  await store.transaction(async (tx) => {
+    await tx.all('DELETE FROM cloudFiles');
+    await tx.all('INSERT INTO cloudFiles SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+    await writeMeta(tx, CLOUD_LISTING, listing);
+    tx.announce(FILES_TOPIC);
+  });
+};
+
+/** Sends the chunks that the server lacks. */
+export const uploadFile = (store, session, attachment, { signal } = {}) =>
+  asTransfer(store, attachment.file, 'uploading', async (onProgress) => {
+    const { file } = attachment;
+    const chunks = countChunks(file);
+    const { missing } = await request(session, 'post', '/files', { body: { id: file.id, chunks, size: sealedSize(file) }, signal });
+    const read = await readerOf(store, attachment);
+    let done = chunks - missing.length;
+    onProgress(done / chunks);
+    await moveChunks(store, missing, async (index) => {
+      await request(session, 'post', `/files/${file.id}/${index}`, { bytes: (await read(index)).sealed, signal });
+      onProgress(++done / chunks);
+    });
+    // The tag no longer stands for the list, and a server that is put back from a copy may give it again.
+    await store.transaction((tx) => writeMeta(tx, CLOUD_LISTING, undefined));
+    await noteFiles(store, 'REPLACE INTO cloudFiles VALUES (?)', [file.id]);
+  });
+
+/** Fetches the chunks that this device lacks. */
+export const fetchFile = (store, session, attachment, { signal } = {}) =>
+  asTransfer(store, attachment.file, 'fetching', async (onProgress) => {
+    const { name, file } = attachment;
+    const chunks = countChunks(file);
+    const holding = await readHolding(store, file);
+    if (holding.isWhole) return;
+    const open = await openerOf(file);
+    const arrived = new Set();
+    let [held, noted] = [holding.held, holding.held];
+    onProgress(held / chunks);
+    try {
+      await moveChunks(store, range(held, chunks), async (index) => {
+        const sealed = await request(session, 'get', `/files/${file.id}/${index}`, { givesBytes: true, signal });
+        if (!open(sealed, index)) throw new Refusal(`“${name}” is damaged in the cloud. Attach it again on a device that has it.`);
+        await letOthersRun();
+        await store.vault.write(file.id, index, sealed);
+        onProgress((holding.held + arrived.add(index).size) / chunks);
+        while (arrived.has(held)) held++;
+        if (held >= noted + CHUNKS_A_NOTE) await noteHeld(store, file, (noted = held));
+      });
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+      if (holding.isDamaged) throw damagedHere(attachment);
+      throw new Refusal(`“${name}” has not reached the cloud yet. Open the planner on the device that has it, and let it upload.`);
+    } finally {
+      if (held > noted) await noteHeld(store, file, held);
+    }
+  });

@@ -1,0 +1,2 @@
+/** A browser reads a picked file where it lies. */
+export const removePickersCopies = async () => {};
