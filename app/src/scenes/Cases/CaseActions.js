@@ -16,7 +16,9 @@ const CaseActions = ({ legalCase }) => {
     <>
       {isActive && <EditButton form="CaseForm" record={legalCase} />}
       <MoreActions>
+        {isActive && <Button icon="calendar-range" label="Review on" onPress={() => go.open('ReviewOn', { id: caseId })} />}
         <Button icon="file-document-outline" label="Case history" onPress={() => go.open('CaseHistory', { caseId })} />
+        <Button icon="history" label="Changes" onPress={() => go.open('Changes', { caseId })} />
         {isActive && <Button icon="format-list-checks" label="Apply set" onPress={() => go.open('DeadlineSets', { caseId })} />}
         {isActive && <LinkDeviceContact caseId={caseId} />}
         {isActive && <ArchiveButton legalCase={legalCase} />}

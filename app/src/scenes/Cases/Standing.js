@@ -16,6 +16,7 @@ import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useCaseTotals, useMoney } from '../../state/ledger';
 import { CallButton } from '../Contacts/ReachButtons';
+import { useFirstReview } from '../../state/ticklers';
 import Answer from './Answer';
 import AtRisk from './AtRisk';
 
@@ -32,6 +33,18 @@ const Next = ({ label, next: { item, date, time } }) => {
       answer={`${formats.weekday(date)} ${formats.moment({ date, time })}`}
       detail={inDays(daysBetween(useToday(), date))}
       onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}
+    />
+  );
+};
+
+const Review = ({ record: { id, entity, description, reviewOn } }) => {
+  const go = useGo();
+  return (
+    <Answer
+      about="Review on"
+      answer={useFormats().shortDate(reviewOn)}
+      detail={description}
+      onPress={() => go.open(entity === 'case' ? 'ReviewOn' : KINDS[entity].screen, { id })}
     />
   );
 };
@@ -87,16 +100,20 @@ const Balance = ({ caseId }) => {
 /** A case's first screen, in the order in which a client who rings asks. */
 const Standing = ({ legalCase }) => {
   const standing = useStanding({ caseId: legalCase.id, today: useToday() });
-  if (!standing) return null;
+  const reviewed = useFirstReview(legalCase.id);
+  if (!standing || reviewed === undefined) return null;
   const { next, nextHearing, last, minutes, lastHearing, clientContact } = standing;
   const isActive = legalCase.status === 'active';
   return (
     <Stack>
       {isActive && <AtRisk {...standing} />}
       <Answers role="group" aria-label="At a glance">
-        {isActive && !next && <Answer tinted tone="warning" about="Next" answer="Nothing ahead" detail="add a hearing, meeting or deadline" />}
+        {isActive && !next && !reviewed && (
+          <Answer tinted tone="warning" about="Next" answer="Nothing ahead" detail="add a hearing, meeting or deadline" />
+        )}
         {isActive && next && <Next label="Next" next={next} />}
         {isActive && nextHearing && nextHearing.item.id !== next.item.id && <Next label="Next hearing" next={nextHearing} />}
+        {isActive && reviewed && <Review record={reviewed} />}
         {last && <Last item={last} minutes={minutes} canChange={isActive} />}
         <Client legalCase={legalCase} contact={clientContact} hearing={nextHearing?.item ?? lastHearing} />
         <Balance caseId={legalCase.id} />

@@ -13,15 +13,21 @@ import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
 import { useRedate, useTick } from '../../state/deadlines';
+import { useDoneAt } from '../../state/history';
 import { useIsOutOfStep } from '../../state/ties';
+import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
 import Corrections from '../Slips/Corrections';
+import { AdvanceDateRow } from '../Ticklers/AdvanceDate';
 import DeadlineTie from './DeadlineTie';
 import { ClosedDayNotice } from './DueDateNotices';
+
+const STILL_CRITICAL = 'This deadline is critical, and is not done. Once it is deleted, nothing will warn you of it.';
 
 const Deadline = ({ deadline }) => {
   const formats = useFormats();
   const tick = useTick();
+  const doneAt = useDoneAt(deadline);
   const isOutOfStep = useIsOutOfStep(deadline.id);
   const redate = useRedate();
   const legalCase = useRecord(deadline.caseId);
@@ -43,6 +49,7 @@ const Deadline = ({ deadline }) => {
         facts={{
           'Due date': formats.longDate(deadline.date),
           Time: deadline.time && formats.time(deadline.time),
+          'Marked done': doneAt && formats.instant(doneAt),
           Reminder: describeReminder(deadline.reminderOffsetMin),
           Warnings: deadline.critical && WARNINGS_IN_WORDS,
         }}
@@ -51,10 +58,12 @@ const Deadline = ({ deadline }) => {
         <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} onChoose={(date) => redate(deadline, date)} />
       )}
       {deadline.count && <DeadlineTie deadline={deadline} />}
+      {Boolean(deadline.advanceDays) && <AdvanceDateRow deadline={deadline} canChange={canChange} />}
       <CaseLink legalCase={legalCase} />
       <NotesSection parent={deadline} />
+      <HistorySection item={deadline} />
       {canChange && <Corrections record={deadline} />}
-      {canChange && <DeleteButton record={deadline} />}
+      {canChange && <DeleteButton record={deadline} warning={deadline.critical && !deadline.done && STILL_CRITICAL} />}
     </Screen>
   );
 };

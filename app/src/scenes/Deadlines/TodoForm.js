@@ -11,6 +11,7 @@ import { nameRecord } from '../../state/core/records';
 import { useSlipUndo } from '../../state/slips';
 import { saveTodo } from '../../state/todos';
 import { useToast } from '../../state/ui/feedback';
+import HistorySection from '../History/HistorySection';
 import Corrections from '../Slips/Corrections';
 
 const schema = describeEntity('todo').schema.extend({ date: optional(date) });
@@ -38,7 +39,9 @@ const TodoForm = ({ route }) => {
           <CaseTitle caseId={shown?.caseId ?? caseId} />
           <TextField name="description" label="Description" />
           <MomentField name="date" label="Due date" hint="A to-do needs none. With a date, it becomes a deadline." optional />
+          <MomentField name="reviewOn" label="Review on" hint="It comes back on the Agenda that day, and is never overdue." optional />
           {shown && <ToggleField name="done" label="Done" />}
+          {shown && <HistorySection item={shown} />}
           {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </>

@@ -26,6 +26,7 @@ import { useWhatHappened } from '../../state/useWhatHappened';
 import HearingDeadlines from '../Deadlines/HearingDeadlines';
 import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
+import Corrections from '../Slips/Corrections';
 import Chain from './Chain';
 import TakeBack from './TakeBack';
 
@@ -125,11 +126,12 @@ const Detail = ({ hearing }) => {
         </Section>
       )}
       <NotesSection parent={hearing} />
-      <HistorySection item={hearing} />
       <HearingDeadlines hearing={hearing} legalCase={legalCase} />
+      <HistorySection item={hearing} />
       {canChange && (
         <Stack>
           {!dispute && <TakeBack hearing={hearing} />}
+          {!isWithdrawn(hearing) && <Corrections record={hearing} />}
           {!hearing.postponedToId && <DeleteButton record={hearing} warning={hearing.previousId && LEAVES_UNDATED} />}
         </Stack>
       )}

@@ -19,6 +19,7 @@ import { useLimit, useRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { useAttendees } from '../../state/meetings';
 import ReachButtons from '../Contacts/ReachButtons';
+import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
 import RepeatRow from '../Repeats/RepeatRow';
 import { useItemActions } from '../Repeats/useItemActions';
@@ -105,6 +106,7 @@ const Meeting = ({ meeting }) => {
       {attendees?.length > 0 && <Attendees attendees={attendees} />}
       {canInvite && attendees && <Invitation meeting={meeting} attendees={attendees} />}
       <NotesSection parent={meeting} />
+      <HistorySection item={meeting} />
       {canChange && <Corrections record={meeting} />}
       {canChange && <Button kind="danger" icon="delete-outline" label="Delete meeting" onPress={remove} />}
     </Screen>

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
-import Row from '../../components/layout/Row';
-import Stack from '../../components/layout/Stack';
+import Line, { Lines } from '../../components/layout/Line';
 import { KINDS } from '../../components/records/kinds';
-import TimeBlock from '../../components/records/TimeBlock';
 import { describeTickler } from '../../rules/deadlines/ticklers';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
@@ -12,7 +10,7 @@ import { useToday } from '../../state/core/today';
 import { useReviewOn, useTicklers } from '../../state/ticklers';
 import { AdvanceBox } from './AdvanceDate';
 
-const FOLDED = 3;
+const FOLDED = 2;
 const STEP = 25;
 
 const TicklerRow = ({ tickler, date }) => {
@@ -22,11 +20,11 @@ const TicklerRow = ({ tickler, date }) => {
   const { item } = tickler;
   const { kind, title, caseTitle, due } = describeTickler(tickler, formats);
   return (
-    <Row
-      lead={<TimeBlock icon={KINDS[item.entity].icon} tone="accent" otherwise={kind.replace(' ', '\n')} />}
+    <Line
+      word={kind.replace(' ', '\n')}
       title={title}
-      subtitle={caseTitle}
-      detail={joinParts(due, tickler.date < date && `Since ${formats.date(tickler.date)}`)}
+      detail={joinParts(due || (tickler.date < date && `Since ${formats.date(tickler.date)}`), caseTitle)}
+      ink="accent"
       tone={tickler.done ? 'muted' : undefined}
       trailing={
         due ? (
@@ -47,7 +45,7 @@ const Ticklers = ({ date }) => {
   const { ticklers, date: answered } = useTicklers({ date, today: useToday() }) ?? {};
   if (answered !== date || !ticklers.length) return null;
   return (
-    <Stack role="group" aria-label="Advance dates and reviews">
+    <Lines role="group" aria-label="Advance dates and reviews">
       {ticklers.slice(0, limit).map((tickler) => (
         <TicklerRow key={tickler.item.id} tickler={tickler} date={date} />
       ))}
@@ -60,7 +58,7 @@ const Ticklers = ({ date }) => {
           onPress={() => setLimit(limit + STEP)}
         />
       )}
-    </Stack>
+    </Lines>
   );
 };
 

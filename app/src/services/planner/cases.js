@@ -6,6 +6,7 @@ import { DUE_KINDS } from '../../rules/items';
 import { partyKeys } from '../../rules/words/parties';
 import { squash } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
+import { firstReviewIn } from './deadlines/ticklers';
 import { listDaysOf } from './diary/agenda';
 import { addNote } from './notes';
 import { listPhrases } from './records';
@@ -13,8 +14,12 @@ import { listPhrases } from './records';
 /** What a case's next event may be: an open item from the day bound to this on, or an overdue deadline. */
 const IS_PENDING = `open = 1 AND (day >= ? OR agenda.entity IN (${DUE_KINDS.map((entity) => `'${entity}'`)}))`;
 
-/** A condition on `live`: active cases with no next event. */
-export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND NOT EXISTS (SELECT 1 FROM agenda WHERE caseId = live.id AND ${IS_PENDING})`;
+const HAS_NO_EVENT = `NOT EXISTS (SELECT 1 FROM agenda WHERE caseId = live.id AND ${IS_PENDING})`;
+
+const TO_BE_REVIEWED = `(SELECT value FROM lookups WHERE kind = 'reviewInCase')`;
+
+/** A condition on `live`: active cases with no next event, and no day of review. */
+export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND ${HAS_NO_EVENT} AND live.id NOT IN ${TO_BE_REVIEWED}`;
 
 const IN_COURT = `AND +live.key IN (SELECT key FROM lookups WHERE kind = 'court' AND value = ?)`;
 
@@ -31,6 +36,10 @@ const onlyOverdue = (inCourt) => `
   SELECT live.data, substr(min(item.sortKey), 1, 10) AS day, '' AS time, item.entity FROM live item CROSS JOIN live ON live.id = item.parentId
   WHERE item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ? AND live.status = 'active'
     AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?) ${inCourt} GROUP BY +item.parentId ORDER BY day LIMIT +?`;
+
+const onlyToBeReviewed = (inCourt) => `
+  SELECT data, ${firstReviewIn('live.id')} AS reviewOn FROM live WHERE id IN ${TO_BE_REVIEWED} AND +status = 'active' AND ${HAS_NO_EVENT}
+    ${inCourt} ORDER BY reviewOn, sortKey LIMIT +?`;
 
 /** The soonest from the day bound to it twice, or else the longest overdue. */
 const nextOf = (caseId, condition = '') => `FROM agenda WHERE caseId = ${caseId} ${condition} AND ${IS_PENDING} ORDER BY day < ?, day, time LIMIT 1`;
@@ -55,11 +64,11 @@ export const getNextItem = async (db, { caseId, today, entity = null }) => {
 /** A row whose day lies in the middle of a trial is looked at again, as the court may be closed on it. */
 const toResults = async (db, rows, today) => {
   const results = [];
-  for (const { data, day, time, entity, ifSitting } of rows) {
+  for (const { data, day, time, entity, ifSitting, reviewOn } of rows) {
     const legalCase = JSON.parse(data);
     const sitting = ifSitting && (await getNextItem(db, { caseId: legalCase.id, today }));
     const next = sitting ? { date: sitting.date, time: sitting.time, entity: sitting.item.entity } : day && { date: day, time, entity };
-    results.push(next ? { legalCase, next } : { legalCase });
+    results.push(next ? { legalCase, next } : { legalCase, ...(reviewOn && { reviewOn }) });
   }
   return results;
 };
@@ -71,19 +80,20 @@ const ORDERS = {
 
 const inOrder = async (db, { status, order, today, limit }, inCourt, court) => {
   const rows = await db.all(
-    `SELECT data, (SELECT json_object('day', day, 'time', time, 'entity', entity, 'ifSitting', ifSitting) ${nextOf('live.id')}) AS next FROM ${ORDERS[order](inCourt)} LIMIT ?`,
+    `SELECT data, (SELECT json_object('day', day, 'time', time, 'entity', entity, 'ifSitting', ifSitting) ${nextOf('live.id')}) AS next,
+       ${firstReviewIn('live.id')} AS reviewOn FROM ${ORDERS[order](inCourt)} LIMIT ?`,
     [today, today, status, ...court, limit]
   );
   return toResults(
     db,
-    rows.map(({ data, next }) => ({ data, ...(status === 'active' && JSON.parse(next)) })),
+    rows.map(({ next, ...row }) => ({ ...row, ...(status === 'active' && JSON.parse(next)) })),
     today
   );
 };
 
 /**
- * [{ legalCase, next? }] of one `status`, and of one `court` if given, in the `order` 'title', 'number' or 'next'. The last is for
- * active cases: those that are only overdue, then by next event, then those with nothing ahead. Each part is cut at `limit`.
+ * [{ legalCase, next?, reviewOn? }] of one `status`, and of one `court` if given, in the `order` 'title', 'number' or 'next'. The last is
+ * for active cases: those only overdue, then by next event, by day of review, and those with nothing ahead. Each part is cut at `limit`.
  */
 export const listCases = async (db, { status, court, order = 'next', today, limit }) => {
   const [inCourt, courtKey] = court ? [IN_COURT, [squash(court)]] : ['', []];
@@ -91,16 +101,20 @@ export const listCases = async (db, { status, court, order = 'next', today, limi
     return inOrder(db, { status, order: order === 'next' ? 'title' : order, today, limit }, inCourt, courtKey);
   }
   const params = [today, today, ...courtKey, limit];
-  const [overdue, ahead] = await Promise.all([db.all(onlyOverdue(inCourt), params), db.all(withNextEvent(inCourt), params)]);
+  const [overdue, ahead, toReview] = await Promise.all([
+    db.all(onlyOverdue(inCourt), params),
+    db.all(withNextEvent(inCourt), params),
+    db.all(onlyToBeReviewed(inCourt), params.slice(1)),
+  ]);
   const idle =
-    ahead.length < limit
+    ahead.length + toReview.length < limit
       ? await db.all(`SELECT data FROM live WHERE ${HAS_NOTHING_AHEAD} ${inCourt} ORDER BY sortKey LIMIT ?`, [
           today,
           ...courtKey,
-          limit - ahead.length,
+          limit - ahead.length - toReview.length,
         ])
       : [];
-  const results = await toResults(db, [...overdue, ...ahead, ...idle], today);
+  const results = await toResults(db, [...overdue, ...ahead, ...toReview.slice(0, limit - ahead.length), ...idle], today);
   // Only a trial's closed day can have put a case out of its place.
   return ahead.some(({ ifSitting }) => ifSitting) ? sortBy(results, ['next.date', 'next.time']) : results;
 };

@@ -1,9 +1,10 @@
 // Advance dates and days of review: see rules/deadlines/ticklers.js.
+import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import { addDays } from '../../../rules/calendar/dates';
 import { advanceDateOf, isAdvanceDone, MOST_DAYS_BACK } from '../../../rules/deadlines/ticklers';
 import { dueDateOf } from '../../../rules/entities/deadline';
-import { listWithCases } from '../records';
+import { listWithCases, lookUp } from '../records';
 import { readCourts } from './closedDays';
 
 /** The listings, with the `advanceDate` of each that has one. */
@@ -50,4 +51,5 @@ export const setReviewOn = (draft, shown, reviewOn) => draft.update(shown, { rev
 export const firstReviewIn = (caseId) =>
   `(SELECT min(reviewed.data ->> 'reviewOn') FROM lookups CROSS JOIN records reviewed USING (key) WHERE kind = 'reviewInCase' AND value = ${caseId})`;
 
-export const readFirstReview = async (db, caseId) => (await db.get(`SELECT ${firstReviewIn('?')} AS date`, [caseId])).date;
+/** The record that has that day, or null. */
+export const readFirstReview = async (db, caseId) => minBy(await lookUp(db, 'reviewInCase', caseId), 'reviewOn') ?? null;
