@@ -15,8 +15,8 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useCaseTotals, useMoney } from '../../state/ledger';
-import { CallButton } from '../Contacts/ReachButtons';
 import { useFirstReview } from '../../state/ticklers';
+import { CallButton } from '../Contacts/ReachButtons';
 import Answer from './Answer';
 import AtRisk from './AtRisk';
 
