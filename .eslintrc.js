@@ -1,6 +1,6 @@
 const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
 // A scene imports only from those after it, so there is never a circle.
-const SCENES = `Agenda Attention Export Import Launch Personal Settings Trash Review DailySheet Cases Lock Header Cloud Backups
+const SCENES = `Agenda Attention Export Launch Personal Settings Import Trash Review DailySheet Cases Lock Header Cloud Backups
   Sample Papers Meetings Hearings Archive Accounts Repeats Contacts Deadlines Device Notes Counting Ticklers History Slips`.split(/\s+/);
 const TESTS = ['**/*.test.js', '**/*.hermes.js', 'app/test/**', 'app/__mocks__/**'];
 

@@ -1,9 +1,11 @@
 // The readers and writers of files are loaded only by those who import or export.
+import isEmpty from 'lodash/isEmpty';
 import { useEffect, useRef, useState } from 'react';
 import { explain } from '../rules/refusal';
 import { saveFile, withPickedFile } from '../services/platform/files';
+import { IMPORTS_TOPIC, listImports } from '../services/transfer/pastImports';
 import { useLocale } from './core/locale';
-import { withStore } from './core/queries';
+import { queryHook, withStore } from './core/queries';
 import { useToday } from './core/today';
 
 const IMPORTS = {
@@ -13,7 +15,16 @@ const IMPORTS = {
 
 const pickFile = (kind) => withPickedFile({ maxBytes: Infinity }, async (picked) => (await IMPORTS[kind]()).openFile(picked));
 const previewImport = withStore(async (store, kind, ...args) => (await IMPORTS[kind]()).previewImport(store, ...args));
-const runImport = withStore(async (store, kind, ...args) => (await IMPORTS[kind]()).runImport(store, ...args));
+const runImport = withStore(async (store, kind, ...args) => {
+  const added = await (await IMPORTS[kind]()).runImport(store, ...args);
+  return { added, importId: !isEmpty(added) && (await listImports(store))[0].id };
+});
+
+const loadUndo = () => import('../services/transfer/undoImport');
+
+export const usePastImports = queryHook(listImports, { reads: [IMPORTS_TOPIC] });
+export const previewUndo = withStore(async (store, id) => ({ id, ...(await (await loadUndo()).previewUndo(store, id)) }));
+export const undoImport = withStore(async (store, id) => (await loadUndo()).undoImport(store, id));
 
 /** Progress in steps that are worth drawing. */
 const inSteps = (onProgress) => {
@@ -22,8 +33,8 @@ const inSteps = (onProgress) => {
 };
 
 /**
- * An import of 'cases' or a 'calendar' from start to end: { file, choices, preview, progress, added, failure }, and the steps
- * `pick()`, `choose(changes)` and `run()`. `busy` is set while the preview does not yet answer the choices.
+ * An import of 'cases' or a 'calendar' from start to end: { file, choices, preview, progress, added, importId, failure }, and the steps
+ * `pick()`, `choose(changes)`, `run()` and `startAgain()`. `busy` is set while the preview does not yet answer the choices.
  */
 export const useImport = (kind) => {
   const { tag: language, timeZone } = useLocale();
@@ -55,12 +66,12 @@ export const useImport = (kind) => {
     update({ progress: 0, failure: undefined });
     const onProgress = inSteps((progress) => update({ progress }));
     return runImport(kind, state.file, state.choices, onProgress).then(
-      (added) => update({ added, progress: undefined }),
+      (result) => update({ ...result, progress: undefined }),
       (error) => update({ progress: undefined, failure: `Nothing was imported. ${explain(error)}` })
     );
   };
 
-  return { ...state, pick, choose, run };
+  return { ...state, pick, choose, run, startAgain: () => setState({}) };
 };
 
 const loadZones = () => import('../rules/import/calendar/zoneSearch');

@@ -9,6 +9,7 @@ import { lastDayOf, momentsOf } from '../items/days';
 import { isSample } from '../sample';
 import { titleOf } from '../words/fieldWords';
 import { joinParts } from '../words/text';
+import { writeOwnItem } from './ownItem';
 
 export const DIARY_START = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Legal Case Planner//Export//EN\r\nX-WR-CALNAME:Legal Case Planner\r\n';
 export const DIARY_END = 'END:VCALENDAR\r\n';
@@ -57,7 +58,8 @@ export const eventsOf = (item, legalCase) => {
     class: item.shared === false && 'PRIVATE',
   };
   const said = Object.entries(texts).map(([name, text]) => (text ? textLine(name, text) : ''));
+  const isOwn = ({ date, time }) => date === item.date && (time ?? undefined) === item.time;
   const eventOn = (moment, index) =>
-    `BEGIN:VEVENT\r\nUID:${item.id}${index ? `-${index}` : ''}\r\nDTSTAMP:${stampOf(item.updatedAt)}Z\r\n${whenOf(item, moment)}${said.join('')}END:VEVENT\r\n`;
+    `BEGIN:VEVENT\r\nUID:${item.id}${index ? `-${index}` : ''}\r\nDTSTAMP:${stampOf(item.updatedAt)}Z\r\n${whenOf(item, moment)}${said.join('')}${isOwn(moment) ? writeOwnItem(item) : ''}END:VEVENT\r\n`;
   return moments.map(eventOn).join('');
 };

@@ -1,4 +1,7 @@
+import findKey from 'lodash/findKey';
+import upperFirst from 'lodash/upperFirst';
 import { squash, wordsOf } from '../words/text';
+import { oneLine } from './values';
 
 // Each field's headings, the surest first. Either party may be the client, so "Plaintiff" and "Defendant" only make a title.
 const HEADINGS = {
@@ -8,6 +11,9 @@ const HEADINGS = {
   number: `case number, case no, case num, case nr, docket number, docket no, docket, cause number, cause no, claim number, claim no,
     court file number, court file no, index number, index no, file number, file no, matter number, matter no, case reference, case ref,
     case id, number, reference, ref, numero, no rg, numero rg, rg, aktenzeichen, az, geschaftszeichen, expediente`,
+  reference: `our reference, our ref, our ref no, our file, our file no, our file number, firm reference, firm ref, office file no, internal reference,
+    internal ref, internal no, file reference, file ref, matter reference, matter ref, matter id, notre reference, nos references, unser zeichen,
+    unser aktenzeichen, nuestra referencia, nostro riferimento`,
   numberType: 'case type, type of case, type',
   numberYear: 'case year, year, filing year, annee, jahr, ano, anno',
   court: 'court, court name, tribunal, forum, venue, jurisdiction, juridiction, gericht, juzgado, tribunale',
@@ -15,6 +21,12 @@ const HEADINGS = {
   client: 'client, client name, our client, clients, mandant, mandantin, cliente',
   opposingParty: `opposing party, opposing party name, opposing parties, opposite party, opponent, other side, other party, adverse party,
     counterparty, opposing, opp party, partie adverse, adversaire, gegner, gegenseite, parte contraria, controparte`,
+  ourSide: `our side, we act for, acting for, appearing for, we represent, representing, on behalf of, side, client role, client s role, party role,
+    qualite, parteirolle`,
+  stage: 'stage, case stage, stage of case, current stage, matter stage, phase, stade, verfahrensstand, fase',
+  counsel: `opposing counsel, opposing counsel name, opposite counsel, opp counsel, opposing attorney, opposing solicitor, opposing solicitors,
+    opposing lawyer, opposing advocate, opposite advocate, opposing firm, opponent s counsel, opponent s solicitor, other side s solicitor,
+    other side s solicitors, other side s counsel, avocat adverse, gegenanwalt, abogado contrario, avvocato di controparte`,
   petitioner: `petitioner, petitioner name, petitioners, plaintiff, plaintiff name, plaintiffs, claimant, applicant, appellant, complainant,
     first party, demandeur, klager, antragsteller, demandante, attore, ricorrente`,
   respondent: `respondent, respondent name, respondents, defendant, defendant name, defendants, appellee, accused, second party, defendeur,
@@ -26,12 +38,15 @@ const HEADINGS = {
     hearing date time, hearing date and time, next court date, court date, next date, next appearance, hearing, prochaine audience,
     date d audience, audience, nachster termin, naechster termin, gerichtstermin, verhandlungstermin, termin, proxima audiencia,
     prossima udienza, udienza, date, datum, fecha`,
+  previousDate: 'previous date, prev date, previous hearing, last hearing, last hearing date, last date of hearing, ldoh, last heard',
   time: 'hearing time, next hearing time, time of hearing, court time, start time, time, heure, uhrzeit, hora, ora',
   room: 'court room, hearing room, room, room no, room number, salle, saal, sala, aula',
   purpose: 'purpose, hearing purpose, purpose of hearing, hearing type, type of hearing, listed for, objet',
   limitation: 'limitation date, limitation, statute of limitations, sol, sol date, prescription, verjahrung, prescrizione',
   deadline: 'deadline, deadline date, next deadline, due date, due, echeance, delai, date limite, frist, fristablauf, plazo, scadenza',
   deadlineText: 'deadline description, deadline type, deadline name, deadline for',
+  countingMethod: 'counting method',
+  countingRegion: 'counting region',
   id: 'planner id',
 };
 
@@ -39,27 +54,48 @@ const HEADINGS = {
 const TELLING_WORDS = {
   limitation: /\b(limitations?|prescription|verjahrung\w*|time bar(red)?)\b/,
   deadline: /\b(deadlines?|due|echeance|delai|\w*frist(en|ende)?)\b/,
-  date: /\b(hearing|trial|listing|listed|adjourned|appearance|sitting|audience|\w*termin|udienza|audiencia|next (court )?(date|dt))\b/,
+  date: /\b(hearing|(pre)?trial|sentencing|arraignment|listing|listed|adjourned|appearance|sitting|audience|\w*termin|udienza|audiencia|next (court )?(date|dt))\b/,
 };
 const BEHIND_US = /\b(last|previous|prev|prior|first|derniere?|letzter?|ultima)\b/;
 // In a list of cases, a bare "Date" is as often the day that each was opened.
 const BARE_DATE = ['date', 'datum', 'fecha'];
+// These head the court's number, unless a surer column does.
+const OR_REFERENCE = /^((file|matter)(number|no)|(case)?(reference|ref)|caseid)$/;
+const WHOSE = { counsel: /\b(opp\w*|other side s?) (counsel|attorney|solicitor|lawyer|advocate)/, client: /\b(client|mandant)/ };
+const DETAILS = {
+  Email: /\b(e ?mail|courriel|correo)/,
+  Phone: /\b(phone|tel|tele(ph|f)on[eo]?|mobile|cell|portable|handy|contact (no|number))\b/,
+  Address: /\b(address|adresse|anschrift|direccion|indirizzo)\b/,
+};
+const BARE_DETAIL = /^\w+( mail)?( (no|number|address|id|phone))?( \d)?$/;
 const RANKS = { told: 100, bare: 200 };
 
 /** What a column can be read as. One that is read as none of these is added to the case's note. */
 export const IMPORT_FIELDS = {
   title: 'Title',
   number: 'Case number',
+  reference: 'Our reference',
   court: 'Court',
   judge: 'Judge',
   client: 'Client',
+  clientPhone: 'Client’s phone',
+  clientEmail: 'Client’s e-mail',
+  clientAddress: 'Client’s address',
+  ourSide: 'Our side',
   opposingParty: 'Opposing party',
+  counsel: 'Opposing counsel',
+  counselPhone: 'Counsel’s phone',
+  counselEmail: 'Counsel’s e-mail',
+  counselAddress: 'Counsel’s address',
+  stage: 'Stage',
   status: 'Status',
   note: 'Initial note',
   date: 'Hearing date',
   time: 'Hearing time',
   room: 'Court room',
   purpose: 'Purpose',
+  previousDate: 'Previous hearing',
+  furtherDate: 'Further hearing',
   deadline: 'Deadline',
   deadlineText: 'What is due',
   limitation: 'Limitation date',
@@ -68,13 +104,22 @@ export const IMPORT_FIELDS = {
   description: 'Description',
   numberType: 'Number’s prefix',
   numberYear: 'Number’s year',
+  countingMethod: 'Counting rules',
+  countingRegion: 'Counting region',
   id: 'Planner ID',
   nothing: 'Leave out',
 };
 
 export const DEADLINE_FIELDS = ['deadline', 'limitation'];
 
-const mayRepeat = (field) => [...DEADLINE_FIELDS, 'nothing'].includes(field);
+export const OTHER_HEARING_FIELDS = ['previousDate', 'furtherDate'];
+
+/** The fields that a case takes as they are written. */
+export const CASE_TEXTS = ['reference', 'court', 'judge', 'client', 'opposingParty', 'ourSide', 'stage'];
+
+const MANY_DATES = [...DEADLINE_FIELDS, ...OTHER_HEARING_FIELDS];
+
+const mayRepeat = (field) => [...MANY_DATES, 'clientPhone', 'clientAddress', 'counselPhone', 'counselAddress', 'nothing'].includes(field);
 
 const MEANINGS = new Map(
   Object.entries(HEADINGS).flatMap(([field, headings]) => headings.split(',').map((heading, rank) => [squash(heading), { field, rank }]))
@@ -82,8 +127,11 @@ const MEANINGS = new Map(
 
 const LONGEST_HEADING = 80;
 
-const knownMeaning = (heading) =>
-  heading.length <= LONGEST_HEADING ? MEANINGS.get(squash(heading.replace(/\(.*\)|\[.*\]/, '').replace(/#|\bn[°º]/i, ' no '))) : undefined;
+const keyOf = (heading) => (heading.length <= LONGEST_HEADING ? squash(heading.replace(/\(.*\)|\[.*\]/, '').replace(/#|\bn[°º]/i, ' no ')) : '');
+
+const spacedOut = (heading) => heading.slice(0, LONGEST_HEADING).replace(/([a-z])([A-Z])|_/g, '$1 $2');
+
+const knownMeaning = (heading) => MEANINGS.get(keyOf(heading));
 
 export const fieldNamed = (heading) => knownMeaning(heading)?.field;
 
@@ -92,24 +140,57 @@ export const isBareDate = (heading) => BARE_DATE.includes(squash(heading));
 /** How many different fields a row names. */
 export const countHeadings = (cells) => new Set(cells.map(fieldNamed).filter(Boolean)).size;
 
-const meaningOf = (heading, holdsDates) => {
+const NO_PURPOSE = /\b(next|date|dt|day|time|and|of|on|to|for|adjourned|listed|listing|court)\b/gi;
+const ANY_HEARING = /^(hearing|appearance|sitting|audience|termin|udienza|audiencia)?\d*$/;
+
+/** What a column's heading says that its hearings are for: "Trial date" gives "Trial". */
+export const purposeNamed = (heading) => {
+  const purpose = oneLine(
+    spacedOut(heading)
+      .replace(/\(.*\)/, '')
+      .replace(NO_PURPOSE, '')
+  );
+  return knownMeaning(heading) || ANY_HEARING.test(squash(purpose)) || /^Column \d+$/.test(heading) ? '' : upperFirst(purpose);
+};
+
+/** A bare "Phone" is that of `person`, whose columns it follows. */
+const detailNamed = (words, person) => {
+  const detail = findKey(DETAILS, (pattern) => pattern.test(words));
+  const whose = findKey(WHOSE, (pattern) => pattern.test(words)) ?? (BARE_DETAIL.test(words) && words.search(DETAILS[detail]) === 0 && person);
+  return detail && whose && whose + detail;
+};
+
+const meaningOf = (heading, holdsDates, person) => {
   const known = knownMeaning(heading);
   if (isBareDate(heading)) return { field: 'date', rank: RANKS.bare };
-  if (known) return DEADLINE_FIELDS.includes(known.field) && !holdsDates() ? undefined : known;
-  const words = wordsOf(heading.slice(0, LONGEST_HEADING).replace(/([a-z])([A-Z])/g, '$1 $2')).join(' ');
-  const field = Object.keys(TELLING_WORDS).find((each) => TELLING_WORDS[each].test(words));
-  if (!field || (field === 'date' && BEHIND_US.test(words)) || !holdsDates()) return undefined;
-  return { field, rank: RANKS.told - (words.includes('next') ? RANKS.told : 0) };
+  if (known) return MANY_DATES.includes(known.field) && !holdsDates() ? undefined : known;
+  const words = wordsOf(spacedOut(heading)).join(' ');
+  const detail = detailNamed(words, person);
+  if (detail) return { field: detail, rank: RANKS.told };
+  const field = findKey(TELLING_WORDS, (pattern) => pattern.test(words));
+  if (!field || !holdsDates()) return undefined;
+  return { field: field === 'date' && BEHIND_US.test(words) ? 'previousDate' : field, rank: words.includes('next') ? 0 : RANKS.told };
+};
+
+/** What a column is when a surer one has taken its field. */
+const secondMeaning = (heading, field, holdsDates) => {
+  if (field === 'number' && OR_REFERENCE.test(keyOf(heading))) return 'reference';
+  return field === 'date' && !isBareDate(heading) && holdsDates() ? 'furtherDate' : undefined;
 };
 
 /** The field of each column, where its heading is recognised. `holdsDates(column)` tells whether it could be a column of dates. */
 export const matchColumns = (headings, holdsDates) => {
-  const meanings = headings.map((heading, column) => meaningOf(heading, () => holdsDates(column)));
-  const best = {};
-  for (const meaning of meanings) if (meaning && !(best[meaning.field]?.rank <= meaning.rank)) best[meaning.field] = meaning;
-  return meanings.map((meaning, column) =>
-    meaning && (mayRepeat(meaning.field) || meanings.indexOf(best[meaning.field]) === column) ? meaning.field : undefined
-  );
+  const [meanings, best] = [[], {}];
+  headings.forEach((heading, column) => {
+    const person = Object.keys(WHOSE).find((who) => meanings[column - 1]?.field.startsWith(who));
+    const meaning = (meanings[column] = meaningOf(heading, () => holdsDates(column), person));
+    if (meaning && !(best[meaning.field]?.rank <= meaning.rank)) best[meaning.field] = { ...meaning, column };
+  });
+  return meanings.map((meaning, column) => {
+    if (!meaning || mayRepeat(meaning.field) || best[meaning.field].column === column) return meaning?.field;
+    const field = secondMeaning(headings[column], meaning.field, () => holdsDates(column));
+    return field && (mayRepeat(field) || (best[field] ??= { column }).column === column) ? field : undefined;
+  });
 };
 
 /** `fields` with `column` read as `field`, or as none. Another column that had that field loses it. */

@@ -2,15 +2,16 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import { columnsOf } from '../export/columns';
-import { DEADLINE_FIELDS, isBareDate, matchColumns } from './columns';
+import { CASE_TEXTS, DEADLINE_FIELDS, isBareDate, matchColumns, OTHER_HEARING_FIELDS } from './columns';
 import { findDateOrder, isDate } from './dates';
 import { momentReaders } from './rowDates';
 import { clean, rowReader } from './rows';
+import { findSections } from './sections';
 import { oneLine, quoted } from './values';
 
 const ROWS_TO_SAMPLE = 500;
 const CELLS_TO_SAMPLE = 20;
-const CASE_FIELDS = ['title', 'number', 'court', 'judge', 'client', 'opposingParty', 'status', 'id'];
+const CASE_FIELDS = ['title', 'number', ...CASE_TEXTS, 'status', 'countingMethod', 'countingRegion', 'id'];
 const TITLE_FIELDS = ['title', 'petitioner', 'respondent', 'description'];
 
 const samplesOf = (rows, column) => {
@@ -29,7 +30,7 @@ const firstFields = (headings, samples, readers) => {
 };
 
 function* findOrder(body, fields, readers) {
-  const columns = fields.flatMap((field, column) => (field === 'date' || DEADLINE_FIELDS.includes(field) ? [column] : []));
+  const columns = fields.flatMap((field, column) => (['date', ...OTHER_HEARING_FIELDS, ...DEADLINE_FIELDS].includes(field) ? [column] : []));
   const open = new Set();
   for (const { cells } of body) {
     for (const column of columns) {
@@ -43,9 +44,10 @@ function* findOrder(body, fields, readers) {
 
 /**
  * { columns, fields, dates } and either `waitsFor`, what the user must say first ('title' or 'dateOrder'), or the `rows` that are
- * cases and `remarks` on the others. `columns` is [{ heading, sample }]; `dates` is that of `findDateOrder`, with the `order` in use.
+ * cases, the `lone` ones of `findSections`, and `remarks` on the others.
+ * `columns` is [{ heading, sample }]; `dates` is that of `findDateOrder`, with the `order` in use.
  */
-export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder }) {
+export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder, isHeading }) {
   const above = hasHeadings ? all.findIndex(({ row }) => row === head.row) : 0;
   const body = all.slice(hasHeadings ? above + 1 : 0);
   const top = body.slice(0, ROWS_TO_SAMPLE);
@@ -79,5 +81,6 @@ export function* readRows({ head, rows: all, recognised }, { hasHeadings = true,
     else remarks.push(...result.remarks.map((message) => ({ row: line.row, message })));
     yield;
   }
-  return { ...layout, rows, remarks };
+  const { cases, lone, remarks: onSections } = yield* findSections(rows, isHeading);
+  return { ...layout, rows: cases, lone, remarks: remarks.concat(onSections) };
 }

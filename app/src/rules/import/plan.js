@@ -1,9 +1,14 @@
 // From rows that have been read and grouped to what an import will write, and what it must tell the user.
+import once from 'lodash/once';
+import partition from 'lodash/partition';
 import { momentKey } from '../calendar/dates';
 import { LIMITS } from '../entities/fields';
-import { squash } from '../words/text';
+import { joinParts, squash } from '../words/text';
+import { newNote, openChanges } from './changes';
 import { IMPORT_FIELDS } from './columns';
-import { quoted } from './values';
+import { planContacts } from './people';
+import { updateCase } from './update';
+import { quoted, sumOf } from './values';
 
 const differ = (one, other) => Boolean(one && other) && one !== other && squash(one) !== squash(other);
 
@@ -14,10 +19,9 @@ const mergeRows = (rows) => {
   const noteLines = new Set();
   const [hearings, deadlines] = [new Map(), new Map()];
   for (const row of rows) {
-    const { hearing } = row;
     row.remarks.forEach((message) => remarks.push({ row: row.row, message }));
     row.noteLines.forEach((line) => noteLines.add(line));
-    if (hearing) hearings.set(`${momentKey(hearing)}|${squash(hearing.purpose)}|${squash(hearing.room)}`, hearing);
+    for (const hearing of row.hearings) hearings.set(`${momentKey(hearing)}|${squash(hearing.purpose)}|${squash(hearing.room)}`, hearing);
     for (const deadline of row.deadlines) deadlines.set(`${momentKey(deadline)}|${deadline.description}`, deadline);
     for (const [field, value] of Object.entries(row.values)) {
       values[field] ||= value;
@@ -29,65 +33,97 @@ const mergeRows = (rows) => {
   }
   // A case stays in view while any of its rows says that it is running.
   if (rows.some((row) => row.values.status === 'active')) values.status = 'active';
-  return { values, note: [...noteLines].join('\n'), hearings: [...hearings.values()], deadlines: [...deadlines.values()], remarks };
+  // In a list with a row for each hearing, one row's previous date is another's hearing.
+  const [behind, listed] = partition([...hearings.values()], 'isBehind');
+  const [pastDates, listedDates] = [behind, listed].map((some) => new Set(some.map(({ date }) => date)));
+  const all = [
+    ...listed.map((hearing) => ({ ...hearing, isBehind: pastDates.has(hearing.date) })),
+    ...behind.filter(({ date }) => !listedDates.has(date)),
+  ];
+  return { values, note: [...noteLines].join('\n'), hearings: all, deadlines: [...deadlines.values()], remarks };
 };
 
-const findProblem = ({ values, note }) => {
-  if (!values.title) return 'The case has no title.';
+const findProblem = ({ values, note }, existing) => {
+  if (!values.title && !existing) return 'The case has no title.';
   return note.length > LIMITS.note ? `The case’s note would be over ${LIMITS.note.toLocaleString('en')} characters.` : undefined;
 };
 
-const addCase = (plan, { rows, joined }, today) => {
-  const merged = mergeRows(rows);
-  const { values, note, hearings, deadlines, remarks } = merged;
-  const faulty = rows.find(({ problem }) => problem);
-  const shared = faulty ? `Left out with row ${faulty.row}, which is the same case.` : findProblem(merged);
-  if (shared) return rows.forEach(({ row, problem }) => plan.problems.push({ row, message: problem ?? shared }));
+/** Each remembers its cells, so that it is known again after the user has moved or renamed it. */
+const itemsOf = ({ values: { status }, hearings, deadlines }, today) => {
+  const item = (entity, values) => ({
+    entity,
+    values: { ...values, importedAs: [sumOf([entity, values.date, values.purpose ?? values.description])] },
+  });
+  return [
+    ...hearings.map(({ isBehind, ...hearing }) => item('hearing', isBehind && hearing.date <= today ? { ...hearing, state: 'held' } : hearing)),
+    ...deadlines.map((deadline) => item('deadline', { ...deadline, done: status === 'archived' && deadline.date < today })),
+  ];
+};
 
-  const remark = (message) => plan.remarks.push({ row: rows[0].row, message });
+const addCase = (merged, joined, { today, remark }) => {
+  const { values, note, hearings, deadlines } = merged;
   const isClosed = values.status === 'archived';
   const isPast = ({ date }) => date < today;
-  remarks.forEach((each) => plan.remarks.push(each));
   if (isClosed && ![...hearings, ...deadlines].every(isPast))
     remark('The case is closed, yet has a date ahead. It is archived, so that date is greyed and stays out of your calendar.');
   if (deadlines.some(isPast))
     remark(isClosed ? 'The case is closed, so its past deadline is marked done.' : 'A deadline has passed, and will be overdue until you tick it.');
-  plan.records.push({
+  if (hearings.some(({ isBehind, date }) => isBehind && date > today)) remark('The previous date lies ahead, so that hearing is still scheduled.');
+  return {
     entity: 'case',
-    values: { ...values, importedAs: joined.map(({ key }) => key) },
-    children: [
-      ...hearings.map((hearing) => ({ entity: 'hearing', values: hearing })),
-      ...deadlines.map((deadline) => ({ entity: 'deadline', values: { ...deadline, done: isClosed && isPast(deadline) } })),
-    ],
-    note: note && { text: note },
-  });
-};
-
-const passOver = (plan, { rows, existing }, timesOn) => {
-  plan.existing++;
-  const known = `Already in the planner as ${quoted(existing.title)}`;
-  for (const { row, values, hearing, deadlines, problem } of rows) {
-    const times = hearing && timesOn(existing.id, 'hearing', hearing.date);
-    const lacking = [
-      hearing && !times && `no hearing on ${momentKey(hearing)}`,
-      ...deadlines.map(({ date }) => !timesOn(existing.id, 'deadline', date) && `no deadline on ${date}`),
-    ].filter(Boolean);
-    if (problem || lacking.length)
-      plan.problems.push({ row, message: problem ?? `${known}, which has ${lacking.join(' and ')}. Add it there if it is new.` });
-    else if (hearing?.time && !times.includes(hearing.time))
-      plan.remarks.push({ row, message: `${known}, whose hearing on ${hearing.date} is not at ${hearing.time}. It stays as it is.` });
-    else if (differ(values.title, existing.title) || (values.number && !existing.number))
-      plan.remarks.push({ row, message: `${known}, which stays as it is.` });
-  }
+    name: `#case ${joined[0].key}`,
+    values: { ...values, status: values.status || 'active', importedAs: joined.map(({ key }) => key) },
+    children: itemsOf(merged, today),
+    note: newNote(note),
+  };
 };
 
 /**
- * { records, existing, problems, remarks }. `records` are the cases to add, as `writeImport` takes them, and `existing` counts those
- * that the planner has; `timesOn(caseId, entity, date)` gives the times of their items. `problems` ([{ row, message }]) are the rows
- * left out, and `remarks` other things to know. A case goes in whole or not at all, so that importing the mended file completes it.
+ * { records, edits, changes, existing, problems, remarks }. `records` and `edits` are as `writeImport` takes them, `changes` are
+ * offered for what the planner has, and `existing` counts its cases. `problems` ([{ row, message }]) are the rows left out, and
+ * `remarks` other things to know. A case goes in whole or not at all, so that importing the mended file completes it.
+ * `heldBy(caseId)` gives what `updateCase` compares with.
  */
-export function* planCases({ groups, timesOn, today }) {
+export function* planCases({ groups, heldBy, contacts, ticks, today }) {
   const plan = { records: [], existing: 0, problems: [], remarks: [] };
-  for (const group of groups) yield group.existing ? passOver(plan, group, timesOn) : addCase(plan, group, today);
-  return plan;
+  const changes = openChanges(ticks);
+  const cases = [];
+  for (const group of groups) {
+    yield;
+    const { rows, existing, joined } = group;
+    if (existing) plan.existing++;
+    const merged = mergeRows(rows);
+    const faulty = rows.find(({ problem }) => problem);
+    const shared = faulty ? `Left out with row ${faulty.row}, which is the same case.` : findProblem(merged, existing);
+    if (shared) {
+      rows.forEach(({ row, problem }) => plan.problems.push({ row, message: problem ?? shared }));
+      continue;
+    }
+    // Of a case that the planner has, how its rows were read matters only once they bring something new.
+    const tellHowRead = once(() => merged.remarks.forEach((each) => plan.remarks.push(each)));
+    const remark = (message) => plan.remarks.push({ row: rows[0].row, message });
+    const people = rows.flatMap((row) => row.people);
+    if (existing) {
+      const isActive = existing.status === 'active';
+      const about = joinParts(existing.title, existing.number ?? existing.reference, !isActive && 'Archived');
+      const offer = (change) => {
+        tellHowRead();
+        return changes.offer({ ...change, about, isSafe: change.isSafe && isActive });
+      };
+      const added = updateCase(existing, { ...merged, children: itemsOf(merged, today) }, { held: heldBy(existing.id), today, offer, remark });
+      added.forEach((record) => plan.records.push(record));
+      changes.remember(
+        existing,
+        joined.filter(({ id }) => id !== squash(existing.id)).map(({ key }) => key)
+      );
+      cases.push({ people, existing, offer });
+    } else {
+      tellHowRead();
+      const planned = addCase(merged, joined, { today, remark });
+      plan.records.push(planned);
+      cases.push({ people, planned });
+    }
+  }
+  const people = yield* planContacts(cases, contacts, changes);
+  return { ...plan, records: plan.records.concat(people), ...changes.list() };
 }

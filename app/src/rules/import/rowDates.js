@@ -1,6 +1,6 @@
-// A row's hearing and deadlines.
+// A row's hearings and deadlines.
 import memoize from 'lodash/memoize';
-import { DEADLINE_FIELDS, IMPORT_FIELDS } from './columns';
+import { DEADLINE_FIELDS, IMPORT_FIELDS, OTHER_HEARING_FIELDS } from './columns';
 import { isDate, isVague, readDate } from './dates';
 import { readTime } from './times';
 import { DEADLINE_REMINDER_MIN, oneLine, quoted } from './values';
@@ -32,7 +32,7 @@ const readMoment = (label, dateText, timeText, { order, readers }) => {
   return { date, time: times[0] };
 };
 
-export const readHearing = ({ result, cell, fit }, dates) => {
+export const readHearing = ({ result, cell, cellsOf, fit }, dates) => {
   const keepInNote = (...fields) => fields.filter(cell).forEach((field) => result.noteLines.push(`${IMPORT_FIELDS[field]}: ${cell(field)}`));
   const hasTime = /\d|noon/i.test(cell('time'));
   const moment = readMoment('hearing date', cell('date'), hasTime && cell('time'), dates);
@@ -46,7 +46,34 @@ export const readHearing = ({ result, cell, fit }, dates) => {
     keepInNote('time');
   }
   if (moment.problem) result.problem = moment.problem;
-  else result.hearing = { ...moment, room: fit('hearing', 'room', cell('room')), purpose: fit('hearing', 'purpose', cell('purpose')) };
+  else
+    result.hearings.push({
+      ...moment,
+      room: fit('hearing', 'room', cell('room')),
+      purpose: fit('hearing', 'purpose', cell('purpose') || cellsOf('date')[0].purpose),
+    });
+};
+
+/** A previous date is a hearing that `isBehind`. Each further one has its column's heading for a purpose. */
+export const readOtherHearings = ({ result, cellsOf }, dates) => {
+  for (const field of OTHER_HEARING_FIELDS) {
+    for (const { heading, text, purpose } of cellsOf(field)) {
+      const moment = readMoment('hearing date', text, '', dates);
+      const isBehind = field === 'previousDate';
+      const twin = moment && result.hearings.find(({ date, time }) => date === moment.date && (!time || !moment.time || time === moment.time));
+      if (!moment || (moment.problem && isBehind)) {
+        result.remarks.push(`${quoted(text)} names no day, so it goes into the case’s note and no hearing is made.`);
+        result.noteLines.push(`${heading}: ${text}`);
+      } else if (moment.problem) {
+        result.problem = moment.problem;
+      } else if (twin) {
+        // The next hearing is the trial.
+        Object.assign(twin, { time: twin.time ?? moment.time, purpose: twin.purpose || (isBehind ? '' : purpose) });
+      } else {
+        result.hearings.push(isBehind ? { ...moment, isBehind } : { ...moment, purpose });
+      }
+    }
+  }
 };
 
 /** Each deadline is described by its column's heading, but the first by "What is due" where there is one. */

@@ -1,18 +1,15 @@
-// From a row of cells to the values of a case, its hearing and its deadlines.
-import { fold, squash } from '../words/text';
-import { fieldNamed, IMPORT_FIELDS } from './columns';
-import { readDeadlines, readHearing } from './rowDates';
+// From a row of cells to the values of a case, its people, hearings and deadlines.
+import groupBy from 'lodash/groupBy';
+import { METHODS } from '../counting/methods/index.js';
+import { squash } from '../words/text';
+import { CASE_TEXTS, fieldNamed, IMPORT_FIELDS, purposeNamed } from './columns';
+import { readPeople } from './people';
+import { readDeadlines, readHearing, readOtherHearings } from './rowDates';
 import { identityOf } from './sameCase';
+import { readStatus } from './status';
 import { fitText, oneLine, quoted } from './values';
 
 const NO_VALUE = /^(null|#?n\/a|\\n|[-–—]+)$/i;
-const PLAINLY = /^(active|open|archived|closed)$/;
-const CLOSED = new RegExp(
-  `^(case |matter |file )?(${`archived? closed inactive disposed concluded completed? finished finali[sz]ed settled dismissed withdrawn
-    discontinued decided resolved terminated won lost clos cloturee? classee? terminee? archivee? erledigt abgeschlossen abgelegt beendet
-    archiviert geschlossen cerrado archivado chius[oa] archiviat[oa]`.replace(/\s+/g, '|')})\\b`
-);
-const STILL_RUNNING = /\b(re-?opened|appeal\w*|pending|awaiting|part\w*)\b/;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const TOTAL = /^((grand |sub)?totals?|count)\W*(\d[\d,.]*)?\s*(cases|matters|records|rows)?\W*\d*$/i;
 const FOOTNOTE = /^(# |(generated|exported|printed)( on| by| at| from|:)|(source|notes?):|page \d+|end of |\d+ (cases|matters|records|rows)\b)/i;
@@ -50,14 +47,15 @@ const makeNumber = (cell) => {
   };
 };
 
-const readStatus = ({ result, cell }) => {
-  const said = fold(cell('status'));
-  const status = CLOSED.test(said) && !STILL_RUNNING.test(said) ? 'archived' : 'active';
-  if (said && !PLAINLY.test(said)) {
-    result.noteLines.push(`Status: ${cell('status')}`);
-    result.remarks.push(`${quoted(cell('status'))} is read as ${status}, and goes into the case’s note.`);
+/** Rules that this planner does not have would count nothing. */
+const readCourtRules = ({ result, cell, cellsOf, fit }) => {
+  const countingMethod = cell('countingMethod');
+  if (Object.keys(METHODS).includes(countingMethod)) return { countingMethod, countingRegion: fit('case', 'countingRegion', cell('countingRegion')) };
+  for (const { heading, text } of [...cellsOf('countingMethod'), ...cellsOf('countingRegion')]) {
+    result.noteLines.push(`${heading}: ${text}`);
+    result.remarks.push(`${quoted(text)} names none of the planner’s counting rules, so it goes into the case’s note.`);
   }
-  return status;
+  return {};
 };
 
 /** { field: column }. A party that is read as the client, or as the other side, still helps to make the title. */
@@ -70,29 +68,36 @@ const columnsOfFields = (headings, fields) => {
 };
 
 /**
- * Gives `read(row)` for rows under `headings`, read as `fields`. It gives { row, values, identity, hearing?, deadlines, noteLines,
- * remarks, problem? }, with no `values` for a row that is not a case. `dates` is { order, readers }.
+ * Gives `read(row)` for rows under `headings`, read as `fields`. It gives { row, values, identity, people, hearings, deadlines,
+ * noteLines, remarks, problem?, onlyCell? }, with no `values` for a row that is not a case. `dates` is { order, readers }.
  */
 export const rowReader = ({ headings, fields, usualWidth, dates }) => {
   const columnOf = columnsOfFields(headings, fields);
+  const columns = groupBy(
+    headings.map((heading, column) => ({ heading, column, purpose: purposeNamed(heading) })),
+    ({ column }) => fields[column]
+  );
   const squashedHeadings = headings.map(squash);
 
   return ({ row, cells }) => {
-    const result = { row, deadlines: [], noteLines: [], remarks: [] };
+    const result = { row, hearings: [], deadlines: [], noteLines: [], remarks: [] };
     // In the planner's own export, "N/A" is what somebody typed.
     const cleaned = cells.map(cells[columnOf.id] ? unwrap : clean);
     const filled = cleaned.filter(Boolean);
     const cell = (field) => cleaned[columnOf[field]] ?? '';
+    /** The filled cells of a field that several columns may have. */
+    const cellsOf = (field) =>
+      (columns[field] ?? []).filter(({ column }) => cleaned[column]).map((each) => ({ ...each, text: cleaned[each.column] }));
     /** The text of a one-line field. What is too long is cut short, and kept whole in the note. */
     const fit = (entity, field, written) => {
       const { value, maximum } = fitText(entity, field, oneLine(written));
       if (!maximum) return value;
-      const label = IMPORT_FIELDS[field].toLowerCase();
+      const label = IMPORT_FIELDS[field]?.toLowerCase() ?? field;
       result.noteLines.push(`Full ${label}: ${written}`);
       result.remarks.push(`The ${label} is shortened to ${maximum} characters, and kept in full in the case’s note.`);
       return value;
     };
-    const reading = { result, cell, fit, cleaned, fields, headings };
+    const reading = { result, cell, cellsOf, fit, cleaned, fields, headings };
 
     if (cleaned.every((value, column) => !value || squash(value) === squashedHeadings[column])) return result;
     if ((filled.length <= 2 && TOTAL.test(filled[0].slice(0, 80))) || (filled.length === 1 && FOOTNOTE.test(filled[0])))
@@ -101,19 +106,25 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     if (cell('note')) result.noteLines.push(cell('note'));
     const [title, number] = [makeTitle(cell), makeNumber(cell)];
     result.values = { title: fit('case', 'title', title.text), number: fit('case', 'number', number.text) };
-    for (const field of ['court', 'judge', 'client', 'opposingParty']) result.values[field] = fit('case', field, cell(field));
-    result.values.status = readStatus(reading);
+    for (const field of CASE_TEXTS) result.values[field] = fit('case', field, cell(field));
+    Object.assign(result.values, readStatus(reading), readCourtRules(reading));
+    result.people = readPeople(reading);
+    if (filled.length === 1) result.onlyCell = oneLine(filled[0]);
     readHearing(reading, dates);
+    readOtherHearings(reading, dates);
     readDeadlines(reading, dates);
 
     const spare = HELPERS.filter((field) => !title.used.includes(field) && !number.used.includes(field));
-    const noted = headings.map((_, column) => column).filter((column) => cleaned[column] && (!fields[column] || spare.includes(fields[column])));
+    const noted = [...cleaned.slice(0, headings.length).keys()].filter(
+      (column) => cleaned[column] && (!fields[column] || spare.includes(fields[column]))
+    );
     for (const column of noted) result.noteLines.push(`${headings[column]}: ${cleaned[column]}`);
     result.identity = identityOf(result.values, {
       id: cell('id'),
       marks: spare.filter((field) => PARTIES.includes(field) || (number.isSerial && field !== 'description')).map(cell),
-      details: [cell('note'), cell('judge'), ...noted.map((column) => cleaned[column])],
-      dates: [result.hearing, ...result.deadlines].map((moment) => moment?.date),
+      details: [cell('note'), cell('judge')],
+      others: noted.map((column) => cleaned[column]),
+      dates: [result.hearings[0], ...result.deadlines].map((moment) => moment?.date),
     });
 
     if (ROUNDED_NUMBER.test(cell('number')))

@@ -1,14 +1,13 @@
-// Which rows are one case, and which cases the planner has already. Splitting can be mended and merging cannot, so doubt separates.
-import { crc32 } from '@exodus/bytes/crc.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+// Which rows are one case, and which cases the planner has already. A double shows and a wrong merge does not, so doubt separates.
 import minBy from 'lodash/minBy';
-import { squash, wordsOf } from '../words/text';
+import { joinParts, squash, wordsOf } from '../words/text';
+import { brief, sumOf } from './values';
 
 // In order of likeness.
 const [SEPARATE, DOUBTFUL, SAME] = [0, 1, 2];
 // Joined by "|" they are a key, which cases keep in `importedAs`: add to the end only.
-const PARTS = ['title', 'number', 'court', 'client', 'opposingParty', 'marks', 'details', 'id'];
-const VERSUS = /\S\s+(vs?\.?|v\/s|versus|c[./]|\.\/\.|gegen|contre|contra|contro)\s+\S/i;
+const PARTS = ['title', 'number', 'court', 'client', 'opposingParty', 'marks', 'details', 'id', 'reference'];
+const VERSUS = /\s(vs?\.?|v\/s|versus|c[./]|\.\/\.|gegen|contre|contra|contro)\s/i;
 // Thousands of cases may be called "Divorce". One that is not looked at stays separate.
 const MOST_COMPARED = 8;
 
@@ -21,21 +20,28 @@ const numberOf = (number) =>
         .replace(/ /g, '')
     : '';
 
-const sumOf = (texts) => (texts.some(Boolean) ? crc32(utf8fromStringLoose(squash(texts.join(' ')))).toString(36) : '');
+const withKey = (identity) => ({
+  ...identity,
+  key: PARTS.slice(0, identity.reference ? undefined : -1)
+    .map((part) => identity[part])
+    .join('|'),
+});
 
-const withKey = (identity) => ({ ...identity, key: PARTS.map((part) => identity[part]).join('|') });
+export const namesBothSides = (title) => VERSUS.test(title);
 
 /**
- * What tells a case from others. A row adds `marks` (the parties, type or year that its title and number do not hold), its other
- * `details` and its `dates`. Those two count only as far as nothing better does.
+ * What tells a case from others. A row adds `marks` (the parties, type or year that its title and number do not hold), its `details`,
+ * the `others` of its cells, which have no field, and its `dates`. Those three count only as far as nothing better does.
  */
-export const identityOf = (values, { id = '', marks = [], details = [], dates = [] } = {}) => {
+export const identityOf = (values, { id = '', marks = [], details = [], others = [], dates = [] } = {}) => {
   const [title, court, client, opposingParty] = [values.title, values.court, values.client, values.opposingParty].map(squash);
-  const number = numberOf(values.number);
-  const namesParties = VERSUS.test(values.title);
-  const telling = number || (client && namesParties) ? [] : [...details, ...(client || namesParties ? [] : dates)];
-  const named = { title: title || (values.title ?? '').replace(/\|/g, '/'), number, court, client, opposingParty, namesParties };
-  return withKey({ ...named, marks: sumOf(marks), details: sumOf(telling), id: squash(id) });
+  const [number, reference] = [values.number, values.reference].map(numberOf);
+  const namesParties = namesBothSides(values.title);
+  const telling = client && namesParties ? others : [...details, ...others, ...(client || namesParties ? [] : dates)];
+  const named = { title: title || (values.title ?? '').replace(/\|/g, '/'), number, reference, court, client, opposingParty };
+  // The title, however "versus" is spelled in it.
+  const caption = namesParties ? squash(values.title.replace(VERSUS, ' v ')) : '';
+  return withKey({ ...named, caption, marks: sumOf(marks), details: number || reference ? '' : sumOf(telling), id: squash(id) });
 };
 
 /** What a case in the planner answers to: the rows that it came from, and what it says now. */
@@ -45,18 +51,23 @@ const identitiesOf = (legalCase) => {
   return [...imported, withKey({ ...identityOf(legalCase), marks, details, id })];
 };
 
+/** The ids that a case has had in the planners that it was exported from, and has here, squashed. */
+export const plannerIdsOf = ({ id, importedAs = [] }) =>
+  [squash(id), ...importedAs.map((key) => key.split('|')[PARTS.indexOf('id')])].filter(Boolean);
+
 const compare = (row, other) => {
   const differ = (part) => Boolean(row[part] && other[part]) && row[part] !== other[part];
   const share = (part) => Boolean(row[part]) && row[part] === other[part];
   if (differ('id') || differ('number')) return SEPARATE;
   const otherPeople = ['client', 'opposingParty', 'marks'].some(differ);
-  if (share('number')) {
-    const disagreements = [differ('title'), differ('court'), otherPeople].filter(Boolean).length;
-    if (!disagreements) return SAME;
-    return disagreements === 1 || share('court') ? DOUBTFUL : SEPARATE;
+  if (share('number') || share('reference')) {
+    const disagreements = [differ('title') && !share('caption'), differ('court'), differ('reference'), otherPeople].filter(Boolean).length;
+    if (!disagreements || (share('number') && share('reference'))) return SAME;
+    return disagreements === 1 || share('court') || share('reference') ? DOUBTFUL : SEPARATE;
   }
-  if (!share('title') || otherPeople) return SEPARATE;
-  const saysWhose = row.namesParties || share('client');
+  if (otherPeople || differ('reference')) return SEPARATE;
+  if (!share('title')) return share('caption') ? DOUBTFUL : SEPARATE;
+  const saysWhose = row.caption || share('client');
   return saysWhose && row.number === other.number && !differ('court') && !differ('details') ? SAME : DOUBTFUL;
 };
 
@@ -67,8 +78,13 @@ const likeness = (identity, { known, joined }) =>
     ...joined.slice(0, MOST_COMPARED).map((other) => compare(identity, other))
   );
 
-const shelvesOf = ({ title, number, court, client }) =>
-  [number && `${number}|${court}`, number && `${number}`, title && `|${title}|${client}`, title && `|${title}`].filter(Boolean);
+const shelvesOf = ({ title, caption, number, reference, court, client }) => [
+  ...(number ? [`${number}|${court}`, number] : []),
+  ...(reference ? [`#${reference}`] : []),
+  ...[title, caption !== title && caption].filter(Boolean).flatMap((name) => [`|${name}|${client}`, `|${name}`]),
+];
+
+const describeRow = ({ values, noteLines }) => ({ ...values, otherCells: joinParts(...noteLines.slice(0, MOST_COMPARED).map(brief)) });
 
 /**
  * { groups, questions }. A group is { rows, joined, existing? }: the rows of one case, their identities, and which of `cases` it is.
@@ -89,15 +105,16 @@ export function* groupRows(rows, cases, sameAs = {}) {
   }
 
   const questions = [];
-  const findGroup = ({ row, values, identity }) => {
+  const findGroup = (line) => {
+    const { row, identity } = line;
     const near = [...new Set(shelvesOf(identity).flatMap((name) => shelves.get(name) ?? []))];
     const [same, doubtful] = [SAME, DOUBTFUL].map((level) => near.filter((group) => likeness(identity, group) === level));
     if (same.length === 1) return same[0];
     const asked = minBy(same.length ? same : doubtful, (group) => group.rows[0]?.row ?? 0);
     if (!asked) return undefined;
-    const other = asked.existing ?? { row: asked.rows[0].row, ...asked.rows[0].values };
+    const other = asked.existing ?? { row: asked.rows[0].row, ...describeRow(asked.rows[0]) };
     const isSame = sameAs[row] === (other.id ?? other.row);
-    questions.push({ row, values, other, isSame });
+    questions.push({ row, values: describeRow(line), other, isSame });
     return isSame ? asked : undefined;
   };
 

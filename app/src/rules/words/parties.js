@@ -6,13 +6,15 @@ const UNTELLING = new Set(
    gmbh mbh ag kg ug ohg gbr ev se und sa sas sasu sarl eurl sci snc cie spa srl sl bv nv ab oy`.split(/\s+/)
 );
 
+export const tellingWordsOf = (party) => wordsOf(party).filter((word) => !UNTELLING.has(word));
+
 /**
  * What any two spellings of a party share, for each party in `text`: "ETC Field Services, L.L.C." has a key in common with
  * "ETC Field Services", and "Roe, Jane" with "Jane Roe".
  */
 export const partyKeys = (text = '') => {
   const keys = [text, ...text.split(/[;\n]| and | & /i)].flatMap((party) => {
-    const words = wordsOf(party.replace(/[.'’]/g, '')).filter((word) => !UNTELLING.has(word));
+    const words = tellingWordsOf(party.replace(/[.'’]/g, ''));
     return [words.join(''), [...words].sort().join('')];
   });
   return [...new Set([wordsOf(text).join(''), ...keys])].filter(Boolean);

@@ -6,8 +6,10 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { plural } from '../../rules/words/text';
 import { useImport, useZones } from '../../state/transfer';
+import Changes from './Changes';
 import { CharsetRow } from './ChoiceRow';
-import ImportFlow, { describeCounts, Summary } from './ImportFlow';
+import { describeCounts } from './counts';
+import ImportFlow, { Summary } from './ImportFlow';
 import Messages from './Messages';
 import Proposals from './Proposals';
 
@@ -49,7 +51,7 @@ const Outcome = ({ plan }) => {
   const { hearing, deadline } = plan.past;
   return (
     <Summary plan={plan}>
-      {plan.existing > 0 && <Text tone="muted">{plural(plan.existing, 'is', 'are')} already in the planner, and will not be changed.</Text>}
+      {plan.existing > 0 && <Text tone="muted">{plural(plan.existing, 'is', 'are')} already in the planner.</Text>}
       {plan.cancelled > 0 && <Text tone="muted">{plural(plan.cancelled, 'cancelled date is', 'cancelled dates are')} not imported.</Text>}
       {Boolean(hearing || deadline) && (
         <Notice
@@ -65,7 +67,8 @@ const Outcome = ({ plan }) => {
 
 const Preview = ({ flow: { preview, choices, choose } }) => {
   const { plan, charset, unknownZones } = preview;
-  const { timeZone, zoneAnswers = {}, fromToday, answers } = choices;
+  const { timeZone, zoneAnswers = {}, fromToday, answers, ticks } = choices;
+  const answerAll = (more) => choose({ answers: { ...answers, ...more } });
   return (
     <>
       {charset && <CharsetRow charset={charset} onChange={(chosen) => choose({ charset: chosen })} />}
@@ -97,9 +100,16 @@ const Preview = ({ flow: { preview, choices, choose } }) => {
           {(fromToday || Object.keys(plan.past).length > 0 || plan.problems.length > 0) && (
             <Toggle label="Leave out what is past" value={fromToday} onChange={(value) => choose({ fromToday: value })} />
           )}
-          <Messages label={LEFT_OUT} tone="danger" messages={plan.problems} />
-          <Messages label="Good to know" messages={plan.remarks} />
-          <Proposals proposals={plan.proposals} onAnswer={(index, answer) => choose({ answers: { ...answers, [index]: answer } })} />
+          <Proposals proposals={plan.proposals} onAnswers={answerAll}>
+            <Changes
+              changes={plan.changes}
+              ticks={ticks}
+              onChange={(chosen) => choose({ ticks: chosen })}
+              onAnswer={(index, answer) => answerAll({ [index]: answer })}
+            />
+            <Messages label={LEFT_OUT} tone="danger" messages={plan.problems} />
+            <Messages label="Good to know" messages={plan.remarks} />
+          </Proposals>
         </>
       )}
     </>

@@ -7,9 +7,11 @@ import Text from '../../components/Text';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useImport } from '../../state/transfer';
+import Changes from './Changes';
 import ChoiceRow, { CharsetRow } from './ChoiceRow';
 import Columns from './Columns';
 import ImportFlow, { Summary } from './ImportFlow';
+import LoneRows from './LoneRows';
 import Messages from './Messages';
 import SameCases from './SameCases';
 
@@ -22,7 +24,7 @@ const ALWAYS_COUNTED = ['case', 'hearing'];
 const LEFT_OUT = 'Rows left out';
 const ORDERS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
 // Answers about one sheet's columns and rows say nothing of another's.
-const NO_ANSWERS = { fields: undefined, hasHeadings: undefined, dateOrder: undefined, sameAs: undefined };
+const NO_ANSWERS = { fields: undefined, hasHeadings: undefined, dateOrder: undefined, isHeading: undefined, sameAs: undefined };
 
 const DateOrder = ({ dates: { orders, order, settled, example }, onChange }) => {
   const formats = useFormats();
@@ -66,7 +68,8 @@ const Example = ({ records, charset }) => {
 };
 
 const Preview = ({ flow: { preview, choices, choose } }) => {
-  const { plan, sheet, sheets, charset, dates, waitsFor } = preview;
+  const { plan, sheet, sheets, charset, dates, waitsFor, lone } = preview;
+  const newCases = plan?.records.filter(({ entity }) => entity === 'case');
   return (
     <>
       {sheets?.length > 1 && (
@@ -87,18 +90,18 @@ const Preview = ({ flow: { preview, choices, choose } }) => {
       {plan && (
         <>
           <Summary plan={plan} always={ALWAYS_COUNTED}>
-            {plan.existing > 0 && (
-              <Text tone="muted">{plural(plan.existing, 'case is', 'cases are')} already in the planner, and will not be changed.</Text>
-            )}
+            {plan.existing > 0 && <Text tone="muted">{plural(plan.existing, 'case is', 'cases are')} already in the planner.</Text>}
             {plan.problems.length > 0 && (
               <Notice
                 tone="warning"
                 message={`${plural(plan.problems.length, 'row')} will be left out. You can mend the file and import it again: nothing is doubled.`}
               />
             )}
-            {plan.records.length > 0 && <Example records={plan.records} charset={charset} />}
+            {newCases.length > 0 && <Example records={newCases} charset={charset} />}
           </Summary>
           <SameCases questions={plan.questions} sameAs={choices.sameAs} onChange={(sameAs) => choose({ sameAs })} />
+          <LoneRows rows={lone} onAnswer={(row, answer) => choose({ isHeading: { ...choices.isHeading, [row]: answer } })} />
+          <Changes changes={plan.changes} ticks={choices.ticks} onChange={(ticks) => choose({ ticks })} />
           <Messages label={LEFT_OUT} tone="danger" messages={plan.problems} />
           <Messages label="Good to know" messages={plan.remarks} />
         </>

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Row from '../../components/layout/Row';
@@ -6,28 +7,36 @@ import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
 import Text from '../../components/Text';
-import { describeEntity } from '../../rules/entities';
-import { labelOfMany } from '../../rules/import/values';
 import { plural } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
+import { describeCounts } from './counts';
 import Messages from './Messages';
+import { UndoImportButton } from './UndoImport';
 
-const COUNTED = ['case', 'hearing', 'meeting', 'deadline', 'personalEntry'];
+const hasWork = (plan) => !isEmpty(plan?.counts);
 
-/** "2 cases, 1 hearing and 3 deadlines". `always` names the kinds that are counted even when there is none. */
-export const describeCounts = (counts, always = []) => {
-  const parts = COUNTED.filter((entity) => counts[entity] || always.includes(entity)).map((entity) =>
-    plural(counts[entity] ?? 0, describeEntity(entity).label, labelOfMany(entity))
+/** Said before and after the import, as a date that is left as it was may be a wrong one. */
+const DatesLeft = ({ plan }) => {
+  const count = plan.changes.filter(
+    ({ ticked, excludes, field, addition }) => !ticked && !excludes && (['when', 'state'].includes(field) || addition?.values.date)
+  ).length;
+  return (
+    count > 0 && (
+      <Notice
+        tone="warning"
+        message={`${plural(count, 'change to a date is', 'changes to dates are')} not ticked, so there the planner differs from the file.`}
+      />
+    )
   );
-  return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
 };
 
 /** The count of what will be imported, with the children under it. */
 export const Summary = ({ plan, always, children }) => (
   <Stack>
     <Text role="status" variant="heading">
-      {plan.records.length ? `${describeCounts(plan.counts, always)} to import` : 'Nothing to import'}
+      {hasWork(plan) ? `${describeCounts(plan.counts, always)} to import` : 'Nothing to import'}
     </Text>
+    <DatesLeft plan={plan} />
     {children}
   </Stack>
 );
@@ -35,7 +44,7 @@ export const Summary = ({ plan, always, children }) => (
 /** The screens of an import: choosing a file, its preview (the children), progress and the end. `flow` is from `useImport`. */
 const ImportFlow = ({ title, icon, invitation, always, leftOutLabel, flow, children }) => {
   const go = useGo();
-  const { file, preview, busy, progress, added, failure, pick, run } = flow;
+  const { file, preview, busy, progress, added, importId, failure, pick, run, startAgain } = flow;
   const failed = Boolean(failure) && <Notice tone="danger" message={failure} />;
 
   if (!file)
@@ -56,7 +65,10 @@ const ImportFlow = ({ title, icon, invitation, always, leftOutLabel, flow, child
   if (added)
     return (
       <Screen title={title} footer={<Button kind="primary" label="Done" onPress={go.back} />}>
-        <Empty icon="check" title={`Imported ${describeCounts(added, always) || 'nothing new'}`} />
+        <Empty icon="check" title={`Imported ${describeCounts(added, always) || 'nothing new'}`}>
+          {Boolean(importId) && <UndoImportButton id={importId} onUndone={startAgain} />}
+        </Empty>
+        <DatesLeft plan={preview.plan} />
         <Messages label={leftOutLabel} tone="danger" messages={preview.plan.problems} />
       </Screen>
     );
@@ -64,7 +76,7 @@ const ImportFlow = ({ title, icon, invitation, always, leftOutLabel, flow, child
   const footer = (
     <>
       {failed}
-      <Button kind="primary" label="Import" disabled={busy || !preview.plan?.records.length} onPress={run} />
+      <Button kind="primary" label="Import" disabled={busy || !hasWork(preview.plan)} onPress={run} />
     </>
   );
   return (

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
@@ -6,6 +7,7 @@ import SearchPopup from '../../components/controls/SearchPopup';
 import Popup from '../../components/layout/Popup';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
+import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { quoted } from '../../rules/import/values';
 import { joinParts, plural } from '../../rules/words/text';
@@ -53,29 +55,58 @@ const Question = ({ proposal: { summary, kind, kinds, legalCase }, onAnswer, onC
   );
 };
 
-/** What each event becomes, for the user to correct. */
-const Proposals = ({ proposals, onAnswer }) => {
+const LOOKS_LIKE = { deadline: 'Looks like a deadline. Choose its case', hearing: 'Looks like a hearing. Choose its case' };
+
+const describe = ({ kind, legalCase, offer, looksLike }) => {
+  if (offer) return `${labelOf(offer.kind)} of ${legalCase.title}?`;
+  if (looksLike) return LOOKS_LIKE[looksLike];
+  return kind ? joinParts(labelOf(kind), kind !== PERSONAL && legalCase.title) : 'Left out';
+};
+
+const sectionOf = ({ kind, legalCase, offer, looksLike }) => {
+  if (offer || looksLike) return offer ? 'offered' : 'needingCase';
+  return legalCase && kind !== PERSONAL ? 'inCases' : 'others';
+};
+
+/** What each event becomes, for the user to correct. What needs an answer comes first, then the children, then the rest. */
+const Proposals = ({ proposals, onAnswers, children }) => {
   const formats = useFormats();
   const [asked, setAsked] = useState();
+  const { needingCase, offered, inCases, others } = groupBy(proposals, sectionOf);
+  const accept = (some) => onAnswers(Object.fromEntries(some.map(({ index, offer }) => [index, offer])));
   const renderProposal = (proposal) => {
-    const { index, summary, date, time, count, kind, legalCase } = proposal;
+    const { index, summary, date, time, count, kind, offer, looksLike } = proposal;
     return (
       <Row
         key={index}
         lead={<DateBlock date={date} struck={!kind} />}
         title={summary || 'Untitled'}
         tone={kind ? undefined : 'muted'}
-        subtitle={kind ? joinParts(labelOf(kind), kind !== PERSONAL && legalCase.title) : 'Left out'}
+        ink={offer || looksLike ? 'warning' : undefined}
+        subtitle={describe(proposal)}
         detail={joinParts(time ? formats.time(time) : 'All day', count > 1 && plural(count, 'date'))}
+        trailing={offer && <Button compact label="Accept" name={`Accept: ${summary}`} onPress={() => accept([proposal])} />}
         onPress={() => setAsked(proposal)}
       />
     );
   };
   return (
     <>
-      <PagedSection label="For your cases" items={proposals.filter(({ legalCase }) => legalCase)} renderItem={renderProposal} />
-      <PagedSection label="With no case" items={proposals.filter(({ legalCase }) => !legalCase)} renderItem={renderProposal} />
-      {asked && <Question proposal={asked} onAnswer={(answer) => onAnswer(asked.index, answer)} onClose={() => setAsked(undefined)} />}
+      <PagedSection label="Which case is it for?" items={needingCase} renderItem={renderProposal}>
+        <Text variant="detail" tone="muted">
+          With no case, each becomes a private personal entry, which never goes overdue.
+        </Text>
+      </PagedSection>
+      <PagedSection label="Offered for a case" items={offered} renderItem={renderProposal}>
+        <Text variant="detail" tone="muted">
+          These name only a party. One that you do not accept becomes a private personal entry, which never goes overdue.
+        </Text>
+        <Button compact label="Accept all offers" onPress={() => accept(offered)} />
+      </PagedSection>
+      {children}
+      <PagedSection label="For your cases" items={inCases} renderItem={renderProposal} />
+      <PagedSection label="With no case" items={others} renderItem={renderProposal} />
+      {asked && <Question proposal={asked} onAnswer={(answer) => onAnswers({ [asked.index]: answer })} onClose={() => setAsked(undefined)} />}
     </>
   );
 };

@@ -12,8 +12,8 @@ const ANSWERS = [
 ];
 const FEW = 5;
 
-const particularsOf = ({ number, court, client, opposingParty }) =>
-  joinParts(number, court, client && `for ${client}`, opposingParty && `against ${opposingParty}`);
+const particularsOf = ({ number, reference, court, client, opposingParty, otherCells }) =>
+  joinParts(number, reference, court, client && `for ${client}`, opposingParty && `against ${opposingParty}`, otherCells);
 
 const answerTo = ({ row, other }, isSame) => ({ [row]: isSame ? (other.id ?? other.row) : undefined });
 

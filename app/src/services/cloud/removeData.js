@@ -5,6 +5,7 @@ import { writeSetting } from '../platform/settings';
 import { forgetAllRecords } from '../store/rebuild';
 import { renewDeviceId } from '../store/stamps';
 import { resetSync } from '../sync/ownership';
+import { forgetAllImports } from '../transfer/pastImports';
 
 /**
  * Empties this device's planner without telling any other device, and gives the store to `session`, or to nobody. What was
@@ -16,6 +17,7 @@ export const removeData = async (store, session) => {
     await tx.all('DELETE FROM deviceContacts');
     await forgetBackups(tx);
     await dropAllForms(tx);
+    await forgetAllImports(tx);
     await renewDeviceId(tx);
     await resetSync(tx, session);
   });

@@ -1,5 +1,9 @@
+import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
+import reject from 'lodash/reject';
 import { wallClockAt } from '../../rules/calendar/dates';
+import { parentIdOf } from '../../rules/entities';
+import { isUnimported } from '../../rules/entities/parts/importable';
 import { readCsv } from '../../rules/import/csv';
 import { readRows } from '../../rules/import/layout';
 import { planCases } from '../../rules/import/plan';
@@ -7,8 +11,9 @@ import { groupRows } from '../../rules/import/sameCase';
 import { SPLIT } from '../../rules/import/table';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
-import { countImport, listAllCases, loadFile, remembered, selectFor, writeImport } from './imports';
+import { CASES_A_READ, countImport, listAll, loadFile, remembered, selectRecords } from './imports';
 import { inTurns } from './inTurns';
+import { writeImport } from './writeImport';
 
 const MOST_BYTES = 20e6;
 const SAVE_AS = 'Save or export it as an Excel workbook (.xlsx) with no password, or as CSV. Then choose that file.';
@@ -34,40 +39,34 @@ const readerFor = async ({ name, bytes }) => {
   return startsWith(bytes, SIGNATURES.zip) || /\.xls[xm]$/i.test(name) ? (await import('../../rules/import/workbook')).readWorkbook : readCsv;
 };
 
-/** Deleted hearings and deadlines count too: the user has seen to those. */
-function* indexDates(items) {
-  const times = new Map();
-  for (const { parentId, entity, date, time } of items) {
-    const key = `${parentId} ${entity} ${date}`;
-    yield times.set(key, [...(times.get(key) ?? []), time]);
-  }
-  return (caseId, entity, date) => times.get(`${caseId} ${entity} ${date}`);
-}
+const HELD = `SELECT data FROM records WHERE parentId ${IN_LIST} AND entity IN ('hearing', 'meeting', 'deadline', 'note')`;
 
-const readTimes = async (db, groups) => {
-  const caseIds = groups.filter(({ existing }) => existing).map(({ existing }) => existing.id);
-  const sql = `SELECT parentId, entity, data ->> 'date' AS date, data ->> 'time' AS time FROM records
-               WHERE parentId ${IN_LIST} AND entity IN ('hearing', 'deadline')`;
-  return inTurns(indexDates(await selectFor(db, sql, caseIds)));
+/** What the planner has that the rows are compared with. */
+const readKnown = async (db, groups) => {
+  const caseIds = groups.flatMap(({ existing }) => existing?.id ?? []);
+  const held = groupBy(reject(await selectRecords(db, HELD, caseIds, CASES_A_READ), isUnimported), parentIdOf);
+  const namesPeople = groups.some(({ rows }) => rows.some(({ people }) => people.length));
+  return { heldBy: (caseId) => held[caseId] ?? [], contacts: namesPeople ? await listAll(db, 'contact') : [] };
 };
 
 const byRow = (messages) => messages.sort((one, other) => one.row - other.row);
 
 const preview = async (db, now, file, choices) => {
   const table = await tableIn(file, { read: await readerFor(file), ...pick(choices, 'sheet', 'charset', 'language') });
-  const { rows, remarks, ...layout } = await rowsIn(table, pick(choices, 'hasHeadings', 'fields', 'dateOrder'));
+  const { rows, remarks, ...layout } = await rowsIn(table, pick(choices, 'hasHeadings', 'fields', 'dateOrder', 'isHeading'));
   const reading = { ...pick(table, 'sheet', 'sheets', 'charset', 'recognised'), ...layout };
   if (!rows) return reading;
-  const { groups, questions } = await inTurns(groupRows(rows, await listAllCases(db), choices.sameAs));
-  const plan = await inTurns(planCases({ groups, timesOn: await readTimes(db, groups), today: wallClockAt(now).date }));
+  const { groups, questions } = await inTurns(groupRows(rows, await listAll(db, 'case'), choices.sameAs));
+  const plan = await inTurns(planCases({ groups, ...(await readKnown(db, groups)), ticks: choices.ticks, today: wallClockAt(now).date }));
   const told = { problems: byRow(plan.problems), remarks: byRow(remarks.concat(plan.remarks)) };
-  return { ...reading, plan: { ...plan, ...told, questions, counts: await countImport(plan.records) } };
+  return { ...reading, plan: { ...plan, ...told, questions, counts: await countImport(plan) } };
 };
 
 /**
  * What importing a file would do: how it is read (see `readRows`, `readCsv` and `readWorkbook`) and, unless that `waitsFor` an
- * answer, the `plan`. `choices` is { language, charset, sheet, hasHeadings, fields, dateOrder, sameAs }, each of them optional.
+ * answer, the `plan`. `choices` is { language, charset, sheet, hasHeadings, fields, dateOrder, isHeading, sameAs, ticks }, each optional.
  */
 export const previewImport = (store, file, choices = {}) => preview(store, store.now(), file, choices);
 
-export const runImport = (store, file, choices = {}, onProgress) => writeImport(store, (db) => preview(db, store.now(), file, choices), onProgress);
+export const runImport = (store, file, choices = {}, onProgress) =>
+  writeImport(store, file, (db) => preview(db, store.now(), file, choices), onProgress);

@@ -1,6 +1,7 @@
 // From an .ics file to its events, as it states them. A moment is { wall, isDate, zone }, where `wall` is ms whose UTC reading is
 // what is written, and `zone` a TZID, 'UTC', or nothing for a time that holds wherever one is.
 import ICAL from 'ical.js';
+import { OWN_ITEM, readOwnItem } from '../../export/ownItem';
 import { Refusal } from '../../refusal';
 import { readText } from '../text';
 import { oneLine } from '../values';
@@ -69,6 +70,7 @@ const toEvent = (component) => {
     location: oneLine(text('location')),
     description: text('description'),
     categories: all('categories').flatMap((property) => property.slice(3)),
+    own: value(OWN_ITEM) ? readOwnItem(text(OWN_ITEM)) : undefined,
     isTask,
     isCancelled: /^(cancell?ed|completed)$/i.test(text('status')),
     isPrivate: /^(private|confidential)$/i.test(text('class')),

@@ -1,8 +1,11 @@
 // An occurrence of an event as each kind of item.
 import { addDays, MINUTES_A_DAY } from '../../calendar/dates';
 import { LIMITS } from '../../entities/fields';
+import { titleOf } from '../../words/fieldWords';
 import { squash } from '../../words/text';
+import { newNote } from '../changes';
 import { DEADLINE_REMINDER_MIN, fitText } from '../values';
+import { withoutCase } from './propose';
 
 const SHORTEST_MIN = 5;
 const MOST_DAYS = 365;
@@ -44,18 +47,23 @@ export const IMPORTED_KINDS = {
   },
   deadline: {
     texts: { summary: 'description' },
-    values: ({ event, time }) => ({ description: 'Deadline', time, reminderOffsetMin: Math.max(reminderOf(event) ?? 0, DEADLINE_REMINDER_MIN) }),
-    isTwin: (item, { event }) => isAlike(item.title, event.summary),
+    values: ({ event, date, lastDate, time }, remark) => {
+      if (lastDate > date) remark(`It runs to ${lastDate}. A deadline has one day, so it is due on the first.`);
+      return { description: 'Deadline', time, reminderOffsetMin: Math.max(reminderOf(event) ?? 0, DEADLINE_REMINDER_MIN) };
+    },
+    isTwin: (item, { event }) => isAlike(item.description, event.summary),
   },
   personalEntry: {
     texts: { summary: 'title', location: 'place' },
     repeats: true,
+    // It has hours or whole days, never both.
+    whenUnsaid: { time: null, durationMin: null, lastDate: null },
     values: (occurrence, remark) => ({
       ...(fitsADay(occurrence) ? hoursOf(occurrence) : { lastDate: lastDateOf(occurrence, remark), away: occurrence.event.isAway }),
       reminderOffsetMin: reminderOf(occurrence.event),
     }),
     isTwin: (item, occurrence) =>
-      squash(item.title) === squash(occurrence.event.summary) && item.time === (fitsADay(occurrence) ? occurrence.time : undefined),
+      squash(titleOf(item)) === squash(occurrence.event.summary) && item.time === (fitsADay(occurrence) ? occurrence.time : undefined),
   },
 };
 
@@ -69,19 +77,20 @@ export const toItem = (occurrence, { kind, legalCase, key, seriesName }, remark)
   const { texts, values: valuesOf, repeats } = IMPORTED_KINDS[kind];
   const values = { date, ...valuesOf(occurrence, remark), importedAs: [key] };
   const lines = time && !values.time ? [`From ${time}.`] : [];
-  for (const part of ['summary', 'location'].filter((name) => event[name])) {
-    const { value, maximum } = texts[part] ? fitText(kind, texts[part], event[part]) : {};
+  const words = { summary: legalCase ? withoutCase(event.summary, legalCase, kind) : event.summary, location: event.location };
+  for (const part of Object.keys(words).filter((name) => words[name])) {
+    const { value, maximum } = texts[part] ? fitText(kind, texts[part], words[part]) : {};
     if (value) values[texts[part]] = value;
-    if (maximum || !value) lines.push(event[part]);
+    if (maximum || !value) lines.push(words[part]);
   }
   const said = [...lines, event.description].filter(Boolean).join('\n');
-  const { value: text, maximum } = legalCase ? fitText('note', 'text', said) : fitText(kind, 'details', said);
+  const { value: text, maximum } = kind === 'personalEntry' ? fitText(kind, 'details', said) : fitText('note', 'text', said);
   if (maximum) remark(`Its description is shortened to ${maximum.toLocaleString('en')} characters.`);
 
   const item = legalCase
-    ? { entity: kind, values, parentId: legalCase.id, note: text && { text, offSheet: true } }
+    ? { entity: kind, values, parentId: legalCase.id, note: text && { ...newNote(text), offSheet: true } }
     : { entity: kind, values: { ...values, details: text } };
-  if (!repeats || !series) return item;
+  if (!repeats || !series || !seriesName) return item;
   const { strand, ...inSeries } = series;
-  return { ...item, values: { ...item.values, ...inSeries, movedAlone: isMoved }, series: `${seriesName} ${strand}` };
+  return { ...item, values: { ...item.values, ...inSeries, movedAlone: isMoved }, links: { seriesId: `${seriesName} ${strand}` } };
 };

@@ -1,87 +1,122 @@
 // From events that have their dates to what an import will write, and what it must tell the user.
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import { momentKey } from '../../calendar/dates';
 import { describeEntity } from '../../entities';
-import { isCalledOff } from '../../items';
+import { isOpen } from '../../items';
+import { linkToLastHearing } from '../chains';
+import { openChanges } from '../changes';
 import { brief, quoted } from '../values';
 import { IMPORTED_KINDS, kindsFor, toItem } from './items';
-import { guessKind } from './propose';
+import { findKnown } from './known';
+import { fromOwnItem, ownItemOf, relink } from './ownItems';
+import { toldKind } from './propose';
+import { offerCancelling, updateItem } from './update';
 
-/** What each occurrence is remembered by, in `importedAs`. */
-export const keysOf = ({ uid, occurrences = [] }) => {
-  const counts = new Map();
-  return occurrences.map(({ slot }) => {
-    counts.set(slot, (counts.get(slot) ?? 0) + 1);
-    return `${uid}|${slot}${counts.get(slot) > 1 ? `|${counts.get(slot)}` : ''}`;
-  });
-};
+const PERSONAL = 'personalEntry';
 
-const propose = ({ event, occurrences }, named, kinds, today, remark) => {
-  const [legalCase] = named;
-  if (named.length > 1) remark(`It could belong to any of ${named.length} cases, so none is chosen.`);
-  else if (legalCase?.status === 'archived' && occurrences.some(({ lastDate }) => lastDate >= today))
-    remark(`It names the archived case ${quoted(legalCase.title)}, where it would be greyed, so no case is chosen.`);
-  else if (legalCase) return { kind: guessKind(event, legalCase, kinds), legalCase };
-  return { kind: 'personalEntry' };
-};
-
-/** What the user should hear of an occurrence that the planner has from an earlier import. It is never changed. */
-const describeChange = (known, { isCancelled, date, time }) => {
-  if (isCancelled) return !isCalledOff(known) && `Cancelled in the file, but still in the planner on ${momentKey(known)}. Cancel it there.`;
-  const held = known.postponedTo ?? known;
-  const agrees = (other) => other.date === date && (!other.time || !time || other.time === time);
-  if (agrees(known) || agrees(held)) return undefined;
-  return `The file has it on ${momentKey({ date, time })}, and the planner on ${momentKey(held)}. Move it there if the file is right.`;
-};
-
-function* planEvent(plan, placed, index, context) {
-  const { event, occurrences, endsOn } = placed;
+const tellerFor = (plan, { summary }) => {
   const told = new Set();
-  const tell = (list) => (message) => told.has(message) || (told.add(message), list.push({ label: brief(event.summary) || 'Untitled', message }));
-  const [problem, remark] = [tell(plan.problems), tell(plan.remarks)];
-  if (placed.problem) return problem(placed.problem);
+  const tell = (list) => (message) => told.has(message) || (told.add(message), list.push({ label: brief(summary) || 'Untitled', message }));
+  return { problem: tell(plan.problems), remark: tell(plan.remarks) };
+};
 
-  const fresh = [];
-  const keys = keysOf(placed);
-  for (const [at, occurrence] of occurrences.entries()) {
-    const known = context.imported.get(keys[at]) ?? context.imported.get(placed.uid);
-    const change = known && describeChange(known, occurrence);
-    if (change) problem(change);
-    if (!occurrence.isCancelled && !known) fresh.push({ ...occurrence, key: keys[at] });
-    else plan[occurrence.isCancelled ? 'cancelled' : 'existing']++;
+/** An item that the planner has on that day, and that no other event is. */
+const findTwin = (occurrence, kind, legalCase, { itemsOn, taken }) =>
+  itemsOn(occurrence.date, kind, legalCase?.id).find((item) => !taken.has(item.id) && IMPORTED_KINDS[kind].isTwin(item, occurrence));
+
+/** With no word to tell its kind, an event on the day of its case's hearing is that hearing. */
+const guessKind = (event, [first, ...others], legalCase, kinds, context) => {
+  const told = toldKind(event, legalCase, kinds);
+  if (told) return told;
+  if (!others.length && findTwin(first, 'hearing', legalCase, context)) return 'hearing';
+  if (kinds.includes('meeting')) return 'meeting';
+  if (first.time) return 'hearing';
+  return first.lastDate > first.date ? PERSONAL : 'deadline';
+};
+
+/** { kind, legalCase, offer, looksLike }. An `offer` is the kind and case that it would have, were the party that it names enough. */
+const propose = (event, fresh, { cases, byParty }, kinds, context, { remark }) => {
+  const [legalCase] = cases;
+  const own = ownItemOf(fresh[0]);
+  if (own?.entity === PERSONAL) return { kind: PERSONAL };
+  if (own && cases.length === 1 && !byParty) return { kind: own.entity, legalCase };
+  if (cases.length > 1) remark('It could belong to several cases, so none is chosen.');
+  else if (legalCase?.status === 'archived' && fresh.some(({ lastDate }) => lastDate >= context.today))
+    remark(`It names the archived case ${quoted(legalCase.title)}, where it would be greyed, so no case is chosen.`);
+  else if (legalCase) {
+    const kind = guessKind(event, fresh, legalCase, kinds, context);
+    if (kind === PERSONAL) remark('It takes several whole days, so it becomes a personal entry. If it is a hearing, press it below.');
+    return byParty && kind !== PERSONAL ? { kind: PERSONAL, legalCase, offer: { kind, caseId: legalCase.id } } : { kind, legalCase };
+  }
+  const looksLike = toldKind(event, undefined, kinds);
+  return { kind: PERSONAL, looksLike: looksLike === 'meeting' ? undefined : looksLike };
+};
+
+const answered = ({ kind, caseId, isApart }, kinds, { casesById }) => {
+  const legalCase = casesById.get(caseId);
+  return { kind: kind && (legalCase && kinds.includes(kind) ? kind : PERSONAL), legalCase, isApart };
+};
+
+/** Adds the occurrences that are new to the planner, and gives their number. */
+function* addFresh(plan, fresh, { index, uid, ...chosen }, context, tell) {
+  let count = 0;
+  for (const occurrence of fresh) {
+    const staysPrivate = occurrence.event.isPrivate && !chosen.isPrivate && chosen.kind !== PERSONAL;
+    if (staysPrivate) tell.remark(`It is marked private on ${occurrence.date}, so that date becomes a personal entry.`);
+    const kind = staysPrivate ? PERSONAL : chosen.kind;
+    const legalCase = kind === PERSONAL ? undefined : chosen.legalCase;
+    const twin = !chosen.isApart && findTwin(occurrence, kind, legalCase, context);
+    if (twin) {
+      context.taken.add(twin.id);
+      plan.existing++;
+      tell.remark(
+        `The planner has such a ${describeEntity(kind).label} on ${fresh.length > 1 ? 'some of its dates' : occurrence.date}, so none is added.`
+      );
+      const answer = { kind: chosen.kind, caseId: chosen.legalCase?.id, isApart: true };
+      plan.records.push(...updateItem(twin, occurrence, context, tell, { index, answer }));
+    } else {
+      const [own, { key }] = [ownItemOf(occurrence), occurrence];
+      const seriesName = !staysPrivate && `#series ${index}`;
+      const record =
+        own?.entity === kind ? fromOwnItem(own, { uid, key, legalCase }) : toItem(occurrence, { kind, legalCase, key, seriesName }, tell.remark);
+      const isLeftOpen = isOpen({ entity: kind, state: 'scheduled', ...record.values });
+      if (occurrence.lastDate < context.today && isLeftOpen) plan.past[kind] = (plan.past[kind] ?? 0) + 1;
+      plan.records.push(record);
+      count++;
+    }
     yield;
   }
+  return count;
+}
+
+function* planEvent(plan, { uid, event, endsOn, problem }, index, context) {
+  const tell = tellerFor(plan, event);
+  if (problem) return tell.problem(problem);
+
+  const { occurrences, dropped } = context.known[index];
+  const named = context.named[index];
+  const fresh = [];
+  for (const occurrence of occurrences) {
+    const { item, isCancelled } = occurrence;
+    if (item) plan.records.push(...updateItem(item, occurrence, context, tell));
+    // The planner's own export brings back what was called off too.
+    const own = ownItemOf(occurrence);
+    const isWanted = !isCancelled || own?.entity === PERSONAL || (own && named.isExported);
+    if (!item && isWanted) fresh.push(occurrence);
+    else plan[item ? 'existing' : 'cancelled']++;
+    yield;
+  }
+  for (const item of dropped) yield offerCancelling(item, context, tell);
   if (!fresh.length) return;
 
   const kinds = kindsFor(fresh);
   const answer = context.answers[index];
-  const answeredCase = answer?.caseId && context.casesById.get(answer.caseId);
-  const { kind, legalCase } = answer
-    ? { kind: answer.kind && (answeredCase && kinds.includes(answer.kind) ? answer.kind : 'personalEntry'), legalCase: answeredCase }
-    : propose(placed, context.named[index], kinds, context.today, remark);
-  const inCase = kind && kind !== 'personalEntry' ? legalCase : undefined;
-  let count = 0;
-  for (const occurrence of kind ? fresh : []) {
-    const others = context.itemsOn(occurrence.date, kind, inCase?.id);
-    const twin = others.findIndex((item) => IMPORTED_KINDS[kind].isTwin(item, occurrence));
-    if (twin >= 0) {
-      others.splice(twin, 1);
-      plan.existing++;
-      remark(
-        `The planner has such a ${describeEntity(kind).label} on ${fresh.length > 1 ? 'some of its dates' : occurrence.date}, so none is added.`
-      );
-    } else {
-      count++;
-      if (occurrence.lastDate < context.today) plan.past[kind] = (plan.past[kind] ?? 0) + 1;
-      plan.records.push(toItem(occurrence, { kind, legalCase: inCase, key: occurrence.key, seriesName: index }, remark));
-    }
-    yield;
-  }
-  if (count && endsOn) remark(`It repeats with no end, so its dates are imported up to ${endsOn}. Import the file again later for more.`);
+  const chosen = answer ? answered(answer, kinds, context) : propose(event, fresh, named, kinds, context, tell);
+  const count = chosen.kind ? yield* addFresh(plan, fresh, { ...chosen, index, uid, isPrivate: event.isPrivate }, context, tell) : 0;
+  if (count && endsOn) tell.remark(`It repeats with no end, so its dates are imported up to ${endsOn}. Import the file again later for more.`);
   const { date, time } = fresh.find(({ lastDate }) => lastDate >= context.today) ?? fresh[0];
-  const shownCase = legalCase && { id: legalCase.id, title: legalCase.title };
-  if (count || answer) plan.proposals.push({ index, summary: event.summary, date, time, count, kind, kinds, legalCase: shownCase });
+  const legalCase = chosen.legalCase && { id: chosen.legalCase.id, title: chosen.legalCase.title };
+  if (count || answer) plan.proposals.push({ ...chosen, index, summary: event.summary, date, time, count, kinds, legalCase });
 }
 
 function* byDate(proposals) {
@@ -92,19 +127,43 @@ function* byDate(proposals) {
     .flatMap((date) => days[date]);
 }
 
+/** Exported items are joined as they were, and any other new hearing to the one before it. */
+function* linkRecords(records, events, { known, itemsOf, today }) {
+  const names = new Map(events.map(({ uid }, index) => [uid, known[index].occurrences[0]?.item?.id]));
+  for (const { name } of records) if (name) names.set(name.slice(1), name);
+  const others = records.filter(({ entity, name }) => entity === 'hearing' && !name);
+  for (const [caseId, planned] of Object.entries(groupBy(others, 'parentId'))) yield linkToLastHearing(planned, itemsOf(caseId), today);
+  return records.map((record) => (record.name ? relink(record, (id) => names.get(id)) : record));
+}
+
 /**
- * { records, proposals, existing, cancelled, past, problems, remarks }, where `past` counts by kind. A proposal is what one event
- * becomes; `answers[index]` overrules it with { kind, caseId }, and with no kind leaves it out. `named` is from `nameCases`. `imported` has by key the items of
- * earlier imports, and `itemsOn(date, kind, caseId)` gives the planner's others, each of which is taken for one occurrence only.
+ * { records, edits, changes, proposals, existing, cancelled, past, problems, remarks }, where `past` counts by kind. A proposal is
+ * what one event becomes; `answers[index]` overrules it with { kind, caseId, isApart }, and with no kind leaves it out. `named` is
+ * from `nameCases`. `earlier` are the items of earlier imports, `items` those that an event may be, and `notes` theirs.
  */
-export function* planEvents(events, { cases, answers = {}, ...planner }) {
+export function* planEvents(events, { cases, named, earlier, items, notes }, { answers = {}, ticks, today, fromToday }) {
   const plan = { records: [], proposals: [], existing: 0, cancelled: 0, past: {}, problems: [], remarks: [] };
-  const context = { ...planner, answers, casesById: new Map(cases.map((each) => [each.id, each])) };
+  const known = yield* findKnown(events, earlier, { today, fromToday });
+  const [byCase, byDay, byItem] = [
+    groupBy(items, 'caseId'),
+    groupBy(items, ({ date, entity, caseId }) => `${date} ${entity} ${caseId}`),
+    groupBy(notes, 'parentId'),
+  ];
+  const context = {
+    ...{ named, known, answers, today },
+    changes: openChanges(ticks),
+    casesById: new Map(cases.map((each) => [each.id, each])),
+    taken: new Set(earlier.map(({ id }) => id)),
+    itemsOf: (caseId) => (caseId && byCase[caseId]) || [],
+    itemsOn: (date, kind, caseId) => byDay[`${date} ${kind} ${caseId}`] ?? [],
+    notesOn: (id) => byItem[id] ?? [],
+  };
   for (const [index, placed] of events.entries()) {
     yield* planEvent(plan, placed, index, context);
     yield;
   }
   // What is ahead comes first, as it matters most.
-  const [ahead, past] = partition(plan.proposals, ({ date }) => date >= planner.today);
-  return { ...plan, proposals: [...(yield* byDate(ahead)), ...(yield* byDate(past)).reverse()] };
+  const [ahead, past] = partition(plan.proposals, ({ date }) => date >= today);
+  const proposals = [...(yield* byDate(ahead)), ...(yield* byDate(past)).reverse()];
+  return { ...plan, ...context.changes.list(), records: yield* linkRecords(plan.records, events, context), proposals };
 }

@@ -1,6 +1,9 @@
 // Which case an event names, and what kind of item it looks like.
 import maxBy from 'lodash/maxBy';
-import { fold, wordsOf } from '../../words/text';
+import sortBy from 'lodash/sortBy';
+import { tellingWordsOf } from '../../words/parties';
+import { fold, squash, wordsOf } from '../../words/text';
+import { plannerIdsOf } from '../sameCase';
 
 const VERSUS = ['v', 'vs', 'versus'];
 const MOST_SEARCHED = 2000;
@@ -9,13 +12,23 @@ const SHORTEST_LOOSE_NUMBER = 6;
 
 // The first that fits decides: "Trial bundle due" is a deadline, and "Hearing prep" a meeting.
 const TELLING_WORDS = [
-  ['deadline', /\b(deadlines?|due|limitation|expir\w+|last day|file|filing|serve|\w*frist|delai|echeance|scadenza|plazo)\b/],
+  ['deadline', /\b(deadlines?|due(?! process| diligence)|limitation|expir\w+|last day|^file|^serve|\w*frist|delai|echeance|scadenza|plazo)\b/],
   ['meeting', /\b(meet\w*|call|consult\w*|prep\w*|lunch|interview|deposition|mediation|conference with|rdv|rendez vous|reunion|besprechung)\b/],
   [
     'hearing',
     /\b(hearing|\w*trial|court\w*|motion|argument|conference|cmc|sentenc\w+|arraignment|audience|\w*termin|\w*verhandlung|udienza|vista)\b/,
   ],
+  ['deadline', /\b(file|filing|serve)\b/],
 ];
+// What follows one of these is only the subject: "Hearing on motion to extend the deadline".
+const SUBJECT = / (on|about|re|regarding|to discuss) (?!.* due$).*/;
+const OWN_LIFE =
+  /\b(dr|doctor|dentist|gp|check ?up|clinic|physio\w*|vet|haircut|birthday|anniversary|wedding|\w*arzt|geburtstag|medecin|anniversaire)\b/;
+const THE_PUBLIC = /^(state|people|crown|king|queen|rex|regina|commonwealth|united states|usa)$/;
+const BETWEEN_PARTS = /( [-–—·|] |: )/;
+const WEIGHTS = { party: 1, title: 1000, number: 1e6 };
+// An event that names a party of more cases than this could be any of theirs.
+const MOST_NAMESAKES = 100;
 
 /** Words, with letters and digits apart, so that "CV24" is "CV 24". */
 const tokensOf = (text) =>
@@ -24,61 +37,91 @@ const tokensOf = (text) =>
     return /\d/.test(word) ? word.match(/\d+|\D+/g) : word;
   });
 
+const isOwnLife = (said) => OWN_LIFE.test(said) && !TELLING_WORDS.some(([kind, words]) => kind !== 'meeting' && words.test(said));
+
 const isTellingNumber = (tokens) => /\d/.test(tokens.join('')) && (tokens.length > 1 || tokens[0].length > 4);
 
-/** Gives `find(event)`, which gives the cases that it names best. A number says more than a title, and counts in its description too. */
+/** What a lawyer calls a case for short: a side of its title, a party, or the client's surname. */
+const partiesOf = ({ title, client = '', opposingParty }) => {
+  const named = [...tokensOf(title).join(' ').split(' v '), client, opposingParty].map(tellingWordsOf);
+  const surname = tellingWordsOf(client.split(',')[0]).slice(-1);
+  const phrases = [...named, surname].map((words) => words.join(' ').replace(/^(in )?re /, ''));
+  return [...new Set(phrases)].filter((phrase) => /\D{3}/.test(phrase) && !THE_PUBLIC.test(phrase)).map(tokensOf);
+};
+
+/**
+ * Gives `find(event)`, which gives { cases, byParty }: the cases that it names best. A number says more than a title, and counts in
+ * its description too. A party says least, and a title that is one word, or the client's name, says no more than a party.
+ */
 function* caseFinder(cases) {
   const names = new Map();
   const lengthsByFirstWord = new Map();
   const add = (tokens, name) => {
     const phrase = tokens.join(' ');
     if (!names.has(phrase)) names.set(phrase, []);
-    names.get(phrase).push(name);
+    if (names.get(phrase).length < MOST_NAMESAKES) names.get(phrase).push(name);
     lengthsByFirstWord.set(tokens[0], (lengthsByFirstWord.get(tokens[0]) ?? new Set()).add(tokens.length));
   };
-  for (const legalCase of cases) {
+  for (const legalCase of sortBy(cases, 'status')) {
     const [title, number] = [tokensOf(legalCase.title), tokensOf(legalCase.number)];
-    if (title.join('').length > 2) add(title, { legalCase, weight: title.length });
+    if (title.length > 1 && title.join('').length > 2 && squash(legalCase.title) !== squash(legalCase.client))
+      add(title, { legalCase, weight: WEIGHTS.title * title.length });
+    if (legalCase.status === 'active')
+      for (const party of partiesOf(legalCase)) add(party, { legalCase, weight: WEIGHTS.party * party.length, isParty: true });
     const exactly = number.join('').length < SHORTEST_LOOSE_NUMBER && fold(legalCase.number);
-    yield isTellingNumber(number) && add(number, { legalCase, weight: 1000 + number.length, isNumber: true, exactly });
+    yield isTellingNumber(number) && add(number, { legalCase, weight: WEIGHTS.number * number.length, isNumber: true, exactly });
   }
 
-  const score = (scores, text, numbersOnly) => {
+  const score = (scores, text, counts) => {
     const tokens = tokensOf(text);
     const found = new Set();
     tokens.forEach((first, at) =>
       lengthsByFirstWord.get(first)?.forEach((length) => found.add(names.get(tokens.slice(at, at + length).join(' ')) ?? []))
     );
-    for (const { legalCase, weight, isNumber, exactly } of [...found].flat())
-      if (numbersOnly ? isNumber && !exactly : !exactly || fold(text).includes(exactly)) scores.set(legalCase, (scores.get(legalCase) ?? 0) + weight);
+    for (const { legalCase, weight } of [...found].flat().filter(counts)) scores.set(legalCase, (scores.get(legalCase) ?? 0) + weight);
   };
 
   return ({ summary, location, description }) => {
     const scores = new Map();
-    score(scores, summary, false);
-    if (scores.size !== 1) score(scores, `${location}\n${description}`.slice(0, MOST_SEARCHED), true);
+    const said = summary.slice(0, MOST_SEARCHED);
+    score(scores, said, ({ isParty, exactly }) => !isParty && (!exactly || fold(said).includes(exactly)));
+    if (scores.size !== 1) score(scores, `${location}\n${description}`.slice(0, MOST_SEARCHED), ({ isNumber, exactly }) => isNumber && !exactly);
+    const byParty = !scores.size;
+    if (byParty && !isOwnLife(tokensOf(said).join(' '))) score(scores, said, ({ isParty }) => isParty);
     const [, best] = maxBy([...scores], 1) ?? [];
     const named = [...scores.keys()].filter((legalCase) => scores.get(legalCase) === best);
     const active = named.filter(({ status }) => status === 'active');
-    return active.length ? active : named;
+    return { cases: active.length ? active : named, byParty };
   };
 }
 
-/** For each event, the cases that it names. One that is marked private names none. */
+/** For each event, { cases, byParty, isExported }. One that is marked private names none, and an exported item its own. */
 export function* nameCases(events, cases) {
   const find = yield* caseFinder(cases);
+  const exported = new Map(events.some(({ event }) => event.own) ? cases.flatMap((each) => plannerIdsOf(each).map((id) => [id, each])) : []);
   const named = [];
-  for (const { event, problem } of events) yield named.push(problem || event.isPrivate ? [] : find(event));
+  for (const { event, problem } of events) {
+    const own = exported.get(squash(event.own?.caseId));
+    if (problem || event.isPrivate) named.push({ cases: [] });
+    else named.push(own ? { cases: [own], isExported: true } : find(event));
+    yield;
+  }
   return named;
 }
 
-/** One of `kinds`. The case's own title, which may hold any word, is not listened to. */
-export const guessKind = ({ summary, location, categories, isTask, start }, legalCase, kinds) => {
-  const said = ` ${tokensOf(summary).join(' ')} `.replace(` ${tokensOf(legalCase.title).join(' ')} `, ' ');
-  const told = (text) => TELLING_WORDS.find(([kind, words]) => kinds.includes(kind) && words.test(text))?.[0];
-  const inCourt = /\b(court\w*|tribunal\w*|\w*gericht|palais)\b/.test(fold(location)) && 'hearing';
+/** The one of `kinds` that an event's words tell, if any. The title of its case, which may hold any word, is not listened to. */
+export const toldKind = ({ summary, location, categories, isTask }, legalCase, kinds) => {
   if (isTask) return 'deadline';
-  return (
-    told(fold(categories.join(' '))) || told(said) || inCourt || (kinds.includes('meeting') && 'meeting') || (start.isDate ? 'deadline' : 'hearing')
-  );
+  const said = ` ${tokensOf(summary.slice(0, MOST_SEARCHED)).join(' ')} `.replace(` ${tokensOf(legalCase?.title).join(' ')} `, ' ').trim();
+  const told = (text) => TELLING_WORDS.find(([kind, words]) => kinds.includes(kind) && words.test(text))?.[0];
+  const isInCourt = /\b(court\w*|tribunal\w*|\w*gericht|palais)\b/.test(fold(location));
+  return told(fold(categories.join(' '))) ?? told(said.replace(SUBJECT, '')) ?? told(said) ?? (isInCourt ? 'hearing' : undefined);
+};
+
+/** "Hearing: Smith v. Roe - costs" as "costs": a summary without the parts that only name its case or its kind. */
+export const withoutCase = (summary, { title, number }, kind) => {
+  const needless = [title, number, kind].map((text) => tokensOf(text).join(' '));
+  const pieces = summary.split(BETWEEN_PARTS);
+  const kept = pieces.flatMap((piece, at) => (at % 2 || needless.includes(tokensOf(piece).join(' ')) ? [] : [pieces[at - 1], piece]));
+  return kept.slice(1).join('');
 };

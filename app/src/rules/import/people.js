@@ -1,0 +1,110 @@
+// A list's clients and opposing counsel as contacts, one for each person across its cases.
+import pickBy from 'lodash/pickBy';
+import { email as emailRule, LIMITS } from '../entities/fields';
+import { squash } from '../words/text';
+import { differences } from './changes';
+import { quoted } from './values';
+
+const ROLES = { client: 'Client', counsel: 'Opposing counsel' };
+const DETAILS = { phone: 'Phone', email: 'Email', address: 'Address' };
+// Of more people than this with one name, the earlier ones are not looked at.
+const MOST_COMPARED = 20;
+
+/** The people of a row, as a contact's values. A detail that cannot be a contact's goes into the note. */
+export const readPeople = ({ result, cell, cellsOf, fit }) =>
+  Object.entries(ROLES).flatMap(([who, role]) => {
+    const person = { name: cell(who) && fit('contact', 'name', cell(who)), role };
+    const keepInNote = ({ heading, text }, remark) => {
+      result.noteLines.push(`${heading}: ${text}`);
+      result.remarks.push(remark);
+    };
+    for (const [detail, ending] of Object.entries(DETAILS)) {
+      const cells = cellsOf(who + ending);
+      const text = cells.map((each) => each.text).join(', ');
+      if (!text) continue;
+      const value = detail === 'email' ? emailRule.safeParse(text).data : fit('contact', detail, text);
+      if (!person.name) cells.forEach((each) => keepInNote(each, `${quoted(each.heading)} has no name beside it, so it goes into the case’s note.`));
+      else if (value) person[detail] = value;
+      else keepInNote(cells[0], `${quoted(text)} is not one e-mail address, so it goes into the case’s note.`);
+    }
+    return person.name ? person : [];
+  });
+
+const nameKey = (name) => squash(name.replace(/&/g, 'and')) || name;
+
+const hasDetails = (person) => Object.keys(DETAILS).some((detail) => person[detail]);
+
+/** For each detail that both have, whether they agree. */
+const agreements = (one, other) =>
+  Object.keys(DETAILS)
+    .filter((detail) => one[detail] && other[detail])
+    .map((detail) => squash(one[detail]) === squash(other[detail]));
+
+/** A name alone is not enough, as a client's news would go to whoever shares it. */
+const isSamePerson = (person, other) => {
+  const agreed = agreements(person, other);
+  return agreed.includes(true) || (!agreed.length && squash(person.role) === squash(other.role));
+};
+
+const addTo = (map, key, value) => (map.has(key) ? map.get(key).push(value) : map.set(key, [value]));
+
+/** [{ contact?, values, cases }]: each person with the planner's contact for them, what the file says of them, and their cases. */
+function* gather(cases, contacts) {
+  const [byName, byCase, found] = [new Map(), new Map(), new Set()];
+  for (const contact of contacts) {
+    const entry = { contact, names: [nameKey(contact.name), ...(contact.importedAs ?? [])], values: {}, cases: new Map() };
+    new Set(entry.names).forEach((name) => addTo(byName, name, entry));
+    yield contact.caseIds.forEach((id) => addTo(byCase, id, entry));
+  }
+
+  const place = (legalCase, person) => {
+    const name = nameKey(person.name);
+    const linked = byCase.get(legalCase.existing?.id) ?? [];
+    const isAlike = ({ contact, values }) => isSamePerson(person, { ...contact, ...values });
+    const hasRoom = (entry) => entry.cases.size + (entry.contact?.caseIds.length ?? 0) < LIMITS.members;
+    const namesakes = linked.filter(({ names }) => names.includes(name));
+    const alike = (byName.get(name) ?? []).slice(-MOST_COMPARED).filter((each) => isAlike(each) && hasRoom(each));
+    const isBareClient = person.role === ROLES.client && !hasDetails(person);
+    let entry = namesakes.find(isAlike) ?? namesakes[0] ?? (isBareClient && alike.length > 1 ? undefined : alike[0]);
+    if (!entry && isBareClient) return;
+    if (!entry) addTo(byName, name, (entry = { values: { importedAs: [name] }, cases: new Map() }));
+    entry.values = { ...pickBy(person), ...entry.values };
+    entry.cases.set(legalCase, entry.cases.get(legalCase) || person.role === ROLES.client);
+    found.add(entry);
+  };
+  // Those who come with their details go first, so that a bare name finds them wherever it stands.
+  for (const withDetails of [true, false])
+    for (const legalCase of cases) yield legalCase.people.forEach((person) => hasDetails(person) === withDetails && place(legalCase, person));
+  return [...found];
+}
+
+/**
+ * The contacts to add. Each of `cases` is { people } with either the `existing` case and its `offer(change)`, or the `planned` one.
+ * What is new for one of the planner's `contacts` is offered.
+ */
+export function* planContacts(cases, contacts, changes) {
+  const records = [];
+  for (const [index, { contact, values, cases: own }] of (yield* gather(cases, contacts)).entries()) {
+    const name = contact?.id ?? `#contact ${index}`;
+    const caseIds = [];
+    for (const [{ existing, planned, offer }, isClient] of own) {
+      const isLinked = existing && contact?.caseIds.includes(existing.id);
+      const becomesClient = isClient && !existing?.clientContactId;
+      if (isLinked && !becomesClient) continue;
+      const addition = { entity: 'contact', values };
+      if (existing && !offer({ key: JSON.stringify([existing.id, addition]), addition, isSafe: true })) continue;
+      if (!isLinked) caseIds.push(existing?.id ?? planned.name);
+      if (becomesClient && existing) changes.edit(existing, {}, { clientContactId: name });
+      else if (becomesClient) planned.links ??= { clientContactId: name };
+    }
+    if (contact) {
+      const { phone, email, address } = values;
+      differences(contact, { phone, email, address }).forEach((change) => changes.offer({ ...change, about: contact.name }));
+      if (caseIds.length) changes.edit(contact, {}, { caseIds: [...contact.caseIds, ...caseIds] });
+    } else if (caseIds.length) {
+      records.push({ entity: 'contact', name, values, links: { caseIds } });
+    }
+    yield;
+  }
+  return records;
+}
