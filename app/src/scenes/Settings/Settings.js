@@ -45,6 +45,7 @@ const Settings = () => (
       <HeaderSettings />
       <CurrencySettings />
       <Link icon="delete-restore" title="Recently deleted" route="RecentlyDeleted" />
+      <Link icon="history" title="Changes" route="Changes" />
     </Section>
     <CountingSettings />
     <Section label="Import and export">
