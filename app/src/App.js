@@ -17,6 +17,7 @@ import { useDeviceSync } from './state/background/useDeviceSync';
 import { useHeaderMirror } from './state/background/useHeaderMirror';
 import { useOutgoingCleanup } from './state/background/useOutgoingCleanup';
 import { useSyncSchedule } from './state/background/useSyncSchedule';
+import { useTransfers } from './state/background/useTransfers';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
 import { DownloadProvider } from './state/download';
@@ -27,6 +28,7 @@ const NO_DOCUMENT_TITLE = { enabled: false };
 
 const BackgroundWork = () => {
   useSyncSchedule();
+  useTransfers();
   useDeviceSync();
   useHeaderMirror();
   useOutgoingCleanup();

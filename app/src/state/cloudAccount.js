@@ -1,5 +1,7 @@
+import { warnOfOnlyCopies } from '../rules/attachments/words';
 import { accountForms, NEW_CODE_NEEDED, PASSWORD_IN_DOUBT } from '../rules/credentials';
 import { explain, Refusal } from '../rules/refusal';
+import * as attachments from '../services/attachments/lists';
 import * as cloud from '../services/cloud/cloudAccount';
 import { allowsPlainHttp, defaultServer, deviceLabel } from '../services/cloud/deviceName';
 import { wentUnanswered } from '../services/cloud/http';
@@ -72,7 +74,8 @@ export const useWaysIn = () => {
       message:
         `The records on this device came from ${owner.email === email ? 'an earlier account with this address' : owner.email}. ` +
         `Nothing goes to ${email} unless you copy it. Removing cannot be undone` +
-        (unsent ? ', and some changes here were never synced.' : ', and if that account was deleted this may be the only copy.'),
+        (unsent ? ', and some changes here were never synced.' : ', and if that account was deleted this may be the only copy.') +
+        warnOfOnlyCopies(await listOnlyHere()),
       choices: [
         { label: 'Copy into this account', value: 'copy' },
         { label: 'Remove from this device', value: 'remove', kind: 'danger' },
@@ -142,6 +145,8 @@ export const renameDevice = withSession(async (session, { name }) => {
 export const signOutDevice = withSession(cloud.signOutDevice);
 
 export const countUnsent = withStore(count);
+
+export const listOnlyHere = withStore(attachments.listOnlyHere);
 
 export const signOut = withStore(membership.leaveAccount);
 

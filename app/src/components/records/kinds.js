@@ -27,6 +27,7 @@ export const KINDS = {
   },
   todo: { icon: 'checkbox-marked-circle-outline', screen: 'TodoForm', adds: [{ label: 'To-do', form: 'TodoForm' }] },
   note: { icon: 'note-text-outline', screen: 'NoteForm' },
+  attachment: { icon: 'paperclip', screen: 'AttachmentDetail' },
   closedDay: { icon: 'calendar-remove-outline', screen: 'ClosedDayForm' },
   deadlineSet: { icon: 'format-list-checks', screen: 'DeadlineSetForm' },
   contact: { icon: 'account-outline', screen: 'ContactDetail' },

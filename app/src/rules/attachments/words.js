@@ -25,3 +25,7 @@ export const listNames = (names) =>
   [...names.slice(0, MOST_NAMES), ...(names.length > MOST_NAMES ? [`and ${(names.length - MOST_NAMES).toLocaleString('en')} more`] : [])]
     .map((line) => `\n• ${line}`)
     .join('');
+
+/** A paragraph to follow the question whether to empty this device; '' when there are none. */
+export const warnOfOnlyCopies = (names) =>
+  names.length ? `\n\nThese documents are only on this device, and will be lost for good:${listNames(names)}` : '';

@@ -2,17 +2,22 @@ import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { listNames } from '../../rules/attachments/words';
 import { saveFileForm, SECRET_HINT } from '../../rules/credentials';
+import { listLacking } from '../../state/attachments';
 import { saveBackupFile } from '../../state/backups';
 import { useGo } from '../../state/core/navigation';
 import { useToast } from '../../state/ui/feedback';
+import LackingNotice from '../Attachments/LackingNotice';
 
 const SaveBackupFile = () => {
   const go = useGo();
   const toast = useToast();
-  const leave = (saved) => {
+  const leave = async (saved) => {
     go.back();
-    toast(saved ? 'Backup file saved. Keep it somewhere other than this device.' : 'The backup file was not saved.');
+    const lacking = saved ? await listLacking() : [];
+    if (lacking.length) toast(`The backup file was saved without these documents:${listNames(lacking)}`);
+    else toast(saved ? 'Backup file saved. Keep it somewhere other than this device.' : 'The backup file was not saved.');
   };
   return (
     <FormScreen
@@ -22,10 +27,13 @@ const SaveBackupFile = () => {
       initial={{ passphrase: '', repeated: '' }}
       onSave={saveBackupFile}
       onSaved={leave}>
-      <Text tone="muted">The file holds your whole planner, sealed with a passphrase. It can be restored on any device, with no account.</Text>
+      <Text tone="muted">
+        The file holds your whole planner with its documents, sealed with a passphrase. It can be restored on any device, with no account.
+      </Text>
       <SecretField name="passphrase" label="Passphrase" autoComplete="new-password" hint={SECRET_HINT} />
       <SecretField name="repeated" label="Type it again" autoComplete="new-password" />
       <Notice tone="warning" message="Without the passphrase, nobody can open the file: not even you." />
+      <LackingNotice />
     </FormScreen>
   );
 };

@@ -7,14 +7,17 @@ import Field from '../../components/form/Field';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { listNames } from '../../rules/attachments/words';
 import { CONNECT_TO_DELETE, DELETION_WORD } from '../../rules/credentials';
 import { explain } from '../../rules/refusal';
+import { useGathering } from '../../state/attachments';
 import { deleteAccount } from '../../state/cloudAccount';
 import { useToast } from '../../state/ui/feedback';
 import { useLastingState } from '../../state/ui/useLastingState';
 
 const TITLE = 'Delete your cloud account?';
 const LABEL = `Type ${DELETION_WORD} to confirm`;
+const LACKING = 'These documents could not be fetched. They are lost unless another device holds them:';
 const NO_HEADER = { margin: 0 };
 
 const DeleteAccount = ({ account, offline }) => {
@@ -24,20 +27,27 @@ const DeleteAccount = ({ account, offline }) => {
   const [asking, setAsking] = useLastingState('deletion asked', false);
   const [typed, setTyped] = useLastingState('deletion word', '');
   const [failure, setFailure] = useLastingState('deletion failure', null);
+  const [lacking, setLacking] = useLastingState('deletion lacks', null);
+  const { gather, doing, stop } = useGathering();
 
   const close = () => {
     setAsking(false);
     setTyped('');
     setFailure(null);
+    setLacking(null);
+    stop();
   };
 
   const erase = async () => {
     try {
+      setFailure(null);
+      const names = await gather({ checking: !lacking });
+      if (names.length > (lacking?.length ?? 0)) return setLacking(names);
       await deleteAccount();
       close();
       toast('Your cloud account is deleted. Your planner stays on this device.');
     } catch (error) {
-      setFailure(explain(error));
+      if (error.code !== 'stopped') setFailure(error.code === 'unreachable' ? CONNECT_TO_DELETE : explain(error));
     }
   };
 
@@ -61,13 +71,20 @@ const DeleteAccount = ({ account, offline }) => {
                 {TITLE}
               </Text>
               <Text tone="muted">
-                Every record and backup of {account.email} is erased from the server, for good. The planner stays on your devices.
+                Every record, document and backup of {account.email} is erased from the server, for good. The planner stays on your devices, and this
+                one first fetches any documents that it lacks.
               </Text>
               <Field label={LABEL}>
                 <Input name={LABEL} value={typed} onChangeText={setTyped} autoCapitalize="characters" autoCorrect={false} />
               </Field>
               {Boolean(problem) && <Notice tone="danger" message={problem} />}
-              <Button kind="danger" label="Delete" disabled={typed.trim().toUpperCase() !== DELETION_WORD} onPress={erase} />
+              {lacking && <Notice tone="warning" message={LACKING + listNames(lacking)} />}
+              <Button
+                kind="danger"
+                label={doing ?? (lacking ? 'Delete anyway' : 'Delete')}
+                disabled={typed.trim().toUpperCase() !== DELETION_WORD}
+                onPress={erase}
+              />
               <Button kind="plain" label="Cancel" onPress={close} />
             </Content>
           </ScrollView>

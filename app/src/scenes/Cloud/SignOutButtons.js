@@ -1,13 +1,15 @@
 import Button from '../../components/controls/Button';
+import { warnOfOnlyCopies } from '../../rules/attachments/words';
 import { plural } from '../../rules/words/text';
-import { countUnsent, signOut } from '../../state/cloudAccount';
+import { countUnsent, listOnlyHere, signOut } from '../../state/cloudAccount';
 import { useAsk, useToast } from '../../state/ui/feedback';
 
-const riskOf = (account, unsent) => {
+const riskOf = (account, unsent, onlyHere) => {
   if (account.refused === 'account_deleted')
     return 'The account was deleted, so this may be the only copy of your planner. It will be lost for good.';
   if (unsent) return `${plural(unsent, 'change')} on this device ${unsent === 1 ? 'has' : 'have'} not been synced, and will be lost for good.`;
   if (account.refused) return 'This device cannot check that the account still holds your planner. If it does not, the planner is lost for good.';
+  if (onlyHere.length) return 'The planner is emptied on this device.';
   return 'The planner is emptied on this device. Your account keeps everything, and signing in brings it back.';
 };
 
@@ -22,7 +24,9 @@ const SignOutButtons = ({ account }) => {
 
   const removeData = async () => {
     const choices = [{ label: 'Remove data', value: true, kind: 'danger' }];
-    if (!(await ask({ title: 'Sign out and remove data?', message: riskOf(account, await countUnsent()), choices }))) return;
+    const onlyHere = await listOnlyHere();
+    const message = riskOf(account, await countUnsent(), onlyHere) + warnOfOnlyCopies(onlyHere);
+    if (!(await ask({ title: 'Sign out and remove data?', message, choices }))) return;
     await signOut({ removing: true });
     toast('Signed out, and the planner was removed from this device.');
   };

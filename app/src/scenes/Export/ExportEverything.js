@@ -6,14 +6,16 @@ import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
 import Text from '../../components/Text';
+import { listNames } from '../../rules/attachments/words';
 import { useGo } from '../../state/core/navigation';
 import { useExport } from '../../state/transfer';
+import LackingNotice from '../Attachments/LackingNotice';
 
 const TITLE = 'Export everything';
 
 const ExportEverything = () => {
   const go = useGo();
-  const { progress, savedAs, failure, run } = useExport();
+  const { progress, savedAs, lacking, failure, run } = useExport();
 
   if (progress !== undefined)
     return (
@@ -26,6 +28,7 @@ const ExportEverything = () => {
     return (
       <Screen title={TITLE} footer={<Button kind="primary" label="Done" onPress={go.back} />}>
         <Empty icon="check" title="Exported" message={`“${savedAs}” is not encrypted. Keep it as you would your paper files.`} />
+        {lacking?.length > 0 && <Notice tone="warning" message={`It lacks these documents:${listNames(lacking)}`} />}
       </Screen>
     );
 
@@ -43,7 +46,9 @@ const ExportEverything = () => {
         <Row icon="file-table-outline" title="A workbook" detail="A sheet for each kind of record, for Excel, Numbers or LibreOffice" />
         <Row icon="file-delimited-outline" title="CSV files" detail="The same tables, for another practice system" />
         <Row icon="calendar-export" title="Your diary" detail="An .ics file, for Outlook, Google Calendar or Apple Calendar" />
+        <Row icon="paperclip" title="Your documents" detail="The attached files, in a folder for each case" />
       </Stack>
+      <LackingNotice />
       <Text variant="detail" tone="muted">
         To move to another device, or to keep a safe copy, use a backup file instead.
       </Text>

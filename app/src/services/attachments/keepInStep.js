@@ -1,5 +1,6 @@
 // All of a planner's documents and the cloud. None of this takes sync's turn, so no date waits behind a file.
 import { MINUTE_MS } from '../../rules/calendar/milliseconds';
+import { CloudError } from '../cloud/http';
 import { takeTurn, withoutSync } from '../sync/turns';
 import { isSound } from './carrying';
 import { askWhatCloudHas, fetchFile, uploadFile } from './cloudFiles';
@@ -57,6 +58,7 @@ export const gatherFiles = async (store, session, { checking, signal, onProgress
   for (const [done, attachment] of wanted.entries()) {
     onProgress?.({ done, total: wanted.length });
     if (!(await isSound(store, attachment))) await fetchFile(store, session, attachment, { signal }).catch(passOver);
+    if (signal?.aborted) throw new CloudError('Fetching was stopped.', { code: 'stopped' });
   }
   return listLacking(store);
 };

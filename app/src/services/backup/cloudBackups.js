@@ -42,8 +42,8 @@ const upload = async (store, session, counts, { signal, betweenParts }) => {
     const snapshot = snapshotOf(session, uuid());
     const { seal } = await partsOf(snapshot);
     let reply;
-    await writeSnapshot(readPage, snapshot, await aboutSnapshot(store, session.deviceLabel), async (part, data, summary) => {
-      const body = { id: snapshot.id, part, data, summary: summary && (await seal('summary', 'summary', JSON.stringify(summary))) };
+    await writeSnapshot(readPage, snapshot, await aboutSnapshot(store, session.deviceLabel), async (part, data, summary, files) => {
+      const body = { id: snapshot.id, part, data, files, summary: summary && (await seal('summary', 'summary', JSON.stringify(summary))) };
       reply = await request(session, 'post', '/backup', { body, signal });
       await betweenParts?.();
     });

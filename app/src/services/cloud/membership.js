@@ -1,5 +1,6 @@
 // How this device joins and leaves an account, and what happens to its planner when it does.
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
+import { withoutTransfers } from '../attachments/keepInStep';
 import { readSetting } from '../platform/settings';
 import { noteOwnerGone, readOwner, resetSync } from '../sync/ownership';
 import { movePosition, readPosition, requireWhole } from '../sync/position';
@@ -8,6 +9,8 @@ import { withoutSync } from '../sync/turns';
 import { endToken, eraseAccount } from './cloudAccount';
 import { removeData } from './removeData';
 import { ACCOUNT_SETTING, dropSession, saveSession } from './session';
+
+const withoutCloud = (store, work) => withoutSync(store, () => withoutTransfers(store, work));
 
 /** Signing out must work offline, so it does not wait. A token that this misses stays in the account's list of devices. */
 export const abandon = (session) => {
@@ -28,14 +31,14 @@ const awaitFirstDownload = async (tx) => {
 
 /** For a download that cannot be finished: what has come in counts as the planner. */
 export const stopAwaitingDownload = (store) =>
-  withoutSync(store, async () => {
+  withoutCloud(store, async () => {
     await applyStagedPull({ store, onProgress: () => {} });
     await store.transaction((tx) => movePosition(tx, { lacking: undefined, wholeFrom: undefined }));
   });
 
 /** Signs this device in. Another account's records go into this one only if `choice` is 'copy', and are removed if it is 'remove'. */
 export const enterAccount = (store, session, choice) =>
-  withoutSync(store, async () => {
+  withoutCloud(store, async () => {
     const owner = await readOwner(store);
     if (choice === 'copy') await store.transaction((tx) => resetSync(tx, session));
     else if (choice === 'remove') await removeData(store, session);
@@ -49,7 +52,7 @@ export const enterAccount = (store, session, choice) =>
 
 /** The planner and its unsent edits stay, unless `removing`. */
 export const leaveAccount = (store, { removing = false } = {}) =>
-  withoutSync(store, async () => {
+  withoutCloud(store, async () => {
     const session = await readSetting(ACCOUNT_SETTING);
     if (session?.refused === 'account_deleted') await noteOwnerGone(store, session);
     if (removing) await removeData(store);
@@ -58,7 +61,7 @@ export const leaveAccount = (store, { removing = false } = {}) =>
   });
 
 export const deleteAccount = (store, session) =>
-  withoutSync(store, async () => {
+  withoutCloud(store, async () => {
     await requireWhole(store);
     await eraseAccount(session);
     await noteOwnerGone(store, session);

@@ -227,6 +227,7 @@ export class Draft {
     if (this.overrideArchive || describeEntity(slot.entity).openWhenArchived) return;
     const parent = parentIdOf(slot.stored ?? toRecord(slot));
     const owner = parent ? await this.slot(parent) : slot;
+    if (slot.entity === 'attachment' && parent && owner) return this.refuseIfArchived(owner);
     if (owner?.entity === 'case' && toRecord(owner).status === 'archived') {
       throw new Refusal('This case is archived, so only its notes and ledger can change. Unarchive it first.');
     }
