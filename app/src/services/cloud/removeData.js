@@ -1,4 +1,5 @@
 import { SHEET_OPTIONS_SETTING } from '../../rules/sheet/options';
+import { dropFiles } from '../attachments/holdings';
 import { forgetBackups } from '../backup/status';
 import { dropAllForms } from '../planner/unsavedForms';
 import { writeSetting } from '../platform/settings';
@@ -23,5 +24,6 @@ export const removeData = async (store, session) => {
   });
   // It remembers whom the daily sheet was sent to.
   await writeSetting(SHEET_OPTIONS_SETTING, null);
+  await dropFiles(store, 'true');
   await store.compact();
 };
