@@ -7,6 +7,8 @@ const { row, showDay } = require('./steps/items');
 const now = '2027-03-02T09:00:00Z';
 const PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c1';
 
+const CIVIL = 'A step in civil proceedings';
+
 const seedWith = (countingMethod, more) => async (draft) => {
   if (countingMethod) await draft.create('preferences', { countingMethod }, { id: PREFERENCES_ID });
   const parentId = await draft.create('case', { title: 'Smith v. Roe' });
@@ -47,6 +49,7 @@ test('one month from 5 August 2027 is Monday 6 September under German rules, unt
   await openPlanner(page, { now, seed: seedWith('germany') });
   await addDeadline(page, { Description: 'Berufung' });
   await flip(page, 'Count');
+  await pick(page, CIVIL);
   await fill(page, { Start: '', 'How many': '601' });
   await pick(page, 'Months');
   await press(page, 'Save');
@@ -77,6 +80,10 @@ test('service adds its days, the date can be overruled, and the working is kept'
   await addDeadline(page, { Description: 'Answer' });
   await flip(page, 'Count');
   await fill(page, { Start: '2027-06-03', 'How many': '21' });
+  await pick(page, CIVIL);
+  await pick(page, 'It runs from a summons');
+  await expect(page.getByRole('radio', { name: 'Mail' })).toHaveCount(0);
+  await pick(page, 'It runs from service of a later paper');
   await pick(page, 'Mail');
   await expect(field(page, 'Due date')).toHaveValue('2027-06-28');
   await fill(page, { 'Due date': '2027-06-25' });
@@ -91,6 +98,7 @@ test('an Italian count that runs into August asks whether the suspension applies
   await openPlanner(page, { now, seed: seedWith('italy') });
   await addDeadline(page, { Description: 'Appello' });
   await flip(page, 'Count');
+  await pick(page, CIVIL);
   await fill(page, { Start: '2027-07-15', 'How many': '30' });
   await expect(field(page, 'Due date')).toHaveValue('2027-08-16');
   await press(page, 'Save');
@@ -116,9 +124,9 @@ test('a set is written, applied to a hearing with one preview, and taken back wi
   await auditScreen(page, 'set-form');
   await press(page, 'Save');
   await press(page, /^Before trial/);
-  await expect(page.getByRole('group', { name: 'Preview' }).getByRole('button')).toHaveText([/26.*Expert reports/, /7.*Rebuttal/]);
+  await expect(page.getByRole('group', { name: 'Preview' }).getByRole('button')).toHaveText([/26.*Expert reports/, /6.*Rebuttal/]);
   await row(page, 'Rebuttal').click();
-  await expect(working(page)).toContainText('past César Chávez Day');
+  await expect(working(page)).toContainText(/may or may not be closed on 31 Mar.*César Chávez Day/);
   await auditScreen(page, 'set-preview');
   await press(page, 'Add deadlines');
   await expect(button(page, 'Tied deadlines (2)')).toBeVisible();

@@ -1,5 +1,5 @@
 import Holidays from 'date-holidays';
-import CORRECTIONS, { isLeftOut, RENAMED, USUAL_YEARS } from './corrections.mjs';
+import CORRECTIONS, { isLeftOut, PARTS_IN_DOUBT, RENAMED, USUAL_YEARS } from './corrections.mjs';
 
 const DAY_MS = 86400000;
 const library = new Holidays();
@@ -28,7 +28,7 @@ const daysOf = ({ date, start, end }) => {
   return Array.from({ length: Math.floor((end - start) / DAY_MS + 0.1) }, (_, index) => first + index);
 };
 
-/** A Map from day number to name, of a region's public holidays as corrected. */
+/** A Map from day number to name, of a region's public holidays as corrected. The name of a day in doubt starts with "?". */
 export const holidaysOf = ({ path }, [first, last]) => {
   const corrections = path.map((_, depth) => CORRECTIONS[path.slice(0, depth + 1).join('-')] ?? {});
   const only = Object.assign({}, ...corrections.map((each) => each.only));
@@ -37,12 +37,17 @@ export const holidaysOf = ({ path }, [first, last]) => {
     if (!calendar.setHoliday(rule, { name, type: 'public', substitute: rule.includes(' if ') }))
       throw new Error(`The library does not take the rule "${rule}".`);
   }
+  const national = path.length > 1 && PARTS_IN_DOUBT.includes(path[0]) && holidaysOf({ path: [path[0]] }, [first, last]);
+  const sure = corrections.findLast((each) => each.sure)?.sure ?? (() => !national);
   const days = new Map();
   for (let year = first; year <= last; year++) {
     for (const holiday of calendar.getHolidays(year, 'en')) {
       const name = holiday.name.replace(' (substitute day)', '');
       if ([only[holiday.rule], only[name]].some((holds) => holds && !holds(year))) continue;
-      for (const day of daysOf(holiday)) if (!days.has(day)) days.set(day, holiday.substitute ? `${name} (observed)` : name);
+      const label = holiday.substitute ? `${name} (observed)` : name;
+      for (const day of daysOf(holiday)) {
+        if (!days.has(day)) days.set(day, (national && national.has(day)) || sure(label, year) ? label : `?${label}`);
+      }
     }
   }
   return days;

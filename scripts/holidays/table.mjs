@@ -40,6 +40,7 @@ fs.writeFileSync(
 // prettier-ignore
 export const REGIONS = {\n${lines(regions)}};
 
+/** One that starts with "?" may or may not close the courts. */
 // prettier-ignore
 export const NAMES = [\n${lines([...names.keys()].map(quoted))}];
 

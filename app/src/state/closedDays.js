@@ -10,6 +10,8 @@ export const useCourt = queryHook(closedDays.readCourt, { reads: changesCourt })
 
 export const useYear = queryHook(closedDays.readYear, { reads: closedDays.COURT_SETTINGS });
 
+export const useCasesWithOwnRules = queryHook(closedDays.listCasesWithOwnRules, { once: true });
+
 export const useRegionName = queryHook(async (_, code, options) => (code ? (await closedDays.loadHolidays()).nameOfRegion(code, options) : ''), {
   reads: [],
 });

@@ -21,10 +21,10 @@ export const useTiedTo = queryHook(ties.listTiedTo, { reads: ['deadline', 'heari
 
 /** What a form that counts opens with: { shown?, anchor, hearings, deadlines }, or null when the deadline `id` is gone. */
 export const useStarts = queryHook(
-  async (store, { id, caseId, hearingId }) => {
+  async (store, { id, caseId, anchorId }) => {
     const shown = id && (await getRecord(store, id));
     if (shown === null) return null;
-    const from = shown ? { caseId: shown.caseId, anchorId: shown.count?.fromId, exceptId: id } : { caseId, anchorId: hearingId };
+    const from = shown ? { caseId: shown.caseId, anchorId: shown.count?.fromId, exceptId: id } : { caseId, anchorId };
     return { shown, ...(await ties.listStarts(store, { ...from, today: wallClockAt().date })) };
   },
   { once: true }
@@ -32,17 +32,40 @@ export const useStarts = queryHook(
 
 const countOutOfStep = withStore(ties.countOutOfStep);
 
+const useCountAtFirst = queryHook(ties.countOutOfStep, { once: true });
+
+/** { result, areMore }: what `change()` gives, and whether more deadlines are out of step after it. */
+export const watchingTies = async (change) => {
+  const before = await countOutOfStep();
+  const result = await change();
+  return { result, areMore: (await countOutOfStep()) > before };
+};
+
 /** For a form whose save may put deadlines out of step: it wraps `onSave`, and then leads to them if there are more than before. */
 export const useReviewAfter = (save) => {
   const go = useGo();
   return {
-    onSave: async (...args) => {
-      const before = await countOutOfStep();
-      await save(...args);
-      return (await countOutOfStep()) > before;
-    },
+    onSave: async (...args) => (await watchingTies(() => save(...args))).areMore,
     onSaved: (areMore) => (areMore ? go.replace('TiedDeadlines', {}) : go.back()),
     leadsOn: (areMore) => areMore,
+  };
+};
+
+/** For a delete that may put deadlines out of step: what then leads to them, if there are more than when the screen opened. */
+export const useReviewOnceDeleted = () => {
+  const go = useGo();
+  const before = useCountAtFirst();
+  return async () => ((await countOutOfStep()) > before ? go.replace('TiedDeadlines', {}) : go.back());
+};
+
+const answerQuestion = action(ties.answerQuestion);
+
+/** `answer(deadline, said)`, with Undo. */
+export const useAnswerQuestion = () => {
+  const offerUndo = useUndoable();
+  return async (deadline, said) => {
+    await answerQuestion(deadline, said);
+    await offerUndo(`Answer kept: ${await nameRecord(deadline.id)}`, [deadline], ties.KEPT_VALUES);
   };
 };
 

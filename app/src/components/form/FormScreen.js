@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import has from 'lodash/has';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { explain } from '../../rules/refusal';
@@ -9,6 +10,7 @@ import { DropChanges, useLeavePrompt } from '../../state/ui/useLeavePrompt';
 import Button from '../controls/Button';
 import { enterPresses } from '../controls/keyboard';
 import Screen from '../layout/Screen';
+import Stack from '../layout/Stack';
 import Notice from '../Notice';
 
 const NOT_SAVED = 'Check the marked field.';
@@ -20,8 +22,22 @@ const NOT_SAVED = 'Check the marked field.';
  *
  * What is typed is kept on the device until it is saved or discarded, with the record `shown` that it was typed over. A form that
  * holds a secret must switch off `askOnLeave`. What is `overSave` stays in view with the button.
+ * `otherSave` is { label, onSaved } for a second button, which saves and leads elsewhere.
  */
-const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, saveLabel = 'Save', askOnLeave = true, overSave, children }) => {
+const FormScreen = ({
+  title,
+  schema,
+  initial,
+  shown,
+  onSave,
+  onSaved,
+  leadsOn,
+  saveLabel = 'Save',
+  askOnLeave = true,
+  overSave,
+  otherSave,
+  children,
+}) => {
   // react-hook-form changes `form` in place, which the React Compiler cannot see.
   'use no memo';
   const go = useGo();
@@ -48,7 +64,7 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
     try {
       await settle(await onSave(values));
     } catch (error) {
-      if (!error.field || !(error.field in form.getValues())) return setFailure(explain(error));
+      if (!error.field || !has(form.getValues(), error.field)) return setFailure(explain(error));
       form.setError(error.field, { message: error.message }, { shouldFocus: true });
       setFailure(NOT_SAVED);
     }
@@ -62,8 +78,8 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
     return Boolean(saved.current);
   };
 
-  const saveAndLeave = async () => {
-    if (!saved.current && (await save())) await (onSaved ?? go.back)(saved.current.result);
+  const saveAnd = (leave) => async () => {
+    if (!saved.current && (await save())) await leave(saved.current.result);
   };
 
   const saveAtPrompt = async () => {
@@ -80,7 +96,12 @@ const FormScreen = ({ title, schema, initial, shown, onSave, onSaved, leadsOn, s
     <>
       {overSave}
       {failure && !isMended && <Notice tone="danger" message={failure} />}
-      <Button ref={saveButton} kind="primary" label={saveLabel} onPress={saveAndLeave} />
+      <Stack row>
+        {otherSave && <Button label={otherSave.label} onPress={saveAnd(otherSave.onSaved)} />}
+        <Stack fill>
+          <Button ref={saveButton} kind="primary" label={saveLabel} onPress={saveAnd(onSaved ?? go.back)} />
+        </Stack>
+      </Stack>
     </>
   );
   return (

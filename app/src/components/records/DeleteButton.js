@@ -7,8 +7,8 @@ import { useAsk, useToast } from '../../state/ui/feedback';
 import { DropChanges } from '../../state/ui/useLeavePrompt';
 import Button from '../controls/Button';
 
-/** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. `onDeleted` runs last. */
-const DeleteButton = ({ record, warning, onDeleted }) => {
+/** Deletes the screen's record, leaves the screen and offers Undo. With a `warning`, it asks first. It goes back unless `leave` is given. `onDeleted` runs last. */
+const DeleteButton = ({ record, warning, leave, onDeleted }) => {
   const go = useGo();
   const ask = useAsk();
   const toast = useToast();
@@ -21,7 +21,7 @@ const DeleteButton = ({ record, warning, onDeleted }) => {
     if (warning && !(await ask({ title: `Delete this ${label}?`, message: `${name}\n\n${warning}`, choices }))) return;
     await deleteRecord(record.id);
     await dropChanges();
-    go.back();
+    await (leave ?? go.back)();
     toast(`${upperFirst(label)} deleted: ${name}`, { label: 'Undo', about: [record.id], onPress: () => undeleteRecord(record.id) });
     await onDeleted?.();
   };

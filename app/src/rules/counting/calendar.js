@@ -14,25 +14,32 @@ const byDay = (closedDays) => {
 };
 
 /**
- * What is known of a court's days. `holidays` are its region's, and `national` those that hold whatever the region says.
+ * What is known of a court's days. `holidays` are its region's, `country` those of the whole country, `national` those that hold
+ * whatever the region says, and `parts` those of places within the region, in which the court may or may not sit.
  * `closedDays` are the user's own: { date, lastDate?, name?, kind }, of the kind 'holiday', 'closed' or 'open'.
  */
-export const openCalendar = ({ holidays, national, closedDays = [], weekend = USUAL_WEEKEND }) => {
+export const openCalendar = ({ holidays, country, national, parts = [], closedDays = [], weekend = USUAL_WEEKEND }) => {
   const own = byDay(closedDays);
   return {
     region: holidays?.region,
+    place: holidays?.place,
     covers: (day) => holidays.covers(day),
-    /** { open } for a day that the user has opened. Otherwise { name, holiday, local, closure, weekend }, each where it applies. */
+    /** The name of a holiday that only a part of the region keeps. */
+    inPartOn: (day) => parts.find(({ names }) => names.has(day))?.names.get(day),
+    /**
+     * { open } for a day that the user has opened. Otherwise { name, holiday, local, closure, weekend }, each where it applies, and
+     * `perhaps`, the name of a holiday that is in doubt.
+     */
     on: (day) => {
       const added = own.get(day);
       if (added?.kind === 'open') return { open: true };
-      const everywhere = national?.names.get(day);
-      const name = everywhere ?? holidays?.names.get(day);
+      const name = national?.names.get(day) ?? holidays?.names.get(day);
       const isAddedHoliday = added?.kind === 'holiday';
       return {
         name: name ?? added?.name,
         holiday: Boolean(name) || isAddedHoliday,
-        local: Boolean(national && name && !everywhere && !isAddedHoliday),
+        local: Boolean(name && !country.names.has(day) && !isAddedHoliday),
+        perhaps: holidays?.doubtful.get(day),
         closure: Boolean(added),
         weekend: weekend.includes(weekdayOf(day)),
       };

@@ -30,13 +30,18 @@ export const amountFault = (amount, unit) =>
     ? undefined
     : `Enter from 0 to ${UNITS[unit].toLocaleString('en')} ${unit.replace('-', ' ')}.`;
 
+export const requireDate = (date, field) => {
+  if (!isDate(date)) throw new CountError(date ? `The ${field} must be a date, as YYYY-MM-DD.` : 'Choose the day to count from.', field);
+  requireInRange(date, field);
+};
+
 /** The count with its amount as a number, or a CountError. */
-export const checkCount = ({ start, amount, unit, direction, service }) => {
+export const checkCount = ({ start, amount, unit, direction, service, served }) => {
   requireOneOf(unit, Object.keys(UNITS), 'unit');
   requireOneOf(direction, ['forward', 'backward'], 'direction');
   requireOneOf(service || 'none', SERVICES, 'service');
-  if (!isDate(start)) throw new CountError(start ? 'The start must be a date, as YYYY-MM-DD.' : 'Choose the day to count from.', 'start');
-  requireInRange(start, 'start');
+  requireOneOf(served || 'paper', ['paper', 'summons', 'own'], 'served');
+  requireDate(start, 'start');
   if (amountFault(amount, unit)) throw new CountError(amountFault(amount, unit), 'amount');
-  return { start, amount: Number(amount), unit, direction, service: service || 'none' };
+  return { start, amount: Number(amount), unit, direction, service: service || 'none', served: served || 'paper' };
 };

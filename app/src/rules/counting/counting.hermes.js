@@ -1,4 +1,4 @@
-import { countDeadline } from './index.js';
+import { countDeadline, periodsOf } from './index.js';
 import { METHODS } from './methods/index.js';
 
 const STARTS = ['1969-12-31', '2027-01-31', '2027-08-10', '2028-02-29'];
@@ -12,3 +12,6 @@ export const everyMethod = () =>
       )
     )
   );
+
+export const everyPeriod = () =>
+  Object.keys(METHODS).flatMap((method) => periodsOf(method).map(({ id }) => countDeadline({ method, period: id, start: '2027-07-31' })));

@@ -1,4 +1,4 @@
-import { openCalendar } from './calendar.js';
+import { openCalendar, USUAL_WEEKEND } from './calendar.js';
 import { CountError, requireOneOf } from './checkCount.js';
 import { METHODS } from './methods/index.js';
 
@@ -15,6 +15,16 @@ const regionFor = (method, code) => {
   return code;
 };
 
+/** The weekend of a method's courts today. */
+export const weekendOf = (method) => method?.weekend?.(Infinity) ?? USUAL_WEEKEND;
+
+/** What is wrong with a working week, if anything: a count looks for an open day, so there must be one. */
+export const weekendFault = (weekend, method) => {
+  if (new Set(weekend).size >= 7) return 'The working week needs at least one day.';
+  const closed = new Set([...(weekend ?? []), ...(method?.weekend ? weekendOf(method) : [])]);
+  return closed.size >= 7 ? 'These rules close the court at the weekend, so the working week needs at least one other day.' : undefined;
+};
+
 /** { method, calendar } from their names. `holidaysOf` is that of holidays.js, and is needed only where there is a region. */
 export const openCourt = ({ method: id, region, closedDays, weekend }, holidaysOf) => {
   requireOneOf(id, Object.keys(METHODS), 'method');
@@ -22,7 +32,12 @@ export const openCourt = ({ method: id, region, closedDays, weekend }, holidaysO
   const code = regionFor(method, region);
   const holidays = code && holidaysOf(code);
   if (code && !holidays) throw new CountError(`No holidays are known for the region ${code}.`, 'region');
-  if (new Set(weekend).size >= 7) throw new CountError('The working week needs at least one day.', 'weekend');
-  const national = method.nationalHolidays && holidaysOf(method.nationalHolidays);
-  return { method, calendar: openCalendar({ holidays: holidays || undefined, national, closedDays, weekend }) };
+  if (weekendFault(weekend, method)) throw new CountError(weekendFault(weekend, method), 'weekend');
+  const regional = code && {
+    holidays,
+    country: holidaysOf(code.split('-')[0]),
+    national: method.nationalHolidays && holidaysOf(method.nationalHolidays),
+    parts: method.hasLocalHolidays ? holidays.parts.map(holidaysOf) : [],
+  };
+  return { method, calendar: openCalendar({ ...regional, closedDays, weekend: weekend ?? weekendOf(method) }) };
 };

@@ -1,18 +1,19 @@
 // The one engine that reads every method's description. Each stage below takes the day reached so far, notes what it did as a
 // step of the working, and gives the next. A step is data: rules/deadlines/working.js puts it into words.
-import { checkCount, requireInRange } from './checkCount.js';
+import { requireInRange } from './checkCount.js';
 import { monthsOn, toDate, toDay, weekdayOf, yearOf } from './days.js';
-import { ANY_CLOSED } from './methods/kinds.js';
+import { ANY_CLOSED, DAYS_OFF } from './methods/kinds.js';
 
 const DAYS_IN = { days: 1, 'clear-days': 1, weeks: 7 };
 const MONTHS_IN = { months: 1, years: 12 };
 const MOST_NAMED = 12;
 
 class Count {
-  constructor(input, method, calendar) {
-    Object.assign(this, input, { method, calendar, steps: [], unknownYears: new Set() });
+  constructor(input, method, calendar, closesDoubtful) {
+    Object.assign(this, input, { method, calendar, closesDoubtful, steps: [], doubts: new Map(), unknownYears: new Set() });
     this.sign = input.direction === 'forward' ? 1 : -1;
     this.side = method[input.direction];
+    this.isSending = this.sign < 0 || input.served === 'own';
     const manner = method.services[input.service];
     const applies = manner && (this.sign > 0 || !manner.forwardOnly);
     this.manner = applies ? { ...manner, ...(this.sign < 0 && input.unit === 'court-days' && manner.forMotions) } : undefined;
@@ -26,12 +27,17 @@ class Count {
 
   /** Why the method takes a day as closed: { kind, name, local }, or undefined. The law's weekend comes before the court's own week. */
   whyClosed(day) {
-    const { open, name, holiday, local, closure, weekend } = this.calendar.on(day);
+    const { open, name, holiday, local, perhaps, closure, weekend } = this.calendar.on(day);
     if (this.calendar.region && !this.calendar.covers(day)) this.unknownYears.add(yearOf(day));
     if (open) return undefined;
     if (holiday && !(local && this.side.nationalOnly)) return { kind: 'holiday', name, local };
     if (this.method.weekend ? this.method.weekend(day).includes(weekdayOf(day)) : weekend) return { kind: 'weekend' };
-    return closure || weekend ? { kind: 'closed', name } : undefined;
+    const recess = this.method.recess?.(toDate(day));
+    if (recess) return { kind: 'holiday', name: recess };
+    const doubt = !this.side.nationalOnly && (perhaps ?? this.calendar.inPartOn(day));
+    if (doubt) this.doubts.set(day, doubt);
+    if (doubt && this.closesDoubtful) return { kind: 'holiday', name: doubt };
+    return closure || (weekend && this.method.ownWeekCloses) ? { kind: 'closed', name } : undefined;
   }
 
   /** [first, last] of the suspension in a year. */
@@ -65,33 +71,38 @@ class Count {
 
   /** The day on which something sent on `day` counts as served. */
   servedOn(day) {
-    const { days = 0, openDays = 0 } = this.manner.served;
+    const { days = 0, openDays = 0, onAnyDay } = this.manner.served;
+    if (onAnyDay) return day + days;
     const { daysOff } = this.method;
     return this.firstOpen(this.openDaysOn(day + days, openDays, daysOff, 1), 1, (each) => this.isOff(each, daysOff));
   }
 
   startFromService(day) {
-    if (this.sign < 0 || !this.manner?.served || this.servedOn(day) === day) return day;
+    if (this.isSending || !this.manner?.served || this.servedOn(day) === day) return day;
     return this.note('served', this.servedOn(day), { from: toDate(day), rule: this.manner.served.rule });
   }
 
   sendInTime(day) {
-    if (this.sign > 0 || !this.manner?.served) return day;
+    if (!this.isSending || !this.manner?.served) return day;
     const sent = this.firstOpen(day, -1, (each) => this.servedOn(each) > day);
     return sent === day ? day : this.note('sent', sent, { from: toDate(day), rule: this.manner.served.rule });
   }
 
-  /** A start inside the suspension waits for its end. The first day after it is day one, but months are counted from that day. */
+  /** A start inside the suspension waits for its end. Whether months run from its last day or the next is unsettled: this is the earlier. */
   startAfterSuspension(day) {
     if (!this.isSuspended(day) || !this.amount) return day;
     const edge = this.suspensionIn(yearOf(day))[this.sign > 0 ? 1 : 0];
     const inMonths = this.unit in MONTHS_IN;
-    const { rule, monthsRule } = this.method.suspension;
-    return this.note('deferred', inMonths ? edge + this.sign : edge, {
+    return this.note('deferred', inMonths && this.sign < 0 ? edge - 1 : edge, {
       from: toDate(day),
-      rule: inMonths && this.sign > 0 ? monthsRule : rule,
-      oneDecision: inMonths && this.sign > 0,
+      rule: this.method.suspension.rule,
+      unsettled: inMonths && this.sign > 0,
     });
+  }
+
+  startAtYearEnd(day) {
+    const rule = this.method.yearEndRule;
+    return rule ? this.note('yearEnd', toDay(`${yearOf(day)}-12-31`), { rule }) : day;
   }
 
   countMonths(from, months, told) {
@@ -124,8 +135,8 @@ class Count {
       return this.countMonths(from, months, distance ? { ...told, amount: months, unit: 'months' } : told);
     }
     const start = distance ? this.countMonths(from, distance, { ...told, amount: distance, unit: 'months' }) : from;
-    const counted = { ...told, from: toDate(start) };
-    if (unit === 'court-days') return this.countOpenDays(start, ANY_CLOSED, counted);
+    const counted = { ...told, from: toDate(start), rule: this.side.daysRule };
+    if (unit === 'court-days') return this.countOpenDays(start, this.side.courtDaysSkip ?? ANY_CLOSED, counted);
     if (this.isShortPeriod()) return this.countOpenDays(start, method.daysOff, { ...counted, skipsDaysOff: true, rule: method.shortPeriod.rule });
     return this.note('counted', start + sign * amount * DAYS_IN[unit], counted);
   }
@@ -137,7 +148,7 @@ class Count {
   leaveClear(day) {
     const byRule = this.side.clear?.units.includes(this.unit);
     if (!this.amount || !(byRule || this.unit === 'clear-days')) return day;
-    const beyond = this.isShortPeriod() ? this.openDaysOn(day, 1, this.method.daysOff) : day + this.sign;
+    const beyond = this.isShortPeriod() || this.unit === 'court-days' ? this.openDaysOn(day, 1, this.method.daysOff) : day + this.sign;
     return this.note('clear', beyond, { rule: byRule && this.side.clear.rule });
   }
 
@@ -156,11 +167,15 @@ class Count {
     }
   }
 
+  addCopyTime(end) {
+    return this.copyDays ? this.note('copyTime', end + this.copyDays, { amount: this.copyDays, unit: 'days', rule: this.method.copyTimeRule }) : end;
+  }
+
   addForService(end) {
-    const { manner, service, method } = this;
+    const { manner, service } = this;
     if (!manner && !['none', 'personal'].includes(service)) this.note('nothingAdded', end);
     if (!manner?.adds) return end;
-    const day = method.movesBeforeService ? this.moveOffClosedDay(end) : end;
+    const day = this.side.movesBeforeService ? this.moveOffClosedDay(end) : end;
     const [amount, unit] = manner.adds;
     const added = unit === 'court-days' ? this.openDaysOn(day, amount, ANY_CLOSED) : day + this.sign * amount;
     // Were the end moved off its closed day first, the date could be later.
@@ -176,17 +191,21 @@ class Count {
   }
 
   moveOffClosedDay(day) {
-    const { movesPast = [], rule, unsettled } = this.side;
+    const { movesPast = [], movesLater, rule, unsettled } = this.side;
+    const sign = movesLater ? 1 : this.sign;
     // Time that runs back cannot end inside a suspension. Whether time that runs on may is unconfirmed, so it is not moved through.
     const isOff = (each) => this.isOff(each, movesPast) || (this.sign < 0 && each !== day && this.isSuspended(each));
-    const open = this.firstOpen(day, this.sign, isOff);
+    const open = this.firstOpen(day, sign, isOff);
     if (open === day) return day;
-    const passed = Array.from({ length: Math.abs(open - day) }, (_, index) => this.whyClosed(day + index * this.sign));
+    const passed = Array.from({ length: Math.abs(open - day) }, (_, index) => this.whyClosed(day + index * sign));
+    const local = passed.some((why) => why?.local);
     return this.note('moved', open, {
       from: toDate(day),
       ...passed[0],
       past: this.namesBetween(day, open, movesPast),
-      local: passed.some((why) => why?.local),
+      local,
+      region: local && this.calendar.region,
+      place: local && this.calendar.place,
       rule,
       unsettled: unsettled || (this.sign > 0 && this.isSuspended(open)),
     });
@@ -200,11 +219,14 @@ class Count {
   }
 
   run() {
-    const from = this.startAfterSuspension(this.startFromService(toDay(this.start)));
-    const end = this.addSuspensions(from, this.leaveClear(this.countPeriod(from)));
-    const day = this.waitForOffice(this.moveOffClosedDay(this.sendInTime(this.addForService(end))));
+    const from = this.startAfterSuspension(this.startFromService(this.startAtYearEnd(toDay(this.start))));
+    const end = this.addCopyTime(this.addSuspensions(from, this.leaveClear(this.countPeriod(from))));
+    const last = this.sendInTime(this.addForService(end));
+    // The last day to send something must not move on, or it would be served late.
+    const day = this.sign > 0 && this.isSending ? last : this.waitForOffice(this.moveOffClosedDay(last));
     const why = this.whyClosed(day);
     if (why) this.note('staysClosed', day, why);
+    if (this.side.graceRule) this.note('grace', day, { until: toDate(this.openDaysOn(day, 1, DAYS_OFF)), rule: this.side.graceRule });
     if (this.unknownYears.size) this.note('unknownYears', day, { years: [...this.unknownYears].sort() });
     if (!this.calendar.region && this.unit === 'court-days') this.note('noRegion', day);
     requireInRange(toDate(day), 'amount');
@@ -212,5 +234,17 @@ class Count {
   }
 }
 
-/** { date, steps } for { start, amount, unit, direction, service }, by a method's description and a court's calendar. */
-export const count = (input, method, calendar) => new Count(checkCount(input), method, calendar).run();
+/**
+ * { date, steps } for a checked count, by a method's description and a court's calendar. Where it meets days that may or may not be
+ * holidays, it is made both ways, and the earlier is given.
+ */
+export const runCount = (input, method, calendar) => {
+  const asOpen = new Count(input, method, calendar, false);
+  const open = asOpen.run();
+  if (!asOpen.doubts.size) return open;
+  const closed = new Count(input, method, calendar, true).run();
+  if (closed.date === open.date) return open;
+  const [{ date, steps }, later] = closed.date < open.date ? [closed, open] : [open, closed];
+  const days = [...asOpen.doubts].slice(0, MOST_NAMED).map(([day, name]) => ({ date: toDate(day), name }));
+  return { date, steps: [...steps, { step: 'doubtfulDay', date, days, otherwise: later.date }] };
+};

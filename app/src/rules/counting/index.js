@@ -1,9 +1,10 @@
 // Counts a deadline as a court would. This folder imports nothing from outside itself, so Node runs it as it stands.
-import { CountError } from './checkCount.js';
+import { CountError, requireOneOf } from './checkCount.js';
+import { count } from './count.js';
 import { openCourt } from './court.js';
 import { isDate } from './days.js';
-import { count } from './engine.js';
 import { holidaysOf } from './holidays.js';
+import { METHODS } from './methods/index.js';
 
 export { CountError };
 
@@ -13,8 +14,15 @@ const asClosedDay = (given) => {
   return closed;
 };
 
+/** [{ id, name, rule }]: the named periods of a method, one for each deadline. */
+export const periodsOf = (method) => {
+  requireOneOf(method, Object.keys(METHODS), 'method');
+  return METHODS[method].periods.map(({ id, name, rule }) => ({ id, name, rule }));
+};
+
 /**
- * `countDeadline({ method, region, start, amount, unit, direction, service })` gives `{ date, steps }`, or throws a CountError.
+ * `countDeadline({ method, region, period, start, service })` gives `{ date, steps }`, or throws a CountError. A count of one's own has
+ * `amount`, `unit`, `direction` and `kind` in place of `period`.
  * It also takes a court's own `closedDays` and `weekend`. docs/counting.md lists the values of each.
  */
 export const countDeadline = ({ method = 'plain', region, closedDays = [], weekend, ...input }) => {

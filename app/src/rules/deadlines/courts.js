@@ -1,11 +1,13 @@
 // A court is the method and the calendar that hold for a case: { method, calendar, problem? }.
+import findLast from 'lodash/findLast';
 import minBy from 'lodash/minBy';
 import { addDays, weekdayOf } from '../calendar/dates';
 import { CountError } from '../counting/checkCount.js';
+import { count as runCount } from '../counting/count.js';
 import { openCourt } from '../counting/court.js';
 import { toDay } from '../counting/days.js';
-import { count as runCount } from '../counting/engine.js';
 import { METHODS } from '../counting/methods/index.js';
+import { KINDS } from '../counting/ownPeriod.js';
 import { WEEKDAYS } from '../entities/preferences';
 
 const PLAIN = { method: 'plain' };
@@ -18,6 +20,8 @@ const rulesOf = (record) =>
 
 const isSame = (one, other) => one.method === other.method && one.region === other.region;
 
+export const hasOwnRules = (legalCase, preferences) => Boolean(rulesOf(legalCase)) && !isSame(rulesOf(legalCase), rulesOf(preferences) ?? PLAIN);
+
 /**
  * What `openCourt` needs for a case, or with none for the usual court. The working week is the usual court's alone, and so is a
  * closed day that names no other: one court's closing must not lengthen the time in another.
@@ -28,7 +32,7 @@ export const setupFor = (legalCase, { preferences, closedDays }) => {
   return {
     ...rules,
     weekend: isSame(rules, usual) ? preferences?.weekend : undefined,
-    closedDays: closedDays.filter((closed) => isSame(rulesOf(closed) ?? usual, rules)),
+    closedDays: closedDays.filter((closed) => closed.everyCourt || isSame(rulesOf(closed) ?? usual, rules)),
   };
 };
 
@@ -38,45 +42,61 @@ export const courtFrom = (setup, holidaysOf) => {
     return openCourt(setup, holidaysOf);
   } catch (error) {
     if (!(error instanceof CountError)) throw error;
+    if (error.field === 'weekend') return { ...PLAIN_COURT, problem: error.message };
     return { ...PLAIN_COURT, problem: 'This version of the planner does not know these counting rules. Update it, or choose others.' };
   }
 };
 
+/** The closed day that a working's date was moved on from, if it was. */
+const unmovedEndOf = ({ date, steps }) => {
+  const moved = findLast(steps, { step: 'moved', date });
+  return moved?.from < date ? moved.from : undefined;
+};
+
+/** Whether two of these readings that agree on `other` give different dates. */
+const differBeside = (readings, other) => readings.some((one) => readings.some((each) => each[other] === one[other] && each.date !== one.date));
+
 /**
- * The working of a count from the date `start`, or a CountError. Where the date hangs on the question of the rules, and the count
- * has no answer to it, this is the earlier date, and its last step is 'unasked'.
+ * The working of a count from the date `start`, which is that of `anchor` if it has one, or a CountError. Where the date hangs on a
+ * question that the count leaves open, this is the earliest date, and its last step is 'unasked'.
  */
-export const workOut = (count, start, court) => {
+export const workOut = (count, start, court, anchor) => {
   const { method, calendar, problem } = count.method === PLAIN.method ? PLAIN_COURT : court;
   if (problem) throw new CountError(problem, 'amount');
   const answers = Object.keys(method.question?.answers ?? { [method.id]: true });
-  const results = (answers.includes(count.answer) ? [count.answer] : answers).map((id) => runCount({ ...count, start }, METHODS[id], calendar));
-  const { date, steps } = minBy(results, 'date');
-  const isInDoubt = results.some((result) => result.date !== date);
+  const kinds = count.kind || count.period || method.id === PLAIN.method ? [count.kind] : KINDS;
+  const unmovedStart = anchor?.working?.date === start ? unmovedEndOf(anchor.working) : undefined;
+  const readings = (answers.includes(count.answer) ? [count.answer] : answers).flatMap((answer) =>
+    kinds.map((kind) => ({ answer, kind, ...runCount({ ...count, kind, start, unmovedStart }, METHODS[answer], calendar) }))
+  );
+  const { date, steps } = minBy(readings, 'date');
+  const about = [differBeside(readings, 'answer') && 'kind', differBeside(readings, 'kind') && 'answer'].filter(Boolean);
   return {
     method: method.id,
     ...(calendar.region && { region: calendar.region }),
     start,
     date,
-    steps: isInDoubt ? [...steps, { step: 'unasked', date }] : steps,
+    steps: about.length ? [...steps.filter(({ step }) => count.kind || step !== 'kind'), { step: 'unasked', date, about }] : steps,
   };
 };
 
 /** { working }, or { error } where the count cannot be made. */
-export const tryCount = (count, start, court) => {
+export const tryCount = (...args) => {
   try {
-    return { working: workOut(count, start, court) };
+    return { working: workOut(...args) };
   } catch (error) {
     if (!(error instanceof CountError)) throw error;
     return { error };
   }
 };
 
-export const needsAnswer = (working) => working.steps.some(({ step }) => step === 'unasked');
+/** Those of 'kind' and 'answer' that a working's date hangs on, and that its count leaves open. */
+export const questionsOf = (working) => working?.steps.find(({ step }) => step === 'unasked')?.about ?? [];
 
-/** { name?, weekend } for a day on which the court is closed. */
+/** { name?, weekend } for a day on which the court is closed, or may be. */
 export const closedOn = (date, { calendar }) => {
-  const { name, holiday, closure, weekend } = calendar.on(toDay(date));
+  const { name, holiday, perhaps, closure, weekend } = calendar.on(toDay(date));
+  if (perhaps && !holiday && !closure) return { name: `${perhaps} (unconfirmed)`, weekend, perhaps };
   return holiday || closure || weekend ? { name, weekend } : undefined;
 };
 

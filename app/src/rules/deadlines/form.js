@@ -1,34 +1,39 @@
 // Between a deadline and the fields of its form.
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { amountFault } from '../counting/checkCount.js';
 import deadlineEntity from '../entities/deadline';
 import { date as dateRule } from '../entities/fields';
 import { withNotes } from '../notes';
 import { USUAL_REMINDER_MIN } from './index';
-import { periodAsTyped, periodFrom } from './period';
+import { OTHER_DATES } from './namedPeriods';
+import { PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
 
 /** The field that holds each kind of start. */
 export const START_FIELDS = { date: 'start', hearing: 'hearingId', deadline: 'deadlineId' };
+
+export const dateFault = (typed) => (typed ? dateRule.safeParse(typed).error?.issues[0].message : 'Choose the day to count from.');
 
 /** { field, message } while the start is missing. */
 export const startFault = (values) => {
   const field = START_FIELDS[values.from];
   if (values.from !== 'date') return values[field] ? undefined : { field, message: `Choose a ${values.from}.` };
-  const message = values.start ? dateRule.safeParse(values.start).error?.issues[0].message : 'Choose the day to count from.';
+  const message = dateFault(values.start);
   return message ? { field, message } : undefined;
 };
 
-/** The part of a count that says where it starts, with the answer to the question of its rules. */
+/** The part of a count that says where it starts. */
 export const startFrom = (values) => ({
   from: values.from,
   [values.from === 'date' ? 'start' : 'fromId']: values[START_FIELDS[values.from]],
-  ...(values.answer && { answer: values.answer }),
 });
 
 /** The count that the fields make, or undefined while they make none. */
 export const countFrom = (values) =>
-  values.isCounted && !startFault(values) && periodFrom(values) ? { ...startFrom(values), ...periodFrom(values) } : undefined;
+  values.isCounted && !startFault(values) && periodFrom(values)
+    ? { ...startFrom(values), ...periodFrom(values), ...pickBy(pick(values, OTHER_DATES)) }
+    : undefined;
 
 export const addFault = (context, fault, ...path) =>
   fault?.message && context.addIssue({ code: 'custom', path: [...path, fault.field], message: fault.message });
@@ -38,9 +43,10 @@ const countFields = z
   .superRefine((values, context) => {
     if (!values.isCounted) return;
     addFault(context, startFault(values));
-    addFault(context, { field: 'amount', message: amountFault(values.amount, values.unit) });
+    addFault(context, { field: 'amount', message: !periodFrom(values) && amountFault(values.amount, values.unit) });
+    for (const field of OTHER_DATES) addFault(context, { field, message: values[field] && dateFault(values[field]) });
   })
-  .transform((values) => ({ count: countFrom(values) ?? null }));
+  .transform((values) => ({ count: countFrom(values) ?? null, ...(values.companions?.length > 0 && pick(values, 'companions')) }));
 
 const OWN_FIELDS = ['date', 'time', 'description', 'reminderOffsetMin', 'done', 'critical'];
 
@@ -54,22 +60,35 @@ export const startAsTyped = ({ count, anchor, hearings }, today) => {
     start: count?.start ?? today,
     hearingId: hearings.length === 1 ? hearings[0].id : null,
     deadlineId: null,
-    answer: count?.answer ?? null,
   };
   return from === 'date' ? typed : { ...typed, [START_FIELDS[from]]: anchor?.id ?? count.fromId };
 };
 
-export const startingValues = ({ shown, anchor, hearings }, { date = '', today }) => {
-  const count = shown?.count;
+/** A new deadline starts with what is `carried` over of a count, and in the first unit of the `method`. */
+export const startingValues = ({ shown, anchor, hearings }, { date = '', carried, method, today }) => {
+  const count = shown ? shown.count : carried;
   return {
     ...(shown ? pick(shown, OWN_FIELDS) : { date, description: '', reminderOffsetMin: USUAL_REMINDER_MIN, done: false, critical: false }),
     isCounted: Boolean(count ?? anchor),
     ...startAsTyped({ count, anchor, hearings }, today),
-    ...periodAsTyped(count ?? { direction: anchor ? 'backward' : 'forward' }),
+    ...periodAsTyped({ unit: method?.units[0], direction: anchor ? 'backward' : 'forward', ...count }),
+    ...Object.fromEntries(OTHER_DATES.map((name) => [name, count?.[name] ?? ''])),
+    companions: [],
   };
 };
 
-const SAID = ['from', 'start', 'fromId', 'amount', 'unit', 'direction', 'service', 'answer'];
+/** What the next deadline from the same trigger keeps of a count. What adds time is asked anew, unless it is true of the whole matter. */
+export const carriedOver = (count, { question }) =>
+  count ? pick(count, ['from', 'start', 'fromId', 'direction', 'kind', ...(question?.isOfEachDeadline ? [] : ['answer'])]) : undefined;
+
+/** { amount, unit } as typed, for a description that ends in its length, such as "Witness statements in 6 weeks". */
+export const lengthIn = (description, { units }) => {
+  const [, amount, word] = description.match(/(?:^|\s)(\d+) ((?:court |clear )?day|week|month|year)s?\s*$/i) ?? [];
+  const unit = `${word}s`.toLowerCase().replace(' ', '-');
+  return units.includes(unit) ? { amount, unit } : undefined;
+};
+
+const SAID = ['from', 'start', 'fromId', ...Object.keys(PERIOD_FIELDS), ...OTHER_DATES];
 
 /** Whether a form's `count` is still that of the deadline `shown`, whose anchor leads to `anchor` now. */
 export const isCountOf = (count, shown, anchor) => {

@@ -1,26 +1,60 @@
-// A period is { amount, unit, direction, service? }: what a count and a line of a deadline set have in common.
+// A period is what a count and a line of a deadline set have in common.
 import lowerFirst from 'lodash/lowerFirst';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { amountFault, UNITS } from '../counting/checkCount.js';
 import { CHOICES } from '../counting/methods/index.js';
+import { PERIODS, resolvePeriod } from '../counting/namedPeriod.js';
 import { plural } from '../words/text';
+
+const said = z.string().optional();
 
 export const PERIOD_FIELDS = {
   amount: z.int().min(0),
   unit: z.enum(Object.keys(UNITS)),
   direction: z.enum(['forward', 'backward']),
-  service: z.string().optional(),
+  service: said,
+  // The id of a named period, which then decides the length, and that of its variant.
+  period: said,
+  variant: said,
+  // Of a period of one's own: see rules/counting/ownPeriod.js.
+  kind: said,
+  served: said,
+  // The user's, to the question of the rules.
+  answer: said,
 };
 
-/** A form's fields as a period to store, or undefined while its number is not a valid one. */
-export const periodFrom = ({ amount, unit, direction, service }) =>
-  amountFault(amount, unit) ? undefined : { amount: Number(amount), unit, direction, ...(service && { service }) };
+const KIND_LABELS = { civil: 'A step in civil proceedings', limitation: 'A limitation period', notice: 'A notice', criminal: 'Criminal' };
 
-export const periodAsTyped = ({ amount = '', unit = 'days', direction = 'forward', service = null }) => ({
+/** { text, options } for one of `questionsOf`. */
+export const wordQuestion = (about, { question }) => {
+  const [text, answers] = about === 'kind' ? ['What kind of period is it?', KIND_LABELS] : [question.text, question.answers];
+  return { text, options: Object.entries(answers).map(([value, label]) => ({ value, label })) };
+};
+
+/** The description of the period that a count or a form names, if any. */
+export const namedIn = ({ period, variant, from, start }) =>
+  PERIODS.has(period) ? resolvePeriod({ period, variant, start: from === 'date' ? start : undefined }) : undefined;
+
+const USUALLY_SERVED = 'paper';
+
+/** A form's fields as a period to store, or undefined while its number is not a valid one. */
+export const periodFrom = (values) => {
+  const named = namedIn(values);
+  const { unit, direction } = named ?? values;
+  const amount = named && !named.setByCourt ? named.amount : values.amount;
+  if (amountFault(amount, unit)) return undefined;
+  const own = !named && { kind: values.kind, served: direction === 'forward' && values.served !== USUALLY_SERVED && values.served };
+  return { amount: Number(amount), unit, direction, ...pickBy({ ...pick(values, 'period', 'variant', 'service', 'answer'), ...own }) };
+};
+
+export const periodAsTyped = ({ amount = '', unit = 'days', direction = 'forward', ...more }) => ({
   amount: String(amount),
   unit,
   direction,
-  service,
+  ...Object.fromEntries(['service', 'period', 'variant', 'kind', 'answer'].map((name) => [name, more[name] ?? null])),
+  served: more.served ?? (more.service ? USUALLY_SERVED : null),
 });
 
 /** "16 court days" */

@@ -1,13 +1,18 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import truncate from 'lodash/truncate';
+import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import { daysBetween } from '../calendar/dates';
 import { amountFault } from '../counting/checkCount.js';
+import { describeEntity } from '../entities';
 import setEntity, { lineDescription } from '../entities/deadlineSet';
 import { workOut } from './courts';
-import { addFault, startFault, startFrom } from './form';
-import { periodAsTyped, periodFrom } from './period';
+import { addFault, dateFault, startAsTyped, startFault, startFrom } from './form';
+import { OTHER_DATES } from './namedPeriods';
+import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
 import { startOf } from './ties';
 
 export const CIRCLE = 'These deadlines would count from each other in a circle. Choose another start.';
@@ -20,20 +25,21 @@ const linesAbove = (line, lines) => {
   return [...above];
 };
 
-export const lineAsTyped = ({ key, description = '', critical = false, fromKey = null, ...period }) => ({
+export const lineAsTyped = ({ key, description = '', critical = false, fromKey = null, trigger = '', ...period }) => ({
   key,
   description,
   critical,
   fromKey,
+  trigger,
   ...periodAsTyped(period),
 });
 
-export const lineFrom = ({ key, description, critical, fromKey, ...typed }) => ({
+export const lineFrom = ({ key, description, critical, fromKey, trigger, ...typed }) => ({
   key,
   description,
   critical,
   ...periodFrom(typed),
-  ...(fromKey !== null && { fromKey }),
+  ...(fromKey === null ? pickBy({ trigger: trigger.trim() }) : { fromKey }),
 });
 
 const typedLines = z
@@ -42,48 +48,88 @@ const typedLines = z
     lines.forEach((line, index) => {
       addFault(context, { field: 'description', message: lineDescription.safeParse(line.description).error?.issues[0].message }, index);
       addFault(context, { field: 'amount', message: amountFault(line.amount, line.unit) }, index);
+      addFault(context, { field: 'trigger', message: setEntity.fields.trigger.safeParse(line.trigger).error?.issues[0].message }, index);
       addFault(context, { field: 'fromKey', message: linesAbove(line, lines).includes(line) && CIRCLE }, index);
     })
   )
   .transform((lines) => lines.map(lineFrom));
 
-export const setFormSchema = z.object({ name: setEntity.fields.name, lines: typedLines.pipe(setEntity.fields.lines) });
+export const setFormSchema = z.object({ ...pick(setEntity.fields, 'name', 'trigger'), lines: typedLines.pipe(setEntity.fields.lines) });
 
+/** The events other than its start that a set's lines count from. */
+export const otherTriggersOf = ({ lines }) => uniq(lines.flatMap(({ trigger }) => trigger ?? []));
+
+/** The fields that apply a set: its start, a date for each other trigger, and what may be asked of each line. */
+export const applyingAsTyped = (set, { anchor, hearings }, today) => ({
+  ...startAsTyped({ hearings, anchor: anchor ?? hearings.find(({ purpose }) => purpose && purpose === set.trigger) }, today),
+  ...(set.isOfRules && { start: '' }),
+  ...(set.needsDate && { from: 'date' }),
+  answer: null,
+  triggers: otherTriggersOf(set).map(() => ''),
+  lines: set.lines.map(periodAsTyped),
+});
+
+/** It gives { start, choices }. */
 export const applyFormSchema = z
   .looseObject({})
-  .superRefine((values, context) => addFault(context, startFault(values)))
-  .transform(startFrom);
+  .superRefine((values, context) => {
+    addFault(context, startFault(values));
+    values.triggers.forEach((date, field) => addFault(context, { field, message: dateFault(date) }, 'triggers'));
+    values.lines.forEach(({ amount, unit }, index) => addFault(context, { field: 'amount', message: amountFault(amount, unit) }, 'lines', index));
+  })
+  .transform((values) => ({ start: startFrom(values), choices: { ...pick(values, 'answer', 'triggers'), lines: values.lines.map(periodFrom) } }));
 
-const PERIOD = ['amount', 'unit', 'direction', 'service'];
+const PERIOD = Object.keys(PERIOD_FIELDS);
 
-/** [{ line, count, working }] for a set that starts on `date`, each after the line that it counts from. It may throw a CountError. */
-export const planSet = ({ lines }, { date, answer }, court) => {
+/**
+ * [{ line, index, count, working }] for a set that starts on `date`, which is that of `anchor` if it has one. Each comes after the line
+ * that it counts from. It may throw a CountError.
+ */
+export const planSet = (set, { date, anchor, choices = {} }, court) => {
+  const { lines } = set;
   const planned = new Map();
   for (const line of [...lines].sort((one, other) => linesAbove(one, lines).length - linesAbove(other, lines).length)) {
-    const count = { ...pick(line, PERIOD), ...(answer && { answer }) };
-    planned.set(line.key, { line, count, working: workOut(count, planned.get(line.fromKey)?.working.date ?? date, court) });
+    const index = lines.indexOf(line);
+    const start = choices.triggers?.[otherTriggersOf(set).indexOf(line.trigger)];
+    const period = choices.lines?.[index] ?? pick(line, PERIOD, OTHER_DATES);
+    const count = { ...period, ...pickBy({ answer: choices.answer }), ...(start && { from: 'date', start }) };
+    const above = planned.get(line.fromKey);
+    planned.set(line.key, { line, index, count, working: workOut(count, above?.working.date ?? start ?? date, court, above ?? anchor) });
   }
   return [...planned.values()];
 };
 
+const nameOfTrigger = ({ deadline, anchor }) => {
+  const name = anchor ? describeEntity(anchor.entity).title(anchor) : namedIn(deadline.count)?.trigger;
+  return truncate(name ?? `Start of “${deadline.description}”`, { length: 80 });
+};
+
 /**
- * { start, lines } from a case's deadlines, given as [{ deadline, anchor }]. The start is the day that most of them count from, or
- * else `otherwise`. Those that count from it, or from one another, keep their counts, and the rest are so many days from it.
+ * { start, trigger, lines } from a case's deadlines, given as [{ deadline, anchor }]. The start is the day that most of them count from,
+ * or else that of `otherwise`. Counted ones keep their counts and their triggers, and the rest are so many days from the start.
  */
-export const linesFrom = (deadlines, otherwise) => {
+export const linesFrom = (deadlines, otherwise, { question }) => {
   const keyOf = (id) => deadlines.findIndex(({ deadline }) => deadline.id === id);
   const sources = deadlines.map(({ deadline, anchor }) => {
-    const count = deadline.count;
+    const { count } = deadline;
     const fromKey = count?.from === 'deadline' ? keyOf(count.fromId) : -1;
-    return { deadline, count, fromKey, start: count && fromKey < 0 ? startOf(count, anchor) : undefined };
+    return { deadline, anchor, fromKey, start: count && fromKey < 0 ? (startOf(count, anchor) ?? deadline.working?.start) : undefined };
   });
-  const start = maxBy(Object.entries(countBy(sources.flatMap((source) => source.start ?? []))), 1)?.[0] ?? otherwise;
-  const lines = sources.map(({ deadline, count, fromKey, ...source }, key) => {
+  const starts = sources.flatMap((source) => source.start ?? []);
+  const triggers = new Map();
+  for (const day of uniq(starts)) {
+    const name = nameOfTrigger(sources.find((source) => source.start === day));
+    triggers.set(day, [...triggers.values()].includes(name) ? `${name} (${triggers.size + 1})` : name);
+  }
+  const start = maxBy(Object.entries(countBy(starts)), 1)?.[0] ?? otherwise.date;
+  // What was true of this matter need not be of the next.
+  const kept = PERIOD.filter((name) => name !== 'answer' || question?.isOfEachDeadline);
+  const lines = sources.map(({ deadline, fromKey, start: day }, key) => {
     const line = { key, ...pick(deadline, 'description', 'critical') };
-    if (fromKey >= 0) return { ...line, ...pick(count, PERIOD), fromKey };
-    if (source.start === start) return { ...line, ...pick(count, PERIOD) };
+    if (fromKey >= 0) return { ...line, ...pick(deadline.count, kept), fromKey };
+    if (day) return { ...line, ...pick(deadline.count, kept), ...(day !== start && { trigger: triggers.get(day) }) };
     const days = daysBetween(start, deadline.date);
     return { ...line, amount: Math.abs(days), unit: 'days', direction: days < 0 ? 'backward' : 'forward' };
   });
-  return { start, lines };
+  return { start, trigger: triggers.get(start) ?? otherwise.purpose, lines };
 };

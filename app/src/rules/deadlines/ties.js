@@ -1,10 +1,11 @@
 // A count ties a deadline to its start: a date, or an anchor, which is a hearing or another deadline. It proposes dates and never
 // sets one.
+import difference from 'lodash/difference';
 import min from 'lodash/min';
 import { addDays } from '../calendar/dates';
 import { isTied } from '../entities/deadline';
 import { isInDoubt, momentsOf } from '../items/days';
-import { tryCount } from './courts';
+import { questionsOf, tryCount } from './courts';
 import { describePeriod } from './period';
 
 /** The next step towards the record that stands for an anchor now, or undefined when this is that record. */
@@ -31,18 +32,20 @@ export const startOf = (count, anchor) => (count.from === 'date' ? count.start :
 export const asSeenWith = (working, anchor) => (anchor && isInDoubt(anchor) ? { ...working, inDoubt: true } : working);
 
 /**
- * `{ reason, proposedDate?, working? }` for a deadline whose count no longer comes out as the user last saw it, or else null.
+ * `{ reason, proposedDate?, working? }` for a deadline whose count no longer comes out as the user last saw it, or has come to
+ * hang on a question that they were not asked. Otherwise null.
  * A date that they overruled is in step for as long as the count stays the same, and no doubt about its start has been settled since.
  */
 export const checkTie = (deadline, anchor, court) => {
   const count = deadline.count;
   const start = startOf(count, anchor);
   if (!start) return { reason: whyNoDate(anchor) };
-  const { working } = tryCount(count, start, court);
+  const { working } = tryCount(count, start, court, anchor);
   if (!working) return { reason: 'uncountable' };
   const isOverruled = working.date === deadline.working?.date && (!deadline.working.inDoubt || isInDoubt(anchor));
-  if (working.date === deadline.date || isOverruled) return null;
-  return { reason: 'moved', proposedDate: working.date, working: asSeenWith(working, anchor) };
+  const seen = asSeenWith(working, anchor);
+  if (working.date !== deadline.date && !isOverruled) return { reason: 'moved', proposedDate: working.date, working: seen };
+  return difference(questionsOf(working), questionsOf(deadline.working)).length ? { reason: 'unasked', working: seen } : null;
 };
 
 /** Snoozing covers only the fault that the user saw. If the count changes again, the deadline is back at once. */
@@ -54,10 +57,16 @@ const inWords = (count, start) => describePeriod(count, start).replace(/^(\S+) (
 const countedFrom = ({ date, count, working }) => working?.start ?? addDays(date, count.direction === 'forward' ? -count.amount : count.amount);
 
 /** "14 days before the hearing". A done deadline no longer follows its anchor, so it names the day that it was counted from. */
-export const describeTie = (deadline, formats) => {
+const describeCount = (deadline, formats) => {
   const count = deadline.count;
   if (count.from === 'date' || deadline.done) return inWords(count, formats.date(count.start ?? countedFrom(deadline)));
   return inWords(count, count.from === 'hearing' ? 'the hearing' : 'another deadline');
+};
+
+/** What a list says of a counted deadline's date. */
+export const describeTie = (deadline, formats) => {
+  const { date, working } = deadline;
+  return working && working.date !== date ? `Your own date. The count gave ${formats.date(working.date)}` : describeCount(deadline, formats);
 };
 
 const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', withdrawn: 'was withdrawn', undated: 'is postponed with no date yet' };
@@ -65,9 +74,9 @@ const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', withdrawn:
 /** "14 days before the hearing, which is on 9 Mar 2027." */
 export const explainTie = (deadline, anchor, formats) => {
   const count = deadline.count;
-  if (count.from === 'date') return `${describeTie(deadline, formats)}.`;
+  if (count.from === 'date') return `${describeCount(deadline, formats)}.`;
   const name = count.from === 'deadline' && anchor ? `“${anchor.description}”` : `the ${count.from}`;
   const now = NO_DATE[whyNoDate(anchor)] ?? `${isInDoubt(anchor) ? 'may be as early as' : 'is on'} ${formats.date(dateOfAnchor(anchor))}`;
-  if (deadline.done && startOf(count, anchor) !== countedFrom(deadline)) return `${describeTie(deadline, formats)}. Now ${name} ${now}.`;
+  if (deadline.done && startOf(count, anchor) !== countedFrom(deadline)) return `${describeCount(deadline, formats)}. Now ${name} ${now}.`;
   return `${inWords(count, name)}, which ${now}.`;
 };

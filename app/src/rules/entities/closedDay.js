@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { date, optional, text } from './fields';
+import { date, flag, optional, text } from './fields';
 import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
 
 /** Rules tell these apart: in Germany a holiday gives more time, and a closed office gives none. */
@@ -15,6 +15,8 @@ export default {
     name: text(),
     kind: z.enum(Object.keys(CLOSED_DAY_KINDS), 'Choose what kind of day it is.'),
     ...COURT_RULE_FIELDS,
+    // It holds whatever rules a case has.
+    everyCourt: flag,
   },
   groups: { days: ['date', 'lastDate'], ...COURT_RULE_GROUP },
   title: (record) => record.name ?? CLOSED_DAY_KINDS[record.kind],

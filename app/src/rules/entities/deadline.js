@@ -1,6 +1,7 @@
 import min from 'lodash/min';
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
+import { OTHER_DATES } from '../deadlines/namedPeriods';
 import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
 import { date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
 
@@ -9,13 +10,13 @@ const earliestMoment = (record) => min([momentKey(record), ...(record.conflicts?
 
 export const dueDateOf = (record) => earliestMoment(record).slice(0, 10);
 
-// It runs from `start`, or from the hearing or deadline `fromId`. `answer` is the user's to the question of its rules.
+// It runs from `start`, or from the hearing or deadline `fromId`. A named period may ask for more dates.
 const count = z.object({
   from: z.enum(['date', 'hearing', 'deadline']),
   start: date.optional(),
   fromId: z.uuid().optional(),
   ...PERIOD_FIELDS,
-  answer: z.string().optional(),
+  ...Object.fromEntries(OTHER_DATES.map((name) => [name, date.optional()])),
   // Counted in calendar days, whatever the rules of its case.
   method: z.literal('plain').optional(),
 });

@@ -1,24 +1,33 @@
 import { z } from 'zod';
 import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
 import { fold } from '../words/text';
-import { flag, LIMITS, requiredText } from './fields';
+import { flag, LIMITS, requiredText, text } from './fields';
 
 export const MOST_LINES = 50;
 
 export const lineDescription = requiredText('Enter a description.', LIMITS.paragraph);
 
-// A line counts from the day that the set is applied to, or from the line whose `key` is its `fromKey`.
-const line = z.object({ key: z.int(), description: lineDescription, ...PERIOD_FIELDS, critical: flag, fromKey: z.int().optional() });
+// A line counts from the day that the set is applied to, from the line whose `key` is its `fromKey`, or from a `trigger` of its own.
+const line = z.object({
+  key: z.int(),
+  description: lineDescription,
+  ...PERIOD_FIELDS,
+  critical: flag,
+  fromKey: z.int().optional(),
+  trigger: z.string().optional(),
+});
 
 export const describeLine = (each, lines) => {
-  const from = lines.find(({ key }) => key === each.fromKey);
-  return describeWithService(each, from ? `“${from.description}”` : 'the start');
+  const from = lines.find(({ key }) => key === each.fromKey)?.description ?? each.trigger;
+  return describeWithService(each, from ? `“${from}”` : 'the start');
 };
 
 export default {
   label: 'deadline set',
   fields: {
     name: requiredText('Enter a name.'),
+    // What its start is, such as "Trial".
+    trigger: text(),
     lines: z.array(line).min(1, 'Add at least one deadline.').max(MOST_LINES, `A set holds up to ${MOST_LINES} deadlines.`),
   },
   title: (record) => record.name,

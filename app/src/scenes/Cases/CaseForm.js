@@ -7,6 +7,7 @@ import { describeEntity } from '../../rules/entities';
 import { LIMITS, text } from '../../rules/entities/fields';
 import { saveCase } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
+import { watchingTies } from '../../state/ties';
 import CourtRuleFields from '../Counting/CourtRuleFields';
 import ClientContactField from '../Papers/ClientContactField';
 
@@ -26,12 +27,13 @@ const CaseForm = ({ route }) => {
   const go = useGo();
 
   const save = async (values, shown) => ({
-    caseId: await saveCase(shown, values),
+    ...(await watchingTies(() => saveCase(shown, values))),
     toArchive: values.status === 'archived' && shown?.status !== 'archived',
   });
 
-  const leave = ({ caseId, toArchive }) => {
+  const leave = ({ result: caseId, areMore, toArchive }) => {
     if (toArchive) go.replace('ArchiveCase', { caseId });
+    else if (areMore) go.replace('TiedDeadlines', {});
     else if (id) go.back();
     else if (next) go.replace(next.name, { ...next.params, caseId });
     else go.replace('CaseDetail', { id: caseId });
@@ -45,7 +47,7 @@ const CaseForm = ({ route }) => {
       initial={{ title, status: 'active' }}
       onSave={save}
       onSaved={leave}
-      leadsOn={({ toArchive }) => toArchive}>
+      leadsOn={({ toArchive, areMore }) => toArchive || areMore}>
       <TextField name="title" label="Title" hint="The only field that is required." autoCapitalize="words" />
       <TextField name="number" label="Case number" autoCapitalize="characters" autoCorrect={false} />
       <RelatedCases id={id} field="number" />

@@ -1,8 +1,8 @@
-import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
+import MomentField from '../../components/form/MomentField';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
@@ -11,9 +11,10 @@ import { DayTags } from '../../components/records/deadlineTags';
 import Loaded from '../../components/records/Loaded';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { needsAnswer } from '../../rules/deadlines/courts';
-import { startAsTyped } from '../../rules/deadlines/form';
-import { applyFormSchema } from '../../rules/deadlines/sets';
+import { questionsOf } from '../../rules/deadlines/courts';
+import { setsOf } from '../../rules/deadlines/namedPeriods';
+import { namedIn } from '../../rules/deadlines/period';
+import { applyFormSchema, applyingAsTyped, otherTriggersOf } from '../../rules/deadlines/sets';
 import { hasCautions } from '../../rules/deadlines/working';
 import { describeLine } from '../../rules/entities/deadlineSet';
 import { plural } from '../../rules/words/text';
@@ -23,10 +24,12 @@ import { useToday } from '../../state/core/today';
 import { applySet, removeApplied, useSetPreview } from '../../state/deadlineSets';
 import { useStarts } from '../../state/ties';
 import { useToast } from '../../state/ui/feedback';
-import StartFields, { AnswerField } from './StartFields';
+import { NamedChoices } from './NamedPeriodFields';
+import QuestionField from './QuestionField';
+import StartFields from './StartFields';
 import Working from './Working';
 
-const PlannedRow = ({ planned: { line, working, existingId }, set, caseId }) => {
+const PlannedRow = ({ planned: { line, count, working, existingId }, set, caseId }) => {
   const today = useToday();
   const [open, setOpen] = useState(false);
   return (
@@ -34,7 +37,7 @@ const PlannedRow = ({ planned: { line, working, existingId }, set, caseId }) => 
       <Row
         lead={<DateBlock date={working.date} />}
         title={line.description}
-        detail={describeLine(line, set.lines)}
+        detail={describeLine({ ...line, service: undefined, ...count }, set.lines)}
         tone={existingId && 'muted'}
         onPress={() => setOpen(!open)}>
         <Stack row gap={4}>
@@ -50,17 +53,38 @@ const PlannedRow = ({ planned: { line, working, existingId }, set, caseId }) => 
   );
 };
 
-const Preview = ({ set, caseId }) => {
-  const court = useCourt(caseId);
-  const { planned = [], refusal } = useSetPreview({ set, caseId, start: applyFormSchema.safeParse(useWatch()).data }) ?? {};
+/** What only the user knows of one line. */
+const LineQuestions = ({ line, index, working, method }) => {
+  const prefix = `lines.${index}.`;
+  const named = namedIn(line);
+  if (named) return <NamedChoices period={named} method={method} prefix={prefix} />;
+  return ['kind', ...(method.question?.isOfEachDeadline ? ['answer'] : [])]
+    .filter((about) => about === 'answer' || !line.kind)
+    .map((about) => <QuestionField key={about} about={about} method={method} prefix={prefix} isNeeded={questionsOf(working).includes(about)} />);
+};
+
+const Preview = ({ method, set, caseId }) => {
+  const { planned = [], refusal } = useSetPreview({ set, caseId, ...applyFormSchema.safeParse(useWatch()).data }) ?? {};
   return (
     <>
-      {court && <AnswerField method={court.method} isNeeded={planned.some(({ working }) => needsAnswer(working))} />}
+      {!method.question?.isOfEachDeadline && (
+        <QuestionField about="answer" method={method} isNeeded={planned.some(({ working }) => questionsOf(working).includes('answer'))} />
+      )}
       {refusal && <Notice tone="danger" message={refusal} />}
-      <Stack role="group" aria-label="Preview">
-        {sortBy(planned, 'working.date').map((each) => (
-          <PlannedRow key={each.line.key} planned={each} set={set} caseId={caseId} />
-        ))}
+      <Stack role="group" aria-label="Preview" gap={12}>
+        {set.lines.map((line, index) => {
+          const each = planned.find((one) => one.index === index);
+          return (
+            <Stack key={line.key} role="group" aria-label={line.description}>
+              {each ? (
+                <PlannedRow planned={each} set={set} caseId={caseId} />
+              ) : (
+                <Row title={line.description} detail={describeLine(line, set.lines)} />
+              )}
+              <LineQuestions line={line} index={index} working={each?.working} method={method} />
+            </Stack>
+          );
+        })}
         {planned.length > 0 && (
           <Text variant="detail" tone="muted">
             Tap a deadline to see its working.
@@ -76,11 +100,13 @@ const ApplySet = ({ route }) => {
   const { id, caseId, hearingId } = route.params;
   const toast = useToast();
   const today = useToday();
-  const set = useShownRecord(id);
-  const starts = useStarts({ caseId, hearingId });
+  const court = useCourt(caseId);
+  const own = useShownRecord(id);
+  const set = court && (setsOf(court.method).find((each) => each.id === id) ?? own);
+  const starts = useStarts({ caseId, anchorId: hearingId });
 
-  const apply = async (start) => {
-    const added = await applySet({ set, caseId, start });
+  const apply = async (asked) => {
+    const added = await applySet({ set, caseId, ...asked });
     const undo = added.length > 0 && { label: 'Undo', about: added, onPress: () => removeApplied(added) };
     toast(`${plural(added.length, 'deadline')} added from ${set.name}: ${await nameRecord(caseId)}`, undo);
   };
@@ -90,13 +116,16 @@ const ApplySet = ({ route }) => {
         <FormScreen
           title={set.name}
           schema={applyFormSchema}
-          initial={startAsTyped(starts, today)}
+          initial={applyingAsTyped(set, starts, today)}
           onSave={apply}
           saveLabel="Add deadlines"
           askOnLeave={false}>
           <CaseTitle caseId={caseId} />
-          <StartFields caseId={caseId} hearings={starts.hearings} />
-          <Preview set={set} caseId={caseId} />
+          <StartFields caseId={caseId} label={set.trigger} hearings={set.needsDate ? [] : starts.hearings} />
+          {otherTriggersOf(set).map((trigger, index) => (
+            <MomentField key={trigger} name={`triggers.${index}`} label={trigger} caseId={caseId} />
+          ))}
+          <Preview method={court.method} set={set} caseId={caseId} />
         </FormScreen>
       )}
     </Loaded>

@@ -5,25 +5,50 @@ import More from '../../components/form/More';
 import RecordForm from '../../components/form/RecordForm';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
+import Notice from '../../components/Notice';
 import DeleteButton from '../../components/records/DeleteButton';
 import { CLOSED_DAY_KINDS } from '../../rules/entities/closedDay';
-import { saveClosedDay } from '../../state/closedDays';
-import { useReviewAfter } from '../../state/ties';
+import { saveClosedDay, useCasesWithOwnRules } from '../../state/closedDays';
+import { useReviewAfter, useReviewOnceDeleted } from '../../state/ties';
 import CourtRuleFields from './CourtRuleFields';
 
 const KINDS = Object.entries(CLOSED_DAY_KINDS).map(([value, label]) => ({ value, label }));
 
 const HINTS = {
   holiday: 'It counts as a public holiday does, such as a town’s own or one declared for this year.',
-  closed: 'It is no court day. It gives more time only under rules that say so: not in Germany, France or Italy.',
+  closed: 'It is no court day. It gives more time only under rules that say so: not in Germany, France, Italy or Spain.',
   open: 'It is an ordinary court day, whatever the holidays say.',
 };
 
 const KindField = () => <ChoiceField name="kind" label="What kind of day" options={KINDS} hint={HINTS[useWatch({ name: 'kind' })]} />;
 
+const MOST_NAMED = 3;
+
+/** One court's closing gives no more time in another, so the form names the cases that it leaves out. */
+const CourtFields = () => {
+  const [everyCourt, method] = useWatch({ name: ['everyCourt', 'countingMethod'] });
+  const others = useCasesWithOwnRules() ?? [];
+  const named = `${others.slice(0, MOST_NAMED).join('; ')}${others.length > MOST_NAMED ? '; …' : ''}`;
+  return (
+    <>
+      {others.length > 0 && !everyCourt && !method && (
+        <Notice tone="warning" message={`It will not hold for cases with rules of their own: ${named}`} />
+      )}
+      {(others.length > 0 || everyCourt) && <ToggleField name="everyCourt" label="Holds for every court" />}
+      {!everyCourt && (
+        <More fields={['countingMethod']}>
+          <CourtRuleFields label="Court" hint="It holds only for cases that count by the same rules and region." />
+        </More>
+      )}
+    </>
+  );
+};
+
 /** `{ id }` edits one of the user's own closed days; `{ initial? }` adds one. */
 const ClosedDayForm = ({ route }) => {
   const { id, initial } = route.params;
+  const review = useReviewOnceDeleted();
   const saving = useReviewAfter((values, shown) => saveClosedDay(shown, values));
   return (
     <RecordForm entity="closedDay" id={id} initial={{ date: '', lastDate: '', name: '', kind: null, ...initial }} {...saving}>
@@ -35,10 +60,8 @@ const ClosedDayForm = ({ route }) => {
           </SideBySide>
           <TextField name="name" label="Name" />
           <KindField />
-          <More fields={['countingMethod']}>
-            <CourtRuleFields label="Court" hint="It holds only for cases that count by the same rules and region." />
-          </More>
-          {shown && <DeleteButton record={shown} />}
+          <CourtFields />
+          {shown && <DeleteButton record={shown} leave={review} />}
         </>
       )}
     </RecordForm>

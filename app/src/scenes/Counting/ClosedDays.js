@@ -24,18 +24,24 @@ import { useToday } from '../../state/core/today';
 const CREDIT =
   'Check these against your court’s own list: days that follow the moon or are declared each year may be missing or a day out. Holidays are adapted from date-holidays, by commenthol and contributors, under the licence CC BY-SA 4.0.';
 
-const HolidayRow = ({ day: { date, name } }) => {
+const HolidayRow = ({ day: { date, name, perhaps } }) => {
   const go = useGo();
-  const remove = () => go.open('ClosedDayForm', { initial: { date, name, kind: 'open' } });
+  const settleAs = (kind) => () => go.open('ClosedDayForm', { initial: { date, name: perhaps ?? name, kind } });
   return (
-    <Row lead={<DateBlock date={date} />} title={name} trailing={<IconButton icon="close" name={`Remove ${name}`} tone="muted" onPress={remove} />} />
+    <Row
+      lead={<DateBlock date={date} />}
+      title={name}
+      trailing={<IconButton icon="close" name={`Remove ${name}`} tone="muted" onPress={settleAs('open')} />}
+      detail={perhaps && 'Tap if it is a legal holiday at your court.'}
+      onPress={perhaps && settleAs('holiday')}
+    />
   );
 };
 
 const OwnRow = ({ day }) => {
   const go = useGo();
   const formats = useFormats();
-  const court = day.countingMethod && joinParts(nameOfMethod(day.countingMethod), day.countingRegion);
+  const court = day.everyCourt ? 'Every court' : day.countingMethod && joinParts(nameOfMethod(day.countingMethod), day.countingRegion);
   return (
     <Row
       lead={<DateBlock date={day.date} struck={day.kind === 'open'} />}

@@ -5,33 +5,45 @@ import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { amountFault } from '../../rules/counting/checkCount.js';
-import { needsAnswer, tryCount } from '../../rules/deadlines/courts';
-import { countFrom, isCountOf } from '../../rules/deadlines/form';
+import { questionsOf, tryCount } from '../../rules/deadlines/courts';
+import { countFrom, isCountOf, lengthIn } from '../../rules/deadlines/form';
+import { companionsOf } from '../../rules/deadlines/namedPeriods';
+import { namedIn } from '../../rules/deadlines/period';
 import { startOf } from '../../rules/deadlines/ties';
 import { date as dateRule } from '../../rules/entities/fields';
-import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
+import NamedPeriodFields, { CompanionsField } from './NamedPeriodFields';
+import { PeriodButton } from './PeriodChoice';
 import PeriodFields from './PeriodFields';
-import StartFields, { AnswerField } from './StartFields';
+import QuestionField from './QuestionField';
+import StartFields from './StartFields';
 import Working from './Working';
 
-const FIELDS = ['isCounted', 'from', 'start', 'hearingId', 'deadlineId', 'amount', 'unit', 'direction', 'service', 'answer'];
-
-const useCountValues = () => {
-  const values = useWatch({ name: FIELDS });
-  return Object.fromEntries(FIELDS.map((name, index) => [name, values[index]]));
-};
-
-/** Gives the due date the count's, but only once the user has changed the count: opening and saving the form moves nothing. */
+/** Gives the due date the count's whenever the count changes. Opening the form, or switching Count off and on, moves nothing. */
 const useFollowCount = (count, countedDate) => {
   const { setValue } = useFormContext();
   const said = JSON.stringify(count);
-  const opened = useRef({ said, isChanged: false });
+  const followed = useRef({ said });
   useEffect(() => {
-    if (said !== opened.current.said) opened.current.isChanged = true;
-    if (opened.current.isChanged && countedDate) setValue('date', countedDate, { shouldDirty: true, shouldValidate: true });
+    const { said: lastSaid, date = countedDate } = followed.current;
+    if (!countedDate || (said === lastSaid && date === countedDate)) return;
+    followed.current = { said, date: countedDate };
+    setValue('date', countedDate, { shouldDirty: true, shouldValidate: true });
   }, [said, countedDate, setValue]);
+};
+
+/** Fills in the length that a description ends in, unless the user has typed another. */
+const useLengthInDescription = ({ description, isCounted, period }, method) => {
+  const { getValues, setValue } = useFormContext();
+  const { amount, unit } = (isCounted && !period && lengthIn(description, method)) || {};
+  const filled = useRef('');
+  useEffect(() => {
+    if (!amount || getValues('amount') !== filled.current) return;
+    filled.current = amount;
+    setValue('amount', amount);
+    setValue('unit', unit);
+  }, [amount, unit, getValues, setValue]);
 };
 
 /** Says so when the due date is not the count's. */
@@ -58,43 +70,63 @@ const Overruled = ({ working }) => {
   );
 };
 
-/** The count of a deadline's form, with its working. `starts` is what `useStarts` gives. */
-const CountFields = ({ caseId, starts: { shown, anchor, hearings, deadlines } }) => {
+/**
+ * The count of a deadline's form, with its working. `starts` is what `useStarts` gives. The children are the due date's fields: a named
+ * period's few inputs come before them, and the many of one's own after the `switches`.
+ */
+const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlines }, switches, children }) => {
   const go = useGo();
-  const court = useCourt(caseId);
-  const { errors } = useFormState({ name: 'amount' });
-  const values = useCountValues();
-  const count = countFrom(values);
-  const method = isCountOf(count, shown, anchor) ? shown.count.method : undefined;
-  const start =
-    count &&
-    startOf(
-      count,
-      [...hearings, ...deadlines].find(({ id }) => id === count.fromId)
-    );
-  const { working, error } = start && court ? tryCount({ ...count, method }, start, court) : {};
-  useFollowCount(count, working?.date);
-  if (!values.isCounted || !court) return null;
+  const { errors } = useFormState();
+  const values = useWatch();
+  const { method } = court;
+  const typed = countFrom(values);
+  const count = isCountOf(typed, shown, anchor) ? { ...typed, method: shown.count.method } : typed;
+  const from = [...hearings, ...deadlines].find(({ id }) => id === count?.fromId);
+  const start = count && startOf(count, from);
+  const { working, error } = start ? tryCount(count, start, court, from) : {};
+  useFollowCount(typed, working?.date);
+  useLengthInDescription(values, method);
 
-  const fault = error?.message ?? (values.amount && amountFault(values.amount, values.unit));
-  const hasNoRules = court.method.id === 'plain' && !court.calendar.region;
+  const named = values.isCounted && namedIn(values);
+  const companions = working && !shown ? companionsOf(count, method).map((line) => ({ line, ...tryCount(line, start, court) })) : [];
+  const saved = [working, ...companions.filter(({ line }) => values.companions.includes(line.period)).map((each) => each.working)];
+  const fault = values.isCounted && (error?.message ?? (values.amount && amountFault(values.amount, values.unit)));
+  const hasNoRules = method.id === 'plain' && !court.calendar.region && !count?.method;
+  const question = <QuestionField about="answer" method={method} isNeeded={saved.flatMap(questionsOf).includes('answer')} />;
   return (
     <>
-      <StartFields caseId={caseId} hearings={hearings} deadlines={deadlines} />
-      <PeriodFields method={court.method} />
-      <AnswerField method={court.method} isNeeded={working && needsAnswer(working)} />
-      {Boolean(fault) && !errors.amount && <Notice tone="danger" message={fault} />}
+      {named && (
+        <Stack gap={10}>
+          <PeriodButton method={method} hearings={hearings} chosen={named} />
+          <NamedPeriodFields period={named} method={method} caseId={caseId} hearings={hearings} deadlines={deadlines} />
+          {question}
+        </Stack>
+      )}
+      {children}
+      {!named && switches}
+      {values.isCounted && !named && (
+        <>
+          {method.periods.length > 0 && <PeriodButton method={method} hearings={hearings} />}
+          <QuestionField about="kind" method={method} isNeeded={!count?.method} />
+          <StartFields caseId={caseId} hearings={hearings} deadlines={deadlines} />
+          <PeriodFields method={method} />
+          {question}
+        </>
+      )}
+      {Boolean(fault) && !errors.amount && !errors.copyReady && <Notice tone="danger" message={fault} />}
       {count && !start && <Notice tone="warning" message={`That ${count.from} has no date to count from, so the due date stays as it is.`} />}
       {working && (
         <Working working={working}>
           <Overruled working={working} />
-          {hasNoRules && !method && (
+          {hasNoRules && (
             <Stack row>
               <Button compact label="Choose your court’s rules" onPress={() => go.open('CountingRules')} />
             </Stack>
           )}
         </Working>
       )}
+      {companions.length > 0 && <CompanionsField companions={companions} />}
+      {named && switches}
     </>
   );
 };

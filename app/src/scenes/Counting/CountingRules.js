@@ -1,12 +1,14 @@
 import xor from 'lodash/xor';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import Chip from '../../components/controls/Chip';
 import Field from '../../components/form/Field';
 import FormScreen from '../../components/form/FormScreen';
 import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
-import { USUAL_WEEKEND } from '../../rules/counting/calendar.js';
+import { weekendFault, weekendOf } from '../../rules/counting/court.js';
+import { METHODS } from '../../rules/counting/methods/index.js';
+import { addFault } from '../../rules/deadlines/form';
 import { describeEntity } from '../../rules/entities';
 import { PREFERENCES_ID, WEEKDAYS } from '../../rules/entities/preferences';
 import { saveCourtPreferences } from '../../state/closedDays';
@@ -15,13 +17,18 @@ import { useReviewAfter } from '../../state/ties';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 import CourtRuleFields from './CourtRuleFields';
 
-const schema = describeEntity('preferences').schema.omit({ currency: true });
+const schema = describeEntity('preferences')
+  .schema.pick({ countingMethod: true, countingRegion: true, weekend: true })
+  .superRefine(({ countingMethod, weekend }, context) =>
+    addFault(context, { field: 'weekend', message: weekendFault(weekend, METHODS[countingMethod]) })
+  );
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 const WorkingWeek = () => {
   const { field, fieldState } = useController({ name: 'weekend' });
-  const weekend = field.value ?? USUAL_WEEKEND;
+  const method = METHODS[useWatch({ name: 'countingMethod' })];
+  const weekend = field.value ?? weekendOf(method);
   return (
     <Field label="Working week" hint="The days on which your court is open. Where the rules name a weekend, it still holds." error={fieldState.error}>
       <Stack row role="group" aria-label="Working week">

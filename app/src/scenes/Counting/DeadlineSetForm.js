@@ -1,3 +1,5 @@
+import last from 'lodash/last';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import styled from 'styled-components/native';
@@ -11,7 +13,9 @@ import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import DeleteButton from '../../components/records/DeleteButton';
 import Loaded from '../../components/records/Loaded';
-import { periodFrom } from '../../rules/deadlines/period';
+import Text from '../../components/Text';
+import { describeNamed } from '../../rules/deadlines/namedPeriods';
+import { namedIn, periodFrom } from '../../rules/deadlines/period';
 import { lineAsTyped, lineFrom, setFormSchema } from '../../rules/deadlines/sets';
 import { describeLine, MOST_LINES } from '../../rules/entities/deadlineSet';
 import { joinParts, plural } from '../../rules/words/text';
@@ -21,17 +25,37 @@ import { saveRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { useLinesOfCase } from '../../state/deadlineSets';
 import { useResumedForm } from '../../state/ui/unsavedForms';
+import { NamedChoices } from './NamedPeriodFields';
 import PeriodFields from './PeriodFields';
+import QuestionField from './QuestionField';
 
 const nameOf = (line, index) => line.description.trim() || `Deadline ${index + 1}`;
 
 const LineFields = ({ lines, index, method, onRemove }) => {
   const prefix = `lines.${index}.`;
+  const named = namedIn(lines[index]);
+  const [hasOwnTrigger] = useState(Boolean(lines[index].trigger));
   const others = lines.map((line, place) => ({ value: line.key, label: nameOf(line, place) })).filter((_, place) => place !== index);
   return (
     <Frame role="group" aria-label={`Deadline ${index + 1}`}>
       <TextField name={`${prefix}description`} label="Description" />
-      <PeriodFields method={method} prefix={prefix} foldsService />
+      {named ? (
+        <>
+          <Text variant="detail" tone="muted">
+            {joinParts(named.name, describeNamed(named))}
+          </Text>
+          <NamedChoices period={named} method={method} prefix={prefix} />
+        </>
+      ) : (
+        <>
+          <QuestionField about="kind" method={method} prefix={prefix} isNeeded />
+          <PeriodFields method={method} prefix={prefix} foldsService />
+          <QuestionField about="answer" method={method} prefix={prefix} isNeeded={method.question?.isOfEachDeadline} />
+        </>
+      )}
+      {hasOwnTrigger && lines[index].fromKey === null && (
+        <TextField name={`${prefix}trigger`} label="Its own trigger" hint="Its date is asked when you apply the set." />
+      )}
       {others.length > 0 && <ChoiceField name={`${prefix}fromKey`} label="Count from" options={[{ value: null, label: 'The start' }, ...others]} />}
       <ToggleField name={`${prefix}critical`} label="Critical" />
       {others.length > 0 && <Button compact kind="danger" label="Remove from the set" onPress={onRemove} />}
@@ -39,17 +63,19 @@ const LineFields = ({ lines, index, method, onRemove }) => {
   );
 };
 
-/** One line is open at a time, and any that has an error. */
+/** One line is open at a time. One that has had an error stays open too, so that it does not fold while it is mended. */
 const Lines = ({ method }) => {
   const { fields, append, replace } = useFieldArray({ name: 'lines' });
   const lines = useWatch({ name: 'lines' });
   const { errors } = useFormState({ name: 'lines' });
-  const [openKey, setOpenKey] = useState(() => lines.find(({ description }) => !description)?.key);
+  const [openKeys, setOpenKeys] = useState(() => [lines.find(({ description }) => !description)?.key]);
+  const inError = lines.filter(({ key }, index) => errors.lines?.[index] && !openKeys.includes(key)).map(({ key }) => key);
+  if (inError.length) setOpenKeys([...openKeys, ...inError]);
 
   const add = () => {
     const key = Math.max(...lines.map((line) => line.key)) + 1;
-    append(lineAsTyped({ key, direction: lines[lines.length - 1].direction }));
-    setOpenKey(key);
+    append(lineAsTyped({ key, ...pick(last(lines), 'direction', 'kind') }));
+    setOpenKeys([key]);
   };
   const remove = ({ key }) =>
     replace(lines.filter((line) => line.key !== key).map((line) => (line.fromKey === key ? { ...line, fromKey: null } : line)));
@@ -58,19 +84,18 @@ const Lines = ({ method }) => {
       {fields.map(({ id, key }, index) => {
         const line = lines[index];
         if (line?.key !== key) return null;
-        if (key === openKey || errors.lines?.[index])
-          return <LineFields key={id} lines={lines} index={index} method={method} onRemove={() => remove(line)} />;
+        if (openKeys.includes(key)) return <LineFields key={id} lines={lines} index={index} method={method} onRemove={() => remove(line)} />;
         const detail = joinParts(periodFrom(line) && describeLine(lineFrom(line), lines), line.critical && 'Critical');
-        return <Row key={id} icon="flag-outline" title={nameOf(line, index)} detail={detail} onPress={() => setOpenKey(key)} />;
+        return <Row key={id} icon="flag-outline" title={nameOf(line, index)} detail={detail} onPress={() => setOpenKeys([key])} />;
       })}
       {lines.length < MOST_LINES && <Button kind="plain" icon="plus" label="Add a deadline" onPress={add} />}
     </Stack>
   );
 };
 
-const SetForm = ({ shown, lines, caseId, children }) => {
+const SetForm = ({ shown, trigger = '', lines, caseId, children }) => {
   const court = useCourt(caseId);
-  const initial = { name: shown?.name ?? '', lines: (lines.length ? lines : [{ key: 0, direction: 'backward' }]).map(lineAsTyped) };
+  const initial = { name: shown?.name ?? '', trigger, lines: (lines.length ? lines : [{ key: 0, direction: 'backward' }]).map(lineAsTyped) };
   return (
     <FormScreen
       title={shown ? 'Edit deadline set' : 'New deadline set'}
@@ -79,6 +104,7 @@ const SetForm = ({ shown, lines, caseId, children }) => {
       initial={initial}
       onSave={(values) => saveRecord({ entity: 'deadlineSet', shown }, values)}>
       <TextField name="name" label="Name" />
+      <TextField name="trigger" label="Trigger" hint="What the set starts from, such as the trial or an order." />
       {children}
       {court && <Lines method={court.method} />}
       {shown && <DeleteButton record={shown} />}
@@ -88,15 +114,17 @@ const SetForm = ({ shown, lines, caseId, children }) => {
 
 const StoredSet = ({ id }) => {
   const stored = useShownRecord(id);
-  return <Loaded record={useResumedForm()?.shown ?? stored}>{(shown) => <SetForm shown={shown} lines={shown.lines} />}</Loaded>;
+  return (
+    <Loaded record={useResumedForm()?.shown ?? stored}>{(shown) => <SetForm shown={shown} trigger={shown.trigger} lines={shown.lines} />}</Loaded>
+  );
 };
 
 const SetFromCase = ({ caseId }) => {
   const formats = useFormats();
   return (
     <Loaded record={useLinesOfCase({ caseId, today: useToday() })}>
-      {({ start, lines, leftOut }) => (
-        <SetForm lines={lines} caseId={caseId}>
+      {({ start, trigger, lines, leftOut }) => (
+        <SetForm trigger={trigger} lines={lines} caseId={caseId}>
           <Notice
             message={`In this case the start is ${formats.date(start)}.${leftOut ? ` A set is too short for its ${plural(leftOut, 'earliest deadline')}.` : ''}`}
           />

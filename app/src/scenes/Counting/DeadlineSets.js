@@ -6,7 +6,9 @@ import List from '../../components/layout/List';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import ItemFlags from '../../components/records/ItemFlags';
-import { plural } from '../../rules/words/text';
+import { setsOf } from '../../rules/deadlines/namedPeriods';
+import { joinParts, plural } from '../../rules/words/text';
+import { useCourt } from '../../state/closedDays';
 import { useGo } from '../../state/core/navigation';
 import { useChildren } from '../../state/core/records';
 import { useSets } from '../../state/deadlineSets';
@@ -22,21 +24,22 @@ const FromCase = ({ caseId }) => {
   );
 };
 
-/** The user's sets. Opened with `{ caseId, hearingId? }`, a tap applies one there; otherwise it edits it. */
+/** The user's sets. Opened with `{ caseId, hearingId? }`, those of the case's rules follow, and a tap applies one; otherwise it edits it. */
 const DeadlineSets = ({ route }) => {
   const go = useGo();
   const { caseId, hearingId } = route.params ?? {};
+  const [own, court] = [useSets(), useCourt(caseId)];
   const renderRow = (set) => {
     const edit = () => go.open('DeadlineSetForm', { id: set.id });
     return (
       <Row
         icon="format-list-checks"
         title={set.name}
-        subtitle={plural(set.lines.length, 'deadline')}
+        subtitle={joinParts(plural(set.lines.length, 'deadline'), set.isOfRules && court.method.name)}
         detail={set.lines.map(({ description }) => description).join(', ')}
-        trailing={caseId && <IconButton icon="pencil-outline" name={`Edit ${set.name}`} onPress={edit} />}
+        trailing={caseId && !set.isOfRules && <IconButton icon="pencil-outline" name={`Edit ${set.name}`} onPress={edit} />}
         onPress={caseId ? () => go.replace('ApplySet', { id: set.id, caseId, hearingId }) : edit}>
-        <ItemFlags item={set} />
+        {!set.isOfRules && <ItemFlags item={set} />}
       </Row>
     );
   };
@@ -47,7 +50,7 @@ const DeadlineSets = ({ route }) => {
       scroll={false}
       footer={<Button kind={caseId ? undefined : 'primary'} icon="plus" label="Add deadline set" onPress={() => go.open('DeadlineSetForm', {})} />}>
       <List
-        data={useSets()}
+        data={own && court && [...own, ...(caseId ? setsOf(court.method) : [])]}
         header={caseId && <FromCase caseId={caseId} />}
         renderRow={renderRow}
         empty={<Empty icon="format-list-checks" title="No sets yet" message={message} />}

@@ -20,11 +20,16 @@ const Working = ({ working, label = 'Working', children }) => {
   const rules = useRulesName(working.method, working.region);
   return (
     <Paper role="group" aria-label={label}>
-      {wordWorking(working, formats).map(({ text, caution, isWarning }, index) => (
+      {wordWorking(working, formats).map(({ text, note, caution, isWarning }, index) => (
         <Stack key={index} gap={0}>
           <Text variant="detail" tone={isWarning ? 'warning' : 'text'} selectable>
             {text}
           </Text>
+          {note && (
+            <Text variant="detail" tone="muted">
+              {note}
+            </Text>
+          )}
           {caution && (
             <Text variant="detail" tone="warning">
               {caution}

@@ -8,29 +8,33 @@ import ReminderField from '../../components/form/ReminderField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
 import { WARNINGS_IN_WORDS } from '../../rules/deadlines/critical';
-import { deadlineFormSchema, startingValues } from '../../rules/deadlines/form';
+import { carriedOver, countFrom, deadlineFormSchema, startingValues } from '../../rules/deadlines/form';
 import { date as dateRule } from '../../rules/entities/fields';
+import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { nameRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { saveDeadline } from '../../state/deadlines';
-import { useReviewAfter, useStarts } from '../../state/ties';
+import { useStarts, watchingTies } from '../../state/ties';
 import { useToast } from '../../state/ui/feedback';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 import CountFields from '../Counting/CountFields';
+import { PeriodSuggestions } from '../Counting/PeriodChoice';
 import DueDateNotices from './DueDateNotices';
 
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
 
 const DateNotices = ({ caseId }) => {
   const { setValue } = useFormContext();
-  const [date, done] = useWatch({ name: ['date', 'done'] });
+  const { date, done, ...values } = useWatch();
   if (done || !dateRule.safeParse(date).success) return null;
-  return <DueDateNotices date={date} caseId={caseId} onChoose={(day) => setValue('date', day, { shouldDirty: true })} />;
+  return <DueDateNotices date={date} caseId={caseId} count={countFrom(values)} onChoose={(day) => setValue('date', day, { shouldDirty: true })} />;
 };
 
 const Switch = ({ name, label }) => {
@@ -53,32 +57,46 @@ const Switches = () => (
   </Stack>
 );
 
-const Form = ({ starts, date, ...params }) => {
+const Form = ({ starts, court, caseId, date, carried, added }) => {
+  const go = useGo();
   const toast = useToast();
   const formats = useFormats();
   const today = useToday();
   const shown = useResumedForm()?.shown ?? starts.shown;
-  const caseId = shown?.caseId ?? params.caseId;
-  const saving = useReviewAfter(async (values) => {
-    const id = await saveDeadline({ shown, caseId }, values);
+
+  const save = (values) =>
+    watchingTies(async () => {
+      const name = await nameRecord(await saveDeadline({ shown, caseId }, values));
+      const more = values.count ? values.companions?.length : 0;
+      const day = formats.moment(values);
+      return { count: values.count, message: more ? `Deadline added for ${day}, with ${more} more: ${name}` : `Deadline added for ${day}: ${name}` };
+    });
+  const leave = ({ result, areMore }) => {
     // The screen that the form returns to may not show it.
-    if (!shown) toast(`Deadline added for ${formats.moment(values)}: ${await nameRecord(id)}`);
-  });
+    if (!shown) toast(result.message);
+    if (areMore) go.replace('TiedDeadlines', {});
+    else go.back();
+  };
+  const addAnother = ({ result }) => go.replace('DeadlineForm', { caseId, carried: carriedOver(result.count, court.method), added: result.message });
   return (
     <FormScreen
       title={shown ? 'Edit deadline' : 'New deadline'}
       schema={deadlineFormSchema}
       shown={shown}
-      initial={startingValues(starts, { date, today })}
-      {...saving}>
-      <CaseTitle caseId={caseId} />
-      <TextField name="description" label="Description" />
-      <SideBySide>
-        <MomentField name="date" label="Due date" caseId={caseId} exceptId={shown?.id} />
-        <MomentField name="time" label="Time" mode="time" optional />
-      </SideBySide>
-      <Switches />
-      <CountFields caseId={caseId} starts={{ ...starts, shown }} />
+      initial={startingValues(starts, { date, carried, method: court.method, today })}
+      onSave={save}
+      onSaved={leave}
+      leadsOn={({ areMore }) => areMore}
+      otherSave={!shown && { label: 'Save and add another', onSaved: addAnother }}>
+      {added ? <Notice message={added} /> : <CaseTitle caseId={caseId} />}
+      <TextField name="description" label="Description" autoFocus={Boolean(added)} />
+      <PeriodSuggestions method={court.method} hearings={starts.hearings} />
+      <CountFields caseId={caseId} court={court} starts={{ ...starts, shown }} switches={<Switches />}>
+        <SideBySide>
+          <MomentField name="date" label="Due date" caseId={caseId} exceptId={shown?.id} />
+          <MomentField name="time" label="Time" mode="time" optional />
+        </SideBySide>
+      </CountFields>
       <DateNotices caseId={caseId} />
       <ReminderField choices={REMINDERS} mayBeUntimed />
       <NotesField />
@@ -86,10 +104,19 @@ const Form = ({ starts, date, ...params }) => {
   );
 };
 
-/** `{ id }` edits a deadline; `{ caseId, date?, hearingId? }` adds one. */
+const WithCourt = (props) => <Loaded record={useCourt(props.caseId)}>{(court) => <Form court={court} {...props} />}</Loaded>;
+
+/**
+ * `{ id }` edits a deadline; `{ caseId, date?, hearingId? }` adds one. That may start with part of a count, `carried` over, and with
+ * word of the deadline just `added`.
+ */
 const DeadlineForm = ({ route }) => {
-  const { id, caseId, date, hearingId } = route.params;
-  return <Loaded record={useStarts({ id, caseId, hearingId })}>{(starts) => <Form starts={starts} caseId={caseId} date={date} />}</Loaded>;
+  const { id, caseId, hearingId, date, carried, added } = route.params;
+  return (
+    <Loaded record={useStarts({ id, caseId, anchorId: hearingId ?? carried?.fromId })}>
+      {(starts) => <WithCourt starts={starts} caseId={starts.shown?.caseId ?? caseId} date={date} carried={carried} added={added} />}
+    </Loaded>
+  );
 };
 
 export default DeadlineForm;

@@ -28,9 +28,8 @@ const AnchorRow = ({ deadline, anchor }) => {
 /** On a deadline's detail: how it was counted and from what, and what to do when it is out of step. */
 const DeadlineTie = ({ deadline }) => {
   const formats = useFormats();
-  const { anchor, fault } = useTie(deadline.id) ?? {};
+  const { anchor, fault, working = deadline.working } = useTie(deadline.id) ?? {};
   const { from } = deadline.count;
-  const { working } = deadline;
   return (
     <>
       {fault && (
@@ -46,7 +45,7 @@ const DeadlineTie = ({ deadline }) => {
           <Text variant="label">Counted before</Text>
         </>
       )}
-      {working && (
+      {working && anchor !== undefined && (
         <Working working={working}>
           {working.date !== deadline.date && (
             <Text variant="detail" tone="warning">

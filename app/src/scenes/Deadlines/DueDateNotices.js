@@ -6,15 +6,18 @@ import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 
-/** On a day that the court is closed: which it is, and the open days before and after it. */
-export const ClosedDayNotice = ({ date, caseId, onChoose }) => {
+/** On a day that the court is closed: which it is, and the open days around it. After a date that has a `count`, it would be late. */
+export const ClosedDayNotice = ({ date, caseId, count, onChoose }) => {
   const formats = useFormats();
   const court = useCourt(caseId);
   const closed = court && closedOn(date, court);
   if (!closed) return null;
+  const mayBeLater = !closed.perhaps && (!count || (count.direction === 'forward' && court.method.id === 'plain'));
+  const days = openDaysAround(date, court).slice(0, mayBeLater ? 2 : 1);
+  const offer = mayBeLater ? 'The nearest open days are:' : 'The last open day before it is:';
   return (
-    <Notice tone="warning" message={`This date falls on ${describeClosed(date, closed)}. The nearest open days are:`}>
-      {openDaysAround(date, court).map((day) => (
+    <Notice tone="warning" message={`This date falls on ${describeClosed(date, closed)}. ${offer}`}>
+      {days.map((day) => (
         <Button key={day} compact label={formats.weekdayAndDate(day)} onPress={() => onChoose(day)} />
       ))}
     </Notice>
@@ -22,7 +25,7 @@ export const ClosedDayNotice = ({ date, caseId, onChoose }) => {
 };
 
 /** What to know of a date before making it a due date. */
-const DueDateNotices = ({ date, caseId, onChoose }) => {
+const DueDateNotices = ({ date, caseId, count, onChoose }) => {
   const today = useToday();
   const court = useCourt(caseId);
   const absence = useAbsenceOn(date);
@@ -30,7 +33,7 @@ const DueDateNotices = ({ date, caseId, onChoose }) => {
   return (
     <>
       {date < today && <Notice tone="warning" message="This date has passed." />}
-      <ClosedDayNotice date={date} caseId={caseId} onChoose={onChoose} />
+      <ClosedDayNotice date={date} caseId={caseId} count={count} onChoose={onChoose} />
       {absence && <Notice tone="warning" message={`You are away that day: ${absence.title}.`} />}
       {gap && <Notice tone="warning" message={`${gap}, so this may be one.`} />}
     </>

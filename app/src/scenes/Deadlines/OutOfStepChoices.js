@@ -1,11 +1,16 @@
+import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import Tag from '../../components/Tag';
-import { closedOn, describeClosed } from '../../rules/deadlines/courts';
+import Text from '../../components/Text';
+import { METHODS } from '../../rules/counting/methods/index.js';
+import { closedOn, describeClosed, questionsOf } from '../../rules/deadlines/courts';
+import { wordQuestion } from '../../rules/deadlines/period';
 import { hasCautions } from '../../rules/deadlines/working';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
-import { useKeepDate, useMoveInStep } from '../../state/ties';
+import { useAnswerQuestion, useKeepDate, useMoveInStep } from '../../state/ties';
 
 /** What to know before taking the proposed date. */
 export const ProposalTags = ({ outOfStep: { deadline, reason, proposedDate, working } }) => {
@@ -23,6 +28,26 @@ export const ProposalTags = ({ outOfStep: { deadline, reason, proposedDate, work
     .map((label) => <Tag key={label} tone="warning" icon="alert" label={label} />);
 };
 
+const OpenQuestion = ({ outOfStep: { deadline, working } }) => {
+  const answer = useAnswerQuestion();
+  const [about] = questionsOf(working);
+  if (!about) return null;
+  const { text, options } = wordQuestion(about, METHODS[working.method]);
+  return (
+    <WholeLine role="group" aria-label={text}>
+      <Text variant="label">{text}</Text>
+      <Stack row>
+        {options.map(({ value, label }) => (
+          <Button key={value} compact label={label} onPress={() => answer(deadline, { [about]: value })} />
+        ))}
+      </Stack>
+      <Text variant="detail" tone="muted">
+        Or, without answering:
+      </Text>
+    </WholeLine>
+  );
+};
+
 const OutOfStepChoices = ({ outOfStep }) => {
   const { proposedDate, working } = outOfStep;
   const formats = useFormats();
@@ -30,10 +55,15 @@ const OutOfStepChoices = ({ outOfStep }) => {
   const keep = useKeepDate();
   return (
     <>
+      <OpenQuestion outOfStep={outOfStep} />
       {proposedDate && <Button compact kind="primary" label={`Move to ${formats.date(proposedDate)}`} onPress={() => move([outOfStep])} />}
       <Button compact label={working ? 'Keep date' : 'Keep date and untie'} onPress={() => keep(outOfStep)} />
     </>
   );
 };
+
+const WholeLine = styled(Stack)`
+  width: 100%;
+`;
 
 export default OutOfStepChoices;

@@ -22,14 +22,14 @@ const FACTS = {
       ? JSON.stringify([
           record.count,
           record.date,
-          record.working?.date,
+          record.working,
           deadlineEntity.sortKey(record),
           record.snoozedUntil,
           record.snoozedOver,
           isInDoubt(record),
         ])
       : `${dateOfAnchor(record)} ${isInDoubt(record)}`,
-  closedDay: (record) => `${record.date} ${record.lastDate} ${record.kind} ${rules(record)}`,
+  closedDay: (record) => `${record.date} ${record.lastDate} ${record.kind} ${record.everyCourt} ${rules(record)}`,
   preferences: (record) => (record.countingMethod || record.weekend) && `${rules(record)} ${record.weekend}`,
 };
 

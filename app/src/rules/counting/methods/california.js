@@ -1,5 +1,6 @@
 // Code of Civil Procedure 12 to 12c, 135, 1005, 1010.6 and 1013, as in force on 1 January 2026.
-import { ANY_CLOSED } from './kinds.js';
+import { periods, sets } from '../periods/california.js';
+import { AMERICAN_SERVED, ANY_CLOSED } from './kinds.js';
 
 const mail = (label, days) => ({ label, adds: [days, 'days'], rule: 'CCP 1013(a)', forMotions: { rule: 'CCP 1005(b)' } });
 
@@ -11,7 +12,10 @@ export default {
   hint: 'The state courts, by the Code of Civil Procedure, with the judicial holidays.',
   regions: ['US-CA'],
   forward: { movesPast: ANY_CLOSED, rule: 'CCP 12a' },
-  backward: { movesPast: ANY_CLOSED, rule: 'CCP 12c', unsettled: true },
+  // Section 12c says how to count back, but not where a closed day leads, nor whether that comes before the days for service.
+  backward: { daysRule: 'CCP 12c(a)', movesPast: ANY_CLOSED, movesBeforeService: true, unsettled: true },
+  units: ['days', 'court-days', 'weeks', 'months', 'years'],
+  kinds: { limitation: { forward: { movesPast: ANY_CLOSED, rule: 'CCP 12a' } } },
   shortMonthIsUnsettled: true,
   services: {
     electronic: { label: 'Electronic service', adds: [2, 'court-days'], rule: 'CCP 1010.6(a)(3)', served: { rule: 'CCP 1010.6(a)(4)' } },
@@ -22,5 +26,9 @@ export default {
     overnight: express('Overnight delivery', 'CCP 1013(c)'),
     fax: express('Fax', 'CCP 1013(e)'),
   },
+  served: AMERICAN_SERVED,
+  noService: 'Personal delivery',
+  periods,
+  sets,
   serviceHint: 'Nothing is added for a notice of appeal, or of intention to move for a new trial or to vacate judgment.',
 };

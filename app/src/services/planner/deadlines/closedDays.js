@@ -76,11 +76,20 @@ export const readYear = async (db, year) => {
     year,
     added: closedDays.filter(({ date, lastDate = date }) => date <= to && lastDate >= from),
     holidays: datesFrom(from, to)
-      .map((date) => ({ date, name: courts.closedOn(date, court)?.name }))
+      .map((date) => ({ date, ...courts.closedOn(date, court) }))
       .filter(({ name }) => name),
     region: court.calendar.region,
     gap: courts.describeHolidayGap([from], court),
   };
+};
+
+/** The titles of the active cases that the usual court's closed days do not reach. */
+export const listCasesWithOwnRules = async (db) => {
+  const { preferences } = await readSettings(db);
+  const cases = await db.records(
+    `SELECT data FROM live WHERE entity = 'case' AND status = 'active' AND data ->> 'countingMethod' IS NOT NULL ORDER BY sortKey`
+  );
+  return cases.filter((legalCase) => courts.hasOwnRules(legalCase, preferences)).map(({ title }) => title);
 };
 
 export const saveClosedDay = (draft, shown, values) => {

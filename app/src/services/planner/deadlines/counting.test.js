@@ -39,7 +39,11 @@ const practice = async (countingMethod, countingRegion) => {
   const saveForm = async (changes, id) => {
     const shown = id && (await a.get(id));
     const starts = await listStarts(a.store, { caseId, anchorId: shown?.count?.fromId, today });
-    const typed = { ...startingValues({ shown, ...starts }, { today }), ...(!id && { description: 'File', isCounted: true }), ...changes };
+    const typed = {
+      ...startingValues({ shown, ...starts }, { today }),
+      ...(!id && { description: 'File', isCounted: true, kind: 'civil' }),
+      ...changes,
+    };
     return run(saveDeadline, { shown, caseId }, deadlineFormSchema.parse(typed));
   };
   const proposals = async () =>

@@ -1,10 +1,13 @@
+import pick from 'lodash/pick';
 import { addDays } from '../../../rules/calendar/dates';
 import { workOut } from '../../../rules/deadlines/courts';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../../rules/deadlines/critical';
+import { companionsOf } from '../../../rules/deadlines/namedPeriods';
 import { saveWithNotes } from '../notes';
 import { listOpenFirst } from '../openFirst';
 import { listWithCases } from '../records';
 import { readCourt } from './closedDays';
+import { applySet } from './sets';
 import { requireStart, valuesOfCount } from './ties';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
@@ -13,8 +16,17 @@ const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : [
 /** Ticks a deadline, or a to-do, which has no date to write. */
 export const setDone = (draft, shown, done) => draft.update(shown, { done }, { rewrite: rewrittenOnTick(shown, done) });
 
-/** Adds a deadline or updates `shown`. Its `count` may be null for none; left out, its tie stays as it is. */
-export const saveDeadline = async (draft, { shown, caseId }, { count, ...values }) => {
+const addCompanions = async (draft, { caseId, count, companions }, values) => {
+  const lines = companionsOf(count, (await readCourt(draft, caseId)).method).filter(({ period }) => companions.includes(period));
+  await applySet(draft, { set: { lines }, caseId, start: pick(count, 'from', 'start', 'fromId'), shared: pick(values, 'reminderOffsetMin') });
+};
+
+/**
+ * Adds a deadline or updates `shown`. Its `count` may be null for none; left out, its tie stays as it is. `companions` are the ids of
+ * periods to add from the same trigger.
+ */
+export const saveDeadline = async (draft, { shown, caseId }, { count, companions, ...values }) => {
+  if (companions) await addCompanions(draft, { caseId, count, companions }, values);
   const tie = count !== undefined && (await valuesOfCount(draft, { shown, caseId }, { count, date: values.date }));
   return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
 };

@@ -1,7 +1,7 @@
 import findLast from 'lodash/findLast';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
-import { needsAnswer, workOut } from '../../../rules/deadlines/courts';
+import { questionsOf, tryCount, workOut } from '../../../rules/deadlines/courts';
 import { isCountOf, START_FIELDS } from '../../../rules/deadlines/form';
 import { CIRCLE } from '../../../rules/deadlines/sets';
 import { asSeenWith, checkTie, deadlineAbove, faultOf, nextInChain, startOf } from '../../../rules/deadlines/ties';
@@ -125,11 +125,14 @@ export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, snoozed = f
 
 export const isOutOfStep = async (db, id) => Boolean(await db.get('SELECT 1 FROM records JOIN outOfStep USING (key) WHERE id = ?', [id]));
 
-/** { anchor, fault? } of one deadline. */
+/** { anchor, fault?, working? } of one deadline. While it is open and in step, `working` is how its count comes out today. */
 export const readTie = async (db, id) => {
-  const listings = await listWithCases(db, 'WHERE item.id = ?', [id]);
-  const [fault] = await findOutOfStep(db, listings);
-  return { anchor: await getAnchor(db, listings[0] && anchorIdOf(listings[0].item)), fault };
+  const [listing] = await listWithCases(db, 'WHERE item.id = ?', [id]);
+  if (!listing) return { anchor: null };
+  const { item: deadline } = listing;
+  const [[fault], anchor] = [await findOutOfStep(db, [listing]), await getAnchor(db, anchorIdOf(deadline))];
+  const start = !fault && isTied(deadline) && listing.legalCase?.status !== 'archived' && startOf(deadline.count, anchor);
+  return { anchor, fault, working: start ? tryCount(deadline.count, start, await readCourt(db, deadline.caseId), anchor).working : undefined };
 };
 
 /** What a form offers to count from, nearest to today first, and the `anchor` that `anchorId` leads to, which is always among them. */
@@ -154,8 +157,10 @@ export const requireStart = async (db, count) => {
   return start;
 };
 
-export const requireAnswer = (working) => {
-  if (needsAnswer(working)) throw new Refusal('The date depends on this. Choose an answer.', 'answer');
+/** Refuses a working that hangs on an open question, beside the field that asks it. */
+export const requireAnswer = (working, fieldOf = (about) => about) => {
+  const [about] = questionsOf(working);
+  if (about) throw new Refusal('The date depends on this. Choose an answer.', fieldOf(about));
 };
 
 /** What `work` gives, with a count that cannot be made refused beside its field. */
@@ -188,9 +193,10 @@ export const valuesOfCount = async (db, { shown, caseId }, { count: typed, date 
   if (count !== typed && (date === shown.date || !startOf(count, anchor))) return {};
   await refuseCircle(db, shown?.id, count);
   const [start, court] = [await requireStart(db, count), await readCourt(db, shown?.caseId ?? caseId)];
-  const working = refusingFaults(() => workOut(count, start, court));
+  const from = await getAnchor(db, count.fromId);
+  const working = refusingFaults(() => workOut(count, start, court, from));
   requireAnswer(working);
-  return { ...UNTIED, count: await fromFirstOfChain(db, count), working: asSeenWith(working, await getAnchor(db, count.fromId)) };
+  return { ...UNTIED, count: await fromFirstOfChain(db, count), working: asSeenWith(working, from) };
 };
 
 /** The values that settling or snoozing may change, for an Undo. */
@@ -200,6 +206,9 @@ export const SNOOZED_VALUES = ['snoozedUntil', 'snoozedOver'];
 
 /** Takes the proposed date. */
 export const moveInStep = (draft, { deadline, proposedDate, working }) => draft.update(deadline, { date: proposedDate, ...(working && { working }) });
+
+/** Gives a count its `{ kind }` or `{ answer }`. If it then comes out on another day, that is proposed. */
+export const answerQuestion = (draft, deadline, said) => draft.update(deadline, { count: { ...deadline.count, ...said } });
 
 export const untie = (draft, deadline) => draft.update(deadline, UNTIED);
 

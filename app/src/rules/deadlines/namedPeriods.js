@@ -1,0 +1,103 @@
+// Between the named periods of a method and the forms that offer them.
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
+import { PERIODS, servicesOf } from '../counting/namedPeriod.js';
+import { wordsOf } from '../words/text';
+import { describeLength, periodAsTyped, periodFrom } from './period';
+
+/** The dates beside its start that a named period may ask for. */
+export const OTHER_DATES = ['capStart', 'copyApplied', 'copyReady'];
+
+/** [{ name, label }] of those that this one asks for. */
+export const otherDatesOf = ({ cap, excludesCopyTime }) =>
+  [
+    cap && { name: 'capStart', label: cap.trigger },
+    excludesCopyTime && { name: 'copyApplied', label: 'Copy applied for on' },
+    excludesCopyTime && { name: 'copyReady', label: 'Copy ready on' },
+  ].filter(Boolean);
+
+const searchTextOf = ({ name, rule, also }) => `${name} ${rule} ${also}`;
+
+const hasWords = (text, typed) => wordsOf(typed).every((word) => wordsOf(text).some((each) => each.startsWith(word)));
+
+/** The periods that have each word typed in their name, rule or other words. Those that have them in their name come first. */
+export const findPeriods = ({ periods }, typed) => {
+  const wanted = wordsOf(typed);
+  const found = periods.filter((period) => hasWords(searchTextOf(period), typed));
+  // "File the notice of appeal" and "Berufungsfrist" say more than a name does.
+  const isSaid = ({ name }) => wordsOf(name.replace(/\(.*/, '')).every((word) => wanted.some((each) => each.startsWith(word)));
+  return found.length ? sortBy(found, ({ name }) => !hasWords(name, typed)) : periods.filter(isSaid);
+};
+
+/** "1 month · § 517 ZPO" */
+export const describeNamed = (period) =>
+  `${period.setByCourt ? 'Set by the court' : `${describeLength(period)}${period.direction === 'backward' ? ' before' : ''}`} · ${period.rule}`;
+
+/** What was typed only to find a period gives way to its name. Words of the user's own stay. */
+export const descriptionFor = (period, { description, period: former }) =>
+  description === PERIODS.get(former)?.name || hasWords(searchTextOf(period), description) ? period.name : description;
+
+/** Where the manner of service fixes the day of service, the day asked for is that of sending. */
+export const labelOfTrigger = ({ trigger, direction }, manner) =>
+  direction === 'forward' && manner?.served && !manner.adds ? (manner.trigger ?? 'Sent on') : trigger;
+
+/** The start that suits a period, from the form's present `values`. A day that is unlikely to be today is left for the user to give. */
+const startFor = (period, { from, start, hearingId }, { hearings, today }) => {
+  const typed = from === 'date' && start !== today ? start : '';
+  const hearing = hearings.find(({ id }) => id === hearingId);
+  if (period.staysWithFirstDate) return { from: 'date', start: typed || (from === 'hearing' && hearing && !hearing.previousId ? hearing.date : '') };
+  if (period.direction === 'backward') return hearings.length && !typed ? { from: 'hearing' } : { from: 'date', start: typed };
+  // What happened at a hearing stays on its day, and a day ahead is no trigger yet.
+  if (from === 'hearing' && hearing?.date <= today) return { from: 'date', start: hearing.date };
+  return { from: 'date', start: typed || (period.kind === 'limitation' ? '' : today) };
+};
+
+/** What choosing a period makes of the fields of a deadline's form. */
+export const fieldsOfChoice = (period, values, context) => ({
+  isCounted: true,
+  ...periodAsTyped({ ...pick(period, 'amount', 'unit', 'direction'), period: period.id, answer: values.answer }),
+  ...(!(values.period && PERIODS.get(values.period)?.trigger === period.trigger) && startFor(period, values, context)),
+  ...Object.fromEntries(OTHER_DATES.map((name) => [name, ''])),
+  companions: [],
+  ...(period.critical && { critical: true }),
+});
+
+/** And what choosing a period of one's own does. */
+export const FIELDS_OF_OWN = {
+  isCounted: true,
+  period: null,
+  variant: null,
+  service: null,
+  companions: [],
+  ...Object.fromEntries(OTHER_DATES.map((name) => [name, ''])),
+};
+
+/** A period as the line of a set. It takes of `count` what it would itself have asked. */
+const lineOf = (period, key, method, count = {}) => ({
+  key,
+  description: period.name,
+  critical: period.critical,
+  ...periodFrom({
+    ...pick(count, 'from', 'start', 'answer'),
+    period: period.id,
+    amount: period.amount,
+    variant: period.variants.find(({ id }) => id === count.variant)?.id,
+    service: servicesOf(period, method).find((id) => id === count.service),
+  }),
+  ...pickBy(Object.fromEntries(otherDatesOf(period).map(({ name }) => [name, count[name]]))),
+});
+
+/** The sets that come with a method, in the shape of the user's own. */
+export const setsOf = (method) =>
+  method.sets.map(({ id, name, periods }) => {
+    const { trigger, direction, staysWithFirstDate } = PERIODS.get(periods[0]);
+    const lines = periods.map((period, key) => lineOf(PERIODS.get(period), key, method));
+    return { id, name, trigger, lines, isOfRules: true, needsDate: direction === 'forward' || staysWithFirstDate };
+  });
+
+/** The lines for the periods that go with that of a count, from the same trigger. */
+export const companionsOf = (count, method) =>
+  (method.sets.find(({ periods }) => periods.includes(count?.period))?.periods ?? [])
+    .filter((id) => id !== count.period)
+    .map((id, key) => lineOf(PERIODS.get(id), key, method, count));

@@ -1,0 +1,77 @@
+import xor from 'lodash/xor';
+import { useController, useWatch } from 'react-hook-form';
+import Chip from '../../components/controls/Chip';
+import Field from '../../components/form/Field';
+import MomentField from '../../components/form/MomentField';
+import PickField from '../../components/form/PickField';
+import SideBySide from '../../components/form/SideBySide';
+import TextField from '../../components/form/TextField';
+import Stack from '../../components/layout/Stack';
+import { servicesOf } from '../../rules/counting/namedPeriod.js';
+import { labelOfTrigger, otherDatesOf } from '../../rules/deadlines/namedPeriods';
+import { labelOfService } from '../../rules/deadlines/period';
+import { joinParts } from '../../rules/words/text';
+import { useFormats } from '../../state/core/locale';
+import { AnchorField, kindsOfStart } from './StartFields';
+
+/** What a named period asks beside its dates, with the fields' names after `prefix`. */
+export const NamedChoices = ({ period, method, prefix = '' }) => {
+  const services = servicesOf(period, method).map((value) => ({ value, label: labelOfService(value, method) }));
+  const variants = period.variants.map(({ id, label }) => ({ value: id, label }));
+  return (
+    <>
+      {period.setByCourt && <TextField name={`${prefix}amount`} label={`How many ${period.unit} the court set`} inputMode="numeric" />}
+      {variants.length > 0 && (
+        <PickField name={`${prefix}variant`} label="Applies to" options={[{ value: null, label: period.usual }, ...variants]} />
+      )}
+      {services.length > 0 && (
+        <PickField name={`${prefix}service`} label="Service" options={[{ value: null, label: method.noService }, ...services]} />
+      )}
+    </>
+  );
+};
+
+/** The periods that go with the one chosen, as [{ line, working }]. Each that is ticked is saved with it. */
+export const CompanionsField = ({ companions }) => {
+  const formats = useFormats();
+  const { field } = useController({ name: 'companions' });
+  return (
+    <Field label="Also add">
+      <Stack row role="group" aria-label="Also add">
+        {companions.map(({ line: { period, description }, working }) => (
+          <Chip
+            key={period}
+            role="checkbox"
+            label={joinParts(description, working && formats.date(working.date))}
+            checked={field.value.includes(period)}
+            onPress={() => field.onChange(xor(field.value, [period]))}
+          />
+        ))}
+      </Stack>
+    </Field>
+  );
+};
+
+/** All that a named period asks, in its rule's own words. One that runs back may follow a hearing of the case. */
+const NamedPeriodFields = ({ period, method, caseId, hearings, deadlines }) => {
+  const [from, service] = useWatch({ name: ['from', 'service'] });
+  const kinds = kindsOfStart(from, { hearings: period.direction === 'backward' && !period.staysWithFirstDate ? hearings : [] });
+  const otherDates = otherDatesOf(period);
+  return (
+    <>
+      {kinds.length > 1 && <PickField name="from" label="Count from" options={kinds} />}
+      <AnchorField hearings={hearings} deadlines={deadlines} />
+      {(from === 'date' || otherDates.length > 0) && (
+        <SideBySide>
+          {from === 'date' && <MomentField name="start" label={labelOfTrigger(period, method.services[service])} caseId={caseId} />}
+          {otherDates.map(({ name, label }) => (
+            <MomentField key={name} name={name} label={label} caseId={caseId} optional />
+          ))}
+        </SideBySide>
+      )}
+      <NamedChoices period={period} method={method} />
+    </>
+  );
+};
+
+export default NamedPeriodFields;
