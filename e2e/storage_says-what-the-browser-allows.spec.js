@@ -27,17 +27,18 @@ for (const [title, prepare] of [
 }
 
 test('a browser that may erase the only copy says so, leads to a backup file, and asks again a week later', async ({ page, openPlanner }) => {
-  const warning = text(page, 'This browser may erase your planner, and has the only copy.');
+  const warning = text(page, 'This browser may erase your planner');
   await openPlanner(page, { now: new Date('2027-03-01T09:00Z'), isEvictable: true });
   await expect(warning).toBeVisible();
   await auditScreen(page, 'storage-evictable');
-  await press(page, 'Protect it');
+  await warning.click();
   await auditScreen(page, 'storage-ways');
   await press(page, 'Save backup file');
   await expect(page.getByLabel('Passphrase', { exact: true })).toBeVisible();
 
   await page.reload();
-  await press(page, 'Not now');
+  await warning.click();
+  await press(page, 'Remind me in a week');
   await expect(warning).toBeHidden();
   await page.clock.setFixedTime(new Date('2027-03-09T09:00Z'));
   await page.reload();

@@ -1,8 +1,7 @@
 import { useGo } from '../state/core/navigation';
 import { useEvictionWarning } from '../state/storage';
 import { useAsk } from '../state/ui/feedback';
-import Button from './controls/Button';
-import Notice from './Notice';
+import Line, { Lines } from './layout/Line';
 
 const WAYS = {
   title: 'Keep your planner safe',
@@ -12,6 +11,7 @@ const WAYS = {
   choices: [
     { label: 'Create account', value: 'CreateAccount', kind: 'primary' },
     { label: 'Save backup file', value: 'SaveBackupFile' },
+    { label: 'Remind me in a week', value: 'later' },
   ],
 };
 
@@ -22,14 +22,14 @@ const EvictionNotice = () => {
   if (!isDue) return null;
 
   const choose = async () => {
-    const route = await ask(WAYS);
-    if (route) go.open(route);
+    const answer = await ask(WAYS);
+    if (answer === 'later') await putOff();
+    else if (answer) go.open(answer);
   };
   return (
-    <Notice tone="warning" message="This browser may erase your planner, and has the only copy.">
-      <Button compact label="Protect it" onPress={choose} />
-      <Button compact kind="plain" label="Not now" onPress={putOff} />
-    </Notice>
+    <Lines tone="warning">
+      <Line tone="warning" word="Only copy" title="This browser may erase your planner" detail="See how to keep it safe" onPress={choose} />
+    </Lines>
   );
 };
 

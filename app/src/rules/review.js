@@ -29,3 +29,22 @@ export const describeQuestion = (record, field, context) => {
     answers: record.conflicts[field].map((rival) => ({ ...rival, ...wordsOf(rival.value) })),
   };
 };
+
+/** What each answer to a contested deletion does: { keep, remove }. */
+export const describeContestedAnswers = ({ state, postponedTo, nextHearing }, formats) => {
+  if (postponedTo) {
+    const date = formats.moment(postponedTo);
+    return {
+      keep: `Keep leaves it in your diary, postponed to ${date}.`,
+      remove: `Delete takes both dates out of your diary, the old one and ${date}.`,
+    };
+  }
+  if (state === 'postponed')
+    return { keep: 'Keep leaves it postponed, waiting for a new date.', remove: 'Delete removes it, and no new date is awaited.' };
+  return {
+    keep: 'Keep leaves it as it is now, and brings back what was deleted with it.',
+    remove: nextHearing
+      ? `Delete removes it with its outcome, and leaves the next hearing on ${formats.moment(nextHearing)}.`
+      : 'Delete removes it, with the changes made meanwhile.',
+  };
+};

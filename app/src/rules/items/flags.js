@@ -9,12 +9,18 @@ const rivalDatesOf = (item, formats) => {
   return item.conflicts?.[describeEntity(item.entity).dateField] && momentsOf(item).map(formats.moment).join(' or ');
 };
 
+/** "Date conflict: 3 Mar 2027 or 7 Apr 2027", while devices disagree on when an item is. */
+export const describeDateConflict = (item, formats) => {
+  const rivalDates = rivalDatesOf(item, formats);
+  return rivalDates && `Date conflict: ${rivalDates}`;
+};
+
 /** What must be seen wherever an item is, on screen or on paper: [{ tone, icon, label }]. */
 export const flagsOf = ({ item, legalCase, overlaps }, formats) => {
-  const rivalDates = rivalDatesOf(item, formats);
+  const conflict = describeDateConflict(item, formats);
   return [
-    rivalDates && { tone: 'danger', icon: 'alert', label: `Date conflict: ${rivalDates}` },
-    !rivalDates && (item.conflicts || item.contested) && { tone: 'warning', icon: 'alert', label: 'Needs review' },
+    conflict && { tone: 'danger', icon: 'alert', label: conflict },
+    !conflict && (item.conflicts || item.contested) && { tone: 'warning', icon: 'alert', label: 'Needs review' },
     overlaps && { tone: 'warning', icon: 'layers-outline', label: describeOverlaps(overlaps, { onPaper: true }) },
     isSample(item) && (legalCase || !item.caseId) && { tone: 'warning', icon: 'flask-outline', label: 'Sample' },
     legalCase === null && { tone: 'warning', label: 'Case deleted or missing' },

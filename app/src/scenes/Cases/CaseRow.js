@@ -6,14 +6,17 @@ import { KINDS } from '../../components/records/kinds';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
+import { describeDateConflict } from '../../rules/items/flags';
 import { describeMatch } from '../../rules/words/matches';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import { useIsPartial } from '../../state/download';
 
 const tagOf = ({ legalCase, next, typed }, formats, today) => {
   if (legalCase?.status === 'archived') return { tone: 'muted', label: 'Archived' };
   if (!next) return !typed && { tone: 'muted', label: 'Nothing ahead' };
+  if (next.disputed) return { tone: 'danger', icon: 'alert', label: describeDateConflict(next.disputed, formats) };
   if (next.date < today) return { tone: 'danger', icon: 'alert-circle', label: `Overdue since ${formats.date(next.date)}` };
   return { tone: next.entity, icon: KINDS[next.entity].icon, label: `${upperFirst(describeEntity(next.entity).label)} ${formats.moment(next)}` };
 };
@@ -22,7 +25,9 @@ const tagOf = ({ legalCase, next, typed }, formats, today) => {
 const CaseRow = ({ onPress, ...result }) => {
   const { legalCase, found = [], typed } = result;
   const formats = useFormats();
-  const tag = tagOf(result, formats, useToday());
+  const today = useToday();
+  const isNextUnknown = useIsPartial() && !result.next && legalCase?.status === 'active';
+  const tag = !isNextUnknown && tagOf(result, formats, today);
   const facts = joinParts(legalCase?.number, legalCase?.client, legalCase?.court);
   return (
     <Card opens={(found[0] ?? legalCase).id}>

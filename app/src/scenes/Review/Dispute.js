@@ -2,7 +2,7 @@ import Button from '../../components/controls/Button';
 import { deviceOf } from '../../rules/documents/editors';
 import { describeEntity } from '../../rules/entities';
 import { deviceRecordId } from '../../rules/entities/device';
-import { questionsOf } from '../../rules/review';
+import { describeContestedAnswers, questionsOf } from '../../rules/review';
 import { titleOf } from '../../rules/words/fieldWords';
 import { useFormats } from '../../state/core/locale';
 import { nameRecord } from '../../state/core/records';
@@ -17,14 +17,17 @@ const DELETE = [{ label: 'Delete', value: true, kind: 'danger' }];
 const ContestedDelete = ({ record, origin }) => {
   const ask = useAsk();
   const { label } = describeEntity(record.entity);
+  const answers = describeContestedAnswers(record, useFormats());
   const remove = async () => {
-    const message = `${await nameRecord(record.id)}\n\nThe changes made meanwhile go with it. It waits in Recently deleted for 90 days.`;
+    const message = `${await nameRecord(record.id)}\n\n${answers.remove} It waits in Recently deleted for 90 days.`;
     if (await ask({ title: `Delete this ${label}?`, message, choices: DELETE })) await deleteContested(record);
   };
   return (
-    <Asked about="Deleted, and changed meanwhile" message={`Deleted ${origin}, while this ${label} was being worked on elsewhere.`}>
+    <Asked
+      about="Deleted, and changed meanwhile"
+      message={`Deleted ${origin}, while this ${label} was being worked on elsewhere.\n\n${answers.keep}\n${answers.remove}`}>
       <Button compact label="Keep" name={`Keep ${titleOf(record)}`} onPress={() => keepContested(record)} />
-      {!record.postponedToId && <Button compact kind="danger" label="Delete" name={`Delete ${titleOf(record)}`} onPress={remove} />}
+      <Button compact kind="danger" label="Delete" name={`Delete ${titleOf(record)}`} onPress={remove} />
     </Asked>
   );
 };

@@ -1,6 +1,9 @@
 import { openDevice, openPair, syncAll } from '../../../test/cloud';
 import { startTestServer } from '../../../test/server';
 import { deviceRecordId } from '../../rules/entities/device';
+import { describeContestedAnswers } from '../../rules/review';
+import { getNextItem } from './cases';
+import { postponeHearing } from './hearings/hearings';
 import { countReview, listReview } from './review';
 import { deleteContested, dismissArrival, keepContested, keepValue, unarchiveFor } from './reviewAnswers';
 
@@ -53,6 +56,25 @@ describe('a case deleted on one device while a hearing in it is edited on anothe
     await deleteContested(b.store, await b.get(caseId));
     await syncAll(b, a);
     expect([await a.get(hearingId), await counts(a, b)]).toEqual([null, [0, 0]]);
+  });
+});
+
+describe('a hearing deleted on one device and postponed on another', () => {
+  test.each([
+    ['keep', keepContested, 'Keep leaves it in your diary, postponed to 2027-04-07.', '2027-04-07'],
+    ['remove', deleteContested, 'Delete takes both dates out of your diary, the old one and 2027-04-07.', undefined],
+  ])('%s does what the card says', async (choice, answer, words, next) => {
+    const { a, b, caseId, hearingId } = await openPair(server.url);
+    await a.remove(hearingId);
+    const shown = await b.get(hearingId);
+    await b.store.write((draft) => postponeHearing(draft, shown, { date: '2027-04-07' }));
+    await syncAll(a, b);
+    const contested = await a.get(hearingId);
+    expect(describeContestedAnswers(contested, { moment: ({ date }) => date })[choice]).toBe(words);
+
+    await answer(a.store, contested);
+    await syncAll(a, b);
+    expect([(await getNextItem(b.store, { caseId, today: '2027-02-01' }))?.date, await counts(a, b)]).toEqual([next, [0, 0]]);
   });
 });
 

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { SYNC_TOPIC } from '../sync/position';
 import { unarchiveCase } from './archive';
 import { keepStory, retellStory } from './hearings/disputes';
+import { withdrawNewDate } from './hearings/hearings';
 
 // A dispute in an archived case has to be settled too.
 const answer = (store, work) => store.write(work, { overrideArchive: true });
@@ -39,7 +40,12 @@ export const keepValue = async (store, shown, field, value) => {
 
 export const keepContested = (store, shown) => answer(store, (draft) => draft.undelete(shown.id));
 
-export const deleteContested = (store, shown) => answer(store, (draft) => draft.remove(shown.id));
+/** A hearing that was postponed meanwhile takes its new date with it. */
+export const deleteContested = (store, shown) =>
+  answer(store, async (draft) => {
+    if (shown.postponedToId) await withdrawNewDate(draft, shown.id);
+    await draft.remove(shown.id);
+  });
 
 const amend = (store, sql, id) =>
   store.transaction(async (tx) => {
