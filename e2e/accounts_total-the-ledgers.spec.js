@@ -37,6 +37,8 @@ test('Acceptance 6: Archive totals', async ({ page, openPlanner }) => {
   for (const title of ['Abbott estate', 'Oak v. Elm']) {
     await openCase(page, title);
     await pressMore(page, 'Archive');
+    await expect(page.getByText('Its ledger has a balance of')).toBeVisible();
+    await press(page, 'Archive');
     await expect(button(page, 'Unarchive')).toBeVisible();
     await press(page, 'Dismiss');
   }

@@ -52,3 +52,24 @@ test('the form’s status leads to the same step', async ({ page, openPlanner })
   await press(page, 'Archive');
   await expect(button(page, 'Unarchive')).toBeVisible();
 });
+
+test('archiving several from Needs attention asks the same, and names their balances', async ({ page, openPlanner }) => {
+  const idleCases = async (draft) => {
+    const [alder, birch] = [await draft.create('case', { title: 'Re Alder' }), await draft.create('case', { title: 'Re Birch' })];
+    await draft.create('hearing', { date: '2027-02-01', state: 'postponed', purpose: 'Trial' }, { parentId: alder });
+    await draft.create('hearing', { date: '2027-02-08', purpose: 'Directions' }, { parentId: birch });
+    await draft.create('ledgerEntry', { date: '2027-01-04', type: 'income', amountMinor: 25000, currency: 'GBP' }, { parentId: birch });
+  };
+  await openPlanner(page, { now, seed: idleCases });
+  await page.getByRole('button', { name: /needs? attention/i }).click();
+  await page.getByRole('button', { name: 'Choose several' }).last().click();
+  await page.getByRole('checkbox', { name: 'All 2' }).click();
+  await press(page, 'Settle');
+  await press(page, 'Archive');
+  await expect(text(page, 'Re Birch has a balance of £250.00.')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Close them all' }).click();
+  await expect(text(page, /^Will be/)).toHaveText(['Will be cancelled', 'Will be marked held']);
+  await auditScreen(page, 'archive-several');
+  await press(page, 'Archive');
+  await expect(text(page, '2 cases archived')).toBeVisible();
+});

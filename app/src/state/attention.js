@@ -41,7 +41,6 @@ export const useSnooze = () => {
 const SETTLED = {
   held: { done: 'Marked held', changes: ['state'] },
   cancelled: { done: 'Cancelled', changes: ['state', 'wasUndated'] },
-  archived: { done: 'Archived', changes: ['status', 'archivedAt'] },
 };
 
 /** `settle({ list, today, ids, as })`, with Undo. Deadlines are 'moved' to their proposed dates, where they have one. */

@@ -1,15 +1,11 @@
 import Button from '../../components/controls/Button';
-import { listStillOpen, unarchiveCase, useArchive } from '../../state/archive';
-import { useGo } from '../../state/core/navigation';
+import { unarchiveCase, useBeginArchiving } from '../../state/archive';
 
-/** A case with nothing open is archived at once; any other goes through the step that lists what is. */
 const ArchiveButton = ({ legalCase }) => {
-  const go = useGo();
-  const archive = useArchive();
+  const begin = useBeginArchiving();
   if (legalCase.status === 'archived')
     return <Button compact kind="primary" icon="archive-arrow-up-outline" label="Unarchive" onPress={() => unarchiveCase(legalCase)} />;
-  const begin = async () => ((await listStillOpen(legalCase.id)).length ? go.open('ArchiveCase', { caseId: legalCase.id }) : archive(legalCase));
-  return <Button icon="archive-outline" label="Archive" onPress={begin} />;
+  return <Button icon="archive-outline" label="Archive" onPress={() => begin([legalCase.id])} />;
 };
 
 export default ArchiveButton;

@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy';
 import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
@@ -13,72 +14,84 @@ import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { isUndated } from '../../rules/hearings';
+import { formatMoney } from '../../rules/money/money';
 import { joinParts, plural } from '../../rules/words/text';
-import { useArchive, useStillOpen } from '../../state/archive';
-import { useFormats } from '../../state/core/locale';
+import { useArchive, useLooseEnds } from '../../state/archive';
+import { useFormats, useLocale } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
 
-const IF_LEFT_OPEN = 'What stays open is greyed in the agenda and leaves your device’s calendar. An open deadline still goes overdue.';
+const IF_LEFT_OPEN =
+  'What stays open is greyed in the agenda and leaves Needs attention and your device’s calendar. An open deadline still goes overdue.';
+
+const FATES = { done: 'Will be marked done', held: 'Will be marked held', cancelled: 'Will be cancelled' };
 
 const ArchiveCase = ({ route }) => {
-  const { caseId } = route.params;
+  const { caseId, caseIds = [caseId] } = route.params;
   const go = useGo();
   const formats = useFormats();
   const archive = useArchive();
-  const items = useStillOpen(caseId);
+  const { tag } = useLocale();
+  const { cases = [], items, balances = [] } = useLooseEnds(caseIds) ?? {};
+  const casesById = keyBy(cases, 'id');
+  const isSeveral = cases.length > 1;
   // By id, so that an item that sync brings after the choice is not closed unseen.
   const [chosen, setChosen] = useState([]);
   const toClose = items?.filter(({ id }) => chosen.includes(id)) ?? [];
 
+  const describeBalance = ({ caseId: id, balance, currency }) => {
+    const amount = formatMoney(balance, currency, tag);
+    return isSeveral ? `${casesById[id].title} has a balance of ${amount}.` : `Its ledger has a balance of ${amount}.`;
+  };
+
   const renderItem = (item) => {
     const { label, title } = describeEntity(item.entity);
     const closing = chosen.includes(item.id);
-    const fate = 'done' in item ? 'Will be marked done' : 'Will be cancelled';
+    const waiting = (isUndated(item) && 'waiting for a date') || (item.closesAs === 'held' && 'no result recorded');
+    const name = joinParts(title(item), isSeveral && casesById[item.caseId].title);
     const choose = (close) => setChosen(close ? [...chosen, item.id] : chosen.filter((id) => id !== item.id));
     return (
       <Row
         lead={<DateBlock date={item.date} struck={closing} />}
-        title={title(item)}
-        subtitle={joinParts(upperFirst(label), isUndated(item) ? 'waiting for a date' : item.time && formats.time(item.time))}
-        detail={closing ? fate : 'Stays open'}
-        trailing={<Toggle role="checkbox" name={`Close ${title(item)}, ${formats.moment(item)}`} value={closing} onChange={choose} />}>
+        title={name}
+        subtitle={joinParts(upperFirst(label), waiting || (item.time && formats.time(item.time)))}
+        detail={closing ? FATES[item.closesAs] : 'Stays open'}
+        trailing={<Toggle role="checkbox" name={`Close ${name}, ${formats.moment(item)}`} value={closing} onChange={choose} />}>
         <ItemFlags item={item} />
       </Row>
     );
   };
 
-  const render = (legalCase) => {
-    const finish = () => archive(legalCase, { toClose, leave: go.back });
-    const header = (
-      <>
-        <Text variant="heading">{legalCase.title}</Text>
-        {items?.length > 0 && (
-          <>
-            <Notice tone="warning" message={`${plural(items.length, 'item is', 'items are')} still open. ${IF_LEFT_OPEN}`} />
-            <Toggle
-              role="checkbox"
-              label="Close them all"
-              value={toClose.length === items.length}
-              onChange={(all) => setChosen(all ? items.map(({ id }) => id) : [])}
-            />
-          </>
-        )}
-      </>
-    );
-    return (
-      <Screen title="Archive case" scroll={false} footer={<Button kind="primary" label="Archive" disabled={!items} onPress={finish} />}>
-        <List
-          data={items}
-          header={header}
-          renderRow={renderItem}
-          empty={<Empty icon="archive-outline" title="Nothing is left open" message="Once it is archived, only its notes and ledger can change." />}
-        />
-      </Screen>
-    );
-  };
+  const header = (
+    <>
+      {cases.length > 0 && <Text variant="heading">{isSeveral ? plural(cases.length, 'case') : cases[0].title}</Text>}
+      {balances.length > 0 && <Notice message={balances.map(describeBalance).join('\n')} />}
+      {items?.length > 0 && (
+        <>
+          <Notice tone="warning" message={`${plural(items.length, 'item is', 'items are')} still open. ${IF_LEFT_OPEN}`} />
+          <Toggle
+            role="checkbox"
+            label="Close them all"
+            value={toClose.length === items.length}
+            onChange={(all) => setChosen(all ? items.map(({ id }) => id) : [])}
+          />
+        </>
+      )}
+    </>
+  );
+  const footer = <Button kind="primary" label="Archive" disabled={!cases.length} onPress={() => archive(cases, { toClose, leave: go.back })} />;
+  const render = () => (
+    <Screen title={isSeveral ? 'Archive cases' : 'Archive case'} scroll={false} footer={footer}>
+      <List
+        data={items}
+        header={header}
+        renderRow={renderItem}
+        empty={<Empty icon="archive-outline" title="Nothing is left open" message="Once a case is archived, only its notes and ledger can change." />}
+      />
+    </Screen>
+  );
 
-  return <Loaded record={useRecord(caseId)}>{render}</Loaded>;
+  return <Loaded record={useRecord(cases[0]?.id ?? caseIds[0])}>{render}</Loaded>;
 };
 
 export default ArchiveCase;

@@ -10,6 +10,7 @@ import Stack from '../../components/layout/Stack';
 import DateBlock from '../../components/records/DateBlock';
 import Text from '../../components/Text';
 import { joinParts } from '../../rules/words/text';
+import { useBeginArchiving } from '../../state/archive';
 import { listAttention, useAttentionCounts, useAttentionList, useSettle } from '../../state/attention';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -25,6 +26,7 @@ const ChooseFromList = ({ route }) => {
   const go = useGo();
   const ask = useAsk();
   const settle = useSettle();
+  const beginArchiving = useBeginArchiving();
   const formats = useFormats();
   const today = useToday();
   const [limit, showMore] = useLimit(30);
@@ -38,8 +40,12 @@ const ChooseFromList = ({ route }) => {
   const askToSettle = async () => {
     const as = await ask({ title: 'Settle them at once?', message: subject, choices: settled });
     if (!as) return;
-    await settle({ list, today, ids, as });
-    go.back();
+    if (as === 'archived') {
+      await beginArchiving(ids, { isLeaving: true });
+    } else {
+      await settle({ list, today, ids, as });
+      go.back();
+    }
   };
 
   const renderRow = (row) => {

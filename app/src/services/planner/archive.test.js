@@ -2,7 +2,7 @@ import { shownIn, plainTie } from '../../../test/planner';
 import { openTestStore } from '../../../test/sqlite';
 import { instantOf } from '../../rules/calendar/dates';
 import { getCaseTotals } from './ledger';
-import { archiveCase, listStillOpen, unarchiveCase } from './archive';
+import { archiveCase, archiveCases, listStillOpen, readLooseEnds, unarchiveCase } from './archive';
 import { snooze } from './attention';
 import { saveCase } from './cases';
 import { linkContact, saveContact } from './contacts';
@@ -48,10 +48,10 @@ const practice = async () => {
   return { store, ids, records, archive };
 };
 
-test('archiving lists what is still open, but not this morning’s hearing, and closes it in the same action', async () => {
+test('archiving lists what is still open, and closes it in the same action, this morning’s hearing as held', async () => {
   const { store, ids, records, archive } = await practice();
   const open = await listStillOpen(store, ids.legalCase);
-  expect(open.map(({ id }) => id)).toEqual([ids.undated, ids.overdue, ids.thisAfternoon, ids.meeting, ids.hearing]);
+  expect(open.map(({ id }) => id)).toEqual([ids.undated, ids.overdue, ids.thisMorning, ids.thisAfternoon, ids.meeting, ids.hearing]);
   await archive(open);
   expect(await records()).toMatchObject({
     legalCase: { status: 'archived', archivedAt: store.now() },
@@ -59,8 +59,22 @@ test('archiving lists what is still open, but not this morning’s hearing, and 
     undated: { state: 'cancelled' },
     meeting: { state: 'cancelled' },
     overdue: { done: true },
-    thisMorning: { state: 'scheduled' },
+    thisMorning: { state: 'held' },
   });
+});
+
+test('several cases get the same questions as one, with their balances, and a trial keeps the days that it sat', async () => {
+  const { store, ids, records } = await practice();
+  const [otherId, trialId] = await store.write(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Abel v. Cain' });
+    return [parentId, await draft.create('hearing', { date: '2027-02-25', time: '14:00', lastDate: '2027-03-03' }, { parentId })];
+  });
+  const { cases, items, balances } = await readLooseEnds(store, [ids.legalCase, otherId]);
+  expect(items.map(({ id }) => id)).toEqual([trialId, ...(await listStillOpen(store, ids.legalCase)).map(({ id }) => id)]);
+  expect(balances).toMatchObject([{ caseId: ids.legalCase, currency: 'USD', balance: 100 }]);
+  await store.write((draft) => archiveCases(draft, cases, items.slice(0, 2)));
+  expect(await records()).toMatchObject({ legalCase: { status: 'archived' }, undated: { state: 'cancelled' }, overdue: { done: false } });
+  expect(await getRecord(store, trialId)).toMatchObject({ state: 'cancelled', lastDate: '2027-02-26', listedUntil: '2027-03-03' });
 });
 
 test('when an item cannot be closed, the case is not archived either', async () => {

@@ -1,6 +1,5 @@
 // What could drop out of sight. Each list is read from the store's indexes for the day given.
 import sum from 'lodash/sum';
-import { archiveCase } from './archive';
 import { HAS_NOTHING_AHEAD } from './cases';
 import { countOutOfStep, listOutOfStep, snoozeDeadline } from './deadlines/ties';
 import { concludeAll } from './hearings/hearings';
@@ -72,11 +71,10 @@ export const listChosen = async (db, { list, today, ids }) => {
   return (await listAttention(db, { list, today })).filter(({ record }) => chosen.has(record.id));
 };
 
-/** Makes the chosen hearings 'held' or 'cancelled', or the chosen cases 'archived'. Returns them as they were. */
+/** Makes the chosen hearings 'held' or 'cancelled'. Returns them as they were. */
 export const settleListed = async (draft, { as, ...chosen }) => {
   const records = (await listChosen(draft, chosen)).map(({ record }) => record);
-  if (as === 'archived') for (const legalCase of records) await archiveCase(draft, legalCase);
-  else await concludeAll(draft, records, as);
+  await concludeAll(draft, records, as);
   return records;
 };
 
