@@ -16,7 +16,12 @@ const UNSTATED_MINUTES = 60;
 // On a court list, a matter with no duration is a mention. An hour each would have it clash with every other.
 const MENTION_MINUTES = 15;
 
-const sitsAllDay = (item) => kindOf(item)?.inCourt && !item.durationMin && lastDayOf(item) > item.date;
+// Anything shorter is one matter among others on a morning's list.
+const TRIAL_MINUTES = 180;
+
+const isTrial = (item) => lastDayOf(item) > item.date || item.durationMin >= TRIAL_MINUTES;
+
+const sitsAllDay = (item) => kindOf(item)?.inCourt && !item.durationMin && isTrial(item);
 
 /** { start, end } in minutes of its day, or undefined when it has no time. A trial of several days with no duration fills each. */
 export const hoursOf = (item, time, minutes = kindOf(item).minutesTaken(item)) => {
@@ -34,9 +39,13 @@ const spanOf = (listing, hours, daysAfter, crowded) => {
 
 const venueIn = (span) => (span.venue ??= venueOf(span.listing));
 
+// Two trials cannot wait their turn. Only a room that both name shows that they are heard together.
+const mayTakeTurns = (one, other) =>
+  venueIn(one) === venueIn(other) && (Boolean(one.listing.item.room) || ![one, other].every(({ listing }) => isTrial(listing.item)));
+
 const clash = (one, other) =>
   one.inCourt && other.inCourt
-    ? one.start < other.endInCourt && other.start < one.endInCourt && venueIn(one) !== venueIn(other)
+    ? one.start < other.endInCourt && other.start < one.endInCourt && !mayTakeTurns(one, other)
     : one.start < other.end && other.start < one.end;
 
 const takesTime = ({ item, legalCase }) => isOpen(item) && kindOf(item).minutesTaken(item) > 0 && legalCase?.status !== 'archived';

@@ -131,6 +131,20 @@ test.each([
   expect(await clashesOn(MONDAY)).toEqual(clashes ? ['Overlaps Hearing · Re Alder', 'Overlaps Trial · Smith v. Roe'] : [undefined, undefined]);
 });
 
+test.each([
+  ['two trials of several days', { lastDate: '2027-12-31' }, { lastDate: '2027-12-30' }, true],
+  ['two trials of a day', { durationMin: 360 }, { durationMin: 180 }, true],
+  ['a trial and a mention', { durationMin: 360 }, { durationMin: 15 }, false],
+])('%s in one court, with no room', async (_, one, other, clashes) => {
+  await plannerWith(async (addCase) => {
+    for (const [title, hearing] of Object.entries({ 'Re Alder': one, 'Smith v. Roe': other })) {
+      const add = await addCase({ title, court: 'High Court' });
+      await add('hearing', { time: '10:00', purpose: 'Trial', ...hearing });
+    }
+  });
+  expect(await clashesOn(MONDAY)).toEqual(clashes ? ['Overlaps Trial · Smith v. Roe', 'Overlaps Trial · Re Alder'] : [undefined, undefined]);
+});
+
 test('a clash with a personal entry does not name it on paper', async () => {
   await plannerWith(async (addCase, draft) => {
     await (
