@@ -151,13 +151,15 @@ test('a meeting repeats, and is moved, cancelled and deleted alone or with those
   await press(page, 'Undo');
   await row(page, 'Every week').click();
   await choose(page, 'Every two weeks');
-  await expect(text(page, 'Deletes 1 later date.')).toBeVisible();
+  await expect(text(page, 'Deletes 1 later date: 16 Mar 2027.')).toBeVisible();
   await auditScreen(page, 'meeting-change-repeat');
   await press(page, 'Save');
+  await press(page, 'Undo');
+  await expect(row(page, 'Every week')).toContainText('2 of 4, until 23 Mar 2027');
   await press(page, 'Delete meeting');
   await press(page, 'Only this one');
   await openCase(page, 'Smith v. Roe');
-  await expect(row(page, 'Conference')).toHaveText([/MON1MAR/, /TUE23MAR/]);
+  await expect(row(page, 'Conference')).toHaveText([/MON1MAR/, /TUE16MAR/, /TUE23MAR/]);
 });
 
 test('a meeting is marked held with its minutes, and leads to a follow-up and a deadline', async ({ page, openPlanner }) => {

@@ -1,11 +1,17 @@
 import { followersOf } from '../rules/calendar/repeats';
 import * as series from '../services/planner/diary/series';
+import { readSeries } from '../services/store/series';
 import { action, queryHook } from './core/queries';
 
-/** By its id; empty when there is none, and undefined while loading. */
-export const useSeries = queryHook(series.listSeries, { reads: ['meeting', 'personalEntry'] });
+const reads = ['meeting', 'personalEntry'];
 
-export const useFollowers = (item) => followersOf(item, useSeries(item.seriesId) ?? []);
+export const useMembers = queryHook(series.listSeries, { reads });
+
+export const useSeries = queryHook(readSeries, { reads });
+
+export const useFollowers = (item) => followersOf(item, useMembers(item.seriesId) ?? []);
+
+export const undoRepeat = action(series.undoRepeat);
 
 export const setRepeat = action(series.setRepeat);
 

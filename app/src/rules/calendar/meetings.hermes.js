@@ -18,7 +18,7 @@ const MEETING = {
 };
 
 export const repeats = () =>
-  Object.keys(REPEATS).map((repeat) => planRepeat(MEETING, [], { repeat, repeatUntil: '2028-03-31' }).add.map(({ date }) => date));
+  Object.keys(REPEATS).map((repeat) => planRepeat(MEETING, {}, { repeat, repeatUntil: '2028-03-31' }).add.map(({ values }) => values.date));
 
 export const invitations = () =>
   ['Europe/London', 'Asia/Kathmandu'].map((timeZone) =>

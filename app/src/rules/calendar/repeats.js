@@ -1,18 +1,28 @@
 // A series is one ordinary record for each date. Each has a place, `seriesWeek`, from which its id derives, so two devices that
 // repeat the same record make the same ones, and at worst disagree on their dates.
+import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
+import findLast from 'lodash/findLast';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import maxBy from 'lodash/maxBy';
+import omit from 'lodash/omit';
+import omitBy from 'lodash/omitBy';
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { describeEntity } from '../entities';
 import { date as dateRule, flag, optional } from '../entities/fields';
 import { seriesFields } from '../entities/parts/series';
 import { Refusal } from '../refusal';
-import { addDays, addMonths, daysBetween, monthBounds } from './dates';
+import { addDays, addMonths, daysBetween, momentKey, monthBounds } from './dates';
 
 const MOST_MONTHS = 24;
+
+export const WHEN = ['date', 'time', 'lastDate'];
 
 export const REPEATS = {
   weekly: { label: 'Every week', weeks: 1 },
@@ -26,20 +36,31 @@ export const repeatSchema = z.object({ repeat: seriesFields.repeat, repeatUntil:
 export const withRepeats = (schema) => schema.extend({ ...repeatSchema.shape, following: flag });
 
 /** A month too short for the day has it on its last. */
-const dateAfter = (date, weeks, repeat) =>
+export const dateAfter = (date, weeks, repeat) =>
   repeat === 'monthly' ? addMonths(date, Math.round(weeks / REPEATS.monthly.weeks)) : addDays(date, weeks * 7);
 
 /** The dates of `item` once it starts on `date`. A range keeps its length. */
-const startingOn = (item, date) => ({ date, ...(item.lastDate && { lastDate: addDays(date, daysBetween(item.date, item.lastDate)) }) });
+export const startingOn = (item, date) => ({ date, ...(item.lastDate && { lastDate: addDays(date, daysBetween(item.date, item.lastDate)) }) });
 
 /** The values that a user gives an item of a series, the empty ones as null. */
-const ownValuesOf = (item) => {
+export const ownValuesOf = (item) => {
   const { fields, quiet } = describeEntity(item.entity);
   const names = Object.keys(fields).filter((name) => name !== 'state' && !quiet.includes(name));
   return Object.fromEntries(names.map((name) => [name, item[name] ?? null]));
 };
 
-export const followersOf = (item, series) => series.filter(({ seriesWeek }) => seriesWeek > item.seriesWeek);
+const isScheduled = ({ state }) => state === 'scheduled';
+
+const isAfter = (one, other) => (momentKey(one) === momentKey(other) ? one.seriesWeek > other.seriesWeek : momentKey(one) > momentKey(other));
+
+/** By their dates as they now stand. */
+export const followersOf = (item, members) =>
+  sortBy(
+    members.filter((member) => member.id !== item.id && member.entity === item.entity && isAfter(member, item)),
+    momentKey
+  );
+
+const pendingAfter = (item, { members }) => followersOf(item, members).filter(({ state }) => state !== 'held');
 
 /** Why `item` cannot repeat so, as a Refusal. */
 export const faultOfRepeat = (item, { repeat, repeatUntil }) => {
@@ -53,84 +74,107 @@ export const faultOfRepeat = (item, { repeat, repeatUntil }) => {
   return repeatUntil < soonest ? new Refusal('That is too soon for it to repeat. Choose a later date.', 'repeatUntil') : undefined;
 };
 
-/** The one that a longer series carries on from: the last still in its place or, if a short month pulled that in, the one before. */
-const patternOf = (item, series) => {
-  const inPlace = series.filter(({ movedAlone, repeat }) => !movedAlone && repeat === item.repeat).slice(-2);
-  const last = inPlace[inPlace.length - 1] ?? item;
+/** The one that a longer series counts on from: the last still in its place or, if a short month pulled that in, the one before. */
+const patternOf = (item, { members, deleted }) => {
+  const isInPlace = ({ movedAlone, repeat }) => !movedAlone && repeat === item.repeat;
+  const sources = [members.filter(isScheduled), members, deleted].map((some) => some.filter(isInPlace));
+  const [last, previous = last] = [...(sources.find(({ length }) => length) ?? [item])].reverse();
   const isPulledIn = item.repeat === 'monthly' && last.date === monthBounds(last.date)[1];
-  return isPulledIn ? maxBy([last, ...inPlace], ({ date }) => date.slice(8)) : last;
-};
-
-const placesAfter = (pattern, { repeat, repeatUntil }) => {
-  const places = [];
-  const step = REPEATS[repeat].weeks;
-  for (let weeks = step; dateAfter(pattern.date, weeks, repeat) <= repeatUntil; weeks += step) {
-    places.push({ seriesWeek: (pattern.seriesWeek ?? 0) + weeks, date: dateAfter(pattern.date, weeks, repeat) });
-  }
-  return places;
+  return isPulledIn ? maxBy([last, previous], ({ date }) => date.slice(8)) : last;
 };
 
 /**
- * What makes `item` repeat by `rule` from now on, given its `series` in order: { add: [values], change: [{ item, values }],
- * remove: [item] }. With no `repeat`, the series ends here. One that was held is left as it is.
+ * What the series says at its end, apart from when. An imported date does not know what was changed on it alone, so a value counts only
+ * if two dates in a row have it, or it was given to those that follow.
  */
-export const planRepeat = (item, series, rule) => {
-  const { repeat } = rule;
-  const followers = followersOf(item, series);
-  const pending = followers.filter(({ state }) => state !== 'held');
-  if (!repeat) return { add: [], change: [], remove: pending };
+const valuesOfSeries = (item, { members, changes }) => {
+  const sources = [members.filter(isScheduled), members, [item]].find(({ length }) => length);
+  const said = sources.map((member) => ({
+    ...omit(ownValuesOf(member), WHEN),
+    ...member.ofSeries,
+    ...(member.conflicts?.shared && { shared: false }),
+    caseId: member.caseId,
+  }));
+  const passedOn = Object.assign({}, ...changes.map(({ values }) => values));
+  const counts = (name) => (values, index) => [passedOn, said[index - 1] ?? values].some((other) => isEqual(other[name], values[name]));
+  return mapValues(said[0], (_, name) => findLast(said, counts(name))[name]);
+};
 
-  const seriesId = item.seriesId ?? item.id;
-  const copyOf = (pattern, { seriesWeek, date }) => ({ ...ownValuesOf(pattern), ...startingOn(pattern, date), seriesId, seriesWeek, repeat });
+/** What a date that was cut off takes of its series' `values` as it comes back. What its user gave it stays. */
+const onReturn = (former, values, { changes }) => {
+  const isOwnText = (name) => typeof former[name] === 'string' && !changes.some(({ was }) => was[name] === former[name]);
+  const isOwn = (name) =>
+    WHEN.includes(name) ? former.movedAlone || !isScheduled(former) : name !== 'repeat' && (name in (former.ofSeries ?? {}) || isOwnText(name));
+  return { date: former.date, ...omitBy(values, (_, name) => isOwn(name)) };
+};
 
-  if ([item, ...followers].every((member) => member.repeat === repeat)) {
-    const pattern = patternOf(item, series);
-    const last = followers[followers.length - 1] ?? item;
-    const later = placesAfter(pattern, rule).filter(({ seriesWeek }) => seriesWeek > last.seriesWeek);
-    return { add: later.map((place) => copyOf(pattern, place)), change: [], remove: pending.filter(({ date }) => date > rule.repeatUntil) };
-  }
+const placeAt = (pattern, seriesWeek, repeat) => ({ seriesWeek, date: dateAfter(pattern.date, seriesWeek - pattern.seriesWeek, repeat) });
 
-  const places = placesAfter(item, rule);
-  const [wanted, present] = [keyBy(places, 'seriesWeek'), keyBy(followers, 'seriesWeek')];
-  const staying = followers.filter(({ seriesWeek, state }) => wanted[seriesWeek] || state === 'held');
-  const redate = (member) => member.state === 'scheduled' && !member.movedAlone && startingOn(member, wanted[member.seriesWeek].date);
+const placesAfter = (pattern, { repeat, repeatUntil }) => {
+  const places = [];
+  const next = ({ seriesWeek }) => placeAt(pattern, seriesWeek + REPEATS[repeat].weeks, repeat);
+  for (let place = next(pattern); place.date <= repeatUntil; place = next(place)) places.push(place);
+  return places;
+};
+
+/** { add, leftOut } for the empty `places` of a series. */
+const fill = (places, { item, series, pattern }, { repeat, repeatUntil }) => {
+  const shared = { ...pick(ownValuesOf(pattern), WHEN), ...valuesOfSeries(item, series), seriesId: item.seriesId ?? item.id, repeat };
+  const formers = keyBy(sortBy(series.deleted, ['leftOut', 'deletedAt']), 'seriesWeek');
+  const filled = places.map(({ seriesWeek, date }) => {
+    const values = { ...shared, ...startingOn(pattern, date), seriesWeek };
+    const former = formers[seriesWeek];
+    const isSame = former && (former.repeat === repeat || former.date === date);
+    return isSame ? { former, values: onReturn(former, values, series) } : { values };
+  });
+  const due = filled.filter(({ values: { seriesWeek, date } }) => date <= repeatUntil && (date > item.date || seriesWeek > item.seriesWeek));
+  const [leftOut, add] = partition(sortBy(due, 'values.date'), 'former.leftOut');
+  return { add, leftOut: leftOut.map(({ former }) => former) };
+};
+
+const changeEnd = (item, series, rule) => {
+  const pattern = patternOf(item, series);
+  const taken = [item, ...series.members].map(({ seriesWeek }) => seriesWeek);
+  const vacated = series.deleted.filter(({ repeat, seriesWeek }) => repeat === rule.repeat && !taken.includes(seriesWeek));
+  const places = [
+    ...vacated.map(({ seriesWeek }) => placeAt(pattern, seriesWeek, rule.repeat)),
+    ...placesAfter(pattern, rule).filter(({ seriesWeek }) => seriesWeek > Math.max(...taken)),
+  ];
   return {
-    add: places.filter(({ seriesWeek }) => !present[seriesWeek]).map((place) => copyOf(item, place)),
-    change: [
-      { item, values: { seriesId, seriesWeek: item.seriesWeek ?? 0, repeat, movedAlone: null } },
-      ...staying.map((member) => ({ item: member, values: { repeat, ...redate(member) } })),
-    ],
-    remove: pending.filter(({ seriesWeek }) => !wanted[seriesWeek]),
+    ...fill(uniqBy(places, 'seriesWeek'), { item, series, pattern }, rule),
+    change: [],
+    remove: pendingAfter(item, series).filter(({ date }) => date > rule.repeatUntil),
   };
 };
 
-const WHEN = ['date', 'time', 'lastDate'];
-
-const changesTo = (shown, values) => {
-  const before = ownValuesOf(shown);
-  return pickBy(values, (value, name) => name in before && !isEqual(value ?? null, before[name]));
+const changeRhythm = (item, series, rule) => {
+  const { repeat } = rule;
+  const followers = followersOf(item, series.members);
+  const ownWeek = item.seriesWeek ?? 0;
+  // One that was moved past others counts on from the last of their places.
+  const pattern = { ...item, seriesWeek: Math.max(ownWeek, ...difference(series.members, followers).map(({ seriesWeek }) => seriesWeek)) };
+  const places = placesAfter(pattern, rule);
+  const wanted = keyBy(places, 'seriesWeek');
+  const remove = pendingAfter(item, series).filter(({ seriesWeek }) => !wanted[seriesWeek]);
+  const redate = (member) => isScheduled(member) && !member.movedAlone && startingOn(member, wanted[member.seriesWeek].date);
+  return {
+    ...fill(differenceBy(places, followers, 'seriesWeek'), { item, series, pattern }, rule),
+    change: [
+      { item, values: { seriesId: item.seriesId ?? item.id, seriesWeek: ownWeek, repeat, movedAlone: pattern.seriesWeek > ownWeek || null } },
+      ...difference(followers, remove).map((member) => ({ item: member, values: { repeat, ...redate(member) } })),
+    ],
+    remove,
+  };
 };
 
-/** Whether giving a `member` these `values` would replace any of its words. */
-export const hasOtherText = (member, values) =>
-  Object.keys(changesTo(member, values)).some((name) => typeof member[name] === 'string' && !WHEN.includes(name));
-
-export const movesIt = (shown, values) => WHEN.some((name) => name in changesTo(shown, values));
-
-/** What a later `member` takes when `shown` is given `values` with those that follow. One that was moved alone keeps its date and time. */
-export const carryOver = (shown, values, member) => {
-  const changes = changesTo(shown, values);
-  const carried = pickBy(changes, (_, name) => !WHEN.includes(name));
-  for (const name of describeEntity(shown.entity).sets.filter((set) => set in changes)) {
-    const isDropped = (id) => shown[name].includes(id) && !changes[name].includes(id);
-    carried[name] = [...new Set([...member[name], ...changes[name].filter((id) => !shown[name].includes(id))])].filter((id) => !isDropped(id));
-  }
-  if (!movesIt(shown, values)) return carried;
-  // Its length goes with its time: a whole day has none.
-  if (member.movedAlone) return pickBy(carried, (value, name) => name !== 'durationMin' || (value && member.time));
-
-  const moved = { ...shown, ...changes };
-  const onPattern = member.repeat === shown.repeat && dateAfter(moved.date, member.seriesWeek - shown.seriesWeek, shown.repeat);
-  const date = changes.date ? onPattern || addDays(member.date, daysBetween(shown.date, moved.date)) : member.date;
-  return { ...carried, ...pick(changes, 'time', 'lastDate'), ...startingOn(moved, date) };
+/**
+ * What makes `item` repeat by `rule` from now on, given what `readSeries` read: { add: [{ values, former }], change: [{ item, values }],
+ * remove: [item], leftOut: [item] }. With no `repeat`, the series ends here. One that was held is left as it is.
+ */
+export const planRepeat = (item, { members = [], deleted = [], changes = [] }, rule) => {
+  const isAlike = ({ entity }) => entity === item.entity;
+  const series = { members: members.filter(isAlike), deleted: deleted.filter(isAlike), changes };
+  if (!rule.repeat) return { add: [], change: [], remove: pendingAfter(item, series), leftOut: [] };
+  const keepsRhythm = [item, ...pendingAfter(item, series)].every(({ repeat }) => repeat === rule.repeat);
+  return (keepsRhythm ? changeEnd : changeRhythm)(item, series, rule);
 };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
 import { date, duration, ids, optional, reminderOffset, text, time } from './fields';
 import { phrasesOf } from './parts/phrases';
-import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './parts/series';
+import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookups } from './parts/series';
 
 const person = z.object({ id: z.uuid(), name: z.string(), email: z.string() });
 
@@ -32,6 +32,6 @@ export default {
   status: (record) => record.state,
   sortKey: momentKey,
   searchText: (record) => [record.subject, record.place].join(' '),
-  lookups: (record) => [seriesLookup(record)],
+  lookups: seriesLookups,
   tallies: (record) => phrasesOf(record, 'place'),
 };

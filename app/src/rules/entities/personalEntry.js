@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addMonths, momentKey } from '../calendar/dates';
 import { date, duration, flag, LIMITS, optional, reminderOffset, text, time } from './fields';
 import { phrasesOf } from './parts/phrases';
-import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookup } from './parts/series';
+import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookups } from './parts/series';
 
 /** [{ date, lastDate }]: the days that it covers, and any others that another device gave it meanwhile. */
 export const rangesOf = (entry) =>
@@ -45,6 +45,6 @@ export default {
   status: (record) => record.state,
   sortKey: momentKey,
   searchText: (record) => [record.title, record.place, record.details].join(' '),
-  lookups: (record) => [seriesLookup(record), ...monthsAway(record).map((month) => ['awayIn', month])],
+  lookups: (record) => [...seriesLookups(record), ...monthsAway(record).map((month) => ['awayIn', month])],
   tallies: (record) => phrasesOf(record, 'place'),
 };

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import without from 'lodash/without';
 import FormScreen from '../../components/form/FormScreen';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
@@ -8,7 +9,8 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
 import { useOfferToTell } from '../../state/invitations';
-import { setRepeat, useSeries } from '../../state/series';
+import { setRepeat, undoRepeat, useSeries } from '../../state/series';
+import { useToast } from '../../state/ui/feedback';
 import RepeatFields from './RepeatFields';
 
 const Form = ({ item, series }) => {
@@ -16,22 +18,24 @@ const Form = ({ item, series }) => {
   const formats = useFormats();
   const offerToTell = useOfferToTell();
   const legalCase = useRecord(item.caseId);
-  const leave = ({ change, remove }) => {
+  const toast = useToast();
+  const name = nameItem(item, legalCase, formats);
+  const leave = (done) => {
     go.back();
-    return offerToTell(
-      [...change.map((each) => each.item), ...remove].map(({ id }) => id).filter((id) => id !== item.id),
-      { onlyOff: false }
-    );
+    const changedIds = [...Object.keys(done.after), ...done.removedIds];
+    const about = [...changedIds, ...done.addedIds];
+    if (about.length) toast(`Repeat changed: ${name}`, { label: 'Undo', about, onPress: () => undoRepeat(done) });
+    return offerToTell(without(changedIds, item.id), { onlyOff: false });
   };
   return (
     <FormScreen
       title="Change repeat"
       schema={repeatSchema}
-      initial={{ repeat: item.repeat, repeatUntil: maxBy(series, 'date').date }}
+      initial={{ repeat: item.repeat, repeatUntil: maxBy(series.members, 'date').date }}
       onSave={(rule) => setRepeat(item.id, rule)}
       onSaved={leave}
       leadsOn={() => true}>
-      <Text variant="strong">{nameItem(item, legalCase, formats)}</Text>
+      <Text variant="strong">{name}</Text>
       <Text tone="muted">This changes the dates after this one. Those before it stay.</Text>
       <RepeatFields item={item} series={series} />
     </FormScreen>
@@ -41,7 +45,7 @@ const Form = ({ item, series }) => {
 const ChangeRepeat = ({ route }) => {
   const item = useRecord(route.params.id);
   const series = useSeries(item?.seriesId);
-  return <Loaded record={item && (series?.length ? item : undefined)}>{() => <Form item={item} series={series} />}</Loaded>;
+  return <Loaded record={item && (series?.members.length ? item : undefined)}>{() => <Form item={item} series={series} />}</Loaded>;
 };
 
 export default ChangeRepeat;

@@ -24,19 +24,24 @@ const DatesAway = ({ dates }) => {
   return <Notice tone="warning" message={`You are away on ${away.slice(0, MOST_NAMED).map(formats.date).join(', ')}${more}. You can still save.`} />;
 };
 
-const describePlan = ({ add, change, remove }, formats) => {
+const describePlan = ({ add, change, remove, leftOut }, formats) => {
   const moved = change.filter(({ item, values }) => values.date && values.date !== item.date);
+  const name = (items) => {
+    const dates = items.map(({ date }) => formats.date(date));
+    return dates.length > MOST_NAMED ? `${dates[0]} – ${dates[dates.length - 1]}` : dates.join(', ');
+  };
   return [
-    add.length > 0 && `Adds ${plural(add.length, 'later date')}, up to ${formats.date(add[add.length - 1].date)}.`,
+    add.length > 0 && `Adds ${plural(add.length, 'later date')}, up to ${formats.date(add[add.length - 1].values.date)}.`,
+    leftOut.length > 0 && `Leaves out what you deleted: ${name(leftOut)}.`,
     moved.length > 0 && `Moves ${plural(moved.length, 'later date')}.`,
-    remove.length > 0 && `Deletes ${plural(remove.length, 'later date')}.`,
+    remove.length > 0 && `Deletes ${plural(remove.length, 'later date')}: ${name(remove)}.`,
   ]
     .filter(Boolean)
     .join(' ');
 };
 
 /** How often `item` repeats and until when, with what that would do to its `series`. A form's own date comes before the item's. */
-const RepeatFields = ({ item: stored, series = [] }) => {
+const RepeatFields = ({ item: stored, series = {} }) => {
   const formats = useFormats();
   const { setValue } = useFormContext();
   const { field, fieldState } = useController({ name: 'repeat' });
@@ -61,7 +66,7 @@ const RepeatFields = ({ item: stored, series = [] }) => {
         <Choices name="Repeat" options={options} value={field.value ?? null} onChange={choose} />
       </Field>
       {Boolean(field.value) && <MomentField name="repeatUntil" label="Until" hint={outcome} />}
-      {plan?.add?.length > 0 && <DatesAway dates={plan.add.map(({ date }) => date)} />}
+      {plan?.add?.length > 0 && <DatesAway dates={plan.add.map(({ values }) => values.date)} />}
     </>
   );
 };

@@ -1,15 +1,17 @@
+import sortBy from 'lodash/sortBy';
 import Row from '../../components/layout/Row';
+import { momentKey } from '../../rules/calendar/dates';
 import { REPEATS } from '../../rules/calendar/repeats';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useSeries } from '../../state/series';
+import { useMembers } from '../../state/series';
 
 /** Where an item stands in its series. It leads to changing how that goes on. */
 const RepeatRow = ({ item, canChange = true }) => {
   const go = useGo();
   const formats = useFormats();
-  const series = useSeries(item.seriesId);
-  const place = series?.findIndex(({ id }) => id === item.id) + 1;
+  const series = sortBy(useMembers(item.seriesId), momentKey);
+  const place = series.findIndex(({ id }) => id === item.id) + 1;
   if (!place) return null;
   return (
     <Row

@@ -7,7 +7,6 @@ import { useGo } from '../../state/core/navigation';
 import { useOfferToTell } from '../../state/invitations';
 import { removeAll, setStates, undeleteAll, useFollowers } from '../../state/series';
 import { useAsk, useToast } from '../../state/ui/feedback';
-import { useUndoable } from '../../state/ui/useUndoable';
 
 const idsOf = (items) => items.map(({ id }) => id);
 
@@ -16,7 +15,6 @@ export const useItemActions = (item, legalCase) => {
   const go = useGo();
   const ask = useAsk();
   const toast = useToast();
-  const offerUndo = useUndoable();
   const offerToTell = useOfferToTell();
   const followers = useFollowers(item).filter(({ state }) => state !== 'held');
   const { label } = describeEntity(item.entity);
@@ -43,8 +41,8 @@ export const useItemActions = (item, legalCase) => {
     const alike = followers.filter((member) => member.state === item.state);
     const items = await choose(verb, alike);
     if (!items) return;
-    await setStates(items, state);
-    await offerUndo(report(done, items), items, ['state']);
+    const saved = await setStates(items, state);
+    toast(report(done, items), { label: 'Undo', about: idsOf(items), onPress: () => setStates(saved, item.state) });
     // The screen itself says what this one's attendees have not heard.
     if (items.length > 1) await offerToTell(idsOf(items), { onlyOff: false });
   };

@@ -1,38 +1,76 @@
 // What meetings and personal entries share: they may repeat, and be changed alone or with those that follow.
+import isEmpty from 'lodash/isEmpty';
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import { v5 as derivedId } from 'uuid';
-import { carryOver, faultOfRepeat, followersOf, hasOtherText, movesIt, planRepeat } from '../../../rules/calendar/repeats';
+import { faultOfRepeat, followersOf, planRepeat } from '../../../rules/calendar/repeats';
+import { carryOver, changesTo, describeChange, describeLengthening, marksFor } from '../../../rules/calendar/seriesChanges';
 import { Refusal } from '../../../rules/refusal';
-import { getRecord, lookUp } from '../records';
+import { changesIn, readSeries } from '../../store/series';
+import { getRecord, getRecords, lookUp } from '../records';
+import { putBack } from '../undo';
+
+const idsOf = (records) => records.map(({ id }) => id);
 
 /** The live records of a series, in order. */
 export const listSeries = async (db, seriesId) => (seriesId ? sortBy(await lookUp(db, 'series', seriesId), 'seriesWeek') : []);
 
-const listFollowers = async (db, item) => followersOf(item, await listSeries(db, item.seriesId));
-
-/**
- * One that was deleted comes back, with its notes and with what its attendees were told. If that would overwrite a text of its own,
- * it stays in Recently deleted, and another takes its place.
- */
-const addMember = async (draft, item, values, id) => {
+/** Gives its id. A date that has become another kind of item keeps its place, and none is made. */
+const addMember = async (draft, { entity, caseId, ...values }, id = derivedId(String(values.seriesWeek), values.seriesId)) => {
   const former = await draft.slot(id);
-  if (!former) return draft.create(item.entity, values, { id, parentId: item.caseId });
-  if (hasOtherText(former.stored, values)) return addMember(draft, item, values, derivedId('again', id));
-  await draft.undelete(id);
-  return draft.update(await getRecord(draft, id), { ...values, state: 'scheduled', movedAlone: null });
+  if (!former) return draft.create(entity, values, { id, parentId: caseId });
+  return former.stored.deletedAt && addMember(draft, { entity, caseId, ...values }, derivedId('again', id));
 };
 
-/** Makes a record repeat by `rule` ({ repeat, repeatUntil }) from its own date on. Returns what `planRepeat` planned. */
+/** A date that is deleted by itself stays out of its series, however that is shortened and lengthened. */
+export const removeAll = async (draft, ids) => {
+  for (const id of ids) await draft.remove(id);
+  const only = ids.length === 1 && (await draft.existing(ids[0]));
+  if (only && only.stored.seriesId) draft.put(only, { leftOut: true }, () => true);
+};
+
+export const undeleteAll = async (draft, ids) => {
+  for (const id of ids) await draft.undelete(id);
+};
+
+/**
+ * Makes a record repeat by `rule` ({ repeat, repeatUntil }) from its own date on. Returns { addedIds, removedIds, before, after },
+ * the last two being the records that it changed.
+ */
 export const setRepeat = async (draft, id, rule) => {
   const item = await getRecord(draft, id);
   if (!item) throw new Refusal('This is no longer in the planner.');
   const fault = faultOfRepeat(item, rule);
   if (fault) throw fault;
-  const plan = planRepeat(item, await listSeries(draft, item.seriesId), rule);
+  const series = await readSeries(draft, item.seriesId ?? id);
+  const plan = planRepeat(item, series, rule);
+  const added = describeLengthening(series, draft.stamp);
+
   for (const member of plan.remove) await draft.remove(member.id);
   for (const change of plan.change) await draft.update(change.item, change.values);
-  for (const values of plan.add) await addMember(draft, item, values, derivedId(String(values.seriesWeek), values.seriesId));
-  return plan;
+  const addedIds = [];
+  for (const { former, values } of plan.add) {
+    if (former) {
+      await draft.undelete(former.id);
+      await draft.update(await getRecord(draft, former.id), { ...values, added });
+    }
+    addedIds.push(former?.id ?? (await addMember(draft, { ...values, entity: item.entity, added })));
+  }
+  const before = plan.change.map((change) => change.item);
+  return { addedIds: addedIds.filter(Boolean), removedIds: idsOf(plan.remove), before, after: await getRecords(draft, idsOf(before)) };
+};
+
+/** Takes what `setRepeat` returned. */
+export const undoRepeat = async (draft, { addedIds, removedIds, ...changed }) => {
+  for (const id of Object.keys(await getRecords(draft, addedIds))) await draft.remove(id);
+  await putBack(draft, changed, ['date', 'lastDate', 'seriesId', 'seriesWeek', 'repeat', 'movedAlone']);
+  await undeleteAll(draft, removedIds);
+};
+
+/** Remembers that `values` were given to `shown` and all that follow it, for the dates that another device may be adding. */
+const noteChange = async (draft, shown, values) => {
+  const change = describeChange(shown, values, await readSeries(draft, shown.seriesId), draft.stamp);
+  await draft.annotate(shown.id, { seriesChanges: [...changesIn([await draft.existing(shown.id)]), change] });
 };
 
 /**
@@ -42,23 +80,24 @@ export const setRepeat = async (draft, id, rule) => {
 export const saveInSeries = async (draft, shown, { repeat, repeatUntil, following, ...values }, save) => {
   if (!shown?.seriesId) {
     const id = await save(values);
-    return { id, others: [], added: repeat ? (await setRepeat(draft, id, { repeat, repeatUntil })).add.length : 0 };
+    return { id, others: [], added: repeat ? (await setRepeat(draft, id, { repeat, repeatUntil })).addedIds.length : 0 };
   }
-  const followers = following ? (await listFollowers(draft, shown)).filter(({ state }) => state === 'scheduled') : [];
-  await save(movesIt(shown, values) ? { ...values, movedAlone: !following || (values.date === shown.date && shown.movedAlone) || null } : values);
-  for (const member of followers) await draft.update(member, carryOver(shown, values, member));
-  return { id: shown.id, others: followers.map(({ id }) => id), added: 0 };
+  const changes = changesTo(shown, values);
+  const followers = following ? followersOf(shown, await listSeries(draft, shown.seriesId)).filter(({ state }) => state === 'scheduled') : [];
+  await save({ ...values, ...marksFor(shown, changes, following) });
+  for (const member of followers)
+    await draft.update(member, { ...carryOver(shown, changes, member), ...pick(marksFor(member, changes, following), 'ofSeries') });
+  if (following && !isEmpty(changes)) await noteChange(draft, { ...shown, state: 'scheduled' }, changes);
+  return { id: shown.id, others: idsOf(followers), added: 0 };
 };
 
-/** Writes the dates again, so that a move made on another device meanwhile comes up for review. */
+/**
+ * For one item, or one and those that follow it. Writes the dates again, so that a move made on another device meanwhile comes up
+ * for review. Returns them as they then are.
+ */
 export const setStates = async (draft, shownItems, state) => {
   for (const shown of shownItems) await draft.update(shown, { state }, { rewrite: ['startsAt'] });
-};
-
-export const removeAll = async (draft, ids) => {
-  for (const id of ids) await draft.remove(id);
-};
-
-export const undeleteAll = async (draft, ids) => {
-  for (const id of ids) await draft.undelete(id);
+  if (shownItems.length > 1) await noteChange(draft, shownItems[0], { state });
+  const saved = await getRecords(draft, idsOf(shownItems));
+  return shownItems.map(({ id }) => saved[id]);
 };

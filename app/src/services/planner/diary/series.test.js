@@ -8,7 +8,7 @@ import { saveMeeting } from './meetings';
 import { addNote } from '../notes';
 import { savePersonalEntry } from './personalEntries';
 import { getRecord, listChildren } from '../records';
-import { listSeries, removeAll, setRepeat, setStates } from './series';
+import { listSeries, removeAll, setRepeat, setStates, undoRepeat } from './series';
 import { listDeleted } from '../trash';
 
 const MEETING = { subject: 'Review', date: '2027-03-01', time: '10:00', durationMin: 30, attendeeIds: [] };
@@ -115,13 +115,68 @@ test('a series that is cut short and made longer again gets its notes back', asy
   expect(await listChildren(series.store, { parentId: last.id, entity: 'note' })).toMatchObject([{ text: 'Year end' }]);
 });
 
-test('one that was cut off with a text of its own stays in Recently deleted when the series is made longer again', async () => {
-  const series = await book(WEEKLY);
+const TUESDAYS = { date: '2027-01-12', repeat: 'weekly', repeatUntil: '2027-02-09' };
+
+test('"No more" goes by the dates as they stand, and can be undone', async () => {
+  const series = await book(TUESDAYS);
+  await series.save(1, { date: '2027-01-28' });
+  const done = await series.repeat(1, { repeat: null });
+  expect(await series.days()).toEqual(['01-12', '01-28', '01-26']);
+  await series.store.write((draft) => undoRepeat(draft, done));
+  expect(await series.days()).toEqual(['01-12', '01-28', '01-26', '02-02', '02-09']);
+  await series.save(1, { place: 'Chambers', following: true });
+  expect((await series.all()).map(({ place }) => place)).toEqual([undefined, 'Chambers', undefined, 'Chambers', 'Chambers']);
+});
+
+test('another rhythm from a date that was moved past others leaves those, and can be undone', async () => {
+  const series = await book(TUESDAYS);
+  await series.save(1, { date: '2027-01-28' });
+  const done = await series.repeat(1, { repeat: 'fortnightly', repeatUntil: '2027-02-25' });
+  expect(await series.days()).toEqual(['01-12', '01-28', '01-26', '02-11', '02-25']);
+  await series.store.write((draft) => undoRepeat(draft, done));
+  expect(await series.days()).toEqual(['01-12', '01-28', '01-26', '02-02', '02-09']);
+});
+
+test.each([[[0]], [[1]], [[0, 1]]])('new dates copy the series, and not dates %j that were changed alone', async (changed) => {
+  const store = await openTestStore();
+  const entry = { title: 'Therapy', date: '2027-03-01', shared: false };
+  const { id } = await store.write((draft) => savePersonalEntry(draft, null, { ...entry, repeat: 'weekly', repeatUntil: '2027-03-08' }));
+  const series = seriesOn(store, id);
+  for (const index of changed) {
+    const shown = await series.at(index);
+    await store.write((draft) => savePersonalEntry(draft, shown, { ...shown, title: 'Lecture', shared: true }));
+  }
+  await series.repeat(1, WEEKLY);
+  expect((await series.all()).slice(2)).toMatchObject(Array(3).fill({ title: 'Therapy', shared: false }));
+});
+
+test('nor do they copy an imported date that differs from the rest', async () => {
+  const series = await book({ repeat: 'weekly', repeatUntil: '2027-03-15' });
+  const last = await series.at(2);
+  await series.store.write((draft) => draft.update(last, { subject: 'Experts' }));
+  await series.repeat(2, WEEKLY);
+  expect((await series.at(4)).subject).toBe('Review');
+});
+
+test('dates that are cut off come back as their user left them, with what the series was given meanwhile', async () => {
+  const rule = { repeat: 'weekly', repeatUntil: '2027-04-05' };
+  const series = await book({ ...rule, place: 'Office' });
+  const [, cancelled, , deleted] = await series.all();
+  await series.save(2, { date: '2027-03-17', time: '16:00' });
   await series.save(4, { place: 'At the expert’s' });
-  await series.repeat(3, { repeat: null });
-  await series.repeat(3, WEEKLY);
-  expect([(await series.days()).length, (await series.at(4)).place]).toEqual([5, undefined]);
-  expect(await listDeleted(series.store, 9)).toMatchObject([{ record: { place: 'At the expert’s' } }]);
+  await series.store.write((draft) => setStates(draft, [cancelled], 'cancelled'));
+  await series.store.write((draft) => removeAll(draft, [deleted.id]));
+  await series.repeat(0, { repeat: null });
+  await series.save(0, { time: '11:00', place: 'Chambers', following: true });
+  await series.repeat(0, rule);
+  expect((await series.all()).map(({ date, time, place, state }) => [date.slice(5), time, place, state])).toEqual([
+    ['03-01', '11:00', 'Chambers', 'scheduled'],
+    ['03-08', '10:00', 'Chambers', 'cancelled'],
+    ['03-17', '16:00', 'Chambers', 'scheduled'],
+    ['03-29', '11:00', 'At the expert’s', 'scheduled'],
+    ['04-05', '11:00', 'Chambers', 'scheduled'],
+  ]);
+  expect(await listDeleted(series.store, 9)).toMatchObject([{ record: { id: deleted.id } }]);
 });
 
 test('it can become rarer from one date on', async () => {
@@ -211,6 +266,57 @@ describe('on two devices', () => {
       numRuns: 8,
       examples: [['2027-01-31', 'monthly', [1, 4], [3]]],
     });
+  });
+
+  const LONGER = { repeat: 'weekly', repeatUntil: '2027-04-12' };
+  const cancelFrom = async (series, index) => {
+    const items = (await series.all()).slice(index);
+    await series.store.write((draft) => setStates(draft, items, 'cancelled'));
+  };
+
+  test.each([
+    ['changes', (series) => series.save(1, { place: 'Chambers', following: true }), { date: '2027-04-12', place: 'Chambers' }],
+    ['moves', (series) => series.save(1, { date: '2027-03-10', time: '15:00', following: true }), { date: '2027-04-14', time: '15:00' }],
+    ['cancels', (series) => cancelFrom(series, 1), { state: 'cancelled' }],
+    [
+      'moves and then cancels',
+      (series) => series.save(1, { date: '2027-03-10', following: true }).then(() => cancelFrom(series, 2)),
+      { date: '2027-04-14', state: 'cancelled' },
+    ],
+    ['changes only the last date of', (series) => series.save(4, { subject: 'Experts' }), { subject: 'Review' }],
+  ])('one %s it while the other makes it longer', async (_, change, expected) => {
+    const { here, there, sync } = await practice(undefined, WEEKLY);
+    await change(here);
+    await there.repeat(0, LONGER);
+    await sync();
+    expect(await there.at(6)).toMatchObject(expected);
+    expect(await here.all()).toEqual(await there.all());
+    expect((await here.all()).filter(({ conflicts }) => conflicts)).toEqual([]);
+
+    await there.save(6, { date: '2027-04-16', place: 'Court' });
+    await sync();
+    expect(await here.at(6)).toMatchObject({ date: '2027-04-16', place: 'Court' });
+    expect((await here.at(6)).conflicts).toBeUndefined();
+  });
+
+  test('a new date that was given its own place meanwhile is asked about', async () => {
+    const { here, there, sync } = await practice(undefined, WEEKLY);
+    await here.save(0, { place: 'Chambers', following: true });
+    await there.repeat(0, LONGER);
+    await there.save(6, { place: 'Court' });
+    await sync();
+    expect((await here.at(6)).conflicts.place.map(({ value }) => value)).toEqual(['Chambers', 'Court']);
+  });
+
+  test('one makes it private while the other makes it longer: the new dates are private', async () => {
+    const { a, b } = await openPair(server.url);
+    const { id } = await a.store.write((draft) => savePersonalEntry(draft, null, { title: 'Therapy', date: '2027-03-01', shared: true, ...WEEKLY }));
+    await syncAll(a, b);
+    const shown = await a.get(id);
+    await a.store.write((draft) => savePersonalEntry(draft, shown, { ...shown, shared: false, following: true }));
+    await seriesOn(b.store, id).repeat(0, LONGER);
+    await syncAll(b, a);
+    expect((await listSeries(b.store, id)).map(({ shared }) => shared)).toEqual(Array(7).fill(false));
   });
 
   test('one repeats it weekly and the other every two weeks: no date is there twice', async () => {

@@ -6,6 +6,7 @@ import { toRecord } from '../../../rules/documents/record';
 import { writeRulesOf } from '../../derived';
 import { letOthersRun } from '../../platform/letOthersRun';
 import { passOnLateEdits } from '../../store/lateEdits';
+import { passOnSeriesChanges } from '../../store/series';
 import { mayBeUnfit } from '../../store/sql';
 import { lastStamp } from '../../store/stamps';
 import { REDOABLE, startStep } from '../../store/steps';
@@ -38,6 +39,7 @@ const reconcile = async (tx, { stamp }, merged) => {
   const spared = await spareMovedAway(tx, stamp, merged);
   await vouchForWanted(tx, stamp, merged && [...merged, ...spared]);
   await passOnLateEdits(tx, stamp);
+  await passOnSeriesChanges(tx, stamp, merged);
 };
 
 /** For a pull of one block, which needs no staging. */
