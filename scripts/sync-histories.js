@@ -1,6 +1,7 @@
 // Plays random sync histories, bundled, which is several times quicker than under Jest.
 // Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--only number [--shrink]] [--without rule]
 const fs = require('fs');
+const groupBy = require('lodash/groupBy');
 const path = require('path');
 const { parseArgs } = require('util');
 const { dependencies } = require('../package.json');
@@ -9,7 +10,8 @@ const { MUTATIONS } = require('../app/test/histories/mutations');
 const ROOT = path.join(__dirname, '..');
 const LEFT_TO_NODE = [...Object.keys(dependencies), 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
 const STAND_INS = ['@react-native-async-storage/async-storage', 'react-native-keychain'];
-const STORIES_TOLD = 4;
+
+const complaintOf = ({ story }) => /^(Invariant|\w*Error|Refusal).*/m.exec(story)?.[0].replace(/#\d+|text-\d+|\d{4}-\d\d-\d\d/g, '…');
 
 const mutating = ([file, rule, replacement]) => ({
   transform: (source, id) => {
@@ -18,6 +20,9 @@ const mutating = ([file, rule, replacement]) => ({
     return source.replace(rule, replacement);
   },
 });
+
+const SEEDED_IDS = path.join(ROOT, 'app/test/histories/seededIds.js');
+const seedingIds = { resolveId: (name, importer) => (name === 'uuid' && importer !== SEEDED_IDS ? SEEDED_IDS : undefined) };
 
 const bundle = async (mutation) => {
   const { build } = await import('rolldown');
@@ -28,7 +33,7 @@ const bundle = async (mutation) => {
     external: LEFT_TO_NODE,
     resolve: { alias: Object.fromEntries(STAND_INS.map((name) => [name, path.join(ROOT, `app/__mocks__/${name}.js`)])) },
     transform: { define: { requestIdleCallback: 'setImmediate' } },
-    plugins: mutation ? [mutating(mutation)] : [],
+    plugins: [seedingIds, mutation && mutating(mutation)],
     output: { file, format: 'cjs', codeSplitting: false },
   });
   process.on('exit', () => fs.rmSync(file));
@@ -47,8 +52,12 @@ const main = async () => {
   const { playHistories, PLAYABLE } = await bundle(MUTATIONS[values.without]);
   const [count, seed, only] = [values.count, values.seed, values.only].map((value) => value && Number(value));
   const { played, failures } = await playHistories({ count, seed, only, shrink: values.shrink, isEnough: Boolean(values.without) });
-  const shortest = failures.sort((one, other) => one.story.length - other.story.length).slice(0, STORIES_TOLD);
-  for (const { number, story } of shortest) console.log(`History ${number} of seed ${seed}:\n${story}\n`);
+  // Of the failures with one complaint, only the shortest is told.
+  const shortestFirst = failures.toSorted((one, other) => one.story.length - other.story.length);
+  for (const [complaint, alike] of Object.entries(groupBy(shortestFirst, complaintOf)))
+    console.log(
+      `History ${alike[0].number} of seed ${seed}:\n${alike[0].story}\n${complaint}: in ${alike.map(({ number }) => number).join(', ')}.\n`
+    );
   const unplayed = PLAYABLE.filter((name) => !played[name]).join(', ') || 'none';
   const failed = failures.map(({ number }) => number).join(', ');
   console.log(failed ? `Failed: ${failed}.` : `The invariants held in ${only ? 1 : count} histories from seed ${seed}. Never played: ${unplayed}.`);

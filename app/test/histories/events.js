@@ -30,7 +30,7 @@ export const EVENTS = {
       world.wait(31 * DAY_MS);
     }
     await world.server.purge();
-    world.oracle.ninetyDaysPassed();
+    world.oracle.ninetyDaysPassed(world);
   },
   copyServer: ({ server, mayRollBack }) => mayRollBack && server.takeCopy(),
   rollBackServer: ({ server }) => server.rollBack(),

@@ -1,5 +1,9 @@
 // Rules that the histories must miss: [file, the rule as it is written, what takes its place].
 const SERVICES = 'app/src/services';
+const DOCUMENT = 'app/src/rules/documents/document.js';
+const KEPT = 'keepValues(remote.edits, (edit, field) => ';
+
+const dropping = (field) => [DOCUMENT, KEPT, `${KEPT}field !== '${field}' && `];
 
 const MUTATIONS = {
   'replace-only-what-was-shown': [`${SERVICES}/store/draft.js`, 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],
@@ -12,8 +16,17 @@ const MUTATIONS = {
   'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: checkpoint.through', 'since: head'],
   'tell-a-clone-apart': [`${SERVICES}/store/stamps.js`, 'uuid().slice(0, 6)', '0'],
   'a-fate-is-written-whole': [`${SERVICES}/planner/hearings/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
-  'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, 'await draft.remove(id);', ''],
-  'notes-outlive-a-withdrawn-date': [`${SERVICES}/planner/hearings/followers.js`, 'await copyNotes(draft, successor.id, leader.id);', ''],
+  'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, '(each) => !isIn(steps, each)', '() => false'],
+  'merge-keeps-done': dropping('done'),
+  'merge-keeps-amounts': dropping('amount'),
+  'a-deletion-stands': [DOCUMENT, KEPT, `${KEPT}(field !== 'deleted' || !edit.values.deleted || heldLocally(edit, field)) && `],
+  'two-devices-make-one-series': [
+    `${SERVICES}/planner/diary/series.js`,
+    'derivedId(String(values.seriesWeek), values.seriesId)',
+    'derivedId(values.seriesWeek + draft.stamp.by, values.seriesId)',
+  ],
+  'a-disputed-note-stays-private': ['app/src/rules/sheet/items.js', '!note.conflicts?.offSheet', 'true'],
+  'a-disputed-entry-stays-private': ['app/src/rules/items/personalEntry.js', 'Boolean(entry.conflicts?.shared)', 'false'],
   'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
 };
 

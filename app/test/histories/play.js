@@ -8,6 +8,7 @@ import { act, ACTIONS } from './actions';
 import hearings from './actions/hearings';
 import items from './actions/items';
 import meetings from './actions/meetings';
+import slips from './actions/slips';
 import wholePlanner from './actions/wholePlanner';
 import { EVENTS, leaveCheckpoint } from './events';
 import { FAULTS } from './faults';
@@ -18,7 +19,7 @@ import { CRASH, openWorld } from './world';
 
 const weighing = (actions, weight) => mapValues(actions, () => weight);
 
-const ALWAYS = { editText: 6, editDate: 8, remove: 5, answer: 8, openForm: 2, saveForm: 4, addNote: 3, bringBack: 3 };
+const ALWAYS = { editText: 6, editField: 8, togglePrivate: 3, editDate: 8, remove: 5, answer: 8, openForm: 2, saveForm: 4, addNote: 3, bringBack: 3 };
 
 // Devices meet only where they work on the same few things, so each history has a theme: how it opens, and what is done most.
 const THEMES = [
@@ -28,7 +29,21 @@ const THEMES = [
   },
   {
     opening: ['addHearing', 'addTiedDeadline', 'addMeeting', 'addTodo', 'addPersonalEntry', 'addDeadlineSet'],
-    weights: { ...weighing(items, 3), ...weighing(meetings, 2), ...ALWAYS, moveSeries: 3, postpone: 3, restore: 2 },
+    weights: { ...weighing(items, 3), ...weighing(meetings, 2), ...ALWAYS, moveSeries: 3, editSeries: 3, changeRepeat: 6, postpone: 3, restore: 2 },
+  },
+  {
+    opening: ['addHearing', 'addTiedDeadline', 'addContact', 'addCase', 'addMeeting', 'addNote', 'addContact', 'addPersonalEntry', 'addCase'],
+    weights: {
+      ...weighing(slips, 12),
+      ...ALWAYS,
+      postpone: 4,
+      undoPostponement: 1,
+      markHeldWithNext: 1,
+      tick: 1,
+      linkContact: 2,
+      toggleArchive: 1,
+      restore: 2,
+    },
   },
   {
     opening: ['addHearing', 'addDeadline', 'addLedgerEntry', 'addContact'],
@@ -62,6 +77,7 @@ const historyOf = ({ opening, weights }) => {
     opening: fc.constant(['addCase', ...opening, 'backUp']),
     skews: fc.array(fc.constantFrom(0, 0, 90000, -3 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS), { minLength: 3, maxLength: 3 }),
     pullRows: fc.constantFrom(5000, 5000, 12, 4),
+    idSeed: fc.noShrink(number(1e9)),
     hasFile: oneIn(5),
     endsWithCheckpoint: oneIn(4),
     choices: fc.array(number(999), { minLength: 4, maxLength: 4 }),

@@ -1,6 +1,9 @@
 // What a user can find on a device. Every text that histories type is unique, and so is every date.
-import { isLive } from '../../src/rules/documents/record';
+import memoize from 'lodash/memoize';
+import { documentFromText } from '../../src/rules/documents/documentText';
+import { isLive, toRecord } from '../../src/rules/documents/record';
 import { describeEntity, parentIdOf } from '../../src/rules/entities';
+import { isWithdrawn } from '../../src/rules/hearings';
 import { listDeleted } from '../../src/services/planner/trash';
 
 export const textsIn = (value) => JSON.stringify(value ?? null).match(/text-\d+\b/g) ?? [];
@@ -17,22 +20,60 @@ export const dated = (id, date) => `${date} of ${id}`;
 export const isText = (value) => value.startsWith('text');
 
 /** A record's texts and dates, those of its conflicts included, and not what an invitation once said. */
-export const valuesOf = (record) => [
-  ...textsIn({ ...record, conflicts: { ...record.conflicts, fate: null }, dispute: null, invited: null, invitedTo: null }),
+export const valuesOf = memoize((record) => [
+  ...textsIn({
+    ...record,
+    conflicts: { ...record.conflicts, fate: null },
+    dispute: null,
+    invited: null,
+    invitedTo: null,
+    ofSeries: null,
+    seriesChanges: null,
+  }),
   ...datesOf(record).map((date) => dated(record.id, date)),
-];
+]);
+valuesOf.cache = new WeakMap();
 
-/** { live, shown, deleted }: records by id. `shown` is the live ones that can be reached, and `deleted` what can be brought back. */
-export const readScreen = async ({ store }) => {
-  const records = (await store.records('SELECT data FROM records')).filter(({ entity }) => entity !== 'device');
+const readRow = ({ id, entity, data, document }) => {
+  const read = documentFromText(document);
+  const [record, own] = [JSON.parse(data), toRecord({ id, entity, document: read })];
+  const lines = Object.entries(read.history ?? {}).map((line) => JSON.stringify(line));
+  // Nobody is asked when a withdrawn hearing would have been. Its rival dates are in its History.
+  return { data, document, own, lines, record: isWithdrawn(record) ? { ...record, conflicts: own.conflicts } : record };
+};
+
+/** A row that has not changed since the device's last reading gives the same objects. */
+const readRows = async ({ store, lastRead }) =>
+  (await store.all(`SELECT id, entity, data, document FROM records WHERE entity != 'device'`)).map((row) => {
+    const last = lastRead.get(row.id);
+    if (last?.data !== row.data || last.document !== row.document) lastRead.set(row.id, readRow(row));
+    return lastRead.get(row.id);
+  });
+
+/**
+ * { live, shown, deleted, own }: records by id. `shown` is the live ones that can be reached, and `deleted` what can be brought back.
+ * `own` is all of them, without what they take from other records, and `lines` has the History of each.
+ */
+export const readScreen = async (device) => {
+  const { store } = device;
+  const rows = await readRows(device);
+  const records = rows.map(({ record }) => record);
   const all = new Map(records.map((record) => [record.id, record]));
   const those = (test) => new Map([...all].filter(([, record]) => test(record)));
   const listed = records.some(({ deletedAt }) => deletedAt) ? (await listDeleted(store, 1000)).map(({ record }) => record.id) : [];
 
   const isShown = (record) => isLive(record) && (!parentIdOf(record) || isShown(all.get(parentIdOf(record))));
   const canReturn = (record) =>
-    Boolean(record?.deletedAt) && (listed.includes(record.id) || canReturn(all.get(parentIdOf(record))) || canReturn(all.get(record.previousId)));
-  return { live: those(isLive), shown: those(isShown), deleted: those(canReturn) };
+    Boolean(record?.deletedAt) &&
+    (listed.includes(record.id) ||
+      [parentIdOf(record), record.previousId, isWithdrawn(record) && record.afterId].some((id) => canReturn(all.get(id))));
+  return {
+    live: those(isLive),
+    shown: those((record) => isShown(record) && !record.mergedInto),
+    deleted: those(canReturn),
+    own: new Map(rows.map(({ own }) => [own.id, own])),
+    lines: new Map(rows.map(({ own, lines }) => [own.id, lines])),
+  };
 };
 
 export const valuesIn = (...groups) => new Set(groups.flatMap((records) => [...records.values()].flatMap(valuesOf)));

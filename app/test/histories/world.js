@@ -6,6 +6,7 @@ import { createTestAccount, deviceOn } from '../cloud';
 import { startTestServer } from '../server';
 import { connectSqlite } from '../sqlite';
 import { Oracle } from './oracle';
+import { seededBytes, seedIds } from './seededIds';
 
 export const CRASH = 'The app was killed.';
 
@@ -17,14 +18,18 @@ const openMortalDevice = async (name, session, { now, file }) => {
     ...sqlite,
     all: (sql, params) => (left-- > 0 || sql === 'ROLLBACK' ? sqlite.all(sql, params) : Promise.reject(new Error(CRASH))),
   };
-  const device = { name, session, crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
+  const device = { name, session, lastRead: new Map(), crashAfter: (count) => (left = count), restart: () => (left = Infinity) };
   device.useSession = (next) => Object.assign(device, deviceOn(device.store, next));
   device.launch = async () => Object.assign(device, deviceOn(await openStore(connection, { now }), device.session));
-  return device.launch();
+  await device.launch();
+  // SQLite draws a new store's id.
+  if (!file) await sqlite.all('UPDATE device SET id = ?', [seededBytes(8).toString('hex')]);
+  return device;
 };
 
 /** Pages are short and the row limit is low, so that a small planner meets both. `played(name)` hears of each action that took place. */
-export const openWorld = async ({ skews, pullRows, hasFile, steps }, played) => {
+export const openWorld = async ({ idSeed, skews, pullRows, hasFile, steps }, played) => {
+  seedIds(idSeed);
   let clock = Date.UTC(2027, 0, 4);
   let counter = 0;
   const now = () => (clock += 10);

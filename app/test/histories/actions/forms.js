@@ -1,5 +1,7 @@
+import filter from 'lodash/filter';
 import pick from 'lodash/pick';
 import { addDays } from '../../../src/rules/calendar/dates';
+import { followersOf } from '../../../src/rules/calendar/repeats';
 import { describeEntity } from '../../../src/rules/entities';
 import { HEADER_ID } from '../../../src/rules/entities/header';
 import { saveCase } from '../../../src/services/planner/cases';
@@ -13,6 +15,7 @@ import { savePersonalEntry } from '../../../src/services/planner/diary/personalE
 import { saveRecord } from '../../../src/services/planner/records';
 import { saveTodo } from '../../../src/services/planner/deadlines/todos';
 import { textsIn } from '../screen';
+import { editField } from './anyField';
 import { dateOf, doing, is, on, oneOf } from './picking';
 
 const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };
@@ -42,7 +45,7 @@ export const FORMS = {
   deadline: { text: 'description', fresh: (user, date) => ({ date }), save: inCase(saveDeadline) },
   todo: { text: 'description', save: inCase(saveTodo) },
   personalEntry: { text: 'title', fresh: (user, date) => ({ date, away: user.choice % 2 === 0, ...repeating(user, date) }), save: savePersonalEntry },
-  note: { text: 'text', save: plain('note') },
+  note: { text: 'text', fresh: (user) => ({ offSheet: user.choice % 4 === 0 }), save: plain('note') },
   contact: { text: 'name', save: saveContact },
   ledgerEntry: {
     text: 'description',
@@ -81,7 +84,7 @@ const isItem = ({ entity }) => Boolean(describeEntity(entity).dateField);
 
 const editText = (shown, user) => {
   const { text } = FORMS[shown.entity];
-  return edit(shown, user, { [text]: user.text() }, { replaces: [shown[text]] });
+  return edit(shown, user, { [text]: user.text() }, { replaces: textsIn(shown[text]) });
 };
 
 // A new date for a hearing that waits for one is its successor's.
@@ -108,11 +111,22 @@ export default {
   }),
 
   editText: on(hasForm, editText),
+  editField: on(hasForm, editField),
+  togglePrivate: on(is('note', 'personalEntry'), (shown, user) => editField(shown, user, shown.entity === 'note' ? 'offSheet' : 'shared')),
   editDate: on(isItem, editDate),
   editAmount: on(is('ledgerEntry'), (shown, user) => edit(shown, user, { amountMinor: 1 + user.choice })),
   moveSeries: on(
     ({ seriesId }) => seriesId,
-    (shown, user) => edit(shown, user, { date: user.date(), following: true }, { moves: true })
+    (shown, user) => edit(shown, user, { date: user.date(), following: true }, { moves: true, goesOnIn: shown.seriesId })
+  ),
+  editSeries: on(
+    ({ seriesId }) => seriesId,
+    (shown, user) => {
+      const { seriesId } = shown;
+      const later = followersOf(shown, filter([...user.screen.live.values()], { seriesId, state: 'scheduled' }));
+      const changes = { place: user.text(), ...(shown.entity === 'personalEntry' && { shared: !shown.shared }), following: true };
+      return edit(shown, user, changes, { replaces: [shown, ...later].map(({ place }) => place), goesOnIn: seriesId });
+    }
   ),
   linkContact: on(is('contact'), (shown, user) => {
     const { id } = user.pick(is('case')) ?? {};
@@ -130,6 +144,6 @@ export default {
   saveForm: (user) => {
     const { form } = user.device;
     user.device.form = undefined;
-    return form && (isItem(form) && user.choice % 2 ? editDate : editText)(form, user);
+    return form && [editText, editField, isItem(form) ? editDate : editText][user.choice % 3](form, user);
   },
 };

@@ -7,25 +7,30 @@ import { doing, is, isIn, on } from './picking';
 const isScheduled = isIn('hearing', 'scheduled');
 const LATER = '2100-01-01';
 
+/** A trial may have sat its first day. */
+const sat = (shown, { choice }) => shown.lastDate && choice % 2 === 1 && { satUntil: shown.date };
+
 const postpone = (to) =>
-  on(isScheduled, (shown, user) =>
-    doing(user, (draft) => hearings.postponeHearing(draft, shown, { ...to(user), reason: user.text() }), {
+  on(isScheduled, (shown, user) => {
+    const reason = user.text();
+    return doing(user, (draft) => hearings.postponeHearing(draft, shown, { ...to(user), ...sat(shown, user), reason }), {
       replaces: [shown.postponeReason],
       confirms: [shown],
-    })
-  );
+      undo: (later) => doing(later, (draft) => hearings.undoPostponing(draft, shown), { replaces: [reason] }),
+    });
+  });
 
 const concluding = (shown, replaced, typed) => ({
   replaces: [replaced],
   confirms: [shown],
   moves: Boolean(shown.nextHearing),
-  undo: (user) => doing(user, (draft) => hearings.undoConclusion(draft, shown), { replaces: [typed], deletes: true, moves: true }),
+  undo: (user) => doing(user, (draft) => hearings.undoConclusion(draft, shown), { replaces: [typed], moves: true }),
 });
 
 const markHeld = (more) =>
   on(isScheduled, (shown, user) => {
-    const outcome = user.text();
-    return doing(user, (draft) => hearings.markHeld(draft, shown, { outcome, ...more(user) }), concluding(shown, shown.outcome, outcome));
+    const said = { outcome: user.text(), ...sat(shown, user), ...more(user) };
+    return doing(user, (draft) => hearings.markHeld(draft, shown, said), concluding(shown, shown.outcome, said.outcome));
   });
 
 export default {
@@ -38,10 +43,10 @@ export default {
   ),
   withdrawNewDate: on(
     ({ postponedToId }) => postponedToId,
-    ({ id }, user) => doing(user, (draft) => hearings.withdrawNewDate(draft, id), { deletes: true })
+    ({ id }, user) => doing(user, (draft) => hearings.withdrawNewDate(draft, id))
   ),
   undoPostponement: on(isIn('hearing', 'postponed'), ({ id, postponeReason }, user) =>
-    doing(user, (draft) => hearings.undoPostponement(draft, id), { replaces: [postponeReason], deletes: true })
+    doing(user, (draft) => hearings.undoPostponement(draft, id), { replaces: [postponeReason] })
   ),
 
   markHeld: markHeld(() => ({})),
@@ -56,7 +61,6 @@ export default {
   reopenHearing: on(isIn('hearing', 'held', 'cancelled'), ({ id, state, cancelReason }, user) =>
     doing(user, (draft) => hearings.reopenHearing(draft, id, { withNext: user.choice % 2 === 0 }), {
       replaces: [state === 'cancelled' && cancelReason],
-      deletes: true,
     })
   ),
 

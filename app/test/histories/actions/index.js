@@ -5,13 +5,14 @@ import hearings from './hearings';
 import items from './items';
 import meetings from './meetings';
 import review from './review';
+import slips from './slips';
 import wholePlanner from './wholePlanner';
 
-export const ACTIONS = { ...forms, ...hearings, ...items, ...meetings, ...review, ...wholePlanner };
+export const ACTIONS = { ...forms, ...hearings, ...items, ...meetings, ...review, ...slips, ...wholePlanner };
 
 const perform = async (world, device, { name, choice }, action) => {
   const before = await readScreen(device);
-  const typed = { texts: [], dates: [] };
+  const typed = { texts: [], dates: [], others: [] };
   const typing = (values, next) => () => values[values.push(next()) - 1];
   const from = (index) => (list) => list.slice(index % (list.length || 1));
   let picked;
@@ -19,13 +20,19 @@ const perform = async (world, device, { name, choice }, action) => {
     world,
     device,
     choice,
+    typed,
     store: device.store,
     screen: before,
     write: device.store.write,
     text: typing(typed.texts, world.nextText),
     date: typing(typed.dates, world.nextDate),
     pick: (test) => {
-      const [record] = from(choice)(sortBy([...before.live.values()].filter(test), ({ id }) => world.numberOf(id)));
+      const [record] = from(choice)(
+        sortBy(
+          [...before.live.values()].filter((each) => !each.mergedInto && test(each)),
+          ({ id }) => world.numberOf(id)
+        )
+      );
       picked ??= record;
       return record;
     },
@@ -37,7 +44,7 @@ const perform = async (world, device, { name, choice }, action) => {
     },
   };
 
-  const told = () => [name, picked && `${picked.entity} ${picked.id}`, ...typed.texts, ...typed.dates].filter(Boolean).join(' ');
+  const told = () => [name, picked && `${picked.entity} ${picked.id}`, ...typed.texts, ...typed.dates, ...typed.others].filter(Boolean).join(' ');
   const meaning = await (async () => action(user))().catch((error) => {
     if (['Refusal', 'CloudError'].includes(error.name)) return undefined;
     world.log(device, `${told()}, which failed`);
@@ -49,7 +56,7 @@ const perform = async (world, device, { name, choice }, action) => {
   added.forEach(({ id }) => world.numberOf(id));
   world.log(device, [told(), ...added.map(({ entity, id }) => `+${entity} ${id}`)].join(' '));
   world.played(name);
-  world.oracle.acted({ before, after, typed }, meaning);
+  world.oracle.acted({ device, before, after, typed }, meaning);
   return meaning;
 };
 

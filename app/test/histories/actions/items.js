@@ -30,7 +30,7 @@ export default {
   ),
   makeCase: on(is('personalEntry'), async (entry, user) => {
     const { steps } = await user.write((draft) => makeCase(draft, entry, { title: user.text(), date: user.date(), time: '10:00', durationMin: 30 }));
-    return { deletes: true, undo: takingBack((draft) => undoSteps(draft, steps)) };
+    return { moves: true, undo: (later) => doing(later, (draft) => undoSteps(draft, steps), { deletes: true, moves: true }) };
   }),
 
   tick: on(is('deadline', 'todo'), (shown, user) =>
@@ -46,7 +46,7 @@ export default {
   seeWarning: on(is('deadline'), (item, user) => doing(user, (draft) => seeWarning(draft, { item, warning: `${item.date} 7` }))),
   dateTodo: on(is('todo'), async (shown, user) => {
     const { steps } = await user.write((draft) => saveTodo(draft, { shown }, { description: shown.description, date: user.date() }));
-    return { deletes: true, undo: takingBack((draft) => undoSteps(draft, steps)) };
+    return { moves: true, undo: (later) => doing(later, (draft) => undoSteps(draft, steps), { deletes: true, moves: true }) };
   }),
 
   addTiedDeadline: on(is('hearing', 'deadline'), ({ id, entity, caseId }, user) => {

@@ -1,12 +1,12 @@
 // Invitations, and what is done to a whole series.
 import { addDays } from '../../../src/rules/calendar/dates';
 import { followersOf } from '../../../src/rules/calendar/repeats';
-import { createFormats } from '../../../src/rules/words/formats';
 import { leaveUntold, prepareInvitation, recordInvitation } from '../../../src/services/papers/invitations';
-import { listSeries, removeAll, setRepeat, setStates, undeleteAll } from '../../../src/services/planner/diary/series';
+import { listSeries, removeAll, setRepeat, setStates, undeleteAll, undoRepeat } from '../../../src/services/planner/diary/series';
+import { FORMATS } from '../papers';
 import { doing, is, on, oneOf } from './picking';
 
-const SENDING = { formats: createFormats({ tag: 'en-GB', hour12: false }), deviceZone: 'Europe/London' };
+const SENDING = { formats: FORMATS, deviceZone: 'Europe/London' };
 
 /** An action on one of a series and those that follow it. */
 const fromHereOn = (act) =>
@@ -25,13 +25,20 @@ export default {
     (shown, user) => doing(user, (draft) => leaveUntold(draft, shown, shown.invited.people))
   ),
 
-  changeRepeat: on(is('meeting', 'personalEntry'), (shown, user) => {
-    const rule = { repeat: 'weekly', repeatUntil: addDays(shown.date, oneOf(user, [7, 21])) };
-    return doing(user, (draft) => setRepeat(draft, shown.id, rule), { deletes: true, moves: true });
+  changeRepeat: on(is('meeting', 'personalEntry'), async (shown, user) => {
+    const rule = { repeat: user.choice % 6 ? 'weekly' : 'fortnightly', repeatUntil: addDays(shown.date, oneOf(user, [0, 7, 21, 35])) };
+    const done = await user.write((draft) => setRepeat(draft, shown.id, rule));
+    const meaning = { deletes: true, moves: true };
+    return { ...meaning, undo: (later) => doing(later, (draft) => undoRepeat(draft, done), meaning) };
   }),
-  cancelSeries: fromHereOn((items, user) => doing(user, (draft) => setStates(draft, items, 'cancelled'), { confirms: items })),
+  cancelSeries: fromHereOn((items, user) =>
+    doing(user, (draft) => setStates(draft, items, 'cancelled'), { confirms: items, goesOnIn: items[0].seriesId })
+  ),
   removeSeries: fromHereOn((items, user) => {
     const ids = items.map(({ id }) => id);
-    return doing(user, (draft) => removeAll(draft, ids), { deletes: true, undo: (later) => doing(later, (draft) => undeleteAll(draft, ids)) });
+    return doing(user, (draft) => removeAll(draft, ids), {
+      deletes: true,
+      undo: (later) => doing(later, (draft) => undeleteAll(draft, ids), { revives: true }),
+    });
   }),
 };

@@ -5,6 +5,7 @@ import pick from 'lodash/pick';
 import { valuesOfField } from '../../../src/rules/documents/record';
 import { describeEntity } from '../../../src/rules/entities';
 import { questionsOf } from '../../../src/rules/review';
+import { removeAll } from '../../../src/services/planner/diary/series';
 import { getRecord } from '../../../src/services/planner/records';
 import { listReview } from '../../../src/services/planner/review';
 import { deleteContested, dismissArrival, keepContested, keepValue } from '../../../src/services/planner/reviewAnswers';
@@ -27,10 +28,10 @@ const answerField = async (shown, field, user) => {
   const rivals = shown.conflicts[field].map(({ value }) => value);
   const value = oneOf(user, rivals);
   const undo = await keepValue(user.store, shown, field, value);
-  const takeBack = () => undo().then(() => ({ deletes: true, moves: true }));
+  const takeBack = () => undo().then(() => ({ moves: true }));
   if (field === 'fate') {
     await checkStory(user.store, value);
-    return { deletes: true, moves: true, confirms: value, undo: takeBack };
+    return { revives: true, moves: true, confirms: value, undo: takeBack };
   }
 
   const [record, wanted] = [await getRecord(user.store, shown.id), valuesOfField(shown.entity, field, value)];
@@ -52,17 +53,17 @@ const answerContest = async (shown, { store, choice }) => {
   await (isKept ? keepContested : deleteContested)(store, shown);
   const record = await getRecord(store, shown.id);
   assert(isKept ? record && !record.contested : !record, NOT_SHOWN);
-  return { deletes: !isKept };
+  return isKept ? { revives: true } : { deletes: true, removes: [shown.id] };
 };
 
 export default {
   remove: on(
     ({ entity }) => !['header', 'preferences'].includes(entity),
-    ({ id }, user) => doing(user, (draft) => draft.remove(id), { deletes: true })
+    ({ id }, user) => doing(user, (draft) => removeAll(draft, [id]), { deletes: true, removes: [id] })
   ),
   bringBack: async (user) => {
     const [{ record } = {}] = user.among(await listDeleted(user.store, 100));
-    return record && doing(user, (draft) => draft.undelete(record.id));
+    return record && doing(user, (draft) => draft.undelete(record.id), { revives: true });
   },
 
   answer: async (user) => {

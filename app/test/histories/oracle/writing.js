@@ -1,14 +1,8 @@
-// Knows nothing of stamps, documents or merging. It notes what each user had on screen when they acted, and from that alone says what
-// must still be there at the end. An action tells it what it was meant to do:
-//   replaces  the values that the user typed over        confirms  the records whose dates they went by
-//   deletes   whether it may take records away           moves     whether it may change dates
-//   restores  whether a preview showed them every difference
+// Invariants 1 and 9 for texts and dates, which are unique, and so can be followed from one record to another.
 import assert from 'assert';
-import { dated, datesOf, isText, valuesIn, valuesOf } from './screen';
+import { dated, datesOf, isText, valuesIn, valuesOf } from '../screen';
 
-const isHearing = ({ entity }) => entity === 'hearing';
-
-export class Oracle {
+export class Writing {
   /** The values that nobody has knowingly replaced or deleted. */
   owed = new Set();
   /** The texts that nobody has knowingly replaced, and that have not had their 90 days. */
@@ -25,7 +19,6 @@ export class Oracle {
     this.replaced.add(value);
   }
 
-  /** `typed` is { texts, dates }. */
   acted({ before, after, typed }, { replaces = [], confirms = [], deletes, moves, restores }) {
     for (const value of replaces) if (value) this.release(value);
     for (const record of before.live.values()) {
@@ -57,24 +50,12 @@ export class Oracle {
         if (typed.dates.includes(date) && !wasShown.has(dated(record.id, date))) this.owed.add(dated(record.id, date));
     }
     for (const { id, date } of confirms) this.owed.add(dated(id, date));
-    this.noteEndings(before, after, restores);
   }
 
-  noteEndings(before, after, restores) {
-    for (const { id, previousId } of after.live.values()) if (previousId) this.earlier.set(id, previousId);
-    for (const hearing of [...before.live.values(), ...(restores ? after.live.values() : [])].filter(isHearing)) {
-      const [was, is] = [before.live.get(hearing.id), after.live.get(hearing.id)];
-      const hasEnded = !is || (is.state !== 'scheduled' && !is.postponedToId && (was?.state !== is.state || was.postponedToId || was.dispute));
-      if (hasEnded || (restores && was?.state !== is.state)) this.endedChains.add(this.firstOf(hearing.id));
-    }
-  }
-
-  /** What was deleted may now be purged. */
   ninetyDaysPassed() {
     for (const text of this.kept) if (!this.owed.has(text)) this.kept.delete(text);
   }
 
-  /** A user removed their planner from a device. What only the server still holds is as safe as the server. */
   keepOnlyWhatIsOn(screens) {
     const [shown, held] = [valuesIn(...screens.map((each) => each.shown)), valuesIn(...screens.flatMap((each) => [each.shown, each.deleted]))];
     // The removed edits may have been all that stood against another user's deletion or edit.
@@ -84,18 +65,9 @@ export class Oracle {
     for (const text of this.kept) if (!held.has(text)) this.kept.delete(text);
   }
 
-  firstOf(id) {
-    return this.earlier.has(id) ? this.firstOf(this.earlier.get(id)) : id;
-  }
-
-  /** `{ hearings, ended }` for each chain on a screen. */
-  chainsOn({ live }) {
-    const chains = new Map();
-    for (const hearing of [...live.values()].filter(isHearing)) {
-      const first = this.firstOf(hearing.id);
-      if (!chains.has(first)) chains.set(first, { hearings: [], ended: this.endedChains.has(first) });
-      chains.get(first).hearings.push(hearing);
-    }
-    return [...chains.values()];
+  check({ shown, deleted }) {
+    const lacking = (values, found) => [...values].filter((value) => !found.has(value));
+    assert.deepEqual(lacking(this.owed, valuesIn(shown)), [], 'Invariant 1: a write that nobody replaced or deleted is not shown');
+    assert.deepEqual(lacking(this.kept, valuesIn(shown, deleted)), [], 'Invariant 9: a text that nobody replaced is nowhere');
   }
 }

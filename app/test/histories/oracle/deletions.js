@@ -1,0 +1,50 @@
+// Invariant 10: what a user deleted stays deleted, or is asked about, until a user brings it back.
+import assert from 'assert';
+import { parentIdOf } from '../../../src/rules/entities';
+import { textsIn } from '../screen';
+
+const isBack = (record) => Boolean(record) && !record.contested;
+
+/** The ids of a record and of all above it. */
+const lineOf = (record, { live }) => (record ? [record.id, ...lineOf(live.get(record.previousId) ?? live.get(parentIdOf(record)), { live })] : []);
+
+const notesOn = ({ live }) => [...live.values()].filter((record) => record.entity === 'note' && isBack(record));
+
+export class Deletions {
+  /** By id, each record as its deleter saw it, with its `line`. */
+  gone = new Map();
+  /** A deletion does not take along what was moved away meanwhile, nor does it take what was merged. */
+  moved = new Set();
+  merged = new Set();
+
+  acted({ before, after }, { removes = [], revives, restores }) {
+    if (revives || restores) for (const id of this.gone.keys()) if (after.live.has(id) && !isBack(before.live.get(id))) this.gone.delete(id);
+    for (const [id, record] of removes.length ? before.live : []) {
+      const line = lineOf(record, before);
+      if (!after.live.has(id) && line.some((above) => removes.includes(above)))
+        this.gone.set(id, { ...record, line, wasChosen: removes.includes(id) });
+    }
+    for (const [id, is] of after.own) {
+      if (is.mergedInto) this.merged.add(id);
+      if (before.own.has(id) && parentIdOf(before.own.get(id)) !== parentIdOf(is)) this.moved.add(id);
+    }
+  }
+
+  /** A server that is put back no longer knows of the deletions that it had purged. */
+  ninetyDaysPassed({ mayRollBack }) {
+    if (mayRollBack) this.gone.clear();
+  }
+
+  keepOnlyWhatIsOn(screens) {
+    for (const id of this.gone.keys()) if (!screens.every(({ own }) => own.get(id)?.deletedAt)) this.gone.delete(id);
+  }
+
+  check(screen) {
+    for (const [id, { entity, text, line, wasChosen }] of this.gone) {
+      if (wasChosen ? this.merged.has(id) : line.some((each) => this.moved.has(each))) continue;
+      assert(!isBack(screen.live.get(id)), `Invariant 10: ${id} was deleted, and is back unasked`);
+      const copy = entity === 'note' && textsIn(text).length > 0 && notesOn(screen).find((note) => note.text === text);
+      assert(!copy, `Invariant 10: the note ${id} was deleted, and is back as ${copy?.id}`);
+    }
+  }
+}

@@ -1,0 +1,54 @@
+// Invariant 11: a thing is shown once.
+import assert from 'assert';
+import difference from 'lodash/difference';
+import map from 'lodash/map';
+import memoize from 'lodash/memoize';
+import some from 'lodash/some';
+import { isWithdrawn } from '../../../src/rules/hearings';
+import { listDay } from '../../../src/services/planner/diary/agenda';
+import { datesOf, isText, valuesOf } from '../screen';
+
+/** Whether it is a note in which the planner keeps what a merge or a change of kind left over. */
+const isQuoting = ({ entity, text, conflicts }) => entity === 'note' && ![text, ...map(conflicts?.text, 'value')].every(isText);
+
+/** Its dates, less those on which a device has it withdrawn. */
+const standingDatesOf = (record) => {
+  const { state = [], startsAt = [] } = record.conflicts ?? {};
+  const withdrawn = startsAt.filter(({ by }) => some(state, { by, value: 'withdrawn' }));
+  return isWithdrawn(record) ? [] : difference(datesOf(record), map(withdrawn, 'value.0'));
+};
+
+export class Doubles {
+  /** By id, the series or the hearing that a date was made from, whose words it shares. */
+  sources = new Map();
+
+  firstOf(id) {
+    return this.sources.has(id) ? this.firstOf(this.sources.get(id)) : id;
+  }
+
+  acted({ before, after }) {
+    for (const { id, seriesId, previousId, afterId } of after.own.values()) {
+      const source = seriesId ?? previousId ?? afterId;
+      if (source && source !== id && !before.own.has(id)) this.sources.set(id, source);
+    }
+  }
+
+  async check({ shown }, { store }) {
+    const holders = new Map();
+    const holds = (holder, what) => {
+      assert((holders.get(what) ?? holder) === holder, `Invariant 11: ${what} is shown twice, in ${holders.get(what)} and ${holder}`);
+      holders.set(what, holder);
+    };
+    const listOnce = memoize((date) => listDay(store, date));
+    for (const record of shown.values()) {
+      const thing = this.firstOf(record.id);
+      if (!isQuoting(record)) for (const text of valuesOf(record).filter(isText)) holds(thing, text);
+      if (record.seriesId) holds(record.id, `${record.date}, week ${record.seriesWeek} of ${record.seriesId}`);
+      for (const date of standingDatesOf(record)) {
+        const times = (await listOnce(date)).filter(({ item }) => item.id === record.id).map(({ time }) => time);
+        assert(times.length, `Invariant 1: ${record.id} is missing from ${date}`);
+        assert(new Set(times).size === times.length, `Invariant 11: ${record.id} is shown twice on ${date}`);
+      }
+    }
+  }
+}

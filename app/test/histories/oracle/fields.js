@@ -1,0 +1,149 @@
+// Invariant 1 for every field that an entity describes, and for a record's case and kind. A value that an action gave a field is
+// owed until an action takes it off some user's screen.
+import assert from 'assert';
+import difference from 'lodash/difference';
+import dropRightWhile from 'lodash/dropRightWhile';
+import isNil from 'lodash/isNil';
+import mapKeys from 'lodash/mapKeys';
+import memoize from 'lodash/memoize';
+import union from 'lodash/union';
+import uniq from 'lodash/uniq';
+import { valuesAsKind } from '../../../src/rules/documents/kinds';
+import { describeEntity } from '../../../src/rules/entities';
+
+const EMPTY = 'null';
+const MOMENT = ['date', 'time'];
+
+const write = (values) => JSON.stringify(dropRightWhile(values, isNil)).slice(1, -1) || EMPTY;
+
+/** What each kind of item calls otherwise goes by a hearing's name for it. */
+const commonName = ({ entity }, name) =>
+  describeEntity(entity).dateField || entity === 'todo' ? Object.keys(valuesAsKind({ [name]: true }, 'hearing'))[0] : name;
+
+/** By name, what a record says: its winning value and any rivals, as text. A group is one value, and so is each member of a set. */
+const readFields = memoize((record) => {
+  const { singles, groups, sets, quiet, parentKey, dateField } = describeEntity(record.entity);
+  const rivalsIn = (field) => record.conflicts?.[field]?.map(({ value }) => value) ?? [];
+  const read = {};
+  const readSingle = (name, value) => (read[name] = uniq([value, ...rivalsIn(name)].map((each) => write([each]))));
+  readSingle('parent', record[parentKey]);
+  readSingle('entity', record.entity);
+  for (const name of union(singles, difference(quiet, sets))) readSingle(name, record[name]);
+  for (const [field, names] of Object.entries(groups)) {
+    const rivals = [names.map((name) => record[name]), ...rivalsIn(field)];
+    const only = (wanted) => uniq(rivals.map((values) => write(wanted.map((name) => values?.[names.indexOf(name)]))));
+    read[field] = only(field === dateField ? MOMENT : difference(names, quiet));
+    if (field === dateField && names.length > MOMENT.length) read.lastDay = only(difference(names, MOMENT));
+  }
+  for (const name of sets) {
+    for (const member of record[name]) read[`${name}.${member}`] = ['true'];
+    for (const field in record.conflicts) if (field.startsWith(`${name}.`)) read[field] = ['true', EMPTY];
+  }
+  return mapKeys(read, (_, name) => commonName(record, name));
+});
+readFields.cache = new WeakMap();
+
+const hasField = (record, name) => name in readFields(record) || describeEntity(record.entity).sets.includes(name.split('.')[0]);
+
+const valuesOf = (record, name) => (record ? (readFields(record)[name] ?? [EMPTY]) : []);
+
+const namesIn = (...records) => union(...records.filter(Boolean).map((record) => Object.keys(readFields(record))));
+
+const checkSet = (before, after, { shown, changes }) => {
+  const [was, is] = [before.own.get(shown.id), after.own.get(shown.id)];
+  if (was.entity !== shown.entity) return;
+  for (const name in changes) assert.deepEqual(is[name], changes[name], `Invariant 1: the ${name} of ${shown.id} was not saved`);
+  const edited = { ...shown, ...changes };
+  for (const name of difference(namesIn(was), describeEntity(shown.entity).quiet)) {
+    const [[old], [wanted]] = [valuesOf(shown, name), valuesOf(edited, name)];
+    const dropped = difference(valuesOf(was, name), valuesOf(is, name), old === wanted ? [] : [EMPTY, old]);
+    assert.deepEqual(dropped, [], `Invariant 1: an edit took away a ${name} of ${shown.id} that its user did not replace`);
+  }
+};
+
+export class Fields {
+  /** By record id, then by name: { owed, written, replaced }. */
+  records = new Map();
+  /** By record id, the devices that have written to it. */
+  writers = new Map();
+  /** The records that anybody has deleted. */
+  mortal = new Set();
+
+  /** The records that another was merged into, and that so take over its edits. */
+  survivors = new Set();
+  onwardChanges = [];
+
+  /** Whether a change to its series was meant for it too, though its user did not have it on screen. */
+  wasReached({ id, seriesId, added }, name) {
+    return this.onwardChanges.some(
+      (change) => change.seriesId === seriesId && change.names.has(name) && change.seen.get(id)?.added?.name !== added?.name
+    );
+  }
+
+  trackOf(id, name) {
+    if (!this.records.has(id)) this.records.set(id, {});
+    return (this.records.get(id)[name] ??= { owed: new Set(), written: new Set([EMPTY]), replaced: new Set() });
+  }
+
+  isOwed(id, name, value) {
+    return Boolean(this.records.get(id)?.[name]?.owed.has(write([value])));
+  }
+
+  acted({ device, before, after }, { sets, restores, goesOnIn }) {
+    if (sets) checkSet(before, after, sets);
+    const onward = { seriesId: goesOnIn, seen: before.live, names: new Set(['added']) };
+    if (goesOnIn) this.onwardChanges.push(onward);
+    for (const [id, is] of after.own) {
+      const was = before.own.get(id);
+      if (is.deletedAt) this.mortal.add(id);
+      if (is.mergedInto) this.survivors.add(is.mergedInto);
+      if (was === is) continue;
+      this.writers.set(id, union(this.writers.get(id), [device]));
+      // A record that is restored on a device that never had it gives way to the account's copy.
+      const mayYield = restores && !was;
+      for (const name of namesIn(was, is)) {
+        const [old, now] = [valuesOf(was, name), valuesOf(is, name)];
+        const track = this.trackOf(id, name);
+        for (const value of difference(old, now)) {
+          track.owed.delete(value);
+          track.replaced.add(value);
+        }
+        for (const value of difference(now, was ? old : [EMPTY])) {
+          track.written.add(value);
+          if (!mayYield) track.owed.add(value);
+          onward.names.add(name);
+        }
+        // A change of kind hides it, or shows it again.
+        if (was && hasField(was, name) !== hasField(is, name)) track.owed.clear();
+      }
+    }
+  }
+
+  ninetyDaysPassed() {
+    for (const id of this.mortal) for (const { owed } of Object.values(this.records.get(id) ?? {})) owed.clear();
+  }
+
+  keepOnlyWhatIsOn(screens) {
+    for (const [id, tracks] of this.records) {
+      for (const [name, { owed, replaced }] of Object.entries(tracks)) {
+        const held = screens.flatMap(({ own }) => valuesOf(own.get(id), name));
+        for (const value of owed) if (!held.includes(value) || replaced.has(value)) owed.delete(value);
+      }
+    }
+  }
+
+  check({ own }) {
+    for (const [id, record] of own) {
+      const { quiet } = describeEntity(record.entity);
+      for (const [name, { owed, written }] of Object.entries(this.records.get(id) ?? {})) {
+        if (!hasField(record, name) || this.wasReached(record, name)) continue;
+        const shown = valuesOf(record, name);
+        // Nobody is asked about bookkeeping: of what several devices wrote, any may stand.
+        const lacking = quiet.includes(name) && this.writers.get(id).length > 1 ? [] : difference([...owed], shown);
+        assert.deepEqual(lacking, [], `Invariant 1: the ${name} of ${id} lacks a value that nobody replaced`);
+        if (this.survivors.has(id)) continue;
+        assert.deepEqual(difference(shown, [...written]), [], `Invariant 1: the ${name} of ${id} has a value that nobody wrote`);
+      }
+    }
+  }
+}
