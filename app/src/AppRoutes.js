@@ -75,11 +75,11 @@ import RecentlyDeleted from './scenes/Trash/RecentlyDeleted';
 import { agendaSpreadsAtom } from './state/agenda';
 
 const TABS = [
-  { title: 'Agenda', Root: Agenda, icon: 'calendar-blank-outline', prompt: 'Choose an item', spreadsAtom: agendaSpreadsAtom },
-  { title: 'Cases', Root: Cases, icon: 'briefcase-outline', prompt: 'Choose a case' },
-  { title: 'Contacts', Root: Contacts, icon: 'account-outline', prompt: 'Choose a contact' },
-  { title: 'Accounts', Root: Accounts, icon: 'cash-multiple', prompt: 'Choose a case to see its ledger' },
-  { title: 'Settings', Root: Settings, icon: 'cog-outline', prompt: 'Choose a setting' },
+  { title: 'Agenda', Root: Agenda, icon: 'calendar-blank-outline', spreadsAtom: agendaSpreadsAtom },
+  { title: 'Cases', Root: Cases, icon: 'briefcase-outline' },
+  { title: 'Contacts', Root: Contacts, icon: 'account-outline' },
+  { title: 'Accounts', Root: Accounts, icon: 'cash-multiple' },
+  { title: 'Settings', Root: Settings, icon: 'cog-outline' },
 ];
 
 /** Every other screen, by its route's name. A line is a folder of scenes/. */

@@ -20,7 +20,7 @@ const TITLES_A_DAY = 6;
 const chosenDateAtom = atom(null);
 const viewAtom = atom('day');
 
-/** Whether the Agenda wants a tablet's whole width. */
+/** Whether the Agenda keeps most of a tablet's width when something opens beside it. */
 export const agendaSpreadsAtom = atom((get) => get(viewAtom) !== 'day');
 
 export const isDate = (value) => dateRule.safeParse(value).success;

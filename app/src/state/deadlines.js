@@ -10,15 +10,9 @@ export const useCaseDeadlines = queryHook(deadlines.listCaseDeadlines, { reads: 
 
 export const useDeadlines = queryHook(deadlines.listDeadlines, WITH_CASES);
 
-const countedHook = (list, count) =>
-  queryHook(async (store, options) => {
-    const [listings, total] = await Promise.all([list(store, options), count(store, options.today)]);
-    return { listings, count: total };
-  }, WITH_CASES);
+export const useOverdue = queryHook(deadlines.readOverdue, WITH_CASES);
 
-export const useOverdue = countedHook(deadlines.listOverdue, deadlines.countOverdue);
-
-export const useDueSoon = countedHook(deadlines.listDueSoon, deadlines.countDueSoon);
+export const useDueSoon = queryHook(deadlines.readDueSoon, WITH_CASES);
 
 export const useWarnings = queryHook(deadlines.listWarnings, WITH_CASES);
 

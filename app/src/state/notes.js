@@ -1,4 +1,6 @@
-import { listNotePreviews } from '../services/planner/notes';
+import { listCaseNotePreviews, listNotePreviews } from '../services/planner/notes';
 import { queryHook } from './core/queries';
 
 export const useNotePreviews = queryHook(listNotePreviews);
+
+export const useCaseNotePreviews = queryHook(listCaseNotePreviews);

@@ -5,4 +5,6 @@ export const useCaseTodos = queryHook(todos.listCaseTodos, { reads: ['todo'] });
 
 export const useTodos = queryHook(todos.listTodos, { reads: ['todo', 'case'] });
 
+export const useTodoCount = queryHook(todos.countTodos, { reads: ['todo', 'case'] });
+
 export const saveTodo = action(todos.saveTodo);

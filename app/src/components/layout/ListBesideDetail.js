@@ -9,6 +9,7 @@ import ScreenGuard from './ScreenGuard';
 
 const subjectOf = (route) => route?.params?.id ?? route?.params?.caseId ?? route?.name ?? null;
 
+export const TABLET_WIDTH = 740;
 const GAP = 6;
 
 const ListWidth = createContext(null);
@@ -19,15 +20,18 @@ export const useListWidth = () => {
   return useContext(ListWidth) ?? width;
 };
 
+/** Whether the caller is in a tablet's list that has the whole width. */
+export const useIsWideList = () => useContext(ListWidth) >= TABLET_WIDTH;
+
 /**
- * A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. A list that `spreads` takes
- * the whole width, and keeps the larger share when something opens beside it.
+ * A stack's layout. With `List`, that screen stays at the left, and acts as the stack's first route. It has the whole width
+ * until something opens beside it, and then keeps the larger share only if it `spreads`.
  */
 const ListBesideDetail = ({ List, spreads, state, descriptors, children }) => {
   const { width } = useWindowDimensions();
   const narrow = clamp(Math.round(width * (spreads ? 0.36 : 0.42)), 360, 480);
   const beside = state.routes.length > 1 ? narrow : 0;
-  const isSpread = Boolean(List && spreads);
+  const isSpread = Boolean(List) && (spreads || !beside);
   const { navigation, route } = descriptors[state.routes[0].key];
   // The same element each time, so that opening a detail does not draw the list again.
   const list = useMemo(() => List && <List />, [List]);

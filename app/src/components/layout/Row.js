@@ -3,15 +3,19 @@ import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Text from '../Text';
 import Card from './Card';
+import { useIsWideList } from './ListBesideDetail';
 import Stack from './Stack';
 
 /**
  * The card that lists are made of. `lead` (a DateBlock or TimeBlock) or `icon` is at its left; `subtitle`, `detail` and the
  * children are under the title. `trailing` and `footer` lie outside the pressable part, so they may hold controls.
  * `tone` is 'danger', 'warning' or 'muted'; without one, `ink` colours the subtitle.
- * `opens` is the id of the record, or the name of the route, that a press opens.
+ * `opens` is the id of the record, or the name of the route, that a press opens. A `terse` row cuts each text to one line.
+ * In a list that has a tablet's whole width, one without a lead sets its texts in columns.
  */
-const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, ink = 'accent', struck, onPress, opens, name }) => {
+const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, ink = 'accent', struck, onPress, opens, name, terse }) => {
+  const across = useIsWideList() && !lead && !icon;
+  const column = across && COLUMN;
   const Main = onPress ? PressableMain : StillMain;
   return (
     <Card tone={tone} opens={opens}>
@@ -19,17 +23,17 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
         <Main onPress={onPress} aria-label={name} $led={Boolean(lead)}>
           {lead}
           {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
-          <Stack fill gap={3}>
-            <Text variant="strong" tone={tone} struck={struck} numberOfLines={3}>
+          <Stack fill row={across} gap={lead ? 1 : 3}>
+            <Text variant="strong" tone={tone} struck={struck} numberOfLines={terse ? 1 : 3} style={column}>
               {title}
             </Text>
-            {Boolean(subtitle) && (
-              <Text variant="detail" tone={tone ?? ink} numberOfLines={2}>
+            {Boolean(subtitle || (across && detail)) && (
+              <Text variant="detail" tone={tone ?? ink} numberOfLines={terse ? 1 : 2} style={column}>
                 {subtitle}
               </Text>
             )}
             {Boolean(detail) && (
-              <Text variant="detail" tone="muted" numberOfLines={3}>
+              <Text variant="detail" tone="muted" numberOfLines={terse ? 1 : 3} style={column}>
                 {detail}
               </Text>
             )}
@@ -43,6 +47,8 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
   );
 };
 
+const COLUMN = { width: '32%' };
+
 const Line = styled.View`
   flex-direction: row;
   align-items: center;
@@ -53,7 +59,7 @@ const main = ({ $led }) => `
   flex-direction: row;
   align-items: center;
   gap: ${$led ? 4 : 12}px;
-  padding: 13px 14px 13px ${$led ? 4 : 14}px;
+  padding: ${$led ? '9px 14px 9px 4px' : '13px 14px'};
   border-radius: 16px;
 `;
 

@@ -2,13 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { atom, useAtomValue } from 'jotai';
 import { Platform, useWindowDimensions } from 'react-native';
-import Empty from '../Empty';
-import ListBesideDetail from './ListBesideDetail';
-import Screen from './Screen';
+import ListBesideDetail, { TABLET_WIDTH } from './ListBesideDetail';
 import ScreenGuard from './ScreenGuard';
 import TabBar from './TabBar';
-
-const TABLET_WIDTH = 740;
 
 const Tabs = createBottomTabNavigator();
 const Stack = createStackNavigator();
@@ -22,21 +18,16 @@ const guard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
 
 const NEVER = atom(false);
 
-const TabStack = ({ title, Root, icon, prompt, spreadsAtom = NEVER, children }) => {
+const TabStack = ({ title, Root, spreadsAtom = NEVER, children }) => {
   const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
   const spreads = useAtomValue(isTablet ? spreadsAtom : NEVER);
-  const nothingChosen = !spreads && (
-    <Screen>
-      <Empty icon={icon} title={prompt} />
-    </Screen>
-  );
   return (
     <Stack.Navigator
       detachInactiveScreens={DETACH}
       screenOptions={STACK_OPTIONS}
       screenLayout={guard}
       layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} spreads={spreads} />}>
-      <Stack.Screen name={title}>{() => (isTablet ? nothingChosen : <Root />)}</Stack.Screen>
+      <Stack.Screen name={title}>{() => !isTablet && <Root />}</Stack.Screen>
       {children}
     </Stack.Navigator>
   );

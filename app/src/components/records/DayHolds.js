@@ -1,4 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
+import { useState } from 'react';
 import styled from 'styled-components/native';
 import { describeOverlaps, nameOf } from '../../rules/calendar/clashes';
 import { remarksOf, warningsOf } from '../../rules/calendar/load';
@@ -7,6 +8,7 @@ import { joinParts } from '../../rules/words/text';
 import { isDate, useDayHolds, useIsIncomplete } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import Button from '../controls/Button';
 import Stack from '../layout/Stack';
 import Notice from '../Notice';
 import Tag from '../Tag';
@@ -19,6 +21,7 @@ const Holdings = ({ item }) => {
   const today = useToday();
   const holds = useDayHolds(item);
   const incomplete = useIsIncomplete(item.date);
+  const [unfoldedOn, setUnfoldedOn] = useState();
   if (!holds) return null;
 
   const { from, to, listings, clashes, absences } = holds;
@@ -29,10 +32,9 @@ const Holdings = ({ item }) => {
   const listed = uniqBy([...clashes, ...listings], 'item.id').filter((listing) => !absences.some(({ id }) => id === listing.item.id));
   const whenOf = ({ date, time, continues }) =>
     joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && 'From the day before');
-  const shown = listed.slice(0, listed.length > MOST_LISTED ? MOST_LISTED - 1 : MOST_LISTED);
+  const shown = listed.length > MOST_LISTED && unfoldedOn !== from ? listed.slice(0, MOST_LISTED - 2) : listed;
   const end =
     (incomplete && 'More may still be downloading') ||
-    (listed.length > shown.length && `and ${listed.length - shown.length} more`) ||
     (!listed.length && `Nothing else on ${isRange ? 'these days' : 'this day'}`);
   return (
     <Stack>
@@ -52,6 +54,7 @@ const Holdings = ({ item }) => {
             {joinParts(whenOf(listing), nameOf(listing))}
           </Text>
         ))}
+        {listed.length > shown.length && <Unfold compact kind="plain" icon="chevron-down" label={`and ${listed.length - shown.length} more`} onPress={() => setUnfoldedOn(from)} />}
         {Boolean(end) && (
           <Text variant="detail" tone="muted">
             {end}
@@ -86,6 +89,11 @@ const Card = styled(Stack)`
   padding: 10px 12px;
   border-radius: 12px;
   background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Unfold = styled(Button)`
+  justify-content: flex-start;
+  margin: -3px -12px -10px;
 `;
 
 export default DayHolds;

@@ -14,7 +14,7 @@ import TimeBlock from './TimeBlock';
 const NARROW = 360;
 
 /** Any item of the agenda. `inDay` leads with the time rather than the date; `inCase` leaves out the case. */
-const ItemRow = ({ inDay, inCase, ...listing }) => {
+const ItemRow = ({ inDay, inCase, terse, ...listing }) => {
   const go = useGo();
   const { item, legalCase, time } = listing;
   const date = listing.date ?? item.date;
@@ -35,6 +35,7 @@ const ItemRow = ({ inDay, inCase, ...listing }) => {
         )
       }
       tone={rowTone}
+      terse={terse}
       ink={item.entity}
       struck={struck}
       trailing={Control && !archived && <Control compact={isNarrow} item={item} date={date} />}

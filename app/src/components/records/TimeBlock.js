@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minWidth: 66,
     maxWidth: '35%',
-    marginVertical: -9,
+    marginVertical: -5,
     marginRight: 6,
     padding: 3,
     borderRadius: 12,

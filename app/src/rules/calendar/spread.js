@@ -14,7 +14,7 @@ const OFFICE_HOURS = { from: 8, to: 18 };
 /** Of a day's listings, those that will take place. Its absences are shown with the day itself. */
 export const takingPlace = (listings = [], absenceIds) => listings.filter(({ item }) => !isCalledOff(item) && !absenceIds.includes(item.id));
 
-/** At most `most` of them, in their order. The kinds take turns, so that a long court list never hides a deadline; what is over comes last. */
+/** At most `most` of them, in their order. The kinds take turns, so that a long court list never hides a deadline; a critical one goes first, and what is over comes last. */
 export const firstFew = (listings, most) => {
   if (listings.length <= most) return listings;
   const kinds = Object.values(groupBy(listings, ({ item }) => `${item.entity} ${isOpen(item)}`));
@@ -23,7 +23,7 @@ export const firstFew = (listings, most) => {
       zip(...kinds)
         .flat()
         .filter(Boolean),
-      isDone
+      [isDone, ({ item }) => !item.critical]
     ).slice(0, most)
   );
   return listings.filter((listing) => kept.has(listing));

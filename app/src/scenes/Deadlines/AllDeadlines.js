@@ -31,8 +31,8 @@ const Listings = ({ view, useListings, Listing }) => {
   );
 };
 
-const AllDeadlines = () => {
-  const [view, setView] = useState('open');
+const AllDeadlines = ({ route }) => {
+  const [view, setView] = useState(route.params?.view ?? 'open');
   const kind = view === 'todo' ? { useListings: useTodos, Listing: TodoRow } : { useListings: useDeadlines, Listing: ItemRow };
   return (
     <Screen title="All deadlines" band={<Segments name="Show" options={VIEWS} value={view} onChange={setView} />} scroll={false}>

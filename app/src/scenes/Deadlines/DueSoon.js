@@ -2,8 +2,9 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Touchable from '../../components/controls/Touchable';
+import Icon from '../../components/Icon';
+import Line, { Lines } from '../../components/layout/Line';
 import Stack from '../../components/layout/Stack';
-import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { describeDaysLeft } from '../../rules/deadlines';
 import { dueDateOf } from '../../rules/entities/deadline';
@@ -12,8 +13,8 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { seeWarning, useDueSoon, useWarnings } from '../../state/deadlines';
+import { useTodoCount } from '../../state/todos';
 
-const FOLDED = 3;
 const STEP = 25;
 
 /** The nearest warning of a critical deadline. It stays until it is seen, so a day without the planner misses none. */
@@ -24,104 +25,124 @@ const CriticalWarning = () => {
   const [first, ...others] = useWarnings(today) ?? [];
   if (!first) return null;
   const { item, legalCase } = first;
-  const when = `${describeDaysLeft(item, today)}: due ${formats.date(dueDateOf(item))}.`;
   return (
-    <Notice
-      tone="warning"
-      message={`Critical: ${joinParts(item.description, legalCase?.title)}. ${when}${others.length ? ` ${plural(others.length, 'more warning')} to see.` : ''}`}>
-      <Button compact label="Seen" name={`Seen: ${item.description}`} onPress={() => seeWarning(first)} />
-      <Button compact kind="plain" label="Open" name={`Open: ${item.description}`} onPress={() => go.open('DeadlineDetail', { id: item.id })} />
-    </Notice>
+    <Lines tone="warning" role="status">
+      <Line
+        tone="warning"
+        word="Critical"
+        when={formats.dayAndMonth(dueDateOf(item))}
+        title={`${describeDaysLeft(item, today)}: ${item.description}`}
+        detail={joinParts(legalCase?.title, others.length > 0 && `${plural(others.length, 'more warning')} to see`)}
+        trailing={<Button compact kind="plain" label="Seen" name={`Seen: ${item.description}`} onPress={() => seeWarning(first)} />}
+        onPress={() => go.open('DeadlineDetail', { id: item.id })}
+      />
+    </Lines>
   );
 };
 
 const SoonLine = ({ item, legalCase }) => {
   const go = useGo();
   const formats = useFormats();
-  const today = useToday();
-  const due = dueDateOf(item);
   return (
-    <Line onPress={() => go.open('DeadlineDetail', { id: item.id })}>
-      <Stack fill gap={0}>
-        <Text variant="label" numberOfLines={1}>
-          {item.description}
-        </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1}>
-          {joinParts(item.critical && 'Critical', item.conflicts?.dueDate && 'Date conflict', legalCase?.title)}
-        </Text>
-      </Stack>
-      <When>
-        <Text variant="label" tone={item.critical ? 'danger' : 'deadline'}>
-          {describeDaysLeft(item, today)}
-        </Text>
-        <Text variant="detail" tone="muted">
-          {formats.weekday(due)} {formats.dayAndMonth(due)}
-        </Text>
-      </When>
-    </Line>
+    <Line
+      word={describeDaysLeft(item, useToday())}
+      ink={item.critical ? 'danger' : 'deadline'}
+      when={formats.weekdayAndDate(dueDateOf(item))}
+      title={item.description}
+      detail={joinParts(item.critical && 'Critical', item.conflicts?.dueDate && 'Date conflict', legalCase?.title)}
+      opens={item.id}
+      onPress={() => go.open('DeadlineDetail', { id: item.id })}
+    />
   );
 };
 
-/** For today's Agenda: the warnings of critical deadlines, and what falls due after today. A `quiet` one does not say that nothing does. */
-const DueSoon = ({ quiet }) => {
+/** The warnings of critical deadlines, what falls due after today, and the way to the to-dos. It starts with as many lines as there is `room` for. */
+const DueSoon = ({ room }) => {
   const go = useGo();
-  const [limit, setLimit] = useState(FOLDED);
-  const { listings, count } = useDueSoon({ today: useToday(), limit }) ?? {};
-  const all = <Button compact kind="plain" label="All deadlines" onPress={() => go.open('AllDeadlines')} />;
+  const today = useToday();
+  const [asked, setAsked] = useState();
+  const limit = asked ?? room;
+  const { listings, count, criticalCount } = useDueSoon({ today, limit: limit || 1 }) ?? {};
+  const todoCount = useTodoCount();
   if (!listings) return null;
-  if (quiet && !count) return <CriticalWarning />;
+
+  const shown = listings.slice(0, limit);
+  const hiddenCritical = criticalCount - shown.filter(({ item }) => item.critical).length;
+  const critical = hiddenCritical > 0 && `${hiddenCritical} critical`;
+  const all = <Button compact kind="plain" label="All deadlines" onPress={() => go.open('AllDeadlines')} />;
   return (
     <>
       <CriticalWarning />
-      <Panel role="group" aria-label="Due soon">
-        <Head>
-          <Text variant={count ? 'strong' : 'detail'} tone={count ? 'text' : 'muted'}>
-            {count ? `Due soon (${count.toLocaleString('en')})` : 'Nothing due soon'}
-          </Text>
-          {all}
-        </Head>
-        {listings.map((listing) => (
+      <Lines role="group" aria-label="Due soon">
+        <Bar>
+          {count > 0 ? (
+            <Fold aria-expanded={limit > 0} onPress={() => setAsked(limit ? 0 : STEP)}>
+              <Icon name={limit ? 'chevron-down' : 'chevron-right'} tone="muted" />
+              <Stack fill gap={0}>
+                <Text variant="label">
+                  Due soon ({count.toLocaleString('en')})
+                  {!limit && critical && (
+                    <Text variant="label" tone="danger">
+                      {` · ${critical}`}
+                    </Text>
+                  )}
+                </Text>
+                {!limit && (
+                  <Text variant="detail" tone="muted" numberOfLines={1}>
+                    {describeDaysLeft(listings[0].item, today)}: {listings[0].item.description}
+                  </Text>
+                )}
+              </Stack>
+            </Fold>
+          ) : (
+            <None variant="detail" tone="muted">
+              Nothing due soon
+            </None>
+          )}
+          {!count && all}
+          {todoCount > 0 && (
+            <Button compact kind="plain" label={`To-dos (${todoCount.toLocaleString('en')})`} onPress={() => go.open('AllDeadlines', { view: 'todo' })} />
+          )}
+        </Bar>
+        {shown.map((listing) => (
           <SoonLine key={listing.item.id} {...listing} />
         ))}
-        {count > listings.length && (
-          <Button
-            compact
-            kind="plain"
-            icon="chevron-down"
-            label={`${(count - listings.length).toLocaleString('en')} more due soon`}
-            onPress={() => setLimit(limit + STEP)}
-          />
+        {shown.length > 0 && (
+          <Bar>
+            {count > shown.length && (
+              <Button
+                compact
+                kind="plain"
+                label={joinParts(`${(count - shown.length).toLocaleString('en')} more due soon`, critical)}
+                onPress={() => setAsked(limit + STEP)}
+              />
+            )}
+            {all}
+          </Bar>
         )}
-        {listings.length > FOLDED && <Button compact kind="plain" icon="chevron-up" label="Show fewer" onPress={() => setLimit(FOLDED)} />}
-      </Panel>
+      </Lines>
     </>
   );
 };
 
-const Panel = styled.View`
-  border-radius: 16px;
-  border: 1px solid ${({ theme }) => theme.colors.line};
-`;
-
-const Head = styled.View`
+const Bar = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  padding: 0 2px 0 14px;
 `;
 
-const Line = styled(Touchable)`
+const Fold = styled(Touchable)`
+  flex: 1 1 ${({ theme }) => 150 * theme.textScale}px;
   flex-direction: row;
   align-items: center;
-  gap: 12px;
-  padding: 2px 14px 8px;
-  border-radius: 16px;
+  gap: 4px;
+  padding: 2px 6px;
 `;
 
-const When = styled.View`
-  max-width: 45%;
-  align-items: flex-end;
+const None = styled(Text)`
+  flex-grow: 1;
+  padding-left: 12px;
 `;
 
 export default DueSoon;

@@ -1,36 +1,36 @@
 import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
-import Stack from '../../components/layout/Stack';
-import ItemRow from '../../components/records/ItemRow';
+import { Lines } from '../../components/layout/Line';
+import OverdueLine from '../../components/records/OverdueLine';
 import { useToday } from '../../state/core/today';
 import { useOverdue } from '../../state/deadlines';
 
-const FOLDED = 2;
+const FOLDED = 3;
 const STEP = 25;
 
-/** Heads every Day view. `except` is that day's own listings, which are listed right under these. */
-const OverdueDeadlines = ({ except }) => {
-  const [limit, setLimit] = useState(FOLDED);
-  const { listings, count } = useOverdue({ today: useToday(), limit }) ?? {};
-  if (!count) return null;
+export const useHasOverdue = () => useOverdue({ today: useToday(), limit: FOLDED })?.count > 0;
+
+/**
+ * Heads every Day view with as many lines as there is `room` for, and every critical one. `except` is that day's own listings, which
+ * are listed right under these.
+ */
+const OverdueDeadlines = ({ except, room = FOLDED }) => {
+  const [more, setMore] = useState(0);
+  const { listings = [], count = 0 } = useOverdue({ today: useToday(), limit: room + more }) ?? {};
+  const shown = differenceBy(listings, except, 'item.id');
   const hidden = count - listings.length;
+  if (!shown.length && !hidden) return null;
   return (
-    <Stack role="group" aria-label="Overdue deadlines">
-      {differenceBy(listings, except, 'item.id').map((listing) => (
-        <ItemRow key={listing.item.id} {...listing} />
+    <Lines tone="danger" role="group" aria-label="Overdue deadlines">
+      {shown.map((listing) => (
+        <OverdueLine key={listing.item.id} {...listing} />
       ))}
       {hidden > 0 && (
-        <Button
-          compact
-          kind="danger"
-          icon="chevron-down"
-          label={`${hidden.toLocaleString('en')} more overdue`}
-          onPress={() => setLimit(limit + STEP)}
-        />
+        <Button compact kind="danger" icon="chevron-down" label={`${hidden.toLocaleString('en')} more overdue`} onPress={() => setMore(more + STEP)} />
       )}
-      {listings.length > FOLDED && <Button compact kind="plain" icon="chevron-up" label="Show fewer" onPress={() => setLimit(FOLDED)} />}
-    </Stack>
+      {more > 0 && listings.length > room && <Button compact kind="danger" icon="chevron-up" label="Show fewer" onPress={() => setMore(0)} />}
+    </Lines>
   );
 };
 

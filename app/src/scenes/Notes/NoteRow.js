@@ -4,6 +4,8 @@ import Stack from '../../components/layout/Stack';
 import ItemFlags from '../../components/records/ItemFlags';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import { titleOf } from '../../rules/words/fieldWords';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 
@@ -13,11 +15,17 @@ const NoteRow = ({ note, form = 'NoteForm' }) => {
   const formats = useFormats();
   return (
     <Card onPress={() => go.open(form, { id: note.id })}>
+      {note.on && (
+        <Text variant="label" tone="accent" numberOfLines={1}>
+          {joinParts(`On: ${titleOf(note.on)}`, note.on.date && formats.date(note.on.date))}
+        </Text>
+      )}
       <Text numberOfLines={6}>{note.text}</Text>
       <Stack row gap={6}>
         <Text variant="caption" tone="muted">
           {formats.instant(note.createdAt)}
         </Text>
+        {Boolean(note.forDate) && <Tag tone="muted" label={`For ${formats.date(note.forDate)}`} />}
         {note.isMinutes && <Tag label="Minutes" />}
         {note.offSheet && <Tag tone="muted" icon="eye-off-outline" label="Off the sheet" />}
         <ItemFlags item={note} />

@@ -1,6 +1,6 @@
 import ChildSection from '../../components/records/ChildSection';
 import { useGo } from '../../state/core/navigation';
-import { useNotePreviews } from '../../state/notes';
+import { useCaseNotePreviews, useNotePreviews } from '../../state/notes';
 import NoteRow from './NoteRow';
 
 const NotesSection = ({ parent }) => {
@@ -10,7 +10,7 @@ const NotesSection = ({ parent }) => {
       label="Notes"
       parentId={parent.id}
       entity="note"
-      usePage={useNotePreviews}
+      usePage={parent.entity === 'case' ? useCaseNotePreviews : useNotePreviews}
       add={{ name: 'Add note', onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
       renderRow={(note) => <NoteRow note={note} />}>
       {parent.details && parent.entity !== 'personalEntry' && (

@@ -31,3 +31,18 @@ export const listNotePreviews = async (db, { parentId, limit }) => {
   const [items, { count }] = await Promise.all([previews, db.get(`SELECT count(*) AS count ${NOTES}`, [parentId])]);
   return { items, count };
 };
+
+const IN_CASE = `item.entity = 'note' AND item.parentId IN (SELECT ? UNION ALL SELECT id FROM live WHERE parentId = ?)`;
+
+/** The same for a case and all its items. A note on an item has that item as `on`. */
+export const listCaseNotePreviews = async (db, { parentId, limit }) => {
+  const previews = db.records(
+    `SELECT json_set(item.data, '$.text', substr(item.data ->> 'text', 1, ${PREVIEW_LENGTH}),
+       '$.on', json((SELECT data FROM records WHERE id = item.parentId AND entity != 'case'))) AS data
+     FROM (SELECT key, sortKey FROM live item WHERE ${IN_CASE} ORDER BY sortKey DESC, key DESC LIMIT ?) page JOIN records item USING (key)
+     ORDER BY page.sortKey DESC, key DESC`,
+    [parentId, parentId, limit]
+  );
+  const [items, { count }] = await Promise.all([previews, db.get(`SELECT count(*) AS count FROM live item WHERE ${IN_CASE}`, [parentId, parentId])]);
+  return { items, count };
+};

@@ -5,12 +5,13 @@ import { withUndo } from '../slips/undo';
 
 export const listCaseTodos = (db, page) => listOpenFirst(db, page, { status: 'open' });
 
+const STILL_TO_DO = `WHERE item.entity = 'todo' AND item.status = 'open' AND owner.status IS NOT 'archived'`;
+
+export const countTodos = async (db) =>
+  (await db.get(`SELECT count(*) AS count FROM live item LEFT JOIN live owner ON owner.id = item.parentId ${STILL_TO_DO}`)).count;
+
 /** [{ item, legalCase }]: what is still to do outside the archive, oldest first. */
-export const listTodos = (db, { limit }) =>
-  listWithCases(
-    db,
-    `WHERE item.entity = 'todo' AND item.status = 'open' AND owner.status IS NOT 'archived' ORDER BY item.sortKey, item.key LIMIT ?`,
-    [limit]
+export const listTodos = (db, { limit }) => listWithCases(db, `${STILL_TO_DO} ORDER BY item.sortKey, item.key LIMIT ?`, [limit]
   );
 
 /** Adds a to-do or updates `shown`, and returns its `id`. Given a `date` it is a deadline, and one that was shown comes with `steps` to undo that. */
