@@ -12,7 +12,7 @@ const listUntold = withStore(invitations.listUntold);
 
 export const leaveUntold = action(invitations.leaveUntold);
 
-/** `send(meeting, { timeZone, toRemoved }?)` opens its invitation or cancellation, and remembers it unless the user gives it up. */
+/** `send(meeting, { timeZone, toRemoved }?)` opens its invitation or cancellation, and remembers it once it has gone. */
 export const useSendInvitation = () => {
   const composeMail = useComposeMail();
   const formats = useFormats();

@@ -11,7 +11,7 @@ import { SHEET_OPTIONS_SETTING, sheetOptions } from '../rules/sheet/options';
 import { writePage } from '../rules/sheet/page';
 import { describeStatement } from '../rules/sheet/statement';
 import { describeWeekSheet } from '../rules/sheet/week';
-import { listHistoryNotes, readCaseHistory, readStatement } from '../services/papers/casePapers';
+import { listHistoryExtras, listHistoryNotes, readCaseHistory, readStatement } from '../services/papers/casePapers';
 import { readChanges } from '../services/papers/changes';
 import { leavesOutOverdue, readDailySheet, readWeekSheet } from '../services/papers/dailySheet';
 import { readDeadlineList } from '../services/papers/deadlineList';
@@ -48,6 +48,7 @@ const useRead = queryHook((store, asked) => asked && readAsked(store, asked), {
 const useDownloading = queryHook(isDownloading, { reads: [SYNC_TOPIC] });
 const useLeavesOutOverdue = queryHook(leavesOutOverdue, { reads: ['deadline'] });
 
+export const useHistoryExtras = queryHook(listHistoryExtras, { reads: ITEMS });
 export const useHistoryNotes = queryHook(listHistoryNotes, { reads: [...ITEMS, 'note'] });
 
 /** [options, change(some)]. The options are undefined while loading. */

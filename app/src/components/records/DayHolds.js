@@ -33,9 +33,7 @@ const Holdings = ({ item }) => {
   const whenOf = ({ date, time, continues }) =>
     joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && 'From the day before');
   const shown = listed.length > MOST_LISTED && unfoldedOn !== from ? listed.slice(0, MOST_LISTED - 2) : listed;
-  const end =
-    (incomplete && 'More may still be downloading') ||
-    (!listed.length && `Nothing else on ${isRange ? 'these days' : 'this day'}`);
+  const end = (incomplete && 'More may still be downloading') || (!listed.length && `Nothing else on ${isRange ? 'these days' : 'this day'}`);
   return (
     <Stack>
       {warnings.length > 0 && <Notice tone="warning" message={`${warnings.join(' ')} You can still save.`} />}
@@ -54,7 +52,9 @@ const Holdings = ({ item }) => {
             {joinParts(whenOf(listing), nameOf(listing))}
           </Text>
         ))}
-        {listed.length > shown.length && <Unfold compact kind="plain" icon="chevron-down" label={`and ${listed.length - shown.length} more`} onPress={() => setUnfoldedOn(from)} />}
+        {listed.length > shown.length && (
+          <Unfold compact kind="plain" icon="chevron-down" label={`and ${listed.length - shown.length} more`} onPress={() => setUnfoldedOn(from)} />
+        )}
         {Boolean(end) && (
           <Text variant="detail" tone="muted">
             {end}

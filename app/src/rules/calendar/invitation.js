@@ -60,10 +60,10 @@ export const valuesOfTold = ({ durationMin, place, cancelled, subject, timeZone,
   invited: { subject, timeZone, people },
 });
 
-/** Those who hold an invitation and no longer attend. */
+/** Those who hold an invitation and no longer attend, or whose contact is deleted. */
 export const removedFrom = (meeting, attendees) => {
   const told = lastToldOf(meeting, attendees);
-  const gone = told && !told.cancelled ? told.people.filter(({ id }) => !meeting.attendeeIds.includes(id)) : [];
+  const gone = told && !told.cancelled ? differenceBy(told.people, attendees, 'id') : [];
   return differenceBy(gone, reachable(attendees), addressOf);
 };
 
@@ -100,7 +100,7 @@ const invite = (meeting, attendees, timeZone) => {
 const cancel = (meeting, attendees, timeZone) => {
   const terms = { ...(lastToldOf(meeting, attendees) ?? termsOf(meeting, attendees)), timeZone, cancelled: true };
   const known = reachable(attendees).filter(({ id }) => terms.people.some((person) => person.id === id));
-  return { terms, to: [...terms.people, ...known], told: { ...terms, people: known } };
+  return { terms, to: [...terms.people, ...known], told: { ...terms, people: uniqBy([...known, ...terms.people], 'id') } };
 };
 
 const uninvite = (meeting, attendees, timeZone) => {

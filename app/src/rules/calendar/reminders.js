@@ -1,11 +1,13 @@
 // What the device notifies of. A reminder is { id, at, title, body }, with the `item` or the `date` of the sheet that a tap opens.
-// Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed.
+// Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed,
+// and a private entry is always told of so.
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
 import { describeEntity } from '../entities';
 import { isOpen, kindOf } from '../items';
 import { describeDayOf, isInDoubt, momentsOf } from '../items/days';
+import { isPrivate } from '../items/personalEntry';
 import { isSample } from '../sample';
 import { joinParts, plural } from '../words/text';
 import { addDays, addMinutes, instantOf, MINUTES_A_DAY, momentKey } from './dates';
@@ -16,6 +18,8 @@ export const UNTIMED_DEADLINE_AT = '09:00';
 const MOST_SUMMED_UP = 4;
 
 const kindNameOf = (item) => upperFirst(describeEntity(item.entity).label);
+
+const isUnnamed = (item, discreet) => discreet || (item.entity === 'personalEntry' && isPrivate(item));
 
 const shortTitleOf = (record, length) => truncate(describeEntity(record.entity).title(record).replace(/\s+/g, ' '), { length, omission: '…' });
 
@@ -47,12 +51,12 @@ export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
   ringsOf(item).map(({ moment, offsetMin, rings }) => ({
     id: `${item.id} ${momentKey(rings)}`,
     at: instantOf(rings),
-    title: headlineOf(item, discreet ? kindNameOf(item) : undefined),
+    title: headlineOf(item, isUnnamed(item, discreet) ? kindNameOf(item) : undefined),
     body: joinParts(
       item.critical && 'Critical',
       describeLead(offsetMin),
       formats.moment(moment),
-      ...(discreet ? [] : [item.place, legalCase?.title])
+      ...(isUnnamed(item, discreet) ? [] : [item.place, legalCase?.title])
     ),
     item: { entity: item.entity, id: item.id },
   }));
@@ -61,7 +65,7 @@ export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
 export const summaryOf = ({ date, listings, time }, { formats, discreet }) => {
   const lineOf = (listing) => {
     const { item, legalCase } = listing;
-    const words = discreet ? kindNameOf(item) : joinParts(shortTitleOf(item, 60), legalCase && shortTitleOf(legalCase, 60));
+    const words = isUnnamed(item, discreet) ? kindNameOf(item) : joinParts(shortTitleOf(item, 60), legalCase && shortTitleOf(legalCase, 60));
     return joinParts(listing.time && formats.time(listing.time), headlineOf(item, words), describeDayOf(listing));
   };
   const rest = listings.length - MOST_SUMMED_UP;

@@ -31,3 +31,23 @@ test('a trial with no duration fills each of its days in the device’s calendar
   const item = { entity: 'hearing', id: 'own', date: '2027-03-10', lastDate: '2027-03-11', time: '10:00', state: 'scheduled' };
   expect(eventsOf({ item }, daysOf(item)).map(({ minutes }) => minutes)).toEqual([420, 420]);
 });
+
+test.each([
+  [{}, ['Personal entry', '10 Mar 2027, 10:00', '10:00 · Personal entry']],
+  [{ shared: true }, ['Personal entry: Oncologist', '10 Mar 2027, 10:00 · St Mary’s', '10:00 · Oncologist']],
+])('the lock screen names a personal entry only when it is shared: %j', (own, told) => {
+  const when = { date: '2027-03-10', time: '10:00' };
+  const item = {
+    entity: 'personalEntry',
+    id: 'own',
+    title: 'Oncologist',
+    place: 'St Mary’s',
+    state: 'scheduled',
+    reminderOffsetMin: 60,
+    ...when,
+    ...own,
+  };
+  const view = { formats: createFormats({ tag: 'en-GB', hour12: false }) };
+  const [{ title, body }] = remindersOf({ item }, view);
+  expect([title, body, summaryOf({ date: item.date, listings: [{ item, ...when }], time: '18:00' }, view).body]).toEqual(told);
+});

@@ -101,7 +101,12 @@ const DueSoon = ({ room }) => {
           )}
           {!count && all}
           {todoCount > 0 && (
-            <Button compact kind="plain" label={`To-dos (${todoCount.toLocaleString('en')})`} onPress={() => go.open('AllDeadlines', { view: 'todo' })} />
+            <Button
+              compact
+              kind="plain"
+              label={`To-dos (${todoCount.toLocaleString('en')})`}
+              onPress={() => go.open('AllDeadlines', { view: 'todo' })}
+            />
           )}
         </Bar>
         {shown.map((listing) => (

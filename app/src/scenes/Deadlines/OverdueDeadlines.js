@@ -27,7 +27,13 @@ const OverdueDeadlines = ({ except, room = FOLDED }) => {
         <OverdueLine key={listing.item.id} {...listing} />
       ))}
       {hidden > 0 && (
-        <Button compact kind="danger" icon="chevron-down" label={`${hidden.toLocaleString('en')} more overdue`} onPress={() => setMore(more + STEP)} />
+        <Button
+          compact
+          kind="danger"
+          icon="chevron-down"
+          label={`${hidden.toLocaleString('en')} more overdue`}
+          onPress={() => setMore(more + STEP)}
+        />
       )}
       {more > 0 && listings.length > room && <Button compact kind="danger" icon="chevron-up" label="Show fewer" onPress={() => setMore(0)} />}
     </Lines>

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import ICAL from 'ical.js';
+import { Platform } from 'react-native';
 import { mailApp } from 'react-native-mail';
 import { shareSheet } from 'react-native-share';
 import { launchPhone, pick, press, type } from '../../../test/phone';
@@ -20,6 +21,7 @@ const sendInvitation = async () => {
   mailApp.composed.length = 0;
   await press('Send invitation');
   await waitFor(() => expect(mailApp.composed).toHaveLength(1));
+  if (Platform.OS === 'android') await press('Yes, it was sent');
   const [mail] = mailApp.composed;
   const file = String(mail.attachments[0].read());
   return { mail, file, event: new ICAL.Event(new ICAL.Component(ICAL.parse(file)).getFirstSubcomponent('vevent')) };
@@ -84,5 +86,6 @@ test('an invitation that the user gives up in the composer or the share sheet do
 
   shareSheet.cancels = false;
   await press('Share');
+  await press('Yes, it was sent');
   await screen.findByText(invited);
 });

@@ -4,7 +4,7 @@ import { joinParts } from '../../rules/words/text';
 import { useCaseContacts } from '../../state/contacts';
 
 /** Which of a case's contacts is its client, or speaks for it. */
-const ClientContactField = ({ caseId }) => {
+const ClientContactField = ({ caseId, label = 'Client’s contact' }) => {
   const contacts = useCaseContacts(caseId);
   const chosenId = useWatch({ name: 'clientContactId' });
   if (!contacts?.length) return null;
@@ -12,7 +12,7 @@ const ClientContactField = ({ caseId }) => {
   return (
     <ChoiceField
       name="clientContactId"
-      label="Client’s contact"
+      label={label}
       hint={chosen && (joinParts(chosen.email, chosen.phone) || 'This contact has no e-mail address or phone number.')}
       options={[...contacts.map(({ id, name, role }) => ({ value: id, label: joinParts(name, role) })), { value: null, label: 'None' }]}
     />

@@ -12,7 +12,6 @@ import { Refusal } from '../../rules/refusal';
 import { useClientNews, useWaysToTell } from '../../state/clients';
 import { useCaseContacts } from '../../state/contacts';
 import { useFormats } from '../../state/core/locale';
-import { saveRecord } from '../../state/core/records';
 import ClientContactField from './ClientContactField';
 
 const WAYS = [
@@ -42,7 +41,6 @@ const Message = ({ news }) => {
   const handOver = async ({ way, clientContactId, ...message }) => {
     const contact = contacts?.find(({ id }) => id === clientContactId);
     if (!(await ways[way](contact, { ...message, subject }))) throw new Refusal('The message has not gone. Try again, or choose another way.');
-    if (contact && contact.id !== clientContact?.id && legalCase.status === 'active') await saveRecord({ shown: legalCase }, { clientContactId });
   };
 
   return (
@@ -54,7 +52,7 @@ const Message = ({ news }) => {
       onSave={handOver}>
       {doubt && <Notice tone="danger" message={`${doubt.label}. Settle it in Needs review before you tell the client.`} />}
       <TextField name="text" label="Message" multiline style={TALL} />
-      <ClientContactField caseId={legalCase.id} />
+      <ClientContactField label="Send to" caseId={legalCase.id} />
       <ChoiceField name="way" label="Send by" options={WAYS} hint="That app opens with the message. The planner itself sends nothing." />
     </FormScreen>
   );

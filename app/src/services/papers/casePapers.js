@@ -21,18 +21,27 @@ export const listHistoryNotes = async (db, caseId) => {
   return (await listNotes(db, [caseId, ...items.keys()])).filter(mayBePrinted).map((note) => ({ note, item: items.get(note.parentId) }));
 };
 
-/** Of the case's notes it has only those in `noteIds`. A withdrawn date is left out, and its notes go under the first date of its chain. */
-export const readCaseHistory = readPaper(async (db, { caseId, today, noteIds = [] }) => {
+const isHearing = ({ entity }) => entity === 'hearing';
+
+/** The items that a case's history has only when they are ticked, latest first. */
+export const listHistoryExtras = async (db, caseId) => reject(await listItems(db, caseId), isHearing).reverse();
+
+/**
+ * The case's hearings, and of all else only what `itemIds` and `noteIds` name. A withdrawn date is left out, and its notes go under
+ * the first date of its chain. A note on any other item that is left out goes with the case's own.
+ */
+export const readCaseHistory = readPaper(async (db, { caseId, today, itemIds = [], noteIds = [] }) => {
   const legalCase = await getRecord(db, caseId);
   if (!legalCase) return null;
-  const items = await listItems(db, caseId);
-  const notes = noteIds.length ? await listNotes(db, [caseId, ...items.map(({ id }) => id)]) : [];
-  const chainIds = new Map(items.filter(isWithdrawn).map(({ id, chainId }) => [id, chainId]));
+  const all = await listItems(db, caseId);
+  const items = all.filter((item) => (isHearing(item) ? !isWithdrawn(item) : itemIds.includes(item.id)));
+  const notes = noteIds.length ? await listNotes(db, [caseId, ...all.map(({ id }) => id)]) : [];
+  const shownUnder = new Map([...items.map(({ id }) => [id, id]), ...all.filter(isWithdrawn).map(({ id, chainId }) => [id, chainId])]);
   return {
     legalCase,
     today,
-    items: reject(items, isWithdrawn),
-    notes: notes.filter(({ id }) => noteIds.includes(id)).map((note) => ({ ...note, parentId: chainIds.get(note.parentId) ?? note.parentId })),
+    items,
+    notes: notes.filter(({ id }) => noteIds.includes(id)).map((note) => ({ ...note, parentId: shownUnder.get(note.parentId) ?? caseId })),
     contacts: await getRecords(
       db,
       items.flatMap((item) => item.attendeeIds ?? [])

@@ -12,7 +12,7 @@ import { describeStatement } from '../../rules/sheet/statement';
 import { createFormats } from '../../rules/words/formats';
 import { cancelHearing, markHeld, postponeHearing } from '../planner/hearings/hearings';
 import { getRecord, listChildren } from '../planner/records';
-import { listHistoryNotes, readCaseHistory, readStatement } from './casePapers';
+import { listHistoryExtras, listHistoryNotes, readCaseHistory, readStatement } from './casePapers';
 import { findClientContact, readClientNews } from './clients';
 
 const formats = createFormats({ tag: 'en-GB', hour12: false });
@@ -29,7 +29,10 @@ beforeEach(async () => {
 afterEach(() => store.close());
 
 const asked = (more) => ({ caseId: ids.caseId, today: DAY, localeTag: 'en-GB', ...more });
-const historyOf = async (more) => describeCaseHistory(await readCaseHistory(store, asked(more)), options, formats);
+const historyOf = async (more) => {
+  const itemIds = (await listHistoryExtras(store, ids.caseId)).map(({ id }) => id);
+  return describeCaseHistory(await readCaseHistory(store, asked({ itemIds, ...more })), options, formats);
+};
 const statementOf = async (more) => describeStatement(await readStatement(store, asked(more)), options, formats);
 const cells = ({ sections }, ...names) => sections.map(({ rows }) => rows.map((row) => names.flatMap((name) => row[name] || []).join(' | ')));
 
@@ -49,6 +52,15 @@ test('a history has the parties, what is ahead, and every hearing with its outco
     ['12 Mar 2031 | Pay the hearing fee | Overdue'],
   ]);
   expect(cells(await historyOf({ today: '2031-03-19' }), 'title', 'state')[1]).toContain('Directions | No result recorded');
+});
+
+test('a history has the hearings, and only what else is ticked', async () => {
+  const entitiesOf = async (more) => [...new Set((await readCaseHistory(store, asked(more))).items.map(({ entity }) => entity))];
+  expect(await entitiesOf()).toEqual(['hearing']);
+  const fee = (await listHistoryExtras(store, ids.caseId)).find(({ description }) => description === 'Pay the hearing fee');
+  const { text } = writeMessage(await historyOf({ itemIds: [fee.id] }));
+  expect(text).toContain('Pay the hearing fee');
+  expect(text).not.toMatch(/First interview|Whitlock|expert’s report/);
 });
 
 test('a history names no other case and no phone of a contact, and is addressed to nobody', async () => {
@@ -108,7 +120,7 @@ test('a statement keeps currencies apart, and marks a disputed amount and each t
 });
 
 describe('telling the client', () => {
-  const told = async (id = ids.hearing) => writeToClient(await readClientNews(store, id), formats).text.replace(/day,/g, 'day');
+  const told = async (id = ids.hearing) => writeToClient(await readClientNews(store, id, DAY), formats).text.replace(/day,/g, 'day');
   const act = (step, values) => store.write(async (draft) => step(draft, await getRecord(draft, ids.hearing), values));
 
   test('the message has the case, date, time and court, and none of the lawyer’s own words', async () => {
@@ -120,6 +132,12 @@ Room: 4
 
 Imogen Hale
 Lantern Court Chambers`);
+  });
+
+  test('an earlier hearing that is still ahead is named as the next', async () => {
+    await store.write((draft) => draft.create('hearing', { date: '2031-03-25', time: '11:00' }, { parentId: ids.caseId }));
+    await act(markHeld, { next: { date: '2031-05-12', time: '10:30' } });
+    expect(await told()).toContain('The next hearing is on Tuesday 25 March 2031 at 11:00.\n\nThere is a further hearing on Monday 12 May 2031');
   });
 
   test.each([

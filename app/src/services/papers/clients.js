@@ -1,5 +1,7 @@
+import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { HEADER_ID } from '../../rules/entities/header';
 import { squash } from '../../rules/words/text';
+import { getNextItem } from '../planner/cases';
 import { listCaseContacts } from '../planner/contacts';
 import { getRecord } from '../planner/records';
 
@@ -17,8 +19,14 @@ const followOn = async (db, hearing, passed = new Set()) => {
   return next && !passed.has(next.id) ? followOn(db, next, passed.add(hearing.id)) : hearing;
 };
 
-/** { hearing, earlier, legalCase, clientContact, header }, where `earlier` was postponed to `hearing`; null when it or its case is gone. */
-export const readClientNews = async (db, hearingId) => {
+/** The case's next hearing, where that is another than `hearing` and comes first. */
+const findSooner = async (db, hearing, today) => {
+  const next = (await getNextItem(db, { caseId: hearing.caseId, today, entity: 'hearing' }))?.item;
+  return next && next.id !== hearing.id && (hearing.state !== 'scheduled' || momentKey(next) < momentKey(hearing)) ? next : null;
+};
+
+/** { hearing, earlier, sooner, legalCase, clientContact, header }, where `earlier` was postponed to `hearing`; null when it or its case is gone. */
+export const readClientNews = async (db, hearingId, today = wallClockAt(db.now()).date) => {
   const asked = await getRecord(db, hearingId);
   const legalCase = asked && (await getRecord(db, asked.caseId));
   if (!legalCase) return null;
@@ -27,6 +35,7 @@ export const readClientNews = async (db, hearingId) => {
     hearing,
     legalCase,
     earlier: await getRecord(db, hearing.previousId),
+    sooner: await findSooner(db, hearing, today),
     clientContact: await findClientContact(db, legalCase.id),
     header: await getRecord(db, HEADER_ID),
   };

@@ -161,6 +161,15 @@ describe('once it has been sent', () => {
     expect(await standing()).toEqual([expect.stringContaining('place'), expect.stringContaining('Owen')]);
   });
 
+  test('an invited contact who is deleted is still offered the cancellation, even after a new invitation', async () => {
+    await remove(store, anna);
+    await send(store, id);
+    expect(await standing()).toEqual(['Removed: Anna Smith']);
+    await change(store, id, (draft, meeting) => setMeetingState(draft, meeting, 'cancelled'));
+    expect(await standing()).toContain('This meeting has been cancelled since its last invitation.');
+    expect((await send(store, id)).message).toMatchObject({ to: ['anna@example.com'], subject: 'Cancelled: Conference' });
+  });
+
   test('a removed attendee is remembered through a new invitation, until the user lets it go', async () => {
     await edit(store, id, { attendeeIds: [owen] });
     expect((await send(store, id)).message.to).toEqual(['owen@example.com']);

@@ -11,8 +11,7 @@ export const countTodos = async (db) =>
   (await db.get(`SELECT count(*) AS count FROM live item LEFT JOIN live owner ON owner.id = item.parentId ${STILL_TO_DO}`)).count;
 
 /** [{ item, legalCase }]: what is still to do outside the archive, oldest first. */
-export const listTodos = (db, { limit }) => listWithCases(db, `${STILL_TO_DO} ORDER BY item.sortKey, item.key LIMIT ?`, [limit]
-  );
+export const listTodos = (db, { limit }) => listWithCases(db, `${STILL_TO_DO} ORDER BY item.sortKey, item.key LIMIT ?`, [limit]);
 
 /** Adds a to-do or updates `shown`, and returns its `id`. Given a `date` it is a deadline, and one that was shown comes with `steps` to undo that. */
 export const saveTodo = async (draft, { shown, caseId }, { date, ...values }) => {

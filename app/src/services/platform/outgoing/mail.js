@@ -25,7 +25,7 @@ const openComposer = (options) =>
 
 /**
  * Opens the composer on `{ to, subject, html?, text, attachments?, page? }`. An attachment is `{ name, type, text }`, with the
- * `method` of a calendar file, and `page` (as for `printHtml`) is attached as a PDF. Gives `{ cancelled }`, or with no mail account
+ * `method` of a calendar file, and `page` (as for `printHtml`) is attached as a PDF. Gives `{ cancelled, sent }`, or with no mail account
  * `{ share }`, which sends the same by another app and gives `{ cancelled }` in its turn.
  */
 export const composeMail = async (message) => {
@@ -41,7 +41,7 @@ export const composeMail = async (message) => {
         attachments: placed.map(({ path, name }, index) => ({ path, name, mimeType: mediaTypeOf(files[index]) })),
       })
     );
-    return { cancelled: outcome === 'cancelled' };
+    return { cancelled: outcome === 'cancelled', sent: outcome === 'sent' };
   } catch (error) {
     if (!(error instanceof NoMailAccount)) throw error;
     return { share: () => (files.length ? shareFile({ title: subject, file: files[0] }) : shareText({ title: subject, text })) };
