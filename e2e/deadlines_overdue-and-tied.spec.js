@@ -33,10 +33,10 @@ test('Acceptance 4: Overdue deadline', async ({ page, openPlanner }) => {
   await press(page, 'Add deadline');
   await fill(page, { Description: 'File reply', 'Due date': '2027-03-01' });
   await press(page, 'Save');
-  await expect(row(page, 'File reply')).toBeVisible();
+  await expect(row(page, 'File reply').first()).toContainText('Overdue');
   await showDay(page, '2027-03-02');
 
-  await expect(row(page, 'File reply')).toContainText(/Smith v. Roe.*Overdue/);
+  await expect(row(page, 'File reply')).toContainText(/Overdue.*Smith v. Roe/);
   await expect(row(page, 'File reply').getByText('File reply')).toHaveCSS('color', RED);
   const [overdue, first] = [await row(page, 'File reply').boundingBox(), await row(page, 'Directions').boundingBox()];
   expect(overdue.y).toBeLessThan(first.y);
@@ -54,22 +54,23 @@ test('Acceptance 4: Overdue deadline', async ({ page, openPlanner }) => {
   await openCase(page, 'Smith v. Roe');
   await press(page, /^Deadlines/);
   await press(page, 'Timeline');
-  await checkbox(page, 'Done: File reply').click();
-  await expect(row(page, 'File reply')).toContainText('done');
+  await expect(checkbox(page, 'Done: File reply')).toHaveCount(2);
+  await checkbox(page, 'Done: File reply').last().click();
+  await expect(row(page, 'File reply')).toHaveText([/done/]);
 });
 
-test('past two, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {
+test('past three, overdue deadlines fold behind a count, on any day, and a double tap ticks only one', async ({ page, openPlanner }) => {
   const many = Array.from({ length: 40 }, (_, index) => ({ description: `Missed ${index}`, date: '2027-02-01' }));
   await openPlanner(page, { now, seed: seedWith(many) });
   await press(page, 'Next day');
-  await expect(row(page, 'Missed')).toHaveCount(2);
+  await expect(row(page, 'Missed')).toHaveCount(3);
   await checkbox(page, 'Done: Missed 39').dblclick({ delay: 60 });
   await expect(text(page, 'Done: Missed 39 · Smith v. Roe')).toBeVisible();
   await press(page, 'Dismiss');
-  await press(page, '37 more overdue');
-  await expect(row(page, 'Missed')).toHaveCount(27);
+  await press(page, '36 more overdue');
+  await expect(row(page, 'Missed')).toHaveCount(28);
   await press(page, 'Show fewer');
-  await expect(row(page, 'Missed')).toHaveCount(2);
+  await expect(row(page, 'Missed')).toHaveCount(3);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

@@ -1,4 +1,5 @@
 import * as deadlines from '../services/planner/deadlines/deadlines';
+import { readDueSoon, readOverdue } from '../services/planner/deadlines/due';
 import { useFormats } from './core/locale';
 import { action, queryHook } from './core/queries';
 import { nameRecord } from './core/records';
@@ -10,9 +11,9 @@ export const useCaseDeadlines = queryHook(deadlines.listCaseDeadlines, { reads: 
 
 export const useDeadlines = queryHook(deadlines.listDeadlines, WITH_CASES);
 
-export const useOverdue = queryHook(deadlines.readOverdue, WITH_CASES);
+export const useOverdue = queryHook(readOverdue, WITH_CASES);
 
-export const useDueSoon = queryHook(deadlines.readDueSoon, WITH_CASES);
+export const useDueSoon = queryHook(readDueSoon, WITH_CASES);
 
 export const useWarnings = queryHook(deadlines.listWarnings, WITH_CASES);
 

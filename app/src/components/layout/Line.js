@@ -60,7 +60,7 @@ const Main = styled(Touchable)`
 `;
 
 const Lead = styled(Stack)`
-  min-width: 64px;
+  min-width: 70px;
 `;
 
 export default Line;

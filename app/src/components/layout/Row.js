@@ -23,7 +23,7 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
         <Main onPress={onPress} aria-label={name} $led={Boolean(lead)}>
           {lead}
           {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
-          <Stack fill row={across} gap={lead ? 1 : 3}>
+          <Stack fill row={across} gap={2}>
             <Text variant="strong" tone={tone} struck={struck} numberOfLines={terse ? 1 : 3} style={column}>
               {title}
             </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Stack from '../../components/layout/Stack';
@@ -8,13 +8,19 @@ import Text from '../../components/Text';
 import { isCourtList } from '../../rules/calendar/courtList';
 import { remarksOf } from '../../rules/calendar/load';
 import { useAgendaMoves, useHoliday, useIsIncomplete } from '../../state/agenda';
+import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
+import { useLargeText } from '../../state/ui/useLargeText';
 import DueSoon from '../Deadlines/DueSoon';
-import OverdueDeadlines from '../Deadlines/OverdueDeadlines';
+import OverdueDeadlines, { useHasOverdue } from '../Deadlines/OverdueDeadlines';
 import SampleOffer from '../Sample/SampleOffer';
 import { CourtListTools, useCourtList } from './CourtList';
 import DayList from './DayList';
+import DuePage from './DuePage';
+
+// A day with no more items than this leaves a phone room for so many lines of what is due soon.
+const LIGHT_DAY = { items: 2, room: 3 };
 
 const Holiday = ({ date }) => {
   const holiday = useHoliday(date);
@@ -26,6 +32,7 @@ const Holiday = ({ date }) => {
 const Nothing = ({ date, next }) => {
   const go = useGo();
   const { goTo } = useAgendaMoves();
+  const formats = useFormats();
   if (useIsIncomplete(date) !== false) return null;
   return (
     <>
@@ -36,27 +43,32 @@ const Nothing = ({ date, next }) => {
       {next && (
         <Stack gap={0}>
           <Stack row style={styles.next}>
-            <Text variant="strong">Coming next</Text>
+            <Text variant="strong">Coming next: {formats.shortDate(next.date)}</Text>
             <Button compact kind="plain" label="Go to that day" onPress={() => goTo(next.date)} />
           </Stack>
-          <ItemRow {...next} />
+          <ItemRow {...next} inDay />
         </Stack>
       )}
     </>
   );
 };
 
-const Day = ({ page: { date, listings, next }, top }) => {
+/** One page or, where it is `wide`, a diary's two: the day, and what is due. */
+const Day = ({ page: { date, listings, next }, top, wide }) => {
+  const hasOverdue = useHasOverdue();
+  const largeText = useLargeText();
   const isToday = useToday() === date;
   const compact = isCourtList(listings);
   const { rows, ...tools } = useCourtList(date, listings, compact);
+  const isLight = listings.length <= LIGHT_DAY.items;
+  const terse = hasOverdue && !isLight && !wide && !largeText;
 
   const header = (
     <>
       {top}
       <Holiday date={date} />
-      <OverdueDeadlines except={listings} />
-      {isToday && <DueSoon quiet={compact} />}
+      {!wide && <OverdueDeadlines except={listings} />}
+      {!wide && isToday && <DueSoon room={isLight ? LIGHT_DAY.room : 0} />}
       {compact && <CourtListTools listings={listings} {...tools} />}
     </>
   );
@@ -67,10 +79,18 @@ const Day = ({ page: { date, listings, next }, top }) => {
   ) : (
     <Nothing date={date} next={next} />
   );
-  return <DayList date={date} rows={rows} compact={compact} byCourt={tools.byCourt} header={header} empty={empty} />;
+  return (
+    <View style={styles.pages}>
+      <Stack fill gap={0}>
+        <DayList date={date} rows={rows} compact={compact} terse={terse} byCourt={tools.byCourt} header={header} empty={empty} />
+      </Stack>
+      {wide && <DuePage except={listings} />}
+    </View>
+  );
 };
 
 const styles = StyleSheet.create({
+  pages: { flex: 1, flexDirection: 'row' },
   next: { justifyContent: 'space-between', marginRight: -12 },
   none: { padding: 32 },
 });

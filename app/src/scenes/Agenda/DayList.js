@@ -7,22 +7,16 @@ import { CourtHeading, CourtRow } from './CourtRow';
 import { SCROLLS_ONLY_DOWN } from './Swipe';
 
 // The least that a row is high, and that the band, the dock and the tabs take of the window.
-const ROW_HEIGHTS = { card: 88, line: 48 };
+const ROW_HEIGHTS = { card: 72, line: 48 };
 const AROUND = 220;
 
 const offsets = new Map();
 
-const drawCard = (listing) => (
-  <View key={listing.item.id} style={styles.card} {...STEPS_BY_ARROWS}>
-    <ItemRow {...listing} inDay />
-  </View>
-);
-
 /**
- * A day's `rows`: cards, or `compact` lines under any headings. It draws a screenful, and more as it is scrolled. A list that
+ * A day's `rows`: cards, which may be `terse`, or `compact` lines under any headings. It draws a screenful, and more as it is scrolled. A list that
  * recycles its rows would only know a place in them roughly, and here each day is found again exactly where it was left.
  */
-const DayList = ({ date, rows, compact, byCourt, header, empty }) => {
+const DayList = ({ date, rows, compact, terse, byCourt, header, empty }) => {
   const scroll = useRef();
   const { height } = useWindowDimensions();
   const screenful = Math.max(4, Math.ceil((height - AROUND) / ROW_HEIGHTS[compact ? 'line' : 'card']));
@@ -40,6 +34,11 @@ const DayList = ({ date, rows, compact, byCourt, header, empty }) => {
     if (count < rows.length && contentSize.height - contentOffset.y < 3 * height) setCounts({ ...counts, [date]: count + 2 * screenful });
   };
 
+  const drawCard = (listing) => (
+    <View key={listing.item.id} style={styles.card} {...STEPS_BY_ARROWS}>
+      <ItemRow {...listing} inDay terse={terse} />
+    </View>
+  );
   const drawLine = (row) =>
     row.item ? <CourtRow key={row.item.id} {...row} byCourt={byCourt} /> : <CourtHeading key={row.heading ?? row.slot} {...row} />;
   return (
@@ -60,7 +59,7 @@ const DayList = ({ date, rows, compact, byCourt, header, empty }) => {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 12 },
   header: { gap: 8 },
-  card: { paddingTop: 8 },
+  card: { paddingTop: 6 },
 });
 
 export default DayList;

@@ -48,7 +48,7 @@ const DuePage = ({ except, children }) => (
 
 const styles = StyleSheet.create({
   page: { flex: 1, borderLeftWidth: 1 },
-  content: { gap: 8, padding: 16, paddingTop: 20 },
+  content: { gap: 8, padding: 16, paddingTop: 18 },
 });
 
 export default DuePage;
