@@ -1,11 +1,15 @@
 // A tickler brings something before the lawyer on a day on which nothing is due: a deadline's advance date, or the day on which a case
 // or a to-do is to be reviewed. It is { item, legalCase, date, done }.
+import truncate from 'lodash/truncate';
 import { addDays } from '../calendar/dates';
 import { dueDateOf } from '../entities/deadline';
 import { titleOf } from '../words/fieldWords';
+import { plural } from '../words/text';
 import { closedOn } from './courts';
 
 export const USUAL_ADVANCE_DAYS = 7;
+
+const MOST_NAMED = 2;
 
 /** How far an advance date goes back to find an open day. Deeper than that in a court's closing, it stays where its lead puts it. */
 export const MOST_DAYS_BACK = 45;
@@ -18,6 +22,17 @@ export const advanceDateOf = (deadline, court) => {
 };
 
 export const isAdvanceDone = (deadline) => deadline.advanceDoneFor === dueDateOf(deadline);
+
+/** What a day of the Week says of its ticklers that are still open: [{ label, tone, icon }]. */
+export const remarkOnTicklers = (ticklers = []) => {
+  const open = ticklers.filter(({ done }) => !done);
+  const labels = open.map(({ item }) => (item.entity === 'deadline' ? `Advance date: ${titleOf(item)}` : `Review: ${titleOf(item)}`));
+  return (labels.length > MOST_NAMED ? [plural(labels.length, 'thing to look at', 'things to look at')] : labels).map((label) => ({
+    label: truncate(label, { length: 60, omission: '…' }),
+    tone: 'accent',
+    icon: 'calendar-range',
+  }));
+};
 
 /** { kind, title, caseTitle, due }, in words. */
 export const describeTickler = ({ item, legalCase }, formats) => ({

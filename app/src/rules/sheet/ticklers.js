@@ -24,5 +24,5 @@ export const describeTicklers = (ticklers, date, formats) =>
   ticklers.map((tickler) => {
     const { kind, caseTitle, due } = describeTickler(tickler, formats);
     const said = joinParts(due, tickler.date < date && `Since ${formats.date(tickler.date)}`);
-    return describeUndated(tickler, { from: kind, subtitle: isolate(caseTitle), ticked: tickler.done, said }, formats);
+    return describeUndated(tickler, { from: kind, isDated: false, subtitle: isolate(caseTitle), ticked: tickler.done, said }, formats);
   });

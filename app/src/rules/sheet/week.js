@@ -2,6 +2,7 @@ import { describePeriod } from '../calendar/periods';
 import { plural } from '../words/text';
 import { describeBriefly } from './items';
 import { describeClosing, finishPaper, summarise } from './model';
+import { describeTicklers } from './ticklers';
 
 export const MOST_SHEET_DAYS = 31;
 
@@ -10,7 +11,7 @@ const FEW_ITEMS = 8;
 
 /** `read` is what `readWeekSheet` gives. A day's rows all carry it, as the day may run on to another page. */
 export const describeWeekSheet = (read, options, formats) => {
-  const { from, to, days, closedDays, gap } = read;
+  const { from, to, days, ticklers, closedDays, gap } = read;
   const sections = days.map(({ date, listings }) => {
     const closing = describeClosing(closedDays[date]);
     const rows = [
@@ -19,6 +20,11 @@ export const describeWeekSheet = (read, options, formats) => {
         const row = describeBriefly(listing, {}, formats);
         return { ...row, facts: [], where: row.where.filter(({ isMinor }) => !isMinor) };
       }),
+      ...describeTicklers(
+        ticklers.filter((tickler) => tickler.date === date),
+        date,
+        formats
+      ),
     ];
     const day = formats.weekdayAndDate(date);
     return { heading: day, rows: (rows.length ? rows : [{ form: 'remark', text: 'No items', isFaint: true }]).map((row) => ({ ...row, day })) };

@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import { addDays } from '../../rules/calendar/dates';
 import { describeHolidayGap, readClosedDays } from '../planner/deadlines/closedDays';
 import { listDueSoon, listOverdue } from '../planner/deadlines/deadlines';
-import { listTicklers } from '../planner/deadlines/ticklers';
+import { listTicklers, listTicklersBetween } from '../planner/deadlines/ticklers';
 import { listDays } from '../planner/diary/agenda';
 import { findPrevious, listEarlierNotes } from '../planner/hearings/chains';
 import { getRecords, listWithCases } from '../planner/records';
@@ -55,6 +55,7 @@ export const readWeekSheet = readPaper(async (db, { from, to }) => ({
   from,
   to,
   days: await listDays(db, { from, to }),
+  ticklers: await listTicklersBetween(db, { from, to }),
   closedDays: await readClosedDays(db, { from, to }),
   gap: await describeHolidayGap(db, { from, to }),
 }));

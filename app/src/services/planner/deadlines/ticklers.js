@@ -17,29 +17,32 @@ export const withAdvanceDates = async (db, listings) => {
 
 const FILED = 'item.key IN (SELECT key FROM lookups WHERE kind = ? AND value BETWEEN ? AND ?)';
 
-/** The ticklers of a day, outside the archive. Today also has those that were missed, for as long as their deadline is still to come. */
-export const listTicklers = async (db, { date, today }) => {
-  const from = date === today ? '' : date;
+/** The ticklers from one day to another, outside the archive, but for those of deadlines that are not `dueAfter` a day. */
+export const listTicklersBetween = async (db, { from, to, dueAfter = from }) => {
   const advances = await listWithCases(db, `WHERE ${FILED} AND +item.sortKey >= ?`, [
     'advance',
     from,
-    addDays(date, MOST_DAYS_BACK),
-    addDays(date, 1),
+    addDays(to, MOST_DAYS_BACK),
+    addDays(dueAfter, 1),
   ]);
-  const reviews = await listWithCases(db, `WHERE ${FILED}`, ['review', from, date]);
+  const reviews = await listWithCases(db, `WHERE ${FILED}`, ['review', from, to]);
   const ticklers = [
-    ...(await withAdvanceDates(db, advances)).map(({ item, legalCase, advanceDate }) => ({
-      item,
-      legalCase,
+    ...(await withAdvanceDates(db, advances)).map(({ advanceDate, ...listing }) => ({
+      ...listing,
       date: advanceDate,
-      done: isAdvanceDone(item),
+      done: isAdvanceDone(listing.item),
     })),
     ...reviews.map(({ item, legalCase }) => ({ item, legalCase: item.entity === 'case' ? item : legalCase, date: item.reviewOn, done: false })),
   ];
-  const isShown = (tickler) =>
-    tickler.legalCase?.status === 'active' && (tickler.date === date || (date === today && tickler.date < date && !tickler.done));
-  return sortBy(ticklers.filter(isShown), ['item.date', 'date', 'item.id']);
+  const isWanted = ({ legalCase, date }) => legalCase?.status === 'active' && from <= date && date <= to;
+  return sortBy(ticklers.filter(isWanted), ['item.date', 'date', 'item.id']);
 };
+
+/** Those of one day. Today also has those that were missed, for as long as their deadline is still to come. */
+export const listTicklers = async (db, { date, today }) =>
+  (await listTicklersBetween(db, { from: date === today ? '' : date, to: date, dueAfter: date })).filter(
+    (tickler) => tickler.date === date || !tickler.done
+  );
 
 /** The tick is for the due date as it stands, so a deadline that moves has its advance date to come again. */
 export const setAdvanceDone = (draft, shown, done) => draft.update(shown, { advanceDoneFor: done ? dueDateOf(shown) : null });
