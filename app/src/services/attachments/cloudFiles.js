@@ -50,9 +50,11 @@ export const fetchFile = (store, session, attachment, { signal } = {}) =>
     const chunks = countChunks(file);
     const holding = await readHolding(store, file);
     if (holding.isWhole) return;
+    if (!holding.isDamaged) await noteHeld(store, file, holding.held);
     const open = await openerOf(file);
     const arrived = new Set();
-    let [held, noted] = [holding.held, holding.held];
+    // A damaged file stays marked so until all of it has been replaced.
+    let [held, noted] = [holding.held, holding.isDamaged ? chunks - 1 : holding.held];
     onProgress(held / chunks);
     try {
       await moveChunks(store, range(held, chunks), async (index) => {
