@@ -7,6 +7,8 @@ import Agenda from './scenes/Agenda/Agenda';
 import AgendaDay from './scenes/Agenda/AgendaDay';
 import ItemDetail from './scenes/Agenda/ItemDetail';
 import ArchiveCase from './scenes/Archive/ArchiveCase';
+import AttachmentDetail from './scenes/Attachments/AttachmentDetail';
+import RenameAttachment from './scenes/Attachments/RenameAttachment';
 import ChooseFromList from './scenes/Attention/ChooseFromList';
 import NeedsAttention from './scenes/Attention/NeedsAttention';
 import Snooze from './scenes/Attention/Snooze';
@@ -88,6 +90,7 @@ const SCREENS = {
   ...{ Ledger, LedgerEntryForm },
   ...{ AddItem, AgendaDay },
   ...{ ArchiveCase },
+  ...{ AttachmentDetail, RenameAttachment },
   ...{ NeedsAttention, ChooseFromList, Snooze },
   ...{ BackupList, OpenBackupFile, RestorePreview, SaveBackupFile },
   ...{ CaseDetail, CaseForm, Search },

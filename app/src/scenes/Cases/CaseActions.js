@@ -25,7 +25,7 @@ const CaseActions = ({ legalCase }) => {
         <DeleteButton
           record={legalCase}
           onDeleted={() => offerToTell([caseId])}
-          warning="Its hearings, meetings, deadlines, to-dos, notes and ledger go with it; its contacts stay. It can be brought back for 90 days."
+          warning="Its hearings, meetings, deadlines, to-dos, notes, documents and ledger go with it; its contacts stay. It can be brought back for 90 days."
         />
       </MoreActions>
     </>

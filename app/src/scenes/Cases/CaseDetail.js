@@ -6,6 +6,7 @@ import Loaded from '../../components/records/Loaded';
 import { useRecord } from '../../state/core/records';
 import LedgerSection from '../Accounts/LedgerSection';
 import ArchiveButton from '../Archive/ArchiveButton';
+import AttachmentsSection from '../Attachments/AttachmentsSection';
 import ContactsSection from '../Contacts/ContactsSection';
 import DeadlinesSection from '../Deadlines/DeadlinesSection';
 import TodosSection from '../Deadlines/TodosSection';
@@ -47,6 +48,7 @@ const CaseDetail = ({ route }) => (
           <DeadlinesSection legalCase={legalCase} />
           <TodosSection legalCase={legalCase} />
           <NotesSection parent={legalCase} />
+          <AttachmentsSection parent={legalCase} canAttach={legalCase.status === 'active'} />
           <ContactsSection legalCase={legalCase} />
           <LedgerSection legalCase={legalCase} />
         </Sections>

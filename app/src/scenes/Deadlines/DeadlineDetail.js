@@ -15,6 +15,7 @@ import { useRecord } from '../../state/core/records';
 import { useRedate, useTick } from '../../state/deadlines';
 import { useDoneAt } from '../../state/history';
 import { useIsOutOfStep } from '../../state/ties';
+import AttachmentsSection from '../Attachments/AttachmentsSection';
 import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
 import Corrections from '../Slips/Corrections';
@@ -61,6 +62,7 @@ const Deadline = ({ deadline }) => {
       {Boolean(deadline.advanceDays) && <AdvanceDateRow deadline={deadline} canChange={canChange} />}
       <CaseLink legalCase={legalCase} />
       <NotesSection parent={deadline} />
+      <AttachmentsSection parent={deadline} canAttach={canChange} />
       <HistorySection item={deadline} />
       {canChange && <Corrections record={deadline} />}
       {canChange && <DeleteButton record={deadline} warning={deadline.critical && !deadline.done && STILL_CRITICAL} />}

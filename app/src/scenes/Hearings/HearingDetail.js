@@ -23,6 +23,7 @@ import { useRecord } from '../../state/core/records';
 import { useChain, useChainDates, useTrialDays } from '../../state/hearings';
 import { useOutOfStep } from '../../state/ties';
 import { useWhatHappened } from '../../state/useWhatHappened';
+import AttachmentsSection from '../Attachments/AttachmentsSection';
 import HearingDeadlines from '../Deadlines/HearingDeadlines';
 import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
@@ -126,6 +127,7 @@ const Detail = ({ hearing }) => {
         </Section>
       )}
       <NotesSection parent={hearing} />
+      <AttachmentsSection parent={hearing} canAttach={canChange} />
       <HearingDeadlines hearing={hearing} legalCase={legalCase} />
       <HistorySection item={hearing} />
       {canChange && (

@@ -7,6 +7,7 @@ import { optional } from '../../rules/entities/fields';
 import { GOES_ON } from '../../rules/hearings/trials';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import AttachOrder from '../Attachments/AttachOrder';
 import DaysSatField, { satUntilRule } from './DaysSatField';
 import FateChoices, { FATES } from './FateChoices';
 import NewDateFields, { ChosenDate, NextPurposeField } from './NewDateFields';
@@ -43,6 +44,7 @@ const Fields = ({ hearing, phrases, days }) => {
           {Boolean(date) && <NextPurposeField inherited={!isHeld && hearing.purpose} />}
         </>
       )}
+      <AttachOrder hearing={hearing} />
     </>
   );
 };

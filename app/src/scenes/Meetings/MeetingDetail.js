@@ -18,6 +18,7 @@ import { useGo } from '../../state/core/navigation';
 import { useLimit, useRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { useAttendees } from '../../state/meetings';
+import AttachmentsSection from '../Attachments/AttachmentsSection';
 import ReachButtons from '../Contacts/ReachButtons';
 import HistorySection from '../History/HistorySection';
 import NotesSection from '../Notes/NotesSection';
@@ -106,6 +107,7 @@ const Meeting = ({ meeting }) => {
       {attendees?.length > 0 && <Attendees attendees={attendees} />}
       {canInvite && attendees && <Invitation meeting={meeting} attendees={attendees} />}
       <NotesSection parent={meeting} />
+      <AttachmentsSection parent={meeting} canAttach={canChange} />
       <HistorySection item={meeting} />
       {canChange && <Corrections record={meeting} />}
       {canChange && <Button kind="danger" icon="delete-outline" label="Delete meeting" onPress={remove} />}

@@ -13,6 +13,7 @@ import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
+import AttachmentsSection from '../Attachments/AttachmentsSection';
 import NotesIfAny from '../Notes/NotesIfAny';
 import RepeatRow from '../Repeats/RepeatRow';
 import { useItemActions } from '../Repeats/useItemActions';
@@ -52,6 +53,7 @@ const Entry = ({ entry, onMade }) => {
       </Stack>
       <RepeatRow item={entry} />
       <NotesIfAny parent={entry} />
+      <AttachmentsSection parent={entry} canAttach={false} />
       <Corrections record={entry} />
       <Button kind="danger" icon="delete-outline" label="Delete personal entry" onPress={remove} />
     </Screen>

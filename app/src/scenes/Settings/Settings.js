@@ -10,6 +10,7 @@ import SyncDot from '../../components/SyncDot';
 import Text from '../../components/Text';
 import { useGo } from '../../state/core/navigation';
 import CurrencySettings from '../Accounts/CurrencySettings';
+import AttachmentSettings from '../Attachments/AttachmentSettings';
 import BackupSettings from '../Backups/BackupSettings';
 import CloudSettings from '../Cloud/CloudSettings';
 import CountingSettings from '../Counting/CountingSettings';
@@ -58,6 +59,7 @@ const Settings = () => (
     </Section>
     <CloudSettings />
     <BackupSettings />
+    <AttachmentSettings />
     <DeviceSettings />
     <LockSettings />
   </Screen>
