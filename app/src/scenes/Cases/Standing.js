@@ -5,9 +5,11 @@ import { KINDS } from '../../components/records/kinds';
 import WhatHappened from '../../components/records/WhatHappened';
 import { daysBetween } from '../../rules/calendar/dates';
 import { isOpen, kindOf } from '../../rules/items';
+import { describeDateConflict } from '../../rules/items/flags';
 import { phoneNumbers } from '../../rules/reach';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts, plural } from '../../rules/words/text';
+import { useIsIncomplete } from '../../state/agenda';
 import { useStanding } from '../../state/cases';
 import { useWaysToTell } from '../../state/clients';
 import { writeToContact } from '../../state/contacts';
@@ -25,13 +27,15 @@ const inDays = (days) => ['today', 'tomorrow'][days] ?? `in ${plural(days, 'day'
 const Next = ({ label, next: { item, date, time } }) => {
   const go = useGo();
   const formats = useFormats();
+  const today = useToday();
+  const conflict = describeDateConflict(item, formats);
   return (
     <Answer
       tinted
-      tone="accent"
+      tone={conflict ? 'danger' : 'accent'}
       about={`${label}: ${titleOf(item)}`}
-      answer={`${formats.weekday(date)} ${formats.moment({ date, time })}`}
-      detail={inDays(daysBetween(useToday(), date))}
+      answer={conflict || `${formats.weekday(date)} ${formats.moment({ date, time })}`}
+      detail={!conflict && inDays(daysBetween(today, date))}
       onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}
     />
   );
@@ -91,7 +95,10 @@ const Balance = ({ caseId }) => {
     <Answer
       about="Balance"
       answer={totals.map(({ balance, currency }) => money(balance, currency)).join('\n')}
-      detail={totals.some(({ disputed }) => disputed) && 'Holds a disputed amount'}
+      detail={joinParts(
+        ...totals.map(({ unpaid, currency }) => unpaid && `${money(unpaid, currency)} unpaid`),
+        totals.some(({ disputed }) => disputed) && 'Holds a disputed amount'
+      )}
       onPress={() => go.open('Ledger', { caseId })}
     />
   );
@@ -99,8 +106,10 @@ const Balance = ({ caseId }) => {
 
 /** A case's first screen, in the order in which a client who rings asks. */
 const Standing = ({ legalCase }) => {
-  const standing = useStanding({ caseId: legalCase.id, today: useToday() });
+  const today = useToday();
+  const standing = useStanding({ caseId: legalCase.id, today });
   const reviewed = useFirstReview(legalCase.id);
+  const isIncomplete = useIsIncomplete(today);
   if (!standing || reviewed === undefined) return null;
   const { next, nextHearing, last, minutes, lastHearing, clientContact } = standing;
   const isActive = legalCase.status === 'active';
@@ -108,7 +117,7 @@ const Standing = ({ legalCase }) => {
     <Stack>
       {isActive && <AtRisk {...standing} />}
       <Answers role="group" aria-label="At a glance">
-        {isActive && !next && !reviewed && (
+        {isActive && !next && !reviewed && !isIncomplete && (
           <Answer tinted tone="warning" about="Next" answer="Nothing ahead" detail="add a hearing, meeting or deadline" />
         )}
         {isActive && next && <Next label="Next" next={next} />}

@@ -31,7 +31,7 @@ const withLines = (planFor) => (slot, wanted) => {
 };
 
 /** Returns the stamp of its edits, and how many records they changed. */
-const writeDifferences = async (tx, copy, planFor, { now, cause, onProgress }) => {
+const writeDifferences = async (tx, copy, planFor, { now, cause, ...options }) => {
   const action = await nextStamp(tx, now);
   const stamp = restoreStamp(toHex(randomBytes(6)), (await readSummary(tx, copy)).createdAt, action.at);
   const write = async (differences) => {
@@ -48,7 +48,7 @@ const writeDifferences = async (tx, copy, planFor, { now, cause, onProgress }) =
     changed += differences.filter(({ plan }) => plan.fields).length;
     return write(differences);
   };
-  await compareWithCopy(tx, copy, { planFor: withLines(planFor), visit, onProgress });
+  await compareWithCopy(tx, copy, { planFor: withLines(planFor), visit, ...options });
   const editor = { id: deviceRecordId(stamp.by), entity: 'device', document: newDocument(undefined, stamp.at) };
   if (changed) await write([{ slot: editor, plan: { fields: EDITOR } }]);
   return { stamp, changed };
@@ -56,15 +56,15 @@ const writeDifferences = async (tx, copy, planFor, { now, cause, onProgress }) =
 
 /**
  * Makes the planner equal a fetched copy, in one transaction that first takes a safety copy. Returns how many records changed.
- * `onProgress` hears the share that is done.
+ * `options` are `onProgress` and `previewed`, as `compareWithCopy` takes them.
  */
-export const restoreCopy = (store, copy, { onProgress } = {}) =>
+export const restoreCopy = (store, copy, options) =>
   store.transaction(async (tx) => {
     const now = store.now();
     const safetyCopy = { name: uuid(), id: uuid(), key: toBase64(randomBytes(32)) };
     const { counts } = await writeSnapshot(pagesIn(tx), safetyCopy, { createdAt: now }, (part, data) => addPart(tx, safetyCopy, part, data));
     const files = (await tx.all('SELECT file FROM attachments WHERE deletedAt IS NULL')).map(({ file }) => file);
-    const { stamp, changed } = await writeDifferences(tx, copy, planRestore, { now, cause: 'restore', onProgress });
+    const { stamp, changed } = await writeDifferences(tx, copy, planRestore, { now, cause: 'restore', ...options });
 
     const { last, earlier } = await readRestores(tx);
     const made = { at: now, mark: await markTime(tx, now), stamp, copy: safetyCopy, files, wasEmpty: !holdsRecords(counts) };
@@ -100,10 +100,10 @@ export const planUndo = async (db) => {
 };
 
 /** Takes back what the last restore wrote and nobody has worked on since. Returns how many records changed. */
-export const undoRestore = (store, { onProgress } = {}) =>
+export const undoRestore = (store, options) =>
   store.transaction(async (tx) => {
     const { copy, planFor } = await planUndo(tx);
-    const { changed } = await writeDifferences(tx, copy, planFor, { now: store.now(), cause: 'undoRestore', onProgress });
+    const { changed } = await writeDifferences(tx, copy, planFor, { now: store.now(), cause: 'undoRestore', ...options });
     await writeRestores(tx, { earlier: (await readRestores(tx)).earlier });
     return changed;
   });

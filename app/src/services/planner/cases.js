@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { DUE_KINDS } from '../../rules/items';
+import { isInDoubt } from '../../rules/items/days';
 import { partyKeys } from '../../rules/words/parties';
 import { squash } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
@@ -61,13 +62,16 @@ export const getNextItem = async (db, { caseId, today, entity = null }) => {
   }
 };
 
-/** A row whose day lies in the middle of a trial is looked at again, as the court may be closed on it. */
+/** A row is looked at again if its day lies in the middle of a trial, as the court may be closed on it, or if its date may be disputed. */
 const toResults = async (db, rows, today) => {
+  const inReview = new Set((await db.all('SELECT parentId FROM live WHERE review = 1')).map(({ parentId }) => parentId));
   const results = [];
   for (const { data, day, time, entity, ifSitting, reviewOn } of rows) {
     const legalCase = JSON.parse(data);
-    const sitting = ifSitting && (await getNextItem(db, { caseId: legalCase.id, today }));
-    const next = sitting ? { date: sitting.date, time: sitting.time, entity: sitting.item.entity } : day && { date: day, time, entity };
+    const found = day && (ifSitting || inReview.has(legalCase.id)) && (await getNextItem(db, { caseId: legalCase.id, today }));
+    const next = found
+      ? { date: found.date, time: found.time, entity: found.item.entity, ...(isInDoubt(found.item) && { disputed: found.item }) }
+      : day && { date: day, time, entity };
     results.push(next ? { legalCase, next } : { legalCase, ...(reviewOn && { reviewOn }) });
   }
   return results;

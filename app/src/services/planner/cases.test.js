@@ -1,7 +1,9 @@
 import { openTestStore } from '../../../test/sqlite';
 import { travelTo } from '../../../test/travel';
 import { instantOf } from '../../rules/calendar/dates';
+import { describeDateConflict } from '../../rules/items/flags';
 import { findRelatedCases, getNextItem, listCases, listCourts, listTimeline } from './cases';
+import { editHearing } from './hearings/hearings';
 
 const today = '2027-03-10';
 
@@ -82,4 +84,16 @@ test('a case’s next event is never a closed day in the middle of its trial', a
   expect(await getNextItem(store, { caseId, today: saturday })).toMatchObject({ date: '2027-03-15' });
   expect(await listed('next')).toEqual(['Birch 2027-03-14', 'Alder 2027-03-15']);
   expect(await listed('title')).toEqual(['Alder 2027-03-15', 'Birch 2027-03-14']);
+});
+
+test.each(['next', 'title'])('in the order by %s, a next date on which devices disagree comes with its rival', async (order) => {
+  const store = await openTestStore();
+  const caseId = await store.write((draft) => draft.create('case', { title: 'Smith v. Roe' }));
+  await store.write((draft) => draft.create('hearing', { date: '2027-03-12' }, { parentId: caseId }));
+  const { item } = await getNextItem(store, { caseId, today });
+  const listNext = async () => (await listCases(store, { status: 'active', order, today, limit: 9 }))[0].next;
+  expect(await listNext()).not.toHaveProperty('disputed');
+
+  for (const date of ['2027-03-15', '2027-04-07']) await store.write((draft) => editHearing(draft, item, { date }));
+  expect(describeDateConflict((await listNext()).disputed, { moment: ({ date }) => date })).toBe('Date conflict: 2027-04-07 or 2027-03-15');
 });

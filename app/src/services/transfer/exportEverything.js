@@ -8,6 +8,7 @@ import { readFile } from '../attachments/sealedFiles';
 import { countRecords } from '../planner/records';
 import { forSlots } from '../store/slots';
 import { IN_LIST } from '../store/sql';
+import { requireWhole } from '../sync/position';
 import { inTurns, pause } from './inTurns';
 
 const RECORDS_A_READ = 250;
@@ -43,6 +44,7 @@ const takeBytes = (pieces) => {
 /** It is one transaction, so that a sync cannot bring half of a postponement into it. */
 const addTables = (store, open, handOver, onProgress) =>
   store.transaction(async (tx) => {
+    await requireWhole(tx);
     const tables = await listKeys(tx);
     const total = sumBy(tables, 'keys.length');
     const zip = open(total);
