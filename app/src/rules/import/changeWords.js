@@ -21,13 +21,13 @@ const writeAddition = ({ entity, values }, formats) => {
   return joinParts(formats.moment(values), values.purpose, values.description, values.room, values.state === 'held' && 'Held');
 };
 
-/** { label, before, after }. An addition has no `before`. An item of a case is named in the label. */
-export const describeChange = ({ record, field, values, addition }, formats) => {
-  const item = record?.caseId && (field === 'when' ? titleOf(record) : `${titleOf(record)}, ${formats.date(record.date)}`);
+/** { label, before, after }. An addition has no `before`. An item is named in the label. */
+export const describeChange = ({ record, field, values, addition, excludes }, formats) => {
+  const item = joinParts(record?.caseId && titleOf(record), record?.date && field !== 'when' && formats.date(record.date));
   if (addition) return { label: joinParts(item, NEW[addition.entity]), after: short(writeAddition(addition, formats)) };
   const { entity } = record;
   const write = (shown) =>
     short(field === 'when' ? writeWhen(shown, formats) : valueInWords(entity, field, fieldsOf(entity, shown)[field], { formats, record }));
-  const label = field === 'when' ? 'Date and time' : wordsFor(entity, field).label;
+  const label = field === 'when' ? (excludes ? 'Move it instead' : 'Date and time') : wordsFor(entity, field).label;
   return { label: joinParts(item, label), before: write(record), after: write({ ...record, ...values }) };
 };

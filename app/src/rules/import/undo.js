@@ -7,7 +7,7 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
-import { fieldsOf } from '../documents/record';
+import { fieldsOf, isLive } from '../documents/record';
 import { describeEntity, parentIdOf } from '../entities';
 import { IMPORT_VALUES } from '../entities/parts/importable';
 import { checksum } from './values';
@@ -46,14 +46,16 @@ const takeBack = (record, { before, after }) => {
 };
 
 /**
- * { removed, restored, kept }. `records` are the live ones in and around the import. `removed` is [{ record, rootId }], `restored`
+ * { removed, restored, kept }. `around` are the records in and around the import. `removed` is [{ record, rootId }], `restored`
  * [{ record, fields }], and `kept` the records to name. A case or item that was worked on stays whole, so that it loses no date; so
  * does whatever something that stays refers to.
  */
-export function* planUndo({ added, linked, changed }, records) {
+export function* planUndo({ added, linked, changed }, around) {
+  // What the user wrote and deleted counts as work: Recently deleted can give it back only under its parent.
+  const records = around.filter((record) => isLive(record) || (parentIdOf(record) in added && added[record.id] !== sumOfRecord(record)));
   const byId = new Map(records.map((record) => [record.id, record]));
   const rootOf = (record) => (parentIdOf(record) in added && byId.has(parentIdOf(record)) ? rootOf(byId.get(parentIdOf(record))) : record);
-  const restores = new Map(changed.filter(({ id }) => byId.has(id)).map((change) => [change.id, takeBack(byId.get(change.id), change)]));
+  const restores = new Map(changed.filter(({ id }) => isLive(byId.get(id))).map((change) => [change.id, takeBack(byId.get(change.id), change)]));
   const [families, staying] = [new Map(), new Set()];
   for (const record of records) {
     const root = rootOf(record);
@@ -74,7 +76,7 @@ export function* planUndo({ added, linked, changed }, records) {
   }
 
   const isKeptCase = (id) => id in added && staying.has(byId.get(id));
-  const kept = [...staying].filter((root) => root.id in added && (root.entity !== 'contact' || workedOn.has(root)));
+  const kept = [...staying].filter((root) => root.id in added && isLive(root) && (root.entity !== 'contact' || workedOn.has(root)));
   for (const [id, caseIds] of Object.entries(linked)) {
     const record = byId.get(id);
     if (!record || !(staying.has(record) || caseIds.some(isKeptCase))) continue;

@@ -1,7 +1,9 @@
 import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
+import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
 import { parentIdOf } from '../../rules/entities';
+import { isUnimported } from '../../rules/entities/parts/importable';
 import { planUndo } from '../../rules/import/undo';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
@@ -11,14 +13,14 @@ import { forgetImport, readJournal } from './pastImports';
 
 const RECORDS_A_STEP = 150;
 
-const UNDER = `SELECT data FROM live WHERE parentId ${IN_LIST}`;
+const UNDER = `SELECT data FROM records WHERE parentId ${IN_LIST}`;
 const CONTACTS = `SELECT data FROM records WHERE key IN (SELECT key FROM lookups WHERE kind = 'contactOf' AND value ${IN_LIST})`;
 
-/** By id, the import's live records, with all else that lies under them or in their cases. */
+/** By id, the import's live records, with all else that lies under them or in their cases, deleted or not. */
 const readAround = async (db, { added, changed }) => {
   const records = new Map();
   const read = async (sql, ids) => {
-    const found = await selectRecords(db, sql, uniq(ids));
+    const found = reject(await selectRecords(db, sql, uniq(ids)), isUnimported);
     found.forEach((record) => records.set(record.id, record));
     return found;
   };
