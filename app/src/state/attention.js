@@ -12,7 +12,7 @@ import { nameRecord } from './core/records';
 import { useMoveInStep } from './ties';
 import { useUndoable } from './ui/useUndoable';
 
-const reads = [...Object.keys(ITEM_KINDS), ...CASE_COURT];
+const reads = [...Object.keys(ITEM_KINDS), 'todo', ...CASE_COURT];
 
 export const useAttentionCounts = queryHook(attention.countAttention, { reads });
 export const useAttentionList = queryHook(attention.listAttention, { reads });

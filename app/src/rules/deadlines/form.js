@@ -48,7 +48,7 @@ const countFields = z
   })
   .transform((values) => ({ count: countFrom(values) ?? null, ...(values.companions?.length > 0 && pick(values, 'companions')) }));
 
-const OWN_FIELDS = ['date', 'time', 'description', 'reminderOffsetMin', 'done', 'critical'];
+const OWN_FIELDS = ['date', 'time', 'description', 'reminderOffsetMin', 'done', 'critical', 'advanceDays'];
 
 export const deadlineFormSchema = z.intersection(withNotes(z.object(pick(deadlineEntity.fields, OWN_FIELDS))), countFields);
 

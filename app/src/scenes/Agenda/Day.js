@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
@@ -12,9 +13,11 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
+import CriticalDeadlines from '../Deadlines/CriticalDeadlines';
 import DueSoon from '../Deadlines/DueSoon';
 import OverdueDeadlines, { useHasOverdue } from '../Deadlines/OverdueDeadlines';
 import SampleOffer from '../Sample/SampleOffer';
+import Ticklers from '../Ticklers/Ticklers';
 import { CourtListTools, useCourtList } from './CourtList';
 import DayList from './DayList';
 import DuePage from './DuePage';
@@ -59,15 +62,19 @@ const Day = ({ page: { date, listings, next }, top, wide }) => {
   const largeText = useLargeText();
   const isToday = useToday() === date;
   const compact = isCourtList(listings);
-  const { rows, ...tools } = useCourtList(date, listings, compact);
+  const [critical, others] = partition(listings, 'item.critical');
+  const { rows, ...tools } = useCourtList(date, others, compact);
   const isLight = listings.length <= LIGHT_DAY.items;
   const terse = hasOverdue && !isLight && !wide && !largeText;
 
+  const ticklers = <Ticklers date={date} />;
   const header = (
     <>
       {top}
       <Holiday date={date} />
+      <CriticalDeadlines listings={critical} />
       {!wide && <OverdueDeadlines except={listings} />}
+      {!wide && isLight && ticklers}
       {!wide && isToday && <DueSoon room={isLight ? LIGHT_DAY.room : 0} />}
       {compact && <CourtListTools listings={listings} {...tools} />}
     </>
@@ -77,14 +84,23 @@ const Day = ({ page: { date, listings, next }, top, wide }) => {
       {tools.filter ? 'Nothing on this list matches.' : 'All done.'}
     </Text>
   ) : (
-    <Nothing date={date} next={next} />
+    !critical.length && <Nothing date={date} next={next} />
   );
   return (
     <View style={styles.pages}>
       <Stack fill gap={0}>
-        <DayList date={date} rows={rows} compact={compact} terse={terse} byCourt={tools.byCourt} header={header} empty={empty} />
+        <DayList
+          date={date}
+          rows={rows}
+          compact={compact}
+          terse={terse}
+          byCourt={tools.byCourt}
+          header={header}
+          footer={!wide && !isLight && ticklers}
+          empty={empty}
+        />
       </Stack>
-      {wide && <DuePage except={listings} />}
+      {wide && <DuePage except={listings}>{ticklers}</DuePage>}
     </View>
   );
 };

@@ -16,7 +16,7 @@ const offsets = new Map();
  * A day's `rows`: cards, which may be `terse`, or `compact` lines under any headings. It draws a screenful, and more as it is scrolled. A list that
  * recycles its rows would only know a place in them roughly, and here each day is found again exactly where it was left.
  */
-const DayList = ({ date, rows, compact, terse, byCourt, header, empty }) => {
+const DayList = ({ date, rows, compact, terse, byCourt, header, footer, empty }) => {
   const scroll = useRef();
   const { height } = useWindowDimensions();
   const screenful = Math.max(4, Math.ceil((height - AROUND) / ROW_HEIGHTS[compact ? 'line' : 'card']));
@@ -52,6 +52,7 @@ const DayList = ({ date, rows, compact, terse, byCourt, header, empty }) => {
       onScroll={follow}>
       <View style={styles.header}>{header}</View>
       {rows.length ? rows.slice(0, count).map(compact ? drawLine : drawCard) : empty}
+      {footer && count >= rows.length && <View style={styles.card}>{footer}</View>}
     </ScrollView>
   );
 };

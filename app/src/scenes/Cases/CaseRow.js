@@ -13,8 +13,9 @@ import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import { useIsPartial } from '../../state/download';
 
-const tagOf = ({ legalCase, next, typed }, formats, today) => {
+const tagOf = ({ legalCase, next, reviewOn, typed }, formats, today) => {
   if (legalCase?.status === 'archived') return { tone: 'muted', label: 'Archived' };
+  if (reviewOn) return { tone: 'accent', icon: 'calendar-range', label: `Review on ${formats.date(reviewOn)}` };
   if (!next) return !typed && { tone: 'muted', label: 'Nothing ahead' };
   if (next.disputed) return { tone: 'danger', icon: 'alert', label: describeDateConflict(next.disputed, formats) };
   if (next.date < today) return { tone: 'danger', icon: 'alert-circle', label: `Overdue since ${formats.date(next.date)}` };

@@ -13,6 +13,7 @@ const CountingSettings = () => {
     <Section label="Deadlines">
       <Row icon="scale-balance" title="Counting rules" detail={court ? (court.problem ?? rules) : ' '} {...opening('CountingRules')} />
       <Row icon="calendar-remove-outline" title="Holidays and closed days" {...opening('ClosedDays')} />
+      <Row icon="calendar-range" title="Advance date" {...opening('AdvanceDateSettings')} />
       <Row icon="format-list-checks" title="Deadline sets" {...opening('DeadlineSets')} />
     </Section>
   );

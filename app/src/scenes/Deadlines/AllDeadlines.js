@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import IconButton from '../../components/controls/IconButton';
 import Segments from '../../components/controls/Segments';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import ItemRow from '../../components/records/ItemRow';
+import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import { useDeadlines } from '../../state/deadlines';
 import { useTodos } from '../../state/todos';
@@ -32,10 +34,15 @@ const Listings = ({ view, useListings, Listing }) => {
 };
 
 const AllDeadlines = ({ route }) => {
+  const go = useGo();
   const [view, setView] = useState(route.params?.view ?? 'open');
   const kind = view === 'todo' ? { useListings: useTodos, Listing: TodoRow } : { useListings: useDeadlines, Listing: ItemRow };
   return (
-    <Screen title="All deadlines" band={<Segments name="Show" options={VIEWS} value={view} onChange={setView} />} scroll={false}>
+    <Screen
+      title="All deadlines"
+      actions={<IconButton icon="printer-outline" name="Print" tone="onBand" onPress={() => go.open('DeadlineList', { status: view })} />}
+      band={<Segments name="Show" options={VIEWS} value={view} onChange={setView} />}
+      scroll={false}>
       <Listings key={view} view={view} {...kind} />
     </Screen>
   );

@@ -26,6 +26,7 @@ import { useToast } from '../../state/ui/feedback';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 import CountFields from '../Counting/CountFields';
 import { PeriodSuggestions } from '../Counting/PeriodChoice';
+import { AdvanceDateField, AdvanceDateSwitch } from '../Ticklers/AdvanceDate';
 import DueDateNotices from './DueDateNotices';
 
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
@@ -47,6 +48,7 @@ const Switches = () => (
     <Stack row>
       <Switch name="isCounted" label="Count" />
       <Switch name="critical" label="Critical" />
+      <AdvanceDateSwitch />
       <Switch name="done" label="Done" />
     </Stack>
     {useWatch({ name: 'critical' }) && (
@@ -98,6 +100,7 @@ const Form = ({ starts, court, caseId, date, carried, added }) => {
         </SideBySide>
       </CountFields>
       <DateNotices caseId={caseId} />
+      <AdvanceDateField caseId={caseId} />
       <ReminderField choices={REMINDERS} mayBeUntimed />
       <NotesField />
     </FormScreen>

@@ -1,11 +1,14 @@
 // What the Agenda's pages and the date picker read.
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import max from 'lodash/max';
 import { addDays, datesFrom } from '../../../rules/calendar/dates';
 import { sumUpDay } from '../../../rules/calendar/load';
 import { takingPlace } from '../../../rules/calendar/spread';
+import { remarkOnTicklers } from '../../../rules/deadlines/ticklers';
 import { describeHolidayGap, readClosedDays } from '../deadlines/closedDays';
+import { listTicklersBetween } from '../deadlines/ticklers';
 import { countDays, findNextOpenDay, listDays, listFirstOfDays, readDay } from './agenda';
 import { listAbsences } from './personalEntries';
 
@@ -44,5 +47,13 @@ export const readSpread = async (db, { from, to, each }) => {
   const readListings = async () =>
     each ? listFirstOfDays(db, { from, to, each }) : mapValues(keyBy(await listDays(db, { from, to }), 'date'), 'listings');
   const [loads, listings] = await Promise.all([readLoads(db, { from, to }), readListings()]);
-  return { ...loads, days: loads.days.map((day) => ({ ...day, listings: takingPlace(listings[day.date], day.absenceIds) })) };
+  const ticklers = each ? {} : groupBy(await listTicklersBetween(db, { from, to }), 'date');
+  return {
+    ...loads,
+    days: loads.days.map((day) => ({
+      ...day,
+      remarks: [...day.remarks, ...remarkOnTicklers(ticklers[day.date])],
+      listings: takingPlace(listings[day.date], day.absenceIds),
+    })),
+  };
 };
