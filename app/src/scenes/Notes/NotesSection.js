@@ -1,3 +1,4 @@
+import Section from '../../components/layout/Section';
 import ChildSection from '../../components/records/ChildSection';
 import { useGo } from '../../state/core/navigation';
 import { useCaseNotePreviews, useNotePreviews } from '../../state/notes';
@@ -6,17 +7,21 @@ import NoteRow from './NoteRow';
 const NotesSection = ({ parent }) => {
   const go = useGo();
   return (
-    <ChildSection
-      label="Notes"
-      parentId={parent.id}
-      entity="note"
-      usePage={parent.entity === 'case' ? useCaseNotePreviews : useNotePreviews}
-      add={{ name: 'Add note', onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
-      renderRow={(note) => <NoteRow note={note} />}>
+    <>
       {parent.details && parent.entity !== 'personalEntry' && (
-        <NoteRow note={{ id: parent.id, text: parent.details, createdAt: parent.createdAt, offSheet: true }} form="DetailsForm" />
+        <Section label="Details">
+          <NoteRow note={{ id: parent.id, text: parent.details, createdAt: parent.createdAt, offSheet: true }} form="DetailsForm" />
+        </Section>
       )}
-    </ChildSection>
+      <ChildSection
+        label="Notes"
+        parentId={parent.id}
+        entity="note"
+        usePage={parent.entity === 'case' ? useCaseNotePreviews : useNotePreviews}
+        add={{ name: 'Add note', onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
+        renderRow={(note) => <NoteRow note={note} />}
+      />
+    </>
   );
 };
 
