@@ -1,5 +1,5 @@
 import { Refusal } from '../rules/refusal';
-import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import { CASE_COURT } from '../services/counts/courts';
 import * as sets from '../services/planner/deadlines/sets';
 import { action, queryHook } from './core/queries';
 

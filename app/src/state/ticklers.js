@@ -1,6 +1,6 @@
 import { USUAL_ADVANCE_DAYS } from '../rules/deadlines/ticklers';
 import { PREFERENCES_ID } from '../rules/entities/preferences';
-import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import { CASE_COURT } from '../services/counts/courts';
 import * as ticklers from '../services/planner/deadlines/ticklers';
 import { useFormats } from './core/locale';
 import { action, queryHook } from './core/queries';

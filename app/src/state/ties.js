@@ -1,6 +1,6 @@
 import { wallClockAt } from '../rules/calendar/dates';
 import { plural } from '../rules/words/text';
-import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import { CASE_COURT } from '../services/counts/courts';
 import * as ties from '../services/planner/deadlines/ties';
 import { getRecord } from '../services/planner/records';
 import { useFormats } from './core/locale';

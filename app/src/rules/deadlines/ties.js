@@ -16,9 +16,10 @@ export const deadlineAbove = (deadline) => (isTied(deadline) && deadline.count.f
 
 const goingAhead = ({ dispute }) => dispute?.endings.filter(({ state }) => state === 'scheduled') ?? [];
 
-/** Why an anchor gives no date to count from: 'deleted', 'cancelled', 'withdrawn' or 'undated'. It gives one while any device has it going ahead. */
+/** Why an anchor gives no date to count from: one of `NO_DATE`. It gives one while any device has it going ahead. */
 export const whyNoDate = (anchor) => {
   if (!anchor || anchor.deletedAt) return 'deleted';
+  if (!['hearing', 'deadline'].includes(anchor.entity)) return 'changed';
   return goingAhead(anchor).length ? undefined : { cancelled: 'cancelled', postponed: 'undated', withdrawn: 'withdrawn' }[anchor.state];
 };
 
@@ -69,7 +70,13 @@ export const describeTie = (deadline, formats) => {
   return working && working.date !== date ? `Your own date. The count gave ${formats.date(working.date)}` : describeCount(deadline, formats);
 };
 
-const NO_DATE = { deleted: 'was deleted', cancelled: 'was cancelled', withdrawn: 'was withdrawn', undated: 'is postponed with no date yet' };
+const NO_DATE = {
+  deleted: 'was deleted',
+  changed: 'has become another kind of item',
+  cancelled: 'was cancelled',
+  withdrawn: 'was withdrawn',
+  undated: 'is postponed with no date yet',
+};
 
 /** "14 days before the hearing, which is on 9 Mar 2027." */
 export const explainTie = (deadline, anchor, formats) => {

@@ -67,7 +67,7 @@ export default {
   searchText: (record) => record.description,
   lookups: (record) => [
     ['tiedInCase', isTied(record) && record.caseId],
-    ['tiedToDeadline', isTied(record) && record.count.from === 'deadline' && record.count.fromId],
+    ['tiedTo', isTied(record) && record.count.fromId],
     ['critical', record.critical && !record.done && dueDateOf(record)],
   ],
   words: { counting: { label: 'Count', write: writeCount } },

@@ -14,11 +14,11 @@ const AnchorRow = ({ deadline, anchor }) => {
   const go = useGo();
   const formats = useFormats();
   const { from } = deadline.count;
-  const isThere = whyNoDate(anchor) !== 'deleted';
+  const isThere = !['deleted', 'changed'].includes(whyNoDate(anchor));
   return (
     <Row
       icon={KINDS[from].icon}
-      title={isThere ? describeEntity(from).title(anchor) : `A deleted ${from}`}
+      title={isThere ? describeEntity(from).title(anchor) : `A ${from} that is gone`}
       detail={explainTie(deadline, anchor, formats)}
       onPress={isThere ? () => go.open(KINDS[from].screen, { id: anchor.id }) : undefined}
     />

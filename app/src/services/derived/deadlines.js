@@ -5,8 +5,8 @@ import { dateOfAnchor, deadlineAbove, faultOf, nextInChain, whyNoDate } from '..
 import { isLive } from '../../rules/documents/record';
 import deadlineEntity, { isTied } from '../../rules/entities/deadline';
 import { isInDoubt } from '../../rules/items/days';
-import { COURT_SETTINGS, readCourts } from '../planner/deadlines/closedDays';
-import { findOutOfStep } from '../planner/deadlines/ties';
+import { findOutOfStep } from '../counts/anchors';
+import { COURT_SETTINGS, readCourts } from '../counts/courts';
 import { forRows, IN_LIST } from '../store/sql';
 
 const CHECKED_AT_ONCE = 100;
@@ -48,12 +48,14 @@ const keysToCheck = async (tx, changed) => {
   const of = (...entities) => changed.filter(({ entity }) => entities.includes(entity));
   const farReaching = [...of('hearing'), ...of('deadline').filter(mayChangeCircle)];
   const caseIds = [...of('case').map(({ id }) => id), ...farReaching.map(({ before, after }) => (after ?? before).caseId)];
+  // A move on another device can leave a deadline in another case than its anchor.
+  const anchorIds = of('hearing', 'deadline').flatMap(({ id, before, after }) => [id, (after ?? before).chainId ?? id]);
   const rows = of(...COURT_SETTINGS).length
     ? await tx.all(`SELECT key FROM lookups WHERE kind = 'tiedInCase'`)
     : await tx.all(
         `SELECT key FROM lookups WHERE kind = 'tiedInCase' AND value ${IN_LIST}
-         UNION ALL SELECT key FROM lookups WHERE kind = 'tiedToDeadline' AND value ${IN_LIST}`,
-        [JSON.stringify(caseIds), JSON.stringify(of('deadline').map(({ id }) => id))]
+         UNION ALL SELECT key FROM lookups WHERE kind = 'tiedTo' AND value ${IN_LIST}`,
+        [JSON.stringify(caseIds), JSON.stringify(anchorIds)]
       );
   return [...new Set([...rows, ...changed.filter(wasOrIsTied)].map(({ key }) => key))];
 };

@@ -1,7 +1,7 @@
 // Keeps all that the planner puts on the device right: notifications, calendar, reminder list and address book.
 import { ITEM_KINDS } from '../../rules/items';
 import { explain } from '../../rules/refusal';
-import { COURT_SETTINGS } from '../planner/deadlines/closedDays';
+import { COURT_SETTINGS } from '../counts/courts';
 import { deviceStore } from '../store/deviceStore';
 import { syncContacts } from './contactLinks';
 import { listenToNotifications } from './notifier';

@@ -1,22 +1,14 @@
-import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import { datesFrom } from '../../../rules/calendar/dates';
 import { requireRange } from '../../../rules/calendar/periods';
 import { suitsMethod } from '../../../rules/counting/court.js';
 import { METHODS } from '../../../rules/counting/methods/index.js';
 import * as courts from '../../../rules/deadlines/courts';
-import { PREFERENCES_ID } from '../../../rules/entities/preferences';
 import { wordsOf } from '../../../rules/words/text';
+import { courtOfSetup, loadHolidays, readCourt, readSettings } from '../../counts/courts';
 import { saveRecord } from '../records';
 
 const LONGEST_CLOSING = 366;
-
-/** The entities that decide the usual court's rules and closed days, and those that decide a case's. */
-export const COURT_SETTINGS = ['closedDay', 'preferences'];
-export const CASE_COURT = ['case', ...COURT_SETTINGS];
-
-/** The holidays of every region, which a launch does not wait for. */
-export const loadHolidays = () => import('../../../rules/counting/holidays.js');
 
 /** [{ code, name }] of the regions that suit a method and have each word of `search`, the widest first. */
 export const findRegions = async (_, { method, search }) => {
@@ -25,32 +17,6 @@ export const findRegions = async (_, { method, search }) => {
   const isFound = ({ code, name }) => wanted.every((word) => wordsOf(`${name} ${code}`).some((each) => each.startsWith(word)));
   const regions = REGION_CODES.filter((code) => suitsMethod(code, METHODS[method] ?? {})).map((code) => ({ code, name: nameOfRegion(code) }));
   return sortBy(regions.filter(isFound), [({ code }) => code.split('-').length, 'name']);
-};
-
-const readSettings = async (db, caseId = null) => {
-  const records = await db.records(
-    `SELECT data FROM live WHERE id IN (?, ?) UNION ALL SELECT data FROM live WHERE entity = 'closedDay' AND status = 'added'`,
-    [PREFERENCES_ID, caseId]
-  );
-  const of = (kind) => records.filter(({ entity }) => entity === kind);
-  return { preferences: of('preferences')[0], legalCase: of('case')[0], closedDays: of('closedDay') };
-};
-
-const open = async (setup) => courts.courtFrom(setup, setup.region && (await loadHolidays()).holidaysOf);
-
-/** The court of a case, or with no `caseId` the usual one. */
-export const readCourt = async (db, caseId) => {
-  const { legalCase, ...settings } = await readSettings(db, caseId);
-  return open(courts.setupFor(legalCase, settings));
-};
-
-/** `await courtOf(legalCase)`, for many cases at the cost of one read. */
-export const readCourts = async (db) => {
-  const settings = await readSettings(db);
-  return memoize(
-    (legalCase) => open(courts.setupFor(legalCase, settings)),
-    (legalCase) => `${legalCase?.countingMethod} ${legalCase?.countingRegion}`
-  );
 };
 
 /** { [date]: { name, weekend } } for the days from `from` to `to` on which the court is closed. */
@@ -71,7 +37,7 @@ export const readYear = async (db, year) => {
   const [from, to] = [`${year}-01-01`, `${year}-12-31`];
   const { preferences, closedDays } = await readSettings(db);
   const setup = courts.setupFor(null, { preferences, closedDays: closedDays.filter(({ kind }) => kind === 'open') });
-  const court = await open(setup);
+  const court = await courtOfSetup(setup);
   return {
     year,
     added: closedDays.filter(({ date, lastDate = date }) => date <= to && lastDate >= from),
@@ -96,3 +62,5 @@ export const saveClosedDay = (draft, shown, values) => {
   requireRange(values, LONGEST_CLOSING, `A range can be up to ${LONGEST_CLOSING} days long.`);
   return saveRecord(draft, { entity: 'closedDay', shown }, { ...values, lastDate: values.lastDate > values.date ? values.lastDate : null });
 };
+
+export { CASE_COURT, COURT_SETTINGS, readCourt, readCourts } from '../../counts/courts';

@@ -16,7 +16,8 @@ import { forgetSlots } from '../../store/slots';
 import { postponeHearing, setNewDate } from '../hearings/hearings';
 import { savePreferences } from '../preferences';
 import { listChildren, listWithCases } from '../records';
-import { countOutOfStep, findOutOfStep, keepDate, listOutOfStep, listStarts, moveInStep, readTie, snoozeDeadline } from './ties';
+import { findOutOfStep } from '../../counts/anchors';
+import { countOutOfStep, keepDate, listOutOfStep, listStarts, moveInStep, readTie, snoozeDeadline } from './ties';
 
 const today = '2027-03-01';
 const formats = createFormats({ tag: 'en-GB', hour12: false });

@@ -3,10 +3,10 @@ import { addDays } from '../../../rules/calendar/dates';
 import { workOut } from '../../../rules/deadlines/courts';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../../rules/deadlines/critical';
 import { companionsOf } from '../../../rules/deadlines/namedPeriods';
+import { readCourt } from '../../counts/courts';
 import { saveWithNotes } from '../notes';
 import { listOpenFirst } from '../openFirst';
 import { listWithCases } from '../records';
-import { readCourt } from './closedDays';
 import { applySet } from './sets';
 import { requireStart, valuesOfCount } from './ties';
 

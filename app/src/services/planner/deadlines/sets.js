@@ -1,9 +1,10 @@
 import { USUAL_REMINDER_MIN } from '../../../rules/deadlines';
 import { linesFrom, planSet } from '../../../rules/deadlines/sets';
 import { MOST_LINES } from '../../../rules/entities/deadlineSet';
+import { fromFirstOfChain, withAnchors } from '../../counts/anchors';
+import { readCourt } from '../../counts/courts';
 import { getRecord, listChildren } from '../records';
-import { readCourt } from './closedDays';
-import { fromFirstOfChain, listStarts, refusingFaults, requireAnswer, requireStart, withAnchors } from './ties';
+import { listStarts, refusingFaults, requireAnswer, requireStart } from './ties';
 
 export const listSets = (db) => db.records(`SELECT data FROM live WHERE entity = 'deadlineSet' AND status = 'kept' ORDER BY sortKey, id`);
 

@@ -1,6 +1,6 @@
 // The counts that a move or a change of kind would break.
 import { startOf } from '../../../rules/deadlines/ties';
-import { withAnchors } from '../deadlines/ties';
+import { withAnchors } from '../../counts/anchors';
 import { listChildren } from '../records';
 
 /** [{ deadline, anchor }] for a case's deadlines, done ones too, that count from a hearing or another deadline. */
