@@ -1,7 +1,9 @@
 const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
 // A scene imports only from those after it, so there is never a circle.
 const SCENES = `Agenda Attention Export Launch Personal Settings Import Trash Review DailySheet Cases Lock Header Cloud Backups
-  Sample Papers Meetings Hearings Archive Accounts Repeats Contacts Deadlines Device Notes Attachments Counting Ticklers History Slips`.split(/\s+/);
+  Sample Papers Meetings Hearings Archive Accounts Repeats Cover Contacts Deadlines Device Notes Attachments Counting Ticklers History Slips`.split(
+  /\s+/
+);
 const TESTS = ['**/*.test.js', '**/*.hermes.js', 'app/test/**', 'app/__mocks__/**'];
 
 const notOnHermes = (object, property) => ({ object, property, message: 'Hermes, the engine on phones, lacks this.' });

@@ -11,7 +11,7 @@ import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
 
-const DIARY = { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT] };
+const DIARY = { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT, 'contact'] };
 
 // The most titles that a cell of the month has room for.
 const TITLES_A_DAY = 6;

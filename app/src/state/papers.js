@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { ITEM_KINDS } from '../rules/items';
 import { Refusal } from '../rules/refusal';
 import { describeChanges } from '../rules/sheet/changes';
+import { describeCoverSheet } from '../rules/sheet/cover';
 import { describeDailySheet } from '../rules/sheet/daily';
 import { describeDeadlineList } from '../rules/sheet/deadlineList';
 import { describeCaseHistory } from '../rules/sheet/history';
@@ -13,6 +14,7 @@ import { describeStatement } from '../rules/sheet/statement';
 import { describeWeekSheet } from '../rules/sheet/week';
 import { listHistoryExtras, listHistoryNotes, readCaseHistory, readStatement } from '../services/papers/casePapers';
 import { readChanges } from '../services/papers/changes';
+import { readCoverSheet } from '../services/papers/coverSheet';
 import { leavesOutOverdue, readDailySheet, readWeekSheet } from '../services/papers/dailySheet';
 import { readDeadlineList } from '../services/papers/deadlineList';
 import { isDownloading } from '../services/papers/readPaper';
@@ -31,6 +33,7 @@ import { useToast } from './ui/feedback';
 const PAPERS = {
   day: { read: readDailySheet, describe: describeDailySheet },
   week: { read: readWeekSheet, describe: describeWeekSheet },
+  cover: { read: readCoverSheet, describe: describeCoverSheet },
   history: { read: readCaseHistory, describe: describeCaseHistory },
   statement: { read: readStatement, describe: describeStatement },
   changes: { read: readChanges, describe: describeChanges },

@@ -11,7 +11,7 @@ const MOST_SHOWN = 6;
 /**
  * Chooses one of many by search. `useOptions(search)` gives [{ value, key, ...props of a Row }], or undefined while loading.
  */
-const SearchPopup = ({ title, searchName, useOptions, none, onChoose, onClose }) => {
+const SearchPopup = ({ title, searchName, useOptions, none, onChoose, onClose, children }) => {
   const [search, setSearch] = useState('');
   const options = useOptions(search);
   const choose = (value) => {
@@ -29,6 +29,7 @@ const SearchPopup = ({ title, searchName, useOptions, none, onChoose, onClose })
         {options?.length === 0 && <Text tone="muted">{none}</Text>}
         {options?.length > MOST_SHOWN && <Text tone="muted">Search to find the others.</Text>}
       </Results>
+      {children}
     </Popup>
   );
 };

@@ -20,7 +20,10 @@ const OpenItemClashes = ({ item }) => {
   const go = useGo();
   const formats = useFormats();
   const [unfolded, setUnfolded] = useState(false);
-  const holds = useDayHolds({ ...pick(item, 'entity', 'id', 'caseId', 'date', 'time', 'durationMin', 'room'), lastDate: lastDayOf(item) });
+  const holds = useDayHolds({
+    ...pick(item, 'entity', 'id', 'caseId', 'date', 'time', 'durationMin', 'room', 'coveredById'),
+    lastDate: lastDayOf(item),
+  });
   if (!holds) return null;
 
   const warnings = warningsOf(holds, item);

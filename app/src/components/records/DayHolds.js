@@ -69,7 +69,7 @@ const Holdings = ({ item }) => {
  * For a form: what `date`, up to `lastDate`, already holds. Given the `entity` that is being timed, it warns of a clash, an absence
  * and, with a `caseId`, a closed day. It takes the fields as they are, half typed too.
  */
-const DayHolds = ({ entity, caseId, exceptId, date, time, durationMin, lastDate, room }) =>
+const DayHolds = ({ entity, caseId, exceptId, date, time, durationMin, lastDate, room, coveredById }) =>
   isDate(date) && (
     <Holdings
       item={{
@@ -81,6 +81,7 @@ const DayHolds = ({ entity, caseId, exceptId, date, time, durationMin, lastDate,
         durationMin: duration.safeParse(durationMin).data,
         lastDate: isDate(lastDate) ? lastDate : undefined,
         room: room ?? undefined,
+        coveredById,
       }}
     />
   );

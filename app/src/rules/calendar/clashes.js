@@ -48,7 +48,7 @@ const clash = (one, other) =>
     ? one.start < other.endInCourt && other.start < one.endInCourt && !mayTakeTurns(one, other)
     : one.start < other.end && other.start < one.end;
 
-const takesTime = ({ item, legalCase }) => isOpen(item) && kindOf(item).minutesTaken(item) > 0 && legalCase?.status !== 'archived';
+const takesTime = ({ item, legalCase, cover }) => !cover && isOpen(item) && kindOf(item).minutesTaken(item) > 0 && legalCase?.status !== 'archived';
 
 export const passesMidnight = ({ item, time }) => hoursOf(item, time)?.end > MINUTES_A_DAY;
 
@@ -68,7 +68,7 @@ export const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.ent
 /**
  * For each item among a day's listings that clashes, by id: { name, caseTitle, isPersonal } of one that it clashes with, how many
  * `others` there are, and whether all are called in other courts for the `sameSlot`. `neighbours` ({ before, after }) holds listings
- * of the days on either side. What is finished, untimed or archived takes up no time, and those in one court room wait their turn.
+ * of the days on either side. What is finished, untimed, covered or archived takes up no time, and those in one court room wait their turn.
  */
 export const findOverlaps = (listings, neighbours = {}) => {
   const spans = spansAround(listings, neighbours, isCourtList(listings)).sort((one, other) => one.start - other.start);

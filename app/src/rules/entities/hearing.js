@@ -30,6 +30,8 @@ export default {
     listNumber: text(12),
     room: text(),
     purpose: text(),
+    // The colleague who appears on this date.
+    coveredById: optional(z.uuid()),
     outcome: text(LIMITS.paragraph),
     // A date is withdrawn when the step that made it is taken back. It stays in its chain, and is on no day.
     state: z.enum(['scheduled', 'held', 'postponed', 'cancelled', 'withdrawn']).default('scheduled'),
@@ -54,6 +56,7 @@ export default {
   words: {
     lastDate: 'Last day',
     room: 'Court room',
+    coveredById: { label: 'Covered by', write: ({ coveredById }, { related }) => related[coveredById]?.name ?? 'One that is deleted' },
     outcome: { isProse: true },
     postponeReason: { label: 'Reason for postponing', isProse: true },
     cancelReason: { label: 'Reason for cancelling', isProse: true },
@@ -65,6 +68,7 @@ export default {
   lookups: (record) => [
     ['follows', leaderIdOf(record) ?? record.formerLeader],
     ['chain', record.chainId],
+    ['coveredBy', record.coveredById],
   ],
   tallies: (record) => phrasesOf(record, 'purpose', 'room', ...Object.values(SAID_IN).filter((name) => record[name]?.length <= LONGEST_PHRASE)),
 };

@@ -11,6 +11,7 @@ import hearing from './hearing';
 import ledgerEntry from './ledgerEntry';
 import meeting from './meeting';
 import note from './note';
+import { acceptable } from './parts/acceptable';
 import { detailed } from './parts/detailed';
 import { importable } from './parts/importable';
 import { mergeable } from './parts/mergeable';
@@ -61,9 +62,9 @@ const complete = (description) => {
 
 const descriptions = {
   case: importable(mergeable(legalCase)),
-  hearing: importable(detailed(hearing)),
-  meeting: importable(detailed(meeting)),
-  deadline: importable(detailed(deadline)),
+  hearing: importable(detailed(acceptable(hearing))),
+  meeting: importable(detailed(acceptable(meeting))),
+  deadline: importable(detailed(acceptable(deadline))),
   personalEntry: importable(personalEntry),
   todo,
   note: importable(note),

@@ -16,11 +16,12 @@ export const describeDateConflict = (item, formats) => {
 };
 
 /** What must be seen wherever an item is, on screen or on paper: [{ tone, icon, label }]. */
-export const flagsOf = ({ item, legalCase, overlaps }, formats) => {
+export const flagsOf = ({ item, legalCase, overlaps, cover }, formats) => {
   const conflict = describeDateConflict(item, formats);
   return [
     conflict && { tone: 'danger', icon: 'alert', label: conflict },
     !conflict && (item.conflicts || item.contested) && { tone: 'warning', icon: 'alert', label: 'Needs review' },
+    cover && { tone: 'personalEntry', icon: 'account-switch-outline', label: `Covered by ${cover.name}` },
     overlaps && { tone: 'warning', icon: 'layers-outline', label: describeOverlaps(overlaps, { onPaper: true }) },
     isSample(item) && (legalCase || !item.caseId) && { tone: 'warning', icon: 'flask-outline', label: 'Sample' },
     legalCase === null && { tone: 'warning', label: 'Case deleted or missing' },

@@ -8,7 +8,9 @@ import Shortcut from '../../components/controls/Shortcut';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
+import { weekBounds } from '../../rules/calendar/dates';
 import { useAttentionCounts } from '../../state/attention';
+import { useLocale } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { usePaperOutputs } from '../../state/papers';
@@ -50,6 +52,7 @@ const Dock = ({ view, date, whole }) => {
   const { border } = useLooks();
   const largeText = useLargeText();
   const { print, email } = usePaperOutputs({ kind: 'day', date });
+  const [from, to] = weekBounds(date, useLocale().firstWeekday);
   const sheet = (label, route) => ({ icon: 'file-document-outline', label, onPress: () => go.open(route, { date }) });
   const actions = {
     day: [
@@ -57,7 +60,10 @@ const Dock = ({ view, date, whole }) => {
       { icon: 'email-outline', label: 'E-mail', onPress: email },
       sheet('Daily sheet', 'DailySheet'),
     ],
-    week: [sheet('Week sheet', 'WeekSheet')],
+    week: [
+      sheet('Week sheet', 'WeekSheet'),
+      { icon: 'account-switch-outline', label: 'Hand over', onPress: () => go.open('HandOver', { from, to }) },
+    ],
     month: [],
   }[view];
   return (

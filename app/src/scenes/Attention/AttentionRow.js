@@ -4,7 +4,7 @@ import DateBlock from '../../components/records/DateBlock';
 import { KINDS } from '../../components/records/kinds';
 import Tag from '../../components/Tag';
 import { isUndated } from '../../rules/hearings';
-import { findWaiting, useSnooze } from '../../state/attention';
+import { useSnooze } from '../../state/attention';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { nameRecord } from '../../state/core/records';
@@ -13,25 +13,19 @@ import { useWhatHappened } from '../../state/useWhatHappened';
 import OutOfStepRow from '../Deadlines/OutOfStepRow';
 import { wordsOfRow } from './lists';
 
+const NEXT_STEPS = [
+  { label: 'Add hearing', value: 'HearingForm' },
+  { label: 'Add meeting', value: 'MeetingForm' },
+  { label: 'Add deadline', value: 'DeadlineForm' },
+  { label: 'Archive case', value: 'ArchiveCase' },
+];
+
 const WhatNext = ({ legalCase }) => {
   const go = useGo();
   const ask = useAsk();
-  const formats = useFormats();
   const askNextStep = async () => {
-    const waiting = await findWaiting(legalCase.id);
-    const inCase = (label, screen) => ({ label, value: [screen, { caseId: legalCase.id }] });
-    const route = await ask({
-      title: 'What next?',
-      message: waiting ? `${legalCase.title}\n\nIts hearing of ${formats.date(waiting.date)} is waiting for a new date.` : legalCase.title,
-      choices: [
-        ...(waiting ? [{ label: 'Set new date', kind: 'primary', value: ['SetNewDate', { id: waiting.id }] }] : []),
-        inCase(waiting ? 'Add another hearing' : 'Add hearing', 'HearingForm'),
-        inCase('Add meeting', 'MeetingForm'),
-        inCase('Add deadline', 'DeadlineForm'),
-        inCase('Archive case', 'ArchiveCase'),
-      ],
-    });
-    if (route) go.open(...route);
+    const screen = await ask({ title: 'What next?', message: legalCase.title, choices: NEXT_STEPS });
+    if (screen) go.open(screen, { caseId: legalCase.id });
   };
   return <Button compact label="What next?" onPress={askNextStep} />;
 };

@@ -22,7 +22,7 @@ import { LISTS, wordsOfRow } from './lists';
 /** One list of Needs attention, whose chosen rows are put off or settled together. */
 const ChooseFromList = ({ route }) => {
   const { list } = route.params;
-  const { label, settled } = LISTS[list];
+  const { label, settled, staysInView } = LISTS[list];
   const go = useGo();
   const ask = useAsk();
   const settle = useSettle();
@@ -63,7 +63,7 @@ const ChooseFromList = ({ route }) => {
   );
   const footer = (
     <Stack row>
-      <Half label="Put off" disabled={!ids.length} onPress={() => go.replace('Snooze', { ids, subject })} />
+      {!staysInView && <Half label="Put off" disabled={!ids.length} onPress={() => go.replace('Snooze', { ids, subject })} />}
       <Half kind="primary" label="Settle" disabled={!ids.length} onPress={askToSettle} />
     </Stack>
   );

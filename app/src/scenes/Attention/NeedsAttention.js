@@ -9,15 +9,17 @@ import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import AttentionRow from './AttentionRow';
+import AwayRow from './AwayRow';
 import { LISTS } from './lists';
 
 const Rows = ({ list, snoozed }) => {
   const [limit, showMore] = useLimit(5, 25);
   const rows = useAttentionList({ list, snoozed, today: useToday(), limit: limit + 1 }) ?? [];
+  const Shown = list === 'away' ? AwayRow : AttentionRow;
   return (
     <>
       {rows.slice(0, limit).map((row) => (
-        <AttentionRow key={row.record.id} row={row} snoozed={snoozed} />
+        <Shown key={row.record.id} row={row} snoozed={snoozed} />
       ))}
       {rows.length > limit && <Button kind="plain" label="Show more" onPress={showMore} />}
     </>
@@ -36,6 +38,7 @@ const ChooseButton = ({ list }) => {
         name={`Choose several: ${LISTS[list].label}`}
         onPress={() => go.open('ChooseFromList', { list })}
       />
+      {list === 'away' && <Button compact kind="plain" icon="account-switch-outline" label="Hand over" onPress={() => go.open('HandOver')} />}
     </Stack>
   );
 };
@@ -48,7 +51,7 @@ const NeedsAttention = () => {
         <Empty
           icon="check-circle-outline"
           title="Nothing needs attention"
-          message="Past hearings with no outcome, hearings with no new date and cases with nothing ahead will be listed here."
+          message="Past hearings with no outcome, hearings with no new date, cases with nothing ahead and whatever falls while you are away will be listed here."
         />
       )}
       {Object.entries(LISTS).map(

@@ -4,9 +4,10 @@ import { joinParts } from '../../rules/words/text';
 
 const CANCEL = { label: 'Mark cancelled', value: 'cancelled' };
 
-/** The lists of Needs attention, in order, with the ways in which many of their rows are `settled` at once. */
+/** The lists of Needs attention, in order, with the ways in which many of their rows are `settled` at once. One that `staysInView` cannot be put off. */
 export const LISTS = {
   outOfStep: { label: 'Deadlines out of step', settled: [{ label: 'Move to the proposed dates', value: 'moved' }] },
+  away: { label: 'While you are away', settled: [{ label: 'Accept', value: 'accepted' }], staysInView: true },
   unreported: { label: 'Past hearings with no outcome', settled: [{ label: 'Mark held', value: 'held' }, CANCEL] },
   undated: { label: 'Postponed with no date', settled: [CANCEL] },
   idle: { label: 'Cases with nothing ahead', settled: [{ label: 'Archive', value: 'archived' }] },

@@ -3,6 +3,7 @@ import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import CaseLink from '../../components/records/CaseLink';
+import CoverLink from '../../components/records/CoverLink';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import Loaded from '../../components/records/Loaded';
@@ -22,6 +23,7 @@ const Contact = ({ contact }) => {
     <Screen title="Contact" actions={<EditButton form="ContactForm" record={contact} />}>
       <Row tone="accent" icon="account-outline" title={contact.name} subtitle={contact.role} trailing={<ReachButtons contact={contact} />} />
       <Facts facts={{ Phone: contact.phone, 'E-mail': contact.email, Address: contact.address }} />
+      <CoverLink contact={contact} />
       <Section label="Cases">
         <LinkedCases caseIds={contact.caseIds} renderRow={(legalCase) => <CaseLink legalCase={legalCase} />} />
       </Section>

@@ -3,7 +3,7 @@ import { joinParts } from '../../rules/words/text';
 import { useContactList } from '../../state/contacts';
 
 /** Chooses one of all the contacts, other than those whose ids are in `except`. */
-const ContactPicker = ({ title, except, onChoose, onClose }) => {
+const ContactPicker = ({ title, except, onChoose, onClose, children }) => {
   const useOptions = (search) =>
     useContactList(search)
       .results?.filter(({ id }) => !except.includes(id))
@@ -15,8 +15,9 @@ const ContactPicker = ({ title, except, onChoose, onClose }) => {
       useOptions={useOptions}
       none="No other contact found."
       onChoose={onChoose}
-      onClose={onClose}
-    />
+      onClose={onClose}>
+      {children}
+    </SearchPopup>
   );
 };
 

@@ -22,10 +22,11 @@ import { useGo } from '../../state/core/navigation';
 import { nameRecord } from '../../state/core/records';
 import { editHearing, scheduleHearing, useHearingStep, useLastSitting, useMovedLastDay, useTrialDays, useWaiting } from '../../state/hearings';
 import { useToast } from '../../state/ui/feedback';
+import CoverField from '../Cover/CoverField';
 import DaysSatField, { satUntilRule } from './DaysSatField';
 import { afterNewDate, afterPostponing } from './steps';
 
-const RARE = ['listNumber', 'lastDate'];
+const RARE = ['listNumber', 'lastDate', 'coveredById'];
 const { fields } = describeEntity('hearing');
 const editable = pick(fields, 'date', 'time', 'room', 'purpose', 'durationMin', 'outcome', 'postponeReason', 'cancelReason', RARE);
 const schema = withNotes(z.object({ ...editable, postponing: flag, reason: fields.postponeReason, satUntil: satUntilRule }));
@@ -56,7 +57,9 @@ const Postpone = ({ shown }) => {
 
 const Fields = ({ shown, caseId }) => {
   const formats = useFormats();
-  const [date, time, durationMin, typedLastDate, room] = useWatch({ name: ['date', 'time', 'durationMin', 'lastDate', 'room'] });
+  const [date, time, durationMin, typedLastDate, room, coveredById] = useWatch({
+    name: ['date', 'time', 'durationMin', 'lastDate', 'room', 'coveredById'],
+  });
   const followsDate = Boolean(shown?.lastDate) && typedLastDate === shown.lastDate && date !== shown.date;
   const movedLastDate = useMovedLastDay(followsDate ? shown.id : null, date);
   const diary = { caseId, exceptId: shown?.id };
@@ -67,7 +70,16 @@ const Fields = ({ shown, caseId }) => {
         <MomentField name="date" label="Date" hint={shown && isUndated(shown) && 'A new date here lists it again.'} {...diary} />
         <MomentField name="time" label="Time" mode="time" optional />
       </SideBySide>
-      <DayHolds entity="hearing" {...diary} date={date} time={time} durationMin={durationMin} lastDate={movedLastDate || typedLastDate} room={room} />
+      <DayHolds
+        entity="hearing"
+        {...diary}
+        date={date}
+        time={time}
+        durationMin={durationMin}
+        lastDate={movedLastDate || typedLastDate}
+        room={room}
+        coveredById={coveredById}
+      />
       {shown?.state === 'scheduled' && <Postpone shown={shown} />}
       {shown?.state === 'postponed' && <TextField name="postponeReason" label="Reason" />}
       {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
@@ -91,6 +103,7 @@ const Fields = ({ shown, caseId }) => {
           startAt={date}
           {...diary}
         />
+        <CoverField />
       </More>
     </>
   );

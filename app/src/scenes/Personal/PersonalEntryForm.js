@@ -13,8 +13,10 @@ import { MINUTES_A_DAY } from '../../rules/calendar/dates';
 import { withRepeats } from '../../rules/calendar/repeats';
 import { describeEntity } from '../../rules/entities';
 import { timedOrWholeDays, USUAL_MINUTES } from '../../rules/personalEntries';
+import { isDate } from '../../state/agenda';
 import { useToday } from '../../state/core/today';
 import { savePersonalEntry } from '../../state/personalEntries';
+import WhileAway from '../Cover/WhileAway';
 import FollowingField from '../Repeats/FollowingField';
 import RepeatFields, { REPEAT_FIELDS } from '../Repeats/RepeatFields';
 import { useSeriesForm } from '../Repeats/useSeriesForm';
@@ -39,7 +41,11 @@ const WhenFields = ({ id }) => {
       ) : (
         <MomentField name="lastDate" label="Last day" optional hint="Leave empty for a single day." startAt={date} exceptId={id} />
       )}
-      <DayHolds entity="personalEntry" date={date} time={when.time} durationMin={when.durationMin} lastDate={when.lastDate} exceptId={id} />
+      {away ? (
+        isDate(date) && <WhileAway absence={{ id, date, lastDate: isDate(typedLast) ? typedLast : date }} />
+      ) : (
+        <DayHolds entity="personalEntry" date={date} time={when.time} durationMin={when.durationMin} lastDate={when.lastDate} exceptId={id} />
+      )}
     </>
   );
 };

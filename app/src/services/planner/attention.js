@@ -1,7 +1,8 @@
 // What could drop out of sight. Each list is read from the store's indexes for the day given.
-import sum from 'lodash/sum';
+import mapValues from 'lodash/mapValues';
 import { HAS_NOTHING_AHEAD } from './cases';
-import { countOutOfStep, listOutOfStep, snoozeDeadline } from './deadlines/ties';
+import { listOutOfStep, snoozeDeadline } from './deadlines/ties';
+import { acceptWhileAway, listWhileAway } from './diary/away';
 import { concludeAll } from './hearings/hearings';
 import { getRecords } from './records';
 
@@ -14,6 +15,9 @@ const hearings = (condition, order) => ({
   order,
 });
 
+// A case whose hearing is on one of the other lists is settled there.
+const IS_WATCHED = `EXISTS (SELECT 1 FROM live item CROSS JOIN watchList USING (key) WHERE item.parentId = live.id AND item.entity = 'hearing')`;
+
 const LISTS = {
   unreported: { ...hearings(`watchList.status = 'scheduled' AND endsOn < ?`, 'endsOn DESC'), takesDay: true },
   undated: hearings(`watchList.status = 'undated'`, 'endsOn'),
@@ -22,7 +26,7 @@ const LISTS = {
     joins: '',
     owner: 'NULL',
     snoozedUntil: `coalesce(data ->> 'snoozedUntil', '')`,
-    condition: HAS_NOTHING_AHEAD,
+    condition: `${HAS_NOTHING_AHEAD} AND NOT ${IS_WATCHED}`,
     order: 'sortKey',
     takesDay: true,
   },
@@ -42,11 +46,16 @@ const select = (db, columns, { list, today, snoozed, limit = -1 }) => {
 
 /**
  * [{ record, legalCase }] of one `list`: 'unreported' (past hearings with no result), 'undated' (postponed with no date), 'idle'
- * (active cases with nothing ahead) or 'outOfStep' (deadlines, each with what `listOutOfStep` says of it). With `snoozed`, it gives
+ * (other active cases with nothing ahead), 'away' (what falls in an absence) or
+ * 'outOfStep' (deadlines, each with what `listOutOfStep` says of it). With `snoozed`, it gives
  * the ones that are put off instead.
  */
 export const listAttention = async (db, options) => {
   const { list, today, snoozed, limit = -1 } = options;
+  if (list === 'away') {
+    const listings = snoozed ? [] : await listWhileAway(db, today);
+    return listings.slice(0, limit < 0 ? undefined : limit).map(({ item, legalCase }) => ({ record: item, legalCase }));
+  }
   if (list === 'outOfStep') {
     const found = await listOutOfStep(db, { today, snoozed, limit });
     return found.map((outOfStep) => ({ record: outOfStep.deadline, legalCase: outOfStep.legalCase, outOfStep }));
@@ -55,14 +64,19 @@ export const listAttention = async (db, options) => {
   return rows.map((row) => ({ record: JSON.parse(row.record), legalCase: JSON.parse(row.owner) }));
 };
 
-/** How many each list holds, and their `total`. */
+/** How many each list holds, and in `total` how many cases they are of. */
 export const countAttention = async (db, today) => {
-  const counts = { outOfStep: await countOutOfStep(db, { today }) };
-  for (const list in LISTS) {
-    const [where, params] = whereIn(list, today);
-    counts[list] = (await db.get(`SELECT count(*) AS count FROM ${LISTS[list].from} ${where}`, params)).count;
-  }
-  return { ...counts, total: sum(Object.values(counts)) };
+  const caseIdsIn = async (from, where, params) =>
+    JSON.parse(
+      (await db.get(`SELECT json_group_array(coalesce(parentId, id)) AS ids FROM records WHERE key IN (SELECT key FROM ${from} ${where})`, params))
+        .ids
+    );
+  const caseIds = {
+    away: (await listWhileAway(db, today)).map(({ item }) => item.caseId),
+    outOfStep: await caseIdsIn('outOfStep', 'WHERE snoozedUntil <= ?', [today]),
+  };
+  for (const list in LISTS) caseIds[list] = await caseIdsIn(LISTS[list].from, ...whereIn(list, today));
+  return { ...mapValues(caseIds, 'length'), total: new Set(Object.values(caseIds).flat()).size };
 };
 
 /** The rows of a list that have these `ids`. One that was settled since it was chosen is no longer among them. */
@@ -71,8 +85,9 @@ export const listChosen = async (db, { list, today, ids }) => {
   return (await listAttention(db, { list, today })).filter(({ record }) => chosen.has(record.id));
 };
 
-/** Makes the chosen hearings 'held' or 'cancelled'. Returns them as they were. */
+/** Makes the chosen hearings 'held' or 'cancelled', or what falls in an absence 'accepted'. Returns them as they were. */
 export const settleListed = async (draft, { as, ...chosen }) => {
+  if (as === 'accepted') return acceptWhileAway(draft, chosen);
   const records = (await listChosen(draft, chosen)).map(({ record }) => record);
   await concludeAll(draft, records, as);
   return records;

@@ -20,16 +20,16 @@ const planner = async (hearings, status = 'active') => {
   return { store, ids };
 };
 
-const NOTHING = { unreported: 0, undated: 0, idle: 0, outOfStep: 0 };
+const NOTHING = { unreported: 0, undated: 0, idle: 0, outOfStep: 0, away: 0 };
 
 test.each([
   ['a hearing earlier today', { date: TODAY, time: '00:00' }, {}],
-  ['yesterday’s hearing', { date: '2027-03-09', time: '23:59' }, { unreported: 1, idle: 1 }],
-  ['a past hearing with an outcome, but not marked held', { date: '2027-03-09', outcome: 'Heard' }, { unreported: 1, idle: 1 }],
+  ['yesterday’s hearing', { date: '2027-03-09', time: '23:59' }, { unreported: 1, total: 1 }],
+  ['a past hearing with an outcome, but not marked held', { date: '2027-03-09', outcome: 'Heard' }, { unreported: 1, total: 1 }],
   ['a trial that began yesterday', { date: '2027-03-09', lastDate: TODAY }, {}],
-  ['a trial that ended yesterday', { date: '2027-03-08', lastDate: '2027-03-09' }, { unreported: 1, idle: 1 }],
+  ['a trial that ended yesterday', { date: '2027-03-08', lastDate: '2027-03-09' }, { unreported: 1, total: 1 }],
   ['a held hearing', { date: '2027-03-09', state: 'held' }, { idle: 1 }],
-  ['a hearing postponed with no date', { date: '2027-04-01', state: 'postponed' }, { undated: 1, idle: 1 }],
+  ['a hearing postponed with no date', { date: '2027-04-01', state: 'postponed' }, { undated: 1, total: 1 }],
 ])('%s', async (_, hearing, counts) => {
   expect(await countAttention((await planner([hearing])).store, TODAY)).toMatchObject({ ...NOTHING, ...counts });
   expect(await countAttention((await planner([hearing], 'archived')).store, TODAY)).toEqual({ ...NOTHING, total: 0 });
@@ -42,7 +42,7 @@ test('what is put off is listed apart, and comes back on its day', async () => {
   expect(await listAttention(store, { list: 'undated', today: TODAY, snoozed: true, limit: 5 })).toMatchObject([
     { record: { id: ids[2] }, legalCase: { id: ids[0] } },
   ]);
-  expect((await countAttention(store, '2027-03-17')).total).toBe(3);
+  expect(await countAttention(store, '2027-03-17')).toEqual({ ...NOTHING, unreported: 1, undated: 1, total: 1 });
 });
 
 test('the chosen rows of a list are settled at once, but not one that has left it since', async () => {

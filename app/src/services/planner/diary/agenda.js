@@ -1,11 +1,13 @@
 // A listing is an item on one day: { item, legalCase, date, time, continues, dayNumber, dayCount }. `time` is the item's time on that
 // day, which differs from `item.time` under a conflict. `continues` marks the end of an item from the evening before. `legalCase` is
-// null when the case is deleted or has not arrived yet, and undefined for an item that has none.
+// null when the case is deleted or has not arrived yet, and undefined for an item that has none. A hearing's `cover` is the contact
+// who covers it, for as long as that contact is there.
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import max from 'lodash/max';
 import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { findClashes, findOverlaps, passesMidnight } from '../../../rules/calendar/clashes';
 import { inDayOrder } from '../../../rules/calendar/courtList';
@@ -42,6 +44,7 @@ const selectListings = async (db, source, params) => {
       time: row.time || undefined,
       continues: row.continues === 1,
     };
+    if (item.coveredById && !isCalledOff(item)) listing.cover = await getRecord(db, item.coveredById);
     if (!spreads.has(item.id) && kindOf(item).daysOf(item).length > 1) spreads.set(item.id, keyBy(await listDaysOf(db, item), 'date'));
     const spread = spreads.get(item.id);
     if (!spread) listings.push(listing);
@@ -89,6 +92,13 @@ export const listFirstOfDays = async (db, { from, to, each }) =>
     )
   );
 
+/** What is still to happen or be done in active cases on these days, each on the first of them that it falls on. */
+export const listOpenBetween = async (db, { from, to }) => {
+  const source = 'SELECT * FROM agenda WHERE day BETWEEN ? AND ? AND +open AND +caseId IS NOT NULL';
+  const listings = (await selectListings(db, source, [from, to])).filter(({ legalCase }) => legalCase?.status !== 'archived');
+  return uniqBy(sortBy(listings, ['date', 'time', 'item.id']), 'item.id');
+};
+
 /** { date, listings } of the first day after `date` that holds anything still to happen or be done, with only that; or null. */
 export const findNextOpenDay = async (db, date) => {
   const next = await db.get('SELECT day FROM agenda WHERE day > ? AND open ORDER BY day LIMIT 1', [date]);
@@ -98,15 +108,16 @@ export const findNextOpenDay = async (db, date) => {
 };
 
 /**
- * For an item that is being timed ({ entity, id, caseId, date, time, durationMin, lastDate, room }, all optional but the date): the
+ * For an item that is being timed ({ entity, id, caseId, date, time, durationMin, lastDate, room, coveredById }, all optional but the date): the
  * other `listings` of its days, its `clashes` among them, the `absences` that it falls in, and whether its day is `closed`.
  */
 export const readDayHolds = async (db, item) => {
   const dates = (await listDaysOf(db, item)).filter(({ continues }) => !continues).map(({ date }) => date);
   const [from, to] = [dates[0], dates[dates.length - 1]];
-  const [days, legalCase, absences, closedDays] = await Promise.all([
+  const [days, legalCase, cover, absences, closedDays] = await Promise.all([
     listBetween(db, addDays(from, -1), addDays(to, 1), LAST_HOUR),
     getRecord(db, item.caseId),
+    getRecord(db, item.coveredById),
     listAbsences(db, { from, to }),
     readClosedDays(db, { from, to: from, caseId: item.caseId }),
   ]);
@@ -115,8 +126,8 @@ export const readDayHolds = async (db, item) => {
     from,
     to,
     listings: eachOnce((date) => days[date] ?? []).filter((other) => other.item.id !== item.id && !isCalledOff(other.item)),
-    clashes: eachOnce((date) => findClashes({ item, legalCase }, days[date] ?? [], neighboursOf(days, date))),
-    absences: absences.filter(({ id }) => id !== item.id),
+    clashes: cover ? [] : eachOnce((date) => findClashes({ item, legalCase }, days[date] ?? [], neighboursOf(days, date))),
+    absences: cover ? [] : absences.filter(({ id }) => id !== item.id),
     closed: closedDays[from],
   };
 };

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import Button from '../../components/controls/Button';
+import { useGo, useHandBack } from '../../state/core/navigation';
+import { readContact } from '../../state/cover';
+import ContactPicker from '../Contacts/ContactPicker';
+
+/** { choose, picker }: asks who covers, among the contacts or as a new one, and gives that contact to `onChoose`. */
+export const useChooseCover = (onChoose) => {
+  const go = useGo();
+  const [choosing, setChoosing] = useState(false);
+  const onSaved = useHandBack(async (id) => onChoose(await readContact(id)));
+  const addContact = () => {
+    setChoosing(false);
+    go.open('ContactForm', { onSaved });
+  };
+  return {
+    choose: () => setChoosing(true),
+    picker: choosing && (
+      <ContactPicker title="Covered by" except={[]} onChoose={onChoose} onClose={() => setChoosing(false)}>
+        <Button icon="account-plus-outline" label="New contact" onPress={addContact} />
+      </ContactPicker>
+    ),
+  };
+};

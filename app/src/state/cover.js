@@ -1,0 +1,28 @@
+import { plural } from '../rules/words/text';
+import { listCovered, listCoverNotes } from '../services/papers/coverSheet';
+import { listOpenBetween } from '../services/planner/diary/agenda';
+import * as away from '../services/planner/diary/away';
+import { getRecord } from '../services/planner/records';
+import { action, queryHook, withStore } from './core/queries';
+import { useUndoable } from './ui/useUndoable';
+
+export const useOpenBetween = queryHook(listOpenBetween);
+
+export const useToHandOver = queryHook(away.listToHandOver);
+
+export const useCovered = queryHook(listCovered, { reads: ['hearing', 'case'] });
+
+export const useCoverNotes = queryHook(listCoverNotes, { reads: ['hearing', 'case', 'note'] });
+
+export const readContact = withStore(getRecord);
+
+const coverHearings = action(away.coverHearings);
+
+/** `cover(hearings, contact)`, with Undo. */
+export const useCover = () => {
+  const offerUndo = useUndoable();
+  return async (hearings, contact) => {
+    await coverHearings(hearings, contact.id);
+    await offerUndo(`Covered by ${contact.name}: ${plural(hearings.length, 'hearing')}`, hearings, ['coveredById']);
+  };
+};
