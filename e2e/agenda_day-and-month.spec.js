@@ -85,7 +85,7 @@ test('the agenda follows midnight while it is on today, and only then', async ({
   await expect(heading(page, '3 March 2027')).toBeVisible();
   await page.clock.fastForward('12:00:00');
   await expect(heading(page, '4 March 2027')).toBeVisible();
-  await expect(button(page, 'Needs attention (4)')).toBeVisible();
+  await expect(button(page, 'Needs attention (3)')).toBeVisible();
 
   await goToDay(page, '2027-03-06');
   await page.clock.fastForward('24:00:00');

@@ -10,14 +10,14 @@ const withHearings = (count) => async (draft) => {
   for (let number = 1; number <= count; number++) await draft.create('hearing', { date: '2027-03-01', purpose: `Review ${number}.` }, { parentId });
 };
 
-test('a hearing with no date is given one through its case’s “What next?”, waits again, and is cancelled', async ({ page, openPlanner }) => {
+test('a hearing with no date is given one, waits again and is cancelled, and only then is its case listed', async ({ page, openPlanner }) => {
   await openPlanner(page, { now, seed: withHearings(1) });
-  await press(page, 'Needs attention (2)');
+  await press(page, 'Needs attention (1)');
   await press(page, 'What happened?');
   await page.getByRole('radio', { name: 'Not reached' }).click();
   await saveForm(page);
-  await press(page, 'What next?');
-  await page.getByRole('dialog').getByRole('button', { name: 'Set new date' }).click();
+  await expect(button(page, 'What next?')).toHaveCount(0);
+  await press(page, 'Set new date');
   await auditScreen(page, 'set-new-date');
   await saveForm(page, { Date: '2027-03-22' });
   await expect(text(page, 'Nothing needs attention')).toBeVisible();
@@ -41,7 +41,7 @@ test('a hearing with no date is given one through its case’s “What next?”,
 test('a long list is counted in full, and its chosen rows or all are put off or settled at once, with Undo', async ({ page, openPlanner }) => {
   const list = 'Past hearings with no outcome';
   await openPlanner(page, { now, seed: withHearings(140) });
-  await press(page, 'Needs attention (141)');
+  await press(page, 'Needs attention (1)');
   await auditScreen(page, 'attention');
   await press(page, `Choose several: ${list}`);
   for (const number of [140, 138]) await page.getByRole('checkbox', { name: `Review ${number}.` }).click();

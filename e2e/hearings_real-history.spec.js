@@ -55,9 +55,9 @@ const expectAttention = async (page, chains, today) => {
   const waiting = latest.filter(({ date, ending }) => (ending ? ending.endsWith('no date yet') : date < today));
   const nothingAhead = !latest.some(({ date, ending }) => !ending && date >= today);
   await goToDay(page, today);
-  await press(page, `Needs attention (${waiting.length + nothingAhead})`);
+  await press(page, `Needs attention (${Number(waiting.length > 0 || nothingAhead)})`);
   await expect(button(page, 'Put off for now')).toBeVisible();
-  await expect(rows(page, TITLE)).toHaveCount(waiting.length + nothingAhead);
+  await expect(rows(page, TITLE)).toHaveCount(waiting.length || Number(nothingAhead));
   for (const { purpose } of waiting) await expect(rows(page, purpose)).toBeVisible();
 };
 

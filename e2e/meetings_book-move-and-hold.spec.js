@@ -24,8 +24,9 @@ const seedWith = (meeting) => async (draft) => {
   if (meeting) await draft.create('meeting', { ...usual, ...meeting }, { parentId: caseId });
 };
 
-const send = async (page, label) => {
+const send = async (page, label, answer = 'Yes, it was sent') => {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, label)]);
+  await press(page, answer);
   const mail = await PostalMime.parse(fs.readFileSync(await download.path()));
   const calendar = new ICAL.Component(ICAL.parse(Buffer.from(mail.attachments[0].content).toString()));
   return { mail, event: new ICAL.Event(calendar.getFirstSubcomponent('vevent')) };
@@ -70,10 +71,11 @@ test('an invitation follows its meeting through a move and a cancellation', asyn
   await openPlanner(page, { now, seed: seedWith({}) });
   await row(page, 'Conference').click();
   await expect(text(page, 'Europe/London time (UTC+0)')).toBeVisible();
+  await send(page, 'Send invitation', 'Not sent');
   const first = await send(page, 'Send invitation');
+  expect(first.mail.subject).toBe('Invitation: Conference');
   expect(first.mail.to.map(({ address }) => address)).toEqual(['anna@example.com']);
   expect(String(first.event.startDate)).toBe('2027-03-01T14:00:00Z');
-  await press(page, 'Dismiss');
 
   await press(page, 'Move');
   await fill(page, { Date: '2027-03-28', Time: '01:30' });

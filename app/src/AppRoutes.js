@@ -37,6 +37,7 @@ import ClosedDays from './scenes/Counting/ClosedDays';
 import CountingRules from './scenes/Counting/CountingRules';
 import DeadlineSetForm from './scenes/Counting/DeadlineSetForm';
 import DeadlineSets from './scenes/Counting/DeadlineSets';
+import HandOver from './scenes/Cover/HandOver';
 import DailySheet from './scenes/DailySheet/DailySheet';
 import SheetRecipients from './scenes/DailySheet/SheetRecipients';
 import WeekSheet from './scenes/DailySheet/WeekSheet';
@@ -61,6 +62,7 @@ import DetailsForm from './scenes/Notes/DetailsForm';
 import NoteForm from './scenes/Notes/NoteForm';
 import CaseHistory from './scenes/Papers/CaseHistory';
 import Changes from './scenes/Papers/Changes';
+import CoverSheet from './scenes/Papers/CoverSheet';
 import DeadlineList from './scenes/Papers/DeadlineList';
 import Statement from './scenes/Papers/Statement';
 import TellClient from './scenes/Papers/TellClient';
@@ -97,6 +99,7 @@ const SCREENS = {
   ...{ ChangePassword, CreateAccount, DeviceName, Devices, NewRecoveryCode, RecoverAccount, RecoveryCode, SignIn },
   ...{ ContactDetail, ContactForm },
   ...{ ApplySet, ClosedDayForm, ClosedDays, CountingRules, DeadlineSetForm, DeadlineSets },
+  ...{ HandOver },
   ...{ DailySheet, SheetRecipients, WeekSheet },
   ...{ AllDeadlines, DeadlineForm, TiedDeadlines, TodoForm },
   ...{ DeviceContacts },
@@ -106,7 +109,7 @@ const SCREENS = {
   ...{ ImportCalendar, ImportCases },
   ...{ ChangeRepeat, MeetingForm, MeetingHeld, MoveMeeting },
   ...{ DetailsForm, NoteForm },
-  ...{ CaseHistory, Changes, DeadlineList, Statement, TellClient },
+  ...{ CaseHistory, Changes, DeadlineList, CoverSheet, Statement, TellClient },
   ...{ AdvanceDateSettings, ReviewOn },
   ...{ MakeCase, PersonalEntryForm },
   ...{ NeedsReview },

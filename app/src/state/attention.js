@@ -5,27 +5,27 @@ import { plural } from '../rules/words/text';
 import * as attention from '../services/planner/attention';
 import { CASE_COURT } from '../services/planner/deadlines/closedDays';
 import { SNOOZED_VALUES } from '../services/planner/deadlines/ties';
-import * as chains from '../services/planner/hearings/chains';
 import { useFormats } from './core/locale';
 import { action, queryHook, withStore } from './core/queries';
 import { nameRecord } from './core/records';
 import { useMoveInStep } from './ties';
 import { useUndoable } from './ui/useUndoable';
 
-const reads = [...Object.keys(ITEM_KINDS), 'todo', ...CASE_COURT];
+const reads = [...Object.keys(ITEM_KINDS), 'todo', ...CASE_COURT, 'contact'];
 
 export const useAttentionCounts = queryHook(attention.countAttention, { reads });
 export const useAttentionList = queryHook(attention.listAttention, { reads });
 
 export const listAttention = withStore(attention.listAttention);
-export const findWaiting = withStore(chains.findWaiting);
 
 const listChosen = withStore(attention.listChosen);
 const settleListed = action(attention.settleListed);
 const snooze = action(attention.snooze);
 
+const labelOf = ([{ entity }, ...others]) => (others.every((other) => other.entity === entity) ? describeEntity(entity).label : 'item');
+
 /** One record by its name, and several by their number. */
-const nameAll = (records) => (records.length === 1 ? nameRecord(records[0].id) : plural(records.length, describeEntity(records[0].entity).label));
+const nameAll = (records) => (records.length === 1 ? nameRecord(records[0].id) : plural(records.length, labelOf(records)));
 
 /** `snoozeUntil(ids, date)`, or with null brings them back; with Undo. */
 export const useSnooze = () => {
@@ -39,6 +39,7 @@ export const useSnooze = () => {
 };
 
 const SETTLED = {
+  accepted: { done: 'Accepted', changes: ['acceptedAway'] },
   held: { done: 'Marked held', changes: ['state'] },
   cancelled: { done: 'Cancelled', changes: ['state', 'wasUndated'] },
 };

@@ -2,6 +2,8 @@ import upperFirst from 'lodash/upperFirst';
 import { StyleSheet } from 'react-native';
 import Touchable from '../../components/controls/Touchable';
 import Card from '../../components/layout/Card';
+import { useIsWideList } from '../../components/layout/ListBesideDetail';
+import Stack from '../../components/layout/Stack';
 import { KINDS } from '../../components/records/kinds';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
@@ -22,36 +24,44 @@ const tagOf = ({ legalCase, next, reviewOn, typed }, formats, today) => {
   return { tone: next.entity, icon: KINDS[next.entity].icon, label: `${upperFirst(describeEntity(next.entity).label)} ${formats.moment(next)}` };
 };
 
-/** One result of `useCaseList`. It is tighter than a Row, so that a phone shows six. */
+/** One result of `useCaseList`. It is tighter than a Row, so that a phone shows six, and on a wide list is one line. */
 const CaseRow = ({ onPress, ...result }) => {
   const { legalCase, found = [], typed } = result;
   const formats = useFormats();
   const today = useToday();
   const isNextUnknown = useIsPartial() && !result.next && legalCase?.status === 'active';
   const tag = !isNextUnknown && tagOf(result, formats, today);
+  const across = useIsWideList();
   const facts = joinParts(legalCase?.number, legalCase?.client, legalCase?.court);
   return (
     <Card opens={(found[0] ?? legalCase).id}>
-      <Touchable style={styles.row} onPress={onPress}>
-        <Text variant="strong" numberOfLines={2}>
+      <Touchable style={[styles.row, across && styles.across]} onPress={onPress}>
+        <Text variant="strong" numberOfLines={2} style={across && styles.column}>
           {legalCase?.title ?? describeEntity(found[0].entity).title(found[0])}
         </Text>
-        {Boolean(facts) && (
-          <Text variant="detail" tone="muted" numberOfLines={1}>
-            {facts}
-          </Text>
-        )}
-        {Boolean(typed) && (
-          <Text variant="detail" tone="accent" numberOfLines={3}>
-            {describeMatch(result, typed, formats)}
-          </Text>
-        )}
-        {tag && <Tag {...tag} />}
+        <Stack gap={2} fill={across}>
+          {Boolean(facts) && (
+            <Text variant="detail" tone="muted" numberOfLines={across ? 2 : 1}>
+              {facts}
+            </Text>
+          )}
+          {Boolean(typed) && (
+            <Text variant="detail" tone="accent" numberOfLines={3}>
+              {describeMatch(result, typed, formats)}
+            </Text>
+          )}
+        </Stack>
+        {(tag || across) && <Stack style={across && styles.tag}>{tag && <Tag {...tag} />}</Stack>}
       </Touchable>
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: 7, paddingHorizontal: 14, borderRadius: 16 } });
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: 7, paddingHorizontal: 14, borderRadius: 16 },
+  across: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  column: { flex: 1 },
+  tag: { width: 210 },
+});
 
 export default CaseRow;

@@ -8,6 +8,7 @@ import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import CaseLink from '../../components/records/CaseLink';
 import Clashes from '../../components/records/Clashes';
+import CoverLink from '../../components/records/CoverLink';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import ItemFlags from '../../components/records/ItemFlags';
@@ -67,6 +68,7 @@ const Detail = ({ hearing }) => {
   const go = useGo();
   const formats = useFormats();
   const legalCase = useRecord(hearing.caseId);
+  const cover = useRecord(isCalledOff(hearing) ? null : (hearing.coveredById ?? null));
   const chain = useChain(isWithdrawn(hearing) ? (hearing.chainId ?? null) : hearing.id) ?? [];
   const withdrawn = useChainDates(hearing.id)?.filter(isWithdrawn) ?? [];
   const dayCount = useTrialDays(hearing.id)?.length;
@@ -98,13 +100,14 @@ const Detail = ({ hearing }) => {
             dayCount && `${dayCount} days, to ${formats.shortDate(lastDayOf(hearing))}`
           )}
         </Text>
-        <ItemFlags withState item={hearing} />
+        <ItemFlags withState item={hearing} cover={cover} />
       </Stack>
       {archived && <Notice message="Its case is archived, so only notes can be added." />}
       {canChange && <TiedDeadlinesPrompt hearing={hearing} />}
       <CaseLink legalCase={legalCase} />
       <Facts facts={facts} />
       <Clashes item={hearing} />
+      {cover && <CoverLink contact={cover} />}
       {nextHearing && (
         <Row
           icon="gavel"

@@ -14,6 +14,7 @@ import { useFormats } from '../../state/core/locale';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
 import AttachmentsSection from '../Attachments/AttachmentsSection';
+import WhileAway from '../Cover/WhileAway';
 import NotesIfAny from '../Notes/NotesIfAny';
 import RepeatRow from '../Repeats/RepeatRow';
 import { useItemActions } from '../Repeats/useItemActions';
@@ -44,7 +45,7 @@ const Entry = ({ entry, onMade }) => {
           Details: entry.details,
         }}
       />
-      <Clashes item={entry} />
+      {entry.away ? !isCancelled && <WhileAway absence={entry} isSaved /> : <Clashes item={entry} />}
       <Stack row>
         {!isCancelled && !entry.away && (
           <Button compact icon="briefcase-plus-outline" label="Make it a case" onPress={() => go.open('MakeCase', { id: entry.id, onMade })} />
