@@ -1,9 +1,9 @@
 import min from 'lodash/min';
 import { z } from 'zod';
-import { momentKey } from '../calendar/dates';
+import { addDays, momentKey } from '../calendar/dates';
 import { OTHER_DATES } from '../deadlines/namedPeriods';
 import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
-import { date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
+import { advanceDays, date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
 
 /** While devices disagree on the date, the earliest is the one to go by. */
 const earliestMoment = (record) => min([momentKey(record), ...(record.conflicts?.dueDate ?? []).map(({ value }) => value.join(' ').trim())]);
@@ -52,6 +52,9 @@ export default {
     critical: flag,
     // The last warning of a critical deadline that was seen: see `pendingWarning`.
     warningSeen: optional(z.string()),
+    // The lead of its advance date, and the due date for which that was ticked: see deadlines/ticklers.js.
+    advanceDays,
+    advanceDoneFor: optional(date),
     count: optional(count),
     working: optional(working),
     // Snoozed while out of step, and over which fault: see `faultOf`.
@@ -59,7 +62,7 @@ export default {
     snoozedOver: optional(z.string()),
   },
   groups: { dueDate: ['date', 'time'], counting: ['count', 'working'], snooze: ['snoozedUntil', 'snoozedOver'] },
-  quiet: ['snoozedUntil', 'snoozedOver', 'warningSeen', 'working'],
+  quiet: ['snoozedUntil', 'snoozedOver', 'warningSeen', 'advanceDoneFor', 'working'],
   dateField: 'dueDate',
   title: (record) => record.description,
   status: (record) => (record.done ? 'done' : 'open'),
@@ -68,7 +71,8 @@ export default {
   lookups: (record) => [
     ['tiedInCase', isTied(record) && record.caseId],
     ['tiedTo', isTied(record) && record.count.fromId],
+    ['advance', record.advanceDays && !record.done && addDays(dueDateOf(record), -record.advanceDays)],
     ['critical', record.critical && !record.done && dueDateOf(record)],
   ],
-  words: { counting: { label: 'Count', write: writeCount } },
+  words: { advanceDays: 'Days in advance', counting: { label: 'Count', write: writeCount } },
 };

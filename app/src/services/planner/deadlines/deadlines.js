@@ -18,7 +18,12 @@ export const setDone = (draft, shown, done) => draft.update(shown, { done }, { r
 
 const addCompanions = async (draft, { caseId, count, companions }, values) => {
   const lines = companionsOf(count, (await readCourt(draft, caseId)).method).filter(({ period }) => companions.includes(period));
-  await applySet(draft, { set: { lines }, caseId, start: pick(count, 'from', 'start', 'fromId'), shared: pick(values, 'reminderOffsetMin') });
+  await applySet(draft, {
+    set: { lines },
+    caseId,
+    start: pick(count, 'from', 'start', 'fromId'),
+    shared: pick(values, 'reminderOffsetMin', 'advanceDays'),
+  });
 };
 
 /**
