@@ -49,7 +49,7 @@ describe('iOS', () => {
     expect(new Set(info.UIAppFonts)).toEqual(new Set(fonts));
   });
 
-  test.each(['Calendars', 'CalendarsFullAccess', 'Reminders', 'RemindersFullAccess', 'Contacts', 'FaceID', 'PhotoLibrary', 'LocalNetwork'])(
+  test.each(['Calendars', 'CalendarsFullAccess', 'Reminders', 'RemindersFullAccess', 'Camera', 'Contacts', 'FaceID', 'PhotoLibrary', 'LocalNetwork'])(
     'says why it asks for %s',
     (permission) => expect(info[`NS${permission}UsageDescription`]).toMatch(/\w+ \w+.*\.$/)
   );
@@ -126,6 +126,14 @@ describe('Android', () => {
   test('has the calendar library write its dates in Western digits', () => {
     const source = read('../node_modules/react-native-calendar-events/android/src/main/java/com/calendarevents/RNCalendarEvents.java');
     expect(new Set(source.match(/new SimpleDateFormat\(.*/g).map((call) => call.endsWith('Locale.US);')))).toEqual(new Set([true]));
+  });
+
+  test('asks for no camera permission, and leaves the document viewer its provider’s authority', () => {
+    // Once it is declared, the system's camera app does not open until it is granted.
+    expect(androidManifest).not.toContain('permission.CAMERA');
+    const webView = (file) => read('../node_modules/react-native-webview/android', file);
+    const provider = webView('build.gradle').match(/namespace "(.+)"/)[1] + webView('src/main/AndroidManifest.xml').match(/\.\w+FileProvider/)[0];
+    expect(androidManifest).toMatch(new RegExp(`<provider android:name="${provider}"[^>]* tools:node="remove"`));
   });
 
   test('can see mail apps', () => {

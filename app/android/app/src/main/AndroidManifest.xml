@@ -45,5 +45,7 @@
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
     </activity>
+    <!-- It serves a page's uploads, of which the planner has none, and claims the same authority as the document viewer's. -->
+    <provider android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider" android:authorities="${applicationId}.fileprovider" tools:node="remove" />
   </application>
 </manifest>
