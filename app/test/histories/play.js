@@ -191,7 +191,7 @@ export const playHistory = async (history, played = () => {}) => {
   try {
     await play(world, history);
   } catch (error) {
-    const complaint = error.code === 'ERR_ASSERTION' ? `${error.message}\n${differenceIn(error)}` : error.stack;
+    const complaint = error.code === 'ERR_ASSERTION' ? `${error.message.split('\n')[0]}\n${differenceIn(error)}` : error.stack;
     throw new Error(world.tell([complaint, ...(await documentsNamedIn(world, complaint))].join('\n')));
   } finally {
     await world.close();

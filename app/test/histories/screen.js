@@ -44,15 +44,16 @@ const readRow = ({ id, entity, data, document }) => {
 
 /** A row that has not changed since the device's last reading gives the same objects. */
 const readRows = async ({ store, lastRead }) =>
-  (await store.all(`SELECT id, entity, data, document FROM records WHERE entity != 'device'`)).map((row) => {
+  (await store.all(`SELECT id, entity, version, data, document FROM records WHERE entity != 'device'`)).map((row) => {
     const last = lastRead.get(row.id);
     if (last?.data !== row.data || last.document !== row.document) lastRead.set(row.id, readRow(row));
-    return lastRead.get(row.id);
+    return { ...lastRead.get(row.id), version: row.version };
   });
 
 /**
  * { live, shown, deleted, own }: records by id. `shown` is the live ones that can be reached, and `deleted` what can be brought back.
- * `own` is all of them, without what they take from other records, and `lines` has the History of each.
+ * `own` is all of them, without what they take from other records. `lines` has the History of each, and `unsent` the ids that the
+ * server has never confirmed.
  */
 export const readScreen = async (device) => {
   const { store } = device;
@@ -72,6 +73,7 @@ export const readScreen = async (device) => {
     shown: those((record) => isShown(record) && !record.mergedInto),
     deleted: those(canReturn),
     own: new Map(rows.map(({ own }) => [own.id, own])),
+    unsent: new Set(rows.filter(({ version }) => !version).map(({ own }) => own.id)),
     lines: new Map(rows.map(({ own, lines }) => [own.id, lines])),
   };
 };

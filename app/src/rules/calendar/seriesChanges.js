@@ -65,10 +65,12 @@ export const describeChange = (shown, values, { members, deleted }, stamp) => ({
 /** The `added` of each date that one lengthening makes or brings back. */
 export const describeLengthening = ({ changes }, stamp) => ({ name: nameOf(stamp), knew: changes.map(nameOf) });
 
-const hasMissed = (member, change) =>
+const knewOfEachOther = (added, change) => change.knew.includes(added.name) || added.knew.includes(nameOf(change));
+
+/** Two devices may each have added the date, so each `added` in its document counts. */
+const hasMissed = (member, { edits }, change) =>
   Boolean(member.added) &&
-  !change.knew.includes(member.added.name) &&
-  !member.added.knew.includes(nameOf(change)) &&
+  !edits.some(({ values: { added } }) => added && knewOfEachOther(added, change)) &&
   !hasSeen(member.seen, change) &&
   member.seriesWeek > change.was.seriesWeek &&
   ['entity', 'state'].every((name) => member[name] === change.was[name]);
@@ -80,12 +82,14 @@ const hasMissed = (member, change) =>
 export const catchUp = (slot, change) => {
   const member = toRecord(slot);
   const stamp = { by: nameOf(change), seq: 1, at: change.at };
-  if (!hasMissed(member, change) || hasSeen(member.seen, stamp)) return slot.document;
+  if (!hasMissed(member, slot.document, change) || hasSeen(member.seen, stamp)) return slot.document;
   const { was, values } = change;
   const fieldsWith = (carried) => fieldsOf(member.entity, { ...member, ...carried });
   const added = { ...member.added, knew: [...member.added.knew, nameOf(change)] };
   const [held, wanted] = [fieldsWith(), fieldsWith({ ...carryOver(was, values, member), added })];
   const formerly = fieldsWith(carryOver({ ...was, ...values }, pick(was, Object.keys(values)), member));
   const written = pickBy({ ...mapValues(held, () => false), ...wanted }, (value, field) => !isEqual(value, held[field]));
-  return editDocument(slot.document, stamp, written, (_, field, value) => isEqual(value, formerly[field]));
+  // A user who reopened the date went by the day that it had.
+  const isConfirmed = (edit, field) => field === 'startsAt' && edit.values.state && !edit.values.series;
+  return editDocument(slot.document, stamp, written, (edit, field, value) => isEqual(value, formerly[field]) && !isConfirmed(edit, field));
 };

@@ -32,9 +32,26 @@ export const winnerOf = ({ edits }, field) => {
   return winner?.values[field];
 };
 
-export const parentOf = (document) => {
-  const movedTo = winnerOf(document, 'parent');
-  return movedTo === undefined ? document.parent : (movedTo ?? undefined);
+const newestOf = (document, field, counts) => editsNewestFirst(document).find(({ values }) => counts(values[field]))?.values[field];
+
+/** Its kind, once that was changed or confirmed. A to-do is one only while no device has a date for it. */
+export const kindIn = (document) => {
+  const kind = winnerOf(document, 'entity');
+  if (kind !== 'todo' || !document.edits.some(({ values }) => values.dueDate || values.startsAt)) return kind;
+  return newestOf(document, 'entity', (rival) => rival && rival !== 'todo') ?? 'deadline';
+};
+
+const lastParentOf = (document) => (winnerOf(document, 'parent') !== undefined && newestOf(document, 'parent', Boolean)) || document.parent;
+
+/** An item that has become a personal entry lies under no case. It remembers its last, as another device may hold it to its old kind. */
+export const parentOf = (document) => (kindIn(document) === 'personalEntry' ? undefined : lastParentOf(document));
+
+/** Its edits, newest first, less what only a rival kind could have: no date, no case or, on a personal entry, any. */
+export const standingEdits = (document) => {
+  const kind = kindIn(document);
+  const isRuledOut = (field, value) =>
+    ({ entity: value === 'todo' && kind !== 'todo', parent: !value || kind === 'personalEntry', dueDate: !value, startsAt: !value })[field] === true;
+  return kind ? keepValues(editsNewestFirst(document), (_, field, value) => !isRuledOut(field, value)) : editsNewestFirst(document);
 };
 
 const addEdit = (document, stamp, values, replaces) => {
@@ -54,8 +71,9 @@ const addEdit = (document, stamp, values, replaces) => {
  * Writes `values` as the edit `stamp` ({ by, seq, at }). Of the values that those fields hold, only the ones for which
  * `replaces(edit, field, value)` is true go. The new values are timed after those that stay, so they win on any clock.
  */
-export const editDocument = (document, stamp, values, replaces) => {
-  const kind = values.entity ?? winnerOf(document, 'entity');
+export const editDocument = (document, stamp, given, replaces) => {
+  const values = given.parent === null ? { ...given, parent: lastParentOf(document) ?? null } : given;
+  const kind = values.entity ?? kindIn(document);
   return kind ? addEdit(documentAsKind(document, kind), stamp, valuesAsKind(values, kind), replaces) : addEdit(document, stamp, values, replaces);
 };
 
@@ -76,7 +94,7 @@ const mergeValues = (remote, local) => {
 
 const mergeEdits = (remote, local) => {
   const merged = mergeValues(remote, local);
-  const kind = winnerOf(merged, 'entity');
+  const kind = kindIn(merged);
   if (!kind) return merged;
   const theirs = documentAsKind(remote, kind);
   const ofOneKind = mergeValues(theirs, documentAsKind(local, kind));

@@ -13,6 +13,8 @@ const NAMES = {
 
 const MEANINGS = new Map(Object.values(NAMES).flatMap((names) => names.map((name, meaning) => [name, meaning])));
 
+export const WORDS_OF_SOME_KINDS = ['place', 'listNumber', 'outcome', 'postponeReason', 'cancelReason'];
+
 export const titleFieldOf = (entity) => NAMES[entity][MEANINGS.get('title')];
 
 export const valuesAsKind = (values, entity) => mapKeys(values, (_, field) => NAMES[entity]?.[MEANINGS.get(field)] ?? field);

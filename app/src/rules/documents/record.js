@@ -1,8 +1,10 @@
 // A record is what screens read: a document's winning values, flat, with empty ones absent.
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
+import uniq from 'lodash/uniq';
 import { describeEntity } from '../entities';
-import { deletionsOf, editsNewestFirst, isTombstone, parentOf, winnerOf } from './document';
+import { deletionsOf, isTombstone, kindIn, parentOf, standingEdits } from './document';
+import { WORDS_OF_SOME_KINDS } from './kinds';
 
 /** The fields that say where a record lies and what it is, which no entity describes. */
 export const PLACE_FIELDS = ['parent', 'entity'];
@@ -51,15 +53,22 @@ const distinctValues = (entity, field, newestFirst) =>
     .map(({ by, at, values }) => ({ value: values[field], by, at }))
     .filter((candidate, index, all) => all.findIndex(({ value }) => agree(entity, field, value, candidate.value)) === index);
 
+/** [field, text] for what another device wrote on an item while that became a kind with no place for it. */
+const leftOverIn = (edits, { fields }) =>
+  WORDS_OF_SOME_KINDS.filter((field) => !(field in fields)).flatMap((field) =>
+    uniq(edits.flatMap(({ values }) => values[field] ?? [])).map((text) => [field, text])
+  );
+
 /**
  * The newer value of a field wins. Rival values are in `conflicts[field]`, winner first. A record that was both deleted and
  * edited is live, and `contested`.
  */
 export const toRecord = ({ id, entity: lastKnownAs, document }) => {
-  const entity = winnerOf(document, 'entity') ?? lastKnownAs;
+  const kind = kindIn(document);
+  const entity = kind ?? lastKnownAs;
   const parent = parentOf(document);
   const description = describeEntity(entity);
-  const newestFirst = editsNewestFirst(document);
+  const newestFirst = standingEdits(document);
   const record = { id, entity, createdAt: document.createdAt, updatedAt: newestFirst[0]?.at, seen: document.seen };
   if (parent) record[description.parentKey] = parent;
   for (const name of description.sets) record[name] = [];
@@ -76,6 +85,9 @@ export const toRecord = ({ id, entity: lastKnownAs, document }) => {
       }
     }
   }
+
+  const leftOver = kind && leftOverIn(newestFirst, description);
+  if (leftOver?.length) record.leftOver = leftOver;
 
   const deletions = deletionsOf(document);
   if (deletions.length) {

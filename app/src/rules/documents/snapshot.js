@@ -3,7 +3,7 @@
 // `rivals` are the losing sides of unsettled conflicts, newest first; a contested deletion is the rival `true` of `deleted`.
 import isEqual from 'lodash/isEqual';
 import { describeEntity } from '../entities';
-import { editsNewestFirst, parentOf } from './document';
+import { parentOf, standingEdits } from './document';
 import { PLACE_FIELDS } from './record';
 
 /** The names of devices describe the account, not the planner, so a restore leaves them alone. */
@@ -21,7 +21,7 @@ const isBlank = (description, field, value) => (!value || Array.isArray(value)) 
 export const toSnapshotRecord = ({ id, entity, document }) => {
   const description = describeEntity(entity);
   const held = new Map();
-  for (const { values } of editsNewestFirst(document)) {
+  for (const { values } of standingEdits(document)) {
     for (const field in values) {
       if (!held.has(field)) held.set(field, [values[field]]);
       else if (!held.get(field).some((value) => isEqual(value, values[field]))) held.get(field).push(values[field]);

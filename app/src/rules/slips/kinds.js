@@ -1,9 +1,8 @@
 // What an item is once it has become another kind.
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { USUAL_REMINDER_MIN } from '../deadlines';
-import { titleFieldOf, valuesAsKind } from '../documents/kinds';
+import { titleFieldOf, valuesAsKind, WORDS_OF_SOME_KINDS } from '../documents/kinds';
 import { describeEntity } from '../entities';
 import { requiredText } from '../entities/fields';
 import { USUAL_MINUTES } from '../personalEntries';
@@ -59,11 +58,10 @@ const AS_KIND = {
 /** The values that an item takes as another kind, beside those that the two kinds share. */
 export const changesAsKind = (item, entity) => AS_KIND[entity](item);
 
-const WRITTEN = ['room', 'place', 'listNumber', 'outcome', 'postponeReason', 'cancelReason', 'lastDate'];
+const WRITTEN = ['room', ...WORDS_OF_SOME_KINDS, 'lastDate'];
 
-/** What the user wrote on an item and the other kind has no place for, by name. */
+const hasPlaceFor = (entity, name) => Object.keys(valuesAsKind({ [name]: true }, entity)).some((as) => as in describeEntity(entity).fields);
+
+/** [name, text] for what the user wrote on an item and the other kind has no place for. */
 export const leftOverAsKind = (item, entity) =>
-  pickBy(
-    item,
-    (_, name) => WRITTEN.includes(name) && !Object.keys(valuesAsKind({ [name]: true }, entity)).some((as) => as in describeEntity(entity).fields)
-  );
+  [...Object.entries(pick(item, WRITTEN)), ...(item.leftOver ?? [])].filter(([name]) => !hasPlaceFor(entity, name));

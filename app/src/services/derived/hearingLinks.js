@@ -26,7 +26,7 @@ const leaderIdsOf = (hearings) => hearings.flatMap((hearing) => (hearing && lead
 
 /** Each leader before its followers. The hearings of a damaged ring are left out. */
 const leadersFirst = (nodes) => {
-  const ordered = nodes.filter(({ leader }) => !leader?.document);
+  const ordered = nodes.filter(({ hearing, leader }) => !leader?.document || !isLive(hearing));
   for (const { followers } of ordered) ordered.push(...followers.filter(({ document }) => document));
   return ordered;
 };
@@ -73,14 +73,14 @@ const toNodes = async (tx, changes) => {
 const gatherNodes = async (tx, changes, include, wholeCaseIds = []) => {
   const { nodes, leftOut } = await toNodes(tx, changes);
   const inDoubt = [...nodes.filter(isUnsettled).map(({ hearing }) => hearing), ...changes.flatMap(({ before }) => (before?.dispute ? before : []))];
-  const reached = inDoubt.length ? [...inDoubt, ...leftOut] : leftOut.filter(({ chainId }) => chainId);
+  const reached = leftOut.filter(({ chainId }) => chainId || inDoubt.length);
   const caseIds = difference(
-    reached.map(({ caseId }) => caseId),
+    [...inDoubt, ...reached].map(({ caseId }) => caseId),
     wholeCaseIds
   );
-  if (!caseIds.length) return nodes;
+  if (!caseIds.length && !reached.length) return nodes;
   const siblings = await tx.all(`SELECT id FROM live WHERE parentId ${IN_LIST} AND entity = 'hearing'`, [JSON.stringify(caseIds)]);
-  await include(siblings.map(({ id }) => id));
+  await include([...siblings, ...reached].map(({ id }) => id));
   return gatherNodes(tx, changes, include, [...wholeCaseIds, ...caseIds]);
 };
 

@@ -6,8 +6,10 @@ import { IN_LIST } from '../store/sql';
 /** All that the lists read of each kind of live record. A change to anything else costs no query. */
 const FACTS = {
   case: ({ status }) => (status === 'archived' ? status : undefined),
-  hearing: ({ state, postponedToId, dispute, date, time, lastDate, snoozedUntil }) =>
-    state === 'scheduled' || (state === 'postponed' && !postponedToId) ? [state, !dispute, date, time, lastDate, snoozedUntil].join() : undefined,
+  hearing: ({ caseId, state, postponedToId, dispute, date, time, lastDate, snoozedUntil }) =>
+    state === 'scheduled' || (state === 'postponed' && !postponedToId)
+      ? [caseId, state, !dispute, date, time, lastDate, snoozedUntil].join()
+      : undefined,
 };
 
 const factsOf = (record) => (isLive(record) ? FACTS[record.entity]?.(record) : undefined);
@@ -18,7 +20,8 @@ const ADD = `
   INSERT OR FAIL INTO watchList
   SELECT item.key, item.status, max(item.sortKey, coalesce(item.data ->> 'lastDate', '')), coalesce(item.data ->> 'snoozedUntil', '')
   FROM live item LEFT JOIN live owner ON owner.id = item.parentId
-  WHERE item.key ${IN_LIST} AND +item.status IN ('scheduled', 'undated') AND item.data -> 'dispute' IS NULL AND owner.status IS NOT 'archived'`;
+  WHERE item.key ${IN_LIST} AND +item.entity = 'hearing' AND +item.status IN ('scheduled', 'undated')
+    AND item.data -> 'dispute' IS NULL AND owner.status IS NOT 'archived'`;
 
 const update = async (tx, changes) => {
   const changed = changes.filter(({ before, after }) => factsOf(before) !== factsOf(after));

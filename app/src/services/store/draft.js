@@ -88,13 +88,14 @@ export class Draft {
     await this.relocate(shown, { parent: parentId });
   }
 
-  /** Makes an item another kind. It keeps the values that the two kinds share, but for `changes`. A personal entry has no `parentId`. */
+  /** Makes an item another kind. It keeps only the values that the two kinds share, but for `changes`. A personal entry has no parent. */
   async changeKind(shown, entity, changes, { parentId } = { parentId: shown.caseId }) {
     const { id, document } = await this.existing(shown.id);
     const asOtherKind = editDocument(document, this.stamp, { entity }, everything);
     const kept = toRecord({ id, entity, document: asOtherKind });
     const [before, after] = [kept, checkValues(entity, { ...kept, ...changes })].map((values) => fieldsOf(entity, values));
-    const values = { ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity };
+    const dropped = Object.fromEntries((kept.leftOver ?? []).map(([field]) => [field, null]));
+    const values = { ...dropped, ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity };
     await this.relocate({ ...shown, entity }, parentId === shown.caseId ? values : { ...values, parent: parentId ?? null });
   }
 

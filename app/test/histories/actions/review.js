@@ -1,8 +1,7 @@
 // Deleting, bringing back, and the answers of Needs review.
 import assert from 'assert';
-import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import { valuesOfField } from '../../../src/rules/documents/record';
+import { agree, fieldsOf } from '../../../src/rules/documents/record';
 import { describeEntity } from '../../../src/rules/entities';
 import { questionsOf } from '../../../src/rules/review';
 import { removeAll } from '../../../src/services/planner/diary/series';
@@ -10,7 +9,7 @@ import { getRecord } from '../../../src/services/planner/records';
 import { listReview } from '../../../src/services/planner/review';
 import { deleteContested, dismissArrival, keepContested, keepValue } from '../../../src/services/planner/reviewAnswers';
 import { listDeleted } from '../../../src/services/planner/trash';
-import { dated, textsIn } from '../screen';
+import { dated, readScreen, textsIn } from '../screen';
 import { doing, on, oneOf } from './picking';
 
 const NOT_SHOWN = 'Invariant 8: an answer is not what its device then shows';
@@ -27,6 +26,7 @@ const checkStory = async (store, steps) => {
 const answerField = async (shown, field, user) => {
   const rivals = shown.conflicts[field].map(({ value }) => value);
   const value = oneOf(user, rivals);
+  user.typed.others.push(`${field}=${JSON.stringify(value)}`);
   const undo = await keepValue(user.store, shown, field, value);
   const takeBack = () => undo().then(() => ({ moves: true }));
   if (field === 'fate') {
@@ -34,11 +34,9 @@ const answerField = async (shown, field, user) => {
     return { revives: true, moves: true, confirms: value, undo: takeBack };
   }
 
-  const [record, wanted] = [await getRecord(user.store, shown.id), valuesOfField(shown.entity, field, value)];
-  const isShown = Object.entries(wanted).every(([name, each]) =>
-    field.includes('.') ? record[name].includes(each[0]) : isEqual(record[name], each)
-  );
-  assert(isShown && !record.conflicts?.[field], NOT_SHOWN);
+  const record = (await readScreen(user.device)).own.get(shown.id);
+  const fields = { ...fieldsOf(record.entity, record), entity: record.entity, parent: record[describeEntity(record.entity).parentKey] };
+  assert(agree(record.entity, field, fields[field] ?? null, value) && !record.conflicts?.[field], NOT_SHOWN);
   const losers = rivals.filter((rival) => rival !== value);
   const isDate = field === describeEntity(shown.entity).dateField;
   return {

@@ -1,7 +1,7 @@
 // Invariant 10: what a user deleted stays deleted, or is asked about, until a user brings it back.
 import assert from 'assert';
 import { parentIdOf } from '../../../src/rules/entities';
-import { textsIn } from '../screen';
+import { isText } from '../screen';
 
 const isBack = (record) => Boolean(record) && !record.contested;
 
@@ -43,7 +43,7 @@ export class Deletions {
     for (const [id, { entity, text, line, wasChosen }] of this.gone) {
       if (wasChosen ? this.merged.has(id) : line.some((each) => this.moved.has(each))) continue;
       assert(!isBack(screen.live.get(id)), `Invariant 10: ${id} was deleted, and is back unasked`);
-      const copy = entity === 'note' && textsIn(text).length > 0 && notesOn(screen).find((note) => note.text === text);
+      const copy = entity === 'note' && isText(text) && notesOn(screen).find((note) => note.text === text);
       assert(!copy, `Invariant 10: the note ${id} was deleted, and is back as ${copy?.id}`);
     }
   }

@@ -9,10 +9,14 @@ import memoize from 'lodash/memoize';
 import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { valuesAsKind } from '../../../src/rules/documents/kinds';
+import { PLACE_FIELDS } from '../../../src/rules/documents/record';
 import { describeEntity } from '../../../src/rules/entities';
 
 const EMPTY = 'null';
 const MOMENT = ['date', 'time'];
+
+/** Beside another device's value, these are not asked about: they go with the kind. */
+const WEAKEST = { parent: EMPTY, startsAt: EMPTY, entity: '"todo"' };
 
 const write = (values) => JSON.stringify(dropRightWhile(values, isNil)).slice(1, -1) || EMPTY;
 
@@ -100,7 +104,7 @@ export class Fields {
       if (was === is) continue;
       this.writers.set(id, union(this.writers.get(id), [device]));
       // A record that is restored on a device that never had it gives way to the account's copy.
-      const mayYield = restores && !was;
+      const mayYield = restores && after.unsent.has(id);
       for (const name of namesIn(was, is)) {
         const [old, now] = [valuesOf(was, name), valuesOf(is, name)];
         const track = this.trackOf(id, name);
@@ -110,7 +114,7 @@ export class Fields {
         }
         for (const value of difference(now, was ? old : [EMPTY])) {
           track.written.add(value);
-          if (!mayYield) track.owed.add(value);
+          if (!mayYield && (was || !PLACE_FIELDS.includes(name)) && value !== WEAKEST[name]) track.owed.add(value);
           onward.names.add(name);
         }
         // A change of kind hides it, or shows it again.

@@ -1,10 +1,12 @@
 // What meetings and personal entries share: they may repeat, and be changed alone or with those that follow.
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { v5 as derivedId } from 'uuid';
 import { faultOfRepeat, followersOf, planRepeat } from '../../../rules/calendar/repeats';
 import { carryOver, changesTo, describeChange, describeLengthening, marksFor } from '../../../rules/calendar/seriesChanges';
+import { winnerOf } from '../../../rules/documents/document';
 import { Refusal } from '../../../rules/refusal';
 import { changesIn, readSeries } from '../../store/series';
 import { getRecord, getRecords, lookUp } from '../records';
@@ -16,10 +18,15 @@ const idsOf = (records) => records.map(({ id }) => id);
 export const listSeries = async (db, seriesId) => (seriesId ? sortBy(await lookUp(db, 'series', seriesId), 'seriesWeek') : []);
 
 /** Gives its id. A date that has become another kind of item keeps its place, and none is made. */
-const addMember = async (draft, { entity, caseId, ...values }, id = derivedId(String(values.seriesWeek), values.seriesId)) => {
+const addMember = async (draft, item, values, id = derivedId(String(values.seriesWeek), values.seriesId)) => {
   const former = await draft.slot(id);
-  if (!former) return draft.create(entity, values, { id, parentId: caseId });
-  return former.stored.deletedAt && addMember(draft, { entity, caseId, ...values }, derivedId('again', id));
+  if (former) return former.stored.deletedAt && addMember(draft, item, values, derivedId('again', id));
+  const { document } = await draft.existing(item.id);
+  await draft.create(item.entity, values, { id, parentId: values.caseId });
+  // Another device may make the same date without knowing that the item has another case or kind by now.
+  const place = pickBy({ parent: values.caseId, entity: item.entity }, (value, field) => value && winnerOf(document, field));
+  if (!isEmpty(place)) draft.put(await draft.existing(id), place, () => true);
+  return id;
 };
 
 /** A date that is deleted by itself stays out of its series, however that is shortened and lengthened. */
@@ -54,7 +61,7 @@ export const setRepeat = async (draft, id, rule) => {
       await draft.undelete(former.id);
       await draft.update(await getRecord(draft, former.id), { ...values, added });
     }
-    addedIds.push(former?.id ?? (await addMember(draft, { ...values, entity: item.entity, added })));
+    addedIds.push(former?.id ?? (await addMember(draft, item, { ...values, added })));
   }
   const before = plan.change.map((change) => change.item);
   return { addedIds: addedIds.filter(Boolean), removedIds: idsOf(plan.remove), before, after: await getRecords(draft, idsOf(before)) };

@@ -24,7 +24,7 @@ export const planKindChange = async (db, item, entity) => {
   return {
     tied: (await listAnchored(db, item.caseId)).filter(({ anchor }) => chainIds.includes(anchor?.id)),
     successor: await getRecord(db, item.postponedToId),
-    leftOver: [...Object.entries(leftOverAsKind(item, entity)), ...attendees].map(([name, text]) => [wordsFor(item.entity, name).label, text]),
+    leftOver: [...leftOverAsKind(item, entity), ...attendees].map(([name, text]) => [wordsFor(item.entity, name).label, text]),
   };
 };
 

@@ -2,13 +2,16 @@ import { openPair, syncAll } from '../../../../test/cloud';
 import { plainTie, shownIn } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { choicesOf } from '../../../rules/slips/merge';
+import { countAttention } from '../attention';
 import { listCases } from '../cases';
 import { listCaseContacts, listContacts } from '../contacts';
 import { countOutOfStep } from '../deadlines/ties';
+import { saveTodo } from '../deadlines/todos';
 import { listDay } from '../diary/agenda';
 import { markHeld, postponeHearing } from '../hearings/hearings';
 import { countRecords, listChildren } from '../records';
 import { countReview } from '../review';
+import { keepValue } from '../reviewAnswers';
 import { listDeleted } from '../trash';
 import { changeKind } from './changeKind';
 import { mergePair, readPair } from './merge';
@@ -183,6 +186,42 @@ describe('a change of kind', () => {
       details: 'Ask Ada first',
     });
     expect(await countReview(a.store)).toBe(0);
+  });
+
+  test('keeps in sight what was written meanwhile in a field that the new kind lacks', async () => {
+    const { a, b, sync, hearingId } = await practice();
+    await b.edit(hearingId, { room: 'Court 7' });
+    await a.run(changeKind, hearingId, { entity: 'deadline', title: 'Submissions' });
+    await sync();
+    expect((await a.get(hearingId)).leftOver).toEqual([['place', 'Court 7']]);
+  });
+
+  test('takes a past hearing off Needs attention', async () => {
+    const { a, hearingId } = await practice();
+    await a.run(changeKind, hearingId, { entity: 'meeting', durationMin: 45 });
+    expect((await countAttention(a.store, '2027-04-01')).unreported).toBe(0);
+  });
+
+  test('back to a to-do hides no date that another device has given it', async () => {
+    const { a, b, sync, caseId } = await practice();
+    const id = await a.add('todo', { description: 'Ring the clerk' }, { parentId: caseId });
+    await sync();
+    const giveDate = (draft, shown, date) => saveTodo(draft, { shown }, { date });
+    await a.run(giveDate, id, '2027-03-10');
+    await b.undo((await b.run(giveDate, id, '2027-03-12')).steps);
+    await sync();
+    expect(await listDay(b.store, '2027-03-10')).toMatchObject([{ item: { id, entity: 'deadline' } }]);
+  });
+
+  test('to a personal entry gives the case back, when the answer is that it stays a hearing', async () => {
+    const { a, b, sync, otherId, hearingId } = await practice();
+    await a.move(hearingId, otherId);
+    await sync();
+    await b.run(markHeld, hearingId, {});
+    await a.run(changeKind, hearingId, { entity: 'personalEntry', title: 'Dentist' });
+    await sync();
+    await keepValue(a.store, await a.get(hearingId), 'entity', 'hearing');
+    expect(await a.get(hearingId)).toMatchObject({ entity: 'hearing', caseId: otherId });
   });
 
   test('is asked about when the hearing was held meanwhile', async () => {
