@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { describePlace } from '../rules/attachments/words';
 import { explain } from '../rules/refusal';
 import * as attach from '../services/attachments/attach';
@@ -6,7 +6,7 @@ import { FILES_TOPIC } from '../services/attachments/holdings';
 import * as keepInStep from '../services/attachments/keepInStep';
 import * as lists from '../services/attachments/lists';
 import { openAttachment } from '../services/attachments/open';
-import { FETCH_ON_MOBILE_DATA } from '../services/attachments/schedule';
+import { FETCH_ON_MOBILE_DATA, onSynced } from '../services/attachments/schedule';
 import { watchTransfer } from '../services/attachments/transfers';
 import { readSession } from '../services/cloud/session';
 import { saveFile } from '../services/platform/files';
@@ -99,5 +99,7 @@ export const useOpened = (id, isShown) => {
     setState({});
     setAttempt(attempt + 1);
   };
+  const afterSync = useEffectEvent(() => state.failure && tryAgain());
+  useEffect(() => onSynced(() => afterSync()), []);
   return { ...state, tryAgain };
 };

@@ -87,20 +87,19 @@ export const useZones = (search, hint) => {
 
 const saveExport = withStore(async (store, name, onProgress) => {
   const { exportEverything } = await import('../services/transfer/exportEverything');
-  return saveFile({ name, type: 'application/zip', fill: (append) => exportEverything(store, append, onProgress) });
+  let lacking;
+  const fill = async (append) => (lacking = await exportEverything(store, append, onProgress));
+  return (await saveFile({ name, type: 'application/zip', fill })) ? { savedAs: name, lacking } : {};
 });
 
-/** { progress, savedAs, failure, run } */
+/** { progress, savedAs, lacking, failure, run } */
 export const useExport = () => {
   const name = `Planner-export-${useToday()}.zip`;
   const [state, setState] = useState({});
   const run = () => {
     setState({ progress: 0 });
     const onProgress = inSteps((progress) => setState({ progress }));
-    return saveExport(name, onProgress).then(
-      (isSaved) => setState({ savedAs: isSaved && name }),
-      (error) => setState({ failure: `Nothing was exported. ${explain(error)}` })
-    );
+    return saveExport(name, onProgress).then(setState, (error) => setState({ failure: `Nothing was exported. ${explain(error)}` }));
   };
   return { ...state, run };
 };

@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
 import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
 import DeleteButton from '../../components/records/DeleteButton';
@@ -11,6 +12,7 @@ import { saveCopy, shareAttachment, useAttachment } from '../../state/attachment
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
+import Corrections from '../Slips/Corrections';
 import { AttachmentState } from './AttachmentRow';
 import Preview from './Preview';
 
@@ -24,7 +26,7 @@ const Detail = ({ attachment }) => {
   return (
     <Screen
       title="Document"
-      actions={canChange && <Button compact kind="onBand" icon="pencil-outline" label="Rename" onPress={rename} />}
+      actions={canChange && <IconButton tone="onBand" icon="pencil-outline" name="Rename" onPress={rename} />}
       footer={
         <Stack row>
           {shareAttachment && <Half icon="share-variant-outline" label="Share" onPress={() => shareAttachment(attachment)} />}
@@ -40,7 +42,8 @@ const Detail = ({ attachment }) => {
         </Text>
         <AttachmentState attachment={attachment} />
       </Stack>
-      <Preview key={attachment.place.isHere || attachment.place.isInCloud} attachment={attachment} />
+      <Preview attachment={attachment} />
+      {canChange && <Corrections record={attachment} />}
       {canChange && <DeleteButton record={attachment} />}
     </Screen>
   );

@@ -23,9 +23,18 @@ export const transferOnThisDevice = async (store, { budgetMs } = {}) => {
   if (session && !session.refused && succeeded && online) await transferFiles(store, session, { mayFetchAhead, budgetMs });
 };
 
+/** Calls `listener` after each sync that works, until the function that it returns is called. */
+export const onSynced = (listener) => {
+  let { syncs } = readActivity();
+  return onActivity(() => {
+    if (syncs === readActivity().syncs) return;
+    ({ syncs } = readActivity());
+    listener();
+  });
+};
+
 /** Transfers documents after each sync, and soon after a cut, until the function that it returns is called. */
 export const startTransfers = (store) => {
-  let { syncs } = readActivity();
   let [running, wanted, stopped] = [false, false, false];
   let retryMs = FIRST_RETRY_MS;
   let timer;
@@ -51,15 +60,7 @@ export const startTransfers = (store) => {
 
   const tidy = () => dropUnnamedFiles(store).catch(ignore);
 
-  const stops = [
-    onForeground(tidy),
-    onSettingChange((name) => name === FETCH_ON_MOBILE_DATA && run()),
-    onActivity(() => {
-      if (syncs === readActivity().syncs) return;
-      ({ syncs } = readActivity());
-      run();
-    }),
-  ];
+  const stops = [onForeground(tidy), onSettingChange((name) => name === FETCH_ON_MOBILE_DATA && run()), onSynced(run)];
   tidy();
 
   return () => {
