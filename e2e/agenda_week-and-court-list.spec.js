@@ -131,6 +131,7 @@ test('a court list of 40 shows eight or more, by time or court, and keeps its pl
     await expect.poll(inView).toEqual(place);
   }
 
+  await press(page, 'Filter and order');
   await fill(page, { Filter: 'indtc assessor' });
   await expect(rows(page, /indtc/)).toHaveCount(3);
   await checkbox(page, 'Hide done').click();

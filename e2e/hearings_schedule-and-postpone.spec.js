@@ -192,7 +192,7 @@ test('a held hearing brings the next, which moves when it is reopened and held a
   await openPlanner(page, { now: ON_THE_DAY, seed });
   await press(page, 'What happened?');
   await radio(page, 'Evidence heard').click();
-  await fill(page, { 'Next date': '2027-05-04', 'Purpose of the next hearing': 'Judgment' });
+  await fill(page, { 'Next date': '2027-05-04', 'Next date is for': 'Judgment' });
   await auditScreen(page, 'what-happened');
   await saveForm(page);
   await rows(page, /Evidence heard.*Held/).click();

@@ -51,6 +51,7 @@ import HeaderForm from './scenes/Header/HeaderForm';
 import CancelHearing from './scenes/Hearings/CancelHearing';
 import HearingForm from './scenes/Hearings/HearingForm';
 import HearingResult from './scenes/Hearings/HearingResult';
+import ListNumbers from './scenes/Hearings/ListNumbers';
 import PostponeHearing from './scenes/Hearings/PostponeHearing';
 import SetNewDate from './scenes/Hearings/SetNewDate';
 import ImportCalendar from './scenes/Import/ImportCalendar';
@@ -105,7 +106,7 @@ const SCREENS = {
   ...{ DeviceContacts },
   ...{ ExportEverything },
   ...{ HeaderForm },
-  ...{ HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing },
+  ...{ HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing, ListNumbers },
   ...{ ImportCalendar, ImportCases },
   ...{ ChangeRepeat, MeetingForm, MeetingHeld, MoveMeeting },
   ...{ DetailsForm, NoteForm },

@@ -6,6 +6,7 @@ import { listOutOfStep } from '../services/planner/deadlines/ties';
 import { listDaysOf } from '../services/planner/diary/agenda';
 import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain, listChainDates } from '../services/planner/hearings/chains';
 import * as hearings from '../services/planner/hearings/hearings';
+import * as listNumbers from '../services/planner/hearings/listNumbers';
 import { moveSitting } from '../services/planner/hearings/sittings';
 import { getRecord, listPhrases } from '../services/planner/records';
 import { isDate } from './agenda';
@@ -71,6 +72,10 @@ export const undoPostponing = action(hearings.undoPostponing);
 export const reopenHearing = action(hearings.reopenHearing);
 export const restoreOutcome = action(hearings.restoreOutcome);
 export const undoConclusion = action(hearings.undoConclusion);
+
+export const useListToNumber = queryHook(listNumbers.listToNumber, { once: true });
+export const setListNumbers = action(listNumbers.setListNumbers);
+export const undoListNumbers = action(listNumbers.undoListNumbers);
 
 const findOutOfStep = withStore(listOutOfStep);
 

@@ -41,7 +41,7 @@ export const useScreenFocus = (title, navigation, hasTitle) =>
 export const enterPresses = (button) => ({
   onKeyDownCapture: (event) => {
     const { key, target, currentTarget, nativeEvent } = event;
-    if (key !== 'Enter' || nativeEvent.isComposing || !target.matches('input') || !currentTarget.contains(target)) return;
+    if (key !== 'Enter' || nativeEvent.isComposing || !target.matches('input:not([enterkeyhint=next])') || !currentTarget.contains(target)) return;
     event.preventDefault();
     if (!nativeEvent.repeat) button.current.click();
   },

@@ -9,7 +9,6 @@ import { tagsOf } from '../../components/records/ItemFlags';
 import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
 import { isDone, isInCourt } from '../../rules/calendar/courtList';
-import { describeEntity } from '../../rules/entities';
 import { isCalledOff, kindOf } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
 import { useFormats, useLocale } from '../../state/core/locale';
@@ -35,6 +34,16 @@ export const CourtHeading = ({ heading, count, slot, courts }) => {
   );
 };
 
+const isSameYear = (one, other) => one.slice(0, 4) === other.slice(0, 4);
+
+/** Where it is heard has a line of its own only once there is more to say. */
+const describeMatter = ({ item, legalCase, previousDate }, byCourt) => {
+  const { ourSide, stage, number, court } = legalCase ?? {};
+  const facts = joinParts(ourSide && `For ${ourSide}`, item.purpose ?? stage);
+  const where = joinParts(number, !byCourt && item.room, !byCourt && court);
+  return ourSide || previousDate ? { facts, where } : { facts: joinParts(facts, where) };
+};
+
 const Line = ({ byCourt, ...listing }) => {
   const go = useGo();
   const { fill, border } = useLooks();
@@ -42,7 +51,7 @@ const Line = ({ byCourt, ...listing }) => {
   const largeText = useLargeText();
   const { hour12 } = useLocale();
   const lines = largeText ? 3 : 1;
-  const { item, legalCase, date, time, overlaps, inSlot } = listing;
+  const { item, legalCase, date, time, overlaps, inSlot, previousDate } = listing;
   const isOpenBeside = useContext(OpenBeside) === item.id;
   const { icon, screen, Control, liveTags } = KINDS[item.entity];
   const { title, subtitle, detail, untimed, tone } = kindOf(item).row(listing, view);
@@ -50,20 +59,21 @@ const Line = ({ byCourt, ...listing }) => {
   const struck = isCalledOff(item);
   const ink = tone || (isDone(listing) ? 'muted' : item.entity);
   const tags = tagsOf(listing, view);
-  const facts = inCourt
-    ? joinParts(legalCase?.number, !byCourt && legalCase?.court, !byCourt && item.room, describeEntity(item.entity).title(item))
-    : joinParts(subtitle, detail);
+  const { facts, where } = inCourt ? describeMatter(listing, byCourt) : { facts: joinParts(subtitle, detail) };
 
   return (
     <View aria-current={isOpenBeside || undefined} style={[styles.row, border.line, isOpenBeside && fill.accentTint]} {...STEPS_BY_ARROWS}>
       <Touchable style={[styles.main, largeText && styles.stacked]} onPress={() => go.open(screen, { id: item.id })}>
         <View style={[styles.when, hour12 && styles.wider, !inCourt && fill[`${ink}Tint`], inSlot && [styles.bracket, fill.warningTint]]}>
           {!inCourt && <Icon name={icon} size={16} tone={ink} />}
-          <Text variant={time ? 'label' : 'caption'} tone={ink} struck={struck} centered>
-            {time ? view.formats.time(time) : untimed}
-          </Text>
+          {Boolean(time || !inCourt || listing.continues) && (
+            <Text variant={time ? 'label' : 'caption'} tone={ink} struck={struck} centered>
+              {time ? view.formats.time(time) : untimed}
+            </Text>
+          )}
+          {inCourt && !time && !item.listNumber && <Icon name={icon} size={16} tone={ink} />}
           {Boolean(item.listNumber) && (
-            <Text variant="caption" tone="muted" centered>
+            <Text variant={time ? 'caption' : 'label'} tone={time ? 'muted' : ink} centered>
               No. {item.listNumber}
             </Text>
           )}
@@ -72,9 +82,23 @@ const Line = ({ byCourt, ...listing }) => {
           <Text variant="label" tone={tone || (isDone(listing) ? 'muted' : 'text')} struck={struck} numberOfLines={lines}>
             {title}
           </Text>
-          <Text variant="detail" tone="muted" numberOfLines={lines}>
-            {facts}
-          </Text>
+          {Boolean(facts) && (
+            <Text variant="detail" tone="muted" numberOfLines={lines}>
+              {facts}
+            </Text>
+          )}
+          {Boolean(where || previousDate) && (
+            <View style={!largeText && styles.apart}>
+              <Text variant="caption" tone="muted" numberOfLines={lines}>
+                {where}
+              </Text>
+              {previousDate && (
+                <Text variant="caption" tone="muted" style={styles.others}>
+                  Previous {(isSameYear(previousDate, date) ? view.formats.dayAndMonth : view.formats.date)(previousDate)}
+                </Text>
+              )}
+            </View>
+          )}
           {tags.length > 0 && (
             <View style={styles.tags}>
               {tags.map(({ label, tone: tagTone = 'accent' }) => (
@@ -128,6 +152,7 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingLeft: 8 },
   words: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  apart: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
   clash: { flexDirection: 'row', gap: 4 },
   others: { flexShrink: 0 },
 });

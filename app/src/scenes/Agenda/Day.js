@@ -76,7 +76,6 @@ const Day = ({ page: { date, listings, next }, top, wide }) => {
       {!wide && <OverdueDeadlines except={listings} />}
       {!wide && isLight && ticklers}
       {!wide && isToday && <DueSoon room={isLight ? LIGHT_DAY.room : 0} />}
-      {compact && <CourtListTools listings={listings} {...tools} />}
     </>
   );
   const empty = compact ? (
@@ -99,6 +98,7 @@ const Day = ({ page: { date, listings, next }, top, wide }) => {
           footer={!wide && !isLight && ticklers}
           empty={empty}
         />
+        {compact && <CourtListTools date={date} listings={listings} {...tools} />}
       </Stack>
       {wide && <DuePage except={listings}>{ticklers}</DuePage>}
     </View>

@@ -10,6 +10,9 @@ import { SCROLLS_ONLY_DOWN } from './Swipe';
 const ROW_HEIGHTS = { card: 72, line: 48 };
 const AROUND = 220;
 
+// A browser would add to the restored offset whatever part of the header is drawn late.
+const SCROLLING = { ...SCROLLS_ONLY_DOWN, overflowAnchor: 'none' };
+
 const offsets = new Map();
 
 /**
@@ -45,12 +48,12 @@ const DayList = ({ date, rows, compact, terse, byCourt, header, footer, empty })
     <ScrollView
       ref={scroll}
       tabIndex={0}
-      style={SCROLLS_ONLY_DOWN}
+      style={SCROLLING}
       contentContainerStyle={[styles.content, count < rows.length && { paddingBottom: height }]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={follow}>
-      <View style={styles.header}>{header}</View>
+      <View style={[styles.header, compact && styles.overLines]}>{header}</View>
       {rows.length ? rows.slice(0, count).map(compact ? drawLine : drawCard) : empty}
       {footer && count >= rows.length && <View style={styles.card}>{footer}</View>}
     </ScrollView>
@@ -60,6 +63,7 @@ const DayList = ({ date, rows, compact, terse, byCourt, header, footer, empty })
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 12 },
   header: { gap: 8 },
+  overLines: { paddingBottom: 6 },
   card: { paddingTop: 6 },
 });
 

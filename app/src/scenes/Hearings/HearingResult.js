@@ -1,12 +1,16 @@
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
 import { z } from 'zod';
 import TextField from '../../components/form/TextField';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { optional } from '../../rules/entities/fields';
 import { GOES_ON } from '../../rules/hearings/trials';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import { useLargeText } from '../../state/ui/useLargeText';
 import AttachOrder from '../Attachments/AttachOrder';
 import DaysSatField, { satUntilRule } from './DaysSatField';
 import FateChoices, { FATES } from './FateChoices';
@@ -14,36 +18,51 @@ import NewDateFields, { ChosenDate, NextPurposeField } from './NewDateFields';
 import StepForm from './StepForm';
 import { cancel, goOn, hold, postpone } from './steps';
 
-// The box for the outcome is one line high until its text needs more, so that the calendar is in view under it.
-const ONE_LINE = { rows: 1, style: { minHeight: 48 } };
-const FITS_ONE_LINE = /^.{0,30}$/;
-
-const { fields } = describeEntity('hearing');
-const schema = z.object({
-  state: z.enum(Object.keys(FATES)),
-  said: fields.outcome,
-  date: optional(fields.date),
-  time: fields.time,
-  purpose: fields.purpose,
-  satUntil: satUntilRule,
-});
+// The box for the outcome is half a line until its text needs more, so that the calendar is in view under it.
+const ONE_LINE = { rows: 1, style: { minHeight: 48, paddingRight: 0 } };
+const FITS_ONE_LINE = /^.{0,20}$/;
+const NARROW = 375;
 
 const takesDate = (state, satUntil) => state !== 'cancelled' && satUntil !== GOES_ON;
 
+const { fields } = describeEntity('hearing');
+const schema = z
+  .object({
+    state: z.enum(Object.keys(FATES)),
+    said: fields.outcome,
+    date: optional(fields.date),
+    time: fields.time,
+    purpose: fields.purpose,
+    satUntil: satUntilRule,
+  })
+  .refine(({ state, satUntil, date, purpose }) => !purpose || date || !takesDate(state, satUntil), {
+    path: ['purpose'],
+    error: 'Choose the next date, or leave this empty.',
+  });
+
 const Fields = ({ hearing, phrases, days }) => {
-  const [state, said, date, satUntil] = useWatch({ name: ['state', 'said', 'date', 'satUntil'] });
+  const [state, said, satUntil] = useWatch({ name: ['state', 'said', 'satUntil'] });
+  const isNarrow = useWindowDimensions().width < NARROW;
+  const isBrief = !useLargeText() && !isNarrow && FITS_ONE_LINE.test(said);
+  const hasNext = takesDate(state, satUntil);
   const isHeld = state === 'held';
   return (
     <>
       <FateChoices hearing={hearing} phrases={phrases} />
       <DaysSatField days={days} state={state} />
-      <TextField name="said" label={isHeld ? 'Outcome' : 'Reason'} multiline {...(FITS_ONE_LINE.test(said) && ONE_LINE)} />
-      {takesDate(state, satUntil) && (
-        <>
-          <NewDateFields optional hearing={hearing} label="Next date" moves={!isHeld} />
-          {Boolean(date) && <NextPurposeField inherited={!isHeld && hearing.purpose} />}
-        </>
-      )}
+      <Stack gap={0}>
+        <Words $inLine={isBrief}>
+          <Stack fill={isBrief}>
+            <TextField name="said" label={isHeld ? 'Outcome' : 'Reason'} multiline {...(isBrief && ONE_LINE)} />
+          </Stack>
+          {hasNext && (
+            <Stack fill={isBrief}>
+              <NextPurposeField inherited={isHeld ? undefined : hearing.purpose} />
+            </Stack>
+          )}
+        </Words>
+        {hasNext && <NewDateFields optional hearing={hearing} label="Next date" moves={!isHeld} />}
+      </Stack>
       <AttachOrder hearing={hearing} />
     </>
   );
@@ -59,7 +78,7 @@ const Warnings = ({ hearing }) => {
   const warnings = [
     isHeld && hearing.date > today && 'This hearing’s day has not come yet. Check that you mean to mark it held.',
     isHeld && !date && hearing.nextHearing && `With no next date, the hearing of ${formats.moment(hearing.nextHearing)} is withdrawn.`,
-    !isHeld && !date && 'With no next date, it waits in Needs attention until you set one.',
+    !isHeld && !date && 'With no next date, it waits in Needs attention.',
   ];
   return (
     <>
@@ -93,5 +112,10 @@ const HearingResult = ({ route }) => {
     </StepForm>
   );
 };
+
+const Words = styled.View`
+  flex-direction: ${({ $inLine }) => ($inLine ? 'row' : 'column')};
+  gap: 8px;
+`;
 
 export default HearingResult;

@@ -38,9 +38,7 @@ export const ChosenDate = ({ hearing, label = 'New date', moves = true }) => {
   );
 };
 
-export const NextPurposeField = ({ inherited }) => (
-  <TextField name="purpose" label="Purpose of the next hearing" hint={inherited && `Left empty, it stays “${inherited}”.`} suggest />
-);
+export const NextPurposeField = ({ inherited }) => <TextField name="purpose" label="Next date is for" placeholder={inherited} suggest />;
 
 /**
  * The fields `date` and `time` of what follows `hearing`, with the diary's calendar. If it `moves`, the days that it has left go
@@ -58,14 +56,12 @@ const NewDateFields = ({ hearing, label = 'Date', optional, moves = true, startA
     </SideBySide>
   );
   return (
-    <Stack gap={optional ? 0 : 8}>
+    <Stack>
       {!optional && fields}
+      <DiaryCalendar value={date} onChange={field.onChange} {...item} {...diary} />
       {!startAt && <WeeksLater name="date" from={from} />}
-      <Stack>
-        <DiaryCalendar value={date} onChange={field.onChange} {...item} {...diary} />
-        {optional && fields}
-        {optional && Boolean(date) && <Button compact kind="plain" icon="close" label="No date" onPress={() => field.onChange('')} />}
-      </Stack>
+      {optional && fields}
+      {optional && Boolean(date) && <Button compact kind="plain" icon="close" label="No date" onPress={() => field.onChange('')} />}
     </Stack>
   );
 };

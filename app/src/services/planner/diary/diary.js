@@ -3,12 +3,14 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import max from 'lodash/max';
+import { isCourtList, isInCourt } from '../../../rules/calendar/courtList';
 import { addDays, datesFrom } from '../../../rules/calendar/dates';
 import { sumUpDay } from '../../../rules/calendar/load';
 import { takingPlace } from '../../../rules/calendar/spread';
 import { remarkOnTicklers } from '../../../rules/deadlines/ticklers';
 import { describeHolidayGap, readClosedDays } from '../deadlines/closedDays';
 import { listTicklersBetween } from '../deadlines/ticklers';
+import { findPrevious } from '../hearings/chains';
 import { countDays, findNextOpenDay, listDays, listFirstOfDays, readDay } from './agenda';
 import { listAbsences } from './personalEntries';
 
@@ -28,9 +30,16 @@ export const readLoads = async (db, { from, to, caseId, exceptId }) => {
   return { from, to, gap, days: datesFrom(from, to).map((date) => sumUpDay({ date, row: rows[date], closed: closedDays[date], absences: others })) };
 };
 
+const withPreviousDates = async (db, listings) => {
+  const ids = listings.filter(isInCourt).map(({ item }) => item.id);
+  const previous = await findPrevious(db, ids);
+  return listings.map((listing) => ({ ...listing, previousDate: previous[listing.item.id]?.date }));
+};
+
 /** { date, listings, next }. An empty day has the listing that comes `next`, after it and after `today`. */
 export const readDayPage = async (db, { date, today }) => {
   const day = await readDay(db, date);
+  if (isCourtList(day.listings)) return { ...day, listings: await withPreviousDates(db, day.listings) };
   if (day.listings.length) return day;
   return { ...day, next: (await findNextOpenDay(db, max([date, addDays(today, -1)])))?.listings[0] ?? null };
 };
