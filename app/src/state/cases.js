@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { findClientContact } from '../services/papers/clients';
 import * as cases from '../services/planner/cases';
+import { findConflicts, findSameNumber } from '../services/planner/relatedCases';
 import { searchCases } from '../services/planner/search';
 import { readStanding } from '../services/planner/standing';
 import { action, queryHook } from './core/queries';
@@ -37,6 +38,8 @@ export const useStanding = queryHook(async (store, options) => ({
 
 export const useTimeline = queryHook(cases.listTimeline);
 
-export const useRelatedCases = queryHook(cases.findRelatedCases, { reads: ['case'] });
+export const useSameNumber = queryHook(findSameNumber, { reads: ['case'] });
+
+export const useConflicts = queryHook(findConflicts, { reads: ['case', 'contact'] });
 
 export const saveCase = action(cases.saveCase);

@@ -1,6 +1,7 @@
+import union from 'lodash/union';
 import { z } from 'zod';
 import { partyKeys } from '../words/parties';
-import { tailsOf } from '../words/searchTerms';
+import { numberPartsOf, tailsOf } from '../words/searchTerms';
 import { fold, squash, wordsOf } from '../words/text';
 import { date, optional, requiredText, text } from './fields';
 import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
@@ -49,10 +50,13 @@ export default {
   title: (record) => record.title,
   status: (record) => record.status,
   sortKey: (record) => fold(record.title),
+  // On lines of their own, or the tails would run together into one long phone number.
   searchText: ({ title, number, reference, client, opposingParty, court, judge, ourSide, stage }) =>
-    [title, number, reference, client, opposingParty, court, judge, ourSide, stage, ...tailsOf(number), ...tailsOf(reference)].join(' '),
+    [title, number, reference, client, opposingParty, court, judge, ourSide, stage, ...tailsOf(number), ...tailsOf(reference)].join('\n'),
   lookups: (record) => [
     ['number', squash(record.number)],
+    ['reference', squash(record.reference)],
+    ...union(numberPartsOf(record.number), numberPartsOf(record.reference)).map((part) => ['numberPart', part]),
     ['court', squash(record.court)],
     ...reviewLookups(record),
     [`${record.status}ByNumber`, numberOrder(record)],

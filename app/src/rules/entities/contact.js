@@ -1,3 +1,4 @@
+import { partyKeys } from '../words/parties';
 import { fold } from '../words/text';
 import { email, ids, requiredText, text } from './fields';
 import { phrasesOf } from './parts/phrases';
@@ -11,6 +12,6 @@ export default {
   status: () => 'listed',
   sortKey: (record) => fold(record.name),
   searchText: (record) => [record.name, record.role, record.phone, record.email].join(' '),
-  lookups: (record) => record.caseIds.map((caseId) => ['contactOf', caseId]),
+  lookups: (record) => [...record.caseIds.map((caseId) => ['contactOf', caseId]), ...partyKeys(record.name).map((key) => ['name', key])],
   tallies: (record) => phrasesOf(record, 'role'),
 };

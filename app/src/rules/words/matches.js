@@ -2,6 +2,7 @@
 import truncate from 'lodash/truncate';
 import { describeEntity } from '../entities';
 import { indexedWords } from './searchTerms';
+import { otherSpellings } from './spellings';
 import { joinParts, squash, wordsOf } from './text';
 
 const CASE_FIELDS = {
@@ -20,7 +21,7 @@ const EXCERPT = { before: 4, after: 12, length: 300 };
 
 const startsAWord = (text, wanted) => ` ${indexedWords(text ?? '')}`.includes(` ${wanted}`);
 
-const wantedIn = (typed) => [...wordsOf(typed), ...typed.split(/\s+/).map(squash)].filter(Boolean);
+const wantedIn = (typed) => [...wordsOf(typed), ...otherSpellings(typed), ...typed.split(/\s+/).map(squash)].filter(Boolean);
 
 /** For each word typed, the first field that has it. */
 const inCase = (legalCase, wanted) => {

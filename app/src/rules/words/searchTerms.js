@@ -1,4 +1,5 @@
 // What the search index is given of a text, and what it is asked. It finds the starts of words.
+import { barest, otherSpellings, spellOut } from './spellings';
 import { squash, wordsOf } from './text';
 
 const MOST_TERMS = 12;
@@ -15,10 +16,14 @@ export const tailsOf = (number, shortest = 1) => {
   return characters.slice(0, characters.length - shortest + 1).map((_, index) => characters.slice(index).join(''));
 };
 
-/** A text's words, with "O’Brien" as "obrien" too, and the tails of its phone numbers. */
-export const indexedWords = (text) =>
+/** The runs of digits in a case's number, without leading zeros: "1:24-cv-00712" has 1, 24 and 712. */
+export const numberPartsOf = (number = '') => (number.match(/\d+/g) ?? []).map((digits) => digits.replace(/^0+(?=\d)/, ''));
+
+/** A text's words, with "O’Brien" as "obrien" and "Müller" as "mueller" too, and the tails of its phone numbers. */
+export const indexedWords = (text, words = wordsOf(text)) =>
   [
-    ...wordsOf(text),
+    ...words,
+    ...otherSpellings(text, words),
     ...(PUNCTUATED.test(text) ? text.split(/[\s,;/]+/).filter((word) => PUNCTUATED.test(word)) : []).map(squash),
     ...(text.match(PHONE_NUMBER) ?? []).flatMap((number) => tailsOf(number, 3)),
   ].join(' ');
@@ -30,15 +35,17 @@ export const indexedWords = (text) =>
  */
 export const searchTerms = (typed, shortest = 1) => {
   const start = (word) => (word.length < shortest ? `"${word}"` : `"${word}"*`);
-  const term = (words) => {
+  const term = (part) => {
+    const words = wordsOf(part).slice(0, MOST_TERMS);
     const joined = words.join('');
     const apart = [...words.slice(0, -1).map((word) => `"${word}"`), start(words[words.length - 1])].join(' AND ');
     const ending = /^\d+$/.test(joined) && joined.length > TELLING_DIGITS ? [start(joined.slice(-TELLING_DIGITS))] : [];
-    return `(${[...new Set([start(joined), apart, ...ending])].join(' OR ')})`;
+    // Only as whole words, or "guest" would find Gustav.
+    const respelt = [barest(joined), squash(spellOut(part))].filter((word) => word && word !== joined).map((word) => `"${word}"`);
+    return `(${[...new Set([start(joined), apart, ...ending, ...respelt])].join(' OR ')})`;
   };
   return (ONLY_A_NUMBER.test(typed) ? [typed] : typed.split(/\s+/))
-    .map((part) => wordsOf(part).slice(0, MOST_TERMS))
-    .filter((words) => words.length)
+    .filter((part) => wordsOf(part).length)
     .slice(0, MOST_TERMS)
     .map(term);
 };

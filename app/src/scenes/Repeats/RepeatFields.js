@@ -1,4 +1,5 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
 import Field from '../../components/form/Field';
 import MomentField from '../../components/form/MomentField';
@@ -8,6 +9,7 @@ import { faultOfRepeat, planRepeat, REPEATS, repeatSchema } from '../../rules/ca
 import { date as dateRule } from '../../rules/entities/fields';
 import { plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
+import { useLimit } from '../../state/core/records';
 import { useAbsences } from '../../state/personalEntries';
 
 export const REPEAT_FIELDS = ['repeat', 'repeatUntil'];
@@ -19,9 +21,13 @@ const DatesAway = ({ dates }) => {
   const formats = useFormats();
   const absences = useAbsences({ from: dates[0], to: dates[dates.length - 1] }) ?? [];
   const away = dates.filter((day) => absences.some(({ date, lastDate }) => date <= day && day <= lastDate));
+  const [limit, showMore] = useLimit(MOST_NAMED, Infinity);
   if (!away.length) return null;
-  const more = away.length > MOST_NAMED ? ` and ${away.length - MOST_NAMED} more` : '';
-  return <Notice tone="warning" message={`You are away on ${away.slice(0, MOST_NAMED).map(formats.date).join(', ')}${more}. You can still save.`} />;
+  return (
+    <Notice tone="warning" message={`You are away on ${away.slice(0, limit).map(formats.date).join(', ')}. You can still save.`}>
+      {away.length > limit && <Button compact label={`and ${away.length - limit} more`} onPress={showMore} />}
+    </Notice>
+  );
 };
 
 const describePlan = ({ add, change, remove, leftOut }, formats) => {

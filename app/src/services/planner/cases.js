@@ -4,9 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { DUE_KINDS } from '../../rules/items';
 import { isInDoubt } from '../../rules/items/days';
-import { partyKeys } from '../../rules/words/parties';
 import { squash } from '../../rules/words/text';
-import { IN_LIST } from '../store/sql';
 import { firstReviewIn } from './deadlines/ticklers';
 import { listDaysOf } from './diary/agenda';
 import { addNote } from './notes';
@@ -141,16 +139,6 @@ export const listTimeline = async (db, { caseId, limit }) => {
   ];
   return orderBy(lines, [momentKey, 'record.createdAt'], ['desc', 'desc']).slice(0, limit);
 };
-
-const MOST_NAMED = 3;
-
-/** Other cases whose 'number' is what was typed, or whose 'client' or 'opposingParty' is that party, however it is spelt. */
-export const findRelatedCases = (db, { exceptId, filedUnder, typed }) =>
-  db.records(
-    `SELECT data FROM records WHERE key IN (SELECT key FROM lookups WHERE kind = ? AND value ${IN_LIST}) AND id IS NOT ?
-     ORDER BY sortKey LIMIT ${MOST_NAMED}`,
-    [filedUnder, JSON.stringify(filedUnder === 'number' ? [squash(typed)] : partyKeys(typed ?? '')), exceptId ?? null]
-  );
 
 /** Returns the case's id. Archiving has a step of its own, so a status of Archived is not saved here. */
 export const saveCase = async (draft, shown, { note, status, ...values }) => {

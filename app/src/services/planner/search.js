@@ -4,10 +4,11 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import without from 'lodash/without';
 import zip from 'lodash/zip';
-import { searchTerms } from '../../rules/words/searchTerms';
+import { numberPartsOf, searchTerms } from '../../rules/words/searchTerms';
+import { squash } from '../../rules/words/text';
 import { catchUpSearch } from '../derived/search';
 import { addFormerWords } from './history';
-import { getRecords } from './records';
+import { getRecords, lookUp } from './records';
 
 // In notes and items, a shorter start would match most of them and be slow to read.
 const SHORTEST_START_IN_TEXT = 3;
@@ -90,16 +91,29 @@ const findApart = async (db, typed, { except, wanted }) => {
   return results;
 };
 
+/** The cases whose number or reference is what was typed, and those in which it is one whole part of that. */
+const findByNumber = async (db, typed, limit) => {
+  const whole = squash(typed);
+  const exact = [...(await lookUp(db, 'number', whole, limit)), ...(await lookUp(db, 'reference', whole, limit))];
+  return [exact, /^\d+$/.test(typed) ? await lookUp(db, 'numberPart', numberPartsOf(typed)[0], limit) : []];
+};
+
 /**
  * { results, more }. A result is { legalCase, found }, where `found` lists the contacts, items or notes that matched when the case
- * itself did not; a personal entry has no `legalCase`. Cases that match come first, active ones before archived, then what holds
- * every word, then cases that hold the words in different places. `more` tells that a higher limit may find more.
+ * itself did not; a personal entry has no `legalCase`. Cases that match come first, by exact number and then active before archived;
+ * then what holds every word, then cases that hold the words in different places. `more` tells that a higher limit may find more.
  */
 export const searchCases = async (db, { typed, limit }) => {
   const match = matchWordStarts(typed);
   if (!match) return { results: [], more: false };
 
-  const direct = sortBy(await findMatching(db, 'case', match, limit), 'status').map((legalCase) => ({ legalCase, found: [] }));
+  const ranks = [...(await findByNumber(db, typed, limit)), await findMatching(db, 'case', match, limit)];
+  const direct = uniqBy(
+    ranks.flatMap((cases) => sortBy(cases, 'status')),
+    'id'
+  )
+    .slice(0, limit)
+    .map((legalCase) => ({ legalCase, found: [] }));
   if (direct.length === limit) return { results: direct, more: true };
 
   const [contacts, texts] = await Promise.all([

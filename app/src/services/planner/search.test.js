@@ -76,3 +76,42 @@ test('a result says each place where it matched', async () => {
   const [result] = await search('zoe disclosure');
   expect(describeMatch(result, 'zoe disclosure', formats)).toMatch(/^Found in hearing of 5 Mar 2027: .*Disclosure ordered.*; client: Zoë Smith$/);
 });
+
+describe('among cases that are alike', () => {
+  const findIn = async (cases, typed) => {
+    const own = await openTestStore();
+    await own.write(async (draft) => {
+      for (const values of cases) await draft.create('case', values);
+    });
+    return (await searchCases(own, { typed, limit: 3 })).results;
+  };
+
+  test.each([
+    ['712', ['712', '1:24-cv-00712', '24-7125']],
+    ['24-267', ['24-267', '24-2671']],
+    ['7124', []],
+  ])('“%s” finds the exact number first, and none that lacks those digits', async (typed, numbers) => {
+    const cases = ['712', '1:24-cv-00712', '24-267', '23-7120', '24-7125', '24-2671'].map((number) => ({ title: 'Re Alder', number }));
+    expect((await findIn(cases, typed)).map(({ legalCase }) => legalCase.number)).toEqual(numbers);
+  });
+
+  test.each([
+    [['Müller', 'Mueller', 'Muller']],
+    [['Sørensen', 'Soerensen', 'Sorensen']],
+    [['Åberg', 'Aaberg', 'Aberg']],
+    [['Đoković', 'Djokovic', 'Dokovic']],
+    [['Weiß', 'Weiss']],
+  ])('%j find one another', async (names) => {
+    for (const typed of names) {
+      const results = await findIn(
+        names.map((title) => ({ title })),
+        typed
+      );
+      expect(results.map((result) => describeMatch(result, typed, formats))).toEqual(names.map(() => 'Found in title'));
+    }
+  });
+});
+
+test('“712” does not find 24-2671', async () => {
+  expect(await search('712')).toEqual([]);
+});
