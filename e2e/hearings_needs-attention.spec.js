@@ -55,7 +55,7 @@ test('a long list is counted in full, and its chosen rows or all are put off or 
   await press(page, 'Settle');
   await press(page, 'Mark held');
   await expect(text(page, 'Marked held: 138 hearings')).toBeVisible();
-  await expect(text(page, list)).toBeHidden();
+  await expect(rows(page, list)).toHaveCount(0);
   await press(page, 'Undo');
   await expect(button(page, `${list} (138)`)).toBeVisible();
 });

@@ -1,8 +1,8 @@
 const { expect } = require('@playwright/test');
 const { button, fill, goToTab } = require('./common');
 
-/** The row of a meeting, deadline or note, and not the case's "Next" or "Last" line or a button that names it. */
-const row = (page, words) => page.getByRole('button').filter({ hasText: words, hasNotText: /^(Next|Next hearing|Last):/ });
+/** The row of a meeting, deadline or note, and not the case's "Next" or "Last" line, a note on it or a button that names it. */
+const row = (page, words) => page.getByRole('button').filter({ hasText: words, hasNotText: /^(Next|Next hearing|Last|On):/ });
 
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 

@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
+import Button from '../../components/controls/Button';
+import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
+import { useLimit } from '../../state/core/records';
 import PagedSection from './PagedSection';
 
 const MOST_NAMED = 5;
@@ -14,16 +17,22 @@ const gather = (messages) => {
   return [...lines.values()];
 };
 
-const Line = ({ line: { message, isOfRows, labels }, tone }) => (
-  <Text variant="detail">
-    <Text variant="label" tone={tone}>
-      {isOfRows && (labels.length > 1 ? 'Rows ' : 'Row ')}
-      {labels.slice(0, MOST_NAMED).join(', ')}
-      {labels.length > MOST_NAMED && ` and ${(labels.length - MOST_NAMED).toLocaleString('en')} more`}:
-    </Text>{' '}
-    {message}
-  </Text>
-);
+const Line = ({ line: { message, isOfRows, labels }, tone }) => {
+  const [limit, showMore] = useLimit(MOST_NAMED, 100);
+  return (
+    <Stack row gap={0}>
+      <Text variant="detail">
+        <Text variant="label" tone={tone}>
+          {isOfRows && (labels.length > 1 ? 'Rows ' : 'Row ')}
+          {labels.slice(0, limit).join(', ')}
+          {labels.length > limit && ` and ${(labels.length - limit).toLocaleString('en')} more`}:
+        </Text>{' '}
+        {message}
+      </Text>
+      {labels.length > limit && <Button compact kind="plain" icon="chevron-down" label="Name the others" onPress={showMore} />}
+    </Stack>
+  );
+};
 
 /** `messages` is [{ row, message }] or [{ label, message }]. What is left out, in the 'danger' tone, is named one by one. */
 const Messages = ({ label, tone, messages }) => {
