@@ -146,12 +146,12 @@ test('today shows what is due soon and a critical warning, a deadline in a leave
   });
   await openPlanner(page, { now, seed });
   const soon = page.getByRole('group', { name: 'Due soon' });
-  await expect(soon).toContainText(/Due soon \(5\).*File part 03.*Tomorrow.*3 days left.*8 days left/);
-  await expect(text(page, 'Critical: Limitation · Smith v. Roe. 90 days left')).toBeVisible();
+  await expect(soon).toContainText(/Due soon \(5\).*Tomorrow.*File part 03.*3 days left.*8 days left/);
+  await expect(row(page, '90 days left: Limitation')).toContainText(/Critical.*Smith v. Roe/);
   await auditScreen(page, 'due-soon');
   await press(page, 'Seen: Limitation');
   await expect(button(page, 'Seen: Limitation')).toHaveCount(0);
-  await press(page, '2 more due soon');
+  await press(page, '2 more due soon · 1 critical');
   await expect(soon).toContainText(/Limitation.*90 days left/);
 
   await press(page, 'All deadlines');
