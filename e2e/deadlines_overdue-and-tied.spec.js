@@ -132,7 +132,7 @@ test('a deadline is counted from a hearing, in words and with a weekend flag', a
   await press(page, /Fri,? 19 Mar/);
   await expect(field(page, 'Due date')).toHaveValue('2027-03-19');
   await press(page, 'Save');
-  await expect(row(page, 'Serve skeleton')).toContainText('3 days before the hearing');
+  await expect(row(page, 'Serve skeleton')).toContainText('Your own date. The count gave 21 Mar 2027');
 });
 
 test('when its hearing is postponed, each tied deadline is asked about, and none moves by itself', async ({ page, openPlanner }) => {
@@ -164,7 +164,7 @@ test('when its hearing is postponed, each tied deadline is asked about, and none
   await auditScreen(page, 'deadline-detail');
   await press(page, 'Back');
   await press(page, /Needs attention/);
-  await press(page, 'Keep date and untie');
+  await press(page, 'Keep date');
   await expect(text(page, 'Date kept')).toBeVisible();
   await showDay(page, '2027-03-21');
   await expect(row(page, 'Serve argument')).not.toContainText(/Out of step|hearing/);

@@ -17,7 +17,7 @@ SUBDIVISIONS = {"FR-67": "6AE", "FR-68": "6AE"}
 DUMP = """
 import { toDate } from './days.js';
 import { holidaysOf, REGION_CODES } from './holidays.js';
-const dates = (code) => Object.fromEntries([...holidaysOf(code).names].map(([day, name]) => [toDate(day), name]));
+const dates = (code) => Object.fromEntries([...holidaysOf(code).names, ...holidaysOf(code).doubtful].map(([day, name]) => [toDate(day), name]));
 console.log(JSON.stringify(Object.fromEntries(REGION_CODES.map((code) => [code, dates(code)]))));
 """
 

@@ -1,4 +1,7 @@
 // The dates here were worked out from each rule with a calendar, and are model-labelled.
+import { execFileSync } from 'child_process';
+import fs from 'fs';
+import path from 'path';
 import fc from 'fast-check';
 import { toDate, toDay, weekdayOf } from './days.js';
 import { holidaysOf } from './holidays.js';
@@ -55,6 +58,12 @@ test('every period counts in each variant, and its working says if its text was 
     }
   }
   expect(periodsOf('germany')).toContainEqual({ id: 'de-berufung', name: 'Berufung', rule: '§ 517 ZPO' });
+});
+
+test('the guide lists the periods as they are described', () => {
+  const inProject = (file) => path.join(__dirname, '../../../..', file);
+  const listed = execFileSync(process.execPath, [inProject('scripts/periods.mjs')], { encoding: 'utf8' });
+  expect(fs.readFileSync(inProject('docs/guide/periods.md'), 'utf8')).toBe(listed);
 });
 
 test('a start for which the text does not hold is flagged', () => {

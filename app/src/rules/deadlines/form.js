@@ -81,6 +81,12 @@ export const startingValues = ({ shown, anchor, hearings }, { date = '', carried
 export const carriedOver = (count, { question }) =>
   count ? pick(count, ['from', 'start', 'fromId', 'direction', 'kind', ...(question?.isOfEachDeadline ? [] : ['answer'])]) : undefined;
 
+/** How a deadline starts that the court has just set. A count from a postponed hearing would follow it, so that one runs from the day. */
+export const countAfterHearing = ({ id, state, date }, today) => ({
+  direction: 'forward',
+  ...(state === 'held' ? { from: 'hearing', fromId: id } : { from: 'date', start: date < today ? date : today }),
+});
+
 /** { amount, unit } as typed, for a description that ends in its length, such as "Witness statements in 6 weeks". */
 export const lengthIn = (description, { units }) => {
   const [, amount, word] = description.match(/(?:^|\s)(\d+) ((?:court |clear )?day|week|month|year)s?\s*$/i) ?? [];

@@ -56,7 +56,7 @@ const Deadline = ({ deadline }) => {
         }}
       />
       {canChange && !deadline.done && isOutOfStep === false && (
-        <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} onChoose={(date) => redate(deadline, date)} />
+        <ClosedDayNotice date={deadline.date} caseId={deadline.caseId} count={deadline.count} onChoose={(date) => redate(deadline, date)} />
       )}
       {deadline.count && <DeadlineTie deadline={deadline} />}
       {Boolean(deadline.advanceDays) && <AdvanceDateRow deadline={deadline} canChange={canChange} />}

@@ -59,7 +59,7 @@ const Switches = () => (
   </Stack>
 );
 
-const Form = ({ starts, court, caseId, date, carried, added }) => {
+const Form = ({ starts, court, caseId, date, carried, added, toReview }) => {
   const go = useGo();
   const toast = useToast();
   const formats = useFormats();
@@ -76,10 +76,11 @@ const Form = ({ starts, court, caseId, date, carried, added }) => {
   const leave = ({ result, areMore }) => {
     // The screen that the form returns to may not show it.
     if (!shown) toast(result.message);
-    if (areMore) go.replace('TiedDeadlines', {});
+    if (areMore || toReview) go.replace('TiedDeadlines', toReview ?? {});
     else go.back();
   };
-  const addAnother = ({ result }) => go.replace('DeadlineForm', { caseId, carried: carriedOver(result.count, court.method), added: result.message });
+  const addAnother = ({ result }) =>
+    go.replace('DeadlineForm', { caseId, carried: carriedOver(result.count, court.method), added: result.message, toReview });
   return (
     <FormScreen
       title={shown ? 'Edit deadline' : 'New deadline'}
@@ -111,13 +112,13 @@ const WithCourt = (props) => <Loaded record={useCourt(props.caseId)}>{(court) =>
 
 /**
  * `{ id }` edits a deadline; `{ caseId, date?, hearingId? }` adds one. That may start with part of a count, `carried` over, and with
- * word of the deadline just `added`.
+ * word of the deadline just `added`. `toReview` leads on to a hearing's tied deadlines.
  */
 const DeadlineForm = ({ route }) => {
-  const { id, caseId, hearingId, date, carried, added } = route.params;
+  const { id, caseId, hearingId, ...params } = route.params;
   return (
-    <Loaded record={useStarts({ id, caseId, anchorId: hearingId ?? carried?.fromId })}>
-      {(starts) => <WithCourt starts={starts} caseId={starts.shown?.caseId ?? caseId} date={date} carried={carried} added={added} />}
+    <Loaded record={useStarts({ id, caseId, anchorId: hearingId ?? params.carried?.fromId })}>
+      {(starts) => <WithCourt starts={starts} caseId={starts.shown?.caseId ?? caseId} {...params} />}
     </Loaded>
   );
 };

@@ -2,11 +2,14 @@ import FormScreen from '../../components/form/FormScreen';
 import Stack from '../../components/layout/Stack';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
+import { countAfterHearing } from '../../rules/deadlines/form';
 import { describeEntity } from '../../rules/entities';
 import { describePrevious } from '../../rules/hearings';
 import { describeSitting } from '../../rules/hearings/storyWords';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
 import { useHearingStep, useStepStart } from '../../state/hearings';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 
@@ -32,18 +35,28 @@ const Subject = ({ hearing, legalCase, previous }) => {
 /**
  * A short form that records what became of the hearing `id`. `initial(hearing)` gives its values, and `children({ hearing, phrases, days })`
  * its fields. `OverSave` is given the hearing. `onSave(hearing, values)` gives `{ message, undo, newId }` for the toast that follows.
+ * With `setsDeadlines`, it can go on to those that the court has just set.
  */
-const StepForm = ({ id, initial, onSave, OverSave, children, ...props }) => {
+const StepForm = ({ id, initial, onSave, OverSave, setsDeadlines, children, ...props }) => {
   const start = useStepStart(id);
   const resumed = useResumedForm();
   const { announce, leaving } = useHearingStep(id);
+  const go = useGo();
+  const today = useToday();
+  const addDeadline = (hearing, result) =>
+    go.replace('DeadlineForm', {
+      caseId: hearing.caseId,
+      carried: countAfterHearing({ ...hearing, state: result.state }, today),
+      toReview: leaving.leadsOn(result) ? { hearingId: id } : undefined,
+    });
   return (
     <Loaded record={start && (resumed?.shown ?? start.hearing)}>
       {(hearing) => (
         <FormScreen
           shown={hearing}
           initial={initial(hearing)}
-          onSave={async (values) => announce(await onSave(hearing, values))}
+          onSave={async (values) => ({ ...(await announce(await onSave(hearing, values))), state: values.state })}
+          otherSave={setsDeadlines && { label: 'Save and add deadline', onSaved: (result) => addDeadline(hearing, result) }}
           overSave={OverSave && <OverSave hearing={hearing} />}
           {...leaving}
           {...props}>

@@ -1,0 +1,165 @@
+import { createTestAccount, openDevice } from '../../../../test/cloud';
+import { startTestServer } from '../../../../test/server';
+import { METHODS } from '../../../rules/counting/methods/index.js';
+import { questionsOf } from '../../../rules/deadlines/courts';
+import { lengthIn } from '../../../rules/deadlines/form';
+import { findPeriods, setsOf } from '../../../rules/deadlines/namedPeriods';
+import { applyFormSchema, applyingAsTyped } from '../../../rules/deadlines/sets';
+import { describeTie } from '../../../rules/deadlines/ties';
+import { wordWorking } from '../../../rules/deadlines/working';
+import { createFormats } from '../../../rules/words/formats';
+import { listChildren } from '../records';
+import { listCasesWithOwnRules, saveClosedDay } from './closedDays';
+import { saveDeadline } from './deadlines';
+import { applySet, readLinesOfCase } from './sets';
+import { answerQuestion, keepDate, listOutOfStep, readTie } from './ties';
+
+const today = '2027-03-01';
+const formats = createFormats({ tag: 'en-GB', hour12: false });
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+const after = (start, amount, unit, more) => ({ from: 'date', start, amount, unit, direction: 'forward', ...more });
+
+const practice = async (countingMethod, countingRegion) => {
+  const a = await openDevice(await (await createTestAccount(server.url)).signIn());
+  const run = (service, ...args) => a.store.write((draft) => service(draft, ...args));
+  const caseId = await a.add('case', { title: 'Smith v. Roe', countingMethod, countingRegion });
+  return {
+    a,
+    run,
+    caseId,
+    save: (date, count, more) => run(saveDeadline, { caseId }, { description: 'File', date, count, ...more }),
+    faults: async () => (await listOutOfStep(a.store)).map(({ proposedDate, reason, working }) => [proposedDate ?? reason, ...questionsOf(working)]),
+    dates: async () => (await listChildren(a.store, { parentId: caseId, entity: 'deadline' })).map(({ date }) => date),
+    apply: (set, change) => {
+      const typed = applyingAsTyped(set, { hearings: [] }, today);
+      return run(applySet, { set, caseId, ...applyFormSchema.parse({ ...typed, ...change(typed) }) });
+    },
+  };
+};
+
+test.each([
+  ['germany', 'appeal', 'Berufung'],
+  ['germany', 'berufung', 'Berufung'],
+  ['germany', '517', 'Berufung'],
+  ['germany', 'Berufungsfrist notieren', 'Berufung'],
+  ['us-federal', 'appeal', 'Notice of appeal'],
+  ['spain', 'apelacion', 'Apelación'],
+  ['italy', '171-ter', 'Memoria integrativa 1'],
+  ['france', 'ring the client', undefined],
+])('under %s, "%s" first offers %s', (method, typed, name) => {
+  expect(findPeriods(METHODS[method], typed)[0]?.name).toBe(name);
+});
+
+test('only a length that ends a description, in a unit of the rules, is read from it', () => {
+  const lengths = ['Reports in 6 weeks', 'Bundle 7 days before trial', 'Reply 3 court days'].map((typed) => lengthIn(typed, METHODS.germany));
+  expect(lengths).toEqual([{ amount: '6', unit: 'weeks' }, undefined, undefined]);
+});
+
+test('the grounds are added with an appeal, from the judgment and not from the appeal’s moved end', async () => {
+  const { save, dates, faults } = await practice('germany');
+  await save('2027-09-06', after('2027-08-05', 1, 'months', { period: 'de-berufung' }), { companions: ['de-berufungsbegruendung'] });
+  expect([await dates(), await faults()]).toEqual([['2027-09-06', '2027-10-05'], []]);
+});
+
+test('under other rules, a named period is not swapped for one of theirs', async () => {
+  const { a, caseId, save, faults } = await practice('us-federal');
+  await save('2027-07-01', after('2027-06-01', 30, 'days', { period: 'us-appeal' }));
+  await a.edit(caseId, { countingMethod: 'california' });
+  expect(await faults()).toEqual([['uncountable']]);
+});
+
+test('a saved count of unknown kind is asked about once, and only if its date hangs on the kind', async () => {
+  const { a, run, caseId, faults } = await practice('france');
+  const add = (start, date) =>
+    a.add(
+      'deadline',
+      { description: 'Sue', date, count: after(start, 5, 'years'), working: { method: 'france', start, date, steps: [] } },
+      { parentId: caseId }
+    );
+  const ids = [await add('2022-06-05', '2027-06-07'), await add('2022-06-12', '2027-06-14')];
+  await add('2022-06-19', '2027-06-21');
+  await add('2022-06-23', '2027-06-23');
+  expect(await faults()).toEqual(['05', '12', '19'].map((day) => [`2027-06-${day}`, 'kind']));
+  await run(keepDate, (await listOutOfStep(a.store))[2]);
+  await run(answerQuestion, await a.get(ids[0]), { kind: 'civil' });
+  await run(answerQuestion, await a.get(ids[1]), { kind: 'limitation' });
+  expect(await faults()).toEqual([['2027-06-12']]);
+});
+
+test('a French period that follows another runs from its unmoved end', async () => {
+  const { a, save } = await practice('france');
+  const fromId = await save('2018-10-15', after('2018-07-13', 3, 'months', { period: 'fr-908' }));
+  const id = await save('2018-11-13', { from: 'deadline', fromId, amount: 1, unit: 'months', direction: 'forward', kind: 'civil' });
+  expect((await a.get(id)).working.date).toBe('2018-11-13');
+});
+
+test('the working names the region whose holiday moved the date, and says when a text was not seen', async () => {
+  const { a, save } = await practice('germany', 'DE-BE');
+  const id = await save('2027-03-09', after('2027-03-01', 1, 'weeks', { period: 'de-einspruch', variant: 'labour' }));
+  const cautions = wordWorking((await a.get(id)).working, formats).map(({ caution }) => caution);
+  expect(cautions).toEqual([undefined, expect.stringContaining('in Berlin'), expect.stringContaining('has not been seen')]);
+});
+
+test('a closed office raises the question that an English count never had to ask', async () => {
+  const { a, run, save, faults } = await practice('england-wales');
+  const id = await save('2027-06-15', after('2027-06-01', 14, 'days', { kind: 'civil' }));
+  await run(saveClosedDay, undefined, { date: '2027-06-15', kind: 'closed', countingMethod: 'england-wales' });
+  expect(await faults()).toEqual([['unasked', 'answer']]);
+  await run(answerQuestion, await a.get(id), { answer: 'england-wales-court-office' });
+  expect(await faults()).toEqual([['2027-06-16']]);
+});
+
+test('each line of a set has its own answer about the court office', async () => {
+  const { apply, dates } = await practice('england-wales');
+  const set = {
+    lines: ['File', 'Serve'].map((description, key) => ({ key, description, amount: 14, unit: 'days', direction: 'forward', kind: 'civil' })),
+  };
+  const answering = (...answers) =>
+    apply(set, ({ lines }) => ({ start: '2027-06-05', lines: lines.map((line, index) => ({ ...line, answer: answers[index] })) }));
+  await expect(answering('england-wales-court-office')).rejects.toMatchObject({ field: 'lines.1.answer' });
+  await answering('england-wales-court-office', 'england-wales');
+  expect(await dates()).toEqual(['2027-06-19', '2027-06-21']);
+});
+
+test('a set of the rules asks once about the whole matter', async () => {
+  const { apply, dates } = await practice('italy');
+  const [briefs] = setsOf(METHODS.italy);
+  await expect(apply(briefs, () => ({ start: '2025-10-01' }))).rejects.toMatchObject({ field: 'answer' });
+  await apply(briefs, () => ({ start: '2025-10-01', answer: 'italy' }));
+  expect(await dates()).toEqual(['2025-07-22', '2025-09-11', '2025-09-19']);
+});
+
+test('a set made from a case keeps each trigger', async () => {
+  const { a, caseId, save, apply, dates } = await practice('us-federal');
+  const fromId = await a.add('hearing', { date: '2027-06-24', purpose: 'Trial' }, { parentId: caseId });
+  await save('2027-03-22', after('2027-03-01', 21, 'days', { period: 'us-answer' }));
+  for (const amount of [14, 7]) await save(`2027-06-${24 - amount}`, { from: 'hearing', fromId, amount, unit: 'days', direction: 'backward' });
+  const set = await readLinesOfCase(a.store, { caseId, today });
+  expect(set).toMatchObject({ trigger: 'Trial', lines: [{ period: 'us-answer', trigger: 'Served on' }, { amount: 14 }, { amount: 7 }] });
+  await apply(set, () => ({ start: '2028-06-22', triggers: ['2028-01-04'] }));
+  expect((await dates()).slice(3)).toEqual(['2028-01-25', '2028-06-08', '2028-06-15']);
+});
+
+test('a date kept against its count is not described by it, and the working on show is that of today’s rules', async () => {
+  const { a, caseId, save } = await practice('germany');
+  const id = await save('2027-06-14', after('2027-06-01', 14, 'days', { kind: 'civil' }));
+  expect(describeTie(await a.get(id), formats)).toBe('Your own date. The count gave 15 Jun 2027');
+  await a.edit(caseId, { countingMethod: 'france' });
+  expect((await readTie(a.store, id)).working.method).toBe('france');
+});
+
+test('a case with rules of its own is named as left out of a closed day, unless that holds for every court', async () => {
+  const { a, run, save, faults } = await practice('california');
+  await a.add('case', { title: 'Re Duval' });
+  await save('2027-06-15', after('2027-06-01', 14, 'days', { kind: 'civil' }));
+  const id = await run(saveClosedDay, undefined, { date: '2027-06-15', kind: 'closed' });
+  expect([await listCasesWithOwnRules(a.store), await faults()]).toEqual([['Smith v. Roe'], []]);
+  await a.edit(id, { everyCourt: true });
+  expect(await faults()).toEqual([['2027-06-16']]);
+});
