@@ -107,7 +107,7 @@ const HearingResult = ({ route }) => {
       ? (next.satUntil === GOES_ON ? goOn : hold)(hearing, { outcome: said, ...next }, formats)
       : { postponed: postpone, cancelled: cancel }[state](hearing, { reason: said, ...next }, formats);
   return (
-    <StepForm id={route.params.id} title="What happened?" schema={schema} initial={initial} onSave={save} OverSave={Warnings}>
+    <StepForm id={route.params.id} title="What happened?" schema={schema} initial={initial} onSave={save} OverSave={Warnings} setsDeadlines>
       {(start) => <Fields {...start} />}
     </StepForm>
   );
