@@ -1,4 +1,5 @@
 // What a user can find on a device. Every text that histories type is unique, and so is every date.
+import map from 'lodash/map';
 import memoize from 'lodash/memoize';
 import { documentFromText } from '../../src/rules/documents/documentText';
 import { isLive, toRecord } from '../../src/rules/documents/record';
@@ -18,6 +19,9 @@ export const datesOf = (record) => {
 export const dated = (id, date) => `${date} of ${id}`;
 
 export const isText = (value) => value.startsWith('text');
+
+/** Whether it is a note in which the planner keeps what a merge or a change of kind left over. */
+export const isQuoting = ({ entity, text, conflicts }) => entity === 'note' && ![text, ...map(conflicts?.text, 'value')].every(isText);
 
 /** A record's texts and dates, those of its conflicts included, and not what an invitation once said. */
 export const valuesOf = memoize((record) => [
@@ -55,7 +59,7 @@ const readRows = async ({ store, lastRead }) =>
  * `own` is all of them, without what they take from other records. `lines` has the History of each, and `unsent` the ids that the
  * server has never confirmed.
  */
-export const readScreen = async (device) => {
+const readAnew = async (device) => {
   const { store } = device;
   const rows = await readRows(device);
   const records = rows.map(({ record }) => record);
@@ -76,6 +80,12 @@ export const readScreen = async (device) => {
     unsent: new Set(rows.filter(({ version }) => !version).map(({ own }) => own.id)),
     lines: new Map(rows.map(({ own, lines }) => [own.id, lines])),
   };
+};
+
+export const readScreen = async (device) => {
+  const { changes } = await device.store.get('SELECT total_changes() AS changes');
+  if (device.lastScreen?.changes !== changes) device.lastScreen = { ...(await readAnew(device)), changes };
+  return device.lastScreen;
 };
 
 export const valuesIn = (...groups) => new Set(groups.flatMap((records) => [...records.values()].flatMap(valuesOf)));

@@ -1,13 +1,21 @@
 import Section from '../../components/layout/Section';
+import Notice from '../../components/Notice';
 import ChildSection from '../../components/records/ChildSection';
+import { wordsFor } from '../../rules/words/fieldWords';
 import { useGo } from '../../state/core/navigation';
 import { useCaseNotePreviews, useNotePreviews } from '../../state/notes';
 import NoteRow from './NoteRow';
+
+const describeLeftOver = ({ leftOver }) =>
+  ['Written on another device while this changed kind:', ...leftOver.map(([field, text]) => `${wordsFor('hearing', field).label}: ${text}`)].join(
+    '\n'
+  );
 
 const NotesSection = ({ parent }) => {
   const go = useGo();
   return (
     <>
+      {parent.leftOver && <Notice message={describeLeftOver(parent)} />}
       {parent.details && parent.entity !== 'personalEntry' && (
         <Section label="Details">
           <NoteRow note={{ id: parent.id, text: parent.details, createdAt: parent.createdAt, offSheet: true }} form="DetailsForm" />

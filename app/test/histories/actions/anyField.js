@@ -17,6 +17,7 @@ const STEERED = [
   'countingMethod',
   'countingRegion',
   'mergedInto',
+  'file',
 ];
 
 const PICTURES = ['data:image/png;base64,AAAA', 'data:image/png;base64,BBBB'];
@@ -27,17 +28,19 @@ export const freeFieldsOf = (entity) => {
   return Object.keys(fields).filter((name) => !others.includes(name));
 };
 
-export const valuesFor = (entity, name, { text, number, id }) => {
+export const valuesFor = (entity, name, { text, date, number, id }) => {
   const rule = describeEntity(entity).fields[name];
   const { enum: options, anyOf } = rule.toJSONSchema({ unrepresentable: 'any' });
-  const tried = options ?? anyOf?.[0].enum ?? [text, `${text}@example.org`, true, false, number, number + 1, 'EUR', 'GBP', id, ...PICTURES];
+  const tried = options ?? anyOf?.[0].enum ?? [text, `${text}@example.org`, true, false, number, number + 1, 'EUR', 'GBP', date, id, ...PICTURES];
   return tried.filter((value) => value !== undefined && rule.safeParse(value).success);
 };
 
 export const editField = (shown, user, name = oneOf(user, freeFieldsOf(shown.entity))) => {
   const text = user.world.nextText();
   const id = user.pick(({ entity }) => entity === 'contact')?.id;
-  const value = valuesFor(shown.entity, name, { text, number: 5 + (user.choice % 60), id }).find((each) => each !== shown[name]);
+  const value = valuesFor(shown.entity, name, { text, date: user.world.nextDate(), number: 5 + (user.choice % 60), id }).find(
+    (each) => each !== shown[name]
+  );
   if (value === undefined) return undefined;
   user.typed.texts.push(...textsIn(value));
   user.typed.others.push(`${name}=${value}`);

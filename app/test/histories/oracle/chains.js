@@ -16,8 +16,9 @@ export class Chains {
 
   acted({ before, after }, { restores }) {
     for (const { id, previousId } of after.live.values()) if (previousId) this.earlier.set(id, previousId);
-    for (const { id } of [...before.live.values(), ...(restores ? after.live.values() : [])].filter(isHearing)) {
-      const [was, is] = [before.live.get(id), after.live.get(id)];
+    const isArriving = ({ id, entity }) => restores || (before.live.get(id)?.entity ?? entity) !== entity;
+    for (const { id } of [...before.live.values(), ...[...after.live.values()].filter(isArriving)].filter(isHearing)) {
+      const [was, is] = [before, after].map(({ live }) => live.get(id)).map((record) => (record && isHearing(record) ? record : undefined));
       const hasEnded = !is || (!isScheduled(is) && !is.postponedToId && (was?.state !== is.state || was.postponedToId || was.dispute));
       if (hasEnded || (restores && was?.state !== is.state)) this.ended.add(this.firstOf(id));
     }

@@ -6,10 +6,7 @@ import memoize from 'lodash/memoize';
 import some from 'lodash/some';
 import { isWithdrawn } from '../../../src/rules/hearings';
 import { listDay } from '../../../src/services/planner/diary/agenda';
-import { datesOf, isText, valuesOf } from '../screen';
-
-/** Whether it is a note in which the planner keeps what a merge or a change of kind left over. */
-const isQuoting = ({ entity, text, conflicts }) => entity === 'note' && ![text, ...map(conflicts?.text, 'value')].every(isText);
+import { datesOf, isQuoting, isText, valuesOf } from '../screen';
 
 /** Its dates, less those on which a device has it withdrawn. */
 const standingDatesOf = (record) => {
@@ -19,7 +16,7 @@ const standingDatesOf = (record) => {
 };
 
 export class Doubles {
-  /** By id, the series or the hearing that a date was made from, whose words it shares. */
+  /** By id, what a record shares its words with: the series or the hearing that it was made from, or what it was merged into. */
   sources = new Map();
 
   firstOf(id) {
@@ -27,9 +24,9 @@ export class Doubles {
   }
 
   acted({ before, after }) {
-    for (const { id, seriesId, previousId, afterId } of after.own.values()) {
-      const source = seriesId ?? previousId ?? afterId;
-      if (source && source !== id && !before.own.has(id)) this.sources.set(id, source);
+    for (const { id, seriesId, previousId, afterId, mergedInto } of after.own.values()) {
+      const source = before.own.has(id) ? mergedInto : (seriesId ?? previousId ?? afterId);
+      if (source && this.firstOf(source) !== this.firstOf(id)) this.sources.set(this.firstOf(id), source);
     }
   }
 

@@ -30,7 +30,7 @@ const readFields = memoize((record) => {
   const rivalsIn = (field) => record.conflicts?.[field]?.map(({ value }) => value) ?? [];
   const read = {};
   const readSingle = (name, value) => (read[name] = uniq([value, ...rivalsIn(name)].map((each) => write([each]))));
-  readSingle('parent', record[parentKey]);
+  if (record.entity !== 'personalEntry') readSingle('parent', record[parentKey]);
   readSingle('entity', record.entity);
   for (const name of union(singles, difference(quiet, sets))) readSingle(name, record[name]);
   for (const [field, names] of Object.entries(groups)) {

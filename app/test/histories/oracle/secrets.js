@@ -1,7 +1,7 @@
 // Invariant 12: what was marked private, and which nobody knowingly made public, is on no paper.
 import assert from 'assert';
 import { printEverything } from '../papers';
-import { isText, textsIn, valuesOf } from '../screen';
+import { isQuoting, isText, textsIn, valuesOf } from '../screen';
 
 const MARKS = [
   ['offSheet', true],
@@ -9,7 +9,7 @@ const MARKS = [
 ];
 
 export class Secrets {
-  /** By the id of a note or a personal entry, every text that it has had. */
+  /** By id, every text that a record has had. */
   texts = new Map();
 
   constructor(fields) {
@@ -18,12 +18,12 @@ export class Secrets {
 
   acted({ before, after }) {
     for (const [id, record] of after.own) {
-      if (record === before.own.get(id) || !['note', 'personalEntry'].includes(record.entity)) continue;
+      if (record === before.own.get(id) || isQuoting(record)) continue;
       this.texts.set(id, new Set([...(this.texts.get(id) ?? []), ...valuesOf(record).filter(isText)]));
     }
   }
 
-  /** Words may also stand in the other dates of a series, in an item that was made of an entry, or in what a note quotes. */
+  /** Words may also stand in the other dates of a series, or of the hearing that an entry once was. */
   secretsOf(id, { own }) {
     const mayShare = (other) => other.entity !== 'note' && !(other.entity === 'personalEntry' && this.isPrivate(other.id));
     const shared = [...own.values()].filter(mayShare).flatMap(valuesOf);
