@@ -64,6 +64,7 @@ module.exports = {
                 ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
                 { target: ['scenes', 'components'], from: 'services' },
               ].map((zone) => ({ ...zone, message: `Imports go one way: ${LAYERS.join(' → ')}, and screens reach services through state.` })),
+              { target: 'services/derived', from: 'services/planner', message: 'The planner reads the derived tables, and not they it.' },
               ...SCENES.slice(1).map((scene, index) => ({
                 target: `scenes/${scene}`,
                 from: SCENES.slice(0, index + 1).map((name) => `scenes/${name}`),

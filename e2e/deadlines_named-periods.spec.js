@@ -103,10 +103,11 @@ test('a kept date outlasts switching Count off and on, and a count back is offer
   await openCase(page, 'Smith v. Roe');
   await listed(page, 'Reply').click();
   await press(page, 'Edit');
+  await expect(text(page, /^The due date is Fri/)).toBeVisible();
   await flip(page, 'Count');
   await expect(working(page)).toHaveCount(0);
   await fill(page, { Description: 'Reply in full' });
-  await page.getByRole('switch', { name: 'Count', exact: true }).press('Space');
+  await flip(page, 'Count');
   await expect(working(page)).toBeVisible();
   await expect(field(page, 'Due date')).toHaveValue('2027-06-11');
   await pick(page, 'Before');

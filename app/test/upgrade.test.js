@@ -104,3 +104,15 @@ release110.test('a checkpoint of 1.1.0 opens on a new device', async () => {
   expect(requests.filter(({ url }) => url.startsWith('/sync/checkpoint/'))).not.toEqual([]);
   await expectWhole(fresh);
 });
+
+release110.test('a deadline that is now counted earlier is out of step at the first launch, on its old date', async () => {
+  const file = join(server.dataDir, `../${uuid()}.sqlite`);
+  const old = await release110.openDevice(await (await createTestAccount(server.url)).signIn(), { file });
+  const parentId = await old.add('case', { title: 'Smith v. Roe', countingMethod: 'california' });
+  const count = { from: 'date', start: '2027-03-01', amount: 30, unit: 'days', direction: 'forward' };
+  const working = { method: 'california', start: count.start, date: '2027-04-01', steps: [] };
+  await old.add('deadline', { description: 'Respond', date: working.date, count, working }, { parentId });
+  await old.store.close();
+  const { store } = await openDevice(old.session, { file });
+  expect(await listOutOfStep(store)).toMatchObject([{ deadline: { date: '2027-04-01' }, proposedDate: '2027-03-31' }]);
+});

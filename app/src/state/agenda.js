@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { addDays, addMonths, monthBounds, weekBounds } from '../rules/calendar/dates';
 import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
-import { CASE_COURT, COURT_SETTINGS } from '../services/planner/deadlines/closedDays';
+import { CASE_COURT, COURT_SETTINGS } from '../services/counts/courts';
 import { readDayHolds } from '../services/planner/diary/agenda';
 import { readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary/diary';
 import { lacksDaysFrom, SYNC_TOPIC } from '../services/sync/position';

@@ -1,7 +1,7 @@
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
 import { asPostponed } from '../rules/hearings/trials';
-import { CASE_COURT } from '../services/planner/deadlines/closedDays';
+import { CASE_COURT } from '../services/counts/courts';
 import { listOutOfStep } from '../services/planner/deadlines/ties';
 import { listDaysOf } from '../services/planner/diary/agenda';
 import { findPrevious, findWaiting, lastSitting, listCaseChains, listChain, listChainDates } from '../services/planner/hearings/chains';

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import has from 'lodash/has';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import styled from 'styled-components/native';
 import { explain } from '../../rules/refusal';
 import { useGo } from '../../state/core/navigation';
 import { useToast } from '../../state/ui/feedback';
@@ -97,10 +98,8 @@ const FormScreen = ({
       {overSave}
       {failure && !isMended && <Notice tone="danger" message={failure} />}
       <Stack row>
-        {otherSave && <Button label={otherSave.label} onPress={saveAnd(otherSave.onSaved)} />}
-        <Stack fill>
-          <Button ref={saveButton} kind="primary" label={saveLabel} onPress={saveAnd(onSaved ?? go.back)} />
-        </Stack>
+        {otherSave && <Wide compact label={otherSave.label} onPress={saveAnd(otherSave.onSaved)} />}
+        <Wide ref={saveButton} kind="primary" label={saveLabel} onPress={saveAnd(onSaved ?? go.back)} />
       </Stack>
     </>
   );
@@ -112,5 +111,10 @@ const FormScreen = ({
     </FormProvider>
   );
 };
+
+const Wide = styled(Button)`
+  flex-grow: 1;
+  align-self: stretch;
+`;
 
 export default FormScreen;

@@ -10,7 +10,7 @@ import Text from '../Text';
 
 /** A ChoiceField on one line: it shows what is chosen, and opens the `options` in a popup. */
 const PickField = ({ name, label, options }) => {
-  const { field } = useController({ name });
+  const { field, fieldState } = useController({ name });
   const [choosing, setChoosing] = useState(false);
   const value = field.value ?? null;
   const chosen = options.find((option) => option.value === value)?.label;
@@ -27,6 +27,11 @@ const PickField = ({ name, label, options }) => {
         </Stack>
         <Icon name="chevron-down" size={20} tone="accent" />
       </Line>
+      {fieldState.error && (
+        <Text variant="detail" tone="danger" role="alert">
+          {fieldState.error.message}
+        </Text>
+      )}
       {choosing && (
         <Popup title={label} onClose={() => setChoosing(false)}>
           <Choices name={label} options={options} value={value} onChange={choose} />

@@ -60,7 +60,7 @@ const NamedPeriodFields = ({ period, method, caseId, hearings, deadlines }) => {
   return (
     <>
       {kinds.length > 1 && <PickField name="from" label="Count from" options={kinds} />}
-      <AnchorField hearings={hearings} deadlines={deadlines} />
+      <AnchorField folds hearings={hearings} deadlines={deadlines} />
       {(from === 'date' || otherDates.length > 0) && (
         <SideBySide>
           {from === 'date' && <MomentField name="start" label={labelOfTrigger(period, method.services[service])} caseId={caseId} />}

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import ChoiceField from '../../components/form/ChoiceField';
 import MomentField from '../../components/form/MomentField';
+import PickField from '../../components/form/PickField';
 import { describeEntity } from '../../rules/entities';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
@@ -12,15 +13,16 @@ export const kindsOfStart = (from, { hearings, deadlines = [] }) =>
     (deadlines.length || from === 'deadline') && { value: 'deadline', label: 'A deadline' },
   ].filter(Boolean);
 
-/** Which hearing or deadline a count starts at, unless it starts on a date. */
-export const AnchorField = ({ hearings, deadlines }) => {
+/** Which hearing or deadline a count starts at, unless it starts on a date. One that `folds` takes a single line once it is chosen. */
+export const AnchorField = ({ hearings, deadlines, folds }) => {
   const formats = useFormats();
-  const from = useWatch({ name: 'from' });
+  const [from, hearingId] = useWatch({ name: ['from', 'hearingId'] });
+  const HearingField = folds && hearings.some(({ id }) => id === hearingId) ? PickField : ChoiceField;
   const optionsOf = (items) =>
     items.map((item) => ({ value: item.id, label: joinParts(formats.moment(item), describeEntity(item.entity).title(item)) }));
   return (
     <>
-      {from === 'hearing' && <ChoiceField name="hearingId" label="Hearing" options={optionsOf(hearings)} />}
+      {from === 'hearing' && <HearingField name="hearingId" label="Hearing" options={optionsOf(hearings)} />}
       {from === 'deadline' && <ChoiceField name="deadlineId" label="Deadline" options={optionsOf(deadlines)} />}
     </>
   );

@@ -62,5 +62,3 @@ export const saveClosedDay = (draft, shown, values) => {
   requireRange(values, LONGEST_CLOSING, `A range can be up to ${LONGEST_CLOSING} days long.`);
   return saveRecord(draft, { entity: 'closedDay', shown }, { ...values, lastDate: values.lastDate > values.date ? values.lastDate : null });
 };
-
-export { CASE_COURT, COURT_SETTINGS, readCourt, readCourts } from '../../counts/courts';

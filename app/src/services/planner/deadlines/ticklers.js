@@ -4,8 +4,8 @@ import sortBy from 'lodash/sortBy';
 import { addDays } from '../../../rules/calendar/dates';
 import { advanceDateOf, isAdvanceDone, MOST_DAYS_BACK } from '../../../rules/deadlines/ticklers';
 import { dueDateOf } from '../../../rules/entities/deadline';
+import { readCourts } from '../../counts/courts';
 import { listWithCases, lookUp } from '../records';
-import { readCourts } from './closedDays';
 
 /** The listings, with the `advanceDate` of each that has one. */
 export const withAdvanceDates = async (db, listings) => {
