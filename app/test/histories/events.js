@@ -1,5 +1,6 @@
 // What befalls the server or a device, between its user's actions.
 import { DAY_MS, HOUR_MS } from '../../src/rules/calendar/milliseconds';
+import { dropUnnamedFiles } from '../../src/services/attachments/holdings';
 import { enterAccount, leaveAccount } from '../../src/services/cloud/membership';
 import { leaveCheckpointIfDue } from '../../src/services/sync/checkpoints';
 import { purgeTombstones } from '../../src/services/sync/purge';
@@ -27,6 +28,9 @@ export const EVENTS = {
   monthsPass: async (world, device) => {
     for (let month = 0; month < 5; month++) {
       await purgeTombstones(device.store);
+      await dropUnnamedFiles(device.store);
+      // A file goes a month after the last tombstone that lists it.
+      if (month === 4) await world.server.purge();
       world.wait(31 * DAY_MS);
     }
     await world.server.purge();

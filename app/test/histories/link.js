@@ -4,7 +4,9 @@ import { client } from '../../src/services/cloud/http';
 
 const handlers = new Map();
 
-const send = ({ baseURL, url, method, params = {}, data, headers }) =>
+const sendByAxios = client.request;
+
+const sendJson = ({ baseURL, url, method, params = {}, data, headers }) =>
   new Promise((resolve, reject) => {
     const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value !== null && value !== undefined));
     const onReply = (reply) => {
@@ -18,6 +20,8 @@ const send = ({ baseURL, url, method, params = {}, data, headers }) =>
       .on('error', reject)
       .end(data && JSON.stringify(data));
   });
+
+const send = (request) => (request.url.startsWith('/files/') ? sendByAxios : sendJson)(request);
 
 client.request = (request) => (handlers.get(request.headers.Authorization) ?? send)(request);
 

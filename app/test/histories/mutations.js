@@ -28,6 +28,10 @@ const MUTATIONS = {
   'a-disputed-note-stays-private': ['app/src/rules/sheet/items.js', '!note.conflicts?.offSheet', 'true'],
   'a-disputed-entry-stays-private': ['app/src/rules/items/personalEntry.js', 'Boolean(entry.conflicts?.shared)', 'false'],
   'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
+  'a-pushed-record-lists-its-file': [`${SERVICES}/sync/wire.js`, 'file ? [file] : undefined', 'undefined'],
+  'a-backup-lists-its-files': [`${SERVICES}/backup/snapshot.js`, 'files.splice(0)', '[]'],
+  'free-only-what-the-cloud-has': [`${SERVICES}/attachments/lists.js`, 'WHERE isInCloud AND key', 'WHERE key'],
+  'drop-files-that-nothing-names': [`${SERVICES}/attachments/holdings.js`, 'AND abs(touchedAt', 'AND false AND abs(touchedAt'],
 };
 
 module.exports = { MUTATIONS };

@@ -5,6 +5,7 @@ import mapValues from 'lodash/mapValues';
 import xorWith from 'lodash/xorWith';
 import { DAY_MS } from '../../src/rules/calendar/milliseconds';
 import { act, ACTIONS } from './actions';
+import attachments from './actions/attachments';
 import hearings from './actions/hearings';
 import items from './actions/items';
 import meetings from './actions/meetings';
@@ -12,6 +13,7 @@ import slips from './actions/slips';
 import wholePlanner from './actions/wholePlanner';
 import { EVENTS, leaveCheckpoint } from './events';
 import { FAULTS } from './faults';
+import { filesOf } from './files';
 import { checkDevicesAgree, checkNoChainIsDead, checkSettled, readAll } from './invariants';
 import { interfering } from './link';
 import { textsIn } from './screen';
@@ -48,6 +50,20 @@ const THEMES = [
   {
     opening: ['addHearing', 'addDeadline', 'addLedgerEntry', 'addContact'],
     weights: { ...weighing(ACTIONS, 1), ...weighing(wholePlanner, 4), ...ALWAYS, postpone: 6, linkContact: 3, editAmount: 2, toggleArchive: 3 },
+  },
+  {
+    opening: ['addHearing', 'addCase', 'addDeadline', 'attach', 'attach', 'transferFiles'],
+    weights: {
+      ...weighing(attachments, 6),
+      ...weighing(slips, 3),
+      ...weighing(wholePlanner, 3),
+      transferFiles: 12,
+      remove: 14,
+      bringBack: 4,
+      answer: 4,
+      postpone: 2,
+      undoPostponement: 2,
+    },
   },
 ];
 
@@ -154,6 +170,7 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
       await EVENTS[next.event](world, device);
     }
     await checkNoChainIsDead(world, device);
+    await filesOf(world).checkStep(next);
   }
 
   world.log(first, 'all devices sync');
@@ -190,6 +207,7 @@ export const playHistory = async (history, played = () => {}) => {
   const world = await openWorld(history, played);
   try {
     await play(world, history);
+    await filesOf(world).checkEnd();
   } catch (error) {
     const complaint = error.code === 'ERR_ASSERTION' ? `${error.message.split('\n')[0]}\n${differenceIn(error)}` : error.stack;
     throw new Error(world.tell([complaint, ...(await documentsNamedIn(world, complaint))].join('\n')));

@@ -7,7 +7,7 @@ export default {
   fields: {
     name: requiredText('Give the document a name.'),
     /** Its bytes, which never change. They are sealed with `key`, and kept and sent apart from the record, under a random id. */
-    file: z.object({ id: z.uuid(), key: z.base64(), size: z.int().min(1), type: z.string() }),
+    file: z.object({ id: z.uuid(), key: z.string(), size: z.int().min(1), type: z.string() }),
   },
   parentKey: 'parentId',
   title: (record) => record.name,

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { readScreen } from '../screen';
+import attachments from './attachments';
 import forms from './forms';
 import hearings from './hearings';
 import items from './items';
@@ -8,7 +9,7 @@ import review from './review';
 import slips from './slips';
 import wholePlanner from './wholePlanner';
 
-export const ACTIONS = { ...forms, ...hearings, ...items, ...meetings, ...review, ...slips, ...wholePlanner };
+export const ACTIONS = { ...attachments, ...forms, ...hearings, ...items, ...meetings, ...review, ...slips, ...wholePlanner };
 
 const perform = async (world, device, { name, choice }, action) => {
   const before = await readScreen(device);
