@@ -88,7 +88,8 @@ test('Accounts totals a year or two dates, and a statement starts on that period
   await press(page, 'Statement');
   await expect(preview(page)).toContainText(/Brought forward\s*£1,045.00/);
   await auditScreen(page, 'statement');
-  expect((await toPdf(page, await print(page), 'statement')).pages[0]).toContain('Total £2,400.00 £38.40 £3,406.60');
+  await press(page, 'Print');
+  expect((await toPdf(page, await print(page, 'Continue'), 'statement')).pages[0]).toContain('Total £2,400.00 £38.40 £3,406.60');
 });
 
 test('the client is told by an edited mail, and another contact is chosen for that once', async ({ page, openPlanner }) => {

@@ -2,6 +2,8 @@ import TabsAndStacks from './components/layout/TabsAndStacks';
 import Accounts from './scenes/Accounts/Accounts';
 import Ledger from './scenes/Accounts/Ledger';
 import LedgerEntryForm from './scenes/Accounts/LedgerEntryForm';
+import MarkPaid from './scenes/Accounts/MarkPaid';
+import OwedToYou from './scenes/Accounts/OwedToYou';
 import AddItem from './scenes/Agenda/AddItem';
 import Agenda from './scenes/Agenda/Agenda';
 import AgendaDay from './scenes/Agenda/AgendaDay';
@@ -90,7 +92,7 @@ const TABS = [
 /** Every other screen, by its route's name. A line is a folder of scenes/. */
 const SCREENS = {
   ...{ DeadlineDetail: ItemDetail, HearingDetail: ItemDetail, MeetingDetail: ItemDetail, PersonalEntryDetail: ItemDetail },
-  ...{ Ledger, LedgerEntryForm },
+  ...{ Ledger, LedgerEntryForm, MarkPaid, OwedToYou },
   ...{ AddItem, AgendaDay },
   ...{ ArchiveCase },
   ...{ AttachmentDetail, RenameAttachment },

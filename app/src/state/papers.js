@@ -12,20 +12,20 @@ import { SHEET_OPTIONS_SETTING, sheetOptions } from '../rules/sheet/options';
 import { writePage } from '../rules/sheet/page';
 import { describeStatement } from '../rules/sheet/statement';
 import { describeWeekSheet } from '../rules/sheet/week';
-import { listHistoryExtras, listHistoryNotes, readCaseHistory, readStatement } from '../services/papers/casePapers';
+import { listHistoryExtras, listHistoryNotes, readCaseHistory } from '../services/papers/casePapers';
 import { readChanges } from '../services/papers/changes';
 import { readCoverSheet } from '../services/papers/coverSheet';
 import { leavesOutOverdue, readDailySheet, readWeekSheet } from '../services/papers/dailySheet';
 import { readDeadlineList } from '../services/papers/deadlineList';
-import { isDownloading } from '../services/papers/readPaper';
+import { readStatement } from '../services/papers/statement';
 import { printHtml } from '../services/platform/outgoing/print';
 import { SHARE_PDF_HINT, sharePdf } from '../services/platform/outgoing/share';
 import { readSetting } from '../services/platform/settings';
-import { SYNC_TOPIC } from '../services/sync/position';
 import { useFormats, useLocale } from './core/locale';
 import { queryHook, withStore } from './core/queries';
 import { useSetting } from './core/settings';
 import { useToday } from './core/today';
+import { useIsPartial } from './download';
 import { useComposeMail } from './mail';
 import { useToast } from './ui/feedback';
 
@@ -48,7 +48,6 @@ const readAsked = (store, asked) => PAPERS[asked.kind].read(store, asked);
 const useRead = queryHook((store, asked) => asked && readAsked(store, asked), {
   reads: [...ITEMS, 'todo', 'case', 'note', 'contact', 'ledgerEntry', 'header', 'closedDay', 'preferences'],
 });
-const useDownloading = queryHook(isDownloading, { reads: [SYNC_TOPIC] });
 const useLeavesOutOverdue = queryHook(leavesOutOverdue, { reads: ['deadline'] });
 
 export const useHistoryExtras = queryHook(listHistoryExtras, { reads: ITEMS });
@@ -79,7 +78,7 @@ export const usePaperHtml = (asked) => {
   const [options] = useSheetOptions();
   const formats = useFormats();
   const complete = useCompletion();
-  const downloading = Boolean(useDownloading());
+  const downloading = useIsPartial();
   const read = useRead(options && { ...complete(asked, options), downloading });
   const { describe } = PAPERS[asked.kind];
   return useMemo(() => (read ? writePage(describe(read, options, formats)).html : read), [read, describe, options, formats]);

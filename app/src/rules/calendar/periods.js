@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { date } from '../entities/fields';
 import { Refusal } from '../refusal';
-import { daysBetween } from './dates';
+import { daysBetween, FIRST_DATE, LAST_DATE } from './dates';
 
 const RUNS_BACKWARDS = 'The last day cannot be before the first.';
 
@@ -12,6 +12,9 @@ export const requireRange = ({ date: first, lastDate }, mostDays, tooLong) => {
   if (lastDate < first) throw new Refusal(RUNS_BACKWARDS, 'lastDate');
   if (daysBetween(first, lastDate) >= mostDays) throw new Refusal(tooLong, 'lastDate');
 };
+
+/** The days of a period that is none. */
+export const ALL_TIME = { from: FIRST_DATE, to: LAST_DATE };
 
 export const yearPeriod = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 

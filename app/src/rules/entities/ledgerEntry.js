@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { describePayment, PAYMENT, readPayment, unpaidOf } from '../money/fees';
 import { formatMoney } from '../money/money';
-import { currency, date, LIMITS, text } from './fields';
+import { currency, date, flag, LIMITS, text } from './fields';
 import { phrasesOf } from './parts/phrases';
 
 export const MOST_MINOR_UNITS = 1e11;
@@ -8,13 +9,20 @@ export const MOST_MINOR_UNITS = 1e11;
 /** Whether devices disagree on what it adds to a total: on its amount, or on whether it is deleted. */
 export const isDisputed = ({ conflicts, contested }) => Boolean(conflicts?.amount || contested);
 
-/** Its rows in the running totals of `scope`: those of all time, by currency, and those of its day, by date and currency. */
+/** While devices disagree, it stays off. */
+export const isOnStatement = ({ offStatement, conflicts }) => !offStatement && !conflicts?.offStatement;
+
+/** Its rows in the running totals of `scope`: those of all time, by currency, and those of its day, by date, currency and category. */
 export const moneyTalliesOf = (entry, scope) => {
-  const onDay = (day) => `${day} ${entry.currency}`;
+  const onDay = (day) => `${day} ${entry.currency} ${entry.category ?? ''}`;
   const daysInDoubt = entry.conflicts?.date?.map(({ value }) => value) ?? (isDisputed(entry) ? [entry.date] : []);
+  const rowsOf = (kind, amountMinor) => [
+    [kind, scope, entry.currency, amountMinor],
+    [`${kind}On`, scope, onDay(entry.date), amountMinor],
+  ];
   return [
-    [entry.type, scope, entry.currency, entry.amountMinor],
-    [`${entry.type}On`, scope, onDay(entry.date), entry.amountMinor],
+    ...rowsOf(entry.type, entry.amountMinor),
+    ...(unpaidOf(entry) ? rowsOf('unpaid', unpaidOf(entry)) : []),
     ...(isDisputed(entry) ? [['disputed', scope, entry.currency, 1]] : []),
     ...daysInDoubt.map((day) => ['disputedOn', scope, onDay(day), 1]),
   ];
@@ -29,11 +37,24 @@ export default {
     currency,
     category: text(),
     description: text(LIMITS.paragraph),
+    // It stays true once the `payments` cover the amount.
+    unpaid: flag,
+    payments: z.array(z.string().regex(PAYMENT)).default([]),
+    offStatement: flag,
   },
+  sets: ['payments'],
   groups: { amount: ['amountMinor', 'currency', 'type'] },
-  words: { amount: { write: ({ amountMinor, currency: code, type }, { localeTag }) => `${formatMoney(amountMinor, code, localeTag)} ${type}` } },
+  words: {
+    amount: { write: ({ amountMinor, currency: code, type }, { localeTag }) => `${formatMoney(amountMinor, code, localeTag)} ${type}` },
+    payments: {
+      writeMember: (key, { record, formats, localeTag }) =>
+        describePayment(readPayment(key), record, { formats, money: (...amount) => formatMoney(...amount, localeTag) }),
+    },
+    offStatement: 'Kept off the statement',
+  },
   openWhenArchived: true,
   title: (record) => record.description ?? record.category ?? 'Ledger entry',
+  status: (record) => (unpaidOf(record) ? 'unpaid' : null),
   sortKey: (record) => record.date,
   tallies: (record) => [...moneyTalliesOf(record, record.caseId), ...phrasesOf(record, 'category')],
 };

@@ -10,6 +10,7 @@ import { describeEntity, parentIdOf } from '../entities';
 import { IMPORT_VALUES } from '../entities/parts/importable';
 import { describeStory } from '../hearings/storyWords';
 import { labelOfMany } from '../import/values';
+import { paymentsOf, unpaidOf } from '../money/fees';
 import { describeCurrency } from '../money/money';
 import { isSample } from '../sample';
 import { titleOf, wordsFor } from '../words/fieldWords';
@@ -17,6 +18,7 @@ import { joinParts } from '../words/text';
 
 // Where the words of Needs review, which shows a field with its unit or one member at a time, would not head a column.
 const HEADINGS = {
+  added: 'Lengthening',
   amountMinor: 'Amount',
   attendeeIds: 'Attendees',
   caseIds: 'Cases',
@@ -29,10 +31,24 @@ const HEADINGS = {
   snoozedOver: 'Put off over',
   snoozedUntil: 'Put off until',
   state: 'Status',
+  unpaid: 'Entered as unpaid',
 };
 const FREE_STANDING = ['case', 'contact', 'personalEntry', 'header', 'preferences', 'closedDay', 'deadlineSet', 'device'];
 // Fields that came after their table was released. Their columns come last, so that the others keep their places.
-const LATER_FIELDS = ['reference', 'ourSide', 'stage', 'mergedInto', 'mergeSaw'];
+const LATER_FIELDS = [
+  'reference',
+  'ourSide',
+  'stage',
+  'mergedInto',
+  'mergeSaw',
+  'unpaid',
+  'payments',
+  'offStatement',
+  'ofSeries',
+  'leftOut',
+  'added',
+  'seriesChanges',
+];
 const MINUTES_KEPT = 1000;
 
 export const tableName = (entity) => upperFirst(labelOfMany(entity));
@@ -55,6 +71,11 @@ const plainly = (value) => {
   return typeof value === 'object' ? JSON.stringify(value) : value;
 };
 
+const paymentColumns = (column) => [
+  { ...column, read: (entry) => plainly(paymentsOf(entry).map((payment) => `${payment.date} ${writeAmount({ ...entry, ...payment })}`)) },
+  { ...column, heading: 'Still unpaid', type: 'amount', read: (entry) => writeAmount({ ...entry, amountMinor: unpaidOf(entry) }) },
+];
+
 const takesOnly = (rule, example) => rule.safeParse(example).success && !rule.safeParse('words').success;
 
 const columnsOfField = (entity, name, rule) => {
@@ -63,6 +84,7 @@ const columnsOfField = (entity, name, rule) => {
   const heading = HEADINGS[name] ?? (write ? upperFirst(lowerCase(name)) : label);
   const column = { name, heading, read: (record) => plainly(record[name]) };
   if (name === 'amountMinor') return { ...column, type: 'amount', read: writeAmount };
+  if (name === 'payments') return paymentColumns(column);
   if (/At$/.test(name) && takesOnly(rule, 1)) return { ...column, type: 'instant', read: (record) => writeInstant(record[name]) };
   if (/Ids?$/.test(name)) {
     const ids = { ...column, heading: upperFirst(lowerCase(name)).replace(/ id(s?)$/, ' ID$1'), isBookkeeping: true };

@@ -1,51 +1,86 @@
 // A case's ledger. A row of 'figures' is { date, title, subtitle, flags, income, expense, balance, isTotal }, all in words.
-import { describePeriod } from '../calendar/periods';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { ALL_TIME, describePeriod } from '../calendar/periods';
 import { describeEntity } from '../entities';
 import { isDisputed } from '../entities/ledgerEntry';
+import { describePayment, describeStanding, paymentsOf, reckonFees, restOf } from '../money/fees';
 import { describeCurrency, formatMoney, signedAmount } from '../money/money';
-import { plural } from '../words/text';
-import { isolate } from './direction';
+import { joinParts, plural } from '../words/text';
+import { isolate, labelled } from './direction';
 import { aboutCase, finishPaper } from './model';
 
-const HOLDS_DISPUTE = 'Holds a disputed amount';
+const flagsOfSum = (entries) => (entries.some((entry) => isDisputed(entry) || entry.conflicts?.date) ? ['Holds a disputed amount'] : []);
 
-const describeCurrencyLedger = (currency, { entries, before, during, period, localeTag }, formats) => {
-  const money = (amountMinor) => formatMoney(amountMinor, currency, localeTag);
-  const [opening, totals = { income: 0, expense: 0 }] = [before, during].map((list) => list.find((each) => each.currency === currency));
-  let balance = opening?.balance ?? 0;
-  const figures = (row, flag) => ({ form: 'figures', ...row, flags: flag ? [flag] : [], balance: money(balance) });
+const describeEntry = (entry, words) => ({
+  date: words.formats.date(entry.date),
+  title: isolate(describeEntity(entry.entity).title(entry)),
+  subtitle: joinParts(entry.description && isolate(entry.category), ...paymentsOf(entry).map((payment) => describePayment(payment, entry, words))),
+  flags: [
+    restOf(entry) && describeStanding(entry, words.money),
+    (isDisputed(entry) && 'Disputed amount') || (entry.conflicts && 'Needs review'),
+  ].filter(Boolean),
+  [entry.type]: words.money(entry.amountMinor, entry.currency),
+});
 
-  const brought = opening ? [figures({ date: formats.date(period.from), title: 'Brought forward' }, opening.disputed && HOLDS_DISPUTE)] : [];
-  const rows = entries
-    .filter((entry) => entry.currency === currency)
-    .map((entry) => {
-      balance += signedAmount(entry);
-      const title = isolate(describeEntity(entry.entity).title(entry));
-      const subtitle = entry.description && isolate(entry.category);
-      const doubt = (isDisputed(entry) && 'Disputed amount') || (entry.conflicts && 'Needs review');
-      return figures({ date: formats.date(entry.date), title, subtitle, [entry.type]: money(entry.amountMinor) }, doubt);
-    });
-  const total = { title: 'Total', income: money(totals.income), expense: money(totals.expense), isTotal: true };
-  return [...brought, ...rows, figures(total, (opening?.disputed || totals.disputed) && HOLDS_DISPUTE)];
+const describeLedger = ({ currency, before, during }, { from }, words) => {
+  const money = (amountMinor) => words.money(amountMinor, currency);
+  const totalOf = (wanted) => money(sumBy(during, ({ type, amountMinor }) => (type === wanted ? amountMinor : 0)));
+  let balance = sumBy(before, signedAmount);
+  const figures = (row) => ({ form: 'figures', ...row, balance: money(balance) });
+
+  const brought = before.length ? [figures({ date: words.formats.date(from), title: 'Brought forward', flags: flagsOfSum(before) })] : [];
+  const rows = during.map((entry) => {
+    balance += signedAmount(entry);
+    return figures(describeEntry(entry, words));
+  });
+  const total = { title: 'Total', income: totalOf('income'), expense: totalOf('expense'), isTotal: true, flags: flagsOfSum([...before, ...during]) };
+  return [...brought, ...rows, figures(total)];
+};
+
+/** A statement of a past period also says what is due now, so that it never asks for what has been paid since. */
+const describeFees = (ledgers, { period, today }, { money, formats }) => {
+  const billing = ledgers.filter(({ fees }) => Object.values(fees).some(Boolean));
+  const amounts = (name) => joinParts(...billing.map(({ currency, fees }) => money(fees[name], currency)));
+  const hasMovedOn = billing.some(({ fees }) => fees.due !== fees.dueNow);
+  return labelled([
+    ['Due from before', billing.some(({ fees }) => fees.dueBefore) && amounts('dueBefore')],
+    ['Billed', amounts('billed')],
+    ['Paid', amounts('paid')],
+    [hasMovedOn ? `Due on ${formats.date(period.to)}` : 'Due', amounts('due')],
+    [`Due as of ${formats.date(today)}`, hasMovedOn && amounts('dueNow')],
+  ]);
 };
 
 /** `read` is what `readStatement` gives. Each currency has a ledger of its own. */
 export const describeStatement = (read, options, formats) => {
-  const { legalCase, clientContact, entries, before, during, period, today } = read;
-  const currencies = [...new Set([...before, ...during].map(({ currency }) => currency))].sort();
-  const sections = currencies.map((currency) => ({
-    heading: currencies.length > 1 && `${describeCurrency(currency).name} (${currency})`,
-    rows: describeCurrencyLedger(currency, read, formats),
+  const { legalCase, clientContact, entries, period, today, localeTag } = read;
+  const days = period ?? ALL_TIME;
+  const words = { formats, money: (amountMinor, currency) => formatMoney(amountMinor, currency, localeTag) };
+  const ledgers = sortBy(Object.entries(groupBy(entries, 'currency')), 0)
+    .map(([currency, all]) => ({
+      currency,
+      before: all.filter(({ date }) => date < days.from),
+      during: all.filter(({ date }) => date >= days.from && date <= days.to),
+      fees: reckonFees(all, days),
+    }))
+    .filter(({ before, during }) => before.length || during.length);
+  const sections = ledgers.map((ledger) => ({
+    heading: ledgers.length > 1 && `${describeCurrency(ledger.currency).name} (${ledger.currency})`,
+    rows: describeLedger(ledger, days, words),
   }));
+  const about = aboutCase('Statement', legalCase, today);
   return finishPaper(
     {
-      ...aboutCase('Statement', legalCase, today),
+      ...about,
+      facts: [...about.facts, ...describeFees(ledgers, read, words)],
       to: clientContact?.email ? [clientContact.email] : [],
-      summary: period ? `Period: ${describePeriod(period, formats)}` : `All entries, as of ${formats.date(today)}`,
+      summary: period ? `Period: ${describePeriod(period, formats)}` : `As of ${formats.date(today)}`,
       layout: 'ledger',
       heads: sections.length > 0 && { when: 'Date', what: 'Description', income: 'Income', expense: 'Expenditure', balance: 'Balance' },
       sections: sections.length ? sections : [{ rows: [{ form: 'remark', text: 'No entries', isAlone: true }] }],
-      closing: ['End of statement', plural(entries.length, 'entry', 'entries')],
+      closing: ['End of statement', plural(sumBy(ledgers, 'during.length'), 'entry', 'entries')],
     },
     read,
     options,

@@ -1,5 +1,6 @@
 // A document's fields and values in the user's words, for choosing between two of them. An entity's `words` gives, by document
 // field, a label or `{ label, write(values, context), isProse, picture }`. A field that it leaves out is worded from its name.
+// A set whose members are not ids has `writeMember(member, context)`.
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
 import { valuesOfField } from '../documents/record';
@@ -37,14 +38,13 @@ const writePlainly = (value, { formats }) => {
   return /^\d{4}-\d\d-\d\d$/.test(value) ? formats.date(value) : String(value);
 };
 
+const nameMember = (id, { related }) => (related[id] ? titleOf(related[id]) : 'one that is deleted');
+
 /** `context` is `{ formats, localeTag, related, record }`, where `related` holds by id the live records that a value names. */
 export const valueInWords = (entity, field, value, context) => {
   const [, memberId] = field.split('.');
-  const { write } = wordsFor(entity, field);
-  if (memberId) {
-    const member = context.related[memberId];
-    return `${value ? 'With' : 'Without'} ${member ? titleOf(member) : 'one that is deleted'}`;
-  }
+  const { write, writeMember = nameMember } = wordsFor(entity, field);
+  if (memberId) return `${value ? 'With' : 'Without'} ${writeMember(memberId, context)}`;
   if (field === 'entity') return upperFirst(describeEntity(value).label);
   if (field === 'parent' && value) return context.related[value] ? titleOf(context.related[value]) : 'One that is deleted';
   const values = valuesOfField(entity, field, value);

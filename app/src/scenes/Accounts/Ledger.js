@@ -1,43 +1,70 @@
+import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import CaseLink from '../../components/records/CaseLink';
 import Loaded from '../../components/records/Loaded';
-import { useGo } from '../../state/core/navigation';
-import { useChildren, useLimit, useRecord } from '../../state/core/records';
-import { useCaseTotals } from '../../state/ledger';
+import { plural } from '../../rules/words/text';
+import { useGo, useHandBack } from '../../state/core/navigation';
+import { useRecord } from '../../state/core/records';
+import { useCaseTotals, useLedger } from '../../state/ledger';
 import EntryRow from './EntryRow';
+import PeriodButton from './PeriodButton';
 import Totals from './Totals';
 
-/** All of a case's entries. Its statement starts on the `period` that Accounts showed. */
+/** A case's entries in a period, which is at first the one that Accounts showed, and always that of its statement. */
 const Ledger = ({ route }) => {
-  const { caseId, period } = route.params;
+  const { caseId } = route.params;
   const go = useGo();
-  const totals = useCaseTotals(caseId);
-  const [limit, showMore] = useLimit(50, 100);
-  const { items, count } = useChildren({ parentId: caseId, entity: 'ledgerEntry', limit, newestFirst: true }) ?? {};
+  const [period, setPeriod] = useState(route.params.period ?? null);
+  const periodToken = useHandBack(setPeriod);
+  const totals = useCaseTotals(caseId, period);
+  const { entries, count, showMore } = useLedger(caseId, period);
+  const others = entries && !showMore && count - entries.length;
   return (
     <Loaded record={useRecord(caseId)}>
       {(legalCase) => (
         <Screen
           title="Ledger"
           actions={
-            <Button compact kind="onBand" icon="file-document-outline" label="Statement" onPress={() => go.open('Statement', { caseId, period })} />
+            <Button
+              compact
+              kind="onBand"
+              icon="file-document-outline"
+              label="Statement"
+              onPress={() => go.open('Statement', { caseId, period, periodToken })}
+            />
           }
           add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }}
           scroll={false}>
           <List
-            data={items}
+            data={entries}
+            startOver={period}
             header={
               <>
                 <CaseLink legalCase={legalCase} />
+                <PeriodButton period={period} onChange={setPeriod} />
                 <Totals totals={totals} />
+                {others > 0 && (
+                  <Button
+                    compact
+                    kind="plain"
+                    label={`Show ${plural(others, 'entry', 'entries')} outside this period`}
+                    onPress={() => setPeriod(null)}
+                  />
+                )}
               </>
             }
             renderRow={(entry) => <EntryRow entry={entry} />}
-            onMore={count > limit ? showMore : undefined}
-            empty={<Empty icon="cash-multiple" title="No entries yet" message="Add a fee or a cost with the + button." />}
+            onMore={showMore}
+            empty={
+              <Empty
+                icon="cash-multiple"
+                title={period ? 'No entries in this period' : 'No entries yet'}
+                message="Add a fee or a cost with the + button."
+              />
+            }
           />
         </Screen>
       )}

@@ -1,56 +1,50 @@
-import attempt from 'lodash/attempt';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import Input from '../../components/controls/Input';
 import CaseTitle from '../../components/form/CaseTitle';
 import ChoiceField from '../../components/form/ChoiceField';
-import Field from '../../components/form/Field';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
 import DeleteButton from '../../components/records/DeleteButton';
 import Loaded from '../../components/records/Loaded';
 import { describeEntity } from '../../rules/entities';
 import { readAmount, writeAmount } from '../../rules/money/amounts';
+import { paymentsOf } from '../../rules/money/fees';
 import { useLocale } from '../../state/core/locale';
-import { saveRecord, useShownRecord } from '../../state/core/records';
+import { useRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
-import { useDefaultCurrency, useMoney } from '../../state/ledger';
+import { saveEntry, useDefaultCurrency } from '../../state/ledger';
 import Corrections from '../Slips/Corrections';
+import AmountField from './AmountField';
 import CurrencyRow from './CurrencyRow';
+import Payments from './Payments';
 
-const entity = 'ledgerEntry';
-const schema = describeEntity(entity).schema.omit({ amountMinor: true }).extend({ amount: z.string() });
+const schema = describeEntity('ledgerEntry').schema.omit({ amountMinor: true, payments: true }).extend({ amount: z.string() });
+
+const SWITCHES = { unpaid: false, offStatement: false };
 
 const TYPES = [
   { value: 'income', label: 'Income' },
   { value: 'expense', label: 'Expense' },
 ];
 
-/** The amount, with how it is being read or why it cannot be, and its currency. */
 const AmountFields = () => {
-  const money = useMoney();
   const { field: currency } = useController({ name: 'currency' });
-  const { field, fieldState } = useController({ name: 'amount' });
-  const read = attempt(readAmount, field.value, currency.value, useLocale());
-  const isRead = Number.isInteger(read);
-  const error = !isRead && (field.value.trim() || fieldState.invalid) ? read : undefined;
   return (
     <>
-      <Field label="Amount" hint={isRead ? `Read as ${money(read, currency.value)}` : `In ${currency.value}`} error={error}>
-        <Input
-          ref={field.ref}
-          name="Amount"
-          inputMode="decimal"
-          invalid={Boolean(error)}
-          value={field.value}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-        />
-      </Field>
+      <AmountField currency={currency.value} />
       <CurrencyRow label="Currency" value={currency.value} onChange={currency.onChange} />
     </>
   );
+};
+
+/** Once something is paid on an entry, its payments say whether it is unpaid. */
+const PaymentFields = ({ id }) => {
+  const entry = useRecord(id);
+  const type = useWatch({ name: 'type' });
+  if (entry && paymentsOf(entry).length) return <Payments entry={entry} />;
+  return type === 'income' && <ToggleField name="unpaid" label="Unpaid" hint="Billed, and not yet received" />;
 };
 
 /** `{ id }` edits an entry; `{ caseId }` adds one. */
@@ -59,10 +53,9 @@ const LedgerEntryForm = ({ route }) => {
   const locale = useLocale();
   const shown = useShownRecord(id);
   const currency = useDefaultCurrency();
-  const blank = { date: useToday(), type: 'income', currency, amount: '' };
+  const blank = { date: useToday(), type: 'income', currency, amount: '', ...SWITCHES };
 
-  const save = ({ amount, ...values }) =>
-    saveRecord({ entity, shown, parentId: caseId }, { ...values, amountMinor: readAmount(amount, values.currency, locale) });
+  const save = ({ amount, ...values }) => saveEntry({ shown, caseId }, { ...values, amountMinor: readAmount(amount, values.currency, locale) });
 
   return (
     <Loaded record={id ? shown : currency && blank}>
@@ -70,14 +63,16 @@ const LedgerEntryForm = ({ route }) => {
         <FormScreen
           title={shown ? 'Edit entry' : 'New entry'}
           schema={schema}
-          initial={shown ? { ...shown, amount: writeAmount(shown.amountMinor, shown.currency, locale) } : entry}
+          initial={shown ? { ...SWITCHES, ...shown, amount: writeAmount(shown.amountMinor, shown.currency, locale) } : entry}
           onSave={save}>
           <CaseTitle caseId={shown?.caseId ?? caseId} />
           <ChoiceField name="type" label="Type" options={TYPES} />
           <AmountFields />
+          <PaymentFields id={id} />
           <MomentField name="date" label="Date" />
           <TextField name="category" label="Category" placeholder="Fee, court fee, travel…" suggest />
           <TextField name="description" label="Description" multiline />
+          <ToggleField name="offStatement" label="Keep off the statement" />
           {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </FormScreen>

@@ -2,18 +2,26 @@ import styled from 'styled-components/native';
 import DisputedTag from './DisputedTag';
 import Figure from './Figure';
 
-/** Income, expenditure and balance: a card for each currency. */
+/** Income, expenditure, balance and what is unpaid, in one currency. `variant` is that of the balance. */
+export const Figures = ({ currency, income, expense, balance, unpaid, disputed, namesCurrency, variant }) => (
+  <>
+    <Figure label="Income" amountMinor={income} currency={currency} />
+    <Figure label="Expenditure" amountMinor={expense} currency={currency} />
+    <Figure label={namesCurrency ? `Balance in ${currency}` : 'Balance'} amountMinor={balance} currency={currency} variant={variant} />
+    {unpaid && <Figure label="Unpaid" amountMinor={unpaid} currency={currency} />}
+    {disputed && <DisputedTag />}
+  </>
+);
+
+/** A card for each currency. */
 const Totals = ({ totals = [] }) =>
-  totals.map(({ currency, income, expense, balance, disputed }) => (
-    <Card key={currency}>
-      <Figure label="Income" amountMinor={income} currency={currency} />
-      <Figure label="Expenditure" amountMinor={expense} currency={currency} />
-      <Figure label={totals.length > 1 ? `Balance in ${currency}` : 'Balance'} amountMinor={balance} currency={currency} variant="heading" />
-      {disputed && <DisputedTag />}
-    </Card>
+  totals.map((figures) => (
+    <TotalsCard key={figures.currency}>
+      <Figures {...figures} namesCurrency={totals.length > 1} variant="heading" />
+    </TotalsCard>
   ));
 
-const Card = styled.View`
+export const TotalsCard = styled.View`
   gap: 6px;
   padding: 14px;
   border-radius: 16px;

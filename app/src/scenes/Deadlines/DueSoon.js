@@ -9,6 +9,7 @@ import Text from '../../components/Text';
 import { describeDaysLeft } from '../../rules/deadlines';
 import { dueDateOf } from '../../rules/entities/deadline';
 import { joinParts, plural } from '../../rules/words/text';
+import { useIsIncomplete } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
@@ -64,6 +65,7 @@ const DueSoon = ({ room }) => {
   const limit = asked ?? room;
   const { listings, count, criticalCount } = useDueSoon({ today, limit: limit || 1 }) ?? {};
   const todoCount = useTodoCount();
+  const isIncomplete = useIsIncomplete(today);
   if (!listings) return null;
 
   const shown = listings.slice(0, limit);
@@ -96,7 +98,7 @@ const DueSoon = ({ room }) => {
             </Fold>
           ) : (
             <None variant="detail" tone="muted">
-              Nothing due soon
+              {isIncomplete ? 'Not all deadlines are here yet' : 'Nothing due soon'}
             </None>
           )}
           {!count && all}

@@ -15,23 +15,23 @@ import { useLargeText } from '../../state/ui/useLargeText';
 
 const SIZES = Object.keys(PAPERS).map((paper) => ({ value: paper, label: paper }));
 
-const Outputs = ({ asked }) => {
+const Outputs = ({ asked, onOutput = ({ send }) => send() }) => {
   const { print, email, share } = usePaperOutputs(asked);
   const Output = useLargeText() ? WideIcon : WideButton;
   return (
     <Stack row gap={6}>
-      <Output label="Print" icon="printer-outline" kind="primary" onPress={print} />
-      <Output label="E-mail" icon="email-outline" onPress={email} />
-      <Output label="Share PDF" icon="share-variant-outline" onPress={share} />
+      <Output label="Print" icon="printer-outline" kind="primary" onPress={() => onOutput({ send: print })} />
+      <Output label="E-mail" icon="email-outline" onPress={() => onOutput({ send: email })} />
+      <Output label="Share PDF" icon="share-variant-outline" onPress={() => onOutput({ send: share })} />
     </Stack>
   );
 };
 
 /**
  * Any paper (`asked`: see state/papers.js), with the whole screen for its preview. `renderOptions({ options, change, close })` gives
- * its own options, and `notice` goes over the buttons.
+ * its own options, and `notice` goes over the buttons. `onOutput({ send })` stands between a button and its paper going out.
  */
-const PaperScreen = ({ title, asked, band, notice, renderOptions }) => {
+const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) => {
   const html = usePaperHtml(asked);
   const [options, change] = useSheetOptions();
   const [choosing, setChoosing] = useState(false);
@@ -54,7 +54,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions }) => {
       footer={
         <>
           {notice}
-          <Outputs asked={asked} />
+          <Outputs asked={asked} onOutput={onOutput} />
         </>
       }>
       <Paper>{html && <HtmlPage name="Sheet preview" html={html} />}</Paper>

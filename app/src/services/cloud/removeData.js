@@ -1,6 +1,7 @@
 import { SHEET_OPTIONS_SETTING } from '../../rules/sheet/options';
 import { dropFiles } from '../attachments/holdings';
 import { forgetBackups } from '../backup/status';
+import { forgetApprovals } from '../papers/statement';
 import { dropAllForms } from '../planner/unsavedForms';
 import { writeSetting } from '../platform/settings';
 import { forgetAllRecords } from '../store/rebuild';
@@ -17,6 +18,7 @@ export const removeData = async (store, session) => {
     await forgetAllRecords(tx);
     await tx.all('DELETE FROM deviceContacts');
     await forgetBackups(tx);
+    await forgetApprovals(tx);
     await dropAllForms(tx);
     await forgetAllImports(tx);
     await renewDeviceId(tx);

@@ -8,20 +8,31 @@ import { addToTallies } from './tallies';
 
 export const IS_MONEY = `kind IN ('income', 'expense')`;
 
-const OF_ALL_TIME = `'income', 'expense', 'disputed'`;
-const OF_A_DAY = `'incomeOn', 'expenseOn', 'disputedOn'`;
+const OF_ALL_TIME = `'income', 'expense', 'unpaid', 'disputed'`;
+const OF_A_DAY = `'incomeOn', 'expenseOn', 'unpaidOn', 'disputedOn'`;
+const IN_PERIOD = `tallies.kind IN (${OF_A_DAY}) AND scope ${IN_LIST} AND name BETWEEN ? AND ? || '~'`;
 
-/** [{ kind, scope, currency, total }] of these cases, or of all cases with these statuses. A period costs a row for each of its days. */
+/** [{ kind, scope, currency, total }] of these cases, or of all cases with these statuses. A period is added up from its days. */
 export const readSums = (db, scopes, period) =>
   period
     ? db.all(
-        `SELECT replace(kind, 'On', '') AS kind, scope, substr(name, 12) AS currency, sum(total) AS total FROM tallies
-         WHERE tallies.kind IN (${OF_A_DAY}) AND scope ${IN_LIST} AND name BETWEEN ? AND ? || '~' GROUP BY tallies.kind, scope, currency`,
+        `SELECT replace(kind, 'On', '') AS kind, scope, substr(name, 12, 3) AS currency, sum(total) AS total FROM tallies
+         WHERE ${IN_PERIOD} GROUP BY tallies.kind, scope, currency`,
         [JSON.stringify(scopes), period.from, period.to]
       )
     : db.all(`SELECT kind, scope, name AS currency, total FROM tallies WHERE kind IN (${OF_ALL_TIME}) AND scope ${IN_LIST}`, [
         JSON.stringify(scopes),
       ]);
+
+const PART_OF_NAME = { month: 'substr(name, 1, 7)', category: 'substr(name, 16)' };
+
+/** [{ kind, part, currency, total }], where `part` is a 'month' or a 'category', as `by` says. */
+export const readSplitSums = (db, scopes, { from, to }, by) =>
+  db.all(
+    `SELECT replace(kind, 'On', '') AS kind, ${PART_OF_NAME[by]} AS part, substr(name, 12, 3) AS currency, sum(total) AS total FROM tallies
+     WHERE ${IN_PERIOD} GROUP BY tallies.kind, part, currency`,
+    [JSON.stringify(scopes), from, to]
+  );
 
 /** Tally rows that move what each case's ledger holds so far, when the case is archived, deleted, brought back or first arrives. */
 const moveLedgers = async (tx, cases) => {

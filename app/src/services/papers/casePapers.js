@@ -1,12 +1,9 @@
 import reject from 'lodash/reject';
-import { addDays, FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
 import { isWithdrawn } from '../../rules/hearings';
 import { ITEM_KINDS } from '../../rules/items';
 import { mayBePrinted } from '../../rules/sheet/items';
-import { getCaseTotals } from '../planner/ledger';
 import { getRecord, getRecords } from '../planner/records';
 import { IN_LIST } from '../store/sql';
-import { findClientContact } from './clients';
 import { listNotes, readPaper } from './readPaper';
 
 const listItems = (db, caseId) =>
@@ -46,25 +43,5 @@ export const readCaseHistory = readPaper(async (db, { caseId, today, itemIds = [
       db,
       items.flatMap((item) => item.attendeeIds ?? [])
     ),
-  };
-});
-
-/** A case's entries in a period, or with none all, and its totals `before` and `during` it. */
-export const readStatement = readPaper(async (db, { caseId, period, today, localeTag }) => {
-  const legalCase = await getRecord(db, caseId);
-  if (!legalCase) return null;
-  const { from, to } = period ?? { from: FIRST_DATE, to: LAST_DATE };
-  return {
-    legalCase,
-    period,
-    today,
-    localeTag,
-    clientContact: await findClientContact(db, caseId),
-    entries: await db.records(
-      `SELECT data FROM live WHERE parentId = ? AND entity = 'ledgerEntry' AND sortKey BETWEEN ? AND ? ORDER BY sortKey, data ->> 'createdAt', id`,
-      [caseId, from, to]
-    ),
-    before: await getCaseTotals(db, caseId, { from: FIRST_DATE, to: addDays(from, -1) }),
-    during: await getCaseTotals(db, caseId, period),
   };
 });

@@ -12,8 +12,9 @@ import { describeStatement } from '../../rules/sheet/statement';
 import { createFormats } from '../../rules/words/formats';
 import { cancelHearing, markHeld, postponeHearing } from '../planner/hearings/hearings';
 import { getRecord, listChildren } from '../planner/records';
-import { listHistoryExtras, listHistoryNotes, readCaseHistory, readStatement } from './casePapers';
+import { listHistoryExtras, listHistoryNotes, readCaseHistory } from './casePapers';
 import { findClientContact, readClientNews } from './clients';
+import { readStatement } from './statement';
 
 const formats = createFormats({ tag: 'en-GB', hour12: false });
 const options = sheetOptions({ recipients: ['clerk@example.com'] }, 'GB');

@@ -3,11 +3,8 @@ import { ACCOUNT_SETTING } from '../cloud/session';
 import { getRecord } from '../planner/records';
 import { readSetting } from '../platform/settings';
 import { IN_LIST } from '../store/sql';
-import { readPosition } from '../sync/position';
+import { isPartial } from '../sync/position';
 import { lastSyncedAt } from '../sync/timing/lastSynced';
-
-/** Whether a download is under way that may yet add anything. */
-export const isDownloading = async (db) => Boolean((await readPosition(db)).lacking);
 
 /**
  * `read(tx, subject)` as `(store, subject)`, with what every paper shows; null when its subject is gone. It is read in a transaction,
@@ -20,7 +17,7 @@ export const readPaper = (read) => (store, subject) =>
       own && {
         ...own,
         header: await getRecord(tx, HEADER_ID),
-        isIncomplete: await isDownloading(tx),
+        isIncomplete: await isPartial(tx),
         signedIn: Boolean(await readSetting(ACCOUNT_SETTING)),
         lastSyncedAt: await lastSyncedAt(tx),
         readAt: store.now(),

@@ -1,21 +1,23 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { ALL_TIME } from '../../rules/calendar/periods';
 import { PREFERENCES_ID } from '../../rules/entities/preferences';
-import { IS_MONEY, readSums } from '../derived/ledger';
+import { fold } from '../../rules/words/text';
+import { IS_MONEY, readSplitSums, readSums } from '../derived/ledger';
 import { IN_LIST } from '../store/sql';
 import { savePreferences } from './preferences';
 import { getRecord } from './records';
 
 const STATUSES = { all: ['active', 'archived'], active: ['active'], archived: ['archived'] };
 
-/** [{ currency, income, expense, balance, disputed? }], in minor units. Currencies are never added together. */
-const toTotals = (sums) =>
+/** [{ currency, income, expense, balance, unpaid?, disputed? }], in minor units. Currencies are never added together. */
+export const toTotals = (sums) =>
   sortBy(Object.entries(groupBy(sums, 'currency')), 0).map(([currency, rows]) => {
-    const [income, expense, disputes] = ['income', 'expense', 'disputed'].map((type) =>
+    const [income, expense, unpaid, disputes] = ['income', 'expense', 'unpaid', 'disputed'].map((type) =>
       sumBy(rows, ({ kind, total }) => (kind === type ? total : 0))
     );
-    return { currency, income, expense, balance: income - expense, ...(disputes > 0 && { disputed: true }) };
+    return { currency, income, expense, balance: income - expense, ...(unpaid > 0 && { unpaid }), ...(disputes > 0 && { disputed: true }) };
   });
 
 /** A `period` is { from, to }, here and below. With none, it is all time. */
@@ -23,6 +25,23 @@ export const getCaseTotals = async (db, caseId, period) => toTotals(await readSu
 
 /** The totals of 'all', 'active' or 'archived' cases. */
 export const getTotals = async (db, filter, period) => toTotals(await readSums(db, STATUSES[filter], period));
+
+/** [{ part, totals }] `by` 'month', the latest first, or by 'category', however it is capitalised. Entries with none come last, as ''. */
+export const splitTotals = async (db, { filter, period, by }) => {
+  const sums = await readSplitSums(db, STATUSES[filter], period ?? ALL_TIME, by);
+  const parts = sortBy(Object.entries(groupBy(sums, ({ part }) => part.toLowerCase())), [([name]) => !name, ([name]) => fold(name)]);
+  return (by === 'month' ? parts.reverse() : parts).map(([, rows]) => ({ part: rows[0].part, totals: toTotals(rows) }));
+};
+
+/** A case's entries, the latest first. */
+export const listEntries = (db, { caseId, period, limit = -1 }) => {
+  const { from, to } = period ?? ALL_TIME;
+  return db.records(
+    `SELECT data FROM live WHERE parentId = ? AND entity = 'ledgerEntry' AND sortKey BETWEEN ? AND ?
+     ORDER BY sortKey DESC, data ->> 'createdAt' DESC, id DESC LIMIT ?`,
+    [caseId, from, to, limit]
+  );
+};
 
 const ENTRIES = `live entry WHERE entry.entity = 'ledgerEntry'`;
 

@@ -18,6 +18,7 @@ import { digest } from '../cloud/sealing';
 import { addFollower } from '../planner/hearings/followers';
 import { cancelHearing, setNewDate } from '../planner/hearings/hearings';
 import { getRecord } from '../planner/records';
+import { requireWhole } from '../sync/position';
 import { BY_ID, selectRecords } from './imports';
 import { pause } from './inTurns';
 import { keepImport } from './pastImports';
@@ -130,6 +131,7 @@ export const writeImport = (store, file, preview, onProgress) =>
   store.write(
     async (draft) => {
       draft.markAs('import');
+      await requireWhole(draft);
       const { plan } = await preview(draft);
       if (!plan) throw new Refusal('Answer the question above first.');
       const edited = plan.edits.map(({ record }) => record);
