@@ -59,6 +59,14 @@ test.each([JPEG, PNG])('an %s loses its location, and keeps every pixel', async 
   expect((await sharp(bare).raw().toBuffer()).equals(await sharp(original).raw().toBuffer())).toBe(true);
 });
 
+test.each(['avif', 'webp'])('the notes of an %s are blanked where they lie', async (format) => {
+  const original = await located(1).toFormat(format).toBuffer();
+  const bare = await bytesIn(await withoutLocation(sourceOf(original), await judgeType(sourceOf(original))));
+  const { exif, xmp } = await sharp(original).metadata();
+  for (const note of [exif.subarray(-40), xmp, 'Safe house']) expect([original.includes(note), bare.includes(note)]).toEqual([true, false]);
+  expect((await sharp(bare).raw().toBuffer()).equals(await sharp(original).raw().toBuffer())).toBe(true);
+});
+
 test('a JPEG keeps which way is up, and loses the pictures that follow its end', async () => {
   const original = await located(6).jpeg({ progressive: true }).toBuffer();
   const bare = await bytesIn(await withoutLocation(sourceOf(Buffer.concat([original, original])), JPEG));

@@ -4,6 +4,7 @@ import { asciiOf } from './sources';
 export const PDF = 'application/pdf';
 export const JPEG = 'image/jpeg';
 export const PNG = 'image/png';
+export const WEBP = 'image/webp';
 
 // All that the planner ever shows. None of them can hold a page or a script that a browser would run.
 const SHOWN = [
@@ -11,7 +12,7 @@ const SHOWN = [
   { type: JPEG, label: 'Picture', extensions: ['jpg', 'jpeg'], start: /^\xff\xd8\xff/ },
   { type: PNG, label: 'Picture', extensions: ['png'], start: /^\x89PNG\r\n/ },
   { type: 'image/gif', label: 'Picture', extensions: ['gif'], start: /^GIF8[79]a/ },
-  { type: 'image/webp', label: 'Picture', extensions: ['webp'], start: /^RIFF[^]{4}WEBP/ },
+  { type: WEBP, label: 'Picture', extensions: ['webp'], start: /^RIFF[^]{4}WEBP/ },
 ].map((shown) => ({ ...shown, isShown: true, isPicture: shown.type !== PDF }));
 
 const OTHER = { type: 'application/octet-stream', label: 'File', extensions: [] };

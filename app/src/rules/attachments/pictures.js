@@ -1,7 +1,8 @@
 // Takes out of a picture what its camera noted, the place included, without touching a pixel.
 import { Refusal } from '../refusal';
-import { JPEG, PNG } from './fileTypes';
-import { asciiBytes, asciiOf, joinSources, sliceOf, sourceOf, viewOf } from './sources';
+import { JPEG, PNG, WEBP } from './fileTypes';
+import { notesInHeif } from './heif';
+import { asciiBytes, asciiOf, joinSources, sliceOf, sourceOf, viewOf, withZeros } from './sources';
 
 /** A photo is scaled to this many pixels on its longer side: an A4 page at about 200 to the inch. */
 export const PHOTO = { side: 2400, quality: 0.8 };
@@ -102,5 +103,22 @@ const barePng = async (source) => {
   return joinSources([...kept, sliceOf(source, start)]);
 };
 
-/** A source of any other type is given back as it is. */
-export const withoutLocation = async (source, type) => ({ [JPEG]: bareJpeg, [PNG]: barePng })[type]?.(source) ?? source;
+const notesInWebp = async (source) => {
+  const ranges = [];
+  for (let at = 12, end; at + 8 <= source.size; at = end + (end % 2)) {
+    const head = await source.read(at, 8);
+    const name = asciiOf(head.subarray(0, 4));
+    if (!/^[\w ]{4}$/.test(name)) break;
+    end = at + 8 + viewOf(head).getUint32(4, true);
+    if (['EXIF', 'XMP '].includes(name)) ranges.push([at + 8, end]);
+  }
+  return ranges;
+};
+
+/** A source of any other type keeps its bytes. */
+export const withoutLocation = async (source, type) => {
+  if (type === JPEG) return bareJpeg(source);
+  if (type === PNG) return barePng(source);
+  // These two give the places of their parts by number, so nothing in them may move.
+  return withZeros(source, await (type === WEBP ? notesInWebp : notesInHeif)(source));
+};

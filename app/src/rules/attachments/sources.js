@@ -29,3 +29,13 @@ export const joinSources = (sources) => {
   };
   return { size, read };
 };
+
+/** The source with zeros in each `[start, end]`. */
+export const withZeros = (source, ranges) => ({
+  size: source.size,
+  read: async (offset, length) => {
+    const bytes = new Uint8Array(await source.read(offset, length));
+    for (const range of ranges) bytes.fill(0, ...range.map((place) => Math.max(0, place - offset)));
+    return bytes;
+  },
+});
