@@ -23,20 +23,21 @@ const useNewHearing = ({ id, caseId, room, durationMin, lastDate }, moves) => {
   return { entity: 'hearing', caseId, room, date, time, lastDate: movedLastDate || undefined, durationMin: moves ? durationMin : undefined };
 };
 
-/** The new date with all that speaks against it, in short. It belongs over Save, where it is in view however the date was chosen. */
-export const ChosenDate = ({ hearing, label = 'New date', moves = true }) => {
+const DateWithDoubts = ({ hearing, label = 'New date', moves = true }) => {
   const formats = useFormats();
   const item = useNewHearing(hearing, moves);
   const holds = useDayHolds({ ...item, id: hearing.id, time: timeRule.safeParse(item.time).data });
-  if (!isDate(item.date)) return null;
   const remarks = holds ? remarksOf(holds, { withWeekend: true }).map((remark) => remark.label) : [];
-  const doubts = joinParts(...remarks, holds?.clashes?.length > 0 && plural(holds.clashes.length, 'overlap'));
+  const doubts = joinParts(...remarks, holds?.clashes.length > 0 && plural(holds.clashes.length, 'overlap'));
   return (
     <Text variant="label" tone={doubts ? 'warning' : 'text'} numberOfLines={3}>
       {joinParts(`${label}: ${formats.weekdayAndDate(item.date)}`, item.lastDate && `to ${formats.dayAndMonth(item.lastDate)}`, doubts)}
     </Text>
   );
 };
+
+/** The new date with all that speaks against it, in short. It belongs over Save, where it is in view however the date was chosen. */
+export const ChosenDate = (props) => isDate(useWatch({ name: 'date' })) && <DateWithDoubts {...props} />;
 
 export const NextPurposeField = ({ inherited }) => <TextField name="purpose" label="Next date is for" placeholder={inherited} suggest />;
 

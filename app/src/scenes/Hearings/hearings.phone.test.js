@@ -30,3 +30,15 @@ test.each([
   expect(await listDay(store, fifteenth)).toMatchObject([{ item: { state: 'postponed', postponeReason: 'Judge ill' } }]);
   expect(await listDay(store, '2099-04-10')).toMatchObject([{ item: { state: 'scheduled', purpose: 'Trial', time: '09:30' } }]);
 });
+
+test('a court list is numbered on one screen', async () => {
+  const { date } = wallClockAt();
+  const seed = async (draft) => {
+    for (const name of 'ABCDEFG') await draft.create('hearing', { date }, { parentId: await draft.create('case', { title: `${name} v. Roe` }) });
+  };
+  await launchPhone({ os: 'android', seed });
+  await press('List numbers');
+  await type('List number: C v. Roe', '12A');
+  await press('Save');
+  expect(await screen.findByText('No. 12A')).toBeOnTheScreen();
+});
