@@ -58,6 +58,7 @@ import PostponeHearing from './scenes/Hearings/PostponeHearing';
 import SetNewDate from './scenes/Hearings/SetNewDate';
 import ImportCalendar from './scenes/Import/ImportCalendar';
 import ImportCases from './scenes/Import/ImportCases';
+import UndoImport from './scenes/Import/UndoImport';
 import MeetingForm from './scenes/Meetings/MeetingForm';
 import MeetingHeld from './scenes/Meetings/MeetingHeld';
 import MoveMeeting from './scenes/Meetings/MoveMeeting';
@@ -109,7 +110,7 @@ const SCREENS = {
   ...{ ExportEverything },
   ...{ HeaderForm },
   ...{ HearingForm, HearingResult, PostponeHearing, SetNewDate, CancelHearing, ListNumbers },
-  ...{ ImportCalendar, ImportCases },
+  ...{ ImportCalendar, ImportCases, UndoImport },
   ...{ ChangeRepeat, MeetingForm, MeetingHeld, MoveMeeting },
   ...{ DetailsForm, NoteForm },
   ...{ CaseHistory, Changes, DeadlineList, CoverSheet, Statement, TellClient },

@@ -50,8 +50,16 @@ export const newNote = (said, notes = []) => {
   return text ? { text, importedAs: [key] } : undefined;
 };
 
-/** Gathers the changes of one import. `ticks` has the user's answers by key; a change that has none is ticked if it `isSafe`. */
-export const openChanges = (ticks = {}) => {
+/** `ticks` has the user's answers by key. A change that has none is ticked if it `isSafe`. */
+export const isTicked = ({ key, excludes, isSafe }, ticks = {}) => !ticks[excludes] && (ticks[key] ?? Boolean(isSafe));
+
+export const isAboutDate = ({ field, addition }) => ['when', 'state', 'done'].includes(field) || Boolean(addition?.values.date);
+
+/** By what they are about. A date that waits for a tick matters most, so its case comes first. */
+const inOrder = (changes) => sortBy(groupBy(changes, 'about'), (some) => !some.some((change) => !change.isSafe && isAboutDate(change))).flat();
+
+/** Gathers the changes of one import. */
+export const openChanges = (ticks) => {
   const [changes, edits] = [new Map(), new Map()];
 
   /** Writes to a record unasked. `links` is that of `writeImport`. */
@@ -61,8 +69,8 @@ export const openChanges = (ticks = {}) => {
   };
 
   /** Tells whether it is ticked. If so, its `values` are written; an addition is for the caller to make. */
-  const offer = ({ isSafe = false, ...change }) => {
-    const ticked = !ticks[change.excludes] && (ticks[change.key] ?? isSafe);
+  const offer = (change) => {
+    const ticked = isTicked(change, ticks);
     changes.set(change.key, { ...change, ticked });
     if (ticked && change.values) edit(change.record, change.values);
     return ticked;
@@ -75,5 +83,5 @@ export const openChanges = (ticks = {}) => {
     if (importedAs.length > known.length) edit(record, { importedAs });
   };
 
-  return { offer, edit, remember, list: () => ({ changes: [...changes.values()], edits: [...edits.values()] }) };
+  return { offer, edit, remember, list: () => ({ changes: inOrder([...changes.values()]), edits: [...edits.values()] }) };
 };

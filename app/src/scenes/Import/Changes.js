@@ -7,6 +7,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
+import { isTicked } from '../../rules/import/changes';
 import { describeChange } from '../../rules/import/changeWords';
 import { useFormats } from '../../state/core/locale';
 import PagedSection from './PagedSection';
@@ -28,7 +29,7 @@ const Change = ({ change, onChange }) => {
         <Text>
           {Boolean(before) && (
             <>
-              <Text tone={ticked ? 'muted' : undefined} struck={ticked}>
+              <Text tone={ticked ? 'muted' : undefined} struck={ticked && !after.startsWith(before)}>
                 {before}
               </Text>
               {' → '}
@@ -44,7 +45,9 @@ const Change = ({ change, onChange }) => {
 const tickOf = ({ key, excludes }, ticked) => ({ [key]: ticked, ...(excludes && { [excludes]: ticked ? false : undefined }) });
 
 /** What the file would change, old beside new. `onAnswer(index, answer)` parts an event from the item that it was taken for. */
-const Changes = ({ changes, ticks, onChange, onAnswer }) => {
+const Changes = ({ changes: planned, ticks, onChange, onAnswer }) => {
+  // A tick shows at once, while a long file is still being planned again.
+  const changes = planned.map((change) => ({ ...change, ticked: isTicked(change, ticks) }));
   const formats = useFormats();
   // Of a new date and a move, one is enough.
   const tickedKeys = new Set(changes.filter(({ ticked }) => ticked).map(({ key }) => key));

@@ -7,6 +7,7 @@ import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
 import Text from '../../components/Text';
+import { isAboutDate } from '../../rules/import/changes';
 import { plural } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
 import { describeCounts } from './counts';
@@ -17,9 +18,7 @@ const hasWork = (plan) => !isEmpty(plan?.counts);
 
 /** Said before and after the import, as a date that is left as it was may be a wrong one. */
 const DatesLeft = ({ plan }) => {
-  const count = plan.changes.filter(
-    ({ ticked, excludes, field, addition }) => !ticked && !excludes && (['when', 'state'].includes(field) || addition?.values.date)
-  ).length;
+  const count = plan.changes.filter((change) => !change.ticked && !change.excludes && isAboutDate(change)).length;
   return (
     count > 0 && (
       <Notice

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
+import Empty from '../../components/Empty';
 import Popup from '../../components/layout/Popup';
 import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { previewUndo, undoImport, usePastImports } from '../../state/transfer';
 import { useToast } from '../../state/ui/feedback';
 import { describeCounts } from './counts';
@@ -17,11 +20,7 @@ const Question = ({ undo: { id, counts, restored, kept }, onUndone, onClose }) =
   const toast = useToast();
   const going = describeCounts(counts);
   const confirm = async () => {
-    try {
-      await undoImport(id);
-    } finally {
-      onClose();
-    }
+    await undoImport(id).finally(onClose);
     toast('Import undone');
     onUndone?.();
   };
@@ -58,34 +57,42 @@ export const UndoImportButton = ({ id, onUndone }) => {
 };
 
 /** The row in Settings, while there is an import to take back. */
-const UndoImport = () => {
+export const UndoImportSettings = () => {
+  const go = useGo();
   const formats = useFormats();
-  const imports = usePastImports() ?? [];
-  const [isChoosing, setChoosing] = useState(false);
-  const [undo, setUndo] = useState();
-  const ask = async ({ id }) => {
-    setUndo(await previewUndo(id));
-    setChoosing(false);
-  };
-  const [latest] = imports;
+  const [latest] = usePastImports() ?? [];
   if (!latest) return null;
   return (
-    <>
-      <Row
-        icon="undo"
-        title="Undo import"
-        detail={joinParts(latest.name, formats.instant(latest.at))}
-        onPress={() => (imports.length > 1 ? setChoosing(true) : ask(latest))}
-      />
-      {isChoosing && (
-        <Popup title="Undo which import?" onClose={() => setChoosing(false)}>
-          {imports.map((each) => (
-            <Row key={each.id} title={each.name} subtitle={formats.instant(each.at)} detail={describeCounts(each.counts)} onPress={() => ask(each)} />
-          ))}
-        </Popup>
-      )}
+    <Row
+      icon="undo"
+      title="Undo import"
+      detail={joinParts(latest.name, formats.instant(latest.at))}
+      opens="UndoImport"
+      onPress={() => go.open('UndoImport')}
+    />
+  );
+};
+
+const UndoImport = () => {
+  const formats = useFormats();
+  const imports = usePastImports();
+  const [undo, setUndo] = useState();
+  return (
+    <Screen title="Undo import">
+      {imports?.length === 0 && <Empty icon="undo" title="No import to undo" message="The last ten imports made on this device are listed here." />}
+      {imports?.length > 0 && <Text tone="muted">Choose an import to see what would go. What you have worked on since stays.</Text>}
+      {imports?.map(({ id, name, at, counts }) => (
+        <Row
+          key={id}
+          icon="undo"
+          title={name}
+          subtitle={formats.instant(at)}
+          detail={describeCounts(counts)}
+          onPress={async () => setUndo(await previewUndo(id))}
+        />
+      ))}
       {undo && <Question undo={undo} onClose={() => setUndo(undefined)} />}
-    </>
+    </Screen>
   );
 };
 

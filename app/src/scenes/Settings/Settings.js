@@ -16,7 +16,7 @@ import CloudSettings from '../Cloud/CloudSettings';
 import CountingSettings from '../Counting/CountingSettings';
 import DeviceSettings from '../Device/DeviceSettings';
 import HeaderSettings from '../Header/HeaderSettings';
-import UndoImport from '../Import/UndoImport';
+import { UndoImportSettings } from '../Import/UndoImport';
 import LockSettings from '../Lock/LockSettings';
 
 const Link = ({ route, ...row }) => {
@@ -55,7 +55,7 @@ const Settings = () => (
         <Tile icon="calendar-import" title="Import calendar" route="ImportCalendar" />
         <Tile icon="file-export-outline" title="Export everything" route="ExportEverything" />
       </Stack>
-      <UndoImport />
+      <UndoImportSettings />
     </Section>
     <CloudSettings />
     <BackupSettings />
