@@ -1,13 +1,19 @@
+import isObject from 'lodash/isObject';
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import { Refusal } from '../refusal';
 import { describeEntity } from './index';
+
+// Most of a record's fields are empty, and an import checks thousands of records. A list is made afresh for each.
+const whenAbsent = memoize((rule) => rule.safeParse(undefined));
+const parse = (rule, value) => (value === undefined && !isObject(whenAbsent(rule).data) ? whenAbsent(rule) : rule.safeParse(value));
 
 /** Cleaned values, or a Refusal for the first that breaks its rule. With `partial`, only the values given are checked. */
 export const checkValues = (entity, values, { partial = false } = {}) => {
   const { fields } = describeEntity(entity);
   const checked = {};
   for (const [name, rule] of Object.entries(partial ? pick(fields, Object.keys(values)) : fields)) {
-    const { data, error } = rule.safeParse(values[name]);
+    const { data, error } = parse(rule, values[name]);
     if (error) throw new Refusal(error.issues[0].message, name);
     checked[name] = data;
   }

@@ -1,7 +1,6 @@
 // A list's clients and opposing counsel as contacts, one for each person across its cases.
-import pickBy from 'lodash/pickBy';
 import { email as emailRule, LIMITS } from '../entities/fields';
-import { squash } from '../words/text';
+import { fold, squash } from '../words/text';
 import { differences } from './changes';
 import { quoted } from './values';
 
@@ -43,7 +42,7 @@ const agreements = (one, other) =>
 /** A name alone is not enough, as a client's news would go to whoever shares it. */
 const isSamePerson = (person, other) => {
   const agreed = agreements(person, other);
-  return agreed.includes(true) || (!agreed.length && squash(person.role) === squash(other.role));
+  return agreed.includes(true) || (!agreed.length && fold(person.role) === fold(other.role));
 };
 
 const addTo = (map, key, value) => (map.has(key) ? map.get(key).push(value) : map.set(key, [value]));
@@ -68,7 +67,7 @@ function* gather(cases, contacts) {
     let entry = namesakes.find(isAlike) ?? namesakes[0] ?? (isBareClient && alike.length > 1 ? undefined : alike[0]);
     if (!entry && isBareClient) return;
     if (!entry) addTo(byName, name, (entry = { values: { importedAs: [name] }, cases: new Map() }));
-    entry.values = { ...pickBy(person), ...entry.values };
+    entry.values = { ...person, ...entry.values };
     entry.cases.set(legalCase, entry.cases.get(legalCase) || person.role === ROLES.client);
     found.add(entry);
   };

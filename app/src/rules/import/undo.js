@@ -5,6 +5,7 @@
 import difference from 'lodash/difference';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { fieldsOf, isLive } from '../documents/record';
@@ -16,10 +17,13 @@ const ID = /[\da-f]{8}-[\da-f-]{27}/g;
 // When an item is and what became of it. A change to one of these is taken back only while all stand as the import left them.
 const FATE = ['startsAt', 'dueDate', 'lastDate', 'state', 'done'];
 
+const summedOf = memoize((entity) => difference(Object.keys(describeEntity(entity).fields), IMPORT_VALUES).sort());
+
 /** It goes by values and not by who wrote them, so that an edit that was taken back is no work. */
 export const sumOfRecord = (record) => {
-  const names = Object.keys(describeEntity(record.entity).fields).filter((name) => name in record && !IMPORT_VALUES.includes(name));
-  return checksum(JSON.stringify([record.entity, parentIdOf(record), names.sort().map((name) => [name, record[name]])]));
+  const values = [record.entity, parentIdOf(record)];
+  for (const name of summedOf(record.entity)) if (name in record) values.push(name, record[name]);
+  return checksum(JSON.stringify(values));
 };
 
 // A set has no field for a member that it lacks.

@@ -215,9 +215,10 @@ export class Draft {
     for (const slot of vouched) {
       const alreadyVouched = slot.document.edits.some((edit) => edit.values.deleted === false && includesEdit([this.stamp], edit));
       if (!alreadyVouched) this.put(slot, { deleted: false }, exceptDeletions);
-      for (const id of idsAbove(slot)) {
+      const stored = slot.stored ?? toRecord(slot);
+      for (const id of idsAbove({ stored })) {
         const above = await this.slot(id);
-        const isFollowed = isArriving && slot === edited && id !== parentIdOf(slot.stored ?? toRecord(slot));
+        const isFollowed = isArriving && slot === edited && id !== parentIdOf(stored);
         if (above && (isFollowed || isTombstone(above.document))) vouched.add(above);
       }
     }
