@@ -4,6 +4,7 @@
 // It also has a `key`, the title that it is `about`, whether it is `ticked`, and perhaps the key of another that it `excludes`.
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { addDays, daysBetween } from '../calendar/dates';
 import { describeEntity } from '../entities';

@@ -7,6 +7,7 @@ import { isUnimported } from '../../rules/entities/parts/importable';
 import { planUndo } from '../../rules/import/undo';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
+import { requireWhole } from '../sync/position';
 import { BY_ID, selectRecords } from './imports';
 import { inTurns, pause } from './inTurns';
 import { forgetImport, readJournal } from './pastImports';
@@ -42,6 +43,7 @@ const readAround = async (db, { added, changed }) => {
 };
 
 const plan = async (db, id) => {
+  await requireWhole(db);
   const journal = await readJournal(db, id);
   if (!journal) throw new Refusal('This import can no longer be taken back.');
   const records = await readAround(db, journal);

@@ -74,8 +74,11 @@ test('what a later import built on stays, unless that is taken back first', asyn
   expect(await shownIn(other.store)).toEqual([]);
 });
 
+let server;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+
 test('work done meanwhile on another device is not lost', async () => {
-  const server = await startTestServer();
   const account = await createTestAccount(server.url);
   const [a, b] = [await openDevice(await account.signIn()), await openDevice(await account.signIn())];
   const [here, there] = [a, b].map(({ store }) => importerOn(store));
@@ -84,7 +87,6 @@ test('work done meanwhile on another device is not lost', async () => {
   await edit(b.store, (await there.all('hearing')).find(({ date }) => date === '2031-03-18').id, { room: '4B' });
   await here.undo();
   await syncAll(a, b);
-  await server.close();
   for (const { all } of [here, there]) expect([await all('case'), await all('hearing')]).toMatchObject([[{ title: 'Ash' }], [{ room: '4B' }]]);
 });
 
