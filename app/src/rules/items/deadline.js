@@ -8,7 +8,7 @@ import { joinParts } from '../words/text';
 
 const row = ({ item, legalCase }, { formats, today, inDay, inCase }) => ({
   untimed: 'Due',
-  tone: item.done ? 'muted' : (isOverdue(item, today) || (item.critical && (inDay || item.date === today))) && 'danger',
+  tone: item.done ? 'muted' : (isOverdue(item, today) || (item.critical && item.date === today)) && 'danger',
   title: item.description,
   subtitle: !inCase && legalCase?.title,
   detail: joinParts(!inDay && item.time && formats.time(item.time), item.count && describeTie(item, formats)),

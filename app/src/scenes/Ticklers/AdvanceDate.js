@@ -31,22 +31,23 @@ export const AdvanceDateRow = ({ deadline, canChange }) => {
   );
 };
 
-/** For a deadline's form. Switched on, it takes the lead from Settings. */
-export const AdvanceDateSwitch = () => {
-  const { field } = useController({ name: NAME });
-  const usual = useUsualAdvanceDays();
-  const isOn = (field.value ?? null) !== null;
-  return <Chip role="switch" label="Advance date" checked={isOn} onPress={() => field.onChange(isOn ? null : usual)} />;
-};
-
-/** The lead and the day that it gives, while the switch is on. */
+/** For a deadline's form. Switched on, it takes the lead from Settings, and shows the day that this gives. */
 export const AdvanceDateField = ({ caseId }) => {
   const formats = useFormats();
   const court = useCourt(caseId);
-  const [typedLead = null, typedDate] = useWatch({ name: [NAME, 'date'] });
-  if (typedLead === null) return null;
-  const [advanceDays, date] = [leadRule.safeParse(typedLead).data, dateRule.safeParse(typedDate).data];
+  const usual = useUsualAdvanceDays();
+  const { field } = useController({ name: NAME });
+  const typedDate = useWatch({ name: 'date' });
+  const isOn = (field.value ?? null) !== null;
+  const [advanceDays, date] = [leadRule.safeParse(field.value).data, dateRule.safeParse(typedDate).data];
   const hint =
     court && advanceDays && date ? formats.longDate(advanceDateOf({ date, advanceDays }, court)) : 'It needs a number of days, and a due date.';
-  return <TextField name={NAME} label="Days in advance" inputMode="numeric" hint={hint} selectTextOnFocus />;
+  return (
+    <Stack>
+      <Stack row>
+        <Chip role="switch" label="Advance date" checked={isOn} onPress={() => field.onChange(isOn ? null : usual)} />
+      </Stack>
+      {isOn && <TextField name={NAME} label="Days in advance" inputMode="numeric" hint={hint} selectTextOnFocus />}
+    </Stack>
+  );
 };

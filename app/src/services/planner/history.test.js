@@ -136,6 +136,12 @@ test('a reason or an outcome that is taken back stays in History, and search fin
   }
 });
 
+test('a hearing’s History has the date that was withdrawn from its chain', async () => {
+  await act(a, hearingId, (draft, shown) => postponeHearing(draft, shown, { date: '2027-04-12', time: '10:00' }));
+  await a.store.write((draft) => undoPostponement(draft, hearingId));
+  expect(await told(a, hearingId)).toEqual(expect.arrayContaining(['Entered; Date: 2027-04-12 10:00', 'Withdrawn; Status: ~Open~ Withdrawn']));
+});
+
 test('a restore and its Undo add lines and remove none, and a new device gets those of the backup', async () => {
   const file = await saveBackupFile(a.store);
   await a.edit(id, { date: '2027-04-05' });

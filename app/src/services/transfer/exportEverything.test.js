@@ -74,6 +74,20 @@ const AWKWARD = [
   { title: 'Müller, "Bäcker"; 山田', number: '1E+5x' },
 ];
 
+test('History is a table, with the lines of deleted items too', async () => {
+  const caseId = await store.write((draft) => draft.create('case', { title: 'Smith v. Roe' }));
+  const id = await store.write((draft) => draft.create('deadline', { date: '2031-04-01', description: 'Appeal' }, { parentId: caseId }));
+  await store.write(async (draft) => draft.update((await draft.existing(id)).stored, { date: '2031-04-08' }));
+  await store.write((draft) => draft.remove(id));
+  const { table, sheet } = await exportOf(store);
+  expect(table('history')).toMatchObject([
+    { Case: 'Smith v. Roe', What: 'Entered', After: '2031-04-01' },
+    { What: 'Moved', Field: 'Date', Before: '2031-04-01', After: '2031-04-08' },
+    { What: 'Deleted', 'Planner ID': id },
+  ]);
+  expect(await sheet('History')).toHaveLength(4);
+});
+
 test('text that looks like a formula stays text', async () => {
   const store = await openTestStore();
   await addCases(store, AWKWARD.slice(0, 1));
