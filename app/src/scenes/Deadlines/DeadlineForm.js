@@ -26,7 +26,7 @@ import { useToast } from '../../state/ui/feedback';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 import CountFields from '../Counting/CountFields';
 import { PeriodSuggestions } from '../Counting/PeriodChoice';
-import { AdvanceDateField, AdvanceDateSwitch } from '../Ticklers/AdvanceDate';
+import { AdvanceDateField } from '../Ticklers/AdvanceDate';
 import DueDateNotices from './DueDateNotices';
 
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
@@ -48,7 +48,6 @@ const Switches = () => (
     <Stack row>
       <Switch name="isCounted" label="Count" />
       <Switch name="critical" label="Critical" />
-      <AdvanceDateSwitch />
       <Switch name="done" label="Done" />
     </Stack>
     {useWatch({ name: 'critical' }) && (

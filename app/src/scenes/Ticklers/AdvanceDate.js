@@ -3,6 +3,7 @@ import Chip from '../../components/controls/Chip';
 import Toggle from '../../components/controls/Toggle';
 import TextField from '../../components/form/TextField';
 import Row from '../../components/layout/Row';
+import Stack from '../../components/layout/Stack';
 import { advanceDateOf, isAdvanceDone } from '../../rules/deadlines/ticklers';
 import { advanceDays as leadRule, date as dateRule } from '../../rules/entities/fields';
 import { useCourt } from '../../state/closedDays';

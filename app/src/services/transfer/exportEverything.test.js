@@ -75,6 +75,7 @@ const AWKWARD = [
 ];
 
 test('History is a table, with the lines of deleted items too', async () => {
+  const store = await openTestStore();
   const caseId = await store.write((draft) => draft.create('case', { title: 'Smith v. Roe' }));
   const id = await store.write((draft) => draft.create('deadline', { date: '2031-04-01', description: 'Appeal' }, { parentId: caseId }));
   await store.write(async (draft) => draft.update((await draft.existing(id)).stored, { date: '2031-04-08' }));
