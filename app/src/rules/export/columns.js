@@ -22,6 +22,7 @@ const HEADINGS = {
   amountMinor: 'Amount',
   attendeeIds: 'Attendees',
   caseIds: 'Cases',
+  coveredById: 'Covered by',
   currency: 'Currency',
   date: 'Date',
   durationMin: 'Duration (minutes)',
