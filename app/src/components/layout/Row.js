@@ -27,7 +27,7 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
             <Text variant="strong" tone={tone} struck={struck} numberOfLines={terse ? 1 : 3} style={column}>
               {title}
             </Text>
-            {Boolean(subtitle || (across && detail)) && (
+            {Boolean(subtitle || (across && detail && !children)) && (
               <Text variant="detail" tone={tone ?? ink} numberOfLines={terse ? 1 : 2} style={column}>
                 {subtitle}
               </Text>
@@ -37,10 +37,10 @@ const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, 
                 {detail}
               </Text>
             )}
-            {children}
+            {across && children ? <Stack style={COLUMN}>{children}</Stack> : children}
           </Stack>
         </Main>
-        {trailing && <Trailing>{trailing}</Trailing>}
+        {trailing && <Trailing $across={across}>{trailing}</Trailing>}
       </Line>
       {footer && <Footer row>{footer}</Footer>}
     </Card>
@@ -73,6 +73,7 @@ const StillMain = styled.View`
 
 const Trailing = styled.View`
   max-width: 45%;
+  ${({ $across }) => ($across ? 'min-width: 100px; align-items: flex-end;' : '')}
   padding-right: 8px;
 `;
 

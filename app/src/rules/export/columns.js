@@ -37,6 +37,8 @@ const HEADINGS = {
 const FREE_STANDING = ['case', 'contact', 'personalEntry', 'header', 'preferences', 'closedDay', 'deadlineSet', 'device'];
 // Fields that came after their table was released. Their columns come last, so that the others keep their places.
 const LATER_FIELDS = [
+  'coveredById',
+  'acceptedAway',
   'reference',
   'ourSide',
   'stage',

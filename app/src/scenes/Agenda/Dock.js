@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
-  few: { justifyContent: 'flex-start', paddingLeft: 14 },
+  few: { justifyContent: 'flex-start', gap: 16, paddingLeft: 14 },
 });
 
 export default memo(Dock);
