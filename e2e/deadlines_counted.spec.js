@@ -90,7 +90,7 @@ test('service adds its days, the date can be overruled, and the working is kept'
   await working(page).scrollIntoViewIfNeeded();
   await auditScreen(page, 'deadline-count');
   await press(page, 'Save');
-  await row(page, 'Answer').click();
+  await row(page, 'Answer').last().click();
   await expect(working(page)).toContainText(/Mail adds 3 days: Sun, 27 Jun 2027.*Overruled: it is due on Fri, 25 Jun 2027/);
 });
 
@@ -106,7 +106,7 @@ test('an Italian count that runs into August asks whether the suspension applies
   await pick(page, 'It applies');
   await expect(field(page, 'Due date')).toHaveValue('2027-09-14');
   await press(page, 'Save');
-  await expect(row(page, 'Appello')).toContainText('30 days after 15 Jul 2027');
+  await expect(row(page, 'Appello').last()).toContainText('30 days after 15 Jul 2027');
 });
 
 test('a set is written, applied to a hearing with one preview, and taken back with one Undo', async ({ page, openPlanner }) => {
