@@ -21,11 +21,19 @@ export const survivorsOf = (mergedInto) => {
 
 const NAMES_RECORDS = /Ids?$/;
 
+/** It stays or goes with its survivor, which has its rival values too. So only the merge itself can be asked about. */
+const markMerged = (record, survivorId) => {
+  const merge = record.conflicts?.merge;
+  delete record.contested;
+  delete record.conflicts;
+  Object.assign(record, { mergedInto: survivorId }, merge && { conflicts: { merge } });
+};
+
 /** Makes a record name the survivors in place of the records that were merged away. `aliases` keeps what its sets named instead. */
 export const nameSurvivors = (record, survivors) => {
   const survivorOf = (id) => survivors.get(id) ?? id;
   if (survivorOf(record.id) === record.id) delete record.mergedInto;
-  else record.mergedInto = survivorOf(record.id);
+  else markMerged(record, survivorOf(record.id));
 
   for (const name of Object.keys(record).filter((key) => NAMES_RECORDS.test(key))) {
     const named = record[name];

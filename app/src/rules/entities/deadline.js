@@ -38,7 +38,7 @@ export const isTied = (record) => !record.done && Boolean(record.count);
 const writeCount = (values, { formats, related }) => {
   const { from, fromId, start, ...period } = values.count;
   if (from === 'date') return describeWithService(period, formats.date(start));
-  return describeWithService(period, related[fromId] ? `the ${from} of ${formats.moment(related[fromId])}` : `a deleted ${from}`);
+  return describeWithService(period, related[fromId]?.date ? `the ${from} of ${formats.moment(related[fromId])}` : `a deleted ${from}`);
 };
 
 export default {

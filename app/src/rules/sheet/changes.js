@@ -1,10 +1,12 @@
 // The lines of History between two dates. A row of the form 'change' is { time, device, kind, title, caseNumber, subtitle, flags },
 // with what `describeLine` gives.
 import groupBy from 'lodash/groupBy';
+import omit from 'lodash/omit';
 import upperFirst from 'lodash/upperFirst';
 import { wallClockAt } from '../calendar/dates';
 import { describePeriod } from '../calendar/periods';
 import { describeEntity } from '../entities';
+import { SAID_IN } from '../hearings';
 import { describeLine } from '../history/words';
 import { isSample } from '../sample';
 import { titleOf } from '../words/fieldWords';
@@ -18,7 +20,8 @@ const LIMITS =
 const describeChange = (line, { legalCase, related }, formats) => {
   const { item, at, device } = line;
   const kind = upperFirst(describeEntity(item.entity).label);
-  const title = item.entity === 'personalEntry' ? kind : titleOf(item);
+  const isPersonal = item.entity === 'personalEntry';
+  const title = isPersonal ? kind : titleOf(item);
   const itsCase = legalCase ? undefined : related[item.caseId];
   const { date, time } = wallClockAt(at);
   return {
@@ -31,7 +34,7 @@ const describeChange = (line, { legalCase, related }, formats) => {
     caseNumber: isolate(itsCase?.number),
     subtitle: isolate(itsCase?.title),
     flags: isSample(item) ? ['Sample'] : [],
-    ...describeLine(line, { formats, related }),
+    ...describeLine(isPersonal ? { ...line, changes: omit(line.changes, Object.values(SAID_IN)) } : line, { formats, related }),
   };
 };
 

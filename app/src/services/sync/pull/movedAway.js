@@ -18,7 +18,7 @@ const strayDeletionsOf = async (tx, { id, document, stored }) => {
   const deletions = deletionsOf(document);
   const line = deletions.length ? await tx.all(ANCESTORS, [id]) : [];
   if (line.some(({ key }) => !key)) return [];
-  const isMergedMeanwhile = stored.mergedInto && stored.contested;
+  const isMergedMeanwhile = stored.mergedInto && !stored.deletedAt;
   return deletions.filter(({ values: { deleted } }) => (deleted === true ? isMergedMeanwhile : !line.some((above) => above.id === deleted)));
 };
 
