@@ -3,7 +3,12 @@ const SERVICES = 'app/src/services';
 const DOCUMENT = 'app/src/rules/documents/document.js';
 const KEPT = 'keepValues(remote.edits, (edit, field) => ';
 
-const dropping = (field) => [DOCUMENT, KEPT, `${KEPT}field !== '${field}' && `];
+/** Where both sides have written the field, only this device's value stays. */
+const dropping = (field) => [
+  DOCUMENT,
+  KEPT,
+  `${KEPT}!(field === '${field}' && local.edits.some((own) => field in own.values && !hasSeen(remote.seen, own))) && `,
+];
 
 const MUTATIONS = {
   'replace-only-what-was-shown': [`${SERVICES}/store/draft.js`, 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],

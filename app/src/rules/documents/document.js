@@ -10,7 +10,7 @@ import isEmpty from 'lodash/isEmpty';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
-import { documentAsKind, valuesAsKind } from './kinds';
+import { documentAsKind, NEVER_EMPTY, valuesAsKind } from './kinds';
 
 export const DOCUMENT_FORMAT = 2;
 
@@ -46,11 +46,13 @@ const lastParentOf = (document) => (winnerOf(document, 'parent') !== undefined &
 /** An item that has become a personal entry lies under no case. It remembers its last, as another device may hold it to its old kind. */
 export const parentOf = (document) => (kindIn(document) === 'personalEntry' ? undefined : lastParentOf(document));
 
-/** Its edits, newest first, less what only a rival kind could have: no date, no case or, on a personal entry, any. */
+/** Its edits, newest first, less what only a rival kind could have, such as no date or no state. */
 export const standingEdits = (document) => {
   const kind = kindIn(document);
   const isRuledOut = (field, value) =>
-    ({ entity: value === 'todo' && kind !== 'todo', parent: !value || kind === 'personalEntry', dueDate: !value, startsAt: !value })[field] === true;
+    (value === null && NEVER_EMPTY.includes(field)) ||
+    (field === 'parent' && kind === 'personalEntry') ||
+    (field === 'entity' && value === 'todo' && kind !== 'todo');
   return kind ? keepValues(editsNewestFirst(document), (_, field, value) => !isRuledOut(field, value)) : editsNewestFirst(document);
 };
 

@@ -13,6 +13,9 @@ const NAMES = {
 
 const MEANINGS = new Map(Object.values(NAMES).flatMap((names) => names.map((name, meaning) => [name, meaning])));
 
+/** In a kind that has them at all. */
+export const NEVER_EMPTY = ['parent', 'startsAt', 'dueDate', 'state', 'done', 'critical', 'away', 'shared'];
+
 export const WORDS_OF_SOME_KINDS = ['place', 'listNumber', 'outcome', 'postponeReason', 'cancelReason'];
 
 export const titleFieldOf = (entity) => NAMES[entity][MEANINGS.get('title')];

@@ -11,6 +11,8 @@ import { IN_LIST } from '../store/sql';
  * `timeZone` if given, or else in that of the last invitation, or else in the device's.
  */
 export const prepareInvitation = async (store, meeting, { formats, deviceZone, timeZone, toRemoved }) => {
+  // Another device may have edited it while it was still a personal entry of a whole day.
+  if (!meeting.time || !meeting.durationMin) throw new Refusal('Give this meeting a time and a duration first.');
   if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
     throw new Refusal('Your devices disagree on when this meeting is. Settle that in Needs review first.');
   }

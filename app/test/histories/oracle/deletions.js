@@ -17,6 +17,10 @@ export class Deletions {
   moved = new Set();
   merged = new Set();
 
+  constructor(fields) {
+    this.mortal = fields.mortal;
+  }
+
   acted({ before, after }, { removes = [], revives, restores }) {
     if (revives || restores) for (const id of this.gone.keys()) if (after.live.has(id) && !isBack(before.live.get(id))) this.gone.delete(id);
     for (const [id, record] of removes.length ? before.live : []) {
@@ -30,9 +34,12 @@ export class Deletions {
     }
   }
 
-  /** A server that is put back no longer knows of the deletions that it had purged. */
+  /**
+   * A server that is put back no longer knows of the deletions that it had purged. And a purged case in which a device has worked
+   * comes back as that device held it, with one question for the whole.
+   */
   ninetyDaysPassed({ mayRollBack }) {
-    if (mayRollBack) this.gone.clear();
+    for (const [id, { line }] of this.gone) if (mayRollBack || line.slice(1).some((above) => this.mortal.has(above))) this.gone.delete(id);
   }
 
   keepOnlyWhatIsOn(screens) {

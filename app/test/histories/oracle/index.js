@@ -17,7 +17,7 @@ export class Oracle {
   writing = new Writing();
   chains = new Chains();
   fields = new Fields();
-  parts = [this.writing, this.chains, this.fields, new Deletions(), new Doubles(), new Secrets(this.fields), new Lines(this.fields)];
+  parts = [this.writing, this.chains, this.fields, new Deletions(this.fields), new Doubles(), new Secrets(this.fields), new Lines(this.fields)];
 
   /** `action` is { device, before, after, typed: { texts, dates } }. */
   acted(action, meaning) {

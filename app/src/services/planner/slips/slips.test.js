@@ -210,7 +210,7 @@ describe('a change of kind', () => {
     await a.run(giveDate, id, '2027-03-10');
     await b.undo((await b.run(giveDate, id, '2027-03-12')).steps);
     await sync();
-    expect(await listDay(b.store, '2027-03-10')).toMatchObject([{ item: { id, entity: 'deadline' } }]);
+    expect(await listDay(b.store, '2027-03-10')).toMatchObject([{ item: { id, entity: 'deadline', critical: false } }]);
   });
 
   test('to a personal entry gives the case back, when the answer is that it stays a hearing', async () => {
@@ -274,6 +274,14 @@ describe('a merge', () => {
     await b.add('todo', { description: 'Ring the clerk' }, { parentId: caseId });
     await sync();
     expect([await b.cases(), await b.under(otherId, 'todo')]).toMatchObject([[{ judge: 'Okafor J' }], [{ description: 'Ring the clerk' }]]);
+  });
+
+  test('made on both devices, one of which then deletes the survivor, asks about the survivor alone', async () => {
+    const { a, b, sync, caseId, otherId } = await practice();
+    for (const device of [a, b]) await device.merge(otherId, caseId);
+    await b.remove(otherId);
+    await sync();
+    expect([Boolean((await a.get(otherId)).contested), await countReview(a.store)]).toEqual([true, 1]);
   });
 
   test('made both ways leaves one survivor', async () => {
