@@ -1,11 +1,9 @@
 import { backUpNow, listBackups, restoreBackup } from '../../../src/services/backup/cloudBackups';
 import { restoreCopy, undoRestore } from '../../../src/services/backup/restore';
-import { runImport as importCalendar } from '../../../src/services/transfer/calendarImport';
-import { runImport } from '../../../src/services/transfer/caseImport';
 import { openBackupFile, saveBackupFile } from '../../planner';
+import imports from './imports';
 
 const RESTORES = { restores: true };
-const LONDON = { timeZone: 'Europe/London' };
 
 export default {
   backUp: ({ store, device }) => backUpNow(store, device.session).then(() => ({})),
@@ -26,14 +24,5 @@ export default {
     return restoreCopy(store, await openBackupFile(store, world.file)).then(() => RESTORES);
   },
 
-  importCases: async ({ store, text, date }) => {
-    const title = text();
-    const bytes = Buffer.from(`Title,Case number,Hearing date\n${title},CV-${title.slice(5)},${date()}\n`);
-    return runImport(store, { name: 'cases.csv', bytes }, LONDON).then(() => ({}));
-  },
-  importCalendar: ({ store, text, date }) => {
-    const title = text();
-    const event = `BEGIN:VEVENT\nUID:${title}\nSUMMARY:${title}\nDTSTART:${date().replace(/-/g, '')}T100000\nEND:VEVENT`;
-    return importCalendar(store, { name: 'diary.ics', bytes: Buffer.from(`BEGIN:VCALENDAR\n${event}\nEND:VCALENDAR`) }, LONDON).then(() => ({}));
-  },
+  ...imports,
 };
