@@ -70,7 +70,10 @@ const sheetLine = ({ item, legalCase, ...day }, { previous }, formats) => ({
   ]),
   facts: labelled([
     ['For', isolate(legalCase?.client)],
+    ['Our side', isolate(legalCase?.ourSide), { isMinor: true }],
     ['Against', isolate(legalCase?.opposingParty), { isMinor: true }],
+    ['Stage', isolate(legalCase?.stage), { isMinor: true }],
+    ['Our reference', isolate(legalCase?.reference), { isMinor: true }],
     ['Previous', previous[item.id] && describePrevious(previous[item.id], formats, isolate)],
   ]),
   state: !isOpen(item) && describeState(item, formats),

@@ -36,6 +36,14 @@ const weekOf = async (store, period = { from: '2031-03-17', to: '2031-03-23' }) 
 
 const oneCase = (fill) => plannerWith(async (draft) => fill(await openCase(draft, { title: 'Smith v. Roe' }), draft));
 
+test('a hearing comes with its case’s side, stage and reference', async () => {
+  const store = await plannerWith(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Smith v. Roe', reference: 'F-1', ourSide: 'Claimant', stage: 'Appeal' });
+    await draft.create('hearing', { date: DAY }, { parentId });
+  });
+  expect(writeMessage(await sheetOf(store)).text).toContain('Our side: Claimant\nStage: Appeal\nOur reference: F-1');
+});
+
 test('the sheet says all of the day, and nothing of another', async () => {
   const { text } = writeMessage(await sheetOf(await plannerWith(threeItems)));
   expect(text).toBe(`Imogen Hale
