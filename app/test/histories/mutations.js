@@ -18,7 +18,7 @@ const MUTATIONS = {
   'keep-work-whose-case-was-purged': [`${SERVICES}/sync/pull/missing.js`, 'const wanted = await findWanted(tx)', 'const wanted = new Set()'],
   'upload-again-after-a-rollback': [`${SERVICES}/sync/pull/apply.js`, 'pull.epoch !== (await readPosition(tx)).epoch', 'false'],
   'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
-  'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: checkpoint.through', 'since: head'],
+  'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: 0', 'since: head'],
   'tell-a-clone-apart': [`${SERVICES}/store/stamps.js`, 'uuid().slice(0, 6)', '0'],
   'a-fate-is-written-whole': [`${SERVICES}/planner/hearings/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
   'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, '(each) => !isIn(steps, each)', '() => false'],
