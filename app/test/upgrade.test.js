@@ -1,4 +1,5 @@
 // What the earlier releases' own code wrote, wherever it enters today's.
+import { randomBytes } from 'crypto';
 import { join } from 'path';
 import { v4 as uuid } from 'uuid';
 import { PREFERENCES_ID } from '../src/rules/entities/preferences';
@@ -6,7 +7,8 @@ import { listBackups, restoreBackup } from '../src/services/backup/cloudBackups'
 import { restoreCopy } from '../src/services/backup/restore';
 import { listOutOfStep } from '../src/services/planner/deadlines/ties';
 import { countReview } from '../src/services/planner/review';
-import { countUnsent } from '../src/services/sync/position';
+import { countUnsent, readPosition } from '../src/services/sync/position';
+import { readStagedPull } from '../src/services/sync/staging';
 import { createTestAccount, openDevice, syncAll } from './cloud';
 import { recordSync } from './network';
 import { openBackupFile, plainTie, shownIn } from './planner';
@@ -44,7 +46,7 @@ const practiceOn = async (release) => {
     expect((await device.get(caseId)).conflicts.judge.map(({ value }) => value).sort()).toEqual(['Lane J', 'Okafor J']);
     expect([await countReview(device.store), await listOutOfStep(device.store)]).toEqual([1, []]);
   };
-  return { a, b, caseId, hearingId, deadlineId, expectWhole, fresh: await openDevice(await signIn()) };
+  return { a, b, open, caseId, hearingId, deadlineId, expectWhole, fresh: await openDevice(await signIn()) };
 };
 
 describe.each(RELEASES)('from $version', (release) => {
@@ -97,12 +99,56 @@ describe.each(RELEASES)('from $version', (release) => {
   });
 });
 
-release110.test('a checkpoint of 1.1.0 opens on a new device', async () => {
-  const { a, fresh, expectWhole } = await practiceOn(release110);
+/** The checkpoint has several parts, as its notes do not compress, and several pages of rows follow it. */
+const practiceWithCheckpoint = async () => {
+  const practice = await practiceOn(release110);
+  const { a, caseId, expectWhole } = practice;
+  const addNote = (text) => a.add('note', { parentType: 'case', text }, { parentId: caseId });
+  const deletedId = await addNote('Wrong case');
+  for (let count = 0; count < 8; count++) await addNote(randomBytes(45000).toString('base64'));
   await release110.code().leaveCheckpointIfDue(a.store, a.session, { ...(await a.sync()), worthwhile: 1 });
+  await a.remove(deletedId);
+  for (let count = 0; count < 7; count++) await addNote(`Later ${count}`);
+  await a.sync();
+
+  const expectLevel = async (device) => {
+    const { store } = await a.upgrade();
+    await expectWhole(device);
+    expect([await shownIn(device.store), (await readPosition(device.store)).lacking]).toEqual([await shownIn(store), undefined]);
+    await store.close();
+  };
+  return { ...practice, expectLevel };
+};
+
+release110.test('a new device passes over a checkpoint of 1.1.0, whose end it could not verify, and pulls the rows', async () => {
+  const { fresh, expectLevel } = await practiceWithCheckpoint();
   const { requests } = await recordSync(fresh);
-  expect(requests.filter(({ url }) => url.startsWith('/sync/checkpoint/'))).not.toEqual([]);
-  await expectWhole(fresh);
+  expect(requests.filter(({ url }) => url.startsWith('/sync/checkpoint/'))).toEqual([]);
+  await expectLevel(fresh);
+});
+
+describe.each([
+  ['between its parts', ({ checkpoint }) => checkpoint.staged < checkpoint.parts],
+  ['in the rows that follow it', ({ checkpoint, since, isComplete }) => since > checkpoint.through && !isComplete],
+  ['while it is saved', ({ done }) => done > 0],
+])('a checkpoint’s download that 1.1.0 left %s', (_, isThere) => {
+  release110.test('does not pass for whole after the update, and ends whole', async () => {
+    const { open, expectLevel } = await practiceWithCheckpoint();
+    const old = await open();
+    const { transaction } = old.store;
+    old.store.transaction = async (...inputs) => {
+      const pull = await readStagedPull(old.store);
+      if (pull && isThere(pull)) throw new Error('Killed');
+      return transaction(...inputs);
+    };
+    await expect(old.sync()).rejects.toThrow('Killed');
+
+    const upgraded = await old.upgrade();
+    expect((await readPosition(upgraded.store)).lacking).toBeDefined();
+    await upgraded.sync();
+    await expectLevel(upgraded);
+    await upgraded.store.close();
+  });
 });
 
 release110.test('a deadline that is now counted earlier is out of step at the first launch, on its old date', async () => {

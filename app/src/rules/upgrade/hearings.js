@@ -3,14 +3,16 @@ import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import { SETTING } from '../hearings/links';
 
-const upgraded = (values, isFirst) => ({
+const upgraded = ({ values, at }, isFirst) => ({
   // Release 1.0.0, which writes `undone: false`, stores no link to a next hearing: see services/upgrade/nextHearings.js.
   ...(isFirst && values.undone === false && !values.previousId && { afterId: null }),
   ...omit(values, 'undone', 'tookOver'),
+  // A date that was taken back is deleted, and its leader has copies of its notes. It stays so, out of Recently deleted.
+  ...(values.undone && values.deleted && { undoneAt: at }),
   ...(values.previousId && { notInherited: SETTING }),
 });
 
 export const upgradeHearing = (document) => {
-  const edits = document.edits.map((edit) => ({ ...edit, values: upgraded(edit.values, edit.at === document.createdAt) }));
+  const edits = document.edits.map((edit) => ({ ...edit, values: upgraded(edit, edit.at === document.createdAt) }));
   return { ...document, edits: edits.filter(({ values }) => !isEmpty(values)) };
 };

@@ -1,5 +1,5 @@
-// The one upgrade from format 1, which releases 1.0.0 and 1.1.0 wrote. It runs wherever such data enters: the store, pulled rows,
-// checkpoints and snapshots. It is no edit: each value stays in the edit that wrote it, so devices that each upgrade a copy agree.
+// The one upgrade from format 1, which releases 1.0.0 and 1.1.0 wrote. It runs wherever such data enters: the store, pulled rows
+// and snapshots. It is no edit: each value stays in the edit that wrote it, so devices that each upgrade a copy agree.
 import identity from 'lodash/identity';
 import { DOCUMENT_FORMAT, newDocument } from '../documents/document';
 import { documentFromText, documentToText, formatOfText } from '../documents/documentText';

@@ -4,10 +4,10 @@ import { loadSlots, selectSlots } from '../store/slots';
 import { readPosition } from '../sync/position';
 import { getRecords } from './records';
 
-// During a download a parent may still be to come. Otherwise one that is missing has been purged. What went with Undo import
-// was never the user's.
+// During a download a parent may still be to come. Otherwise one that is missing has been purged. What went because the
+// step that made it was taken back, the user never deleted.
 const outermost = (isDownloading) => `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('preferences', 'device')
-    AND deletedAt IS NOT data ->> 'importUndoneAt'
+    AND deletedAt IS NOT data ->> 'undoneAt'
     AND (parentId IS NULL OR coalesce((SELECT deletedAt IS NULL FROM records WHERE id = gone.parentId), ${isDownloading}))
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 

@@ -3,10 +3,14 @@ import attachments from './schema/attachments';
 import backup from './schema/backup';
 import device from './schema/device';
 import records, { recordsStep2 } from './schema/records';
-import sync, { syncStep2 } from './schema/sync';
+import sync, { syncStep2, syncStep3 } from './schema/sync';
 
 // Step n takes a store from version n - 1 to n. A released step never changes: add another.
-const STEPS = [[...records, ...sync, ...backup, ...device], [...recordsStep2, ...syncStep2], [...attachments]];
+const STEPS = [
+  [...records, ...sync, ...backup, ...device],
+  [...recordsStep2, ...syncStep2],
+  [...attachments, ...syncStep3],
+];
 
 /** The tables that hold what cannot be derived. */
 export const KEPT_TABLES = STEPS.flat().flatMap((statement) => statement.match(/^CREATE TABLE (\w+)/)?.[1] ?? []);

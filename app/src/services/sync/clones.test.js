@@ -97,4 +97,9 @@ release100.test('the edits that a store of 1.0.0 and its clone left unsent both 
   }
   await syncAll(...upgraded);
   await expectBothRooms(upgraded, hearingId);
+
+  await upgraded[1].edit(hearingId, { purpose: 'Trial' });
+  await syncAll(upgraded[1], upgraded[0]);
+  const names = 'SELECT name FROM meta UNION SELECT name FROM sqlite_schema';
+  expect(await upgraded[0].store.all(names)).not.toContainEqual({ name: 'issuedSeqs' });
 });

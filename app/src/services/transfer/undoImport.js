@@ -75,7 +75,7 @@ export const undoImport = (store, id) =>
     async (draft) => {
       const { removed, restored, outcome } = await plan(draft, id);
       await inSteps(draft, removed, async ({ record, rootId }) =>
-        draft.put(await draft.existing(record.id), { deleted: record.id === rootId || rootId, importUndoneAt: draft.stamp.at }, () => true)
+        draft.put(await draft.existing(record.id), { deleted: record.id === rootId || rootId, undoneAt: draft.stamp.at }, () => true)
       );
       await inSteps(draft, restored, ({ record, fields }) => draft.replaceShown(record, fields));
       await forgetImport(draft, id);

@@ -11,6 +11,7 @@ import { listNotePreviews } from '../planner/notes';
 import { listChildren } from '../planner/records';
 import { countReview, listReview } from '../planner/review';
 import { keepValue } from '../planner/reviewAnswers';
+import { listDeleted } from '../planner/trash';
 
 let server;
 beforeAll(async () => {
@@ -129,16 +130,26 @@ describe.each(RELEASES)('after $version', (release) => {
     await upgraded.store.close();
   });
 
-  release.test('an emptied room stays empty, and the note of a date that was taken back shows once', async () => {
+  release.test('an emptied room stays empty, and a date that was taken back is not in Recently deleted, so its note shows once', async () => {
     const { old, hearingsOn, play, upgrade } = await account(release);
     await play(old, [postpone('04-07'), edit({ room: '' }), postpone('04-14'), edit({ notes: 'Bring the plan' }), takeBack]);
-    const [upgraded] = await upgrade();
+    await syncAll(old);
+    const [upgraded, fresh] = await upgrade();
+    for (const { store } of [upgraded, fresh]) expect(await listDeleted(store, 9)).toEqual([]);
     const hearings = await hearingsOn(upgraded);
     expect(hearings.map(({ room, purpose }) => [room, purpose])).toEqual([
       ['4B', 'Trial'],
       [undefined, 'Trial'],
     ]);
     expect((await listNotePreviews(upgraded.store, { parentId: hearings[1].id, limit: 9 })).items).toMatchObject([{ text: 'Bring the plan' }]);
+    await upgraded.store.close();
+  });
+
+  release.test('a date that the user deleted is in Recently deleted, though an earlier one was taken back', async () => {
+    const { old, play, upgrade } = await account(release);
+    await play(old, [postpone('04-07'), takeBack, postpone('04-14'), (app, draft, shown) => draft.remove(shown.id)]);
+    const [upgraded] = await upgrade();
+    expect(await listDeleted(upgraded.store, 9)).toMatchObject([{ record: { date: '2027-04-14' } }]);
     await upgraded.store.close();
   });
 });

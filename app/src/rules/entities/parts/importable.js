@@ -4,13 +4,14 @@ import { optional } from '../fields';
 const importFields = {
   // The rows or events that it came from, so that they are known again whatever is edited.
   importedAs: optional(z.array(z.string())),
-  importUndoneAt: optional(z.number()),
+  // When it was deleted by taking back the step that made it.
+  undoneAt: optional(z.number()),
 };
 
 export const IMPORT_VALUES = Object.keys(importFields);
 
 /** Whether it went with Undo import, and so counts as never having been there. */
-export const isUnimported = ({ deletedAt, importUndoneAt }) => Boolean(deletedAt) && deletedAt === importUndoneAt;
+export const isUnimported = ({ deletedAt, undoneAt }) => Boolean(deletedAt) && deletedAt === undoneAt;
 
 /** For a kind of record that an import makes. Items of the agenda can be looked up by their events. */
 export const importable = ({ fields, quiet = [], lookups = () => [], ...description }) => ({

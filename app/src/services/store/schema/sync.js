@@ -3,7 +3,6 @@ export default [
   // `parked` says why it is not being sent.
   `CREATE TABLE changeLog (key INTEGER PRIMARY KEY, rank INTEGER NOT NULL, seq INTEGER NOT NULL, createdAt INTEGER NOT NULL, parked TEXT)`,
   `CREATE INDEX changeLogInOrder ON changeLog (parked, rank)`,
-  // Only release 1.0.0 adds to it: see upgrade/clones.js.
   `CREATE TABLE issuedSeqs (seq INTEGER PRIMARY KEY)`,
 
   // The pages of a pull that is under way, unsealed.
@@ -19,4 +18,11 @@ export const syncStep2 = [
   `DROP TABLE keysOnServer`,
   // While a pull from 0 is applied: the local records that it has not brought yet.
   `CREATE TABLE unconfirmed (id TEXT PRIMARY KEY) WITHOUT ROWID`,
+];
+
+export const syncStep3 = [
+  // They matter only to edits that are still unsent: see upgrade/clones.js.
+  `INSERT INTO meta SELECT 'issuedSeqs', (SELECT json_group_array(seq) FROM issuedSeqs)
+     WHERE EXISTS (SELECT 1 FROM issuedSeqs) AND EXISTS (SELECT 1 FROM changeLog)`,
+  `DROP TABLE issuedSeqs`,
 ];
