@@ -40,7 +40,7 @@ module.exports = {
     'import/named': 'error',
     'import/default': 'error',
     'import/no-duplicates': 'error',
-    'import/no-unresolved': ['error', { commonjs: true, ignore: ['^[^.]'] }],
+    'import/no-unresolved': ['error', { commonjs: true, ignore: ['^[^.]', '/digests.json$'] }],
   },
   overrides: [
     { files: ['*.js', '*.mjs'], parser: 'espree', parserOptions: { sourceType: 'module', ecmaVersion: 'latest', ecmaFeatures: { jsx: true } } },

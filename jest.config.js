@@ -1,3 +1,5 @@
+require('./scripts/helpers/digests').writeDigests();
+
 const SHIPPED_AS_SOURCE = [
   '@react-native[^/]*',
   'react-native[^/]*',

@@ -1,6 +1,10 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { watchDigests, writeDigests } = require('../scripts/helpers/digests');
+
+writeDigests();
+if (process.argv.includes('start')) watchDigests();
 
 // npm hoists most of the workspace's packages above the app, where Metro does not look by itself.
 const packageFolders = ['node_modules', '../node_modules']

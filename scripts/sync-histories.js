@@ -6,6 +6,7 @@ const path = require('path');
 const { parseArgs } = require('util');
 const { dependencies } = require('../package.json');
 const { MUTATIONS } = require('../app/test/histories/mutations');
+const { writeDigests } = require('./helpers/digests');
 
 const ROOT = path.join(__dirname, '..');
 const LEFT_TO_NODE = [...Object.keys(dependencies), 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
@@ -27,6 +28,7 @@ const seedingIds = { resolveId: (name, importer) => (name === 'uuid' && importer
 const bundle = async (mutation) => {
   const { build } = await import('rolldown');
   const file = path.join(ROOT, `build/node/histories-${process.pid}.cjs`);
+  writeDigests();
   await build({
     input: path.join(ROOT, 'app/test/histories/run.js'),
     platform: 'node',

@@ -1,5 +1,6 @@
 const { execFileSync } = require('child_process');
 const path = require('path');
+const { writeDigests } = require('../../scripts/helpers/digests');
 
 const ROOT = path.join(__dirname, '../..');
 const LEFT_TO_NODE = ['@photostructure/sqlite', 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
@@ -9,6 +10,7 @@ const LEFT_TO_NODE = ['@photostructure/sqlite', 'axios', 'fast-check', 'libsodiu
  * The entry must import nothing that needs React Native.
  */
 const bundleForNode = (entry) => {
+  writeDigests();
   const file = path.join(ROOT, 'build/node', `${path.relative(ROOT, entry).replace(/\W/g, '-')}.cjs`);
   const options = ['--platform', 'node', '--format', 'cjs', '--no-codeSplitting', '--external', LEFT_TO_NODE.join(), '--file', file];
   options.push('--transform.define', 'requestIdleCallback:setImmediate');

@@ -1,7 +1,13 @@
+import { createRequire } from 'node:module';
 import react from '@vitejs/plugin-react';
 import { transform } from 'oxc-transform-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+
+// Required, as Vite would bundle an import into this file, where it could not find the project.
+const { watchDigests, writeDigests } = createRequire(import.meta.url)('../../scripts/helpers/digests');
+
+const digests = { name: 'digests', buildStart: writeDigests, configureServer: watchDigests };
 
 const extensions = ['.web.js', '.web.mjs', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -49,7 +55,7 @@ const offline = VitePWA({
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  plugins: [compileOurFiles, react(), offline],
+  plugins: [digests, compileOurFiles, react(), offline],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

@@ -1,11 +1,12 @@
 import styled from 'styled-components/native';
 import { useAccount } from '../state/cloudAccount';
-import { keepWhatIsHere } from '../state/download';
+import { keepWhatIsHere, useIsUpdating } from '../state/download';
 import { useAsk } from '../state/ui/feedback';
 import Button from './controls/Button';
 import Notice from './Notice';
 
-const UNDER_WAY = 'Still downloading your planner. Some of it is not here yet.';
+const DOWNLOADING = 'Still downloading your planner. Some of it is not here yet.';
+const UPDATING = 'Finishing the update. The coming days are ready. The rest, and anything that you save, will follow shortly.';
 const STOPPED = 'Some of your planner was never downloaded. Sign in to get the rest.';
 
 const GIVE_UP = {
@@ -18,11 +19,13 @@ const GIVE_UP = {
 const DownloadNotice = () => {
   const account = useAccount();
   const ask = useAsk();
-  const isStopped = account === null || Boolean(account?.refused);
+  const isUpdating = useIsUpdating();
+  const isStopped = !isUpdating && (account === null || Boolean(account?.refused));
+  const underWay = isUpdating ? UPDATING : DOWNLOADING;
   const giveUp = async () => (await ask(GIVE_UP)) && keepWhatIsHere();
   return (
     <Margin>
-      <Notice tone="warning" message={isStopped ? STOPPED : UNDER_WAY}>
+      <Notice tone="warning" message={isStopped ? STOPPED : underWay}>
         {isStopped && <Button compact label="Go on without it" onPress={giveUp} />}
       </Notice>
     </Margin>

@@ -8,6 +8,7 @@ const vm = require('node:vm');
 const babel = require('@babel/core');
 const { DatabaseSync } = require('@photostructure/sqlite');
 const { build } = require('rolldown');
+const { writeDigests } = require('../../../scripts/helpers/digests');
 
 const PROGRAM = { darwin: 'osx-bin/hermes', linux: 'linux64-bin/hermes', win32: 'win64-bin/hermes.exe' }[process.platform];
 const HERMES = path.join(path.dirname(require.resolve('hermes-engine-cli/package.json')), PROGRAM);
@@ -30,6 +31,7 @@ const standInFor = (id, importer) => (STAND_INS[id] === importer ? null : STAND_
 
 /** One script, with the packages' entry points that Metro would choose. */
 const bundle = async (source) => {
+  writeDigests();
   const { output } = await build({
     input: 'entry',
     write: false,

@@ -117,7 +117,7 @@ const includeFollowersOfNewKinds = async (tx, changes, include) => {
   if (ids.length) await include((await tx.all(`SELECT id ${FOLLOWERS}`, [JSON.stringify(ids)])).map(({ id }) => id));
 };
 
-export const linkHearings = async (tx, changes, include) => {
+const link = async (tx, changes, include) => {
   await includeFollowersOfNewKinds(tx, changes, include);
   if (!changes.some(isHearing)) return;
   const moved = changes.filter((change) => isHearing(change) && placeOf(change.before) !== placeOf(change.after));
@@ -132,3 +132,5 @@ export const linkHearings = async (tx, changes, include) => {
     if (isWithdrawn(node.hearing)) markWithdrawn(node);
   }
 };
+
+export default { link };

@@ -3,10 +3,6 @@ import { deletionsOf, includesEdit } from '../../rules/documents/document';
 import { isLater, isUndated, isWithdrawn } from '../../rules/hearings';
 import { chainedTo, inheritedFrom, leaderIdOf, SETTING } from '../../rules/hearings/links';
 import { Refusal } from '../../rules/refusal';
-import { linkHearings } from './hearingLinks';
-import watchList from './watchList';
-
-export default { ...watchList, link: linkHearings };
 
 /** The link of a deleted hearing once it is back. Where its leader has gone another way since, it is a hearing of its own. */
 const linkOnReturn = async (draft, hearing) => {

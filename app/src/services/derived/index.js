@@ -5,21 +5,28 @@
 //                               It may give `finish(change)`, for the records that a later link includes.
 //   update(tx, changes)         runs after the rows are written, in the order of the list below
 // A change is { key, id, entity, before, after }. Either record may be missing or deleted, and records arrive in any order.
-// None of this needs a migration: see store/rebuild.js.
+// None of this needs a migration: see store/rebuild.js. Each default import here gets a digest under its name.
 import nextHearings from '../upgrade/nextHearings';
 import agenda from './agenda';
 import deadlines from './deadlines';
-import hearings, { hearingWriteRules } from './hearings';
+import hearingLinks from './hearingLinks';
+import { hearingWriteRules } from './hearings';
 import history from './history';
-import ledger from './ledger';
 import lookups from './lookups';
 import merges from './merges';
 import records from './records';
 import reminders from './reminders';
 import search from './search';
-import tallies from './tallies';
+import totals from './totals';
+import watchList from './watchList';
 
-export const DERIVATIONS = [records, merges, agenda, lookups, history, search, reminders, ledger, tallies, nextHearings, hearings, deadlines];
+/** The links, and the tables that any derivation may read. If one of these changes, everything is rebuilt. */
+const GROUND = { records, merges, nextHearings, hearingLinks, lookups };
+
+/** Each reads only the ground and its own tables, and so can be rebuilt alone. */
+export const TABLES = { agenda, history, search, reminders, totals, watchList, deadlines };
+
+export const DERIVATIONS = { ...GROUND, ...TABLES };
 
 const USUAL_RULES = {
   /** `(record)` gives the id of a sibling that this one carries on from. Like a parent, it cannot stay deleted while this one is live. */

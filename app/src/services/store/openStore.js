@@ -15,17 +15,20 @@ const PRAGMAS = [
   // What a large transaction made the log grow to is given back.
   'journal_size_limit = 4200000',
   'synchronous = FULL',
+  // On Apple's systems a plain fsync stops at the drive's cache. Elsewhere this has no effect.
+  'fullfsync = ON',
   'cache_size = -24000',
 ];
 
 /**
  * The planner's store on one SQLite connection ({ all, close, vault }). `onProgress` hears `{ done, total }` if it has to be rebuilt first.
+ * Once a rebuild has made the coming days, `onReadable` gets a store that can be read at once, and whose transactions wait for the rest.
  * History calls this device by its `deviceLabel` until it has a name in an account.
  *
  * Reads on the store itself never wait, so they can see a transaction that is still open; listeners hear of its end, even a
  * rollback, and read again. Whatever must not act on uncommitted rows reads inside `transaction`.
  */
-export const openStore = async (connection, { now = Date.now, onProgress = () => {}, deviceLabel } = {}) => {
+export const openStore = async (connection, { now = Date.now, onProgress = () => {}, onReadable, deviceLabel } = {}) => {
   const reader = { ...readerOn(connection), stint: beginStint({}), deviceLabel };
   const listeners = new Set();
   const inTurn = oneAtATime();
@@ -93,10 +96,15 @@ export const openStore = async (connection, { now = Date.now, onProgress = () =>
     close: () => enqueue(connection.close),
   };
 
-  try {
+  const readable = { ...reader, now, subscribe: store.subscribe, transaction: (...args) => opening.then(() => transaction(...args)) };
+  const open = async () => {
     for (const pragma of PRAGMAS) await connection.all(`PRAGMA ${pragma}`);
     await migrate(store);
-    await rebuildIfOutdated(store, onProgress);
+    await rebuildIfOutdated(store, { onProgress, onCurrent: () => onReadable?.(readable) });
+  };
+  const opening = open();
+  try {
+    await opening;
   } catch (error) {
     await connection.close();
     throw error;

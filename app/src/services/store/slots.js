@@ -9,9 +9,10 @@ import { DERIVATIONS, writeRulesOf } from '../derived';
 import { forRows, IN_LIST } from './sql';
 import { beginStint } from './stamps';
 
-/** Slots from a clause on `records`, tombstones included. */
-export const selectSlots = async (db, clause, params) =>
-  (await db.all(`SELECT key, id, entity, version, data, document FROM records ${clause}`, params)).map((row) => ({
+const [LINKS, UPDATES] = ['link', 'update'].map((step) => Object.values(DERIVATIONS).flatMap((derivation) => derivation[step] ?? []));
+
+const slotsFrom = async (db, source, params) =>
+  (await db.all(`SELECT key, id, entity, version, data, document FROM ${source}`, params)).map((row) => ({
     key: row.key,
     id: row.id,
     entity: row.entity,
@@ -20,17 +21,22 @@ export const selectSlots = async (db, clause, params) =>
     stored: JSON.parse(row.data),
   }));
 
+/** Slots from a clause on `records`, tombstones included. */
+export const selectSlots = (db, clause, params) => slotsFrom(db, `records ${clause}`, params);
+
 export const loadSlots = async (db, ids) => (ids.length ? selectSlots(db, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]) : []);
 
-/** Calls `visit` with the slots that meet `condition`, a few hundred at a time. */
-export const forSlots = async (db, condition, params, visit) => {
+/** Calls `visit` with the slots of `table` that meet `condition`, a few hundred at a time. */
+export const forSlotsIn = async (db, table, condition, params, visit) => {
   for (let after = 0; ;) {
-    const slots = await selectSlots(db, `WHERE key > ? AND ${condition} ORDER BY key LIMIT 200`, [after, ...params]);
+    const slots = await slotsFrom(db, `${table} WHERE key > ? AND ${condition} ORDER BY key LIMIT 200`, [after, ...params]);
     if (!slots.length) return;
     await visit(slots);
     after = slots[slots.length - 1].key;
   }
 };
+
+export const forSlots = (db, ...rest) => forSlotsIn(db, 'records', ...rest);
 
 /** These slots and their descendants. */
 export const selectFamily = async (db, roots) => {
@@ -119,7 +125,7 @@ const applyChanges = async (tx, given) => {
       linked.push(change);
     }
   };
-  for (const { link } of DERIVATIONS) if (link) finishers.push(await link(tx, linked, include));
+  for (const link of LINKS) finishers.push(await link(tx, linked, include));
   const isGiven = new Set(given);
   const changes = linked.filter((change) => isGiven.has(change) || !isEqual(change.before, change.after));
 
@@ -129,7 +135,7 @@ const applyChanges = async (tx, given) => {
   );
   await insertRows(tx, added);
   await updateRows(tx, existing);
-  for (const { update } of DERIVATIONS) if (update) await update(tx, changes);
+  for (const update of UPDATES) await update(tx, changes);
   for (const { slot, entity, after } of changes) {
     slot.stored = after;
     tx.announce(entity, slot.id);

@@ -1,15 +1,16 @@
 // A checkpoint is the account's live rows as they stood at one version, compressed and then sealed, for a new device to start from.
-// It comes in three stages: the current cases, which hold all the days from some weeks ago on; the past; and the rest.
+// It comes in the stages of store/stages.js.
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { v4 as uuid } from 'uuid';
-import { DAY_MS, HOUR_MS } from '../../rules/calendar/milliseconds';
+import { HOUR_MS } from '../../rules/calendar/milliseconds';
 import { CloudError } from '../cloud/http';
 import { countRecords } from '../planner/records';
 import { letOthersRun } from '../platform/letOthersRun';
 import { readMeta, writeMeta } from '../store/meta';
+import { firstCurrentDay, STAGE, WITH_PAST } from '../store/stages';
 import { inBlocks, REDOABLE, ROWS_A_BLOCK } from '../store/steps';
 import { movePosition, readPosition } from './position';
 import { readPart, toFrame, toPart } from './pull/blocks';
@@ -21,7 +22,6 @@ const LAST_LOOK = 'checkpointLookedAt';
 const WORTH_A_CHECKPOINT = 2000;
 const MOST_BEHIND = 15000;
 const BYTES_A_PART = 100000;
-const DAYS_BACK = 45;
 
 /** The server forgets a checkpoint that is replaced. */
 const unlessMissing = (error) => (error.status === 404 ? undefined : Promise.reject(error));
@@ -58,12 +58,9 @@ export const stageCheckpoint = async ({ store, wire, onProgress }, start) => {
 const isLevel = async (tx) => (await tx.get('SELECT NOT EXISTS (SELECT 1 FROM changeLog) AND NOT EXISTS (SELECT 1 FROM keptAside) AS level')).level;
 
 // A case lies together, which is how its rows are indexed, with the later hearing of a chain before the earlier.
-const KEYS_OF_STAGE = `
-  WITH past AS MATERIALIZED (
-    SELECT id FROM live WHERE entity = 'case' AND status = 'archived' EXCEPT SELECT caseId FROM agenda WHERE day >= ?)
+const KEYS_OF_STAGE = `${WITH_PAST}
   SELECT json_group_array(key) AS keys FROM (
-    SELECT key FROM records WHERE deletedAt IS NULL
-      AND iif(entity IN ('note', 'ledgerEntry', 'contact'), 2, coalesce(parentId, id) IN past) = ?
+    SELECT key FROM records WHERE deletedAt IS NULL AND ${STAGE} = ?
     ORDER BY coalesce(parentId, id), parentId, entity, sortKey DESC, key)`;
 
 const requireLevel = async (tx) => {
@@ -80,7 +77,7 @@ const readRows = async (tx, keys) => {
 /** Tombstones are left out, as the server could not purge them from it. A new device pulls them as rows. */
 export const uploadCheckpoint = async (store, wire, { epoch, head: through, now }, live) => {
   const checkpoint = { id: uuid(), epoch, through, live };
-  const wholeFrom = new Date(now - DAYS_BACK * DAY_MS).toISOString().slice(0, 10);
+  const wholeFrom = firstCurrentDay(now);
   let [frames, part, sent] = [[], 0, undefined];
   const send = async (last) => {
     await Promise.all([sent?.reply, letOthersRun()]);

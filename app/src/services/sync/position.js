@@ -5,6 +5,7 @@ import { Refusal } from '../../rules/refusal';
 import { readMeta, writeMeta } from '../store/meta';
 
 const POSITION = 'syncPosition';
+const REBUILD = 'rebuild';
 const NOWHERE = { epoch: null, known: 0, since: 0, syncedAt: null, lacking: undefined, wholeFrom: undefined };
 
 /** Announced when the position or the ChangeLog changes without a record changing. */
@@ -12,8 +13,21 @@ export const SYNC_TOPIC = 'sync';
 
 export const readPosition = async (db) => (await readMeta(db, POSITION)) ?? NOWHERE;
 
-/** Whether a download has yet to bring anything. */
-export const isPartial = async (db) => Boolean((await readPosition(db)).lacking);
+/** How far a rebuild has come, if one is under way. It says what is `lacking` as a position does. */
+export const readRebuild = (db) => readMeta(db, REBUILD);
+
+export const writeRebuild = async (tx, rebuild) => {
+  await writeMeta(tx, REBUILD, rebuild);
+  tx.announce(SYNC_TOPIC);
+};
+
+/** What has yet to bring some of the planner: an 'update', a 'download', or null. */
+export const whyPartial = async (db) => {
+  const [rebuild, { lacking }] = await Promise.all([readRebuild(db), readPosition(db)]);
+  return (rebuild && 'update') ?? (lacking && 'download') ?? null;
+};
+
+export const isPartial = async (db) => Boolean(await whyPartial(db));
 
 const notYetWhole = () => new Refusal('This device has not downloaded all of your planner yet. Let sync finish, then try again.');
 
@@ -28,10 +42,10 @@ export const requireAllUnder = async (db, id) => {
   if (lacking && !syncedAt && (await db.get('SELECT 1 FROM records WHERE id = ? AND version > 0', [id]))) throw notYetWhole();
 };
 
-/** Whether a download has yet to bring items of some day from `date` on. */
+/** Whether a download or a rebuild has yet to bring items of some day from `date` on. */
 export const lacksDaysFrom = async (db, date) => {
-  const { lacking, wholeFrom } = await readPosition(db);
-  return lacking === 'items' && !(date >= wholeFrom);
+  const places = await Promise.all([readRebuild(db), readPosition(db)]);
+  return places.some((place) => place?.lacking === 'items' && !(date >= place.wholeFrom));
 };
 
 export const movePosition = async (tx, changes) => {

@@ -6,7 +6,8 @@ import { KINDS_WITH_HISTORY } from '../../rules/history/lines';
 import { isSound } from '../attachments/carrying';
 import { readFile } from '../attachments/sealedFiles';
 import { countRecords } from '../planner/records';
-import { forSlots } from '../store/slots';
+import { whileFrozen } from '../store/frozen';
+import { forSlotsIn } from '../store/slots';
 import { IN_LIST } from '../store/sql';
 import { requireWhole } from '../sync/position';
 import { inTurns, pause } from './inTurns';
@@ -14,12 +15,14 @@ import { inTurns, pause } from './inTurns';
 const RECORDS_A_READ = 250;
 const BYTES_AN_APPEND = 2 ** 17;
 
-const IN_ORDER = 'SELECT data FROM json_each(?) wanted CROSS JOIN records ON records.key = wanted.value ORDER BY wanted.key';
+const readInOrder = (store, view, keys) =>
+  store.all(`SELECT data, sortKey, id FROM ${view} WHERE key ${IN_LIST} ORDER BY sortKey, id`, [JSON.stringify(keys)]);
 
 const IS_NOT_MERGED = `key NOT IN (SELECT key FROM merges JOIN records USING (id) WHERE parentId IS NOT NULL)`;
 
 /** The keys of each entity's live records, in the order of its lists. */
 const listKeys = async (db) => {
+  await requireWhole(db);
   const rows = await db.all(`SELECT entity, json_group_array(key ORDER BY sortKey, id) AS keys FROM live WHERE ${IS_NOT_MERGED} GROUP BY entity`);
   return EXPORTED.map((entity) => ({ entity, keys: JSON.parse(rows.find((row) => row.entity === entity)?.keys ?? '[]') }));
 };
@@ -41,11 +44,9 @@ const takeBytes = (pieces) => {
   return bytes;
 };
 
-/** It is one transaction, so that a sync cannot bring half of a postponement into it. */
+/** It reads the planner as it was at its start, so that a sync cannot bring half of a postponement into it. */
 const addTables = (store, open, handOver, onProgress) =>
-  store.transaction(async (tx) => {
-    await requireWhole(tx);
-    const tables = await listKeys(tx);
+  whileFrozen(store, listKeys, async (view, tables) => {
     const total = sumBy(tables, 'keys.length');
     const zip = open(total);
     let done = 0;
@@ -55,13 +56,13 @@ const addTables = (store, open, handOver, onProgress) =>
       // Each page is written while the database reads the next.
       for (const some of [...chunk(keys, RECORDS_A_READ), []]) {
         done += rows.length;
-        [rows] = await Promise.all([tx.all(IN_ORDER, [JSON.stringify(some)]), inTurns(addAll(zip, rows))]);
+        [rows] = await Promise.all([readInOrder(store, view, some), inTurns(addAll(zip, rows))]);
         await handOver();
         if (done) onProgress(done / total);
       }
     }
     zip.startHistory();
-    await forSlots(tx, `+entity ${IN_LIST}`, [JSON.stringify([...KINDS_WITH_HISTORY, 'personalEntry'])], async (slots) => {
+    await forSlotsIn(store, view, `+entity ${IN_LIST}`, [JSON.stringify([...KINDS_WITH_HISTORY, 'personalEntry'])], async (slots) => {
       await inTurns(addHistories(zip, slots));
       await handOver();
     });

@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import { useEffect, useId } from 'react';
 import { ENTITIES } from '../../rules/entities';
-import { deviceStore } from '../../services/store/deviceStore';
+import { deviceStore, storeToShow } from '../../services/store/deviceStore';
 import { cache } from './cache';
 import { useShowingNavigation } from './navigation';
 
@@ -37,8 +37,8 @@ const isOnScreen = ({ observers }) => observers.some(({ options }) => options.me
 /** What is out of sight catches up when its screen returns. */
 const catchUp = () => cache.refetchQueries({ predicate: (query) => query.state.isInvalidated && isOnScreen(query) }, { cancelRefetch: false });
 
-const follow = memoize((store) =>
-  store.subscribe(async (change) => {
+const follow = memoize((subscribe) =>
+  subscribe(async (change) => {
     const touched = { predicate: ({ meta }) => meta?.isTouchedBy?.(change) };
     // A read that is under way may have missed the change.
     await cache.cancelQueries(touched);
@@ -57,10 +57,11 @@ const follow = memoize((store) =>
 export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) => {
   const name = uniqueId('store');
   const isTouchedBy = typeof reads === 'function' ? reads : (change) => hasTopic(change, reads);
-  const read = withStore(async (store, args) => {
-    follow(store);
+  const read = async (args) => {
+    const store = await (once ? deviceStore() : storeToShow());
+    follow(store.subscribe);
     return { answer: await query(store, ...args) };
-  });
+  };
 
   return function useAnswer(...args) {
     const navigation = useShowingNavigation();

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { hideSplash, relaunch } from '../../services/platform/launch';
 import { claimStorage } from '../../services/platform/storage';
-import { deviceStore, setStoreAside } from '../../services/store/deviceStore';
+import { deviceStore, setStoreAside, storeToShow } from '../../services/store/deviceStore';
 import { cache } from './cache';
 
 /** Opens the store: { ready }, the { progress } of an upgrade, or { error }, with the two ways on from an error. */
@@ -11,13 +11,14 @@ export const useLaunch = () => {
   const open = useCallback(async () => {
     cache.clear();
     const onProgress = (progress) => {
-      setOutcome({ progress });
+      setOutcome((last) => (last.ready ? last : { progress }));
       hideSplash();
     };
     try {
       await claimStorage();
-      await deviceStore({ onProgress });
+      await storeToShow({ onProgress });
       setOutcome({ ready: true });
+      await deviceStore();
     } catch (error) {
       setOutcome({ error });
     }
