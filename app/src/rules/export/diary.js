@@ -1,6 +1,6 @@
 // The diary as an .ics file. Its times have no zone, as in the planner: 09:30 is 09:30 wherever it is opened.
-import ICAL from 'ical.js';
 import upperFirst from 'lodash/upperFirst';
+import { stampOf, textLine } from '../calendar/ics';
 import { DAY_MS, MINUTE_MS } from '../calendar/milliseconds';
 import { describeEntity } from '../entities';
 import { isWithdrawn } from '../hearings';
@@ -11,22 +11,8 @@ import { titleOf } from '../words/fieldWords';
 import { joinParts } from '../words/text';
 import { writeOwnItem } from './ownItem';
 
-export const DIARY_START = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Legal Case Planner//Export//EN\r\nX-WR-CALNAME:Legal Case Planner\r\n';
-export const DIARY_END = 'END:VCALENDAR\r\n';
-
-// The space that starts a folded line counts towards the 75 bytes, and the library forgets it.
-ICAL.foldLength = 74;
-
-const LONGEST_UNFOLDED = 60;
-// eslint-disable-next-line no-control-regex
-const CONTROLS = /[\0-\x08\x0b-\x1f\x7f]/g;
-
-/** As 20310318T093000. */
-const stampOf = (ms) => {
-  const at = new Date(ms);
-  const day = at.getUTCFullYear() * 1e4 + (at.getUTCMonth() + 1) * 100 + at.getUTCDate();
-  return `${day}T${String(at.getUTCHours() * 1e4 + at.getUTCMinutes() * 100 + at.getUTCSeconds()).padStart(6, '0')}`;
-};
+const DIARY_START = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Legal Case Planner//Export//EN\r\nX-WR-CALNAME:Legal Case Planner\r\n';
+const DIARY_END = 'END:VCALENDAR\r\n';
 
 const whenOf = (item, { date, time }) => {
   const extraDays = item.lastDate ? Date.parse(lastDayOf(item)) - Date.parse(item.date) : 0;
@@ -36,14 +22,8 @@ const whenOf = (item, { date, time }) => {
   return line('DTSTART', start) + (length ? line('DTEND', start + length) : '');
 };
 
-/** Escaped by the library, which folds a line a character at a time and so is spared that for a short one. */
-const textLine = (name, text) => {
-  const isShort = text.length <= LONGEST_UNFOLDED && /^[\w .-]*$/.test(text);
-  return `${ICAL.stringify.property([name, {}, 'text', text.replace(CONTROLS, '')], ICAL.design.icalendar, isShort)}\r\n`;
-};
-
 /** An item's event, and one more for each date that another device gave it meanwhile. `legalCase` is a `nameOf`. */
-export const eventsOf = (item, legalCase) => {
+const eventsOf = (item, legalCase) => {
   const moments = isWithdrawn(item) ? [] : momentsOf(item);
   const state = item.done ? 'done' : item.state !== 'scheduled' && item.state;
   const marks = [isSample(item) && 'Sample', moments.length > 1 && 'Date conflict', state && upperFirst(state)]
@@ -57,9 +37,28 @@ export const eventsOf = (item, legalCase) => {
     status: kindOf(item).isCalledOff(item) && 'CANCELLED',
     class: item.shared === false && 'PRIVATE',
   };
-  const said = Object.entries(texts).map(([name, text]) => (text ? textLine(name, text) : ''));
+  const said = Object.entries(texts).map(([name, text]) => textLine(name, text));
   const isOwn = ({ date, time }) => date === item.date && (time ?? undefined) === item.time;
   const eventOn = (moment, index) =>
     `BEGIN:VEVENT\r\nUID:${item.id}${index ? `-${index}` : ''}\r\nDTSTAMP:${stampOf(item.updatedAt)}Z\r\n${whenOf(item, moment)}${said.join('')}${isOwn(moment) ? writeOwnItem(item) : ''}END:VEVENT\r\n`;
   return moments.map(eventOn).join('');
+};
+
+/** RFC 5545 allows no calendar without a component, so `openFile` is called at the first event. */
+export const openDiary = (openFile) => {
+  let file;
+  const add = (item, legalCase) => {
+    const events = eventsOf(item, legalCase);
+    if (!events) return;
+    if (!file) {
+      file = openFile();
+      file.write(DIARY_START);
+    }
+    file.write(events);
+  };
+  const end = () => {
+    file?.write(DIARY_END);
+    file?.end();
+  };
+  return { add, end };
 };

@@ -7,7 +7,7 @@ import { ENTITIES } from '../entities';
 import { kindOf } from '../items';
 import { LACKING_LIST, pathGiver } from './attachments';
 import { CASE, columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
-import { DIARY_END, DIARY_START, eventsOf } from './diary';
+import { openDiary } from './diary';
 import { HISTORY_COLUMNS, historyRowsOf } from './history';
 import { openWorkbook } from './workbook';
 import { openZip } from './zip';
@@ -28,7 +28,7 @@ planner.xlsx  A sheet for each kind of record. Text that is too long for a cell 
 csv           The same tables as CSV files, in UTF-8. An apostrophe is put before text that starts with = + - or @,
               so that a spreadsheet does not run it as a formula. A spreadsheet may still take a case number such as
               0012 for a number: open the workbook there instead.
-diary.ics     Hearings, meetings, deadlines and personal entries, for any calendar. Times have no zone.
+diary.ics     Hearings, meetings, deadlines and personal entries, if there are any, for any calendar. Times have no zone.
 documents     The attached files, in a folder for each case. "${LACKING_LIST}" names any that are not here.
 
 "${HISTORY}" lists the changes to each hearing, meeting, deadline and to-do, those in Recently deleted too.
@@ -52,8 +52,7 @@ export const openExport = (recordCount, onBytes) => {
   zip.add('README.txt', READ_ME);
   const workbookPieces = [];
   const workbook = openWorkbook([...[...ENTITIES.keys()].map(tableName), HISTORY, CONFLICTS], (piece) => workbookPieces.push(piece));
-  const diary = zip.open('diary.ics', plainFile);
-  diary.write(DIARY_START);
+  const diary = openDiary(() => zip.open('diary.ics', plainFile));
   const names = new Map();
   const conflicts = [];
   let table;
@@ -102,7 +101,7 @@ export const openExport = (recordCount, onBytes) => {
     if (record.entity !== 'note') names.set(record.id, nameOf(record));
     if (record.file) table.addRow(withFileOut(record));
     else table.addRow(record.logo ? withLogoOut(record) : record);
-    if (kindOf(record)) diary.write(eventsOf(record, names.get(record.caseId)));
+    if (kindOf(record)) diary.add(record, names.get(record.caseId));
     if (record.conflicts || record.contested) conflicts.push(...conflictsOf(record));
   };
 
@@ -125,7 +124,6 @@ export const openExport = (recordCount, onBytes) => {
   /** `run` takes a generator to its end. */
   const finishTables = async (run) => {
     await run(addConflicts());
-    diary.write(DIARY_END);
     diary.end();
     await workbook.end();
     await run(addWorkbook());

@@ -44,6 +44,7 @@ const STYLE_SHEET = [
     'cellXfs',
     Object.values(STYLES).map((attributes) => `<xf xfId="0" ${attributes}/>`)
   ),
+  listed('cellStyles', ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),
 ].join('');
 
 const daysTo = (date) => (Date.UTC(date.slice(0, 4), date.slice(5, 7) - 1, date.slice(8, 10)) - DAY_ZERO) / DAY_MS;

@@ -1,10 +1,18 @@
-import Bowser from 'bowser';
+// A user agent also names those that it descends from, so the first match counts.
+const BROWSERS = {
+  'Microsoft Edge': /Edg(A|iOS)?\//,
+  Opera: /OPR\//,
+  'Samsung Internet': /SamsungBrowser/,
+  Firefox: /Firefox|FxiOS/,
+  Chrome: /Chrome|CriOS/,
+  Safari: /Safari/,
+};
+const SYSTEMS = { Windows: /Windows/, iOS: /iPhone|iPad/, macOS: /Macintosh/, Android: /Android/, 'Chrome OS': /CrOS/, Linux: /Linux/ };
+
+const nameAmong = (signs) => Object.keys(signs).find((name) => signs[name].test(navigator.userAgent));
 
 export const defaultServer = () => window.location.origin;
 
 export const allowsPlainHttp = () => __DEV__;
 
-export const deviceLabel = () => {
-  const { browser, os } = Bowser.parse(navigator.userAgent);
-  return [browser.name || 'Browser', os.name].filter(Boolean).join(' on ');
-};
+export const deviceLabel = () => [nameAmong(BROWSERS) ?? 'Browser', nameAmong(SYSTEMS)].filter(Boolean).join(' on ');

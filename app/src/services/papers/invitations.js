@@ -1,4 +1,5 @@
 import { wallClockAt } from '../../rules/calendar/dates';
+import { writeInvitation } from '../../rules/calendar/ics';
 import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
@@ -16,14 +17,10 @@ export const prepareInvitation = async (store, meeting, { formats, deviceZone, t
   if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
     throw new Refusal('Your devices disagree on when this meeting is. Settle that in Needs review first.');
   }
-  const [{ default: ical }, attendees, sender] = await Promise.all([
-    import('./ical'),
-    listAttendees(store, meeting.attendeeIds),
-    getRecord(store, HEADER_ID),
-  ]);
+  const [attendees, sender] = await Promise.all([listAttendees(store, meeting.attendeeIds), getRecord(store, HEADER_ID)]);
   const zone = timeZone ?? zoneOf(meeting, deviceZone);
   const { mail, method, event, sent } = invitationOf({ meeting, attendees, sender, toRemoved, formats, timeZone: zone, now: store.now() });
-  const text = `${ical({ prodId: '//Legal Case Planner//Meetings//EN', method, events: [event] }).toString()}\r\n`;
+  const text = writeInvitation({ method, event });
   return { message: { ...mail, attachments: [{ name: 'invitation.ics', type: 'text/calendar', method, text }] }, sent };
 };
 

@@ -169,3 +169,11 @@ test('both values of a conflict are exported, and both dates are in the diary', 
       .sort()
   ).toEqual(['2027-04-07T09:30:00', '2027-04-21T09:30:00']);
 });
+
+test('a planner with no dates has no calendar file, and its workbook has the style that readers start from', async () => {
+  const store = await openTestStore();
+  await addCases(store, [{ title: 'Smith v. Roe' }]);
+  const { files } = await exportOf(store);
+  expect(Object.keys(files)).not.toContain('diary.ics');
+  expect(strFromU8(unzipSync(files['planner.xlsx'])['xl/styles.xml'])).toContain('</cellXfs><cellStyles count="1"><cellStyle name="Normal"');
+});
