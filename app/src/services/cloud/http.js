@@ -34,16 +34,24 @@ const transfer = async (config, { signal, onMoved, silenceMs = SILENCE_MS }) => 
     clearTimeout(timer);
     if (!over) timer = setTimeout(stop, ms);
   };
-  const onProgress = ({ bytes, loaded, upload }) => {
-    allow(silenceMs + (upload ? loaded / BYTES_A_MS : 0));
+  const onUploadProgress = ({ bytes, loaded }) => {
+    allow(silenceMs + loaded / BYTES_A_MS);
     if (!over) onMoved?.(bytes);
+  };
+  let counted = 0;
+  const onDownloadProgress = ({ loaded, event }) => {
+    allow(silenceMs);
+    // On Android, `loaded` stands still while a text grows.
+    const arrived = Math.max(loaded, event?.target?.response?.length ?? 0);
+    if (!over) onMoved?.(arrived - counted);
+    counted = arrived;
   };
 
   allow(silenceMs);
   signal?.addEventListener('abort', stop);
   if (signal?.aborted) stop();
   try {
-    return await client.request({ ...config, signal: own.signal, onDownloadProgress: onProgress, onUploadProgress: config.data && onProgress });
+    return await client.request({ ...config, signal: own.signal, onDownloadProgress, onUploadProgress: config.data && onUploadProgress });
   } catch {
     if (signal?.aborted) throw new CloudError('The request was stopped.', { code: 'stopped' });
     throw new CloudError(own.signal.aborted ? 'The server took too long to answer.' : 'The server cannot be reached.', { code: 'unreachable' });
