@@ -1,4 +1,5 @@
 // The share sheet. Cancelling throws unless `failOnCancel` is false. Android serves only the cache, and its apps read later.
+import { fileURLToPath } from 'node:url';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 
@@ -10,7 +11,7 @@ const open = async (options) => {
     if (options.failOnCancel !== false) throw new Error('User did not share');
     return { success: false, dismissedAction: true, message: 'CANCELED' };
   }
-  const path = options.url?.match(/^file:\/\/(\S+)$/)?.[1];
+  const path = options.url && fileURLToPath(options.url);
   const copy = FileSystem.files.get(path);
   const readLater = () => (path?.startsWith(Dirs.CacheDir) ? FileSystem.files.get(path) : undefined);
   shareSheet.shared.push({ ...options, read: Platform.OS === 'android' ? readLater : () => copy });

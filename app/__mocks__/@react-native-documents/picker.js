@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { v4 as uuid } from 'uuid';
 
@@ -21,7 +23,10 @@ export const keepLocalCopy = async ({ files: [{ uri, fileName }] }) => {
 
 export const saveDocuments = async ({ sourceUris: [uri], fileName, mimeType }) => {
   if (documents.cancelsSaving) throw cancelled();
-  const bytes = Buffer.from(await FileSystem.readFile(decodeURI(uri).replace('file://', ''), 'base64'), 'base64');
-  documents.saved.push({ name: fileName, type: mimeType, bytes });
-  return [{ uri: 'content://documents/2', name: fileName, error: null }];
+  const path = fileURLToPath(uri);
+  const bytes = Buffer.from(await FileSystem.readFile(path, 'base64'), 'base64');
+  // iOS keeps the source's name.
+  const name = Platform.OS === 'ios' ? path.split('/').at(-1) : fileName;
+  documents.saved.push({ name, type: mimeType, bytes });
+  return [{ uri: 'content://documents/2', name, error: null }];
 };

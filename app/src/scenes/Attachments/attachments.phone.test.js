@@ -22,8 +22,8 @@ const openCase = async (os) => {
   await press(/Smith v\. Roe/);
 };
 
-const choose = async () => {
-  documents.toPick = { name: 'Order.pdf', bytes: ORDER };
+const choose = async (name = 'Order.pdf') => {
+  documents.toPick = { name, bytes: ORDER };
   await press('Attach');
   await press('Choose file');
 };
@@ -93,8 +93,21 @@ test.each(['ios', 'android'])('on %s, pages photographed in a row are one docume
   await waitFor(() => expect(String(documents.saved[0].bytes)).toContain('/Count 2'));
 });
 
-test('a full phone says so, in attaching and in saving a copy, and keeps what it has', async () => {
-  await openCase('android');
+test('on iOS a saved or shared copy keeps its name, in any script', async () => {
+  await openCase('ios');
+  await choose('Решение #2, 50%.pdf');
+  await press(/Решение/);
+  await press('Save a copy');
+  await waitFor(() => expect(documents.saved.at(-1).name).toBe('Решение #2, 50%.pdf'));
+  shareSheet.shared = [];
+  await press('Share');
+  await waitFor(() => expect(shareSheet.shared[0].read().equals(ORDER)).toBe(true));
+  await press('Back');
+  await expectNoPlainCopy();
+});
+
+test.each(['ios', 'android'])('on %s a full phone says so, in attaching and in saving a copy, and keeps what it has', async (os) => {
+  await openCase(os);
   FileSystem.capacity = 500000;
   await choose();
   await screen.findByText(/storage is full/);
@@ -105,6 +118,8 @@ test('a full phone says so, in attaching and in saving a copy, and keeps what it
   FileSystem.capacity = 400000;
   await press('Dismiss');
   await press('Save a copy');
-  await screen.findByText(/storage is full/);
+  await screen.findByRole('button', { name: 'Dismiss' });
+  // iOS would also show the pages, and says the same in their place.
+  await waitFor(() => expect(screen.getAllByText(/storage is full/)).toHaveLength(os === 'ios' ? 2 : 1));
   expect([FileSystem.files.size, plainCopies()]).toEqual([3, []]);
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { FileSystem } from 'react-native-file-access';
 import { photos } from 'react-native-image-picker';
 import { HEADER } from '../../../test/courtDay';
 import { launchPhone, openApp, press, type } from '../../../test/phone';
@@ -19,13 +20,14 @@ const openEditor = async (options) => {
 
 const expectStored = (values) => waitFor(async () => expect(await readSetting('header')).toEqual(values));
 
-test.each(['ios', 'android'])('on %s a 12-megapixel logo is scaled down, queued for sync, and there after a restart', async (os) => {
-  photos.toPick = { type: 'image/jpeg', width: 4000, height: 3000 };
+test.each(['ios', 'android'])('on %s a 12-megapixel HEIC logo is scaled down, queued for sync, and there after a restart', async (os) => {
+  photos.toPick = { type: 'image/heic', width: 4000, height: 3000 };
   const store = await openEditor({ os });
   await type('Name', 'Imogen Hale');
   await press('Choose logo');
   await press('Save');
   await expectStored({ name: 'Imogen Hale', logo: expect.stringMatching(/^data:image\/jpeg;base64,.{1000,20000}$/) });
+  expect([...FileSystem.files.keys()]).toEqual([]);
   expect(await store.all('SELECT id FROM changeLog JOIN records USING (key)')).toEqual([{ id: HEADER_ID }]);
 
   screen.unmount();

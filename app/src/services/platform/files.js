@@ -33,7 +33,7 @@ export const withPickedFile = ({ maxBytes }, work) =>
 export const saveFile = async ({ name, type, bytes, fill = (append) => append(bytes) }) => {
   const { placed, remove } = await writeOutgoingFiles([{ name, type, fill }]);
   try {
-    const sourceUris = [encodeURI(`file://${placed[0].path}`)];
+    const sourceUris = [placed[0].uri];
     const [saved] = await unlessCancelled(saveDocuments({ sourceUris, fileName: name, mimeType: type, copy: true }));
     if (saved?.error) throw new Refusal(`“${name}” could not be saved: ${saved.error}`);
     return Boolean(saved);

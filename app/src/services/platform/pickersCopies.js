@@ -1,4 +1,4 @@
-// The file picker and the camera each leave plain copies of what they hand over, and do not report all of them.
+// The file picker, the photo picker and the camera each leave plain copies of what they hand over, and do not report all of them.
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';

@@ -1,4 +1,4 @@
-// Where documents' sealed chunks are kept, beside the store. Each is a file of its own: on iOS, appending to a full disk ends the app.
+// Where documents' sealed chunks are kept, beside the store. Each is a file of its own, since they may arrive in any order.
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { Dirs, FileSystem } from 'react-native-file-access';
 

@@ -3,13 +3,12 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import omit from 'lodash/omit';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { safeName, splitName } from '../../../rules/attachments/fileTypes';
 import { HOUR_MS } from '../../../rules/calendar/milliseconds';
-import { plainFileName } from '../../../rules/sheet/outgoing';
 import { oneAtATime } from '../../oneAtATime';
 import { readSetting, writeSetting } from '../settings';
 
 const ANDROID_READS_WITHIN_MS = HOUR_MS;
-const SPARE_BYTES = 10e6;
 
 // { [path]: when it may go }. It is stored, so that a file is still removed when the app was closed meanwhile.
 const SETTING = 'outgoingFiles';
@@ -28,26 +27,26 @@ const removeWhere = (isSpent) =>
 
 export const removeSpentFiles = () => removeWhere((_, until) => until <= Date.now());
 
-/** On iOS, appending to a full disk ends the app. */
-const appendTo = (path) => async (bytes) => {
-  if ((await FileSystem.df()).internal_free < bytes.length + SPARE_BYTES) throw new Error('No space left on device');
-  await FileSystem.appendFile(path, toBase64(bytes), 'base64');
+const place = ({ name, type }) => {
+  const [stem, extension] = splitName(name);
+  const fileName = safeName(stem) + extension;
+  return { type, name: fileName, path: `${Dirs.CacheDir}/${fileName}`, uri: `file://${Dirs.CacheDir}/${encodeURIComponent(fileName)}` };
 };
 
 /**
- * Writes `files` ({ name, type, text | base64 | fill(append) }) to the cache. Gives them `placed`, as [{ path, name, type }], and
+ * Writes `files` ({ name, type, text | base64 | fill(append) }) to the cache. Gives them `placed`, as [{ path, uri, name, type }], and
  * `remove()`. Without that call they wait for `removeSpentFiles`.
  */
 export const writeOutgoingFiles = async (files) => {
   await removeSpentFiles();
-  const placed = files.map(({ name, type }) => ({ type, name: plainFileName(name), path: `${Dirs.CacheDir}/${plainFileName(name)}` }));
+  const placed = files.map(place);
   const paths = placed.map(({ path }) => path);
   await changeList((list) => ({ ...list, ...Object.fromEntries(paths.map((path) => [path, Date.now() + ANDROID_READS_WITHIN_MS])) }));
   const remove = () => removeWhere((path) => paths.includes(path));
   try {
     for (const [index, { text = '', base64, fill }] of files.entries()) {
       await FileSystem.writeFile(paths[index], base64 ?? text, base64 ? 'base64' : 'utf8');
-      await fill?.(appendTo(paths[index]));
+      await fill?.((bytes) => FileSystem.appendFile(paths[index], toBase64(bytes), 'base64'));
     }
   } catch (error) {
     await remove();

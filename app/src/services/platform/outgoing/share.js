@@ -11,7 +11,6 @@ export const SHARE_PDF_HINT = undefined;
 export const shareText = async ({ title, text }) => ({ ...(await open({ title, subject: title, message: text })), copied: false });
 
 /** `file` is `{ name, type, text | base64 | fill }`. Gives `{ cancelled }`. */
-export const shareFile = ({ title, file }) =>
-  withOutgoingFiles([file], ([{ path, type }]) => open({ title, subject: title, url: `file://${path}`, type }));
+export const shareFile = ({ title, file }) => withOutgoingFiles([file], ([{ uri, type }]) => open({ title, subject: title, url: uri, type }));
 
 export const sharePdf = async (page) => shareFile({ title: page.name, file: await makePdf(page) });

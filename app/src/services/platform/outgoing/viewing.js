@@ -10,7 +10,7 @@ export const showsPdf = () => Platform.OS === 'ios';
 /** A plain copy for a screen to show, as `{ uri, remove }`. */
 export const makeCopyToShow = async (file) => {
   const { placed, remove } = await writeOutgoingFiles([{ ...file, name: `${uniqueId('shown-')}-${file.name}` }]);
-  return { uri: `file://${placed[0].path}`, remove };
+  return { uri: placed[0].uri, remove };
 };
 
 /** The viewer never tells when it has closed, so its copy goes by age. */
@@ -18,7 +18,7 @@ export const openInViewer = async (file) => {
   const { placed, remove } = await writeOutgoingFiles([file]);
   try {
     // Over the full screen, it would stay in view above App lock.
-    await viewDocument({ uri: `file://${placed[0].path}`, mimeType: file.type, headerTitle: file.name, presentationStyle: 'pageSheet' });
+    await viewDocument({ uri: placed[0].uri, mimeType: file.type, headerTitle: file.name, presentationStyle: 'pageSheet' });
   } catch (error) {
     await remove();
     throw error.code === errorCodes.UNABLE_TO_OPEN_FILE_TYPE ? new Refusal('This phone has no app that shows this type of file.') : error;
