@@ -1,5 +1,6 @@
 // The app's own lock module. Its prompt takes the app out of the foreground, as the system's does.
 import { NativeModules, Platform } from 'react-native';
+import { keychain } from 'react-native-keychain';
 
 /** `answer` is true, false, 'fails' or 'hangs'. `moveApp(state)` is how the system tells the app where it is. */
 export const phoneLock = { built: true, answer: true, prompts: 0, concealed: false, moveApp: () => {} };
@@ -7,6 +8,9 @@ export const phoneLock = { built: true, answer: true, prompts: 0, concealed: fal
 const nativeModule = {
   setConcealed: (concealed) => {
     phoneLock.concealed = concealed;
+  },
+  get hasPasscode() {
+    return Platform.OS === 'android' ? async () => keychain.hasPasscode : undefined;
   },
   confirmOwner: async () => {
     phoneLock.prompts++;

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { Platform } from 'react-native';
 
 export const ACCESSIBLE = { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' };
 export const STORAGE_TYPE = { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' };
@@ -34,4 +35,5 @@ export const setGenericPassword = async (username, password, { service }) => {
 
 export const resetGenericPassword = async ({ service }) => entries().delete(service);
 
-export const isPasscodeAuthAvailable = async () => keychain.hasPasscode;
+/** As on Android 7 to 10, where it is always false. */
+export const isPasscodeAuthAvailable = async () => Platform.OS === 'ios' && keychain.hasPasscode;

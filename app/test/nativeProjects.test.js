@@ -68,6 +68,18 @@ describe('iOS', () => {
     expect(read('../node_modules/react-native-contacts/ios/RCTContacts/RCTContacts.mm')).not.toContain('AssetsLibrary');
   });
 
+  test('has React Native measure again when the window is resized', () => {
+    expect(delegate).toMatch(/window = MeasuredWindow[^]*layoutSubviews[^]*post\(name: UIDevice.orientationDidChangeNotification/);
+    expect(read('../node_modules/react-native/React/CoreModules/RCTDeviceInfo.mm')).toMatch(
+      /@selector\(interfaceFrameDidChange\)\s+name:UIDeviceOrientationDidChangeNotification/
+    );
+  });
+
+  test('may send time-sensitive notifications, in both builds', () => {
+    const files = Object.values(objects.XCBuildConfiguration).flatMap(({ buildSettings }) => buildSettings?.CODE_SIGN_ENTITLEMENTS ?? []);
+    expect(files.map((file) => plist.parse(read('ios', file))['com.apple.developer.usernotifications.time-sensitive'])).toEqual([true, true]);
+  });
+
   test('may sync in the background', () => {
     expect(info).toMatchObject({ UIBackgroundModes: ['fetch'], BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'] });
   });
@@ -121,6 +133,12 @@ describe('Android', () => {
     );
     expect(application).toContain('+ PlannerPackage()');
     expect(gradle).toContain('androidx.biometric:biometric');
+  });
+
+  test('hides a locked planner from the pause until after the return', () => {
+    const lock = main('java/org/legalcaseplanner/app/PlannerLock.kt');
+    expect(lock).toMatch(/fun onHostPause\(\) \{[^}]*if \(concealed\) setContentAlpha\(0f\)/);
+    expect(lock).toMatch(/fun onHostResume\(\) \{[^}]*runOnUiThread\(showContent/);
   });
 
   test('has the calendar library write its dates in Western digits', () => {
@@ -182,7 +200,7 @@ describe('Android', () => {
 
 const PATCHED = [
   '@shopify/flash-list',
-  ...['calendar-events', 'contacts', 'html-to-pdf', 'keychain', 'mail', 'print'].map((name) => `react-native-${name}`),
+  ...['calendar-events', 'contacts', 'file-access', 'html-to-pdf', 'keychain', 'mail', 'print'].map((name) => `react-native-${name}`),
 ];
 
 describe.each(PATCHED)('the patch of %s', (library) => {

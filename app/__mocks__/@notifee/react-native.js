@@ -19,13 +19,13 @@ export const notificationCentre = {
   reset() {
     // `allowed` is null until the user has been asked, and `launchedBy` is the notification whose tap starts the app.
     Object.assign(this, { allowed: null, answer: true, exactAlarms: true, channelBlocked: false, launchedBy: null });
-    Object.assign(this, { channels: [], pending: [], shown: [] });
+    Object.assign(this, { inFocus: false, channels: [], pending: [], shown: [] });
   },
-  /** Shows what has fallen due. iOS tells an app that is not in front nothing of it. */
+  /** Shows what has fallen due, unless a Focus holds it back. iOS tells an app that is not in front nothing of it. */
   async deliver() {
     for (const due of this.pending.filter(({ trigger }) => trigger.timestamp <= Date.now())) {
       this.pending = this.pending.filter((other) => other !== due);
-      this.shown.push(due.notification);
+      if (!this.inFocus || due.notification.ios.interruptionLevel === 'timeSensitive') this.shown.push(due.notification);
     }
     if (isAndroid() || AppState.currentState !== 'background') await emit(EventType.DELIVERED, this.shown.at(-1));
   },

@@ -1,6 +1,6 @@
 // What the device notifies of. A reminder is { id, at, title, body }, with the `item` or the `date` of the sheet that a tap opens.
 // Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed,
-// and a private entry is always told of so.
+// and a private entry is always told of so. A `critical` one is of a critical deadline.
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
@@ -59,6 +59,7 @@ export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
       ...(isUnnamed(item, discreet) ? [] : [item.place, legalCase?.title])
     ),
     item: { entity: item.entity, id: item.id },
+    ...(item.critical && { critical: true }),
   }));
 
 /** The reminder that sums up a day's open listings at `time` on the evening before. */

@@ -35,7 +35,8 @@ const toNotification = (reminder) => ({
     pressAction: { id: 'default' },
     style: { type: AndroidStyle.BIGTEXT, text: asText(reminder.body) },
   },
-  ios: { sound: 'default' },
+  // Only a time-sensitive notification passes a Focus.
+  ios: { sound: 'default', interruptionLevel: reminder.critical ? 'timeSensitive' : 'active' },
 });
 
 const toReminder = (notification) => JSON.parse(notification.data.reminder);

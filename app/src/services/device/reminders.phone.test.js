@@ -140,3 +140,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(notificationCentre.pending[0].notification.title).toBe(platform === 'ios' ? 'Deadline: Costs <b> £5' : 'Deadline: Costs &lt;b&gt; £5');
   });
 });
+
+test('on iOS, only a critical deadline’s reminder passes a Focus', async () => {
+  const phone = await newPhone('ios');
+  Object.assign(notificationCentre, { allowed: true, inFocus: true });
+  await phone.add('deadline', DEADLINE, phone.caseId);
+  await phone.add('deadline', { ...DEADLINE, description: 'Lodge the appeal', critical: true }, phone.caseId);
+  setClock('2027-02-28T23:00:00Z');
+  await notificationCentre.deliver();
+  expect(new Set(notificationCentre.shown.map(({ title }) => title))).toEqual(new Set(['Deadline: Lodge the appeal']));
+});
