@@ -200,7 +200,7 @@ describe('Android', () => {
 
 const PATCHED = [
   '@shopify/flash-list',
-  ...['calendar-events', 'contacts', 'file-access', 'html-to-pdf', 'keychain', 'mail', 'print'].map((name) => `react-native-${name}`),
+  ...['calendar-events', 'contacts', 'file-access', 'html-to-pdf', 'image-picker', 'keychain', 'mail', 'print'].map((name) => `react-native-${name}`),
 ];
 
 describe.each(PATCHED)('the patch of %s', (library) => {

@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { pdfBytes } from '../../../test/attachments';
 import { launchPhone, press, returnToForeground } from '../../../test/phone';
 import { HOUR_MS } from '../../rules/calendar/milliseconds';
+import { shareFile } from '../../services/platform/outgoing/share';
 
 const ORDER = pdfBytes();
 
@@ -91,6 +92,13 @@ test.each(['ios', 'android'])('on %s, pages photographed in a row are one docume
   documents.saved = [];
   await press('Save a copy');
   await waitFor(() => expect(String(documents.saved[0].bytes)).toContain('/Count 2'));
+});
+
+test('on Android an app that reads a shared file late gets that one, and not a later one of the same name', async () => {
+  await openCase('android');
+  shareSheet.shared = [];
+  for (const text of ['For Smith', 'For Jones']) await shareFile({ file: { name: 'Order.txt', type: 'text/plain', text } });
+  expect(shareSheet.shared.map(({ read }) => String(read()))).toEqual(['For Smith', 'For Jones']);
 });
 
 test('on iOS a saved or shared copy keeps its name, in any script', async () => {

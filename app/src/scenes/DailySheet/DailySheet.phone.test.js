@@ -83,7 +83,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     for (const name of ['Print', 'E-mail', 'Share PDF']) await finish(name);
     expect(pdfEngine.made).toHaveLength(3);
     expect(screen.queryByRole('alert')).toBeNull();
-    expect(FileSystem.files.size).toBe(os === 'android' ? 1 : 0);
+    expect(FileSystem.files.size).toBe(os === 'android' ? 3 : 0);
     jest.setSystemTime(MORNING + 2 * HOUR_MS);
     await returnToForeground();
     await waitFor(() => expect(FileSystem.files.size).toBe(0));

@@ -2,6 +2,7 @@ const REPLY = JSON.stringify({ ok: true, data: { text: 'Transcript. '.repeat(100
 
 /** React Native's on Android, where the progress of a text reply always has the `loaded` that it started with. */
 global.XMLHttpRequest = class extends EventTarget {
+  onloadend = null;
   open() {}
   getAllResponseHeaders() {}
   send() {

@@ -3,6 +3,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import omit from 'lodash/omit';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { v4 as uuid } from 'uuid';
 import { safeName, splitName } from '../../../rules/attachments/fileTypes';
 import { HOUR_MS } from '../../../rules/calendar/milliseconds';
 import { oneAtATime } from '../../oneAtATime';
@@ -10,7 +11,7 @@ import { readSetting, writeSetting } from '../settings';
 
 const ANDROID_READS_WITHIN_MS = HOUR_MS;
 
-// { [path]: when it may go }. It is stored, so that a file is still removed when the app was closed meanwhile.
+// { [path of a folder]: when it may go }. It is stored, so that a file is still removed when the app was closed meanwhile.
 const SETTING = 'outgoingFiles';
 
 const inTurn = oneAtATime();
@@ -27,10 +28,10 @@ const removeWhere = (isSpent) =>
 
 export const removeSpentFiles = () => removeWhere((_, until) => until <= Date.now());
 
-const place = ({ name, type }) => {
+const place = (folder, { name, type }) => {
   const [stem, extension] = splitName(name);
   const fileName = safeName(stem) + extension;
-  return { type, name: fileName, path: `${Dirs.CacheDir}/${fileName}`, uri: `file://${Dirs.CacheDir}/${encodeURIComponent(fileName)}` };
+  return { type, name: fileName, path: `${folder}/${fileName}`, uri: `file://${folder}/${encodeURIComponent(fileName)}` };
 };
 
 /**
@@ -39,14 +40,17 @@ const place = ({ name, type }) => {
  */
 export const writeOutgoingFiles = async (files) => {
   await removeSpentFiles();
-  const placed = files.map(place);
-  const paths = placed.map(({ path }) => path);
-  await changeList((list) => ({ ...list, ...Object.fromEntries(paths.map((path) => [path, Date.now() + ANDROID_READS_WITHIN_MS])) }));
-  const remove = () => removeWhere((path) => paths.includes(path));
+  // An app that reads late must never find another client's file of the same name in its place.
+  const folder = `${Dirs.CacheDir}/outgoing-${uuid()}`;
+  const placed = files.map((file) => place(folder, file));
+  await changeList((list) => ({ ...list, [folder]: Date.now() + ANDROID_READS_WITHIN_MS }));
+  const remove = () => removeWhere((path) => path === folder);
   try {
+    await FileSystem.mkdir(folder);
     for (const [index, { text = '', base64, fill }] of files.entries()) {
-      await FileSystem.writeFile(paths[index], base64 ?? text, base64 ? 'base64' : 'utf8');
-      await fill?.((bytes) => FileSystem.appendFile(paths[index], toBase64(bytes), 'base64'));
+      const { path } = placed[index];
+      await FileSystem.writeFile(path, base64 ?? text, base64 ? 'base64' : 'utf8');
+      await fill?.((bytes) => FileSystem.appendFile(path, toBase64(bytes), 'base64'));
     }
   } catch (error) {
     await remove();

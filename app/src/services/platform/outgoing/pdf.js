@@ -1,6 +1,7 @@
 import { FileSystem } from 'react-native-file-access';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { Refusal } from '../../../rules/refusal';
+import { plainFileName } from '../../../rules/sheet/outgoing';
 import { PAPER_MARGIN, paperIn, PAPERS } from '../../../rules/sheet/paper';
 import { oneAtATime } from '../../oneAtATime';
 import { readLocale } from '../locale';
@@ -28,5 +29,5 @@ const inTime = (converting) =>
 /** The page as a file, ready for `withOutgoingFiles`. */
 export const makePdf = async ({ html, name, paper = paperIn(readLocale().region) }) => {
   const base64 = await inTurn(() => inTime(convert(html, paper)));
-  return { name: `${name}.pdf`, type: 'application/pdf', base64 };
+  return { name: plainFileName(`${name}.pdf`), type: 'application/pdf', base64 };
 };

@@ -1,5 +1,4 @@
 import { errorCodes, viewDocument } from '@react-native-documents/viewer';
-import uniqueId from 'lodash/uniqueId';
 import { Platform } from 'react-native';
 import { Refusal } from '../../../rules/refusal';
 import { writeOutgoingFiles } from './files';
@@ -9,7 +8,7 @@ export const showsPdf = () => Platform.OS === 'ios';
 
 /** A plain copy for a screen to show, as `{ uri, remove }`. */
 export const makeCopyToShow = async (file) => {
-  const { placed, remove } = await writeOutgoingFiles([{ ...file, name: `${uniqueId('shown-')}-${file.name}` }]);
+  const { placed, remove } = await writeOutgoingFiles([file]);
   return { uri: placed[0].uri, remove };
 };
 

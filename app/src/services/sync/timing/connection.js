@@ -8,6 +8,6 @@ export const watchConnection = (listener) => NetInfo.addEventListener(({ isConne
 
 export const isOnMobileData = async () => {
   const { type, details } = await NetInfo.fetch();
-  // Another phone's hotspot is Wi-Fi, but expensive.
+  // Another phone's hotspot is Wi-Fi. Only on Android does netinfo tell that it is expensive.
   return type === 'cellular' || Boolean(details?.isConnectionExpensive);
 };
