@@ -1,5 +1,5 @@
 // Plays random sync histories, bundled, which is several times quicker than under Jest.
-// Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--only number [--shrink]] [--without rule]
+// Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--theme all] [--only number [--shrink]] [--without rule]
 const fs = require('fs');
 const groupBy = require('lodash/groupBy');
 const path = require('path');
@@ -42,10 +42,24 @@ const bundle = async (mutation) => {
   return require(file);
 };
 
+/** So that a long run's failures can be read while it goes on. */
+const keepStory = (name, story) => {
+  const folder = path.join(ROOT, 'build/histories');
+  fs.mkdirSync(folder, { recursive: true });
+  fs.writeFileSync(path.join(folder, name), `${story}\n`);
+};
+
 const main = async () => {
   const text = (value) => ({ type: 'string', default: value });
   const { values } = parseArgs({
-    options: { count: text('20'), seed: text('1'), only: { type: 'string' }, shrink: { type: 'boolean' }, without: { type: 'string' } },
+    options: {
+      count: text('20'),
+      seed: text('1'),
+      theme: text('all'),
+      only: { type: 'string' },
+      shrink: { type: 'boolean' },
+      without: { type: 'string' },
+    },
   });
   if (values.without && !MUTATIONS[values.without]) throw new Error(`Choose a rule from ${Object.keys(MUTATIONS).join(', ')}.`);
   // Its servers are thrown away, so they need not wait for a disk.
@@ -53,7 +67,9 @@ const main = async () => {
 
   const { playHistories, PLAYABLE } = await bundle(MUTATIONS[values.without]);
   const [count, seed, only] = [values.count, values.seed, values.only].map((value) => value && Number(value));
-  const { played, failures } = await playHistories({ count, seed, only, shrink: values.shrink, isEnough: Boolean(values.without) });
+  const { theme, shrink } = values;
+  const onFailure = ({ number, story }) => keepStory(`${theme}-${seed}-${number}.txt`, story);
+  const { played, failures } = await playHistories({ count, seed, theme, only, shrink, isEnough: Boolean(values.without), onFailure });
   // Of the failures with one complaint, only the shortest is told.
   const shortestFirst = failures.toSorted((one, other) => one.story.length - other.story.length);
   for (const [complaint, alike] of Object.entries(groupBy(shortestFirst, complaintOf)))

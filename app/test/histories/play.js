@@ -6,6 +6,7 @@ import xorWith from 'lodash/xorWith';
 import { DAY_MS } from '../../src/rules/calendar/milliseconds';
 import { act, ACTIONS } from './actions';
 import attachments from './actions/attachments';
+import fees from './actions/fees';
 import hearings from './actions/hearings';
 import items from './actions/items';
 import meetings from './actions/meetings';
@@ -24,16 +25,16 @@ const weighing = (actions, weight) => mapValues(actions, () => weight);
 const ALWAYS = { editText: 6, editField: 8, togglePrivate: 3, editDate: 8, remove: 5, answer: 8, openForm: 2, saveForm: 4, addNote: 3, bringBack: 3 };
 
 // Devices meet only where they work on the same few things, so each history has a theme: how it opens, and what is done most.
-const THEMES = [
-  {
+const THEMES = {
+  hearings: {
     opening: ['addHearing', 'addNote'],
     weights: { ...weighing(hearings, 4), ...ALWAYS, postpone: 12, addTiedDeadline: 2, settleTie: 3, restore: 2 },
   },
-  {
+  items: {
     opening: ['addHearing', 'addTiedDeadline', 'addMeeting', 'addTodo', 'addPersonalEntry', 'addDeadlineSet'],
     weights: { ...weighing(items, 3), ...weighing(meetings, 2), ...ALWAYS, moveSeries: 3, editSeries: 3, changeRepeat: 6, postpone: 3, restore: 2 },
   },
-  {
+  slips: {
     opening: ['addHearing', 'addTiedDeadline', 'addContact', 'addCase', 'addMeeting', 'addNote', 'addContact', 'addPersonalEntry', 'addCase'],
     weights: {
       ...weighing(slips, 12),
@@ -47,11 +48,11 @@ const THEMES = [
       restore: 2,
     },
   },
-  {
+  everything: {
     opening: ['addHearing', 'addDeadline', 'addLedgerEntry', 'addContact'],
     weights: { ...weighing(ACTIONS, 1), ...weighing(wholePlanner, 4), ...ALWAYS, postpone: 6, linkContact: 3, editAmount: 2, toggleArchive: 3 },
   },
-  {
+  documents: {
     opening: ['addHearing', 'addCase', 'addDeadline', 'attach', 'attach', 'transferFiles'],
     weights: {
       ...weighing(attachments, 6),
@@ -65,7 +66,25 @@ const THEMES = [
       undoPostponement: 2,
     },
   },
-];
+  fees: {
+    opening: ['addLedgerEntry', 'addCase', 'payInPart'],
+    weights: {
+      ...weighing(fees, 8),
+      payInPart: 14,
+      addLedgerEntry: 2,
+      editAmount: 8,
+      editField: 4,
+      moveToCase: 3,
+      merge: 2,
+      remove: 3,
+      bringBack: 3,
+      answer: 8,
+      restore: 3,
+      undoRestore: 1,
+    },
+    share: 1,
+  },
+};
 
 // Without a bias, numbers are as likely in the first history as in the last.
 const number = (max) => fc.noBias(fc.nat(max));
@@ -101,7 +120,10 @@ const historyOf = ({ opening, weights }) => {
   });
 };
 
-export const histories = fc.noBias(fc.oneof(...THEMES.map(historyOf)));
+const ofEachTheme = mapValues(THEMES, (theme) => ({ arbitrary: fc.noBias(historyOf(theme)), weight: theme.share ?? 3 }));
+
+/** By theme, and `all` of them mixed. */
+export const HISTORIES = { ...mapValues(ofEachTheme, 'arbitrary'), all: fc.noBias(fc.oneof(...Object.values(ofEachTheme))) };
 
 const deviceAt = ({ devices }, index) => devices[index % devices.length];
 

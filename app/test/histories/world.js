@@ -5,6 +5,7 @@ import { openStore } from '../../src/services/store/openStore';
 import { createTestAccount, deviceOn } from '../cloud';
 import { startTestServer } from '../server';
 import { connectSqlite } from '../sqlite';
+import { borrowConnection } from './connections';
 import { Oracle } from './oracle';
 import { seededBytes, seedIds } from './seededIds';
 
@@ -12,7 +13,7 @@ export const CRASH = 'The app was killed.';
 
 /** From `crashAfter(count)` statements on, only a rollback gets through, as when SQLite opens the file after a kill. */
 const openMortalDevice = async (name, session, { now, file }) => {
-  const sqlite = connectSqlite(file);
+  const sqlite = file ? connectSqlite(file) : await borrowConnection();
   let left = Infinity;
   const connection = {
     ...sqlite,

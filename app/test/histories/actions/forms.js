@@ -8,6 +8,7 @@ import { saveCase } from '../../../src/services/planner/cases';
 import { saveClosedDay } from '../../../src/services/planner/deadlines/closedDays';
 import { linkContact, saveContact } from '../../../src/services/planner/contacts';
 import { saveDeadline } from '../../../src/services/planner/deadlines/deadlines';
+import { saveEntry } from '../../../src/services/planner/fees';
 import { saveHeader } from '../../../src/services/planner/header';
 import { editHearing, scheduleHearing } from '../../../src/services/planner/hearings/hearings';
 import { saveMeeting } from '../../../src/services/planner/diary/meetings';
@@ -49,8 +50,8 @@ export const FORMS = {
   contact: { text: 'name', save: saveContact },
   ledgerEntry: {
     text: 'description',
-    fresh: (user, date) => ({ date, type: 'income', amountMinor: 1 + user.choice, currency: 'EUR' }),
-    save: plain('ledgerEntry'),
+    fresh: (user, date) => ({ date, type: 'income', amountMinor: 1 + user.choice, currency: 'EUR', unpaid: user.choice % 8 > 0 }),
+    save: inCase(saveEntry),
   },
   closedDay: { text: 'name', fresh: (user, date) => ({ date: addDays(date, -user.choice % 20), kind: 'holiday' }), save: saveClosedDay },
   deadlineSet: {

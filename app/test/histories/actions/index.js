@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { readScreen } from '../screen';
 import attachments from './attachments';
+import fees from './fees';
 import forms from './forms';
 import hearings from './hearings';
 import items from './items';
@@ -9,7 +10,7 @@ import review from './review';
 import slips from './slips';
 import wholePlanner from './wholePlanner';
 
-export const ACTIONS = { ...attachments, ...forms, ...hearings, ...items, ...meetings, ...review, ...slips, ...wholePlanner };
+export const ACTIONS = { ...attachments, ...fees, ...forms, ...hearings, ...items, ...meetings, ...review, ...slips, ...wholePlanner };
 
 const perform = async (world, device, { name, choice }, action) => {
   const before = await readScreen(device);

@@ -5,11 +5,13 @@
 //   removes     the ids that the user chose to delete            revives   whether it may bring those back
 //   restores    whether a preview showed them every difference   sets      { shown, changes }, when that is all that it may change
 //   goesOnIn    the series whose later dates it changes, those that another device is adding too
+//   pays        [id, amount]: the ledger entry on which it records a payment, or takes one back
 import { Chains } from './chains';
 import { Deletions } from './deletions';
 import { Doubles } from './doubles';
 import { Fields } from './fields';
 import { Lines } from './lines';
+import { Money } from './money';
 import { Secrets } from './secrets';
 import { Writing } from './writing';
 
@@ -17,7 +19,16 @@ export class Oracle {
   writing = new Writing();
   chains = new Chains();
   fields = new Fields();
-  parts = [this.writing, this.chains, this.fields, new Deletions(this.fields), new Doubles(), new Secrets(this.fields), new Lines(this.fields)];
+  parts = [
+    this.writing,
+    this.chains,
+    this.fields,
+    new Deletions(this.fields),
+    new Doubles(),
+    new Secrets(this.fields),
+    new Lines(this.fields),
+    new Money(),
+  ];
 
   /** `action` is { device, before, after, typed: { texts, dates } }. */
   acted(action, meaning) {
