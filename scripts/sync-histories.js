@@ -2,6 +2,7 @@
 // Usage: node scripts/sync-histories.js [--count 20] [--seed 1] [--theme all] [--only number [--shrink]] [--without rule]
 const fs = require('fs');
 const groupBy = require('lodash/groupBy');
+const mapValues = require('lodash/mapValues');
 const path = require('path');
 const { parseArgs } = require('util');
 const { dependencies } = require('../package.json');
@@ -10,7 +11,11 @@ const { writeDigests } = require('./helpers/digests');
 
 const ROOT = path.join(__dirname, '..');
 const LEFT_TO_NODE = [...Object.keys(dependencies), 'axios', 'fast-check', 'libsodium-wrappers-sumo', 'react-native-libsodium'];
-const STAND_INS = ['@react-native-async-storage/async-storage', 'react-native-keychain'];
+const STAND_INS = {
+  '@react-native-async-storage/async-storage': 'app/__mocks__/@react-native-async-storage/async-storage.js',
+  'react-native-keychain': 'app/__mocks__/react-native-keychain.js',
+  'react-native': 'app/test/histories/reactNative.js',
+};
 
 const complaintOf = ({ story }) => /^(Invariant|\w*Error|Refusal).*/m.exec(story)?.[0].replace(/#\d+|text-\d+|\d{4}-\d\d-\d\d/g, '…');
 
@@ -33,7 +38,7 @@ const bundle = async (mutation) => {
     input: path.join(ROOT, 'app/test/histories/run.js'),
     platform: 'node',
     external: LEFT_TO_NODE,
-    resolve: { alias: Object.fromEntries(STAND_INS.map((name) => [name, path.join(ROOT, `app/__mocks__/${name}.js`)])) },
+    resolve: { alias: mapValues(STAND_INS, (standIn) => path.join(ROOT, standIn)) },
     transform: { define: { requestIdleCallback: 'setImmediate' } },
     plugins: [seedingIds, mutation && mutating(mutation)],
     output: { file, format: 'cjs', codeSplitting: false },

@@ -1,6 +1,8 @@
 // What a user can find on a device. Every text that histories type is unique, and so is every date.
+import difference from 'lodash/difference';
 import map from 'lodash/map';
 import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
 import { documentFromText } from '../../src/rules/documents/documentText';
 import { isLive, toRecord } from '../../src/rules/documents/record';
 import { describeEntity, parentIdOf } from '../../src/rules/entities';
@@ -38,12 +40,23 @@ export const valuesOf = memoize((record) => [
 ]);
 valuesOf.cache = new WeakMap();
 
+/** The dates that a hearing has only where it is withdrawn. */
+const withdrawnDatesIn = ({ edits }) =>
+  difference(...partition(map(edits, 'values'), isWithdrawn).map((fates) => fates.flatMap(({ startsAt }) => startsAt?.[0] ?? [])));
+
 const readRow = ({ id, entity, data, document }) => {
   const read = documentFromText(document);
   const [record, own] = [JSON.parse(data), toRecord({ id, entity, document: read })];
   const lines = Object.entries(read.history ?? {}).map((line) => JSON.stringify(line));
   // Nobody is asked when a withdrawn hearing would have been. Its rival dates are in its History.
-  return { data, document, own, lines, record: isWithdrawn(record) ? { ...record, conflicts: own.conflicts } : record };
+  return {
+    data,
+    document,
+    own,
+    lines,
+    withdrawnDates: own.entity === 'hearing' ? withdrawnDatesIn(read) : [],
+    record: isWithdrawn(record) ? { ...record, conflicts: own.conflicts } : record,
+  };
 };
 
 /** A row that has not changed since the device's last reading gives the same objects. */
@@ -78,6 +91,7 @@ const readAnew = async (device) => {
     deleted: those(canReturn),
     own: new Map(rows.map(({ own }) => [own.id, own])),
     unsent: new Set(rows.filter(({ version }) => !version).map(({ own }) => own.id)),
+    withdrawnDates: new Map(rows.map(({ own, withdrawnDates }) => [own.id, withdrawnDates])),
     lines: new Map(rows.map(({ own, lines }) => [own.id, lines])),
   };
 };

@@ -1,19 +1,10 @@
 // Invariant 11: a thing is shown once.
 import assert from 'assert';
 import difference from 'lodash/difference';
-import map from 'lodash/map';
 import memoize from 'lodash/memoize';
-import some from 'lodash/some';
 import { isWithdrawn } from '../../../src/rules/hearings';
 import { listDay } from '../../../src/services/planner/diary/agenda';
 import { datesOf, isQuoting, isText, valuesOf } from '../screen';
-
-/** Its dates, less those on which a device has it withdrawn. */
-const standingDatesOf = (record) => {
-  const { state = [], startsAt = [] } = record.conflicts ?? {};
-  const withdrawn = startsAt.filter(({ by }) => some(state, { by, value: 'withdrawn' }));
-  return isWithdrawn(record) ? [] : difference(datesOf(record), map(withdrawn, 'value.0'));
-};
 
 export class Doubles {
   /** By id, what a record shares its words with: the series or the hearing that it was made from, or what it was merged into. */
@@ -30,7 +21,7 @@ export class Doubles {
     }
   }
 
-  async check({ shown }, { store }) {
+  async check({ shown, withdrawnDates }, { store }) {
     const holders = new Map();
     const holds = (holder, what) => {
       assert((holders.get(what) ?? holder) === holder, `Invariant 11: ${what} is shown twice, in ${holders.get(what)} and ${holder}`);
@@ -41,7 +32,7 @@ export class Doubles {
       const thing = this.firstOf(record.id);
       if (!isQuoting(record)) for (const text of valuesOf(record).filter(isText)) holds(thing, text);
       if (record.seriesId) holds(record.id, `${record.date}, week ${record.seriesWeek} of ${record.seriesId}`);
-      for (const date of standingDatesOf(record)) {
+      for (const date of isWithdrawn(record) ? [] : difference(datesOf(record), withdrawnDates.get(record.id))) {
         const times = (await listOnce(date)).filter(({ item }) => item.id === record.id).map(({ time }) => time);
         assert(times.length, `Invariant 1: ${record.id} is missing from ${date}`);
         assert(new Set(times).size === times.length, `Invariant 11: ${record.id} is shown twice on ${date}`);
