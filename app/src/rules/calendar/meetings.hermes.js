@@ -1,4 +1,5 @@
 import { createFormats } from '../words/formats';
+import { writeInvitation } from './ics';
 import { invitationOf } from './invitation';
 import { summaryOf } from './reminders';
 import { planRepeat, REPEATS } from './repeats';
@@ -24,5 +25,7 @@ export const invitations = () =>
   ['Europe/London', 'Asia/Kathmandu'].map((timeZone) =>
     invitationOf({ meeting: MEETING, attendees: [ANNA], sender: ANNA, timeZone, formats, now: 0 })
   );
+
+export const invitationFiles = () => invitations().map(writeInvitation);
 
 export const eveningSummary = () => summaryOf({ date: MEETING.date, listings: [{ item: MEETING, time: MEETING.time }], time: '18:00' }, { formats });

@@ -1,5 +1,4 @@
 import { wallClockAt } from '../../rules/calendar/dates';
-import { writeInvitation } from '../../rules/calendar/ics';
 import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
@@ -17,7 +16,11 @@ export const prepareInvitation = async (store, meeting, { formats, deviceZone, t
   if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
     throw new Refusal('Your devices disagree on when this meeting is. Settle that in Needs review first.');
   }
-  const [attendees, sender] = await Promise.all([listAttendees(store, meeting.attendeeIds), getRecord(store, HEADER_ID)]);
+  const [{ writeInvitation }, attendees, sender] = await Promise.all([
+    import('../../rules/calendar/ics'),
+    listAttendees(store, meeting.attendeeIds),
+    getRecord(store, HEADER_ID),
+  ]);
   const zone = timeZone ?? zoneOf(meeting, deviceZone);
   const { mail, method, event, sent } = invitationOf({ meeting, attendees, sender, toRemoved, formats, timeZone: zone, now: store.now() });
   const text = writeInvitation({ method, event });
