@@ -1,7 +1,6 @@
 // The table of each kind of record, from its entity's description, so that no field is ever left out.
 import lowerCase from 'lodash/lowerCase';
 import memoize from 'lodash/memoize';
-import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import { momentKey, wallClockAt } from '../calendar/dates';
@@ -15,6 +14,7 @@ import { describeCurrency } from '../money/money';
 import { isSample } from '../sample';
 import { titleOf, wordsFor } from '../words/fieldWords';
 import { joinParts } from '../words/text';
+import { PLACED_FIELDS } from './places';
 
 // Where the words of Needs review, which shows a field with its unit or one member at a time, would not head a column.
 const HEADINGS = {
@@ -35,23 +35,6 @@ const HEADINGS = {
   unpaid: 'Entered as unpaid',
 };
 const FREE_STANDING = ['case', 'contact', 'personalEntry', 'header', 'preferences', 'closedDay', 'deadlineSet', 'device'];
-// Fields that came after their table was released. Their columns come last, so that the others keep their places.
-const LATER_FIELDS = [
-  'coveredById',
-  'acceptedAway',
-  'reference',
-  'ourSide',
-  'stage',
-  'mergedInto',
-  'mergeSaw',
-  'unpaid',
-  'payments',
-  'offStatement',
-  'ofSeries',
-  'leftOut',
-  'added',
-  'seriesChanges',
-];
 const MINUTES_KEPT = 1000;
 
 export const tableName = (entity) => upperFirst(labelOfMany(entity));
@@ -81,6 +64,8 @@ const paymentColumns = (column) => [
 
 const takesOnly = (rule, example) => rule.safeParse(example).success && !rule.safeParse('words').success;
 
+const spelledOut = (name) => upperFirst(lowerCase(name)).replace(/ id(s?)$/, ' ID$1');
+
 const columnsOfField = (entity, name, rule) => {
   // A label that comes with its own way of writing the value may turn it round, as "Private" does `shared`.
   const { label, write } = wordsFor(entity, name);
@@ -90,7 +75,7 @@ const columnsOfField = (entity, name, rule) => {
   if (name === 'payments') return paymentColumns(column);
   if (/At$/.test(name) && takesOnly(rule, 1)) return { ...column, type: 'instant', read: (record) => writeInstant(record[name]) };
   if (/Ids?$/.test(name)) {
-    const ids = { ...column, heading: upperFirst(lowerCase(name)).replace(/ id(s?)$/, ' ID$1'), isBookkeeping: true };
+    const ids = { ...column, heading: spelledOut(name), isBookkeeping: true };
     const read = (record, names) => plainly([record[name] ?? []].flat().flatMap((id) => names.get(id)?.title ?? []));
     return heading.endsWith(' id') ? ids : [{ ...column, read }, ids];
   }
@@ -107,6 +92,17 @@ export const CASE = [
 
 const ID = { heading: 'Planner ID', read: ({ id }) => id };
 
+/** [placed, later]. A field that is gone leaves an empty column in its place. */
+const inPlaces = (entity, columns) => {
+  if (!PLACED_FIELDS[entity]) return [columns, []];
+  const later = [...columns];
+  const take = (name) => {
+    const at = later.findIndex((column) => column.name === name);
+    return at < 0 ? { heading: spelledOut(name), read: () => undefined } : later.splice(at, 1)[0];
+  };
+  return [PLACED_FIELDS[entity].split(/\s+/).map(take), later];
+};
+
 /**
  * [{ heading, type?, read(record, names) }]. `type` is 'date', 'time', 'instant' or 'amount', whose values are text too. `names` has
  * the `nameOf` each record that may be referred to. What the planner keeps for itself follows what the user typed.
@@ -114,13 +110,14 @@ const ID = { heading: 'Planner ID', read: ({ id }) => id };
 export const columnsOf = memoize((entity) => {
   const { fields, quiet, parentKey } = describeEntity(entity);
   const all = Object.entries(fields).flatMap(([name, rule]) => (IMPORT_VALUES.includes(name) ? [] : columnsOfField(entity, name, rule)));
-  const [later, own] = partition(all, ({ name }) => LATER_FIELDS.includes(name));
+  const sorted = sortBy(all, ({ name, isBookkeeping }) => Boolean(isBookkeeping) || quiet.includes(name));
+  const [placed, later] = inPlaces(entity, sorted);
   const hasParent = !FREE_STANDING.includes(entity);
   const isOnAnything = parentKey !== 'caseId';
   return [
     ...(hasParent ? CASE : []),
     ...(isOnAnything ? [{ heading: 'On', read: (record, names) => names.get(parentIdOf(record))?.title }] : []),
-    ...sortBy(own, ({ name, isBookkeeping }) => Boolean(isBookkeeping) || quiet.includes(name)),
+    ...placed,
     { heading: 'Added', type: 'instant', read: ({ createdAt }) => writeInstant(createdAt) },
     { heading: 'Last changed', type: 'instant', read: ({ updatedAt }) => writeInstant(updatedAt) },
     { heading: 'Needs review', read: ({ conflicts, contested }) => (conflicts || contested ? 'Yes' : undefined) },
