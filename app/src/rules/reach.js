@@ -5,8 +5,11 @@ const EXTENSION = /[\s,(]*(?:\bext[a-z]*\.?:?|(?<![a-z])x|#)\s*(\d{1,6})(?![\d-]
 const TRUNK_ZERO = /((?:\+|\b00)\d+\s*)\(0\)/g;
 // Brackets that hold no area code, and hours such as "24h", "24/7" or "9-5pm".
 const REMARK = /\((?!\+?[\d ]+\)[\s.-]*\d)[^()]*\)|(?<![\d.-])(?:24\/7|(?:\d\d?(?::\d\d)?-)?\d\d?(?::\d\d|\s*(?:h|hrs?|hours|uhr|[ap]m)))\b/gi;
+// After a number that is whole, "9-5" and "2nd line" are remarks too.
+const AFTERWORD = /(?<=-\d{4} )\d\d?-\d\d?\b|\b\d(?:st|nd|rd|th)\b/gi;
 const NUMBER = /\(?\+?\d[\d ()./\u00a0\u2010-\u2015-]*(?:#\d+)?/g;
-const FEWEST_DIGITS = 3;
+// Beside a whole number, a short one is a room or a year.
+const FEWEST_DIGITS = { alone: 3, beside: 5 };
 
 const dialled = (written) => written.replace(/[^\d+#]/g, '');
 
@@ -33,10 +36,11 @@ const splitAtSlashes = (run) => {
 
 /** [{ written, address }]: each number in what was typed, with its `tel:` address. A comma in that pauses before an extension. */
 export const phoneNumbers = (phone = '') => {
-  const runs = phone.replace(EXTENSION, '#$1').replace(TRUNK_ZERO, '$1').replace(REMARK, ';').match(NUMBER) ?? [];
+  const runs = phone.replace(EXTENSION, '#$1').replace(TRUNK_ZERO, '$1').replace(REMARK, ';').replace(AFTERWORD, ';').match(NUMBER) ?? [];
   const numbers = runs.flatMap(splitAtSlashes).flatMap(splitPair);
+  const fewest = FEWEST_DIGITS[numbers.some(isWhole) ? 'beside' : 'alone'];
   return uniqBy(numbers, dialled)
-    .filter((written) => dialled(written).length >= FEWEST_DIGITS)
+    .filter((written) => dialled(written).length >= fewest)
     .map((written) => ({ written: written.replace('#', ' ext. '), address: `tel:${dialled(written).replace('#', ',')}` }));
 };
 

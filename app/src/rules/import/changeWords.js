@@ -18,7 +18,7 @@ const writeWhen = (values, formats) =>
 const writeAddition = ({ entity, values }, formats) => {
   if (entity === 'note') return values.text;
   if (entity === 'contact') return joinParts(values.name, values.role, values.phone, values.email);
-  return joinParts(formats.moment(values), values.purpose, values.description, values.room, values.state === 'held' && 'Held');
+  return joinParts(formats.moment(values), values.purpose, values.description, values.room, { held: 'Held', cancelled: 'Cancelled' }[values.state]);
 };
 
 /** { label, before, after }. An addition has no `before`. An item is named in the label. */

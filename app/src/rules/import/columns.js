@@ -42,6 +42,7 @@ const HEADINGS = {
   time: 'hearing time, next hearing time, time of hearing, court time, start time, time, heure, uhrzeit, hora, ora',
   room: 'court room, hearing room, room, room no, room number, salle, saal, sala, aula',
   purpose: 'purpose, hearing purpose, purpose of hearing, hearing type, type of hearing, listed for, objet',
+  hearingStatus: 'hearing status, status of hearing, listing status',
   limitation: 'limitation date, limitation, statute of limitations, sol, sol date, prescription, verjahrung, prescrizione',
   deadline: 'deadline, deadline date, next deadline, due date, due, echeance, delai, date limite, frist, fristablauf, plazo, scadenza',
   deadlineText: 'deadline description, deadline type, deadline name, deadline for',
@@ -53,8 +54,9 @@ const HEADINGS = {
 // Other headings tell by a word, where their column holds dates.
 const TELLING_WORDS = {
   limitation: /\b(limitations?|prescription|verjahrung\w*|time bar(red)?)\b/,
-  deadline: /\b(deadlines?|due|echeance|delai|\w*frist(en|ende)?)\b/,
+  deadline: /\b(deadlines?|due|cut ?off|echeance|delai|\w*frist(en|ende)?)\b/,
   date: /\b(hearing|(pre)?trial|sentencing|arraignment|listing|listed|adjourned|appearance|sitting|audience|\w*termin|udienza|audiencia|next (court )?(date|dt))\b/,
+  furtherDate: /\b((status|management|scheduling|settlement) conference|c?cmc|ptr|oral argument)\b/,
 };
 const BEHIND_US = /\b(last|previous|prev|prior|first|derniere?|letzter?|ultima)\b/;
 // In a list of cases, a bare "Date" is as often the day that each was opened.
@@ -68,6 +70,7 @@ const DETAILS = {
   Address: /\b(address|adresse|anschrift|direccion|indirizzo)\b/,
 };
 const BARE_DETAIL = /^\w+( mail)?( (no|number|address|id|phone))?( \d)?$/;
+const REST_OF_ADDRESS = /^(client )?(city|town|post(al)? ?code|zip( code)?|ville|code postal|ort|plz)$/;
 const RANKS = { told: 100, bare: 200 };
 
 /** What a column can be read as. One that is read as none of these is added to the case's note. */
@@ -94,8 +97,10 @@ export const IMPORT_FIELDS = {
   time: 'Hearing time',
   room: 'Court room',
   purpose: 'Purpose',
+  hearingStatus: 'Hearing’s status',
   previousDate: 'Previous hearing',
   furtherDate: 'Further hearing',
+  furtherTime: 'Time of the hearing to its left',
   deadline: 'Deadline',
   deadlineText: 'What is due',
   limitation: 'Limitation date',
@@ -119,7 +124,8 @@ export const CASE_TEXTS = ['reference', 'court', 'judge', 'client', 'opposingPar
 
 const MANY_DATES = [...DEADLINE_FIELDS, ...OTHER_HEARING_FIELDS];
 
-const mayRepeat = (field) => [...MANY_DATES, 'clientPhone', 'clientAddress', 'counselPhone', 'counselAddress', 'nothing'].includes(field);
+const mayRepeat = (field) =>
+  [...MANY_DATES, 'furtherTime', 'clientPhone', 'clientAddress', 'counselPhone', 'counselAddress', 'nothing'].includes(field);
 
 const MEANINGS = new Map(
   Object.entries(HEADINGS).flatMap(([field, headings]) => headings.split(',').map((heading, rank) => [squash(heading), { field, rank }]))
@@ -153,19 +159,25 @@ export const purposeNamed = (heading) => {
   return knownMeaning(heading) || ANY_HEARING.test(squash(purpose)) || /^Column \d+$/.test(heading) ? '' : upperFirst(purpose);
 };
 
-/** A bare "Phone" is that of `person`, whose columns it follows. */
-const detailNamed = (words, person) => {
+/** A bare "Phone" or "City" is that of the person whose column, read as `before`, it follows. */
+const detailNamed = (words, before = '') => {
+  if (before.endsWith('Address') && REST_OF_ADDRESS.test(words)) return before;
+  const person = Object.keys(WHOSE).find((who) => before.startsWith(who));
   const detail = findKey(DETAILS, (pattern) => pattern.test(words));
   const whose = findKey(WHOSE, (pattern) => pattern.test(words)) ?? (BARE_DETAIL.test(words) && words.search(DETAILS[detail]) === 0 && person);
   return detail && whose && whose + detail;
 };
 
-const meaningOf = (heading, holdsDates, person) => {
+/** "Trial time" after "Trial date". */
+const isTimeOf = (heading, dateHeading) =>
+  /time$/.test(keyOf(heading)) && Boolean(purposeNamed(heading)) && squash(purposeNamed(heading)) === squash(purposeNamed(dateHeading));
+
+const meaningOf = (heading, holdsDates, before) => {
   const known = knownMeaning(heading);
   if (isBareDate(heading)) return { field: 'date', rank: RANKS.bare };
   if (known) return MANY_DATES.includes(known.field) && !holdsDates() ? undefined : known;
   const words = wordsOf(spacedOut(heading)).join(' ');
-  const detail = detailNamed(words, person);
+  const detail = detailNamed(words, before);
   if (detail) return { field: detail, rank: RANKS.told };
   const field = findKey(TELLING_WORDS, (pattern) => pattern.test(words));
   if (!field || !holdsDates()) return undefined;
@@ -182,14 +194,19 @@ const secondMeaning = (heading, field, holdsDates) => {
 export const matchColumns = (headings, holdsDates) => {
   const [meanings, best] = [[], {}];
   headings.forEach((heading, column) => {
-    const person = Object.keys(WHOSE).find((who) => meanings[column - 1]?.field.startsWith(who));
-    const meaning = (meanings[column] = meaningOf(heading, () => holdsDates(column), person));
+    // Alone, "Last date" may as well be a deadline.
+    const said = keyOf(heading) === 'lastdate' && headings.some((other) => keyOf(other) === 'nextdate') ? 'previous date' : heading;
+    const meaning = (meanings[column] = meaningOf(said, () => holdsDates(column), meanings[column - 1]?.field));
     if (meaning && !(best[meaning.field]?.rank <= meaning.rank)) best[meaning.field] = { ...meaning, column };
   });
-  return meanings.map((meaning, column) => {
+  const fields = meanings.map((meaning, column) => {
     if (!meaning || mayRepeat(meaning.field) || best[meaning.field].column === column) return meaning?.field;
     const field = secondMeaning(headings[column], meaning.field, () => holdsDates(column));
     return field && (mayRepeat(field) || (best[field] ??= { column }).column === column) ? field : undefined;
+  });
+  return fields.map((field, column) => {
+    const time = { date: !best.time && 'time', furtherDate: 'furtherTime' }[fields[column - 1]];
+    return time && isTimeOf(headings[column], headings[column - 1]) ? time : field;
   });
 };
 

@@ -47,7 +47,7 @@ function* findOrder(body, fields, readers) {
  * cases, the `lone` ones of `findSections`, and `remarks` on the others.
  * `columns` is [{ heading, sample }]; `dates` is that of `findDateOrder`, with the `order` in use.
  */
-export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder, isHeading }) {
+export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder, isHeading, today }) {
   const above = hasHeadings ? all.findIndex(({ row }) => row === head.row) : 0;
   const body = all.slice(hasHeadings ? above + 1 : 0);
   const top = body.slice(0, ROWS_TO_SAMPLE);
@@ -69,11 +69,21 @@ export function* readRows({ head, rows: all, recognised }, { hasHeadings = true,
 
   // Some exports end every row with a separator. A row longer than the others has its values in the wrong columns.
   const [usualWidth = 0] = maxBy(Object.entries(countBy(top, ({ cells }) => cells.length)), 1) ?? [];
-  const read = rowReader({ headings, fields, usualWidth, dates: { order, readers } });
+  const read = rowReader({ headings, fields, usualWidth, dates: { order, readers, today } });
   const remarks = all.slice(0, above).map(({ row }) => ({ row, message: 'Skipped, as it is above the headings.' }));
   const dateHeading = headings[fields.indexOf('date')];
   if (!chosen && isBareDate(dateHeading ?? ''))
     remarks.push({ row: head.row, message: `${quoted(dateHeading)} is read as the next hearing. If it is another date, press it under Columns.` });
+  const liesAhead = (cell) => {
+    const { date, byOrder = {} } = readers.date(cell);
+    return [date, byOrder.dayFirst, byOrder.monthFirst].some((day) => day >= today);
+  };
+  for (const [column, heading] of headings.entries()) {
+    yield;
+    if (fields[column] || !samples[column].some(liesAhead)) continue;
+    const message = `${quoted(heading)} holds dates that lie ahead, and goes into the note, where nothing reminds you. To enter them, press it under Columns.`;
+    remarks.push({ row: head.row, message });
+  }
   const rows = [];
   for (const line of body) {
     const result = read(line);

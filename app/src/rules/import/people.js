@@ -1,22 +1,30 @@
 // A list's clients and opposing counsel as contacts, one for each person across its cases.
+import intersectionBy from 'lodash/intersectionBy';
 import { email as emailRule, LIMITS } from '../entities/fields';
-import { fold, squash } from '../words/text';
+import { phoneNumbers } from '../reach';
+import { fold, squash, wordsOf } from '../words/text';
 import { differences } from './changes';
 import { quoted } from './values';
 
 const ROLES = { client: 'Client', counsel: 'Opposing counsel' };
 const DETAILS = { phone: 'Phone', email: 'Email', address: 'Address' };
+const NOBODY =
+  /^(none( yet)?|no( counsel)?|nil|unknown|not (yet )?(known|represented)|tb[acd]|pro (se|per)|(un|self )represented|(litigant )?in person|lip|)$/;
+const LONGEST_NOBODY = 40;
 // Of more people than this with one name, the earlier ones are not looked at.
 const MOST_COMPARED = 20;
 
 /** The people of a row, as a contact's values. A detail that cannot be a contact's goes into the note. */
 export const readPeople = ({ result, cell, cellsOf, fit }) =>
   Object.entries(ROLES).flatMap(([who, role]) => {
-    const person = { name: cell(who) && fit('contact', 'name', cell(who)), role };
+    const isNobody = NOBODY.test(wordsOf(cell(who).slice(0, LONGEST_NOBODY)).join(' '));
+    const person = { name: !isNobody && fit('contact', 'name', cell(who)), role };
     const keepInNote = ({ heading, text }, remark) => {
       result.noteLines.push(`${heading}: ${text}`);
       result.remarks.push(remark);
     };
+    if (isNobody && who === 'counsel')
+      cellsOf(who).forEach((each) => keepInNote(each, `${quoted(each.text)} names nobody, so it goes into the case’s note.`));
     for (const [detail, ending] of Object.entries(DETAILS)) {
       const cells = cellsOf(who + ending);
       const text = cells.map((each) => each.text).join(', ');
@@ -29,15 +37,18 @@ export const readPeople = ({ result, cell, cellsOf, fit }) =>
     return person.name ? person : [];
   });
 
-const nameKey = (name) => squash(name.replace(/&/g, 'and')) || name;
+/** "Roe, Jane" is Jane Roe. */
+const nameKey = (name) => wordsOf(name.replace(/&/g, ' and ').replace(/[.'’]/g, '')).sort().join('') || name;
 
 const hasDetails = (person) => Object.keys(DETAILS).some((detail) => person[detail]);
+
+const shareNumber = (one, other) => intersectionBy(phoneNumbers(one), phoneNumbers(other), 'address').length > 0;
 
 /** For each detail that both have, whether they agree. */
 const agreements = (one, other) =>
   Object.keys(DETAILS)
     .filter((detail) => one[detail] && other[detail])
-    .map((detail) => squash(one[detail]) === squash(other[detail]));
+    .map((detail) => squash(one[detail]) === squash(other[detail]) || (detail === 'phone' && shareNumber(one.phone, other.phone)));
 
 /** A name alone is not enough, as a client's news would go to whoever shares it. */
 const isSamePerson = (person, other) => {
@@ -91,7 +102,9 @@ export function* planContacts(cases, contacts, changes) {
       const becomesClient = isClient && !existing?.clientContactId;
       if (isLinked && !becomesClient) continue;
       const addition = { entity: 'contact', values };
-      if (existing && !offer({ key: JSON.stringify([existing.id, addition]), addition, isSafe: true })) continue;
+      // The client's news goes to this contact.
+      const isSafe = !becomesClient || !existing?.client || nameKey(existing.client) === nameKey(values.name);
+      if (existing && !offer({ key: JSON.stringify([existing.id, addition]), addition, isSafe })) continue;
       if (!isLinked) caseIds.push(existing?.id ?? planned.name);
       if (becomesClient && existing) changes.edit(existing, {}, { clientContactId: name });
       else if (becomesClient) planned.links ??= { clientContactId: name };

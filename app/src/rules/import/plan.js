@@ -25,14 +25,17 @@ const mergeRows = (rows) => {
     for (const deadline of row.deadlines) deadlines.set(`${momentKey(deadline)}|${deadline.description}`, deadline);
     for (const [field, value] of Object.entries(row.values)) {
       values[field] ||= value;
-      if (!differ(values[field], value)) continue;
+      if (field === 'status' || !differ(values[field], value)) continue;
       noteLines.add(`${IMPORT_FIELDS[field]} in row ${row.row}: ${value}`);
-      const message = `The same case as row ${rows[0].row}, but its ${IMPORT_FIELDS[field].toLowerCase()} differs. ${quoted(value)} goes into the note.`;
+      const message = `The same case as row ${rows[0].row}, but “${IMPORT_FIELDS[field]}” differs. ${quoted(value)} goes into the note.`;
       remarks.push({ row: row.row, message });
     }
   }
   // A case stays in view while any of its rows says that it is running.
-  if (rows.some((row) => row.values.status === 'active')) values.status = 'active';
+  const [running, closed] = ['active', 'archived'].map((status) => rows.find((row) => row.values.status === status));
+  if (running) values.status = 'active';
+  if (running && closed)
+    remarks.push({ row: closed.row, message: `The case is active all the same, as row ${running.row} says that it is running.` });
   // In a list with a row for each hearing, one row's previous date is another's hearing.
   const [behind, listed] = partition([...hearings.values()], 'isBehind');
   const [pastDates, listedDates] = [behind, listed].map((some) => new Set(some.map(({ date }) => date)));

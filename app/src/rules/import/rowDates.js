@@ -2,6 +2,7 @@
 import memoize from 'lodash/memoize';
 import { DEADLINE_FIELDS, IMPORT_FIELDS, OTHER_HEARING_FIELDS } from './columns';
 import { isDate, isVague, readDate } from './dates';
+import { isCalledOff } from './status';
 import { readTime } from './times';
 import { DEADLINE_REMINDER_MIN, oneLine, quoted } from './values';
 
@@ -9,6 +10,8 @@ const DAY_COUNT = /^\d{5}([.,]\d+)?$/;
 
 /** Reads each different date and time of a file once. */
 export const momentReaders = () => ({ date: memoize((written) => ({ written, ...readDate(written) })), time: memoize(readTime) });
+
+const namesTime = (text = '') => /\d|noon/i.test(text);
 
 const explainDate = (day) => {
   if (isDate(day)) return 'does not have its day and month in the order of the other dates.';
@@ -34,31 +37,40 @@ const readMoment = (label, dateText, timeText, { order, readers }) => {
 
 export const readHearing = ({ result, cell, cellsOf, fit }, dates) => {
   const keepInNote = (...fields) => fields.filter(cell).forEach((field) => result.noteLines.push(`${IMPORT_FIELDS[field]}: ${cell(field)}`));
-  const hasTime = /\d|noon/i.test(cell('time'));
+  const hasTime = namesTime(cell('time'));
   const moment = readMoment('hearing date', cell('date'), hasTime && cell('time'), dates);
   if (!moment) {
     if (cell('date')) result.remarks.push(`${quoted(cell('date'))} names no day, so it goes into the case’s note and no hearing is made.`);
     else if (cell('time')) result.remarks.push('The hearing has no date, so what the row says of it goes into the case’s note.');
-    return keepInNote('date', 'time', 'room', 'purpose');
+    return keepInNote('date', 'time', 'room', 'purpose', 'hearingStatus');
   }
   if (!hasTime && cell('time')) {
     result.remarks.push(`The hearing gets no time, and ${quoted(cell('time'))} goes into the case’s note.`);
     keepInNote('time');
   }
-  if (moment.problem) result.problem = moment.problem;
-  else
-    result.hearings.push({
-      ...moment,
-      room: fit('hearing', 'room', cell('room')),
-      purpose: fit('hearing', 'purpose', cell('purpose') || cellsOf('date')[0].purpose),
-    });
+  if (moment.problem) {
+    result.problem = moment.problem;
+    return;
+  }
+  const calledOff = [cell('hearingStatus'), cell('status')].find(isCalledOff);
+  if (calledOff) result.remarks.push(`${quoted(calledOff)} is read as a cancelled hearing.`);
+  else keepInNote('hearingStatus');
+  result.hearings.push({
+    ...moment,
+    room: fit('hearing', 'room', cell('room')),
+    purpose: fit('hearing', 'purpose', cell('purpose') || cellsOf('date')[0].purpose),
+    ...(calledOff && { state: 'cancelled' }),
+  });
 };
 
 /** A previous date is a hearing that `isBehind`. Each further one has its column's heading for a purpose. */
 export const readOtherHearings = ({ result, cellsOf }, dates) => {
+  const times = new Map(cellsOf('furtherTime').map((each) => [each.column - 1, each]));
   for (const field of OTHER_HEARING_FIELDS) {
-    for (const { heading, text, purpose } of cellsOf(field)) {
-      const moment = readMoment('hearing date', text, '', dates);
+    for (const { heading, text, purpose, column } of cellsOf(field)) {
+      const timeText = namesTime(times.get(column)?.text) && times.get(column).text;
+      const moment = readMoment('hearing date', text, timeText, dates);
+      if (timeText && moment?.date) times.delete(column);
       const isBehind = field === 'previousDate';
       const twin = moment && result.hearings.find(({ date, time }) => date === moment.date && (!time || !moment.time || time === moment.time));
       if (!moment || (moment.problem && isBehind)) {
@@ -73,6 +85,10 @@ export const readOtherHearings = ({ result, cellsOf }, dates) => {
         result.hearings.push(isBehind ? { ...moment, isBehind } : { ...moment, purpose });
       }
     }
+  }
+  for (const { heading, text } of times.values()) {
+    result.remarks.push(`${quoted(text)} is the time of no hearing, so it goes into the case’s note.`);
+    result.noteLines.push(`${heading}: ${text}`);
   }
 };
 

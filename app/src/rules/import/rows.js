@@ -69,7 +69,7 @@ const columnsOfFields = (headings, fields) => {
 
 /**
  * Gives `read(row)` for rows under `headings`, read as `fields`. It gives { row, values, identity, people, hearings, deadlines,
- * noteLines, remarks, problem?, onlyCell? }, with no `values` for a row that is not a case. `dates` is { order, readers }.
+ * noteLines, remarks, problem?, onlyCell? }, with no `values` for a row that is not a case. `dates` is { order, readers, today }.
  */
 export const rowReader = ({ headings, fields, usualWidth, dates }) => {
   const columnOf = columnsOfFields(headings, fields);
@@ -107,12 +107,12 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     const [title, number] = [makeTitle(cell), makeNumber(cell)];
     result.values = { title: fit('case', 'title', title.text), number: fit('case', 'number', number.text) };
     for (const field of CASE_TEXTS) result.values[field] = fit('case', field, cell(field));
-    Object.assign(result.values, readStatus(reading), readCourtRules(reading));
     result.people = readPeople(reading);
     if (filled.length === 1) result.onlyCell = oneLine(filled[0]);
     readHearing(reading, dates);
     readOtherHearings(reading, dates);
     readDeadlines(reading, dates);
+    Object.assign(result.values, readStatus(reading, dates.today), readCourtRules(reading));
 
     const spare = HELPERS.filter((field) => !title.used.includes(field) && !number.used.includes(field));
     const noted = [...cleaned.slice(0, headings.length).keys()].filter(

@@ -37,7 +37,9 @@ export const identityOf = (values, { id = '', marks = [], details = [], others =
   const [title, court, client, opposingParty] = [values.title, values.court, values.client, values.opposingParty].map(squash);
   const [number, reference] = [values.number, values.reference].map(numberOf);
   const namesParties = namesBothSides(values.title);
-  const telling = client && namesParties ? others : [...details, ...others, ...(client || namesParties ? [] : dates)];
+  // A reference with no digit may be a file's name, or only its lawyer's initials.
+  const rest = [...others, values.reference];
+  const telling = client && namesParties ? rest : [...details, ...rest, ...(client || namesParties ? [] : dates)];
   const named = { title: title || (values.title ?? '').replace(/\|/g, '/'), number, reference, court, client, opposingParty };
   // The title, however "versus" is spelled in it.
   const caption = namesParties ? squash(values.title.replace(VERSUS, ' v ')) : '';

@@ -11,17 +11,32 @@ const OVER = anyOf(`archived? closed inactive disposed concluded completed? fini
 // These go on to say how or when it ended. Any other word, as in "Completed discovery", may be what is over.
 const HOW = anyOf('case matter file on at in by of off out with without for as after and le sans par am durch el por il');
 const CLOSED = new RegExp(`^(case |matter |file )?(${OVER})\\b(?! +(?!(${HOW}|${OVER})\\b)[a-z])`);
-const STILL_RUNNING = new RegExp(
-  `\\b(${anyOf('re-?opened appeal\\w* pending awaiting part\\w* discovery disclosure motions? pleadings? depositions? interim evidence')})\\b`
-);
+const UNFINISHED = anyOf(`re-?opened appeal\\w* pending awaiting part\\w* discovery disclosure motions? pleadings? depositions? interim evidence
+  mediation leave principle instance`);
+const STILL_RUNNING = new RegExp(`\\b(${UNFINISHED})\\b`);
+const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt)$/;
 const LONGEST = 200;
 
-/** { status, stage }. What a running case's status says beyond that is its stage, unless the row has one. */
-export const readStatus = ({ result, cell, fit }) => {
+export const isCalledOff = (written) => CALLED_OFF.test(fold(written.slice(0, LONGEST)));
+
+/**
+ * { status, stage }, once the row's dates are read. What a running case's status says beyond that is its stage, unless the row has
+ * one. Only a plain word archives a case that has a date ahead, as that date would then remind of nothing. A limitation
+ * date does not count: it outlives most cases.
+ */
+export const readStatus = ({ result, cell, fit }, today) => {
   const written = cell('status');
   const said = fold(written.slice(0, LONGEST));
-  const status = CLOSED.test(said) && !STILL_RUNNING.test(said) ? 'archived' : 'active';
-  if (!said || PLAINLY.test(said)) return { status: said && status };
+  const isOver = CLOSED.test(said) && !STILL_RUNNING.test(said);
+  if (!said) return { status: '' };
+  if (isCalledOff(said) && result.hearings.some(({ state }) => state)) return { status: 'active' };
+  if (PLAINLY.test(said)) return { status: isOver ? 'archived' : 'active' };
+  if (isOver && [...result.hearings, ...result.deadlines].some(({ date, state, critical }) => date >= today && !state && !critical)) {
+    result.noteLines.push(`Status: ${written}`);
+    result.remarks.push(`The case has a date ahead, so it is read as active, and ${quoted(written)} goes into its note.`);
+    return { status: 'active' };
+  }
+  const status = isOver ? 'archived' : 'active';
   if (status === 'active' && !cell('stage')) {
     result.remarks.push(`${quoted(written)} is read as active, and becomes the case’s stage.`);
     return { status, stage: fit('case', 'stage', written) };

@@ -76,6 +76,12 @@ export const updateCase = (existing, { values, children, note }, { held, today, 
     const item = matches.get(child);
     if (item) {
       if (!isLive(item) || item.entity !== entity) continue;
+      if (given.state === 'cancelled') {
+        if (item.dispute)
+          remark(`The hearing of ${item.date} is cancelled in the file, but two devices disagree about it. Settle that in Needs review first.`);
+        else if (isOpen(item) && item.date === given.date) differences(item, pick(given, 'state')).forEach(offer);
+        continue;
+      }
       const changes = isOpen(item) ? differences(item, pick(given, 'date', LISTED[entity])) : [];
       for (const change of changes) {
         if (change.field !== 'when' || canMove(item, change.values, live)) offer(change);

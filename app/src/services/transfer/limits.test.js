@@ -29,6 +29,19 @@ test('a stray cell in the far corner of a sheet, or a long run of spaces in an e
   expect((await planOf(calendarOf([`SUMMARY:A${' '.repeat(2e6)}B`, 'DTSTART:20310401 ']))).records).toMatchObject([{ values: { title: 'A B' } }]);
 });
 
+test('an event past the limits is left out and named, and a large attachment stops nothing', async () => {
+  const lines = {
+    Lines: 'X:1\r\n'.repeat(8e5),
+    Parameters: `LOCATION${';A=b'.repeat(1e4)}:x`,
+    Attached: `ATTACH;VALUE=BINARY:${'QUJD'.repeat(1e6)}`,
+  };
+  const file = calendarOf(...Object.entries(lines).map(([name, line]) => [`SUMMARY:${name}`, 'DTSTART:20310401', line]));
+  expect(await planOf(file)).toMatchObject({
+    records: [{ values: { title: 'Attached' } }],
+    problems: [{ label: 'Lines', message: expect.stringContaining('over 3 million characters') }, { label: 'Parameters' }],
+  });
+});
+
 const anyOf = (...values) =>
   fc.oneof({ weight: 30, arbitrary: fc.constantFrom(...values) }, { weight: 1, arbitrary: fc.string({ unit: 'grapheme' }) });
 const LONG = 'é '.repeat(300);

@@ -87,6 +87,14 @@ describe('a newer list', () => {
     expect(linesOf(await plan(list(',,2031-03-18,,,,')))).toEqual(['[ ] Hearing · Date and time: 2031-03-19 > 2031-03-18']);
   });
 
+  test('offers to cancel a hearing that it calls vacated', async () => {
+    const { plan, runTicked, all } = await openWith(',,2031-03-18,,,,');
+    const newer = listOf('Case,Case no.,Hearing date,Status', 'Ash v. Elm,31-1,2031-03-18,Vacated');
+    expect(linesOf(await plan(newer))).toEqual(['[ ] Hearing · 2031-03-18 · Status: Scheduled > Cancelled']);
+    await runTicked(newer);
+    expect(await all('hearing')).toMatchObject([{ state: 'cancelled' }]);
+  });
+
   test('changes an archived case only when told to', async () => {
     const { store, plan, all } = await openWith(',,,,,,');
     await edit(store, (await all('case'))[0].id, { status: 'archived' });
@@ -130,6 +138,41 @@ describe('a newer calendar', () => {
     const file = calendarOf(['SUMMARY:Ash v. Elm', 'DTSTART:20310318T160000']);
     const [{ twinOf }] = (await plan(file)).changes;
     expect(await plan(file, { answers: { [twinOf.index]: twinOf.answer } })).toMatchObject({ changes: [], proposals: [{ count: 1 }] });
+  });
+
+  const listedAt = (time) => listOf('Case,Next hearing,Time', `Ash v. Elm,2031-03-18,${time}`);
+
+  test('does not give a hearing the time of something else in its case', async () => {
+    const { run } = await openWith(listedAt(''));
+    expect(await run(calendarOf(['SUMMARY:Ash v. Elm - dinner with the client', 'DTSTART:20310318T190000']))).toEqual({ meeting: 1 });
+  });
+
+  test('offers another time on a hearing’s day as a move, unless it has both', async () => {
+    const { store, plan, runTicked, all, undo } = await openWith(listedAt('09:30'));
+    const before = await shownIn(store);
+    const at = (time) => [`UID:${time}`, 'SUMMARY:Ash v. Elm hearing', `DTSTART:20310318T${time}00`];
+    expect(await plan(calendarOf(at('1400'), at('0930')))).toMatchObject({ changes: [], counts: { hearing: 1 } });
+    const file = calendarOf(at('1400'));
+    expect(linesOf(await plan(file))).toEqual(['[ ] Hearing · Move it instead: 2031-03-18 09:30 > 2031-03-18 14:00']);
+    await runTicked(file);
+    expect(await all('hearing')).toMatchObject([{ time: '14:00' }]);
+    await undo();
+    expect(await shownIn(store)).toEqual(before);
+  });
+
+  test.each([[['SUMMARY:Ash v. Elm hearing', 'STATUS:CANCELLED']], [['SUMMARY:Canceled: Ash v. Elm hearing']]])(
+    'with %j offers to cancel a hearing that came from a list',
+    async (lines) => {
+      const planned = await (await openWith(listedAt('09:30'))).plan(calendarOf([...lines, 'DTSTART:20310318T093000']));
+      expect([planned.records, linesOf(planned)]).toEqual([[], ['[ ] Hearing · 2031-03-18 · Status: Scheduled > Cancelled']]);
+    }
+  );
+
+  test('points out a deadline that became a personal entry before its case was there', async () => {
+    const { plan, run } = await openImporter();
+    const file = calendarOf(['SUMMARY:Ash v. Elm reply due', 'DTSTART:20310401']);
+    for (const each of [file, listOf('Case', 'Ash v. Elm')]) await run(each);
+    expect((await plan(file)).remarks).toMatchObject([{ message: expect.stringContaining('never goes overdue') }]);
   });
 
   const lunch = (start, count) => calendarOf(['UID:l', 'SUMMARY:Lunch', `DTSTART:${start}`, `RRULE:FREQ=WEEKLY;COUNT=${count}`]);

@@ -18,6 +18,9 @@ test.each([
   ['Client,Mobile,E-mail address,Opposing counsel,Tel. no.,Court,Phone', 'client,clientPhone,clientEmail,counsel,counselPhone,court,'],
   ['Client,Property address,Client’s address,Opposing counsel email', 'client,,clientAddress,counselEmail'],
   ['Trial date,Prev. date,Next hearing,Last hearing on,Pretrial conference', 'furtherDate,previousDate,date,previousDate,furtherDate'],
+  ['Last date,Next date,Trial date,Trial time,Status conference,Discovery cut-off', 'previousDate,date,furtherDate,furtherTime,furtherDate,deadline'],
+  ['Last date,Trial date,Trial time,Hearing status', ',date,time,hearingStatus'],
+  ['Client,Address,City,Postcode,Court,City', 'client,clientAddress,clientAddress,clientAddress,court,'],
 ])('the columns %s are read as %s', (headings, fields) => expect(matchColumns(headings.split(','), () => true).join()).toBe(fields));
 
 describe('contacts', () => {
@@ -54,11 +57,53 @@ describe('contacts', () => {
     ]);
   });
 
+  test('are known with the surname first and by one of two numbers, and none is made for nobody', async () => {
+    const { run, all } = await openImporter();
+    await run(listOf(HEADINGS, 'A,"Ash, Jo",555-0101/555-0102,,Pro se', 'B,Jo Ash,555 0102,,TBC'));
+    expect(await all('contact')).toMatchObject([{ name: 'Ash, Jo', caseIds: { length: 2 } }]);
+    expect(await all('note')).toMatchObject([{ text: 'Opposing counsel: Pro se' }, { text: 'Opposing counsel: TBC' }]);
+  });
+
+  test('do not become, unasked, the contact of a client who has another name', async () => {
+    const { run, add } = await openImporter();
+    await add('case', { title: 'A', number: '1', reference: 'F1', client: 'Jo Ash' });
+    const naming = (client) => listOf('Case,Case no.,Our ref,Client,Client e-mail', `A,1,F1,${client},someone@example.org`);
+    expect([await run(naming('Sam Fir')), await run(naming('Jo Ash'))]).toEqual([{}, { contact: 1 }]);
+  });
+
   test('with more cases than one can hold do not stop the import', async () => {
     const { plan } = await openImporter();
     const { records } = await plan(listOf(HEADINGS, ...Array.from({ length: 1001 }, (_, at) => `Case ${at},,,,Public Prosecutor`)));
     expect(records.filter(({ entity }) => entity === 'contact').map(({ links }) => links.caseIds.length)).toEqual([1000, 1]);
   });
+});
+
+test.each([
+  ['Settled in principle,,', 'active'],
+  ['Dismissed with leave to amend,,', 'active'],
+  ['Settled,2031-03-18,', 'active'],
+  ['Settled,2031-02-18,2033-01-01', 'archived'],
+  ['Closed,2031-03-18,', 'archived'],
+])('a case that is %s arrives %s', async (cells, status) => {
+  const { records } = await (await openImporter()).plan(listOf('Case,Status,Next hearing,Limitation date', `Ash,${cells}`));
+  expect(records).toMatchObject([{ values: { status } }]);
+});
+
+test('a trial gets its own time, a vacated hearing is cancelled, and dates ahead that only go into the note are pointed out', async () => {
+  const { plan, run, all } = await openImporter();
+  const file = listOf(
+    'Case,Next hearing,Hearing status,Trial date,Trial time,Opened,Mediation',
+    'Ash,2031-03-18,Vacated,2031-09-08,10:00,2030-01-01,2031-05-01',
+    'Elm,2031-03-19,Provisional,,11:00,,'
+  );
+  expect((await plan(file)).remarks.filter(({ row }) => row === 1)).toMatchObject([{ message: expect.stringMatching(/^“Mediation” holds dates/) }]);
+  await run(file);
+  expect((await all('hearing')).map((each) => `${momentKey(each)} ${each.state}`)).toEqual([
+    '2031-03-18 cancelled',
+    '2031-09-08 10:00 scheduled',
+    '2031-03-19 scheduled',
+  ]);
+  expect((await all('note'))[1].text).toBe('Hearing’s status: Provisional\nTrial time: 11:00');
 });
 
 test('a row with one cell is asked about, and a heading goes into the notes under it', async () => {
@@ -77,6 +122,7 @@ test.each([
   [['R v Ash,Jo Ash,,Theft', 'R v Ash,Jo Ash,,Fraud'], 2, 1],
   [['R v Ash,Jo Ash,C/1,Theft', 'R v Ash,Jo Ash,C/2,Theft'], 2, 0],
   [['R v Ash,Jo Ash,C/1,Theft', 'R vs Ash,Jo Ash,C/1,Fraud'], 1, 0],
+  [['R v Ash,Jo Ash,ASH/A,Theft', 'R v Ash,Jo Ash,ASH/B,Theft'], 2, 1],
 ])('%j are %d cases, with %d questions', async (rows, cases, questions) => {
   const plan = await (await openImporter()).plan(listOf('Case,Client,Our ref,Charge', ...rows));
   expect([plan.counts.case, plan.questions.length]).toEqual([cases, questions]);
@@ -89,6 +135,11 @@ test.each([
   ['File motion for trial, Ash v. Elm Foods', { kind: 'deadline' }],
   ['Ash v. Elm Foods: motion on costs due', { kind: 'deadline' }],
   ['Call about the deadline in Ash v. Elm Foods', { kind: 'meeting' }],
+  ['Ash v. Elm Foods trial preparation hearing', { kind: 'hearing' }],
+  ['Ash v. Elm Foods: bundle due before hearing', { kind: 'deadline' }],
+  ['Ash v. Elm Foods statute of limitations', { kind: 'deadline' }],
+  ['F-201 discovery cut-off', { kind: 'deadline' }],
+  ['Deposition of Dr Yew - Ash', { offer: { kind: 'meeting' } }],
   ['Ash - reply DUE', { kind: 'personalEntry', offer: { kind: 'deadline' } }],
   ['Elm Foods mediation', { kind: 'personalEntry', offer: { kind: 'meeting' } }],
   ['Fir hearing', { kind: 'personalEntry', offer: { kind: 'hearing' } }],
@@ -96,7 +147,7 @@ test.each([
   ['Appeal brief due', { kind: 'personalEntry', looksLike: 'deadline' }],
 ])('“%s” is proposed as %j', async (summary, proposal) => {
   const { run, plan } = await openImporter();
-  await run(listOf('Case,Client', 'Ash v. Elm Foods,Jo Ash', 'Fir,Sam Fir'));
+  await run(listOf('Case,Client,Our ref', 'Ash v. Elm Foods,Jo Ash,F-201', 'Fir,Sam Fir,'));
   expect((await plan(calendarOf([`SUMMARY:${summary}`, 'DTSTART:20310401T100000']))).proposals).toMatchObject([proposal]);
 });
 
@@ -114,6 +165,7 @@ test('one date of a case’s series that is marked private stays private', async
 
 test.each([
   [['RRULE:'], [], ['01']],
+  [['RRULE:FREQ=WEEKLY;COUNT=2', 'EXDATE:', 'RDATE;VALUE=DATE:'], [], ['01', '08']],
   [['RRULE:FREQ=WEEKLY;UNTIL=20310409;COUNT=-1;'], [], ['01', '08']],
   [['RRULE:FREQ=WEEKLY;COUNT=0;INTERVAL=0;BYDAY=;UNTIL=20310409'], [], ['01', '08']],
   [['RRULE:FREQ=WEEKLY;COUNT=3;BYDAY=TU, TH'], [], ['01', '03', '08']],

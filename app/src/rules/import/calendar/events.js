@@ -9,7 +9,11 @@ import { oneLine } from '../values';
 export const MOST_EVENTS = 50000;
 export const SPLIT = 'Export a shorter period, or one calendar at a time.';
 
+const LONGEST_EVENT = 3e6;
+const LONGEST_PARAMETERS = 10000;
 const MOMENT = /^(\d{4}-\d\d-\d\d)(?:T(?:(\d\d:\d\d):(?:\d\d)?(Z)?|::))?$/;
+// Outlook says so only in the title, and so do people.
+const CALLED_OFF = /^[[(]?(cancell?ed|vacated|abgesagt|annulée?) ?([:\])]|[-–—] )/i;
 const [RETURN, NEWLINE, SPACE, TAB] = [13, 10, 32, 9];
 
 /** Some programs fold a long line in the middle of a character, so lines are joined before they are read as text. */
@@ -62,6 +66,7 @@ const toEvent = (component) => {
   const { all, value, text, moments } = propertiesOf(component);
   const isTask = component[0] === 'vtodo';
   const isWholeDays = text('x-microsoft-cdo-alldayevent') === 'TRUE';
+  const isCalledOff = !value(OWN_ITEM) && CALLED_OFF.test(text('summary'));
   const asMeant = (moment) => (moment && isWholeDays && moment.zone !== 'UTC' ? { wall: moment.wall, isDate: true } : moment);
   return {
     uid: text('uid'),
@@ -72,7 +77,8 @@ const toEvent = (component) => {
     categories: all('categories').flatMap((property) => property.slice(3)),
     own: value(OWN_ITEM) ? readOwnItem(text(OWN_ITEM)) : undefined,
     isTask,
-    isCancelled: /^(cancell?ed|completed)$/i.test(text('status')),
+    isCancelled: /^(cancell?ed|completed)$/i.test(text('status')) || isCalledOff,
+    isCalledOff,
     isPrivate: /^(private|confidential)$/i.test(text('class')),
     isAway: text('x-microsoft-cdo-busystatus') === 'OOF',
     alarmMin: minutesOfAlarm(component),
@@ -98,13 +104,21 @@ const tidyRule = (line) => {
   return rule && `RRULE:${rule}`;
 };
 
-// Spaces after a line, which an editor may leave, would become part of a date. Before a fold, they are text.
-const tidyLine = (line, at, lines) => {
-  if (/^[ \t]/.test(lines[at + 1] ?? '')) return line;
+const NAME_AND_PARAMETERS = /^(?:[^":]|"[^"]*")*:/;
+
+const tidyLine = (line) => {
+  // The library's time grows with the square of a line's parameters.
+  if (line.length > LONGEST_PARAMETERS && !NAME_AND_PARAMETERS.test(line.slice(0, LONGEST_PARAMETERS))) throw new Error('No value');
+  if (/^(EX|R)DATE[^:]*:\s*$/i.test(line)) return '';
+  // Spaces after a line, which an editor may leave, would become part of a date.
   return /^RRULE:/i.test(line) ? tidyRule(line) : line.trimEnd();
 };
 
-const parse = (block) => ICAL.parse(['BEGIN:VCALENDAR', ...block.split('\n').map(tidyLine), 'END:VCALENDAR'].join('\n'))[2][0];
+const parse = (block) => {
+  const needed = block.replace(/\n[ \t]/g, '').replace(/\n(ATTACH|X-ALT-DESC)[^\n]*/gi, '');
+  if (needed.length > LONGEST_EVENT) throw new Refusal(`It has over ${LONGEST_EVENT / 1e6} million characters. Add it yourself.`);
+  return ICAL.parse(['BEGIN:VCALENDAR', ...needed.split('\n').map(tidyLine), 'END:VCALENDAR'].join('\n'))[2][0];
+};
 
 /** Some feeds start with lines of comment. */
 const firstLineOf = (text) =>
@@ -129,7 +143,7 @@ function* cutIntoBlocks(name, text, visit) {
 
 /**
  * { events, zones, charset }. `zones` holds the file's own definitions by TZID. An event that cannot be read is
- * { uid, summary, isDamaged }.
+ * { uid, summary, problem }.
  */
 export function* readEvents({ name, bytes }, choices) {
   const { text, charset } = yield* readText({ name, bytes: yield* unfold(bytes) }, choices);
@@ -142,9 +156,10 @@ export function* readEvents({ name, bytes }, choices) {
       const component = parse(block);
       if (kind === 'VTIMEZONE') zones.set(propertiesOf(component).text('tzid').replace(/\\/g, ''), component);
       else events.push({ ...toEvent(component), ...(isCancellation && { isCancelled: true }) });
-    } catch {
+    } catch (error) {
+      const problem = error instanceof Refusal ? error.message : 'Part of it is damaged in the file.';
       // A zone that cannot be read is asked about, as one that is not there.
-      if (kind !== 'VTIMEZONE') events.push({ uid: lineOf(block, 'UID'), summary: lineOf(block, 'SUMMARY'), isDamaged: true });
+      if (kind !== 'VTIMEZONE') events.push({ uid: lineOf(block, 'UID'), summary: lineOf(block, 'SUMMARY'), problem });
     }
   });
   if (!events.length) throw new Refusal(`“${name}” has no events.`);

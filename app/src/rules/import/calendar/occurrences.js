@@ -111,12 +111,12 @@ function* gather(events) {
     const uid = event.uid || `${event.summary} ${event.start?.wall}`;
     if (!byUid.has(uid)) byUid.set(uid, { uid, revisions: new Map() });
     const family = byUid.get(uid);
-    const { summary, start, replaces, sequence, isDamaged } = event;
+    const { summary, start, replaces, sequence, problem } = event;
     const known = family.revisions.get(replaces?.wall);
-    if (isDamaged) family.damaged = event;
+    if (problem) family.damaged = event;
     else if (!known || sequence > known.sequence) family.revisions.set(replaces?.wall, { sequence, copies: new Map() });
     // Some feeds give different events one UID.
-    if (!isDamaged && !(sequence < known?.sequence)) family.revisions.get(replaces?.wall).copies.set(`${summary} ${start?.wall}`, event);
+    if (!problem && !(sequence < known?.sequence)) family.revisions.get(replaces?.wall).copies.set(`${summary} ${start?.wall}`, event);
     yield;
   }
   const groups = [];
@@ -124,7 +124,7 @@ function* gather(events) {
     const all = [...revisions.values()].flatMap(({ copies }) => [...copies.values()]);
     const changes = all.filter(({ replaces }) => replaces).map((change) => ({ ...change, start: change.start ?? change.replaces }));
     const [main, ...others] = all.filter(({ replaces }) => !replaces);
-    if (damaged) groups.push({ uid, main: main ?? damaged, changes: [], problem: 'Part of it is damaged in the file.' });
+    if (damaged) groups.push({ uid, main: main ?? damaged, changes: [], problem: damaged.problem });
     else groups.push({ uid, main, changes });
     others.forEach((other) => groups.push({ uid: `${uid} ${other.summary} ${other.start?.wall}`, main: other, changes: [] }));
     yield;

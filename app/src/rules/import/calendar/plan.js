@@ -6,10 +6,11 @@ import { isOpen } from '../../items';
 import { linkToLastHearing } from '../chains';
 import { openChanges } from '../changes';
 import { brief, quoted } from '../values';
-import { IMPORTED_KINDS, kindsFor, toItem } from './items';
+import { kindsFor, toItem } from './items';
 import { findKnown } from './known';
 import { fromOwnItem, ownItemOf, relink } from './ownItems';
-import { toldKind } from './propose';
+import { namesOnly, toldKind } from './propose';
+import { findTwin, indexListed, offerMove } from './twins';
 import { offerCancelling, updateItem } from './update';
 
 const PERSONAL = 'personalEntry';
@@ -20,15 +21,13 @@ const tellerFor = (plan, { summary }) => {
   return { problem: tell(plan.problems), remark: tell(plan.remarks) };
 };
 
-/** An item that the planner has on that day, and that no other event is. */
-const findTwin = (occurrence, kind, legalCase, { itemsOn, taken }) =>
-  itemsOn(occurrence.date, kind, legalCase?.id).find((item) => !taken.has(item.id) && IMPORTED_KINDS[kind].isTwin(item, occurrence));
-
-/** With no word to tell its kind, an event on the day of its case's hearing is that hearing. */
-const guessKind = (event, [first, ...others], legalCase, kinds, context) => {
+/** With no word to tell its kind, an event is its case's hearing of that day if it has that one's time, or says nothing else. */
+const guessKind = (event, [first, ...others], legalCase, kinds, context, remark) => {
   const told = toldKind(event, legalCase, kinds);
   if (told) return told;
-  if (!others.length && findTwin(first, 'hearing', legalCase, context)) return 'hearing';
+  const hearing = !others.length && findTwin(first, 'hearing', legalCase, context);
+  if (hearing && ((first.time && hearing.time) || namesOnly(event.summary, legalCase))) return 'hearing';
+  if (hearing) remark?.('Its case has a hearing on that day. If this is it, press it below and choose Hearing.');
   if (kinds.includes('meeting')) return 'meeting';
   if (first.time) return 'hearing';
   return first.lastDate > first.date ? PERSONAL : 'deadline';
@@ -44,7 +43,7 @@ const propose = (event, fresh, { cases, byParty }, kinds, context, { remark }) =
   else if (legalCase?.status === 'archived' && fresh.some(({ lastDate }) => lastDate >= context.today))
     remark(`It names the archived case ${quoted(legalCase.title)}, where it would be greyed, so no case is chosen.`);
   else if (legalCase) {
-    const kind = guessKind(event, fresh, legalCase, kinds, context);
+    const kind = guessKind(event, fresh, legalCase, kinds, context, remark);
     if (kind === PERSONAL) remark('It takes several whole days, so it becomes a personal entry. If it is a hearing, press it below.');
     return byParty && kind !== PERSONAL ? { kind: PERSONAL, legalCase, offer: { kind, caseId: legalCase.id } } : { kind, legalCase };
   }
@@ -65,7 +64,10 @@ function* addFresh(plan, fresh, { index, uid, ...chosen }, context, tell) {
     if (staysPrivate) tell.remark(`It is marked private on ${occurrence.date}, so that date becomes a personal entry.`);
     const kind = staysPrivate ? PERSONAL : chosen.kind;
     const legalCase = kind === PERSONAL ? undefined : chosen.legalCase;
-    const twin = !chosen.isApart && findTwin(occurrence, kind, legalCase, context);
+    const twin =
+      !chosen.isApart &&
+      (findTwin(occurrence, kind, legalCase, context) ??
+        (kind === 'hearing' && !occurrence.event.own && offerMove(occurrence, legalCase, context, tell)));
     if (twin) {
       context.taken.add(twin.id);
       plan.existing++;
@@ -89,6 +91,23 @@ function* addFresh(plan, fresh, { index, uid, ...chosen }, context, tell) {
   return count;
 }
 
+/** A cancelled event that was never imported may be an item that the user typed, or that came from a list. */
+const cancelTwin = (occurrence, { cases: [legalCase, ...others] }, context, tell) => {
+  const { event } = occurrence;
+  if (event.isCalledOff) tell.remark('Its title says that it is cancelled, so it is not imported.');
+  if (!legalCase || others.length) return;
+  const twin = findTwin(occurrence, guessKind(event, [occurrence], legalCase, kindsFor([occurrence]), context), legalCase, context);
+  if (twin && !context.isListed(twin)) offerCancelling(twin, context, tell);
+};
+
+/** As when the calendar was imported before the cases. */
+const isStranded = (event, occurrences, { cases, byParty }, today) =>
+  cases.length === 1 &&
+  !byParty &&
+  !event.own &&
+  occurrences.some(({ item }) => item?.entity === PERSONAL && isOpen(item) && item.date >= today) &&
+  ['hearing', 'deadline'].includes(toldKind(event, cases[0], kindsFor(occurrences)));
+
 function* planEvent(plan, { uid, event, endsOn, problem }, index, context) {
   const tell = tellerFor(plan, event);
   if (problem) return tell.problem(problem);
@@ -104,9 +123,12 @@ function* planEvent(plan, { uid, event, endsOn, problem }, index, context) {
     const isWanted = !isCancelled || own?.entity === PERSONAL || (own && named.isExported);
     if (!item && isWanted) fresh.push(occurrence);
     else plan[item ? 'existing' : 'cancelled']++;
+    if (!item && !isWanted) cancelTwin(occurrence, named, context, tell);
     yield;
   }
   for (const item of dropped) yield offerCancelling(item, context, tell);
+  if (isStranded(event, occurrences, named, context.today))
+    tell.remark('It names a case, but is a personal entry in the planner, which never goes overdue. Use Change kind there.');
   if (!fresh.length) return;
 
   const kinds = kindsFor(fresh);
@@ -152,6 +174,7 @@ export function* planEvents(events, { cases, named, earlier, items, notes }, { a
   const context = {
     ...{ named, known, answers, today },
     changes: openChanges(ticks),
+    isListed: yield* indexListed(known, named),
     casesById: new Map(cases.map((each) => [each.id, each])),
     taken: new Set(earlier.map(({ id }) => id)),
     itemsOf: (caseId) => (caseId && byCase[caseId]) || [],

@@ -12,13 +12,16 @@ const SHORTEST_LOOSE_NUMBER = 6;
 
 // The first that fits decides: "Trial bundle due" is a deadline, and "Hearing prep" a meeting.
 const TELLING_WORDS = [
-  ['deadline', /\b(deadlines?|due(?! process| diligence)|limitation|expir\w+|last day|^file|^serve|\w*frist|delai|echeance|scadenza|plazo)\b/],
+  ['hearing', /^(?!(file|serve|prep\w*|call|meet\w*)\b)(?!.*\b(for|before|after|with|re|about|to|discuss)\b).* hearing$|\b(calendar|docket) call$/],
+  ['deadline', /\b(deadlines?|due(?! process| diligence)|limitations?|statute runs|cut ?off|expir\w+|last day|^file|^serve)\b/],
+  ['deadline', /\b(\w*frist|delai|echeance|scadenza|plazo)\b/],
   ['meeting', /\b(meet\w*|call|consult\w*|prep\w*|lunch|interview|deposition|mediation|conference with|rdv|rendez vous|reunion|besprechung)\b/],
   [
     'hearing',
     /\b(hearing|\w*trial|court\w*|motion|argument|conference|cmc|sentenc\w+|arraignment|audience|\w*termin|\w*verhandlung|udienza|vista)\b/,
   ],
   ['deadline', /\b(file|filing|serve)\b/],
+  ['hearing', /\b(hrg|msj|bail|plea|mention|ccmc|ptr)\b/],
 ];
 // What follows one of these is only the subject: "Hearing on motion to extend the deadline".
 const SUBJECT = / (on|about|re|regarding|to discuss) (?!.* due$).*/;
@@ -37,7 +40,10 @@ const tokensOf = (text) =>
     return /\d/.test(word) ? word.match(/\d+|\D+/g) : word;
   });
 
-const isOwnLife = (said) => OWN_LIFE.test(said) && !TELLING_WORDS.some(([kind, words]) => kind !== 'meeting' && words.test(said));
+const isOwnLife = (said) =>
+  OWN_LIFE.test(said) &&
+  !/\b(deposition|mediation|expert|witness)\b/.test(said) &&
+  !TELLING_WORDS.some(([kind, words]) => kind !== 'meeting' && words.test(said));
 
 const isTellingNumber = (tokens) => /\d/.test(tokens.join('')) && (tokens.length > 1 || tokens[0].length > 4);
 
@@ -63,13 +69,17 @@ function* caseFinder(cases) {
     lengthsByFirstWord.set(tokens[0], (lengthsByFirstWord.get(tokens[0]) ?? new Set()).add(tokens.length));
   };
   for (const legalCase of sortBy(cases, 'status')) {
-    const [title, number] = [tokensOf(legalCase.title), tokensOf(legalCase.number)];
+    const title = tokensOf(legalCase.title);
     if (title.length > 1 && title.join('').length > 2 && squash(legalCase.title) !== squash(legalCase.client))
       add(title, { legalCase, weight: WEIGHTS.title * title.length });
     if (legalCase.status === 'active')
       for (const party of partiesOf(legalCase)) add(party, { legalCase, weight: WEIGHTS.party * party.length, isParty: true });
-    const exactly = number.join('').length < SHORTEST_LOOSE_NUMBER && fold(legalCase.number);
-    yield isTellingNumber(number) && add(number, { legalCase, weight: WEIGHTS.number * number.length, isNumber: true, exactly });
+    for (const written of [legalCase.number, legalCase.reference]) {
+      const number = tokensOf(written);
+      const exactly = number.join('').length < SHORTEST_LOOSE_NUMBER && fold(written);
+      if (isTellingNumber(number)) add(number, { legalCase, weight: WEIGHTS.number * number.length, isNumber: true, exactly });
+    }
+    yield;
   }
 
   const score = (scores, text, counts) => {
@@ -118,9 +128,15 @@ export const toldKind = ({ summary, location, categories, isTask }, legalCase, k
   return told(fold(categories.join(' '))) ?? told(said.replace(SUBJECT, '')) ?? told(said) ?? (isInCourt ? 'hearing' : undefined);
 };
 
+/** Whether a summary has no word but those that name its case. */
+export const namesOnly = (summary, { title, number, reference, client, opposingParty, court, judge }) => {
+  const known = new Set(tokensOf(['v', title, number, reference, client, opposingParty, court, judge].join(' ')));
+  return tokensOf(summary.slice(0, MOST_SEARCHED)).every((word) => known.has(word));
+};
+
 /** "Hearing: Smith v. Roe - costs" as "costs": a summary without the parts that only name its case or its kind. */
-export const withoutCase = (summary, { title, number }, kind) => {
-  const needless = [title, number, kind].map((text) => tokensOf(text).join(' '));
+export const withoutCase = (summary, { title, number, reference }, kind) => {
+  const needless = [title, number, reference, kind, `${title} ${kind}`].map((text) => tokensOf(text).join(' '));
   const pieces = summary.split(BETWEEN_PARTS);
   const kept = pieces.flatMap((piece, at) => (at % 2 || needless.includes(tokensOf(piece).join(' ')) ? [] : [pieces[at - 1], piece]));
   return kept.slice(1).join('');

@@ -12,7 +12,7 @@ import { differences, newNote } from '../changes';
 import { IMPORTED_KINDS, toItem } from './items';
 import { ownItemOf } from './ownItems';
 
-const offerFor = (item, { casesById, changes }, more) => {
+export const offerFor = (item, { casesById, changes }, more) => {
   const legalCase = casesById.get(item.caseId);
   const isArchived = legalCase?.status === 'archived';
   const about = legalCase ? joinParts(legalCase.title, isArchived && 'Archived') : titleOf(item);
@@ -26,7 +26,7 @@ export const offerCancelling = (item, context, tell) => {
 };
 
 /** { values, note }: what the file says, in the fields of the item's own kind. */
-const saidOf = (item, occurrence, { casesById }, tell) => {
+export const saidOf = (item, occurrence, { casesById }, tell) => {
   const { event, minutes } = occurrence;
   const { texts, fits = Boolean, whenUnsaid } = IMPORTED_KINDS[item.entity];
   const names = ['date', 'time', 'lastDate', 'durationMin', 'details', 'done', ...Object.values(texts)];
