@@ -78,6 +78,14 @@ test('"What happened?" leads to the deadlines just set, each of which then takes
   await expect(field(page, 'Due date')).toHaveValue('2027-03-16');
   await press(page, 'Save and add another');
   await expect(text(page, /^Deadline added for 16 Mar/)).toBeVisible();
+  await fill(page, { Description: 'Bundle 7 days' });
+  await expect(field(page, 'Due date')).toHaveValue('2027-03-09');
+  await fill(page, { Description: 'Bundle 7 days before trial' });
+  await expect(field(page, 'Due date')).toHaveValue('');
+  await fill(page, { Description: 'Bundle by 14 May' });
+  await expect(field(page, 'Due date')).toHaveValue('2027-05-14');
+  await press(page, 'Save and add another');
+  await expect(text(page, /^Deadline added for 14 May/)).toBeVisible();
   await fill(page, { Description: 'Pay the expert in 1 month' });
   await expect(field(page, 'Due date')).toHaveValue('2027-04-02');
   await auditScreen(page, 'period-another');

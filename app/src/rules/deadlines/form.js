@@ -1,14 +1,13 @@
 // Between a deadline and the fields of its form.
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { amountFault } from '../counting/checkCount.js';
 import deadlineEntity from '../entities/deadline';
 import { date as dateRule } from '../entities/fields';
 import { withNotes } from '../notes';
 import { USUAL_REMINDER_MIN } from './index';
-import { OTHER_DATES } from './namedPeriods';
-import { PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
+import { OTHER_DATES, otherDatesIn } from './namedPeriods';
+import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
 
 /** The field that holds each kind of start. */
 export const START_FIELDS = { date: 'start', hearing: 'hearingId', deadline: 'deadlineId' };
@@ -32,7 +31,7 @@ export const startFrom = (values) => ({
 /** The count that the fields make, or undefined while they make none. */
 export const countFrom = (values) =>
   values.isCounted && !startFault(values) && periodFrom(values)
-    ? { ...startFrom(values), ...periodFrom(values), ...pickBy(pick(values, OTHER_DATES)) }
+    ? { ...startFrom(values), ...periodFrom(values), ...otherDatesIn(values, namedIn(values)) }
     : undefined;
 
 export const addFault = (context, fault, ...path) =>
@@ -69,7 +68,8 @@ export const startingValues = ({ shown, anchor, hearings }, { date = '', carried
   const count = shown ? shown.count : carried;
   return {
     ...(shown ? pick(shown, OWN_FIELDS) : { date, description: '', reminderOffsetMin: USUAL_REMINDER_MIN, done: false, critical: false }),
-    isCounted: Boolean(count ?? anchor),
+    isCounted: Boolean(count ?? anchor) && !carried?.isOff,
+    lastPeriod: carried?.lastPeriod ?? null,
     ...startAsTyped({ count, anchor, hearings }, today),
     ...periodAsTyped({ unit: method?.units[0], direction: anchor ? 'backward' : 'forward', ...count }),
     ...Object.fromEntries(OTHER_DATES.map((name) => [name, count?.[name] ?? ''])),
@@ -78,21 +78,16 @@ export const startingValues = ({ shown, anchor, hearings }, { date = '', carried
 };
 
 /** What the next deadline from the same trigger keeps of a count. What adds time is asked anew, unless it is true of the whole matter. */
-export const carriedOver = (count, { question }) =>
-  count ? pick(count, ['from', 'start', 'fromId', 'direction', 'kind', ...(question?.isOfEachDeadline ? [] : ['answer'])]) : undefined;
+export const carriedOver = (count, { question }) => ({
+  ...pick(count, ['from', 'start', 'fromId', 'direction', 'kind', ...OTHER_DATES, ...(question?.isOfEachDeadline ? [] : ['answer'])]),
+  lastPeriod: pick(count, 'period', 'variant'),
+});
 
 /** How a deadline starts that the court has just set. A count from a postponed hearing would follow it, so that one runs from the day. */
 export const countAfterHearing = ({ id, state, date }, today) => ({
   direction: 'forward',
   ...(state === 'held' ? { from: 'hearing', fromId: id } : { from: 'date', start: date < today ? date : today }),
 });
-
-/** { amount, unit } as typed, for a description that ends in its length, such as "Witness statements in 6 weeks". */
-export const lengthIn = (description, { units }) => {
-  const [, amount, word] = description.match(/(?:^|\s)(\d+) ((?:court |clear )?day|week|month|year)s?\s*$/i) ?? [];
-  const unit = `${word}s`.toLowerCase().replace(' ', '-');
-  return units.includes(unit) ? { amount, unit } : undefined;
-};
 
 const SAID = ['from', 'start', 'fromId', ...Object.keys(PERIOD_FIELDS), ...OTHER_DATES];
 

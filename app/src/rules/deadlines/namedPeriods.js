@@ -1,10 +1,11 @@
 // Between the named periods of a method and the forms that offer them.
+import map from 'lodash/map';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { PERIODS, servicesOf } from '../counting/namedPeriod.js';
 import { wordsOf } from '../words/text';
-import { describeLength, periodAsTyped, periodFrom } from './period';
+import { describeLength, namedIn, periodAsTyped, periodFrom } from './period';
 
 /** The dates beside its start that a named period may ask for. */
 export const OTHER_DATES = ['capStart', 'copyApplied', 'copyReady'];
@@ -16,6 +17,9 @@ export const otherDatesOf = ({ cap, excludesCopyTime }) =>
     excludesCopyTime && { name: 'copyApplied', label: 'Copy applied for on' },
     excludesCopyTime && { name: 'copyReady', label: 'Copy ready on' },
   ].filter(Boolean);
+
+/** Those of them in `values` that are given, and that this period asks for. */
+export const otherDatesIn = (values, period = {}) => pickBy(pick(values, map(otherDatesOf(period), 'name')));
 
 const searchTextOf = ({ name, rule, also }) => `${name} ${rule} ${also}`;
 
@@ -42,36 +46,43 @@ export const descriptionFor = (period, { description, period: former }) =>
 export const labelOfTrigger = ({ trigger, direction }, manner) =>
   direction === 'forward' && manner?.served && !manner.adds ? (manner.trigger ?? 'Sent on') : trigger;
 
-/** The start that suits a period, from the form's present `values`. A day that is unlikely to be today is left for the user to give. */
-const startFor = (period, { from, start, hearingId }, { hearings, today }) => {
-  const typed = from === 'date' && start !== today ? start : '';
+/** [{ value, label }] of the manners of service that have an effect on a period. */
+export const serviceOptionsOf = (period, method) =>
+  servicesOf(period, method).map((value) => ({ value, label: method.services[value].namedLabel ?? method.services[value].label }));
+
+/** The dates in a form by what they are the days of, if they were given for a named period: the one chosen, or the one saved last. */
+const eventsIn = (values) => {
+  const period = namedIn(values) ?? namedIn(values.lastPeriod ?? {});
+  const asked = period && [{ name: 'start', label: period.trigger }, ...otherDatesOf(period)];
+  return asked && Object.fromEntries(asked.map(({ name, label }) => [label, values[name]]));
+};
+
+/** The start that suits a period, from the form's present `values`. It is never a day that the user did not give, as that could be late. */
+const startFor = (period, values, { hearings, today }) => {
+  const { from, start, hearingId, kind, direction } = values;
+  const events = eventsIn(values);
+  const own = direction === period.direction && (start !== today || kind) && period.kind !== 'limitation' && start;
+  const typed = (from === 'date' && (events ? events[period.trigger] : own)) || '';
   const hearing = hearings.find(({ id }) => id === hearingId);
   if (period.staysWithFirstDate) return { from: 'date', start: typed || (from === 'hearing' && hearing && !hearing.previousId ? hearing.date : '') };
   if (period.direction === 'backward') return hearings.length && !typed ? { from: 'hearing' } : { from: 'date', start: typed };
   // What happened at a hearing stays on its day, and a day ahead is no trigger yet.
-  if (from === 'hearing' && hearing?.date <= today) return { from: 'date', start: hearing.date };
-  return { from: 'date', start: typed || (period.kind === 'limitation' ? '' : today) };
+  if (from === 'hearing' && hearing?.date <= today && period.kind !== 'limitation') return { from: 'date', start: hearing.date };
+  return { from: 'date', start: typed };
 };
 
 /** What choosing a period makes of the fields of a deadline's form. */
 export const fieldsOfChoice = (period, values, context) => ({
   isCounted: true,
   ...periodAsTyped({ ...pick(period, 'amount', 'unit', 'direction'), period: period.id, answer: values.answer }),
-  ...(!(values.period && PERIODS.get(values.period)?.trigger === period.trigger) && startFor(period, values, context)),
-  ...Object.fromEntries(OTHER_DATES.map((name) => [name, ''])),
+  ...startFor(period, values, context),
+  ...Object.fromEntries(otherDatesOf(period).map(({ name, label }) => [name, eventsIn(values)?.[label] ?? ''])),
   companions: [],
   ...(period.critical && { critical: true }),
 });
 
 /** And what choosing a period of one's own does. */
-export const FIELDS_OF_OWN = {
-  isCounted: true,
-  period: null,
-  variant: null,
-  service: null,
-  companions: [],
-  ...Object.fromEntries(OTHER_DATES.map((name) => [name, ''])),
-};
+export const FIELDS_OF_OWN = { isCounted: true, period: null, lastPeriod: null, variant: null, service: null, companions: [] };
 
 /** A period as the line of a set. It takes of `count` what it would itself have asked. */
 const lineOf = (period, key, method, count = {}) => ({
@@ -85,7 +96,7 @@ const lineOf = (period, key, method, count = {}) => ({
     variant: period.variants.find(({ id }) => id === count.variant)?.id,
     service: servicesOf(period, method).find((id) => id === count.service),
   }),
-  ...pickBy(Object.fromEntries(otherDatesOf(period).map(({ name }) => [name, count[name]]))),
+  ...otherDatesIn(count, period),
 });
 
 /** The sets that come with a method, in the shape of the user's own. */

@@ -4,6 +4,7 @@ import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { daysBetween } from '../calendar/dates';
 import { amountFault } from '../counting/checkCount.js';
@@ -11,7 +12,7 @@ import { describeEntity } from '../entities';
 import setEntity, { lineDescription } from '../entities/deadlineSet';
 import { workOut } from './courts';
 import { addFault, dateFault, startAsTyped, startFault, startFrom } from './form';
-import { OTHER_DATES } from './namedPeriods';
+import { OTHER_DATES, otherDatesIn, otherDatesOf } from './namedPeriods';
 import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
 import { startOf } from './ties';
 
@@ -56,8 +57,17 @@ const typedLines = z
 
 export const setFormSchema = z.object({ ...pick(setEntity.fields, 'name', 'trigger'), lines: typedLines.pipe(setEntity.fields.lines) });
 
+const isFromStart = ({ trigger, fromKey }) => !trigger && fromKey === undefined;
+
 /** The events other than its start that a set's lines count from. */
 export const otherTriggersOf = ({ lines }) => uniq(lines.flatMap(({ trigger }) => trigger ?? []));
+
+/** [{ name, label }] of the dates beside its start that a set's named periods ask for. */
+export const otherDatesOfSet = ({ lines }) =>
+  uniqBy(
+    lines.filter(isFromStart).flatMap((line) => otherDatesOf(namedIn(line) ?? {})),
+    'name'
+  );
 
 /** The fields that apply a set: its start, a date for each other trigger, and what may be asked of each line. */
 export const applyingAsTyped = (set, { anchor, hearings }, today) => ({
@@ -65,6 +75,7 @@ export const applyingAsTyped = (set, { anchor, hearings }, today) => ({
   ...(set.isOfRules && { start: '' }),
   ...(set.needsDate && { from: 'date' }),
   answer: null,
+  ...Object.fromEntries(otherDatesOfSet(set).map(({ name }) => [name, ''])),
   triggers: otherTriggersOf(set).map(() => ''),
   lines: set.lines.map(periodAsTyped),
 });
@@ -74,10 +85,14 @@ export const applyFormSchema = z
   .looseObject({})
   .superRefine((values, context) => {
     addFault(context, startFault(values));
+    for (const field of OTHER_DATES) addFault(context, { field, message: values[field] && dateFault(values[field]) });
     values.triggers.forEach((date, field) => addFault(context, { field, message: dateFault(date) }, 'triggers'));
     values.lines.forEach(({ amount, unit }, index) => addFault(context, { field: 'amount', message: amountFault(amount, unit) }, 'lines', index));
   })
-  .transform((values) => ({ start: startFrom(values), choices: { ...pick(values, 'answer', 'triggers'), lines: values.lines.map(periodFrom) } }));
+  .transform((values) => ({
+    start: startFrom(values),
+    choices: { ...pick(values, 'answer', 'triggers', OTHER_DATES), lines: values.lines.map(periodFrom) },
+  }));
 
 const PERIOD = Object.keys(PERIOD_FIELDS);
 
@@ -92,7 +107,8 @@ export const planSet = (set, { date, anchor, choices = {} }, court) => {
     const index = lines.indexOf(line);
     const start = choices.triggers?.[otherTriggersOf(set).indexOf(line.trigger)];
     const period = choices.lines?.[index] ?? pick(line, PERIOD, OTHER_DATES);
-    const count = { ...period, ...pickBy({ answer: choices.answer }), ...(start && { from: 'date', start }) };
+    const otherDates = isFromStart(line) && otherDatesIn(choices, namedIn(period));
+    const count = { ...period, ...otherDates, ...pickBy({ answer: choices.answer }), ...(start && { from: 'date', start }) };
     const above = planned.get(line.fromKey);
     planned.set(line.key, { line, index, count, working: workOut(count, above?.working.date ?? start ?? date, court, above ?? anchor) });
   }

@@ -14,7 +14,7 @@ import Text from '../../components/Text';
 import { questionsOf } from '../../rules/deadlines/courts';
 import { setsOf } from '../../rules/deadlines/namedPeriods';
 import { namedIn } from '../../rules/deadlines/period';
-import { applyFormSchema, applyingAsTyped, otherTriggersOf } from '../../rules/deadlines/sets';
+import { applyFormSchema, applyingAsTyped, otherDatesOfSet, otherTriggersOf } from '../../rules/deadlines/sets';
 import { hasCautions } from '../../rules/deadlines/working';
 import { describeLine } from '../../rules/entities/deadlineSet';
 import { plural } from '../../rules/words/text';
@@ -122,6 +122,9 @@ const ApplySet = ({ route }) => {
           askOnLeave={false}>
           <CaseTitle caseId={caseId} />
           <StartFields caseId={caseId} label={set.trigger} hearings={set.needsDate ? [] : starts.hearings} />
+          {otherDatesOfSet(set).map(({ name, label }) => (
+            <MomentField key={name} name={name} label={label} caseId={caseId} optional />
+          ))}
           {otherTriggersOf(set).map((trigger, index) => (
             <MomentField key={trigger} name={`triggers.${index}`} label={trigger} caseId={caseId} />
           ))}

@@ -6,7 +6,7 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { amountFault } from '../../rules/counting/checkCount.js';
 import { questionsOf, tryCount } from '../../rules/deadlines/courts';
-import { countFrom, isCountOf, lengthIn } from '../../rules/deadlines/form';
+import { countFrom, isCountOf } from '../../rules/deadlines/form';
 import { companionsOf } from '../../rules/deadlines/namedPeriods';
 import { namedIn } from '../../rules/deadlines/period';
 import { startOf } from '../../rules/deadlines/ties';
@@ -18,32 +18,20 @@ import { PeriodButton } from './PeriodChoice';
 import PeriodFields from './PeriodFields';
 import QuestionField from './QuestionField';
 import StartFields from './StartFields';
+import useDueInWords from './useDueInWords';
 import Working from './Working';
 
 /** Gives the due date the count's whenever the count changes. Opening the form, or switching Count off and on, moves nothing. */
 const useFollowCount = (count, countedDate) => {
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const said = JSON.stringify(count);
   const followed = useRef({ said });
   useEffect(() => {
     const { said: lastSaid, date = countedDate } = followed.current;
-    if (!countedDate || (said === lastSaid && date === countedDate)) return;
+    if (!countedDate || (said === lastSaid && date === countedDate && getValues('date'))) return;
     followed.current = { said, date: countedDate };
     setValue('date', countedDate, { shouldDirty: true, shouldValidate: true });
-  }, [said, countedDate, setValue]);
-};
-
-/** Fills in the length that a description ends in, unless the user has typed another. */
-const useLengthInDescription = ({ description, isCounted, period }, method) => {
-  const { getValues, setValue } = useFormContext();
-  const { amount, unit } = (isCounted && !period && lengthIn(description, method)) || {};
-  const filled = useRef('');
-  useEffect(() => {
-    if (!amount || getValues('amount') !== filled.current) return;
-    filled.current = amount;
-    setValue('amount', amount);
-    setValue('unit', unit);
-  }, [amount, unit, getValues, setValue]);
+  }, [said, countedDate, getValues, setValue]);
 };
 
 /** Says so when the due date is not the count's. */
@@ -84,8 +72,8 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
   const from = [...hearings, ...deadlines].find(({ id }) => id === count?.fromId);
   const start = count && startOf(count, from);
   const { working, error } = start ? tryCount(count, start, court, from) : {};
+  useDueInWords(values, { method, isNew: !shown });
   useFollowCount(typed, working?.date);
-  useLengthInDescription(values, method);
 
   const named = values.isCounted && namedIn(values);
   const companions = working && !shown ? companionsOf(count, method).map((line) => ({ line, ...tryCount(line, start, court) })) : [];

@@ -7,16 +7,14 @@ import PickField from '../../components/form/PickField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import Stack from '../../components/layout/Stack';
-import { servicesOf } from '../../rules/counting/namedPeriod.js';
-import { labelOfTrigger, otherDatesOf } from '../../rules/deadlines/namedPeriods';
-import { labelOfService } from '../../rules/deadlines/period';
+import { labelOfTrigger, otherDatesOf, serviceOptionsOf } from '../../rules/deadlines/namedPeriods';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { AnchorField, kindsOfStart } from './StartFields';
 
 /** What a named period asks beside its dates, with the fields' names after `prefix`. */
 export const NamedChoices = ({ period, method, prefix = '' }) => {
-  const services = servicesOf(period, method).map((value) => ({ value, label: labelOfService(value, method) }));
+  const services = serviceOptionsOf(period, method);
   const variants = period.variants.map(({ id, label }) => ({ value: id, label }));
   return (
     <>

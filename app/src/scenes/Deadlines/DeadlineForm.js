@@ -29,6 +29,7 @@ import { PeriodSuggestions } from '../Counting/PeriodChoice';
 import { AdvanceDateField } from '../Ticklers/AdvanceDate';
 import DueDateNotices from './DueDateNotices';
 
+const EXAMPLES = 'Appeal, Reply in 3 weeks, Fee by 14 May';
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
 
 const DateNotices = ({ caseId }) => {
@@ -78,8 +79,11 @@ const Form = ({ starts, court, caseId, date, carried, added, toReview }) => {
     if (areMore || toReview) go.replace('TiedDeadlines', toReview ?? {});
     else go.back();
   };
-  const addAnother = ({ result }) =>
-    go.replace('DeadlineForm', { caseId, carried: carriedOver(result.count, court.method), added: result.message, toReview });
+  const addAnother = ({ result: { count, message } }) => {
+    // A fixed date among an order's periods does not lose their trigger.
+    const next = count ? carriedOver(count, court.method) : carried && { ...carried, isOff: true };
+    go.replace('DeadlineForm', { caseId, carried: next, added: message, toReview });
+  };
   return (
     <FormScreen
       title={shown ? 'Edit deadline' : 'New deadline'}
@@ -91,7 +95,7 @@ const Form = ({ starts, court, caseId, date, carried, added, toReview }) => {
       leadsOn={({ areMore }) => areMore}
       otherSave={!shown && { label: 'Save and add another', onSaved: addAnother }}>
       {added ? <Notice message={added} /> : <CaseTitle caseId={caseId} />}
-      <TextField name="description" label="Description" autoFocus={Boolean(added)} />
+      <TextField name="description" label="Description" placeholder={EXAMPLES} autoFocus={Boolean(added)} />
       <PeriodSuggestions method={court.method} hearings={starts.hearings} />
       <CountFields caseId={caseId} court={court} starts={{ ...starts, shown }} switches={<Switches />}>
         <SideBySide>

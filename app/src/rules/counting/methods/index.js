@@ -47,7 +47,7 @@ const USUAL = {
   /**
    * By manner of service: its `label` and `rule`, and what it does. It `adds: [amount, unit]` to the end, adds `months` to the period,
    * or is `served: { days, openDays, onAnyDay, rule }` later than it was sent, or than its own `trigger`.
-   * It may be `forwardOnly`, or differ `forMotions`.
+   * It may be `forwardOnly`, or differ `forMotions`. A named period offers it by its `namedLabel`, if it has one.
    */
   services: {},
   serviceHint: undefined,

@@ -38,7 +38,11 @@ export const periods = [
   period('fr-appel', 'Appel', 'art. 538 CPC', months(1), NOTIFIED, {
     ...APPEAL,
     usual: 'Matière contentieuse',
-    variants: [variant('short', 'Référé, gracieux, compétence', after(15))],
+    variants: [
+      variant('short', 'Référé, gracieux, compétence', after(15)),
+      variant('execution', 'Juge de l’exécution', after(15), { rule: 'art. R121-20 CPCE', unseen: true }),
+      variant('insolvency', 'Procédure collective', after(10), { rule: 'art. R661-3 code de commerce', unseen: true }),
+    ],
     cap: { trigger: 'Pronounced on', length: after(2, 'years'), rule: 'art. 528-1 CPC' },
   }),
   period('fr-opposition', 'Opposition', 'art. 538 CPC', months(1), NOTIFIED, {

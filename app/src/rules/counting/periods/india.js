@@ -44,7 +44,7 @@ export const periods = [
   period('in-award', 'Set aside award', 'Arbitration Act 34(3)', after(3, 'months'), 'Award received on', { critical: true }),
   period('in-award-condonable', 'Set aside award (30 days, condonable)', 'Arbitration Act 34(3)', after(30), 'Three months ended on', {
     ...DISCRETIONARY,
-    note: 'It needs sufficient cause, and reportedly no vacation moves it.',
+    note: 'Give the day on which the three months ended, even if the court was closed. It needs sufficient cause, and reportedly no vacation moves it.',
   }),
   period('in-cheque-notice', 'Cheque dishonour notice', 'NI Act 138(b)', after(30), 'Bank’s information received on', { kind: 'notice' }),
   period('in-cheque-payment', 'Cheque dishonour payment', 'NI Act 138(c)', after(15), 'Notice received on', { kind: 'notice' }),

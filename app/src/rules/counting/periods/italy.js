@@ -2,15 +2,19 @@
 import { after, before, LIMITATION, period, variant } from './describe.js';
 
 const HEARING = 'Hearing on';
+const SUMMONED = 'Hearing in the citazione on';
+const PUBLISHED = 'Judgment published on';
 const JUDGMENT = 'Judgment served on';
 
 const CARTABIA = { holds: { from: '2023-03-01' } };
 const CRITICAL = { ...CARTABIA, critical: true };
 const MEMORIA = { ...CRITICAL, also: 'memorie integrative brief', note: 'Count again if the decree under article 171-bis moves the hearing.' };
+const FIRST_DATE = { staysWithFirstDate: true, note: 'Do not count from a later date unless the judge’s decree gives more time.' };
 const CLOSING = { ...CRITICAL, setByCourt: true, unseen: true, also: 'closing brief' };
 
 export const periods = [
-  period('it-comparire', 'Termini a comparire', 'art. 163-bis c.p.c.', before(120, 'clear-days'), HEARING, {
+  period('it-comparire', 'Termini a comparire', 'art. 163-bis c.p.c.', before(120, 'clear-days'), SUMMONED, {
+    ...FIRST_DATE,
     ...CARTABIA,
     formerly: before(90, 'clear-days'),
     usual: 'Served in Italy',
@@ -25,7 +29,8 @@ export const periods = [
     also: 'iscrizione a ruolo',
     note: 'On appeal, missing it ends the case.',
   }),
-  period('it-comparsa', 'Comparsa di risposta', 'art. 166 c.p.c.', before(70), HEARING, {
+  period('it-comparsa', 'Comparsa di risposta', 'art. 166 c.p.c.', before(70), SUMMONED, {
+    ...FIRST_DATE,
     ...CRITICAL,
     formerly: before(20),
     variants: [
@@ -48,20 +53,24 @@ export const periods = [
   }),
   period('it-appello', 'Appello', 'art. 325 c.p.c.', after(30), JUDGMENT, {
     critical: true,
-    cap: { trigger: 'Published on', length: after(6, 'months'), rule: 'art. 327 c.p.c.' },
+    cap: { trigger: PUBLISHED, length: after(6, 'months'), rule: 'art. 327 c.p.c.' },
     also: 'termine breve appeal',
     note: 'It ends at the latest six months after publication.',
   }),
-  period('it-termine-lungo', 'Termine lungo', 'art. 327 c.p.c.', after(6, 'months'), 'Judgment published on', {
+  period('it-termine-lungo', 'Termine lungo', 'art. 327 c.p.c.', after(6, 'months'), PUBLISHED, {
     critical: true,
     holds: { from: '2009-07-04' },
     also: 'appello cassazione appeal',
     note: 'Service of the judgment starts a shorter period.',
   }),
-  period('it-incidentale', 'Appello incidentale', 'artt. 343, 347 c.p.c.', before(20), HEARING, { critical: true, also: 'cross appeal' }),
+  period('it-incidentale', 'Appello incidentale', 'artt. 343, 347 c.p.c.', before(20), SUMMONED, {
+    ...FIRST_DATE,
+    critical: true,
+    also: 'cross appeal',
+  }),
   period('it-cassazione', 'Ricorso per cassazione', 'art. 325 c.p.c.', after(60), JUDGMENT, {
     critical: true,
-    cap: { trigger: 'Published on', length: after(6, 'months'), rule: 'art. 327 c.p.c.' },
+    cap: { trigger: PUBLISHED, length: after(6, 'months'), rule: 'art. 327 c.p.c.' },
     also: 'appeal',
     note: 'It ends at the latest six months after publication.',
   }),

@@ -1,0 +1,65 @@
+import { METHODS } from '../counting/methods/index.js';
+import { PERIODS } from '../counting/namedPeriod.js';
+import { dateIn, lengthIn } from './dueInWords';
+import { carriedOver, countFrom, startingValues } from './form';
+import { fieldsOfChoice, serviceOptionsOf } from './namedPeriods';
+
+const today = '2027-03-02';
+
+test.each([
+  ['germany', 'civil', 'forward', 'Reports in 6 weeks', '6 weeks'],
+  ['germany', 'civil', 'forward', 'Stellungnahme binnen 3 Wochen', '3 weeks'],
+  ['germany', 'civil', 'forward', 'Reply 3 court days', ''],
+  ['germany', 'civil', 'forward', 'Bundle 7 days before trial', ''],
+  ['germany', 'civil', 'backward', 'Bundle 7 days before trial', '7 days'],
+  ['germany', 'civil', 'backward', 'Reports in 6 weeks', ''],
+  ['spain', 'civil', 'forward', 'Subsanar en 10 días', '10 court-days'],
+  ['spain', 'limitation', 'forward', 'Demandar en 10 días', '10 days'],
+])('under %s, for a %s count %s, "%s" gives the length "%s"', (method, kind, direction, typed, length) => {
+  expect(Object.values(lengthIn(typed, METHODS[method], { kind, direction }) ?? {}).join(' ')).toBe(length);
+});
+
+test.each([
+  ['Disclosure by list by 14 May', '2027-05-14'],
+  ['Experts due May 14, 2028', '2028-05-14'],
+  ['Vorschuss bis zum 4.5.', '2027-05-04'],
+  ['Pay by 1 March', '2027-03-01'],
+  ['Pay by 5/14/2027', '2027-05-14'],
+  ['Pay by 5/4/2027', undefined],
+  ['Pay by 30 February', undefined],
+  ['Pay by May 2027', undefined],
+  ['Answer the letter of 14 May', undefined],
+  ['Serve by hand', undefined],
+])('"%s" gives the date %s', (typed, date) => {
+  expect(dateIn(typed, today)).toBe(date);
+});
+
+describe('choosing a named period', () => {
+  const hearings = [{ id: 'first', date: '2027-10-14' }];
+  const choose = (id, saved) => {
+    const values = startingValues({ hearings }, { today, carried: saved && carriedOver(saved, METHODS.plain) });
+    return { ...values, ...fieldsOfChoice(PERIODS.get(id), values, { hearings, today }) };
+  };
+  const served = (period) => ({ period, from: 'date', start: today, direction: 'forward', capStart: '2026-09-10' });
+
+  test('does not take today for its trigger', () => {
+    expect(countFrom(choose('de-berufung'))).toBeUndefined();
+  });
+
+  test('keeps every date of the deadline before it that it asks for too', () => {
+    expect(countFrom(choose('de-berufungsbegruendung', served('de-berufung')))).toMatchObject({ start: today, capStart: '2026-09-10' });
+  });
+
+  test('does not take the day of service for that of publication', () => {
+    expect(countFrom(choose('it-termine-lungo', served('it-appello')))).toMatchObject({ start: '2026-09-10' });
+    expect(choose('de-strafsache', { ...served('de-berufung'), capStart: undefined }).start).toBe('');
+  });
+
+  test('ties it to a hearing only if a postponement gives more time', () => {
+    expect(['it-memoria-1', 'it-comparsa', 'it-incidentale'].map((id) => choose(id).from)).toEqual(['hearing', 'date', 'date']);
+  });
+
+  test('asks in France where the party to act lives, not the party served', () => {
+    expect(serviceOptionsOf(PERIODS.get('fr-902'), METHODS.france)).toContainEqual({ value: 'abroad', label: 'The party to act lives abroad' });
+  });
+});
