@@ -94,6 +94,39 @@ test('"What happened?" leads to the deadlines just set, each of which then takes
   await expect(listed(page, 'Pay the expert')).toContainText('1 month after the hearing');
 });
 
+test('the first deadline of an order takes six actions, and each further one two, whether it has a length or a date', async ({
+  page,
+  openPlanner,
+}) => {
+  await openPlanner(page, { now, seed: seedWith('germany') });
+  await startDeadline(page, 'Zeugen benennen binnen 2 Wochen');
+  await press(page, 'Other period');
+  await pick(page, CIVIL);
+  await fill(page, { Start: '2027-02-26' });
+  for (const [added, Description] of [
+    [/^Deadline added for 12 Mar/, 'Vorschuss bis 4.5.'],
+    [/^Deadline added for 4 May/, 'Urkunden in 1 Monat'],
+    [/^Deadline added for 30 Mar/, 'Fotos in 10 Tagen'],
+  ]) {
+    await press(page, 'Save and add another');
+    await expect(text(page, added)).toBeVisible();
+    await page.keyboard.type(Description);
+  }
+  await press(page, 'Save');
+  await expect(listed(page, 'Fotos')).toContainText('10 days after 26 Feb 2027');
+  await expect(button(page, 'Deadlines (4)')).toBeVisible();
+});
+
+test('a due date after the one in its description is warned of, and a recess offers no later day', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed: seedWith('spain') });
+  await startDeadline(page, 'Fee by 14 May');
+  await fill(page, { 'Due date': '2027-08-12' });
+  await expect(text(page, 'This date falls on the August recess. The last open day before it is:')).toBeVisible();
+  await auditScreen(page, 'period-recess');
+  await press(page, /^Use Fri,? 14 May/);
+  await expect(field(page, 'Due date')).toHaveValue('2027-05-14');
+});
+
 test('saving with a question unanswered brings it into sight', async ({ page, openPlanner }) => {
   await openPlanner(page, { now, seed: seedWith('england-wales') });
   await startDeadline(page, 'Lodge the plans');

@@ -5,13 +5,13 @@ import { date as dateRule } from '../rules/entities/fields';
 import { ITEM_KINDS } from '../rules/items';
 import { CASE_COURT, COURT_SETTINGS } from '../services/counts/courts';
 import { readDayHolds } from '../services/planner/diary/agenda';
-import { readDayPage, readHoliday, readLoads, readSpread } from '../services/planner/diary/diary';
+import { readDayPage, readHoliday, readLoads, readMonth, readSpread } from '../services/planner/diary/diary';
 import { lacksDaysFrom, SYNC_TOPIC } from '../services/sync/position';
 import { useLocale } from './core/locale';
 import { queryHook } from './core/queries';
 import { useToday } from './core/today';
 
-const DIARY = { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT, 'contact'] };
+const DIARY = { reads: [...Object.keys(ITEM_KINDS), ...CASE_COURT, 'contact', 'todo'] };
 
 // The most titles that a cell of the month has room for.
 const TITLES_A_DAY = 6;
@@ -51,7 +51,7 @@ export const useAgendaPlace = () => {
   return { date: chosen ?? today, view: useAtomValue(viewAtom) };
 };
 
-const READERS = { day: readDayPage, week: readSpread, month: (store, range) => (range.each ? readSpread : readLoads)(store, range) };
+const READERS = { day: readDayPage, week: readSpread, month: (store, range) => (range.each ? readSpread : readMonth)(store, range) };
 
 const usePageOf = queryHook(async (store, view, options) => ({ view, ...(await READERS[view](store, options)) }), DIARY);
 

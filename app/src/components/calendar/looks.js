@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import { StyleSheet } from 'react-native';
@@ -13,4 +14,7 @@ export const useLooks = () => {
 };
 
 /** The colour that a day of a calendar lies on. An absence outweighs a holiday, and a weekend recedes. */
-export const groundOf = ({ remarks, isWeekend }) => (remarks.length ? `${remarks[remarks.length - 1].tone}Tint` : isWeekend ? 'sheet' : 'card');
+export const groundOf = ({ remarks, isWeekend }) => {
+  const remark = findLast(remarks, ({ isTickler }) => !isTickler);
+  return remark ? `${remark.tone}Tint` : isWeekend ? 'sheet' : 'card';
+};

@@ -1,4 +1,5 @@
 // How full a day is, and what else must be known of it before anything is booked there.
+import upperFirst from 'lodash/upperFirst';
 import { describeClosed } from '../deadlines/courts';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
@@ -11,7 +12,7 @@ const NEARLY_FULL = 0.75;
 /** "Away", or "Away: Annual leave" where it has a title of its own. */
 const describeAbsence = ({ title }) => (title ? `Away: ${title}` : 'Away');
 
-const labelOfClosed = ({ name, weekend }) => name ?? (weekend ? 'Weekend' : 'Closed');
+const labelOfClosed = ({ name, weekend, recess }) => (recess ? upperFirst(name) : (name ?? (weekend ? 'Weekend' : 'Closed')));
 
 /** [{ label, tone, icon }] for a closed day and for absences. A weekend that is nothing more needs no remark unless `withWeekend`. */
 export const remarksOf = ({ closed, absences = [] }, { withWeekend } = {}) => [
@@ -60,7 +61,7 @@ export const runsOfRemarks = (days) => {
   const runs = [];
   for (const { date, remarks } of days) {
     for (const remark of remarks) {
-      const run = runs.find(({ label, to }) => label === remark.label && to >= addDays(date, -1));
+      const run = !remark.isTickler && runs.find(({ label, to }) => label === remark.label && to >= addDays(date, -1));
       if (run) run.to = date;
       else runs.push({ ...remark, from: date, to: date });
     }

@@ -93,11 +93,14 @@ export const tryCount = (...args) => {
 /** Those of 'kind' and 'answer' that a working's date hangs on, and that its count leaves open. */
 export const questionsOf = (working) => working?.steps.find(({ step }) => step === 'unasked')?.about ?? [];
 
-/** { name?, weekend } for a day on which the court is closed, or may be. */
-export const closedOn = (date, { calendar }) => {
-  const { name, holiday, perhaps, closure, weekend } = calendar.on(toDay(date));
-  if (perhaps && !holiday && !closure) return { name: `${perhaps} (unconfirmed)`, weekend, perhaps };
-  return holiday || closure || weekend ? { name, weekend } : undefined;
+/** { name?, weekend } for a day on which the court is closed. It may be so only `perhaps`, or for a `recess`, in which urgent matters go on. */
+export const closedOn = (date, { method, calendar }) => {
+  const { open, name, holiday, perhaps, closure, weekend } = calendar.on(toDay(date));
+  if (holiday || closure) return { name, weekend };
+  const recess = !open && method.recess?.(date);
+  if (recess) return { name: recess, weekend, recess: true };
+  if (perhaps) return { name: `${perhaps} (unconfirmed)`, weekend, perhaps };
+  return weekend ? { name, weekend } : undefined;
 };
 
 /** "Good Friday", "a Sunday" or "a closed day", from what `closedOn` gives. */

@@ -21,16 +21,26 @@ const LENGTH = {
   backward: /(?:^|\s)(\d+) ((?:court |clear )?[a-z]+) (?:before(?: (?:the )?(?:hearing|trial))?|vorher|avant|prima|antes)$/,
 };
 
+// What stands before the last length in "1 month and 7 days" or "2 to 3 weeks".
+const ENDS_IN_A_NUMBER = /\d ([a-z]+|[-–]),?(?: (?:and|plus|und|et|e|y|\+))?$/;
+const RANGE_WORDS = /^(to|or|bis|oder|a|ou|o|[-–])$/;
+
 const BY_DATE = /^(?:.*\s)?(?:by|due(?: on)?|bis(?: zum)?|au plus tard le|entro(?: il)?|hasta(?: el)?) (.+)$/;
 
 /** A day without its year that lies this far back is taken as missed, rather than as next year's. */
 const MOST_DAYS_PAST = 90;
 
-/** { amount, unit } as typed, for a description that ends in a length which runs in the count's direction. */
+const unitOf = (word) => findKey(UNIT_WORDS, (words) => words.test(word));
+
+/** { amount, unit } as typed, for a description that ends in its only length, if that runs in the count's direction. */
 export const lengthIn = (description, method, { kind, direction }) => {
-  const [, amount, word = ''] = fold(description).trim().match(LENGTH[direction]) ?? [];
+  const text = fold(description).trim();
+  const [ending, amount, word] = text.match(LENGTH[direction]) ?? [];
+  if (!ending) return undefined;
+  const [, earlierWord] = text.slice(0, -ending.length).match(ENDS_IN_A_NUMBER) ?? [];
+  if (earlierWord && (unitOf(earlierWord) || RANGE_WORDS.test(earlierWord))) return undefined;
   const units = unitsFor(method, { kind, direction });
-  const said = findKey(UNIT_WORDS, (words) => words.test(word));
+  const said = unitOf(word);
   const unit = said === 'days' ? units[0] : said;
   return units.includes(unit) ? { amount, unit } : undefined;
 };

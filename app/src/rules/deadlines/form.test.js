@@ -13,6 +13,9 @@ test.each([
   ['germany', 'civil', 'forward', 'Bundle 7 days before trial', ''],
   ['germany', 'civil', 'backward', 'Bundle 7 days before trial', '7 days'],
   ['germany', 'civil', 'backward', 'Reports in 6 weeks', ''],
+  ['germany', 'civil', 'backward', 'Bundle 1 month and 7 days before trial', ''],
+  ['germany', 'civil', 'forward', 'Reports in 2 to 3 weeks', ''],
+  ['germany', 'civil', 'forward', 'Exhibit 2 in 3 weeks', '3 weeks'],
   ['spain', 'civil', 'forward', 'Subsanar en 10 días', '10 court-days'],
   ['spain', 'limitation', 'forward', 'Demandar en 10 días', '10 days'],
 ])('under %s, for a %s count %s, "%s" gives the length "%s"', (method, kind, direction, typed, length) => {

@@ -9,8 +9,6 @@ import { closedOn } from './courts';
 
 export const USUAL_ADVANCE_DAYS = 7;
 
-const MOST_NAMED = 2;
-
 /** How far an advance date goes back to find an open day. Deeper than that in a court's closing, it stays where its lead puts it. */
 export const MOST_DAYS_BACK = 45;
 
@@ -23,14 +21,15 @@ export const advanceDateOf = (deadline, court) => {
 
 export const isAdvanceDone = (deadline) => deadline.advanceDoneFor === dueDateOf(deadline);
 
-/** What a day of the Week says of its ticklers that are still open: [{ label, tone, icon }]. */
-export const remarkOnTicklers = (ticklers = []) => {
+/** What a day of the Week or the Month says of its open ticklers: [{ label, tone, icon }]. More than `mostNamed` are counted. */
+export const remarkOnTicklers = (ticklers = [], mostNamed) => {
   const open = ticklers.filter(({ done }) => !done);
   const labels = open.map(({ item }) => (item.entity === 'deadline' ? `Advance date: ${titleOf(item)}` : `Review: ${titleOf(item)}`));
-  return (labels.length > MOST_NAMED ? [plural(labels.length, 'thing to look at', 'things to look at')] : labels).map((label) => ({
+  return (labels.length > mostNamed ? [plural(labels.length, 'thing to look at', 'things to look at')] : labels).map((label) => ({
     label: truncate(label, { length: 60, omission: '…' }),
     tone: 'accent',
     icon: 'calendar-range',
+    isTickler: true,
   }));
 };
 

@@ -49,9 +49,12 @@ export const daysOf = (item) => {
   return mergeDays([...starts, ...differenceBy(mornings, starts, 'date')]);
 };
 
-/** Of an item's `daysOf`, those on which a court sits, numbered anew. `closedDays` is { [date]: anything }. */
+/** Whether a trial that is listed over a day sits on it, from what `closedOn` gives. An urgent one goes on in a recess. */
+export const maySit = (closed) => !closed || Boolean(closed.recess && !closed.weekend);
+
+/** Of an item's `daysOf`, those on which a court sits, numbered anew. `closedDays` is { [date]: closed }. */
 export const sittingDays = (days, closedDays) => {
-  const kept = days.filter((day) => !(isMidRange(day) && closedDays[day.date]));
+  const kept = days.filter((day) => !isMidRange(day) || maySit(closedDays[day.date]));
   const ranges = groupBy(kept, ({ date, dayNumber }) => dayNumber && addDays(date, -dayNumber));
   return Object.values(ranges).flatMap((sitting) =>
     sitting.map((day, index) => (day.dayNumber ? { ...day, dayNumber: index + 1, dayCount: sitting.length } : day))

@@ -60,9 +60,9 @@ const Overruled = ({ working }) => {
 
 /**
  * The count of a deadline's form, with its working. `starts` is what `useStarts` gives. The children are the due date's fields: a named
- * period's few inputs come before them, and the many of one's own after the `switches`.
+ * period's few inputs come before them, and the many of one's own after the `switches`. Its start `isCarried` from an earlier form.
  */
-const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlines }, switches, children }) => {
+const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlines }, isCarried, switches, children }) => {
   const go = useGo();
   const { errors } = useFormState();
   const values = useWatch();
@@ -72,7 +72,7 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
   const from = [...hearings, ...deadlines].find(({ id }) => id === count?.fromId);
   const start = count && startOf(count, from);
   const { working, error } = start ? tryCount(count, start, court, from) : {};
-  useDueInWords(values, { method, isNew: !shown });
+  useDueInWords(values, { method, isNew: !shown, isCarried });
   useFollowCount(typed, working?.date);
 
   const named = values.isCounted && namedIn(values);

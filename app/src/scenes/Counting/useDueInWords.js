@@ -7,7 +7,7 @@ import { useToday } from '../../state/core/today';
  * Fills in the length or the date that a new deadline's description ends in, and takes it out again when the description goes on.
  * What the user has put in those fields stays.
  */
-const useDueInWords = ({ description, period, kind, direction }, { method, isNew }) => {
+const useDueInWords = ({ description, period, kind, direction }, { method, isNew, isCarried }) => {
   const today = useToday();
   const { getValues, setValue } = useFormContext();
   const isRead = isNew && !period;
@@ -20,8 +20,8 @@ const useDueInWords = ({ description, period, kind, direction }, { method, isNew
     const isFree = (name) => ['', filled.current[name]].includes(getValues(name));
     if (isFree('amount')) {
       if (!amount && getValues('amount') && getValues('isCounted')) setValue('date', '');
-      // A count whose kind is known has been carried over, and with it a start that the user chose.
-      if (amount && getValues('kind') && isFree('date')) setValue('isCounted', true);
+      // Only a start that the user has seen is counted from unasked.
+      if (amount && (isCarried || getValues('kind')) && isFree('date')) setValue('isCounted', true);
       if (amount) setValue('unit', unit);
       setValue('amount', amount);
       filled.current.amount = amount;
@@ -31,7 +31,7 @@ const useDueInWords = ({ description, period, kind, direction }, { method, isNew
       setValue('date', date, { shouldValidate: Boolean(date) });
       filled.current.date = date;
     }
-  }, [isRead, amount, unit, date, getValues, setValue]);
+  }, [isRead, isCarried, amount, unit, date, getValues, setValue]);
 };
 
 export default useDueInWords;

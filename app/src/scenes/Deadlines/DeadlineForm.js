@@ -36,7 +36,15 @@ const DateNotices = ({ caseId }) => {
   const { setValue } = useFormContext();
   const { date, done, ...values } = useWatch();
   if (done || !dateRule.safeParse(date).success) return null;
-  return <DueDateNotices date={date} caseId={caseId} count={countFrom(values)} onChoose={(day) => setValue('date', day, { shouldDirty: true })} />;
+  return (
+    <DueDateNotices
+      date={date}
+      description={values.description}
+      caseId={caseId}
+      count={countFrom(values)}
+      onChoose={(day) => setValue('date', day, { shouldDirty: true })}
+    />
+  );
 };
 
 const Switch = ({ name, label }) => {
@@ -97,7 +105,7 @@ const Form = ({ starts, court, caseId, date, carried, added, toReview }) => {
       {added ? <Notice message={added} /> : <CaseTitle caseId={caseId} />}
       <TextField name="description" label="Description" placeholder={EXAMPLES} autoFocus={Boolean(added)} />
       <PeriodSuggestions method={court.method} hearings={starts.hearings} />
-      <CountFields caseId={caseId} court={court} starts={{ ...starts, shown }} switches={<Switches />}>
+      <CountFields caseId={caseId} court={court} starts={{ ...starts, shown }} isCarried={Boolean(carried)} switches={<Switches />}>
         <SideBySide>
           <MomentField name="date" label="Due date" caseId={caseId} exceptId={shown?.id} />
           <MomentField name="time" label="Time" mode="time" optional />

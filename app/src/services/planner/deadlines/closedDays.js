@@ -43,7 +43,7 @@ export const readYear = async (db, year) => {
     added: closedDays.filter(({ date, lastDate = date }) => date <= to && lastDate >= from),
     holidays: datesFrom(from, to)
       .map((date) => ({ date, ...courts.closedOn(date, court) }))
-      .filter(({ name }) => name),
+      .filter(({ name, recess }) => name && !recess),
     region: court.calendar.region,
     gap: courts.describeHolidayGap([from], court),
   };

@@ -1,5 +1,6 @@
 import { deviceOn } from '../../../../test/cloud';
 import { openTestStore } from '../../../../test/sqlite';
+import { runsOfRemarks } from '../../../rules/calendar/load';
 import { describeDailySheet } from '../../../rules/sheet/daily';
 import { writeMessage } from '../../../rules/sheet/message';
 import { sheetOptions } from '../../../rules/sheet/options';
@@ -8,7 +9,8 @@ import { createFormats } from '../../../rules/words/formats';
 import { readDailySheet, readWeekSheet } from '../../papers/dailySheet';
 import { countAttention } from '../attention';
 import { listCases } from '../cases';
-import { readSpread } from '../diary/diary';
+import { listDays } from '../diary/agenda';
+import { readLoads, readMonth, readSpread } from '../diary/diary';
 import { listTicklers, setAdvanceDone } from './ticklers';
 
 const TODAY = '2027-03-01';
@@ -89,4 +91,35 @@ test('both are in the Week and on its sheet', async () => {
   expect(remarks).toEqual([[], ['Advance date: Appeal'], ['Review: Smith v. Roe']]);
   const { sections } = describeWeekSheet(await readWeekSheet(phone.store, days), sheetOptions({}, 'GB'), createFormats({ tag: 'en-GB' }));
   expect(sections.map(({ rows }) => rows[0].from)).toEqual([undefined, 'Advance date', 'Review']);
+});
+
+const runsIn = ({ days }) => runsOfRemarks(days).map(({ label, from, to }) => `${from.slice(8)}-${to.slice(8)} ${label}`);
+
+test('both are in the Month, with one remark for each day', async () => {
+  for (const date of ['2027-03-17', '2027-03-17', '2027-03-18', '2027-03-19']) await addAppeal({ date });
+  await phone.edit(caseId, { reviewOn: '2027-03-11' });
+  const month = { from: '2027-03-01', to: '2027-03-31' };
+  const runs = ['10-10 2 things to look at', '11-11 2 things to look at', '12-12 Advance date: Appeal'];
+  expect([await readMonth(phone.store, month), await readSpread(phone.store, { ...month, each: 3 })].map(runsIn)).toEqual([runs, runs]);
+});
+
+describe('a Spanish recess', () => {
+  const week = { from: '2027-08-02', to: '2027-08-09' };
+  beforeEach(() => phone.edit(caseId, { countingMethod: 'spain' }));
+
+  test('is drawn, but for a day that the user has opened', async () => {
+    await phone.add('closedDay', { date: '2027-08-09', kind: 'open', everyCourt: true });
+    expect(runsIn(await readLoads(phone.store, { ...week, caseId }))).toEqual(['02-08 The August recess']);
+  });
+
+  test('has no advance date in it', async () => {
+    await addAppeal({ date: '2027-09-03' });
+    expect(await shownOn('2027-07-30')).toEqual(['Appeal']);
+  });
+
+  test('takes no weekday from a trial that is listed in it', async () => {
+    await phone.add('hearing', { date: '2027-08-05', lastDate: '2027-08-09', time: '09:00' }, { parentId: caseId });
+    const days = (await listDays(phone.store, week)).filter(({ listings }) => listings.length);
+    expect(days.map(({ date }) => date)).toEqual(['2027-08-05', '2027-08-06', '2027-08-09']);
+  });
 });

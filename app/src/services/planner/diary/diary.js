@@ -51,18 +51,22 @@ export const readHoliday = async (db, date) => {
   return { date, closed: closedDays[date], gap };
 };
 
-/** `readLoads`, where each day also has the `listings` that will take place: all of them, or the first `each` of every kind. */
+const MOST_TICKLERS_NAMED = { week: 2, month: 1 };
+
+const readLoadsWithTicklers = async (db, range, mostNamed) => {
+  const [loads, ticklers] = await Promise.all([readLoads(db, range), listTicklersBetween(db, range)]);
+  const byDay = groupBy(ticklers, 'date');
+  return { ...loads, days: loads.days.map((day) => ({ ...day, remarks: [...day.remarks, ...remarkOnTicklers(byDay[day.date], mostNamed)] })) };
+};
+
+/** `readLoads`, where each day also remarks on its advance dates and reviews. */
+export const readMonth = (db, { from, to }) => readLoadsWithTicklers(db, { from, to }, MOST_TICKLERS_NAMED.month);
+
+/** The same, where each day also has the `listings` that will take place: all of them, or the first `each` of every kind. */
 export const readSpread = async (db, { from, to, each }) => {
   const readListings = async () =>
     each ? listFirstOfDays(db, { from, to, each }) : mapValues(keyBy(await listDays(db, { from, to }), 'date'), 'listings');
-  const [loads, listings] = await Promise.all([readLoads(db, { from, to }), readListings()]);
-  const ticklers = each ? {} : groupBy(await listTicklersBetween(db, { from, to }), 'date');
-  return {
-    ...loads,
-    days: loads.days.map((day) => ({
-      ...day,
-      remarks: [...day.remarks, ...remarkOnTicklers(ticklers[day.date])],
-      listings: takingPlace(listings[day.date], day.absenceIds),
-    })),
-  };
+  const mostNamed = MOST_TICKLERS_NAMED[each ? 'month' : 'week'];
+  const [loads, listings] = await Promise.all([readLoadsWithTicklers(db, { from, to }, mostNamed), readListings()]);
+  return { ...loads, days: loads.days.map((day) => ({ ...day, listings: takingPlace(listings[day.date], day.absenceIds) })) };
 };

@@ -3,7 +3,7 @@ import { addDays, daysBetween } from '../../../rules/calendar/dates';
 import { requireRange } from '../../../rules/calendar/periods';
 import { checkValues } from '../../../rules/entities/checkValues';
 import { isCutShort } from '../../../rules/hearings/trials';
-import { MOST_DAYS } from '../../../rules/items/days';
+import { maySit, MOST_DAYS } from '../../../rules/items/days';
 import { readClosedDays } from '../deadlines/closedDays';
 
 export const SITTING = ['date', 'time', 'lastDate'];
@@ -16,7 +16,7 @@ export const checkSitting = ({ date, time, lastDate }) => {
 
 const openDaysAfter = async (db, { caseId, date, span }) => {
   const closed = await readClosedDays(db, { from: date, to: addDays(date, span), caseId });
-  return Array.from({ length: span }, (_, index) => addDays(date, index + 1)).filter((day) => !closed[day]);
+  return Array.from({ length: span }, (_, index) => addDays(date, index + 1)).filter((day) => maySit(closed[day]));
 };
 
 // Room for the weekends, and for a court's vacation that the new dates run into.
