@@ -90,7 +90,7 @@ test('service adds its days, the date can be overruled, and the working is kept'
   await working(page).scrollIntoViewIfNeeded();
   await auditScreen(page, 'deadline-count');
   await press(page, 'Save');
-  await row(page, 'Answer').last().click();
+  await row(page, 'Your own date. The count gave 28 Jun 2027').click();
   await expect(working(page)).toContainText(/Mail adds 3 days: Sun, 27 Jun 2027.*Overruled: it is due on Fri, 25 Jun 2027/);
 });
 
@@ -152,7 +152,7 @@ test('today shows what is due soon and a critical warning, a deadline in a leave
   await press(page, 'Seen: Limitation');
   await expect(button(page, 'Seen: Limitation')).toHaveCount(0);
   await press(page, '2 more due soon · 1 critical');
-  await expect(soon).toContainText(/Limitation.*90 days left/);
+  await expect(soon).toContainText(/90 days left.*Limitation/);
 
   await press(page, 'All deadlines');
   await expect(row(page, 'File part 10')).toContainText('You are away that day');
