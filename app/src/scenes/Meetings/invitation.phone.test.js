@@ -62,14 +62,27 @@ test.each(['ios', 'android'])('on %s a meeting is booked, its invitation sent, a
   await waitFor(() => expect(screen.queryByText(/changed since its last invitation/)).toBeNull());
 });
 
+const book = async (draft) => {
+  const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+  const attendeeIds = [await draft.create('contact', { name: 'Anna Smith', email: 'anna@example.com' })];
+  await draft.create('header', { name: 'Imogen Hale', email: 'hale@example.org' }, { id: HEADER_ID });
+  await draft.create('meeting', { subject: 'Conference', ...wallClockAt(), durationMin: 5, attendeeIds }, { parentId });
+};
+const invited = /Invited: Anna Smith/;
+
+test('on Android, an invitation counts as sent only once the user says so', async () => {
+  await launchPhone({ os: 'android', seed: book });
+  await press(/Conference/);
+  await press('Send invitation');
+  await press('Not sent');
+  await press('Send invitation');
+  await screen.findByText('Did you send it?');
+  expect(screen.queryByText(invited, { includeHiddenElements: true })).toBeNull();
+  await press('Yes, it was sent');
+  await screen.findByText(invited);
+});
+
 test('an invitation that the user gives up in the composer or the share sheet does not count as sent', async () => {
-  const book = async (draft) => {
-    const parentId = await draft.create('case', { title: 'Smith v. Roe' });
-    const attendeeIds = [await draft.create('contact', { name: 'Anna Smith', email: 'anna@example.com' })];
-    await draft.create('header', { name: 'Imogen Hale', email: 'hale@example.org' }, { id: HEADER_ID });
-    await draft.create('meeting', { subject: 'Conference', ...wallClockAt(), durationMin: 5, attendeeIds }, { parentId });
-  };
-  const invited = /Invited: Anna Smith/;
   await launchPhone({ os: 'ios', seed: book });
   await press(/Conference/);
   mailApp.closesWith = 'cancelled';

@@ -31,12 +31,12 @@ const TALL = { minHeight: 240 };
 const usualWay = (contact) => (contact?.phone && !contact.email ? 'text' : 'mail');
 
 const Message = ({ news }) => {
-  const { hearing, legalCase, clientContact } = news;
+  const { hearing, sooner, legalCase, clientContact } = news;
   const formats = useFormats();
   const ways = useWaysToTell();
   const contacts = useCaseContacts(legalCase.id);
   const { subject, text } = writeToClient(news, formats);
-  const doubt = flagsOf({ item: hearing }, formats).find(({ tone }) => tone === 'danger');
+  const doubt = [hearing, sooner].flatMap((item) => (item ? flagsOf({ item }, formats) : [])).find(({ tone }) => tone === 'danger');
 
   const handOver = async ({ way, clientContactId, ...message }) => {
     const contact = contacts?.find(({ id }) => id === clientContactId);

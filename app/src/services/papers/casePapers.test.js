@@ -163,4 +163,15 @@ Lantern Court Chambers`);
     const { caseId } = await store.write((draft) => openCase(draft, { title: 'Another', client: 'Zoë Smith' }));
     expect(await findClientContact(store, caseId)).toBeNull();
   });
+
+  test('with no contact of its name, the client is the only one whose role says so', async () => {
+    const { caseId } = await store.write((draft) => openCase(draft, { title: 'Another', client: 'Acme Ltd' }));
+    const clientAfter = async (contact) => {
+      await store.write((draft) => draft.create('contact', { ...contact, caseIds: [caseId] }));
+      return (await findClientContact(store, caseId))?.name;
+    };
+    expect(await clientAfter({ name: 'Wanda Price', role: 'Client’s neighbour' })).toBeUndefined();
+    expect(await clientAfter({ name: 'Carla Diaz', role: 'Client' })).toBe('Carla Diaz');
+    expect(await clientAfter({ name: 'Owen Hale', role: 'client' })).toBeUndefined();
+  });
 });

@@ -1,16 +1,20 @@
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { HEADER_ID } from '../../rules/entities/header';
-import { squash } from '../../rules/words/text';
+import { fold, squash } from '../../rules/words/text';
 import { getNextItem } from '../planner/cases';
 import { listCaseContacts } from '../planner/contacts';
 import { getRecord } from '../planner/records';
 
-/** The contact that was chosen as a case's client, while it is still the case's; with none chosen, its only one of that name. Or null. */
+/**
+ * The contact that was chosen as a case's client, while it is still the case's. With none chosen, its only one of that name or,
+ * where none has the name, its only one whose role is Client. Or null.
+ */
 export const findClientContact = async (db, caseId) => {
   const [legalCase, contacts] = await Promise.all([getRecord(db, caseId), listCaseContacts(db, caseId)]);
   const { clientContactId, client } = legalCase ?? {};
   const found = contacts.filter(({ id, name }) => (clientContactId ? id === clientContactId : client && squash(name) === squash(client)));
-  return found.length === 1 ? found[0] : null;
+  const candidates = clientContactId || found.length ? found : contacts.filter(({ role }) => fold(role) === 'client');
+  return candidates.length === 1 ? candidates[0] : null;
 };
 
 /** What became of a hearing in the end. Even a damaged store that links hearings in a ring gives an answer. */
