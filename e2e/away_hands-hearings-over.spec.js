@@ -72,3 +72,26 @@ test('a week is handed to a new contact, and one hearing’s cover is removed in
   await press(page, 'Back');
   await expect(rows(page, 'Overlaps')).toHaveCount(2);
 });
+
+test('a tablet’s Week follows cover at once, and a trial that began the week before is not handed over unasked', async ({ page, openPlanner }) => {
+  const withTrial = async (draft) => {
+    await seed(draft);
+    const parentId = await draft.create('case', { title: 'Long trial' });
+    await draft.create('hearing', { date: '2027-03-11', lastDate: '2027-03-15', time: '14:00', durationMin: 120 }, { parentId });
+  };
+  const overlaps = page.getByRole('img', { name: /Overlaps$/ });
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openPlanner(page, { now, seed: withTrial });
+  await goToDay(page, '2027-03-16');
+  await goToTab(page, 'Week');
+  await expect(overlaps.first()).toBeVisible();
+  await press(page, 'Hand over');
+  await expect(page.getByRole('checkbox', { name: 'Long trial' })).not.toBeChecked();
+  await expect(text(page, /Thu 11 Mar – Mon 15 Mar.*all of its days/)).toBeVisible();
+  await press(page, 'Hand over 11 hearings');
+  await rows(page, 'Priya Nair').click();
+  await expect(rows(page, /March 2027: .*Covered by Priya Nair/)).toHaveCount(5);
+  await expect(overlaps).toHaveCount(0);
+  await press(page, 'Undo');
+  await expect(overlaps.first()).toBeVisible();
+});

@@ -12,6 +12,7 @@ const CASES = {
     judge: 'Judge Okafor',
     client: 'Miriam Harlow',
     opposingParty: 'Brightwater Homes',
+    ourSide: 'Claimant',
   },
   quill: {
     title: 'Quill & Sons v. Northgate Freight',
@@ -37,7 +38,14 @@ const possessionList = (date) =>
   TENANTS.flatMap((tenant, index) => [
     [
       'case',
-      { title: `Wren Housing v. ${tenant}`, number: `PC-${2210 + 7 * index}`, court: 'County Court', client: 'Wren Housing', opposingParty: tenant },
+      {
+        title: `Wren Housing v. ${tenant}`,
+        number: `PC-${2210 + 7 * index}`,
+        court: 'County Court',
+        client: 'Wren Housing',
+        opposingParty: tenant,
+        ourSide: 'Claimant',
+      },
       { id: idOf(tenant) },
     ],
     [

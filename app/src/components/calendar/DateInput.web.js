@@ -35,7 +35,7 @@ const DateInput = ({ name, onOpen, children, ...props }) => {
 const styles = StyleSheet.create({
   face: { justifyContent: 'center' },
   button: { position: 'absolute', right: 2, borderRadius: 10 },
-  over: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 200, maxWidth: '100%', justifyContent: 'center' },
+  over: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 200, justifyContent: 'center' },
   unseen: { opacity: 0, pointerEvents: 'none' },
 });
 

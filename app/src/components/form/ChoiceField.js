@@ -14,7 +14,6 @@ const ChoiceField = ({ name, label, hint, options }) => {
   useImperativeHandle(field.ref, () => ({ focus: () => reveal?.(view.current) }));
   return (
     <View ref={view} collapsable={false}>
-      {' '}
       <Field label={label} hint={hint} error={fieldState.error}>
         <Choices name={label} options={options} value={field.value ?? null} onChange={field.onChange} />
       </Field>

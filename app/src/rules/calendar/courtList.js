@@ -21,13 +21,13 @@ const compare = (one, other) => (one < other ? -1 : Number(one > other));
 
 // From what every device holds alike: the order in which records arrived differs.
 const tieBreak = ({ item, legalCase }) => {
-  const place = kindOf(item).inCourt ? [legalCase?.court, item.room, item.listNumber] : [];
+  const place = kindOf(item).inCourt ? [legalCase?.court, item.room, item.listNumber ? 0 : 1, item.listNumber] : [];
   return [KIND_NAMES.indexOf(item.entity), natural([...place, legalCase?.title, describeEntity(item.entity).title(item)].join('\t')), item.id].join(
     '\t'
   );
 };
 
-/** One day's listings: untimed ones first, then by time, kind, court, room, list number and name. */
+/** One day's listings: untimed ones first, then by time, kind, court, room, list number (those without one last) and name. */
 export const inDayOrder = (listings) => {
   const keyOf = memoize(tieBreak);
   return [...listings].sort((one, other) => compare(one.time ?? '', other.time ?? '') || compare(keyOf(one), keyOf(other)));

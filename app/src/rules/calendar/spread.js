@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import zip from 'lodash/zip';
 import { isCalledOff, isOpen, kindOf } from '../items';
 import { describeDayOf, isInDoubt } from '../items/days';
@@ -14,7 +15,10 @@ const OFFICE_HOURS = { from: 8, to: 18 };
 /** Of a day's listings, those that will take place. Its absences are shown with the day itself. */
 export const takingPlace = (listings = [], absenceIds) => listings.filter(({ item }) => !isCalledOff(item) && !absenceIds.includes(item.id));
 
-/** At most `most` of them, in their order. The kinds take turns, so that a long court list never hides a deadline; a critical one goes first, and what is over comes last. */
+/**
+ * At most `most` of them, in their order. The kinds take turns, so that a long court list never hides a deadline. A critical one
+ * goes first, and what is covered or over comes last.
+ */
 export const firstFew = (listings, most) => {
   if (listings.length <= most) return listings;
   const kinds = Object.values(groupBy(listings, ({ item }) => `${item.entity} ${isOpen(item)}`));
@@ -23,24 +27,42 @@ export const firstFew = (listings, most) => {
       zip(...kinds)
         .flat()
         .filter(Boolean),
-      [isDone, ({ item }) => !item.critical]
+      [isDone, ({ cover }) => Boolean(cover), ({ item }) => !item.critical]
     ).slice(0, most)
   );
   return listings.filter((listing) => kept.has(listing));
 };
 
-/** { title, subtitle, part, time, tone, warning }: a listing in one line. `tone` is its kind's, unless it is at risk or over. */
+const describeCover = ({ name }) => `Covered by ${name}`;
+
+export const COVER_MARK = { tone: 'personalEntry', icon: 'account-switch-outline' };
+
+/** A day whose remarks also name each colleague who covers a hearing of it. */
+export const withCover = (day) => {
+  const colleagues = uniqBy(day.listings.map(({ cover }) => cover).filter(Boolean), 'id');
+  return { ...day, remarks: [...day.remarks, ...colleagues.map((colleague) => ({ label: describeCover(colleague), ...COVER_MARK }))] };
+};
+
+const warnOf = ({ item, overlaps }, tone, today) => {
+  if (item.conflicts || isInDoubt(item)) return 'Needs review';
+  if (item.critical && isOpen(item) && item.date >= today) return 'Critical';
+  if (tone === 'danger') return 'Overdue';
+  return overlaps && 'Overlaps';
+};
+
+/** { title, subtitle, part, time, tone, warning, covered }: a listing in one line. `tone` is its kind's, unless it is at risk, covered or over. */
 export const glanceAt = (listing, { formats, today }) => {
-  const { item, time, overlaps } = listing;
+  const { item, time, cover } = listing;
   const { title, subtitle, tone } = kindOf(item).row(listing, { formats, today, inDay: true });
-  const warning = ((item.conflicts || isInDoubt(item)) && 'Needs review') || (tone === 'danger' && 'Overdue') || (overlaps && 'Overlaps');
+  const openTone = (item.critical && 'danger') || (cover ? COVER_MARK.tone : item.entity);
   return {
     title,
     subtitle,
     part: describeDayOf(listing),
     time: time && formats.time(time),
-    tone: tone === 'danger' ? tone : isOpen(item) ? item.entity : 'muted',
-    warning,
+    tone: tone === 'danger' ? tone : isOpen(item) ? openTone : 'muted',
+    warning: warnOf(listing, tone, today),
+    covered: cover && describeCover(cover),
   };
 };
 

@@ -15,7 +15,6 @@ export const describeCoverSheet = (read, options, formats) => {
   const describe = ({ item, legalCase, clientContact }) => {
     const row = describeItem(listingOf({ item, legalCase }), { previous, notes }, formats);
     const more = labelled([
-      ['Our side', isolate(legalCase.ourSide)],
       ['Until', lastDayOf(item) > item.date && formats.date(lastDayOf(item))],
       ['Client’s phone', clientContact?.phone && `${clientContact.phone} (${isolate(clientContact.name)})`],
     ]);

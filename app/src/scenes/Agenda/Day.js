@@ -24,6 +24,8 @@ import DuePage from './DuePage';
 
 // A day with no more items than this leaves a phone room for so many lines of what is due soon.
 const LIGHT_DAY = { items: 2, room: 3 };
+// Under overdue lines, more cards than this keep their titles to one line.
+const MOST_IN_FULL = 3;
 
 const Holiday = ({ date }) => {
   const holiday = useHoliday(date);
@@ -65,7 +67,7 @@ const Day = ({ page: { date, listings, next }, top, wide }) => {
   const [critical, others] = partition(listings, 'item.critical');
   const { rows, ...tools } = useCourtList(date, others, compact);
   const isLight = listings.length <= LIGHT_DAY.items;
-  const terse = hasOverdue && !isLight && !wide && !largeText;
+  const terse = hasOverdue && listings.length > MOST_IN_FULL && !wide && !largeText;
 
   const ticklers = <Ticklers date={date} />;
   const header = (

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
+  actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly', maxWidth: 260, marginRight: 'auto' },
   few: { justifyContent: 'flex-start', gap: 16, paddingLeft: 14 },
 });
 

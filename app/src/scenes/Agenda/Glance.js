@@ -3,12 +3,13 @@ import GridText from '../../components/calendar/GridText';
 import { useLooks } from '../../components/calendar/looks';
 import Icon from '../../components/Icon';
 import { KINDS } from '../../components/records/kinds';
+import { COVER_MARK } from '../../rules/calendar/spread';
 
-/** The mark of a listing's `glanceAt`: a warning where there is one, and else its kind's icon. */
-export const Mark = ({ entity, tone, warning, size = 13 }) =>
-  warning ? (
-    <View role="img" aria-label={warning}>
-      <Icon name="alert" size={size} tone={tone === 'danger' ? tone : 'warning'} />
+/** The mark of a listing's `glanceAt`: a warning or its cover where there is one, and else its kind's icon. */
+export const Mark = ({ entity, tone, warning, covered, size = 13 }) =>
+  warning || covered ? (
+    <View role="img" aria-label={warning || covered}>
+      <Icon name={warning ? 'alert' : COVER_MARK.icon} size={size} tone={warning && tone !== 'danger' ? 'warning' : tone} />
     </View>
   ) : (
     <Icon name={KINDS[entity].icon} size={size} tone={tone} />

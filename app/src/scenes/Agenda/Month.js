@@ -11,6 +11,7 @@ import { weekdayOf } from '../../rules/calendar/dates';
 import { pluralOf } from '../../rules/calendar/load';
 import { firstFew, glanceAt } from '../../rules/calendar/spread';
 import { ITEM_KINDS } from '../../rules/items';
+import { joinParts } from '../../rules/words/text';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import { CountsCell, stripsIn, TitlesCell } from './MonthCell';
@@ -24,8 +25,8 @@ const withTitles = ({ listings, ...day }, room, view) => {
   const total = day.counts.reduce((sum, { count }) => sum + count, 0);
   const lines = Math.max(1, room - day.remarks.length);
   const strips = firstFew(listings, lines).map((listing) => {
-    const { title, tone, warning } = glanceAt(listing, view);
-    return { entity: listing.item.entity, title, tone, warning };
+    const { title, tone, warning, covered } = glanceAt(listing, view);
+    return { entity: listing.item.entity, title: joinParts(listing.cover?.name, title), tone, warning, covered };
   });
   return { ...day, strips, hidden: total - strips.length };
 };

@@ -11,7 +11,7 @@ import Touchable from '../../components/controls/Touchable';
 import { OpenBeside } from '../../components/layout/Card';
 import { KINDS } from '../../components/records/kinds';
 import { nameOfDay } from '../../rules/calendar/load';
-import { firstFew, glanceAt, hoursAround, intoLanes, splitByHours } from '../../rules/calendar/spread';
+import { firstFew, glanceAt, hoursAround, intoLanes, splitByHours, withCover } from '../../rules/calendar/spread';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -35,7 +35,7 @@ const ItemBlock = ({ listing, height, view, style }) => {
   const { item } = listing;
   const isOpenBeside = useContext(OpenBeside) === item.id;
   const { title, subtitle, part, time, ...mark } = glanceAt(listing, view);
-  const more = joinParts(part, subtitle);
+  const more = joinParts(mark.covered, part, subtitle);
   const lines = Math.floor((height - 6) / LINE_HEIGHT) - 1;
   return (
     <Touchable
@@ -69,7 +69,7 @@ const CrowdBlock = ({ listings, height, view, roomy, style, onOpenDay }) => {
   return (
     <Touchable style={[styles.crowd, fill.card, border.line, { height }, style]} onPress={() => onOpenDay(date)}>
       {shown.map((listing) => {
-        const { time, title, tone, warning } = glanceAt(listing, view);
+        const { time, title, tone, warning, covered } = glanceAt(listing, view);
         return (
           <Strip
             key={listing.item.id}
@@ -77,6 +77,7 @@ const CrowdBlock = ({ listings, height, view, roomy, style, onOpenDay }) => {
             title={roomy && time ? `${time} ${title}` : title}
             tone={tone}
             warning={warning}
+            covered={covered}
           />
         );
       })}
@@ -89,14 +90,14 @@ const Block = ({ listings, ...props }) =>
   listings.length > 1 ? <CrowdBlock listings={listings} {...props} /> : <ItemBlock listing={listings[0]} {...props} />;
 
 const DayHead = ({ day, isChosen, view, onOpenDay }) => {
-  const { date, counts, fullness, remarks } = day;
+  const { date, counts, fullness, remarks } = withCover(day);
   const isToday = date === view.today;
   return (
     <DayButton
       day={day}
       ring={isChosen}
       inked={isToday}
-      name={nameOfDay(day, view)}
+      name={nameOfDay({ ...day, remarks }, view)}
       style={styles.column}
       inside={styles.dayHead}
       onPress={() => onOpenDay(date)}>
@@ -108,7 +109,7 @@ const DayHead = ({ day, isChosen, view, onOpenDay }) => {
           {label}
         </GridText>
       ))}
-      <LoadBar counts={counts} fullness={fullness} inked={isToday} style={styles.load} />{' '}
+      <LoadBar counts={counts} fullness={fullness} inked={isToday} style={styles.load} />
     </DayButton>
   );
 };

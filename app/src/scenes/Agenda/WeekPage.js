@@ -6,7 +6,7 @@ import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import { countKinds, describeCounts } from '../../rules/calendar/load';
-import { firstFew, glanceAt } from '../../rules/calendar/spread';
+import { firstFew, glanceAt, withCover } from '../../rules/calendar/spread';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
@@ -42,7 +42,7 @@ const Line = ({ listing, view }) => {
 
 const DayCard = ({ day, view, onOpen }) => {
   const { fill, border } = useLooks();
-  const { date, listings, remarks, counts } = day;
+  const { date, listings, remarks, counts } = withCover(day);
   const isToday = date === view.today;
   const ground = groundOf(day);
   const shown = firstFew(listings, listings.length > MOST_LINES ? MOST_LINES - 1 : MOST_LINES);

@@ -5,6 +5,7 @@ import Toggle from '../../components/controls/Toggle';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
+import { lastDayOf } from '../../rules/items/days';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts, plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
@@ -20,18 +21,25 @@ const Hearings = ({ listings }) => {
   const formats = useFormats();
   const coverAll = useCover();
   // By id, so that a hearing that sync brings meanwhile is not handed over unseen.
-  const [ids, setIds] = useState(() => idsOf(listings.filter(({ cover }) => !cover)));
+  const [ids, setIds] = useState(() => idsOf(listings.filter(({ cover, runsBeyond }) => !cover && !runsBeyond)));
   const chosen = listings.map(({ item }) => item).filter(({ id }) => ids.includes(id));
   const { choose, picker } = useChooseCover(async (contact) => {
     await coverAll(chosen, contact);
     go.replace('CoverSheet', { contactId: contact.id });
   });
 
-  const renderRow = ({ item, legalCase, cover, date, time }) => (
+  const describeDays = (item, date) =>
+    (lastDayOf(item) > item.date ? [item.date, lastDayOf(item)] : [date]).map((day) => formats.weekdayAndDate(day)).join(' – ');
+  const renderRow = ({ item, legalCase, cover, date, time, runsBeyond }) => (
     <Toggle
       role="checkbox"
       label={legalCase?.title ?? titleOf(item)}
-      hint={joinParts(formats.weekdayAndDate(date), time && formats.time(time), legalCase?.court, cover && `Covered by ${cover.name}`)}
+      hint={joinParts(
+        describeDays(item, date),
+        time && formats.time(time),
+        legalCase?.court,
+        cover ? `Covered by ${cover.name}` : runsBeyond && 'Cover is for all of its days'
+      )}
       value={ids.includes(item.id)}
       onChange={() => setIds((ticked) => xor(ticked, [item.id]))}
     />

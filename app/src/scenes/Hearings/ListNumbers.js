@@ -40,7 +40,8 @@ const NumberLine = ({ item, legalCase, time, onMount, onNext }) => {
         keyboardType="numbers-and-punctuation"
         autoCapitalize="characters"
         autoCorrect={false}
-        selectTextOnFocus
+        // A browser selects on a timer, and would catch the first character of a number typed at once.
+        selectTextOnFocus={Boolean(item.listNumber)}
         enterKeyHint={onNext ? 'next' : 'done'}
         blurOnSubmit={!onNext}
         onSubmitEditing={onNext}

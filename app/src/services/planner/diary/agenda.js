@@ -13,7 +13,7 @@ import { findClashes, findOverlaps, passesMidnight } from '../../../rules/calend
 import { inDayOrder } from '../../../rules/calendar/courtList';
 import { addDays, datesFrom } from '../../../rules/calendar/dates';
 import { isCalledOff, isOpen, ITEM_KINDS, kindOf } from '../../../rules/items';
-import { daysOf, isMidRange, sittingDays } from '../../../rules/items/days';
+import { daysOf, isMidRange, lastDayOf, sittingDays } from '../../../rules/items/days';
 import { readClosedDays } from '../deadlines/closedDays';
 import { getRecord } from '../records';
 import { listAbsences } from './personalEntries';
@@ -81,22 +81,26 @@ export const listDays = async (db, { from, to }) => {
 /** { date, listings } */
 export const readDay = async (db, date) => (await listDays(db, { from: date, to: date }))[0];
 
-/** { [date]: listings }: of what will take place, at least the first `each` of every kind on each day. */
+/** { [date]: listings }: of what will take place, at least the first `each` of every kind on each day, and every critical deadline. */
 export const listFirstOfDays = async (db, { from, to, each }) =>
   byDay(
     await selectListings(
       db,
       `SELECT * FROM (SELECT *, rank() OVER (PARTITION BY day, entity ORDER BY time) AS place FROM agenda WHERE day BETWEEN ? AND ? AND counted)
-       WHERE place <= ?`,
-      [from, to, each]
+       WHERE place <= ? OR key IN (SELECT key FROM lookups WHERE kind = 'critical' AND value <= ?)`,
+      [from, to, each, to]
     )
   );
 
-/** What is still to happen or be done in active cases on these days, each on the first of them that it falls on. */
+/**
+ * What is still to happen or be done in active cases on these days, each on the first of them that it falls on. One that also takes
+ * other days `runsBeyond`.
+ */
 export const listOpenBetween = async (db, { from, to }) => {
   const source = 'SELECT * FROM agenda WHERE day BETWEEN ? AND ? AND +open AND +caseId IS NOT NULL';
   const listings = (await selectListings(db, source, [from, to])).filter(({ legalCase }) => legalCase?.status !== 'archived');
-  return uniqBy(sortBy(listings, ['date', 'time', 'item.id']), 'item.id');
+  const firsts = uniqBy(sortBy(listings, ['date', 'time', 'item.id']), 'item.id');
+  return firsts.map((listing) => ({ ...listing, runsBeyond: listing.item.date < from || lastDayOf(listing.item) > to }));
 };
 
 /** { date, listings } of the first day after `date` that holds anything still to happen or be done, with only that; or null. */

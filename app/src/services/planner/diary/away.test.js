@@ -1,5 +1,6 @@
 import { edit, remove } from '../../../../test/planner';
 import { openTestStore } from '../../../../test/sqlite';
+import { firstFew, glanceAt, withCover } from '../../../rules/calendar/spread';
 import { describeCoverSheet } from '../../../rules/sheet/cover';
 import { describeDailySheet } from '../../../rules/sheet/daily';
 import { writeMessage } from '../../../rules/sheet/message';
@@ -104,6 +105,16 @@ test('a cover sheet has what the colleague needs, and of the notes only those th
   expect(to).toEqual(['priya@example.com']);
   for (const words of ['County Court', 'Daniel Roe', 'Claimant', 'Directions', 'Disclosure ordered', '07700 900461', 'Ask for costs'])
     expect(text).toContain(words);
+  expect(text.match(/Claimant/g)).toHaveLength(1);
   expect(text).not.toMatch(/Slow to pay|40,000|File the reply/);
   expect(writePage(sheet).html).toContain('Next date');
+});
+
+test('Week and Month say who covers a hearing, and leave it out before what you must attend', async () => {
+  await cover();
+  const { listings } = await readDay(store, DAY);
+  const [hearing, meeting] = listings.filter(({ legalCase }) => legalCase);
+  expect(glanceAt(hearing, { formats, today }).covered).toBe('Covered by Priya Nair');
+  expect(withCover({ listings: [hearing, hearing, meeting], remarks: [] }).remarks).toMatchObject([{ label: 'Covered by Priya Nair' }]);
+  expect(firstFew([hearing, meeting], 1)).toEqual([meeting]);
 });

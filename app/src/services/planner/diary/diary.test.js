@@ -4,8 +4,9 @@ import { travelTo } from '../../../../test/travel';
 import { describeOverlaps } from '../../../rules/calendar/clashes';
 import { filterListings, groupByCourt, markSlots, progressOf } from '../../../rules/calendar/courtList';
 import { runsOfRemarks, warningsOf } from '../../../rules/calendar/load';
-import { firstFew, intoLanes } from '../../../rules/calendar/spread';
+import { firstFew, glanceAt, intoLanes } from '../../../rules/calendar/spread';
 import { daysOf, MOST_DAYS, sittingDays } from '../../../rules/items/days';
+import { createFormats } from '../../../rules/words/formats';
 import { listDays, readDay, readDayHolds } from './agenda';
 import { getNextItem } from '../cases';
 import { readDayPage, readLoads, readSpread } from './diary';
@@ -244,4 +245,30 @@ test('an empty day gives what comes next, and never what is over or called off',
   expect(await nextAfter('2027-03-01')).toMatchObject({ item: { purpose: 'Trial' }, dayNumber: 1 });
   expect(await nextAfter('2027-03-13')).toMatchObject({ date: '2027-03-15', dayNumber: 2 });
   expect(await nextAfter('2027-03-16')).toBeNull();
+});
+
+test.each([
+  ['2027-03-01', 'Critical'],
+  [MONDAY, 'Critical'],
+  ['2027-03-09', 'Overdue'],
+])('on %s the Month marks a critical deadline %s, however many come before it', async (today, warning) => {
+  await plannerWith(async (addCase) => {
+    const add = await addCase({ title: 'Smith v. Roe' });
+    for (const time of ['10:00', '11:00', '12:00']) await add('deadline', { description: 'File', time });
+    await add('deadline', { description: 'Limitation', time: '16:00', critical: true });
+  });
+  const { days } = await readSpread(store, { from: MONDAY, to: MONDAY, each: 2 });
+  const view = { formats: createFormats({ tag: 'en-GB', hour12: false }), today };
+  expect(firstFew(days[0].listings, 2).map((listing) => glanceAt(listing, view))).toMatchObject([
+    { title: 'File' },
+    { title: 'Limitation', tone: 'danger', warning },
+  ]);
+});
+
+test('in one court, hearings with a list number come before those that have none yet', async () => {
+  await plannerWith(async (addCase) => {
+    const add = await addCase({ title: 'Smith v. Roe' });
+    for (const listNumber of [undefined, '12', '3']) await add('hearing', { listNumber });
+  });
+  expect((await readDay(store, MONDAY)).listings.map(({ item }) => item.listNumber)).toEqual(['3', '12', undefined]);
 });
