@@ -8,7 +8,7 @@ const { startServer } = require('../api/src');
 const { launchOptions } = require('../e2e/browser');
 const { goToSettings } = require('../e2e/steps/account');
 const { addEntry } = require('../e2e/steps/accounts');
-const { addCase } = require('../e2e/steps/cases');
+const { addCase, goToCases, openCase } = require('../e2e/steps/cases');
 const { button, fill, goToTab, press } = require('../e2e/steps/common');
 const { goToDay, rows, saveForm, tapDay } = require('../e2e/steps/hearings');
 const { openFromSettings } = require('../e2e/steps/import');
@@ -85,8 +85,9 @@ const tour = async (page) => {
   await saveForm(page, { 'Practice name': 'Lantern Court Chambers', 'Practice address': '4 Lantern Court', 'E-mail': 'clerks@example.com' });
   await goToDay(page, TODAY);
   await saveSheet(page);
+  const day = await shoot(page);
   await page.getByRole('checkbox', { name: 'File the inventory' }).click();
-  const day = await after(press(page, 'Dismiss'));
+  await press(page, 'Dismiss');
   const week = await after(goToTab(page, 'Week'));
   const month = await after(goToTab(page, 'Month'));
   await saveSideBySide('overview', day, week, month);
@@ -94,10 +95,12 @@ const tour = async (page) => {
   await goToDay(page, TODAY);
   await saveSideBySide('meetings', await after(open('Site report')));
 
+  await saveSideBySide('case', await after(openCase(page, 'Harlow')));
+
   await page.setViewportSize(TABLET);
-  await goToTab(page, 'Cases');
+  await goToCases(page);
   await saveSideBySide('case-tablet', await after(open('Harlow')));
-  await goToDay(page, TODAY);
+  await saveSideBySide('day-tablet', await after(goToDay(page, TODAY)));
   await saveSideBySide('agenda-tablet', await after(goToTab(page, 'Week')));
 
   await page.setViewportSize(PHONE);
@@ -105,11 +108,27 @@ const tour = async (page) => {
   const result = await record('Judge unavailable', '23 February 2027');
   await saveSideBySide('hearings', result, await after(open('Postponed to')));
 
+  await goToDay(page, LIST_DAY);
+  await press(page, 'Add to this day');
+  await press(page, 'Away');
+  await saveForm(page, { Title: 'Conference' });
+  await press(page, 'Dismiss');
+  const away = await after(open('Conference'));
+  await press(page, 'Hand over');
+  await press(page, 'Hand over 7 hearings');
+  await press(page, 'New contact');
+  await saveForm(page, { Name: 'Duty counsel' });
+  await saveSideBySide('away', away, await shoot(page));
+  await press(page, 'Undo');
+  await press(page, 'Back');
+  await press(page, 'Delete personal entry');
+  await press(page, 'Dismiss');
+
   await page.clock.setFixedTime(`${LIST_DAY}T10:30:00Z`);
   await page.reload();
   await record('Directions given');
   await record('At a party’s request', '25 February 2027');
-  await saveSideBySide('court-list', await shoot(page));
+  await saveSideBySide('court-list', await shoot(page), await after(press(page, 'List numbers')));
 
   await goToDay(page, '2027-02-15');
   const deadline = await after(open('Serve witness statements'));
@@ -147,6 +166,7 @@ const main = async () => {
   try {
     const context = await browser.newContext({ viewport: PHONE, deviceScaleFactor: SCALE, locale: 'en-GB', timezoneId: 'Europe/London' });
     const page = await context.newPage();
+    await page.addInitScript('navigator.storage.persist = async () => true');
     await page.clock.setFixedTime(`${TODAY}T09:00:00Z`);
     await page.goto(server.url);
     await tour(page);
