@@ -1,8 +1,10 @@
 const { expect, test } = require('./fixtures');
 const { createAccount, expectSynced, goToSettings, signIn, submitSignIn, syncNow } = require('./steps/account');
 const { auditScreen } = require('./steps/audit');
-const { addCase, goToCases } = require('./steps/cases');
-const { button, goToTab, press, text } = require('./steps/common');
+const { addCase, goToCases, openCase } = require('./steps/cases');
+const { button, fill, goToTab, press, text } = require('./steps/common');
+const { showDay } = require('./steps/items');
+const { openSheet, preview } = require('./steps/sheet');
 
 const seed = (draft) => draft.create('case', { title: 'Smith v. Roe' });
 
@@ -28,6 +30,47 @@ test('after a cut download no list is called empty and nothing is exported, unti
   await goToCases(tablet);
   await expect(text(tablet, 'Smith v. Roe')).toBeVisible();
   await expect(text(tablet, 'Still downloading')).toBeHidden();
+});
+
+test('no day is called free during a cut download, on screen or on paper, until the user gives the rest up', async ({
+  page,
+  openPlanner,
+  openProfile,
+}) => {
+  await openPlanner(page, { seed });
+  const { credentials } = await createAccount(page);
+  const tablet = await openProfile('tablet');
+  await openPlanner(tablet);
+  await addCase(tablet, { Title: 'Re Alder' });
+  await tablet.context().route('**/sync/pull*', (route) => route.abort());
+  await submitSignIn(tablet, credentials);
+  await expect(text(tablet, 'Still downloading your planner.')).toBeVisible();
+
+  await showDay(tablet, '2040-03-05');
+  await auditScreen(tablet, 'not-yet-whole-day');
+  await expect(text(tablet, 'Nothing scheduled')).toBeHidden();
+  await openSheet(tablet);
+  await expect(preview(tablet)).toContainText('This device is still downloading the planner, so this may be incomplete.');
+
+  await openCase(tablet, 'Re Alder');
+  await auditScreen(tablet, 'not-yet-whole-case');
+  await expect(text(tablet, 'Nothing ahead')).toBeHidden();
+  await press(tablet, 'Add meeting');
+  await fill(tablet, { Subject: 'Conference', Date: '2040-03-06', Time: '10:00' });
+  await expect(text(tablet, 'More may still be downloading')).toBeVisible();
+  await auditScreen(tablet, 'not-yet-whole-form');
+  await press(tablet, 'Save');
+  await expect(button(tablet, 'Save')).toBeHidden();
+
+  await goToSettings(tablet);
+  await press(tablet, 'Sign out');
+  await expect(text(tablet, 'Some of your planner was never downloaded. Sign in to get the rest.')).toBeVisible();
+  await auditScreen(tablet, 'never-downloaded');
+  await press(tablet, 'Go on without it');
+  await press(tablet, 'Keep what is here');
+  await expect(text(tablet, 'never downloaded')).toBeHidden();
+  await showDay(tablet, '2040-03-05');
+  await expect(text(tablet, 'Nothing scheduled')).toBeVisible();
 });
 
 test('a restore shows a case that synced during its preview before it takes that case away', async ({ page, openPlanner, openProfile }) => {

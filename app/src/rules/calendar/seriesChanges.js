@@ -1,5 +1,5 @@
 // What an edit of one date of a series means for the others. A change that goes on to those that follow is remembered as
-// { by, seq, at, was, values, knew }: its stamp, the date that it was made on as that stood, and the lengthenings that it knew of.
+// { by, seq, at, deviceName, was, values, knew }: its stamp, the date that it was made on as that stood, and the lengthenings that it knew of.
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
@@ -10,6 +10,7 @@ import uniq from 'lodash/uniq';
 import { editDocument, hasSeen } from '../documents/document';
 import { fieldsOf, toRecord } from '../documents/record';
 import { describeEntity } from '../entities';
+import { aspectsOf, changesBetween } from '../history/aspects';
 import { addDays, daysBetween } from './dates';
 import { dateAfter, ownValuesOf, startingOn, WHEN } from './repeats';
 
@@ -56,7 +57,7 @@ export const carryOver = (shown, changes, member) => {
 };
 
 export const describeChange = (shown, values, { members, deleted }, stamp) => ({
-  ...pick(stamp, 'by', 'seq', 'at'),
+  ...pick(stamp, 'by', 'seq', 'at', 'deviceName'),
   was: pick({ ...shown, ...ownValuesOf(shown) }, 'entity', 'state', 'seriesWeek', 'repeat', 'movedAlone', WHEN, Object.keys(values)),
   values,
   knew: uniq([...members, ...deleted].flatMap(({ added }) => added?.name ?? [])),
@@ -75,6 +76,15 @@ const hasMissed = (member, { edits }, change) =>
   member.seriesWeek > change.was.seriesWeek &&
   ['entity', 'state'].every((name) => member[name] === change.was[name]);
 
+/** A date's `added` once it has taken a `change`. What it `took` is for its History, after all that it had been given before. */
+const addedAfter = (member, change, carried) => {
+  const { knew, took = [], name } = member.added;
+  const changes = changesBetween([aspectsOf(member)], aspectsOf({ ...member, ...carried }));
+  const at = Math.max(change.at, member.updatedAt + 1, ...took.map((earlier) => earlier.at + 1));
+  const isTold = !isEmpty(changes) && member.entity !== 'personalEntry';
+  return { name, knew: [...knew, nameOf(change)], took: isTold ? [...took, { at, device: change.deviceName ?? null, changes }] : took };
+};
+
 /**
  * A date's document with a `change` that was made while another device added it. Every device makes the same edit. It replaces only
  * what the series said before, so a value that the date was given meanwhile comes up for review.
@@ -85,8 +95,8 @@ export const catchUp = (slot, change) => {
   if (!hasMissed(member, slot.document, change) || hasSeen(member.seen, stamp)) return slot.document;
   const { was, values } = change;
   const fieldsWith = (carried) => fieldsOf(member.entity, { ...member, ...carried });
-  const added = { ...member.added, knew: [...member.added.knew, nameOf(change)] };
-  const [held, wanted] = [fieldsWith(), fieldsWith({ ...carryOver(was, values, member), added })];
+  const carried = carryOver(was, values, member);
+  const [held, wanted] = [fieldsWith(), fieldsWith({ ...carried, added: addedAfter(member, change, carried) })];
   const formerly = fieldsWith(carryOver({ ...was, ...values }, pick(was, Object.keys(values)), member));
   const written = pickBy({ ...mapValues(held, () => false), ...wanted }, (value, field) => !isEqual(value, held[field]));
   // A user who reopened the date went by the day that it had.

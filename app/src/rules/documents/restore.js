@@ -33,7 +33,7 @@ export const planRestore = (slot, wanted) => {
 
   const held = toSnapshotRecord(slot.entity === wanted.entity ? slot : { ...slot, document: documentAsKind(slot.document, wanted.entity) });
   const fields = union(PLACE_FIELDS, fieldsIn(held), fieldsIn(wanted)).filter(
-    (field) => !isEqual(candidatesOf(held, field), candidatesOf(wanted, field))
+    (field) => !wanted.untold?.includes(field) && !isEqual(candidatesOf(held, field), candidatesOf(wanted, field))
   );
   // As when the user postpones or ticks an item: a date changed elsewhere meanwhile must show as a conflict.
   const { dateField } = describeEntity(wanted.entity);

@@ -1,6 +1,7 @@
 // A snapshot holds what each live record says, without who wrote it or when:
 //   { id, entity, parent, createdAt, values: { [field]: value }, rivals: { [field]: [value] } }
 // `rivals` are the losing sides of unsettled conflicts, newest first; a contested deletion is the rival `true` of `deleted`.
+// `untold` lists the fields of which an upgraded record cannot say anything. For those with `deletedAt`, see traces.js.
 import isEqual from 'lodash/isEqual';
 import { describeEntity } from '../entities';
 import { parentOf, standingEdits } from './document';

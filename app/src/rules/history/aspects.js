@@ -1,5 +1,7 @@
 // The aspects of an item that its History follows. Each is one stored value, which is absent while it is empty.
+import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
+import uniqWith from 'lodash/uniqWith';
 import { momentKey } from '../calendar/dates';
 import { valuesOfField } from '../documents/record';
 import { describeEntity } from '../entities';
@@ -27,3 +29,13 @@ const withValue = (record, field, value) => {
 
 /** The aspects of a record as each side of its conflict in `field` has them. */
 export const rivalAspectsOf = (record, field) => record.conflicts[field].map(({ value }) => aspectsOf(withValue(record, field, value)));
+
+/** `earlier` has the aspects that were shown, then those of any rivals that are gone with them. */
+export const changesBetween = (earlier, now) => {
+  const changes = {};
+  for (const name in Object.assign({}, now, ...earlier)) {
+    const others = earlier.map((aspects) => aspects[name]).filter((value) => !isEqual(value, now[name]));
+    if (others.length) changes[name] = [now[name] ?? null, ...uniqWith(others.filter(Boolean), isEqual)];
+  }
+  return changes;
+};

@@ -1,6 +1,7 @@
 // An item's History is the `history` of its document: { [id]: [at, device, event, changes, cause] }. A line is never changed or removed.
 //   id       how many lines its writer had, and that writer's stint
-//   event    entered, changed, deleted, deletedWithCase, back, settled, or known for an edit from before lines were kept
+//   event    entered, changed, deleted, deletedWithCase, back, settled, withSeries, or known for an edit from before lines were kept;
+//            of a case, merged or unmerged
 //   changes  { [aspect]: [its value from then on, ...those that it replaced] }, where null is no value: see aspects.js
 //   cause    import, restore or undoRestore; none if the user did it by hand
 import isEmpty from 'lodash/isEmpty';
@@ -13,7 +14,9 @@ import { aspectsOf, SAID } from './aspects';
 
 export const KINDS_WITH_HISTORY = ['hearing', 'meeting', 'deadline', 'todo'];
 
-/** A personal entry has one only if it was once of another kind. */
+/** A personal entry has lines only if it was once of another kind, and a case only if it was once merged. */
+export const KINDS_WITH_LINES = [...KINDS_WITH_HISTORY, 'personalEntry', 'case'];
+
 export const hasHistory = ({ entity, document }) => KINDS_WITH_HISTORY.includes(entity) || Boolean(document.history);
 
 export const lineId = (number, editor) => `${number}.${editor.slice(-6)}`;
@@ -34,8 +37,16 @@ const knownLines = ({ entity, document: { createdAt, edits } }) => {
   return lines;
 };
 
+/** What a date took from its series in a pull, which writes no line: see calendar/seriesChanges.js. */
+const seriesLines = ({ document: { edits } }) =>
+  Object.fromEntries(
+    edits
+      .flatMap(({ values }) => values.added?.took ?? [])
+      .map(({ at, device, changes }) => [`1.${at}.${Object.values(changes)}`, [at, device, 'withSeries', changes]])
+  );
+
 /** A slot's lines as they are stored, or undefined for a record of a kind that has none. */
-export const historyOf = (slot) => (hasHistory(slot) ? (slot.document.history ?? knownLines(slot)) : undefined);
+export const historyOf = (slot) => (hasHistory(slot) ? { ...seriesLines(slot), ...(slot.document.history ?? knownLines(slot)) } : undefined);
 
 /** The same, as text that is equal on every device. */
 export const historyInOrder = (slot) => (hasHistory(slot) ? Object.fromEntries(sortBy(Object.entries(historyOf(slot)), 0)) : undefined);

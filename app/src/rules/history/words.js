@@ -11,6 +11,9 @@ const EVENTS = {
   deletedWithCase: 'Deleted with its case',
   back: 'Brought back',
   settled: 'Conflict settled',
+  withSeries: 'Changed with its series',
+  merged: 'Cases merged',
+  unmerged: 'Merge undone',
   known: 'Saved before History was kept',
 };
 

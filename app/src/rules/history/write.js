@@ -1,23 +1,12 @@
 // The one writer of History, for drafts and for restores. It compares an item before and after, so no action has to say what it did.
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import size from 'lodash/size';
-import uniqWith from 'lodash/uniqWith';
 import { deletionsOf } from '../documents/document';
 import { toRecord } from '../documents/record';
-import { aspectsOf, rivalAspectsOf } from './aspects';
-import { hasHistory, historyOf, lineId } from './lines';
-
-/** `earlier` has the aspects that were shown, then those of any rivals that are gone with them. */
-const changesBetween = (earlier, now) => {
-  const changes = {};
-  for (const name in Object.assign({}, now, ...earlier)) {
-    const others = earlier.map((aspects) => aspects[name]).filter((value) => !isEqual(value, now[name]));
-    if (others.length) changes[name] = [now[name] ?? null, ...uniqWith(others.filter(Boolean), isEqual)];
-  }
-  return changes;
-};
+import { aspectsOf, changesBetween, rivalAspectsOf } from './aspects';
+import { hasHistory, historyOf, KINDS_WITH_LINES, lineId } from './lines';
+import { compareCase } from './merges';
 
 const eventBetween = (was, is, settledFields) => {
   if (was.deletedAt && !is.deletedAt) return 'back';
@@ -31,6 +20,8 @@ const compare = (before, after) => {
   if (!before.document.edits.length) return ['entered', changesBetween([{}], omit(aspectsOf(is), 'entity', 'caseId'))];
 
   const was = toRecord(before);
+  // It leaves the case that it was shown in, which its own may have been merged into.
+  if (was.caseId !== is.caseId && before.stored) was.caseId = before.stored.caseId;
   const settledFields = Object.keys(was.conflicts ?? {}).filter((field) => was.entity === is.entity && !is.conflicts?.[field]);
   const changes = changesBetween([aspectsOf(was), ...settledFields.flatMap((field) => rivalAspectsOf(was, field))], aspectsOf(is));
   const event = eventBetween(was, is, settledFields);
@@ -43,13 +34,14 @@ const compare = (before, after) => {
  * action, it writes that line anew. `stamp` is the action's, and a restore gives the lines that its copy has as `restored`.
  */
 export const writeHistory = (before, document, { stamp, cause, restored }) => {
-  if (!hasHistory(before) && before.entity !== 'personalEntry') return document;
-  const [event, changes] = compare(before, { ...before, document }) ?? [];
-  if (!hasHistory(before) && !restored && !changes?.entity) return omit(document, 'history');
+  if (!KINDS_WITH_LINES.includes(before.entity)) return document;
+  const isCase = before.entity === 'case';
+  const [event, changes] = (isCase ? compareCase : compare)(before, { ...before, document }) ?? [];
+  if (!hasHistory(before) && !restored && !(isCase ? event : changes?.entity)) return document.history ? omit(document, 'history') : document;
 
   const isNew = event === 'entered';
   const isBack = isNew && cause === 'restore';
-  const entered = { 0: [document.createdAt, null, 'entered', {}] };
+  const entered = !isCase && { 0: [document.createdAt, null, 'entered', {}] };
   const held = isNew ? isBack && !restored && entered : (historyOf(before) ?? entered);
   const history = { ...restored, ...held };
   if (event)

@@ -21,7 +21,8 @@ const describeChange = (line, { legalCase, related }, formats) => {
   const { item, at, device } = line;
   const kind = upperFirst(describeEntity(item.entity).label);
   const isPersonal = item.entity === 'personalEntry';
-  const title = isPersonal ? kind : titleOf(item);
+  const isOtherCase = item.entity === 'case' && !related[item.id];
+  const title = isPersonal || isOtherCase ? kind : titleOf(item);
   const itsCase = legalCase ? undefined : related[item.caseId];
   const { date, time } = wallClockAt(at);
   return {

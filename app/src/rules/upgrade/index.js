@@ -5,7 +5,7 @@ import { DOCUMENT_FORMAT, newDocument } from '../documents/document';
 import { documentFromText, documentToText, formatOfText } from '../documents/documentText';
 import { applyPlan, planRestore, restoreStamp } from '../documents/restore';
 import { toSnapshotRecord } from '../documents/snapshot';
-import { upgradeHearing } from './hearings';
+import { untoldOfHearing, upgradeHearing } from './hearings';
 import { joinPreferences, upgradePreferences } from './preferences';
 import { upgradeTie } from './ties';
 
@@ -25,7 +25,8 @@ const upgradeSnapshotRecord = (record) => {
   const { id, entity, parent, createdAt } = record;
   if (!UPGRADES[entity] || entity === 'preferences') return record;
   const document = applyPlan(newDocument(parent, createdAt), planRestore(undefined, record), restoreStamp('', createdAt, createdAt));
-  return toSnapshotRecord({ id, entity, document: UPGRADES[entity](document, id) });
+  const upgraded = toSnapshotRecord({ id, entity, document: UPGRADES[entity](document, id) });
+  return entity === 'hearing' ? { ...upgraded, untold: untoldOfHearing(record) } : upgraded;
 };
 
 /** Gives `upgrade(records, isLast)`, to be called with each part of one old snapshot in turn. */

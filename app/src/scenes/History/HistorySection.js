@@ -8,13 +8,13 @@ import HistoryLine from './HistoryLine';
 const Lines = ({ id }) => {
   const { lines = [], related } = useHistory(id) ?? {};
   const [limit, showMore] = useLimit(20);
-  const namesDate = lines.some(({ item }) => item.id !== id);
+  const hasOtherDates = lines.some(({ item }) => item.entity === 'hearing' && item.id !== id);
   return (
     <>
       {lines.length > limit && <Button compact kind="plain" icon="chevron-up" label="Show earlier" onPress={showMore} />}
       <Stack role="list" aria-label="History" gap={0}>
         {lines.slice(-limit).map((line) => (
-          <HistoryLine key={`${line.item.id} ${line.id}`} line={line} related={related} namesDate={namesDate} />
+          <HistoryLine key={`${line.item.id} ${line.id}`} line={line} related={related} namesDate={hasOtherDates && line.item.entity === 'hearing'} />
         ))}
       </Stack>
     </>

@@ -1,4 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
+import filter from 'lodash/filter';
+import reject from 'lodash/reject';
 import { newDocument } from '../../rules/documents/document';
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { Refusal } from '../../rules/refusal';
@@ -20,11 +22,11 @@ const emptySlotFor = ({ id, entity, parent, createdAt }) => ({ id, entity, docum
 /**
  * Walks a copy and the store side by side, both in the order of ids, and asks `planFor(slot, wanted)` of each record in either.
  * `visit` gets the answers in batches, as [{ slot, plan }], with an empty slot for a record that the store lacks.
- * `onProgress` hears the share that is done.
+ * The copy's deleted records count as missing from it, and then go to `visitDeleted`. `onProgress` hears the share that is done.
  *
  * Returns the copy's `summary`, and a `fingerprint` of the records that differ. Given the one that was `previewed`, it refuses any other.
  */
-export const compareWithCopy = async (db, copy, { planFor, visit, onProgress, previewed }) => {
+export const compareWithCopy = async (db, copy, { planFor, visit, visitDeleted, onProgress, previewed }) => {
   await requireWhole(db);
   let [afterId, fingerprint] = ['', 'none'];
 
@@ -51,7 +53,8 @@ export const compareWithCopy = async (db, copy, { planFor, visit, onProgress, pr
   };
 
   const summary = await readCopy(db, copy, async (records, share) => {
-    await compareThrough(records[records.length - 1].id, records);
+    await compareThrough(records[records.length - 1].id, reject(records, 'deletedAt'));
+    await visitDeleted?.(filter(records, 'deletedAt'));
     onProgress?.(share);
   });
   await compareThrough(AFTER_EVERY_ID, []);

@@ -1,10 +1,12 @@
-// Two ways to read the live records in the order of their ids. `readPage(afterId)` gives [{ id, entity, document }].
+// Two ways to read what is backed up, in the order of ids. `readPage(afterId)` gives [{ id, entity, document }].
 import { NOT_BACKED_UP } from '../../rules/documents/snapshot';
+import { KINDS_WITH_LINES } from '../../rules/history/lines';
 import { whileFrozen } from '../store/frozen';
 import { requireWhole } from '../sync/position';
 import { RECORDS_A_STEP } from './parts';
 
-const PAGE = `WHERE id > ? AND deletedAt IS NULL AND entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT ${RECORDS_A_STEP}`;
+const IS_BACKED_UP = `entity != '${NOT_BACKED_UP}' AND (deletedAt IS NULL OR entity IN ('${KINDS_WITH_LINES.join("', '")}'))`;
+const PAGE = `WHERE id > ? AND ${IS_BACKED_UP} ORDER BY id LIMIT ${RECORDS_A_STEP}`;
 
 const pagesOf = (db, table) => (afterId) => db.all(`SELECT id, entity, document FROM ${table} ${PAGE}`, [afterId]);
 

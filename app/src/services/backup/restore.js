@@ -18,6 +18,7 @@ import { compareWithCopy } from './compare';
 import { addPart, readRestores, readSummary, writeRestores } from './copies';
 import { pagesIn } from './pages';
 import { writeSnapshot } from './snapshot';
+import { restoreTraces } from './traces';
 
 const UNDO_MS = UNDO_DAYS * DAY_MS;
 
@@ -48,7 +49,8 @@ const writeDifferences = async (tx, copy, planFor, { now, cause, ...options }) =
     changed += differences.filter(({ plan }) => plan.fields).length;
     return write(differences);
   };
-  await compareWithCopy(tx, copy, { planFor: withLines(planFor), visit, ...options });
+  const visitDeleted = (deleted) => restoreTraces(tx, deleted, { by: stamp.by, action });
+  await compareWithCopy(tx, copy, { planFor: withLines(planFor), visit, visitDeleted, ...options });
   const editor = { id: deviceRecordId(stamp.by), entity: 'device', document: newDocument(undefined, stamp.at) };
   if (changed) await write([{ slot: editor, plan: { fields: EDITOR } }]);
   return { stamp, changed };

@@ -1,5 +1,7 @@
 import { toHex } from '@exodus/bytes/hex.js';
+import { isTombstone } from '../../rules/documents/document';
 import { documentFromText } from '../../rules/documents/documentText';
+import { toRecord } from '../../rules/documents/record';
 import { toSnapshotRecord } from '../../rules/documents/snapshot';
 import { historyInOrder } from '../../rules/history/lines';
 import { digest } from '../cloud/sealing';
@@ -31,10 +33,12 @@ export const scanSnapshot = async (readPage, visit) => {
   for (let rows = await readPage(''); rows.length; rows = await readPage(rows[rows.length - 1].id)) {
     for (const { id, entity, document } of rows) {
       const slot = { id, entity, document: documentFromText(document) };
-      const record = toSnapshotRecord(slot);
+      const record = { ...toSnapshotRecord(slot), history: historyInOrder(slot) };
+      if (isTombstone(slot.document)) record.deletedAt = toRecord(slot).deletedAt;
+      else counts[entity] = (counts[entity] ?? 0) + 1;
+      if (record.deletedAt && !record.history && entity !== 'case') continue;
       if (record.values.file) files.push(record.values.file.id);
-      const text = JSON.stringify({ ...record, history: historyInOrder(slot) });
-      counts[entity] = (counts[entity] ?? 0) + 1;
+      const text = JSON.stringify(record);
       texts.push(text);
       length += text.length;
       if (length >= PART_CHARACTERS) await endPart();

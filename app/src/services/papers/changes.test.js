@@ -7,6 +7,8 @@ import { writeMessage } from '../../rules/sheet/message';
 import { sheetOptions } from '../../rules/sheet/options';
 import { writePage } from '../../rules/sheet/page';
 import { createFormats } from '../../rules/words/formats';
+import { mergePair, readPair } from '../planner/slips/merge';
+import { undoSteps } from '../planner/slips/undo';
 import { openStore } from '../store/openStore';
 import { readChanges } from './changes';
 import { readDeadlineList } from './deadlineList';
@@ -55,6 +57,19 @@ test('a case’s Changes follow an item until it leaves, and do not name the oth
   expect(await headlinesOf({ caseId })).toEqual(['Moved to another case']);
   expect(await textOf({ caseId })).not.toContain('Hale');
   expect(await textOf()).toContain('Case: Smith v. Roe → Hale v. Low');
+});
+
+test('a merge is one change, and once it is undone neither case’s paper names the other', async () => {
+  const otherId = await phone.add('case', { title: 'Hale v. Low' });
+  setClock('2027-03-02');
+  const steps = await phone.store.write(async (draft) => mergePair(draft, await readPair(draft, { id: caseId, otherId })));
+  for (const subject of [{}, { caseId }]) expect(await textOf(subject)).toMatch(/Cases merged.*Case: Hale v. Low → Smith v. Roe/s);
+
+  setClock('2027-03-03');
+  await phone.store.write((draft) => undoSteps(draft, steps));
+  for (const subject of [{}, { caseId }, { caseId: otherId }]) expect(await headlinesOf(subject)).toEqual(['Cases merged', 'Merge undone']);
+  expect(await textOf({ caseId })).not.toContain('Hale');
+  expect(await textOf({ caseId: otherId })).not.toContain('Smith');
 });
 
 test('an item that became a personal entry is listed without its title', async () => {

@@ -9,10 +9,16 @@ import { describeLine } from '../../rules/history/words';
 import { describeMatch } from '../../rules/words/matches';
 import { restoreCopy, undoRestore } from '../backup/restore';
 import { forgetSlots, loadSlots, saveSlots } from '../store/slots';
+import { saveMeeting } from './diary/meetings';
+import { listSeries, setRepeat } from './diary/series';
 import { markHeld, postponeHearing, undoConclusion, undoPostponement } from './hearings/hearings';
 import { readHistory } from './history';
+import { listNotePreviews } from './notes';
 import { keepValue } from './reviewAnswers';
 import { searchCases } from './search';
+import { changeKind } from './slips/changeKind';
+import { mergePair, readPair } from './slips/merge';
+import { undoSteps } from './slips/undo';
 
 const formats = { date: String, moment: momentKey };
 let server, a, b, caseId, hearingId, id;
@@ -140,6 +146,61 @@ test('a hearing’s History has the date that was withdrawn from its chain', asy
   await act(a, hearingId, (draft, shown) => postponeHearing(draft, shown, { date: '2027-04-12', time: '10:00' }));
   await a.store.write((draft) => undoPostponement(draft, hearingId));
   expect(await told(a, hearingId)).toEqual(expect.arrayContaining(['Entered; Date: 2027-04-12 10:00', 'Withdrawn; Status: ~Open~ Withdrawn']));
+});
+
+test('a hearing that becomes a meeting keeps the notes and the lines of a date that was withdrawn from it', async () => {
+  const laterId = await act(a, hearingId, (draft, shown) => postponeHearing(draft, shown, { date: '2027-04-12', time: '10:00' }));
+  await a.add('note', { parentType: 'hearing', text: 'Bring the plan', offSheet: true }, { parentId: laterId });
+  await a.store.write((draft) => undoPostponement(draft, hearingId));
+  const notes = async () => (await listNotePreviews(a.store, { parentId: hearingId, limit: 9 })).items;
+
+  const steps = await act(a, hearingId, (draft, shown) =>
+    changeKind(draft, shown, { entity: 'meeting', title: 'Call', time: '10:00', durationMin: 30 })
+  );
+  expect(await notes()).toMatchObject([{ text: 'Bring the plan', offSheet: true }]);
+  expect(await told(a, hearingId)).toContain('Entered; Date: 2027-04-12 10:00');
+  await a.store.write((draft) => undoSteps(draft, steps));
+  expect(await notes()).toMatchObject([{ text: 'Bring the plan', offSheet: true }]);
+});
+
+test('a merge and its Undo are lines of the items that were in the merged case at the time', async () => {
+  const [otherId, thirdId] = [await a.add('case', { title: 'Hale v. Low' }), await a.add('case', { title: 'Re Alder' })];
+  const ownId = await a.add('todo', { description: 'Ring' }, { parentId: otherId });
+  await a.sync();
+  const steps = await a.store.write(async (draft) => mergePair(draft, await readPair(draft, { id: otherId, otherId: caseId })));
+  await a.sync();
+  await act(a, id, (draft, shown) => draft.move(shown, thirdId));
+  await a.sync();
+  await a.store.write((draft) => undoSteps(draft, steps));
+  await a.sync();
+  const laterId = await a.add('todo', { description: 'Write' }, { parentId: caseId });
+  await syncAll(a, b);
+
+  const merged = 'Cases merged; Case: ~Smith v. Roe~ Hale v. Low';
+  expect(await told(b)).toEqual([ENTERED, merged, 'Moved to another case; Case: ~Hale v. Low~ Re Alder']);
+  expect((await told(b, hearingId)).slice(1)).toEqual([merged, 'Merge undone; Case: ~Hale v. Low~ Smith v. Roe']);
+  expect([await told(b, ownId), await told(b, laterId)]).toEqual([['Entered'], ['Entered']]);
+});
+
+test('a date that one device adds while another moves the series says where it stood, and who moved it', async () => {
+  const weekly = { subject: 'Review', date: '2027-03-01', time: '10:00', durationMin: 30, repeat: 'weekly', repeatUntil: '2027-03-08' };
+  const first = await a.store.write((draft) => saveMeeting(draft, { caseId }, { ...weekly, attendeeIds: [] }));
+  await syncAll(a, b);
+  for (const time of ['11:00', '15:00']) await act(a, first.id, (draft, shown) => saveMeeting(draft, { shown }, { time, following: true }));
+  await b.store.write((draft) => setRepeat(draft, first.id, { repeat: 'weekly', repeatUntil: '2027-03-15' }));
+  await syncAll(a, b);
+
+  const added = (await listSeries(b.store, first.id))[2];
+  const lines = [
+    'Entered; Date: 2027-03-15 10:00',
+    'Changed with its series; Date: ~2027-03-15 10:00~ 2027-03-15 11:00',
+    'Changed with its series; Date: ~2027-03-15 11:00~ 2027-03-15 15:00',
+  ];
+  expect([await told(a, added.id), await told(b, added.id)]).toEqual([lines, lines]);
+  await b.remove(added.id);
+  await b.store.write((draft) => draft.undelete(added.id));
+  expect(await told(b, added.id)).toEqual([...lines, 'Deleted', 'Brought back']);
+  expect((await readHistory(b.store, added.id)).lines.map(({ device }) => device)).toEqual(['Tablet', 'Phone', 'Phone', 'Tablet', 'Tablet']);
 });
 
 test('a restore and its Undo add lines and remove none, and a new device gets those of the backup', async () => {

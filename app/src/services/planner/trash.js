@@ -1,3 +1,4 @@
+import { isTrace } from '../../rules/documents/traces';
 import { parentIdOf } from '../../rules/entities';
 import { writeRulesOf } from '../derived';
 import { loadSlots, selectSlots } from '../store/slots';
@@ -14,7 +15,7 @@ const outermost = (isDownloading) => `gone INDEXED BY recordsDeleted WHERE delet
 const followedBy = (record) => writeRulesOf(record.entity).follows?.(record);
 
 const keepListed = async (db, slots) => {
-  const records = slots.map(({ stored }) => stored);
+  const records = slots.filter(({ document }) => !isTrace(document)).map(({ stored }) => stored);
   const followed = await loadSlots(db, records.map(followedBy).filter(Boolean));
   const comingFirst = followed.filter(({ stored }) => stored.deletedAt).map(({ id }) => id);
   return records.filter((record) => !comingFirst.includes(followedBy(record)));

@@ -155,7 +155,7 @@ export class Draft {
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */
   put(slot, values, replaces) {
-    if (!this.found.has(slot.id)) this.found.set(slot.id, pick(slot, 'id', 'entity', 'document'));
+    if (!this.found.has(slot.id)) this.found.set(slot.id, pick(slot, 'id', 'entity', 'document', 'stored'));
     slot.document = editDocument(slot.document, this.stamp, values, replaces);
     this.unsaved.add(slot);
   }

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import { EXPORTED, openExport } from '../../rules/export';
 import { ROOM_FOR_FILES } from '../../rules/export/attachments';
-import { KINDS_WITH_HISTORY } from '../../rules/history/lines';
+import { KINDS_WITH_LINES } from '../../rules/history/lines';
 import { isSound } from '../attachments/carrying';
 import { readFile } from '../attachments/sealedFiles';
 import { countRecords } from '../planner/records';
@@ -62,7 +62,7 @@ const addTables = (store, open, handOver, onProgress) =>
       }
     }
     zip.startHistory();
-    await forSlotsIn(store, view, `+entity ${IN_LIST}`, [JSON.stringify([...KINDS_WITH_HISTORY, 'personalEntry'])], async (slots) => {
+    await forSlotsIn(store, view, `+entity ${IN_LIST}`, [JSON.stringify(KINDS_WITH_LINES)], async (slots) => {
       await inTurns(addHistories(zip, slots));
       await handOver();
     });

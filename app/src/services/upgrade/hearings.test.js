@@ -2,10 +2,12 @@
 import { join } from 'path';
 import { v4 as uuid } from 'uuid';
 import { createTestAccount, openDevice, syncAll } from '../../../test/cloud';
+import { openBackupFile } from '../../../test/planner';
 import { release100, RELEASES } from '../../../test/releases';
 import { startTestServer } from '../../../test/server';
 import { isWithdrawn } from '../../rules/hearings';
 import { describeQuestion } from '../../rules/review';
+import { restoreCopy } from '../backup/restore';
 import * as today from '../planner/hearings/hearings';
 import { listNotePreviews } from '../planner/notes';
 import { listChildren } from '../planner/records';
@@ -127,6 +129,21 @@ describe.each(RELEASES)('after $version', (release) => {
     await upgraded.store.write((draft) => today.markHeld(draft, reopened, { next: { date: '2027-05-17' } }));
     await syncAll(upgraded, fresh);
     expect([await diaryOn(fresh), await countReview(fresh.store)]).toEqual(['03-05 held, 05-17 scheduled', 0]);
+    await upgraded.store.close();
+  });
+
+  release.test('restoring its backup leaves a next hearing known as that, also one that was deleted since', async () => {
+    const { old, hearingsOn, play, upgrade } = await account(release);
+    await play(old, [hold('05-10')]);
+    const file = await release.code().saveBackupFile(old.store);
+    const [upgraded] = await upgrade();
+    const restore = async () => restoreCopy(upgraded.store, await openBackupFile(upgraded.store, file));
+    expect(await restore()).toBe(0);
+
+    const [held, next] = await hearingsOn(upgraded);
+    await upgraded.remove(next.id);
+    await restore();
+    expect((await upgraded.get(held.id)).nextHearing).toMatchObject({ id: next.id });
     await upgraded.store.close();
   });
 

@@ -13,7 +13,7 @@ export const seriesFields = {
   // Written with the deletion of this date alone.
   leftOut: optional(z.boolean()),
   // The lengthening that made this date, and the changes that went on from it: see rules/calendar/seriesChanges.js.
-  added: optional(z.object({ name: z.string(), knew: z.array(z.string()) })),
+  added: optional(z.object({ name: z.string(), knew: z.array(z.string()), took: z.array(z.looseObject({})).optional() })),
   seriesChanges: optional(z.array(z.looseObject({}))),
 };
 

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import reject from 'lodash/reject';
 import { isWithdrawn } from '../../../rules/hearings';
 import { IN_LIST } from '../../store/sql';
-import { listChildren } from '../records';
+import { listChildren, lookUp } from '../records';
 
 const datesOfChain = (firstId) =>
   `SELECT head.id FROM records head WHERE head.id = ${firstId}
@@ -15,6 +15,13 @@ export const IN_CHAIN = `IN (WITH given (id) AS (SELECT ?), first AS (SELECT coa
 
 /** Every date of a hearing's chain, withdrawn ones too, earliest first. */
 export const listChainDates = (db, id) => db.records(`SELECT data FROM live WHERE id ${IN_CHAIN} ORDER BY sortKey, id`, [id]);
+
+/** The dates that were withdrawn from an item, or from one of those, whatever kind the item has become since. */
+export const listWithdrawnFrom = async (db, id) => {
+  const found = new Map([[id]]);
+  for (const [leaderId] of found) for (const date of (await lookUp(db, 'follows', leaderId)).filter(isWithdrawn)) found.set(date.id, date);
+  return [...found.values()].slice(1);
+};
 
 // The steps are counted, so that even a damaged store that links hearings in a ring gives an answer.
 const walk = (db, id, link, steps) =>

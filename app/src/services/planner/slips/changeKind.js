@@ -1,4 +1,6 @@
 // Change kind. The item stays the same record: see rules/documents/kinds.js.
+import filter from 'lodash/filter';
+import map from 'lodash/map';
 import pick from 'lodash/pick';
 import { v5 as derivedId } from 'uuid';
 import { titleFieldOf } from '../../../rules/documents/kinds';
@@ -7,7 +9,8 @@ import { Refusal } from '../../../rules/refusal';
 import { requireSettled } from '../../../rules/slips';
 import { ANCHOR_KINDS, changesAsKind, leftOverAsKind } from '../../../rules/slips/kinds';
 import { wordsFor } from '../../../rules/words/fieldWords';
-import { listChainDates } from '../hearings/chains';
+import { IN_LIST } from '../../store/sql';
+import { listChainDates, listWithdrawnFrom } from '../hearings/chains';
 import { getRecord, getRecords, listChildren } from '../records';
 import { listAnchored, pinToDate, retieTo } from './ties';
 import { withUndo } from './undo';
@@ -31,6 +34,10 @@ export const planKindChange = async (db, item, entity) => {
 /** Takes a hearing out of its chain, with all that it inherited there as its own. */
 const unchain = (draft, hearing) => draft.update(hearing, { previousId: null }, { rewrite: Object.keys(pick(hearing, SETTING)) });
 
+/** The notes and documents that a hearing shows as its own, though they were made for a date that was withdrawn from it. */
+const listOfWithdrawnDates = async (db, id) =>
+  db.records(`SELECT data FROM live WHERE parentId ${IN_LIST}`, [JSON.stringify(map(await listWithdrawnFrom(db, id), 'id'))]);
+
 /**
  * Makes an item an `entity`, with a `title` and other `values` if given. One that was a personal entry needs a `caseId`. Returns the
  * steps for `undoSteps`.
@@ -41,14 +48,16 @@ export const changeKind = async (draft, shown, { entity, caseId = shown.caseId, 
   if (!parentId && entity !== 'personalEntry') throw new Refusal('Choose a case.', 'caseId');
   const { id } = shown;
   const { tied, successor, leftOver } = await planKindChange(draft, shown, entity);
-  const notes = await listChildren(draft, { parentId: id, entity: 'note' });
+  const gathered = await listOfWithdrawnDates(draft, id);
+  const notes = [...(await listChildren(draft, { parentId: id, entity: 'note' })), ...filter(gathered, { entity: 'note' })];
   const anchor = successor ?? (ANCHOR_KINDS.includes(entity) && { entity, id });
   const changes = { ...changesAsKind({ ...shown, ...values }, entity), ...(title && { [titleFieldOf(entity)]: title }), ...values };
   const chained = [successor, shown].filter((hearing) => hearing?.previousId);
 
-  return withUndo(draft, [shown, ...chained, ...notes, ...tied.map(({ deadline }) => deadline)], async () => {
+  return withUndo(draft, [shown, ...chained, ...gathered, ...notes, ...tied.map(({ deadline }) => deadline)], async () => {
     for (const tie of tied) await (anchor ? retieTo(draft, tie, anchor) : pinToDate(draft, tie));
     for (const hearing of chained) await unchain(draft, hearing);
+    for (const record of gathered) await draft.move(record, id);
     for (const note of notes) await draft.annotate(note.id, { parentType: entity, offSheet: note.offSheet || shown.entity === 'personalEntry' });
     await draft.changeKind(shown, entity, changes, { parentId });
     const text = leftOver.map((line) => line.join(': ')).join('\n');
