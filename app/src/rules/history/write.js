@@ -21,7 +21,7 @@ const compare = (before, after) => {
 
   const was = toRecord(before);
   // It leaves the case that it was shown in, which its own may have been merged into.
-  if (was.caseId !== is.caseId && before.stored) was.caseId = before.stored.caseId;
+  if (before.stored && ![was.caseId, before.stored.caseId].includes(is.caseId)) was.caseId = before.stored.caseId;
   const settledFields = Object.keys(was.conflicts ?? {}).filter((field) => was.entity === is.entity && !is.conflicts?.[field]);
   const changes = changesBetween([aspectsOf(was), ...settledFields.flatMap((field) => rivalAspectsOf(was, field))], aspectsOf(is));
   const event = eventBetween(was, is, settledFields);
