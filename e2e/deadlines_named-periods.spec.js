@@ -57,6 +57,19 @@ test('a period with a variant and service fits the screen too', async ({ page, o
   await auditScreen(page, 'period-service');
 });
 
+test('the wait for a certified copy is left out, and each of its dates has room for its year', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed: seedWith('india') });
+  await startDeadline(page, 'SLP');
+  await press(page, /^Special leave/);
+  const dates = { 'Judgment pronounced on': '2027-02-01', 'Copy applied for on': '2027-02-03', 'Copy ready on': '2027-02-13' };
+  await fill(page, dates);
+  await expect(field(page, 'Due date')).toHaveValue('2027-05-12');
+  const fields = [...Object.keys(dates), 'Due date'].map((label) => field(page, label));
+  await expectInView(...fields, working(page).getByText(/^90 days from/));
+  const widths = await Promise.all(fields.map(async (each) => (await each.boundingBox()).width));
+  expect(Math.min(...widths)).toBe(widths.at(-1));
+});
+
 test('a set of the rules is there on the first day', async ({ page, openPlanner }) => {
   await openPlanner(page, { now, seed: seedWith('california') });
   await openCase(page, 'Smith v. Roe');

@@ -60,7 +60,7 @@ const NamedPeriodFields = ({ period, method, caseId, hearings, deadlines }) => {
       {kinds.length > 1 && <PickField name="from" label="Count from" options={kinds} />}
       <AnchorField folds hearings={hearings} deadlines={deadlines} />
       {(from === 'date' || otherDates.length > 0) && (
-        <SideBySide>
+        <SideBySide roomy>
           {from === 'date' && <MomentField name="start" label={labelOfTrigger(period, method.services[service])} caseId={caseId} />}
           {otherDates.map(({ name, label }) => (
             <MomentField key={name} name={name} label={label} caseId={caseId} optional />
