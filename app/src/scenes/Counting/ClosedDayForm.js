@@ -54,7 +54,7 @@ const ClosedDayForm = ({ route }) => {
     <RecordForm entity="closedDay" id={id} initial={{ date: '', lastDate: '', name: '', kind: null, ...initial }} {...saving}>
       {(shown) => (
         <>
-          <SideBySide>
+          <SideBySide roomy>
             <MomentField name="date" label="Date" />
             <MomentField name="lastDate" label="Last day" optional />
           </SideBySide>
