@@ -9,6 +9,7 @@ import { LACKING_LIST, pathGiver } from './attachments';
 import { CASE, columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
 import { openDiary } from './diary';
 import { HISTORY_COLUMNS, historyRowsOf } from './history';
+import { PLACED_FIELDS } from './places';
 import { openWorkbook } from './workbook';
 import { openZip } from './zip';
 
@@ -39,6 +40,9 @@ documents     The attached files, in a folder for each case. "${LACKING_LIST}" n
 /** The kinds of record in the order that they are written: those that others refer to come first. */
 export const EXPORTED = uniq(['case', 'contact', ...ENTITIES.keys()]);
 
+/** Later tables come last, so that the others keep their places. */
+const sheetNames = () => uniq([...Object.keys(PLACED_FIELDS).map(tableName), CONFLICTS, ...EXPORTED.map(tableName), HISTORY]);
+
 const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_LIKE })}\r\n`;
 
 /**
@@ -51,7 +55,7 @@ export const openExport = (recordCount, onBytes) => {
   const plainFile = { isStored: recordCount > MOST_PACKED };
   zip.add('README.txt', READ_ME);
   const workbookPieces = [];
-  const workbook = openWorkbook([...[...ENTITIES.keys()].map(tableName), HISTORY, CONFLICTS], (piece) => workbookPieces.push(piece));
+  const workbook = openWorkbook(sheetNames(), (piece) => workbookPieces.push(piece));
   const diary = openDiary(() => zip.open('diary.ics', plainFile));
   const names = new Map();
   const conflicts = [];

@@ -23,7 +23,7 @@ const mergeRows = (rows) => {
     row.noteLines.forEach((line) => noteLines.add(line));
     for (const hearing of row.hearings) hearings.set(`${momentKey(hearing)}|${squash(hearing.purpose)}|${squash(hearing.room)}`, hearing);
     for (const deadline of row.deadlines) deadlines.set(`${momentKey(deadline)}|${deadline.description}`, deadline);
-    for (const [field, value] of Object.entries(row.values)) {
+    for (const [field, value] of row === rows[0] ? [] : Object.entries(row.values)) {
       values[field] ||= value;
       if (field === 'status' || !differ(values[field], value)) continue;
       noteLines.add(`${IMPORT_FIELDS[field]} in row ${row.row}: ${value}`);

@@ -27,6 +27,7 @@ const wordsOfParty = (name) => tellingWordsOf(name.replace(/[.'’]/g, ''));
 
 /** A comma parts two names, but not in "Roe, Jane". */
 const atCommas = (text) => {
+  if (!text.includes(',')) return [];
   const parts = text.split(',').filter((part) => wordsOfParty(part).length);
   return parts.length > 2 ? parts : parts.filter((part) => wordsOfParty(part).length > 1);
 };
@@ -37,7 +38,10 @@ export const partiesIn = (text = '') => {
     .split(/[;\n]/)
     .flatMap((line) => [line, ...line.split(/ (?:and|und|et|&|\+) |\//i).flatMap((part) => [part, ...atCommas(part)])]);
   return uniq(names.map((name) => name.trim()))
-    .map((name) => ({ name, words: wordsOfParty(name), spellings: [wordsOfParty(name).map(barest), wordsOfParty(spellOut(name))] }))
+    .map((name) => {
+      const words = wordsOfParty(name);
+      return { name, words, spellings: [words.map(barest), wordsOfParty(spellOut(name))] };
+    })
     .filter(({ words }) => words.length > 1 || words.some(isDistinctive));
 };
 

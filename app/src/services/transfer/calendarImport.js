@@ -4,7 +4,6 @@ import pick from 'lodash/pick';
 import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
-import { wallClockAt } from '../../rules/calendar/dates';
 import { isUnimported } from '../../rules/entities/parts/importable';
 import { readEvents, SPLIT } from '../../rules/import/calendar/events';
 import { placeEvents } from '../../rules/import/calendar/occurrences';
@@ -13,7 +12,7 @@ import { nameCases } from '../../rules/import/calendar/propose';
 import { kindOf } from '../../rules/items';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
-import { BY_ID, CASES_A_READ, countImport, listAll, loadFile, remembered, selectRecords } from './imports';
+import { BY_ID, CASES_A_READ, countImport, keptUntilChange, listAll, loadFile, remembered, selectRecords } from './imports';
 import { inTurns } from './inTurns';
 import { writeImport } from './writeImport';
 
@@ -53,8 +52,7 @@ const readKnown = async (db, events, caseIds) => {
   return { earlier, items: inCases.concat(...personal), notes: reject(notes, isUnimported) };
 };
 
-const preview = async (db, now, file, choices) => {
-  const today = wallClockAt(now).date;
+const preview = async (db, today, file, choices) => {
   const calendar = await eventsIn(file, pick(choices, 'charset', 'language'));
   const { unknownZones, events } = await datesOf(calendar, { today, ...pick(choices, 'timeZone', 'zoneAnswers', 'fromToday') });
   const reading = { charset: calendar.charset, unknownZones };
@@ -71,6 +69,6 @@ const preview = async (db, now, file, choices) => {
  * What importing a calendar would do: { charset, unknownZones } and, once those zones are answered for, the `plan` of `planEvents`.
  * `choices` is { timeZone } and any of { language, charset, zoneAnswers, fromToday, answers, ticks }.
  */
-export const previewImport = (store, file, choices) => preview(store, store.now(), file, choices);
+export const previewImport = keptUntilChange(preview);
 
-export const runImport = (store, file, choices, onProgress) => writeImport(store, file, (db) => preview(db, store.now(), file, choices), onProgress);
+export const runImport = (store, file, choices, onProgress) => writeImport(store, file, (db) => previewImport(store, file, choices, db), onProgress);

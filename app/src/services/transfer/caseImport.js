@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import reject from 'lodash/reject';
-import { wallClockAt } from '../../rules/calendar/dates';
 import { parentIdOf } from '../../rules/entities';
 import { isUnimported } from '../../rules/entities/parts/importable';
 import { readCsv } from '../../rules/import/csv';
@@ -11,7 +10,7 @@ import { groupRows } from '../../rules/import/sameCase';
 import { SPLIT } from '../../rules/import/table';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
-import { CASES_A_READ, countImport, listAll, loadFile, remembered, selectRecords } from './imports';
+import { CASES_A_READ, countImport, keptUntilChange, listAll, loadFile, remembered, selectRecords } from './imports';
 import { inTurns } from './inTurns';
 import { writeImport } from './writeImport';
 
@@ -51,8 +50,7 @@ const readKnown = async (db, groups) => {
 
 const byRow = (messages) => messages.sort((one, other) => one.row - other.row);
 
-const preview = async (db, now, file, choices) => {
-  const today = wallClockAt(now).date;
+const preview = async (db, today, file, choices) => {
   const table = await tableIn(file, { read: await readerFor(file), ...pick(choices, 'sheet', 'charset', 'language') });
   const { rows, remarks, ...layout } = await rowsIn(table, { today, ...pick(choices, 'hasHeadings', 'fields', 'dateOrder', 'isHeading') });
   const reading = { ...pick(table, 'sheet', 'sheets', 'charset', 'recognised'), ...layout };
@@ -67,7 +65,6 @@ const preview = async (db, now, file, choices) => {
  * What importing a file would do: how it is read (see `readRows`, `readCsv` and `readWorkbook`) and, unless that `waitsFor` an
  * answer, the `plan`. `choices` is { language, charset, sheet, hasHeadings, fields, dateOrder, isHeading, sameAs, ticks }, each optional.
  */
-export const previewImport = (store, file, choices = {}) => preview(store, store.now(), file, choices);
+export const previewImport = keptUntilChange(preview);
 
-export const runImport = (store, file, choices = {}, onProgress) =>
-  writeImport(store, file, (db) => preview(db, store.now(), file, choices), onProgress);
+export const runImport = (store, file, choices, onProgress) => writeImport(store, file, (db) => previewImport(store, file, choices, db), onProgress);

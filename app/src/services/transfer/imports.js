@@ -2,6 +2,7 @@
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import { wallClockAt } from '../../rules/calendar/dates';
 import { IN_LIST } from '../store/sql';
 import { inTurns, pause } from './inTurns';
 
@@ -22,6 +23,31 @@ export const remembered = (stage) => {
   return (source, choices) => {
     if (!isEqual(last.get(source)?.choices, choices)) last.set(source, { choices, answer: inTurns(stage(source, choices)) });
     return last.get(source).answer;
+  };
+};
+
+const watchForChange = (store) => {
+  const watch = { isQuiet: true };
+  const stop = store.subscribe(() => {
+    watch.isQuiet = false;
+    stop();
+  });
+  return watch;
+};
+
+/**
+ * `preview(db, today, file, choices)` as `(store, file, choices, db)`, which keeps its last answer until anything in the store changes.
+ * So Import, which asks again inside its transaction, seldom has to plan again.
+ */
+export const keptUntilChange = (preview) => {
+  const last = new WeakMap();
+  return async (store, file, choices = {}, db = store) => {
+    const today = wallClockAt(store.now()).date;
+    const kept = last.get(file);
+    if (kept?.answer && kept.store === store && kept.watch.isQuiet && kept.today === today && isEqual(kept.choices, choices)) return kept.answer;
+    const asked = { store, today, choices, watch: watchForChange(store) };
+    last.set(file, asked);
+    return (asked.answer = await preview(db, today, file, choices));
   };
 };
 

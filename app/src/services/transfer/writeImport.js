@@ -124,7 +124,7 @@ const journalOf = async (db, made, watched) => {
 };
 
 /**
- * Writes what `preview(draft)` plans, all or nothing, and gives its counts. It is planned again here, as sync may have brought some
+ * Writes what `preview(draft)` plans, all or nothing, and gives its counts. It is asked for again here, as sync may have brought some
  * of it since the user looked. `onProgress` gets a share from 0 to 1.
  */
 export const writeImport = (store, file, preview, onProgress) =>
