@@ -1,7 +1,7 @@
 import { SHEET_OPTIONS_SETTING } from '../../rules/sheet/options';
 import { dropFiles } from '../attachments/holdings';
 import { forgetBackups } from '../backup/status';
-import { forgetApprovals } from '../papers/statement';
+import { forgetApprovals } from '../papers/approvals';
 import { dropAllForms } from '../planner/unsavedForms';
 import { writeSetting } from '../platform/settings';
 import { forgetAllRecords } from '../store/rebuild';

@@ -4,6 +4,7 @@ import { isOnStatement } from '../../rules/entities/ledgerEntry';
 import { listEntries } from '../planner/ledger';
 import { getRecord } from '../planner/records';
 import { readMeta, writeMeta } from '../store/meta';
+import { approvalsOf } from './approvals';
 import { findClientContact } from './clients';
 import { readPaper } from './readPaper';
 
@@ -15,8 +16,6 @@ export const readStatement = readPaper(async (db, { caseId, period, today, local
   if (!legalCase) return null;
   return { legalCase, period, today, localeTag, clientContact: await findClientContact(db, caseId), entries: await listSendable(db, caseId) };
 });
-
-const approvalsOf = (caseId) => `statement ${caseId}`;
 
 /** Those of the period, and the earlier ones that are in what it brings forward. */
 export const upToEndOf = (period) => period && { ...period, from: ALL_TIME.from };
@@ -32,5 +31,3 @@ export const approveEntries = (store, caseId, entries) =>
     const ids = entries.filter(isOnStatement).map(({ id }) => id);
     await writeMeta(tx, approvalsOf(caseId), union(await readMeta(tx, approvalsOf(caseId)), ids));
   });
-
-export const forgetApprovals = (tx) => tx.all('DELETE FROM meta WHERE name LIKE ?', [approvalsOf('%')]);
