@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { Platform } from 'react-native';
 
 export const ACCESSIBLE = { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' };
 export const STORAGE_TYPE = { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' };
@@ -36,4 +35,5 @@ export const setGenericPassword = async (username, password, { service }) => {
 export const resetGenericPassword = async ({ service }) => entries().delete(service);
 
 /** As on Android 7 to 10, where it is always false. */
-export const isPasscodeAuthAvailable = async () => Platform.OS === 'ios' && keychain.hasPasscode;
+// React Native loads only in the phone's tests, and the others use this keychain too.
+export const isPasscodeAuthAvailable = async () => require('react-native').Platform.OS === 'ios' && keychain.hasPasscode;

@@ -1,4 +1,5 @@
 import omit from 'lodash/omit';
+import { attach } from '../../../test/attachments';
 import { openPair, syncAll, deviceOn } from '../../../test/cloud';
 import { openBackupFile, saveBackupFile } from '../../../test/planner';
 import { startTestServer } from '../../../test/server';
@@ -14,6 +15,7 @@ import { listSeries, setRepeat } from './diary/series';
 import { markHeld, postponeHearing, undoConclusion, undoPostponement } from './hearings/hearings';
 import { readHistory } from './history';
 import { listNotePreviews } from './notes';
+import { listChildren } from './records';
 import { keepValue } from './reviewAnswers';
 import { searchCases } from './search';
 import { changeKind } from './slips/changeKind';
@@ -148,9 +150,10 @@ test('a hearing’s History has the date that was withdrawn from its chain', asy
   expect(await told(a, hearingId)).toEqual(expect.arrayContaining(['Entered; Date: 2027-04-12 10:00', 'Withdrawn; Status: ~Open~ Withdrawn']));
 });
 
-test('a hearing that becomes a meeting keeps the notes and the lines of a date that was withdrawn from it', async () => {
+test('a hearing that becomes a meeting keeps the notes, documents and lines of a date that was withdrawn from it', async () => {
   const laterId = await act(a, hearingId, (draft, shown) => postponeHearing(draft, shown, { date: '2027-04-12', time: '10:00' }));
   await a.add('note', { parentType: 'hearing', text: 'Bring the plan', offSheet: true }, { parentId: laterId });
+  await attach(a.store, laterId);
   await a.store.write((draft) => undoPostponement(draft, hearingId));
   const notes = async () => (await listNotePreviews(a.store, { parentId: hearingId, limit: 9 })).items;
 
@@ -158,6 +161,7 @@ test('a hearing that becomes a meeting keeps the notes and the lines of a date t
     changeKind(draft, shown, { entity: 'meeting', title: 'Call', time: '10:00', durationMin: 30 })
   );
   expect(await notes()).toMatchObject([{ text: 'Bring the plan', offSheet: true }]);
+  expect(await listChildren(a.store, { parentId: hearingId, entity: 'attachment' })).toMatchObject([{ name: 'Order.pdf' }]);
   expect(await told(a, hearingId)).toContain('Entered; Date: 2027-04-12 10:00');
   await a.store.write((draft) => undoSteps(draft, steps));
   expect(await notes()).toMatchObject([{ text: 'Bring the plan', offSheet: true }]);
