@@ -90,8 +90,16 @@ test('a tablet’s Week follows cover at once, and a trial that began the week b
   await expect(text(page, /Thu 11 Mar – Mon 15 Mar.*all of its days/)).toBeVisible();
   await press(page, 'Hand over 11 hearings');
   await rows(page, 'Priya Nair').click();
-  await expect(rows(page, /March 2027: .*Covered by Priya Nair/)).toHaveCount(5);
+  await expect(rows(page, /15 March 2027: .*Priya Nair covers 3 of 4/)).toBeVisible();
   await expect(overlaps).toHaveCount(0);
   await press(page, 'Undo');
   await expect(overlaps.first()).toBeVisible();
+});
+
+test('on a small phone the add button leaves Hand over clear', async ({ page, openPlanner }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPlanner(page, { now });
+  await goToTab(page, 'Week');
+  const { x, width } = await button(page, 'Hand over').boundingBox();
+  expect(x + width).toBeLessThanOrEqual((await button(page, 'Add to this day').boundingBox()).x);
 });

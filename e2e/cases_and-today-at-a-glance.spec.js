@@ -90,3 +90,16 @@ test('a form opens all that a day holds, and says why a party may be a conflict'
   await press(page, 'and 3 more');
   await expect(text(page, 'Mention · Lindqvist')).toHaveCount(5);
 });
+
+test('Tell client warns when devices disagree on the earlier hearing that it names', async ({ page, openPlanner }) => {
+  const withDispute = async (draft) => {
+    const { document } = await draft.slot(await draft.create('hearing', { date: '2027-03-09' }, { parentId: await seed(draft) }));
+    document.seen.tablet = 1;
+    document.edits.push({ by: 'tablet', seq: 1, at: draft.stamp.at + 1, values: { startsAt: ['2027-03-10', null] } });
+  };
+  await openPlanner(page, { now, seed: withDispute });
+  await goToDay(page, '2027-03-16');
+  await rows(page, /^10:30.*Trial/).click();
+  await press(page, 'Tell client');
+  await expect(text(page, /Date conflict: .*9 Mar.*before you tell the client/)).toBeVisible();
+});

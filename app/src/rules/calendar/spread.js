@@ -2,12 +2,11 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 import zip from 'lodash/zip';
 import { isCalledOff, isOpen, kindOf } from '../items';
 import { describeDayOf, isInDoubt } from '../items/days';
 import { hoursOf } from './clashes';
-import { isDone } from './courtList';
+import { isDone, isInCourt } from './courtList';
 import { MINUTES_A_DAY } from './dates';
 
 const OFFICE_HOURS = { from: 8, to: 18 };
@@ -33,14 +32,19 @@ export const firstFew = (listings, most) => {
   return listings.filter((listing) => kept.has(listing));
 };
 
-const describeCover = ({ name }) => `Covered by ${name}`;
-
 export const COVER_MARK = { tone: 'personalEntry', icon: 'account-switch-outline' };
 
-/** A day whose remarks also name each colleague who covers a hearing of it. */
+/** A day whose remarks also say how many of its hearings each colleague covers. */
 export const withCover = (day) => {
-  const colleagues = uniqBy(day.listings.map(({ cover }) => cover).filter(Boolean), 'id');
-  return { ...day, remarks: [...day.remarks, ...colleagues.map((colleague) => ({ label: describeCover(colleague), ...COVER_MARK }))] };
+  const hearings = day.listings.filter(isInCourt);
+  const shares = Object.values(
+    groupBy(
+      hearings.filter(({ cover }) => cover),
+      'cover.id'
+    )
+  );
+  const remarks = shares.map((share) => ({ label: `${share[0].cover.name} covers ${share.length} of ${hearings.length}`, ...COVER_MARK }));
+  return { ...day, remarks: [...day.remarks, ...remarks] };
 };
 
 const warnOf = ({ item, overlaps }, tone, today) => {
@@ -62,7 +66,7 @@ export const glanceAt = (listing, { formats, today }) => {
     time: time && formats.time(time),
     tone: tone === 'danger' ? tone : isOpen(item) ? openTone : 'muted',
     warning: warnOf(listing, tone, today),
-    covered: cover && describeCover(cover),
+    covered: cover && `Covered by ${cover.name}`,
   };
 };
 

@@ -71,7 +71,7 @@ const Dock = ({ view, date, whole }) => {
       {view === 'day' && <OverdueLeftOut date={date} />}
       <View style={styles.bar}>
         {whole && <Attention withLabel={!largeText} />}
-        <View style={[styles.actions, view !== 'day' && styles.few]}>
+        <View style={styles.actions}>
           {actions.map(({ label, ...action }) =>
             largeText ? <IconButton key={label} name={label} {...action} /> : <Shortcut key={label} label={label} {...action} />
           )}
@@ -95,7 +95,6 @@ const styles = StyleSheet.create({
   },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly', maxWidth: 260, marginRight: 'auto' },
-  few: { justifyContent: 'flex-start', gap: 16, paddingLeft: 14 },
 });
 
 export default memo(Dock);

@@ -39,7 +39,7 @@ test.each(['ios', 'android'])('on %s a meeting is booked, its invitation sent, a
   await press('Anna Smith', 'checkbox');
   await type('Notes', 'Secret floor');
   await press('Save');
-  await press(/^(?!.*Next).*Conference/);
+  await press(/^(?!.*(Next|On):).*Conference/);
 
   const first = await sendInvitation();
   expect(first.mail).toMatchObject({ recipients: ['anna@example.com'], subject: 'Invitation: Conference' });

@@ -115,6 +115,8 @@ test('Week and Month say who covers a hearing, and leave it out before what you 
   const { listings } = await readDay(store, DAY);
   const [hearing, meeting] = listings.filter(({ legalCase }) => legalCase);
   expect(glanceAt(hearing, { formats, today }).covered).toBe('Covered by Priya Nair');
-  expect(withCover({ listings: [hearing, hearing, meeting], remarks: [] }).remarks).toMatchObject([{ label: 'Covered by Priya Nair' }]);
+  expect(withCover({ listings: [hearing, { ...hearing, cover: null }, meeting], remarks: [] }).remarks).toMatchObject([
+    { label: 'Priya Nair covers 1 of 2' },
+  ]);
   expect(firstFew([hearing, meeting], 1)).toEqual([meeting]);
 });
