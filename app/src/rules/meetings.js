@@ -7,13 +7,14 @@ import { describeEntity } from './entities';
 import { LIMITS } from './entities/fields';
 import meetingEntity from './entities/meeting';
 import { momentsOf } from './items/days';
+import { USUAL_MINUTES } from './personalEntries';
 import { joinParts } from './words/text';
 
 const FOLLOW_UP = 'Follow-up';
 
 export const whenSchema = z.object(pick(meetingEntity.fields, 'date', 'time', 'durationMin'));
 
-export const endOf = (meeting) => addMinutes(meeting, meeting.durationMin);
+export const endOf = (meeting) => addMinutes(meeting, meeting.durationMin ?? USUAL_MINUTES);
 
 /** The end that falls on the morning after. While devices disagree on the start, that may be the end of the rival one. */
 export const overnightEndOf = (meeting) => endOf({ ...meeting, ...maxBy(momentsOf(meeting), ({ time }) => time) });
@@ -21,6 +22,9 @@ export const overnightEndOf = (meeting) => endOf({ ...meeting, ...maxBy(momentsO
 /** "14:00 – 15:00", with a word when the end is on the next day. */
 export const describeHours = (start, end, formats) =>
   `${formats.time(start.time)} – ${formats.time(end.time)}${end.date === start.date ? '' : ' the next day'}`;
+
+/** It has none if another device took its time away while it was still another kind. */
+export const describeMeetingHours = (meeting, formats) => meeting.time && describeHours(meeting, endOf(meeting), formats);
 
 /** For a toast or a question: "Conference · Smith v. Roe · 9 Mar 2027, 14:00". */
 export const nameItem = (item, legalCase, formats) => joinParts(describeEntity(item.entity).title(item), legalCase?.title, formats.moment(item));

@@ -7,13 +7,16 @@ import { valueInWords, wordsFor } from './words/fieldWords';
 const isAboutDate = ({ entity }, field) => ['fate', describeEntity(entity).dateField].includes(field);
 
 /**
- * What Needs review asks about a record: the `fields` in conflict, dates first, and whether its deletion is `contested`. The stories
+ * What Needs review asks about a record: the `fields` in conflict, its kind and then its dates first, and whether its deletion is `contested`. The stories
  * of a dispute answer for the fate of each hearing in them, and for whether it stays.
  */
 export const questionsOf = (record) => {
   const { conflicts = {}, contested, dispute } = record;
   const fields = Object.keys(conflicts).filter((field) => !(dispute && FATE_FIELDS.includes(field)));
-  return { fields: sortBy(fields, (field) => !isAboutDate(record, field)), contested: dispute?.isAtStake ? undefined : contested };
+  return {
+    fields: sortBy(fields, [(field) => field !== 'entity', (field) => !isAboutDate(record, field)]),
+    contested: dispute?.isAtStake ? undefined : contested,
+  };
 };
 
 /** { label, isDate, picture, answers }, with a `headline` and perhaps a `detail` for each rival. `context` is that of `valueInWords`. */

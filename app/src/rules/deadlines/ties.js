@@ -43,7 +43,7 @@ export const checkTie = (deadline, anchor, court) => {
   if (!start) return { reason: whyNoDate(anchor) };
   const { working } = tryCount(count, start, court, anchor);
   if (!working) return { reason: 'uncountable' };
-  const isOverruled = working.date === deadline.working?.date && (!deadline.working.inDoubt || isInDoubt(anchor));
+  const isOverruled = working.date === deadline.working?.date && (!deadline.working.inDoubt || !anchor || isInDoubt(anchor));
   const seen = asSeenWith(working, anchor);
   if (working.date !== deadline.date && !isOverruled) return { reason: 'moved', proposedDate: working.date, working: seen };
   return difference(questionsOf(working), questionsOf(deadline.working)).length ? { reason: 'unasked', working: seen } : null;

@@ -7,10 +7,12 @@
 //   deleted  false, true, or the id of the record above it whose deletion took it along
 // An item's `history` has lines by id, which are only ever added: see history/lines.js.
 import isEmpty from 'lodash/isEmpty';
+import last from 'lodash/last';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
-import { documentAsKind, NEVER_EMPTY, valuesAsKind } from './kinds';
+import { describeEntity } from '../entities';
+import { documentAsKind, suitsKind, valuesAsKind } from './kinds';
 
 export const DOCUMENT_FORMAT = 2;
 
@@ -46,14 +48,16 @@ const lastParentOf = (document) => (winnerOf(document, 'parent') !== undefined &
 /** An item that has become a personal entry lies under no case. It remembers its last, as another device may hold it to its old kind. */
 export const parentOf = (document) => (kindIn(document) === 'personalEntry' ? undefined : lastParentOf(document));
 
-/** Its edits, newest first, less what only a rival kind could have, such as no date or no state. */
+/**
+ * Its edits, newest first, as its kind reads them. What only another kind could have stays in the document, for when it is that again.
+ * An item that is left without a state is still to happen.
+ */
 export const standingEdits = (document) => {
   const kind = kindIn(document);
-  const isRuledOut = (field, value) =>
-    (value === null && NEVER_EMPTY.includes(field)) ||
-    (field === 'parent' && kind === 'personalEntry') ||
-    (field === 'entity' && value === 'todo' && kind !== 'todo');
-  return kind ? keepValues(editsNewestFirst(document), (_, field, value) => !isRuledOut(field, value)) : editsNewestFirst(document);
+  if (!kind) return editsNewestFirst(document);
+  const edits = keepValues(editsNewestFirst(document), (_, field, value) => suitsKind(kind, field, value));
+  const lacksState = describeEntity(kind).fields.state && !edits.some(({ values }) => values.state);
+  return lacksState ? [...edits, { ...last(edits), values: { state: 'scheduled' } }] : edits;
 };
 
 const addEdit = (document, stamp, values, replaces) => {

@@ -1,6 +1,10 @@
 // An item can change its kind. Fields that mean the same under other names are then renamed in all of its edits, so that what another
 // device wrote to the old kind meanwhile merges into the new one.
 import mapKeys from 'lodash/mapKeys';
+import memoize from 'lodash/memoize';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { describeEntity } from '../entities';
 
 /** What each kind calls its date, its title and its place. */
 const NAMES = {
@@ -13,8 +17,18 @@ const NAMES = {
 
 const MEANINGS = new Map(Object.values(NAMES).flatMap((names) => names.map((name, meaning) => [name, meaning])));
 
-/** In a kind that has them at all. */
-export const NEVER_EMPTY = ['parent', 'startsAt', 'dueDate', 'state', 'done', 'critical', 'away', 'shared'];
+const requiredOf = memoize((kind) => {
+  const { fields, singles } = describeEntity(kind);
+  return pickBy(pick(fields, singles), (rule) => !rule.safeParse(null).success);
+});
+
+/** Whether a kind's own rules allow what may have been written to another kind: no meeting is postponed, and no deadline undated. */
+export const suitsKind = (kind, field, value) => {
+  if (field === 'parent') return value !== null && kind !== 'personalEntry';
+  if (field === 'entity') return value !== 'todo' || kind === 'todo';
+  if (field === describeEntity(kind).dateField) return value !== null;
+  return requiredOf(kind)[field]?.safeParse(value).success ?? true;
+};
 
 export const WORDS_OF_SOME_KINDS = ['place', 'listNumber', 'outcome', 'postponeReason', 'cancelReason'];
 

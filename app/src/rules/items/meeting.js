@@ -1,14 +1,18 @@
 import entity from '../entities/meeting';
-import { describeHours, endOf, overnightEndOf } from '../meetings';
+import { describeMeetingHours, overnightEndOf } from '../meetings';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
 const STATES = { held: [{ label: 'Held', icon: 'check' }], cancelled: [{ label: 'Cancelled', tone: 'muted' }] };
 
 const row = ({ item, legalCase, time = item.time, continues }, { formats, inCase }) => {
-  const start = { ...item, time };
-  const hours = continues ? `Continues until ${formats.time(overnightEndOf(item).time)}` : describeHours(start, endOf(start), formats);
-  return { untimed: 'Overnight', title: entity.title(item), subtitle: !inCase && legalCase?.title, detail: joinParts(hours, item.place) };
+  const hours = continues ? `Continues until ${formats.time(overnightEndOf(item).time)}` : describeMeetingHours({ ...item, time }, formats);
+  return {
+    untimed: continues ? 'Overnight' : 'No time',
+    title: entity.title(item),
+    subtitle: !inCase && legalCase?.title,
+    detail: joinParts(hours, item.place),
+  };
 };
 
 const describeAttendee = ({ name, phone }) => (phone ? `${isolate(name)} (${phone})` : isolate(name));

@@ -11,7 +11,7 @@ import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
-import { describeHours, endOf, followUpOf } from '../../rules/meetings';
+import { describeMeetingHours, followUpOf } from '../../rules/meetings';
 import { describeReminder, describeSpan } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -82,7 +82,7 @@ const Meeting = ({ meeting }) => {
   const { cancel, reopen, remove } = useItemActions(meeting, legalCase);
   const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
   // Those who were invited can still be told once the case is archived.
-  const canInvite = meeting.state !== 'held' && (canChange || Boolean(meeting.invitedTo));
+  const canInvite = Boolean(meeting.time) && meeting.state !== 'held' && (canChange || Boolean(meeting.invitedTo));
   return (
     <Screen title="Meeting" actions={canChange && <EditButton form="MeetingForm" record={meeting} />}>
       <Stack>
@@ -94,7 +94,7 @@ const Meeting = ({ meeting }) => {
       <Facts
         facts={{
           Date: formats.longDate(meeting.date),
-          Time: describeHours(meeting, endOf(meeting), formats),
+          Time: describeMeetingHours(meeting, formats) ?? 'No time yet',
           Duration: describeSpan(meeting.durationMin),
           Place: meeting.place,
           Reminder: meeting.state === 'scheduled' && describeReminder(meeting.reminderOffsetMin),

@@ -15,8 +15,7 @@ import { movePosition, readPosition } from '../position';
 import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
-import { spareMovedAway } from './movedAway';
-import { vouchForWanted } from './vouching';
+import { fitDeletions } from './places';
 
 const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;
 
@@ -36,8 +35,7 @@ const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known,
 
 /** Settles what only shows between records. It looks around the `merged` slots, or with none given everywhere. */
 const reconcile = async (tx, { stamp }, merged) => {
-  const spared = await spareMovedAway(tx, stamp, merged);
-  await vouchForWanted(tx, stamp, merged && [...merged, ...spared]);
+  await fitDeletions(tx, stamp, merged);
   await passOnLateEdits(tx, stamp);
   await passOnSeriesChanges(tx, stamp, merged);
 };
