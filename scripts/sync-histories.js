@@ -19,13 +19,16 @@ const STAND_INS = {
 
 const complaintOf = ({ story }) => /^(Invariant|\w*Error|Refusal).*/m.exec(story)?.[0].replace(/#\d+|text-\d+|\d{4}-\d\d-\d\d/g, '…');
 
-const mutating = ([file, rule, replacement]) => ({
+const mutating = ({ file, rule, replacement }) => ({
   transform: (source, id) => {
     if (id !== path.join(ROOT, file)) return undefined;
-    if (!source.includes(rule)) throw new Error(`${file} no longer holds "${rule}". Update mutations.js.`);
+    if (!source.includes(rule)) throw new Error(`${file} no longer holds "${rule}".`);
     return source.replace(rule, replacement);
   },
 });
+
+// At its real cost, stretching one passphrase takes as long as a whole history.
+const CHEAP_KEYS = { file: 'app/src/services/cloud/keys.js', rule: 'memory: 64 * 1024 * 1024', replacement: 'memory: 8192' };
 
 const SEEDED_IDS = path.join(ROOT, 'app/test/histories/seededIds.js');
 const seedingIds = { resolveId: (name, importer) => (name === 'uuid' && importer !== SEEDED_IDS ? SEEDED_IDS : undefined) };
@@ -40,7 +43,7 @@ const bundle = async (mutation) => {
     external: LEFT_TO_NODE,
     resolve: { alias: mapValues(STAND_INS, (standIn) => path.join(ROOT, standIn)) },
     transform: { define: { requestIdleCallback: 'setImmediate' } },
-    plugins: [seedingIds, mutation && mutating(mutation)],
+    plugins: [seedingIds, mutating(CHEAP_KEYS), mutation && mutating(mutation)],
     output: { file, format: 'cjs', codeSplitting: false },
   });
   process.on('exit', () => fs.rmSync(file));
@@ -66,15 +69,17 @@ const main = async () => {
       without: { type: 'string' },
     },
   });
-  if (values.without && !MUTATIONS[values.without]) throw new Error(`Choose a rule from ${Object.keys(MUTATIONS).join(', ')}.`);
+  const mutation = MUTATIONS[values.without];
+  if (values.without && !mutation) throw new Error(`Choose a rule from ${Object.keys(MUTATIONS).join(', ')}.`);
   // Its servers are thrown away, so they need not wait for a disk.
   if (fs.existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
 
-  const { playHistories, PLAYABLE } = await bundle(MUTATIONS[values.without]);
+  const { playHistories, PLAYABLE } = await bundle(mutation);
   const [count, seed, only] = [values.count, values.seed, values.only].map((value) => value && Number(value));
   const { theme, shrink } = values;
-  const onFailure = ({ number, story }) => keepStory(`${theme}-${seed}-${number}.txt`, story);
-  const { played, failures } = await playHistories({ count, seed, theme, only, shrink, isEnough: Boolean(values.without), onFailure });
+  const isEnough = ({ story }) => mutation && (!mutation.invariant || story.includes(`Invariant ${mutation.invariant}:`));
+  const onFailure = ({ number, story }) => mutation || keepStory(`${theme}-${seed}-${number}.txt`, story);
+  const { played, failures } = await playHistories({ count, seed, theme, only, shrink, isEnough, onFailure });
   // Of the failures with one complaint, only the shortest is told.
   const shortestFirst = failures.toSorted((one, other) => one.story.length - other.story.length);
   for (const [complaint, alike] of Object.entries(groupBy(shortestFirst, complaintOf)))

@@ -5,9 +5,15 @@ import { join } from 'path';
 import { request } from '../../src/services/cloud/http';
 import { runSync } from '../../src/services/sync/engine';
 import { openWire } from '../../src/services/sync/wire';
+import { checkItemsAreFit } from './oracle/fitness';
 import { readScreen } from './screen';
 
-export const checkNoChainIsDead = async ({ oracle }, device) => oracle.chains.checkNoneIsDead(await readScreen(device));
+/** What holds on a device whether or not it is level with the others. */
+export const checkDevice = async ({ oracle }, device) => {
+  const screen = await readScreen(device);
+  oracle.chains.checkNoneIsDead(screen);
+  checkItemsAreFit(screen);
+};
 
 // Beside the records, what is derived from several at once, which must not hang on the order in which they arrived.
 const DERIVED = [
@@ -60,6 +66,7 @@ const checkStrangerGetsNothing = async ({ stranger, devices: [{ store }] }) => {
 
 /** For when sync has settled, and a `fresh` device has had its first download. */
 export const checkSettled = async (world, fresh) => {
+  await checkDevice(world, fresh);
   await world.oracle.check(await readScreen(fresh), fresh);
   await checkDevicesAgree(world, await readAll(world, fresh), 'Invariant 2: two devices differ');
   await checkAgainstServer(world, fresh);

@@ -15,7 +15,7 @@ import wholePlanner from './actions/wholePlanner';
 import { EVENTS, leaveCheckpoint } from './events';
 import { FAULTS } from './faults';
 import { filesOf } from './files';
-import { checkDevicesAgree, checkNoChainIsDead, checkSettled, readAll } from './invariants';
+import { checkDevice, checkDevicesAgree, checkSettled, readAll } from './invariants';
 import { interfering } from './link';
 import { textsIn } from './screen';
 import { CRASH, openWorld } from './world';
@@ -47,6 +47,29 @@ const THEMES = {
       toggleArchive: 1,
       restore: 2,
     },
+  },
+  kinds: {
+    opening: ['addHearing', 'addCase'],
+    weights: {
+      ...weighing(hearings, 1),
+      ...ALWAYS,
+      addNote: 1,
+      changeKind: 24,
+      answer: 16,
+      moveToCase: 4,
+      merge: 1,
+      postpone: 5,
+      makeCase: 2,
+      tick: 3,
+      cancelOrReopen: 3,
+      holdMeeting: 2,
+      changeRepeat: 2,
+      addTiedDeadline: 1,
+      backUp: 2,
+      restore: 3,
+      undoRestore: 2,
+    },
+    share: 1,
   },
   everything: {
     opening: ['addHearing', 'addDeadline', 'addLedgerEntry', 'addContact'],
@@ -113,7 +136,6 @@ const historyOf = ({ opening, weights }) => {
     skews: fc.array(fc.constantFrom(0, 0, 90000, -3 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS), { minLength: 3, maxLength: 3 }),
     pullRows: fc.constantFrom(5000, 5000, 12, 4),
     idSeed: fc.noShrink(number(1e9)),
-    hasFile: oneIn(5),
     endsWithCheckpoint: oneIn(4),
     choices: fc.array(number(999), { minLength: 4, maxLength: 4 }),
     steps: fc.array(step, { maxLength: 64, size: 'max' }),
@@ -160,7 +182,7 @@ const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile:
   const witness = deviceAt(world, world.devices.indexOf(device) + 1);
   world.log(witness, 'sync');
   await witness.sync();
-  await checkNoChainIsDead(world, witness);
+  await checkDevice(world, witness);
 };
 
 /** Syncs the devices in turn until a whole round, less the last that sent anything, has brought the server nothing. */
@@ -191,7 +213,7 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
       world.played(next.event);
       await EVENTS[next.event](world, device);
     }
-    await checkNoChainIsDead(world, device);
+    await checkDevice(world, device);
     await filesOf(world).checkStep(next);
   }
 

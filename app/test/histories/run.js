@@ -15,7 +15,7 @@ export const playHistories = async ({ count, seed, theme, only, shrink, isEnough
   const played = {};
   const failures = [];
   const play = (history) => playHistory(history, (name) => (played[name] = (played[name] ?? 0) + 1));
-  for (let number = only ?? 1; number <= (only ?? count) && !(isEnough && failures.length); number++) {
+  for (let number = only ?? 1; number <= (only ?? count) && !failures.some(isEnough); number++) {
     const options = { numRuns: 1, seed: seed * 100000 + number, endOnFailure: !shrink };
     const { failed, errorInstance } = await fc.check(fc.asyncProperty(HISTORIES[theme], play), options);
     if (!failed) continue;

@@ -29,7 +29,7 @@ const openMortalDevice = async (name, session, { now, file }) => {
 };
 
 /** Pages are short and the row limit is low, so that a small planner meets both. `played(name)` hears of each action that took place. */
-export const openWorld = async ({ idSeed, skews, pullRows, hasFile, steps }, played) => {
+export const openWorld = async ({ idSeed, skews, pullRows, steps }, played) => {
   seedIds(idSeed);
   let clock = Date.UTC(2027, 0, 4);
   let counter = 0;
@@ -53,7 +53,6 @@ export const openWorld = async ({ idSeed, skews, pullRows, hasFile, steps }, pla
     devices,
     stranger,
     spare,
-    hasFile,
     mayRollBack: steps.some(({ event }) => event === 'rollBackServer'),
     played,
     now,

@@ -13,15 +13,11 @@ export default {
   },
   undoRestore: ({ store }) => undoRestore(store).then(() => RESTORES),
 
-  // Stretching a passphrase takes as long as a whole history, so few have a file: the first call saves it, and the second restores it.
+  // The first call saves a backup file, and later ones restore it.
   useFile: async ({ store, world }) => {
-    if (!world.hasFile) return undefined;
-    if (!world.file) {
-      world.file = await saveBackupFile(store);
-      return {};
-    }
-    world.hasFile = false;
-    return restoreCopy(store, await openBackupFile(store, world.file)).then(() => RESTORES);
+    if (world.file) return restoreCopy(store, await openBackupFile(store, world.file)).then(() => RESTORES);
+    world.file = await saveBackupFile(store);
+    return {};
   },
 
   ...imports,

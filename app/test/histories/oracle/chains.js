@@ -16,6 +16,9 @@ export class Chains {
 
   acted({ before, after }, { restores }) {
     for (const { id, previousId } of after.live.values()) if (previousId) this.earlier.set(id, previousId);
+    // What a user closes may have become a hearing on another device.
+    for (const is of after.live.values())
+      if (!isHearing(is) && is.state && !isScheduled(is) && is.state !== before.live.get(is.id)?.state) this.ended.add(this.firstOf(is.id));
     const isArriving = ({ id, entity }) => restores || (before.live.get(id)?.entity ?? entity) !== entity;
     for (const { id } of [...before.live.values(), ...[...after.live.values()].filter(isArriving)].filter(isHearing)) {
       const [was, is] = [before, after].map(({ live }) => live.get(id)).map((record) => (record && isHearing(record) ? record : undefined));

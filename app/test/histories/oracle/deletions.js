@@ -16,12 +16,15 @@ export class Deletions {
   /** A deletion does not take along what was moved away meanwhile, nor does it take what was merged. */
   moved = new Set();
   merged = new Set();
+  /** [id, device] for each record that a restore put on a device that never had it. */
+  restored = [];
 
   constructor(fields) {
     this.mortal = fields.mortal;
   }
 
-  acted({ before, after }, { removes = [], revives, restores }) {
+  acted({ device, before, after }, { removes = [], revives, restores }) {
+    if (restores) for (const id of after.live.keys()) if (!before.own.has(id)) this.restored.push([id, device]);
     if (revives || restores) for (const id of this.gone.keys()) if (after.live.has(id) && !isBack(before.live.get(id))) this.gone.delete(id);
     for (const [id, record] of removes.length ? before.live : []) {
       const line = lineOf(record, before);
@@ -36,9 +39,10 @@ export class Deletions {
 
   /**
    * A server that is put back no longer knows of the deletions that it had purged. And a purged case in which a device has worked
-   * comes back as that device held it, with one question for the whole.
+   * comes back as that device held it, with one question for the whole. A restore that is sent only after the purge has brought its records back.
    */
   ninetyDaysPassed({ mayRollBack }) {
+    for (const [id, { lastScreen }] of this.restored) if (lastScreen.unsent.has(id)) this.gone.delete(id);
     for (const [id, { line }] of this.gone) if (mayRollBack || line.slice(1).some((above) => this.mortal.has(above))) this.gone.delete(id);
   }
 

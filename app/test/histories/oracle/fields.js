@@ -51,6 +51,9 @@ const hasField = (record, name) => name in readFields(record) || describeEntity(
 
 const valuesOf = (record, name) => (record ? (readFields(record)[name] ?? [EMPTY]) : []);
 
+/** Whether its kind knows no such state, as a meeting cannot be postponed. */
+const isForeign = ({ entity }, name, value) => name === 'state' && !describeEntity(entity).fields.state?.safeParse(JSON.parse(value)).success;
+
 const namesIn = (...records) => union(...records.filter(Boolean).map((record) => Object.keys(readFields(record))));
 
 const checkSet = (before, after, { shown, changes }) => {
@@ -117,6 +120,9 @@ export class Fields {
           if (!mayYield && (was || !PLACE_FIELDS.includes(name)) && value !== WEAKEST[name]) track.owed.add(value);
           onward.names.add(name);
         }
+        // It waits for the answer about the kind, and no longer.
+        if (was && (restores || !is.conflicts?.entity))
+          for (const value of track.owed) if (isForeign(was, name, value) && !now.includes(value)) track.owed.delete(value);
         // A change of kind hides it, or shows it again.
         if (was && hasField(was, name) !== hasField(is, name)) track.owed.clear();
       }
@@ -143,7 +149,10 @@ export class Fields {
         if (!hasField(record, name) || this.wasReached(record, name)) continue;
         const shown = valuesOf(record, name);
         // Nobody is asked about bookkeeping: of what several devices wrote, any may stand.
-        const lacking = quiet.includes(name) && this.writers.get(id).length > 1 ? [] : difference([...owed], shown);
+        const lacking =
+          quiet.includes(name) && this.writers.get(id).length > 1
+            ? []
+            : difference([...owed], shown).filter((value) => !isForeign(record, name, value));
         assert.deepEqual(lacking, [], `Invariant 1: the ${name} of ${id} lacks a value that nobody replaced`);
         if (this.survivors.has(id)) continue;
         assert.deepEqual(difference(shown, [...written]), [], `Invariant 1: the ${name} of ${id} has a value that nobody wrote`);

@@ -8,15 +8,16 @@ const isEntry = ({ entity }) => entity === 'ledgerEntry';
 const sumOf = (payments) => sumBy(payments, (payment) => Number(payment.split(' ')[1]));
 
 /** Those that devices disagree on are left out. */
-const paidOn = ({ payments }, disputed) => sumOf(payments.filter((payment) => !disputed?.[`payments.${payment}`]));
+const paidOn = ({ payments }, disputed) => sumOf(payments.filter((payment) => !disputed[`payments.${payment}`]));
 
 const TOTALS = `SELECT kind || ' ' || scope || ' ' || name AS name, total FROM tallies WHERE kind IN ('income', 'expense', 'unpaid') AND total`;
 
 export class Money {
   acted({ before, after }, { pays: [paidId, amount] = [], restores }) {
     for (const was of restores ? [] : [...before.own.values()].filter(isEntry)) {
-      const disputed = was.id === paidId ? undefined : was.conflicts;
-      const more = paidOn(after.own.get(was.id), disputed) - paidOn(was, disputed);
+      const is = after.own.get(was.id);
+      const disputed = was.id === paidId ? {} : { ...was.conflicts, ...is.conflicts };
+      const more = paidOn(is, disputed) - paidOn(was, disputed);
       assert.equal(more, was.id === paidId ? amount : 0, `Invariant 16: what is paid on ${was.id} did not change by what its user entered`);
     }
   }
