@@ -2,9 +2,11 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
+import uniq from 'lodash/uniq';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
 import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
+import { suitsKind } from '../../rules/documents/kinds';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { CLOSING_FIELDS } from '../../rules/documents/restore';
 import { describeEntity, parentIdOf } from '../../rules/entities';
@@ -13,6 +15,7 @@ import { writeHistory } from '../../rules/history/write';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
 import { requireAllUnder } from '../sync/position';
+import { fitDeletions } from '../sync/pull/places';
 import { passOnLateEdits } from './lateEdits';
 import { idsAbove, loadSlots, queueSlots, saveSlots, selectFamily } from './slots';
 import { readerOn } from './sql';
@@ -94,6 +97,8 @@ export class Draft {
     const asOtherKind = editDocument(document, this.stamp, { entity }, everything);
     const kept = toRecord({ id, entity, document: asOtherKind });
     const [before, after] = [kept, checkValues(entity, { ...kept, ...changes })].map((values) => fieldsOf(entity, values));
+    // A state that is only read into it is written, in place of any that another kind left behind.
+    if (!isEqual(uniq(document.edits.flatMap(({ values }) => values.state ?? [])), [before.state])) delete before.state;
     const dropped = Object.fromEntries((kept.leftOver ?? []).map(([field]) => [field, null]));
     const values = { ...dropped, ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity };
     await this.relocate({ ...shown, entity }, parentId === shown.caseId ? values : { ...values, parent: parentId ?? null });
@@ -112,7 +117,9 @@ export class Draft {
   async replaceShown(shown, values) {
     const slot = await this.existing(shown.id);
     if (!(slot.entity === 'case' && values.status)) await this.refuseIfArchived(slot);
-    const isRival = (field, value) => shown.conflicts?.[field]?.slice(1).some((rival) => agree(shown.entity, field, rival.value, value));
+    const isRival = (field, value) =>
+      (shown.conflicts?.entity && !suitsKind(shown.entity, field, value)) ||
+      shown.conflicts?.[field]?.slice(1).some((rival) => agree(shown.entity, field, rival.value, value));
     this.put(slot, values, (edit, field, value) => hasSeen(shown.seen, edit) && !isRival(field, value));
     await this.vouch(slot);
   }
@@ -167,8 +174,11 @@ export class Draft {
     for (const slot of slots) {
       slot.document = writeHistory(this.found.get(slot.id), slot.document, { stamp: this.stamp, cause: this.cause });
     }
+    const before = slots.map(({ stored }) => stored);
     await saveSlots(this.tx, slots);
     await queueSlots(this.tx, slots, this.stamp);
+    const moved = slots.filter(({ stored }, index) => before[index] && parentIdOf(before[index]) !== parentIdOf(stored));
+    if (moved.length) await fitDeletions(this.tx, this.stamp, moved);
     await passOnLateEdits(this.tx, this.stamp, slots);
   }
 

@@ -23,9 +23,9 @@ export class Secrets {
     }
   }
 
-  /** Words may also stand in the other dates of a series, or of the hearing that an entry once was. */
+  /** Words may also stand in the other dates of a series or of the hearing that an entry once was, or in a note that quotes it. */
   secretsOf(id, { own }) {
-    const mayShare = (other) => other.entity !== 'note' && !(other.entity === 'personalEntry' && this.isPrivate(other.id));
+    const mayShare = (other) => (other.entity === 'personalEntry' || isQuoting(other) ? !this.isPrivate(other.id) : other.entity !== 'note');
     const shared = [...own.values()].filter(mayShare).flatMap(valuesOf);
     return [...this.texts.get(id)].filter((text) => !shared.includes(text));
   }

@@ -1,0 +1,95 @@
+// One device changes an item's kind while another goes on with the old one.
+import { openPair, syncAll } from '../../../../test/cloud';
+import { plainTie } from '../../../../test/planner';
+import { startTestServer } from '../../../../test/server';
+import { kindOf } from '../../../rules/items';
+import { questionsOf } from '../../../rules/review';
+import { createFormats } from '../../../rules/words/formats';
+import { saveDeadline } from '../deadlines/deadlines';
+import { listDay } from '../diary/agenda';
+import { setMeetingState } from '../diary/meetings';
+import { markHeld, postponeHearing } from '../hearings/hearings';
+import { keepValue } from '../reviewAnswers';
+import { changeKind } from './changeKind';
+import { moveToCase } from './move';
+
+let server, a, b, caseId, id;
+let clock = Date.now();
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  ({ a, b, caseId, hearingId: id } = await openPair(server.url, { now: () => (clock += 1000) }));
+});
+afterAll(() => server.close());
+
+const run = async (device, service, values, itemId = id) => {
+  const shown = await device.get(itemId);
+  return device.store.write((draft) => service(draft, shown, values));
+};
+
+const keepKind = async (entity) => keepValue(a.store, await a.get(id), 'entity', entity);
+
+describe('a hearing that was postponed while it became a meeting', () => {
+  beforeEach(async () => {
+    await run(b, postponeHearing, {});
+    await run(a, changeKind, { entity: 'meeting', durationMin: 30 });
+    await syncAll(a, b);
+  });
+
+  test('is still to happen as a meeting', async () => {
+    await keepKind('meeting');
+    expect(await a.get(id)).toMatchObject({ entity: 'meeting', state: 'scheduled' });
+    await run(a, changeKind, { entity: 'hearing' });
+    expect(await a.get(id)).toMatchObject({ entity: 'hearing', state: 'scheduled' });
+  });
+
+  test('is asked its kind first, and keeps the postponement until then', async () => {
+    await run(a, setMeetingState, 'cancelled');
+    expect(questionsOf(await a.get(id)).fields[0]).toBe('entity');
+    await keepKind('hearing');
+    expect((await a.get(id)).dispute.endings.map(({ state }) => state)).toEqual(['cancelled', 'postponed']);
+  });
+});
+
+test('a meeting whose time was taken away while it was a hearing is drawn on its day', async () => {
+  await b.edit(id, { time: null });
+  await run(a, changeKind, { entity: 'meeting', durationMin: 30 });
+  await syncAll(a, b);
+  const [listing] = await listDay(a.store, '2027-03-03');
+  expect(kindOf(listing.item).row(listing, { formats: createFormats({ tag: 'en-GB' }) })).toMatchObject({ title: 'Meeting', untimed: 'No time' });
+});
+
+describe('the answer about its kind shows at once what that means for its deleted case:', () => {
+  test('as a hearing it brings the case back, contested', async () => {
+    await run(b, markHeld, {});
+    await run(a, changeKind, { entity: 'personalEntry', title: 'Dentist' });
+    await a.remove(caseId);
+    await syncAll(a, b);
+    expect(await a.get(caseId)).toBeNull();
+    await keepKind('hearing');
+    expect((await a.get(caseId)).contested).toBeDefined();
+  });
+
+  test('as a personal entry it is no longer contested', async () => {
+    await run(b, changeKind, { entity: 'personalEntry', title: 'Dentist' });
+    await run(a, markHeld, {});
+    await a.remove(caseId);
+    await syncAll(a, b);
+    expect((await a.get(id)).contested).toBeDefined();
+    await keepKind('personalEntry');
+    expect((await a.get(id)).contested).toBeUndefined();
+  });
+});
+
+test('a deadline that was counted from a hearing in doubt can leave that hearing behind', async () => {
+  await a.edit(id, { date: '2027-03-10' });
+  await b.edit(id, { date: '2027-03-17' });
+  await syncAll(a, b);
+  const deadlineId = await a.store.write((draft) =>
+    saveDeadline(draft, { caseId }, { description: 'Bundle', date: '2027-03-03', count: plainTie(id, -7) })
+  );
+  expect((await a.get(deadlineId)).working.inDoubt).toBe(true);
+  await run(a, moveToCase, { caseId: await a.add('case', { title: 'The appeal' }) }, deadlineId);
+  expect(await a.get(deadlineId)).toMatchObject({ date: '2027-03-03', count: { from: 'date', start: '2027-03-10' } });
+});
