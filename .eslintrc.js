@@ -29,7 +29,7 @@ const DEVICE_LIBRARIES = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  plugins: ['import'],
+  plugins: ['import', 'lingui'],
   env: { es2022: true },
   ignorePatterns: ['app/android', 'app/ios', 'app/web/dist', 'build', 'coverage', 'playwright-report', 'test-results', '!.eslintrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs'] } }, 'import/ignore': ['node_modules'] },
@@ -107,6 +107,7 @@ module.exports = {
         ],
       },
     },
+    { files: ['app/src/**'], excludedFiles: [...TESTS, 'app/src/rules/counting/**'], rules: require('./app/locales/lintRules') },
     {
       files: ['app/src/{scenes,components,state}/**'],
       excludedFiles: TESTS,

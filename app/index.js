@@ -1,5 +1,7 @@
 // uuid and the store's key need this before anything else loads.
 import 'react-native-get-random-values';
+// Hermes has no plural rules.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { name } from './app.json';

@@ -35,6 +35,7 @@ const seedingIds = { resolveId: (name, importer) => (name === 'uuid' && importer
 
 const bundle = async (mutation) => {
   const { build } = await import('rolldown');
+  const { plugins } = (await import('../app/test/forNode.config.mjs')).default;
   const file = path.join(ROOT, `build/node/histories-${process.pid}.cjs`);
   writeDigests();
   await build({
@@ -43,7 +44,7 @@ const bundle = async (mutation) => {
     external: LEFT_TO_NODE,
     resolve: { alias: mapValues(STAND_INS, (standIn) => path.join(ROOT, standIn)) },
     transform: { define: { requestIdleCallback: 'setImmediate' } },
-    plugins: [seedingIds, mutating(CHEAP_KEYS), mutation && mutating(mutation)],
+    plugins: [seedingIds, mutating(CHEAP_KEYS), mutation && mutating(mutation), ...plugins],
     output: { file, format: 'cjs', codeSplitting: false },
   });
   process.on('exit', () => fs.rmSync(file));

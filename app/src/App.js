@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { Provider as AtomProvider } from 'jotai';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -18,6 +18,7 @@ import { useHeaderMirror } from './state/background/useHeaderMirror';
 import { useOutgoingCleanup } from './state/background/useOutgoingCleanup';
 import { useSyncSchedule } from './state/background/useSyncSchedule';
 import { useTransfers } from './state/background/useTransfers';
+import { useLanguage } from './state/core/language';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
 import { DownloadProvider } from './state/download';
@@ -35,11 +36,30 @@ const BackgroundWork = () => {
   return null;
 };
 
+/** The React Compiler keeps each text for a component's life, so another language draws all anew, on the same screen. */
+const Screens = ({ language, theme }) => {
+  'use no memo';
+  const place = useRef();
+  return (
+    <NavigationContainer
+      key={language}
+      initialState={place.current}
+      onStateChange={(state) => (place.current = state)}
+      theme={theme}
+      documentTitle={NO_DOCUMENT_TITLE}>
+      <AppRoutes />
+      <BackgroundWork />
+    </NavigationContainer>
+  );
+};
+
 const Planner = () => {
   const isDark = useColorScheme() === 'dark';
   const { textScale } = useLocale();
   const theme = useMemo(() => createTheme(isDark, textScale), [isDark, textScale]);
   const launch = useLaunch();
+  const language = useLanguage();
+  if (!language) return null;
   return (
     <ThemeProvider theme={theme}>
       <PaperProvider theme={theme.paper}>
@@ -50,10 +70,7 @@ const Planner = () => {
           {launch.ready && (
             <ScreenGuard>
               <DownloadProvider>
-                <NavigationContainer theme={theme.navigation} documentTitle={NO_DOCUMENT_TITLE}>
-                  <AppRoutes />
-                  <BackgroundWork />
-                </NavigationContainer>
+                <Screens language={language} theme={theme.navigation} />
               </DownloadProvider>
             </ScreenGuard>
           )}

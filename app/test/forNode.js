@@ -13,7 +13,7 @@ const bundleForNode = (entry) => {
   writeDigests();
   const file = path.join(ROOT, 'build/node', `${path.relative(ROOT, entry).replace(/\W/g, '-')}.cjs`);
   const options = ['--platform', 'node', '--format', 'cjs', '--no-codeSplitting', '--external', LEFT_TO_NODE.join(), '--file', file];
-  options.push('--transform.define', 'requestIdleCallback:setImmediate');
+  options.push('--config', path.join(__dirname, 'forNode.config.mjs'), '--transform.define', 'requestIdleCallback:setImmediate');
   execFileSync(path.join(ROOT, 'node_modules/.bin/rolldown'), [entry, ...options], { cwd: ROOT, stdio: 'pipe' });
   return file;
 };

@@ -1,2 +1,4 @@
+import './english';
+
 // A phone has this, and Node does not.
 global.requestIdleCallback = (callback) => setImmediate(callback);

@@ -11,6 +11,7 @@ for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayN
 for (const name of ['TextDecoder', 'structuredClone']) delete global[name];
 delete Array.prototype.toSorted;
 delete Intl.NumberFormat.prototype.formatToParts;
+require('intl-pluralrules');
 
 // On iOS, Hermes hands the `calendar` option to the system under a name that it does not know. Only the tag can choose one.
 Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, { construct: (Format, [tag, options]) => new Format(tag, { ...options, calendar: undefined }) });

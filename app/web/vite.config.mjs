@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { transform } from 'oxc-transform-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { expandMacros } from '../macros.mjs';
 
 // Required, as Vite would bundle an import into this file, where it could not find the project.
 const { watchDigests, writeDigests } = createRequire(import.meta.url)('../../scripts/helpers/digests');
@@ -55,7 +56,7 @@ const offline = VitePWA({
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  plugins: [digests, compileOurFiles, react(), offline],
+  plugins: [digests, expandMacros(), compileOurFiles, react(), offline],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

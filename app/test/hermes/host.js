@@ -82,6 +82,8 @@ const runOne = async (work, input) => {
 const failure = (error) => ({ error: String(error.stack ?? error).slice(0, 2000) });
 
 export const runAll = async (modules, input) => {
+  await import('intl-pluralrules');
+  await import('../english');
   const outcomes = {};
   for (const [file, load] of Object.entries(modules)) {
     outcomes[file] = {};

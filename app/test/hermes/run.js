@@ -32,11 +32,12 @@ const standInFor = (id, importer) => (STAND_INS[id] === importer ? null : STAND_
 /** One script, with the packages' entry points that Metro would choose. */
 const bundle = async (source) => {
   writeDigests();
+  const { expandMacros } = await import('../../macros.mjs');
   const { output } = await build({
     input: 'entry',
     write: false,
     logLevel: 'silent',
-    plugins: [{ name: 'entry', resolveId: standInFor, load: (id) => (id === 'entry' ? source : null) }],
+    plugins: [expandMacros(), { name: 'entry', resolveId: standInFor, load: (id) => (id === 'entry' ? source : null) }],
     resolve: {
       aliasFields: [['react-native'], ['browser']],
       conditionNames: ['react-native', 'import', 'require', 'default'],

@@ -2,6 +2,7 @@ import { getCountry, getCurrencies, getLocales, getNumberFormatSettings, getTime
 
 export const readLocale = () => ({
   tag: getLocales()[0].languageTag,
+  tags: getLocales().map(({ languageTag }) => languageTag),
   region: getCountry(),
   hour12: !uses24HourClock(),
   timeZone: getTimeZone(),

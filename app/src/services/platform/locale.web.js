@@ -7,6 +7,7 @@ export const readLocale = () => {
   const { hour12, timeZone } = new Intl.DateTimeFormat(tag, { hour: 'numeric' }).resolvedOptions();
   return {
     tag,
+    tags: navigator.languages,
     region: new Intl.Locale(tag).maximize().region,
     hour12,
     timeZone,

@@ -1,3 +1,4 @@
+import { speakLanguage } from '../platform/language';
 import { readSetting, writeSetting } from '../platform/settings';
 import { connect } from './connection';
 
@@ -13,6 +14,7 @@ const open = async (onReadable) => {
     connect(`planner-${await storeNumber()}.sqlite`),
     import('./openPlanner'),
     import('../cloud/deviceName'),
+    speakLanguage(),
   ]);
   return openPlanner(connection, { deviceLabel: deviceLabel(), onReadable, onProgress: (progress) => onProgress?.(progress) });
 };

@@ -3,8 +3,10 @@ import { atomWithLazy } from 'jotai/utils';
 import isEqual from 'lodash/isEqual';
 import { getWeekStartByRegion } from 'weekstart';
 import { createFormats } from '../../rules/words/formats';
+import { currentLanguage, tagIn } from '../../rules/words/languages';
 import { onForeground } from '../../services/platform/foreground';
 import { readLocale } from '../../services/platform/locale';
+import { languageAtom } from './language';
 import { useAtomNow } from './useAtomNow';
 
 const currentLocale = () => {
@@ -19,7 +21,10 @@ localeAtom.onMount = (set) =>
     set((known) => (isEqual(known, locale) ? known : locale));
   });
 
-const formatsAtom = atom((get) => createFormats(get(localeAtom)));
+const formatsAtom = atom((get) => {
+  const locale = get(localeAtom);
+  return createFormats({ ...locale, tag: tagIn(get(languageAtom) ?? currentLanguage(), locale) });
+});
 
 /** { tag, region, hour12, timeZone, decimalSeparator, currency, firstWeekday, textScale } */
 export const useLocale = () => useAtomNow(localeAtom);
