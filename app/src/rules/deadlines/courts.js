@@ -8,7 +8,7 @@ import { openCourt } from '../counting/court.js';
 import { toDay } from '../counting/days.js';
 import { METHODS } from '../counting/methods/index.js';
 import { KINDS } from '../counting/ownPeriod.js';
-import { WEEKDAYS } from '../entities/preferences';
+import { weekdayNames } from '../entities/preferences';
 
 const PLAIN = { method: 'plain' };
 
@@ -104,7 +104,7 @@ export const closedOn = (date, { method, calendar }) => {
 };
 
 /** "Good Friday", "a Sunday" or "a closed day", from what `closedOn` gives. */
-export const describeClosed = (date, { name, weekend }) => name ?? (weekend ? `a ${WEEKDAYS[weekdayOf(date)]}` : 'a closed day');
+export const describeClosed = (date, { name, weekend }) => name ?? (weekend ? `a ${weekdayNames()[weekdayOf(date)]}` : 'a closed day');
 
 /** [before, after]: the nearest days on which the court is open. */
 export const openDaysAround = (date, court) =>

@@ -1,10 +1,11 @@
+import { plural, t } from '@lingui/core/macro';
 import union from 'lodash/union';
 import { z } from 'zod';
 import { partyKeys } from '../words/parties';
 import { numberPartsOf, tailsOf } from '../words/searchTerms';
 import { fold, squash, wordsOf } from '../words/text';
 import { date, optional, requiredText, text } from './fields';
-import { COURT_RULE_FIELDS, COURT_RULE_GROUP, COURT_RULE_WORDS } from './parts/courtRules';
+import { COURT_RULE_FIELDS, COURT_RULE_GROUP, courtRuleWords } from './parts/courtRules';
 import { phrasesOf } from './parts/phrases';
 import { reviewLookups } from './parts/reviewOn';
 
@@ -18,8 +19,10 @@ const numberOrder = ({ number, title }) =>
 
 export default {
   label: 'case',
+  name: () => t`Case`,
+  counted: (count) => plural(count, { one: '# case', other: '# cases' }),
   fields: {
-    title: requiredText('Enter a title.'),
+    title: requiredText(() => t`Enter a title.`),
     number: text(100),
     // The practice's own file number, where `number` is the court's.
     reference: text(100),
@@ -38,15 +41,15 @@ export default {
   },
   groups: { status: ['status', 'archivedAt'], ...COURT_RULE_GROUP },
   quiet: ['archivedAt', 'snoozedUntil'],
-  words: {
-    number: 'Case number',
-    reference: 'Our reference',
+  words: () => ({
+    number: t`Case number`,
+    reference: t`Our reference`,
     clientContactId: {
-      label: 'Client’s contact',
-      write: ({ clientContactId }, { related }) => related[clientContactId]?.name ?? 'One that is deleted',
+      label: t`Client’s contact`,
+      write: ({ clientContactId }, { related }) => related[clientContactId]?.name ?? t`One that is deleted`,
     },
-    ...COURT_RULE_WORDS,
-  },
+    ...courtRuleWords(),
+  }),
   title: (record) => record.title,
   status: (record) => record.status,
   sortKey: (record) => fold(record.title),

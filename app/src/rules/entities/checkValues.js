@@ -6,7 +6,8 @@ import { describeEntity } from './index';
 
 // Most of a record's fields are empty, and an import checks thousands of records. A list is made afresh for each.
 const whenAbsent = memoize((rule) => rule.safeParse(undefined));
-const parse = (rule, value) => (value === undefined && !isObject(whenAbsent(rule).data) ? whenAbsent(rule) : rule.safeParse(value));
+const isReusable = ({ success, data }) => success && !isObject(data);
+const parse = (rule, value) => (value === undefined && isReusable(whenAbsent(rule)) ? whenAbsent(rule) : rule.safeParse(value));
 
 /** Cleaned values, or a Refusal for the first that breaks its rule. With `partial`, only the values given are checked. */
 export const checkValues = (entity, values, { partial = false } = {}) => {

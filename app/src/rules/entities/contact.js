@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { partyKeys } from '../words/parties';
 import { fold } from '../words/text';
 import { email, ids, requiredText, text } from './fields';
@@ -5,9 +6,11 @@ import { phrasesOf } from './parts/phrases';
 
 export default {
   label: 'contact',
-  fields: { name: requiredText('Enter a name.'), role: text(), phone: text(50), email, address: text(500), caseIds: ids },
+  name: () => t`Contact`,
+  counted: (count) => plural(count, { one: '# contact', other: '# contacts' }),
+  fields: { name: requiredText(() => t`Enter a name.`), role: text(), phone: text(50), email, address: text(500), caseIds: ids },
   sets: ['caseIds'],
-  words: { caseIds: 'Linked case' },
+  words: () => ({ caseIds: t`Linked case` }),
   title: (record) => record.name,
   status: () => 'listed',
   sortKey: (record) => fold(record.name),

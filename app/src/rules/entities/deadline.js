@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import min from 'lodash/min';
 import { z } from 'zod';
 import { addDays, momentKey } from '../calendar/dates';
@@ -11,7 +12,7 @@ const earliestMoment = (record) => min([momentKey(record), ...(record.conflicts?
 export const dueDateOf = (record) => earliestMoment(record).slice(0, 10);
 
 // It runs from `start`, or from the hearing or deadline `fromId`. A named period may ask for more dates.
-const count = z.object({
+const countRule = z.object({
   from: z.enum(['date', 'hearing', 'deadline']),
   start: date.optional(),
   fromId: z.uuid().optional(),
@@ -38,15 +39,19 @@ export const isTied = (record) => !record.done && Boolean(record.count);
 const writeCount = (values, { formats, related }) => {
   const { from, fromId, start, ...period } = values.count;
   if (from === 'date') return describeWithService(period, formats.date(start));
-  return describeWithService(period, related[fromId]?.date ? `the ${from} of ${formats.moment(related[fromId])}` : `a deleted ${from}`);
+  if (!related[fromId]?.date) return describeWithService(period, from === 'hearing' ? t`a deleted hearing` : t`a deleted deadline`);
+  const when = formats.moment(related[fromId]);
+  return describeWithService(period, from === 'hearing' ? t`the hearing of ${when}` : t`the deadline of ${when}`);
 };
 
 export default {
   label: 'deadline',
+  name: () => t`Deadline`,
+  counted: (count) => plural(count, { one: '# deadline', other: '# deadlines' }),
   fields: {
     date,
     time: optional(time),
-    description: requiredText('Enter a description.', LIMITS.paragraph),
+    description: requiredText(() => t`Enter a description.`, LIMITS.paragraph),
     reminderOffsetMin: reminderOffset,
     done: flag,
     critical: flag,
@@ -55,7 +60,7 @@ export default {
     // The lead of its advance date, and the due date for which that was ticked: see deadlines/ticklers.js.
     advanceDays,
     advanceDoneFor: optional(date),
-    count: optional(count),
+    count: optional(countRule),
     working: optional(working),
     // Snoozed while out of step, and over which fault: see `faultOf`.
     snoozedUntil: optional(date),
@@ -74,5 +79,5 @@ export default {
     ['advance', record.advanceDays && !record.done && addDays(dueDateOf(record), -record.advanceDays)],
     ['critical', record.critical && !record.done && dueDateOf(record)],
   ],
-  words: { advanceDays: 'Days in advance', counting: { label: 'Count', write: writeCount } },
+  words: () => ({ advanceDays: t`Days in advance`, counting: { label: t`Count`, write: writeCount } }),
 };

@@ -1,11 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
+import { quoted } from '../words/phrases';
 import { fold } from '../words/text';
 import { flag, LIMITS, requiredText, text } from './fields';
 
 export const MOST_LINES = 50;
 
-export const lineDescription = requiredText('Enter a description.', LIMITS.paragraph);
+export const lineDescription = requiredText(() => t`Enter a description.`, LIMITS.paragraph);
 
 // A line counts from the day that the set is applied to, from the line whose `key` is its `fromKey`, or from a `trigger` of its own.
 const line = z.object({
@@ -19,19 +21,21 @@ const line = z.object({
 
 export const describeLine = (each, lines) => {
   const from = lines.find(({ key }) => key === each.fromKey)?.description ?? each.trigger;
-  return describeWithService(each, from ? `“${from}”` : 'the start');
+  return describeWithService(each, from ? quoted(from) : t`the start`);
 };
 
 export default {
   label: 'deadline set',
+  name: () => t`Deadline set`,
+  counted: (count) => plural(count, { one: '# deadline set', other: '# deadline sets' }),
   fields: {
-    name: requiredText('Enter a name.'),
+    name: requiredText(() => t`Enter a name.`),
     // What its start is, such as "Trial".
     trigger: text(),
-    lines: z.array(line).min(1, 'Add at least one deadline.').max(MOST_LINES, `A set holds up to ${MOST_LINES} deadlines.`),
+    lines: z.array(line).min(1, { error: () => t`Add at least one deadline.` }).max(MOST_LINES, { error: () => t`A set holds up to ${MOST_LINES} deadlines.` }),
   },
   title: (record) => record.name,
   status: () => 'kept',
   sortKey: (record) => fold(record.name),
-  words: { lines: { label: 'Deadlines', write: ({ lines }) => lines.map((each) => `${each.description}: ${describeLine(each, lines)}`).join('\n') } },
+  words: () => ({ lines: { label: t`Deadlines`, write: ({ lines }) => lines.map((each) => `${each.description}: ${describeLine(each, lines)}`).join('\n') } }),
 };

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { email, optional, text } from './fields';
 
@@ -9,12 +10,14 @@ export const LOGO_SIZE = { width: 360, height: 160 };
 
 const logo = z
   .string()
-  .max(200000, { error: 'This picture is too large for a logo. Choose a smaller PNG or JPEG.', abort: true })
-  .regex(/^data:image\/(png|jpeg|gif|webp);base64,[A-Za-z0-9+/=]+$/, 'Choose a PNG or JPEG picture.');
+  .max(200000, { error: () => t`This picture is too large for a logo. Choose a smaller PNG or JPEG.`, abort: true })
+  .regex(/^data:image\/(png|jpeg|gif|webp);base64,[A-Za-z0-9+/=]+$/, { error: () => t`Choose a PNG or JPEG picture.` });
 
 export default {
   label: 'header',
+  name: () => t`Header`,
+  counted: (count) => plural(count, { one: '# header', other: '# headers' }),
   fields: { name: text(), title: text(), practiceName: text(), practiceAddress: text(500), phone: text(50), email, logo: optional(logo) },
-  words: { logo: { write: () => 'This logo', picture: true } },
-  title: () => 'Planner header',
+  words: () => ({ logo: { write: () => t`This logo`, picture: true } }),
+  title: () => t`Planner header`,
 };

@@ -8,6 +8,7 @@
 //   dispute                     while devices tell different stories of it: their `endings`, its own `sittings` in them, whether
 //                               it `isAtStake` (missing from one), and whether they leave nothing else to ask (`isAllAsked`)
 //   conflicts.fate              those stories, on the hearing at which they part
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
 import { isUndated, SAID_IN } from '../hearings';
@@ -22,6 +23,8 @@ const mark = optional(z.boolean());
 
 export default {
   label: 'hearing',
+  name: () => t`Hearing`,
+  counted: (count) => plural(count, { one: '# hearing', other: '# hearings' }),
   fields: {
     date,
     time: optional(time),
@@ -53,15 +56,15 @@ export default {
   groups: { startsAt: ['date', 'time'] },
   dateField: 'startsAt',
   quiet: ['snoozedUntil', 'wasUndated', 'previousId', 'afterId', 'relisted', 'notInherited', 'listedUntil'],
-  words: {
-    lastDate: 'Last day',
-    room: 'Court room',
-    coveredById: { label: 'Covered by', write: ({ coveredById }, { related }) => related[coveredById]?.name ?? 'One that is deleted' },
+  words: () => ({
+    lastDate: t`Last day`,
+    room: t`Court room`,
+    coveredById: { label: t`Covered by`, write: ({ coveredById }, { related }) => related[coveredById]?.name ?? t`One that is deleted` },
     outcome: { isProse: true },
-    postponeReason: { label: 'Reason for postponing', isProse: true },
-    cancelReason: { label: 'Reason for cancelling', isProse: true },
-  },
-  title: (record) => record.purpose ?? 'Hearing',
+    postponeReason: { label: t`Reason for postponing`, isProse: true },
+    cancelReason: { label: t`Reason for cancelling`, isProse: true },
+  }),
+  title: (record) => record.purpose ?? t`Hearing`,
   status: (record) => (isUndated(record) ? 'undated' : record.state),
   sortKey: momentKey,
   searchText: (record) => [record.purpose, record.outcome, record.postponeReason, record.cancelReason, record.room, record.listNumber].join(' '),

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import attachment from './attachment';
 import legalCase from './case';
@@ -25,8 +26,10 @@ const complete = (description) => {
   const { fields = {}, groups = {}, sets = [] } = description;
   const combined = [...Object.values(groups).flat(), ...sets];
   return {
-    /** What the user calls it. */
     label: 'record',
+    /** What the user calls one, and a number of them. */
+    name: () => t`Record`,
+    counted: (count) => plural(count, { one: '# record', other: '# records' }),
     /** The rule of each value; `schema` is all of them together. */
     fields,
     schema: z.object(fields),
@@ -38,7 +41,7 @@ const complete = (description) => {
     /** Bookkeeping values, on which devices may differ without a conflict. */
     quiet: [],
     /** For Needs review, each document field's label, or { label, write, isProse, picture }: see words/fieldWords.js. */
-    words: {},
+    words: () => ({}),
     /** The record's name for its parent's id. */
     parentKey: 'caseId',
     /** Whether it may still be changed once its case is archived. */

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { describePayment, PAYMENT, readPayment, unpaidOf } from '../money/fees';
 import { formatMoney } from '../money/money';
@@ -28,12 +29,19 @@ export const moneyTalliesOf = (entry, scope) => {
   ];
 };
 
+const writeAmount = (entry, { localeTag }) => {
+  const amount = formatMoney(entry.amountMinor, entry.currency, localeTag);
+  return entry.type === 'income' ? t`${amount} income` : t`${amount} expense`;
+};
+
 export default {
   label: 'ledger entry',
+  name: () => t`Ledger entry`,
+  counted: (count) => plural(count, { one: '# ledger entry', other: '# ledger entries' }),
   fields: {
     date,
     type: z.enum(['income', 'expense']),
-    amountMinor: z.int('Enter an amount.').min(1, 'Enter an amount above zero.').max(MOST_MINOR_UNITS, 'This amount is too large for one entry.'),
+    amountMinor: z.int({ error: () => t`Enter an amount.` }).min(1, { error: () => t`Enter an amount above zero.` }).max(MOST_MINOR_UNITS, { error: () => t`This amount is too large for one entry.` }),
     currency,
     category: text(),
     description: text(LIMITS.paragraph),
@@ -44,16 +52,16 @@ export default {
   },
   sets: ['payments'],
   groups: { amount: ['amountMinor', 'currency', 'type'] },
-  words: {
-    amount: { write: ({ amountMinor, currency: code, type }, { localeTag }) => `${formatMoney(amountMinor, code, localeTag)} ${type}` },
+  words: () => ({
+    amount: { write: writeAmount },
     payments: {
       writeMember: (key, { record, formats, localeTag }) =>
         describePayment(readPayment(key), record, { formats, money: (...amount) => formatMoney(...amount, localeTag) }),
     },
-    offStatement: 'Kept off the statement',
-  },
+    offStatement: t`Kept off the statement`,
+  }),
   openWhenArchived: true,
-  title: (record) => record.description ?? record.category ?? 'Ledger entry',
+  title: (record) => record.description ?? record.category ?? t`Ledger entry`,
   status: (record) => (unpaidOf(record) ? 'unpaid' : null),
   sortKey: (record) => record.date,
   tallies: (record) => [...moneyTalliesOf(record, record.caseId), ...phrasesOf(record, 'category')],

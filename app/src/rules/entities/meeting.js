@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { momentKey } from '../calendar/dates';
 import { date, duration, ids, optional, reminderOffset, text, time } from './fields';
@@ -8,6 +9,8 @@ const person = z.object({ id: z.uuid(), name: z.string(), email: z.string() });
 
 export default {
   label: 'meeting',
+  name: () => t`Meeting`,
+  counted: (count) => plural(count, { one: '# meeting', other: '# meetings' }),
   fields: {
     subject: text(),
     date,
@@ -27,8 +30,8 @@ export default {
   sets: ['attendeeIds'],
   dateField: 'startsAt',
   quiet: ['invitationSequence', 'invitedTo', 'invited', ...SERIES_VALUES],
-  words: { attendeeIds: 'Attendee' },
-  title: (record) => record.subject ?? 'Meeting',
+  words: () => ({ attendeeIds: t`Attendee` }),
+  title: (record) => record.subject ?? t`Meeting`,
   status: (record) => record.state,
   sortKey: momentKey,
   searchText: (record) => [record.subject, record.place].join(' '),

@@ -1,17 +1,20 @@
+import { plural, t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import { z } from 'zod';
 import { flag, LIMITS, requiredText } from './fields';
 
 export default {
   label: 'note',
+  name: () => t`Note`,
+  counted: (count) => plural(count, { one: '# note', other: '# notes' }),
   fields: {
     parentType: z.enum(['case', 'hearing', 'meeting', 'deadline', 'personalEntry', 'contact']),
-    text: requiredText('Write the note first.', LIMITS.note),
+    text: requiredText(() => t`Write the note first.`, LIMITS.note),
     offSheet: flag,
     isMinutes: flag,
   },
   quiet: ['parentType'],
-  words: { offSheet: 'Kept off the daily sheet', isMinutes: 'Minutes of the meeting' },
+  words: () => ({ offSheet: t`Kept off the daily sheet`, isMinutes: t`Minutes of the meeting` }),
   parentKey: 'parentId',
   openWhenArchived: true,
   title: (record) => truncate(record.text.split('\n', 1)[0], { length: 80, omission: '…' }),

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import { addMonths, momentKey } from '../calendar/dates';
@@ -22,6 +23,8 @@ const monthsAway = (entry) => (entry.away && entry.state === 'scheduled' ? uniq(
 
 export default {
   label: 'personal entry',
+  name: () => t`Personal entry`,
+  counted: (count) => plural(count, { one: '# personal entry', other: '# personal entries' }),
   fields: {
     title: text(),
     date,
@@ -40,8 +43,8 @@ export default {
   groups: { startsAt: ['date', 'time', 'lastDate'], ...seriesGroup },
   dateField: 'startsAt',
   quiet: SERIES_VALUES,
-  words: { shared: { label: 'Private', write: ({ shared }) => (shared ? 'No' : 'Yes') } },
-  title: (record) => record.title ?? (record.away ? 'Away' : 'Personal entry'),
+  words: () => ({ shared: { label: t`Private`, write: ({ shared }) => (shared ? t`No` : t`Yes`) } }),
+  title: (record) => record.title ?? (record.away ? t`Away` : t`Personal entry`),
   status: (record) => record.state,
   sortKey: momentKey,
   searchText: (record) => [record.title, record.place, record.details].join(' '),

@@ -1,4 +1,5 @@
 // What an item is once it has become another kind.
+import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { z } from 'zod';
 import { USUAL_REMINDER_MIN } from '../deadlines';
@@ -15,7 +16,7 @@ export const ANCHOR_KINDS = ['hearing', 'deadline'];
 
 const formOf = (entity, ...names) => {
   const { fields } = describeEntity(entity);
-  const title = entity === 'personalEntry' ? requiredText('Enter a title.') : fields[titleFieldOf(entity)];
+  const title = entity === 'personalEntry' ? requiredText(() => t`Enter a title.`) : fields[titleFieldOf(entity)];
   return z.object({ entity: z.literal(entity), caseId: z.uuid('Choose a case.'), title, ...pick(fields, names) });
 };
 

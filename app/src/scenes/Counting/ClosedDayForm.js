@@ -8,12 +8,12 @@ import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import Notice from '../../components/Notice';
 import DeleteButton from '../../components/records/DeleteButton';
-import { CLOSED_DAY_KINDS } from '../../rules/entities/closedDay';
+import { closedDayKinds } from '../../rules/entities/closedDay';
 import { saveClosedDay, useCasesWithOwnRules } from '../../state/closedDays';
 import { useReviewAfter, useReviewOnceDeleted } from '../../state/ties';
 import CourtRuleFields from './CourtRuleFields';
 
-const KINDS = Object.entries(CLOSED_DAY_KINDS).map(([value, label]) => ({ value, label }));
+const kinds = () => Object.entries(closedDayKinds()).map(([value, label]) => ({ value, label }));
 
 const HINTS = {
   holiday: 'It counts as a public holiday does, such as a town’s own or one declared for this year.',
@@ -21,7 +21,7 @@ const HINTS = {
   open: 'It is an ordinary court day, whatever the holidays say.',
 };
 
-const KindField = () => <ChoiceField name="kind" label="What kind of day" options={KINDS} hint={HINTS[useWatch({ name: 'kind' })]} />;
+const KindField = () => <ChoiceField name="kind" label="What kind of day" options={kinds()} hint={HINTS[useWatch({ name: 'kind' })]} />;
 
 const MOST_NAMED = 3;
 

@@ -13,7 +13,7 @@ import ItemFlags from '../../components/records/ItemFlags';
 import Text from '../../components/Text';
 import { FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
-import { CLOSED_DAY_KINDS } from '../../rules/entities/closedDay';
+import { closedDayKinds } from '../../rules/entities/closedDay';
 import { nameOfMethod } from '../../rules/entities/parts/courtRules';
 import { joinParts } from '../../rules/words/text';
 import { useRegionName, useYear } from '../../state/closedDays';
@@ -46,7 +46,7 @@ const OwnRow = ({ day }) => {
     <Row
       lead={<DateBlock date={day.date} struck={day.kind === 'open'} />}
       title={describeEntity('closedDay').title(day)}
-      subtitle={joinParts('Your own', day.name && CLOSED_DAY_KINDS[day.kind])}
+      subtitle={joinParts('Your own', day.name && closedDayKinds()[day.kind])}
       detail={joinParts(day.lastDate && `Until ${formats.date(day.lastDate)}`, court)}
       opens={day.id}
       onPress={() => go.open('ClosedDayForm', { id: day.id })}>

@@ -10,7 +10,7 @@ import { weekendFault, weekendOf } from '../../rules/counting/court.js';
 import { METHODS } from '../../rules/counting/methods/index.js';
 import { addFault } from '../../rules/deadlines/form';
 import { describeEntity } from '../../rules/entities';
-import { PREFERENCES_ID, WEEKDAYS } from '../../rules/entities/preferences';
+import { PREFERENCES_ID, weekdayNames } from '../../rules/entities/preferences';
 import { saveCourtPreferences } from '../../state/closedDays';
 import { useShownRecord } from '../../state/core/records';
 import { useReviewAfter } from '../../state/ties';
@@ -36,8 +36,8 @@ const WorkingWeek = () => {
           <Chip
             key={day}
             role="checkbox"
-            label={WEEKDAYS[day].slice(0, 3)}
-            aria-label={WEEKDAYS[day]}
+            label={weekdayNames()[day].slice(0, 3)}
+            aria-label={weekdayNames()[day]}
             checked={!weekend.includes(day)}
             repeats
             onPress={() => field.onChange(xor(weekend, [day]).sort())}

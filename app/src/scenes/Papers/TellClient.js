@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import ChoiceField from '../../components/form/ChoiceField';
 import FormScreen from '../../components/form/FormScreen';
@@ -21,7 +22,7 @@ const WAYS = [
 ];
 
 const schema = z.object({
-  text: requiredText('Write the message first.', LIMITS.paragraph),
+  text: requiredText(() => t`Write the message first.`, LIMITS.paragraph),
   way: z.enum(WAYS.map(({ value }) => value)),
   clientContactId: describeEntity('case').fields.clientContactId,
 });

@@ -18,6 +18,7 @@ import DeviceSettings from '../Device/DeviceSettings';
 import HeaderSettings from '../Header/HeaderSettings';
 import { UndoImportSettings } from '../Import/UndoImport';
 import LockSettings from '../Lock/LockSettings';
+import LanguageSettings from './LanguageSettings';
 
 const Link = ({ route, ...row }) => {
   const go = useGo();
@@ -44,6 +45,7 @@ const Settings = () => (
   <Screen title="Settings" actions={<SyncDot />}>
     <Section label="Practice">
       <HeaderSettings />
+      <LanguageSettings />
       <CurrencySettings />
       <Link icon="delete-restore" title="Recently deleted" route="RecentlyDeleted" />
       <Link icon="history" title="Changes" route="Changes" />

@@ -1,4 +1,5 @@
 // Which rules count time, and whose holidays. The preferences hold the usual ones, and a case or a closed day may name others.
+import { t } from '@lingui/core/macro';
 import { METHODS } from '../../counting/methods/index.js';
 import { joinParts } from '../../words/text';
 import { text } from '../fields';
@@ -9,6 +10,6 @@ export const COURT_RULE_GROUP = { courtRules: Object.keys(COURT_RULE_FIELDS) };
 
 export const nameOfMethod = (id) => METHODS[id]?.name ?? id;
 
-export const COURT_RULE_WORDS = {
-  courtRules: { label: 'Counting rules', write: ({ countingMethod, countingRegion }) => joinParts(nameOfMethod(countingMethod), countingRegion) },
-};
+export const courtRuleWords = () => ({
+  courtRules: { label: t`Counting rules`, write: ({ countingMethod, countingRegion }) => joinParts(nameOfMethod(countingMethod), countingRegion) },
+});

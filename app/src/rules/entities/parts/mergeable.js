@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { optional } from '../fields';
 
@@ -12,13 +13,13 @@ export const mergeable = ({ fields, groups, quiet = [], words, status = () => nu
   fields: { ...fields, mergedInto: optional(z.uuid()), mergeSaw: optional(z.record(z.string(), z.int())) },
   groups: { ...groups, merge: ['mergedInto', 'mergeSaw'] },
   quiet: [...quiet, 'mergeSaw'],
-  words: {
-    ...words,
+  words: () => ({
+    ...words(),
     merge: {
-      label: 'Merged into',
-      write: ({ mergedInto }, { related }) => (related[mergedInto] ? description.title(related[mergedInto]) : 'One that is deleted'),
+      label: t`Merged into`,
+      write: ({ mergedInto }, { related }) => (related[mergedInto] ? description.title(related[mergedInto]) : t`One that is deleted`),
     },
-  },
+  }),
   status: unlessMerged(status, null),
   searchText: unlessMerged(searchText, ''),
   lookups: unlessMerged(lookups, []),

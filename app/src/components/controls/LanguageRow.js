@@ -1,0 +1,29 @@
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { LANGUAGES } from '../../rules/words/languages';
+import Popup from '../layout/Popup';
+import Row from '../layout/Row';
+import Choices from './Choices';
+
+/** Shows a language, and opens the list of all to change it. With `unchosen`, that is the label of one more choice, null. */
+const LanguageRow = ({ value, unchosen, onChange }) => {
+  const [choosing, setChoosing] = useState(false);
+  const languages = Object.entries(LANGUAGES).map(([language, { name }]) => ({ value: language, label: name }));
+  const options = unchosen ? [{ value: null, label: unchosen }, ...languages] : languages;
+  const choose = (language) => {
+    setChoosing(false);
+    return onChange(language);
+  };
+  return (
+    <>
+      <Row icon="translate" title={t`Language`} detail={options.find((option) => option.value === value)?.label} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <Popup title={t`Language`} onClose={() => setChoosing(false)}>
+          <Choices name={t`Language`} options={options} value={value} onChange={choose} />
+        </Popup>
+      )}
+    </>
+  );
+};
+
+export default LanguageRow;
