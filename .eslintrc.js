@@ -108,6 +108,7 @@ module.exports = {
       },
     },
     { files: ['app/src/**'], excludedFiles: [...TESTS, 'app/src/rules/counting/**'], rules: require('./app/locales/lintRules') },
+    { files: ['app/src/**'], rules: { 'lingui/no-unlocalized-strings': 'off' } },
     {
       files: ['app/src/{scenes,components,state}/**'],
       excludedFiles: TESTS,

@@ -2,10 +2,12 @@ const { compileMessageOrThrow } = require('@lingui/message-utils/compileMessage'
 
 // A compiled message is a list of texts and [name, type, branches]. A language has its own plural forms, but the source's choices.
 const placeholdersIn = (parts) =>
-  parts.filter(Array.isArray).flatMap(([name, type, branches = {}]) => [
-    type === 'select' ? `${name}(${Object.keys(branches).sort()})` : name,
-    ...Object.values(branches).filter(Array.isArray).flatMap(placeholdersIn),
-  ]);
+  parts
+    .filter(Array.isArray)
+    .flatMap(([name, type, branches = {}]) => [
+      type === 'select' ? `${name}(${Object.keys(branches).sort()})` : name,
+      ...Object.values(branches).filter(Array.isArray).flatMap(placeholdersIn),
+    ]);
 
 const placeholdersOf = (message) => [...new Set(placeholdersIn(compileMessageOrThrow(message)))].sort().join();
 

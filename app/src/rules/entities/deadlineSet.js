@@ -32,10 +32,15 @@ export default {
     name: requiredText(() => t`Enter a name.`),
     // What its start is, such as "Trial".
     trigger: text(),
-    lines: z.array(line).min(1, { error: () => t`Add at least one deadline.` }).max(MOST_LINES, { error: () => t`A set holds up to ${MOST_LINES} deadlines.` }),
+    lines: z
+      .array(line)
+      .min(1, { error: () => t`Add at least one deadline.` })
+      .max(MOST_LINES, { error: () => t`A set holds up to ${MOST_LINES} deadlines.` }),
   },
   title: (record) => record.name,
   status: () => 'kept',
   sortKey: (record) => fold(record.name),
-  words: () => ({ lines: { label: t`Deadlines`, write: ({ lines }) => lines.map((each) => `${each.description}: ${describeLine(each, lines)}`).join('\n') } }),
+  words: () => ({
+    lines: { label: t`Deadlines`, write: ({ lines }) => lines.map((each) => `${each.description}: ${describeLine(each, lines)}`).join('\n') },
+  }),
 };

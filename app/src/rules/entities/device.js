@@ -8,4 +8,8 @@ export const deviceRecordId = (editor) => `device-${deviceOf(editor)}`;
 export default {
   label: 'device',
   name: () => t`Device`,
-  counted: (count) => plural(count, { one: '# device', other: '# devices' }), fields: { name: text() }, quiet: ['name'], title: (record) => record.name };
+  counted: (count) => plural(count, { one: '# device', other: '# devices' }),
+  fields: { name: text() },
+  quiet: ['name'],
+  title: (record) => record.name,
+};

@@ -18,9 +18,9 @@ export const text = (max = LIMITS.line) => optional(z.string().trim().max(max, t
 
 export const requiredText = (error, max = LIMITS.line) => z.string({ error }).trim().min(1, { error }).max(max, tooLong);
 
-export const date = z.iso
-  .date({ error: () => t`Choose a date.`, abort: true })
-  .refine((value) => value >= FIRST_DATE && value <= LAST_DATE, { error: () => t`Choose a year from ${{ first: FIRST_DATE.slice(0, 4) }} to ${{ last: LAST_DATE.slice(0, 4) }}.` });
+export const date = z.iso.date({ error: () => t`Choose a date.`, abort: true }).refine((value) => value >= FIRST_DATE && value <= LAST_DATE, {
+  error: () => t`Choose a year from ${{ first: FIRST_DATE.slice(0, 4) }} to ${{ last: LAST_DATE.slice(0, 4) }}.`,
+});
 
 export const time = z.iso.time({ precision: -1, error: () => t`Choose a time.` });
 

@@ -41,7 +41,10 @@ export default {
   fields: {
     date,
     type: z.enum(['income', 'expense']),
-    amountMinor: z.int({ error: () => t`Enter an amount.` }).min(1, { error: () => t`Enter an amount above zero.` }).max(MOST_MINOR_UNITS, { error: () => t`This amount is too large for one entry.` }),
+    amountMinor: z
+      .int({ error: () => t`Enter an amount.` })
+      .min(1, { error: () => t`Enter an amount above zero.` })
+      .max(MOST_MINOR_UNITS, { error: () => t`This amount is too large for one entry.` }),
     currency,
     category: text(),
     description: text(LIMITS.paragraph),

@@ -25,6 +25,12 @@ export default {
     currency: t`Default currency`,
     advanceDays: t`Days in advance`,
     ...courtRuleWords(),
-    weekend: { label: t`Working week`, write: ({ weekend }) => weekdayNames().filter((_, day) => !weekend.includes(day)).join(', ') },
+    weekend: {
+      label: t`Working week`,
+      write: ({ weekend }) =>
+        weekdayNames()
+          .filter((_, day) => !weekend.includes(day))
+          .join(', '),
+    },
   }),
 };

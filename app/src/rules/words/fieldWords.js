@@ -41,9 +41,9 @@ export const valueInWords = (entity, field, value, context) => {
   const [, memberId] = field.split('.');
   const { write, writeMember = nameMember } = wordsFor(entity, field);
   if (memberId) {
- const name = writeMember(memberId, context);
- return value ? t`With ${name}` : t`Without ${name}`;
-}
+    const name = writeMember(memberId, context);
+    return value ? t`With ${name}` : t`Without ${name}`;
+  }
   if (field === 'entity') return describeEntity(value).name();
   if (field === 'parent' && value) return context.related[value] ? titleOf(context.related[value]) : t`One that is deleted`;
   const values = valuesOfField(entity, field, value);

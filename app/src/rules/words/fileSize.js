@@ -12,5 +12,6 @@ export const describeSize = (bytes) => {
 };
 
 export const refuseIfLarger = ({ name, size }, maxBytes) => {
-  if (size > maxBytes) throw new Refusal(t`“${name}” is too large: ${{ size: inMegabytes(size) }}, and the limit is ${{ limit: inMegabytes(maxBytes) }}.`);
+  if (size > maxBytes)
+    throw new Refusal(t`“${name}” is too large: ${{ size: inMegabytes(size) }}, and the limit is ${{ limit: inMegabytes(maxBytes) }}.`);
 };
