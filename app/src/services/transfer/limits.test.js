@@ -3,6 +3,7 @@ import { listOf, openImporter } from '../../../test/importing';
 import { shownIn } from '../../../test/planner';
 import { calendarOf, fileOf, workbookOf } from '../../../test/transfer';
 import { Refusal } from '../../rules/refusal';
+import { listImports } from './pastImports';
 
 const HEADINGS = ['Title', 'Court'];
 const rowsOf = (count, ...cells) => ({ Cases: [HEADINGS, ...Array(count).fill(cells)] });
@@ -94,8 +95,8 @@ test('any files are refused in words, or import with nothing left to add and are
       const before = await shownIn(store);
       const first = await plan(file).catch((error) => expect(error).toBeInstanceOf(Refusal));
       if (!first) continue;
-      const counts = await (ticksAll ? runTicked(file, ({ excludes, addition }) => !(excludes && addition)) : run(file));
-      if (Object.keys(counts).length) states.unshift(before);
+      await (ticksAll ? runTicked(file, ({ excludes, addition }) => !(excludes && addition)) : run(file));
+      if ((await listImports(store)).length > states.length) states.unshift(before);
       // A row that was left out for want of a title may find its case the second time.
       if (!first.problems.some(({ row }) => row)) expect((await plan(file)).records).toEqual([]);
     }

@@ -74,6 +74,15 @@ test('what a later import built on stays, unless that is taken back first', asyn
   expect(await shownIn(other.store)).toEqual([]);
 });
 
+test('an answer of “same case” is taken back, although it added nothing', async () => {
+  const { plan, run, undo, caseId } = await openImported();
+  const file = listOf('Case,Case no.', 'Ashe,1');
+  expect(await run(file, { sameAs: { 2: caseId } })).toEqual({});
+  expect((await plan(file)).questions).toEqual([]);
+  await undo();
+  expect((await plan(file)).questions).toHaveLength(1);
+});
+
 let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());

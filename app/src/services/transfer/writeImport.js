@@ -4,7 +4,6 @@
 // `links` has the values that are ids, by their path. Each is given as an id, or as a name that starts with "#": one name, one id.
 import { toHex } from '@exodus/bytes/hex.js';
 import chunk from 'lodash/chunk';
-import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
@@ -143,7 +142,7 @@ export const writeImport = (store, file, preview, onProgress) =>
       );
       const made = await writePlan(draft, plan, onProgress);
       const summary = { id: uuid(), name: file.name, at: draft.stamp.at, counts: plan.counts };
-      if (!isEmpty(plan.counts)) await keepImport(draft, summary, await journalOf(draft, made, uniqBy([...edited, ...followers], 'id')));
+      if (made.length || edited.length) await keepImport(draft, summary, await journalOf(draft, made, uniqBy([...edited, ...followers], 'id')));
       return plan.counts;
     },
     // A closed case arrives with its hearings, and a calendar may hold the past of an archived one.
