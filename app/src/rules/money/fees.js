@@ -29,15 +29,16 @@ export const restOf = (entry) => (isInvoice(entry) ? entry.amountMinor - sumBy(p
 
 export const unpaidOf = (entry) => Math.max(0, restOf(entry));
 
-/** `{ dueBefore, billed, paid, due, dueNow }` of one currency's entries, where `due` is at the period's end. */
-export const reckonFees = (entries, { from, to }) => {
+/** `{ dueBefore, billed, paid, due, dueNow }` of one currency's entries. `due` is at the period's end, and `dueNow` is the part of it that is owed today. */
+export const reckonFees = (entries, { from, to }, today) => {
   const bills = entries.filter(({ type }) => type === 'income');
   const receipts = bills.flatMap((entry) => (isInvoice(entry) ? paymentsOf(entry) : entry));
   const sumsOf = (isOn) => [bills, receipts].map((list) => sumBy(list, ({ date, amountMinor }) => (isOn(date) ? amountMinor : 0)));
   const [billedBefore, paidBefore] = sumsOf((date) => date < from);
   const [billed, paid] = sumsOf((date) => date >= from && date <= to);
   const dueBefore = billedBefore - paidBefore;
-  return { dueBefore, billed, paid, due: dueBefore + billed - paid, dueNow: sumBy(bills, restOf) };
+  const dueNow = sumBy(bills, (bill) => (bill.date <= to && bill.date <= today ? restOf(bill) : 0));
+  return { dueBefore, billed, paid, due: dueBefore + billed - paid, dueNow };
 };
 
 /** "Unpaid", "Part paid: £400.00 unpaid", "Paid" or "Overpaid by £50.00", for an invoice. */

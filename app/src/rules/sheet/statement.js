@@ -39,17 +39,18 @@ const describeLedger = ({ currency, before, during }, { from }, words) => {
   return [...brought, ...rows, figures(total)];
 };
 
-/** A statement of a past period also says what is due now, so that it never asks for what has been paid since. */
+/** It also says what is due now, so that it never asks for what has been paid since its period, or for a bill that is dated ahead. */
 const describeFees = (ledgers, { period, today }, { money, formats }) => {
   const billing = ledgers.filter(({ fees }) => Object.values(fees).some(Boolean));
   const amounts = (name) => joinParts(...billing.map(({ currency, fees }) => money(fees[name], currency)));
   const hasMovedOn = billing.some(({ fees }) => fees.due !== fees.dueNow);
+  const dueAtEnd = period ? `Due on ${formats.date(period.to)}` : 'Due in all';
   return labelled([
     ['Due from before', billing.some(({ fees }) => fees.dueBefore) && amounts('dueBefore')],
     ['Billed', amounts('billed')],
     ['Paid', amounts('paid')],
-    [hasMovedOn ? `Due on ${formats.date(period.to)}` : 'Due', amounts('due')],
-    [`Due as of ${formats.date(today)}`, hasMovedOn && amounts('dueNow')],
+    [hasMovedOn ? dueAtEnd : 'Due', amounts('due')],
+    [`Of this, due as of ${formats.date(today)}`, hasMovedOn && amounts('dueNow')],
   ]);
 };
 
@@ -63,7 +64,7 @@ export const describeStatement = (read, options, formats) => {
       currency,
       before: all.filter(({ date }) => date < days.from),
       during: all.filter(({ date }) => date >= days.from && date <= days.to),
-      fees: reckonFees(all, days),
+      fees: reckonFees(all, days, today),
     }))
     .filter(({ before, during }) => before.length || during.length);
   const sections = ledgers.map((ledger) => ({

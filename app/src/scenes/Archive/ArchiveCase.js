@@ -39,8 +39,14 @@ const ArchiveCase = ({ route }) => {
   const [chosen, setChosen] = useState([]);
   const toClose = items?.filter(({ id }) => chosen.includes(id)) ?? [];
 
-  const describeBalance = ({ caseId: id, balance, currency }) => {
+  const describeBalance = ({ caseId: id, balance, unpaid, currency }) => {
     const amount = formatMoney(balance, currency, tag);
+    if (unpaid) {
+      const owed = formatMoney(unpaid, currency, tag);
+      return isSeveral
+        ? `${casesById[id].title} has a balance of ${amount}, and ${owed} is unpaid.`
+        : `Its ledger has a balance of ${amount}, and ${owed} is unpaid.`;
+    }
     return isSeveral ? `${casesById[id].title} has a balance of ${amount}.` : `Its ledger has a balance of ${amount}.`;
   };
 

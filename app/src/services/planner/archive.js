@@ -51,7 +51,7 @@ export const readLooseEnds = async (store, caseIds) => {
   const ends = { cases: sortBy(filter(await getRecords(store, caseIds), { status: 'active' }), 'title'), items: [], balances: [] };
   for (const { id } of ends.cases) {
     ends.items.push(...(await listStillOpen(store, id)));
-    ends.balances.push(...filter(await getCaseTotals(store, id), 'balance').map((totals) => ({ ...totals, caseId: id })));
+    for (const totals of await getCaseTotals(store, id)) if (totals.balance || totals.unpaid) ends.balances.push({ ...totals, caseId: id });
   }
   return ends;
 };

@@ -12,6 +12,7 @@ import { createFormats } from '../../rules/words/formats';
 import { restoreCopy } from '../backup/restore';
 import { approveEntries, isApproved, readStatement } from '../papers/statement';
 import { listOwed, markPaid, removePayment, saveEntry } from './fees';
+import { readLooseEnds } from './archive';
 import { getTotals, listEntries, splitTotals } from './ledger';
 import { countReview } from './review';
 
@@ -102,6 +103,13 @@ test('cases are owed by their oldest unpaid entry, archived or not, until they a
   expect([await owed(), await unpaid()]).toEqual([[abbott], 600]);
 });
 
+test('archiving first shows what is unpaid, though the balance is nil', async () => {
+  await enter({ date: '2027-01-02', type: 'expense', amountMinor: 192300 });
+  expect((await readLooseEnds(a.store, [caseId])).balances).toMatchObject([{ balance: 0, unpaid: 150000 }]);
+  await pay('2027-01-04', 150000);
+  expect((await readLooseEnds(a.store, [caseId])).balances).toEqual([]);
+});
+
 test('totals split by month and by category, each currency apart', async () => {
   await enter({ date: '2027-01-02', amountMinor: 300, category: 'fee' });
   await enter({ date: '2027-01-31', amountMinor: 9, currency: 'JPY', category: 'Fee' });
@@ -125,8 +133,17 @@ describe('a statement', () => {
     await pay('2027-01-04', 60000);
     expect(await factsOf()).toBe('Billed £2,000.00, Paid £1,100.00, Due £900.00');
     expect(await factsOf(yearPeriod(2027))).toBe('Due from before £1,500.00, Billed £0.00, Paid £600.00, Due £900.00');
-    expect(await factsOf(yearPeriod(2026))).toBe('Billed £2,000.00, Paid £500.00, Due on 31 Dec 2026 £1,500.00, Due as of 1 Feb 2027 £900.00');
+    expect(await factsOf(yearPeriod(2026))).toBe(
+      'Billed £2,000.00, Paid £500.00, Due on 31 Dec 2026 £1,500.00, Of this, due as of 1 Feb 2027 £900.00'
+    );
     expect(writeMessage(await statementOf()).text).toMatch(/Due: £900.00[^]*£600.00 paid on 4 Jan 2027[^]*Part paid: £900.00 unpaid/);
+  });
+
+  test('asks today for no bill that is dated ahead, and counts none from after its period', async () => {
+    await enter({ date: '2027-02-01', amountMinor: 1000, unpaid: true });
+    await enter({ date: '2027-02-02', amountMinor: 20000, unpaid: true });
+    expect(await factsOf()).toBe('Billed £2,210.00, Paid £500.00, Due in all £1,710.00, Of this, due as of 1 Feb 2027 £1,510.00');
+    expect(await factsOf(yearPeriod(2026))).toBe('Billed £2,000.00, Paid £500.00, Due £1,500.00');
   });
 
   test.each([null, yearPeriod(2027)])('of %j has no trace of an entry that either device keeps off it', async (period) => {
