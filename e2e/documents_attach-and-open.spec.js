@@ -65,6 +65,16 @@ test('a photo is scaled, turned upright and loses its location', async ({ page, 
   expect([name, width, height, exif]).toEqual(['IMG_0042.HEIC.jpg', 1800, 2400, undefined]);
 });
 
+test('a long screenshot stays wide enough to read', async ({ page, openPlanner }) => {
+  const size = { width: 1080, height: 12000 };
+  const screenshot = sharp({ create: { ...size, channels: 3, background: '#cba' } });
+  await openPlanner(page, { now, seed });
+  await openCase(page, 'Smith v. Roe');
+  await attach(page, 'Messages.jpg', await screenshot.jpeg().toBuffer());
+  await row(page, 'Messages.jpg').click();
+  expect(await sharp((await saveCopy(page)).bytes).metadata()).toMatchObject(size);
+});
+
 test('a dropped page is kept and never shown, whatever it is called, and a file over 50 MB is refused', async ({ page, openPlanner }, info) => {
   const html = '<script>top.ran = true</script>';
   await openPlanner(page, { now, seed });

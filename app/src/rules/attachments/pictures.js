@@ -7,6 +7,12 @@ import { asciiBytes, asciiOf, joinSources, sliceOf, sourceOf, viewOf, withZeros 
 /** A photo is scaled to this many pixels on its longer side: an A4 page at about 200 to the inch. */
 export const PHOTO = { side: 2400, quality: 0.8 };
 
+// That of a 16:9 photo.
+const NARROWEST = 1350;
+
+/** What a picture's sides are multiplied by. A long one, such as a screenshot of a whole conversation, stays wide enough to read. */
+export const scaleOf = ({ width, height }) => Math.min(1, Math.max(PHOTO.side / Math.max(width, height), NARROWEST / Math.min(width, height)));
+
 const MARKERS = { exifOrXmp: 0xe1, iptc: 0xed, scan: 0xda, fill: 0xff };
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const ORIENTATION_TAG = 0x0112;

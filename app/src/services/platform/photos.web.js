@@ -1,5 +1,5 @@
 import { JPEG, judgeType } from '../../rules/attachments/fileTypes';
-import { PHOTO } from '../../rules/attachments/pictures';
+import { PHOTO, scaleOf } from '../../rules/attachments/pictures';
 import { sourceOfBlob } from './files.web';
 
 /** A phone's browser offers its camera when a file is chosen. */
@@ -18,7 +18,8 @@ export const drawWithin = (picture, most) => {
 /** A source that is not a large JPEG is given back as it is. */
 export const scalePhoto = async (source) => {
   const picture = (await judgeType(source)) === JPEG && (await createImageBitmap(source.blob).catch(() => null));
-  if (!picture || Math.max(picture.width, picture.height) <= PHOTO.side) return source;
-  const canvas = drawWithin(picture, { width: PHOTO.side, height: PHOTO.side });
+  const scale = picture ? scaleOf(picture) : 1;
+  if (scale === 1) return source;
+  const canvas = drawWithin(picture, { width: picture.width * scale, height: picture.height * scale });
   return sourceOfBlob(await new Promise((resolve) => canvas.toBlob(resolve, JPEG, PHOTO.quality)), source.name);
 };
