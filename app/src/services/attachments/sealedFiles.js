@@ -20,6 +20,7 @@ export const writeFile = async (store, { name, file }, source, onProgress) => {
     const length = Math.min(CHUNK_BYTES, file.size - index * CHUNK_BYTES);
     const bytes = await source.read(index * CHUNK_BYTES, length);
     if (bytes.length !== length) throw new Refusal(`“${name}” changed while it was being read. Attach it again.`);
+    await letOthersRun();
     await store.vault.write(file.id, index, sealBytes(bytes, contextOfChunk(file, index)));
     onProgress?.((index + 1) / chunks);
   }
