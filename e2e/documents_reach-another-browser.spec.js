@@ -71,6 +71,20 @@ test('a 20 MB PDF attached offline is saved from another browser, through cuts a
   }
 });
 
+test('a document that is opened before it has been uploaded is shown as soon as it has', async ({ openProfile, openPlanner }) => {
+  const [phone, desk] = [await openProfile('phone'), await openProfile('desk')];
+  await openPlanner(desk, { seed: (draft) => draft.create('case', { title: 'Smith v. Roe' }) });
+  await openPlanner(phone);
+  await signIn(phone, (await createAccount(desk)).credentials);
+  for (const page of [phone, desk]) await openCase(page, 'Smith v. Roe');
+  const up = await watchChunks(desk, 0);
+  await attach(desk, 'Order.pdf', pdfOf('Order'));
+  await row(phone, 'Order.pdf').click();
+  await expect(text(phone, 'has not reached the cloud yet')).toBeVisible();
+  up.cut();
+  await expect(phone.getByTitle('Order.pdf')).toBeVisible();
+});
+
 test('leaving names what only this device has, and deleting the account first fetches what it lacks', async ({ openProfile, openPlanner }) => {
   const order = pdfOf('Order', 200000);
   const [phone, desk] = [await openProfile('phone'), await openProfile('desk')];

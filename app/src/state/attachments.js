@@ -77,7 +77,7 @@ const makeReady = withStore(async (store, id, { isShown, signal }) => {
  * Brings a document to this device: `{ isReady, failure, tryAgain }`. If it `isShown`, `uri` is that of a plain copy, which lasts as long
  * as the caller.
  */
-export const useOpened = (id, isShown) => {
+export const useOpened = ({ id, place }, isShown) => {
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState({});
   useEffect(() => {
@@ -101,5 +101,10 @@ export const useOpened = (id, isShown) => {
   };
   const afterSync = useEffectEvent(() => state.failure && tryAgain());
   useEffect(() => onSynced(() => afterSync()), []);
+  const [wasInCloud, setWasInCloud] = useState(place.isInCloud);
+  if (wasInCloud !== place.isInCloud) {
+    setWasInCloud(place.isInCloud);
+    if (state.failure) tryAgain();
+  }
   return { ...state, tryAgain };
 };

@@ -14,7 +14,7 @@ const SHARE_OF_WINDOW = 0.6;
 const Preview = ({ attachment }) => {
   const { isShown, isPicture } = describeType(attachment.file);
   const isInline = Boolean(isPicture || (isShown && showsPdf()));
-  const { isReady, uri, failure, tryAgain } = useOpened(attachment.id, isInline);
+  const { isReady, uri, failure, tryAgain } = useOpened(attachment, isInline);
   const { transfer } = usePlace(attachment);
   const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
   const open = () => openInViewer(attachment);

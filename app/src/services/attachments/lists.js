@@ -1,9 +1,13 @@
 import { addDays, wallClockAt } from '../../rules/calendar/dates';
+import { MINUTE_MS } from '../../rules/calendar/milliseconds';
 import { IN_CHAIN } from '../planner/hearings/chains';
 import { readMeta } from '../store/meta';
 import { CLOUD_LISTING } from './holdings';
 
 const DAYS_AHEAD = 14;
+
+// On either side of now, as two devices' clocks differ.
+const JUST_MS = 3 * MINUTE_MS;
 
 /** The parameters of `NEAR`. */
 export const daysAhead = (store) => {
@@ -54,6 +58,15 @@ const listNames = async (db, condition) => (await selectPlaced(db, `${condition}
 export const listLacking = (db) => listNames(db, 'NOT isHere');
 
 export const listOnlyHere = (db) => listNames(db, 'isHere AND NOT isInCloud');
+
+/** Whether another device has just attached a document whose bytes have yet to reach the cloud. */
+export const awaitsUpload = async (store) =>
+  Boolean(
+    await store.get(`SELECT 1 FROM attachments WHERE deletedAt IS NULL AND NOT isHere AND NOT isInCloud AND data ->> 'createdAt' BETWEEN ? AND ?`, [
+      store.now() - JUST_MS,
+      store.now() + JUST_MS,
+    ])
+  );
 
 export const hasAttachments = async (db) => Boolean(await db.get('SELECT 1 FROM attachments LIMIT 1'));
 

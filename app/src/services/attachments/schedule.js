@@ -6,11 +6,15 @@ import { onActivity, readActivity } from '../sync/timing/activity';
 import { isOnMobileData } from '../sync/timing/connection';
 import { dropUnnamedFiles } from './holdings';
 import { transferFiles, withoutTransfers } from './keepInStep';
+import { awaitsUpload } from './lists';
 
 /** The device setting. */
 export const FETCH_ON_MOBILE_DATA = 'fetchOnMobileData';
 
 const FIRST_RETRY_MS = 1000;
+
+// A record arrives before its bytes, and the end of their upload is no news.
+const ASK_AGAIN_MS = 2000;
 
 const ignore = () => {};
 
@@ -49,6 +53,7 @@ export const startTransfers = (store) => {
       try {
         await transferOnThisDevice(store);
         retryMs = FIRST_RETRY_MS;
+        if ((await awaitsUpload(store)) && !stopped) timer = setTimeout(run, ASK_AGAIN_MS);
       } catch {
         // After a minute of this it waits for a sync that works.
         if (retryMs < MINUTE_MS && !stopped) timer = setTimeout(run, retryMs);
