@@ -24,7 +24,15 @@ const dialect = {
   },
 };
 
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'cache_size = -32000', 'wal_autocheckpoint = 8000'];
+// SQLite copies each page that a push changes, to be able to undo that statement. `temp_store` keeps the copies off the disk.
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  'cache_size = -32000',
+  'wal_autocheckpoint = 8000',
+  'temp_store = MEMORY',
+];
 
 // By SQLite's own words, as the driver gives no code with every failure. A full disk is either of the first two, by where the write failed.
 const BUSY = 'database is locked';

@@ -69,10 +69,10 @@ export const describeLengthening = ({ changes }, stamp) => ({ name: nameOf(stamp
 const knewOfEachOther = (added, change) => change.knew.includes(added.name) || added.knew.includes(nameOf(change));
 
 /** Two devices may each have added the date, so each `added` in its document counts. */
-const hasMissed = (member, { edits }, change) =>
+const hasMissed = (member, { edits, seen }, change) =>
   Boolean(member.added) &&
   !edits.some(({ values: { added } }) => added && knewOfEachOther(added, change)) &&
-  !hasSeen(member.seen, change) &&
+  !hasSeen(seen, change) &&
   member.seriesWeek > change.was.seriesWeek &&
   ['entity', 'state'].every((name) => member[name] === change.was[name]);
 
@@ -92,7 +92,7 @@ const addedAfter = (member, change, carried) => {
 export const catchUp = (slot, change) => {
   const member = toRecord(slot);
   const stamp = { by: nameOf(change), seq: 1, at: change.at };
-  if (!hasMissed(member, slot.document, change) || hasSeen(member.seen, stamp)) return slot.document;
+  if (!hasMissed(member, slot.document, change) || hasSeen(slot.document.seen, stamp)) return slot.document;
   const { was, values } = change;
   const fieldsWith = (carried) => fieldsOf(member.entity, { ...member, ...carried });
   const carried = carryOver(was, values, member);

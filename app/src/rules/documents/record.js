@@ -1,6 +1,7 @@
 // A record is what screens read: a document's winning values, flat, with empty ones absent.
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 import { describeEntity } from '../entities';
 import { deletionsOf, isTombstone, kindIn, parentOf, standingEdits } from './document';
@@ -59,6 +60,13 @@ const leftOverIn = (edits, { fields }) =>
     uniq(edits.flatMap(({ values }) => values[field] ?? [])).map((text) => [field, text])
   );
 
+/** Of the version vector, its first editor and those whose edits stand. That tells any value that was shown from one that was not. */
+const shownEditors = ({ seen, edits }) => {
+  const editors = Object.keys(seen);
+  if (editors.length === 1) return seen;
+  return pickBy(seen, (_, editor) => editor === editors[0] || edits.some(({ by }) => by === editor));
+};
+
 /**
  * The newer value of a field wins. Rival values are in `conflicts[field]`, winner first. A record that was both deleted and
  * edited is live, and `contested`.
@@ -69,7 +77,7 @@ export const toRecord = ({ id, entity: lastKnownAs, document }) => {
   const parent = parentOf(document);
   const description = describeEntity(entity);
   const newestFirst = standingEdits(document);
-  const record = { id, entity, createdAt: document.createdAt, updatedAt: newestFirst[0]?.at, seen: document.seen };
+  const record = { id, entity, createdAt: document.createdAt, updatedAt: newestFirst[0]?.at, seen: shownEditors(document) };
   if (parent) record[description.parentKey] = parent;
   for (const name of description.sets) record[name] = [];
 

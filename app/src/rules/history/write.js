@@ -17,7 +17,7 @@ const eventBetween = (was, is, settledFields) => {
 /** [event, changes], or nothing if no aspect differs. */
 const compare = (before, after) => {
   const is = toRecord(after);
-  if (!before.document.edits.length) return ['entered', changesBetween([{}], omit(aspectsOf(is), 'entity', 'caseId'))];
+  if (!before.document.edits.length) return ['entered', changesBetween([{}], aspectsOf({ ...is, entity: undefined, caseId: undefined }))];
 
   const was = toRecord(before);
   // It leaves the case that it was shown in, which its own may have been merged into.

@@ -5,6 +5,7 @@ const SPELT_OUT = { ä: 'ae', ö: 'oe', ő: 'oe', ø: 'oe', ü: 'ue', ű: 'ue', 
 const MARKED = new RegExp(`[${Object.keys(SPELT_OUT).join('')}]`, 'g');
 // Only where a pair can stand for one letter: not in "Quentin", and not at the end of "Monroe".
 const PAIRS = /que|[aou]e(?=[a-z])|aa|dj/g;
+const MAY_BE_RESPELT = new RegExp(`[\\u0080-\\uffff]|${PAIRS.source}`, 'i');
 // Shorter words have too many unrelated neighbours: "does" and "dos".
 const SHORTEST = 5;
 
@@ -19,6 +20,7 @@ export const spellOut = (text) =>
 
 /** The other spellings of a text's `words`. */
 export const otherSpellings = (text, words = wordsOf(text)) => {
+  if (!MAY_BE_RESPELT.test(text)) return [];
   const speltOut = spellOut(text);
   const ways = [words.map(barest), speltOut === text.toLowerCase() ? [] : wordsOf(speltOut)];
   return ways.flatMap((others) => others.filter((other, index) => other !== words[index]));

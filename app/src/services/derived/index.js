@@ -8,6 +8,7 @@
 // None of this needs a migration: see store/rebuild.js. Each default import here gets a digest under its name.
 import nextHearings from '../upgrade/nextHearings';
 import agenda from './agenda';
+import caseRows from './caseRows';
 import deadlines from './deadlines';
 import hearingLinks from './hearingLinks';
 import { hearingWriteRules } from './hearings';
@@ -24,7 +25,7 @@ import watchList from './watchList';
 const GROUND = { records, merges, nextHearings, hearingLinks, lookups };
 
 /** Each reads only the ground and its own tables, and so can be rebuilt alone. */
-export const TABLES = { agenda, history, search, reminders, totals, watchList, deadlines };
+export const TABLES = { agenda, caseRows, history, search, reminders, totals, watchList, deadlines };
 
 export const DERIVATIONS = { ...GROUND, ...TABLES };
 

@@ -1,11 +1,10 @@
 // Cases and contacts are found from their first letter, so each has an index of its own. All other text shares one.
-// Indexing costs as much as all the rest of a save, so a save only notes its records in `unsearched`. A search catches up first.
+// Indexing costs as much as all the rest of a save, so a save only leaves its text in `unsearched`. A search catches up first.
 import filter from 'lodash/filter';
 import groupBy from 'lodash/groupBy';
-import { documentFromText } from '../../rules/documents/documentText';
 import { isLive } from '../../rules/documents/record';
 import { describeEntity } from '../../rules/entities';
-import { formerWordsOf, KINDS_WITH_HISTORY } from '../../rules/history/lines';
+import { formerWordsOf } from '../../rules/history/lines';
 import { indexedWords } from '../../rules/words/searchTerms';
 import { letOthersRun } from '../platform/letOthersRun';
 import { forRows, IN_LIST } from '../store/sql';
@@ -13,43 +12,39 @@ import { inBlocks, REDOABLE, ROWS_A_BLOCK, startStep } from '../store/steps';
 
 const OPTIONS = { caseSearch: ", prefix='1 2'", contactSearch: ", prefix='1'", textSearch: '' };
 
-const tableOf = ({ entity }) => ({ case: 'caseSearch', contact: 'contactSearch' })[entity] ?? 'textSearch';
+const tableOf = (entity) => ({ case: 'caseSearch', contact: 'contactSearch' })[entity] ?? 'textSearch';
 
 const textOf = (record) => String((isLive(record) && describeEntity(record.entity).searchText?.(record)) || '');
 
-const mayHaveOtherWords = ({ before, after, slot }) => textOf(before) !== textOf(after) || (after && formerWordsOf(slot.document, after).length > 0);
-
 /** An item is also found by the words that are left only in its History. */
-const wordsOfRow = ({ record, document }) =>
-  indexedWords([textOf(record), ...(document ? formerWordsOf(documentFromText(document), record) : [])].join(' '));
-
-const UNSEARCHED = `SELECT unsearched.key, staleIn, data, iif(entity ${IN_LIST}, document, NULL) AS document
-  FROM unsearched LEFT JOIN live USING (key) ORDER BY 1 LIMIT ${ROWS_A_BLOCK}`;
+const unsearchedOf = ({ key, entity, before, after, slot }) => {
+  const text = isLive(after) ? [textOf(after), ...formerWordsOf(slot.document, after)].join(' ') : '';
+  return text === textOf(before) ? [] : [[key, before ? tableOf(entity) : null, tableOf(entity), text]];
+};
 
 export default {
   schema: [
     ...Object.entries(OPTIONS).map(
       ([name, options]) => `CREATE VIRTUAL TABLE ${name} USING fts5(words, content='', contentless_delete=1, detail=none, tokenize=ascii${options})`
     ),
-    // `staleIn` is the index that may hold earlier words under this key.
-    `CREATE TABLE unsearched (key INTEGER PRIMARY KEY, staleIn TEXT)`,
+    // `staleIn` is the index that may hold earlier words under this key, and `dueIn` the one that `text` goes to.
+    `CREATE TABLE unsearched (key INTEGER PRIMARY KEY, staleIn TEXT, dueIn TEXT NOT NULL, text TEXT NOT NULL)`,
   ],
   update: (tx, changes) =>
     forRows(
       tx,
-      changes.filter(mayHaveOtherWords).map(({ key, before }) => [key, before ? tableOf(before) : null]),
-      (values) => `INSERT OR IGNORE INTO unsearched ${values}`
+      changes.flatMap(unsearchedOf),
+      (values) => `INSERT OR FAIL INTO unsearched ${values} ON CONFLICT DO UPDATE SET dueIn = excluded.dueIn, text = excluded.text`
     ),
 };
 
 const indexBlock = async (tx, rows) => {
   for (const [table, stale] of Object.entries(groupBy(filter(rows, 'staleIn'), 'staleIn')))
     await tx.all(`DELETE FROM ${table} WHERE rowid ${IN_LIST}`, [JSON.stringify(stale.map(({ key }) => key))]);
-  const live = filter(rows, 'data').map(({ key, data, document }) => ({ key, document, record: JSON.parse(data) }));
-  for (const [table, fresh] of Object.entries(groupBy(live, ({ record }) => tableOf(record)))) {
+  for (const [table, fresh] of Object.entries(groupBy(rows, 'dueIn'))) {
     await forRows(
       tx,
-      fresh.map((row) => [row.key, wordsOfRow(row)]).filter(([, words]) => words),
+      fresh.map(({ key, text }) => [key, indexedWords(text)]).filter(([, words]) => words),
       (values) => `INSERT OR FAIL INTO ${table} (rowid, words) ${values}`
     );
   }
@@ -59,8 +54,8 @@ const indexBlock = async (tx, rows) => {
 const indexSome = async (tx) => {
   const isOver = startStep(tx);
   do {
-    const rows = await tx.all(UNSEARCHED, [JSON.stringify(KINDS_WITH_HISTORY)]);
-    for (const block of inBlocks(rows, ({ data }) => data?.length ?? 0)) {
+    const rows = await tx.all(`SELECT * FROM unsearched ORDER BY key LIMIT ${ROWS_A_BLOCK}`);
+    for (const block of inBlocks(rows, ({ text }) => text.length)) {
       await indexBlock(tx, block);
       if (block.length < rows.length || rows.length === ROWS_A_BLOCK) await letOthersRun();
     }

@@ -20,24 +20,26 @@ const TO_BE_REVIEWED = `(SELECT value FROM lookups WHERE kind = 'reviewInCase')`
 /** A condition on `live`: active cases with no next event, and no day of review. */
 export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND ${HAS_NO_EVENT} AND live.id NOT IN ${TO_BE_REVIEWED}`;
 
+const SHOWN = '(SELECT shown FROM caseRows WHERE status = live.status AND id = live.id) AS shown';
+
 const IN_COURT = `AND +live.key IN (SELECT key FROM lookups WHERE kind = 'court' AND value = ?)`;
 
 // Walks the agenda forward and stops at the limit, so its cost does not grow with the planner. CROSS JOIN fixes that order.
 // The plus keeps SQLite from compiling the statement a second time for the limit's value.
 const withNextEvent = (inCourt) => `
-  SELECT live.data, next.day, next.time, next.entity, next.ifSitting FROM agenda next CROSS JOIN live ON live.id = next.caseId
+  SELECT shown, next.day, next.time, next.entity, next.ifSitting FROM agenda next CROSS JOIN caseRows live ON live.id = next.caseId
   WHERE next.day >= ? AND next.open = 1 AND live.status = 'active'
     AND (next.day, next.key) = (SELECT day, key FROM agenda WHERE open = 1 AND caseId = next.caseId AND day >= ? ORDER BY day, time LIMIT 1)
     ${inCourt} ORDER BY next.day, next.time LIMIT +?`;
 
 // Cases whose only open items are overdue deadlines.
 const onlyOverdue = (inCourt) => `
-  SELECT live.data, substr(min(item.sortKey), 1, 10) AS day, '' AS time, item.entity FROM live item CROSS JOIN live ON live.id = item.parentId
+  SELECT shown, substr(min(item.sortKey), 1, 10) AS day, '' AS time, item.entity FROM live item CROSS JOIN caseRows live ON live.id = item.parentId
   WHERE item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ? AND live.status = 'active'
     AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?) ${inCourt} GROUP BY +item.parentId ORDER BY day LIMIT +?`;
 
 const onlyToBeReviewed = (inCourt) => `
-  SELECT data, ${firstReviewIn('live.id')} AS reviewOn FROM live WHERE id IN ${TO_BE_REVIEWED} AND +status = 'active' AND ${HAS_NO_EVENT}
+  SELECT ${SHOWN}, ${firstReviewIn('live.id')} AS reviewOn FROM live WHERE id IN ${TO_BE_REVIEWED} AND +status = 'active' AND ${HAS_NO_EVENT}
     ${inCourt} ORDER BY reviewOn, sortKey LIMIT +?`;
 
 /** The soonest from the day bound to it twice, or else the longest overdue. */
@@ -64,8 +66,8 @@ export const getNextItem = async (db, { caseId, today, entity = null }) => {
 const toResults = async (db, rows, today) => {
   const inReview = new Set((await db.all('SELECT parentId FROM live WHERE review = 1')).map(({ parentId }) => parentId));
   const results = [];
-  for (const { data, day, time, entity, ifSitting, reviewOn } of rows) {
-    const legalCase = JSON.parse(data);
+  for (const { shown, day, time, entity, ifSitting, reviewOn } of rows) {
+    const legalCase = JSON.parse(shown);
     const found = day && (ifSitting || inReview.has(legalCase.id)) && (await getNextItem(db, { caseId: legalCase.id, today }));
     const next = found
       ? { date: found.date, time: found.time, entity: found.item.entity, ...(isInDoubt(found.item) && { disputed: found.item }) }
@@ -82,7 +84,7 @@ const ORDERS = {
 
 const inOrder = async (db, { status, order, today, limit }, inCourt, court) => {
   const rows = await db.all(
-    `SELECT data, (SELECT json_object('day', day, 'time', time, 'entity', entity, 'ifSitting', ifSitting) ${nextOf('live.id')}) AS next,
+    `SELECT ${SHOWN}, (SELECT json_object('day', day, 'time', time, 'entity', entity, 'ifSitting', ifSitting) ${nextOf('live.id')}) AS next,
        ${firstReviewIn('live.id')} AS reviewOn FROM ${ORDERS[order](inCourt)} LIMIT ?`,
     [today, today, status, ...court, limit]
   );
@@ -96,6 +98,7 @@ const inOrder = async (db, { status, order, today, limit }, inCourt, court) => {
 /**
  * [{ legalCase, next?, reviewOn? }] of one `status`, and of one `court` if given, in the `order` 'title', 'number' or 'next'. The last is
  * for active cases: those only overdue, then by next event, by day of review, and those with nothing ahead. Each part is cut at `limit`.
+ * A `legalCase` has only what a list shows: see derived/caseRows.js.
  */
 export const listCases = async (db, { status, court, order = 'next', today, limit }) => {
   const [inCourt, courtKey] = court ? [IN_COURT, [squash(court)]] : ['', []];
@@ -110,7 +113,7 @@ export const listCases = async (db, { status, court, order = 'next', today, limi
   ]);
   const idle =
     ahead.length + toReview.length < limit
-      ? await db.all(`SELECT data FROM live WHERE ${HAS_NOTHING_AHEAD} ${inCourt} ORDER BY sortKey LIMIT ?`, [
+      ? await db.all(`SELECT ${SHOWN} FROM live WHERE ${HAS_NOTHING_AHEAD} ${inCourt} ORDER BY sortKey LIMIT ?`, [
           today,
           ...courtKey,
           limit - ahead.length - toReview.length,

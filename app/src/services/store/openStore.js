@@ -17,7 +17,10 @@ const PRAGMAS = [
   'synchronous = FULL',
   // On Apple's systems a plain fsync stops at the drive's cache. Elsewhere this has no effect.
   'fullfsync = ON',
-  'cache_size = -24000',
+  // Room for the indexes of 100,000 records. With less, storing that many writes the same pages again and again.
+  'cache_size = -48000',
+  // Nothing of the planner reaches a temporary file, which would not be encrypted.
+  'temp_store = MEMORY',
 ];
 
 /**

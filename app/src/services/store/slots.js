@@ -126,12 +126,11 @@ const applyChanges = async (tx, given) => {
     }
   };
   for (const link of LINKS) finishers.push(await link(tx, linked, include));
-  const isGiven = new Set(given);
-  const changes = linked.filter((change) => isGiven.has(change) || !isEqual(change.before, change.after));
+  const changes = linked.filter((change, index) => index < given.length || !isEqual(change.before, change.after));
 
   const [existing, added] = partition(
     changes.filter(({ after }) => after),
-    'slot.stored'
+    ({ slot }) => slot.stored
   );
   await insertRows(tx, added);
   await updateRows(tx, existing);

@@ -14,7 +14,8 @@ const lastSeqOf = (batch) => Math.max(0, ...batch.map(({ seq }) => seq));
 /** The first rows in push order, leaving out those that are on their way unless they were edited since. */
 const readBatch = async (tx, limit, onItsWay = []) => {
   const rows = await tx.all(
-    `SELECT key, seq, id, entity, deletedAt, version, document, (SELECT file FROM attachments WHERE key = records.key) AS file
+    `SELECT key, seq, id, entity, deletedAt, version, document,
+       iif(entity = 'attachment', (SELECT file FROM attachments WHERE key = records.key), NULL) AS file
      FROM changeLog JOIN records USING (key) WHERE parked IS NULL AND NOT (seq <= ? AND key ${IN_LIST}) ORDER BY rank, key LIMIT +?`,
     [lastSeqOf(onItsWay), JSON.stringify(onItsWay.map(({ key }) => key)), limit]
   );

@@ -1,5 +1,6 @@
 // Release 1.0.0 makes a next hearing at the very instant at which it marks its leader held. The upgrade leaves an empty `afterId` in the
 // edit that made it, which is filled in once both hearings are here. That is no edit, so every device comes to the same document.
+import { isRestore } from '../../rules/documents/restore';
 import { IN_LIST } from '../store/sql';
 
 /** The edit whose `afterId` waits to be filled in. */
@@ -8,9 +9,9 @@ const blankIn = ({ edits, createdAt }) => {
   return first?.at === createdAt && first.values.afterId === null && !others.length ? first : undefined;
 };
 
-/** Later releases write `lastDate` with every state. */
+/** Later releases write `lastDate` with every state, unless they restore it. */
 const timesHeld = ({ edits, createdAt }) =>
-  edits.filter(({ at, values }) => values.state === 'held' && !('lastDate' in values) && at !== createdAt).map(({ at }) => at);
+  edits.filter(({ by, at, values }) => values.state === 'held' && !('lastDate' in values) && at !== createdAt && !isRestore(by)).map(({ at }) => at);
 
 const PARTNERS = `SELECT id FROM records WHERE parentId ${IN_LIST} AND entity = 'hearing' AND instr(document, '"held"')
   UNION SELECT id FROM records WHERE parentId ${IN_LIST} AND entity = 'hearing' AND data ->> 'createdAt' ${IN_LIST}`;

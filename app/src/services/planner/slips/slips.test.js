@@ -34,7 +34,11 @@ const withSlips = (device) => {
     undo: (steps) => device.store.write((draft) => undoSteps(draft, steps)),
     under: (parentId, entity) => listChildren(device.store, { parentId, entity }),
     cases: async () =>
-      (await listCases(device.store, { status: 'active', order: 'title', today: '2027-01-01', limit: 9 })).map(({ legalCase }) => legalCase),
+      Promise.all(
+        (await listCases(device.store, { status: 'active', order: 'title', today: '2027-01-01', limit: 9 })).map(({ legalCase }) =>
+          device.get(legalCase.id)
+        )
+      ),
   };
 };
 

@@ -17,7 +17,7 @@ const isFollowed = async (tx, gone) => {
   const siblings = await selectSlots(tx, 'WHERE parentId = ? AND entity = ? AND deletedAt IS NULL', [parentIdOf(gone.stored), gone.entity]);
   return siblings
     .filter(({ stored }) => writeRulesOf(gone.entity).follows?.(stored) === gone.id)
-    .some(({ stored }) => stored.contested || deletionsOf(gone.document).some((deletion) => hasSeen(stored.seen, deletion)));
+    .some(({ stored, document }) => stored.contested || deletionsOf(gone.document).some((deletion) => hasSeen(document.seen, deletion)));
 };
 
 const findWanted = async (tx, ids) => {
