@@ -14,7 +14,7 @@ const bundleForNode = (entry) => {
   const file = path.join(ROOT, 'build/node', `${path.relative(ROOT, entry).replace(/\W/g, '-')}.cjs`);
   const options = ['--platform', 'node', '--format', 'cjs', '--no-codeSplitting', '--external', LEFT_TO_NODE.join(), '--file', file];
   options.push('--config', path.join(__dirname, 'forNode.config.mjs'), '--transform.define', 'requestIdleCallback:setImmediate');
-  execFileSync(path.join(ROOT, 'node_modules/.bin/rolldown'), [entry, ...options], { cwd: ROOT, stdio: 'pipe' });
+  execFileSync(path.join(ROOT, 'node_modules/.bin/rolldown'), ['--input', entry, ...options], { cwd: ROOT, stdio: 'pipe' });
   return file;
 };
 
