@@ -76,13 +76,15 @@ export class Draft {
    */
   async update(shown, changes, { rewrite = [] } = {}) {
     const before = fieldsOf(shown.entity, shown);
-    const after = fieldsOf(shown.entity, { ...shown, ...checkValues(shown.entity, changes, { partial: true }) });
+    const edited = { ...shown, ...checkValues(shown.entity, changes, { partial: true }) };
+    const after = fieldsOf(shown.entity, edited);
     for (const setMember in before) if (!(setMember in after)) after[setMember] = false;
     for (const alias in shown.aliases) if (after[shown.aliases[alias]] === false) after[alias] = false;
     const values = pickBy(after, (value, field) => rewrite.includes(field) || !isEqual(value, before[field]));
     if (isEmpty(values)) return;
-    // What became of an item is said of its kind, so a change of kind made meanwhile comes up for review.
-    if (describeEntity(shown.entity).dateField && CLOSING_FIELDS.some((field) => field in values)) values.entity = shown.entity;
+    // What became of an item, and its last day, are said of its kind, so a change of kind made meanwhile comes up for review.
+    const isOfItsKind = CLOSING_FIELDS.some((field) => field in values) || (edited.lastDate ?? undefined) !== shown.lastDate;
+    if (describeEntity(shown.entity).dateField && isOfItsKind) values.entity = shown.entity;
     await this.replaceShown(shown, values);
   }
 

@@ -60,6 +60,17 @@ test('a meeting whose time was taken away while it was a hearing is drawn on its
   expect(kindOf(listing.item).row(listing, { formats: createFormats({ tag: 'en-GB' }) })).toMatchObject({ title: 'Meeting', untimed: 'No time' });
 });
 
+test('days that were added to a personal entry while it became a hearing are asked about', async () => {
+  id = await a.add('personalEntry', { title: 'Inquest', date: '2027-03-08', lastDate: '2027-03-09' });
+  await syncAll(a, b);
+  await b.edit(id, { lastDate: '2027-03-11' });
+  await run(a, changeKind, { entity: 'hearing', caseId });
+  await syncAll(a, b);
+  expect(questionsOf(await a.get(id)).fields).toContain('entity');
+  await keepKind('personalEntry');
+  expect((await a.get(id)).lastDate).toBe('2027-03-11');
+});
+
 describe('the answer about its kind shows at once what that means for its deleted case:', () => {
   test('as a hearing it brings the case back, contested', async () => {
     await run(b, markHeld, {});
