@@ -19,16 +19,18 @@ const BY_THEME = {
     'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
     'a-fate-is-written-whole': [`${SERVICES}/planner/hearings/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
     'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, '(each) => !isIn(steps, each)', '() => false'],
-    'a-disputed-note-stays-private': ['app/src/rules/sheet/items.js', '!note.conflicts?.offSheet', 'true'],
     'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
   },
   items: {
-    'merge-keeps-done': dropping('done'),
     'two-devices-make-one-series': [
       `${SERVICES}/planner/diary/series.js`,
       'derivedId(String(values.seriesWeek), values.seriesId)',
       'derivedId(values.seriesWeek + draft.stamp.by, values.seriesId)',
     ],
+  },
+  marks: {
+    'a-disputed-note-stays-private': ['app/src/rules/sheet/items.js', '!note.conflicts?.offSheet', 'true'],
+    'merge-keeps-done': dropping('done'),
     'a-disputed-entry-stays-private': ['app/src/rules/items/personalEntry.js', 'Boolean(entry.conflicts?.shared)', 'false'],
   },
   kinds: {

@@ -89,6 +89,11 @@ const THEMES = {
       undoPostponement: 2,
     },
   },
+  marks: {
+    opening: ['addHearing', 'addNote', 'addDeadline', 'addPersonalEntry'],
+    weights: { togglePrivate: 30, tick: 15, editText: 4, answer: 3, postpone: 2, undoPostponement: 2, changeKind: 2, restore: 1 },
+    share: 1,
+  },
   fees: {
     opening: ['addLedgerEntry', 'addCase', 'payInPart'],
     weights: {
