@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { requireRange } from './calendar/periods';
 import { Refusal } from './refusal';
 
@@ -12,6 +13,6 @@ export const timedOrWholeDays = (values) =>
     : { ...values, time: null, durationMin: null, lastDate: values.lastDate === values.date ? null : values.lastDate };
 
 export const checkPersonalEntry = ({ title, away, date, lastDate }) => {
-  if (!title && !away) throw new Refusal('Enter a title.', 'title');
-  requireRange({ date, lastDate }, MOST_DAYS, 'One entry covers a year at most. Add another after it.');
+  if (!title && !away) throw new Refusal(t`Enter a title.`, 'title');
+  requireRange({ date, lastDate }, MOST_DAYS, t`One entry covers a year at most. Add another after it.`);
 };

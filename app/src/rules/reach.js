@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import uniqBy from 'lodash/uniqBy';
 
 const EXTENSION = /[\s,(]*(?:\bext[a-z]*\.?:?|(?<![a-z])x|#)\s*(\d{1,6})(?![\d-])\)?/gi;
@@ -41,7 +42,10 @@ export const phoneNumbers = (phone = '') => {
   const fewest = FEWEST_DIGITS[numbers.some(isWhole) ? 'beside' : 'alone'];
   return uniqBy(numbers, dialled)
     .filter((written) => dialled(written).length >= fewest)
-    .map((written) => ({ written: written.replace('#', ' ext. '), address: `tel:${dialled(written).replace('#', ',')}` }));
+    .map((written) => ({
+      written: written.replace(/(.*)#(.*)/, (_, number, extension) => t`${number} ext. ${extension}`),
+      address: `tel:${dialled(written).replace('#', ',')}`,
+    }));
 };
 
 /** Escaped, so that nothing in the address becomes a subject or another recipient. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import { describeEntity } from './entities';
 import { FATE_FIELDS } from './hearings';
@@ -26,7 +27,7 @@ export const describeQuestion = (record, field, context) => {
   const wordsOf = (value) =>
     isStory ? describeStory(record, value, context.formats) : { headline: valueInWords(record.entity, field, value, context) };
   return {
-    label: isStory && !isAboutDateAlone(record) ? 'What became of it' : label,
+    label: isStory && !isAboutDateAlone(record) ? t`What became of it` : label,
     isDate: isAboutDate(record, field),
     picture,
     answers: record.conflicts[field].map((rival) => ({ ...rival, ...wordsOf(rival.value) })),
@@ -38,16 +39,16 @@ export const describeContestedAnswers = ({ state, postponedTo, nextHearing }, fo
   if (postponedTo) {
     const date = formats.moment(postponedTo);
     return {
-      keep: `Keep leaves it in your diary, postponed to ${date}.`,
-      remove: `Delete takes both dates out of your diary, the old one and ${date}.`,
+      keep: t`Keep leaves it in your diary, postponed to ${date}.`,
+      remove: t`Delete takes both dates out of your diary, the old one and ${date}.`,
     };
   }
   if (state === 'postponed')
-    return { keep: 'Keep leaves it postponed, waiting for a new date.', remove: 'Delete removes it, and no new date is awaited.' };
+    return { keep: t`Keep leaves it postponed, waiting for a new date.`, remove: t`Delete removes it, and no new date is awaited.` };
   return {
-    keep: 'Keep leaves it as it is now, and brings back what was deleted with it.',
+    keep: t`Keep leaves it as it is now, and brings back what was deleted with it.`,
     remove: nextHearing
-      ? `Delete removes it with its outcome, and leaves the next hearing on ${formats.moment(nextHearing)}.`
-      : 'Delete removes it, with the changes made meanwhile.',
+      ? t`Delete removes it with its outcome, and leaves the next hearing on ${{ date: formats.moment(nextHearing) }}.`
+      : t`Delete removes it, with the changes made meanwhile.`,
   };
 };

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { ITEM_KINDS } from '../rules/items';
 import * as archive from '../services/planner/archive';
 import { useGo } from './core/navigation';
@@ -13,10 +14,12 @@ export const unarchiveCase = action(archive.unarchiveCase);
 const readLooseEnds = withStore(archive.readLooseEnds);
 const archiveCases = action(archive.archiveCases);
 
-const report = (cases) =>
-  cases.length === 1
-    ? `Case archived: ${cases[0].title}. Find it in Cases, under Archived.`
-    : `${cases.length} cases archived. Find them in Cases, under Archived.`;
+const report = (cases) => {
+  const count = cases.length;
+  return count === 1
+    ? t`Case archived: ${{ title: cases[0].title }}. Find it in Cases, under Archived.`
+    : plural(count, { one: '# case archived. Find it in Cases, under Archived.', other: '# cases archived. Find them in Cases, under Archived.' });
+};
 
 /** `archive(cases, { toClose, leave })`, which then says where they went, and offers to tell those who were invited. */
 export const useArchive = () => {

@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { describeEntity } from '../rules/entities';
 import { ITEM_KINDS } from '../rules/items';
 import { Refusal } from '../rules/refusal';
-import { plural } from '../rules/words/text';
 import { CASE_COURT } from '../services/counts/courts';
 import * as attention from '../services/planner/attention';
 import { SNOOZED_VALUES } from '../services/planner/deadlines/ties';
@@ -22,10 +22,15 @@ const listChosen = withStore(attention.listChosen);
 const settleListed = action(attention.settleListed);
 const snooze = action(attention.snooze);
 
-const labelOf = ([{ entity }, ...others]) => (others.every((other) => other.entity === entity) ? describeEntity(entity).label : 'item');
+const countAll = ([{ entity }, ...others]) => {
+  const count = others.length + 1;
+  return others.every((other) => other.entity === entity)
+    ? describeEntity(entity).counted(count)
+    : plural(count, { one: '# item', other: '# items' });
+};
 
 /** One record by its name, and several by their number. */
-const nameAll = (records) => (records.length === 1 ? nameRecord(records[0].id) : plural(records.length, labelOf(records)));
+const nameAll = (records) => (records.length === 1 ? nameRecord(records[0].id) : countAll(records));
 
 /** `snoozeUntil(ids, date)`, or with null brings them back; with Undo. */
 export const useSnooze = () => {
@@ -33,15 +38,16 @@ export const useSnooze = () => {
   const offerUndo = useUndoable();
   return async (ids, date) => {
     const before = await snooze(ids, date);
-    const done = date ? `Put off until ${formats.date(date)}` : 'Brought back';
-    if (before.length) await offerUndo(`${done}: ${await nameAll(before)}`, before, SNOOZED_VALUES);
+    if (!before.length) return;
+    const name = await nameAll(before);
+    await offerUndo(date ? t`Put off until ${{ date: formats.date(date) }}: ${name}` : t`Brought back: ${name}`, before, SNOOZED_VALUES);
   };
 };
 
 const SETTLED = {
-  accepted: { done: 'Accepted', changes: ['acceptedAway'] },
-  held: { done: 'Marked held', changes: ['state'] },
-  cancelled: { done: 'Cancelled', changes: ['state', 'wasUndated'] },
+  accepted: { report: (name) => t`Accepted: ${name}`, changes: ['acceptedAway'] },
+  held: { report: (name) => t`Marked held: ${name}`, changes: ['state'] },
+  cancelled: { report: (name) => t`Cancelled: ${name}`, changes: ['state', 'wasUndated'] },
 };
 
 /** `settle({ list, today, ids, as })`, with Undo. Deadlines are 'moved' to their proposed dates, where they have one. */
@@ -51,11 +57,11 @@ export const useSettle = () => {
   return async (chosen) => {
     if (chosen.as === 'moved') {
       const movable = (await listChosen(chosen)).map(({ outOfStep }) => outOfStep).filter(({ proposedDate }) => proposedDate);
-      if (!movable.length) throw new Refusal('None of these has a date to move to. Settle each from its own row.');
+      if (!movable.length) throw new Refusal(t`None of these has a date to move to. Settle each from its own row.`);
       return moveInStep(movable);
     }
     const before = await settleListed(chosen);
-    const { done, changes } = SETTLED[chosen.as];
-    return before.length && offerUndo(`${done}: ${await nameAll(before)}`, before, changes);
+    const { report, changes } = SETTLED[chosen.as];
+    return before.length && offerUndo(report(await nameAll(before)), before, changes);
   };
 };

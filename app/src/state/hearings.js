@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
 import { asPostponed } from '../rules/hearings/trials';
@@ -87,8 +88,8 @@ export const useHearingStep = (id) => {
   const go = useGo();
   const toast = useToast();
   const announce = async ({ message, undo, newId } = {}) => {
-    const also = newId && { label: 'Tell client', route: 'TellClient', params: { hearingId: newId } };
-    if (message) toast(`${message}: ${await nameRecord(id)}`, { label: 'Undo', onPress: undo, about: [id, newId].filter(Boolean), also });
+    const also = newId && { label: t`Tell client`, route: 'TellClient', params: { hearingId: newId } };
+    if (message) toast(`${message}: ${await nameRecord(id)}`, { label: t`Undo`, onPress: undo, about: [id, newId].filter(Boolean), also });
     return { isOutOfStep: (await findOutOfStep({ hearingId: id })).length > 0 };
   };
   const leadsOn = (result) => result?.isOutOfStep;

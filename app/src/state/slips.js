@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as kinds from '../services/planner/slips/changeKind';
 import * as merge from '../services/planner/slips/merge';
 import * as move from '../services/planner/slips/move';
@@ -24,5 +25,5 @@ const undoSteps = action(undo.undoSteps);
 /** `offerUndo(message, steps)` says what was put right, with an Undo. */
 export const useSlipUndo = () => {
   const toast = useToast();
-  return (message, steps) => toast(message, { label: 'Undo', about: steps.map(({ id }) => id), onPress: () => undoSteps(steps) });
+  return (message, steps) => toast(message, { label: t`Undo`, about: steps.map(({ id }) => id), onPress: () => undoSteps(steps) });
 };

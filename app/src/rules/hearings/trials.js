@@ -1,4 +1,5 @@
 // A trial is a hearing of several days. One that stops early ends on the last day sat, and remembers the day that it was `listedUntil`.
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../refusal';
 
 export const isCutShort = ({ state, date, lastDate = date, listedUntil }) => state !== 'scheduled' && listedUntil >= lastDate;
@@ -8,7 +9,7 @@ export const isPartHeard = (hearing) => hearing.state === 'postponed' && isCutSh
 /** The values that end a trial on the day that it `satUntil`. With no such day, it keeps all its days. */
 export const cutShort = (hearing, satUntil) => {
   if (!satUntil) return { listedUntil: null };
-  if (!(hearing.date <= satUntil && satUntil <= hearing.lastDate)) throw new Refusal('Choose one of the trial’s days.', 'satUntil');
+  if (!(hearing.date <= satUntil && satUntil <= hearing.lastDate)) throw new Refusal(t`Choose one of the trial’s days.`, 'satUntil');
   return { lastDate: satUntil === hearing.date ? null : satUntil, listedUntil: hearing.lastDate };
 };
 
@@ -31,13 +32,13 @@ export const daysSatChoices = (days, state, { today, formats }) => {
   const next = days[sat.length];
   const offered = (state === 'cancelled' && !next ? sat.slice(0, -1) : sat).slice(-MOST_OFFERED).reverse();
   if (state === 'held') {
-    const endings = offered.map((day) => ({ value: day, label: `Ended ${nameOf(day)}` }));
-    const options = next ? [{ value: GOES_ON, label: `Goes on ${nameOf(next)}` }, ...endings] : endings;
+    const endings = offered.map((day) => ({ value: day, label: t`Ended ${{ day: nameOf(day) }}` }));
+    const options = next ? [{ value: GOES_ON, label: t`Goes on ${{ day: nameOf(next) }}` }, ...endings] : endings;
     return { options, usual: options[0].value };
   }
   const isUnderWay = days[0] < today && today <= days[days.length - 1];
   return {
-    options: [...offered.map((day) => ({ value: day, label: nameOf(day) })), { value: NONE, label: 'It never began' }],
+    options: [...offered.map((day) => ({ value: day, label: nameOf(day) })), { value: NONE, label: t`It never began` }],
     usual: isUnderWay ? offered[0] : NONE,
   };
 };

@@ -17,13 +17,13 @@ export const ANCHOR_KINDS = ['hearing', 'deadline'];
 const formOf = (entity, ...names) => {
   const { fields } = describeEntity(entity);
   const title = entity === 'personalEntry' ? requiredText(() => t`Enter a title.`) : fields[titleFieldOf(entity)];
-  return z.object({ entity: z.literal(entity), caseId: z.uuid('Choose a case.'), title, ...pick(fields, names) });
+  return z.object({ entity: z.literal(entity), caseId: z.uuid({ error: () => t`Choose a case.` }), title, ...pick(fields, names) });
 };
 
 export const kindFormSchema = z.discriminatedUnion(
   'entity',
   [formOf('hearing'), formOf('meeting', 'time', 'durationMin'), formOf('deadline'), formOf('personalEntry')],
-  'Choose what it becomes.'
+  { error: () => t`Choose what it becomes.` }
 );
 
 export const startKindForm = (item) => ({

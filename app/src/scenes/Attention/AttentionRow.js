@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
@@ -13,37 +14,37 @@ import { useWhatHappened } from '../../state/useWhatHappened';
 import OutOfStepRow from '../Deadlines/OutOfStepRow';
 import { wordsOfRow } from './lists';
 
-const NEXT_STEPS = [
-  { label: 'Add hearing', value: 'HearingForm' },
-  { label: 'Add meeting', value: 'MeetingForm' },
-  { label: 'Add deadline', value: 'DeadlineForm' },
-  { label: 'Archive case', value: 'ArchiveCase' },
+const nextSteps = () => [
+  { label: t`Add hearing`, value: 'HearingForm' },
+  { label: t`Add meeting`, value: 'MeetingForm' },
+  { label: t`Add deadline`, value: 'DeadlineForm' },
+  { label: t`Archive case`, value: 'ArchiveCase' },
 ];
 
 const WhatNext = ({ legalCase }) => {
   const go = useGo();
   const ask = useAsk();
   const askNextStep = async () => {
-    const screen = await ask({ title: 'What next?', message: legalCase.title, choices: NEXT_STEPS });
+    const screen = await ask({ title: t`What next?`, message: legalCase.title, choices: nextSteps() });
     if (screen) go.open(screen, { caseId: legalCase.id });
   };
-  return <Button compact label="What next?" onPress={askNextStep} />;
+  return <Button compact label={t`What next?`} onPress={askNextStep} />;
 };
 
 const SettleButton = ({ record }) => {
   const go = useGo();
   const askWhatHappened = useWhatHappened();
   if (record.entity === 'case') return <WhatNext legalCase={record} />;
-  if (isUndated(record)) return <Button compact label="Set new date" onPress={() => go.open('SetNewDate', { id: record.id })} />;
-  return <Button compact label="What happened?" onPress={() => askWhatHappened(record)} />;
+  if (isUndated(record)) return <Button compact label={t`Set new date`} onPress={() => go.open('SetNewDate', { id: record.id })} />;
+  return <Button compact label={t`What happened?`} onPress={() => askWhatHappened(record)} />;
 };
 
 const SnoozeButton = ({ id, snoozed }) => {
   const go = useGo();
   const snoozeUntil = useSnooze();
-  if (snoozed) return <Button compact kind="plain" label="Bring back" onPress={() => snoozeUntil([id], null)} />;
+  if (snoozed) return <Button compact kind="plain" label={t`Bring back`} onPress={() => snoozeUntil([id], null)} />;
   const open = async () => go.open('Snooze', { ids: [id], subject: await nameRecord(id) });
-  return <Button compact kind="plain" icon="clock-outline" label="Put off" onPress={open} />;
+  return <Button compact kind="plain" icon="clock-outline" label={t`Put off`} onPress={open} />;
 };
 
 /** A row of `listAttention`, with the ways to settle it. */
@@ -53,7 +54,7 @@ const AttentionRow = ({ row, snoozed }) => {
   const { record, outOfStep } = row;
   const { icon, screen } = KINDS[record.entity];
   const snooze = <SnoozeButton id={record.id} snoozed={snoozed} />;
-  const until = snoozed && <Tag tone="muted" label={`Put off until ${formats.date(record.snoozedUntil)}`} />;
+  const until = snoozed && <Tag tone="muted" label={t`Put off until ${{ date: formats.date(record.snoozedUntil) }}`} />;
   if (outOfStep) {
     return (
       <OutOfStepRow outOfStep={outOfStep} action={snooze}>

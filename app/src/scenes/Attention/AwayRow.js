@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
@@ -29,9 +30,11 @@ const AwayRow = ({ row }) => {
       onPress={() => go.open(KINDS[entity].screen, { id })}
       footer={
         <>
-          {entity === 'hearing' && <Button compact label="Cover" onPress={choose} />}
-          <Button compact label={entity === 'hearing' ? 'Postpone' : 'Move'} onPress={() => go.open(MOVED_IN[entity], { id })} />
-          <Button compact kind="plain" label="Accept" onPress={() => settle({ list: 'away', today, ids: [id], as: 'accepted' })} />
+          {entity === 'hearing' && (
+            <Button compact label={t({ message: 'Cover', comment: 'Have a colleague appear at a hearing' })} onPress={choose} />
+          )}
+          <Button compact label={entity === 'hearing' ? t`Postpone` : t`Move`} onPress={() => go.open(MOVED_IN[entity], { id })} />
+          <Button compact kind="plain" label={t`Accept`} onPress={() => settle({ list: 'away', today, ids: [id], as: 'accepted' })} />
           {picker}
         </>
       }

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import styled from 'styled-components/native';
@@ -17,12 +18,14 @@ import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import { useAsk } from '../../state/ui/feedback';
-import { LISTS, wordsOfRow } from './lists';
+import { attentionLists, wordsOfRow } from './lists';
+
+const describeChosen = (count) => plural(count, { one: '# chosen', other: '# chosen' });
 
 /** One list of Needs attention, whose chosen rows are put off or settled together. */
 const ChooseFromList = ({ route }) => {
   const { list } = route.params;
-  const { label, settled, staysInView } = LISTS[list];
+  const { label, settled, staysInView } = attentionLists()[list];
   const go = useGo();
   const ask = useAsk();
   const settle = useSettle();
@@ -34,11 +37,11 @@ const ChooseFromList = ({ route }) => {
   const count = useAttentionCounts(today)?.[list];
   // By id, so that a row that sync brings after the choice is not settled unseen.
   const [ids, setIds] = useState([]);
-  const subject = `${label}: ${ids.length} chosen`;
+  const subject = `${label}: ${describeChosen(ids.length)}`;
 
   const chooseAll = async (all) => setIds(all ? (await listAttention({ list, today })).map(({ record }) => record.id) : []);
   const askToSettle = async () => {
-    const as = await ask({ title: 'Settle them at once?', message: subject, choices: settled });
+    const as = await ask({ title: t`Settle them at once?`, message: subject, choices: settled });
     if (!as) return;
     if (as === 'archived') {
       await beginArchiving(ids, { isLeaving: true });
@@ -58,17 +61,22 @@ const ChooseFromList = ({ route }) => {
   const header = (
     <>
       <Text variant="heading">{label}</Text>
-      {count > 0 && <Toggle role="checkbox" label={`All ${count}`} value={ids.length >= count} onChange={chooseAll} />}
+      {count > 0 && <Toggle role="checkbox" label={t`All ${count}`} value={ids.length >= count} onChange={chooseAll} />}
     </>
   );
   const footer = (
     <Stack row>
-      {!staysInView && <Half label="Put off" disabled={!ids.length} onPress={() => go.replace('Snooze', { ids, subject })} />}
-      <Half kind="primary" label="Settle" disabled={!ids.length} onPress={askToSettle} />
+      {!staysInView && <Half label={t`Put off`} disabled={!ids.length} onPress={() => go.replace('Snooze', { ids, subject })} />}
+      <Half
+        kind="primary"
+        label={t({ message: 'Settle', comment: 'Deal with the chosen rows; not a settlement between parties' })}
+        disabled={!ids.length}
+        onPress={askToSettle}
+      />
     </Stack>
   );
   return (
-    <Screen title={ids.length ? `${ids.length} chosen` : 'Choose several'} scroll={false} footer={footer}>
+    <Screen title={ids.length ? describeChosen(ids.length) : t`Choose several`} scroll={false} footer={footer}>
       <List
         data={rows}
         keyOf={({ record }) => record.id}

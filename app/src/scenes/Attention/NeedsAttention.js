@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Screen from '../../components/layout/Screen';
@@ -10,7 +11,7 @@ import { useLimit } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
 import AttentionRow from './AttentionRow';
 import AwayRow from './AwayRow';
-import { LISTS } from './lists';
+import { attentionLists } from './lists';
 
 const Rows = ({ list, snoozed }) => {
   const [limit, showMore] = useLimit(5, 25);
@@ -21,7 +22,7 @@ const Rows = ({ list, snoozed }) => {
       {rows.slice(0, limit).map((row) => (
         <Shown key={row.record.id} row={row} snoozed={snoozed} />
       ))}
-      {rows.length > limit && <Button kind="plain" label="Show more" onPress={showMore} />}
+      {rows.length > limit && <Button kind="plain" label={t`Show more`} onPress={showMore} />}
     </>
   );
 };
@@ -34,11 +35,11 @@ const ChooseButton = ({ list }) => {
         compact
         kind="plain"
         icon="checkbox-multiple-marked-outline"
-        label="Choose several"
-        name={`Choose several: ${LISTS[list].label}`}
+        label={t`Choose several`}
+        name={t`Choose several: ${{ list: attentionLists()[list].label }}`}
         onPress={() => go.open('ChooseFromList', { list })}
       />
-      {list === 'away' && <Button compact kind="plain" icon="account-switch-outline" label="Hand over" onPress={() => go.open('HandOver')} />}
+      {list === 'away' && <Button compact kind="plain" icon="account-switch-outline" label={t`Hand over`} onPress={() => go.open('HandOver')} />}
     </Stack>
   );
 };
@@ -46,15 +47,15 @@ const ChooseButton = ({ list }) => {
 const NeedsAttention = () => {
   const counts = useAttentionCounts(useToday());
   return (
-    <Screen title="Needs attention">
+    <Screen title={t`Needs attention`}>
       {counts?.total === 0 && (
         <Empty
           icon="check-circle-outline"
-          title="Nothing needs attention"
-          message="Past hearings with no outcome, hearings with no new date, cases with nothing ahead and whatever falls while you are away will be listed here."
+          title={t`Nothing needs attention`}
+          message={t`Past hearings with no outcome, hearings with no new date, cases with nothing ahead and whatever falls while you are away will be listed here.`}
         />
       )}
-      {Object.entries(LISTS).map(
+      {Object.entries(attentionLists()).map(
         ([list, { label }]) =>
           counts?.[list] > 0 && (
             <Section key={list} label={label} count={counts[list]}>
@@ -64,13 +65,11 @@ const NeedsAttention = () => {
           )
       )}
       {counts && (
-        <Section label="Put off for now" startsOpen={false}>
-          {Object.keys(LISTS).map((list) => (
+        <Section label={t`Put off for now`} startsOpen={false}>
+          {Object.keys(attentionLists()).map((list) => (
             <Rows key={list} snoozed list={list} />
           ))}
-          <Text variant="detail" tone="muted">
-            Whatever you put off waits here, and comes back on its date.
-          </Text>
+          <Text variant="detail" tone="muted">{t`Whatever you put off waits here, and comes back on its date.`}</Text>
         </Section>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
@@ -12,16 +13,16 @@ const Snooze = ({ route }) => {
   const { ids, subject } = route.params;
   const snoozeUntil = useSnooze();
   const today = useToday();
-  const schema = z.object({ until: date.refine((day) => day > today, 'Choose a day after today.') });
+  const schema = z.object({ until: date.refine((day) => day > today, t`Choose a day after today.`) });
   return (
     <FormScreen
-      title="Put off"
+      title={t`Put off`}
       schema={schema}
       initial={{ until: addDays(today, 7) }}
       askOnLeave={false}
       onSave={({ until }) => snoozeUntil(ids, until)}>
       <Text variant="strong">{subject}</Text>
-      <MomentField name="until" label="Until" hint="It comes back to Needs attention on that day. No hearing or deadline moves." />
+      <MomentField name="until" label={t`Until`} hint={t`It comes back to Needs attention on that day. No hearing or deadline moves.`} />
       <WeeksLater name="until" from={today} />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Line, { Lines } from '../../components/layout/Line';
@@ -16,13 +17,14 @@ const AtRisk = ({ overdue, disputed }) => {
   const [unfolded, setUnfolded] = useState(false);
   if (!overdue.length && !disputed.length) return null;
   const shown = overdue.filter(({ critical }, index) => unfolded || critical || index < FOLDED);
+  const folded = overdue.length - shown.length;
   const [first] = disputed;
   return (
-    <Lines tone="danger" role="group" aria-label="Overdue or in conflict">
+    <Lines tone="danger" role="group" aria-label={t`Overdue or in conflict`}>
       {first && (
         <Line
           tone="danger"
-          word="Conflict"
+          word={t`Conflict`}
           title={disputed.map(titleOf).join(', ')}
           detail={flagsOf({ item: first }, formats)[0]?.label}
           onPress={() => go.open('NeedsReview')}
@@ -31,8 +33,14 @@ const AtRisk = ({ overdue, disputed }) => {
       {shown.map((item) => (
         <OverdueLine key={item.id} item={item} />
       ))}
-      {shown.length < overdue.length && (
-        <Button compact kind="danger" icon="chevron-down" label={`${overdue.length - shown.length} more overdue`} onPress={() => setUnfolded(true)} />
+      {folded > 0 && (
+        <Button
+          compact
+          kind="danger"
+          icon="chevron-down"
+          label={plural(folded, { one: '# more overdue', other: '# more overdue' })}
+          onPress={() => setUnfolded(true)}
+        />
       )}
     </Lines>
   );

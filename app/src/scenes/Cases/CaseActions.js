@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import MoreActions from '../../components/controls/MoreActions';
 import CasePicker from '../../components/records/CasePicker';
@@ -19,17 +20,17 @@ const CaseActions = ({ legalCase }) => {
     <>
       {isActive && <EditButton form="CaseForm" record={legalCase} />}
       <MoreActions>
-        {isActive && <Button icon="calendar-range" label="Review on" onPress={() => go.open('ReviewOn', { id: caseId })} />}
-        <Button icon="file-document-outline" label="Case history" onPress={() => go.open('CaseHistory', { caseId })} />
-        <Button icon="history" label="Changes" onPress={() => go.open('Changes', { caseId })} />
-        {isActive && <Button icon="format-list-checks" label="Apply set" onPress={() => go.open('DeadlineSets', { caseId })} />}
+        {isActive && <Button icon="calendar-range" label={t`Review on`} onPress={() => go.open('ReviewOn', { id: caseId })} />}
+        <Button icon="file-document-outline" label={t`Case history`} onPress={() => go.open('CaseHistory', { caseId })} />
+        <Button icon="history" label={t`Changes`} onPress={() => go.open('Changes', { caseId })} />
+        {isActive && <Button icon="format-list-checks" label={t`Apply set`} onPress={() => go.open('DeadlineSets', { caseId })} />}
         {isActive && <LinkDeviceContact caseId={caseId} />}
         {isActive && merge.button}
         {isActive && <ArchiveButton legalCase={legalCase} />}
         <DeleteButton
           record={legalCase}
           onDeleted={() => offerToTell([caseId])}
-          warning="Its hearings, meetings, deadlines, to-dos, notes, documents and ledger go with it; its contacts stay. It can be brought back for 90 days."
+          warning={t`Its hearings, meetings, deadlines, to-dos, notes, documents and ledger go with it; its contacts stay. It can be brought back for 90 days.`}
         />
       </MoreActions>
       {merge.picker}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Facts from '../../components/Facts';
 import Screen from '../../components/layout/Screen';
 import Section, { Sections } from '../../components/layout/Section';
@@ -21,14 +22,14 @@ import Timeline from './Timeline';
 const TITLE_IN_BAND = 34;
 
 const factsOf = ({ title, number, reference, court, judge, ourSide, opposingParty, stage }) => ({
-  Title: title.length > TITLE_IN_BAND && title,
-  'Case number': number,
-  'Our reference': reference,
-  Court: court,
-  Judge: judge,
-  'Our side': ourSide,
-  'Opposing party': opposingParty,
-  Stage: stage,
+  [t`Title`]: title.length > TITLE_IN_BAND && title,
+  [t`Case number`]: number,
+  [t`Our reference`]: reference,
+  [t`Court`]: court,
+  [t`Judge`]: judge,
+  [t`Our side`]: ourSide,
+  [t`Opposing party`]: opposingParty,
+  [t`Stage`]: stage,
 });
 
 const CaseDetail = ({ route }) => (
@@ -36,7 +37,7 @@ const CaseDetail = ({ route }) => (
     {(legalCase) => (
       <Screen title={legalCase.title} actions={<CaseActions legalCase={legalCase} />}>
         {legalCase.status === 'archived' && (
-          <Notice message="This case is archived. Only its notes and ledger can change.">
+          <Notice message={t`This case is archived. Only its notes and ledger can change.`}>
             <ArchiveButton legalCase={legalCase} />
           </Notice>
         )}
@@ -52,7 +53,7 @@ const CaseDetail = ({ route }) => (
           <ContactsSection legalCase={legalCase} />
           <LedgerSection legalCase={legalCase} />
         </Sections>
-        <Section label="Timeline" startsOpen={false}>
+        <Section label={t`Timeline`} startsOpen={false}>
           <Timeline legalCase={legalCase} />
         </Section>
       </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
@@ -19,7 +20,7 @@ const CaseList = ({ status, search, court, order, header, empty }) => {
     },
     [go, typed]
   );
-  const notFound = <Empty icon="magnify" title="No case found" message="Search reads cases, contacts, notes and all that is in the diary." />;
+  const notFound = <Empty icon="magnify" title={t`No case found`} message={t`Search reads cases, contacts, notes and all that is in the diary.`} />;
   return (
     <List
       data={results}

@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import Touchable from '../../components/controls/Touchable';
 import Card from '../../components/layout/Card';
@@ -16,12 +16,12 @@ import { useToday } from '../../state/core/today';
 import { useIsPartial } from '../../state/download';
 
 const tagOf = ({ legalCase, next, reviewOn, typed }, formats, today) => {
-  if (legalCase?.status === 'archived') return { tone: 'muted', label: 'Archived' };
-  if (reviewOn) return { tone: 'accent', icon: 'calendar-range', label: `Review on ${formats.date(reviewOn)}` };
-  if (!next) return !typed && { tone: 'muted', label: 'Nothing ahead' };
+  if (legalCase?.status === 'archived') return { tone: 'muted', label: t`Archived` };
+  if (reviewOn) return { tone: 'accent', icon: 'calendar-range', label: t`Review on ${{ date: formats.date(reviewOn) }}` };
+  if (!next) return !typed && { tone: 'muted', label: t`Nothing ahead` };
   if (next.disputed) return { tone: 'danger', icon: 'alert', label: describeDateConflict(next.disputed, formats) };
-  if (next.date < today) return { tone: 'danger', icon: 'alert-circle', label: `Overdue since ${formats.date(next.date)}` };
-  return { tone: next.entity, icon: KINDS[next.entity].icon, label: `${upperFirst(describeEntity(next.entity).label)} ${formats.moment(next)}` };
+  if (next.date < today) return { tone: 'danger', icon: 'alert-circle', label: t`Overdue since ${{ date: formats.date(next.date) }}` };
+  return { tone: next.entity, icon: KINDS[next.entity].icon, label: `${describeEntity(next.entity).name()} ${formats.moment(next)}` };
 };
 
 /** One result of `useCaseList`. It is tighter than a Row, so that a phone shows six, and on a wide list is one line. */

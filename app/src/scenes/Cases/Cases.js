@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
@@ -20,12 +21,10 @@ import { useLastingState } from '../../state/ui/useLastingState';
 import SampleOffer from '../Sample/SampleOffer';
 import CaseList from './CaseList';
 
-const STATUSES = { active: 'Active', archived: 'Archived' };
-
-const ORDERS = [
-  { value: 'next', label: 'Next event' },
-  { value: 'title', label: 'Title' },
-  { value: 'number', label: 'Case number' },
+const orders = () => [
+  { value: 'next', label: t`Next event` },
+  { value: 'title', label: t`Title` },
+  { value: 'number', label: t`Case number` },
 ];
 
 const useCourtOptions = (search) =>
@@ -38,10 +37,10 @@ const SortAndFilter = ({ order, onOrder, court, onCourt, onClose }) => {
   if (choosing) {
     return (
       <SearchPopup
-        title="Court"
-        searchName="Search courts"
+        title={t`Court`}
+        searchName={t`Search courts`}
         useOptions={useCourtOptions}
-        none="No court found."
+        none={t`No court found.`}
         onChoose={onCourt}
         onClose={onClose}
       />
@@ -52,22 +51,26 @@ const SortAndFilter = ({ order, onOrder, court, onCourt, onClose }) => {
     onClose();
   };
   return (
-    <Popup title="Sort and filter" onClose={onClose}>
-      <Text variant="label">Sort by</Text>
-      <Choices name="Sort by" options={ORDERS} value={order} onChange={sort} />
-      <Row icon="bank-outline" title="Court" detail={court ?? 'All courts'} onPress={() => setChoosing(true)} />
+    <Popup title={t`Sort and filter`} onClose={onClose}>
+      <Text variant="label">{t`Sort by`}</Text>
+      <Choices name={t`Sort by`} options={orders()} value={order} onChange={sort} />
+      <Row icon="bank-outline" title={t`Court`} detail={court ?? t`All courts`} onPress={() => setChoosing(true)} />
     </Popup>
   );
 };
 
 const NoCases = ({ status, court }) => {
   const go = useGo();
-  if (court) return <Empty icon="bank-outline" title={`No ${status} cases in this court`} />;
+  if (court)
+    return <Empty icon="bank-outline" title={status === 'archived' ? t`No archived cases in this court` : t`No active cases in this court`} />;
   if (status === 'archived')
-    return <Empty icon="archive-outline" title="No archived cases" message="Archive a closed case, and it stays here to consult." />;
+    return <Empty icon="archive-outline" title={t`No archived cases`} message={t`Archive a closed case, and it stays here to consult.`} />;
   return (
-    <Empty icon="briefcase-outline" title="No cases yet" message="Add your first with the + button, or bring in the list that you already keep.">
-      <Button kind="primary" icon="file-import-outline" label="Import cases" onPress={() => go.open('ImportCases')} />
+    <Empty
+      icon="briefcase-outline"
+      title={t`No cases yet`}
+      message={t`Add your first with the + button, or bring in the list that you already keep.`}>
+      <Button kind="primary" icon="file-import-outline" label={t`Import cases`} onPress={() => go.open('ImportCases')} />
       <SampleOffer />
     </Empty>
   );
@@ -75,24 +78,24 @@ const NoCases = ({ status, court }) => {
 
 const Cases = () => {
   const go = useGo();
-  const [status, setStatus] = useLastingState('cases status', 'active');
-  const [search, setSearch] = useLastingState('cases search', '');
-  const [order, setOrder] = useLastingState('cases order', 'next');
-  const [court, setCourt] = useLastingState('cases court', null);
+  const [status, setStatus] = useLastingState('cases.status', 'active');
+  const [search, setSearch] = useLastingState('cases.search', '');
+  const [order, setOrder] = useLastingState('cases.order', 'next');
+  const [court, setCourt] = useLastingState('cases.court', null);
   const [sorting, setSorting] = useState(false);
 
   const actions = (
     <>
       <SyncDot />
-      <Segments name="Status" options={STATUSES} value={status} onChange={setStatus} />
+      <Segments name={t`Status`} options={{ active: t`Active`, archived: t`Archived` }} value={status} onChange={setStatus} />
     </>
   );
   const band = (
     <Line>
       <Stack fill>
-        <SearchBox name="Search cases" value={search} onChange={setSearch} />
+        <SearchBox name={t`Search cases`} value={search} onChange={setSearch} />
       </Stack>
-      <IconButton icon="tune-variant" name="Sort and filter" tone="onBand" onPress={() => setSorting(true)} />
+      <IconButton icon="tune-variant" name={t`Sort and filter`} tone="onBand" onPress={() => setSorting(true)} />
     </Line>
   );
   const filter = (court || order !== 'next') && (
@@ -101,16 +104,16 @@ const Cases = () => {
         <Button
           compact
           icon="close"
-          label={`By ${ORDERS.find(({ value }) => value === order).label.toLowerCase()}`}
-          name="Sort by next event again"
+          label={order === 'title' ? t`By title` : t`By case number`}
+          name={t`Sort by next event again`}
           onPress={() => setOrder('next')}
         />
       )}
-      {court && <Button compact icon="close" label={court} name={`Show all courts, not only ${court}`} onPress={() => setCourt(null)} />}
+      {court && <Button compact icon="close" label={court} name={t`Show all courts, not only ${court}`} onPress={() => setCourt(null)} />}
     </Stack>
   );
   return (
-    <Screen title="Cases" actions={actions} band={band} add={{ name: 'Add case', onPress: () => go.open('CaseForm') }} scroll={false}>
+    <Screen title={t`Cases`} actions={actions} band={band} add={{ name: t`Add case`, onPress: () => go.open('CaseForm') }} scroll={false}>
       <CaseList status={status} search={search} court={court} order={order} header={filter} empty={<NoCases status={status} court={court} />} />
       {sorting && <SortAndFilter order={order} onOrder={setOrder} court={court} onCourt={setCourt} onClose={() => setSorting(false)} />}
     </Screen>

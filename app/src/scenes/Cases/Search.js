@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import SearchBox from '../../components/controls/SearchBox';
 import Empty from '../../components/Empty';
@@ -7,11 +8,11 @@ import CaseList from './CaseList';
 const Search = () => {
   const [search, setSearch] = useState('');
   return (
-    <Screen title="Search" band={<SearchBox name="Search cases" value={search} onChange={setSearch} autoFocus />} scroll={false}>
+    <Screen title={t`Search`} band={<SearchBox name={t`Search cases`} value={search} onChange={setSearch} autoFocus />} scroll={false}>
       {search.trim() ? (
         <CaseList status="active" search={search} />
       ) : (
-        <Empty icon="magnify" title="Find anything" message="A name, a number, or words from an outcome, a deadline or a note." />
+        <Empty icon="magnify" title={t`Find anything`} message={t`A name, a number, or words from an outcome, a deadline or a note.`} />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Shortcut from '../../components/controls/Shortcut';
 import Stack from '../../components/layout/Stack';
@@ -8,7 +9,7 @@ import { isOpen, kindOf } from '../../rules/items';
 import { describeDateConflict } from '../../rules/items/flags';
 import { phoneNumbers } from '../../rules/reach';
 import { titleOf } from '../../rules/words/fieldWords';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useIsIncomplete } from '../../state/agenda';
 import { useStanding } from '../../state/cases';
 import { useWaysToTell } from '../../state/clients';
@@ -22,7 +23,7 @@ import { CallButton } from '../Contacts/ReachButtons';
 import Answer from './Answer';
 import AtRisk from './AtRisk';
 
-const inDays = (days) => ['today', 'tomorrow'][days] ?? `in ${plural(days, 'day')}`;
+const inDays = (days) => [t`today`, t`tomorrow`][days] ?? plural(days, { one: 'in # day', other: 'in # days' });
 
 const Next = ({ label, next: { item, date, time } }) => {
   const go = useGo();
@@ -45,7 +46,7 @@ const Review = ({ record: { id, entity, description, reviewOn } }) => {
   const go = useGo();
   return (
     <Answer
-      about="Review on"
+      about={t`Review on`}
       answer={useFormats().shortDate(reviewOn)}
       detail={description}
       onPress={() => go.open(entity === 'case' ? 'ReviewOn' : KINDS[entity].screen, { id })}
@@ -62,8 +63,8 @@ const Last = ({ item, minutes, canChange }) => {
   return (
     <Answer
       tone={unreported ? 'warning' : undefined}
-      about={joinParts(`Last: ${titleOf(item)}`, view.formats.date(item.date))}
-      answer={isOpen(item) ? 'Nothing recorded' : tags(item, view)[0].label}
+      about={joinParts(t`Last: ${{ title: titleOf(item) }}`, view.formats.date(item.date))}
+      answer={isOpen(item) ? t`Nothing recorded` : tags(item, view)[0].label}
       detail={said}
       onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}>
       {unreported && canChange && <WhatHappened item={item} />}
@@ -78,10 +79,10 @@ const Client = ({ legalCase: { client }, contact, hearing }) => {
   const hasPhone = phoneNumbers(contact?.phone).length > 0;
   const message = () => (hasPhone ? ways.text(contact, { text: '' }) : writeToContact(contact));
   return (
-    <Answer about="Client" answer={client ?? contact.name} detail={client && contact?.name !== client && contact?.name}>
-      {hasPhone && <CallButton contact={contact} name="Call client" />}
-      {Boolean(hasPhone || contact?.email) && <Shortcut icon="message-text-outline" label="Message" name="Message client" onPress={message} />}
-      {hearing && <Shortcut icon="email-fast-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
+    <Answer about={t`Client`} answer={client ?? contact.name} detail={client && contact?.name !== client && contact?.name}>
+      {hasPhone && <CallButton contact={contact} name={t`Call client`} />}
+      {Boolean(hasPhone || contact?.email) && <Shortcut icon="message-text-outline" label={t`Message`} name={t`Message client`} onPress={message} />}
+      {hearing && <Shortcut icon="email-fast-outline" label={t`Tell client`} onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
     </Answer>
   );
 };
@@ -93,11 +94,11 @@ const Balance = ({ caseId }) => {
   if (!totals?.length) return null;
   return (
     <Answer
-      about="Balance"
+      about={t`Balance`}
       answer={totals.map(({ balance, currency }) => money(balance, currency)).join('\n')}
       detail={joinParts(
-        ...totals.map(({ unpaid, currency }) => unpaid && `${money(unpaid, currency)} unpaid`),
-        totals.some(({ disputed }) => disputed) && 'Holds a disputed amount'
+        ...totals.map(({ unpaid, currency }) => unpaid && t`${{ amount: money(unpaid, currency) }} unpaid`),
+        totals.some(({ disputed }) => disputed) && t`Holds a disputed amount`
       )}
       onPress={() => go.open('Ledger', { caseId })}
     />
@@ -116,12 +117,18 @@ const Standing = ({ legalCase }) => {
   return (
     <Stack>
       {isActive && <AtRisk {...standing} />}
-      <Answers role="group" aria-label="At a glance">
+      <Answers role="group" aria-label={t`At a glance`}>
         {isActive && !next && !reviewed && !isIncomplete && (
-          <Answer tinted tone="warning" about="Next" answer="Nothing ahead" detail="add a hearing, meeting or deadline" />
+          <Answer
+            tinted
+            tone="warning"
+            about={t({ message: 'Next', context: 'what comes next in a case' })}
+            answer={t`Nothing ahead`}
+            detail={t`add a hearing, meeting or deadline`}
+          />
         )}
-        {isActive && next && <Next label="Next" next={next} />}
-        {isActive && nextHearing && nextHearing.item.id !== next.item.id && <Next label="Next hearing" next={nextHearing} />}
+        {isActive && next && <Next label={t({ message: 'Next', context: 'what comes next in a case' })} next={next} />}
+        {isActive && nextHearing && nextHearing.item.id !== next.item.id && <Next label={t`Next hearing`} next={nextHearing} />}
         {isActive && reviewed && <Review record={reviewed} />}
         {last && <Last item={last} minutes={minutes} canChange={isActive} />}
         <Client legalCase={legalCase} contact={clientContact} hearing={nextHearing?.item ?? lastHearing} />

@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { select, t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
@@ -13,7 +13,12 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useLimit } from '../../state/core/records';
 
-const stateOf = (record) => (record.done ? 'done' : record.state !== 'scheduled' && (record.state ?? record.type));
+const stateOf = ({ entity, done, state, type }) => {
+  if (done) return t({ message: 'done', context: 'of a deadline' });
+  if (entity === 'ledgerEntry') return select(type, { income: 'income', other: 'expense' });
+  if (!state || state === 'scheduled') return undefined;
+  return select(state, { held: 'held', postponed: 'postponed', cancelled: 'cancelled', other: 'withdrawn' });
+};
 
 const Timeline = ({ legalCase }) => {
   const go = useGo();
@@ -21,11 +26,11 @@ const Timeline = ({ legalCase }) => {
   const [limit, showMore] = useLimit(15, 30);
   const lines = useTimeline({ caseId: legalCase.id, limit });
   if (!lines) return null;
-  if (!lines.length) return <Text tone="muted">All that happens in this case will be listed here, latest first.</Text>;
+  if (!lines.length) return <Text tone="muted">{t`All that happens in this case will be listed here, latest first.`}</Text>;
   return (
     <>
       {lines.map(({ record, date, time }) => {
-        const { label, title } = describeEntity(record.entity);
+        const { name, title } = describeEntity(record.entity);
         const struck = kindOf(record)?.isCalledOff(record);
         return (
           <Row
@@ -33,14 +38,14 @@ const Timeline = ({ legalCase }) => {
             lead={<DateBlock date={date} struck={struck} />}
             title={title(record)}
             struck={struck}
-            subtitle={joinParts(upperFirst(label), time && formats.time(time), stateOf(record))}
+            subtitle={joinParts(name(), time && formats.time(time), stateOf(record))}
             detail={joinParts(record.outcome, record.postponeReason, record.cancelReason)}
             trailing={record.entity === 'deadline' && legalCase.status === 'active' && <DoneBox item={record} />}
             onPress={() => go.open(KINDS[record.entity].screen, { id: record.id })}
           />
         );
       })}
-      {lines.length === limit && <Button kind="plain" label="Show earlier" onPress={showMore} />}
+      {lines.length === limit && <Button kind="plain" label={t`Show earlier`} onPress={showMore} />}
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import without from 'lodash/without';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -18,20 +19,20 @@ const CasesField = () => {
   const renderLink = ({ id, title, number, status }) => (
     <Row
       title={title}
-      detail={joinParts(number, status === 'archived' && 'Archived, so this link stays')}
-      trailing={status === 'active' && <IconButton icon="close" name={`Unlink ${title}`} onPress={() => field.onChange(without(caseIds, id))} />}
+      detail={joinParts(number, status === 'archived' && t`Archived, so this link stays`)}
+      trailing={status === 'active' && <IconButton icon="close" name={t`Unlink ${title}`} onPress={() => field.onChange(without(caseIds, id))} />}
     />
   );
 
   return (
-    <Field label="Cases" error={fieldState.error}>
+    <Field label={t`Cases`} error={fieldState.error}>
       <LinkedCases caseIds={caseIds} renderRow={renderLink} />
-      <Button icon="briefcase-plus-outline" label="Link a case" onPress={() => setChoosing(true)} />
+      <Button icon="briefcase-plus-outline" label={t`Link a case`} onPress={() => setChoosing(true)} />
       {choosing && (
         <CasePicker
-          title="Link a case"
+          title={t`Link a case`}
           except={caseIds}
-          none="No active case to link."
+          none={t`No active case to link.`}
           onChoose={({ id }) => field.onChange([...caseIds, id])}
           onClose={() => setChoosing(false)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Facts from '../../components/Facts';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
@@ -15,23 +16,24 @@ import ContactPicker from './ContactPicker';
 import LinkedCases from './LinkedCases';
 import ReachButtons from './ReachButtons';
 
-const LEAVES_ITS_CASES = 'It leaves every case that it is linked to, archived ones too. It can be brought back for 90 days.';
-
 const Contact = ({ contact }) => {
   const merge = useMerge(contact.id, ContactPicker);
   return (
-    <Screen title="Contact" actions={<EditButton form="ContactForm" record={contact} />}>
+    <Screen title={t`Contact`} actions={<EditButton form="ContactForm" record={contact} />}>
       <Row tone="accent" icon="account-outline" title={contact.name} subtitle={contact.role} trailing={<ReachButtons contact={contact} />} />
-      <Facts facts={{ Phone: contact.phone, 'E-mail': contact.email, Address: contact.address }} />
+      <Facts facts={{ [t`Phone`]: contact.phone, [t`E-mail`]: contact.email, [t`Address`]: contact.address }} />
       <CoverLink contact={contact} />
-      <Section label="Cases">
+      <Section label={t`Cases`}>
         <LinkedCases caseIds={contact.caseIds} renderRow={(legalCase) => <CaseLink legalCase={legalCase} />} />
       </Section>
       <NotesIfAny parent={contact} />
       <LinkDeviceContact contact={contact} />
       {merge.button}
       {merge.picker}
-      <DeleteButton record={contact} warning={contact.caseIds.length > 0 && LEAVES_ITS_CASES} />
+      <DeleteButton
+        record={contact}
+        warning={contact.caseIds.length > 0 && t`It leaves every case that it is linked to, archived ones too. It can be brought back for 90 days.`}
+      />
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import { saveContact } from '../../state/contacts';
@@ -10,11 +11,11 @@ const ContactForm = ({ route }) => {
   const save = async (values, shown) => handBack(onSaved, await saveContact(shown, values));
   return (
     <RecordForm entity="contact" id={id} initial={{ caseIds: caseId ? [caseId] : [] }} onSave={save}>
-      <TextField name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
-      <TextField name="role" label="Role" placeholder="Client, counsel, witness…" suggest />
-      <TextField name="phone" label="Phone" inputMode="tel" />
-      <TextField name="email" label="E-mail" inputMode="email" autoCapitalize="none" autoCorrect={false} />
-      <TextField name="address" label="Address" autoCapitalize="words" multiline />
+      <TextField name="name" label={t`Name`} autoCapitalize="words" autoCorrect={false} />
+      <TextField name="role" label={t`Role`} placeholder={t`Client, counsel, witness…`} suggest />
+      <TextField name="phone" label={t`Phone`} inputMode="tel" />
+      <TextField name="email" label={t`E-mail`} inputMode="email" autoCapitalize="none" autoCorrect={false} />
+      <TextField name="address" label={t`Address`} autoCapitalize="words" multiline />
       <CasesField />
     </RecordForm>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import SearchPopup from '../../components/controls/SearchPopup';
 import { joinParts } from '../../rules/words/text';
 import { useContactList } from '../../state/contacts';
@@ -11,9 +12,9 @@ const ContactPicker = ({ title, except, onChoose, onClose, children }) => {
   return (
     <SearchPopup
       title={title}
-      searchName="Search your contacts"
+      searchName={t`Search your contacts`}
       useOptions={useOptions}
-      none="No other contact found."
+      none={t`No other contact found.`}
       onChoose={onChoose}
       onClose={onClose}>
       {children}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import SearchBox from '../../components/controls/SearchBox';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
@@ -11,21 +12,21 @@ import ContactRow from './ContactRow';
 
 const NoContacts = ({ typed }) =>
   typed ? (
-    <Empty icon="magnify" title="No contact found" message="Search reads names, roles, phone numbers and e-mail addresses." />
+    <Empty icon="magnify" title={t`No contact found`} message={t`Search reads names, roles, phone numbers and e-mail addresses.`} />
   ) : (
-    <Empty icon="account-outline" title="No contacts yet" message="Add clients, counsel and witnesses with the + button, or from a case." />
+    <Empty icon="account-outline" title={t`No contacts yet`} message={t`Add clients, counsel and witnesses with the + button, or from a case.`} />
   );
 
 const Contacts = () => {
   const go = useGo();
-  const [search, setSearch] = useLastingState('contacts search', '');
+  const [search, setSearch] = useLastingState('contacts.search', '');
   const { results, typed, showMore } = useContactList(search);
   return (
     <Screen
-      title="Contacts"
+      title={t`Contacts`}
       actions={<SyncDot />}
-      band={<SearchBox name="Search contacts" value={search} onChange={setSearch} />}
-      add={{ name: 'Add contact', onPress: () => go.open('ContactForm') }}
+      band={<SearchBox name={t`Search contacts`} value={search} onChange={setSearch} />}
+      add={{ name: t`Add contact`, onPress: () => go.open('ContactForm') }}
       scroll={false}>
       <List
         data={results}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
@@ -11,10 +12,10 @@ const LinkContact = ({ caseId, linked }) => {
   const [choosing, setChoosing] = useState(false);
   return (
     <>
-      <Button compact icon="account-search-outline" label="Link a contact" onPress={() => setChoosing(true)} />
+      <Button compact icon="account-search-outline" label={t`Link a contact`} onPress={() => setChoosing(true)} />
       {choosing && (
         <ContactPicker
-          title="Link a contact"
+          title={t`Link a contact`}
           except={linked.map(({ id }) => id)}
           onChoose={(contact) => linkContact(contact, caseId)}
           onClose={() => setChoosing(false)}
@@ -32,14 +33,14 @@ const ContactsSection = ({ legalCase: { id: caseId, status } }) => {
 
   return (
     <Section
-      label="Contacts"
+      label={t`Contacts`}
       count={contacts?.length}
-      add={isActive && { name: 'Add contact', onPress: () => go.open('ContactForm', { caseId }) }}
+      add={isActive && { name: t`Add contact`, onPress: () => go.open('ContactForm', { caseId }) }}
       alsoAdd={isActive && <LinkContact caseId={caseId} linked={contacts ?? []} />}>
       {contacts?.slice(0, limit).map((contact) => (
         <ContactRow key={contact.id} contact={contact} />
       ))}
-      {contacts?.length > limit && <Button kind="plain" label="Show more contacts" onPress={showMore} />}
+      {contacts?.length > limit && <Button kind="plain" label={t`Show more contacts`} onPress={showMore} />}
     </Section>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Fragment } from 'react';
 import Button from '../../components/controls/Button';
 import Text from '../../components/Text';
@@ -11,11 +12,11 @@ const LinkedCases = ({ caseIds, renderRow }) => {
   if (!cases) return null;
   return (
     <>
-      {!cases.length && <Text tone="muted">Not linked to a case.</Text>}
+      {!cases.length && <Text tone="muted">{t`Not linked to a case.`}</Text>}
       {cases.slice(0, limit).map((legalCase) => (
         <Fragment key={legalCase.id}>{renderRow(legalCase)}</Fragment>
       ))}
-      {cases.length > limit && <Button kind="plain" label="Show more cases" onPress={showMore} />}
+      {cases.length > limit && <Button kind="plain" label={t`Show more cases`} onPress={showMore} />}
     </>
   );
 };

@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Touchable from '../../components/controls/Touchable';
@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/layout/Stack';
 import ItemFlags from '../../components/records/ItemFlags';
 import Text from '../../components/Text';
-import { isUndated, isWithdrawn, reasonOf, stateInWords } from '../../rules/hearings';
+import { isUndated, isWithdrawn, reasonOf, nameOfFate } from '../../rules/hearings';
 import { describeSitting } from '../../rules/hearings/storyWords';
 import { isCalledOff } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
@@ -32,8 +32,8 @@ const ChainStep = ({ hearing, current }) => {
         </Text>
         <Text variant="detail" tone="muted" numberOfLines={3}>
           {hearing.dispute
-            ? 'Devices disagree'
-            : joinParts(upperFirst(stateInWords(hearing)), isUndated(hearing) && 'no date yet', reasonOf(hearing), hearing.outcome)}
+            ? t`Devices disagree`
+            : joinParts(nameOfFate(hearing), isUndated(hearing) && t`no date yet`, reasonOf(hearing), hearing.outcome)}
         </Text>
         {!current && <ItemFlags item={hearing} />}
       </Stack>
@@ -47,7 +47,7 @@ const Chain = ({ hearings, currentId, children }) => {
   const earlierId = hearings.find((hearing) => !isWithdrawn(hearing))?.previousId;
   return (
     <Card>
-      {Boolean(earlierId) && <Button compact kind="plain" label="Earlier dates" onPress={() => go.open('HearingDetail', { id: earlierId })} />}
+      {Boolean(earlierId) && <Button compact kind="plain" label={t`Earlier dates`} onPress={() => go.open('HearingDetail', { id: earlierId })} />}
       {hearings.map((hearing) => (
         <ChainStep key={hearing.id} hearing={hearing} current={hearing.id === currentId} />
       ))}

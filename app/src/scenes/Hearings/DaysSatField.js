@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -17,7 +18,7 @@ const DaysSatField = ({ days, state }) => {
   useEffect(() => {
     if (!isAnswered) setValue('satUntil', usual);
   }, [isAnswered, usual, setValue]);
-  return options.length > 0 && <ChoiceField name="satUntil" label={state === 'held' ? 'The trial' : 'Last day sat'} options={options} />;
+  return options.length > 0 && <ChoiceField name="satUntil" label={state === 'held' ? t`The trial` : t`Last day sat`} options={options} />;
 };
 
 export default DaysSatField;

@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useFormContext, useWatch } from 'react-hook-form';
 import styled from 'styled-components/native';
 import Touchable from '../../components/controls/Touchable';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { withoutPhrases, withPhrase } from '../../rules/hearings/phrases';
+import { nameOfState } from '../../rules/words/fieldNames';
 import { useLargeText } from '../../state/ui/useLargeText';
 
-export const FATES = { held: 'Held', postponed: 'Postponed', cancelled: 'Cancelled' };
+export const FATES = ['held', 'postponed', 'cancelled'];
 
 const Option = ({ label, checked, isFate, ...props }) => (
   <Cell
@@ -40,10 +42,10 @@ const FateChoices = ({ hearing, phrases }) => {
   };
 
   return (
-    <Columns role="radiogroup" aria-label="What happened?" $stacked={stacked}>
-      {Object.entries(FATES).map(([fate, label]) => (
+    <Columns role="radiogroup" aria-label={t`What happened?`} $stacked={stacked}>
+      {FATES.map((fate) => (
         <Column key={fate} $chosen={fate === state} $stacked={stacked}>
-          <Option isFate label={label} checked={fate === state} onPress={() => choose(fate)} />
+          <Option isFate label={nameOfState(fate)} checked={fate === state} onPress={() => choose(fate)} />
           {(!stacked || fate === state) &&
             phrases[fate].map((phrase) => (
               <Option key={phrase} label={phrase} checked={fate === state && said.includes(phrase)} onPress={() => choose(fate, phrase)} />

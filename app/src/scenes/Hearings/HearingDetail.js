@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
@@ -17,7 +18,7 @@ import Text from '../../components/Text';
 import { isUndated, isWithdrawn, reasonOf } from '../../rules/hearings';
 import { isCalledOff } from '../../rules/items';
 import { lastDayOf } from '../../rules/items/days';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
@@ -32,15 +33,20 @@ import Corrections from '../Slips/Corrections';
 import Chain from './Chain';
 import TakeBack from './TakeBack';
 
-const LEAVES_UNDATED = 'The hearing that was postponed to this one will wait for a new date, in Needs attention.';
+const describeDays = (count, lastDay) => plural(count, { one: `# day, to ${lastDay}`, other: `# days, to ${lastDay}` });
 
 const TiedDeadlinesPrompt = ({ hearing }) => {
   const go = useGo();
   const count = useOutOfStep({ hearingId: hearing.id })?.length;
   if (!count) return null;
   return (
-    <Notice tone="warning" message={`${plural(count, 'tied deadline is', 'tied deadlines are')} out of step with this hearing.`}>
-      <Button compact label="Review deadlines" onPress={() => go.open('TiedDeadlines', { hearingId: hearing.id })} />
+    <Notice
+      tone="warning"
+      message={plural(count, {
+        one: '# tied deadline is out of step with this hearing.',
+        other: '# tied deadlines are out of step with this hearing.',
+      })}>
+      <Button compact label={t`Review deadlines`} onPress={() => go.open('TiedDeadlines', { hearingId: hearing.id })} />
     </Notice>
   );
 };
@@ -50,16 +56,16 @@ const NextSteps = ({ hearing }) => {
   const go = useGo();
   const askWhatHappened = useWhatHappened();
   const opens = (screen) => () => go.open(screen, { id: hearing.id });
-  if (hearing.dispute) return <Button kind="primary" label="Say which is right" onPress={() => go.open('NeedsReview')} />;
+  if (hearing.dispute) return <Button kind="primary" label={t`Say which is right`} onPress={() => go.open('NeedsReview')} />;
   return isUndated(hearing) ? (
     <Stack row>
-      <Half label="Cancel hearing" onPress={opens('CancelHearing')} />
-      <Half kind="primary" label="Set new date" onPress={opens('SetNewDate')} />
+      <Half label={t`Cancel hearing`} onPress={opens('CancelHearing')} />
+      <Half kind="primary" label={t`Set new date`} onPress={opens('SetNewDate')} />
     </Stack>
   ) : (
     <Stack row>
-      <Half label="Postpone" onPress={opens('PostponeHearing')} />
-      <Half kind="primary" label="What happened?" onPress={() => askWhatHappened(hearing)} />
+      <Half label={t`Postpone`} onPress={opens('PostponeHearing')} />
+      <Half kind="primary" label={t`What happened?`} onPress={() => askWhatHappened(hearing)} />
     </Stack>
   );
 };
@@ -72,22 +78,22 @@ const Detail = ({ hearing }) => {
   const chain = useChain(isWithdrawn(hearing) ? (hearing.chainId ?? null) : hearing.id) ?? [];
   const withdrawn = useChainDates(hearing.id)?.filter(isWithdrawn) ?? [];
   const dayCount = useTrialDays(hearing.id)?.length;
-  const { nextHearing, dispute } = hearing;
+  const { nextHearing, dispute, durationMin: minutes } = hearing;
   const archived = legalCase?.status === 'archived';
   const canChange = legalCase !== undefined && !archived && !isWithdrawn(hearing);
   const struck = isCalledOff(hearing);
   const facts = {
-    Purpose: hearing.purpose,
-    'Court room': hearing.room,
-    'List number': hearing.listNumber,
-    Judge: legalCase?.judge,
-    Duration: hearing.durationMin && plural(hearing.durationMin, 'minute'),
-    Reason: reasonOf(hearing),
-    Outcome: hearing.outcome,
+    [t`Purpose`]: hearing.purpose,
+    [t`Court room`]: hearing.room,
+    [t`List number`]: hearing.listNumber,
+    [t`Judge`]: legalCase?.judge,
+    [t`Duration`]: minutes && plural(minutes, { one: '# minute', other: '# minutes' }),
+    [t`Reason`]: reasonOf(hearing),
+    [t`Outcome`]: hearing.outcome,
   };
   return (
     <Screen
-      title="Hearing"
+      title={t`Hearing`}
       actions={canChange && <EditButton form="HearingForm" record={hearing} />}
       footer={(dispute || (canChange && (hearing.state === 'scheduled' || isUndated(hearing)))) && <NextSteps hearing={hearing} />}>
       <Stack gap={4}>
@@ -96,13 +102,13 @@ const Detail = ({ hearing }) => {
         </Text>
         <Text variant="strong" tone={struck ? 'muted' : 'accent'} struck={struck}>
           {joinParts(
-            hearing.time ? formats.time(hearing.time) : 'No time yet',
-            dayCount && `${dayCount} days, to ${formats.shortDate(lastDayOf(hearing))}`
+            hearing.time ? formats.time(hearing.time) : t`No time yet`,
+            dayCount && describeDays(dayCount, formats.shortDate(lastDayOf(hearing)))
           )}
         </Text>
         <ItemFlags withState item={hearing} cover={cover} />
       </Stack>
-      {archived && <Notice message="Its case is archived, so only notes can be added." />}
+      {archived && <Notice message={t`Its case is archived, so only notes can be added.`} />}
       {canChange && <TiedDeadlinesPrompt hearing={hearing} />}
       <CaseLink legalCase={legalCase} />
       <Facts facts={facts} />
@@ -111,21 +117,21 @@ const Detail = ({ hearing }) => {
       {nextHearing && (
         <Row
           icon="gavel"
-          title="Next hearing"
+          title={t`Next hearing`}
           subtitle={formats.moment(nextHearing)}
           onPress={() => go.open('HearingDetail', { id: nextHearing.id })}
         />
       )}
       {legalCase && !dispute && !isWithdrawn(hearing) && (
-        <Button icon="message-text-outline" label="Tell client" onPress={() => go.open('TellClient', { hearingId: hearing.id })} />
+        <Button icon="message-text-outline" label={t`Tell client`} onPress={() => go.open('TellClient', { hearingId: hearing.id })} />
       )}
       {chain.some(({ id }) => id !== hearing.id) && (
-        <Section label={isWithdrawn(hearing) ? 'Dates that stand' : 'Postponements'}>
+        <Section label={isWithdrawn(hearing) ? t`Dates that stand` : t`Postponements`}>
           <Chain hearings={chain} currentId={hearing.id} />
         </Section>
       )}
       {withdrawn.some(({ id }) => id !== hearing.id) && (
-        <Section label="Withdrawn dates" count={withdrawn.length}>
+        <Section label={t`Withdrawn dates`} count={withdrawn.length}>
           <Chain hearings={withdrawn} currentId={hearing.id} />
         </Section>
       )}
@@ -137,7 +143,12 @@ const Detail = ({ hearing }) => {
         <Stack>
           {!dispute && <TakeBack hearing={hearing} />}
           {!isWithdrawn(hearing) && <Corrections record={hearing} />}
-          {!hearing.postponedToId && <DeleteButton record={hearing} warning={hearing.previousId && LEAVES_UNDATED} />}
+          {!hearing.postponedToId && (
+            <DeleteButton
+              record={hearing}
+              warning={hearing.previousId && t`The hearing that was postponed to this one will wait for a new date, in Needs attention.`}
+            />
+          )}
         </Stack>
       )}
     </Screen>

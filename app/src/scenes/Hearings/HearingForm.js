@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -42,15 +43,15 @@ const Postpone = ({ shown }) => {
   const isRetyped = date !== shown.date || (time || undefined) !== shown.time;
   if (!postponing) {
     const begin = () => (isRetyped ? setPostponing(true) : go.replace('PostponeHearing', { id: shown.id }));
-    return <Button icon="calendar-arrow-right" label="Postpone" onPress={begin} />;
+    return <Button icon="calendar-arrow-right" label={t`Postpone`} onPress={begin} />;
   }
   return (
     <>
-      <Notice message={`Saving postpones it to this date. ${formats.moment(shown)} stays in the diary, struck through.`}>
-        <Button compact label="Only correct the date" onPress={() => setPostponing(false)} />
+      <Notice message={t`Saving postpones it to this date. ${{ when: formats.moment(shown) }} stays in the diary, struck through.`}>
+        <Button compact label={t`Only correct the date`} onPress={() => setPostponing(false)} />
       </Notice>
       <DaysSatField days={days} state="postponed" />
-      <TextField name="reason" label="Reason" />
+      <TextField name="reason" label={t`Reason`} />
     </>
   );
 };
@@ -67,8 +68,8 @@ const Fields = ({ shown, caseId }) => {
     <>
       <CaseTitle caseId={caseId} />
       <SideBySide>
-        <MomentField name="date" label="Date" hint={shown && isUndated(shown) && 'A new date here lists it again.'} {...diary} />
-        <MomentField name="time" label="Time" mode="time" optional />
+        <MomentField name="date" label={t`Date`} hint={shown && isUndated(shown) && t`A new date here lists it again.`} {...diary} />
+        <MomentField name="time" label={t`Time`} mode="time" optional />
       </SideBySide>
       <DayHolds
         entity="hearing"
@@ -81,25 +82,25 @@ const Fields = ({ shown, caseId }) => {
         coveredById={coveredById}
       />
       {shown?.state === 'scheduled' && <Postpone shown={shown} />}
-      {shown?.state === 'postponed' && <TextField name="postponeReason" label="Reason" />}
-      {shown?.state === 'cancelled' && <TextField name="cancelReason" label="Reason" />}
-      <TextField name="room" label="Court room" suggest />
-      <TextField name="purpose" label="Purpose" suggest />
+      {shown?.state === 'postponed' && <TextField name="postponeReason" label={t`Reason`} />}
+      {shown?.state === 'cancelled' && <TextField name="cancelReason" label={t`Reason`} />}
+      <TextField name="room" label={t`Court room`} suggest />
+      <TextField name="purpose" label={t`Purpose`} suggest />
       <TextField
         name="durationMin"
-        label="Duration"
+        label={t`Duration`}
         inputMode="numeric"
-        hint={`In minutes. Left empty, it ${typedLastDate ? 'fills each day' : `counts as ${USUAL_MINUTES}`}.`}
+        hint={typedLastDate ? t`In minutes. Left empty, it fills each day.` : t`In minutes. Left empty, it counts as ${{ minutes: USUAL_MINUTES }}.`}
       />
-      <TextField name="outcome" label="Outcome" multiline />
+      <TextField name="outcome" label={t`Outcome`} multiline />
       <NotesField />
       <More fields={RARE}>
-        <TextField name="listNumber" label="List number" hint="Its place in the court’s list." />
+        <TextField name="listNumber" label={t`List number`} hint={t`Its place in the court’s list.`} />
         <MomentField
           optional
           name="lastDate"
-          label="Last day"
-          hint={movedLastDate ? `It moves with the date, to ${formats.date(movedLastDate)}.` : 'For a trial of several days.'}
+          label={t`Last day`}
+          hint={movedLastDate ? t`It moves with the date, to ${{ date: formats.date(movedLastDate) }}.` : t`For a trial of several days.`}
           startAt={date}
           {...diary}
         />
@@ -116,8 +117,8 @@ const WaitingNotice = ({ caseId }) => {
   const waiting = useWaiting(caseId);
   if (!waiting) return null;
   return (
-    <Notice tone="warning" message={`This case’s hearing of ${formats.date(waiting.date)} is waiting for a new date.`}>
-      <Button compact label="Set new date" onPress={() => go.replace('SetNewDate', { id: waiting.id })} />
+    <Notice tone="warning" message={t`This case’s hearing of ${{ date: formats.date(waiting.date) }} is waiting for a new date.`}>
+      <Button compact label={t`Set new date`} onPress={() => go.replace('SetNewDate', { id: waiting.id })} />
     </Notice>
   );
 };
@@ -126,12 +127,12 @@ const NewHearing = ({ caseId, date }) => {
   const formats = useFormats();
   const toast = useToast();
   const last = useLastSitting(caseId);
-  if (!last) return <Screen title="New hearing" />;
+  if (!last) return <Screen title={t`New hearing`} />;
 
   const save = async (values) => {
     const id = await scheduleHearing(caseId, values);
     // The day that the form returns to does not show it.
-    if (date && values.date !== date) toast(`Hearing added for ${formats.moment(values)}: ${await nameRecord(id)}`);
+    if (date && values.date !== date) toast(t`Hearing added for ${{ when: formats.moment(values) }}: ${{ name: await nameRecord(id) }}`);
   };
   return (
     <RecordForm entity="hearing" schema={schema} initial={{ date, ...last }} onSave={save}>

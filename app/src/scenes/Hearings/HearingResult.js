@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
@@ -28,7 +29,7 @@ const takesDate = (state, satUntil) => state !== 'cancelled' && satUntil !== GOE
 const { fields } = describeEntity('hearing');
 const schema = z
   .object({
-    state: z.enum(Object.keys(FATES)),
+    state: z.enum(FATES),
     said: fields.outcome,
     date: optional(fields.date),
     time: fields.time,
@@ -37,7 +38,7 @@ const schema = z
   })
   .refine(({ state, satUntil, date, purpose }) => !purpose || date || !takesDate(state, satUntil), {
     path: ['purpose'],
-    error: 'Choose the next date, or leave this empty.',
+    error: () => t`Choose the next date, or leave this empty.`,
   });
 
 const Fields = ({ hearing, phrases, days }) => {
@@ -53,7 +54,7 @@ const Fields = ({ hearing, phrases, days }) => {
       <Stack gap={0}>
         <Words $inLine={isBrief}>
           <Stack fill={isBrief}>
-            <TextField name="said" label={isHeld ? 'Outcome' : 'Reason'} multiline {...(isBrief && ONE_LINE)} />
+            <TextField name="said" label={isHeld ? t`Outcome` : t`Reason`} multiline {...(isBrief && ONE_LINE)} />
           </Stack>
           {hasNext && (
             <Stack fill={isBrief}>
@@ -61,7 +62,7 @@ const Fields = ({ hearing, phrases, days }) => {
             </Stack>
           )}
         </Words>
-        {hasNext && <NewDateFields optional hearing={hearing} label="Next date" moves={!isHeld} />}
+        {hasNext && <NewDateFields optional hearing={hearing} label={t`Next date`} moves={!isHeld} />}
       </Stack>
       <AttachOrder hearing={hearing} />
     </>
@@ -76,9 +77,9 @@ const Warnings = ({ hearing }) => {
   if (!takesDate(state, satUntil)) return null;
   const isHeld = state === 'held';
   const warnings = [
-    isHeld && hearing.date > today && 'This hearing’s day has not come yet. Check that you mean to mark it held.',
-    isHeld && !date && hearing.nextHearing && `With no next date, the hearing of ${formats.moment(hearing.nextHearing)} is withdrawn.`,
-    !isHeld && !date && 'With no next date, it waits in Needs attention.',
+    isHeld && hearing.date > today && t`This hearing’s day has not come yet. Check that you mean to mark it held.`,
+    isHeld && !date && hearing.nextHearing && t`With no next date, the hearing of ${{ when: formats.moment(hearing.nextHearing) }} is withdrawn.`,
+    !isHeld && !date && t`With no next date, it waits in Needs attention.`,
   ];
   return (
     <>
@@ -87,7 +88,7 @@ const Warnings = ({ hearing }) => {
           {warning}
         </Text>
       ))}
-      <ChosenDate hearing={hearing} label="Next date" moves={!isHeld} />
+      <ChosenDate hearing={hearing} label={t`Next date`} moves={!isHeld} />
     </>
   );
 };
@@ -107,7 +108,7 @@ const HearingResult = ({ route }) => {
       ? (next.satUntil === GOES_ON ? goOn : hold)(hearing, { outcome: said, ...next }, formats)
       : { postponed: postpone, cancelled: cancel }[state](hearing, { reason: said, ...next }, formats);
   return (
-    <StepForm id={route.params.id} title="What happened?" schema={schema} initial={initial} onSave={save} OverSave={Warnings} setsDeadlines>
+    <StepForm id={route.params.id} title={t`What happened?`} schema={schema} initial={initial} onSave={save} OverSave={Warnings} setsDeadlines>
       {(start) => <Fields {...start} />}
     </StepForm>
   );

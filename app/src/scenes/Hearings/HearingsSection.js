@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
 import ItemRow from '../../components/records/ItemRow';
@@ -11,9 +12,9 @@ const HearingsSection = ({ legalCase }) => {
   const go = useGo();
   const [limit, showMore] = useLimit(5, 25);
   const { chains = [], count } = useCaseChains({ caseId: legalCase.id, limit }) ?? {};
-  const add = legalCase.status === 'active' && { name: 'Add hearing', onPress: () => go.open('HearingForm', { caseId: legalCase.id }) };
+  const add = legalCase.status === 'active' && { name: t`Add hearing`, onPress: () => go.open('HearingForm', { caseId: legalCase.id }) };
   return (
-    <Section label="Hearings" count={count} add={add}>
+    <Section label={t`Hearings`} count={count} add={add}>
       {chains.map((chain) => {
         const latest = chain[chain.length - 1];
         return (
@@ -22,7 +23,7 @@ const HearingsSection = ({ legalCase }) => {
           </Chain>
         );
       })}
-      {count > chains.length && <Button kind="plain" label="Show more hearings" onPress={showMore} />}
+      {count > chains.length && <Button kind="plain" label={t`Show more hearings`} onPress={showMore} />}
     </Section>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import styled from 'styled-components/native';
@@ -31,11 +32,11 @@ const NumberLine = ({ item, legalCase, time, onMount, onNext }) => {
           ref(input);
           onMount(input);
         }}
-        name={`List number: ${title}`}
+        name={t`List number: ${title}`}
         invalid={Boolean(error)}
         value={value}
         onChangeText={onChange}
-        placeholder="No."
+        placeholder={t({ message: 'No.', comment: 'Short for number, in a narrow box' })}
         // A number may be "12A", and the iPhone's number pad has no Return key.
         keyboardType="numbers-and-punctuation"
         autoCapitalize="characters"
@@ -67,12 +68,12 @@ const ListNumbers = ({ route }) => {
   const courts = useResumedForm()?.shown ?? listed;
   // The form's own `setFocus` waits for a timer, which quick typing overtakes.
   const inputs = useRef(new Map());
-  if (!courts) return <Screen title="List numbers" />;
+  if (!courts) return <Screen title={t`List numbers`} />;
 
   const hearings = courts.flatMap(({ listings }) => listings.map(({ item }) => item));
   const save = async (numbers) => {
     const change = await setListNumbers(hearings, numbers);
-    if (change.before.length) toast('List numbers saved', { label: 'Undo', onPress: () => undoListNumbers(change) });
+    if (change.before.length) toast(t`List numbers saved`, { label: t`Undo`, onPress: () => undoListNumbers(change) });
   };
   const initial = Object.fromEntries(hearings.map(({ id, listNumber = '' }) => [id, listNumber]));
   const drawLine = (listing) => {
@@ -81,8 +82,8 @@ const ListNumbers = ({ route }) => {
     return <NumberLine key={listing.item.id} {...listing} onMount={(input) => inputs.current.set(place, input)} onNext={focusNext} />;
   };
   return (
-    <FormScreen title="List numbers" schema={schema} shown={courts} initial={initial} onSave={save}>
-      <Text tone="muted">{hearings.length ? formats.longDate(date) : 'No hearing of this day is left to number.'}</Text>
+    <FormScreen title={t`List numbers`} schema={schema} shown={courts} initial={initial} onSave={save}>
+      <Text tone="muted">{hearings.length ? formats.longDate(date) : t`No hearing of this day is left to number.`}</Text>
       {courts.map(({ title, listings }) => (
         <Stack key={title} gap={6}>
           <Text role="heading" variant="strong" tone="accent">

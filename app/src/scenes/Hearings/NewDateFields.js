@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import max from 'lodash/max';
 import { useController, useWatch } from 'react-hook-form';
 import Button from '../../components/controls/Button';
@@ -10,7 +11,7 @@ import DiaryCalendar from '../../components/records/DiaryCalendar';
 import Text from '../../components/Text';
 import { remarksOf } from '../../rules/calendar/load';
 import { time as timeRule } from '../../rules/entities/fields';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
@@ -23,15 +24,16 @@ const useNewHearing = ({ id, caseId, room, durationMin, lastDate }, moves) => {
   return { entity: 'hearing', caseId, room, date, time, lastDate: movedLastDate || undefined, durationMin: moves ? durationMin : undefined };
 };
 
-const DateWithDoubts = ({ hearing, label = 'New date', moves = true }) => {
+const DateWithDoubts = ({ hearing, label = t`New date`, moves = true }) => {
   const formats = useFormats();
   const item = useNewHearing(hearing, moves);
   const holds = useDayHolds({ ...item, id: hearing.id, time: timeRule.safeParse(item.time).data });
   const remarks = holds ? remarksOf(holds, { withWeekend: true }).map((remark) => remark.label) : [];
-  const doubts = joinParts(...remarks, holds?.clashes.length > 0 && plural(holds.clashes.length, 'overlap'));
+  const count = holds?.clashes.length;
+  const doubts = joinParts(...remarks, count > 0 && plural(count, { one: '# overlap', other: '# overlaps' }));
   return (
     <Text variant="label" tone={doubts ? 'warning' : 'text'} numberOfLines={3}>
-      {joinParts(`${label}: ${formats.weekdayAndDate(item.date)}`, item.lastDate && `to ${formats.dayAndMonth(item.lastDate)}`, doubts)}
+      {joinParts(`${label}: ${formats.weekdayAndDate(item.date)}`, item.lastDate && t`to ${{ lastDay: formats.dayAndMonth(item.lastDate) }}`, doubts)}
     </Text>
   );
 };
@@ -39,13 +41,13 @@ const DateWithDoubts = ({ hearing, label = 'New date', moves = true }) => {
 /** The new date with all that speaks against it, in short. It belongs over Save, where it is in view however the date was chosen. */
 export const ChosenDate = (props) => isDate(useWatch({ name: 'date' })) && <DateWithDoubts {...props} />;
 
-export const NextPurposeField = ({ inherited }) => <TextField name="purpose" label="Next date is for" placeholder={inherited} suggest />;
+export const NextPurposeField = ({ inherited }) => <TextField name="purpose" label={t`Next date is for`} placeholder={inherited} suggest />;
 
 /**
  * The fields `date` and `time` of what follows `hearing`, with the diary's calendar. If it `moves`, the days that it has left go
  * there. An `optional` date is mostly tapped, so its calendar comes first.
  */
-const NewDateFields = ({ hearing, label = 'Date', optional, moves = true, startAt }) => {
+const NewDateFields = ({ hearing, label = t`Date`, optional, moves = true, startAt }) => {
   const { field } = useController({ name: 'date' });
   const { date, ...item } = useNewHearing(hearing, moves);
   const from = max([useToday(), hearing.date]);
@@ -53,7 +55,7 @@ const NewDateFields = ({ hearing, label = 'Date', optional, moves = true, startA
   const fields = (
     <SideBySide>
       <MomentField name="date" label={label} {...diary} />
-      <MomentField name="time" label="Time" mode="time" optional />
+      <MomentField name="time" label={t`Time`} mode="time" optional />
     </SideBySide>
   );
   return (
@@ -62,7 +64,7 @@ const NewDateFields = ({ hearing, label = 'Date', optional, moves = true, startA
       <DiaryCalendar value={date} onChange={field.onChange} {...item} {...diary} />
       {!startAt && <WeeksLater name="date" from={from} />}
       {optional && fields}
-      {optional && Boolean(date) && <Button compact kind="plain" icon="close" label="No date" onPress={() => field.onChange('')} />}
+      {optional && Boolean(date) && <Button compact kind="plain" icon="close" label={t`No date`} onPress={() => field.onChange('')} />}
     </Stack>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import ToggleField from '../../components/form/ToggleField';
@@ -23,7 +24,7 @@ const Fields = ({ hearing, phrases, days }) => {
       {!undated && <NewDateFields hearing={hearing} />}
       <ReasonField phrases={phrases.postponed} />
       {!undated && <NextPurposeField inherited={hearing.purpose} />}
-      <ToggleField name="undated" label="No date yet" hint="It waits in Needs attention until you set one." />
+      <ToggleField name="undated" label={t`No date yet`} hint={t`It waits in Needs attention until you set one.`} />
     </>
   );
 };
@@ -35,7 +36,7 @@ const PostponeHearing = ({ route }) => {
   return (
     <StepForm
       id={route.params.id}
-      title="Postpone"
+      title={t`Postpone`}
       schema={schema}
       initial={(hearing) => ({ undated: false, date: '', time: hearing.time, reason: '' })}
       onSave={(hearing, values) => postpone(hearing, values, formats)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 import Choices from '../../components/controls/Choices';
 import TextField from '../../components/form/TextField';
@@ -9,9 +10,9 @@ const ReasonField = ({ phrases }) => {
   const { field } = useController({ name: 'reason' });
   return (
     <Stack>
-      <TextField name="reason" label="Reason" />
+      <TextField name="reason" label={t`Reason`} />
       <Choices
-        name="Usual reasons"
+        name={t`Usual reasons`}
         options={phrases.map((phrase) => ({ label: phrase, value: phrase }))}
         value={field.value}
         onChange={(phrase) => field.onChange(withPhrase(field.value, phrase, phrases))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
@@ -13,7 +14,7 @@ const SetNewDate = ({ route }) => {
   return (
     <StepForm
       id={route.params.id}
-      title="Set new date"
+      title={t`Set new date`}
       schema={schema}
       initial={({ time }) => ({ date: '', time })}
       onSave={(hearing, values) => relist(hearing, values, formats)}

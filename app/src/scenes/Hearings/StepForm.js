@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import Stack from '../../components/layout/Stack';
 import Loaded from '../../components/records/Loaded';
@@ -21,11 +22,15 @@ const Subject = ({ hearing, legalCase, previous }) => {
         {legalCase?.title}
       </Text>
       <Text variant="detail" tone="muted" numberOfLines={3}>
-        {joinParts(legalCase?.client && `For ${legalCase.client}`, describeEntity('hearing').title(hearing), describeSitting(hearing, formats))}
+        {joinParts(
+          legalCase?.client && t`For ${{ client: legalCase.client }}`,
+          describeEntity('hearing').title(hearing),
+          describeSitting(hearing, formats)
+        )}
       </Text>
       {previous && (
         <Text variant="detail" tone="muted" numberOfLines={2}>
-          Last time, {describePrevious(previous, formats)}
+          {t`Last time, ${{ dateAndResult: describePrevious(previous, formats) }}`}
         </Text>
       )}
     </Stack>
@@ -56,7 +61,7 @@ const StepForm = ({ id, initial, onSave, OverSave, setsDeadlines, children, ...p
           shown={hearing}
           initial={initial(hearing)}
           onSave={async (values) => ({ ...(await announce(await onSave(hearing, values))), state: values.state })}
-          otherSave={setsDeadlines && { label: 'Save and add deadline', onSaved: (result) => addDeadline(hearing, result) }}
+          otherSave={setsDeadlines && { label: t`Save and add deadline`, onSaved: (result) => addDeadline(hearing, result) }}
           overSave={OverSave && <OverSave hearing={hearing} />}
           {...leaving}
           {...props}>

@@ -1,4 +1,6 @@
 // What each answer does to a hearing, as the `{ message, undo, newId }` of the toast that follows.
+import { t } from '@lingui/core/macro';
+import { isPartHeard } from '../../rules/hearings/trials';
 import {
   cancelHearing,
   editHearing,
@@ -12,8 +14,8 @@ import {
 } from '../../state/hearings';
 
 const describePostponing = (isPartHeard, when) => {
-  if (isPartHeard) return when ? `Part-heard, goes on ${when}` : 'Part-heard, and waiting in Needs attention';
-  return when ? `Postponed to ${when}` : 'Postponed, and waiting in Needs attention';
+  if (isPartHeard) return when ? t`Part-heard, goes on ${when}` : t`Part-heard, and waiting in Needs attention`;
+  return when ? t`Postponed to ${when}` : t`Postponed, and waiting in Needs attention`;
 };
 
 export const afterPostponing = (hearing, to, newId, formats) => ({
@@ -22,7 +24,11 @@ export const afterPostponing = (hearing, to, newId, formats) => ({
   newId,
 });
 
-export const afterNewDate = ({ id }, to, newId, formats) => ({ message: `Set for ${formats.moment(to)}`, undo: () => withdrawNewDate(id), newId });
+export const afterNewDate = ({ id }, to, newId, formats) => ({
+  message: t`Set for ${{ when: formats.moment(to) }}`,
+  undo: () => withdrawNewDate(id),
+  newId,
+});
 
 export const postpone = async (hearing, values, formats) => afterPostponing(hearing, values, await postponeHearing(hearing, values), formats);
 
@@ -30,16 +36,16 @@ export const relist = async (hearing, values, formats) => afterNewDate(hearing, 
 
 export const hold = async (hearing, { outcome, satUntil, ...next }, formats) => {
   const newId = await markHeld(hearing, { outcome, satUntil, next: next.date ? next : undefined });
-  return { message: newId ? `Held, next hearing ${formats.moment(next)}` : 'Held', undo: () => undoConclusion(hearing), newId };
+  return { message: newId ? t`Held, next hearing ${{ when: formats.moment(next) }}` : t`Held`, undo: () => undoConclusion(hearing), newId };
 };
 
 /** A day of a trial is over, and the trial is not. */
 export const goOn = async (hearing, { outcome }) => {
   await editHearing(hearing, { outcome });
-  return { message: 'The trial goes on', undo: () => restoreOutcome(hearing) };
+  return { message: t`The trial goes on`, undo: () => restoreOutcome(hearing) };
 };
 
 export const cancel = async (hearing, { reason, satUntil }) => {
   await cancelHearing(hearing, { reason, satUntil });
-  return { message: 'Cancelled', undo: () => undoConclusion(hearing) };
+  return { message: t`Cancelled`, undo: () => undoConclusion(hearing) };
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Text from '../../components/Text';
 import { describeLine } from '../../rules/history/words';
@@ -5,7 +6,7 @@ import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 
 // A screen reader does not tell that words are struck through, so an arrow follows them.
-const Change = ({ label, struck, value = 'None' }) => (
+const Change = ({ label, struck, value = t`None` }) => (
   <Text variant="detail" selectable>
     <Text variant="detail" tone="muted">
       {label}:{' '}
@@ -29,7 +30,7 @@ const HistoryLine = ({ line, related, namesDate }) => {
   return (
     <Step role="listitem">
       <Dot />
-      <Text variant="label">{joinParts(headline, namesDate && `Hearing of ${formats.date(line.item.date)}`)}</Text>
+      <Text variant="label">{joinParts(headline, namesDate && t`Hearing of ${{ date: formats.date(line.item.date) }}`)}</Text>
       {changes.map((change) => (
         <Change key={change.label} {...change} />
       ))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
@@ -11,8 +12,8 @@ const Lines = ({ id }) => {
   const hasOtherDates = lines.some(({ item }) => item.entity === 'hearing' && item.id !== id);
   return (
     <>
-      {lines.length > limit && <Button compact kind="plain" icon="chevron-up" label="Show earlier" onPress={showMore} />}
-      <Stack role="list" aria-label="History" gap={0}>
+      {lines.length > limit && <Button compact kind="plain" icon="chevron-up" label={t`Show earlier`} onPress={showMore} />}
+      <Stack role="list" aria-label={t`History`} gap={0}>
         {lines.slice(-limit).map((line) => (
           <HistoryLine key={`${line.item.id} ${line.id}`} line={line} related={related} namesDate={hasOtherDates && line.item.entity === 'hearing'} />
         ))}
@@ -23,7 +24,7 @@ const Lines = ({ id }) => {
 
 /** Folded, and read only once it is opened. */
 const HistorySection = ({ item }) => (
-  <Section label="History" startsOpen={false}>
+  <Section label={t`History`} startsOpen={false}>
     <Lines id={item.id} />
   </Section>
 );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
@@ -11,9 +12,9 @@ import { leaveUntold, useSendInvitation } from '../../state/invitations';
 const Removed = ({ meeting, people }) => {
   const send = useSendInvitation();
   return (
-    <Notice tone="warning" message={`No longer attending, but still invited: ${namesOf(people)}.`}>
-      <Button compact label="Send cancellation" onPress={() => send(meeting, { toRemoved: true })} />
-      <Button compact kind="plain" label="Don’t tell them" onPress={() => leaveUntold(meeting, people)} />
+    <Notice tone="warning" message={t`No longer attending, but still invited: ${{ names: namesOf(people) }}.`}>
+      <Button compact label={t`Send cancellation`} onPress={() => send(meeting, { toRemoved: true })} />
+      <Button compact kind="plain" label={t`Don’t tell them`} onPress={() => leaveUntold(meeting, people)} />
     </Notice>
   );
 };
@@ -32,28 +33,33 @@ const Invitation = ({ meeting, attendees }) => {
   const removed = ends ? [] : removedFrom(meeting, attendees);
   const unreachable = attendees.filter(({ email }) => !email);
   const remarks = [
-    told?.people.length > 0 && `${told.cancelled ? 'Cancellation sent to' : 'Invited'}: ${namesOf(told.people)}.`,
-    `It says ${describeWhen((ends && told) || meeting, formats, timeZone)}, and holds none of your notes.`,
-    meeting.seriesId && 'It is for this date alone.',
-    unreachable.length > 0 && `No e-mail address for ${namesOf(unreachable)}.`,
-    sender !== undefined && !sender?.email && 'For attendees to accept from their calendars, add your e-mail address to the header in Settings.',
+    told?.people.length > 0 &&
+      (told.cancelled ? t`Cancellation sent to: ${{ names: namesOf(told.people) }}.` : t`Invited: ${{ names: namesOf(told.people) }}.`),
+    t`It says ${{ when: describeWhen((ends && told) || meeting, formats, timeZone) }}, and holds none of your notes.`,
+    meeting.seriesId && t`It is for this date alone.`,
+    unreachable.length > 0 && t`No e-mail address for ${{ names: namesOf(unreachable) }}.`,
+    sender !== undefined && !sender?.email && t`For attendees to accept from their calendars, add your e-mail address to the header in Settings.`,
   ];
   return (
     <Stack>
-      {news.length > 0 && <Notice tone="warning" message={`${news.join(' ')} ${ends ? 'Tell the attendees.' : 'Send the invitation again.'}`} />}
+      {news.length > 0 && <Notice tone="warning" message={`${news.join(' ')} ${ends ? t`Tell the attendees.` : t`Send the invitation again.`}`} />}
       {removed.length > 0 && <Removed meeting={meeting} people={removed} />}
       {isSkipped && (
         <Notice
           tone="warning"
-          message={`The clocks go forward that day and skip ${formats.time(meeting.time)}, so the invitation says ${formats.time(start.time)}.`}
+          message={t`The clocks go forward that day and skip ${{ skipped: formats.time(meeting.time) }}, so the invitation says ${{ time: formats.time(start.time) }}.`}
         />
       )}
-      <Button icon="email-fast-outline" label={ends ? 'Send cancellation' : 'Send invitation'} onPress={() => send(meeting)} />
+      <Button icon="email-fast-outline" label={ends ? t`Send cancellation` : t`Send invitation`} onPress={() => send(meeting)} />
       <Text variant="detail" tone="muted">
         {remarks.filter(Boolean).join(' ')}
       </Text>
       {!ends && timesOf(meeting, deviceZone).startsAt !== timesOf(meeting, timeZone).startsAt && (
-        <Button kind="plain" label={`Send it in ${describeZone(deviceZone)} instead`} onPress={() => send(meeting, { timeZone: deviceZone })} />
+        <Button
+          kind="plain"
+          label={t`Send it in ${{ timeZone: describeZone(deviceZone) }} instead`}
+          onPress={() => send(meeting, { timeZone: deviceZone })}
+        />
       )}
     </Stack>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
 import Row from '../../components/layout/Row';
@@ -35,9 +36,9 @@ const NextSteps = ({ meeting, cancel, reopen }) => {
     <Stack row>
       {state === 'scheduled' && (
         <>
-          <Button compact kind="primary" icon="check" label="Mark held" onPress={() => go.open('MeetingHeld', { id })} />
-          <Button compact label="Move" onPress={() => go.open('MoveMeeting', { id })} />
-          <Button compact label="Cancel meeting" onPress={cancel} />
+          <Button compact kind="primary" icon="check" label={t`Mark held`} onPress={() => go.open('MeetingHeld', { id })} />
+          <Button compact label={t`Move`} onPress={() => go.open('MoveMeeting', { id })} />
+          <Button compact label={t`Cancel meeting`} onPress={cancel} />
         </>
       )}
       {state === 'held' && (
@@ -45,13 +46,13 @@ const NextSteps = ({ meeting, cancel, reopen }) => {
           <Button
             compact
             kind="primary"
-            label="Book follow-up"
+            label={t`Book follow-up`}
             onPress={() => go.open('MeetingForm', { caseId, start: followUpOf(meeting, today) })}
           />
-          <Button compact label="Add deadline" onPress={() => go.open('DeadlineForm', { caseId })} />
+          <Button compact label={t`Add deadline`} onPress={() => go.open('DeadlineForm', { caseId })} />
         </>
       )}
-      {state !== 'scheduled' && <Button compact label="Reopen" onPress={reopen} />}
+      {state !== 'scheduled' && <Button compact label={t`Reopen`} onPress={reopen} />}
     </Stack>
   );
 };
@@ -60,7 +61,7 @@ const Attendees = ({ attendees }) => {
   const go = useGo();
   const [limit, showMore] = useLimit(10, 25);
   return (
-    <Section label="Attendees" count={attendees.length}>
+    <Section label={t`Attendees`} count={attendees.length}>
       {attendees.slice(0, limit).map((contact) => (
         <Row
           key={contact.id}
@@ -70,7 +71,7 @@ const Attendees = ({ attendees }) => {
           onPress={() => go.open('ContactDetail', { id: contact.id })}
         />
       ))}
-      {attendees.length > limit && <Button kind="plain" label="Show more attendees" onPress={showMore} />}
+      {attendees.length > limit && <Button kind="plain" label={t`Show more attendees`} onPress={showMore} />}
     </Section>
   );
 };
@@ -84,7 +85,7 @@ const Meeting = ({ meeting }) => {
   // Those who were invited can still be told once the case is archived.
   const canInvite = Boolean(meeting.time) && meeting.state !== 'held' && (canChange || Boolean(meeting.invitedTo));
   return (
-    <Screen title="Meeting" actions={canChange && <EditButton form="MeetingForm" record={meeting} />}>
+    <Screen title={t`Meeting`} actions={canChange && <EditButton form="MeetingForm" record={meeting} />}>
       <Stack>
         <Text variant="heading" struck={meeting.state === 'cancelled'} selectable>
           {describeEntity('meeting').title(meeting)}
@@ -93,11 +94,11 @@ const Meeting = ({ meeting }) => {
       </Stack>
       <Facts
         facts={{
-          Date: formats.longDate(meeting.date),
-          Time: describeMeetingHours(meeting, formats) ?? 'No time yet',
-          Duration: describeSpan(meeting.durationMin),
-          Place: meeting.place,
-          Reminder: meeting.state === 'scheduled' && describeReminder(meeting.reminderOffsetMin),
+          [t`Date`]: formats.longDate(meeting.date),
+          [t`Time`]: describeMeetingHours(meeting, formats) ?? t`No time yet`,
+          [t`Duration`]: describeSpan(meeting.durationMin),
+          [t`Place`]: meeting.place,
+          [t`Reminder`]: meeting.state === 'scheduled' && describeReminder(meeting.reminderOffsetMin),
         }}
       />
       <CaseLink legalCase={legalCase} />
@@ -110,7 +111,7 @@ const Meeting = ({ meeting }) => {
       <AttachmentsSection parent={meeting} canAttach={canChange} />
       <HistorySection item={meeting} />
       {canChange && <Corrections record={meeting} />}
-      {canChange && <Button kind="danger" icon="delete-outline" label="Delete meeting" onPress={remove} />}
+      {canChange && <Button kind="danger" icon="delete-outline" label={t`Delete meeting`} onPress={remove} />}
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import { useState } from 'react';
@@ -40,18 +41,18 @@ const AttendeesField = ({ caseId }) => {
   const flip = (id) => field.onChange(xor(chosen, [id]).sort());
   const onSaved = useHandBack(flip);
   return (
-    <Field label="Attendees" error={fieldState.error}>
-      <Stack role="group" aria-label="Attendees" gap={2}>
+    <Field label={t`Attendees`} error={fieldState.error}>
+      <Stack role="group" aria-label={t`Attendees`} gap={2}>
         {listed.map(({ id, name, role }) => (
           <Toggle key={id} role="checkbox" label={name} hint={role} value={chosen.includes(id)} onChange={() => flip(id)} />
         ))}
       </Stack>
       <Stack row>
-        {contacts.length > listed.length && <Button compact kind="plain" label="Show more contacts" onPress={showMore} />}
-        <Button compact icon="account-search-outline" label="Find a contact" onPress={() => setChoosing(true)} />
-        <Button compact icon="account-plus-outline" label="Add contact" onPress={() => go.open('ContactForm', { caseId, onSaved })} />
+        {contacts.length > listed.length && <Button compact kind="plain" label={t`Show more contacts`} onPress={showMore} />}
+        <Button compact icon="account-search-outline" label={t`Find a contact`} onPress={() => setChoosing(true)} />
+        <Button compact icon="account-plus-outline" label={t`Add contact`} onPress={() => go.open('ContactForm', { caseId, onSaved })} />
       </Stack>
-      {choosing && <ContactPicker title="Find a contact" except={chosen} onChoose={({ id }) => flip(id)} onClose={() => setChoosing(false)} />}
+      {choosing && <ContactPicker title={t`Find a contact`} except={chosen} onChoose={({ id }) => flip(id)} onClose={() => setChoosing(false)} />}
     </Field>
   );
 };
@@ -76,9 +77,9 @@ const MeetingForm = ({ route }) => {
         <>
           <CaseTitle caseId={shown?.caseId ?? caseId} />
           {shown && <FollowingField item={shown} />}
-          <TextField name="subject" label="Subject" />
+          <TextField name="subject" label={t`Subject`} />
           <WhenFields id={id} caseId={shown?.caseId ?? caseId} />
-          <TextField name="place" label="Place" suggest />
+          <TextField name="place" label={t`Place`} suggest />
           <AttendeesField caseId={shown?.caseId ?? caseId} />
           <ReminderField choices={REMINDERS} />
           <NotesField />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
@@ -19,10 +20,10 @@ const MeetingHeld = ({ route }) => {
   return (
     <Loaded record={useResumedForm()?.shown ?? stored}>
       {(meeting) => (
-        <FormScreen title="Meeting held" schema={schema} shown={meeting} initial={INITIAL} onSave={(values) => markHeld(meeting, values)}>
+        <FormScreen title={t`Meeting held`} schema={schema} shown={meeting} initial={INITIAL} onSave={(values) => markHeld(meeting, values)}>
           <CaseTitle caseId={meeting.caseId} />
           <NoteParent id={meeting.id} />
-          <NoteFields name="minutes" label="Minutes" />
+          <NoteFields name="minutes" label={t({ message: 'Minutes', context: 'of a meeting' })} />
         </FormScreen>
       )}
     </Loaded>

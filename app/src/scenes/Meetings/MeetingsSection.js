@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChildSection from '../../components/records/ChildSection';
 import ItemRow from '../../components/records/ItemRow';
 import { useGo } from '../../state/core/navigation';
@@ -7,11 +8,11 @@ const MeetingsSection = ({ legalCase }) => {
   const go = useGo();
   return (
     <ChildSection
-      label="Meetings"
+      label={t`Meetings`}
       parentId={legalCase.id}
       entity="meeting"
       usePage={useCaseMeetings}
-      add={legalCase.status === 'active' && { name: 'Add meeting', onPress: () => go.open('MeetingForm', { caseId: legalCase.id }) }}
+      add={legalCase.status === 'active' && { name: t`Add meeting`, onPress: () => go.open('MeetingForm', { caseId: legalCase.id }) }}
       renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}
     />
   );

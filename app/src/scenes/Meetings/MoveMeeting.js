@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CaseTitle from '../../components/form/CaseTitle';
 import RecordForm from '../../components/form/RecordForm';
 import Stack from '../../components/layout/Stack';
@@ -15,7 +16,7 @@ const schema = whenSchema.extend({ following: flag });
 const MoveMeeting = ({ route }) => {
   const saving = useSeriesForm('meeting', (values, shown) => saveMeeting({ shown }, values));
   return (
-    <RecordForm entity="meeting" id={route.params.id} title="Move meeting" schema={schema} {...saving}>
+    <RecordForm entity="meeting" id={route.params.id} title={t`Move meeting`} schema={schema} {...saving}>
       {(shown) => (
         <>
           <Stack gap={2}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import MomentField from '../../components/form/MomentField';
 import SideBySide from '../../components/form/SideBySide';
@@ -12,14 +13,15 @@ const WhenFields = ({ id, caseId }) => {
   const names = ['date', 'time', 'durationMin'];
   const [date, time, durationMin] = useWatch({ name: names }).map((typed, index) => whenSchema.shape[names[index]].safeParse(typed).data);
   const end = date && time && durationMin && endOf({ date, time, durationMin });
-  const ends = end ? ` Ends at ${formats.time(end.time)}${end.date === date ? '' : ' the next day'}.` : '';
+  const endTime = end && formats.time(end.time);
+  const withEnd = end && (end.date === date ? t`In minutes. Ends at ${endTime}.` : t`In minutes. Ends at ${endTime} the next day.`);
   return (
     <>
       <SideBySide>
-        <MomentField name="date" label="Date" caseId={caseId} exceptId={id} />
-        <MomentField name="time" label="Time" mode="time" />
+        <MomentField name="date" label={t`Date`} caseId={caseId} exceptId={id} />
+        <MomentField name="time" label={t`Time`} mode="time" />
       </SideBySide>
-      <TextField name="durationMin" label="Duration" hint={`In minutes.${ends}`} inputMode="numeric" selectTextOnFocus />
+      <TextField name="durationMin" label={t`Duration`} hint={withEnd || t`In minutes.`} inputMode="numeric" selectTextOnFocus />
       {date && <DayHolds entity="meeting" caseId={caseId} date={date} time={time} durationMin={durationMin} exceptId={id} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
@@ -5,7 +6,7 @@ import ToggleField from '../../components/form/ToggleField';
 const NoteFields = ({ name, label, autoFocus }) => (
   <>
     <Paper name={name} label={label} multiline autoFocus={autoFocus} />
-    <ToggleField name="offSheet" label="Keep off the sheet" hint="Never printed or e-mailed with the day." />
+    <ToggleField name="offSheet" label={t`Keep off the sheet`} hint={t`Never printed or e-mailed with the day.`} />
   </>
 );
 

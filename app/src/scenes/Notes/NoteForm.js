@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import RecordForm from '../../components/form/RecordForm';
 import DeleteButton from '../../components/records/DeleteButton';
 import Corrections from '../Slips/Corrections';
@@ -11,7 +12,7 @@ const NoteForm = ({ route }) => {
       {(shown) => (
         <>
           <NoteParent id={shown?.parentId ?? parentId} />
-          <NoteFields name="text" label={shown?.isMinutes ? 'Minutes' : 'Note'} autoFocus={!shown} />
+          <NoteFields name="text" label={shown?.isMinutes ? t({ message: 'Minutes', context: 'of a meeting' }) : t`Note`} autoFocus={!shown} />
           {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </>

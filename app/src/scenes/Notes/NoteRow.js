@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Touchable from '../../components/controls/Touchable';
 import Stack from '../../components/layout/Stack';
@@ -17,7 +18,10 @@ const NoteRow = ({ note, form = 'NoteForm' }) => {
     <Card onPress={() => go.open(form, { id: note.id })}>
       {note.on && (
         <Text variant="label" tone="accent" numberOfLines={1}>
-          {joinParts(`On: ${titleOf(note.on)}`, note.on.date && formats.date(note.on.date))}
+          {joinParts(
+            t({ message: `On: ${{ title: titleOf(note.on) }}`, comment: 'What a note is about' }),
+            note.on.date && formats.date(note.on.date)
+          )}
         </Text>
       )}
       <Text numberOfLines={6}>{note.text}</Text>
@@ -25,9 +29,9 @@ const NoteRow = ({ note, form = 'NoteForm' }) => {
         <Text variant="caption" tone="muted">
           {formats.instant(note.createdAt)}
         </Text>
-        {Boolean(note.forDate) && <Tag tone="muted" label={`For ${formats.date(note.forDate)}`} />}
-        {note.isMinutes && <Tag label="Minutes" />}
-        {note.offSheet && <Tag tone="muted" icon="eye-off-outline" label="Off the sheet" />}
+        {Boolean(note.forDate) && <Tag tone="muted" label={t`For ${{ date: formats.date(note.forDate) }}`} />}
+        {note.isMinutes && <Tag label={t({ message: 'Minutes', context: 'of a meeting' })} />}
+        {note.offSheet && <Tag tone="muted" icon="eye-off-outline" label={t`Off the sheet`} />}
         <ItemFlags item={note} />
       </Stack>
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Section from '../../components/layout/Section';
 import Notice from '../../components/Notice';
 import ChildSection from '../../components/records/ChildSection';
@@ -7,7 +8,7 @@ import { useCaseNotePreviews, useNotePreviews } from '../../state/notes';
 import NoteRow from './NoteRow';
 
 const describeLeftOver = ({ leftOver }) =>
-  ['Written on another device while this changed kind:', ...leftOver.map(([field, text]) => `${wordsFor('hearing', field).label}: ${text}`)].join(
+  [t`Written on another device while this changed kind:`, ...leftOver.map(([field, text]) => `${wordsFor('hearing', field).label}: ${text}`)].join(
     '\n'
   );
 
@@ -17,16 +18,16 @@ const NotesSection = ({ parent }) => {
     <>
       {parent.leftOver && <Notice message={describeLeftOver(parent)} />}
       {parent.details && parent.entity !== 'personalEntry' && (
-        <Section label="Details">
+        <Section label={t`Details`}>
           <NoteRow note={{ id: parent.id, text: parent.details, createdAt: parent.createdAt, offSheet: true }} form="DetailsForm" />
         </Section>
       )}
       <ChildSection
-        label="Notes"
+        label={t`Notes`}
         parentId={parent.id}
         entity="note"
         usePage={parent.entity === 'case' ? useCaseNotePreviews : useNotePreviews}
-        add={{ name: 'Add note', onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
+        add={{ name: t`Add note`, onPress: () => go.open('NoteForm', { parentId: parent.id, parentType: parent.entity }) }}
         renderRow={(note) => <NoteRow note={note} />}
       />
     </>

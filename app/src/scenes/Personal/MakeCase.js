@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import RelatedCases from '../../components/form/RelatedCases';
 import TextField from '../../components/form/TextField';
@@ -6,6 +7,7 @@ import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { whenSchema } from '../../rules/meetings';
 import { USUAL_MINUTES } from '../../rules/personalEntries';
+import { titleOf } from '../../rules/words/fieldWords';
 import { handBack, useGo } from '../../state/core/navigation';
 import { useShownRecord } from '../../state/core/records';
 import { makeCase, useSlipUndo } from '../../state/slips';
@@ -22,7 +24,7 @@ const MakeCase = ({ route }) => {
 
   const save = async (entry, values) => {
     const { caseId, steps } = await makeCase(entry, values);
-    offerUndo(`Case made, with its meeting: ${values.title}`, steps);
+    offerUndo(t`Case made, with its meeting: ${{ title: values.title }}`, steps);
     return caseId;
   };
 
@@ -35,17 +37,17 @@ const MakeCase = ({ route }) => {
     <Loaded record={useShownRecord(id)}>
       {(entry) => (
         <FormScreen
-          title="Make it a case"
+          title={t`Make it a case`}
           schema={schema}
           initial={{ title: entry.title, date: entry.date, time: entry.time, durationMin: entry.durationMin ?? USUAL_MINUTES }}
           onSave={(values) => save(entry, values)}
           onSaved={leave}
           leadsOn={() => true}>
-          <Text tone="muted">“{describeEntity('personalEntry').title(entry)}” becomes a meeting of the new case, and is printed like any other.</Text>
-          <TextField name="title" label="Title" autoCapitalize="words" />
-          <TextField name="client" label="Client" autoCapitalize="words" />
+          <Text tone="muted">{t`“${{ title: titleOf(entry) }}” becomes a meeting of the new case, and is printed like any other.`}</Text>
+          <TextField name="title" label={t`Title`} autoCapitalize="words" />
+          <TextField name="client" label={t`Client`} autoCapitalize="words" />
           <RelatedCases field="client" />
-          <TextField name="opposingParty" label="Opposing party" autoCapitalize="words" />
+          <TextField name="opposingParty" label={t`Opposing party`} autoCapitalize="words" />
           <RelatedCases field="opposingParty" />
           <WhenFields id={id} />
         </FormScreen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
 import Screen from '../../components/layout/Screen';
@@ -26,10 +27,10 @@ const Entry = ({ entry, onMade }) => {
   const { cancel, reopen, remove } = useItemActions(entry);
   const isCancelled = entry.state === 'cancelled';
   const days = entry.lastDate
-    ? { 'First day': formats.longDate(entry.date), 'Last day': formats.longDate(entry.lastDate) }
-    : { Date: formats.longDate(entry.date), Time: describeExtent(entry, formats) ?? 'All day' };
+    ? { [t`First day`]: formats.longDate(entry.date), [t`Last day`]: formats.longDate(entry.lastDate) }
+    : { [t`Date`]: formats.longDate(entry.date), [t`Time`]: describeExtent(entry, formats) ?? t`All day` };
   return (
-    <Screen title="Personal entry" actions={<EditButton form="PersonalEntryForm" record={entry} />}>
+    <Screen title={t`Personal entry`} actions={<EditButton form="PersonalEntryForm" record={entry} />}>
       <Stack>
         <Text variant="heading" struck={isCancelled} selectable>
           {describeEntity('personalEntry').title(entry)}
@@ -39,24 +40,24 @@ const Entry = ({ entry, onMade }) => {
       <Facts
         facts={{
           ...days,
-          Place: entry.place,
-          Reminder: !isCancelled && entry.reminderOffsetMin !== undefined && describeReminder(entry.reminderOffsetMin),
-          'On sheets and in the calendar': isPrivate(entry) ? 'Private: it says only “Busy”' : 'Its title and place are shown',
-          Details: entry.details,
+          [t`Place`]: entry.place,
+          [t`Reminder`]: !isCancelled && entry.reminderOffsetMin !== undefined && describeReminder(entry.reminderOffsetMin),
+          [t`On sheets and in the calendar`]: isPrivate(entry) ? t`Private: it says only “Busy”` : t`Its title and place are shown`,
+          [t`Details`]: entry.details,
         }}
       />
       {entry.away ? !isCancelled && <WhileAway absence={entry} isSaved /> : <Clashes item={entry} />}
       <Stack row>
         {!isCancelled && !entry.away && (
-          <Button compact icon="briefcase-plus-outline" label="Make it a case" onPress={() => go.open('MakeCase', { id: entry.id, onMade })} />
+          <Button compact icon="briefcase-plus-outline" label={t`Make it a case`} onPress={() => go.open('MakeCase', { id: entry.id, onMade })} />
         )}
-        <Button compact label={isCancelled ? 'Reopen' : 'Cancel entry'} onPress={isCancelled ? reopen : cancel} />
+        <Button compact label={isCancelled ? t`Reopen` : t`Cancel entry`} onPress={isCancelled ? reopen : cancel} />
       </Stack>
       <RepeatRow item={entry} />
       <NotesIfAny parent={entry} />
       <AttachmentsSection parent={entry} canAttach={false} />
       <Corrections record={entry} />
-      <Button kind="danger" icon="delete-outline" label="Delete personal entry" onPress={remove} />
+      <Button kind="danger" icon="delete-outline" label={t`Delete personal entry`} onPress={remove} />
     </Screen>
   );
 };

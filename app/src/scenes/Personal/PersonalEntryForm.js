@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import Toggle from '../../components/controls/Toggle';
@@ -33,13 +34,20 @@ const WhenFields = ({ id }) => {
   return (
     <>
       <SideBySide>
-        <MomentField name="date" label={away ? 'First day' : 'Date'} exceptId={id} />
-        {!away && <MomentField name="time" label="Time" mode="time" optional hint={!when.time && 'Leave empty for whole days.'} />}
+        <MomentField name="date" label={away ? t`First day` : t`Date`} exceptId={id} />
+        {!away && <MomentField name="time" label={t`Time`} mode="time" optional hint={!when.time && t`Leave empty for whole days.`} />}
       </SideBySide>
       {when.time ? (
-        <TextField name="durationMin" label="Duration" hint="In minutes." placeholder={`${USUAL_MINUTES}`} inputMode="numeric" selectTextOnFocus />
+        <TextField
+          name="durationMin"
+          label={t`Duration`}
+          hint={t`In minutes.`}
+          placeholder={`${USUAL_MINUTES}`}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
       ) : (
-        <MomentField name="lastDate" label="Last day" optional hint="Leave empty for a single day." startAt={date} exceptId={id} />
+        <MomentField name="lastDate" label={t`Last day`} optional hint={t`Leave empty for a single day.`} startAt={date} exceptId={id} />
       )}
       {away ? (
         isDate(date) && <WhileAway absence={{ id, date, lastDate: isDate(typedLast) ? typedLast : date }} />
@@ -52,8 +60,8 @@ const WhenFields = ({ id }) => {
 
 const PrivateField = () => {
   const { field } = useController({ name: 'shared' });
-  const hint = `Sheets and this device’s calendar ${field.value ? 'show its title and place' : 'say only “Busy”'}.`;
-  return <Toggle label="Private" hint={hint} value={!field.value} onChange={(isPrivate) => field.onChange(!isPrivate)} />;
+  const hint = field.value ? t`Sheets and this device’s calendar show its title and place.` : t`Sheets and this device’s calendar say only “Busy”.`;
+  return <Toggle label={t`Private`} hint={hint} value={!field.value} onChange={(isPrivate) => field.onChange(!isPrivate)} />;
 };
 
 /** `{ id }` edits a personal entry; `{ date?, away? }` adds one. */
@@ -62,17 +70,23 @@ const PersonalEntryForm = ({ route }) => {
   const { id, date = today, away = false } = route.params ?? {};
   const saving = useSeriesForm('personalEntry', (values, shown) => savePersonalEntry(shown, values));
   return (
-    <RecordForm entity="personalEntry" id={id} schema={schema} initial={{ date, away, shared: false, durationMin: USUAL_MINUTES }} {...saving}>
+    <RecordForm
+      entity="personalEntry"
+      id={id}
+      schema={schema}
+      initial={{ date, away, shared: false, durationMin: USUAL_MINUTES }}
+      {...(away && { title: t`New time away` })}
+      {...saving}>
       {(shown) => (
         <>
           {shown && <FollowingField item={shown} />}
-          <TextField name="title" label="Title" placeholder={away ? 'Leave, conference…' : 'Dentist, seminar, new client…'} />
+          <TextField name="title" label={t`Title`} placeholder={away ? t`Leave, conference…` : t`Dentist, seminar, new client…`} />
           <WhenFields id={id} />
-          <ToggleField name="away" label="Away" hint="Booking into these days warns you." />
+          <ToggleField name="away" label={t`Away`} hint={t`Booking into these days warns you.`} />
           <PrivateField />
           <More fields={shown?.seriesId ? RARE_FIELDS : [...RARE_FIELDS, ...REPEAT_FIELDS]}>
-            <TextField name="place" label="Place" suggest />
-            <TextField name="details" label="Details" hint="Never printed, or copied to the calendar." multiline />
+            <TextField name="place" label={t`Place`} suggest />
+            <TextField name="details" label={t`Details`} hint={t`Never printed, or copied to the calendar.`} multiline />
             <ReminderField choices={REMINDERS} mayBeUntimed />
             {!shown?.seriesId && <RepeatFields item={{ entity: 'personalEntry' }} />}
           </More>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import maxBy from 'lodash/maxBy';
 import without from 'lodash/without';
 import FormScreen from '../../components/form/FormScreen';
@@ -24,19 +25,19 @@ const Form = ({ item, series }) => {
     go.back();
     const changedIds = [...Object.keys(done.after), ...done.removedIds];
     const about = [...changedIds, ...done.addedIds];
-    if (about.length) toast(`Repeat changed: ${name}`, { label: 'Undo', about, onPress: () => undoRepeat(done) });
+    if (about.length) toast(t`Repeat changed: ${name}`, { label: t`Undo`, about, onPress: () => undoRepeat(done) });
     return offerToTell(without(changedIds, item.id), { onlyOff: false });
   };
   return (
     <FormScreen
-      title="Change repeat"
+      title={t`Change repeat`}
       schema={repeatSchema}
       initial={{ repeat: item.repeat, repeatUntil: maxBy(series.members, 'date').date }}
       onSave={(rule) => setRepeat(item.id, rule)}
       onSaved={leave}
       leadsOn={() => true}>
       <Text variant="strong">{name}</Text>
-      <Text tone="muted">This changes the dates after this one. Those before it stay.</Text>
+      <Text tone="muted">{t`This changes the dates after this one. Those before it stay.`}</Text>
       <RepeatFields item={item} series={series} />
     </FormScreen>
   );

@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import ToggleField from '../../components/form/ToggleField';
-import { plural } from '../../rules/words/text';
 import { useFollowers } from '../../state/series';
 
 /** In the form of an item that has later ones in its series. */
@@ -7,8 +7,10 @@ const FollowingField = ({ item }) => {
   const followers = useFollowers(item).filter(({ state }) => state === 'scheduled');
   if (!followers.length) return null;
   const apart = followers.filter(({ movedAlone }) => movedAlone).length;
-  const kept = apart ? ` The ${apart === 1 ? 'one' : apart} that you moved alone will not move.` : '';
-  return <ToggleField name="following" label="Change those that follow too" hint={`${plural(followers.length, 'later date')}.${kept}`} />;
+  const count = followers.length;
+  const later = plural(count, { one: '# later date.', other: '# later dates.' });
+  const kept = plural(apart, { one: 'The one that you moved alone will not move.', other: 'The # that you moved alone will not move.' });
+  return <ToggleField name="following" label={t`Change those that follow too`} hint={apart ? `${later} ${kept}` : later} />;
 };
 
 export default FollowingField;

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
@@ -7,7 +8,6 @@ import Notice from '../../components/Notice';
 import { addMonths } from '../../rules/calendar/dates';
 import { faultOfRepeat, planRepeat, REPEATS, repeatSchema } from '../../rules/calendar/repeats';
 import { date as dateRule } from '../../rules/entities/fields';
-import { plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useLimit } from '../../state/core/records';
 import { useAbsences } from '../../state/personalEntries';
@@ -24,8 +24,8 @@ const DatesAway = ({ dates }) => {
   const [limit, showMore] = useLimit(MOST_NAMED, Infinity);
   if (!away.length) return null;
   return (
-    <Notice tone="warning" message={`You are away on ${away.slice(0, limit).map(formats.date).join(', ')}. You can still save.`}>
-      {away.length > limit && <Button compact label={`and ${away.length - limit} more`} onPress={showMore} />}
+    <Notice tone="warning" message={t`You are away on ${{ dates: away.slice(0, limit).map(formats.date).join(', ') }}. You can still save.`}>
+      {away.length > limit && <Button compact label={t`and ${{ count: away.length - limit }} more`} onPress={showMore} />}
     </Notice>
   );
 };
@@ -36,11 +36,14 @@ const describePlan = ({ add, change, remove, leftOut }, formats) => {
     const dates = items.map(({ date }) => formats.date(date));
     return dates.length > MOST_NAMED ? `${dates[0]} – ${dates[dates.length - 1]}` : dates.join(', ');
   };
+  const [added, shifted, deleted] = [add.length, moved.length, remove.length];
+  const lastDate = added > 0 && formats.date(add[added - 1].values.date);
+  const deletedDates = name(remove);
   return [
-    add.length > 0 && `Adds ${plural(add.length, 'later date')}, up to ${formats.date(add[add.length - 1].values.date)}.`,
-    leftOut.length > 0 && `Leaves out what you deleted: ${name(leftOut)}.`,
-    moved.length > 0 && `Moves ${plural(moved.length, 'later date')}.`,
-    remove.length > 0 && `Deletes ${plural(remove.length, 'later date')}: ${name(remove)}.`,
+    added > 0 && plural(added, { one: `Adds # later date, up to ${lastDate}.`, other: `Adds # later dates, up to ${lastDate}.` }),
+    leftOut.length > 0 && t`Leaves out what you deleted: ${{ dates: name(leftOut) }}.`,
+    shifted > 0 && plural(shifted, { one: 'Moves # later date.', other: 'Moves # later dates.' }),
+    deleted > 0 && plural(deleted, { one: `Deletes # later date: ${deletedDates}.`, other: `Deletes # later dates: ${deletedDates}.` }),
   ]
     .filter(Boolean)
     .join(' ');
@@ -58,7 +61,7 @@ const RepeatFields = ({ item: stored, series = {} }) => {
   const outcome = plan && describePlan(plan, formats);
 
   const options = [
-    { value: null, label: item.seriesId ? 'No more' : 'Never' },
+    { value: null, label: item.seriesId ? t({ message: 'No more', comment: 'It stops repeating' }) : t`Never` },
     ...Object.entries(REPEATS).map(([value, { label }]) => ({ value, label })),
   ];
   const choose = (repeat) => {
@@ -68,10 +71,10 @@ const RepeatFields = ({ item: stored, series = {} }) => {
   };
   return (
     <>
-      <Field label="Repeat" hint={!field.value && outcome} error={fieldState.error}>
-        <Choices name="Repeat" options={options} value={field.value ?? null} onChange={choose} />
+      <Field label={t`Repeat`} hint={!field.value && outcome} error={fieldState.error}>
+        <Choices name={t`Repeat`} options={options} value={field.value ?? null} onChange={choose} />
       </Field>
-      {Boolean(field.value) && <MomentField name="repeatUntil" label="Until" hint={outcome} />}
+      {Boolean(field.value) && <MomentField name="repeatUntil" label={t`Until`} hint={outcome} />}
       {plan?.add?.length > 0 && <DatesAway dates={plan.add.map(({ values }) => values.date)} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import Row from '../../components/layout/Row';
 import { momentKey } from '../../rules/calendar/dates';
@@ -16,8 +17,8 @@ const RepeatRow = ({ item, canChange = true }) => {
   return (
     <Row
       icon="repeat"
-      title={REPEATS[item.repeat]?.label ?? 'Repeats'}
-      detail={`${place} of ${series.length}, until ${formats.date(series[series.length - 1].date)}`}
+      title={REPEATS[item.repeat]?.label ?? t`Repeats`}
+      detail={t`${place} of ${{ count: series.length }}, until ${{ date: formats.date(series[series.length - 1].date) }}`}
       onPress={canChange ? () => go.open('ChangeRepeat', { id: item.id }) : undefined}
     />
   );

@@ -1,12 +1,17 @@
-import upperFirst from 'lodash/upperFirst';
-import { describeEntity } from '../../rules/entities';
+import { plural, select, t } from '@lingui/core/macro';
 import { nameItem } from '../../rules/meetings';
-import { plural } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useOfferToTell } from '../../state/invitations';
 import { removeAll, setStates, undeleteAll, useFollowers } from '../../state/series';
 import { useAsk, useToast } from '../../state/ui/feedback';
+import { describeStep } from './steps';
+
+const QUESTIONS = {
+  cancelled: (entity) => select(entity, { meeting: 'Cancel this meeting?', other: 'Cancel this personal entry?' }),
+  scheduled: (entity) => select(entity, { meeting: 'Reopen this meeting?', other: 'Reopen this personal entry?' }),
+  deleted: (entity) => select(entity, { meeting: 'Delete this meeting?', other: 'Delete this personal entry?' }),
+};
 
 const idsOf = (items) => items.map(({ id }) => id);
 
@@ -17,45 +22,45 @@ export const useItemActions = (item, legalCase) => {
   const toast = useToast();
   const offerToTell = useOfferToTell();
   const followers = useFollowers(item).filter(({ state }) => state !== 'held');
-  const { label } = describeEntity(item.entity);
+  const { entity } = item;
   const name = nameItem(item, legalCase, useFormats());
 
-  const choose = (verb, later) => {
-    if (!later.length) return [item];
+  const choose = (step, later) => {
+    const count = later.length;
+    if (!count) return [item];
     const choices = [
-      { label: 'Only this one', value: [item] },
-      { label: 'This and those that follow', value: [item, ...later] },
+      { label: t`Only this one`, value: [item] },
+      { label: t`This and those that follow`, value: [item, ...later] },
     ];
     return ask({
-      title: `${verb} this ${label}?`,
-      message: `${name}\n\nIt is followed by ${plural(later.length, 'later date')}.`,
+      title: QUESTIONS[step](entity),
+      message: [name, plural(count, { one: 'It is followed by # later date.', other: 'It is followed by # later dates.' })].join('\n\n'),
       choices,
-      closeLabel: 'Leave it',
+      closeLabel: t`Leave it`,
     });
   };
 
-  const report = (done, items) =>
-    `${upperFirst(label)} ${done}${items.length > 1 ? `, with ${plural(items.length - 1, 'later date')}` : ''}: ${name}`;
+  const report = (step, items) => describeStep(step, { entity, later: items.length - 1, name });
 
-  const become = (state, verb, done) => async () => {
+  const become = (state) => async () => {
     const alike = followers.filter((member) => member.state === item.state);
-    const items = await choose(verb, alike);
+    const items = await choose(state, alike);
     if (!items) return;
     const saved = await setStates(items, state);
-    toast(report(done, items), { label: 'Undo', about: idsOf(items), onPress: () => setStates(saved, item.state) });
+    toast(report(state, items), { label: t`Undo`, about: idsOf(items), onPress: () => setStates(saved, item.state) });
     // The screen itself says what this one's attendees have not heard.
     if (items.length > 1) await offerToTell(idsOf(items), { onlyOff: false });
   };
 
   const remove = async () => {
-    const items = await choose('Delete', followers);
+    const items = await choose('deleted', followers);
     if (!items) return;
     const ids = idsOf(items);
     await removeAll(ids);
     go.back();
-    toast(report('deleted', items), { label: 'Undo', about: ids, onPress: () => undeleteAll(ids) });
+    toast(report('deleted', items), { label: t`Undo`, about: ids, onPress: () => undeleteAll(ids) });
     await offerToTell(ids);
   };
 
-  return { cancel: become('cancelled', 'Cancel', 'cancelled'), reopen: become('scheduled', 'Reopen', 'reopened'), remove };
+  return { cancel: become('cancelled'), reopen: become('scheduled'), remove };
 };

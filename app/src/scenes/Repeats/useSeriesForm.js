@@ -1,11 +1,10 @@
-import upperFirst from 'lodash/upperFirst';
-import { describeEntity } from '../../rules/entities';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { nameRecord } from '../../state/core/records';
 import { useOfferToTell } from '../../state/invitations';
 import { useToast } from '../../state/ui/feedback';
+import { describeStep } from './steps';
 
 /**
  * The props of a form whose `save(values, shown)` gives what `saveInSeries` does. It reads back what the screen that it returns to
@@ -21,8 +20,7 @@ export const useSeriesForm = (entity, save) => {
     const { id, others, added } = await save(values, shown);
     const later = others.length + added;
     if (!shown || later) {
-      const done = `${upperFirst(describeEntity(entity).label)} ${shown ? 'saved' : 'added'}${later ? `, with ${plural(later, 'later date')}` : ''}`;
-      toast(`${done}: ${joinParts(await nameRecord(id), formats.moment(values))}`);
+      toast(describeStep(shown ? 'saved' : 'added', { entity, later, name: joinParts(await nameRecord(id), formats.moment(values)) }));
     }
     return others.length ? [id, ...others] : [];
   };

@@ -1,3 +1,4 @@
+import { select, t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
@@ -12,23 +13,27 @@ import { useToast } from '../../state/ui/feedback';
 
 const SHORT = 80;
 
+const describeSetting = ({ where, device, when }) =>
+  select(where, { here: `Set on this device, ${when}`, named: `Set on ${device}, ${when}`, other: `Set on another device, ${when}` });
+
 const Conflict = ({ record, field, related, originOf }) => {
   const toast = useToast();
   const context = { formats: useFormats(), localeTag: useLocale().tag, related, record };
   const { label, isDate, picture, answers } = describeQuestion(record, field, context);
   const combined = combineRivals(record.entity, field, answers);
-  const all = answers.length > 2 ? 'all' : 'both';
+  const areMany = answers.length > 2;
 
-  const keep = async (value, words) => {
+  const keep = async (value, report) => {
     const undo = await keepValue(record, field, value);
     const stepIds = field === 'fate' ? value.map(({ id }) => id) : [record.id];
-    toast(`Kept ${words}: ${await nameRecord(record.id)}`, { label: 'Undo', onPress: undo, about: stepIds });
+    toast(report(await nameRecord(record.id)), { label: t`Undo`, onPress: undo, about: stepIds });
   };
+  const keepCombined = () => keep(combined, (name) => (areMany ? t`Kept all: ${name}` : t`Kept both: ${name}`));
 
   return (
     <Stack gap={6}>
       <Text variant="label" tone={isDate ? 'danger' : 'warning'}>
-        {label}: which is right?
+        {t`${label}: which is right?`}
       </Text>
       {answers.map(({ value, headline, detail, ...edit }, index) => {
         const brief = truncate(headline, { length: SHORT });
@@ -41,14 +46,19 @@ const Conflict = ({ record, field, related, originOf }) => {
               </Text>
               {Boolean(detail) && <Text variant="detail">{detail}</Text>}
               <Text variant="detail" tone="muted">
-                Set {originOf(edit)}
+                {describeSetting(originOf(edit))}
               </Text>
             </Words>
-            <Button compact label="Keep" name={`Keep ${brief}`} onPress={() => keep(value, `“${brief}”`)} />
+            <Button
+              compact
+              label={t`Keep`}
+              name={t`Keep ${{ title: brief }}`}
+              onPress={() => keep(value, (name) => t`Kept “${{ answer: brief }}”: ${name}`)}
+            />
           </Version>
         );
       })}
-      {combined && <Button compact kind="plain" label={`Keep ${all}`} onPress={() => keep(combined, all)} />}
+      {combined && <Button compact kind="plain" label={areMany ? t`Keep all` : t`Keep both`} onPress={keepCombined} />}
     </Stack>
   );
 };

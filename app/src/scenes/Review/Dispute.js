@@ -1,6 +1,7 @@
+import { select, t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import { deviceOf } from '../../rules/documents/editors';
-import { describeEntity } from '../../rules/entities';
+import { isRestore } from '../../rules/documents/restore';
 import { deviceRecordId } from '../../rules/entities/device';
 import { describeContestedAnswers, questionsOf } from '../../rules/review';
 import { titleOf } from '../../rules/words/fieldWords';
@@ -12,22 +13,43 @@ import Asked from './Asked';
 import Conflict from './Conflict';
 import MatterCard from './MatterCard';
 
-const DELETE = [{ label: 'Delete', value: true, kind: 'danger' }];
+const askToDelete = (entity) =>
+  select(entity, {
+    case: 'Delete this case?',
+    hearing: 'Delete this hearing?',
+    meeting: 'Delete this meeting?',
+    deadline: 'Delete this deadline?',
+    personalEntry: 'Delete this personal entry?',
+    todo: 'Delete this to-do?',
+    note: 'Delete this note?',
+    attachment: 'Delete this document?',
+    contact: 'Delete this contact?',
+    ledgerEntry: 'Delete this ledger entry?',
+    closedDay: 'Delete this closed day?',
+    deadlineSet: 'Delete this deadline set?',
+    other: 'Delete this record?',
+  });
+
+const describeDeletion = ({ where, device, when }) =>
+  select(where, {
+    here: `Deleted on this device, ${when}, while it was being worked on elsewhere.`,
+    named: `Deleted on ${device}, ${when}, while it was being worked on elsewhere.`,
+    other: `Deleted on another device, ${when}, while it was being worked on elsewhere.`,
+  });
 
 const ContestedDelete = ({ record, origin }) => {
   const ask = useAsk();
-  const { label } = describeEntity(record.entity);
   const answers = describeContestedAnswers(record, useFormats());
   const remove = async () => {
-    const message = `${await nameRecord(record.id)}\n\n${answers.remove} It waits in Recently deleted for 90 days.`;
-    if (await ask({ title: `Delete this ${label}?`, message, choices: DELETE })) await deleteContested(record);
+    const waits = t`It waits in Recently deleted for 90 days.`;
+    const message = `${await nameRecord(record.id)}\n\n${answers.remove} ${waits}`;
+    const choices = [{ label: t`Delete`, value: true, kind: 'danger' }];
+    if (await ask({ title: askToDelete(record.entity), message, choices })) await deleteContested(record);
   };
   return (
-    <Asked
-      about="Deleted, and changed meanwhile"
-      message={`Deleted ${origin}, while this ${label} was being worked on elsewhere.\n\n${answers.keep}\n${answers.remove}`}>
-      <Button compact label="Keep" name={`Keep ${titleOf(record)}`} onPress={() => keepContested(record)} />
-      <Button compact kind="danger" label="Delete" name={`Delete ${titleOf(record)}`} onPress={remove} />
+    <Asked about={t`Deleted, and changed meanwhile`} message={`${describeDeletion(origin)}\n\n${answers.keep}\n${answers.remove}`}>
+      <Button compact label={t`Keep`} name={t`Keep ${{ title: titleOf(record) }}`} onPress={() => keepContested(record)} />
+      <Button compact kind="danger" label={t`Delete`} name={t`Delete ${{ title: titleOf(record) }}`} onPress={remove} />
     </Asked>
   );
 };
@@ -36,8 +58,9 @@ const Dispute = ({ record, related, deviceId }) => {
   const formats = useFormats();
   const { fields, contested } = questionsOf(record);
   const originOf = ({ by, at }) => {
-    const device = deviceOf(by) === deviceId ? 'this device' : (related[deviceRecordId(by)]?.name ?? 'another device');
-    return `on ${device}, ${formats.instant(at)}`;
+    const device = isRestore(by) ? t`Restored backup` : related[deviceRecordId(by)]?.name;
+    const elsewhere = device ? 'named' : 'unnamed';
+    return { where: deviceOf(by) === deviceId ? 'here' : elsewhere, device, when: formats.instant(at) };
   };
   return (
     <MatterCard record={record} related={related}>

@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import styled from 'styled-components/native';
 import Row from '../../components/layout/Row';
 import { KINDS } from '../../components/records/kinds';
@@ -13,9 +12,9 @@ const MatterCard = ({ record, entity = record.entity, related, children }) => {
   const formats = useFormats();
   const go = useGo();
   const { icon = 'cog-outline', screen } = KINDS[entity] ?? {};
-  const { label, dateField } = describeEntity(entity);
+  const { name, dateField } = describeEntity(entity);
   const footer = <Body>{children}</Body>;
-  if (!record) return <Row icon={icon} title={upperFirst(label)} footer={footer} />;
+  if (!record) return <Row icon={icon} title={name()} footer={footer} />;
 
   const parent = related[record.caseId ?? record.parentId];
   const above = [parent, related[parent?.caseId]].filter(Boolean).map(titleOf);
@@ -25,7 +24,7 @@ const MatterCard = ({ record, entity = record.entity, related, children }) => {
       icon={icon}
       title={titleOf(record)}
       subtitle={joinParts(...above)}
-      detail={joinParts(titleOf(record) !== upperFirst(label) && upperFirst(label), dateIsSure && formats.moment(record))}
+      detail={joinParts(titleOf(record) !== name() && name(), dateIsSure && formats.moment(record))}
       onPress={screen && !record.deletedAt ? () => go.open(screen, { id: record.id }) : undefined}
       footer={footer}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
@@ -11,12 +12,10 @@ const ReviewNotice = () => {
   const go = useGo();
   if (!count) return null;
   return (
-    <Bar aria-label={`Needs review ${count}`} onPress={() => go.open('NeedsReview')}>
+    <Bar aria-label={t`Needs review ${count}`} onPress={() => go.open('NeedsReview')}>
       <Icon name="compare-horizontal" tone="danger" />
       <Stack fill>
-        <Text variant="strong" tone="danger">
-          Needs review
-        </Text>
+        <Text variant="strong" tone="danger">{t`Needs review`}</Text>
       </Stack>
       <Badge>
         <Text variant="label" tone="onAdd">

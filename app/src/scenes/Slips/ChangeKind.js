@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import Button from '../../components/controls/Button';
@@ -24,13 +24,13 @@ const CaseField = () => {
   const { field, fieldState } = useController({ name: 'caseId' });
   const [isChoosing, setChoosing] = useState(false);
   return (
-    <Field label="Case" error={fieldState.error}>
+    <Field label={t`Case`} error={fieldState.error}>
       {field.value && <CaseTitle caseId={field.value} />}
-      <Button icon="briefcase-outline" label={field.value ? 'Choose another case' : 'Choose a case'} onPress={() => setChoosing(true)} />
+      <Button icon="briefcase-outline" label={field.value ? t`Choose another case` : t`Choose a case`} onPress={() => setChoosing(true)} />
       {isChoosing && (
         <CasePicker
-          title="For which case?"
-          none="No active case found."
+          title={t`For which case?`}
+          none={t`No active case found.`}
           onChoose={({ id }) => field.onChange(id)}
           onClose={() => setChoosing(false)}
         />
@@ -45,11 +45,11 @@ const AsKind = ({ item, entity }) => {
   return (
     <>
       {!item.caseId && <CaseField />}
-      <TextField name="title" label="Title" />
+      <TextField name="title" label={t`Title`} />
       {entity === 'meeting' && (
         <SideBySide>
-          <MomentField name="time" label="Time" mode="time" />
-          <TextField name="durationMin" label="Duration" hint="In minutes." inputMode="numeric" selectTextOnFocus />
+          <MomentField name="time" label={t`Time`} mode="time" />
+          <TextField name="durationMin" label={t`Duration`} hint={t`In minutes.`} inputMode="numeric" selectTextOnFocus />
         </SideBySide>
       )}
       {effects.length > 0 && <Notice tone="warning" message={effects.join('\n\n')} />}
@@ -60,11 +60,11 @@ const AsKind = ({ item, entity }) => {
 const Fields = ({ item }) => {
   const formats = useFormats();
   const entity = useWatch({ name: 'entity' });
-  const kinds = CHANGEABLE_KINDS.filter((kind) => kind !== item.entity).map((value) => ({ value, label: upperFirst(describeEntity(value).label) }));
+  const kinds = CHANGEABLE_KINDS.filter((kind) => kind !== item.entity).map((value) => ({ value, label: describeEntity(value).name() }));
   return (
     <>
       <Text variant="strong">{`${describeEntity(item.entity).title(item)} · ${formats.moment(item)}`}</Text>
-      <ChoiceField name="entity" label="New kind" options={kinds} />
+      <ChoiceField name="entity" label={t`New kind`} options={kinds} />
       {entity && <AsKind item={item} entity={entity} />}
     </>
   );
@@ -74,13 +74,13 @@ const ChangeKind = ({ route }) => {
   const offerUndo = useSlipUndo();
   const save = async (item, values) => {
     const steps = await changeKind(item, values);
-    offerUndo(`Kind changed: ${await nameRecord(item.id)}`, steps);
+    offerUndo(t`Kind changed: ${{ name: await nameRecord(item.id) }}`, steps);
   };
   return (
     <Loaded record={useShownRecord(route.params.id)}>
       {(item) => (
         <FormScreen
-          title="Change kind"
+          title={t`Change kind`}
           askOnLeave={false}
           schema={kindFormSchema}
           initial={startKindForm(item)}

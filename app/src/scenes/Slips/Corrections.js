@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
@@ -10,9 +11,6 @@ import { nameRecord, useRecord } from '../../state/core/records';
 import { moveToCase, planMove, useSlipUndo } from '../../state/slips';
 import { useAsk } from '../../state/ui/feedback';
 
-const ALL = { label: 'Move', kind: 'primary', value: { alone: false } };
-const ALONE = { label: 'Move only this date', value: { alone: true } };
-
 /** Move to another case and Change kind, as far as they suit the record. One that has only a form leaves it once it is moved. */
 const Corrections = ({ record }) => {
   const go = useGo();
@@ -24,24 +22,30 @@ const Corrections = ({ record }) => {
 
   const moveTo = async (to) => {
     const plan = await planMove(record, { caseId: to.id });
+    const all = { label: t({ message: 'Move', context: 'to another case' }), kind: 'primary', value: { alone: false } };
+    const alone = { label: t`Move only this date`, value: { alone: true } };
     const answer = await ask({
-      title: `Move to “${to.title}”?`,
+      title: t`Move to “${{ title: to.title }}”?`,
       message: [await nameRecord(record.id), ...describeMove(record, plan, { from, to })].join('\n\n'),
-      choices: record.seriesId && plan.dates.length > 1 ? [ALL, ALONE] : [ALL],
+      choices: record.seriesId && plan.dates.length > 1 ? [all, alone] : [all],
     });
     if (!answer) return;
     const steps = await moveToCase(record, { caseId: to.id, ...answer });
     if (!isItem) go.back();
-    offerUndo(`Moved: ${await nameRecord(record.id)}`, steps);
+    offerUndo(t`Moved: ${{ name: await nameRecord(record.id) }}`, steps);
   };
 
   return (
     <Stack row>
       {parentIdOf(record) && (
-        <Button compact kind="plain" icon="folder-move-outline" label="Move to another case" onPress={() => setChoosing(true)} />
+        <Button compact kind="plain" icon="folder-move-outline" label={t`Move to another case`} onPress={() => setChoosing(true)} />
       )}
-      {isItem && <Button compact kind="plain" icon="swap-horizontal" label="Change kind" onPress={() => go.open('ChangeKind', { id: record.id })} />}
-      {isChoosing && <CasePicker title="Move to another case" except={[parentIdOf(record)]} onChoose={moveTo} onClose={() => setChoosing(false)} />}
+      {isItem && (
+        <Button compact kind="plain" icon="swap-horizontal" label={t`Change kind`} onPress={() => go.open('ChangeKind', { id: record.id })} />
+      )}
+      {isChoosing && (
+        <CasePicker title={t`Move to another case`} except={[parentIdOf(record)]} onChoose={moveTo} onClose={() => setChoosing(false)} />
+      )}
     </Stack>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,17 +21,17 @@ const Preview = ({ survivor, other, related }) => {
   const formats = useFormats();
   const { field: taken } = useController({ name: 'taken' });
   const labelOf = (field) => wordsFor(survivor.entity, field).label;
-  const write = (field, value) => (value === null ? 'The usual ones' : valueInWords(survivor.entity, field, value, { formats, related }));
+  const write = (field, value) => (value === null ? t`The usual ones` : valueInWords(survivor.entity, field, value, { formats, related }));
   const [choices, blanks] = [choicesOf(survivor, other), blanksOf(survivor, other)];
   const [one, another] = [survivor, other].map(titleOf);
   return (
     <>
       <Text>
         {survivor.entity === 'case'
-          ? `“${one}” and “${another}” become one case, with the dates, notes, documents, contacts and ledger entries of both.`
-          : `“${one}” and “${another}” become one contact, on the cases and meetings of both.`}
+          ? t`“${one}” and “${another}” become one case, with the dates, notes, documents, contacts and ledger entries of both.`
+          : t`“${one}” and “${another}” become one contact, on the cases and meetings of both.`}
       </Text>
-      {choices.length > 0 && <Text tone="muted">Choose what to keep where they differ. The rest goes in a note.</Text>}
+      {choices.length > 0 && <Text tone="muted">{t`Choose what to keep where they differ. The rest goes in a note.`}</Text>}
       {choices.map(({ field, values }) => (
         <Field key={field} label={labelOf(field)}>
           <Choices
@@ -42,7 +43,7 @@ const Preview = ({ survivor, other, related }) => {
         </Field>
       ))}
       {blanks.length > 0 && (
-        <Section label="Filled in from the other">
+        <Section label={t`Filled in from the other`}>
           <Facts facts={Object.fromEntries(blanks.map(({ field, values }) => [labelOf(field), write(field, values[1])]))} />
         </Section>
       )}
@@ -56,14 +57,14 @@ const Merge = ({ route }) => {
   const offerUndo = useSlipUndo();
   const save = async (pair, { taken }) => {
     const steps = await mergePair(pair, { taken, formats });
-    offerUndo(`Merged: ${await nameRecord(pair.survivor.id)}`, steps);
+    offerUndo(t`Merged: ${{ name: await nameRecord(pair.survivor.id) }}`, steps);
   };
   return (
     <Loaded record={useShownPair(route.params)}>
       {(pair) => (
         <FormScreen
-          title={pair.survivor.entity === 'case' ? 'Merge cases' : 'Merge contacts'}
-          saveLabel="Merge"
+          title={pair.survivor.entity === 'case' ? t`Merge cases` : t`Merge contacts`}
+          saveLabel={t`Merge`}
           askOnLeave={false}
           schema={schema}
           initial={{ taken: [] }}

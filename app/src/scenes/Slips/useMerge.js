@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import { useGo } from '../../state/core/navigation';
@@ -8,7 +9,7 @@ export const useMerge = (id, Picker) => {
   const [isChoosing, setChoosing] = useState(false);
   const preview = (other) => go.open('Merge', { id, otherId: other.id });
   return {
-    button: <Button icon="call-merge" label="Merge" onPress={() => setChoosing(true)} />,
-    picker: isChoosing && <Picker title="Merge with" except={[id]} onChoose={preview} onClose={() => setChoosing(false)} />,
+    button: <Button icon="call-merge" label={t`Merge`} onPress={() => setChoosing(true)} />,
+    picker: isChoosing && <Picker title={t`Merge with`} except={[id]} onChoose={preview} onClose={() => setChoosing(false)} />,
   };
 };

@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { select, t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
@@ -14,21 +14,38 @@ import { useToast } from '../../state/ui/feedback';
 
 const titleOf = (record) => describeEntity(record.entity).title(record);
 
+const describeReturn = (entity, name) =>
+  select(entity, {
+    case: `Case brought back: ${name}`,
+    hearing: `Hearing brought back: ${name}`,
+    meeting: `Meeting brought back: ${name}`,
+    deadline: `Deadline brought back: ${name}`,
+    personalEntry: `Personal entry brought back: ${name}`,
+    todo: `To-do brought back: ${name}`,
+    note: `Note brought back: ${name}`,
+    attachment: `Document brought back: ${name}`,
+    contact: `Contact brought back: ${name}`,
+    ledgerEntry: `Ledger entry brought back: ${name}`,
+    closedDay: `Closed day brought back: ${name}`,
+    deadlineSet: `Deadline set brought back: ${name}`,
+    other: `Brought back: ${name}`,
+  });
+
 const DeletedRow = ({ record, parent }) => {
   const formats = useFormats();
   const toast = useToast();
-  const label = upperFirst(describeEntity(record.entity).label);
+  const label = describeEntity(record.entity).name();
   const bringBack = async () => {
     await undeleteRecord(record.id);
-    toast(`${label} brought back: ${await nameRecord(record.id)}`);
+    toast(describeReturn(record.entity, await nameRecord(record.id)));
   };
   return (
     <Row
       icon={KINDS[record.entity]?.icon}
       title={titleOf(record) || label}
       subtitle={joinParts(label, record.date && formats.moment(record), parent && titleOf(parent))}
-      detail={`Deleted ${formats.instant(record.deletedAt)}`}
-      footer={<Button compact icon="delete-restore" label="Bring back" name={`Bring back ${titleOf(record)}`} onPress={bringBack} />}
+      detail={t`Deleted ${{ when: formats.instant(record.deletedAt) }}`}
+      footer={<Button compact icon="delete-restore" label={t`Bring back`} name={t`Bring back ${{ title: titleOf(record) }}`} onPress={bringBack} />}
     />
   );
 };
@@ -37,7 +54,7 @@ const RecentlyDeleted = () => {
   const [limit, showMore] = useLimit(30);
   const deleted = useDeleted(limit);
   return (
-    <Screen title="Recently deleted" scroll={false}>
+    <Screen title={t`Recently deleted`} scroll={false}>
       <List
         data={deleted}
         keyOf={({ record }) => record.id}
@@ -46,8 +63,8 @@ const RecentlyDeleted = () => {
         empty={
           <Empty
             icon="delete-outline"
-            title="Nothing deleted"
-            message="Whatever you delete waits here for 90 days. A case comes back with all that went with it."
+            title={t`Nothing deleted`}
+            message={t`Whatever you delete waits here for 90 days. A case comes back with all that went with it.`}
           />
         }
       />

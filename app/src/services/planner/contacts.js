@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import { Refusal } from '../../rules/refusal';
@@ -21,7 +22,7 @@ export const listLinkedCases = (db, { caseIds, limit }) =>
 
 const refuseArchivedLinks = async (draft, caseIds) => {
   const archived = Object.values(await getRecords(draft, caseIds)).find(({ status }) => status === 'archived');
-  if (archived) throw new Refusal(`“${archived.title}” is archived, so its contacts cannot change. Unarchive it first.`, 'caseIds');
+  if (archived) throw new Refusal(t`“${{ title: archived.title }}” is archived, so its contacts cannot change. Unarchive it first.`, 'caseIds');
 };
 
 /** Updates `shown`, or adds a contact when there is none. Returns the id. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
@@ -11,7 +12,7 @@ import { getRecord, saveRecord } from './records';
 
 const requireEntry = async (db, id) => {
   const entry = await getRecord(db, id);
-  if (!entry) throw new Refusal('This entry is no longer in the planner.');
+  if (!entry) throw new Refusal(t`This entry is no longer in the planner.`);
   return entry;
 };
 
@@ -19,8 +20,8 @@ const requireEntry = async (db, id) => {
 const requirePaymentsToFit = (before, after) => {
   if (!paymentsOf(before).length) return;
   if (!isInvoice(after) || after.currency !== before.currency)
-    throw new Refusal('This entry has payments, so it stays income in this currency. Remove its payments first.');
-  if (after.amountMinor < before.amountMinor && restOf(after) < 0) throw new Refusal('This is less than has been paid on this entry.', 'amount');
+    throw new Refusal(t`This entry has payments, so it stays income in this currency. Remove its payments first.`);
+  if (after.amountMinor < before.amountMinor && restOf(after) < 0) throw new Refusal(t`This is less than has been paid on this entry.`, 'amount');
 };
 
 /** Returns the entry's id. */
@@ -45,8 +46,8 @@ export const removePayment = (draft, id, key) => changePayments(draft, id, (keys
 export const markPaid = async (draft, id, payment) => {
   const entry = await requireEntry(draft, id);
   const key = newPayment(entry, checkValues('ledgerEntry', payment, { partial: true }));
-  if (!unpaidOf(entry)) throw new Refusal('This entry is paid already.');
-  if (payment.amountMinor > unpaidOf(entry)) throw new Refusal('This is more than is unpaid. Enter the excess as income of its own.', 'amount');
+  if (!unpaidOf(entry)) throw new Refusal(t`This entry is paid already.`);
+  if (payment.amountMinor > unpaidOf(entry)) throw new Refusal(t`This is more than is unpaid. Enter the excess as income of its own.`, 'amount');
   await addPayment(draft, id, key);
   return key;
 };

@@ -1,4 +1,5 @@
 // What meetings and personal entries share: they may repeat, and be changed alone or with those that follow.
+import { t } from '@lingui/core/macro';
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
@@ -46,7 +47,7 @@ export const undeleteAll = async (draft, ids) => {
  */
 export const setRepeat = async (draft, id, rule) => {
   const item = await getRecord(draft, id);
-  if (!item) throw new Refusal('This is no longer in the planner.');
+  if (!item) throw new Refusal(t`This is no longer in the planner.`);
   const fault = faultOfRepeat(item, rule);
   if (fault) throw fault;
   const series = await readSeries(draft, item.seriesId ?? id);

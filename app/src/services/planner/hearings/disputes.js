@@ -1,4 +1,5 @@
 // Makes one of the stories that devices tell of a hearing come true: see rules/hearings/stories.js.
+import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
@@ -24,7 +25,7 @@ const write = async (draft, id, values, replaces = () => true) => {
 /** Gives each of `steps` its fate, and withdraws the dates that only other stories hold. */
 export const keepStory = async (draft, shown, steps) => {
   const stories = storiesOf(await getRecord(draft, shown.id));
-  if (!isEqual(stories, storiesOf(shown))) throw new Refusal('This hearing has changed again meanwhile. Look at it once more.');
+  if (!isEqual(stories, storiesOf(shown))) throw new Refusal(t`This hearing has changed again meanwhile. Look at it once more.`);
   const depthOf = (id) => Math.max(...stories.map((story) => story.findIndex((step) => step.id === id)));
   const ids = sortBy(uniq(stories.flat().map(({ id }) => id)), depthOf);
   const hearings = await getRecords(draft, ids);

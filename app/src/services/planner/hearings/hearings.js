@@ -1,5 +1,6 @@
 // Every change to a hearing. `shown` is the hearing as the user saw it; the rules are checked against the stored one, which a sync
 // may have changed meanwhile.
+import { select, t } from '@lingui/core/macro';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
@@ -17,13 +18,30 @@ import { checkSitting, moveSitting, SITTING } from './sittings';
 /** The stored hearing, for a step that decides its fate. Such a step would tangle a dispute further. */
 const undisputed = async (draft, id) => {
   const hearing = await getRecord(draft, id);
-  if (!hearing) throw new Refusal('This hearing is no longer in the planner.');
-  if (hearing.dispute) throw new Refusal('Two devices disagree about this hearing. Say which is right, in Needs review, first.');
+  if (!hearing) throw new Refusal(t`This hearing is no longer in the planner.`);
+  if (hearing.dispute) throw new Refusal(t`Two devices disagree about this hearing. Say which is right, in Needs review, first.`);
   return hearing;
 };
 
+const describeLater = (state) =>
+  select(state, {
+    held: 'The later hearing has since been held. Undo that first.',
+    postponed: 'The later hearing has since been postponed. Undo that first.',
+    cancelled: 'The later hearing has since been cancelled. Undo that first.',
+    other: 'The later hearing has since been withdrawn. Undo that first.',
+  });
+
+const describeOvertaken = (state) =>
+  select(state, {
+    scheduled: 'This hearing became scheduled while you were editing. Open it again.',
+    held: 'This hearing became held while you were editing. Open it again.',
+    postponed: 'This hearing became postponed while you were editing. Open it again.',
+    cancelled: 'This hearing became cancelled while you were editing. Open it again.',
+    other: 'This hearing became withdrawn while you were editing. Open it again.',
+  });
+
 const requireUntouched = (later) => {
-  if (later.state !== 'scheduled') throw new Refusal(`The later hearing has since been ${later.state}. Undo that first.`);
+  if (later.state !== 'scheduled') throw new Refusal(describeLater(later.state));
 };
 
 /** Writes the whole fate, so that whatever another device decided meanwhile meets it as a rival story. */
@@ -61,14 +79,14 @@ export const postponeHearing = async (draft, shown, { reason, purpose, satUntil,
 /** For a hearing that was postponed with no date. The court may list it again for any day. Returns the new hearing's id. */
 export const setNewDate = async (draft, shown, to) => {
   const hearing = await undisputed(draft, shown.id);
-  if (!isUndated(hearing)) throw new Refusal('This hearing is no longer waiting for a date.');
+  if (!isUndated(hearing)) throw new Refusal(t`This hearing is no longer waiting for a date.`);
   await decide(draft, shown, { state: 'postponed' });
   return addFollower(draft, hearing, 'previousId', { ...(await moveSitting(draft, hearing, to)), relisted: true });
 };
 
 const correctSitting = async (draft, shown, to) => {
   const hearing = await undisputed(draft, shown.id);
-  if (hearing.state !== shown.state) throw new Refusal(`This hearing became ${hearing.state} while you were editing. Open it again.`, 'date');
+  if (hearing.state !== shown.state) throw new Refusal(describeOvertaken(hearing.state), 'date');
   const sitting = await moveSitting(draft, omit(shown, 'listedUntil'), to);
   const [earlier, later] = [await getRecord(draft, hearing.previousId), await getRecord(draft, hearing.postponedToId)];
   requireChainOrder({ ...hearing, ...sitting }, { earlier, later });
@@ -97,7 +115,7 @@ export const editHearing = async (draft, shown, { postponing, reason, satUntil, 
 /** A hearing has one next hearing: if it was held before and reopened, the one recorded then takes the new date. */
 const setNextHearing = async (draft, hearing, { purpose, ...to }) => {
   const moment = checkValues('hearing', { date: to.date, time: to.time }, { partial: true });
-  if (!isLater(moment, hearing)) throw new Refusal('The next hearing must be later than this one.', 'date');
+  if (!isLater(moment, hearing)) throw new Refusal(t`The next hearing must be later than this one.`, 'date');
   if (!hearing.nextHearing) return addFollower(draft, hearing, 'afterId', { room: hearing.room, purpose, ...moment });
   const next = await undisputed(draft, hearing.nextHearing.id);
   if (isLater(moment, next) || isLater(next, moment)) requireUntouched(next);
@@ -111,7 +129,7 @@ const setNextHearing = async (draft, hearing, { purpose, ...to }) => {
  */
 export const markHeld = async (draft, shown, { next, satUntil, ...said } = {}) => {
   const hearing = await undisputed(draft, shown.id);
-  requireScheduled(hearing, 'marked held');
+  requireScheduled(hearing, 'held');
   await decide(draft, shown, { state: 'held', ...pick(said, 'outcome'), ...cutShort(hearing, satUntil) });
   if (!next && shown.nextHearing && hearing.nextHearing) await withdraw(draft, hearing.nextHearing.id);
   return next && setNextHearing(draft, hearing, next);
@@ -138,7 +156,7 @@ export const withdrawNewDate = async (draft, id) => {
 
 /** Puts a postponed hearing back on its own date. */
 export const undoPostponement = async (draft, id) => {
-  if ((await undisputed(draft, id)).state !== 'postponed') throw new Refusal('This hearing is not postponed.');
+  if ((await undisputed(draft, id)).state !== 'postponed') throw new Refusal(t`This hearing is not postponed.`);
   await withdrawNewDate(draft, id);
   const hearing = await getRecord(draft, id);
   await decide(draft, hearing, { ...backOnItsDays(hearing), postponeReason: null });
@@ -147,7 +165,7 @@ export const undoPostponement = async (draft, id) => {
 /** Takes back a mistaken Held or Cancelled. The outcome stays, and so does the next hearing unless `withNext`, which withdraws it. */
 export const reopenHearing = async (draft, id, { withNext = false, ...changes } = {}) => {
   const hearing = await undisputed(draft, id);
-  if (!['held', 'cancelled'].includes(hearing.state)) throw new Refusal('Only a held or cancelled hearing can be reopened.');
+  if (!['held', 'cancelled'].includes(hearing.state)) throw new Refusal(t`Only a held or cancelled hearing can be reopened.`);
   const isCancelled = hearing.state === 'cancelled';
   const fate = isCancelled && hearing.wasUndated ? { state: 'postponed' } : backOnItsDays(hearing);
   await decide(draft, hearing, { ...fate, wasUndated: null, ...(isCancelled && { cancelReason: null }), ...changes });

@@ -1,4 +1,5 @@
 // When a hearing sits: from its date and time, on each day that the court is open, up to its last day.
+import { t } from '@lingui/core/macro';
 import { addDays, daysBetween } from '../../../rules/calendar/dates';
 import { requireRange } from '../../../rules/calendar/periods';
 import { checkValues } from '../../../rules/entities/checkValues';
@@ -10,7 +11,7 @@ export const SITTING = ['date', 'time', 'lastDate'];
 
 export const checkSitting = ({ date, time, lastDate }) => {
   const sitting = checkValues('hearing', { date, time, lastDate: lastDate === date ? null : lastDate }, { partial: true });
-  requireRange(sitting, MOST_DAYS, 'Choose a last day within two years of the first.');
+  requireRange(sitting, MOST_DAYS, t`Choose a last day within two years of the first.`);
   return sitting;
 };
 

@@ -1,4 +1,5 @@
 // Change kind. The item stays the same record: see rules/documents/kinds.js.
+import { t } from '@lingui/core/macro';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
 import pick from 'lodash/pick';
@@ -45,7 +46,7 @@ const listOfWithdrawnDates = async (db, id) =>
 export const changeKind = async (draft, shown, { entity, caseId = shown.caseId, title, ...values }) => {
   requireSettled(shown);
   const parentId = entity === 'personalEntry' ? undefined : caseId;
-  if (!parentId && entity !== 'personalEntry') throw new Refusal('Choose a case.', 'caseId');
+  if (!parentId && entity !== 'personalEntry') throw new Refusal(t`Choose a case.`, 'caseId');
   const { id } = shown;
   const { tied, successor, leftOver } = await planKindChange(draft, shown, entity);
   const gathered = await listOfWithdrawnDates(draft, id);

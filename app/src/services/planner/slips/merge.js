@@ -1,4 +1,5 @@
 // Merge two cases or two contacts. Only those two documents change: see services/derived/merges.js.
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../../../rules/refusal';
 import { requireSettled } from '../../../rules/slips';
 import { combine } from '../../../rules/slips/merge';
@@ -14,8 +15,8 @@ export const readPair = async (db, { id, otherId }) => {
 
 const requireMergeable = async (db, shown) => {
   const record = await getRecord(db, shown.id);
-  if (!record || record.mergedInto) throw new Refusal(`“${titleOf(shown)}” was deleted or merged meanwhile.`);
-  if (record.status === 'archived') throw new Refusal(`“${titleOf(record)}” is archived, so it cannot be merged. Unarchive it first.`);
+  if (!record || record.mergedInto) throw new Refusal(t`“${{ title: titleOf(shown) }}” was deleted or merged meanwhile.`);
+  if (record.status === 'archived') throw new Refusal(t`“${{ title: titleOf(record) }}” is archived, so it cannot be merged. Unarchive it first.`);
   requireSettled(record);
 };
 
@@ -25,7 +26,7 @@ export const mergePair = async (draft, { survivor, other, related }, { taken = [
   const { entity, id } = survivor;
   const { changes, notChosen } = combine(survivor, other, taken);
   const lines = notChosen.map(({ field, value }) => `${wordsFor(entity, field).label}: ${valueInWords(entity, field, value, { formats, related })}`);
-  const note = { parentType: entity, text: ['Not chosen in the merge:', ...lines].join('\n'), offSheet: true };
+  const note = { parentType: entity, text: [t`Not chosen in the merge:`, ...lines].join('\n'), offSheet: true };
   return withUndo(draft, [other, survivor], async () => {
     await draft.update(survivor, changes);
     await draft.update(other, { mergedInto: id, mergeSaw: other.seen });
