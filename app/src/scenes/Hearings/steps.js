@@ -1,6 +1,5 @@
 // What each answer does to a hearing, as the `{ message, undo, newId }` of the toast that follows.
 import { t } from '@lingui/core/macro';
-import { isPartHeard } from '../../rules/hearings/trials';
 import {
   cancelHearing,
   editHearing,
