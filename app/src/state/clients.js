@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { readClientNews } from '../services/papers/clients';
 import { textContact } from '../services/platform/outgoing/reach';
 import { shareText } from '../services/platform/outgoing/share';
@@ -23,7 +24,7 @@ export const useWaysToTell = () => {
     },
     share: async (_, { subject, text }) => {
       const { copied, cancelled } = await shareText({ title: subject, text });
-      if (copied) toast('Copied. Paste it into a new message.');
+      if (copied) toast(t`Copied. Paste it into a new message.`);
       return !cancelled;
     },
   };

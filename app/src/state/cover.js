@@ -1,4 +1,4 @@
-import { plural } from '../rules/words/text';
+import { plural } from '@lingui/core/macro';
 import { listCovered, listCoverNotes } from '../services/papers/coverSheet';
 import { listOpenBetween } from '../services/planner/diary/agenda';
 import * as away from '../services/planner/diary/away';
@@ -23,6 +23,7 @@ export const useCover = () => {
   const offerUndo = useUndoable();
   return async (hearings, contact) => {
     await coverHearings(hearings, contact.id);
-    await offerUndo(`Covered by ${contact.name}: ${plural(hearings.length, 'hearing')}`, hearings, ['coveredById']);
+    const [{ name }, count] = [contact, hearings.length];
+    await offerUndo(plural(count, { one: `Covered by ${name}: # hearing`, other: `Covered by ${name}: # hearings` }), hearings, ['coveredById']);
   };
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isOff } from '../rules/calendar/invitation';
 import { nameItem } from '../rules/meetings';
 import * as invitations from '../services/papers/invitations';
@@ -33,12 +34,12 @@ export const useOfferToTell = () => {
     for (const [index, { meeting, legalCase }] of untold.entries()) {
       const left = untold.length - index - 1;
       const answer = await ask({
-        title: untold.length > 1 ? `Tell the attendees? (${index + 1} of ${untold.length})` : 'Tell the attendees?',
-        message: `${nameItem(meeting, legalCase, formats)}\n\nIt is still in their calendars${isOff(meeting) ? '' : ' as it was'}.`,
+        title: untold.length > 1 ? t`Tell the attendees? (${{ number: index + 1 }} of ${{ count: untold.length }})` : t`Tell the attendees?`,
+        message: `${nameItem(meeting, legalCase, formats)}\n\n${isOff(meeting) ? t`It is still in their calendars.` : t`It is still in their calendars as it was.`}`,
         choices: [
-          { label: isOff(meeting) ? 'Send cancellation' : 'Send invitation', value: 'send', kind: 'primary' },
-          ...(left ? [{ label: 'Skip this one', value: 'skip' }] : []),
-          { label: left ? 'Don’t tell any more' : 'Don’t tell them' },
+          { label: isOff(meeting) ? t`Send cancellation` : t`Send invitation`, value: 'send', kind: 'primary' },
+          ...(left ? [{ label: t`Skip this one`, value: 'skip' }] : []),
+          { label: left ? t`Don’t tell any more` : t`Don’t tell them` },
         ],
       });
       if (!answer) return;

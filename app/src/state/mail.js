@@ -1,9 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { composeMail } from '../services/platform/outgoing/mail';
 import { useAsk, useToast } from './ui/feedback';
 
-const DOWNLOADED = 'Draft downloaded. Open it in your mail program.';
-const COPIED = 'Copied. Paste it into a new message.';
-const COPY = 'Copy for webmail';
+const downloaded = () => t`Draft downloaded. Open it in your mail program.`;
+const copied = () => t`Copied. Paste it into a new message.`;
 
 /**
  * `composeMail`, followed by what the user can do when no composer opened. Gives whether a mail program has the message.
@@ -17,22 +17,22 @@ export const useComposeMail = () => {
 
     const askIfSent = async (advice) => {
       const answer = await ask({
-        title: 'Did you send it?',
+        title: t`Did you send it?`,
         message: [message.subject, advice].filter(Boolean).join('\n\n'),
-        choices: [{ label: 'Yes, it was sent', value: 'sent', kind: 'primary' }, ...(copy ? [{ label: COPY, value: 'copy' }] : [])],
-        closeLabel: 'Not sent',
+        choices: [{ label: t`Yes, it was sent`, value: 'sent', kind: 'primary' }, ...(copy ? [{ label: t`Copy for webmail`, value: 'copy' }] : [])],
+        closeLabel: t`Not sent`,
       });
       if (answer === 'sent') await onSent();
-      if (answer === 'copy') await copy().then(() => askIfSent(COPIED));
+      if (answer === 'copy') await copy().then(() => askIfSent(copied()));
     };
 
     if (share) {
-      toast('No mail account configured', { label: 'Share', onPress: async () => !(await share()).cancelled && onSent && askIfSent() });
+      toast(t`No mail account configured`, { label: t`Share`, onPress: async () => !(await share()).cancelled && onSent && askIfSent() });
       return false;
     }
     if (cancelled) return false;
-    if (onSent) await (sent ? onSent() : askIfSent(copy && DOWNLOADED));
-    else if (copy) toast(DOWNLOADED, { label: COPY, onPress: () => copy().then(() => toast(COPIED)) });
+    if (onSent) await (sent ? onSent() : askIfSent(copy && downloaded()));
+    else if (copy) toast(downloaded(), { label: t`Copy for webmail`, onPress: () => copy().then(() => toast(copied())) });
     return true;
   };
 };

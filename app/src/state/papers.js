@@ -1,4 +1,5 @@
 // Every paper takes one way: it is read, described, and set out as a page or a mail.
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { ITEM_KINDS } from '../rules/items';
 import { Refusal } from '../rules/refusal';
@@ -96,7 +97,7 @@ export const usePaperOutputs = (asked) => {
     withStore(async (store) => {
       const options = sheetOptions(await readSetting(SHEET_OPTIONS_SETTING), region);
       const read = await readAsked(store, complete(asked, options));
-      if (!read) throw new Refusal('This case is no longer in the planner.');
+      if (!read) throw new Refusal(t`This case is no longer in the planner.`);
       const paper = PAPERS[asked.kind].describe(read, options, formats);
       await send(writePage(paper), paper);
     });

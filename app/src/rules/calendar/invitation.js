@@ -1,4 +1,5 @@
 // What an invitation says. It is built from these values alone, so no note, minutes or case title can reach it.
+import { t } from '@lingui/core/macro';
 import differenceBy from 'lodash/differenceBy';
 import uniqBy from 'lodash/uniqBy';
 import meetingEntity from '../entities/meeting';
@@ -9,6 +10,8 @@ import { MINUTE_MS } from './milliseconds';
 import { isKnownZone } from './zone';
 
 const SEQUENCE_EPOCH = Date.UTC(2026, 0, 1);
+
+const NO_SUBJECT = 'Meeting';
 
 /** The meeting's instants in a zone, and what its clocks show at each. A time that a clock change skips moves forward. */
 export const timesOf = (meeting, timeZone) => {
@@ -21,7 +24,7 @@ export const timesOf = (meeting, timeZone) => {
 /** The zone of the last invitation, so that the next names the same instant wherever the device is. */
 export const zoneOf = ({ invited }, deviceZone) => (isKnownZone(invited?.timeZone) ? invited.timeZone : deviceZone);
 
-export const describeZone = (timeZone) => `${timeZone.replace(/_/g, ' ')} time`;
+export const describeZone = (timeZone) => t`${{ timeZone: timeZone.replace(/_/g, ' ') }} time`;
 
 const describeOffset = (minutes) => {
   const size = Math.abs(minutes);
@@ -43,7 +46,7 @@ const addressOf = ({ email }) => email.toLowerCase();
 
 const termsOf = (meeting, attendees) => {
   const { date, time, durationMin, place } = meeting;
-  return { date, time, durationMin, place, cancelled: isOff(meeting), subject: meetingEntity.title(meeting), people: reachable(attendees) };
+  return { date, time, durationMin, place, cancelled: isOff(meeting), subject: meeting.subject ?? NO_SUBJECT, people: reachable(attendees) };
 };
 
 /** What the attendees last heard, if anything. Where only `invitedTo` was kept, the rest is taken to be as it is now. */
@@ -73,20 +76,29 @@ export const namesOf = (people) => people.map(({ name }) => name).join(', ');
 export const newsOf = (meeting, attendees) => {
   const told = lastToldOf(meeting, attendees);
   if (!told || (told.cancelled && isOff(meeting))) return [];
-  if (told.cancelled) return ['The attendees were told that this meeting is cancelled.'];
-  if (isOff(meeting)) return [`This meeting has been ${meeting.deletedAt ? 'deleted' : 'cancelled'} since its last invitation.`];
+  if (told.cancelled) return [t`The attendees were told that this meeting is cancelled.`];
+  if (isOff(meeting))
+    return [
+      meeting.deletedAt ? t`This meeting has been deleted since its last invitation.` : t`This meeting has been cancelled since its last invitation.`,
+    ];
 
   const terms = termsOf(meeting, attendees);
-  const changed = Object.entries({ date: 'date', time: 'time', durationMin: 'duration', place: 'place', subject: 'subject' })
+  const changed = Object.entries({
+    date: t({ message: 'date', context: 'in a list of what changed' }),
+    time: t({ message: 'time', context: 'in a list of what changed' }),
+    durationMin: t({ message: 'duration', context: 'in a list of what changed' }),
+    place: t({ message: 'place', context: 'in a list of what changed' }),
+    subject: t({ message: 'subject', context: 'in a list of what changed' }),
+  })
     .filter(([name]) => terms[name] !== told[name])
     .map(([, word]) => word);
   const unreached = differenceBy(terms.people, told.people, addressOf);
   const newcomers = differenceBy(unreached, told.people, 'id');
   const readdressed = differenceBy(unreached, newcomers, 'id');
   return [
-    changed.length > 0 && `This meeting has changed since its last invitation: ${changed.join(', ')}.`,
-    newcomers.length > 0 && `Not invited yet: ${namesOf(newcomers)}.`,
-    readdressed.length > 0 && `Invited at another address: ${namesOf(readdressed)}.`,
+    changed.length > 0 && t`This meeting has changed since its last invitation: ${{ fields: changed.join(', ') }}.`,
+    newcomers.length > 0 && t`Not invited yet: ${{ names: namesOf(newcomers) }}.`,
+    readdressed.length > 0 && t`Invited at another address: ${{ names: namesOf(readdressed) }}.`,
   ].filter(Boolean);
 };
 
@@ -127,13 +139,13 @@ export const invitationOf = ({ meeting, attendees, sender, toRemoved, timeZone, 
   const { terms, to, told } = (toRemoved ? uninvite : ends ? cancel : invite)(meeting, attendees, timeZone);
   const invited = uniqBy(to, addressOf);
   const method = sender?.email && invited.length ? (ends ? 'CANCEL' : 'REQUEST') : undefined;
-  const summary = oneLine(terms.subject);
+  const summary = terms.subject === NO_SUBJECT && meeting.subject !== NO_SUBJECT ? meetingEntity.name() : oneLine(terms.subject);
   const place = terms.place && oneLine(terms.place);
-  const subject = `${ends ? 'Cancelled' : meeting.invitedTo ? 'Updated invitation' : 'Invitation'}: ${summary}`;
+  const subject = ends ? t`Cancelled: ${summary}` : meeting.invitedTo ? t`Updated invitation: ${summary}` : t`Invitation: ${summary}`;
   const paragraphs = [
     [subject],
-    [`When: ${describeWhen(terms, formats, timeZone)}`, place && `Where: ${place}`],
-    [`Open the attached file to ${ends ? 'take it off' : 'put it in'} your calendar.`],
+    [t`When: ${{ when: describeWhen(terms, formats, timeZone) }}`, place && t`Where: ${place}`],
+    [ends ? t`Open the attached file to take it off your calendar.` : t`Open the attached file to put it in your calendar.`],
     [sender?.name, sender?.practiceName, sender?.phone],
   ];
   const text = paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');

@@ -1,40 +1,48 @@
 // What a client is told of a hearing. Its outcome, reasons and notes are the lawyer's own, and stay out.
+import { t } from '@lingui/core/macro';
 import { isUndated, roomOf } from './index';
 import { isCutShort, isPartHeard } from './trials';
 
-const describeWhen = ({ date, time, lastDate }, formats) =>
-  [formats.longDate(date), time && ` at ${formats.time(time)}`, lastDate > date && `, until ${formats.longDate(lastDate)}`].filter(Boolean).join('');
+const describeWhen = ({ date, time, lastDate }, formats) => {
+  const day = formats.longDate(date);
+  const start = time ? t`${day} at ${{ time: formats.time(time) }}` : day;
+  return lastDate > date ? t`${start}, until ${{ lastDay: formats.longDate(lastDate) }}` : start;
+};
 
 const describeNews = ({ hearing, earlier, sooner }, formats) => {
-  const theOneOf = ({ date }) => `The hearing of ${formats.longDate(date)}`;
-  if (isPartHeard(hearing)) return `${theOneOf(hearing)} has begun, and will go on at a later date. There is no date yet.`;
-  if (isUndated(hearing)) return `${theOneOf(hearing)} has been postponed. There is no new date yet.`;
-  if (hearing.state === 'cancelled' && isCutShort(hearing)) return `${theOneOf(hearing)} has begun, and its remaining days have been cancelled.`;
-  if (hearing.state === 'cancelled') return `${theOneOf(hearing)} has been cancelled.`;
-  if (hearing.state === 'held') return `${theOneOf(hearing)} has taken place.`;
-  const when = describeWhen(hearing, formats);
-  if (earlier && isPartHeard(earlier)) return `${theOneOf(earlier)} will go on from ${when}.`;
-  if (earlier) return `${theOneOf(earlier)} has been ${hearing.date > earlier.date ? 'postponed' : 'moved'} to ${when}.`;
-  if (sooner) return `There is a further hearing on ${when}.`;
-  return `The ${hearing.afterId ? 'next ' : ''}hearing is on ${when}.`;
+  const day = formats.longDate(hearing.date);
+  if (isPartHeard(hearing)) return t`The hearing of ${day} has begun, and will go on at a later date. There is no date yet.`;
+  if (isUndated(hearing)) return t`The hearing of ${day} has been postponed. There is no new date yet.`;
+  if (hearing.state === 'cancelled' && isCutShort(hearing)) return t`The hearing of ${day} has begun, and its remaining days have been cancelled.`;
+  if (hearing.state === 'cancelled') return t`The hearing of ${day} has been cancelled.`;
+  if (hearing.state === 'held') return t`The hearing of ${day} has taken place.`;
+  const dayAndTime = describeWhen(hearing, formats);
+  if (earlier) {
+    const earlierDay = formats.longDate(earlier.date);
+    if (isPartHeard(earlier)) return t`The hearing of ${earlierDay} will go on from ${dayAndTime}.`;
+    if (hearing.date > earlier.date) return t`The hearing of ${earlierDay} has been postponed to ${dayAndTime}.`;
+    return t`The hearing of ${earlierDay} has been moved to ${dayAndTime}.`;
+  }
+  if (sooner) return t`There is a further hearing on ${dayAndTime}.`;
+  return hearing.afterId ? t`The next hearing is on ${dayAndTime}.` : t`The hearing is on ${dayAndTime}.`;
 };
 
 /** { subject, text }, from what `readClientNews` gives. */
 export const writeToClient = ({ hearing, earlier, sooner, legalCase, header }, formats) => {
   const caption = legalCase.number ? `${legalCase.title} (${legalCase.number})` : legalCase.title;
   const toAttend = hearing.state === 'scheduled' && [
-    legalCase.court && `Court: ${legalCase.court}`,
-    hearing.room && `Room: ${roomOf(hearing)}`,
-    !hearing.time && 'There is no time yet.',
+    legalCase.court && t`Court: ${{ court: legalCase.court }}`,
+    hearing.room && t`Room: ${{ room: roomOf(hearing) }}`,
+    !hearing.time && t`There is no time yet.`,
   ];
   const paragraphs = [
     [caption],
-    ...(sooner ? [[`The next hearing is on ${describeWhen(sooner, formats)}.`]] : []),
+    ...(sooner ? [[t`The next hearing is on ${{ dayAndTime: describeWhen(sooner, formats) }}.`]] : []),
     [describeNews({ hearing, earlier, sooner }, formats), ...(toAttend || [])],
     [header?.name, header?.practiceName],
   ];
   return {
-    subject: `Hearing: ${caption}`,
+    subject: t`Hearing: ${caption}`,
     text: paragraphs
       .map((lines) => lines.filter(Boolean).join('\n'))
       .join('\n\n')

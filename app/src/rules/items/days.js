@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
@@ -62,4 +63,4 @@ export const sittingDays = (days, closedDays) => {
 };
 
 /** "Day 2 of 4", for a listing of an item that takes several days. */
-export const describeDayOf = ({ dayNumber, dayCount }) => dayNumber && `Day ${dayNumber} of ${dayCount}`;
+export const describeDayOf = ({ dayNumber, dayCount }) => dayNumber && t`Day ${dayNumber} of ${dayCount}`;

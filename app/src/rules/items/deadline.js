@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import union from 'lodash/union';
 import { MINUTES_A_DAY } from '../calendar/dates';
 import { describeDaysLeft, isOverdue } from '../deadlines';
@@ -7,7 +8,7 @@ import { isolate } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
 const row = ({ item, legalCase }, { formats, today, inDay, inCase }) => ({
-  untimed: 'Due',
+  untimed: t`Due`,
   tone: item.done ? 'muted' : (isOverdue(item, today) || (item.critical && item.date === today)) && 'danger',
   title: item.description,
   subtitle: !inCase && legalCase?.title,
@@ -15,15 +16,15 @@ const row = ({ item, legalCase }, { formats, today, inDay, inCase }) => ({
 });
 
 const tags = (item, { today }) => {
-  if (item.done) return [{ tone: 'muted', icon: 'check', label: 'Done' }];
-  const critical = { tone: 'danger', icon: 'alert-octagon', label: 'Critical' };
-  if (isOverdue(item, today)) return [{ tone: 'danger', icon: 'alert-circle', label: 'Overdue' }, ...(item.critical ? [critical] : [])];
+  if (item.done) return [{ tone: 'muted', icon: 'check', label: t`Done` }];
+  const critical = { tone: 'danger', icon: 'alert-octagon', label: t`Critical` };
+  if (isOverdue(item, today)) return [{ tone: 'danger', icon: 'alert-circle', label: t`Overdue` }, ...(item.critical ? [critical] : [])];
   return item.critical ? [{ ...critical, label: joinParts(critical.label, describeDaysLeft(item, today)) }] : [];
 };
 
 const sheetLine = ({ item, legalCase }) => ({
-  kind: item.critical ? 'Critical deadline' : 'Deadline',
-  untimed: 'All day',
+  kind: item.critical ? t`Critical deadline` : t`Deadline`,
+  untimed: t`All day`,
   title: isolate(item.description),
   subtitle: isolate(legalCase?.title),
   ticked: Boolean(item.done),

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { addMinutes } from '../calendar/dates';
 import entity from '../entities/hearing';
 import { describePrevious, describeState, isUndated, isWithdrawn, reasonOf, roomOf } from '../hearings';
@@ -31,24 +32,24 @@ const sittingDaysOf = (hearing) => {
 const row = ({ item, legalCase, time, continues }, { formats, inDay }) => {
   const purpose = entity.title(item);
   const start = { date: item.date, time: inDay && !continues ? time : item.time };
-  const until = start.time && item.durationMin && `until ${formats.time(addMinutes(start, item.durationMin).time)}`;
+  const until = start.time && item.durationMin && t`until ${{ time: formats.time(addMinutes(start, item.durationMin).time) }}`;
   if (!inDay) {
     return {
       title: purpose,
       subtitle: joinParts(
-        item.time ? formats.time(item.time) : 'No time yet',
+        item.time ? formats.time(item.time) : t`No time yet`,
         until,
-        lastDayOf(item) > item.date && `to ${formats.date(lastDayOf(item))}`,
+        lastDayOf(item) > item.date && t`to ${{ date: formats.date(lastDayOf(item)) }}`,
         item.room
       ),
       detail: joinParts(reasonOf(item), item.outcome),
     };
   }
   return {
-    untimed: continues ? 'Continues' : 'No time',
+    untimed: continues ? t`Continues` : t`No time`,
     title: legalCase?.title ?? purpose,
     subtitle: joinParts(legalCase && purpose, !item.purpose && legalCase?.number, isCalledOff(item) ? reasonOf(item) : until),
-    detail: !isCalledOff(item) && joinParts(item.listNumber && `No. ${item.listNumber}`, item.room, legalCase?.court, item.outcome),
+    detail: !isCalledOff(item) && joinParts(item.listNumber && t`No. ${{ listNumber: item.listNumber }}`, item.room, legalCase?.court, item.outcome),
   };
 };
 
@@ -59,22 +60,22 @@ const tags = (item, { formats }) => {
 };
 
 const sheetLine = ({ item, legalCase, ...day }, { previous }, formats) => ({
-  kind: 'Hearing',
+  kind: t`Hearing`,
   title: isolate(legalCase?.title ?? entity.title(item)),
   subtitle: joinParts(legalCase && isolate(item.purpose), describeDayOf(day)) || undefined,
-  position: item.listNumber && `No. ${isolate(item.listNumber)}`,
+  position: item.listNumber && t`No. ${{ listNumber: isolate(item.listNumber) }}`,
   place: isolate(legalCase?.court),
   where: labelled([
-    ['Room', isolate(roomOf(item))],
-    ['Judge', isolate(legalCase?.judge), { isMinor: true }],
+    [t`Room`, isolate(roomOf(item))],
+    [t`Judge`, isolate(legalCase?.judge), { isMinor: true }],
   ]),
   facts: labelled([
-    ['For', isolate(legalCase?.client)],
-    ['Our side', isolate(legalCase?.ourSide), { isMinor: true }],
-    ['Against', isolate(legalCase?.opposingParty), { isMinor: true }],
-    ['Stage', isolate(legalCase?.stage), { isMinor: true }],
-    ['Our reference', isolate(legalCase?.reference), { isMinor: true }],
-    ['Previous', previous[item.id] && describePrevious(previous[item.id], formats, isolate)],
+    [t({ message: 'For', context: 'before the client’s name' }), isolate(legalCase?.client)],
+    [t`Our side`, isolate(legalCase?.ourSide), { isMinor: true }],
+    [t({ message: 'Against', comment: 'Before the opposing party’s name' }), isolate(legalCase?.opposingParty), { isMinor: true }],
+    [t`Stage`, isolate(legalCase?.stage), { isMinor: true }],
+    [t`Our reference`, isolate(legalCase?.reference), { isMinor: true }],
+    [t({ message: 'Previous', context: 'the hearing before this one' }), previous[item.id] && describePrevious(previous[item.id], formats, isolate)],
   ]),
   state: !isOpen(item) && describeState(item, formats),
   said: isolate(joinParts(reasonOf(item), item.outcome)),

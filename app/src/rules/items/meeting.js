@@ -1,14 +1,20 @@
+import { t } from '@lingui/core/macro';
 import entity from '../entities/meeting';
 import { describeMeetingHours, overnightEndOf } from '../meetings';
 import { isolate, labelled } from '../sheet/direction';
 import { joinParts } from '../words/text';
 
-const STATES = { held: [{ label: 'Held', icon: 'check' }], cancelled: [{ label: 'Cancelled', tone: 'muted' }] };
+const tags = ({ state }) => {
+  if (state === 'held') return [{ label: t({ message: 'Held', context: 'of a meeting' }), icon: 'check' }];
+  return state === 'cancelled' ? [{ label: t({ message: 'Cancelled', context: 'of a meeting' }), tone: 'muted' }] : [];
+};
 
 const row = ({ item, legalCase, time = item.time, continues }, { formats, inCase }) => {
-  const hours = continues ? `Continues until ${formats.time(overnightEndOf(item).time)}` : describeMeetingHours({ ...item, time }, formats);
+  const hours = continues
+    ? t`Continues until ${{ time: formats.time(overnightEndOf(item).time) }}`
+    : describeMeetingHours({ ...item, time }, formats);
   return {
-    untimed: continues ? 'Overnight' : 'No time',
+    untimed: continues ? t`Overnight` : t`No time`,
     title: entity.title(item),
     subtitle: !inCase && legalCase?.title,
     detail: joinParts(hours, item.place),
@@ -20,18 +26,20 @@ const describeAttendee = ({ name, phone }) => (phone ? `${isolate(name)} (${phon
 const sheetLine = ({ item, legalCase }, { contacts }) => {
   const attendees = item.attendeeIds.map((id) => contacts[id]).filter(Boolean);
   return {
-    kind: 'Meeting',
+    kind: t`Meeting`,
     title: isolate(entity.title(item)),
     subtitle: isolate(legalCase?.title),
     place: isolate(item.place),
-    facts: labelled([['With', attendees.map(describeAttendee).sort().join(', ')]]),
-    state: STATES[item.state]?.[0].label,
+    facts: labelled([
+      [t({ message: 'With', comment: 'Before the names of a meeting’s attendees' }), attendees.map(describeAttendee).sort().join(', ')],
+    ]),
+    state: tags(item)[0]?.label,
   };
 };
 
 export default {
   row,
-  tags: ({ state }) => STATES[state] ?? [],
+  tags,
   sheetLine,
   event: ({ item }) => item.state !== 'cancelled' && { location: item.place ?? '' },
 };

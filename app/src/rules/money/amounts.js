@@ -1,4 +1,5 @@
 // Amounts as people type them. Digits are moved as text, so no amount passes through a fraction.
+import { plural, t } from '@lingui/core/macro';
 import { MOST_MINOR_UNITS } from '../entities/ledgerEntry';
 import { Refusal } from '../refusal';
 import { describeCurrency, formatMoney } from './money';
@@ -52,27 +53,33 @@ const splitAtDecimals = (number, { digits }, decimalMark) => {
   // One mark before three digits: thousands, or decimals? It takes both the locale and the currency to tell.
   if (mark === decimalMark && digits === 3) return [whole, decimals];
   if (mark !== decimalMark && digits !== 3) return [number, ''];
-  const fraction = `${whole}${decimalMark}${decimals.slice(0, digits)}`;
-  return refuse(`“${number}” could mean thousands or decimals. Type ${whole}${decimals}${digits ? ` or ${fraction}` : ` or ${whole}`}.`);
+  const asThousands = `${whole}${decimals}`;
+  const asDecimals = digits ? `${whole}${decimalMark}${decimals.slice(0, digits)}` : whole;
+  return refuse(t`“${number}” could mean thousands or decimals. Type ${asThousands} or ${asDecimals}.`);
 };
 
 /** Minor units from what was typed in `locale` ({ tag, decimalSeparator }), or a Refusal that says why it cannot be read for sure. */
 export const readAmount = (typed, currency, locale) => {
   const text = withoutFlourishes(toPlain(typed ?? '').trim());
-  const [number] = NUMBER.exec(text) ?? refuse('Enter an amount.');
+  const [number] = NUMBER.exec(text) ?? refuse(t`Enter an amount.`);
   const rest = text.replace(number, '');
-  if (/[-−–(]/.test(rest)) refuse('Enter the amount with no minus sign, and choose Income or Expense.');
+  if (/[-−–(]/.test(rest)) refuse(t`Enter the amount with no minus sign, and choose Income or Expense.`);
   if (/\d/.test(rest) || (signOf(rest) && !isOwnSign(signOf(rest), currency, locale.tag)))
-    refuse(`Enter only the number. The currency is ${currency}.`);
+    refuse(t`Enter only the number. The currency is ${currency}.`);
 
   const { digits } = describeCurrency(currency);
   const [whole, decimals] = splitAtDecimals(number, { digits }, toPlain(locale.decimalSeparator));
   if (/\D/.test(whole) && !GROUPED.test(whole))
-    refuse(`The separators in “${number}” are out of place. Type it like ${writeAmount(1500 * 10 ** digits, currency, locale)}.`);
-  if (/[1-9]/.test(decimals.slice(digits))) refuse(`${currency} has ${digits || 'no'} decimal places.`);
+    refuse(t`The separators in “${number}” are out of place. Type it like ${{ example: writeAmount(1500 * 10 ** digits, currency, locale) }}.`);
+  if (/[1-9]/.test(decimals.slice(digits)))
+    refuse(
+      digits
+        ? plural(digits, { one: `${currency} has # decimal place.`, other: `${currency} has # decimal places.` })
+        : t`${currency} has no decimal places.`
+    );
 
   const amountMinor = Number(whole.replace(/\D/g, '') + decimals.slice(0, digits).padEnd(digits, '0'));
-  if (!amountMinor) refuse('Enter an amount above zero.');
-  if (amountMinor > MOST_MINOR_UNITS) refuse(`Enter ${formatMoney(MOST_MINOR_UNITS, currency, locale.tag)} or less.`);
+  if (!amountMinor) refuse(t`Enter an amount above zero.`);
+  if (amountMinor > MOST_MINOR_UNITS) refuse(t`Enter ${{ most: formatMoney(MOST_MINOR_UNITS, currency, locale.tag) }} or less.`);
   return amountMinor;
 };

@@ -1,4 +1,5 @@
 // What is billed, paid and still owed. Income that is not marked `unpaid` was paid on its own date.
+import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
@@ -44,10 +45,10 @@ export const reckonFees = (entries, { from, to }, today) => {
 /** "Unpaid", "Part paid: £400.00 unpaid", "Paid" or "Overpaid by £50.00", for an invoice. */
 export const describeStanding = (entry, money) => {
   const rest = restOf(entry);
-  if (rest === entry.amountMinor) return 'Unpaid';
-  if (rest < 0) return `Overpaid by ${money(-rest, entry.currency)}`;
-  return rest ? `Part paid: ${money(rest, entry.currency)} unpaid` : 'Paid';
+  if (rest === entry.amountMinor) return t`Unpaid`;
+  if (rest < 0) return t`Overpaid by ${{ amount: money(-rest, entry.currency) }}`;
+  return rest ? t`Part paid: ${{ amount: money(rest, entry.currency) }} unpaid` : t`Paid`;
 };
 
 export const describePayment = ({ date, amountMinor }, { currency }, { money, formats }) =>
-  `${money(amountMinor, currency)} paid on ${formats.date(date)}`;
+  t`${{ amount: money(amountMinor, currency) }} paid on ${{ date: formats.date(date) }}`;

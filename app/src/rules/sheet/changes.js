@@ -1,8 +1,8 @@
 // The lines of History between two dates. A row of the form 'change' is { time, device, kind, title, caseNumber, subtitle, flags },
 // with what `describeLine` gives.
+import { plural, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import omit from 'lodash/omit';
-import upperFirst from 'lodash/upperFirst';
 import { wallClockAt } from '../calendar/dates';
 import { describePeriod } from '../calendar/periods';
 import { describeEntity } from '../entities';
@@ -10,16 +10,14 @@ import { SAID_IN } from '../hearings';
 import { describeLine } from '../history/words';
 import { isSample } from '../sample';
 import { titleOf } from '../words/fieldWords';
-import { joinParts, plural } from '../words/text';
-import { isolate } from './direction';
+import { describeRange } from '../words/spans';
+import { joinParts } from '../words/text';
+import { asFact, isolate } from './direction';
 import { aboutCase, finishPaper } from './model';
-
-const LIMITS =
-  'This lists what the planner on this device holds. It lacks items that have been purged, 90 days after they were deleted, and it is not tamper-proof.';
 
 const describeChange = (line, { legalCase, related }, formats) => {
   const { item, at, device } = line;
-  const kind = upperFirst(describeEntity(item.entity).label);
+  const kind = describeEntity(item.entity).name();
   const isPersonal = item.entity === 'personalEntry';
   const isOtherCase = item.entity === 'case' && !related[item.id];
   const title = isPersonal || isOtherCase ? kind : titleOf(item);
@@ -34,7 +32,7 @@ const describeChange = (line, { legalCase, related }, formats) => {
     title: isolate(title),
     caseNumber: isolate(itsCase?.number),
     subtitle: isolate(itsCase?.title),
-    flags: isSample(item) ? ['Sample'] : [],
+    flags: isSample(item) ? [t`Sample`] : [],
     ...describeLine(isPersonal ? { ...line, changes: omit(line.changes, Object.values(SAID_IN)) } : line, { formats, related }),
   };
 };
@@ -46,24 +44,32 @@ export const describeChanges = (read, options, formats) => {
     lines.map((line) => describeChange(line, read, formats)),
     'date'
   );
-  const [span, dates] = [describePeriod(period, formats), `${period.from} to ${period.to}`];
+  const [span, dates] = [describePeriod(period, formats), describeRange(period.from, period.to)];
+  const [title, count] = [t`Changes`, lines.length];
   const about = legalCase
-    ? aboutCase('Changes', legalCase, dates)
-    : { title: 'Changes', name: `Changes ${dates}`, subject: `Changes: ${span}`, heading: span, warnings: [] };
+    ? aboutCase(title, legalCase, dates)
+    : { title, name: `${title} ${dates}`, subject: asFact({ label: title, text: span }), heading: span, warnings: [] };
   return finishPaper(
     {
       ...about,
-      summary: joinParts(legalCase && span, plural(lines.length, 'change')),
+      summary: joinParts(legalCase && span, plural(count, { one: '# change', other: '# changes' })),
       warnings: [
         ...about.warnings,
-        isCut && `Only ${plural(lines.length, 'change')} fit on one paper, and there are more. Choose fewer days, or one case.`,
+        isCut &&
+          plural(count, {
+            one: 'Only # change fits on one paper, and there are more. Choose fewer days, or one case.',
+            other: 'Only # changes fit on one paper, and there are more. Choose fewer days, or one case.',
+          }),
       ],
       layout: 'changes',
-      heads: lines.length > 0 && { when: 'Time', what: 'Item', result: 'Change' },
+      heads: lines.length > 0 && { when: t`Time`, what: t`Item`, result: t({ message: 'Change', context: 'what was changed' }) },
       sections: lines.length
         ? Object.entries(days).map(([date, rows]) => ({ heading: formats.longDate(date), rows }))
-        : [{ rows: [{ form: 'remark', text: 'No changes', isAlone: true }] }],
-      closing: ['End of changes', LIMITS],
+        : [{ rows: [{ form: 'remark', text: t`No changes`, isAlone: true }] }],
+      closing: [
+        t`End of changes`,
+        t`This lists what the planner on this device holds. It lacks items that have been purged, 90 days after they were deleted, and it is not tamper-proof.`,
+      ],
     },
     read,
     options,

@@ -1,24 +1,23 @@
+import { t } from '@lingui/core/macro';
 import { groupByCourt } from '../calendar/courtList';
 import { isOpen, kindOf } from '../items';
-import { joinParts, plural } from '../words/text';
+import { joinParts } from '../words/text';
 import { isolate } from './direction';
 import { dateAndTimeOf, describeBriefly, describeItem, listingOf } from './items';
-import { describeClosing, finishPaper, summarise } from './model';
+import { countItems, describeClosing, finishPaper, summarise } from './model';
 import { describeTicklers } from './ticklers';
-
-const HEADS = { when: 'Time', what: 'Matter', where: 'Court or place' };
 
 const dueSection = (heading, { listings, isCut }, formats) => ({
   heading,
   rows: [
     ...listings.map((due) => ({ ...describeBriefly(listingOf(due), {}, formats), ...dateAndTimeOf(due.item, formats) })),
-    ...(listings.length ? [] : [{ form: 'remark', text: 'None', isFaint: true }]),
-    ...(isCut ? [{ form: 'remark', text: 'More are in the planner than are listed here.' }] : []),
+    ...(listings.length ? [] : [{ form: 'remark', text: t`None`, isFaint: true }]),
+    ...(isCut ? [{ form: 'remark', text: t`More are in the planner than are listed here.` }] : []),
   ],
 });
 
 const warnIfCritical = ({ item, legalCase }) =>
-  item.critical && !item.done && `Critical deadline on this day: ${isolate(joinParts(item.description, legalCase?.title))}`;
+  item.critical && !item.done && t`Critical deadline on this day: ${{ deadline: isolate(joinParts(item.description, legalCase?.title)) }}`;
 
 /** `day` is what `readDailySheet` gives. */
 export const describeDailySheet = (day, options, formats) => {
@@ -34,24 +33,26 @@ export const describeDailySheet = (day, options, formats) => {
     rows: group.listings.map(describe),
   }));
   const rows = groups.flatMap((group) => group.rows);
+  const title = t`Daily sheet`;
+  const heads = { when: t`Time`, what: t({ message: 'Matter', comment: 'Heads the column of cases and items' }), where: t`Court or place` };
   return finishPaper(
     {
-      title: 'Daily sheet',
-      name: `Daily sheet ${date}`,
-      subject: `Daily sheet for ${formats.longDate(date)}`,
+      title,
+      name: `${title} ${date}`,
+      subject: t`Daily sheet for ${{ day: formats.longDate(date) }}`,
       to: recipients,
       heading: formats.longDate(date),
       shortDate: formats.date(date),
       summary: summarise(rows),
       warnings: [...listings.map(warnIfCritical), describeClosing(day.closed)],
       layout: compact ? 'compact' : 'full',
-      heads: rows.length > 0 && (compact ? HEADS : { ...HEADS, result: 'Outcome' }),
+      heads: rows.length > 0 && (compact ? heads : { ...heads, result: t`Outcome` }),
       sections: [
-        ...(rows.length ? groups : [{ rows: [{ form: 'remark', text: 'No items', isAlone: !ticklers.length }] }]),
-        ...(ticklers.length ? [{ heading: 'Advance dates and reviews', rows: describeTicklers(ticklers, date, formats) }] : []),
-        ...(due ? [dueSection('Overdue deadlines', due.overdue, formats), dueSection('Coming deadlines', due.coming, formats)] : []),
+        ...(rows.length ? groups : [{ rows: [{ form: 'remark', text: t`No items`, isAlone: !ticklers.length }] }]),
+        ...(ticklers.length ? [{ heading: t`Advance dates and reviews`, rows: describeTicklers(ticklers, date, formats) }] : []),
+        ...(due ? [dueSection(t`Overdue deadlines`, due.overdue, formats), dueSection(t`Coming deadlines`, due.coming, formats)] : []),
       ],
-      closing: ['End of sheet', plural(rows.length, 'item'), !withNotes && 'Notes left out'],
+      closing: [t`End of sheet`, countItems(rows.length), !withNotes && t`Notes left out`],
     },
     day,
     options,

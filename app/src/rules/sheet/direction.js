@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u202a-\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
 const BETWEEN_PARTS = /( vs?\.? | · |\n)/i;
 
@@ -15,3 +17,5 @@ export const isolate = (text) =>
 
 /** [label, text, { isMinor }?] as [{ label, text, isMinor }], without those that have no text. A short paper leaves out a minor one. */
 export const labelled = (pairs) => pairs.filter(([, text]) => text).map(([label, text, marks]) => ({ label, text, ...marks }));
+
+export const asFact = ({ label, text }) => t`${label}: ${text}`;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
@@ -24,8 +25,8 @@ export const describeCaseHistory = (read, options, formats) => {
       ...row,
       ...dateAndTimeOf(item, formats),
       kind: isAhead(item) && row.kind,
-      subtitle: joinParts(row.subtitle, lastDayOf(item) > item.date && `Until ${formats.date(lastDayOf(item))}`),
-      state: row.state || (!isAhead(item) && (ownState?.label ?? (row.awaitsResult && 'No result recorded'))),
+      subtitle: joinParts(row.subtitle, lastDayOf(item) > item.date && t`Until ${{ date: formats.date(lastDayOf(item)) }}`),
+      state: row.state || (!isAhead(item) && (ownState?.label ?? (row.awaitsResult && t`No result recorded`))),
       awaitsResult: false,
     };
   };
@@ -33,20 +34,23 @@ export const describeCaseHistory = (read, options, formats) => {
   const [ahead, past] = partition(items, isAhead);
   const caseNotes = describeNotes(notes[legalCase.id], formats);
   const sections = [
-    { heading: 'Ahead', rows: ahead.length ? ahead.map(describe) : [{ form: 'remark', text: 'Nothing is scheduled.', isFaint: true }] },
+    {
+      heading: t({ message: 'Ahead', comment: 'Heads what is still to come in a case' }),
+      rows: ahead.length ? ahead.map(describe) : [{ form: 'remark', text: t`Nothing is scheduled.`, isFaint: true }],
+    },
     ...Object.keys(ITEM_KINDS).map((entity) => ({
       heading: upperFirst(pluralOf(entity)),
       rows: past.filter((item) => item.entity === entity).map(describe),
     })),
-    { heading: 'Notes', rows: caseNotes.map(({ text }) => ({ form: 'remark', text, isProse: true })) },
+    { heading: t`Notes`, rows: caseNotes.map(({ text }) => ({ form: 'remark', text, isProse: true })) },
   ];
   return finishPaper(
     {
-      ...aboutCase('Case history', legalCase, today),
-      summary: joinParts(legalCase.status === 'archived' && 'Archived', `As of ${formats.date(today)}`),
+      ...aboutCase(t`Case history`, legalCase, today),
+      summary: joinParts(legalCase.status === 'archived' && t`Archived`, t`As of ${{ date: formats.date(today) }}`),
       layout: 'history',
       sections: sections.filter(({ rows }) => rows.length),
-      closing: ['End of history'],
+      closing: [t`End of history`],
     },
     read,
     options,

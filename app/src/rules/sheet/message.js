@@ -1,11 +1,11 @@
 // A paper as a mail. Android keeps only paragraphs, line breaks and emphasis, and webmail drops style blocks and embedded pictures.
+import { t } from '@lingui/core/macro';
 import { markup } from '../words/html';
 import { joinParts } from '../words/text';
+import { asFact } from './direction';
 
-const RULE = 'padding: 10px 0 0; border-top: 1px solid #bbb';
+const [RULE, SMALL] = ['padding: 10px 0 0; border-top: 1px solid #bbb', 'font-size: 12px'];
 const TICKS = { true: '☑ ', false: '☐ ' };
-
-const asFact = ({ label, text }) => `${label}: ${text}`;
 
 const itemLines = (item) => [
   { text: joinParts([item.from, item.to].filter(Boolean).join(item.isDated ? ', ' : ' '), item.kind, item.position), bold: true, struck: item.isOff },
@@ -15,12 +15,12 @@ const itemLines = (item) => [
   { text: item.said },
   { text: joinParts(item.place, ...item.where.map(asFact)) },
   ...item.facts.map((fact) => ({ text: asFact(fact) })),
-  ...item.notes.map(({ label = 'Note', text }) => ({ text: asFact({ label, text }) })),
+  ...item.notes.map(({ label = t`Note`, text }) => ({ text: asFact({ label, text }) })),
 ];
 
 const figureLines = ({ date, title, subtitle, flags, income, expense, balance, isTotal }) => [
   { text: joinParts(date, title, subtitle), bold: true },
-  { text: joinParts(income && `Income: ${income}`, expense && `Expenditure: ${expense}`, `Balance: ${balance}`), bold: isTotal },
+  { text: joinParts(income && t`Income: ${income}`, expense && t`Expenditure: ${expense}`, t`Balance: ${balance}`), bold: isTotal },
   ...flags.map((text) => ({ text, bold: true })),
 ];
 
@@ -28,7 +28,7 @@ const figureLines = ({ date, title, subtitle, flags, income, expense, balance, i
 const changeLines = ({ time, device, headline, kind, title, caseNumber, subtitle, flags, changes }) => [
   { text: joinParts(time, headline, device, ...flags), bold: true },
   { text: joinParts(title, kind, caseNumber, subtitle) },
-  ...changes.map(({ label, struck, value = 'None' }) => ({
+  ...changes.map(({ label, struck, value = t`None` }) => ({
     text: asFact({ label, text: struck.length ? `${struck.join('; ')} → ${value}` : value }),
   })),
 ];
@@ -47,7 +47,7 @@ const listParagraphs = ({ letterhead, subject, summary, facts, warnings, section
     headingParagraph(subject, 20, summary, ...facts.map(asFact)),
     { lines: warnings.map((text) => ({ text, bold: true })) },
     ...sections.flatMap(({ heading, rows }) => [headingParagraph(heading, 17), ...rows.map(rowParagraph)]),
-    { style: `${RULE}; font-size: 12px`, lines: [{ text: closing }] },
+    { style: `${RULE}; ${SMALL}`, lines: [{ text: closing }] },
   ]
     .map(({ style, lines }) => ({ style, lines: lines.filter(({ text }) => text) }))
     .filter(({ lines }) => lines.length);
@@ -68,7 +68,8 @@ export const writeMessage = (paper) => {
   return {
     to: paper.to,
     subject: joinParts(paper.subject, paper.letterhead.heading),
-    html: markup`<div style="max-width: 640px; font: 14px/1.45 Arial, sans-serif">\n${paragraphs.map(writeParagraph)}</div>`.source,
+    html: markup`<div lang="${paper.language}" style="max-width: 640px; font: 14px/1.45 Arial, sans-serif">\n${paragraphs.map(writeParagraph)}</div>`
+      .source,
     text: paragraphs.map(({ lines }) => lines.map(({ text }) => text).join('\n')).join('\n\n'),
   };
 };

@@ -4,16 +4,15 @@
 // of a `summary`, `facts`, `warnings` and column `heads`. Its `sections` are [{ heading, rows }], and a row's `form` is 'block' or
 // 'line' (see items.js), 'figures' (see statement.js), 'change' (see changes.js) or 'remark' ({ text }).
 // Its `layout` names its columns' widths.
+import { plural, t } from '@lingui/core/macro';
 import countBy from 'lodash/countBy';
-import { pluralOf } from '../calendar/load';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
 import { isSample } from '../sample';
-import { joinParts, plural } from '../words/text';
-import { isolate, labelled } from './direction';
+import { currentLanguage } from '../words/languages';
+import { joinParts } from '../words/text';
+import { asFact, isolate, labelled } from './direction';
 import { letterheadOf } from './letterhead';
-
-const STILL_DOWNLOADING = 'This device is still downloading the planner, so this may be incomplete.';
 
 const isolateLetterhead = ({ heading, under, reach, logo }) => ({
   heading: isolate(heading),
@@ -23,7 +22,7 @@ const isolateLetterhead = ({ heading, under, reach, logo }) => ({
 });
 
 const describeSync = ({ signedIn, lastSyncedAt }, formats) =>
-  signedIn && (lastSyncedAt ? `This device last synced ${formats.instant(lastSyncedAt)}` : 'This device has not synced yet');
+  signedIn && (lastSyncedAt ? t`This device last synced ${{ moment: formats.instant(lastSyncedAt) }}` : t`This device has not synced yet`);
 
 /** Completes a paper with what all share. `read` is what `readPaper` gives, and `options` what `sheetOptions` does. */
 export const finishPaper = ({ facts = [], warnings = [], to = [], closing = [], ...own }, read, options, formats) => ({
@@ -32,17 +31,24 @@ export const finishPaper = ({ facts = [], warnings = [], to = [], closing = [], 
   to,
   letterhead: isolateLetterhead(letterheadOf(read.header)),
   size: options.paper,
-  warnings: [read.isIncomplete && STILL_DOWNLOADING, ...warnings].filter(Boolean),
-  closing: joinParts(...closing, `Made ${formats.instant(read.readAt)}`, describeSync(read, formats)),
+  language: currentLanguage(),
+  warnings: [read.isIncomplete && t`This device is still downloading the planner, so this may be incomplete.`, ...warnings].filter(Boolean),
+  closing: joinParts(
+    ...closing,
+    t({ message: `Made ${{ moment: formats.instant(read.readAt) }}`, comment: 'When a paper was made' }),
+    describeSync(read, formats)
+  ),
 });
+
+export const countItems = (count) => plural(count, { one: '# item', other: '# items' });
 
 /** "2 hearings · 1 meeting", of rows that have their `entity`. One that keeps its kind to itself is not counted by it. */
 export const summarise = (rows) => {
-  const counts = countBy(rows, ({ isOff, kind, entity }) => (isOff ? 'off' : kind ? entity : 'unnamed'));
+  const { unnamed, off, ...counts } = countBy(rows, ({ isOff, kind, entity }) => (isOff ? 'off' : kind ? entity : 'unnamed'));
   return joinParts(
-    ...Object.keys(ITEM_KINDS).map((entity) => counts[entity] && plural(counts[entity], describeEntity(entity).label, pluralOf(entity))),
-    counts.unnamed && plural(counts.unnamed, 'other engagement'),
-    counts.off && `${counts.off} postponed or cancelled`
+    ...Object.keys(ITEM_KINDS).map((entity) => counts[entity] && describeEntity(entity).counted(counts[entity])),
+    unnamed && plural(unnamed, { one: '# other engagement', other: '# other engagements' }),
+    off && plural(off, { one: '# postponed or cancelled', other: '# postponed or cancelled' })
   );
 };
 
@@ -50,20 +56,20 @@ export const summarise = (rows) => {
 export const aboutCase = (title, legalCase, today) => ({
   title,
   name: `${title} ${today} ${legalCase.title}`,
-  subject: `${title}: ${isolate(legalCase.title)}`,
+  subject: asFact({ label: title, text: isolate(legalCase.title) }),
   heading: isolate(legalCase.title),
   facts: labelled([
-    ['Case number', isolate(legalCase.number)],
-    ['Our reference', isolate(legalCase.reference)],
-    ['Court', isolate(legalCase.court)],
-    ['Judge', isolate(legalCase.judge)],
-    ['Client', isolate(legalCase.client)],
-    ['Our side', isolate(legalCase.ourSide)],
-    ['Opposing party', isolate(legalCase.opposingParty)],
-    ['Stage', isolate(legalCase.stage)],
+    [t`Case number`, isolate(legalCase.number)],
+    [t`Our reference`, isolate(legalCase.reference)],
+    [t`Court`, isolate(legalCase.court)],
+    [t`Judge`, isolate(legalCase.judge)],
+    [t`Client`, isolate(legalCase.client)],
+    [t`Our side`, isolate(legalCase.ourSide)],
+    [t`Opposing party`, isolate(legalCase.opposingParty)],
+    [t`Stage`, isolate(legalCase.stage)],
   ]),
-  warnings: isSample(legalCase) ? ['Sample: this case is made up.'] : [],
+  warnings: isSample(legalCase) ? [t`Sample: this case is made up.`] : [],
 });
 
 /** A closed day's name. A weekend that is nothing more has none. */
-export const describeClosing = (closed) => closed && (closed.name || !closed.weekend) && joinParts('Court closed', isolate(closed.name));
+export const describeClosing = (closed) => closed && (closed.name || !closed.weekend) && joinParts(t`Court closed`, isolate(closed.name));

@@ -1,4 +1,5 @@
 // What leaves the planner for another app. Users' text must stay text in a mail header or a path.
+import { t } from '@lingui/core/macro';
 import deburr from 'lodash/deburr';
 import { email } from '../entities/fields';
 import { Refusal } from '../refusal';
@@ -20,7 +21,7 @@ export const plainFileName = (name) => {
 
 export const addressFault = (addresses) => {
   const wrong = addresses.find((address) => !email.safeParse(address).data);
-  return wrong === undefined ? undefined : `“${oneLine(wrong)}” is not an e-mail address. Enter one like name@example.com.`;
+  return wrong === undefined ? undefined : t`“${{ address: oneLine(wrong) }}” is not an e-mail address. Enter one like name@example.com.`;
 };
 
 export const checkMail = ({ to = [], subject, attachments = [], ...bodies }) => {

@@ -1,4 +1,5 @@
 // A paper as the page that is previewed and printed. It is a table of one column, because only a table's head repeats on each page.
+import { t } from '@lingui/core/macro';
 import sumBy from 'lodash/sumBy';
 import { markup, trusted } from '../words/html';
 import { ROW_WRITERS, writeFact } from './pageRows';
@@ -17,7 +18,7 @@ const fitsOnAPage = ({ notes = [], text = '' }) =>
 const writeLetterhead = ({ heading, under, reach, logo }) =>
   Boolean(heading || under || reach.length || logo) &&
   markup`<header>
-    ${logo && markup`<img src="${logo}" alt="Logo">`}
+    ${logo && markup`<img src="${logo}" alt="${t`Logo`}">`}
     <div class="who"><b>${heading}</b><p>${under}</p></div>
     <div class="reach">${reach.map((line) => markup`<p>${line}</p>`)}</div>
   </header>`;
@@ -48,7 +49,7 @@ export const writePage = (paper) => ({
   name: paper.name,
   paper: paper.size,
   html: markup`<!doctype html>
-<html lang="en" class="${paper.layout}">
+<html lang="${paper.language}" class="${paper.layout}">
 <head>
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">

@@ -1,4 +1,5 @@
 // Each form of row, as a part of the page.
+import { t } from '@lingui/core/macro';
 import { markup } from '../words/html';
 
 export const writeFact = ({ label, text }) => markup`<p class="fact"><span class="label">${label} </span><span>${text}</span></p> `;
@@ -15,7 +16,7 @@ const writeWhere = ({ place, where }) => markup`${place && markup`<p class="plac
 const writeState = ({ state, said }) => (state || said) && markup`<p class="state">${state && markup`<b>${state} </b>`}${said}</p>`;
 
 const writeBox = ({ said }) =>
-  markup`<div class="box"><p class="written"><span class="label">Outcome </span>${said}</p><p class="next label">Next date</p></div>`;
+  markup`<div class="box"><p class="written"><span class="label">${t`Outcome`} </span>${said}</p><p class="next label">${t`Next date`}</p></div>`;
 
 const writeNote = ({ label, text }) => markup`<div class="note">${label && markup`<p class="label">${label}</p>`}<p dir="auto">${text}</p></div>`;
 

@@ -1,4 +1,6 @@
 // Black on white, with rules and weights rather than fills, which printers drop. No font is fetched.
+
+import { t } from '@lingui/core/macro';
 import { PAPER_MARGIN, PAPERS } from './paper';
 
 const SANS = `-apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif`;
@@ -176,13 +178,21 @@ const ON_SCREEN = `
   .figures [data-head]::before { content: attr(data-head); color: #444; font-weight: 400; }
 }`;
 
+const cssString = (text) => `'${text.replace(/['\\<\n]/g, (mark) => `\\${mark.charCodeAt(0).toString(16)} `)}'`;
+
+const pageNumber = () =>
+  t`Page ${{ page: 'counter(page)' }} of ${{ pages: 'counter(pages)' }}`
+    .split(/(counter\(pages?\))/)
+    .map((part, index) => (index % 2 ? part : cssString(part)))
+    .join(' ');
+
 // The empty box at the top keeps the browser's own title and address out of the margin.
 export const pageStyle = (paper) => `
 @page {
   size: ${paper};
   margin: ${PAPER_MARGIN}pt ${PAPER_MARGIN}pt ${PAPER_MARGIN + 8}pt;
   @top-left { content: ''; }
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt ${SANS}; color: #333; }
+  @bottom-right { content: ${pageNumber()}; font: 8pt ${SANS}; color: #333; }
 }
 ${ON_PAPER}${LINES}${COMPACT}${DIARY}${HISTORY}${LEDGER}${CHANGES}${ON_IOS_PAPER}${ON_SCREEN}
 @media screen { body { max-width: ${PAPERS[paper].width}pt; margin: auto; } }`;

@@ -1,4 +1,5 @@
 // A case's ledger. A row of 'figures' is { date, title, subtitle, flags, income, expense, balance, isTotal }, all in words.
+import { plural, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
@@ -7,11 +8,12 @@ import { describeEntity } from '../entities';
 import { isDisputed } from '../entities/ledgerEntry';
 import { describePayment, describeStanding, paymentsOf, reckonFees, restOf } from '../money/fees';
 import { describeCurrency, formatMoney, signedAmount } from '../money/money';
-import { joinParts, plural } from '../words/text';
+import { currentLanguage } from '../words/languages';
+import { joinParts } from '../words/text';
 import { isolate, labelled } from './direction';
 import { aboutCase, finishPaper } from './model';
 
-const flagsOfSum = (entries) => (entries.some((entry) => isDisputed(entry) || entry.conflicts?.date) ? ['Holds a disputed amount'] : []);
+const flagsOfSum = (entries) => (entries.some((entry) => isDisputed(entry) || entry.conflicts?.date) ? [t`Holds a disputed amount`] : []);
 
 const describeEntry = (entry, words) => ({
   date: words.formats.date(entry.date),
@@ -19,7 +21,7 @@ const describeEntry = (entry, words) => ({
   subtitle: joinParts(entry.description && isolate(entry.category), ...paymentsOf(entry).map((payment) => describePayment(payment, entry, words))),
   flags: [
     restOf(entry) && describeStanding(entry, words.money),
-    (isDisputed(entry) && 'Disputed amount') || (entry.conflicts && 'Needs review'),
+    (isDisputed(entry) && t`Disputed amount`) || (entry.conflicts && t`Needs review`),
   ].filter(Boolean),
   [entry.type]: words.money(entry.amountMinor, entry.currency),
 });
@@ -30,12 +32,12 @@ const describeLedger = ({ currency, before, during }, { from }, words) => {
   let balance = sumBy(before, signedAmount);
   const figures = (row) => ({ form: 'figures', ...row, balance: money(balance) });
 
-  const brought = before.length ? [figures({ date: words.formats.date(from), title: 'Brought forward', flags: flagsOfSum(before) })] : [];
+  const brought = before.length ? [figures({ date: words.formats.date(from), title: t`Brought forward`, flags: flagsOfSum(before) })] : [];
   const rows = during.map((entry) => {
     balance += signedAmount(entry);
     return figures(describeEntry(entry, words));
   });
-  const total = { title: 'Total', income: totalOf('income'), expense: totalOf('expense'), isTotal: true, flags: flagsOfSum([...before, ...during]) };
+  const total = { title: t`Total`, income: totalOf('income'), expense: totalOf('expense'), isTotal: true, flags: flagsOfSum([...before, ...during]) };
   return [...brought, ...rows, figures(total)];
 };
 
@@ -44,15 +46,18 @@ const describeFees = (ledgers, { period, today }, { money, formats }) => {
   const billing = ledgers.filter(({ fees }) => Object.values(fees).some(Boolean));
   const amounts = (name) => joinParts(...billing.map(({ currency, fees }) => money(fees[name], currency)));
   const hasMovedOn = billing.some(({ fees }) => fees.due !== fees.dueNow);
-  const dueAtEnd = period ? `Due on ${formats.date(period.to)}` : 'Due in all';
+  const dueAtEnd = period ? t({ message: `Due on ${{ date: formats.date(period.to) }}`, context: 'money owed' }) : t`Due in all`;
   return labelled([
-    ['Due from before', billing.some(({ fees }) => fees.dueBefore) && amounts('dueBefore')],
-    ['Billed', amounts('billed')],
-    ['Paid', amounts('paid')],
-    [hasMovedOn ? dueAtEnd : 'Due', amounts('due')],
-    [`Of this, due as of ${formats.date(today)}`, hasMovedOn && amounts('dueNow')],
+    [t`Due from before`, billing.some(({ fees }) => fees.dueBefore) && amounts('dueBefore')],
+    [t`Billed`, amounts('billed')],
+    [t`Paid`, amounts('paid')],
+    [hasMovedOn ? dueAtEnd : t({ message: 'Due', context: 'money owed' }), amounts('due')],
+    [t`Of this, due as of ${{ date: formats.date(today) }}`, hasMovedOn && amounts('dueNow')],
   ]);
 };
+
+// ISO 4217 names currencies in English only.
+const nameCurrency = (code) => (currentLanguage() === 'en' ? `${describeCurrency(code).name} (${code})` : code);
 
 /** `read` is what `readStatement` gives. Each currency has a ledger of its own. */
 export const describeStatement = (read, options, formats) => {
@@ -68,20 +73,23 @@ export const describeStatement = (read, options, formats) => {
     }))
     .filter(({ before, during }) => before.length || during.length);
   const sections = ledgers.map((ledger) => ({
-    heading: ledgers.length > 1 && `${describeCurrency(ledger.currency).name} (${ledger.currency})`,
+    heading: ledgers.length > 1 && nameCurrency(ledger.currency),
     rows: describeLedger(ledger, days, words),
   }));
-  const about = aboutCase('Statement', legalCase, today);
+  const count = sumBy(ledgers, 'during.length');
+  const about = aboutCase(t({ message: 'Statement', comment: 'A case’s statement of account' }), legalCase, today);
   return finishPaper(
     {
       ...about,
       facts: [...about.facts, ...describeFees(ledgers, read, words)],
       to: clientContact?.email ? [clientContact.email] : [],
-      summary: period ? `Period: ${describePeriod(period, formats)}` : `As of ${formats.date(today)}`,
+      summary: period
+        ? t({ message: `Period: ${{ days: describePeriod(period, formats) }}`, context: 'range of dates' })
+        : t`As of ${{ date: formats.date(today) }}`,
       layout: 'ledger',
-      heads: sections.length > 0 && { when: 'Date', what: 'Description', income: 'Income', expense: 'Expenditure', balance: 'Balance' },
-      sections: sections.length ? sections : [{ rows: [{ form: 'remark', text: 'No entries', isAlone: true }] }],
-      closing: ['End of statement', plural(sumBy(ledgers, 'during.length'), 'entry', 'entries')],
+      heads: sections.length > 0 && { when: t`Date`, what: t`Description`, income: t`Income`, expense: t`Expenditure`, balance: t`Balance` },
+      sections: sections.length ? sections : [{ rows: [{ form: 'remark', text: t`No entries`, isAlone: true }] }],
+      closing: [t`End of statement`, plural(count, { one: '# entry', other: '# entries' })],
     },
     read,
     options,

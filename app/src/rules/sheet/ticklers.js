@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { describeTickler } from '../deadlines/ticklers';
 import { flagsOf } from '../items/flags';
 import { titleOf } from '../words/fieldWords';
@@ -23,6 +24,6 @@ export const describeUndated = ({ item, legalCase }, own, formats) => ({
 export const describeTicklers = (ticklers, date, formats) =>
   ticklers.map((tickler) => {
     const { kind, caseTitle, due } = describeTickler(tickler, formats);
-    const said = joinParts(due, tickler.date < date && `Since ${formats.date(tickler.date)}`);
+    const said = joinParts(due, tickler.date < date && t`Since ${{ date: formats.date(tickler.date) }}`);
     return describeUndated(tickler, { from: kind, isDated: false, subtitle: isolate(caseTitle), ticked: tickler.done, said }, formats);
   });

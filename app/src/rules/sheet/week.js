@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { describePeriod } from '../calendar/periods';
-import { plural } from '../words/text';
 import { describeBriefly } from './items';
-import { describeClosing, finishPaper, summarise } from './model';
+import { countItems, describeClosing, finishPaper, summarise } from './model';
 import { describeTicklers } from './ticklers';
 
 export const MOST_SHEET_DAYS = 31;
@@ -27,24 +27,31 @@ export const describeWeekSheet = (read, options, formats) => {
       ),
     ];
     const day = formats.weekdayAndDate(date);
-    return { heading: day, rows: (rows.length ? rows : [{ form: 'remark', text: 'No items', isFaint: true }]).map((row) => ({ ...row, day })) };
+    return { heading: day, rows: (rows.length ? rows : [{ form: 'remark', text: t`No items`, isFaint: true }]).map((row) => ({ ...row, day })) };
   });
   const items = sections.flatMap(({ rows }) => rows.filter(({ entity }) => entity));
   const period = describePeriod({ from, to }, formats);
-  const title = days.length === 7 ? 'Week sheet' : `Sheet of ${plural(days.length, 'day')}`;
+  const count = days.length;
+  const [title, subject] =
+    count === 7
+      ? [t`Week sheet`, t`Week sheet for ${period}`]
+      : [
+          plural(count, { one: 'Sheet of # day', other: 'Sheet of # days' }),
+          plural(count, { one: `Sheet of # day for ${period}`, other: `Sheet of # days for ${period}` }),
+        ];
   return finishPaper(
     {
       title,
-      name: `Week sheet ${from} to ${to}`,
-      subject: `${title} for ${period}`,
+      name: t({ message: `Week sheet ${from} to ${to}`, comment: 'A file’s name' }),
+      subject,
       to: options.recipients,
       heading: period,
       summary: summarise(items),
       warnings: [gap],
-      layout: `compact diary ${days.length <= 7 && items.length <= FEW_ITEMS ? 'airy' : ''}`,
-      heads: { day: 'Day', when: 'Time', what: 'Matter', where: 'Court or place' },
+      layout: ['compact', 'diary', count <= 7 && items.length <= FEW_ITEMS ? 'airy' : ''].join(' '),
+      heads: { day: t`Day`, when: t`Time`, what: t`Matter`, where: t`Court or place` },
       sections,
-      closing: ['End of sheet', plural(items.length, 'item')],
+      closing: [t`End of sheet`, countItems(items.length)],
     },
     read,
     options,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Fragment } from 'react';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
@@ -18,13 +19,13 @@ import Figure from './Figure';
 import PeriodButton from './PeriodButton';
 import Totals, { Figures } from './Totals';
 
-const FILTERS = { all: 'All', active: 'Active', archived: 'Archive' };
-const NONE = { all: 'No entries yet', active: 'No entries in active cases', archived: 'No entries in archived cases' };
+const filters = () => ({ all: t`All`, active: t`Active`, archived: t({ message: 'Archive', context: 'the archived cases' }) });
+const noneIn = (filter) => ({ all: t`No entries yet`, active: t`No entries in active cases`, archived: t`No entries in archived cases` })[filter];
 
-const SPLITS = [
-  { value: 'case', label: 'By case' },
-  { value: 'month', label: 'By month' },
-  { value: 'category', label: 'By category' },
+const splits = () => [
+  { value: 'case', label: t`By case` },
+  { value: 'month', label: t`By month` },
+  { value: 'category', label: t`By category` },
 ];
 
 const CaseTotals = ({ legalCase: { id, title, number, status }, totals, period }) => {
@@ -32,13 +33,13 @@ const CaseTotals = ({ legalCase: { id, title, number, status }, totals, period }
   return (
     <Row
       title={title}
-      detail={joinParts(number, status === 'archived' && 'Archived')}
+      detail={joinParts(number, status === 'archived' && t`Archived`)}
       opens={id}
-      onPress={() => go.open('Ledger', { caseId: id, period })}>
+      onPress={() => go.open(t`Ledger`, { caseId: id, period })}>
       {totals.map(({ currency, balance, unpaid }) => (
         <Fragment key={currency}>
-          <Figure label="Case balance" amountMinor={balance} currency={currency} variant="strong" />
-          {unpaid && <Figure label="Unpaid in this case" amountMinor={unpaid} currency={currency} />}
+          <Figure label={t`Case balance`} amountMinor={balance} currency={currency} variant="strong" />
+          {unpaid && <Figure label={t`Unpaid in this case`} amountMinor={unpaid} currency={currency} />}
         </Fragment>
       ))}
       <CaseTags id={id} totals={totals} />
@@ -49,7 +50,7 @@ const CaseTotals = ({ legalCase: { id, title, number, status }, totals, period }
 const PartTotals = ({ by, part, totals }) => {
   const formats = useFormats();
   return (
-    <Row title={by === 'month' ? formats.monthAndYear(`${part}-01`) : part || 'No category'}>
+    <Row title={by === 'month' ? formats.monthAndYear(`${part}-01`) : part || t`No category`}>
       {totals.map((figures) => (
         <Figures key={figures.currency} {...figures} namesCurrency={totals.length > 1} variant="strong" />
       ))}
@@ -59,16 +60,16 @@ const PartTotals = ({ by, part, totals }) => {
 
 const Accounts = () => {
   const go = useGo();
-  const [filter, setFilter] = useLastingState('accounts filter', 'all');
-  const [period, setPeriod] = useLastingState('accounts period', null);
-  const [split, setSplit] = useLastingState('accounts split', 'case');
+  const [filter, setFilter] = useLastingState('accountsFilter', 'all');
+  const [period, setPeriod] = useLastingState('accountsPeriod', null);
+  const [split, setSplit] = useLastingState('accountsSplit', 'case');
   const { totals, rows, by, showMore } = useAccounts({ filter, period, by: split });
 
   return (
     <Screen
-      title="Accounts"
+      title={t`Accounts`}
       actions={<SyncDot />}
-      band={<Segments name="Cases counted" options={FILTERS} value={filter} onChange={setFilter} />}
+      band={<Segments name={t`Cases counted`} options={filters()} value={filter} onChange={setFilter} />}
       scroll={false}>
       <List
         data={rows}
@@ -77,10 +78,10 @@ const Accounts = () => {
           <>
             <Stack row>
               <PeriodButton period={period} onChange={setPeriod} />
-              <Button compact icon="cash-multiple" label="Owed to you" onPress={() => go.open('OwedToYou')} />
+              <Button compact icon="cash-multiple" label={t`Owed to you`} onPress={() => go.open('OwedToYou')} />
             </Stack>
             <Totals totals={totals} />
-            {(rows?.length > 0 || split !== 'case') && <Choices name="Split the totals" options={SPLITS} value={split} onChange={setSplit} />}
+            {(rows?.length > 0 || split !== 'case') && <Choices name={t`Split the totals`} options={splits()} value={split} onChange={setSplit} />}
           </>
         }
         keyOf={({ legalCase, part }) => legalCase?.id ?? `${by} ${part}`}
@@ -89,8 +90,8 @@ const Accounts = () => {
         empty={
           <Empty
             icon="cash-multiple"
-            title={period ? 'No entries in this period' : NONE[filter]}
-            message="Open a case and add its fees and costs under Ledger entries. They are totalled here."
+            title={period ? t`No entries in this period` : noneIn(filter)}
+            message={t`Open a case and add its fees and costs under Ledger entries. They are totalled here.`}
           />
         }
       />

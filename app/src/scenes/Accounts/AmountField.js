@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import attempt from 'lodash/attempt';
 import { useController } from 'react-hook-form';
 import Input from '../../components/controls/Input';
@@ -14,10 +15,10 @@ const AmountField = ({ currency }) => {
   const isRead = Number.isInteger(read);
   const error = !isRead && (field.value.trim() || fieldState.invalid) ? read : fieldState.error;
   return (
-    <Field label="Amount" hint={isRead ? `Read as ${money(read, currency)}` : `In ${currency}`} error={error}>
+    <Field label={t`Amount`} hint={isRead ? t`Read as ${{ amount: money(read, currency) }}` : t`In ${currency}`} error={error}>
       <Input
         ref={field.ref}
-        name="Amount"
+        name={t`Amount`}
         inputMode="decimal"
         invalid={Boolean(error)}
         value={field.value}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Tag from '../../components/Tag';
 import { isSample } from '../../rules/sample';
 import DisputedTag from './DisputedTag';
@@ -6,7 +7,7 @@ import DisputedTag from './DisputedTag';
 const CaseTags = ({ id, totals }) => (
   <>
     {totals.some(({ disputed }) => disputed) && <DisputedTag />}
-    {isSample({ id }) && <Tag tone="warning" icon="flask-outline" label="Sample, not counted" />}
+    {isSample({ id }) && <Tag tone="warning" icon="flask-outline" label={t`Sample, not counted`} />}
   </>
 );
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import SearchPopup from '../../components/controls/SearchPopup';
 import Row from '../../components/layout/Row';
@@ -24,9 +25,9 @@ const CurrencyRow = ({ label, value, onChange }) => {
       {choosing && (
         <SearchPopup
           title={label}
-          searchName="Search currencies"
+          searchName={t`Search currencies`}
           useOptions={optionsFor}
-          none="No currency has that code, name, symbol or country."
+          none={t`No currency has that code, name, symbol or country.`}
           onChoose={onChange}
           onClose={() => setChoosing(false)}
         />

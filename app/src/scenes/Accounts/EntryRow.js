@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
@@ -21,12 +21,19 @@ const EntryRow = ({ entry }) => {
       lead={<DateBlock date={entry.date} />}
       title={title}
       subtitle={entry.description && entry.category}
-      detail={!isOnStatement(entry) && 'Kept off the statement'}
+      detail={!isOnStatement(entry) && t`Kept off the statement`}
       footer={
-        unpaidOf(entry) > 0 && <Button compact label="Mark paid" name={`Mark paid: ${title}`} onPress={() => go.open('MarkPaid', { id: entry.id })} />
+        unpaidOf(entry) > 0 && (
+          <Button compact label={t`Mark paid`} name={t`Mark paid: ${title}`} onPress={() => go.open('MarkPaid', { id: entry.id })} />
+        )
       }
       onPress={() => go.open('LedgerEntryForm', { id: entry.id })}>
-      <Figure label={upperFirst(entry.type)} amountMinor={signedAmount(entry)} currency={entry.currency} variant="strong" />
+      <Figure
+        label={entry.type === 'expense' ? t`Expense` : t`Income`}
+        amountMinor={signedAmount(entry)}
+        currency={entry.currency}
+        variant="strong"
+      />
       {isInvoice(entry) && <Tag tone={restOf(entry) ? 'warning' : 'muted'} label={describeStanding(entry, money)} />}
       <ItemFlags item={entry} />
     </Row>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
@@ -5,7 +6,6 @@ import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import CaseLink from '../../components/records/CaseLink';
 import Loaded from '../../components/records/Loaded';
-import { plural } from '../../rules/words/text';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
 import { useCaseTotals, useLedger } from '../../state/ledger';
@@ -26,17 +26,17 @@ const Ledger = ({ route }) => {
     <Loaded record={useRecord(caseId)}>
       {(legalCase) => (
         <Screen
-          title="Ledger"
+          title={t`Ledger`}
           actions={
             <Button
               compact
               kind="onBand"
               icon="file-document-outline"
-              label="Statement"
-              onPress={() => go.open('Statement', { caseId, period, periodToken })}
+              label={t`Statement`}
+              onPress={() => go.open(t`Statement`, { caseId, period, periodToken })}
             />
           }
-          add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }}
+          add={{ name: t`Add entry`, onPress: () => go.open('LedgerEntryForm', { caseId }) }}
           scroll={false}>
           <List
             data={entries}
@@ -50,7 +50,7 @@ const Ledger = ({ route }) => {
                   <Button
                     compact
                     kind="plain"
-                    label={`Show ${plural(others, 'entry', 'entries')} outside this period`}
+                    label={plural(others, { one: 'Show # entry outside this period', other: 'Show # entries outside this period' })}
                     onPress={() => setPeriod(null)}
                   />
                 )}
@@ -61,8 +61,8 @@ const Ledger = ({ route }) => {
             empty={
               <Empty
                 icon="cash-multiple"
-                title={period ? 'No entries in this period' : 'No entries yet'}
-                message="Add a fee or a cost with the + button."
+                title={period ? t`No entries in this period` : t`No entries yet`}
+                message={t`Add a fee or a cost with the + button.`}
               />
             }
           />

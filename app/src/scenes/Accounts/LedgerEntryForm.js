@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import CaseTitle from '../../components/form/CaseTitle';
@@ -24,9 +25,9 @@ const schema = describeEntity('ledgerEntry').schema.omit({ amountMinor: true, pa
 
 const SWITCHES = { unpaid: false, offStatement: false };
 
-const TYPES = [
-  { value: 'income', label: 'Income' },
-  { value: 'expense', label: 'Expense' },
+const types = () => [
+  { value: 'income', label: t`Income` },
+  { value: 'expense', label: t`Expense` },
 ];
 
 const AmountFields = () => {
@@ -34,7 +35,7 @@ const AmountFields = () => {
   return (
     <>
       <AmountField currency={currency.value} />
-      <CurrencyRow label="Currency" value={currency.value} onChange={currency.onChange} />
+      <CurrencyRow label={t`Currency`} value={currency.value} onChange={currency.onChange} />
     </>
   );
 };
@@ -44,7 +45,7 @@ const PaymentFields = ({ id }) => {
   const entry = useRecord(id);
   const type = useWatch({ name: 'type' });
   if (entry && paymentsOf(entry).length) return <Payments entry={entry} />;
-  return type === 'income' && <ToggleField name="unpaid" label="Unpaid" hint="Billed, and not yet received" />;
+  return type === 'income' && <ToggleField name="unpaid" label={t`Unpaid`} hint={t`Billed, and not yet received`} />;
 };
 
 /** `{ id }` edits an entry; `{ caseId }` adds one. */
@@ -61,18 +62,18 @@ const LedgerEntryForm = ({ route }) => {
     <Loaded record={id ? shown : currency && blank}>
       {(entry) => (
         <FormScreen
-          title={shown ? 'Edit entry' : 'New entry'}
+          title={shown ? t`Edit entry` : t`New entry`}
           schema={schema}
           initial={shown ? { ...SWITCHES, ...shown, amount: writeAmount(shown.amountMinor, shown.currency, locale) } : entry}
           onSave={save}>
           <CaseTitle caseId={shown?.caseId ?? caseId} />
-          <ChoiceField name="type" label="Type" options={TYPES} />
+          <ChoiceField name="type" label={t`Type`} options={types()} />
           <AmountFields />
           <PaymentFields id={id} />
-          <MomentField name="date" label="Date" />
-          <TextField name="category" label="Category" placeholder="Fee, court fee, travel…" suggest />
-          <TextField name="description" label="Description" multiline />
-          <ToggleField name="offStatement" label="Keep off the statement" />
+          <MomentField name="date" label={t`Date`} />
+          <TextField name="category" label={t`Category`} placeholder={t`Fee, court fee, travel…`} suggest />
+          <TextField name="description" label={t`Description`} multiline />
+          <ToggleField name="offStatement" label={t`Keep off the statement`} />
           {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}
         </FormScreen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import ChildSection from '../../components/records/ChildSection';
 import { useGo } from '../../state/core/navigation';
@@ -10,13 +11,13 @@ const LedgerSection = ({ legalCase: { id: caseId } }) => {
   const totals = useCaseTotals(caseId);
   return (
     <ChildSection
-      label="Ledger entries"
+      label={t`Ledger entries`}
       parentId={caseId}
       entity="ledgerEntry"
-      add={{ name: 'Add entry', onPress: () => go.open('LedgerEntryForm', { caseId }) }}
+      add={{ name: t`Add entry`, onPress: () => go.open('LedgerEntryForm', { caseId }) }}
       renderRow={(entry) => <EntryRow entry={entry} />}>
       <Totals totals={totals} />
-      {totals?.length > 0 && <Button compact icon="file-document-outline" label="Statement" onPress={() => go.open('Statement', { caseId })} />}
+      {totals?.length > 0 && <Button compact icon="file-document-outline" label={t`Statement`} onPress={() => go.open(t`Statement`, { caseId })} />}
     </ChildSection>
   );
 };

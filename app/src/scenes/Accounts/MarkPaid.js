@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
@@ -29,26 +30,24 @@ const MarkPaid = ({ route }) => {
   const today = useToday();
   const leave = (key) => {
     go.back();
-    toast('Payment recorded', { label: 'Undo', about: [id], onPress: () => removePayment(id, key) });
+    toast(t`Payment recorded`, { label: t`Undo`, about: [id], onPress: () => removePayment(id, key) });
   };
   return (
     <Loaded record={useShownRecord(id)}>
       {(entry) => (
         <FormScreen
-          title="Mark paid"
+          title={t`Mark paid`}
           schema={schema}
           initial={{ date: today, amount: writeAmount(unpaidOf(entry), entry.currency, locale) }}
           onSave={(typed) => markPaid(id, { date: typed.date, amountMinor: readAmount(typed.amount, entry.currency, locale) })}
           onSaved={leave}>
           <CaseTitle caseId={entry.caseId} />
           <Row lead={<DateBlock date={entry.date} />} title={titleOf(entry)}>
-            <Figure label="Unpaid" amountMinor={unpaidOf(entry)} currency={entry.currency} variant="strong" />
+            <Figure label={t`Unpaid`} amountMinor={unpaidOf(entry)} currency={entry.currency} variant="strong" />
           </Row>
           <AmountField currency={entry.currency} />
-          <MomentField name="date" label="Date" />
-          <Text variant="detail" tone="muted">
-            A part payment leaves the rest unpaid.
-          </Text>
+          <MomentField name="date" label={t`Date`} />
+          <Text variant="detail" tone="muted">{t`A part payment leaves the rest unpaid.`}</Text>
         </FormScreen>
       )}
     </Loaded>

@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import { daysBetween } from '../../rules/calendar/dates';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
@@ -22,10 +23,10 @@ const Debtor = ({ legalCase: { id, title, client, status }, since, count, totals
   return (
     <Row
       title={title}
-      subtitle={days > 0 ? `${plural(days, 'day')}, since ${date}` : `Dated ${date}`}
-      detail={joinParts(client, status === 'archived' && 'Archived')}
-      onPress={() => go.open('Ledger', { caseId: id })}>
-      <Unpaid totals={totals} label={plural(count, 'unpaid entry', 'unpaid entries')} variant="strong" />
+      subtitle={days > 0 ? plural(days, { one: `# day, since ${date}`, other: `# days, since ${date}` }) : t`Dated ${date}`}
+      detail={joinParts(client, status === 'archived' && t`Archived`)}
+      onPress={() => go.open(t`Ledger`, { caseId: id })}>
+      <Unpaid totals={totals} label={plural(count, { one: '# unpaid entry', other: '# unpaid entries' })} variant="strong" />
       <CaseTags id={id} totals={totals} />
     </Row>
   );
@@ -34,20 +35,20 @@ const Debtor = ({ legalCase: { id, title, client, status }, since, count, totals
 const OwedToYou = () => {
   const { totals, cases, showMore } = useOwed();
   return (
-    <Screen title="Owed to you" scroll={false}>
+    <Screen title={t`Owed to you`} scroll={false}>
       <List
         data={cases}
         header={
           totals?.some(({ unpaid }) => unpaid) ? (
             <TotalsCard>
-              <Unpaid totals={totals} label="Total owed" variant="heading" />
+              <Unpaid totals={totals} label={t`Total owed`} variant="heading" />
             </TotalsCard>
           ) : undefined
         }
         keyOf={({ legalCase }) => legalCase.id}
         renderRow={(owed) => <Debtor {...owed} />}
         onMore={showMore}
-        empty={<Empty icon="check" title="Nothing is owed" message="When you bill a client, enter it as income and switch on Unpaid." />}
+        empty={<Empty icon="check" title={t`Nothing is owed`} message={t`When you bill a client, enter it as income and switch on Unpaid.`} />}
       />
     </Screen>
   );

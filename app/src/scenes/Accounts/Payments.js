@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
 import Row from '../../components/layout/Row';
-import { describePayment, describeStanding, paymentsOf } from '../../rules/money/fees';
+import { describeStanding, paymentsOf } from '../../rules/money/fees';
 import { useFormats } from '../../state/core/locale';
 import { addPayment, removePayment, useMoney } from '../../state/ledger';
 import { useToast } from '../../state/ui/feedback';
@@ -16,10 +17,10 @@ const Payments = ({ entry }) => {
 
   const remove = async ({ key }) => {
     await removePayment(entry.id, key);
-    toast('Payment removed', { label: 'Undo', about: [entry.id], onPress: () => addPayment(entry.id, key) });
+    toast(t`Payment removed`, { label: t`Undo`, about: [entry.id], onPress: () => addPayment(entry.id, key) });
   };
   return (
-    <Field label="Payments" hint={describeStanding(entry, money)}>
+    <Field label={t`Payments`} hint={describeStanding(entry, money)}>
       {payments.map((payment) => (
         <Row
           key={payment.key}
@@ -29,8 +30,8 @@ const Payments = ({ entry }) => {
             <Button
               compact
               kind="plain"
-              label="Remove"
-              name={`Remove ${describePayment(payment, entry, { money, formats })}`}
+              label={t`Remove`}
+              name={t`Remove ${{ amount: money(payment.amountMinor, entry.currency) }} paid on ${{ date: formats.date(payment.date) }}`}
               onPress={() => remove(payment)}
             />
           }

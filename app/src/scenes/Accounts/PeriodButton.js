@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import PeriodPopup from '../../components/calendar/PeriodPopup';
 import Button from '../../components/controls/Button';
@@ -11,7 +12,7 @@ const WholePeriods = ({ period, onChoose }) => {
   const periods = [null, ...(useLedgerYears() ?? []).map(yearPeriod)];
   return (
     <Choices
-      name="Whole periods"
+      name={t({ message: 'Whole periods', comment: 'All time, or a whole year' })}
       options={periods.map((value) => ({ value, label: describePeriod(value, formats) }))}
       value={periods.find((each) => each?.from === period?.from && each?.to === period?.to)}
       onChange={onChoose}
@@ -29,9 +30,16 @@ const PeriodButton = ({ period, onChange, kind }) => {
   };
   return (
     <>
-      <Button compact kind={kind} icon="calendar-range" label={label} name={`Period: ${label}`} onPress={() => setChoosing(true)} />
+      <Button
+        compact
+        kind={kind}
+        icon="calendar-range"
+        label={label}
+        name={t({ message: `Period: ${{ days: label }}`, context: 'range of dates' })}
+        onPress={() => setChoosing(true)}
+      />
       {choosing && (
-        <PeriodPopup title="Period" period={period} onChoose={choose} onClose={() => setChoosing(false)}>
+        <PeriodPopup title={t({ message: 'Period', context: 'range of dates' })} period={period} onChoose={choose} onClose={() => setChoosing(false)}>
           <WholePeriods period={period} onChoose={choose} />
         </PeriodPopup>
       )}

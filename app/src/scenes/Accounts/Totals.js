@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import DisputedTag from './DisputedTag';
 import Figure from './Figure';
@@ -5,10 +6,10 @@ import Figure from './Figure';
 /** Income, expenditure, balance and what is unpaid, in one currency. `variant` is that of the balance. */
 export const Figures = ({ currency, income, expense, balance, unpaid, disputed, namesCurrency, variant }) => (
   <>
-    <Figure label="Income" amountMinor={income} currency={currency} />
-    <Figure label="Expenditure" amountMinor={expense} currency={currency} />
-    <Figure label={namesCurrency ? `Balance in ${currency}` : 'Balance'} amountMinor={balance} currency={currency} variant={variant} />
-    {unpaid && <Figure label="Unpaid" amountMinor={unpaid} currency={currency} />}
+    <Figure label={t`Income`} amountMinor={income} currency={currency} />
+    <Figure label={t`Expenditure`} amountMinor={expense} currency={currency} />
+    <Figure label={namesCurrency ? t`Balance in ${currency}` : t`Balance`} amountMinor={balance} currency={currency} variant={variant} />
+    {unpaid && <Figure label={t`Unpaid`} amountMinor={unpaid} currency={currency} />}
     {disputed && <DisputedTag />}
   </>
 );

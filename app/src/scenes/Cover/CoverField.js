@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
@@ -9,12 +10,12 @@ const CoverField = () => {
   const { field } = useController({ name: 'coveredById' });
   const contact = useRecord(field.value ?? null);
   const { choose, picker } = useChooseCover(({ id }) => field.onChange(id));
-  const label = contact?.name ?? 'Choose a colleague';
+  const label = contact?.name ?? t`Choose a colleague`;
   return (
-    <Field label="Covered by" hint="A hearing that is covered clashes with nothing.">
+    <Field label={t`Covered by`} hint={t`A hearing that is covered clashes with nothing.`}>
       <Stack row>
-        <Button compact icon="account-switch-outline" label={label} name={`Covered by: ${label}`} onPress={choose} />
-        {contact && <Button compact kind="plain" label="Remove cover" onPress={() => field.onChange(null)} />}
+        <Button compact icon="account-switch-outline" label={label} name={t`Covered by: ${{ name: label }}`} onPress={choose} />
+        {contact && <Button compact kind="plain" label={t`Remove cover`} onPress={() => field.onChange(null)} />}
       </Stack>
       {picker}
     </Field>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
@@ -7,7 +8,7 @@ import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import { lastDayOf } from '../../rules/items/days';
 import { titleOf } from '../../rules/words/fieldWords';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
@@ -38,32 +39,38 @@ const Hearings = ({ listings }) => {
         describeDays(item, date),
         time && formats.time(time),
         legalCase?.court,
-        cover ? `Covered by ${cover.name}` : runsBeyond && 'Cover is for all of its days'
+        cover ? t`Covered by ${{ name: cover.name }}` : runsBeyond && t`Cover is for all of its days`
       )}
       value={ids.includes(item.id)}
       onChange={() => setIds((ticked) => xor(ticked, [item.id]))}
     />
   );
-  const isAll = chosen.length === listings.length;
+  const count = chosen.length;
+  const isAll = count === listings.length;
   return (
     <Screen
-      title="Hand over"
+      title={t`Hand over`}
       scroll={false}
       actions={
         listings.length > 1 && (
-          <Button compact kind="onBand" label={isAll ? 'Tick none' : 'Tick all'} onPress={() => setIds(isAll ? [] : idsOf(listings))} />
+          <Button compact kind="onBand" label={isAll ? t`Tick none` : t`Tick all`} onPress={() => setIds(isAll ? [] : idsOf(listings))} />
         )
       }
       footer={
         listings.length > 0 && (
-          <Button kind="primary" label={`Hand over ${plural(chosen.length, 'hearing')}`} disabled={!chosen.length} onPress={choose} />
+          <Button
+            kind="primary"
+            label={plural(count, { one: 'Hand over # hearing', other: 'Hand over # hearings' })}
+            disabled={!count}
+            onPress={choose}
+          />
         )
       }>
       <List
         data={listings}
         keyOf={({ item }) => item.id}
         renderRow={renderRow}
-        empty={<Empty icon="gavel" title="No hearings to hand over" message="None is still to come on these days." />}
+        empty={<Empty icon="gavel" title={t`No hearings to hand over`} message={t`None is still to come on these days.`} />}
       />
       {picker}
     </Screen>
@@ -73,7 +80,7 @@ const Hearings = ({ listings }) => {
 /** Gives a colleague the hearings of `{ from, to }` or, with no days, those that fall in an absence. */
 const HandOver = ({ route }) => {
   const listings = useToHandOver({ ...route.params, today: useToday() });
-  return listings ? <Hearings listings={listings} /> : <Screen title="Hand over" />;
+  return listings ? <Hearings listings={listings} /> : <Screen title={t`Hand over`} />;
 };
 
 export default HandOver;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Line, { Lines } from '../../components/layout/Line';
 import Stack from '../../components/layout/Stack';
@@ -23,16 +24,17 @@ const WhileAway = ({ absence, isSaved }) => {
   const listings = useOpenBetween(days);
   if (!listings?.length) return null;
 
-  const settledAs = ({ item, cover }) => (cover ? `Covered by ${cover.name}` : item.acceptedAway === acceptanceOf(item, absence) && 'Accepted');
+  const settledAs = ({ item, cover }) =>
+    cover ? t`Covered by ${{ name: cover.name }}` : item.acceptedAway === acceptanceOf(item, absence) && t`Accepted`;
   const open = listings.filter((listing) => !settledAs(listing));
   const canHandOver = isSaved && open.some(({ item }) => item.entity === 'hearing');
   return (
-    <Stack role="group" aria-label="While you are away">
+    <Stack role="group" aria-label={t`While you are away`}>
       {open.length > 0 && (
         <Notice
           tone="warning"
-          message={`While you are away: ${describeCounts(countKinds(open))}. Each stays in Needs attention until it is moved, covered or accepted.`}>
-          {canHandOver && <Button compact kind="primary" label="Hand over" onPress={() => go.open('HandOver', days)} />}
+          message={t`While you are away: ${{ counts: describeCounts(countKinds(open)) }}. Each stays in Needs attention until it is moved, covered or accepted.`}>
+          {canHandOver && <Button compact kind="primary" label={t`Hand over`} onPress={() => go.open('HandOver', days)} />}
         </Notice>
       )}
       <Lines>
@@ -51,7 +53,7 @@ const WhileAway = ({ absence, isSaved }) => {
           );
         })}
         {listings.length > limit && (
-          <Button compact kind="plain" icon="chevron-down" label={`and ${listings.length - limit} more`} onPress={showMore} />
+          <Button compact kind="plain" icon="chevron-down" label={t`and ${{ count: listings.length - limit }} more`} onPress={showMore} />
         )}
       </Lines>
     </Stack>

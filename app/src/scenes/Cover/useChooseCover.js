@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import { useGo, useHandBack } from '../../state/core/navigation';
@@ -16,8 +17,8 @@ export const useChooseCover = (onChoose) => {
   return {
     choose: () => setChoosing(true),
     picker: choosing && (
-      <ContactPicker title="Covered by" except={[]} onChoose={onChoose} onClose={() => setChoosing(false)}>
-        <Button icon="account-plus-outline" label="New contact" onPress={addContact} />
+      <ContactPicker title={t`Covered by`} except={[]} onChoose={onChoose} onClose={() => setChoosing(false)}>
+        <Button icon="account-plus-outline" label={t`New contact`} onPress={addContact} />
       </ContactPicker>
     ),
   };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Row from '../../components/layout/Row';
 import { useGo } from '../../state/core/navigation';
 
@@ -8,8 +9,8 @@ const RecipientsRow = ({ options: { recipients }, close }) => {
     close();
     go.open('SheetRecipients');
   };
-  const detail = recipients.length ? `E-mail goes to ${recipients.join(', ')}` : 'The addresses that E-mail fills in';
-  return <Row icon="email-outline" title="Recipients" detail={detail} onPress={open} />;
+  const detail = recipients.length ? t`E-mail goes to ${{ addresses: recipients.join(', ') }}` : t`The addresses that E-mail fills in`;
+  return <Row icon="email-outline" title={t`Recipients`} detail={detail} onPress={open} />;
 };
 
 export default RecipientsRow;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import PeriodPopup from '../../components/calendar/PeriodPopup';
 import Button from '../../components/controls/Button';
@@ -23,13 +24,15 @@ const WeekSheet = ({ route }) => {
 
   const band = (
     <>
-      <Button compact kind="onBand" icon="calendar-range" label={label} name={`Days: ${label}`} onPress={() => setChoosing(true)} />
+      <Button compact kind="onBand" icon="calendar-range" label={label} name={t`Days: ${{ days: label }}`} onPress={() => setChoosing(true)} />
       {choosing && (
-        <PeriodPopup title="Days on the sheet" period={period} mostDays={MOST_SHEET_DAYS} onChoose={choose} onClose={() => setChoosing(false)} />
+        <PeriodPopup title={t`Days on the sheet`} period={period} mostDays={MOST_SHEET_DAYS} onChoose={choose} onClose={() => setChoosing(false)} />
       )}
     </>
   );
-  return <PaperScreen title="Week sheet" asked={{ kind: 'week', ...period }} band={band} renderOptions={(props) => <RecipientsRow {...props} />} />;
+  return (
+    <PaperScreen title={t`Week sheet`} asked={{ kind: 'week', ...period }} band={band} renderOptions={(props) => <RecipientsRow {...props} />} />
+  );
 };
 
 export default WeekSheet;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/layout/Screen';
@@ -10,17 +11,22 @@ import LogoField from './LogoField';
 
 const HeaderForm = () => {
   const shown = useShownRecord(HEADER_ID);
-  if (shown === undefined) return <Screen title="Header" />;
+  if (shown === undefined) return <Screen title={t`Header`} />;
   return (
-    <FormScreen title="Header" schema={describeEntity('header').schema} initial={shown ?? {}} onSave={(values) => saveHeader(shown, values)}>
+    <FormScreen title={t`Header`} schema={describeEntity('header').schema} initial={shown ?? {}} onSave={(values) => saveHeader(shown, values)}>
       <HeaderPreview />
       <LogoField />
-      <TextField name="name" label="Name" autoCapitalize="words" autoComplete="name" />
-      <TextField name="title" label="Title" autoCapitalize="words" hint="For example, Barrister or Attorney at Law" />
-      <TextField name="practiceName" label="Practice name" autoCapitalize="words" />
-      <TextField name="practiceAddress" label="Practice address" autoCapitalize="words" multiline />
-      <TextField name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
-      <TextField name="email" label="E-mail" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} />
+      <TextField name="name" label={t`Name`} autoCapitalize="words" autoComplete="name" />
+      <TextField
+        name="title"
+        label={t({ message: 'Title', context: 'of a person' })}
+        autoCapitalize="words"
+        hint={t`For example, Barrister or Attorney at Law`}
+      />
+      <TextField name="practiceName" label={t`Practice name`} autoCapitalize="words" />
+      <TextField name="practiceAddress" label={t`Practice address`} autoCapitalize="words" multiline />
+      <TextField name="phone" label={t`Phone`} inputMode="tel" autoComplete="tel" />
+      <TextField name="email" label={t`E-mail`} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} />
     </FormScreen>
   );
 };

@@ -1,14 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import styled from 'styled-components/native';
 import Text from '../../components/Text';
 import Letterhead from './Letterhead';
 
 const HeaderPreview = () => (
-  <Card role="group" aria-label="Header preview">
+  <Card role="group" aria-label={t`Header preview`}>
     <Letterhead values={useWatch()}>
-      <Text tone="muted" centered>
-        Your header appears here as you type.
-      </Text>
+      <Text tone="muted" centered>{t`Your header appears here as you type.`}</Text>
     </Letterhead>
   </Card>
 );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Row from '../../components/layout/Row';
 import { joinParts } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
@@ -9,8 +10,8 @@ const HeaderSettings = () => {
   return (
     <Row
       icon="card-account-details-outline"
-      title="Header"
-      detail={joinParts(header?.name, header?.practiceName) || 'Your name and practice, on the Day view and the daily sheet'}
+      title={t`Header`}
+      detail={joinParts(header?.name, header?.practiceName) || t`Your name and practice, on the Day view and the daily sheet`}
       opens="HeaderForm"
       onPress={() => go.open('HeaderForm')}
     />

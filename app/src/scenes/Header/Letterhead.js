@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
@@ -24,7 +25,7 @@ const Letterhead = ({ values, brief, children = null }) => {
           </Text>
         ))}
       </Stack>
-      {logo && <Logo accessible role="img" aria-label="Logo" source={{ uri: logo }} resizeMode="contain" />}
+      {logo && <Logo accessible role="img" aria-label={t`Logo`} source={{ uri: logo }} resizeMode="contain" />}
     </Line>
   );
 };

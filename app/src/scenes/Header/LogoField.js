@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import Field from '../../components/form/Field';
@@ -11,10 +12,10 @@ const LogoField = () => {
     if (logo) field.onChange(logo);
   };
   return (
-    <Field label="Logo" error={fieldState.error}>
+    <Field label={t`Logo`} error={fieldState.error}>
       <Stack row>
-        <Button compact icon="image-outline" label={field.value ? 'Change logo' : 'Choose logo'} onPress={choose} />
-        {Boolean(field.value) && <Button compact kind="plain" label="Remove logo" onPress={() => field.onChange('')} />}
+        <Button compact icon="image-outline" label={field.value ? t`Change logo` : t`Choose logo`} onPress={choose} />
+        {Boolean(field.value) && <Button compact kind="plain" label={t`Remove logo`} onPress={() => field.onChange('')} />}
       </Stack>
     </Field>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { titleOf } from '../../rules/words/fieldWords';
 import { joinParts } from '../../rules/words/text';
@@ -12,13 +13,13 @@ const Extras = ({ caseId, itemIds, noteIds, onChange }) => {
   const notes = useHistoryNotes(caseId)?.map(({ note, item }) => ({
     id: note.id,
     label: note.text,
-    hint: item ? joinParts(titleOf(item), formats.date(item.date)) : joinParts('On the case', formats.instant(note.createdAt)),
+    hint: item ? joinParts(titleOf(item), formats.date(item.date)) : joinParts(t`On the case`, formats.instant(note.createdAt)),
   }));
   return (
     <>
       <Ticks
-        label="Meetings and deadlines"
-        hint="The history has the hearings, and of these only those that you tick."
+        label={t`Meetings and deadlines`}
+        hint={t`The history has the hearings, and of these only those that you tick.`}
         offered={items}
         ids={itemIds}
         onChange={(ids) => onChange({ itemIds: ids, noteIds })}
@@ -34,7 +35,7 @@ const CaseHistory = ({ route }) => {
   const [ticked, setTicked] = useState({ itemIds: [], noteIds: [] });
   return (
     <PaperScreen
-      title="Case history"
+      title={t`Case history`}
       asked={{ kind: 'history', caseId, ...ticked }}
       renderOptions={() => <Extras caseId={caseId} {...ticked} onChange={setTicked} />}
     />

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import ChoiceField from '../../components/form/ChoiceField';
 import { joinParts } from '../../rules/words/text';
 import { useCaseContacts } from '../../state/contacts';
 
 /** Which of a case's contacts is its client, or speaks for it. */
-const ClientContactField = ({ caseId, label = 'Client’s contact' }) => {
+const ClientContactField = ({ caseId, label = t`Client’s contact` }) => {
   const contacts = useCaseContacts(caseId);
   const chosenId = useWatch({ name: 'clientContactId' });
   if (!contacts?.length) return null;
@@ -13,8 +14,8 @@ const ClientContactField = ({ caseId, label = 'Client’s contact' }) => {
     <ChoiceField
       name="clientContactId"
       label={label}
-      hint={chosen && (joinParts(chosen.email, chosen.phone) || 'This contact has no e-mail address or phone number.')}
-      options={[...contacts.map(({ id, name, role }) => ({ value: id, label: joinParts(name, role) })), { value: null, label: 'None' }]}
+      hint={chosen && (joinParts(chosen.email, chosen.phone) || t`This contact has no e-mail address or phone number.`)}
+      options={[...contacts.map(({ id, name, role }) => ({ value: id, label: joinParts(name, role) })), { value: null, label: t`None` }]}
     />
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useToday } from '../../state/core/today';
@@ -15,7 +16,7 @@ const CoverSheet = ({ route }) => {
   const [noteIds, setNoteIds] = useState([]);
   return (
     <PaperScreen
-      title="Cover sheet"
+      title={t`Cover sheet`}
       asked={{ kind: 'cover', contactId, noteIds }}
       renderOptions={() => <Notes contactId={contactId} ids={noteIds} onChange={setNoteIds} />}
     />

@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import PaperScreen from './PaperScreen';
 
-const DeadlineList = ({ route }) => <PaperScreen title="Deadline list" asked={{ kind: 'deadlines', status: route.params.status }} />;
+const DeadlineList = ({ route }) => <PaperScreen title={t`Deadline list`} asked={{ kind: 'deadlines', status: route.params.status }} />;
 
 export default DeadlineList;

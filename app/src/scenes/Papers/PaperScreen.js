@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
@@ -20,9 +21,9 @@ const Outputs = ({ asked, onOutput = ({ send }) => send() }) => {
   const Output = useLargeText() ? WideIcon : WideButton;
   return (
     <Stack row gap={6}>
-      <Output label="Print" icon="printer-outline" kind="primary" onPress={() => onOutput({ send: print })} />
-      <Output label="E-mail" icon="email-outline" onPress={() => onOutput({ send: email })} />
-      <Output label="Share PDF" icon="share-variant-outline" onPress={() => onOutput({ send: share })} />
+      <Output label={t`Print`} icon="printer-outline" kind="primary" onPress={() => onOutput({ send: print })} />
+      <Output label={t({ message: 'E-mail', context: 'verb' })} icon="email-outline" onPress={() => onOutput({ send: email })} />
+      <Output label={t`Share PDF`} icon="share-variant-outline" onPress={() => onOutput({ send: share })} />
     </Stack>
   );
 };
@@ -46,9 +47,9 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
       band={band}
       actions={
         largeText ? (
-          <IconButton icon="tune-variant" name="Options" tone="onBand" onPress={open} />
+          <IconButton icon="tune-variant" name={t`Options`} tone="onBand" onPress={open} />
         ) : (
-          <Button compact kind="onBand" icon="tune-variant" label="Options" onPress={open} />
+          <Button compact kind="onBand" icon="tune-variant" label={t`Options`} onPress={open} />
         )
       }
       footer={
@@ -57,11 +58,11 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
           <Outputs asked={asked} onOutput={onOutput} />
         </>
       }>
-      <Paper>{html && <HtmlPage name="Sheet preview" html={html} />}</Paper>
+      <Paper>{html && <HtmlPage name={t`Sheet preview`} html={html} />}</Paper>
       {choosing && options && (
-        <Popup title="Options" closeLabel="Done" onClose={close}>
-          <Field label="Paper">
-            <Choices name="Paper" options={SIZES} value={options.paper} onChange={(paper) => change({ paper })} />
+        <Popup title={t`Options`} closeLabel={t({ message: 'Done', context: 'closes a dialog' })} onClose={close}>
+          <Field label={t`Paper`}>
+            <Choices name={t`Paper`} options={SIZES} value={options.paper} onChange={(paper) => change({ paper })} />
           </Field>
           {renderOptions?.({ options, change, close })}
         </Popup>

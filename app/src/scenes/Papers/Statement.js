@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Toggle from '../../components/controls/Toggle';
@@ -27,11 +28,11 @@ const EntryChoices = ({ caseId, period, renderEnd }) => {
       formats.date(entry.date),
       money(signedAmount(entry), entry.currency),
       entry.description && entry.category,
-      entry.date < period?.from && 'Brought forward'
+      entry.date < period?.from && t`Brought forward`
     );
   return (
     <>
-      <Field label="On the statement" hint="An entry that you untick is in none of its totals, and stays off later statements.">
+      <Field label={t`On the statement`} hint={t`An entry that you untick is in none of its totals, and stays off later statements.`}>
         {entries.slice(0, limit).map((entry) => (
           <Toggle
             key={entry.id}
@@ -43,7 +44,7 @@ const EntryChoices = ({ caseId, period, renderEnd }) => {
           />
         ))}
       </Field>
-      {entries.length > limit ? <Button label="Show more entries" onPress={showMore} /> : renderEnd?.(entries)}
+      {entries.length > limit ? <Button label={t`Show more entries`} onPress={showMore} /> : renderEnd?.(entries)}
     </>
   );
 };
@@ -69,15 +70,15 @@ const Statement = ({ route }) => {
   return (
     <>
       <PaperScreen
-        title="Statement"
+        title={t`Statement`}
         asked={{ kind: 'statement', ...subject }}
         band={<PeriodButton kind="onBand" period={period} onChange={changePeriod} />}
         renderOptions={() => <EntryChoices {...subject} />}
         onOutput={sendOnceApproved}
       />
       {waiting && (
-        <Popup title="Which entries go?" onClose={() => setWaiting(null)}>
-          <EntryChoices {...subject} renderEnd={(entries) => <Button kind="primary" label="Continue" onPress={() => approve(entries)} />} />
+        <Popup title={t`Which entries go?`} onClose={() => setWaiting(null)}>
+          <EntryChoices {...subject} renderEnd={(entries) => <Button kind="primary" label={t`Continue`} onPress={() => approve(entries)} />} />
         </Popup>
       )}
     </>

@@ -15,15 +15,15 @@ import { useCaseContacts } from '../../state/contacts';
 import { useFormats } from '../../state/core/locale';
 import ClientContactField from './ClientContactField';
 
-const WAYS = [
-  { value: 'mail', label: 'E-mail' },
-  { value: 'text', label: 'Text message' },
-  { value: 'share', label: 'Another app' },
+const wayOptions = () => [
+  { value: 'mail', label: t`E-mail` },
+  { value: 'text', label: t`Text message` },
+  { value: 'share', label: t`Another app` },
 ];
 
 const schema = z.object({
   text: requiredText(() => t`Write the message first.`, LIMITS.paragraph),
-  way: z.enum(WAYS.map(({ value }) => value)),
+  way: z.enum(['mail', 'text', 'share']),
   clientContactId: describeEntity('case').fields.clientContactId,
 });
 
@@ -41,20 +41,25 @@ const Message = ({ news }) => {
 
   const handOver = async ({ way, clientContactId, ...message }) => {
     const contact = contacts?.find(({ id }) => id === clientContactId);
-    if (!(await ways[way](contact, { ...message, subject }))) throw new Refusal('The message has not gone. Try again, or choose another way.');
+    if (!(await ways[way](contact, { ...message, subject }))) throw new Refusal(t`The message has not gone. Try again, or choose another way.`);
   };
 
   return (
     <FormScreen
-      title="Tell client"
+      title={t`Tell client`}
       schema={schema}
       initial={{ text, way: usualWay(clientContact), clientContactId: clientContact?.id ?? null }}
-      saveLabel="Open to send"
+      saveLabel={t`Open to send`}
       onSave={handOver}>
-      {doubt && <Notice tone="danger" message={`${doubt.label}. Settle it in Needs review before you tell the client.`} />}
-      <TextField name="text" label="Message" multiline style={TALL} />
-      <ClientContactField label="Send to" caseId={legalCase.id} />
-      <ChoiceField name="way" label="Send by" options={WAYS} hint="That app opens with the message. The planner itself sends nothing." />
+      {doubt && <Notice tone="danger" message={t`${{ conflict: doubt.label }}. Settle it in Needs review before you tell the client.`} />}
+      <TextField name="text" label={t`Message`} multiline style={TALL} />
+      <ClientContactField label={t`Send to`} caseId={legalCase.id} />
+      <ChoiceField
+        name="way"
+        label={t`Send by`}
+        options={wayOptions()}
+        hint={t`That app opens with the message. The planner itself sends nothing.`}
+      />
     </FormScreen>
   );
 };

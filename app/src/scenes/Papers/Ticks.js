@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import xor from 'lodash/xor';
 import Button from '../../components/controls/Button';
@@ -10,7 +11,7 @@ import { useLimit } from '../../state/core/records';
 const Ticks = ({ label, hint, offered = [], ids, onChange }) => {
   const [limit, showMore] = useLimit(20);
   return (
-    <Field label={label} hint={offered.length ? hint : 'There are none to add.'}>
+    <Field label={label} hint={offered.length ? hint : t`There are none to add.`}>
       {offered.slice(0, limit).map((offer) => (
         <Toggle
           key={offer.id}
@@ -21,13 +22,13 @@ const Ticks = ({ label, hint, offered = [], ids, onChange }) => {
           onChange={() => onChange(xor(ids, [offer.id]))}
         />
       ))}
-      {offered.length > limit && <Button kind="plain" label="Show more" name={`Show more: ${label}`} onPress={showMore} />}
+      {offered.length > limit && <Button kind="plain" label={t`Show more`} name={t`Show more: ${label}`} onPress={showMore} />}
     </Field>
   );
 };
 
 export const NoteTicks = (props) => (
-  <Ticks label="Notes" hint="Only those that you tick are added. A note that is kept off the sheet never is." {...props} />
+  <Ticks label={t`Notes`} hint={t`Only those that you tick are added. A note that is kept off the sheet never is.`} {...props} />
 );
 
 export default Ticks;

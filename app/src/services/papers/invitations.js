@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { wallClockAt } from '../../rules/calendar/dates';
 import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
@@ -12,9 +13,9 @@ import { IN_LIST } from '../store/sql';
  */
 export const prepareInvitation = async (store, meeting, { formats, deviceZone, timeZone, toRemoved }) => {
   // Another device may have edited it while it was still a personal entry of a whole day.
-  if (!meeting.time || !meeting.durationMin) throw new Refusal('Give this meeting a time and a duration first.');
+  if (!meeting.time || !meeting.durationMin) throw new Refusal(t`Give this meeting a time and a duration first.`);
   if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
-    throw new Refusal('Your devices disagree on when this meeting is. Settle that in Needs review first.');
+    throw new Refusal(t`Your devices disagree on when this meeting is. Settle that in Needs review first.`);
   }
   const [{ writeInvitation }, attendees, sender] = await Promise.all([
     import('../../rules/calendar/ics'),
