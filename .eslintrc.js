@@ -90,7 +90,7 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           {
-            selector: `TaggedTemplateExpression:not([tag.name='markup']) > TemplateLiteral > TemplateElement[value.raw=${WEB_ONLY_CSS}]`,
+            selector: `TaggedTemplateExpression:not([tag.name='markup'], [tag.name='t']) > TemplateLiteral > TemplateElement[value.raw=${WEB_ONLY_CSS}]`,
             message: 'Only a browser understands this style.',
           },
         ],
