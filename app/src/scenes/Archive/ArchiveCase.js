@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import keyBy from 'lodash/keyBy';
-import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Toggle from '../../components/controls/Toggle';
@@ -15,16 +15,19 @@ import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { isUndated } from '../../rules/hearings';
 import { formatMoney } from '../../rules/money/money';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useArchive, useLooseEnds } from '../../state/archive';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
 
-const IF_LEFT_OPEN =
-  'What stays open is greyed in the agenda and leaves Needs attention and your device’s calendar. An open deadline still goes overdue.';
+const describeOpen = (count) =>
+  [
+    plural(count, { one: '# item is still open.', other: '# items are still open.' }),
+    t`What stays open is greyed in the agenda and leaves Needs attention and your device’s calendar. An open deadline still goes overdue.`,
+  ].join(' ');
 
-const FATES = { done: 'Will be marked done', held: 'Will be marked held', cancelled: 'Will be cancelled' };
+const FATES = { done: () => t`Will be marked done`, held: () => t`Will be marked held`, cancelled: () => t`Will be cancelled` };
 
 const ArchiveCase = ({ route }) => {
   const { caseId, caseIds = [caseId] } = route.params;
@@ -44,25 +47,25 @@ const ArchiveCase = ({ route }) => {
     if (unpaid) {
       const owed = formatMoney(unpaid, currency, tag);
       return isSeveral
-        ? `${casesById[id].title} has a balance of ${amount}, and ${owed} is unpaid.`
-        : `Its ledger has a balance of ${amount}, and ${owed} is unpaid.`;
+        ? t`${{ title: casesById[id].title }} has a balance of ${amount}, and ${owed} is unpaid.`
+        : t`Its ledger has a balance of ${amount}, and ${owed} is unpaid.`;
     }
     return isSeveral ? `${casesById[id].title} has a balance of ${amount}.` : `Its ledger has a balance of ${amount}.`;
   };
 
   const renderItem = (item) => {
-    const { label, title } = describeEntity(item.entity);
+    const { name: nameOfKind, title } = describeEntity(item.entity);
     const closing = chosen.includes(item.id);
-    const waiting = (isUndated(item) && 'waiting for a date') || (item.closesAs === 'held' && 'no result recorded');
+    const waiting = (isUndated(item) && t`waiting for a date`) || (item.closesAs === 'held' && t`no result recorded`);
     const name = joinParts(title(item), isSeveral && casesById[item.caseId].title);
     const choose = (close) => setChosen(close ? [...chosen, item.id] : chosen.filter((id) => id !== item.id));
     return (
       <Row
         lead={<DateBlock date={item.date} struck={closing} />}
         title={name}
-        subtitle={joinParts(upperFirst(label), waiting || (item.time && formats.time(item.time)))}
-        detail={closing ? FATES[item.closesAs] : 'Stays open'}
-        trailing={<Toggle role="checkbox" name={`Close ${name}, ${formats.moment(item)}`} value={closing} onChange={choose} />}>
+        subtitle={joinParts(nameOfKind(), waiting || (item.time && formats.time(item.time)))}
+        detail={closing ? FATES[item.closesAs]() : t`Stays open`}
+        trailing={<Toggle role="checkbox" name={t`Close ${name}, ${{ when: formats.moment(item) }}`} value={closing} onChange={choose} />}>
         <ItemFlags item={item} />
       </Row>
     );
@@ -70,14 +73,14 @@ const ArchiveCase = ({ route }) => {
 
   const header = (
     <>
-      {cases.length > 0 && <Text variant="heading">{isSeveral ? plural(cases.length, 'case') : cases[0].title}</Text>}
+      {cases.length > 0 && <Text variant="heading">{isSeveral ? describeEntity('case').counted(cases.length) : cases[0].title}</Text>}
       {balances.length > 0 && <Notice message={balances.map(describeBalance).join('\n')} />}
       {items?.length > 0 && (
         <>
-          <Notice tone="warning" message={`${plural(items.length, 'item is', 'items are')} still open. ${IF_LEFT_OPEN}`} />
+          <Notice tone="warning" message={describeOpen(items.length)} />
           <Toggle
             role="checkbox"
-            label="Close them all"
+            label={t`Close them all`}
             value={toClose.length === items.length}
             onChange={(all) => setChosen(all ? items.map(({ id }) => id) : [])}
           />
@@ -85,14 +88,16 @@ const ArchiveCase = ({ route }) => {
       )}
     </>
   );
-  const footer = <Button kind="primary" label="Archive" disabled={!cases.length} onPress={() => archive(cases, { toClose, leave: go.back })} />;
+  const footer = <Button kind="primary" label={t`Archive`} disabled={!cases.length} onPress={() => archive(cases, { toClose, leave: go.back })} />;
   const render = () => (
-    <Screen title={isSeveral ? 'Archive cases' : 'Archive case'} scroll={false} footer={footer}>
+    <Screen title={isSeveral ? t`Archive cases` : t`Archive case`} scroll={false} footer={footer}>
       <List
         data={items}
         header={header}
         renderRow={renderItem}
-        empty={<Empty icon="archive-outline" title="Nothing is left open" message="Once a case is archived, only its notes and ledger can change." />}
+        empty={
+          <Empty icon="archive-outline" title={t`Nothing is left open`} message={t`Once a case is archived, only its notes and ledger can change.`} />
+        }
       />
     </Screen>
   );
