@@ -16,6 +16,8 @@ export const useRegionName = queryHook(async (_, code, options) => (code ? (awai
   reads: [],
 });
 
+export const useHolidayNames = queryHook(async (_, code) => (code ? (await loadHolidays()).holidayNamesOf(code) : {}), { reads: [] });
+
 export const useRegions = queryHook(closedDays.findRegions, { reads: [] });
 
 export const saveClosedDay = action(closedDays.saveClosedDay);

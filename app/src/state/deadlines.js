@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as deadlines from '../services/planner/deadlines/deadlines';
 import { readDueSoon, readOverdue } from '../services/planner/deadlines/due';
 import { useFormats } from './core/locale';
@@ -29,7 +30,7 @@ export const useRedate = () => {
   const offerUndo = useUndoable();
   return async (deadline, date) => {
     await setDueDate(deadline, date);
-    await offerUndo(`Moved to ${formats.date(date)}: ${await nameRecord(deadline.id)}`, [deadline], ['date', 'working']);
+    await offerUndo(t`Moved to ${{ date: formats.date(date) }}: ${{ name: await nameRecord(deadline.id) }}`, [deadline], ['date', 'working']);
   };
 };
 
@@ -40,6 +41,7 @@ export const useTick = () => {
   const offerUndo = useUndoable();
   return async (record, done) => {
     await setDone(record, done);
-    await offerUndo(`${done ? 'Done' : 'Open again'}: ${await nameRecord(record.id)}`, [record], ['done']);
+    const name = await nameRecord(record.id);
+    await offerUndo(done ? t`Done: ${name}` : t`Open again: ${name}`, [record], ['done']);
   };
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { sampleIds } from '../rules/sample';
 import * as sample from '../services/planner/sample';
 import { action, queryHook, touches, withStore } from './core/queries';
@@ -13,15 +14,15 @@ const hasSample = withStore(sample.hasSample);
 const hasWorkedInSample = withStore(sample.hasWorkedInSample);
 const removeSample = action(sample.removeSample);
 
-const REMOVE = [{ label: 'Remove sample', value: true, kind: 'danger' }];
-const OWN_CHANGES = 'What you added to its cases or changed in them goes too.';
+const choices = () => [{ label: t`Remove sample`, value: true, kind: 'danger' }];
+const ownChanges = () => t`What you added to its cases or changed in them goes too.`;
 
 /** One tap, unless the user has worked in the sample. */
 export const useRemoveSample = () => {
   const ask = useAsk();
   return async () => {
     const changed = await hasWorkedInSample();
-    if (!changed || (await ask({ title: 'Remove the sample practice?', message: OWN_CHANGES, choices: REMOVE }))) await removeSample();
+    if (!changed || (await ask({ title: t`Remove the sample practice?`, message: ownChanges(), choices: choices() }))) await removeSample();
   };
 };
 
@@ -30,8 +31,8 @@ export const useRemoveSampleFirst = () => {
   const ask = useAsk();
   return async () => {
     const [present, changed] = [await hasSample(), await hasWorkedInSample()];
-    const message = `Made-up cases are kept out of your account. ${changed ? OWN_CHANGES : 'Your own cases stay.'}`;
-    if (present && !(await ask({ title: 'Remove the sample practice first', message, choices: REMOVE }))) return false;
+    const message = [t`Made-up cases are kept out of your account.`, changed ? ownChanges() : t`Your own cases stay.`].join(' ');
+    if (present && !(await ask({ title: t`Remove the sample practice first`, message, choices: choices() }))) return false;
     await removeSample();
     return true;
   };

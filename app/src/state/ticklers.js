@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { USUAL_ADVANCE_DAYS } from '../rules/deadlines/ticklers';
 import { PREFERENCES_ID } from '../rules/entities/preferences';
 import { CASE_COURT } from '../services/counts/courts';
@@ -24,7 +25,7 @@ export const useTickAdvance = () => {
   return async (deadline, done) => {
     await setAdvanceDone(deadline, done);
     const name = await nameRecord(deadline.id);
-    await offerUndo(done ? `Advance date ticked: ${name}` : `Advance date open again: ${name}`, [deadline], ['advanceDoneFor']);
+    await offerUndo(done ? t`Advance date ticked: ${name}` : t`Advance date open again: ${name}`, [deadline], ['advanceDoneFor']);
   };
 };
 
@@ -37,6 +38,6 @@ export const useReviewOn = () => {
   return async (record, date = null) => {
     await setReviewOn(record, date);
     const name = await nameRecord(record.id);
-    await offerUndo(date ? `Review on ${formats.date(date)}: ${name}` : `Reviewed: ${name}`, [record], ['reviewOn']);
+    await offerUndo(date ? t`Review on ${{ date: formats.date(date) }}: ${name}` : t`Reviewed: ${name}`, [record], ['reviewOn']);
   };
 };

@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import { wallClockAt } from '../rules/calendar/dates';
-import { plural } from '../rules/words/text';
 import { CASE_COURT } from '../services/counts/courts';
 import * as ties from '../services/planner/deadlines/ties';
 import { getRecord } from '../services/planner/records';
@@ -65,7 +65,7 @@ export const useAnswerQuestion = () => {
   const offerUndo = useUndoable();
   return async (deadline, said) => {
     await answerQuestion(deadline, said);
-    await offerUndo(`Answer kept: ${await nameRecord(deadline.id)}`, [deadline], ties.KEPT_VALUES);
+    await offerUndo(t`Answer kept: ${{ name: await nameRecord(deadline.id) }}`, [deadline], ties.KEPT_VALUES);
   };
 };
 
@@ -73,17 +73,24 @@ const moveInStep = action(async (draft, outOfSteps) => {
   for (const outOfStep of outOfSteps) await ties.moveInStep(draft, outOfStep);
 });
 
+const describeMoved = async (outOfSteps, formats) => {
+  const [{ deadline, proposedDate }] = outOfSteps;
+  const count = outOfSteps.length;
+  if (count === 1) return t`Moved to ${{ date: formats.date(proposedDate) }}: ${{ name: await nameRecord(deadline.id) }}`;
+  if (outOfSteps.some((each) => each.deadline.caseId !== deadline.caseId))
+    return plural(count, { one: '# deadline moved, in several cases', other: '# deadlines moved, in several cases' });
+  const name = await nameRecord(deadline.caseId);
+  return plural(count, { one: `# deadline moved: ${name}`, other: `# deadlines moved: ${name}` });
+};
+
 /** `move(outOfSteps)` gives each its proposed date, with Undo. */
 export const useMoveInStep = () => {
   const formats = useFormats();
   const offerUndo = useUndoable();
   return async (outOfSteps) => {
     await moveInStep(outOfSteps);
-    const [{ deadline, proposedDate }] = outOfSteps;
     const moved = outOfSteps.map((each) => each.deadline);
-    const isOneCase = moved.every(({ caseId }) => caseId === deadline.caseId);
-    const many = `${plural(moved.length, 'deadline')} moved${isOneCase ? `: ${await nameRecord(deadline.caseId)}` : ', in several cases'}`;
-    await offerUndo(moved.length > 1 ? many : `Moved to ${formats.date(proposedDate)}: ${await nameRecord(deadline.id)}`, moved, ties.MOVED_VALUES);
+    await offerUndo(await describeMoved(outOfSteps, formats), moved, ties.MOVED_VALUES);
   };
 };
 
@@ -95,6 +102,7 @@ export const useKeepDate = () => {
   return async (outOfStep) => {
     const { deadline, working } = outOfStep;
     await keepDate(outOfStep);
-    await offerUndo(`Date kept${working ? '' : ', and no longer tied'}: ${await nameRecord(deadline.id)}`, [deadline], ties.KEPT_VALUES);
+    const name = await nameRecord(deadline.id);
+    await offerUndo(working ? t`Date kept: ${name}` : t`Date kept, and no longer tied: ${name}`, [deadline], ties.KEPT_VALUES);
   };
 };

@@ -1,12 +1,12 @@
 import { isDate } from './days.js';
 import { SERVICES } from './methods/index.js';
 
-/** A count that cannot be made. The message is for the user, and `field` names the input at fault. */
+/** A count that cannot be made. `field` names the input at fault, and the app words it by its `code` and `values`. */
 export class CountError extends Error {
-  constructor(message, field) {
+  constructor(message, field, code = 'unknown', values = {}) {
     super(message);
     this.name = 'CountError';
-    this.field = field;
+    Object.assign(this, { field, code, values });
   }
 }
 
@@ -17,7 +17,7 @@ const YEARS = ['1900', '2199'];
 
 export const requireInRange = (date, field) => {
   if (date.slice(0, 4) < YEARS[0] || date.slice(0, 4) > YEARS[1])
-    throw new CountError(`The count must stay within the years ${YEARS.join(' to ')}.`, field);
+    throw new CountError(`The count must stay within the years ${YEARS.join(' to ')}.`, field, 'outOfRange', { first: YEARS[0], last: YEARS[1] });
 };
 
 export const requireOneOf = (value, known, field) => {
@@ -31,7 +31,8 @@ export const amountFault = (amount, unit) =>
     : `Enter from 0 to ${UNITS[unit].toLocaleString('en')} ${unit.replace('-', ' ')}.`;
 
 export const requireDate = (date, field) => {
-  if (!isDate(date)) throw new CountError(date ? `The ${field} must be a date, as YYYY-MM-DD.` : 'Choose the day to count from.', field);
+  if (!isDate(date))
+    throw new CountError(date ? `The ${field} must be a date, as YYYY-MM-DD.` : 'Choose the day to count from.', field, date ? 'notADate' : 'noDate');
   requireInRange(date, field);
 };
 
@@ -42,6 +43,6 @@ export const checkCount = ({ start, amount, unit, direction, service, served }) 
   requireOneOf(service || 'none', SERVICES, 'service');
   requireOneOf(served || 'paper', ['paper', 'summons', 'own'], 'served');
   requireDate(start, 'start');
-  if (amountFault(amount, unit)) throw new CountError(amountFault(amount, unit), 'amount');
+  if (amountFault(amount, unit)) throw new CountError(amountFault(amount, unit), 'amount', 'amount', { unit });
   return { start, amount: Number(amount), unit, direction, service: service || 'none', served: served || 'paper' };
 };

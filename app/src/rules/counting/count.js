@@ -29,7 +29,7 @@ const copyDaysOf = ({ copyApplied, copyReady, start }) => {
   if (!copyApplied || !copyReady) return 0;
   requireDate(copyApplied, 'copyApplied');
   requireDate(copyReady, 'copyReady');
-  if (copyReady < copyApplied) throw new CountError('The copy cannot be ready before it was applied for.', 'copyReady');
+  if (copyReady < copyApplied) throw new CountError('The copy cannot be ready before it was applied for.', 'copyReady', 'copyTooEarly');
   return Math.max(0, toDay(copyReady) - Math.max(toDay(copyApplied), toDay(start)));
 };
 
@@ -41,8 +41,10 @@ const capReading = ({ cap, rule }, capStart) => {
 
 const namedTask = (asked, method, calendar) => {
   const { variants } = method.periods.find(({ id }) => id === asked.period) ?? {};
-  if (!variants) throw new CountError(`The rules of ${method.name} have no such period. Choose another.`, 'period');
-  if (asked.variant && !variants.some(({ id }) => id === asked.variant)) throw new CountError('This period has no such variant.', 'variant');
+  if (!variants)
+    throw new CountError(`The rules of ${method.name} have no such period. Choose another.`, 'period', 'noSuchPeriod', { method: method.id });
+  if (asked.variant && !variants.some(({ id }) => id === asked.variant))
+    throw new CountError('This period has no such variant.', 'variant', 'noSuchVariant');
   const period = resolvePeriod(asked);
   const { id, unit, direction, rule, unseen, isFormer, isOutside, holds } = period;
   const amount = period.setByCourt ? (asked.amount ?? period.amount) : period.amount;

@@ -18,11 +18,12 @@ const regionFor = (method, code) => {
 /** The weekend of a method's courts today. */
 export const weekendOf = (method) => method?.weekend?.(Infinity) ?? USUAL_WEEKEND;
 
-/** What is wrong with a working week, if anything: a count looks for an open day, so there must be one. */
+/** The CountError of a working week, if it has one: a count looks for an open day, so there must be one. */
 export const weekendFault = (weekend, method) => {
-  if (new Set(weekend).size >= 7) return 'The working week needs at least one day.';
+  if (new Set(weekend).size >= 7) return new CountError('The working week needs at least one day.', 'weekend', 'noWorkingDay');
   const closed = new Set([...(weekend ?? []), ...(method?.weekend ? weekendOf(method) : [])]);
-  return closed.size >= 7 ? 'These rules close the court at the weekend, so the working week needs at least one other day.' : undefined;
+  if (closed.size < 7) return undefined;
+  return new CountError('These rules close the court at the weekend, so the working week needs at least one other day.', 'weekend', 'onlyWeekend');
 };
 
 /** { method, calendar } from their names. `holidaysOf` is that of holidays.js, and is needed only where there is a region. */
@@ -32,7 +33,7 @@ export const openCourt = ({ method: id, region, closedDays, weekend }, holidaysO
   const code = regionFor(method, region);
   const holidays = code && holidaysOf(code);
   if (code && !holidays) throw new CountError(`No holidays are known for the region ${code}.`, 'region');
-  if (weekendFault(weekend, method)) throw new CountError(weekendFault(weekend, method), 'weekend');
+  if (weekendFault(weekend, method)) throw weekendFault(weekend, method);
   const regional = code && {
     holidays,
     country: holidaysOf(code.split('-')[0]),

@@ -31,9 +31,3 @@ export const holidaysOf = (code) => {
   if (!unpacked.has(code)) unpacked.set(code, unpack(code));
   return unpacked.get(code);
 };
-
-/** "Bayern, Germany", or `alone` "Bayern". A region that is not known goes by its code. */
-export const nameOfRegion = (code, { alone } = {}) => {
-  const [name = code] = REGIONS[code] ?? [];
-  return alone || !parentOf(code) ? name : `${name}, ${nameOfRegion(parentOf(code))}`;
-};

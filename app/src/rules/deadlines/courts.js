@@ -1,14 +1,15 @@
-// A court is the method and the calendar that hold for a case: { method, calendar, problem? }.
+// A court is the method and the calendar that hold for a case: { method, calendar, holidayNames?, problem? }.
+import { t } from '@lingui/core/macro';
 import findLast from 'lodash/findLast';
 import minBy from 'lodash/minBy';
-import { addDays, weekdayOf } from '../calendar/dates';
+import { addDays } from '../calendar/dates';
 import { CountError } from '../counting/checkCount.js';
 import { count as runCount } from '../counting/count.js';
 import { openCourt } from '../counting/court.js';
 import { toDay } from '../counting/days.js';
 import { METHODS } from '../counting/methods/index.js';
 import { KINDS } from '../counting/ownPeriod.js';
-import { weekdayNames } from '../entities/preferences';
+import { nameOfHoliday, nameOfRecess, recessNamed } from './words/closedDays';
 
 const PLAIN = { method: 'plain' };
 
@@ -37,13 +38,12 @@ export const setupFor = (legalCase, { preferences, closedDays }) => {
 };
 
 /** Rules that a later release chose leave the days plain and the counting refused, rather than done by other rules. */
-export const courtFrom = (setup, holidaysOf) => {
+export const courtFrom = (setup, { holidaysOf, holidayNamesOf } = {}) => {
   try {
-    return openCourt(setup, holidaysOf);
+    return { ...openCourt(setup, holidaysOf), holidayNames: holidayNamesOf?.(setup.region) };
   } catch (error) {
     if (!(error instanceof CountError)) throw error;
-    if (error.field === 'weekend') return { ...PLAIN_COURT, problem: error.message };
-    return { ...PLAIN_COURT, problem: 'This version of the planner does not know these counting rules. Update it, or choose others.' };
+    return { ...PLAIN_COURT, problem: error };
   }
 };
 
@@ -62,7 +62,7 @@ const differBeside = (readings, other) => readings.some((one) => readings.some((
  */
 export const workOut = (count, start, court, anchor) => {
   const { method, calendar, problem } = count.method === PLAIN.method ? PLAIN_COURT : court;
-  if (problem) throw new CountError(problem, 'amount');
+  if (problem) throw new CountError(problem.message, 'amount', problem.code);
   const answers = Object.keys(method.question?.answers ?? { [method.id]: true });
   const kinds = count.kind || count.period || method.id === PLAIN.method ? [count.kind] : KINDS;
   const unmovedStart = anchor?.working?.date === start ? unmovedEndOf(anchor.working) : undefined;
@@ -94,17 +94,15 @@ export const tryCount = (...args) => {
 export const questionsOf = (working) => working?.steps.find(({ step }) => step === 'unasked')?.about ?? [];
 
 /** { name?, weekend } for a day on which the court is closed. It may be so only `perhaps`, or for a `recess`, in which urgent matters go on. */
-export const closedOn = (date, { method, calendar }) => {
-  const { open, name, holiday, perhaps, closure, weekend } = calendar.on(toDay(date));
-  if (holiday || closure) return { name, weekend };
-  const recess = !open && method.recess?.(date);
-  if (recess) return { name: recess, weekend, recess: true };
-  if (perhaps) return { name: `${perhaps} (unconfirmed)`, weekend, perhaps };
+export const closedOn = (date, { method, calendar, holidayNames }) => {
+  const { open, name, holiday, perhaps: doubt, closure, weekend } = calendar.on(toDay(date));
+  if (holiday || closure) return { name: holiday ? nameOfHoliday(name, holidayNames) : name, weekend };
+  const recess = !open && method.recess && recessNamed(method.recess(date));
+  if (recess) return { name: nameOfRecess(recess), weekend, recess };
+  const perhaps = nameOfHoliday(doubt, holidayNames);
+  if (perhaps) return { name: t`${{ holiday: perhaps }} (unconfirmed)`, weekend, perhaps };
   return weekend ? { name, weekend } : undefined;
 };
-
-/** "Good Friday", "a Sunday" or "a closed day", from what `closedOn` gives. */
-export const describeClosed = (date, { name, weekend }) => name ?? (weekend ? `a ${weekdayNames()[weekdayOf(date)]}` : 'a closed day');
 
 /** [before, after]: the nearest days on which the court is open. */
 export const openDaysAround = (date, court) =>
@@ -114,8 +112,10 @@ export const openDaysAround = (date, court) =>
     return day;
   });
 
-/** A sentence, where the holidays of the court's region are not known for one of these dates. */
-export const describeHolidayGap = (dates, { calendar }) => {
-  const unknown = calendar.region && dates.find((date) => !calendar.covers(toDay(date)));
-  return unknown ? `Holidays for ${unknown.slice(0, 4)} are not known` : undefined;
+/** The year of the first of these dates for which the holidays of the court's region are not known, if any. */
+export const unknownYearOf = (dates, { calendar }) => calendar.region && dates.find((date) => !calendar.covers(toDay(date)))?.slice(0, 4);
+
+export const describeHolidayGap = (dates, court) => {
+  const year = unknownYearOf(dates, court);
+  return year && t`Holidays for ${year} are not known`;
 };

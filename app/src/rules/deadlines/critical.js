@@ -1,12 +1,15 @@
+import { t } from '@lingui/core/macro';
 import findLast from 'lodash/findLast';
-import last from 'lodash/last';
 import { addDays, daysBetween, wallClockAt } from '../calendar/dates';
 import { dueDateOf } from '../entities/deadline';
+import { listOf } from '../words/phrases';
 
 /** How many days ahead a critical deadline warns. */
 export const WARNING_DAYS = [180, 90, 30, 14, 7, 1];
 
-export const WARNINGS_IN_WORDS = `${WARNING_DAYS.slice(0, -1).join(', ')} and ${last(WARNING_DAYS)} days before`;
+export const describeWarnings = () => t`${{ numbers: listOf(WARNING_DAYS) }} days before`;
+
+export const explainWarnings = () => t`It also warns ${{ numbers: listOf(WARNING_DAYS) }} days before.`;
 
 /** How many days ahead a deadline is in Due soon. */
 export const SOON_DAYS = { usual: 14, critical: 90 };

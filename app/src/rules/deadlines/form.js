@@ -1,23 +1,25 @@
 // Between a deadline and the fields of its form.
+import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { z } from 'zod';
-import { amountFault } from '../counting/checkCount.js';
 import deadlineEntity from '../entities/deadline';
 import { date as dateRule } from '../entities/fields';
 import { withNotes } from '../notes';
 import { USUAL_REMINDER_MIN } from './index';
 import { OTHER_DATES, otherDatesIn } from './namedPeriods';
 import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
+import { describeAmountFault } from './words/faults';
 
 /** The field that holds each kind of start. */
 export const START_FIELDS = { date: 'start', hearing: 'hearingId', deadline: 'deadlineId' };
 
-export const dateFault = (typed) => (typed ? dateRule.safeParse(typed).error?.issues[0].message : 'Choose the day to count from.');
+export const dateFault = (typed) => (typed ? dateRule.safeParse(typed).error?.issues[0].message : t`Choose the day to count from.`);
 
 /** { field, message } while the start is missing. */
 export const startFault = (values) => {
   const field = START_FIELDS[values.from];
-  if (values.from !== 'date') return values[field] ? undefined : { field, message: `Choose a ${values.from}.` };
+  if (values.from !== 'date')
+    return values[field] ? undefined : { field, message: values.from === 'hearing' ? t`Choose a hearing.` : t`Choose a deadline.` };
   const message = dateFault(values.start);
   return message ? { field, message } : undefined;
 };
@@ -42,7 +44,7 @@ const countFields = z
   .superRefine((values, context) => {
     if (!values.isCounted) return;
     addFault(context, startFault(values));
-    addFault(context, { field: 'amount', message: !periodFrom(values) && amountFault(values.amount, values.unit) });
+    addFault(context, { field: 'amount', message: !periodFrom(values) && describeAmountFault(values.amount, values.unit) });
     for (const field of OTHER_DATES) addFault(context, { field, message: values[field] && dateFault(values[field]) });
   })
   .transform((values) => ({ count: countFrom(values) ?? null, ...(values.companions?.length > 0 && pick(values, 'companions')) }));

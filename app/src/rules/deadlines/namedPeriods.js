@@ -1,21 +1,25 @@
 // Between the named periods of a method and the forms that offer them.
+import { t } from '@lingui/core/macro';
 import map from 'lodash/map';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { PERIODS, servicesOf } from '../counting/namedPeriod.js';
-import { wordsOf } from '../words/text';
-import { describeLength, namedIn, periodAsTyped, periodFrom } from './period';
+import { joinParts, wordsOf } from '../words/text';
+import { namedIn, periodAsTyped, periodFrom } from './period';
+import { describeLength } from './words/lengths';
+import { labelOfService, wordsOfMethod } from './words/methods';
+import { wordLabel } from './words/periods';
 
 /** The dates beside its start that a named period may ask for. */
 export const OTHER_DATES = ['capStart', 'copyApplied', 'copyReady'];
 
-/** [{ name, label }] of those that this one asks for. */
+/** [{ name, event, label }] of those that this one asks for. Periods that ask for the same day have the same `event`. */
 export const otherDatesOf = ({ cap, excludesCopyTime }) =>
   [
-    cap && { name: 'capStart', label: cap.trigger },
-    excludesCopyTime && { name: 'copyApplied', label: 'Copy applied for on' },
-    excludesCopyTime && { name: 'copyReady', label: 'Copy ready on' },
+    cap && { name: 'capStart', event: cap.trigger, label: wordLabel(cap.trigger) },
+    excludesCopyTime && { name: 'copyApplied', event: 'copyApplied', label: t`Copy applied for on` },
+    excludesCopyTime && { name: 'copyReady', event: 'copyReady', label: t`Copy ready on` },
   ].filter(Boolean);
 
 /** Those of them in `values` that are given, and that this period asks for. */
@@ -35,8 +39,11 @@ export const findPeriods = ({ periods }, typed) => {
 };
 
 /** "1 month · § 517 ZPO" */
-export const describeNamed = (period) =>
-  `${period.setByCourt ? 'Set by the court' : `${describeLength(period)}${period.direction === 'backward' ? ' before' : ''}`} · ${period.rule}`;
+export const describeNamed = (period) => {
+  if (period.setByCourt) return joinParts(t`Set by the court`, period.rule);
+  const span = describeLength(period);
+  return joinParts(period.direction === 'backward' ? t`${span} before` : span, period.rule);
+};
 
 /** What was typed only to find a period gives way to its name. Words of the user's own stay. */
 export const descriptionFor = (period, { description, period: former }) =>
@@ -44,17 +51,21 @@ export const descriptionFor = (period, { description, period: former }) =>
 
 /** Where the manner of service fixes the day of service, the day asked for is that of sending. */
 export const labelOfTrigger = ({ trigger, direction }, manner) =>
-  direction === 'forward' && manner?.served && !manner.adds ? (manner.trigger ?? 'Sent on') : trigger;
+  direction === 'forward' && manner?.served && !manner.adds
+    ? (manner.trigger ?? t({ message: 'Sent on', comment: 'Labels a date' }))
+    : wordLabel(trigger);
 
 /** [{ value, label }] of the manners of service that have an effect on a period. */
-export const serviceOptionsOf = (period, method) =>
-  servicesOf(period, method).map((value) => ({ value, label: method.services[value].namedLabel ?? method.services[value].label }));
+export const serviceOptionsOf = (period, method) => {
+  const { namedServices } = wordsOfMethod(method.id);
+  return servicesOf(period, method).map((value) => ({ value, label: namedServices?.[value] ?? labelOfService(value, method) }));
+};
 
 /** The dates in a form by what they are the days of, if they were given for a named period: the one chosen, or the one saved last. */
 const eventsIn = (values) => {
   const period = namedIn(values) ?? namedIn(values.lastPeriod ?? {});
-  const asked = period && [{ name: 'start', label: period.trigger }, ...otherDatesOf(period)];
-  return asked && Object.fromEntries(asked.map(({ name, label }) => [label, values[name]]));
+  const asked = period && [{ name: 'start', event: period.trigger }, ...otherDatesOf(period)];
+  return asked && Object.fromEntries(asked.map(({ name, event }) => [event, values[name]]));
 };
 
 /** The start that suits a period, from the form's present `values`. It is never a day that the user did not give, as that could be late. */
@@ -76,7 +87,7 @@ export const fieldsOfChoice = (period, values, context) => ({
   isCounted: true,
   ...periodAsTyped({ ...pick(period, 'amount', 'unit', 'direction'), period: period.id, answer: values.answer }),
   ...startFor(period, values, context),
-  ...Object.fromEntries(otherDatesOf(period).map(({ name, label }) => [name, eventsIn(values)?.[label] ?? ''])),
+  ...Object.fromEntries(otherDatesOf(period).map(({ name, event }) => [name, eventsIn(values)?.[event] ?? ''])),
   companions: [],
   ...(period.critical && { critical: true }),
 });

@@ -1,12 +1,9 @@
 // A period is what a count and a line of a deadline set have in common.
-import lowerFirst from 'lodash/lowerFirst';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { amountFault, UNITS } from '../counting/checkCount.js';
-import { CHOICES } from '../counting/methods/index.js';
 import { PERIODS, resolvePeriod } from '../counting/namedPeriod.js';
-import { plural } from '../words/text';
 
 const said = z.string().optional();
 
@@ -23,14 +20,6 @@ export const PERIOD_FIELDS = {
   served: said,
   // The user's, to the question of the rules.
   answer: said,
-};
-
-const KIND_LABELS = { civil: 'A step in civil proceedings', limitation: 'A limitation period', notice: 'A notice', criminal: 'Criminal' };
-
-/** { text, options } for one of `questionsOf`. */
-export const wordQuestion = (about, { question }) => {
-  const [text, answers] = about === 'kind' ? ['What kind of period is it?', KIND_LABELS] : [question.text, question.answers];
-  return { text, options: Object.entries(answers).map(([value, label]) => ({ value, label })) };
 };
 
 /** The description of the period that a count or a form names, if any. */
@@ -56,18 +45,3 @@ export const periodAsTyped = ({ amount = '', unit = 'days', direction = 'forward
   ...Object.fromEntries(['service', 'period', 'variant', 'kind', 'answer'].map((name) => [name, more[name] ?? null])),
   served: more.served ?? (more.service ? USUALLY_SERVED : null),
 });
-
-/** "16 court days" */
-export const describeLength = ({ amount, unit }) => plural(amount, unit.replace('-', ' ').slice(0, -1));
-
-/** As `method` words it, or else as the first that knows it does. */
-export const labelOfService = (service, method) => [method, ...CHOICES].find((each) => each?.services[service])?.services[service].label ?? service;
-
-/** "16 court days before the hearing" */
-export const describePeriod = (period, start) => {
-  if (!period.amount) return `On the day of ${start}`;
-  return `${describeLength(period)} ${period.direction === 'forward' ? 'after' : 'before'} ${start}`;
-};
-
-export const describeWithService = (period, start, method) =>
-  `${describePeriod(period, start)}${period.service ? ` (${lowerFirst(labelOfService(period.service, method))})` : ''}`;

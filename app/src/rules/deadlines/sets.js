@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
@@ -7,7 +8,6 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { daysBetween } from '../calendar/dates';
-import { amountFault } from '../counting/checkCount.js';
 import { describeEntity } from '../entities';
 import setEntity, { lineDescription } from '../entities/deadlineSet';
 import { workOut } from './courts';
@@ -15,8 +15,10 @@ import { addFault, dateFault, startAsTyped, startFault, startFrom } from './form
 import { OTHER_DATES, otherDatesIn, otherDatesOf } from './namedPeriods';
 import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
 import { startOf } from './ties';
+import { describeAmountFault } from './words/faults';
+import { wordLabel } from './words/periods';
 
-export const CIRCLE = 'These deadlines would count from each other in a circle. Choose another start.';
+export const describeCircle = () => t`These deadlines would count from each other in a circle. Choose another start.`;
 
 /** The lines that `line` counts from, nearest first. It is among them itself only in a circle. */
 const linesAbove = (line, lines) => {
@@ -48,9 +50,9 @@ const typedLines = z
   .superRefine((lines, context) =>
     lines.forEach((line, index) => {
       addFault(context, { field: 'description', message: lineDescription.safeParse(line.description).error?.issues[0].message }, index);
-      addFault(context, { field: 'amount', message: amountFault(line.amount, line.unit) }, index);
+      addFault(context, { field: 'amount', message: describeAmountFault(line.amount, line.unit) }, index);
       addFault(context, { field: 'trigger', message: setEntity.fields.trigger.safeParse(line.trigger).error?.issues[0].message }, index);
-      addFault(context, { field: 'fromKey', message: linesAbove(line, lines).includes(line) && CIRCLE }, index);
+      addFault(context, { field: 'fromKey', message: linesAbove(line, lines).includes(line) && describeCircle() }, index);
     })
   )
   .transform((lines) => lines.map(lineFrom));
@@ -87,7 +89,9 @@ export const applyFormSchema = z
     addFault(context, startFault(values));
     for (const field of OTHER_DATES) addFault(context, { field, message: values[field] && dateFault(values[field]) });
     values.triggers.forEach((date, field) => addFault(context, { field, message: dateFault(date) }, 'triggers'));
-    values.lines.forEach(({ amount, unit }, index) => addFault(context, { field: 'amount', message: amountFault(amount, unit) }, 'lines', index));
+    values.lines.forEach(({ amount, unit }, index) =>
+      addFault(context, { field: 'amount', message: describeAmountFault(amount, unit) }, 'lines', index)
+    );
   })
   .transform((values) => ({
     start: startFrom(values),
@@ -116,8 +120,8 @@ export const planSet = (set, { date, anchor, choices = {} }, court) => {
 };
 
 const nameOfTrigger = ({ deadline, anchor }) => {
-  const name = anchor ? describeEntity(anchor.entity).title(anchor) : namedIn(deadline.count)?.trigger;
-  return truncate(name ?? `Start of “${deadline.description}”`, { length: 80 });
+  const name = anchor ? describeEntity(anchor.entity).title(anchor) : wordLabel(namedIn(deadline.count)?.trigger);
+  return truncate(name ?? t`Start of “${{ description: deadline.description }}”`, { length: 80 });
 };
 
 /**

@@ -1,12 +1,13 @@
 // A count ties a deadline to its start: a date, or an anchor, which is a hearing or another deadline. It proposes dates and never
 // sets one.
+import { select, t } from '@lingui/core/macro';
 import difference from 'lodash/difference';
 import min from 'lodash/min';
 import { addDays } from '../calendar/dates';
 import { isTied } from '../entities/deadline';
 import { isInDoubt, momentsOf } from '../items/days';
 import { questionsOf, tryCount } from './courts';
-import { describePeriod } from './period';
+import { describePeriod } from './words/lengths';
 
 /** The next step towards the record that stands for an anchor now, or undefined when this is that record. */
 export const nextInChain = (anchor) => (anchor.deletedAt ? anchor.previousId : (anchor.postponedToId ?? anchor.replacedById));
@@ -16,7 +17,7 @@ export const deadlineAbove = (deadline) => (isTied(deadline) && deadline.count.f
 
 const goingAhead = ({ dispute }) => dispute?.endings.filter(({ state }) => state === 'scheduled') ?? [];
 
-/** Why an anchor gives no date to count from: one of `NO_DATE`. It gives one while any device has it going ahead. */
+/** Why an anchor gives no date to count from. It gives one while any device has it going ahead. */
 export const whyNoDate = (anchor) => {
   if (!anchor || anchor.deletedAt) return 'deleted';
   if (!['hearing', 'deadline'].includes(anchor.entity)) return 'changed';
@@ -52,7 +53,7 @@ export const checkTie = (deadline, anchor, court) => {
 /** Snoozing covers only the fault that the user saw. If the count changes again, the deadline is back at once. */
 export const faultOf = ({ reason, proposedDate }) => proposedDate ?? reason;
 
-const inWords = (count, start) => describePeriod(count, start).replace(/^(\S+) (days?) /, count.method ? '$1 calendar $2 ' : '$&');
+const inWords = (count, start) => describePeriod(count.method && count.unit === 'days' ? { ...count, unit: 'calendar-days' } : count, start);
 
 /** The day that a deadline was counted from, whatever has become of its anchor since. */
 const countedFrom = ({ date, count, working }) => working?.start ?? addDays(date, count.direction === 'forward' ? -count.amount : count.amount);
@@ -60,30 +61,79 @@ const countedFrom = ({ date, count, working }) => working?.start ?? addDays(date
 /** "14 days before the hearing". A done deadline no longer follows its anchor, so it names the day that it was counted from. */
 const describeCount = (deadline, formats) => {
   const count = deadline.count;
-  if (count.from === 'date' || deadline.done) return inWords(count, formats.date(count.start ?? countedFrom(deadline)));
-  return inWords(count, count.from === 'hearing' ? 'the hearing' : 'another deadline');
+  if (count.from === 'date' || deadline.done) return inWords(count, { from: 'date', date: formats.date(count.start ?? countedFrom(deadline)) });
+  return inWords(count, { from: count.from === 'hearing' ? 'hearing' : 'anotherDeadline' });
 };
 
 /** What a list says of a counted deadline's date. */
 export const describeTie = (deadline, formats) => {
   const { date, working } = deadline;
-  return working && working.date !== date ? `Your own date. The count gave ${formats.date(working.date)}` : describeCount(deadline, formats);
+  return working && working.date !== date
+    ? t`Your own date. The count gave ${{ date: formats.date(working.date) }}`
+    : describeCount(deadline, formats);
 };
 
-const NO_DATE = {
-  deleted: 'was deleted',
-  changed: 'has become another kind of item',
-  cancelled: 'was cancelled',
-  withdrawn: 'was withdrawn',
-  undated: 'is postponed with no date yet',
+/** What has become of an anchor, after a `period` that `follows` it or one that was `counted` from an earlier date of it. */
+const FATES = {
+  hearing: {
+    follows: ({ period, state, date }) =>
+      t({
+        comment: 'The period ends in "the hearing"',
+        message: select(state, {
+          deleted: `${period}, which was deleted.`,
+          changed: `${period}, which has become another kind of item.`,
+          cancelled: `${period}, which was cancelled.`,
+          withdrawn: `${period}, which was withdrawn.`,
+          undated: `${period}, which is postponed with no date yet.`,
+          inDoubt: `${period}, which may be as early as ${date}.`,
+          other: `${period}, which is on ${date}.`,
+        }),
+      }),
+    counted: ({ period, state, date }) =>
+      select(state, {
+        deleted: `${period}. Now the hearing was deleted.`,
+        changed: `${period}. Now the hearing has become another kind of item.`,
+        cancelled: `${period}. Now the hearing was cancelled.`,
+        withdrawn: `${period}. Now the hearing was withdrawn.`,
+        undated: `${period}. Now the hearing is postponed with no date yet.`,
+        inDoubt: `${period}. Now the hearing may be as early as ${date}.`,
+        other: `${period}. Now the hearing is on ${date}.`,
+      }),
+  },
+  deadline: {
+    follows: ({ period, state, date }) =>
+      t({
+        comment: 'The period ends in "the deadline", or in its name',
+        message: select(state, {
+          deleted: `${period}, which was deleted.`,
+          changed: `${period}, which has become another kind of item.`,
+          inDoubt: `${period}, which may be as early as ${date}.`,
+          other: `${period}, which is on ${date}.`,
+        }),
+      }),
+    counted: ({ period, state, date, name }) =>
+      name
+        ? select(state, {
+            deleted: `${period}. Now “${name}” was deleted.`,
+            changed: `${period}. Now “${name}” has become another kind of item.`,
+            inDoubt: `${period}. Now “${name}” may be as early as ${date}.`,
+            other: `${period}. Now “${name}” is on ${date}.`,
+          })
+        : select(state, {
+            changed: `${period}. Now the deadline has become another kind of item.`,
+            other: `${period}. Now the deadline was deleted.`,
+          }),
+  },
 };
 
 /** "14 days before the hearing, which is on 9 Mar 2027." */
 export const explainTie = (deadline, anchor, formats) => {
   const count = deadline.count;
   if (count.from === 'date') return `${describeCount(deadline, formats)}.`;
-  const name = count.from === 'deadline' && anchor ? `“${anchor.description}”` : `the ${count.from}`;
-  const now = NO_DATE[whyNoDate(anchor)] ?? `${isInDoubt(anchor) ? 'may be as early as' : 'is on'} ${formats.date(dateOfAnchor(anchor))}`;
-  if (deadline.done && startOf(count, anchor) !== countedFrom(deadline)) return `${describeCount(deadline, formats)}. Now ${name} ${now}.`;
-  return `${inWords(count, name)}, which ${now}.`;
+  const name = count.from === 'deadline' && anchor?.description;
+  const why = whyNoDate(anchor);
+  const now = why ? { state: why } : { state: isInDoubt(anchor) ? 'inDoubt' : 'dated', date: formats.date(dateOfAnchor(anchor)) };
+  const { follows, counted } = FATES[count.from];
+  if (deadline.done && startOf(count, anchor) !== countedFrom(deadline)) return counted({ ...now, name, period: describeCount(deadline, formats) });
+  return follows({ ...now, period: inWords(count, name ? { name } : { from: count.from }) });
 };

@@ -3,7 +3,8 @@ import min from 'lodash/min';
 import { z } from 'zod';
 import { addDays, momentKey } from '../calendar/dates';
 import { OTHER_DATES } from '../deadlines/namedPeriods';
-import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
+import { PERIOD_FIELDS } from '../deadlines/period';
+import { describeWithService } from '../deadlines/words/lengths';
 import { advanceDays, date, flag, LIMITS, optional, reminderOffset, requiredText, time } from './fields';
 
 /** While devices disagree on the date, the earliest is the one to go by. */
@@ -38,10 +39,9 @@ export const isTied = (record) => !record.done && Boolean(record.count);
 
 const writeCount = (values, { formats, related }) => {
   const { from, fromId, start, ...period } = values.count;
-  if (from === 'date') return describeWithService(period, formats.date(start));
-  if (!related[fromId]?.date) return describeWithService(period, from === 'hearing' ? t`a deleted hearing` : t`a deleted deadline`);
-  const when = formats.moment(related[fromId]);
-  return describeWithService(period, from === 'hearing' ? t`the hearing of ${when}` : t`the deadline of ${when}`);
+  if (from === 'date') return describeWithService(period, { from, date: formats.date(start) });
+  if (!related[fromId]?.date) return describeWithService(period, { from: from === 'hearing' ? 'deletedHearing' : 'deletedDeadline' });
+  return describeWithService(period, { from: from === 'hearing' ? 'hearingOf' : 'deadlineOf', date: formats.moment(related[fromId]) });
 };
 
 export default {

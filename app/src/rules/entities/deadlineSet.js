@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
-import { describeWithService, PERIOD_FIELDS } from '../deadlines/period';
-import { quoted } from '../words/phrases';
+import { PERIOD_FIELDS } from '../deadlines/period';
+import { describeWithService } from '../deadlines/words/lengths';
 import { fold } from '../words/text';
 import { flag, LIMITS, requiredText, text } from './fields';
 
@@ -20,8 +20,8 @@ const line = z.object({
 });
 
 export const describeLine = (each, lines) => {
-  const from = lines.find(({ key }) => key === each.fromKey)?.description ?? each.trigger;
-  return describeWithService(each, from ? quoted(from) : t`the start`);
+  const name = lines.find(({ key }) => key === each.fromKey)?.description ?? each.trigger;
+  return describeWithService(each, name ? { name } : { from: 'start' });
 };
 
 export default {

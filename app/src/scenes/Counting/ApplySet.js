@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import CaseTitle from '../../components/form/CaseTitle';
@@ -17,7 +18,6 @@ import { namedIn } from '../../rules/deadlines/period';
 import { applyFormSchema, applyingAsTyped, otherDatesOfSet, otherTriggersOf } from '../../rules/deadlines/sets';
 import { hasCautions } from '../../rules/deadlines/working';
 import { describeLine } from '../../rules/entities/deadlineSet';
-import { plural } from '../../rules/words/text';
 import { useCourt } from '../../state/closedDays';
 import { nameRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
@@ -41,10 +41,10 @@ const PlannedRow = ({ planned: { line, count, working, existingId }, set, caseId
         tone={existingId && 'muted'}
         onPress={() => setOpen(!open)}>
         <Stack row gap={4}>
-          {existingId && <Tag tone="muted" label="Already in the case" />}
-          {line.critical && <Tag tone="danger" label="Critical" />}
-          {working.date < today && <Tag tone="warning" label="Has passed" />}
-          {hasCautions(working) && <Tag tone="warning" icon="alert" label="Read the working" />}
+          {existingId && <Tag tone="muted" label={t`Already in the case`} />}
+          {line.critical && <Tag tone="danger" label={t`Critical`} />}
+          {working.date < today && <Tag tone="warning" label={t`Has passed`} />}
+          {hasCautions(working) && <Tag tone="warning" icon="alert" label={t`Read the working`} />}
           <DayTags date={working.date} caseId={caseId} />
         </Stack>
       </Row>
@@ -71,7 +71,7 @@ const Preview = ({ method, set, caseId }) => {
         <QuestionField about="answer" method={method} isNeeded={planned.some(({ working }) => questionsOf(working).includes('answer'))} />
       )}
       {refusal && <Notice tone="danger" message={refusal} />}
-      <Stack role="group" aria-label="Preview" gap={12}>
+      <Stack role="group" aria-label={t`Preview`} gap={12}>
         {set.lines.map((line, index) => {
           const each = planned.find((one) => one.index === index);
           return (
@@ -85,11 +85,7 @@ const Preview = ({ method, set, caseId }) => {
             </Stack>
           );
         })}
-        {planned.length > 0 && (
-          <Text variant="detail" tone="muted">
-            Tap a deadline to see its working.
-          </Text>
-        )}
+        {planned.length > 0 && <Text variant="detail" tone="muted">{t`Tap a deadline to see its working.`}</Text>}
       </Stack>
     </>
   );
@@ -107,8 +103,9 @@ const ApplySet = ({ route }) => {
 
   const apply = async (asked) => {
     const added = await applySet({ set, caseId, ...asked });
-    const undo = added.length > 0 && { label: 'Undo', about: added, onPress: () => removeApplied(added) };
-    toast(`${plural(added.length, 'deadline')} added from ${set.name}: ${await nameRecord(caseId)}`, undo);
+    const undo = added.length > 0 && { label: t`Undo`, about: added, onPress: () => removeApplied(added) };
+    const [count, setName, caseTitle] = [added.length, set.name, await nameRecord(caseId)];
+    toast(plural(count, { one: `# deadline added from ${setName}: ${caseTitle}`, other: `# deadlines added from ${setName}: ${caseTitle}` }), undo);
   };
   return (
     <Loaded record={starts && set}>
@@ -118,7 +115,7 @@ const ApplySet = ({ route }) => {
           schema={applyFormSchema}
           initial={applyingAsTyped(set, starts, today)}
           onSave={apply}
-          saveLabel="Add deadlines"
+          saveLabel={t`Add deadlines`}
           askOnLeave={false}>
           <CaseTitle caseId={caseId} />
           <StartFields caseId={caseId} label={set.trigger} hearings={set.needsDate ? [] : starts.hearings} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import ChoiceField from '../../components/form/ChoiceField';
 import MomentField from '../../components/form/MomentField';
@@ -15,13 +16,13 @@ import CourtRuleFields from './CourtRuleFields';
 
 const kinds = () => Object.entries(closedDayKinds()).map(([value, label]) => ({ value, label }));
 
-const HINTS = {
-  holiday: 'It counts as a public holiday does, such as a town’s own or one declared for this year.',
-  closed: 'It is no court day. It gives more time only under rules that say so: not in Germany, France, Italy or Spain.',
-  open: 'It is an ordinary court day, whatever the holidays say.',
-};
+const hints = () => ({
+  holiday: t`It counts as a public holiday does, such as a town’s own or one declared for this year.`,
+  closed: t`It is no court day. It gives more time only under rules that say so: not in Germany, France, Italy or Spain.`,
+  open: t`It is an ordinary court day, whatever the holidays say.`,
+});
 
-const KindField = () => <ChoiceField name="kind" label="What kind of day" options={kinds()} hint={HINTS[useWatch({ name: 'kind' })]} />;
+const KindField = () => <ChoiceField name="kind" label={t`What kind of day`} options={kinds()} hint={hints()[useWatch({ name: 'kind' })]} />;
 
 const MOST_NAMED = 3;
 
@@ -29,16 +30,16 @@ const MOST_NAMED = 3;
 const CourtFields = () => {
   const [everyCourt, method] = useWatch({ name: ['everyCourt', 'countingMethod'] });
   const others = useCasesWithOwnRules() ?? [];
-  const named = `${others.slice(0, MOST_NAMED).join('; ')}${others.length > MOST_NAMED ? '; …' : ''}`;
+  const caseTitles = `${others.slice(0, MOST_NAMED).join('; ')}${others.length > MOST_NAMED ? '; …' : ''}`;
   return (
     <>
       {others.length > 0 && !everyCourt && !method && (
-        <Notice tone="warning" message={`It will not hold for cases with rules of their own: ${named}`} />
+        <Notice tone="warning" message={t`It will not hold for cases with rules of their own: ${caseTitles}`} />
       )}
-      {(others.length > 0 || everyCourt) && <ToggleField name="everyCourt" label="Holds for every court" />}
+      {(others.length > 0 || everyCourt) && <ToggleField name="everyCourt" label={t`Holds for every court`} />}
       {!everyCourt && (
         <More fields={['countingMethod']}>
-          <CourtRuleFields label="Court" hint="It holds only for cases that count by the same rules and region." />
+          <CourtRuleFields label={t`Court`} hint={t`It holds only for cases that count by the same rules and region.`} />
         </More>
       )}
     </>
@@ -55,10 +56,10 @@ const ClosedDayForm = ({ route }) => {
       {(shown) => (
         <>
           <SideBySide roomy>
-            <MomentField name="date" label="Date" />
-            <MomentField name="lastDate" label="Last day" optional />
+            <MomentField name="date" label={t`Date`} />
+            <MomentField name="lastDate" label={t`Last day`} optional />
           </SideBySide>
-          <TextField name="name" label="Name" />
+          <TextField name="name" label={t`Name`} />
           <KindField />
           <CourtFields />
           {shown && <DeleteButton record={shown} leave={review} />}

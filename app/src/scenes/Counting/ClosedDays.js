@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
@@ -12,16 +13,16 @@ import DateBlock from '../../components/records/DateBlock';
 import ItemFlags from '../../components/records/ItemFlags';
 import Text from '../../components/Text';
 import { FIRST_DATE, LAST_DATE } from '../../rules/calendar/dates';
+import { nameOfMethod } from '../../rules/deadlines/words/methods';
 import { describeEntity } from '../../rules/entities';
 import { closedDayKinds } from '../../rules/entities/closedDay';
-import { nameOfMethod } from '../../rules/entities/parts/courtRules';
 import { joinParts } from '../../rules/words/text';
 import { useRegionName, useYear } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 
-const CREDIT =
+const describeSource = () =>
   'Check these against your court’s own list: days that follow the moon or are declared each year may be missing or a day out. Holidays are adapted from date-holidays, by commenthol and contributors, under the licence CC BY-SA 4.0.';
 
 const HolidayRow = ({ day: { date, name, perhaps } }) => {
@@ -31,8 +32,8 @@ const HolidayRow = ({ day: { date, name, perhaps } }) => {
     <Row
       lead={<DateBlock date={date} />}
       title={name}
-      trailing={<IconButton icon="close" name={`Remove ${name}`} tone="muted" onPress={settleAs('open')} />}
-      detail={perhaps && 'Tap if it is a legal holiday at your court.'}
+      trailing={<IconButton icon="close" name={t`Remove ${name}`} tone="muted" onPress={settleAs('open')} />}
+      detail={perhaps && t`Tap if it is a legal holiday at your court.`}
       onPress={perhaps && settleAs('holiday')}
     />
   );
@@ -41,13 +42,13 @@ const HolidayRow = ({ day: { date, name, perhaps } }) => {
 const OwnRow = ({ day }) => {
   const go = useGo();
   const formats = useFormats();
-  const court = day.everyCourt ? 'Every court' : day.countingMethod && joinParts(nameOfMethod(day.countingMethod), day.countingRegion);
+  const court = day.everyCourt ? t`Every court` : day.countingMethod && joinParts(nameOfMethod(day.countingMethod), day.countingRegion);
   return (
     <Row
       lead={<DateBlock date={day.date} struck={day.kind === 'open'} />}
       title={describeEntity('closedDay').title(day)}
-      subtitle={joinParts('Your own', day.name && closedDayKinds()[day.kind])}
-      detail={joinParts(day.lastDate && `Until ${formats.date(day.lastDate)}`, court)}
+      subtitle={joinParts(t({ message: 'Your own', comment: 'A closed day that the user added' }), day.name && closedDayKinds()[day.kind])}
+      detail={joinParts(day.lastDate && t`Until ${{ date: formats.date(day.lastDate) }}`, court)}
       opens={day.id}
       onPress={() => go.open('ClosedDayForm', { id: day.id })}>
       <ItemFlags item={day} />
@@ -72,13 +73,13 @@ const ClosedDays = () => {
   const header = (
     <>
       <Stack row>
-        <IconButton icon="chevron-left" name="Earlier year" {...step(-1)} />
+        <IconButton icon="chevron-left" name={t`Earlier year`} {...step(-1)} />
         <Stack fill>
           <Text role="heading" variant="heading" centered>
             {year}
           </Text>
         </Stack>
-        <IconButton icon="chevron-right" name="Later year" {...step(1)} />
+        <IconButton icon="chevron-right" name={t`Later year`} {...step(1)} />
       </Stack>
       {Boolean(region) && (
         <Text variant="detail" tone="muted" centered>
@@ -86,21 +87,21 @@ const ClosedDays = () => {
         </Text>
       )}
       {added && !region && (
-        <Notice message="No region is chosen, so no public holidays are known.">
-          <Button compact label="Choose a region" onPress={() => go.open('CountingRules')} />
+        <Notice message={t`No region is chosen, so no public holidays are known.`}>
+          <Button compact label={t`Choose a region`} onPress={() => go.open('CountingRules')} />
         </Notice>
       )}
-      {gap && <Notice tone="warning" message={`${gap}. Add those that matter to you.`} />}
+      {gap && <Notice tone="warning" message={t`Holidays for ${year} are not known. Add those that matter to you.`} />}
     </>
   );
-  const add = <Button kind="primary" icon="plus" label="Add closed day" onPress={() => go.open('ClosedDayForm', {})} />;
+  const add = <Button kind="primary" icon="plus" label={t`Add closed day`} onPress={() => go.open('ClosedDayForm', {})} />;
   const credit = region && (
     <Text variant="detail" tone="muted">
-      {CREDIT}
+      {describeSource()}
     </Text>
   );
   return (
-    <Screen title="Closed days" scroll={false} footer={add}>
+    <Screen title={t`Closed days`} scroll={false} footer={add}>
       <List
         data={added && sortBy([...holidays, ...added], 'date')}
         startOver={year}
@@ -108,7 +109,7 @@ const ClosedDays = () => {
         renderRow={renderRow}
         header={header}
         ListFooterComponent={credit}
-        empty={<Empty icon="calendar-remove-outline" title="No closed days" message="Add the days on which your court is closed." />}
+        empty={<Empty icon="calendar-remove-outline" title={t`No closed days`} message={t`Add the days on which your court is closed.`} />}
       />
     </Screen>
   );

@@ -1,15 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { amountFault } from '../../rules/counting/checkCount.js';
 import { questionsOf, tryCount } from '../../rules/deadlines/courts';
 import { countFrom, isCountOf } from '../../rules/deadlines/form';
 import { companionsOf } from '../../rules/deadlines/namedPeriods';
 import { namedIn } from '../../rules/deadlines/period';
 import { startOf } from '../../rules/deadlines/ties';
+import { describeAmountFault, describeFault } from '../../rules/deadlines/words/faults';
 import { date as dateRule } from '../../rules/entities/fields';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -34,6 +35,11 @@ const useFollowCount = (count, countedDate) => {
   }, [said, countedDate, getValues, setValue]);
 };
 
+const describeNoStart = ({ from }) =>
+  from === 'hearing'
+    ? t`That hearing has no date to count from, so the due date stays as it is.`
+    : t`That deadline has no date to count from, so the due date stays as it is.`;
+
 /** Says so when the due date is not the count's. */
 const Overruled = ({ working }) => {
   const formats = useFormats();
@@ -44,13 +50,13 @@ const Overruled = ({ working }) => {
     <>
       {date && (
         <Text variant="detail" tone="warning">
-          The due date is {formats.shortDate(date)} instead.
+          {t`The due date is ${{ date: formats.shortDate(date) }} instead.`}
         </Text>
       )}
       <Stack row>
         <Button
           compact
-          label={`Use ${formats.shortDate(working.date)}`}
+          label={t`Use ${{ date: formats.shortDate(working.date) }}`}
           onPress={() => setValue('date', working.date, { shouldDirty: true, shouldValidate: true })}
         />
       </Stack>
@@ -78,7 +84,7 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
   const named = values.isCounted && namedIn(values);
   const companions = working && !shown ? companionsOf(count, method).map((line) => ({ line, ...tryCount(line, start, court) })) : [];
   const saved = [working, ...companions.filter(({ line }) => values.companions.includes(line.period)).map((each) => each.working)];
-  const fault = values.isCounted && (error?.message ?? (values.amount && amountFault(values.amount, values.unit)));
+  const fault = values.isCounted && (describeFault(error) ?? (values.amount && describeAmountFault(values.amount, values.unit)));
   const hasNoRules = method.id === 'plain' && !court.calendar.region && !count?.method;
   const question = <QuestionField about="answer" method={method} isNeeded={saved.flatMap(questionsOf).includes('answer')} />;
   return (
@@ -102,13 +108,13 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
         </>
       )}
       {Boolean(fault) && !errors.amount && !errors.copyReady && <Notice tone="danger" message={fault} />}
-      {count && !start && <Notice tone="warning" message={`That ${count.from} has no date to count from, so the due date stays as it is.`} />}
+      {count && !start && <Notice tone="warning" message={describeNoStart(count)} />}
       {working && (
         <Working working={working}>
           <Overruled working={working} />
           {hasNoRules && (
             <Stack row>
-              <Button compact label="Choose your court’s rules" onPress={() => go.open('CountingRules')} />
+              <Button compact label={t`Choose your court’s rules`} onPress={() => go.open('CountingRules')} />
             </Stack>
           )}
         </Working>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ import { describeNamed } from '../../rules/deadlines/namedPeriods';
 import { namedIn, periodFrom } from '../../rules/deadlines/period';
 import { lineAsTyped, lineFrom, setFormSchema } from '../../rules/deadlines/sets';
 import { describeLine, MOST_LINES } from '../../rules/entities/deadlineSet';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 import { saveRecord, useShownRecord } from '../../state/core/records';
@@ -29,7 +30,7 @@ import { NamedChoices } from './NamedPeriodFields';
 import PeriodFields from './PeriodFields';
 import QuestionField from './QuestionField';
 
-const nameOf = (line, index) => line.description.trim() || `Deadline ${index + 1}`;
+const nameOf = (line, index) => line.description.trim() || t`Deadline ${{ number: index + 1 }}`;
 
 const LineFields = ({ lines, index, method, onRemove }) => {
   const prefix = `lines.${index}.`;
@@ -37,8 +38,8 @@ const LineFields = ({ lines, index, method, onRemove }) => {
   const [hasOwnTrigger] = useState(Boolean(lines[index].trigger));
   const others = lines.map((line, place) => ({ value: line.key, label: nameOf(line, place) })).filter((_, place) => place !== index);
   return (
-    <Frame role="group" aria-label={`Deadline ${index + 1}`}>
-      <TextField name={`${prefix}description`} label="Description" />
+    <Frame role="group" aria-label={t`Deadline ${{ number: index + 1 }}`}>
+      <TextField name={`${prefix}description`} label={t`Description`} />
       {named ? (
         <>
           <Text variant="detail" tone="muted">
@@ -54,11 +55,13 @@ const LineFields = ({ lines, index, method, onRemove }) => {
         </>
       )}
       {hasOwnTrigger && lines[index].fromKey === null && (
-        <TextField name={`${prefix}trigger`} label="Its own trigger" hint="Its date is asked when you apply the set." />
+        <TextField name={`${prefix}trigger`} label={t`Its own trigger`} hint={t`Its date is asked when you apply the set.`} />
       )}
-      {others.length > 0 && <ChoiceField name={`${prefix}fromKey`} label="Count from" options={[{ value: null, label: 'The start' }, ...others]} />}
-      <ToggleField name={`${prefix}critical`} label="Critical" />
-      {others.length > 0 && <Button compact kind="danger" label="Remove from the set" onPress={onRemove} />}
+      {others.length > 0 && (
+        <ChoiceField name={`${prefix}fromKey`} label={t`Count from`} options={[{ value: null, label: t`The start` }, ...others]} />
+      )}
+      <ToggleField name={`${prefix}critical`} label={t`Critical`} />
+      {others.length > 0 && <Button compact kind="danger" label={t`Remove from the set`} onPress={onRemove} />}
     </Frame>
   );
 };
@@ -85,10 +88,10 @@ const Lines = ({ method }) => {
         const line = lines[index];
         if (line?.key !== key) return null;
         if (openKeys.includes(key)) return <LineFields key={id} lines={lines} index={index} method={method} onRemove={() => remove(line)} />;
-        const detail = joinParts(periodFrom(line) && describeLine(lineFrom(line), lines), line.critical && 'Critical');
+        const detail = joinParts(periodFrom(line) && describeLine(lineFrom(line), lines), line.critical && t`Critical`);
         return <Row key={id} icon="flag-outline" title={nameOf(line, index)} detail={detail} onPress={() => setOpenKeys([key])} />;
       })}
-      {lines.length < MOST_LINES && <Button kind="plain" icon="plus" label="Add a deadline" onPress={add} />}
+      {lines.length < MOST_LINES && <Button kind="plain" icon="plus" label={t`Add a deadline`} onPress={add} />}
     </Stack>
   );
 };
@@ -98,13 +101,17 @@ const SetForm = ({ shown, trigger = '', lines, caseId, children }) => {
   const initial = { name: shown?.name ?? '', trigger, lines: (lines.length ? lines : [{ key: 0, direction: 'backward' }]).map(lineAsTyped) };
   return (
     <FormScreen
-      title={shown ? 'Edit deadline set' : 'New deadline set'}
+      title={shown ? t`Edit deadline set` : t`New deadline set`}
       schema={setFormSchema}
       shown={shown}
       initial={initial}
       onSave={(values) => saveRecord({ entity: 'deadlineSet', shown }, values)}>
-      <TextField name="name" label="Name" />
-      <TextField name="trigger" label="Trigger" hint="What the set starts from, such as the trial or an order." />
+      <TextField name="name" label={t`Name`} />
+      <TextField
+        name="trigger"
+        label={t({ message: 'Trigger', comment: 'The event that starts a period' })}
+        hint={t`What the set starts from, such as the trial or an order.`}
+      />
       {children}
       {court && <Lines method={court.method} />}
       {shown && <DeleteButton record={shown} />}
@@ -119,15 +126,21 @@ const StoredSet = ({ id }) => {
   );
 };
 
+const describeStart = (date, leftOut) =>
+  leftOut
+    ? plural(leftOut, {
+        one: `In this case the start is ${date}. A set is too short for its # earliest deadline.`,
+        other: `In this case the start is ${date}. A set is too short for its # earliest deadlines.`,
+      })
+    : t`In this case the start is ${date}.`;
+
 const SetFromCase = ({ caseId }) => {
   const formats = useFormats();
   return (
     <Loaded record={useLinesOfCase({ caseId, today: useToday() })}>
       {({ start, trigger, lines, leftOut }) => (
         <SetForm trigger={trigger} lines={lines} caseId={caseId}>
-          <Notice
-            message={`In this case the start is ${formats.date(start)}.${leftOut ? ` A set is too short for its ${plural(leftOut, 'earliest deadline')}.` : ''}`}
-          />
+          <Notice message={describeStart(formats.date(start), leftOut)} />
         </SetForm>
       )}
     </Loaded>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import IconButton from '../../components/controls/IconButton';
 import Empty from '../../components/Empty';
@@ -7,7 +8,9 @@ import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import ItemFlags from '../../components/records/ItemFlags';
 import { setsOf } from '../../rules/deadlines/namedPeriods';
-import { joinParts, plural } from '../../rules/words/text';
+import { nameOfMethod } from '../../rules/deadlines/words/methods';
+import { describeEntity } from '../../rules/entities';
+import { joinParts } from '../../rules/words/text';
 import { useCourt } from '../../state/closedDays';
 import { useGo } from '../../state/core/navigation';
 import { useChildren } from '../../state/core/records';
@@ -19,7 +22,9 @@ const FromCase = ({ caseId }) => {
   return (
     <>
       <CaseTitle caseId={caseId} />
-      {count > 0 && <Button compact icon="content-copy" label="Make a set from this case" onPress={() => go.open('DeadlineSetForm', { caseId })} />}
+      {count > 0 && (
+        <Button compact icon="content-copy" label={t`Make a set from this case`} onPress={() => go.open('DeadlineSetForm', { caseId })} />
+      )}
     </>
   );
 };
@@ -35,25 +40,27 @@ const DeadlineSets = ({ route }) => {
       <Row
         icon="format-list-checks"
         title={set.name}
-        subtitle={joinParts(plural(set.lines.length, 'deadline'), set.isOfRules && court.method.name)}
+        subtitle={joinParts(describeEntity('deadline').counted(set.lines.length), set.isOfRules && nameOfMethod(court.method.id))}
         detail={set.lines.map(({ description }) => description).join(', ')}
-        trailing={caseId && !set.isOfRules && <IconButton icon="pencil-outline" name={`Edit ${set.name}`} onPress={edit} />}
+        trailing={caseId && !set.isOfRules && <IconButton icon="pencil-outline" name={t`Edit ${{ name: set.name }}`} onPress={edit} />}
         onPress={caseId ? () => go.replace('ApplySet', { id: set.id, caseId, hearingId }) : edit}>
         {!set.isOfRules && <ItemFlags item={set} />}
       </Row>
     );
   };
-  const message = 'A set is a list that you use again, such as all that falls due before a trial. Add one, then apply it to a hearing or a date.';
+  const message = t`A set is a list that you use again, such as all that falls due before a trial. Add one, then apply it to a hearing or a date.`;
   return (
     <Screen
-      title="Deadline sets"
+      title={t`Deadline sets`}
       scroll={false}
-      footer={<Button kind={caseId ? undefined : 'primary'} icon="plus" label="Add deadline set" onPress={() => go.open('DeadlineSetForm', {})} />}>
+      footer={
+        <Button kind={caseId ? undefined : 'primary'} icon="plus" label={t`Add deadline set`} onPress={() => go.open('DeadlineSetForm', {})} />
+      }>
       <List
         data={own && court && [...own, ...(caseId ? setsOf(court.method) : [])]}
         header={caseId && <FromCase caseId={caseId} />}
         renderRow={renderRow}
-        empty={<Empty icon="format-list-checks" title="No sets yet" message={message} />}
+        empty={<Empty icon="format-list-checks" title={t`No sets yet`} message={message} />}
       />
     </Screen>
   );

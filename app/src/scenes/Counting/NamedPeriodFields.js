@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
 import { useController, useWatch } from 'react-hook-form';
 import Chip from '../../components/controls/Chip';
@@ -8,6 +9,8 @@ import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import Stack from '../../components/layout/Stack';
 import { labelOfTrigger, otherDatesOf, serviceOptionsOf } from '../../rules/deadlines/namedPeriods';
+import { wordsOfMethod } from '../../rules/deadlines/words/methods';
+import { askLengthSet, wordLabel } from '../../rules/deadlines/words/periods';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { AnchorField, kindsOfStart } from './StartFields';
@@ -15,15 +18,19 @@ import { AnchorField, kindsOfStart } from './StartFields';
 /** What a named period asks beside its dates, with the fields' names after `prefix`. */
 export const NamedChoices = ({ period, method, prefix = '' }) => {
   const services = serviceOptionsOf(period, method);
-  const variants = period.variants.map(({ id, label }) => ({ value: id, label }));
+  const variants = period.variants.map(({ id, label }) => ({ value: id, label: wordLabel(label) }));
   return (
     <>
-      {period.setByCourt && <TextField name={`${prefix}amount`} label={`How many ${period.unit} the court set`} inputMode="numeric" />}
+      {period.setByCourt && <TextField name={`${prefix}amount`} label={askLengthSet(period)} inputMode="numeric" />}
       {variants.length > 0 && (
-        <PickField name={`${prefix}variant`} label="Applies to" options={[{ value: null, label: period.usual }, ...variants]} />
+        <PickField name={`${prefix}variant`} label={t`Applies to`} options={[{ value: null, label: wordLabel(period.usual) }, ...variants]} />
       )}
       {services.length > 0 && (
-        <PickField name={`${prefix}service`} label="Service" options={[{ value: null, label: method.noService }, ...services]} />
+        <PickField
+          name={`${prefix}service`}
+          label={t({ message: 'Service', context: 'of a legal paper' })}
+          options={[{ value: null, label: wordsOfMethod(method.id).noService }, ...services]}
+        />
       )}
     </>
   );
@@ -34,8 +41,8 @@ export const CompanionsField = ({ companions }) => {
   const formats = useFormats();
   const { field } = useController({ name: 'companions' });
   return (
-    <Field label="Also add">
-      <Stack row role="group" aria-label="Also add">
+    <Field label={t`Also add`}>
+      <Stack row role="group" aria-label={t`Also add`}>
         {companions.map(({ line: { period, description }, working }) => (
           <Chip
             key={period}
@@ -57,7 +64,7 @@ const NamedPeriodFields = ({ period, method, caseId, hearings, deadlines }) => {
   const otherDates = otherDatesOf(period);
   return (
     <>
-      {kinds.length > 1 && <PickField name="from" label="Count from" options={kinds} />}
+      {kinds.length > 1 && <PickField name="from" label={t`Count from`} options={kinds} />}
       <AnchorField folds hearings={hearings} deadlines={deadlines} />
       {(from === 'date' || otherDates.length > 0) && (
         <SideBySide roomy>

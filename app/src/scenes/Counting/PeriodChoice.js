@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -9,7 +10,6 @@ import { describeNamed, descriptionFor, FIELDS_OF_OWN, fieldsOfChoice, findPerio
 import { useToday } from '../../state/core/today';
 
 const MOST_SUGGESTED = 5;
-const OTHER = 'Other period';
 
 /** `choose(period)` fills a deadline's form for a named period, or with none for one of the user's own. */
 const useChoosePeriod = (hearings) => {
@@ -26,20 +26,34 @@ const useChoosePeriod = (hearings) => {
 
 const PeriodPopup = ({ method, ...props }) => {
   const useOptions = (search) => [
-    ...(search ? [] : [{ key: OTHER, title: OTHER, detail: 'A length of your own' }]),
+    ...(search ? [] : [{ key: 'other', title: t`Other period`, detail: t`A length of your own` }]),
     ...findPeriods(method, search).map((period) => ({ key: period.id, value: period, title: period.name, detail: describeNamed(period) })),
   ];
-  return <SearchPopup title="Period" searchName="Search periods" useOptions={useOptions} none="No period of these rules has that name." {...props} />;
+  return (
+    <SearchPopup
+      title={t({ message: 'Period', context: 'a legal time limit' })}
+      searchName={t`Search periods`}
+      useOptions={useOptions}
+      none={t`No period of these rules has that name.`}
+      {...props}
+    />
+  );
 };
 
 /** Opens all the periods of the rules. It is labelled with the one `chosen`, if any. */
 export const PeriodButton = ({ method, hearings, chosen }) => {
   const choose = useChoosePeriod(hearings);
   const [choosing, setChoosing] = useState(false);
-  const label = chosen ? describeNamed(chosen) : 'Choose a named period';
+  const label = chosen ? describeNamed(chosen) : t`Choose a named period`;
   return (
     <Stack row>
-      <Button compact icon="scale-balance" label={label} name={chosen ? `Change period: ${label}` : label} onPress={() => setChoosing(true)} />
+      <Button
+        compact
+        icon="scale-balance"
+        label={label}
+        name={chosen ? t`Change period: ${{ period: label }}` : label}
+        onPress={() => setChoosing(true)}
+      />
       {choosing && <PeriodPopup method={method} onChoose={choose} onClose={() => setChoosing(false)} />}
     </Stack>
   );
@@ -59,12 +73,12 @@ export const PeriodSuggestions = ({ method, hearings }) => {
     choose();
   };
   return (
-    <Stack role="group" aria-label="Named periods" gap={6}>
+    <Stack role="group" aria-label={t`Named periods`} gap={6}>
       {found.map((each) => (
         <Row key={each.id} title={each.name} detail={describeNamed(each)} onPress={() => choose(each)} />
       ))}
       <Stack row>
-        <Button compact label={OTHER} onPress={chooseOwn} />
+        <Button compact label={t`Other period`} onPress={chooseOwn} />
       </Stack>
     </Stack>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
 import union from 'lodash/union';
 import { useWatch } from 'react-hook-form';
@@ -6,27 +7,38 @@ import ChoiceField from '../../components/form/ChoiceField';
 import More from '../../components/form/More';
 import TextField from '../../components/form/TextField';
 import { servedFor, servicesFor, unitsFor } from '../../rules/counting/ownPeriod.js';
-import { labelOfService } from '../../rules/deadlines/period';
+import { labelOfService, wordsOfMethod } from '../../rules/deadlines/words/methods';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
-const UNITS = optionsOf({ days: 'Days', 'court-days': 'Court days', 'clear-days': 'Clear days', weeks: 'Weeks', months: 'Months', years: 'Years' });
+const allUnits = () =>
+  optionsOf({ days: t`Days`, 'court-days': t`Court days`, 'clear-days': t`Clear days`, weeks: t`Weeks`, months: t`Months`, years: t`Years` });
 
-const DIRECTIONS = optionsOf({ forward: 'After', backward: 'Before' });
-
-const NONE = { value: null, label: 'None' };
+const directions = () =>
+  optionsOf({
+    forward: t({ message: 'After', context: 'direction of a count' }),
+    backward: t({ message: 'Before', context: 'direction of a count' }),
+  });
 
 /** Service is asked only where it has an effect. Forward, that hangs on what was served. */
 const ServiceFields = ({ method, prefix, period, folds }) => {
-  const served = servedFor(method, period).map(({ id, label }) => ({ value: id, label }));
+  const words = wordsOfMethod(method.id);
+  const served = servedFor(method, period).map(({ id }) => ({ value: id, label: words.served[id] }));
   const manners = compact(union(servicesFor(method, period), [period.service])).map((value) => ({ value, label: labelOfService(value, method) }));
   if (!served.length && !manners.length) return null;
   const fields = (
     <>
       {served.length > 0 && (
-        <ChoiceField name={`${prefix}served`} label="Does service play a part?" options={[{ ...NONE, label: 'No' }, ...served]} />
+        <ChoiceField name={`${prefix}served`} label={t`Does service play a part?`} options={[{ value: null, label: t`No` }, ...served]} />
       )}
-      {manners.length > 0 && <ChoiceField name={`${prefix}service`} label="Service" hint={method.serviceHint} options={[NONE, ...manners]} />}
+      {manners.length > 0 && (
+        <ChoiceField
+          name={`${prefix}service`}
+          label={t({ message: 'Service', context: 'of a legal paper' })}
+          hint={words.serviceHint}
+          options={[{ value: null, label: t({ message: 'None', context: 'no manner of service' }) }, ...manners]}
+        />
+      )}
     </>
   );
   return folds ? <More fields={[`${prefix}service`]}>{fields}</More> : fields;
@@ -38,16 +50,16 @@ const PeriodFields = ({ method, prefix = '', foldsService }) => {
     name: ['kind', 'direction', 'unit', 'served', 'service'].map((name) => `${prefix}${name}`),
   });
   const period = { kind, direction, unit, served, service };
-  const units = UNITS.filter(({ value }) => value === unit || unitsFor(method, period).includes(value));
+  const units = allUnits().filter(({ value }) => value === unit || unitsFor(method, period).includes(value));
   return (
     <>
       <Line>
         <Amount>
-          <TextField name={`${prefix}amount`} label="How many" inputMode="numeric" />
+          <TextField name={`${prefix}amount`} label={t`How many`} inputMode="numeric" />
         </Amount>
-        <ChoiceField name={`${prefix}direction`} label="After or before" options={DIRECTIONS} />
+        <ChoiceField name={`${prefix}direction`} label={t`After or before`} options={directions()} />
       </Line>
-      <ChoiceField name={`${prefix}unit`} label="Unit" options={units} />
+      <ChoiceField name={`${prefix}unit`} label={t`Unit`} options={units} />
       <ServiceFields method={method} prefix={prefix} period={period} folds={foldsService} />
     </>
   );

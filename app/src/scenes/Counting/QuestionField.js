@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import ChoiceField from '../../components/form/ChoiceField';
-import { wordQuestion } from '../../rules/deadlines/period';
+import { wordQuestion } from '../../rules/deadlines/words/methods';
 
 /** A question `about` a count's 'kind' or its rules' own 'answer', once it `isNeeded` or has been answered. */
 const QuestionField = ({ about, method, prefix = '', isNeeded }) => {

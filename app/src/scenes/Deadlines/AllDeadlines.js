@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import IconButton from '../../components/controls/IconButton';
 import Segments from '../../components/controls/Segments';
@@ -11,13 +12,13 @@ import { useDeadlines } from '../../state/deadlines';
 import { useTodos } from '../../state/todos';
 import TodoRow from './TodoRow';
 
-const VIEWS = { open: 'Open', todo: 'To-do', done: 'Done' };
+const views = () => ({ open: t({ message: 'Open', context: 'not yet done' }), todo: t`To-do`, done: t`Done` });
 
-const EMPTY = {
-  open: { icon: 'flag-outline', title: 'No open deadlines', message: 'Add one in a case, or to a day in the Agenda.' },
-  todo: { icon: 'checkbox-marked-circle-outline', title: 'Nothing to do', message: 'A to-do has no date. Add one in a case.' },
-  done: { icon: 'check', title: 'None done yet', message: 'Deadlines that you tick are kept here.' },
-};
+const emptyViews = () => ({
+  open: { icon: 'flag-outline', title: t`No open deadlines`, message: t`Add one in a case, or to a day in the Agenda.` },
+  todo: { icon: 'checkbox-marked-circle-outline', title: t`Nothing to do`, message: t`A to-do has no date. Add one in a case.` },
+  done: { icon: 'check', title: t`None done yet`, message: t`Deadlines that you tick are kept here.` },
+});
 
 const Listings = ({ view, useListings, Listing }) => {
   const [limit, showMore] = useLimit(20, 60);
@@ -28,7 +29,7 @@ const Listings = ({ view, useListings, Listing }) => {
       keyOf={({ item }) => item.id}
       renderRow={(listing) => <Listing {...listing} />}
       onMore={listings?.length === limit ? showMore : undefined}
-      empty={<Empty {...EMPTY[view]} />}
+      empty={<Empty {...emptyViews()[view]} />}
     />
   );
 };
@@ -39,9 +40,9 @@ const AllDeadlines = ({ route }) => {
   const kind = view === 'todo' ? { useListings: useTodos, Listing: TodoRow } : { useListings: useDeadlines, Listing: ItemRow };
   return (
     <Screen
-      title="All deadlines"
-      actions={<IconButton icon="printer-outline" name="Print" tone="onBand" onPress={() => go.open('DeadlineList', { status: view })} />}
-      band={<Segments name="Show" options={VIEWS} value={view} onChange={setView} />}
+      title={t`All deadlines`}
+      actions={<IconButton icon="printer-outline" name={t`Print`} tone="onBand" onPress={() => go.open('DeadlineList', { status: view })} />}
+      band={<Segments name={t`Show`} options={views()} value={view} onChange={setView} />}
       scroll={false}>
       <Listings key={view} view={view} {...kind} />
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
 import Screen from '../../components/layout/Screen';
@@ -8,7 +9,7 @@ import EditButton from '../../components/records/EditButton';
 import ItemFlags from '../../components/records/ItemFlags';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
-import { WARNINGS_IN_WORDS } from '../../rules/deadlines/critical';
+import { describeWarnings } from '../../rules/deadlines/critical';
 import { describeReminder } from '../../rules/words/spans';
 import { useFormats } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
@@ -23,7 +24,7 @@ import { AdvanceDateRow } from '../Ticklers/AdvanceDate';
 import DeadlineTie from './DeadlineTie';
 import { ClosedDayNotice } from './DueDateNotices';
 
-const STILL_CRITICAL = 'This deadline is critical, and is not done. Once it is deleted, nothing will warn you of it.';
+const stillCritical = () => t`This deadline is critical, and is not done. Once it is deleted, nothing will warn you of it.`;
 
 const Deadline = ({ deadline }) => {
   const formats = useFormats();
@@ -34,12 +35,12 @@ const Deadline = ({ deadline }) => {
   const legalCase = useRecord(deadline.caseId);
   const canChange = legalCase !== undefined && legalCase?.status !== 'archived';
   const footer = deadline.done ? (
-    <Button label="Reopen" onPress={() => tick(deadline, false)} />
+    <Button label={t`Reopen`} onPress={() => tick(deadline, false)} />
   ) : (
-    <Button kind="primary" icon="check" label="Mark done" onPress={() => tick(deadline, true)} />
+    <Button kind="primary" icon="check" label={t`Mark done`} onPress={() => tick(deadline, true)} />
   );
   return (
-    <Screen title="Deadline" actions={canChange && <EditButton form="DeadlineForm" record={deadline} />} footer={canChange && footer}>
+    <Screen title={t`Deadline`} actions={canChange && <EditButton form="DeadlineForm" record={deadline} />} footer={canChange && footer}>
       <Stack>
         <Text variant="heading" selectable>
           {deadline.description}
@@ -48,11 +49,11 @@ const Deadline = ({ deadline }) => {
       </Stack>
       <Facts
         facts={{
-          'Due date': formats.longDate(deadline.date),
-          Time: deadline.time && formats.time(deadline.time),
-          'Marked done': doneAt && formats.instant(doneAt),
-          Reminder: describeReminder(deadline.reminderOffsetMin),
-          Warnings: deadline.critical && WARNINGS_IN_WORDS,
+          [t`Due date`]: formats.longDate(deadline.date),
+          [t`Time`]: deadline.time && formats.time(deadline.time),
+          [t`Marked done`]: doneAt && formats.instant(doneAt),
+          [t`Reminder`]: describeReminder(deadline.reminderOffsetMin),
+          [t`Warnings`]: deadline.critical && describeWarnings(),
         }}
       />
       {canChange && !deadline.done && isOutOfStep === false && (
@@ -65,7 +66,7 @@ const Deadline = ({ deadline }) => {
       <AttachmentsSection parent={deadline} canAttach={canChange} />
       <HistorySection item={deadline} />
       {canChange && <Corrections record={deadline} />}
-      {canChange && <DeleteButton record={deadline} warning={deadline.critical && !deadline.done && STILL_CRITICAL} />}
+      {canChange && <DeleteButton record={deadline} warning={deadline.critical && !deadline.done && stillCritical()} />}
     </Screen>
   );
 };

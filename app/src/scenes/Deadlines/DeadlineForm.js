@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import Chip from '../../components/controls/Chip';
 import CaseTitle from '../../components/form/CaseTitle';
@@ -12,7 +13,7 @@ import Notice from '../../components/Notice';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
 import { MINUTES_A_DAY } from '../../rules/calendar/dates';
-import { WARNINGS_IN_WORDS } from '../../rules/deadlines/critical';
+import { explainWarnings } from '../../rules/deadlines/critical';
 import { carriedOver, countFrom, deadlineFormSchema, startingValues } from '../../rules/deadlines/form';
 import { date as dateRule } from '../../rules/entities/fields';
 import { useCourt } from '../../state/closedDays';
@@ -29,7 +30,12 @@ import { PeriodSuggestions } from '../Counting/PeriodChoice';
 import { AdvanceDateField } from '../Ticklers/AdvanceDate';
 import DueDateNotices from './DueDateNotices';
 
-const EXAMPLES = 'Appeal, Reply in 3 weeks, Fee by 14 May';
+const examples = () =>
+  t({
+    message: 'Appeal, Reply in 3 weeks, Fee by 14 May',
+    comment: 'Three descriptions. The planner reads a date after "bis", "au plus tard le", "entro il" or "hasta el"',
+  });
+
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);
 
 const DateNotices = ({ caseId }) => {
@@ -55,13 +61,13 @@ const Switch = ({ name, label }) => {
 const Switches = () => (
   <Stack>
     <Stack row>
-      <Switch name="isCounted" label="Count" />
-      <Switch name="critical" label="Critical" />
-      <Switch name="done" label="Done" />
+      <Switch name="isCounted" label={t({ message: 'Count', context: 'switch: calculate the due date' })} />
+      <Switch name="critical" label={t`Critical`} />
+      <Switch name="done" label={t`Done`} />
     </Stack>
     {useWatch({ name: 'critical' }) && (
       <Text variant="detail" tone="muted">
-        It also warns {WARNINGS_IN_WORDS}.
+        {explainWarnings()}
       </Text>
     )}
   </Stack>
@@ -79,7 +85,10 @@ const Form = ({ starts, court, caseId, date, carried, added, toReview }) => {
       const name = await nameRecord(await saveDeadline({ shown, caseId }, values));
       const more = values.count ? values.companions?.length : 0;
       const day = formats.moment(values);
-      return { count: values.count, message: more ? `Deadline added for ${day}, with ${more} more: ${name}` : `Deadline added for ${day}: ${name}` };
+      return {
+        count: values.count,
+        message: more ? t`Deadline added for ${day}, with ${more} more: ${name}` : t`Deadline added for ${day}: ${name}`,
+      };
     });
   const leave = ({ result, areMore }) => {
     // The screen that the form returns to may not show it.
@@ -94,21 +103,21 @@ const Form = ({ starts, court, caseId, date, carried, added, toReview }) => {
   };
   return (
     <FormScreen
-      title={shown ? 'Edit deadline' : 'New deadline'}
+      title={shown ? t`Edit deadline` : t`New deadline`}
       schema={deadlineFormSchema}
       shown={shown}
       initial={startingValues(starts, { date, carried, method: court.method, today })}
       onSave={save}
       onSaved={leave}
       leadsOn={({ areMore }) => areMore}
-      otherSave={!shown && { label: 'Save and add another', onSaved: addAnother }}>
+      otherSave={!shown && { label: t`Save and add another`, onSaved: addAnother }}>
       {added ? <Notice message={added} /> : <CaseTitle caseId={caseId} />}
-      <TextField name="description" label="Description" placeholder={EXAMPLES} autoFocus={Boolean(added)} />
+      <TextField name="description" label={t`Description`} placeholder={examples()} autoFocus={Boolean(added)} />
       <PeriodSuggestions method={court.method} hearings={starts.hearings} />
       <CountFields caseId={caseId} court={court} starts={{ ...starts, shown }} isCarried={Boolean(carried)} switches={<Switches />}>
         <SideBySide>
-          <MomentField name="date" label="Due date" caseId={caseId} exceptId={shown?.id} />
-          <MomentField name="time" label="Time" mode="time" optional />
+          <MomentField name="date" label={t`Due date`} caseId={caseId} exceptId={shown?.id} />
+          <MomentField name="time" label={t`Time`} mode="time" optional />
         </SideBySide>
       </CountFields>
       <DateNotices caseId={caseId} />

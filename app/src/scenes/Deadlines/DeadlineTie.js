@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Row from '../../components/layout/Row';
 import Notice from '../../components/Notice';
 import { KINDS } from '../../components/records/kinds';
@@ -14,11 +15,12 @@ const AnchorRow = ({ deadline, anchor }) => {
   const go = useGo();
   const formats = useFormats();
   const { from } = deadline.count;
+  const gone = from === 'hearing' ? t`A hearing that is gone` : t`A deadline that is gone`;
   const isThere = !['deleted', 'changed'].includes(whyNoDate(anchor));
   return (
     <Row
       icon={KINDS[from].icon}
-      title={isThere ? describeEntity(from).title(anchor) : `A ${from} that is gone`}
+      title={isThere ? describeEntity(from).title(anchor) : gone}
       detail={explainTie(deadline, anchor, formats)}
       onPress={isThere ? () => go.open(KINDS[from].screen, { id: anchor.id }) : undefined}
     />
@@ -33,23 +35,25 @@ const DeadlineTie = ({ deadline }) => {
   return (
     <>
       {fault && (
-        <Notice tone="warning" message={`This deadline is out of step with its count, and stays on ${formats.date(deadline.date)} until you decide.`}>
+        <Notice
+          tone="warning"
+          message={t`This deadline is out of step with its count, and stays on ${{ date: formats.date(deadline.date) }} until you decide.`}>
           <ProposalTags outOfStep={fault} />
           <OutOfStepChoices outOfStep={fault} />
         </Notice>
       )}
       {fault?.working && (
         <>
-          <Text variant="label">Counted now</Text>
-          <Working working={fault.working} label="New working" />
-          <Text variant="label">Counted before</Text>
+          <Text variant="label">{t`Counted now`}</Text>
+          <Working working={fault.working} label={t`New working`} />
+          <Text variant="label">{t`Counted before`}</Text>
         </>
       )}
       {working && anchor !== undefined && (
         <Working working={working}>
           {working.date !== deadline.date && (
             <Text variant="detail" tone="warning">
-              Overruled: it is due on {formats.shortDate(deadline.date)} instead.
+              {t`Overruled: it is due on ${{ date: formats.shortDate(deadline.date) }} instead.`}
             </Text>
           )}
         </Working>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChildSection from '../../components/records/ChildSection';
 import ItemRow from '../../components/records/ItemRow';
 import { useGo } from '../../state/core/navigation';
@@ -7,11 +8,11 @@ const DeadlinesSection = ({ legalCase }) => {
   const go = useGo();
   return (
     <ChildSection
-      label="Deadlines"
+      label={t`Deadlines`}
       parentId={legalCase.id}
       entity="deadline"
       usePage={useCaseDeadlines}
-      add={legalCase.status === 'active' && { name: 'Add deadline', onPress: () => go.open('DeadlineForm', { caseId: legalCase.id }) }}
+      add={legalCase.status === 'active' && { name: t`Add deadline`, onPress: () => go.open('DeadlineForm', { caseId: legalCase.id }) }}
       renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}
     />
   );

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { useAbsenceOn } from '../../components/records/deadlineTags';
-import { closedOn, describeClosed, describeHolidayGap, openDaysAround } from '../../rules/deadlines/courts';
+import { closedOn, openDaysAround, unknownYearOf } from '../../rules/deadlines/courts';
 import { dateIn } from '../../rules/deadlines/dueInWords';
+import { sayDateFallsOn } from '../../rules/deadlines/words/closedDays';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
@@ -15,9 +17,9 @@ export const ClosedDayNotice = ({ date, caseId, count, onChoose }) => {
   if (!closed) return null;
   const mayBeLater = !closed.perhaps && !closed.recess && (!count || (count.direction === 'forward' && court.method.id === 'plain'));
   const days = openDaysAround(date, court).slice(0, mayBeLater ? 2 : 1);
-  const offer = mayBeLater ? 'The nearest open days are:' : 'The last open day before it is:';
+  const offer = mayBeLater ? t`The nearest open days are:` : t`The last open day before it is:`;
   return (
-    <Notice tone="warning" message={`This date falls on ${describeClosed(date, closed)}. ${offer}`}>
+    <Notice tone="warning" message={`${sayDateFallsOn(date, closed)} ${offer}`}>
       {days.map((day) => (
         <Button key={day} compact label={formats.weekdayAndDate(day)} onPress={() => onChoose(day)} />
       ))}
@@ -30,8 +32,8 @@ const EarlierInWords = ({ date, description = '', onChoose }) => {
   const said = dateIn(description, useToday());
   if (!said || said >= date) return null;
   return (
-    <Notice tone="warning" message="The description names an earlier date.">
-      <Button compact label={`Use ${formats.shortDate(said)}`} onPress={() => onChoose(said)} />
+    <Notice tone="warning" message={t`The description names an earlier date.`}>
+      <Button compact label={t`Use ${{ date: formats.shortDate(said) }}`} onPress={() => onChoose(said)} />
     </Notice>
   );
 };
@@ -41,14 +43,14 @@ const DueDateNotices = ({ date, description, caseId, count, onChoose }) => {
   const today = useToday();
   const court = useCourt(caseId);
   const absence = useAbsenceOn(date);
-  const gap = court && describeHolidayGap([date], court);
+  const year = court && unknownYearOf([date], court);
   return (
     <>
-      {date < today && <Notice tone="warning" message="This date has passed." />}
+      {date < today && <Notice tone="warning" message={t`This date has passed.`} />}
       <EarlierInWords date={date} description={description} onChoose={onChoose} />
       <ClosedDayNotice date={date} caseId={caseId} count={count} onChoose={onChoose} />
-      {absence && <Notice tone="warning" message={`You are away that day: ${absence.title}.`} />}
-      {gap && <Notice tone="warning" message={`${gap}, so this may be one.`} />}
+      {absence && <Notice tone="warning" message={t`You are away that day: ${{ title: absence.title }}.`} />}
+      {year && <Notice tone="warning" message={t`Holidays for ${year} are not known, so this may be one.`} />}
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
@@ -8,7 +9,8 @@ import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeDaysLeft } from '../../rules/deadlines';
 import { dueDateOf } from '../../rules/entities/deadline';
-import { joinParts, plural } from '../../rules/words/text';
+import { numeral } from '../../rules/words/phrases';
+import { joinParts } from '../../rules/words/text';
 import { useIsIncomplete } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -26,15 +28,16 @@ const CriticalWarning = () => {
   const [first, ...others] = useWarnings(today) ?? [];
   if (!first) return null;
   const { item, legalCase } = first;
+  const more = others.length;
   return (
     <Lines tone="warning" role="status">
       <Line
         tone="warning"
-        word="Critical"
+        word={t`Critical`}
         when={formats.dayAndMonth(dueDateOf(item))}
         title={`${describeDaysLeft(item, today)}: ${item.description}`}
-        detail={joinParts(legalCase?.title, others.length > 0 && `${plural(others.length, 'more warning')} to see`)}
-        trailing={<Button compact kind="plain" label="Seen" name={`Seen: ${item.description}`} onPress={() => seeWarning(first)} />}
+        detail={joinParts(legalCase?.title, more > 0 && plural(more, { one: '# more warning to see', other: '# more warnings to see' }))}
+        trailing={<Button compact kind="plain" label={t`Seen`} name={t`Seen: ${{ title: item.description }}`} onPress={() => seeWarning(first)} />}
         onPress={() => go.open('DeadlineDetail', { id: item.id })}
       />
     </Lines>
@@ -50,7 +53,7 @@ const SoonLine = ({ item, legalCase }) => {
       ink={item.critical ? 'danger' : 'deadline'}
       when={formats.weekdayAndDate(dueDateOf(item))}
       title={item.description}
-      detail={joinParts(item.critical && 'Critical', item.conflicts?.dueDate && 'Date conflict', legalCase?.title)}
+      detail={joinParts(item.critical && t`Critical`, item.conflicts?.dueDate && t`Date conflict`, legalCase?.title)}
       opens={item.id}
       onPress={() => go.open('DeadlineDetail', { id: item.id })}
     />
@@ -69,20 +72,21 @@ const DueSoon = ({ room }) => {
   if (!listings) return null;
 
   const shown = listings.slice(0, limit);
+  const hidden = count - shown.length;
   const hiddenCritical = criticalCount - shown.filter(({ item }) => item.critical).length;
-  const critical = hiddenCritical > 0 && `${hiddenCritical} critical`;
-  const all = <Button compact kind="plain" label="All deadlines" onPress={() => go.open('AllDeadlines')} />;
+  const critical = hiddenCritical > 0 && plural(hiddenCritical, { one: '# critical', other: '# critical' });
+  const all = <Button compact kind="plain" label={t`All deadlines`} onPress={() => go.open('AllDeadlines')} />;
   return (
     <>
       <CriticalWarning />
-      <Lines role="group" aria-label="Due soon">
+      <Lines role="group" aria-label={t`Due soon`}>
         <Bar>
           {count > 0 ? (
             <Fold aria-expanded={limit > 0} onPress={() => setAsked(limit ? 0 : STEP)}>
               <Icon name={limit ? 'chevron-down' : 'chevron-right'} tone="muted" />
               <Stack fill gap={0}>
                 <Text variant="label">
-                  Due soon ({count.toLocaleString('en')})
+                  {t`Due soon (${{ count: numeral(count) }})`}
                   {!limit && critical && (
                     <Text variant="label" tone="danger">
                       {` · ${critical}`}
@@ -98,7 +102,7 @@ const DueSoon = ({ room }) => {
             </Fold>
           ) : (
             <None variant="detail" tone="muted">
-              {isIncomplete ? 'Not all deadlines are here yet' : 'Nothing due soon'}
+              {isIncomplete ? t`Not all deadlines are here yet` : t`Nothing due soon`}
             </None>
           )}
           {!count && all}
@@ -106,7 +110,7 @@ const DueSoon = ({ room }) => {
             <Button
               compact
               kind="plain"
-              label={`To-dos (${todoCount.toLocaleString('en')})`}
+              label={t`To-dos (${{ count: numeral(todoCount) }})`}
               onPress={() => go.open('AllDeadlines', { view: 'todo' })}
             />
           )}
@@ -116,11 +120,11 @@ const DueSoon = ({ room }) => {
         ))}
         {shown.length > 0 && (
           <Bar>
-            {count > shown.length && (
+            {hidden > 0 && (
               <Button
                 compact
                 kind="plain"
-                label={joinParts(`${(count - shown.length).toLocaleString('en')} more due soon`, critical)}
+                label={joinParts(plural(hidden, { one: '# more due soon', other: '# more due soon' }), critical)}
                 onPress={() => setAsked(limit + STEP)}
               />
             )}

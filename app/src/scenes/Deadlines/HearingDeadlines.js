@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
 import ItemRow from '../../components/records/ItemRow';
@@ -16,11 +17,11 @@ const HearingDeadlines = ({ hearing, legalCase }) => {
   if (!canAdd && !tied?.length) return null;
   const add = () => go.open('DeadlineForm', { caseId: hearing.caseId, hearingId: hearing.id });
   return (
-    <Section label="Tied deadlines" count={tied?.length} add={canAdd && { name: 'Add deadline', onPress: add }}>
+    <Section label={t`Tied deadlines`} count={tied?.length} add={canAdd && { name: t`Add deadline`, onPress: add }}>
       {tied?.slice(0, limit).map(({ deadline }) => (
         <ItemRow key={deadline.id} item={deadline} legalCase={legalCase} inCase />
       ))}
-      {tied?.length > limit && <Button kind="plain" label="Show more deadlines" onPress={showMore} />}
+      {tied?.length > limit && <Button kind="plain" label={t`Show more deadlines`} onPress={showMore} />}
       {canAdd && <SetsButton caseId={hearing.caseId} hearingId={hearing.id} />}
     </Section>
   );

@@ -1,11 +1,13 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { METHODS } from '../../rules/counting/methods/index.js';
-import { closedOn, describeClosed, questionsOf } from '../../rules/deadlines/courts';
-import { wordQuestion } from '../../rules/deadlines/period';
+import { closedOn, questionsOf } from '../../rules/deadlines/courts';
+import { sayProposalFallsOn } from '../../rules/deadlines/words/closedDays';
+import { wordQuestion } from '../../rules/deadlines/words/methods';
 import { hasCautions } from '../../rules/deadlines/working';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
@@ -18,11 +20,11 @@ export const ProposalTags = ({ outOfStep: { deadline, reason, proposedDate, work
   const court = useCourt(deadline.caseId);
   const closed = proposedDate && court && closedOn(proposedDate, court);
   return [
-    reason === 'uncountable' && 'It can no longer be counted',
-    reason === 'circle' && 'These deadlines count from each other in a circle',
-    proposedDate < today && 'Proposed date has passed',
-    closed && `Proposed date falls on ${describeClosed(proposedDate, closed)}`,
-    working && hasCautions(working) && 'Read the new working',
+    reason === 'uncountable' && t`It can no longer be counted`,
+    reason === 'circle' && t`These deadlines count from each other in a circle`,
+    proposedDate < today && t`Proposed date has passed`,
+    closed && sayProposalFallsOn(proposedDate, closed),
+    working && hasCautions(working) && t`Read the new working`,
   ]
     .filter(Boolean)
     .map((label) => <Tag key={label} tone="warning" icon="alert" label={label} />);
@@ -41,9 +43,7 @@ const OpenQuestion = ({ outOfStep: { deadline, working } }) => {
           <Button key={value} compact label={label} onPress={() => answer(deadline, { [about]: value })} />
         ))}
       </Stack>
-      <Text variant="detail" tone="muted">
-        Or, without answering:
-      </Text>
+      <Text variant="detail" tone="muted">{t`Or, without answering:`}</Text>
     </WholeLine>
   );
 };
@@ -56,8 +56,8 @@ const OutOfStepChoices = ({ outOfStep }) => {
   return (
     <>
       <OpenQuestion outOfStep={outOfStep} />
-      {proposedDate && <Button compact kind="primary" label={`Move to ${formats.date(proposedDate)}`} onPress={() => move([outOfStep])} />}
-      <Button compact label={working ? 'Keep date' : 'Keep date and untie'} onPress={() => keep(outOfStep)} />
+      {proposedDate && <Button compact kind="primary" label={t`Move to ${{ date: formats.date(proposedDate) }}`} onPress={() => move([outOfStep])} />}
+      <Button compact label={working ? t`Keep date` : t`Keep date and untie`} onPress={() => keep(outOfStep)} />
     </>
   );
 };

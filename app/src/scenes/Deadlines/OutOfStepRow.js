@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Facts from '../../components/Facts';
 import Row from '../../components/layout/Row';
@@ -18,7 +19,7 @@ const OutOfStepRow = ({ outOfStep, action, trailing, children }) => {
   const footer = (
     <>
       <OutOfStepChoices outOfStep={outOfStep} />
-      {!proposedDate && <Button compact icon="check" label="Mark done" onPress={() => tick(deadline, true)} />}
+      {!proposedDate && <Button compact icon="check" label={t`Mark done`} onPress={() => tick(deadline, true)} />}
       {action}
     </>
   );
@@ -31,7 +32,12 @@ const OutOfStepRow = ({ outOfStep, action, trailing, children }) => {
       trailing={trailing}
       footer={!trailing && footer}
       onPress={() => go.open('DeadlineDetail', { id: deadline.id })}>
-      <Facts facts={{ 'Due now': formats.date(deadline.date), Proposed: proposedDate && formats.date(proposedDate) }} />
+      <Facts
+        facts={{
+          [t({ message: 'Due now', comment: 'Labels the present due date, beside the proposed one' })]: formats.date(deadline.date),
+          [t`Proposed`]: proposedDate && formats.date(proposedDate),
+        }}
+      />
       <ProposalTags outOfStep={outOfStep} />
       <ItemFlags item={deadline} legalCase={legalCase} />
       {children}

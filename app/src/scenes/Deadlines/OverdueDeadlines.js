@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
@@ -22,7 +23,7 @@ const OverdueDeadlines = ({ except, room = FOLDED }) => {
   const hidden = count - listings.length;
   if (!shown.length && !hidden) return null;
   return (
-    <Lines tone="danger" role="group" aria-label="Overdue deadlines">
+    <Lines tone="danger" role="group" aria-label={t`Overdue deadlines`}>
       {shown.map((listing) => (
         <OverdueLine key={listing.item.id} {...listing} />
       ))}
@@ -31,11 +32,11 @@ const OverdueDeadlines = ({ except, room = FOLDED }) => {
           compact
           kind="danger"
           icon="chevron-down"
-          label={`${hidden.toLocaleString('en')} more overdue`}
+          label={plural(hidden, { one: '# more overdue', other: '# more overdue' })}
           onPress={() => setMore(more + STEP)}
         />
       )}
-      {more > 0 && listings.length > room && <Button compact kind="danger" icon="chevron-up" label="Show fewer" onPress={() => setMore(0)} />}
+      {more > 0 && listings.length > room && <Button compact kind="danger" icon="chevron-up" label={t`Show fewer`} onPress={() => setMore(0)} />}
     </Lines>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import { useGo } from '../../state/core/navigation';
@@ -7,7 +8,7 @@ const SetsButton = ({ caseId, hearingId }) => {
   const go = useGo();
   return (
     <Stack row>
-      <Button compact kind="plain" icon="format-list-checks" label="Apply set" onPress={() => go.open('DeadlineSets', { caseId, hearingId })} />
+      <Button compact kind="plain" icon="format-list-checks" label={t`Apply set`} onPress={() => go.open('DeadlineSets', { caseId, hearingId })} />
     </Stack>
   );
 };

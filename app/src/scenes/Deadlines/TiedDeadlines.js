@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
@@ -18,27 +19,38 @@ const TiedDeadlines = ({ route }) => {
   const [limit, showMore] = useLimit(PAGE);
   const outOfSteps = useOutOfStep({ hearingId, limit });
   const movable = outOfSteps?.filter(({ proposedDate }) => proposedDate) ?? [];
+  const count = movable.length;
   const isSettled = outOfSteps?.length === 0;
   const mayBeMore = outOfSteps?.length === limit;
 
   const header = (
     <>
-      <Text variant="detail" tone="muted">
-        Nothing moves unless you say so. Open a deadline to see how its new date was counted.
-      </Text>
-      {movable.length > 1 && <Button label={`Move ${mayBeMore ? 'the first' : 'all'} ${movable.length}`} onPress={() => move(movable)} />}
+      <Text variant="detail" tone="muted">{t`Nothing moves unless you say so. Open a deadline to see how its new date was counted.`}</Text>
+      {count > 1 && <Button label={mayBeMore ? t`Move the first ${count}` : t`Move all ${count}`} onPress={() => move(movable)} />}
     </>
   );
-  const footer = <Button kind={isSettled ? 'primary' : 'plain'} label={isSettled ? 'Done' : 'Decide later'} onPress={go.back} />;
+  const footer = (
+    <Button
+      kind={isSettled ? 'primary' : 'plain'}
+      label={isSettled ? t({ message: 'Done', context: 'closes the screen' }) : t`Decide later`}
+      onPress={go.back}
+    />
+  );
   return (
-    <Screen title={hearingId ? 'Tied deadlines' : 'Out of step'} footer={footer} scroll={false}>
+    <Screen title={hearingId ? t`Tied deadlines` : t`Out of step`} footer={footer} scroll={false}>
       <List
         data={outOfSteps}
         header={isSettled ? null : header}
         keyOf={({ deadline }) => deadline.id}
         renderRow={(outOfStep) => <OutOfStepRow outOfStep={outOfStep} />}
         onMore={mayBeMore ? showMore : undefined}
-        empty={<Empty icon="check" title="All settled" message={`No deadline is out of step${hearingId ? ' with this hearing' : ''}.`} />}
+        empty={
+          <Empty
+            icon="check"
+            title={t`All settled`}
+            message={hearingId ? t`No deadline is out of step with this hearing.` : t`No deadline is out of step.`}
+          />
+        }
       />
     </Screen>
   );

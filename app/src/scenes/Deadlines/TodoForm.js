@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CaseTitle from '../../components/form/CaseTitle';
 import MomentField from '../../components/form/MomentField';
 import RecordForm from '../../components/form/RecordForm';
@@ -27,7 +28,8 @@ const TodoForm = ({ route }) => {
     const { id: savedId, steps } = await saveTodo({ shown, caseId }, values);
     if (shown && !steps) return;
     // The screen that the form returns to may not show it.
-    const message = `${values.date ? `Due ${formats.date(values.date)}` : 'To-do added'}: ${await nameRecord(savedId)}`;
+    const name = await nameRecord(savedId);
+    const message = values.date ? t`Due ${{ date: formats.date(values.date) }}: ${name}` : t`To-do added: ${name}`;
     if (steps) offerUndo(message, steps);
     else toast(message);
   };
@@ -37,10 +39,10 @@ const TodoForm = ({ route }) => {
       {(shown) => (
         <>
           <CaseTitle caseId={shown?.caseId ?? caseId} />
-          <TextField name="description" label="Description" />
-          <MomentField name="date" label="Due date" hint="A to-do needs none. With a date, it becomes a deadline." optional />
-          <MomentField name="reviewOn" label="Review on" hint="It comes back on the Agenda that day, and is never overdue." optional />
-          {shown && <ToggleField name="done" label="Done" />}
+          <TextField name="description" label={t`Description`} />
+          <MomentField name="date" label={t`Due date`} hint={t`A to-do needs none. With a date, it becomes a deadline.`} optional />
+          <MomentField name="reviewOn" label={t`Review on`} hint={t`It comes back on the Agenda that day, and is never overdue.`} optional />
+          {shown && <ToggleField name="done" label={t`Done`} />}
           {shown && <HistorySection item={shown} />}
           {shown && <Corrections record={shown} />}
           {shown && <DeleteButton record={shown} />}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Row from '../../components/layout/Row';
 import DoneBox from '../../components/records/DoneBox';
 import ItemFlags from '../../components/records/ItemFlags';
@@ -12,7 +13,7 @@ const TodoRow = ({ item, legalCase, inCase }) => {
     <Row
       title={item.description}
       subtitle={!inCase && legalCase?.title}
-      detail={item.done ? 'Done' : item.reviewOn && `Review on ${formats.date(item.reviewOn)}`}
+      detail={item.done ? t`Done` : item.reviewOn && t`Review on ${{ date: formats.date(item.reviewOn) }}`}
       tone={item.done ? 'muted' : undefined}
       trailing={canChange && <DoneBox item={item} />}
       opens={item.id}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChildSection from '../../components/records/ChildSection';
 import { useGo } from '../../state/core/navigation';
 import { useCaseTodos } from '../../state/todos';
@@ -7,11 +8,11 @@ const TodosSection = ({ legalCase }) => {
   const go = useGo();
   return (
     <ChildSection
-      label="To-dos"
+      label={t`To-dos`}
       parentId={legalCase.id}
       entity="todo"
       usePage={useCaseTodos}
-      add={legalCase.status === 'active' && { name: 'Add to-do', onPress: () => go.open('TodoForm', { caseId: legalCase.id }) }}
+      add={legalCase.status === 'active' && { name: t`Add to-do`, onPress: () => go.open('TodoForm', { caseId: legalCase.id }) }}
       renderRow={(item) => <TodoRow item={item} legalCase={legalCase} inCase />}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
@@ -10,9 +11,9 @@ const SampleNotice = () => {
   return (
     <Line row>
       <Label>
-        <Tag tone="warning" icon="flask-outline" label="Made-up practice" />
+        <Tag tone="warning" icon="flask-outline" label={t`Made-up practice`} />
       </Label>
-      <Button compact kind="plain" label="Remove sample" onPress={removeSample} />
+      <Button compact kind="plain" label={t`Remove sample`} onPress={removeSample} />
     </Line>
   );
 };

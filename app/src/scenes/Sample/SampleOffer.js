@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import { useAccount } from '../../state/cloudAccount';
 import { useToday } from '../../state/core/today';
@@ -9,7 +10,7 @@ const SampleOffer = () => {
   const currency = useDefaultCurrency();
   const account = useAccount();
   if (!useIsPlannerEmpty() || account !== null || !currency) return null;
-  return <Button kind="plain" label="Try a sample practice" onPress={() => addSample(today, currency)} />;
+  return <Button kind="plain" label={t`Try a sample practice`} onPress={() => addSample(today, currency)} />;
 };
 
 export default SampleOffer;

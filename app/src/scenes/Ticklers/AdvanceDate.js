@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 import Chip from '../../components/controls/Chip';
 import Toggle from '../../components/controls/Toggle';
@@ -15,7 +16,7 @@ const NAME = 'advanceDays';
 export const AdvanceBox = ({ deadline }) => {
   const tick = useTickAdvance();
   const done = isAdvanceDone(deadline);
-  return <Toggle role="checkbox" name={`Advance date: ${deadline.description}`} value={done} onChange={() => tick(deadline, !done)} />;
+  return <Toggle role="checkbox" name={t`Advance date: ${{ title: deadline.description }}`} value={done} onChange={() => tick(deadline, !done)} />;
 };
 
 /** For the screen of a deadline that has one. */
@@ -25,7 +26,7 @@ export const AdvanceDateRow = ({ deadline, canChange }) => {
   return (
     <Row
       icon="calendar-range"
-      title="Advance date"
+      title={t`Advance date`}
       detail={court ? formats.longDate(advanceDateOf(deadline, court)) : ' '}
       trailing={canChange && !deadline.done && <AdvanceBox deadline={deadline} />}
     />
@@ -42,13 +43,13 @@ export const AdvanceDateField = ({ caseId }) => {
   const isOn = (field.value ?? null) !== null;
   const [advanceDays, date] = [leadRule.safeParse(field.value).data, dateRule.safeParse(typedDate).data];
   const hint =
-    court && advanceDays && date ? formats.longDate(advanceDateOf({ date, advanceDays }, court)) : 'It needs a number of days, and a due date.';
+    court && advanceDays && date ? formats.longDate(advanceDateOf({ date, advanceDays }, court)) : t`It needs a number of days, and a due date.`;
   return (
     <Stack>
       <Stack row>
-        <Chip role="switch" label="Advance date" checked={isOn} onPress={() => field.onChange(isOn ? null : usual)} />
+        <Chip role="switch" label={t`Advance date`} checked={isOn} onPress={() => field.onChange(isOn ? null : usual)} />
       </Stack>
-      {isOn && <TextField name={NAME} label="Days in advance" inputMode="numeric" hint={hint} selectTextOnFocus />}
+      {isOn && <TextField name={NAME} label={t`Days in advance`} inputMode="numeric" hint={hint} selectTextOnFocus />}
     </Stack>
   );
 };

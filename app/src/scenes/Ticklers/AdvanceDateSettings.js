@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import { USUAL_ADVANCE_DAYS } from '../../rules/deadlines/ticklers';
@@ -13,15 +14,15 @@ const AdvanceDateSettings = () => {
   if (shown === undefined) return null;
   return (
     <FormScreen
-      title="Advance date"
+      title={t`Advance date`}
       schema={schema}
       initial={{ advanceDays: shown?.advanceDays ?? USUAL_ADVANCE_DAYS }}
       onSave={(values) => saveCourtPreferences(shown, values)}>
       <TextField
         name="advanceDays"
-        label="Days in advance"
+        label={t`Days in advance`}
         inputMode="numeric"
-        hint="A deadline takes this lead when you switch its advance date on. Those that have one keep their own."
+        hint={t`A deadline takes this lead when you switch its advance date on. Those that have one keep their own.`}
         selectTextOnFocus
       />
     </FormScreen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import WeeksLater from '../../components/form/WeeksLater';
@@ -18,13 +19,13 @@ const ReviewOn = ({ route }) => {
     <Loaded record={useShownRecord(route.params.id)}>
       {(legalCase) => (
         <FormScreen
-          title="Review on"
+          title={t`Review on`}
           schema={schema}
           initial={{ reviewOn: legalCase.reviewOn ?? '' }}
           askOnLeave={false}
           onSave={(values) => (values.reviewOn || legalCase.reviewOn) && reviewOn(legalCase, values.reviewOn)}>
           <Text variant="strong">{legalCase.title}</Text>
-          <MomentField name="reviewOn" label="Review on" hint="The case is on the Agenda from that day until you have reviewed it." optional />
+          <MomentField name="reviewOn" label={t`Review on`} hint={t`The case is on the Agenda from that day until you have reviewed it.`} optional />
           <WeeksLater name="reviewOn" from={today} />
         </FormScreen>
       )}

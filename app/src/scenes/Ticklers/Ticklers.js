@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Line, { Lines } from '../../components/layout/Line';
@@ -23,14 +24,14 @@ const TicklerRow = ({ tickler, date }) => {
     <Line
       word={kind.replace(' ', '\n')}
       title={title}
-      detail={joinParts(due || (tickler.date < date && `Since ${formats.date(tickler.date)}`), caseTitle)}
+      detail={joinParts(due || (tickler.date < date && t`Since ${{ date: formats.date(tickler.date) }}`), caseTitle)}
       ink="accent"
       tone={tickler.done ? 'muted' : undefined}
       trailing={
         due ? (
           <AdvanceBox deadline={item} />
         ) : (
-          <Button compact kind="plain" label="Reviewed" name={`Reviewed: ${title}`} onPress={() => reviewOn(item)} />
+          <Button compact kind="plain" label={t`Reviewed`} name={t`Reviewed: ${title}`} onPress={() => reviewOn(item)} />
         )
       }
       opens={item.id}
@@ -44,17 +45,18 @@ const Ticklers = ({ date }) => {
   const [limit, setLimit] = useState(FOLDED);
   const { ticklers, date: answered } = useTicklers({ date, today: useToday() }) ?? {};
   if (answered !== date || !ticklers.length) return null;
+  const hidden = ticklers.length - limit;
   return (
-    <Lines role="group" aria-label="Advance dates and reviews">
+    <Lines role="group" aria-label={t`Advance dates and reviews`}>
       {ticklers.slice(0, limit).map((tickler) => (
         <TicklerRow key={tickler.item.id} tickler={tickler} date={date} />
       ))}
-      {ticklers.length > limit && (
+      {hidden > 0 && (
         <Button
           compact
           kind="plain"
           icon="chevron-down"
-          label={`${(ticklers.length - limit).toLocaleString('en')} more to look at`}
+          label={plural(hidden, { one: '# more to look at', other: '# more to look at' })}
           onPress={() => setLimit(limit + STEP)}
         />
       )}

@@ -6,8 +6,8 @@ import { PREFERENCES_ID } from '../../rules/entities/preferences';
 export const COURT_SETTINGS = ['closedDay', 'preferences'];
 export const CASE_COURT = ['case', ...COURT_SETTINGS];
 
-/** The holidays of every region, which a launch does not wait for. */
-export const loadHolidays = () => import('../../rules/counting/holidays.js');
+/** The holidays and names of every region, which a launch does not wait for. */
+export const loadHolidays = () => import('../../rules/deadlines/words/regions');
 
 export const readSettings = async (db, caseId = null) => {
   const records = await db.records(
@@ -18,7 +18,7 @@ export const readSettings = async (db, caseId = null) => {
   return { preferences: of('preferences')[0], legalCase: of('case')[0], closedDays: of('closedDay') };
 };
 
-export const courtOfSetup = async (setup) => courtFrom(setup, setup.region && (await loadHolidays()).holidaysOf);
+export const courtOfSetup = async (setup) => courtFrom(setup, setup.region ? await loadHolidays() : undefined);
 
 /** The court of a case, or with no `caseId` the usual one. */
 export const readCourt = async (db, caseId) => {

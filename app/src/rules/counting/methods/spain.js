@@ -4,10 +4,13 @@ import { ANY_CLOSED, DAYS_OFF } from './kinds.js';
 
 const CHRISTMAS_SINCE = '2022-12-24';
 
+/** Workings store these names. */
+export const RECESSES = { august: 'the August recess', christmas: 'the Christmas recess' };
+
 const recess = (date) => {
   const day = date.slice(5);
-  if (day.startsWith('08')) return 'the August recess';
-  return date >= CHRISTMAS_SINCE && (day >= '12-24' || day <= '01-06') ? 'the Christmas recess' : undefined;
+  if (day.startsWith('08')) return RECESSES.august;
+  return date >= CHRISTMAS_SINCE && (day >= '12-24' || day <= '01-06') ? RECESSES.christmas : undefined;
 };
 
 const everyDayCounts = { units: ['days', 'months', 'years'] };

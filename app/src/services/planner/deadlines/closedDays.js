@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import { datesFrom } from '../../../rules/calendar/dates';
 import { requireRange } from '../../../rules/calendar/periods';
 import { suitsMethod } from '../../../rules/counting/court.js';
 import { METHODS } from '../../../rules/counting/methods/index.js';
 import * as courts from '../../../rules/deadlines/courts';
-import { wordsOf } from '../../../rules/words/text';
+import { fold, wordsOf } from '../../../rules/words/text';
 import { courtOfSetup, loadHolidays, readCourt, readSettings } from '../../counts/courts';
 import { saveRecord } from '../records';
 
@@ -16,7 +17,7 @@ export const findRegions = async (_, { method, search }) => {
   const wanted = wordsOf(search);
   const isFound = ({ code, name }) => wanted.every((word) => wordsOf(`${name} ${code}`).some((each) => each.startsWith(word)));
   const regions = REGION_CODES.filter((code) => suitsMethod(code, METHODS[method] ?? {})).map((code) => ({ code, name: nameOfRegion(code) }));
-  return sortBy(regions.filter(isFound), [({ code }) => code.split('-').length, 'name']);
+  return sortBy(regions.filter(isFound), [({ code }) => code.split('-').length, ({ name }) => fold(name)]);
 };
 
 /** { [date]: { name, weekend } } for the days from `from` to `to` on which the court is closed. */
@@ -59,6 +60,6 @@ export const listCasesWithOwnRules = async (db) => {
 };
 
 export const saveClosedDay = (draft, shown, values) => {
-  requireRange(values, LONGEST_CLOSING, `A range can be up to ${LONGEST_CLOSING} days long.`);
+  requireRange(values, LONGEST_CLOSING, t`A range can be up to ${{ most: LONGEST_CLOSING }} days long.`);
   return saveRecord(draft, { entity: 'closedDay', shown }, { ...values, lastDate: values.lastDate > values.date ? values.lastDate : null });
 };

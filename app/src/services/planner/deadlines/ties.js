@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro';
+import { CountError } from '../../../rules/counting/checkCount.js';
 import { questionsOf, tryCount, workOut } from '../../../rules/deadlines/courts';
 import { isCountOf, START_FIELDS } from '../../../rules/deadlines/form';
-import { CIRCLE } from '../../../rules/deadlines/sets';
+import { describeCircle } from '../../../rules/deadlines/sets';
 import { asSeenWith, faultOf, startOf } from '../../../rules/deadlines/ties';
+import { describeFault } from '../../../rules/deadlines/words/faults';
 import { isTied } from '../../../rules/entities/deadline';
 import { Refusal } from '../../../rules/refusal';
 import { anchorIdOf, findOutOfStep, fromFirstOfChain, getAnchor, withAnchors } from '../../counts/anchors';
@@ -43,7 +46,7 @@ const outOfStepInChain = async (db, hearingId) => {
 // With no day given, nothing counts as snoozed.
 const AFTER_EVERY_DATE = '9';
 
-const isSnoozed = (snoozed) => `snoozedUntil ${snoozed ? '>' : '<='} ?`;
+const whereSnoozed = (snoozed) => `WHERE snoozedUntil ${snoozed ? '>' : '<='} ?`;
 
 /**
  * What `findOutOfStep` gives, soonest first, for the whole planner or the chain of `hearingId`. Given `today`, the whole planner's
@@ -51,12 +54,12 @@ const isSnoozed = (snoozed) => `snoozedUntil ${snoozed ? '>' : '<='} ?`;
  */
 export const listOutOfStep = async (db, { hearingId, today = AFTER_EVERY_DATE, snoozed = false, limit = 100 } = {}) => {
   if (hearingId) return (await outOfStepInChain(db, hearingId)).slice(0, limit);
-  const clause = `WHERE item.key IN (SELECT key FROM outOfStep WHERE ${isSnoozed(snoozed)} ORDER BY sortKey, key LIMIT ?) ORDER BY item.sortKey, item.key`;
+  const clause = `WHERE item.key IN (SELECT key FROM outOfStep ${whereSnoozed(snoozed)} ORDER BY sortKey, key LIMIT ?) ORDER BY item.sortKey, item.key`;
   return findOutOfStep(db, await listWithCases(db, clause, [today, limit]));
 };
 
 export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, snoozed = false } = {}) =>
-  (await db.get(`SELECT count(*) AS count FROM outOfStep WHERE ${isSnoozed(snoozed)}`, [today])).count;
+  (await db.get(`SELECT count(*) AS count FROM outOfStep ${whereSnoozed(snoozed)}`, [today])).count;
 
 export const isOutOfStep = async (db, id) => Boolean(await db.get('SELECT 1 FROM records JOIN outOfStep USING (key) WHERE id = ?', [id]));
 
@@ -88,14 +91,18 @@ export const listStarts = async (db, { caseId, anchorId, exceptId = null, today 
 /** The date that a count starts on, or a Refusal beside the field of its start. */
 export const requireStart = async (db, count) => {
   const start = startOf(count, await getAnchor(db, count.fromId));
-  if (!start) throw new Refusal(`That ${count.from} has no date to count from. Choose another start.`, START_FIELDS[count.from]);
-  return start;
+  if (start) return start;
+  const message =
+    count.from === 'hearing'
+      ? t`That hearing has no date to count from. Choose another start.`
+      : t`That deadline has no date to count from. Choose another start.`;
+  throw new Refusal(message, START_FIELDS[count.from]);
 };
 
 /** Refuses a working that hangs on an open question, beside the field that asks it. */
 export const requireAnswer = (working, fieldOf = (about) => about) => {
   const [about] = questionsOf(working);
-  if (about) throw new Refusal('The date depends on this. Choose an answer.', fieldOf(about));
+  if (about) throw new Refusal(t`The date depends on this. Choose an answer.`, fieldOf(about));
 };
 
 /** What `work` gives, with a count that cannot be made refused beside its field. */
@@ -103,14 +110,14 @@ export const refusingFaults = (work) => {
   try {
     return work();
   } catch (error) {
-    throw error.field ? new Refusal(error.message, error.field) : error;
+    throw error instanceof CountError ? new Refusal(describeFault(error), error.field) : error;
   }
 };
 
 const refuseCircle = async (db, id, first) => {
   const met = new Set();
   for (let count = first; count?.from === 'deadline' && !met.has(count.fromId); count = (await getRecord(db, count.fromId))?.count) {
-    if (count.fromId === id) throw new Refusal(CIRCLE, START_FIELDS.deadline);
+    if (count.fromId === id) throw new Refusal(describeCircle(), START_FIELDS.deadline);
     met.add(count.fromId);
   }
 };
