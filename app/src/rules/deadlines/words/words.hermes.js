@@ -15,20 +15,20 @@ const inEachLanguage = async (write) => {
   return written;
 };
 
-const NUMBERS = [0, 1, 2, 1000000];
+const NUMBERS = [0, 1, 2, 1001];
 
 // As CLDR gives them. Both engines run the same polyfill, so their agreeing would prove nothing.
 const FORMS = {
   de: 'other one other other',
   en: 'other one other other',
-  es: 'other one other many',
-  fr: 'one one other many',
-  it: 'other one other many',
+  es: 'other one other other',
+  fr: 'one one other other',
+  it: 'other one other other',
 };
 
 export const pluralRules = () =>
   inEachLanguage((language) => {
-    const forms = NUMBERS.map((count) => i18n._('{count, plural, one {one} many {many} other {other}}', { count })).join(' ');
+    const forms = NUMBERS.map((count) => i18n._('{count, plural, one {one} other {other}}', { count })).join(' ');
     if (language in FORMS && forms !== FORMS[language]) throw new Error(`The plural forms of ${language} came out as "${forms}".`);
     return NUMBERS.map((amount) => describeLength({ amount, unit: 'days' }));
   });

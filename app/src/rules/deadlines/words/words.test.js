@@ -6,7 +6,7 @@ import { amountFault, UNITS } from '../../counting/checkCount.js';
 import { CHOICES, METHODS } from '../../counting/methods/index.js';
 import { PERIODS, resolvePeriod } from '../../counting/namedPeriod.js';
 import { createFormats } from '../../words/formats';
-import { inLanguage } from '../../words/languages';
+import { inLanguage, LANGUAGES, loadLanguage } from '../../words/languages';
 import { closedOn, courtFrom, workOut } from '../courts';
 import { wordWorking } from '../working';
 import { describeAmountFault, describeFault } from './faults';
@@ -83,6 +83,8 @@ describe('no code of rules/counting lacks words', () => {
 });
 
 describe('holidays and regions', () => {
+  beforeAll(() => Promise.all(Object.keys(LANGUAGES).map(loadLanguage)));
+
   const courtIn = (region) => courtFrom({ method: 'plain', region }, regions);
 
   test.each([
