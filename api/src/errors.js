@@ -1,3 +1,4 @@
+// The app words each code itself, from the reply's `data`: see app/src/rules/words/serverRefusals.js.
 const REFUSALS = {
   bad_request: [400, 'The request cannot be read.'],
   signed_out: [401, 'This device was signed out from another device.'],
@@ -54,4 +55,4 @@ const describeFailure = (error) => {
   return [`The database failed: ${error.code ?? 'no connection'}`, ...frames].join('\n');
 };
 
-module.exports = { DatabaseFailure, Refusal, StartError, describeFailure };
+module.exports = { DatabaseFailure, REFUSALS, Refusal, StartError, describeFailure };

@@ -77,7 +77,7 @@ const Planner = () => {
         </Frame>
         <TapShield />
         <Question />
-        <AppLock />
+        <AppLock language={language} />
       </PaperProvider>
     </ThemeProvider>
   );

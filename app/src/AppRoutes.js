@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import TabsAndStacks from './components/layout/TabsAndStacks';
 import Accounts from './scenes/Accounts/Accounts';
 import Ledger from './scenes/Accounts/Ledger';
@@ -82,13 +83,15 @@ import ReviewOn from './scenes/Ticklers/ReviewOn';
 import RecentlyDeleted from './scenes/Trash/RecentlyDeleted';
 import { agendaSpreadsAtom } from './state/agenda';
 
+/* eslint-disable lingui/no-unlocalized-strings -- `name` is the route's */
 const TABS = [
-  { title: 'Agenda', Root: Agenda, icon: 'calendar-blank-outline', spreadsAtom: agendaSpreadsAtom },
-  { title: 'Cases', Root: Cases, icon: 'briefcase-outline' },
-  { title: 'Contacts', Root: Contacts, icon: 'account-outline' },
-  { title: 'Accounts', Root: Accounts, icon: 'cash-multiple' },
-  { title: 'Settings', Root: Settings, icon: 'cog-outline' },
+  { name: 'Agenda', title: () => t`Agenda`, Root: Agenda, icon: 'calendar-blank-outline', spreadsAtom: agendaSpreadsAtom },
+  { name: 'Cases', title: () => t`Cases`, Root: Cases, icon: 'briefcase-outline' },
+  { name: 'Contacts', title: () => t`Contacts`, Root: Contacts, icon: 'account-outline' },
+  { name: 'Accounts', title: () => t`Accounts`, Root: Accounts, icon: 'cash-multiple' },
+  { name: 'Settings', title: () => t`Settings`, Root: Settings, icon: 'cog-outline' },
 ];
+/* eslint-enable lingui/no-unlocalized-strings */
 
 /** Every other screen, by its route's name. A line is a folder of scenes/. */
 const SCREENS = {

@@ -9,7 +9,7 @@ const backups = require('../models/backups');
 const files = require('../models/files');
 const users = require('../models/users');
 
-const noSuchBackup = () => new Refusal('not_found', { message: 'This backup, or this part of it, is not on the server.' });
+const noSuchBackup = () => new Refusal('not_found', { message: 'This backup, or this part of it, is not on the server.', data: { what: 'backup' } });
 
 const backupRoutes = ({ db, now, limits }) => {
   const partBody = z.object({
@@ -32,7 +32,7 @@ const backupRoutes = ({ db, now, limits }) => {
       const size = backup.size + data.length + body.files.join('').length;
       if (size > limits.backupBytes || part >= limits.backupParts) {
         throw new Refusal('backup_too_large', {
-          message: `A backup holds at most ${inMegabytes(limits.backupBytes)}, in ${limits.backupParts} parts.`,
+          message: `A backup holds at most ${inMegabytes(limits.backupBytes)}, in ${limits.backupParts} parts.`, data: { limit: limits.backupBytes, parts: limits.backupParts },
         });
       }
 

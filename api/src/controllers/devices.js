@@ -13,7 +13,7 @@ const deviceRoutes = ({ db, news, limits }) => {
     const { id } = parse(idParams, params);
     await users.withLock(db, user.id, async (tx) => {
       const device = (await devices.list(tx, user.id)).find((candidate) => candidate.id === id);
-      if (!device) throw new Refusal('not_found', { message: 'This device is not signed in to the account.' });
+      if (!device) throw new Refusal('not_found', { message: 'This device is not signed in to the account.', data: { what: 'device' } });
       await devices.revoke(tx, [device], 'signed_out');
     });
     news.tell(user.id);

@@ -10,12 +10,12 @@ const answer = (handle) => async (req, res) => {
 
 const tooMany = (what, waitMs) => {
   const retryAfter = Math.ceil(waitMs / 1000);
-  return new Refusal('rate_limited', { message: `Too many ${what}. Try again in ${Math.ceil(retryAfter / 60)} min.`, data: { retryAfter } });
+  return new Refusal('rate_limited', { message: `Too many ${what}. Try again in ${Math.ceil(retryAfter / 60)} min.`, data: { what, retryAfter } });
 };
 
 const refusalFor = (error) => {
   if (error instanceof Refusal) return error;
-  if (error.type === 'entity.too.large') return new Refusal('too_large', { message: `The request is over ${inMegabytes(error.limit)}.` });
+  if (error.type === 'entity.too.large') return new Refusal('too_large', { message: `The request is over ${inMegabytes(error.limit)}.`, data: { limit: error.limit } });
   // Express's own messages quote the body, so they are not passed on.
   if (error.type === 'entity.parse.failed') return new Refusal('bad_request', { message: 'The body is not valid JSON.' });
   if (error.status >= 400 && error.status < 500) return new Refusal('bad_request');

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import { useAccount } from '../state/cloudAccount';
 import { keepWhatIsHere, useIsUpdating } from '../state/download';
@@ -5,15 +6,15 @@ import { useAsk } from '../state/ui/feedback';
 import Button from './controls/Button';
 import Notice from './Notice';
 
-const DOWNLOADING = 'Still downloading your planner. Some of it is not here yet.';
-const UPDATING = 'Finishing the update. The coming days are ready. The rest, and anything that you save, will follow shortly.';
-const STOPPED = 'Some of your planner was never downloaded. Sign in to get the rest.';
+const downloading = () => ( t`Still downloading your planner. Some of it is not here yet.`);
+const updating = () => ( t`Finishing the update. The coming days are ready. The rest, and anything that you save, will follow shortly.`);
+const stopped = () => ( t`Some of your planner was never downloaded. Sign in to get the rest.`);
 
-const GIVE_UP = {
-  title: 'Go on without the rest?',
-  message: 'Cases, dates and notes may be missing on this device, and from its papers, backups and exports, until it syncs with its account again.',
-  choices: [{ label: 'Keep what is here', value: true, kind: 'danger' }],
-};
+const whetherToGiveUp = () => ( {
+  title: t`Go on without the rest?`,
+  message: t`Cases, dates and notes may be missing on this device, and from its papers, backups and exports, until it syncs with its account again.`,
+  choices: [{ label: t`Keep what is here`, value: true, kind: 'danger' }],
+});
 
 /** Heads every screen while the planner on this device is not whole. */
 const DownloadNotice = () => {
@@ -21,12 +22,12 @@ const DownloadNotice = () => {
   const ask = useAsk();
   const isUpdating = useIsUpdating();
   const isStopped = !isUpdating && (account === null || Boolean(account?.refused));
-  const underWay = isUpdating ? UPDATING : DOWNLOADING;
-  const giveUp = async () => (await ask(GIVE_UP)) && keepWhatIsHere();
+  const underWay = isUpdating ? updating() : downloading();
+  const giveUp = async () => (await ask(whetherToGiveUp())) && keepWhatIsHere();
   return (
     <Margin>
-      <Notice tone="warning" message={isStopped ? STOPPED : underWay}>
-        {isStopped && <Button compact label="Go on without it" onPress={giveUp} />}
+      <Notice tone="warning" message={isStopped ? stopped() : underWay}>
+        {isStopped && <Button compact label={t`Go on without it`} onPress={giveUp} />}
       </Notice>
     </Margin>
   );

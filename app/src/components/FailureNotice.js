@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { describeFailure } from '../rules/words/failures';
 import { useSetting } from '../state/core/settings';
 import { retryOnDevice } from '../state/device';
 import Button from './controls/Button';
@@ -8,8 +10,8 @@ const FailureNotice = ({ name, message }) => {
   const [setting] = useSetting(name);
   if (!setting?.failure) return null;
   return (
-    <Notice tone="danger" message={`${message} ${setting.failure}`}>
-      <Button compact label="Try again" onPress={() => retryOnDevice(name)} />
+    <Notice tone="danger" message={`${message} ${describeFailure(setting.failure)}`}>
+      <Button compact label={t`Try again`} onPress={() => retryOnDevice(name)} />
     </Notice>
   );
 };

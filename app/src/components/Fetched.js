@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 import Button from './controls/Button';
@@ -12,7 +13,7 @@ const Fetched = ({ data, failure, reload, waiting, children }) => {
   if (failure) {
     return (
       <Notice tone="danger" message={failure}>
-        <Button compact label="Try again" onPress={reload} />
+        <Button compact label={t`Try again`} onPress={reload} />
       </Notice>
     );
   }

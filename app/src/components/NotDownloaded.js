@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsUpdating } from '../state/download';
 import Empty from './Empty';
 
@@ -5,8 +6,8 @@ import Empty from './Empty';
 const NotDownloaded = () => (
   <Empty
     icon="cloud-sync"
-    title={useIsUpdating() ? 'Not ready yet' : 'Not downloaded yet'}
-    message="Whatever belongs here shows as soon as it arrives."
+    title={useIsUpdating() ? t`Not ready yet` : t`Not downloaded yet`}
+    message={t`Whatever belongs here shows as soon as it arrives.`}
   />
 );
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { signOut } from '../state/cloudAccount';
@@ -16,15 +17,15 @@ const LOOKS = {
   waiting: { icon: 'cloud-upload' },
   offline: { icon: 'cloud-off-outline' },
   failed: { icon: 'cloud-alert', alarming: true },
-  held: { icon: 'cloud-alert', alarming: true, way: { label: 'Needs review', value: 'NeedsReview' } },
-  refused: { icon: 'cloud-lock', alarming: true, way: { label: 'Enter password', value: 'SignIn' } },
-  deleted: { icon: 'cloud-off-outline', alarming: true, way: { label: 'Sign out', value: 'signOut' } },
+  held: { icon: 'cloud-alert', alarming: true, way: { label: () => t`Needs review`, value: 'NeedsReview' } },
+  refused: { icon: 'cloud-lock', alarming: true, way: { label: () => t`Enter password`, value: 'SignIn' } },
+  deleted: { icon: 'cloud-off-outline', alarming: true, way: { label: () => t`Sign out`, value: 'signOut' } },
 };
 
 // In a narrower band, or with larger text, the dot's words would break the title.
 const ROOM_FOR_WORDS = 375;
 
-const SYNC_NOW = { label: 'Sync now', value: 'sync' };
+const SYNC_NOW = { label: () => t`Sync now`, value: 'sync' };
 
 const SyncDot = () => {
   const { kind, text, brief, lastSyncedAt } = useSyncStatus();
@@ -39,16 +40,16 @@ const SyncDot = () => {
   const { icon, alarming, way = SYNC_NOW } = LOOKS[kind];
   const tone = alarming ? 'warning' : 'onBand';
   const explain = async () => {
-    const last = lastSyncedAt ? `Last synced ${formats.instant(lastSyncedAt)}.` : 'This device has not finished a sync yet.';
-    const words = alarming ? { title: 'Not synced', message: `${text}\n\n${last}` } : { title: text, message: last };
-    const answer = await ask({ ...words, choices: [{ ...way, kind: 'primary' }] });
+    const last = lastSyncedAt ? t`Last synced ${{ when: formats.instant(lastSyncedAt) }}.` : t`This device has not finished a sync yet.`;
+    const words = alarming ? { title: t`Not synced`, message: `${text}\n\n${last}` } : { title: text, message: last };
+    const answer = await ask({ ...words, choices: [{ label: way.label(), value: way.value, kind: 'primary' }] });
     if (answer === SYNC_NOW.value) syncNow();
     else if (answer === LOOKS.deleted.way.value) await signOut();
     else if (answer) go.open(answer);
   };
 
   return (
-    <Target aria-label={`${brief && !text.includes(brief) ? brief : 'Sync'}: ${text}`} onPress={explain}>
+    <Target aria-label={`${brief && !text.includes(brief) ? brief : t`Sync`}: ${text}`} onPress={explain}>
       <Dot $alarming={alarming}>
         <Icon name={icon} size={18} tone={tone} />
         {Boolean(brief) && hasRoom && (

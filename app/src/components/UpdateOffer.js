@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useUpdate } from '../state/ui/useUpdate';
 import Strip from './layout/Strip';
 
@@ -5,7 +6,7 @@ const UpdateOffer = () => {
   const { update, putOff } = useUpdate();
   return (
     update && (
-      <Strip message="A new version is ready. What you have typed is kept." offers={[{ label: 'Update', onPress: update }]} onDismiss={putOff} />
+      <Strip message={t`A new version is ready. What you have typed is kept.`} offers={[{ label: t`Update`, onPress: update }]} onDismiss={putOff} />
     )
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { describePlace } from '../rules/attachments/words';
 import { explain } from '../rules/refusal';
@@ -39,7 +40,7 @@ const gatherFiles = withStoreAndSession(keepInStep.gatherFiles);
 /** `gather({ checking })` fetches what this device lacks, and gives the names of the documents that it could not. `doing` says how far it is. */
 export const useGathering = () => {
   const [doing, setDoing] = useState();
-  const onProgress = ({ done, total }) => setDoing(`Document ${done + 1} of ${total}…`);
+  const onProgress = ({ done, total }) => setDoing(t`Document ${{ number: done + 1 }} of ${total}…`);
   const running = useRef();
   const gather = (options) => {
     running.current = new AbortController();

@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { warnOfOnlyCopies } from '../rules/attachments/words';
-import { accountForms, NEW_CODE_NEEDED, PASSWORD_IN_DOUBT } from '../rules/credentials';
+import { accountForms, newCodeNeeded, passwordInDoubt } from '../rules/credentials';
 import { explain, Refusal } from '../rules/refusal';
 import * as attachments from '../services/attachments/lists';
 import * as cloud from '../services/cloud/cloudAccount';
@@ -41,7 +42,7 @@ export const withSession =
   (service) =>
   async (...args) => {
     const session = await readSession();
-    if (!session?.accountKey) throw new Refusal('Sign in first, in Settings.');
+    if (!session?.accountKey) throw new Refusal(t`Sign in first, in Settings.`);
     try {
       return await service(session, ...args);
     } catch (error) {
@@ -69,24 +70,23 @@ export const useWaysIn = () => {
     const owner = await withStore(membership.findOtherOwner)(userId);
     if (!owner) return 'none';
     const unsent = await countUnsent();
-    return ask({
-      title: 'This planner belongs to another account',
-      message:
-        `The records on this device came from ${owner.email === email ? 'an earlier account with this address' : owner.email}. ` +
-        `Nothing goes to ${email} unless you copy it. Removing cannot be undone` +
-        (unsent ? ', and some changes here were never synced.' : ', and if that account was deleted this may be the only copy.') +
+    const origin = owner.email === email ? t`The records on this device came from an earlier account with this address.` : t`The records on this device came from ${{ email: owner.email }}.`;
+const risk = unsent ? t`Removing cannot be undone, and some changes here were never synced.` : t`Removing cannot be undone, and if that account was deleted this may be the only copy.`;
+return ask({
+title: t`This planner belongs to another account`,
+message: [origin, t`Nothing goes to ${email} unless you copy it.`, risk].join(' ') +
         warnOfOnlyCopies(await listOnlyHere()),
       choices: [
-        { label: 'Copy into this account', value: 'copy' },
-        { label: 'Remove from this device', value: 'remove', kind: 'danger' },
+        { label: t`Copy into this account`, value: 'copy' },
+        { label: t`Remove from this device`, value: 'remove', kind: 'danger' },
       ],
     });
   };
 
   // The password is at hand only now. If this fails, Settings goes on asking.
   const offerNewCode = async (currentPassword) => {
-    const choices = [{ label: 'Make a new code', value: true, kind: 'primary' }];
-    if (!(await ask({ title: 'Make a new recovery code?', message: NEW_CODE_NEEDED, choices }))) return undefined;
+    const choices = [{ label: t`Make a new code`, value: true, kind: 'primary' }];
+    if (!(await ask({ title: t`Make a new recovery code?`, message: newCodeNeeded(), choices }))) return undefined;
     return renewRecoveryCode({ currentPassword }).catch((error) => toast(explain(error)));
   };
 
@@ -129,7 +129,7 @@ export const changePassword = withSession(async (session, values) => {
   const changes = await cloud.changePassword(session, values).catch(async (error) => {
     if (!wentUnanswered(error)) throw error;
     await amendSession(session, { passwordInDoubt: true });
-    throw new Refusal(PASSWORD_IN_DOUBT);
+    throw new Refusal(passwordInDoubt());
   });
   await amendSession(session, { ...changes, passwordInDoubt: false });
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { atom, useAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
@@ -18,13 +19,13 @@ const POPUP_GONE_MS = 250;
 
 const percentsAtom = atom({});
 
-const WAYS = [
-  { label: 'Take photo', value: 'photo', icon: 'camera-outline' },
-  { label: 'Choose file', value: 'file', icon: 'paperclip' },
-];
+const ways = () => ( [
+  { label: t`Take photo`, value: 'photo', icon: 'camera-outline' },
+  { label: t`Choose file`, value: 'file', icon: 'paperclip' },
+]);
 
 /** The props of the button that attaches to `parentId`. While the caller's screen is on show, it also takes the files that are dropped. */
-export const useAttach = (parentId, { enabled = true, label = 'Attach' }) => {
+export const useAttach = (parentId, { enabled = true, label = t`Attach` }) => {
   const ask = useAsk();
   const toast = useToast();
   const takesDrops = useIsFocused() && enabled;
@@ -44,9 +45,9 @@ export const useAttach = (parentId, { enabled = true, label = 'Attach' }) => {
   const wantsMore = (pages) =>
     pages.reduce((total, { size }) => total + size, LARGEST_PAGE) < LARGEST_FILE &&
     choose({
-      title: `Page ${pages.length} is taken`,
-      choices: [{ label: 'Add another page', value: true, icon: 'camera-outline' }],
-      closeLabel: 'Done',
+      title: t`Page ${{ number: pages.length }} is taken`,
+      choices: [{ label: t`Add another page`, value: true, icon: 'camera-outline' }],
+      closeLabel: t({ message: 'Done', context: 'button that ends a step' }),
     });
 
   // The pages that were taken are attached even when the next one fails.
@@ -60,7 +61,7 @@ export const useAttach = (parentId, { enabled = true, label = 'Attach' }) => {
   };
 
   const attach = async () => {
-    const way = withCamera ? await choose({ title: 'Attach', choices: WAYS }) : 'file';
+    const way = withCamera ? await choose({ title: t`Attach`, choices: ways() }) : 'file';
     if (way === 'photo') await withCamera(photograph);
     if (way === 'file') await withPickedFile({ maxBytes: LARGEST_FILE }, take);
   };
@@ -73,5 +74,5 @@ export const useAttach = (parentId, { enabled = true, label = 'Attach' }) => {
   useEffect(() => (takesDrops ? watchDroppedFiles((files) => onDrop(files)) : undefined), [takesDrops]);
 
   const percent = percents[parentId];
-  return { icon: 'paperclip', name: label, label: percent === undefined ? label : `Attaching… ${percent}%`, onPress: attach };
+  return { icon: 'paperclip', name: label, label: percent === undefined ? label : t`Attaching… ${percent}%`, onPress: attach };
 };

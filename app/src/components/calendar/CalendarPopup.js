@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDate } from '../../state/agenda';
@@ -19,9 +20,9 @@ const CalendarPopup = ({ title, value, onChoose, onClose, closesOnChoice, ...pro
       <DiaryCalendar steady value={date} onChange={closesOnChoice ? choose : setDate} closesOnChoice={closesOnChoice} {...props} />
       <View style={styles.foot}>
         <Stack style={styles.input}>
-          <MomentInput mode="date" name="Chosen date" value={date} onChange={setDate} />
+          <MomentInput mode="date" name={t`Chosen date`} value={date} onChange={setDate} />
         </Stack>
-        <Button kind="primary" label="Choose" disabled={!isDate(date)} style={styles.button} onPress={() => choose(date)} />
+        <Button kind="primary" label={t`Choose`} disabled={!isDate(date)} style={styles.button} onPress={() => choose(date)} />
       </View>
     </Popup>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useFormats } from '../../state/core/locale';
@@ -10,7 +11,7 @@ import Text from '../Text';
 const DateInput = ({ name, value, invalid, onOpen, children }) => {
   const theme = useTheme();
   const formats = useFormats();
-  const shown = value ? formats.shortDate(value) : 'Choose a date';
+  const shown = value ? formats.shortDate(value) : t`Choose a date`;
   const open = () => {
     Keyboard.dismiss();
     onOpen();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../controls/IconButton';
@@ -11,7 +12,7 @@ const DateInput = ({ name, onOpen, children, ...props }) => {
   const { fill } = useLooks();
   const [typing, setTyping] = useState(false);
   const input = <MomentInput mode="date" name={name} {...props} />;
-  const opens = `Calendar for ${name}`;
+  const opens = t`Calendar for ${name}`;
   if (children) {
     return (
       <View>

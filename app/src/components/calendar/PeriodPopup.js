@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { periodSchema } from '../../rules/calendar/periods';
@@ -14,11 +15,11 @@ const PeriodPopup = ({ title, period, mostDays, onChoose, onClose, children }) =
       {children}
       <FormProvider {...form}>
         <SideBySide>
-          <MomentField name="from" label="First day" />
-          <MomentField name="to" label="Last day" />
+          <MomentField name="from" label={t`First day`} />
+          <MomentField name="to" label={t`Last day`} />
         </SideBySide>
       </FormProvider>
-      <Button kind="primary" label="Show these days" onPress={() => form.handleSubmit((chosen) => onChoose(chosen))()} />
+      <Button kind="primary" label={t`Show these days`} onPress={() => form.handleSubmit((chosen) => onChoose(chosen))()} />
     </Popup>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -44,7 +45,8 @@ const MomentInput = ({ mode, name, value, onChange, invalid }) => {
     });
   };
 
-  const shown = value ? formats[mode](value) : `Choose a ${mode}`;
+  const prompt = mode === 'date' ? t`Choose a date` : t`Choose a time`;
+const shown = value ? formats[mode](value) : prompt;
   return (
     <>
       <Touchable aria-label={name} aria-valuetext={shown} style={inputStyle(theme, invalid)} onPress={open}>
@@ -59,7 +61,7 @@ const MomentInput = ({ mode, name, value, onChange, invalid }) => {
             accentColor={theme.colors.accent}
             onValueChange={(_, picked) => setPicking(picked)}
           />
-          <Button kind="primary" label="Done" onPress={() => choose(picking)} />
+          <Button kind="primary" label={t({ message: 'Done', context: 'button that ends a step' })} onPress={() => choose(picking)} />
         </Popup>
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Popup from '../layout/Popup';
 import Stack from '../layout/Stack';
@@ -10,9 +11,9 @@ const MoreActions = ({ children }) => {
   const close = () => setOpen(false);
   return (
     <>
-      <IconButton icon="dots-vertical" name="More actions" tone="onBand" style={AT_THE_EDGE} onPress={() => setOpen(true)} />
+      <IconButton icon="dots-vertical" name={t`More actions`} tone="onBand" style={AT_THE_EDGE} onPress={() => setOpen(true)} />
       {open && (
-        <Popup title="More actions" onClose={close}>
+        <Popup title={t`More actions`} onClose={close}>
           <CloseMenu value={close}>
             <Stack gap={0}>{children}</Stack>
           </CloseMenu>

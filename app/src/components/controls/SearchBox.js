@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Icon from '../Icon';
 import IconButton from './IconButton';
@@ -19,7 +20,7 @@ const SearchBox = ({ name, value, onChange, autoFocus }) => (
     <Magnifier>
       <Icon name="magnify" tone="muted" />
     </Magnifier>
-    {Boolean(value) && <Clear icon="close" name="Clear search" tone="muted" onPress={() => onChange('')} />}
+    {Boolean(value) && <Clear icon="close" name={t`Clear search`} tone="muted" onPress={() => onChange('')} />}
   </Box>
 );
 

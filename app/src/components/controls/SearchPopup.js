@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import Popup from '../layout/Popup';
@@ -27,7 +28,7 @@ const SearchPopup = ({ title, searchName, useOptions, none, onChoose, onClose, c
           <Row key={key} {...row} onPress={() => choose(value)} />
         ))}
         {options?.length === 0 && <Text tone="muted">{none}</Text>}
-        {options?.length > MOST_SHOWN && <Text tone="muted">Search to find the others.</Text>}
+        {options?.length > MOST_SHOWN && <Text tone="muted">{t`Search to find the others.`}</Text>}
       </Results>
       {children}
     </Popup>

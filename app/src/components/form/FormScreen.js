@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import has from 'lodash/has';
 import { useEffect, useRef, useState } from 'react';
@@ -14,7 +15,7 @@ import Screen from '../layout/Screen';
 import Stack from '../layout/Stack';
 import Notice from '../Notice';
 
-const NOT_SAVED = 'Check the marked field.';
+const notSaved = () => ( t`Check the marked field.`);
 
 /**
  * Every form. `onSave(values)` gets what the zod `schema` makes of the fields, and `onSaved(result)` leaves the screen (back,
@@ -33,7 +34,7 @@ const FormScreen = ({
   onSave,
   onSaved,
   leadsOn,
-  saveLabel = 'Save',
+  saveLabel = t`Save`,
   askOnLeave = true,
   overSave,
   otherSave,
@@ -67,14 +68,14 @@ const FormScreen = ({
     } catch (error) {
       if (!error.field || !has(form.getValues(), error.field)) return setFailure(explain(error));
       form.setError(error.field, { message: error.message }, { shouldFocus: true });
-      setFailure(NOT_SAVED);
+      setFailure(notSaved());
     }
   };
 
   const save = async () => {
     setFailure(null);
     saving.current = true;
-    await form.handleSubmit(store, () => setFailure(NOT_SAVED))();
+    await form.handleSubmit(store, () => setFailure(notSaved()))();
     saving.current = false;
     return Boolean(saved.current);
   };
@@ -92,7 +93,7 @@ const FormScreen = ({
 
   useLeavePrompt({ title, changed, settled: saved, saving, save: saveAtPrompt, saveLabel, discard: settle });
 
-  const isMended = failure === NOT_SAVED && !Object.keys(form.formState.errors).length;
+  const isMended = failure === notSaved() && !Object.keys(form.formState.errors).length;
   const footer = (
     <>
       {overSave}

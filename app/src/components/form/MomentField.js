@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import styled from 'styled-components/native';
@@ -20,7 +21,7 @@ const MomentField = ({ name, label, hint, mode = 'date', optional, ...calendar }
     <Field label={label} hint={hint} error={fieldState.error}>
       <Line>
         <Stack fill>{mode === 'date' ? <DateInput {...input} onOpen={() => setChoosing(true)} /> : <MomentInput mode={mode} {...input} />}</Stack>
-        {optional && Boolean(field.value) && <IconButton icon="close" name="Clear" tone="muted" onPress={() => field.onChange('')} />}
+        {optional && Boolean(field.value) && <IconButton icon="close" name={t`Clear`} tone="muted" onPress={() => field.onChange('')} />}
       </Line>
       {choosing && <CalendarPopup title={label} value={field.value} onChoose={field.onChange} onClose={() => setChoosing(false)} {...calendar} />}
     </Field>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import styled from 'styled-components/native';
@@ -9,7 +10,7 @@ const More = ({ fields, children }) => {
   const { errors } = useFormState({ name: fields });
   const [open, setOpen] = useState(() => getValues(fields).some(Boolean));
   if (!open && fields.some((name) => errors[name])) setOpen(true);
-  return open ? children : <Opener compact kind="plain" icon="chevron-down" label="More" aria-expanded={false} onPress={() => setOpen(true)} />;
+  return open ? children : <Opener compact kind="plain" icon="chevron-down" label={t`More`} aria-expanded={false} onPress={() => setOpen(true)} />;
 };
 
 const Opener = styled(Button)`

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNotifications } from '../../state/device';
 import Button from '../controls/Button';
 import FailureNotice from '../FailureNotice';
@@ -5,10 +6,10 @@ import Notice from '../Notice';
 
 const NotificationsNotice = ({ askFirstTime }) => {
   const [allowed, turnOn] = useNotifications({ askFirstTime });
-  if (allowed !== false) return <FailureNotice name="notifications" message="Reminders could not be set." />;
+  if (allowed !== false) return <FailureNotice name="notifications" message={t`Reminders could not be set.`} />;
   return (
-    <Notice tone="warning" message="Notifications are off, so no reminder will come on this device.">
-      <Button compact label="Turn on notifications" onPress={turnOn} />
+    <Notice tone="warning" message={t`Notifications are off, so no reminder will come on this device.`}>
+      <Button compact label={t`Turn on notifications`} onPress={turnOn} />
     </Notice>
   );
 };

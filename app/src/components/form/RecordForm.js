@@ -1,3 +1,4 @@
+import { titleOfEdit, titleOfNew } from '../../rules/words/recordWords';
 import { describeEntity } from '../../rules/entities';
 import { saveRecord, useShownRecord } from '../../state/core/records';
 import { useResumedForm } from '../../state/ui/unsavedForms';
@@ -12,10 +13,10 @@ const RecordForm = ({ entity, id, parentId, initial, onSave, children, ...props 
   const stored = useShownRecord(id);
   // Text that is taken up again was typed over the record as it was then, and may replace no more than that.
   const loaded = useResumedForm()?.shown ?? stored;
-  const { label, schema } = describeEntity(entity);
+  const { schema } = describeEntity(entity);
   const render = (shown) => (
     <FormScreen
-      title={`${shown ? 'Edit' : 'New'} ${label}`}
+      title={shown ? titleOfEdit(entity) : titleOfNew(entity)}
       schema={schema}
       shown={shown}
       initial={shown ?? initial}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { andMore, quoted } from '../../rules/words/phrases';
 import { useWatch } from 'react-hook-form';
 import { joinParts } from '../../rules/words/text';
 import { useConflicts, useSameNumber } from '../../state/cases';
@@ -5,33 +7,34 @@ import { useLimit } from '../../state/core/records';
 import Button from '../controls/Button';
 import Notice from '../Notice';
 
-const PARTS = { client: 'the opposing party', opposingParty: 'your client' };
 
-const REASONS = { same: 'It is the same name.', spelling: 'It is another spelling of the name.', inside: 'One name is part of the other.' };
 
-const nameCase = ({ title, status }) => `“${title}”${status === 'archived' ? ' (archived)' : ''}`;
+const REASONS = { same: () => t`It is the same name.`, spelling: () => t`It is another spelling of the name.`, inside: () => t`One name is part of the other.` };
+
+const nameCase = ({ title, status }) => (status === 'archived' ? t`“${title}” (archived)` : quoted(title));
 
 const describeHit = ({ record, name, legalCase }, side) => {
-  if (record.entity === 'case') return `${name} is ${PARTS[side]} in ${nameCase(legalCase)}.`;
+  const caseTitle = legalCase && nameCase(legalCase);
+if (record.entity === 'case') return side === 'client' ? t`${name} is the opposing party in ${caseTitle}.` : t`${name} is your client in ${caseTitle}.`;
   const who = joinParts(name, record.role);
-  return legalCase ? `${who} is a contact of ${nameCase(legalCase)}.` : `${who} is one of your contacts.`;
+  return legalCase ? t`${who} is a contact of ${caseTitle}.` : t`${who} is one of your contacts.`;
 };
 
 const Conflicts = ({ side, ...asked }) => {
   const hits = useConflicts({ side, ...asked });
   const [limit, showMore] = useLimit(3, 20, asked.typed);
   if (!hits?.length) return null;
-  const reasons = hits.slice(0, limit).map((hit) => `${describeHit(hit, side)} ${REASONS[hit.likeness]}`);
+  const reasons = hits.slice(0, limit).map((hit) => `${describeHit(hit, side)} ${REASONS[hit.likeness]()}`);
   return (
-    <Notice tone="warning" message={['Possible conflict of interest', ...reasons].join('\n• ')}>
-      {hits.length > limit && <Button compact label={`and ${hits.length - limit} more`} onPress={showMore} />}
+    <Notice tone="warning" message={[t`Possible conflict of interest`, ...reasons].join('\n• ')}>
+      {hits.length > limit && <Button compact label={andMore(hits.length - limit)} onPress={showMore} />}
     </Notice>
   );
 };
 
 const SameNumber = (asked) => {
   const others = useSameNumber(asked);
-  return others?.length > 0 && <Notice tone="warning" message={`This case number is already used by ${others.map(nameCase).join(', ')}.`} />;
+  return others?.length > 0 && <Notice tone="warning" message={t`This case number is already used by ${{ cases: others.map(nameCase).join(', ') }}.`} />;
 };
 
 /** Warns, and never blocks, when what is typed in `field` stands elsewhere in the planner. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { isTooLateToRemind, UNTIMED_DEADLINE_AT } from '../../rules/calendar/reminders';
@@ -16,8 +17,8 @@ const OTHER = 'other';
 
 /** Says when none will come, and why. */
 const ReminderNotice = ({ date, time, offsetMin }) => {
-  if (!ON_PHONE) return <Notice message="No reminder will come in the browser. It comes in the phone app, once that has synced." />;
-  if (isTooLateToRemind({ date, time }, offsetMin)) return <Notice tone="warning" message="That time has passed, so no reminder will come." />;
+  if (!ON_PHONE) return <Notice message={t`No reminder will come in the browser. It comes in the phone app, once that has synced.`} />;
+  if (isTooLateToRemind({ date, time }, offsetMin)) return <Notice tone="warning" message={t`That time has passed, so no reminder will come.`} />;
   return <NotificationsNotice askFirstTime />;
 };
 
@@ -32,17 +33,17 @@ const ReminderField = ({ choices, mayBeUntimed }) => {
   const time = timeRule.safeParse(useWatch({ name: 'time' })).data;
   const isChosen = offsetMin !== null;
 
-  const options = [...offered.map((value) => ({ value, label: describeReminder(value) })), { value: OTHER, label: 'Other' }];
+  const options = [...offered.map((value) => ({ value, label: describeReminder(value) })), { value: OTHER, label: t`Other` }];
   const choose = (value) => {
     setTyping(value === OTHER);
     if (value !== OTHER) field.onChange(value);
   };
   return (
     <>
-      <Field label="Reminder" hint={mayBeUntimed && isChosen && !time && `With no time, it counts from ${formats.time(UNTIMED_DEADLINE_AT)}.`}>
-        <Choices name="Reminder" options={options} value={typing ? OTHER : offsetMin} onChange={choose} />
+      <Field label={t`Reminder`} hint={mayBeUntimed && isChosen && !time && t`With no time, it counts from ${{ time: formats.time(UNTIMED_DEADLINE_AT) }}.`}>
+        <Choices name={t`Reminder`} options={options} value={typing ? OTHER : offsetMin} onChange={choose} />
       </Field>
-      {typing && <TextField name={NAME} label="Minutes before" inputMode="numeric" hint={describeReminder(offsetMin)} selectTextOnFocus />}
+      {typing && <TextField name={NAME} label={t`Minutes before`} inputMode="numeric" hint={describeReminder(offsetMin)} selectTextOnFocus />}
       {isChosen && date && <ReminderNotice date={date} time={time} offsetMin={offsetMin} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Toggle from '../controls/Toggle';
 import Stack from '../layout/Stack';
@@ -9,7 +10,7 @@ const SecretField = (props) => {
   return (
     <Stack gap={0}>
       <TextField secureTextEntry={!shown} autoCapitalize="none" autoCorrect={false} spellCheck={false} {...props} />
-      <Toggle role="checkbox" label="Show what I type" value={shown} onChange={setShown} />
+      <Toggle role="checkbox" label={t`Show what I type`} value={shown} onChange={setShown} />
     </Stack>
   );
 };

@@ -1,6 +1,6 @@
+import { plural } from '@lingui/core/macro';
 import { useFormContext } from 'react-hook-form';
 import { addDays } from '../../rules/calendar/dates';
-import { plural } from '../../rules/words/text';
 import Chip from '../controls/Chip';
 import Stack from '../layout/Stack';
 
@@ -13,7 +13,7 @@ const WeeksLater = ({ name, from }) => {
   return (
     <Stack row gap={6}>
       {WEEKS.map((weeks) => (
-        <Chip key={weeks} label={`+${plural(weeks, 'week')}`} onPress={() => choose(weeks)} />
+        <Chip key={weeks} label={plural(weeks, { one: '+# week', other: '+# weeks' })} onPress={() => choose(weeks)} />
       ))}
     </Stack>
   );

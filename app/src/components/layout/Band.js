@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +23,7 @@ const Band = ({ title, actions, children }) => {
   return (
     <Ground $top={top}>
       <TitleLine>
-        {isPushed && <Back icon="arrow-left" name="Back" tone="onBand" onPress={() => navigation.goBack()} />}
+        {isPushed && <Back icon="arrow-left" name={t`Back`} tone="onBand" onPress={() => navigation.goBack()} />}
         <Title $largeText={largeText}>
           {Boolean(title) && (
             <Text ref={heading} role="heading" variant={largeText ? 'strong' : usualVariant(title)} tone="onBand" numberOfLines={2}>

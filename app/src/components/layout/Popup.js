@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -11,7 +12,7 @@ import Stack from './Stack';
 const ORIENTATIONS = ['portrait', 'landscape'];
 
 /** A sheet at the foot of the screen, within a thumb's reach. Its last button closes it. */
-const Popup = ({ title, onClose, closeLabel = 'Cancel', children }) => {
+const Popup = ({ title, onClose, closeLabel = t`Cancel`, children }) => {
   const shieldTap = useShieldTap();
   const { bottom } = useSafeAreaInsets();
   const tapOutside = (event) => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -10,9 +11,9 @@ const Failure = ({ error, resetErrorBoundary }) => {
   const navigation = useContext(NavigationContext);
   return (
     <Screen>
-      <Empty icon="alert-circle-outline" title="This screen could not be shown" message={`All that you saved is safe. ${explain(error)}`}>
-        <Button kind="primary" label="Try again" onPress={resetErrorBoundary} />
-        {navigation?.canGoBack() && <Button label="Go back" onPress={() => navigation.goBack()} />}
+      <Empty icon="alert-circle-outline" title={t`This screen could not be shown`} message={t`All that you saved is safe. ${{ cause: explain(error) }}`}>
+        <Button kind="primary" label={t`Try again`} onPress={resetErrorBoundary} />
+        {navigation?.canGoBack() && <Button label={t`Go back`} onPress={() => navigation.goBack()} />}
       </Empty>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, useContext, useState } from 'react';
 import styled from 'styled-components/native';
 import Button from '../controls/Button';
@@ -46,7 +47,7 @@ const Section = ({ label, count, add, alsoAdd, startsOpen = true, children }) =>
           <Icon name={open ? 'chevron-down' : 'chevron-right'} tone="muted" />
           <Text variant="heading">{heading}</Text>
         </Toggle>
-        {add && <Button compact kind="plain" icon="plus" label="Add" {...add} />}
+        {add && <Button compact kind="plain" icon="plus" label={t`Add`} {...add} />}
       </Head>
       {open && children}
       {open && alsoAdd && <Stack row>{alsoAdd}</Stack>}

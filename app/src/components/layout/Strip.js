@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Button from '../controls/Button';
 import IconButton from '../controls/IconButton';
@@ -14,7 +15,7 @@ const Strip = ({ message, offers, onDismiss }) => (
         {offers.map((offer) => (
           <Button key={offer.label} compact {...offer} />
         ))}
-        <IconButton icon="close" name="Dismiss" tone="sheet" onPress={onDismiss} />
+        <IconButton icon="close" name={t`Dismiss`} tone="sheet" onPress={onDismiss} />
       </Offers>
     </Line>
   </Ground>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { memo } from 'react';
 import styled from 'styled-components/native';
@@ -35,7 +36,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
     <>
       <UpdateOffer />
       <Toast open={(screen, params) => navigation.navigate(shown, { screen, params })} />
-      <Bar role="tablist" aria-label="Sections" $bottom={insets.bottom}>
+      <Bar role="tablist" aria-label={t`Sections`} $bottom={insets.bottom}>
         {state.routes.map(({ key, name }) => {
           const { title, icon } = descriptors[key].options;
           return <Tab key={key} name={name} title={title} icon={icon} selected={name === shown} navigation={navigation} />;

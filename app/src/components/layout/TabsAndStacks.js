@@ -18,7 +18,7 @@ const guard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
 
 const NEVER = atom(false);
 
-const TabStack = ({ title, Root, spreadsAtom = NEVER, children }) => {
+const TabStack = ({ name, Root, spreadsAtom = NEVER, children }) => {
   const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
   const spreads = useAtomValue(isTablet ? spreadsAtom : NEVER);
   return (
@@ -27,7 +27,7 @@ const TabStack = ({ title, Root, spreadsAtom = NEVER, children }) => {
       screenOptions={STACK_OPTIONS}
       screenLayout={guard}
       layout={(props) => <ListBesideDetail {...props} List={isTablet && Root} spreads={spreads} />}>
-      <Stack.Screen name={title}>{() => !isTablet && <Root />}</Stack.Screen>
+      <Stack.Screen name={name}>{() => !isTablet && <Root />}</Stack.Screen>
       {children}
     </Stack.Navigator>
   );
@@ -39,7 +39,7 @@ const TabsAndStacks = ({ tabs, screens }) => {
   return (
     <Tabs.Navigator detachInactiveScreens={DETACH} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map((tab) => (
-        <Tabs.Screen key={tab.title} name={`${tab.title}Tab`} options={{ title: tab.title, icon: tab.icon }}>
+        <Tabs.Screen key={tab.name} name={`${tab.name}Tab`} options={{ title: tab.title(), icon: tab.icon }}>
           {() => <TabStack {...tab}>{pushed}</TabStack>}
         </Tabs.Screen>
       ))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { joinParts } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
 import Row from '../layout/Row';
@@ -6,13 +7,13 @@ import Notice from '../Notice';
 /** The case that a screen's record belongs to. */
 const CaseLink = ({ legalCase }) => {
   const go = useGo();
-  if (legalCase === null) return <Notice tone="warning" message="Its case is deleted or has not arrived on this device." />;
+  if (legalCase === null) return <Notice tone="warning" message={t`Its case is deleted or has not arrived on this device.`} />;
   if (!legalCase) return null;
   return (
     <Row
       icon="briefcase-outline"
       title={legalCase.title}
-      detail={joinParts(legalCase.number, legalCase.court, legalCase.status === 'archived' && 'Archived')}
+      detail={joinParts(legalCase.number, legalCase.court, legalCase.status === 'archived' && t`Archived`)}
       onPress={() => go.open('CaseDetail', { id: legalCase.id })}
     />
   );

@@ -1,3 +1,4 @@
+import { labelOfShowMore } from '../../rules/words/recordWords';
 import { Fragment } from 'react';
 import { useChildren, useLimit } from '../../state/core/records';
 import Button from '../controls/Button';
@@ -13,7 +14,7 @@ const ChildSection = ({ label, parentId, entity, newestFirst = true, usePage = u
       {items.map((item) => (
         <Fragment key={item.id}>{renderRow(item)}</Fragment>
       ))}
-      {count > items.length && <Button kind="plain" label={`Show more ${label.toLowerCase()}`} onPress={showMore} />}
+      {count > items.length && <Button kind="plain" label={labelOfShowMore(entity)} onPress={showMore} />}
     </Section>
   );
 };

@@ -1,10 +1,11 @@
+import { plural, t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { nameOf } from '../../rules/calendar/clashes';
 import { warningsOf } from '../../rules/calendar/load';
 import { isOpen, kindOf } from '../../rules/items';
 import { lastDayOf } from '../../rules/items/days';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -29,7 +30,8 @@ const OpenItemClashes = ({ item }) => {
   const warnings = warningsOf(holds, item);
   const clashes = kindOf(item).minutesTaken(item) > 0 ? holds.clashes : [];
   const shown = unfolded ? clashes : clashes.slice(0, FOLDED);
-  if (!warnings.length && !clashes.length) return null;
+  const hidden = clashes.length - shown.length;
+if (!warnings.length && !clashes.length) return null;
   return (
     <Stack>
       {warnings.length > 0 && <Notice tone="warning" message={warnings.join(' ')} />}
@@ -38,7 +40,7 @@ const OpenItemClashes = ({ item }) => {
           key={clash.item.id}
           icon="layers-outline"
           tone="warning"
-          title={`Overlaps ${nameOf(clash)}`}
+          title={t`Overlaps ${{ name: nameOf(clash) }}`}
           detail={joinParts(
             formats.weekdayAndDate(clash.date),
             clash.time && formats.time(clash.time),
@@ -48,8 +50,8 @@ const OpenItemClashes = ({ item }) => {
           onPress={() => go.open(KINDS[clash.item.entity].screen, { id: clash.item.id })}
         />
       ))}
-      {clashes.length > shown.length && (
-        <Button compact kind="plain" icon="chevron-down" label={plural(clashes.length - FOLDED, 'more overlap')} onPress={() => setUnfolded(true)} />
+      {hidden > 0 && (
+        <Button compact kind="plain" icon="chevron-down" label={plural(hidden, { one: '# more overlap', other: '# more overlaps' })} onPress={() => setUnfolded(true)} />
       )}
     </Stack>
   );

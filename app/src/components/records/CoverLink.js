@@ -1,4 +1,4 @@
-import { plural } from '../../rules/words/text';
+import { plural, t } from '@lingui/core/macro';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useCovered } from '../../state/cover';
@@ -12,8 +12,8 @@ const CoverLink = ({ contact: { id: contactId, name } }) => {
   return (
     <Row
       icon="account-switch-outline"
-      title="Cover sheet"
-      detail={`${name} covers ${plural(count, 'hearing')}.`}
+      title={t`Cover sheet`}
+      detail={plural(count, { one: `${name} covers # hearing.`, other: `${name} covers # hearings.` })}
       onPress={() => go.open('CoverSheet', { contactId })}
     />
   );

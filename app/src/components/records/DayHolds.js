@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { andMore } from '../../rules/words/phrases';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import styled from 'styled-components/native';
@@ -31,17 +33,17 @@ const Holdings = ({ item }) => {
   const remarks = item.entity ? [] : remarksOf(holds, { withWeekend: true });
   const listed = uniqBy([...clashes, ...listings], 'item.id').filter((listing) => !absences.some(({ id }) => id === listing.item.id));
   const whenOf = ({ date, time, continues }) =>
-    joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && 'From the day before');
+    joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && t`From the day before`);
   const shown = listed.length > MOST_LISTED && unfoldedOn !== from ? listed.slice(0, MOST_LISTED - 2) : listed;
-  const end = (incomplete && 'More may still be downloading') || (!listed.length && `Nothing else on ${isRange ? 'these days' : 'this day'}`);
+  const end = (incomplete && t`More may still be downloading`) || (!listed.length && (isRange ? t`Nothing else on these days` : t`Nothing else on this day`));
   return (
     <Stack>
-      {warnings.length > 0 && <Notice tone="warning" message={`${warnings.join(' ')} You can still save.`} />}
+      {warnings.length > 0 && <Notice tone="warning" message={[...warnings, t`You can still save.`].join(' ')} />}
       <Card gap={3}>
         <Stack row gap={6}>
           <Text variant="label">
             {isRange ? `${formats.shortDate(from)} – ${formats.shortDate(to)}` : formats.longDate(from)}
-            {to < today && ' (in the past)'}
+            {to < today && ` ${t`(in the past)`}`}
           </Text>
           {remarks.map((remark, index) => (
             <Tag key={index} {...remark} />
@@ -53,7 +55,7 @@ const Holdings = ({ item }) => {
           </Text>
         ))}
         {listed.length > shown.length && (
-          <Unfold compact kind="plain" icon="chevron-down" label={`and ${listed.length - shown.length} more`} onPress={() => setUnfoldedOn(from)} />
+          <Unfold compact kind="plain" icon="chevron-down" label={andMore(listed.length - shown.length)} onPress={() => setUnfoldedOn(from)} />
         )}
         {Boolean(end) && (
           <Text variant="detail" tone="muted">

@@ -1,6 +1,6 @@
-import upperFirst from 'lodash/upperFirst';
+import { t } from '@lingui/core/macro';
+import { askToDelete, labelOfDelete, tellDeleted } from '../../rules/words/recordWords';
 import { useContext } from 'react';
-import { describeEntity } from '../../rules/entities';
 import { useGo } from '../../state/core/navigation';
 import { deleteRecord, nameRecord, undeleteRecord } from '../../state/core/records';
 import { useAsk, useToast } from '../../state/ui/feedback';
@@ -13,20 +13,20 @@ const DeleteButton = ({ record, warning, leave, onDeleted }) => {
   const ask = useAsk();
   const toast = useToast();
   const dropChanges = useContext(DropChanges);
-  const { label } = describeEntity(record.entity);
+  
 
   const remove = async () => {
     const name = await nameRecord(record.id);
-    const choices = [{ label: 'Delete', value: true, kind: 'danger' }];
-    if (warning && !(await ask({ title: `Delete this ${label}?`, message: `${name}\n\n${warning}`, choices }))) return;
+    const choices = [{ label: t`Delete`, value: true, kind: 'danger' }];
+    if (warning && !(await ask({ title: askToDelete(record.entity), message: `${name}\n\n${warning}`, choices }))) return;
     await deleteRecord(record.id);
     await dropChanges();
     await (leave ?? go.back)();
-    toast(`${upperFirst(label)} deleted: ${name}`, { label: 'Undo', about: [record.id], onPress: () => undeleteRecord(record.id) });
+    toast(tellDeleted(record.entity, name), { label: t`Undo`, about: [record.id], onPress: () => undeleteRecord(record.id) });
     await onDeleted?.();
   };
 
-  return <Button kind="danger" icon="delete-outline" label={`Delete ${label}`} onPress={remove} />;
+  return <Button kind="danger" icon="delete-outline" label={labelOfDelete(record.entity)} onPress={remove} />;
 };
 
 export default DeleteButton;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -78,14 +79,14 @@ const DiaryCalendar = ({ value, onChange, startAt, steady, closesOnChoice, ...it
   const height = { minHeight: MONTH_HEIGHT + (steady ? under : 0) };
   if (!days) return <View style={height} />;
   return (
-    <Stack role="group" aria-label="Calendar" style={steady && height}>
+    <Stack role="group" aria-label={t`Calendar`} style={steady && height}>
       <View style={styles.month}>
         <View style={styles.head}>
           <Text variant="strong" aria-live="polite" style={styles.title}>
             {formats.monthAndYear(days[0].date)}
           </Text>
-          <IconButton repeats icon="chevron-left" name="Earlier month" disabled={from <= FIRST_DATE} onPress={() => turn(-1)} />
-          <IconButton repeats icon="chevron-right" name="Later month" disabled={to >= LAST_DATE} onPress={() => turn(1)} />
+          <IconButton repeats icon="chevron-left" name={t`Earlier month`} disabled={from <= FIRST_DATE} onPress={() => turn(-1)} />
+          <IconButton repeats icon="chevron-right" name={t`Later month`} disabled={to >= LAST_DATE} onPress={() => turn(1)} />
         </View>
         <MonthGrid days={days} chosen={chosen} Cell={Cell} shared={{ repeats: !closesOnChoice }} onChoose={onChange} />
       </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useTick } from '../../state/deadlines';
 import Toggle from '../controls/Toggle';
@@ -16,7 +17,7 @@ const DoneBox = ({ item: deadline }) => {
     }
   };
   return (
-    <Toggle role="checkbox" name={`Done: ${deadline.description}`} value={tapped === deadline ? !deadline.done : deadline.done} onChange={change} />
+    <Toggle role="checkbox" name={t`Done: ${{ description: deadline.description }}`} value={tapped === deadline ? !deadline.done : deadline.done} onChange={change} />
   );
 };
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useGo } from '../../state/core/navigation';
 import Button from '../controls/Button';
 import Empty from '../Empty';
@@ -8,8 +9,8 @@ const Merged = ({ record }) => {
   const go = useGo();
   return (
     <Screen>
-      <Empty icon="call-merge" title="Merged with another" message="All that it held is there now.">
-        <Button kind="primary" label="Open" onPress={() => go.replace(KINDS[record.entity].screen, { id: record.mergedInto })} />
+      <Empty icon="call-merge" title={t`Merged with another`} message={t`All that it held is there now.`}>
+        <Button kind="primary" label={t`Open`} onPress={() => go.replace(KINDS[record.entity].screen, { id: record.mergedInto })} />
       </Empty>
     </Screen>
   );
@@ -22,7 +23,7 @@ const Loaded = ({ record, children }) => {
   return (
     <Screen>
       {record === null && (
-        <Empty icon="delete-outline" title="No longer in the planner" message="Deleted records wait in Settings, under Recently deleted." />
+        <Empty icon="delete-outline" title={t`No longer in the planner`} message={t`Deleted records wait in Settings, under Recently deleted.`} />
       )}
     </Screen>
   );

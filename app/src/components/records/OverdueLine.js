@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { dueDateOf } from '../../rules/entities/deadline';
 import { flagsOf } from '../../rules/items/flags';
 import { joinParts } from '../../rules/words/text';
@@ -17,10 +18,10 @@ const OverdueLine = ({ item, legalCase }) => {
   return (
     <Line
       tone="danger"
-      word="Overdue"
+      word={t`Overdue`}
       when={isThisYear ? formats.dayAndMonth(due) : formats.date(due)}
       title={item.description}
-      detail={joinParts(item.critical && 'Critical', ...flags, legalCase?.title)}
+      detail={joinParts(item.critical && t`Critical`, ...flags, legalCase?.title)}
       trailing={legalCase?.status !== 'archived' && <DoneBox item={item} />}
       opens={item.id}
       onPress={() => go.open('DeadlineDetail', { id: item.id })}

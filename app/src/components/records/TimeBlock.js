@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormats, useLocale } from '../../state/core/locale';
@@ -6,7 +7,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 
 /** The time of an item in the Day view, on a tile in its kind's `tone`. `otherwise` stands in for a missing time. */
-const TimeBlock = ({ time, icon, tone, otherwise = 'No time', struck }) => {
+const TimeBlock = ({ time, icon, tone, otherwise = t`No time`, struck }) => {
   const formats = useFormats();
   const { hour12 } = useLocale();
   const { fill } = useLooks();

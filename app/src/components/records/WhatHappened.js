@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { onTwoLines } from '../../rules/words/phrases';
 import styled from 'styled-components/native';
 import { isOpen } from '../../rules/items';
 import { useToday } from '../../state/core/today';
@@ -12,8 +14,8 @@ const WhatHappened = ({ item, compact }) => {
   const today = useToday();
   const largeText = useLargeText();
   if (!isOpen(item) || item.date > today) return null;
-  if (compact || largeText) return <IconButton icon="clipboard-edit-outline" name="What happened?" onPress={() => askWhatHappened(item)} />;
-  return <Tucked icon="clipboard-edit-outline" label={'What\nhappened?'} name="What happened?" onPress={() => askWhatHappened(item)} />;
+  if (compact || largeText) return <IconButton icon="clipboard-edit-outline" name={t`What happened?`} onPress={() => askWhatHappened(item)} />;
+  return <Tucked icon="clipboard-edit-outline" label={onTwoLines(t`What happened?`)} name={t`What happened?`} onPress={() => askWhatHappened(item)} />;
 };
 
 const Tucked = styled(Shortcut)`

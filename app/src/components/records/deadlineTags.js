@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
+import { fallsOnClosed } from '../../rules/calendar/closedWords';
 import { monthBounds } from '../../rules/calendar/dates';
-import { closedOn, describeClosed } from '../../rules/deadlines/courts';
+import { closedOn } from '../../rules/deadlines/courts';
 import { isTied } from '../../rules/entities/deadline';
 import { useCourt } from '../../state/closedDays';
 import { useToday } from '../../state/core/today';
@@ -20,13 +22,13 @@ export const DayTags = ({ date, caseId }) => {
   const absence = useAbsenceOn(date);
   return (
     <>
-      {closed && <Tag tone="warning" label={`Falls on ${describeClosed(date, closed)}`} />}
-      {absence && <Tag tone="warning" icon="bag-suitcase-outline" label="You are away that day" />}
+      {closed && <Tag tone="warning" label={fallsOnClosed(date, closed)} />}
+      {absence && <Tag tone="warning" icon="bag-suitcase-outline" label={t`You are away that day`} />}
     </>
   );
 };
 
-const OutOfStepTag = ({ id }) => (useIsOutOfStep(id) ? <Tag tone="warning" icon="link-variant-off" label="Out of step" /> : null);
+const OutOfStepTag = ({ id }) => (useIsOutOfStep(id) ? <Tag tone="warning" icon="link-variant-off" label={t`Out of step`} /> : null);
 
 const OpenDeadlineTags = ({ deadline }) => (
   <>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { deadlineTags } from './deadlineTags';
 import DoneBox from './DoneBox';
 import WhatHappened from './WhatHappened';
@@ -8,24 +9,24 @@ import WhatHappened from './WhatHappened';
  */
 export const KINDS = {
   case: { icon: 'briefcase-outline', screen: 'CaseDetail' },
-  hearing: { icon: 'gavel', screen: 'HearingDetail', Control: WhatHappened, adds: [{ label: 'Hearing', form: 'HearingForm' }] },
-  meeting: { icon: 'account-group-outline', screen: 'MeetingDetail', adds: [{ label: 'Meeting', form: 'MeetingForm' }] },
+  hearing: { icon: 'gavel', screen: 'HearingDetail', Control: WhatHappened, adds: [{ label: () => t`Hearing`, form: 'HearingForm' }] },
+  meeting: { icon: 'account-group-outline', screen: 'MeetingDetail', adds: [{ label: () => t`Meeting`, form: 'MeetingForm' }] },
   deadline: {
     icon: 'flag-outline',
     screen: 'DeadlineDetail',
     Control: DoneBox,
     liveTags: deadlineTags,
-    adds: [{ label: 'Deadline', form: 'DeadlineForm' }],
+    adds: [{ label: () => t`Deadline`, form: 'DeadlineForm' }],
   },
   personalEntry: {
     icon: 'account-clock-outline',
     screen: 'PersonalEntryDetail',
     adds: [
-      { label: 'Personal entry', form: 'PersonalEntryForm', noCase: true, icon: 'account-clock-outline' },
-      { label: 'Away', form: 'PersonalEntryForm', params: { away: true }, noCase: true, icon: 'bag-suitcase-outline' },
+      { label: () => t`Personal entry`, form: 'PersonalEntryForm', noCase: true, icon: 'account-clock-outline' },
+      { label: () => t`Away`, form: 'PersonalEntryForm', params: { away: true }, noCase: true, icon: 'bag-suitcase-outline' },
     ],
   },
-  todo: { icon: 'checkbox-marked-circle-outline', screen: 'TodoForm', adds: [{ label: 'To-do', form: 'TodoForm' }] },
+  todo: { icon: 'checkbox-marked-circle-outline', screen: 'TodoForm', adds: [{ label: () => t`To-do`, form: 'TodoForm' }] },
   note: { icon: 'note-text-outline', screen: 'NoteForm' },
   attachment: { icon: 'paperclip', screen: 'AttachmentDetail' },
   closedDay: { icon: 'calendar-remove-outline', screen: 'ClosedDayForm' },

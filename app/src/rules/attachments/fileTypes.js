@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { LIMITS } from '../entities/fields';
 import { asciiOf } from './sources';
 
@@ -8,16 +9,16 @@ export const WEBP = 'image/webp';
 
 // All that the planner ever shows. None of them can hold a page or a script that a browser would run.
 const SHOWN = [
-  { type: PDF, label: 'PDF', extensions: ['pdf'], start: /^(\xef\xbb\xbf)?\s*%PDF-/ },
-  { type: JPEG, label: 'Picture', extensions: ['jpg', 'jpeg'], start: /^\xff\xd8\xff/ },
-  { type: PNG, label: 'Picture', extensions: ['png'], start: /^\x89PNG\r\n/ },
-  { type: 'image/gif', label: 'Picture', extensions: ['gif'], start: /^GIF8[79]a/ },
-  { type: WEBP, label: 'Picture', extensions: ['webp'], start: /^RIFF[^]{4}WEBP/ },
+  { type: PDF, name: () => 'PDF', extensions: ['pdf'], start: /^(\xef\xbb\xbf)?\s*%PDF-/ },
+  { type: JPEG, name: () => t`Picture`, extensions: ['jpg', 'jpeg'], start: /^\xff\xd8\xff/ },
+  { type: PNG, name: () => t`Picture`, extensions: ['png'], start: /^\x89PNG\r\n/ },
+  { type: 'image/gif', name: () => t`Picture`, extensions: ['gif'], start: /^GIF8[79]a/ },
+  { type: WEBP, name: () => t`Picture`, extensions: ['webp'], start: /^RIFF[^]{4}WEBP/ },
 ].map((shown) => ({ ...shown, isShown: true, isPicture: shown.type !== PDF }));
 
-const OTHER = { type: 'application/octet-stream', label: 'File', extensions: [] };
+const OTHER = { type: 'application/octet-stream', name: () => t`File`, extensions: [] };
 
-/** `{ type, label, isShown, isPicture }`. A type that the planner does not know counts as none. */
+/** `{ type, name, isShown, isPicture }`. A type that the planner does not know counts as none. */
 export const describeType = (file) => SHOWN.find(({ type }) => type === file.type) ?? OTHER;
 
 /** By its first bytes, whatever it is called. */
@@ -34,7 +35,7 @@ const shorten = (stem, length) => stem.slice(0, length).replace(/[\ud800-\udbff]
 /** A file's name as a document's. A long one keeps its extension. */
 export const fitName = (name) => {
   const [stem, extension] = splitName(name.trim().normalize());
-  return shorten(stem, LIMITS.line - extension.length) + extension || 'Document';
+  return shorten(stem, LIMITS.line - extension.length) + extension || t`Document`;
 };
 
 /** The extension is all that tells other programs what a file of an unknown type is, so a new name keeps it. */

@@ -1,4 +1,5 @@
 // Takes out of a picture what its camera noted, the place included, without touching a pixel.
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../refusal';
 import { JPEG, PNG, WEBP } from './fileTypes';
 import { notesInHeif } from './heif';
@@ -19,7 +20,7 @@ const ORIENTATION_TAG = 0x0112;
 const UPRIGHT = 1;
 const BYTES_A_READ = 2 ** 17;
 
-const unreadable = ({ name }) => new Refusal(`“${name}” is a damaged picture, and was not attached.`);
+const unreadable = ({ name }) => new Refusal(t`“${name}” is a damaged picture, and was not attached.`);
 
 /** EXIF's number, from 1 to 8, if the segment has one. */
 const orientationIn = (segment) => {

@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
 import { isOpen, kindOf } from '../items';
 import { lastDayOf } from '../items/days';
-import { joinParts, plural } from '../words/text';
+import { joinParts } from '../words/text';
 import { isCourtList, venueOf } from './courtList';
 import { MINUTES_A_DAY, minutesOf } from './dates';
 
@@ -108,5 +109,10 @@ export const findClashes = (candidate, listings, neighbours = {}) => {
 };
 
 /** "Overlaps Trial · Smith v. Roe and 2 others". What has no case is not named on paper. */
-export const describeOverlaps = ({ name, others, isPersonal }, { onPaper } = {}) =>
-  `Overlaps ${onPaper && isPersonal ? 'another engagement' : truncate(name, NAME)}${others ? ` and ${plural(others, 'other')}` : ''}`;
+export const describeOverlaps = ({ name: fullName, others, isPersonal }, { onPaper } = {}) => {
+  if (onPaper && isPersonal) {
+    return others ? plural(others, { one: 'Overlaps another engagement and # other', other: 'Overlaps another engagement and # others' }) : t`Overlaps another engagement`;
+  }
+  const name = truncate(fullName, NAME);
+  return others ? plural(others, { one: `Overlaps ${name} and # other`, other: `Overlaps ${name} and # others` }) : t`Overlaps ${name}`;
+};

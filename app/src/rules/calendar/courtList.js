@@ -1,4 +1,5 @@
 // The order of a day's listings, and how a crowded day in court is set out.
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
@@ -67,11 +68,11 @@ export const groupByCourt = (listings) => {
   const groups = rooms.map((heard) => {
     const [{ item, legalCase }] = heard;
     return {
-      title: joinParts(legalCase?.court ?? 'No court named', item.room),
+      title: joinParts(legalCase?.court ?? t`No court named`, item.room),
       listings: sortBy(heard, ({ item: { listNumber } }) => listNumber && natural(listNumber)),
     };
   });
-  return [...(elsewhere.length ? [{ title: 'Out of court', listings: elsewhere }] : []), ...sortBy(groups, ({ title }) => natural(title))];
+  return [...(elsewhere.length ? [{ title: t`Out of court`, listings: elsewhere }] : []), ...sortBy(groups, ({ title }) => natural(title))];
 };
 
 /** Listings by time, where hearings that are called for one time in several courts follow one { slot, courts } that says so. */

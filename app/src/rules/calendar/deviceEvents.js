@@ -1,4 +1,5 @@
 // What the device's calendar and reminder list should hold for an item. Notes, outcomes and minutes are never among it.
+import { t } from '@lingui/core/macro';
 import { kindOf } from '../items';
 import { describeDayOf, momentsOf } from '../items/days';
 import { joinParts } from '../words/text';
@@ -8,8 +9,11 @@ import { headlineOf } from './reminders';
 
 const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- read back by MARK
+const lineOf = (mark) => `Legal Case Planner ${mark}`;
+
 /** Each event carries its mark in its notes, by which the planner tells its own events from the user's. */
-export const notesFor = (mark) => `Make changes in the planner: any made here are replaced.\nLegal Case Planner ${mark}`;
+export const notesFor = (mark) => [t`Make changes in the planner: any made here are replaced.`, lineOf(mark)].join('\n');
 export const markIn = (notes) => notes?.match(MARK)?.[1];
 export const recordIdOf = (mark) => mark.split('/')[0];
 

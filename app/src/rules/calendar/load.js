@@ -1,18 +1,18 @@
 // How full a day is, and what else must be known of it before anything is booked there.
+import { select, t } from '@lingui/core/macro';
+import { firstDayIsClosed, thatDayIsClosed } from './closedWords';
 import upperFirst from 'lodash/upperFirst';
-import { describeClosed } from '../deadlines/courts';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
-import { plural } from '../words/text';
 import { addDays } from './dates';
 
 const FULL_DAY_MINUTES = 7 * 60;
 const NEARLY_FULL = 0.75;
 
 /** "Away", or "Away: Annual leave" where it has a title of its own. */
-const describeAbsence = ({ title }) => (title ? `Away: ${title}` : 'Away');
+const describeAbsence = ({ title }) => (title ? t`Away: ${title}` : t`Away`);
 
-const labelOfClosed = ({ name, weekend, recess }) => (recess ? upperFirst(name) : (name ?? (weekend ? 'Weekend' : 'Closed')));
+const labelOfClosed = ({ name, weekend, recess }) => (recess ? upperFirst(name) : (name ?? (weekend ? t`Weekend` : t({ message: 'Closed', context: 'a court, on a day' }))));
 
 /** [{ label, tone, icon }] for a closed day and for absences. A weekend that is nothing more needs no remark unless `withWeekend`. */
 export const remarksOf = ({ closed, absences = [] }, { withWeekend } = {}) => [
@@ -43,18 +43,22 @@ export const sumUpDay = ({ date, row = {}, closed, absences: all }) => {
   };
 };
 
-export const pluralOf = (entity) => `${describeEntity(entity).label.replace(/y$/, 'ie')}s`;
+/** "Hearings", for a kind of item. */
+export const nameOfMany = (entity) => select(entity, { hearing: 'Hearings', meeting: 'Meetings', deadline: 'Deadlines', other: 'Personal entries' });
 
 /** "2 hearings, 1 meeting" */
-export const describeCounts = (counts) => counts.map(({ entity, count }) => plural(count, describeEntity(entity).label, pluralOf(entity))).join(', ');
+export const describeCounts = (counts) => counts.map(({ entity, count }) => describeEntity(entity).counted(count)).join(', ');
 
 const describeLoad = ({ counts, fullness, remarks }) =>
-  [describeCounts(counts) || 'nothing scheduled', fullness >= NEARLY_FULL && 'a full day', ...remarks.map(({ label }) => label)]
+  [describeCounts(counts) || t`nothing scheduled`, fullness >= NEARLY_FULL && t`a full day`, ...remarks.map(({ label }) => label)]
     .filter(Boolean)
     .join(', ');
 
 /** All that a day of `sumUpDay` shows, in words. */
-export const nameOfDay = (day, { formats, today }) => `${day.date === today ? 'Today, ' : ''}${formats.longDate(day.date)}: ${describeLoad(day)}`;
+export const nameOfDay = (day, { formats, today }) => {
+const date = formats.longDate(day.date);
+return `${day.date === today ? t`Today, ${date}` : date}: ${describeLoad(day)}`;
+};
 
 /** The remarks of consecutive days, each once with the days that it runs over: [{ label, tone, icon, from, to }]. */
 export const runsOfRemarks = (days) => {
@@ -69,11 +73,12 @@ export const runsOfRemarks = (days) => {
   return runs;
 };
 
-/** The sentences that warn of booking an item where `readDayHolds` says. A closed day matters only to an item of a case. */
-export const warningsOf = ({ from, to, closed, absences }, { caseId }) => {
-  const titles = absences.map(({ title }) => title).filter(Boolean);
-  return [
-    caseId && closed && `${from === to ? 'That' : 'The first'} day is ${describeClosed(from, closed)}.`,
-    absences.length > 0 && `You are away ${from === to ? 'that day' : 'in those days'}${titles.length ? ` (${titles.join(', ')})` : ''}.`,
-  ].filter(Boolean);
+const warnOfAbsences = (absences, isOneDay) => {
+  const titles = absences.flatMap(({ title }) => title || []).join(', ');
+  if (isOneDay) return titles ? t`You are away that day (${titles}).` : t`You are away that day.`;
+  return titles ? t`You are away in those days (${titles}).` : t`You are away in those days.`;
 };
+
+/** The sentences that warn of booking an item where `readDayHolds` says. A closed day matters only to an item of a case. */
+export const warningsOf = ({ from, to, closed, absences }, { caseId }) =>
+  [caseId && closed && (from === to ? thatDayIsClosed : firstDayIsClosed)(from, closed), absences.length > 0 && warnOfAbsences(absences, from === to)].filter(Boolean);

@@ -1,15 +1,16 @@
 // What the device notifies of. A reminder is { id, at, title, body }, with the `item` or the `date` of the sheet that a tap opens.
 // Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed,
 // and a private entry is always told of so. A `critical` one is of a critical deadline.
+import { plural, t } from '@lingui/core/macro';
+import { andMore } from '../words/phrases';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
-import upperFirst from 'lodash/upperFirst';
 import { describeEntity } from '../entities';
 import { isOpen, kindOf } from '../items';
 import { describeDayOf, isInDoubt, momentsOf } from '../items/days';
 import { isPrivate } from '../items/personalEntry';
 import { isSample } from '../sample';
-import { joinParts, plural } from '../words/text';
+import { joinParts } from '../words/text';
 import { addDays, addMinutes, instantOf, MINUTES_A_DAY, momentKey } from './dates';
 import { countKinds, describeCounts } from './load';
 
@@ -17,7 +18,7 @@ export const UNTIMED_DEADLINE_AT = '09:00';
 
 const MOST_SUMMED_UP = 4;
 
-const kindNameOf = (item) => upperFirst(describeEntity(item.entity).label);
+const kindNameOf = (item) => describeEntity(item.entity).name();
 
 const isUnnamed = (item, discreet) => discreet || (item.entity === 'personalEntry' && isPrivate(item));
 
@@ -30,7 +31,7 @@ const withKind = (item) => {
 
 /** An item in a few words, for use outside the app: "Deadline: File the reply", or other `words`, marked while its date is in doubt. */
 export const headlineOf = (item, words = withKind(item)) =>
-  [isInDoubt(item) && '(Check the date)', isSample(item) && 'Sample:', words].filter(Boolean).join(' ');
+  [isInDoubt(item) && t`(Check the date)`, isSample(item) && t`Sample:`, words].filter(Boolean).join(' ');
 
 const ringsAt = ({ date, time }, offsetMin) => addMinutes({ date, time: time ?? UNTIMED_DEADLINE_AT }, -offsetMin);
 
@@ -45,7 +46,10 @@ export const ringsOf = (record) => {
   return uniqBy(all, ({ rings }) => momentKey(rings));
 };
 
-const describeLead = (offsetMin) => offsetMin > MINUTES_A_DAY && offsetMin % MINUTES_A_DAY === 0 && `In ${plural(offsetMin / MINUTES_A_DAY, 'day')}`;
+const describeLead = (offsetMin) => {
+const days = offsetMin / MINUTES_A_DAY;
+return days > 1 && Number.isInteger(days) && plural(days, { one: 'In # day', other: 'In # days' });
+};
 
 export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
   ringsOf(item).map(({ moment, offsetMin, rings }) => ({
@@ -53,7 +57,7 @@ export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>
     at: instantOf(rings),
     title: headlineOf(item, isUnnamed(item, discreet) ? kindNameOf(item) : undefined),
     body: joinParts(
-      item.critical && 'Critical',
+      item.critical && t`Critical`,
       describeLead(offsetMin),
       formats.moment(moment),
       ...(isUnnamed(item, discreet) ? [] : [item.place, legalCase?.title])
@@ -74,8 +78,8 @@ export const summaryOf = ({ date, listings, time }, { formats, discreet }) => {
   return {
     id: `evening ${momentKey(rings)}`,
     at: instantOf(rings),
-    title: `Tomorrow, ${formats.weekdayAndDate(date)}: ${describeCounts(countKinds(listings))}`,
-    body: [...listings.slice(0, MOST_SUMMED_UP).map(lineOf), ...(rest > 0 ? [`and ${rest} more`] : [])].join('\n'),
+    title: t`Tomorrow, ${{ date: formats.weekdayAndDate(date) }}: ${{ counts: describeCounts(countKinds(listings)) }}`,
+    body: [...listings.slice(0, MOST_SUMMED_UP).map(lineOf), ...(rest > 0 ? [andMore(rest)] : [])].join('\n'),
     date,
   };
 };

@@ -1,5 +1,6 @@
 // A series is one ordinary record for each date. Each has a place, `seriesWeek`, from which its id derives, so two devices that
 // repeat the same record make the same ones, and at worst disagree on their dates.
+import { t } from '@lingui/core/macro';
 import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 import findLast from 'lodash/findLast';
@@ -25,9 +26,9 @@ const MOST_MONTHS = 24;
 export const WHEN = ['date', 'time', 'lastDate'];
 
 export const REPEATS = {
-  weekly: { label: 'Every week', weeks: 1 },
-  fortnightly: { label: 'Every two weeks', weeks: 2 },
-  monthly: { label: 'Every month', weeks: 4 },
+  weekly: { name: () => t`Every week`, weeks: 1 },
+  fortnightly: { name: () => t`Every two weeks`, weeks: 2 },
+  monthly: { name: () => t`Every month`, weeks: 4 },
 };
 
 export const repeatSchema = z.object({ repeat: seriesFields.repeat, repeatUntil: optional(dateRule) });
@@ -66,12 +67,12 @@ const pendingAfter = (item, { members }) => followersOf(item, members).filter(({
 export const faultOfRepeat = (item, { repeat, repeatUntil }) => {
   if (!repeat) return undefined;
   if (item.lastDate && daysBetween(item.date, item.lastDate) >= REPEATS[repeat].weeks * 7) {
-    return new Refusal('It lasts too long to repeat this often.', 'repeat');
+    return new Refusal(t`It lasts too long to repeat this often.`, 'repeat');
   }
-  if (!repeatUntil) return new Refusal('Choose the date to repeat it until.', 'repeatUntil');
-  if (repeatUntil > addMonths(item.date, MOST_MONTHS)) return new Refusal('Choose a date at most two years after this one.', 'repeatUntil');
+  if (!repeatUntil) return new Refusal(t`Choose the date to repeat it until.`, 'repeatUntil');
+  if (repeatUntil > addMonths(item.date, MOST_MONTHS)) return new Refusal(t`Choose a date at most two years after this one.`, 'repeatUntil');
   const soonest = item.seriesId ? item.date : dateAfter(item.date, REPEATS[repeat].weeks, repeat);
-  return repeatUntil < soonest ? new Refusal('That is too soon for it to repeat. Choose a later date.', 'repeatUntil') : undefined;
+  return repeatUntil < soonest ? new Refusal(t`That is too soon for it to repeat. Choose a later date.`, 'repeatUntil') : undefined;
 };
 
 /** The one that a longer series counts on from: the last still in its place or, if a short month pulled that in, the one before. */

@@ -1,4 +1,5 @@
 // How Week and Month set out a day's listings, where there is room for only a few words of each.
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
@@ -43,15 +44,15 @@ export const withCover = (day) => {
       'cover.id'
     )
   );
-  const remarks = shares.map((share) => ({ label: `${share[0].cover.name} covers ${share.length} of ${hearings.length}`, ...COVER_MARK }));
+  const remarks = shares.map((share) => ({ label: t`${{ name: share[0].cover.name }} covers ${{ count: share.length }} of ${{ total: hearings.length }}`, ...COVER_MARK }));
   return { ...day, remarks: [...day.remarks, ...remarks] };
 };
 
 const warnOf = ({ item, overlaps }, tone, today) => {
-  if (item.conflicts || isInDoubt(item)) return 'Needs review';
-  if (item.critical && isOpen(item) && item.date >= today) return 'Critical';
-  if (tone === 'danger') return 'Overdue';
-  return overlaps && 'Overlaps';
+  if (item.conflicts || isInDoubt(item)) return t`Needs review`;
+  if (item.critical && isOpen(item) && item.date >= today) return t`Critical`;
+  if (tone === 'danger') return t`Overdue`;
+  return overlaps && t`Overlaps`;
 };
 
 /** { title, subtitle, part, time, tone, warning, covered }: a listing in one line. `tone` is its kind's, unless it is at risk, covered or over. */
@@ -66,7 +67,7 @@ export const glanceAt = (listing, { formats, today }) => {
     time: time && formats.time(time),
     tone: tone === 'danger' ? tone : isOpen(item) ? openTone : 'muted',
     warning: warnOf(listing, tone, today),
-    covered: cover && `Covered by ${cover.name}`,
+    covered: cover && t`Covered by ${{ name: cover.name }}`,
   };
 };
 

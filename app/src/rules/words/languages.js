@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize';
 
 i18n.setMessagesCompiler(memoize(compileMessage));
 
+/* eslint-disable lingui/no-unlocalized-strings -- never translated */
 /** Each under its own name. `npm run translations` compiles the catalogues. */
 export const LANGUAGES = {
   de: { name: 'Deutsch', load: () => import('../../../locales/de.json') },
@@ -12,6 +13,7 @@ export const LANGUAGES = {
   fr: { name: 'Français', load: () => import('../../../locales/fr.json') },
   it: { name: 'Italiano', load: () => import('../../../locales/it.json') },
 };
+/* eslint-enable lingui/no-unlocalized-strings */
 
 const languageOf = (tag) => tag.split('-')[0];
 
@@ -34,4 +36,11 @@ export const inLanguage = (language, write) => {
   } finally {
     i18n.activate(locale);
   }
+};
+
+/** What `write` gives in each language, to recognise a name that the planner gave in any of them. */
+export const inEveryLanguage = async (write) => {
+  const languages = Object.keys(LANGUAGES);
+  await Promise.all(languages.map(loadLanguage));
+  return languages.map((language) => inLanguage(language, write));
 };

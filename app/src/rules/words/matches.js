@@ -1,4 +1,5 @@
 // Says where a search matched.
+import { select, t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import { describeEntity } from '../entities';
 import { indexedWords } from './searchTerms';
@@ -6,15 +7,15 @@ import { otherSpellings } from './spellings';
 import { joinParts, squash, wordsOf } from './text';
 
 const CASE_FIELDS = {
-  title: 'title',
-  number: 'case number',
-  reference: 'our reference',
-  client: 'client',
-  opposingParty: 'opposing party',
-  court: 'court',
-  judge: 'judge',
-  ourSide: 'our side',
-  stage: 'stage',
+title: () => t({ message: 'title', comment: 'Where a search matched: in a case’s title' }),
+number: (text) => t`case number: ${text}`,
+reference: (text) => t`our reference: ${text}`,
+client: (text) => t`client: ${text}`,
+opposingParty: (text) => t`opposing party: ${text}`,
+court: (text) => t`court: ${text}`,
+judge: (text) => t`judge: ${text}`,
+ourSide: (text) => t`our side: ${text}`,
+stage: (text) => t`stage: ${text}`,
 };
 const FOUND_BY_ANY_PART = ['number', 'reference'];
 const EXCERPT = { before: 4, after: 12, length: 300 };
@@ -28,7 +29,7 @@ const inCase = (legalCase, wanted) => {
   const has = (name, word) => (FOUND_BY_ANY_PART.includes(name) ? squash(legalCase[name]).includes(word) : startsAWord(legalCase[name], word));
   const names = Object.keys(CASE_FIELDS);
   const matched = wanted.map((word) => names.find((name) => has(name, word)));
-  return names.filter((name) => matched.includes(name)).map((name) => (name === 'title' ? 'title' : `${CASE_FIELDS[name]}: ${legalCase[name]}`));
+  return names.filter((name) => matched.includes(name)).map((name) => CASE_FIELDS[name](legalCase[name]));
 };
 
 /** The words around the first that was searched for. */
@@ -50,11 +51,17 @@ const textOf = (record) => {
   return joinParts(...Object.keys(fields).map((name) => searchText({ [name]: record[name] })?.trim()));
 };
 
+const nameDated = (entity, date) => select(entity, {hearing: `hearing of ${date}`,meeting: `meeting of ${date}`,deadline: `deadline of ${date}`,personalEntry: `personal entry of ${date}`,ledgerEntry: `ledger entry of ${date}`,other: `record of ${date}`,});
+
+const nameUndated = (entity) => select(entity, { case: 'case', todo: 'to-do', note: 'note', attachment: 'document', contact: 'contact', other: 'record' });
+
+const nameHistory = (entity, date) => select(entity, {hearing: `History of hearing of ${date}`,meeting: `History of meeting of ${date}`,deadline: `History of deadline of ${date}`,personalEntry: `History of personal entry of ${date}`,todo: 'History of to-do', other: 'History' });
+
 const inRecord = (record, wanted, formats) => {
-  const { label } = describeEntity(record.entity);
-  const name = record.date ? `${label} of ${formats.date(record.date)}` : label;
+const date = record.date && formats.date(record.date);
+const name = date ? nameDated(record.entity, date) : nameUndated(record.entity);
   const onlyFormerly = wanted.some((word) => startsAWord(record.formerWords, word) && !startsAWord(textOf(record), word));
-  if (onlyFormerly) return `History of ${name}: ${excerptOf(record.formerWords, wanted)}`;
+  if (onlyFormerly) return `${nameHistory(record.entity, date)}: ${excerptOf(record.formerWords, wanted)}`;
   return `${name}: ${record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted)}`;
 };
 
@@ -62,5 +69,6 @@ const inRecord = (record, wanted, formats) => {
 export const describeMatch = ({ legalCase, found }, typed, formats) => {
   const wanted = wantedIn(typed);
   const places = [...found.map((record) => inRecord(record, wanted, formats)), ...(legalCase ? inCase(legalCase, wanted) : [])];
-  return `Found in ${places.join('; ') || 'the case'}`;
+  if (!places.length) return t`Found in the case`;
+return t({ message: `Found in ${{ places: places.join('; ') }}`, comment: 'A list of labels follows, such as “client: Roe; note: …”. They are not declined, so “Found: …” may read better.' });
 };

@@ -1,21 +1,28 @@
+import { plural, t } from '@lingui/core/macro';
+import { numeral } from './phrases';
+import { describeFailure } from './failures';
 import { MINUTE_MS } from '../calendar/milliseconds';
 import { describeSize } from './fileSize';
-import { plural } from './text';
 
 const LONGEST_BACKOFF_MIN = 30;
 
 /** 1, 2, 4 … 30 minutes. */
 export const backoffMs = (failures) => Math.min(2 ** (failures - 1), LONGEST_BACKOFF_MIN) * MINUTE_MS;
 
-const STEPS = { sending: 'Sending', receiving: 'Receiving', saving: 'Saving' };
+const describeStep = ({ step, done: count, total }) => {
+  const done = numeral(count);
+  if (step === 'sending') return plural(total, { one: `Sending ${done} of # change`, other: `Sending ${done} of # changes` });
+  if (step === 'saving') return total ? plural(total, { one: `Saving ${done} of # change`, other: `Saving ${done} of # changes` }) : plural(count, { one: 'Saving # change', other: 'Saving # changes' });
+  return total ? plural(total, { one: `Receiving ${done} of # change`, other: `Receiving ${done} of # changes` }) : plural(count, { one: 'Receiving # change', other: 'Receiving # changes' });
+};
 
 const whileSyncing = (progress, movedBytes) => {
   const moved = movedBytes ? describeSize(movedBytes) : undefined;
-  if (!progress) return { kind: 'syncing', text: moved ? `Syncing: ${moved} so far` : 'Syncing…', brief: moved };
+  if (!progress) return { kind: 'syncing', text: moved ? t`Syncing: ${moved} so far` : t`Syncing…`, brief: moved };
   const { step, done, total } = progress;
-  const amount = total ? `${done.toLocaleString('en')} of ${plural(total, 'change')}` : plural(done, 'change');
-  const text = `${STEPS[step]} ${amount}${moved && step !== 'saving' ? `, ${moved} so far` : ''}`;
-  return { kind: 'syncing', text, brief: total ? `${Math.floor((100 * done) / total)}%` : (moved ?? done.toLocaleString('en')) };
+  const doing = describeStep(progress);
+const text = moved && step !== 'saving' ? t({ message: `${doing}, ${moved} so far`, comment: 'As in: Receiving 300 changes, 2.1 MB so far' }) : doing;
+  return { kind: 'syncing', text, brief: total ? `${Math.floor((100 * done) / total)}%` : (moved ?? numeral(done)) };
 };
 
 /**
@@ -23,19 +30,19 @@ const whileSyncing = (progress, movedBytes) => {
  * since the app was opened, and nothing to be left over. `held` counts records that sync can neither send nor read.
  */
 export const describeSync = ({ account, online, asked, progress, movedBytes, error, succeeded, waiting, held }) => {
-  const changesWaiting = `${plural(waiting, 'change')} waiting`;
+  const changesWaiting = plural(waiting, { one: '# change waiting', other: '# changes waiting' });
   const andWaiting = (text) => (waiting ? `${text} ${changesWaiting}.` : text);
-  const count = waiting ? waiting.toLocaleString('en') : undefined;
+  const count = waiting ? numeral(waiting) : undefined;
 
-  if (!account) return { kind: 'none', text: 'Not signed in' };
+  if (!account) return { kind: 'none', text: t`Not signed in` };
   if (account.refused === 'account_deleted')
-    return { kind: 'deleted', text: 'Sync has stopped, as this account was deleted. Your planner stays here.', brief: 'No account' };
-  if (account.refused) return { kind: 'refused', text: andWaiting('Sync has stopped until you sign in again.'), brief: 'Sign in' };
+    return { kind: 'deleted', text: t`Sync has stopped, as this account was deleted. Your planner stays here.`, brief: t`No account` };
+  if (account.refused) return { kind: 'refused', text: andWaiting(t`Sync has stopped until you sign in again.`), brief: t`Sign in` };
   if (asked || progress || movedBytes) return whileSyncing(progress, movedBytes);
-  if (!online) return { kind: 'offline', text: waiting ? andWaiting('Offline.') : 'Offline', brief: count };
-  if (error) return { kind: 'failed', text: andWaiting(error), brief: 'Not synced' };
+  if (!online) return { kind: 'offline', text: waiting ? andWaiting(t`Offline.`) : t`Offline`, brief: count };
+  if (error) return { kind: 'failed', text: andWaiting(describeFailure(error)), brief: t`Not synced` };
   if (waiting) return { kind: 'waiting', text: changesWaiting, brief: count };
   if (!succeeded) return whileSyncing();
-  if (held) return { kind: 'held', text: `${plural(held, 'record')} could not be synced. See Needs review.`, brief: 'Not synced' };
-  return { kind: 'upToDate', text: 'Up to date' };
+  if (held) return { kind: 'held', text: plural(held, { one: '# record could not be synced. See Needs review.', other: '# records could not be synced. See Needs review.' }), brief: t`Not synced` };
+  return { kind: 'upToDate', text: t`Up to date` };
 };

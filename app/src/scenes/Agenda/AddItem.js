@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
@@ -14,40 +15,42 @@ import CaseRow from '../Cases/CaseRow';
 
 const OFFERS = Object.values(KINDS).flatMap(({ adds = [] }) => adds);
 const WITHOUT_CASE = OFFERS.filter(({ noCase }) => noCase);
-const FORMS = OFFERS.filter(({ noCase }) => !noCase).map(({ label, form }) => ({ label, value: form }));
+const WITH_CASE = OFFERS.filter(({ noCase }) => !noCase);
+
+const listForms = () => WITH_CASE.map(({ label, form }) => ({ label: label(), value: form }));
 
 /** Asks what to add on `date` and, unless it has none, to which case, then gives way to that form. */
 const AddItem = ({ route }) => {
   const { date } = route.params;
   const go = useGo();
   const formats = useFormats();
-  const [form, setForm] = useState(FORMS[0].value);
+  const [form, setForm] = useState(WITH_CASE[0].form);
   const [search, setSearch] = useState('');
   const { results, typed, showMore } = useCaseList('active', search);
 
   const header = (
     <>
       <Text variant="strong">{formats.longDate(date)}</Text>
-      <Choices name="Kind of item" options={FORMS} value={form} onChange={setForm} />
+      <Choices name={t`Kind of item`} options={listForms()} value={form} onChange={setForm} />
       <Stack row>
         {WITHOUT_CASE.map(({ label, icon, form: name, params }) => (
-          <Button key={label} compact icon={icon} label={label} onPress={() => go.replace(name, { date, ...params })} />
+          <Button key={icon} compact icon={icon} label={label()} onPress={() => go.replace(name, { date, ...params })} />
         ))}
       </Stack>
-      <Text variant="label">For which case?</Text>
-      <SearchBox name="Search cases" value={search} onChange={setSearch} />
+      <Text variant="label">{t`For which case?`}</Text>
+      <SearchBox name={t`Search cases`} value={search} onChange={setSearch} />
     </>
   );
   const newCase = () => go.replace('CaseForm', { title: search.trim(), next: { name: form, params: { date } } });
   return (
-    <Screen title="Add item" scroll={false} footer={<Button icon="plus" label="New case" onPress={newCase} />}>
+    <Screen title={t`Add item`} scroll={false} footer={<Button icon="plus" label={t`New case`} onPress={newCase} />}>
       <List
         data={results?.filter(({ legalCase }) => legalCase.status === 'active')}
         keyOf={({ legalCase }) => legalCase.id}
         renderRow={(result) => <CaseRow {...result} typed={typed} onPress={() => go.replace(form, { caseId: result.legalCase.id, date })} />}
         onMore={showMore}
         header={header}
-        empty={<Text tone="muted">{typed ? 'No active case found.' : 'There is no case yet.'} Start one with “New case”.</Text>}
+        empty={<Text tone="muted">{typed ? t`No active case found. Start one with “New case”.` : t`There is no case yet. Start one with “New case”.`}</Text>}
       />
     </Screen>
   );

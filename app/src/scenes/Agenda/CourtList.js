@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import identity from 'lodash/identity';
 import { StyleSheet, View } from 'react-native';
 import { useLooks } from '../../components/calendar/looks';
@@ -48,7 +49,7 @@ export const CourtListTools = ({ date, listings, byCourt, hideDone, filter, show
       </Text>
     </Touchable>
   );
-  const hiding = <Toggle role="checkbox" name="Hide done" value={hideDone} onChange={(value) => choose({ hideDone: value })} label="Hide done" />;
+  const hiding = <Toggle role="checkbox" name={t`Hide done`} value={hideDone} onChange={(value) => choose({ hideDone: value })} label={t`Hide done`} />;
   const isOpen = showsFilter || Boolean(filter);
   return (
     <View>
@@ -58,25 +59,25 @@ export const CourtListTools = ({ date, listings, byCourt, hideDone, filter, show
       {isOpen && (
         <View style={[styles.line, styles.opened]}>
           <View style={styles.filter}>
-            <SearchBox name="Filter" value={filter} onChange={onFilter} />
+            <SearchBox name={t`Filter`} value={filter} onChange={onFilter} />
           </View>
-          <View role="radiogroup" aria-label="Order" style={[styles.order, fill.card]}>
-            {order('By time', false)}
-            {order('By court', true)}
+          <View role="radiogroup" aria-label={t({ message: 'Order', context: 'sorting' })} style={[styles.order, fill.card]}>
+            {order(t`By time`, false)}
+            {order(t`By court`, true)}
           </View>
           {largeText && hiding}
         </View>
       )}
       <View style={styles.line}>
         <Text role="status" variant={largeText ? 'caption' : 'label'} style={styles.progress}>
-          {recorded} of {total} recorded
+          {t({ message: `${recorded} of ${total} recorded`, comment: 'Hearings whose result has been entered' })}
         </Text>
         {!largeText && hiding}
-        <IconButton icon="format-list-numbered" name="List numbers" style={styles.apart} onPress={() => go.open('ListNumbers', { date })} />
+        <IconButton icon="format-list-numbered" name={t`List numbers`} style={styles.apart} onPress={() => go.open('ListNumbers', { date })} />
         <IconButton
           repeats
           icon={isOpen ? 'close' : 'tune-variant'}
-          name={isOpen ? 'Close the filter' : 'Filter and order'}
+          name={isOpen ? t`Close the filter` : t`Filter and order`}
           onPress={() => showFilter(!isOpen)}
         />
       </View>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLooks } from '../../components/calendar/looks';
@@ -16,6 +17,8 @@ import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
 
+const describeSlot = (courts, time) => plural(courts, { one: `Overlap: due in # court at ${time}`, other: `Overlap: due in # courts at ${time}` });
+
 /** What comes before a court's lines, or before those that are called for one `slot` in several `courts`. */
 export const CourtHeading = ({ heading, count, slot, courts }) => {
   const formats = useFormats();
@@ -24,7 +27,7 @@ export const CourtHeading = ({ heading, count, slot, courts }) => {
     <View style={[styles.slot, fill.warningTint]}>
       <Icon name="layers-outline" size={14} tone="warning" />
       <Text variant="caption" tone="warning">
-        Overlap: due in {courts} courts at {formats.time(slot)}
+        {describeSlot(courts, formats.time(slot))}
       </Text>
     </View>
   ) : (
@@ -39,7 +42,7 @@ const isSameYear = (one, other) => one.slice(0, 4) === other.slice(0, 4);
 /** Where it is heard has a line of its own only once there is more to say. */
 const describeMatter = ({ item, legalCase, previousDate }, byCourt) => {
   const { ourSide, stage, number, court } = legalCase ?? {};
-  const facts = joinParts(ourSide && `For ${ourSide}`, item.purpose ?? stage);
+  const facts = joinParts(ourSide && t`For ${ourSide}`, item.purpose ?? stage);
   const where = joinParts(number, !byCourt && item.room, !byCourt && court);
   return ourSide || previousDate ? { facts, where } : { facts: joinParts(facts, where) };
 };
@@ -74,7 +77,7 @@ const Line = ({ byCourt, ...listing }) => {
           {inCourt && !time && !item.listNumber && <Icon name={icon} size={16} tone={ink} />}
           {Boolean(item.listNumber) && (
             <Text variant={time ? 'caption' : 'label'} tone={time ? 'muted' : ink} centered>
-              No. {item.listNumber}
+              {t`No. ${{ number: item.listNumber }}`}
             </Text>
           )}
         </View>
@@ -94,7 +97,7 @@ const Line = ({ byCourt, ...listing }) => {
               </Text>
               {previousDate && (
                 <Text variant="caption" tone="muted" style={styles.others}>
-                  Previous {(isSameYear(previousDate, date) ? view.formats.dayAndMonth : view.formats.date)(previousDate)}
+                  {t`Previous ${{ date: (isSameYear(previousDate, date) ? view.formats.dayAndMonth : view.formats.date)(previousDate) }}`}
                 </Text>
               )}
             </View>
@@ -111,7 +114,7 @@ const Line = ({ byCourt, ...listing }) => {
           {overlaps && !(inSlot && overlaps.sameSlot) && (
             <View style={styles.clash}>
               <Text variant="caption" tone="warning" numberOfLines={1}>
-                Overlaps {overlaps.caseTitle ?? overlaps.name}
+                {t`Overlaps ${{ name: overlaps.caseTitle ?? overlaps.name }}`}
               </Text>
               {overlaps.others > 0 && (
                 <Text variant="caption" tone="warning" style={styles.others}>

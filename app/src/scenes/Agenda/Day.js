@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
@@ -41,15 +42,15 @@ const Nothing = ({ date, next }) => {
   if (useIsIncomplete(date) !== false) return null;
   return (
     <>
-      <Empty icon="calendar-blank-outline" title="Nothing scheduled">
-        <Button kind="primary" icon="plus" label="Add item" onPress={() => go.open('AddItem', { date })} />
+      <Empty icon="calendar-blank-outline" title={t`Nothing scheduled`}>
+        <Button kind="primary" icon="plus" label={t`Add item`} onPress={() => go.open('AddItem', { date })} />
         {!next && <SampleOffer />}
       </Empty>
       {next && (
         <Stack gap={0}>
           <Stack row style={styles.next}>
-            <Text variant="strong">Coming next: {formats.shortDate(next.date)}</Text>
-            <Button compact kind="plain" label="Go to that day" onPress={() => goTo(next.date)} />
+            <Text variant="strong">{t`Coming next: ${{ date: formats.shortDate(next.date) }}`}</Text>
+            <Button compact kind="plain" label={t`Go to that day`} onPress={() => goTo(next.date)} />
           </Stack>
           <ItemRow {...next} inDay />
         </Stack>
@@ -82,7 +83,7 @@ const Day = ({ page: { date, listings, next }, top, wide }) => {
   );
   const empty = compact ? (
     <Text tone="muted" centered style={styles.none}>
-      {tools.filter ? 'Nothing on this list matches.' : 'All done.'}
+      {tools.filter ? t`Nothing on this list matches.` : t`All done.`}
     </Text>
   ) : (
     !critical.length && <Nothing date={date} next={next} />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { numeral } from '../../rules/words/phrases';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GridText from '../../components/calendar/GridText';
@@ -22,17 +24,15 @@ const Attention = memo(({ withLabel }) => {
   const go = useGo();
   const { fill } = useLooks();
   const total = useAttentionCounts(useToday())?.total;
-  const count = total?.toLocaleString('en');
+  const count = total === undefined ? undefined : numeral(total);
   const tone = total ? 'warning' : 'muted';
   return (
     <Touchable
-      aria-label={count ? `Needs attention (${count})` : 'Needs attention'}
+      aria-label={count ? t`Needs attention (${count})` : t`Needs attention`}
       style={[styles.attention, total > 0 && fill.warningTint]}
       onPress={() => go.open('NeedsAttention')}>
       {withLabel && (
-        <Text variant="caption" tone={tone}>
-          Needs attention
-        </Text>
+        <Text variant="caption" tone={tone}>{t`Needs attention`}</Text>
       )}
       <View style={styles.count}>
         <Icon name={total === 0 ? 'check-circle-outline' : 'alert-circle-outline'} tone={tone} />
@@ -56,13 +56,13 @@ const Dock = ({ view, date, whole }) => {
   const sheet = (label, route) => ({ icon: 'file-document-outline', label, onPress: () => go.open(route, { date }) });
   const actions = {
     day: [
-      { icon: 'printer-outline', label: 'Print', onPress: print },
-      { icon: 'email-outline', label: 'E-mail', onPress: email },
-      sheet('Daily sheet', 'DailySheet'),
+      { icon: 'printer-outline', label: t`Print`, onPress: print },
+      { icon: 'email-outline', label: t`E-mail`, onPress: email },
+      sheet(t`Daily sheet`, 'DailySheet'),
     ],
     week: [
-      sheet('Week sheet', 'WeekSheet'),
-      { icon: 'account-switch-outline', label: 'Hand over', onPress: () => go.open('HandOver', { from, to }) },
+      sheet(t`Week sheet`, 'WeekSheet'),
+      { icon: 'account-switch-outline', label: t`Hand over`, onPress: () => go.open('HandOver', { from, to }) },
     ],
     month: [],
   }[view];
@@ -76,7 +76,7 @@ const Dock = ({ view, date, whole }) => {
             largeText ? <IconButton key={label} name={label} {...action} /> : <Shortcut key={label} label={label} {...action} />
           )}
         </View>
-        {whole && <AddButton docked name="Add to this day" onPress={() => go.open('AddItem', { date })} />}
+        {whole && <AddButton docked name={t`Add to this day`} onPress={() => go.open('AddItem', { date })} />}
       </View>
     </View>
   );

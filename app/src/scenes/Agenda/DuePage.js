@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLooks } from '../../components/calendar/looks';
 import Line, { Lines } from '../../components/layout/Line';
@@ -15,11 +16,11 @@ const Todos = () => {
   const listings = useTodos({ limit: ROOM.todos });
   if (!listings?.length) return null;
   return (
-    <Lines role="group" aria-label="To-dos">
+    <Lines role="group" aria-label={t`To-dos`}>
       {listings.map(({ item, legalCase }) => (
         <Line
           key={item.id}
-          word="To-do"
+          word={t`To-do`}
           ink="accent"
           title={item.description}
           detail={legalCase?.title}
@@ -35,7 +36,7 @@ const Todos = () => {
 const DuePage = ({ except, children }) => (
   <ScrollView
     role="region"
-    aria-label="What is due"
+    aria-label={t`What is due`}
     tabIndex={0}
     style={[SCROLLS_ONLY_DOWN, styles.page, useLooks().border.line]}
     contentContainerStyle={styles.content}>

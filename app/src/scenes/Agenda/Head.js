@@ -1,3 +1,4 @@
+import { select, t } from '@lingui/core/macro';
 import { NavigationContext } from '@react-navigation/native';
 import { memo, useContext, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -21,8 +22,8 @@ import { useToday } from '../../state/core/today';
 import { useHeader } from '../../state/header';
 import { useLargeText } from '../../state/ui/useLargeText';
 
-const VIEWS = { day: 'Day', week: 'Week', month: 'Month' };
-const NEIGHBOURS = { '-1': 'Yesterday', 1: 'Tomorrow' };
+const viewNames = () => ( { day: t`Day`, week: t`Week`, month: t`Month` });
+const neighbourNames = () => ( { '-1': t`Yesterday`, 1: t`Tomorrow` });
 
 /** { words, inFull, near } for a page. */
 const titleOf = ({ view, date, from, to }, today, formats) => {
@@ -31,7 +32,7 @@ const titleOf = ({ view, date, from, to }, today, formats) => {
     const until = (format) => `${formats.dayAndMonth(from)} – ${format(to)}`;
     return { words: until(to.slice(0, 4) === today.slice(0, 4) ? formats.dayAndMonth : formats.date), inFull: until(formats.date) };
   }
-  const near = NEIGHBOURS[daysBetween(today, date)];
+  const near = neighbourNames()[daysBetween(today, date)];
   return { words: (near || date === today ? formats.weekdayAndDate : formats.shortDate)(date), inFull: formats.longDate(date), near };
 };
 
@@ -53,14 +54,14 @@ const Title = ({ page, narrow }) => {
     setUnfinished(isDate(typed) ? null : { typed, on: date });
     goTo(typed);
   };
-  const { words = VIEWS[view], inFull = words, near } = page ? titleOf(page, today, formats) : {};
+  const { words = viewNames()[view], inFull = words, near } = page ? titleOf(page, today, formats) : {};
   return (
     <View style={styles.title}>
       {logo && !narrow && (
-        <Image accessible role="img" aria-label="Logo" source={{ uri: logo }} resizeMode="contain" style={[styles.logo, fill.paper]} />
+        <Image accessible role="img" aria-label={t`Logo`} source={{ uri: logo }} resizeMode="contain" style={[styles.logo, fill.paper]} />
       )}
       <View role="heading" aria-label={inFull} style={styles.shrinks}>
-        <DateInput name="Go to date" value={unfinished?.typed ?? date} onChange={type} onOpen={() => setChoosing(true)}>
+        <DateInput name={t`Go to date`} value={unfinished?.typed ?? date} onChange={type} onOpen={() => setChoosing(true)}>
           {Boolean(heading || under) && (
             <Text variant="caption" tone="onBand" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               <Text variant="caption" tone="onBand">
@@ -82,14 +83,14 @@ const Title = ({ page, narrow }) => {
           </View>
         </DateInput>
       </View>
-      {choosing && <CalendarPopup closesOnChoice title="Go to a date" value={date} onChoose={goTo} onClose={() => setChoosing(false)} />}
+      {choosing && <CalendarPopup closesOnChoice title={t`Go to a date`} value={date} onChoose={goTo} onClose={() => setChoosing(false)} />}
     </View>
   );
 };
 
 // Memoised, as these stay the same from page to page.
 const Views = memo(({ view, wide }) => (
-  <Segments tight name="View" options={VIEWS} value={view} onChange={useAgendaMoves().show} style={wide ? styles.widePill : styles.pill} />
+  <Segments tight name={t({ message: 'View', context: 'day, week or month' })} options={viewNames()} value={view} onChange={useAgendaMoves().show} style={wide ? styles.widePill : styles.pill} />
 ));
 
 /** "Today" is lit while today is the day on show. */
@@ -99,15 +100,13 @@ const Turns = memo(({ view, isToday }) => {
   const { goTo, turn } = useAgendaMoves();
   return (
     <View style={styles.turns}>
-      <IconButton repeats icon="chevron-left" name={`Previous ${view}`} tone="onBand" onPress={() => turn(-1)} />
-      <Touchable repeats aria-label="Today" aria-current={isToday ? 'date' : undefined} style={styles.today} onPress={() => goTo(today)}>
+      <IconButton repeats icon="chevron-left" name={select(view, { day: 'Previous day', week: 'Previous week', other: 'Previous month' })} tone="onBand" onPress={() => turn(-1)} />
+      <Touchable repeats aria-label={t`Today`} aria-current={isToday ? 'date' : undefined} style={styles.today} onPress={() => goTo(today)}>
         <View style={[styles.lamp, isToday && fill.onBand]}>
-          <Text variant="label" tone={isToday ? 'pill' : 'onBand'} centered>
-            Today
-          </Text>
+          <Text variant="label" tone={isToday ? 'pill' : 'onBand'} centered>{t`Today`}</Text>
         </View>
       </Touchable>
-      <IconButton repeats icon="chevron-right" name={`Next ${view}`} tone="onBand" onPress={() => turn(1)} />
+      <IconButton repeats icon="chevron-right" name={select(view, { day: 'Next day', week: 'Next week', other: 'Next month' })} tone="onBand" onPress={() => turn(1)} />
     </View>
   );
 });
@@ -117,7 +116,7 @@ const Tools = memo(() => {
   return (
     <>
       <SyncDot />
-      <IconButton icon="magnify" name="Search cases" tone="onBand" onPress={() => go.open('Search')} />
+      <IconButton icon="magnify" name={t`Search cases`} tone="onBand" onPress={() => go.open('Search')} />
     </>
   );
 });
@@ -134,9 +133,7 @@ const Head = ({ page, wide, narrow }) => {
   const turns = <Turns view={view} isToday={page?.view === 'day' && page.date === today} />;
   return (
     <View style={[styles.band, { paddingTop: top + (wide ? 10 : 6) }, wide && styles.wideBand]}>
-      <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>
-        Agenda
-      </Text>
+      <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>{t`Agenda`}</Text>
       <View style={styles.line}>
         <Title page={page} narrow={narrow} />
         {wide && turns}

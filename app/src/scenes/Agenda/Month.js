@@ -1,5 +1,4 @@
 import clamp from 'lodash/clamp';
-import upperFirst from 'lodash/upperFirst';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MonthGrid from '../../components/calendar/MonthGrid';
 import Remarks from '../../components/calendar/Remarks';
@@ -8,7 +7,7 @@ import Stack from '../../components/layout/Stack';
 import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
 import { weekdayOf } from '../../rules/calendar/dates';
-import { pluralOf } from '../../rules/calendar/load';
+import { nameOfMany } from '../../rules/calendar/load';
 import { firstFew, glanceAt } from '../../rules/calendar/spread';
 import { ITEM_KINDS } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
@@ -53,7 +52,7 @@ const Month = ({ page: { from, days }, wide, chosen, top, onOpenDay }) => {
             <View key={entity} style={styles.key}>
               <Icon name={KINDS[entity].icon} size={14} tone={entity} />
               <Text variant="caption" tone="muted">
-                {upperFirst(pluralOf(entity))}
+                {nameOfMany(entity)}
               </Text>
             </View>
           ))}

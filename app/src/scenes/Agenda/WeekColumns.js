@@ -1,3 +1,4 @@
+import { andMore } from '../../rules/words/phrases';
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { useContext } from 'react';
@@ -81,7 +82,7 @@ const CrowdBlock = ({ listings, height, view, roomy, style, onOpenDay }) => {
           />
         );
       })}
-      {listings.length > shown.length && <GridText tone="accent"> and {listings.length - shown.length} more</GridText>}
+      {listings.length > shown.length && <GridText tone="accent"> {andMore(listings.length - shown.length)}</GridText>}
     </Touchable>
   );
 };

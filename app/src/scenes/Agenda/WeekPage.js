@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import difference from 'lodash/difference';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import LoadBar from '../../components/calendar/LoadBar';
@@ -74,7 +75,7 @@ const DayCard = ({ day, view, onOpen }) => {
         ))}
         {listings.length > shown.length && (
           <Text variant="detail" tone="accent">
-            More: {describeCounts(countKinds(difference(listings, shown)))}
+            {t`More: ${{ counts: describeCounts(countKinds(difference(listings, shown))) }}`}
           </Text>
         )}
       </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import IconButton from '../../components/controls/IconButton';
@@ -25,12 +26,12 @@ const Detail = ({ attachment }) => {
   const rename = () => go.open('RenameAttachment', { id: attachment.id });
   return (
     <Screen
-      title="Document"
-      actions={canChange && <IconButton tone="onBand" icon="pencil-outline" name="Rename" onPress={rename} />}
+      title={t`Document`}
+      actions={canChange && <IconButton tone="onBand" icon="pencil-outline" name={t`Rename`} onPress={rename} />}
       footer={
         <Stack row>
-          {shareAttachment && <Half icon="share-variant-outline" label="Share" onPress={() => shareAttachment(attachment)} />}
-          <Half kind="primary" icon="content-save-outline" label="Save a copy" onPress={() => saveCopy(attachment)} />
+          {shareAttachment && <Half icon="share-variant-outline" label={t`Share`} onPress={() => shareAttachment(attachment)} />}
+          <Half kind="primary" icon="content-save-outline" label={t`Save a copy`} onPress={() => saveCopy(attachment)} />
         </Stack>
       }>
       <Stack gap={4}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
 import { useAttachments } from '../../state/attachments';
@@ -12,11 +13,11 @@ const AttachmentsSection = ({ parent, canAttach }) => {
   const attach = useAttach(parent.id, { enabled: canAttach });
   if (!canAttach && !count) return null;
   return (
-    <Section label="Documents" count={count} add={canAttach && attach}>
+    <Section label={t`Documents`} count={count} add={canAttach && attach}>
       {items.map((attachment) => (
         <AttachmentRow key={attachment.id} attachment={attachment} saysParent={attachment.parentId !== parent.id} />
       ))}
-      {count > items.length && <Button kind="plain" label="Show more documents" onPress={showMore} />}
+      {count > items.length && <Button kind="plain" label={t`Show more documents`} onPress={showMore} />}
     </Section>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { listNames } from '../../rules/attachments/words';
@@ -12,10 +13,10 @@ const LackingNotice = () => {
   const toast = useToast();
   const { gather, doing } = useGathering();
   if (!names.length) return null;
-  const fetch = async () => (await gather()).length && toast('The documents that are still listed could not be had from the cloud.');
+  const fetch = async () => (await gather()).length && toast(t`The documents that are still listed could not be had from the cloud.`);
   return (
-    <Notice tone="warning" message={`The file will lack these documents, which are not on this device:${listNames(names)}`}>
-      {account && <Button compact name="Fetch them first" label={doing ?? 'Fetch them first'} onPress={fetch} />}
+    <Notice tone="warning" message={t`The file will lack these documents, which are not on this device:` + listNames(names)}>
+      {account && <Button compact name={t`Fetch them first`} label={doing ?? t`Fetch them first`} onPress={fetch} />}
     </Notice>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, Image, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
@@ -22,24 +23,24 @@ const Preview = ({ attachment }) => {
   if (failure) {
     return (
       <Notice tone="danger" message={failure}>
-        <Button compact label="Try again" onPress={tryAgain} />
+        <Button compact label={t`Try again`} onPress={tryAgain} />
       </Notice>
     );
   }
-  if (transfer?.doing === 'fetching') return <Progress icon="cloud-download-outline" doing="Fetching" share={transfer.percent / 100} />;
+  if (transfer?.doing === 'fetching') return <Progress icon="cloud-download-outline" doing={t`Fetching`} share={transfer.percent / 100} />;
   if (!isInline && isShown && openInViewer) {
     return (
-      <Empty icon="file-document-outline" title="A PDF opens in another app" message="App lock does not cover that app.">
-        <Button icon="open-in-new" label="Open PDF" onPress={open} />
+      <Empty icon="file-document-outline" title={t`A PDF opens in another app`} message={t`App lock does not cover that app.`}>
+        <Button icon="open-in-new" label={t`Open PDF`} onPress={open} />
       </Empty>
     );
   }
   if (!isInline)
-    return <Empty icon="file-document-outline" title="This file is not shown here" message="Save a copy to open it in another program." />;
+    return <Empty icon="file-document-outline" title={t`This file is not shown here`} message={t`Save a copy to open it in another program.`} />;
   return (
     <>
       <Frame $height={height}>
-        {!isReady && <ActivityIndicator aria-label="Opening" />}
+        {!isReady && <ActivityIndicator aria-label={t`Opening`} />}
         {isReady &&
           (isPicture ? (
             <Picture alt={attachment.name} aria-label={attachment.name} source={{ uri }} resizeMode="contain" />
@@ -47,7 +48,7 @@ const Preview = ({ attachment }) => {
             <PdfPages name={attachment.name} uri={uri} />
           ))}
       </Frame>
-      {openInViewer && <Button icon="open-in-new" label="Open in the phone’s viewer" onPress={open} />}
+      {openInViewer && <Button icon="open-in-new" label={t`Open in the phone’s viewer`} onPress={open} />}
     </>
   );
 };

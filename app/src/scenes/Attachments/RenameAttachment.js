@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import RecordForm from '../../components/form/RecordForm';
 import TextField from '../../components/form/TextField';
 import { describeEntity } from '../../rules/entities';
@@ -9,10 +10,10 @@ const RenameAttachment = ({ route }) => (
   <RecordForm
     entity="attachment"
     id={route.params.id}
-    title="Rename document"
+    title={t`Rename document`}
     schema={schema}
     onSave={({ name }, shown) => renameAttachment(shown, name)}>
-    <TextField name="name" label="Name" autoFocus />
+    <TextField name="name" label={t`Name`} autoFocus />
   </RecordForm>
 );
 

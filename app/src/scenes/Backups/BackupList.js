@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Empty from '../../components/Empty';
 import Fetched from '../../components/Fetched';
 import Row from '../../components/layout/Row';
@@ -27,13 +28,13 @@ const BackupList = () => {
   );
 
   return (
-    <Screen title="Restore from backup">
-      <Fetched {...backups} waiting="Asking the server…">
+    <Screen title={t`Restore from backup`}>
+      <Fetched {...backups} waiting={t`Asking the server…`}>
         {(list) =>
           list.length ? (
             <Stack>{list.map(renderBackup)}</Stack>
           ) : (
-            <Empty icon="cloud-outline" title="No backups yet" message="The first is made at the next sync, or when you choose “Back up now”." />
+            <Empty icon="cloud-outline" title={t`No backups yet`} message={t`The first is made at the next sync, or when you choose “Back up now”.`} />
           )
         }
       </Fetched>

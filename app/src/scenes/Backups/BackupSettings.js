@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import Button from '../../components/controls/Button';
 import Row from '../../components/layout/Row';
@@ -20,13 +21,13 @@ const BackupSettings = () => {
   useEffect(() => {
     tidyCopies();
   }, []);
-  if (!status || account === undefined) return <Section label="Backups" />;
+  if (!status || account === undefined) return <Section label={t`Backups`} />;
 
   const now = Date.now();
   const { cloud, fileSavedAt, restores } = status;
   const warning = backupWarning({ signedIn: Boolean(account) && account.refused !== 'account_deleted', status, now });
 
-  const backUp = async () => toast((await backUpNow()).unchanged ? 'Backed up: nothing has changed since the last backup.' : 'Backed up');
+  const backUp = async () => toast((await backUpNow()).unchanged ? t`Backed up: nothing has changed since the last backup.` : t`Backed up`);
 
   const openFile = async () => {
     const file = await pickBackupFile();
@@ -34,48 +35,48 @@ const BackupSettings = () => {
   };
 
   return (
-    <Section label="Backups">
+    <Section label={t`Backups`}>
       {warning && <Notice tone="warning" message={warning} />}
       {account && !account.refused && (
         <Row
           icon="cloud-upload-outline"
-          title={cloud.lastAt ? `Last backup ${ageOf(cloud.lastAt, now)}` : 'No backup yet'}
-          detail="Automatic, once a day. The last 10 are kept."
+          title={cloud.lastAt ? t`Last backup ${{ ago: ageOf(cloud.lastAt, now) }}` : t`No backup yet`}
+          detail={t`Automatic, once a day. The last 10 are kept.`}
           footer={
             <>
-              <Button compact label="Back up now" onPress={backUp} />
-              <Button compact label="Restore from backup" onPress={() => go.open('BackupList')} />
+              <Button compact label={t`Back up now`} onPress={backUp} />
+              <Button compact label={t`Restore from backup`} onPress={() => go.open('BackupList')} />
             </>
           }
         />
       )}
       <Row
         icon="content-save-outline"
-        title="Backup file"
-        detail={fileSavedAt ? `Last saved ${ageOf(fileSavedAt, now)}` : 'Sealed with a passphrase. It needs no account.'}
+        title={t`Backup file`}
+        detail={fileSavedAt ? t`Last saved ${{ ago: ageOf(fileSavedAt, now) }}` : t`Sealed with a passphrase. It needs no account.`}
         footer={
           <>
-            <Button compact label="Save backup file" onPress={() => go.open('SaveBackupFile')} />
-            <Button compact label="Restore from file" onPress={openFile} />
+            <Button compact label={t`Save backup file`} onPress={() => go.open('SaveBackupFile')} />
+            <Button compact label={t`Restore from file`} onPress={openFile} />
           </>
         }
       />
       {restores.last && (
         <Row
           icon="history"
-          title={`Restored ${formats.instant(restores.last.at)}`}
-          detail={`A safety copy is kept for ${UNDO_DAYS} days.`}
-          footer={<Button compact label="Undo restore" onPress={() => go.open('RestorePreview', { undo: true })} />}
+          title={t`Restored ${{ when: formats.instant(restores.last.at) }}`}
+          detail={t`A safety copy is kept for ${{ days: UNDO_DAYS }} days.`}
+          footer={<Button compact label={t`Undo restore`} onPress={() => go.open('RestorePreview', { undo: true })} />}
         />
       )}
       {restores.earlier.map(({ at, copy }) => (
         <Row
           key={copy.name}
           icon="history"
-          title={`Before the restore of ${formats.instant(at)}`}
-          detail="A safety copy of the planner as it was then."
+          title={t`Before the restore of ${{ when: formats.instant(at) }}`}
+          detail={t`A safety copy of the planner as it was then.`}
           footer={
-            <Button compact label="Return to it" name={`Return to it: ${formats.instant(at)}`} onPress={() => go.open('RestorePreview', { copy })} />
+            <Button compact label={t`Return to it`} name={t`Return to it: ${{ when: formats.instant(at) }}`} onPress={() => go.open('RestorePreview', { copy })} />
           }
         />
       ))}

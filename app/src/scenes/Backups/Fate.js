@@ -1,5 +1,5 @@
+import { plural, select, t } from '@lingui/core/macro';
 import sum from 'lodash/sum';
-import upperFirst from 'lodash/upperFirst';
 import Row from '../../components/layout/Row';
 import Section from '../../components/layout/Section';
 import DateBlock from '../../components/records/DateBlock';
@@ -7,10 +7,16 @@ import Text from '../../components/Text';
 import { momentKey } from '../../rules/calendar/dates';
 import { describeEntity } from '../../rules/entities';
 import { describeCounts, excerpt } from '../../rules/words/backupWords';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 
 const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');
+
+const nameState = (state) => select(state, { scheduled: 'scheduled', held: 'held', postponed: 'postponed', cancelled: 'cancelled', withdrawn: 'withdrawn', done: 'done', other: 'open' });
+
+const andLaterDates = (count) => plural(count, { one: 'And # later date.', other: 'And # later dates.' });
+
+const andMoreNotes = (count) => plural(count, { one: 'And # more note.', other: 'And # more notes.' });
 
 /** The records that a restore would treat alike: how many, with cases, upcoming dates and notes by name. */
 const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount, notes, noteCount }) => {
@@ -19,25 +25,25 @@ const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount, notes, note
   if (!total) return null;
 
   const renderChange = ({ item, before = item, caseTitle }) => {
-    const { label: kind, title } = describeEntity(item.entity);
+    const { name, title } = describeEntity(item.entity);
     const detail = joinParts(
-      upperFirst(kind),
+      name(),
       momentKey(before) === momentKey(item)
         ? item.time && formats.time(item.time)
-        : `moves from ${formats.moment(before)} to ${formats.moment(item)}`,
-      stateOf(before) !== stateOf(item) && `${stateOf(item)} instead of ${stateOf(before)}`
+        : t`moves from ${{ before: formats.moment(before) }} to ${{ after: formats.moment(item) }}`,
+      stateOf(before) !== stateOf(item) && t`${{ status: nameState(stateOf(item)) }} instead of ${{ formerStatus: nameState(stateOf(before)) }}`
     );
     return <Row key={item.id} lead={<DateBlock date={item.date} />} tone={tone} title={title(item)} subtitle={caseTitle} detail={detail} />;
   };
 
   const renderNote = ({ id, before, after, caseTitle }) => (
-    <Row key={id} icon="note-text-outline" tone={tone} title="Note" subtitle={caseTitle}>
+    <Row key={id} icon="note-text-outline" tone={tone} title={t`Note`} subtitle={caseTitle}>
       {after === undefined ? (
         <Text variant="detail">{excerpt(before)}</Text>
       ) : (
         <>
-          <Text variant="detail">Now: {excerpt(before, after)}</Text>
-          <Text variant="detail">Will be: {excerpt(after, before)}</Text>
+          <Text variant="detail">{t`Now: ${{ text: excerpt(before, after) }}`}</Text>
+          <Text variant="detail">{t`Will be: ${{ text: excerpt(after, before) }}`}</Text>
         </>
       )}
     </Row>
@@ -47,7 +53,7 @@ const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount, notes, note
     <Section label={label} count={total}>
       <Text tone="muted">{describeCounts(counts)}</Text>
       {cases.length > 0 && (
-        <Row icon="briefcase-outline" tone={tone} title={counts.case === 1 ? 'Case' : 'Cases'}>
+        <Row icon="briefcase-outline" tone={tone} title={counts.case === 1 ? t`Case` : t`Cases`}>
           <Text variant="detail">
             {cases.join('\n')}
             {counts.case > cases.length && '\n…'}
@@ -55,9 +61,9 @@ const Fate = ({ label, tone, counts, cases, upcoming, upcomingCount, notes, note
         </Row>
       )}
       {upcoming.map(renderChange)}
-      {upcomingCount > upcoming.length && <Text tone="muted">And {plural(upcomingCount - upcoming.length, 'later date')}.</Text>}
+      {upcomingCount > upcoming.length && <Text tone="muted">{andLaterDates(upcomingCount - upcoming.length)}</Text>}
       {notes.map(renderNote)}
-      {noteCount > notes.length && <Text tone="muted">And {plural(noteCount - notes.length, 'more note')}.</Text>}
+      {noteCount > notes.length && <Text tone="muted">{andMoreNotes(noteCount - notes.length)}</Text>}
     </Section>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
@@ -10,15 +11,15 @@ const OpenBackupFile = ({ route }) => {
   const go = useGo();
   return (
     <FormScreen
-      title="Restore from file"
-      saveLabel="Continue"
+      title={t`Restore from file`}
+      saveLabel={t`Continue`}
       askOnLeave={false}
       schema={openFileForm}
       initial={{ passphrase: '' }}
       onSave={({ passphrase }) => unlockBackupFile(header, passphrase)}
       onSaved={(copy) => go.replace('RestorePreview', { copy })}>
-      <Text tone="muted">Enter the passphrase that “{name}” was saved with. Nothing changes until you confirm.</Text>
-      <SecretField name="passphrase" label="Passphrase" />
+      <Text tone="muted">{t`Enter the passphrase that “${name}” was saved with. Nothing changes until you confirm.`}</Text>
+      <SecretField name="passphrase" label={t`Passphrase`} />
     </FormScreen>
   );
 };

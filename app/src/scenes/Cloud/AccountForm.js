@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import FormScreen from '../../components/form/FormScreen';
@@ -21,13 +22,13 @@ const AccountForm = ({ title, intro, initial, footnote, children, ...props }) =>
   return (
     <FormScreen title={title} saveLabel={title} askOnLeave={false} initial={{ ...addresses, password: '', ...initial }} onSaved={leave} {...props}>
       <Text tone="muted">{intro}</Text>
-      <TextField name="email" label="E-mail" inputMode="email" autoComplete="username" {...AS_TYPED} />
+      <TextField name="email" label={t`E-mail`} inputMode="email" autoComplete="username" {...AS_TYPED} />
       {children}
       {(otherServer || !isBuiltIn) && (
-        <TextField name="server" label="Server address" inputMode="url" hint="Where your practice runs the planner’s server." {...AS_TYPED} />
+        <TextField name="server" label={t`Server address`} inputMode="url" hint={t`Where your practice runs the planner’s server.`} {...AS_TYPED} />
       )}
       {footnote}
-      {!otherServer && isBuiltIn && <Button kind="plain" label="Use another server" onPress={() => setOtherServer(true)} />}
+      {!otherServer && isBuiltIn && <Button kind="plain" label={t`Use another server`} onPress={() => setOtherServer(true)} />}
     </FormScreen>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
@@ -12,19 +13,19 @@ const ChangePassword = () => {
   const toast = useToast();
   const leave = () => {
     go.back();
-    toast('Password changed');
+    toast(t`Password changed`);
   };
   return (
     <FormScreen
-      title="Change password"
-      saveLabel="Set new password"
+      title={t`Change password`}
+      saveLabel={t`Set new password`}
       askOnLeave={false}
       schema={FORMS.changePassword}
       initial={{ currentPassword: '', password: '' }}
       onSave={changePassword}
       onSaved={leave}>
-      <Text tone="muted">Your other devices will ask for the new password. Your recovery code stays the same.</Text>
-      <SecretField name="currentPassword" label="Current password" autoComplete="current-password" />
+      <Text tone="muted">{t`Your other devices will ask for the new password. Your recovery code stays the same.`}</Text>
+      <SecretField name="currentPassword" label={t`Current password`} autoComplete="current-password" />
       <NewPasswordField />
       <ForgotButton />
     </FormScreen>

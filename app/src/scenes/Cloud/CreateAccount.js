@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { FORMS, useWaysIn } from '../../state/cloudAccount';
 import AccountForm from './AccountForm';
 import NewPasswordField from './NewPasswordField';
 
 const CreateAccount = () => (
   <AccountForm
-    title="Create account"
-    intro="Your planner is encrypted on this device before it is sent. The server cannot read it, and never learns your password."
+    title={t`Create account`}
+    intro={t`Your planner is encrypted on this device before it is sent. The server cannot read it, and never learns your password.`}
     schema={FORMS.signUp}
     onSave={useWaysIn().signUp}>
-    <NewPasswordField label="Password" />
+    <NewPasswordField label={t`Password`} />
   </AccountForm>
 );
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Fetched from '../../components/Fetched';
 import Row from '../../components/layout/Row';
@@ -19,9 +20,9 @@ const Devices = () => {
 
   const signOut = async ({ id, label }) => {
     const question = {
-      title: `Sign out ${label}?`,
-      message: 'It stops syncing until someone enters your password on it. What it holds already stays on it.',
-      choices: [{ label: 'Sign it out', value: true, kind: 'danger' }],
+      title: t`Sign out ${{ device: label }}?`,
+      message: t`It stops syncing until someone enters your password on it. What it holds already stays on it.`,
+      choices: [{ label: t`Sign it out`, value: true, kind: 'danger' }],
     };
     if (!(await ask(question))) return;
     await signOutDevice(id);
@@ -33,22 +34,22 @@ const Devices = () => {
       key={device.id}
       icon="cellphone-link"
       title={device.current ? account?.deviceLabel : device.label}
-      subtitle={device.current ? 'This device' : `Last seen ${formats.instant(device.lastSeenAt)}`}
-      detail={`Signed in ${formats.instant(device.signedInAt)}`}
+      subtitle={device.current ? t`This device` : t`Last seen ${{ when: formats.instant(device.lastSeenAt) }}`}
+      detail={t`Signed in ${{ when: formats.instant(device.signedInAt) }}`}
       footer={
         device.current ? (
-          <Button compact label="Rename" name="Rename this device" onPress={() => go.open('DeviceName')} />
+          <Button compact label={t`Rename`} name={t`Rename this device`} onPress={() => go.open('DeviceName')} />
         ) : (
-          <Button compact kind="danger" label="Sign out" name={`Sign out ${device.label}`} onPress={() => signOut(device)} />
+          <Button compact kind="danger" label={t`Sign out`} name={t`Sign out ${{ device: device.label }}`} onPress={() => signOut(device)} />
         )
       }
     />
   );
 
   return (
-    <Screen title="Devices">
-      <Text tone="muted">These are signed in to your account. If one is lost, sign it out and change your password.</Text>
-      <Fetched {...devices} waiting="Asking the server…">
+    <Screen title={t`Devices`}>
+      <Text tone="muted">{t`These are signed in to your account. If one is lost, sign it out and change your password.`}</Text>
+      <Fetched {...devices} waiting={t`Asking the server…`}>
         {(list) => <Stack>{list.map(renderDevice)}</Stack>}
       </Fetched>
     </Screen>

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import SecretField from '../../components/form/SecretField';
-import { SECRET_HINT } from '../../rules/credentials';
+import { secretHint } from '../../rules/credentials';
 
-const NewPasswordField = ({ label = 'New password' }) => <SecretField name="password" label={label} autoComplete="new-password" hint={SECRET_HINT} />;
+const NewPasswordField = ({ label = t`New password` }) => <SecretField name="password" label={label} autoComplete="new-password" hint={secretHint()} />;
 
 export default NewPasswordField;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FormScreen from '../../components/form/FormScreen';
 import SecretField from '../../components/form/SecretField';
 import Text from '../../components/Text';
@@ -8,15 +9,15 @@ const NewRecoveryCode = () => {
   const go = useGo();
   return (
     <FormScreen
-      title="New recovery code"
-      saveLabel="Make a new code"
+      title={t`New recovery code`}
+      saveLabel={t`Make a new code`}
       askOnLeave={false}
       schema={FORMS.renewCode}
       initial={{ currentPassword: '' }}
       onSave={renewRecoveryCode}
       onSaved={(code) => go.replace('RecoveryCode', { code })}>
-      <Text tone="muted">Make a new code if yours is lost, or if someone else may have seen it. The old one stops working.</Text>
-      <SecretField name="currentPassword" label="Current password" autoComplete="current-password" />
+      <Text tone="muted">{t`Make a new code if yours is lost, or if someone else may have seen it. The old one stops working.`}</Text>
+      <SecretField name="currentPassword" label={t`Current password`} autoComplete="current-password" />
     </FormScreen>
   );
 };

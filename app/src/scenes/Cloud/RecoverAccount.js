@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import TextField from '../../components/form/TextField';
 import { FORMS, useWaysIn } from '../../state/cloudAccount';
 import AccountForm from './AccountForm';
@@ -5,13 +6,13 @@ import NewPasswordField from './NewPasswordField';
 
 const RecoverAccount = () => (
   <AccountForm
-    title="Recover account"
-    saveLabel="Set new password"
-    intro="The recovery code that you kept sets a new password. Your other devices will ask for it."
+    title={t`Recover account`}
+    saveLabel={t`Set new password`}
+    intro={t`The recovery code that you kept sets a new password. Your other devices will ask for it.`}
     schema={FORMS.recover}
     initial={{ code: '' }}
     onSave={useWaysIn().recover}>
-    <TextField name="code" label="Recovery code" autoCapitalize="characters" autoCorrect={false} spellCheck={false} />
+    <TextField name="code" label={t`Recovery code`} autoCapitalize="characters" autoCorrect={false} spellCheck={false} />
     <NewPasswordField />
   </AccountForm>
 );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import styled from 'styled-components/native';
@@ -11,11 +12,11 @@ import { useGo } from '../../state/core/navigation';
 import { printRecoveryCode, shareRecoveryCode } from '../../state/recoveryCode';
 import { useAsk, useToast } from '../../state/ui/feedback';
 
-const QUESTION = {
-  title: 'Have you kept the code?',
-  message: 'It will not be shown again.',
-  choices: [{ label: 'I have kept it', value: true, kind: 'primary' }],
-};
+const whetherKept = () => ( {
+  title: t`Have you kept the code?`,
+  message: t`It will not be shown again.`,
+  choices: [{ label: t`I have kept it`, value: true, kind: 'primary' }],
+});
 
 const RecoveryCode = ({ route }) => {
   const { code } = route.params;
@@ -27,7 +28,7 @@ const RecoveryCode = ({ route }) => {
   const confirmed = useRef(false);
 
   const share = async () => {
-    if ((await shareRecoveryCode({ code, email, server })).copied) toast('The code is copied. Paste it somewhere safe.');
+    if ((await shareRecoveryCode({ code, email, server })).copied) toast(t`The code is copied. Paste it somewhere safe.`);
   };
 
   const confirm = async () => {
@@ -38,27 +39,27 @@ const RecoveryCode = ({ route }) => {
 
   usePreventRemove(Boolean(email), async ({ data }) => {
     if (!confirmed.current) {
-      if (!(await ask(QUESTION))) return;
+      if (!(await ask(whetherKept()))) return;
       await confirmRecoveryCode();
     }
     navigation.dispatch(data.action);
   });
 
   return (
-    <Screen title="Recovery code" footer={<Button kind="primary" label="Continue" onPress={confirm} />}>
-      <Text>If you forget your password, this code is the only way back into your account. Nobody can reset it for you.</Text>
+    <Screen title={t`Recovery code`} footer={<Button kind="primary" label={t`Continue`} onPress={confirm} />}>
+      <Text>{t`If you forget your password, this code is the only way back into your account. Nobody can reset it for you.`}</Text>
       <Card>
         <Text variant="heading" centered selectable>
           {code}
         </Text>
       </Card>
       <Stack row>
-        <Button icon="printer-outline" label="Print" onPress={() => printRecoveryCode({ code, email, server })} />
-        <Button icon="share-variant-outline" label="Share" onPress={share} />
+        <Button icon="printer-outline" label={t`Print`} onPress={() => printRecoveryCode({ code, email, server })} />
+        <Button icon="share-variant-outline" label={t`Share`} onPress={share} />
       </Stack>
       <Notice
         tone="warning"
-        message="It is shown only now. Keep it away from this device, and as safe as a client’s file: whoever has it can open your planner."
+        message={t`It is shown only now. Keep it away from this device, and as safe as a client’s file: whoever has it can open your planner.`}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
 import Toggle from '../../components/controls/Toggle';
@@ -24,15 +25,15 @@ const EveningSummary = () => {
   return (
     <Stack>
       <Toggle
-        label="Evening summary"
-        hint="A notification that sums up tomorrow, and opens its sheet."
+        label={t`Evening summary`}
+        hint={t`A notification that sums up tomorrow, and opens its sheet.`}
         value={Boolean(setting)}
         disabled={!ON_PHONE}
         onChange={change}
       />
       {setting && (
         <Choices
-          name="Time of the summary"
+          name={t`Time of the summary`}
           options={TIMES.map((value) => ({ value, label: formats.time(value) }))}
           value={setting.time}
           onChange={(time) => save({ time })}
@@ -42,8 +43,8 @@ const EveningSummary = () => {
   );
 };
 
-/** `place` is what it needs access to, and `warning` what the user is told on switching it on. */
-const SyncSwitch = ({ name, label, hint, place, warning }) => {
+/** `denied` says that it lacks access, and `warning` what the user is told on switching it on. */
+const SyncSwitch = ({ name, label, hint, denied, warning }) => {
   const [setting] = useSetting(name);
   const toast = useToast();
   const [change] = useHandler(async (on) => {
@@ -54,49 +55,49 @@ const SyncSwitch = ({ name, label, hint, place, warning }) => {
     <Stack>
       <Toggle label={label} hint={hint} value={setting?.on} disabled={!ON_PHONE} onChange={change} />
       {setting?.reason === 'denied' && (
-        <Notice tone="warning" message={`${label} is off, because the planner has no access to your ${place}. Allow it, then turn this on again.`}>
-          <Button compact label="Open system settings" onPress={openSystemSettings} />
+        <Notice tone="warning" message={denied}>
+          <Button compact label={t`Open system settings`} onPress={openSystemSettings} />
         </Notice>
       )}
       {setting?.reason === 'deleted' && (
-        <Notice tone="warning" message={`${label} is off, because what it writes to was deleted twice. Turn it on to start again.`} />
+        <Notice tone="warning" message={t`${{ setting: label }} is off, because what it writes to was deleted twice. Turn it on to start again.`} />
       )}
-      <FailureNotice name={name} message={`${label} is not up to date.`} />
+      <FailureNotice name={name} message={t`${{ setting: label }} is not up to date.`} />
     </Stack>
   );
 };
 
-const MAY_UPLOAD = 'This device’s calendar account, such as iCloud, may upload the events with their case titles.';
+const mayUpload = () => ( t`This device’s calendar account, such as iCloud, may upload the events with their case titles.`);
 
 const DeviceSettings = () => (
-  <Section label="Calendar and contacts">
+  <Section label={t`Calendar and contacts`}>
     <Stack gap={16}>
       {ON_PHONE ? (
         <NotificationsNotice />
       ) : (
-        <Notice message="These need the phone app: a browser cannot reach your calendar, reminders or address book." />
+        <Notice message={t`These need the phone app: a browser cannot reach your calendar, reminders or address book.`} />
       )}
       <EveningSummary />
       <SyncSwitch
         name="calendarSync"
-        label="Calendar sync"
-        hint="Copies hearings, meetings and personal entries, never notes, to a calendar of their own. Your calendar account may upload them."
-        place="calendar"
-        warning={MAY_UPLOAD}
+        label={t`Calendar sync`}
+        hint={t`Copies hearings, meetings and personal entries, never notes, to a calendar of their own. Your calendar account may upload them.`}
+        denied={t`Calendar sync is off, because the planner has no access to your calendar. Allow it, then turn this on again.`}
+        warning={mayUpload()}
       />
       <SyncSwitch
         name="remindersSync"
-        label="Reminders sync"
-        hint="Copies open deadlines to a list of their own. Your calendar account may upload them."
-        place="reminders or calendar"
-        warning={MAY_UPLOAD}
+        label={t`Reminders sync`}
+        hint={t`Copies open deadlines to a list of their own. Your calendar account may upload them.`}
+        denied={t`Reminders sync is off, because the planner has no access to your reminders or calendar. Allow it, then turn this on again.`}
+        warning={mayUpload()}
       />
       <SyncSwitch
         name="contactsSync"
-        label="Contacts sync"
-        hint="Keeps linked contacts in step with your address book, both ways."
-        place="contacts"
-        warning="This device’s contacts account may upload the details of linked contacts."
+        label={t`Contacts sync`}
+        hint={t`Keeps linked contacts in step with your address book, both ways.`}
+        denied={t`Contacts sync is off, because the planner has no access to your contacts. Allow it, then turn this on again.`}
+        warning={t`This device’s contacts account may upload the details of linked contacts.`}
       />
     </Stack>
   </Section>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { useGo } from '../../state/core/navigation';
@@ -13,16 +14,16 @@ const LinkDeviceContact = ({ contact, caseId }) => {
   const [sync] = useSetting('contactsSync');
 
   const choose = async () => {
-    if (!ON_PHONE) return toast('This needs the phone app: a browser cannot reach your address book.');
+    if (!ON_PHONE) return toast(t`This needs the phone app: a browser cannot reach your address book.`);
     await requestContactsAccess();
     go.open('DeviceContacts', { contactId: contact?.id, caseId });
   };
 
-  if (!linked) return <Button compact icon="link-variant" label="Link device contact" onPress={choose} />;
+  if (!linked) return <Button compact icon="link-variant" label={t`Link device contact`} onPress={choose} />;
   return (
     <Notice
-      message={`Linked to your address book. ${sync?.on ? 'Changes go both ways.' : 'Turn on Contacts sync in Settings to keep the two in step.'}`}>
-      <Button compact label="Unlink" name="Unlink device contact" onPress={() => unlinkContact(contact.id)} />
+      message={sync?.on ? t`Linked to your address book. Changes go both ways.` : t`Linked to your address book. Turn on Contacts sync in Settings to keep the two in step.`}>
+      <Button compact label={t`Unlink`} name={t`Unlink device contact`} onPress={() => unlinkContact(contact.id)} />
     </Notice>
   );
 };

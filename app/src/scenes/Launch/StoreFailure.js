@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import Screen from '../../components/layout/Screen';
@@ -10,21 +11,21 @@ const StoreFailure = ({ error, retry, setAside }) => {
 
   const startAfresh = async () => {
     const agreed = await ask({
-      title: 'Set this planner aside?',
-      message: 'Its file stays on this device, untouched, and an empty planner opens. Sign in or restore a backup to fill it again.',
-      choices: [{ label: 'Set aside and start empty', value: true, kind: 'danger' }],
+      title: t`Set this planner aside?`,
+      message: t`Its file stays on this device, untouched, and an empty planner opens. Sign in or restore a backup to fill it again.`,
+      choices: [{ label: t`Set aside and start empty`, value: true, kind: 'danger' }],
     });
     if (agreed) await setAside();
   };
 
   return (
-    <Screen title="Legal Case Planner" footer={<Toast />}>
+    <Screen title={t`Legal Case Planner`} footer={<Toast />}>
       <Empty
         icon="lock-alert-outline"
-        title={error.title ?? 'The planner could not be opened'}
-        message={`${explain(error)}\nNothing has been changed or removed.`}>
-        <Button kind="primary" label="Try again" onPress={retry} />
-        {!error.blocked && <Button kind="plain" label="Set aside" onPress={startAfresh} />}
+        title={error.title?.() ?? t`The planner could not be opened`}
+        message={[explain(error), t`Nothing has been changed or removed.`].join('\n')}>
+        <Button kind="primary" label={t`Try again`} onPress={retry} />
+        {!error.blocked && <Button kind="plain" label={t`Set aside`} onPress={startAfresh} />}
       </Empty>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -17,8 +18,14 @@ const OverEverything = ({ children }) =>
     </Modal>
   );
 
+const Locked = ({ onUnlock }) => (
+<Empty icon="lock-outline" title={t`The planner is locked`} message={t`Open it with this phone’s biometrics or passcode.`}>
+<Button kind="primary" label={t`Unlock`} onPress={onUnlock} />
+</Empty>
+);
+
 /** The screens stay as they are beneath it, with whatever was being typed. */
-const AppLock = () => {
+const AppLock = ({ language }) => {
   const { state, unlock } = useAppLock();
   useEffect(() => {
     if (state === 'locked') Keyboard.dismiss();
@@ -27,12 +34,8 @@ const AppLock = () => {
   return (
     <OverEverything>
       <Cover testID="cover">
-        <Screen title="Legal Case Planner">
-          {state === 'locked' && (
-            <Empty icon="lock-outline" title="The planner is locked" message="Open it with this phone’s biometrics or passcode.">
-              <Button kind="primary" label="Unlock" onPress={unlock} />
-            </Empty>
-          )}
+        <Screen title={t`Legal Case Planner`}>
+          {state === 'locked' && <Locked key={language} onUnlock={unlock} />}
         </Screen>
       </Cover>
     </OverEverything>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { onTwoLines } from '../../rules/words/phrases';
 import styled from 'styled-components/native';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
@@ -33,7 +35,7 @@ const Tile = ({ icon, title, route }) => {
         <Face aria-label={title} onPress={() => go.open(route)}>
           <Icon name={icon} tone="accent" />
           <Text variant="label" centered>
-            {title.replace(' ', '\n')}
+            {onTwoLines(title)}
           </Text>
         </Face>
       </Card>
@@ -42,20 +44,20 @@ const Tile = ({ icon, title, route }) => {
 };
 
 const Settings = () => (
-  <Screen title="Settings" actions={<SyncDot />}>
-    <Section label="Practice">
+  <Screen title={t`Settings`} actions={<SyncDot />}>
+    <Section label={t`Practice`}>
       <HeaderSettings />
       <LanguageSettings />
       <CurrencySettings />
-      <Link icon="delete-restore" title="Recently deleted" route="RecentlyDeleted" />
-      <Link icon="history" title="Changes" route="Changes" />
+      <Link icon="delete-restore" title={t`Recently deleted`} route="RecentlyDeleted" />
+      <Link icon="history" title={t`Changes`} route="Changes" />
     </Section>
     <CountingSettings />
-    <Section label="Import and export">
+    <Section label={t`Import and export`}>
       <Stack row>
-        <Tile icon="file-import-outline" title="Import cases" route="ImportCases" />
-        <Tile icon="calendar-import" title="Import calendar" route="ImportCalendar" />
-        <Tile icon="file-export-outline" title="Export everything" route="ExportEverything" />
+        <Tile icon="file-import-outline" title={t`Import cases`} route="ImportCases" />
+        <Tile icon="calendar-import" title={t`Import calendar`} route="ImportCalendar" />
+        <Tile icon="file-export-outline" title={t`Export everything`} route="ExportEverything" />
       </Stack>
       <UndoImportSettings />
     </Section>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { LARGEST_FILE } from '../../rules/attachments/chunks';
 import { fitName, judgeType, withSameExtension } from '../../rules/attachments/fileTypes';
 import { photoPdf } from '../../rules/attachments/photoPdf';
@@ -14,7 +15,7 @@ import { newFile, writeFile } from './sealedFiles';
  */
 export const attachFile = async (store, parentId, picked, { onProgress } = {}) => {
   refuseIfLarger(picked, LARGEST_FILE);
-  if (!picked.size) throw new Refusal(`“${picked.name}” is empty, and was not attached.`);
+  if (!picked.size) throw new Refusal(t`“${{ name: picked.name }}” is empty, and was not attached.`);
   const type = await judgeType(picked);
   const source = await withoutLocation(picked, type);
   const attachment = { name: fitName(picked.name), file: newFile(source, type) };
@@ -33,7 +34,7 @@ export const attachFile = async (store, parentId, picked, { onProgress } = {}) =
 export const attachPhotos = async (store, parentId, photos, options) => {
   const { date, time } = wallClockAt(store.now());
   const [source, extension] = photos.length > 1 ? [await photoPdf(photos), 'pdf'] : [photos[0], 'jpg'];
-  return attachFile(store, parentId, { ...source, name: `Photo ${date} ${time.replace(':', '.')}.${extension}` }, options);
+  return attachFile(store, parentId, { ...source, name: [t`Photo ${date} ${{ time: time.replace(':', '.') }}`, extension].join('.') }, options);
 };
 
 export const renameAttachment = (draft, shown, name) => draft.update(shown, { name: withSameExtension(name, shown.name) });

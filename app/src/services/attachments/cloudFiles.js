@@ -1,4 +1,5 @@
 // One document's way to the server and back. Each chunk is opened on the way, so a damaged one is neither sent nor kept.
+import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
 import { countChunks, sealedSize } from '../../rules/attachments/chunks';
 import { Refusal } from '../../rules/refusal';
@@ -59,7 +60,7 @@ export const fetchFile = (store, session, attachment, { signal } = {}) =>
     try {
       await moveChunks(store, range(held, chunks), async (index) => {
         const sealed = await request(session, 'get', `/files/${file.id}/${index}`, { givesBytes: true, signal });
-        if (!open(sealed, index)) throw new Refusal(`“${name}” is damaged in the cloud. Attach it again on a device that has it.`);
+        if (!open(sealed, index)) throw new Refusal(t`“${name}” is damaged in the cloud. Attach it again on a device that has it.`);
         await letOthersRun();
         await store.vault.write(file.id, index, sealed);
         onProgress((holding.held + arrived.add(index).size) / chunks);
@@ -69,7 +70,7 @@ export const fetchFile = (store, session, attachment, { signal } = {}) =>
     } catch (error) {
       if (error.code !== 'not_found') throw error;
       if (holding.isDamaged) throw damagedHere(attachment);
-      throw new Refusal(`“${name}” has not reached the cloud yet. Open the planner on the device that has it, and let it upload.`);
+      throw new Refusal(t`“${name}” has not reached the cloud yet. Open the planner on the device that has it, and let it upload.`);
     } finally {
       if (held > noted) await noteHeld(store, file, held);
     }

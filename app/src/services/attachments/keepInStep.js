@@ -58,7 +58,7 @@ export const gatherFiles = async (store, session, { checking, signal, onProgress
   for (const [done, attachment] of wanted.entries()) {
     onProgress?.({ done, total: wanted.length });
     if (!(await isSound(store, attachment))) await fetchFile(store, session, attachment, { signal }).catch(passOver);
-    if (signal?.aborted) throw new CloudError('Fetching was stopped.', { code: 'stopped' });
+    if (signal?.aborted) throw new CloudError('stopped');
   }
   return listLacking(store);
 };

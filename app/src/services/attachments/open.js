@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { describeType, fileNameOf } from '../../rules/attachments/fileTypes';
 import { Refusal } from '../../rules/refusal';
 import { fetchFile } from './cloudFiles';
@@ -13,7 +14,7 @@ export const openAttachment = async (store, session, attachment, options) => {
   const bringHere = async () => {
     const { isWhole, isDamaged } = await readHolding(store, file);
     if (isWhole) return;
-    if (!session) throw isDamaged ? damagedHere(attachment) : new Refusal(`“${name}” is not on this device. Sign in to fetch it from the cloud.`);
+    if (!session) throw isDamaged ? damagedHere(attachment) : new Refusal(t`“${name}” is not on this device. Sign in to fetch it from the cloud.`);
     await fetchFile(store, session, attachment, options);
   };
   await bringHere();

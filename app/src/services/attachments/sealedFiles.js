@@ -1,4 +1,5 @@
 // A file is sealed once, with a key of its own. The same chunks lie in the vault, on the server and in a backup file.
+import { t } from '@lingui/core/macro';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
 import { CHUNK_BYTES, contextOfChunk, countChunks } from '../../rules/attachments/chunks';
@@ -8,7 +9,7 @@ import { letOthersRun } from '../platform/letOthersRun';
 import { noteDamaged, noteHeld } from './holdings';
 
 export const damagedHere = ({ name }) =>
-  Object.assign(new Refusal(`“${name}” is damaged on this device. Nothing else is affected.`), { code: 'damaged' });
+  Object.assign(new Refusal(t`“${name}” is damaged on this device. Nothing else is affected.`), { code: 'damaged' });
 
 export const newFile = ({ size }, type) => ({ id: uuid(), key: toBase64(randomBytes(32)), size, type });
 
@@ -19,7 +20,7 @@ export const writeFile = async (store, { name, file }, source, onProgress) => {
   for (let index = 0; index < chunks; index++) {
     const length = Math.min(CHUNK_BYTES, file.size - index * CHUNK_BYTES);
     const bytes = await source.read(index * CHUNK_BYTES, length);
-    if (bytes.length !== length) throw new Refusal(`“${name}” changed while it was being read. Attach it again.`);
+    if (bytes.length !== length) throw new Refusal(t`“${name}” changed while it was being read. Attach it again.`);
     await letOthersRun();
     await store.vault.write(file.id, index, sealBytes(bytes, contextOfChunk(file, index)));
     onProgress?.((index + 1) / chunks);

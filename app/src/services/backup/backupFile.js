@@ -1,5 +1,6 @@
 // A backup file is MAGIC and then frames, each a 4-byte length and its bytes: a plain header, the header's digest, and the parts.
 // Before the parts lie the sealed chunks of the documents that the header lists.
+import { t } from '@lingui/core/macro';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import isEqual from 'lodash/isEqual';
@@ -17,6 +18,7 @@ import { withFrozenPages } from './pages';
 import { BACKUP_FORMAT, cutShort, damaged, LARGEST_PART, tooNew } from './parts';
 import { aboutSnapshot, writeSnapshot } from './snapshot';
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- part of the format
 const MAGIC = utf8fromString('Legal Case Planner backup\n');
 
 // As much as the server takes for one.
@@ -62,9 +64,9 @@ export const fetchBackupFile = async (store, { name, size, read }) => {
     return take(length);
   };
 
-  if (!size) throw new Refusal(`“${name}” is empty. Nothing was changed. Copy it again, or try another.`);
+  if (!size) throw new Refusal(t`“${name}” is empty. Nothing was changed. Copy it again, or try another.`);
   const start = await take(Math.min(size, MAGIC.length));
-  if (start.some((byte, index) => byte !== MAGIC[index])) throw new Refusal(`“${name}” is not a backup file of this planner. Nothing was changed.`);
+  if (start.some((byte, index) => byte !== MAGIC[index])) throw new Refusal(t`“${name}” is not a backup file of this planner. Nothing was changed.`);
   const headerBytes = await takeFrame();
   if (!isEqual([...(await takeFrame())], [...(await digest(headerBytes))])) throw damaged();
   const { files = [], ...header } = JSON.parse(utf8toString(headerBytes));
@@ -86,7 +88,7 @@ export const unlockBackupFile = async (header, passphrase) => {
   try {
     unsealText(header.proof, 'passphrase');
   } catch {
-    throw new Refusal('This is not the passphrase that the file was saved with. Nothing was changed.', 'passphrase');
+    throw new Refusal(t`This is not the passphrase that the file was saved with. Nothing was changed.`, 'passphrase');
   }
   return { name: header.name, id: header.id, key: toBase64(key) };
 };

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
+import { failureOf } from '../../rules/words/failures';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { v4 as uuid } from 'uuid';
 import { holdsRecords, NOT_BACKED_UP } from '../../rules/documents/snapshot';
-import { explain, Refusal } from '../../rules/refusal';
+import { Refusal } from '../../rules/refusal';
 import { request } from '../cloud/http';
 import { countRecords } from '../planner/records';
 import { requireWhole } from '../sync/position';
@@ -55,13 +57,13 @@ const upload = async (store, session, counts, { signal, betweenParts }) => {
 export const backUpNow = async (store, session, options = {}) => {
   await requireWhole(store);
   const counts = omit(await countRecords(store), NOT_BACKED_UP);
-  if (!holdsRecords(counts)) throw new Refusal('The planner is empty, so there is nothing to back up.');
+  if (!holdsRecords(counts)) throw new Refusal(t`The planner is empty, so there is nothing to back up.`);
   try {
     const result = await upload(store, session, counts, options);
     await noteCloudStatus(store, session, () => ({ lastAt: result.lastBackupAt, ...NO_FAILURE }));
     return result;
   } catch (error) {
-    const failure = { error: explain(error), failedAt: store.now(), refused: NO_ROOM.includes(error.status) };
+    const failure = { error: failureOf(error), failedAt: store.now(), refused: NO_ROOM.includes(error.status) };
     if (error.code !== 'stopped') await noteCloudStatus(store, session, ({ failures }) => ({ failures: failures + 1, ...failure }));
     throw error;
   }

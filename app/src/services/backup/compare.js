@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { toHex } from '@exodus/bytes/hex.js';
 import filter from 'lodash/filter';
 import reject from 'lodash/reject';
@@ -15,7 +16,7 @@ const AFTER_EVERY_ID = '\uffff';
 const IN_RANGE = `WHERE id > ? AND id <= ? AND entity != '${NOT_BACKED_UP}' ORDER BY id LIMIT ${RECORDS_A_STEP + 1}`;
 
 const staleRefusal = () =>
-  Object.assign(new Refusal('Your planner has changed meanwhile, so nothing was restored. Look through the list again first.'), { isStale: true });
+  Object.assign(new Refusal(t`Your planner has changed meanwhile, so nothing was restored. Look through the list again first.`), { isStale: true });
 
 const emptySlotFor = ({ id, entity, parent, createdAt }) => ({ id, entity, document: newDocument(parent, createdAt) });
 

@@ -1,5 +1,6 @@
 // A snapshot is a run of parts, each `{ format, records }` but the last, which is `{ format, summary }`. A part is compressed, then
 // sealed with its snapshot's id and its own number, so one that is changed, moved or taken from another snapshot does not open.
+import { t } from '@lingui/core/macro';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { Gunzip, Gzip } from 'fflate';
@@ -19,11 +20,11 @@ export const RECORDS_A_STEP = 100 * PACE;
 const CHARACTERS_TO_PACK_A_STEP = 12000;
 const BYTES_TO_UNPACK_A_STEP = 12000 * PACE;
 
-export const damaged = () => new Refusal('This backup is damaged and cannot be restored. Nothing was changed. Try another backup.');
+export const damaged = () => new Refusal(t`This backup is damaged and cannot be restored. Nothing was changed. Try another backup.`);
 
-export const cutShort = () => new Refusal('This backup is cut short: its end is missing. Nothing was changed. Copy it again, or try another.');
+export const cutShort = () => new Refusal(t`This backup is cut short: its end is missing. Nothing was changed. Copy it again, or try another.`);
 
-export const tooNew = () => new Refusal('This backup was made by a newer version of the app. Nothing was changed. Update the app to restore it.');
+export const tooNew = () => new Refusal(t`This backup was made by a newer version of the app. Nothing was changed. Update the app to restore it.`);
 
 /** All that comes out of one of fflate's streams. `take(at)` gives the next bytes to go in, and where they end in the `input`. */
 const through = async (stream, input, take) => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
 import { v4 as uuid } from 'uuid';
@@ -22,7 +23,8 @@ import { restoreTraces } from './traces';
 
 const UNDO_MS = UNDO_DAYS * DAY_MS;
 
-/** What Needs review calls the maker of a restore's edits. */
+/** The maker of a restore's edits. Releases up to 1.1.0 show this name in Needs review. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- stored and synced
 const EDITOR = { name: ['Restored backup'], deleted: [false] };
 
 /** An item that needs no `fields` written may still lack lines of History that the copy has. */
@@ -95,7 +97,7 @@ export const tidyCopies = (store) =>
 /** `{ copy, planFor }` of the undo of the last restore. */
 export const planUndo = async (db) => {
   const { last } = await readRestores(db);
-  if (!last) throw new Refusal('There is no restore to undo.');
+  if (!last) throw new Refusal(t`There is no restore to undo.`);
   const { survey, plan } = undoPlanner(last.stamp);
   await compareWithCopy(db, last.copy, { planFor: survey });
   return { copy: last.copy, planFor: plan };

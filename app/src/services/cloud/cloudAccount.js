@@ -1,5 +1,6 @@
 // The account's routes. Whatever takes `email`, `server` or `code` expects it as the rules of rules/credentials.js leave it.
-import { CONNECT_TO_DELETE, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/credentials';
+import { t } from '@lingui/core/macro';
+import { connectToDelete, formatRecoveryCode, RECOVERY_CODE_BYTES } from '../../rules/credentials';
 import { Refusal } from '../../rules/refusal';
 import { request, wentUnanswered } from './http';
 import { KDF_VERSION, KDF_VERSIONS, passwordKeys, recoveryKeys } from './keys';
@@ -9,7 +10,7 @@ const post = (to, path, body) => request(to, 'post', path, { body });
 
 /** Turns the server's refusal with this code into a message beside a field. */
 const blame = (code, field, message) => (error) => {
-  throw error.code === code ? new Refusal(message, field) : error;
+  throw error.code === code ? new Refusal(message(), field) : error;
 };
 
 const sessionOf = ({ server, deviceLabel }, { token, userId, email, kdfVersion, needsNewCode }, accountKey) => ({
@@ -36,7 +37,7 @@ const newRecovery = async (email, accountKey) => {
 
 const proveCurrent = async (session, password) => (await passwordKeys(password, session.email, session.kdfVersion)).proof;
 
-const wrongCurrent = blame('wrong_credentials', 'currentPassword', 'This is not your current password.');
+const wrongCurrent = blame('wrong_credentials', 'currentPassword', () => t`This is not your current password.`);
 
 /** Returns `{ session, recoveryCode }`. */
 export const signUp = async ({ server, email, password, deviceLabel }) => {
@@ -47,7 +48,7 @@ export const signUp = async ({ server, email, password, deviceLabel }) => {
     deviceLabel,
     ...recovery,
     ...(await passwordFields(password, email, accountKey)),
-  }).catch(blame('email_taken', 'email', 'An account has this address already. Sign in instead.'));
+  }).catch(blame('email_taken', 'email', () => t`An account has this address already. Sign in instead.`));
   return { session: sessionOf({ server, deviceLabel }, reply, accountKey), recoveryCode };
 };
 
@@ -62,14 +63,14 @@ export const signIn = async ({ server, email, password, deviceLabel }) => {
       if (error.code !== 'wrong_credentials') throw error;
     }
   }
-  throw new Refusal('The e-mail address or the password is wrong.', 'password');
+  throw new Refusal(t`The e-mail address or the password is wrong.`, 'password');
 };
 
 /** Sets a new password, signs every device out and this one in. */
 export const recoverAccount = async ({ server, email, code, password, deviceLabel }) => {
   const { proof: recoveryKey, unwrap } = await recoveryKeys(code, email);
   const { recoveryWrappedKey } = await post({ server }, '/auth/recovery/start', { email, recoveryKey }).catch(
-    blame('wrong_credentials', 'code', 'The e-mail address or the recovery code is wrong.')
+    blame('wrong_credentials', 'code', () => t`The e-mail address or the recovery code is wrong.`)
   );
   const accountKey = unwrap(recoveryWrappedKey);
   const fields = await passwordFields(password, email, accountKey);
@@ -123,7 +124,7 @@ export const eraseAccount = async (session) => {
   try {
     await request(session, 'delete', '/account');
   } catch (error) {
-    if (wentUnanswered(error)) throw new Refusal(CONNECT_TO_DELETE);
+    if (wentUnanswered(error)) throw new Refusal(connectToDelete());
     // Already gone: another device deleted it, or the reply to an earlier try was lost.
     if (error.code !== 'account_deleted') throw error;
   }

@@ -1,3 +1,6 @@
+import { t } from '@lingui/core/macro';
+
+
 // A user agent also names those that it descends from, so the first match counts.
 const BROWSERS = {
   'Microsoft Edge': /Edg(A|iOS)?\//,
@@ -15,4 +18,7 @@ export const defaultServer = () => window.location.origin;
 
 export const allowsPlainHttp = () => __DEV__;
 
-export const deviceLabel = () => [nameAmong(BROWSERS) ?? 'Browser', nameAmong(SYSTEMS)].filter(Boolean).join(' on ');
+export const deviceLabel = () => {
+const [browser, system] = [nameAmong(BROWSERS) ?? t`Browser`, nameAmong(SYSTEMS)];
+return system ? t`${browser} on ${system}` : browser;
+};

@@ -1,3 +1,4 @@
+import { describeFailure } from '../../rules/words/failures';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import axios from 'axios';
 import { DOCUMENT_FORMAT } from '../../rules/documents/document';
@@ -10,10 +11,10 @@ const BYTES_A_MS = 8;
 
 const BYTES = 'application/octet-stream';
 
-/** A failed request. `code` is the API's, or `unreachable`, `not_our_server` or `stopped`. */
+/** A failed request. `code` is the API's, or one of the app's own in rules/words/failures.js. `text` is the server's English. */
 export class CloudError extends Refusal {
-  constructor(message, { code, status, data }) {
-    super(message);
+  constructor(code, { status, data, text } = {}) {
+    super(describeFailure({ code, data, text }));
     Object.assign(this, { name: 'CloudError', code, status, data });
   }
 }
@@ -53,8 +54,8 @@ const transfer = async (config, { signal, onMoved, silenceMs = SILENCE_MS }) => 
   try {
     return await client.request({ ...config, signal: own.signal, onDownloadProgress, onUploadProgress: config.data && onUploadProgress });
   } catch {
-    if (signal?.aborted) throw new CloudError('The request was stopped.', { code: 'stopped' });
-    throw new CloudError(own.signal.aborted ? 'The server took too long to answer.' : 'The server cannot be reached.', { code: 'unreachable' });
+    if (signal?.aborted) throw new CloudError('stopped');
+    throw new CloudError('unreachable', own.signal.aborted ? { data: { why: 'silence' } } : {});
   } finally {
     over = true;
     clearTimeout(timer);
@@ -64,11 +65,8 @@ const transfer = async (config, { signal, onMoved, silenceMs = SILENCE_MS }) => 
 
 const fromSomethingElse = (status) =>
   status >= 500 && status !== 511
-    ? new CloudError('The server is not answering at the moment.', { code: 'unreachable', status })
-    : new CloudError('Something other than the planner’s server answered. If this Wi-Fi has a sign-in page, open it in a browser first.', {
-        code: 'not_our_server',
-        status,
-      });
+    ? new CloudError('unreachable', { status, data: { why: 'gateway' } })
+    : new CloudError('not_our_server', { status });
 
 const jsonIn = (bytes) => {
   try {
@@ -91,6 +89,6 @@ export const request = async ({ server, token, ...watch }, method, path, { body,
   if (givesBytes && status === 200 && replied['content-type'] === BYTES) return new Uint8Array(data);
   const reply = givesBytes ? jsonIn(new Uint8Array(data)) : data;
   if (status === 200 && reply?.ok === true && reply.data) return reply.data;
-  if (reply?.ok === false && reply.code && reply.error) throw new CloudError(reply.error, { code: reply.code, status, data: reply.data });
+  if (reply?.ok === false && reply.code && reply.error) throw new CloudError(reply.code, { status, data: reply.data, text: reply.error });
   throw fromSomethingElse(status);
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import * as Keychain from 'react-native-keychain';
 import { Refusal } from '../../rules/refusal';
@@ -11,7 +12,7 @@ export const keepAccountKey = async (userId, accountKey) => {
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
   });
-  if (!kept) throw new Refusal('The keychain did not keep the account’s key.');
+  if (!kept) throw new Refusal(t`The keychain did not keep the account’s key.`);
 };
 
 /** Null when this device has no key for the user. A locked keychain rejects. */

@@ -1,4 +1,5 @@
 // A secret, the password or the recovery code, gives two keys: the server checks one, and the other wraps the account key.
+import { t } from '@lingui/core/macro';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { Refusal } from '../../rules/refusal';
 import { digest, sealerFor, stretch } from './sealing';
@@ -22,7 +23,7 @@ const keysFrom = async (purpose, secret, email, kdfVersion) => {
       try {
         return unseal(wrapped, 'account key');
       } catch {
-        throw new Refusal('The server’s copy of this account’s key is damaged. Ask whoever runs the server.');
+        throw new Refusal(t`The server’s copy of this account’s key is damaged. Ask whoever runs the server.`);
       }
     },
   };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { deletionsOf, includesEdit } from '../../rules/documents/document';
 import { isLater, isUndated, isWithdrawn } from '../../rules/hearings';
@@ -25,7 +26,7 @@ export const hearingWriteRules = {
   follows: chainedTo,
   isPushedLate: ({ state, deletedAt }) => ['postponed', 'withdrawn'].includes(state) || Boolean(deletedAt),
   beforeRemove: async (draft, hearing) => {
-    if (hearing.postponedToId) throw new Refusal('This hearing was postponed to a later one. Undo the postponement first.');
+    if (hearing.postponedToId) throw new Refusal(t`This hearing was postponed to a later one. Undo the postponement first.`);
     for (const { id, deletedAt } of await listWithdrawnFollowers(draft, hearing)) if (!deletedAt) await draft.remove(id);
   },
   beforeUndelete: async (draft, hearing) => {

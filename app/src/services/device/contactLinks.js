@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import union from 'lodash/union';
@@ -24,7 +25,7 @@ export const unlinkContact = (store, contactId) =>
 export const linkCard = (store, card, { contactId, caseId }) =>
   store.write(async (draft) => {
     const [linked] = await draft.records('SELECT data FROM deviceContacts JOIN live ON id = recordId WHERE cardId = ?', [card.recordID]);
-    if (linked && contactId && linked.id !== contactId) throw new Refusal(`That device contact is already linked to ${linked.name}.`);
+    if (linked && contactId && linked.id !== contactId) throw new Refusal(t`That device contact is already linked to ${{ name: linked.name }}.`);
 
     const contact = linked ?? (await getRecord(draft, contactId));
     const caseIds = union(contact?.caseIds, caseId ? [caseId] : []);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -10,7 +11,10 @@ import notifee, {
 import escape from 'lodash/escape';
 import { Platform } from 'react-native';
 
-const CHANNEL = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH, sound: 'default' };
+const CHANNEL = { id: 'reminders', importance: AndroidImportance.HIGH, sound: 'default' };
+
+/** Android's settings list the channel by this name. Creating it again renames it, and keeps what the user set. */
+export const nameChannel = () => notifee.createChannel({ ...CHANNEL, name: t`Reminders` });
 
 export const notificationsAllowed = async () =>
   (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED && !(await notifee.isChannelBlocked(CHANNEL.id));
@@ -48,7 +52,7 @@ export const cancelReminders = async (reminders) => reminders.length && notifee.
 /** Schedules each reminder, or shows it at once when its time has come. One with the same id is replaced. */
 export const setReminders = async (reminders) => {
   if (!reminders.length) return;
-  await notifee.createChannel(CHANNEL);
+  await nameChannel();
   // Android drops an exact alarm that it has no permission for.
   const exact = (await notifee.getNotificationSettings()).android?.alarm !== AndroidNotificationSetting.DISABLED;
   const alarmManager = { type: exact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE };

@@ -1,6 +1,6 @@
 // Keeps all that the planner puts on the device right: notifications, calendar, reminder list and address book.
+import { failureOf } from '../../rules/words/failures';
 import { ITEM_KINDS } from '../../rules/items';
-import { explain } from '../../rules/refusal';
 import { COURT_SETTINGS } from '../counts/courts';
 import { deviceStore } from '../store/deviceStore';
 import { syncContacts } from './contactLinks';
@@ -25,7 +25,7 @@ const job = (name, topics, work) => {
       await work(request.store, request.ids && !failedBefore ? [...request.ids] : undefined);
       await recordFailure(name, undefined);
     } catch (error) {
-      await recordFailure(name, explain(error));
+      await recordFailure(name, failureOf(error));
     }
   };
 

@@ -1,3 +1,4 @@
+import { currentLanguage, tagIn } from '../../rules/words/languages';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
@@ -9,7 +10,7 @@ import { findNextOpenDay } from '../planner/diary/agenda';
 import { readLocale } from '../platform/locale';
 import { readSetting } from '../platform/settings';
 import { loadItems, selectIds } from './items';
-import { cancelReminders, listScheduled, notificationsAllowed, setReminders } from './notifier';
+import { cancelReminders, listScheduled, nameChannel, notificationsAllowed, setReminders } from './notifier';
 
 // Android holds 50 at most, and iOS 64.
 const MOST_SCHEDULED = 50;
@@ -47,7 +48,9 @@ const listSummaries = async (store, now, wording) => {
 export const scheduleReminders = async (store, { thorough }) => {
   const scheduled = await listScheduled();
   const now = Date.now();
-  const wording = { formats: createFormats(readLocale()), discreet: Boolean(await readSetting('appLock')) };
+  const locale = readLocale();
+const formats = createFormats({ ...locale, tag: tagIn(currentLanguage(), locale) });
+const wording = { formats, discreet: Boolean(await readSetting('appLock')) };
   const items = await store.transaction((tx) => loadCandidates(tx, now, scheduled));
   const reminders = [...items.flatMap((item) => remindersOf(item, wording)), ...(await listSummaries(store, now, wording))];
   const [ahead, past] = partition(reminders, ({ at }) => at > now);
@@ -58,7 +61,8 @@ export const scheduleReminders = async (store, { thorough }) => {
   // What cannot be set again must not stay in its old words.
   const allowed = await notificationsAllowed();
   await cancelReminders(scheduled.filter(({ id }) => !wanted[id] || (!allowed && differs(wanted[id]))));
-  if (!allowed) return;
+  if (thorough) await nameChannel();
+if (!allowed) return;
   // A reminder still pending after its time was held back by the system, or jumped over by a flight east.
   const missed = past.filter(({ id }) => pending[id]);
   await setReminders([...missed, ...nearest.filter((reminder) => thorough || differs(reminder))]);

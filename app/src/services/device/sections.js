@@ -1,4 +1,6 @@
 // The planner's two sections on the device: a calendar, and a reminder list or, where there are none, a second calendar.
+import { t } from '@lingui/core/macro';
+import { inEveryLanguage } from '../../rules/words/languages';
 import range from 'lodash/range';
 import without from 'lodash/without';
 import { addDays } from '../../rules/calendar/dates';
@@ -14,13 +16,13 @@ const DAYS_TO_ADOPT = 3653;
 /** A section holds its `entities` from some days back on or, with `whileOpen`, for as long as they are open. */
 export const SECTIONS = {
   calendarSync: {
-    title: 'Planner – Hearings & Meetings',
+    title: () => t`Planner – Hearings & Meetings`,
     color: '#007e70',
     entities: without(Object.keys(ITEM_KINDS), ...DUE_KINDS),
     app: () => calendarApp,
   },
   remindersSync: {
-    title: 'Planner – Deadlines',
+    title: () => t`Planner – Deadlines`,
     color: '#ae1d20',
     entities: DUE_KINDS,
     whileOpen: true,
@@ -49,10 +51,11 @@ export const openSection = async (store, name, { create, since }) => {
   const [known, present] = [await readMeta(store, name), await app.listSections()];
   if (present.some(({ id }) => id === known?.id)) return { id: known.id };
 
-  const namesake = present.find(({ title }) => title === section.title);
+  const titles = await inEveryLanguage(section.title);
+const namesake = present.find(({ title }) => titles.includes(title));
   const wasDeleted = Boolean(known) && !namesake;
   const giveUp = !create || (wasDeleted && known.recreated);
-  const id = giveUp ? null : (namesake?.id ?? (await app.createSection(section)));
+  const id = giveUp ? null : (namesake?.id ?? (await app.createSection({ ...section, title: section.title() })));
   const links = id && namesake ? await adoptEvents(app, id, since) : [];
   await store.transaction(async (tx) => {
     await writeMeta(tx, name, id ? { id, recreated: wasDeleted } : undefined);

@@ -1,5 +1,5 @@
 // 'calendarSync', 'remindersSync' and 'contactsSync' are each a setting { on, reason, failure }. `reason` says why the planner
-// switched it off by itself, 'denied' or 'deleted'; `failure` is the message of a run that has yet to succeed.
+// switched it off by itself, 'denied' or 'deleted'; `failure` is the `failureOf` a run that has yet to succeed.
 import { readSetting, writeSetting } from '../platform/settings';
 
 export const isOn = async (name) => Boolean((await readSetting(name))?.on);
@@ -12,5 +12,5 @@ export const lastFailure = async (name) => (await readSetting(name))?.failure;
 
 export const recordFailure = async (name, failure) => {
   const setting = await readSetting(name);
-  if (setting?.failure !== failure) await writeSetting(name, { ...setting, failure });
+  if (JSON.stringify(setting?.failure) !== JSON.stringify(failure)) await writeSetting(name, { ...setting, failure });
 };

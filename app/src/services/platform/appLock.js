@@ -1,5 +1,6 @@
 // App lock hides the screens and nothing else. The store's key does not depend on it, so reminders and sync go on behind it, and
 // whenever the phone cannot tell who holds it, the planner opens.
+import { t } from '@lingui/core/macro';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../../rules/calendar/milliseconds';
 import { Refusal } from '../../rules/refusal';
@@ -9,8 +10,7 @@ import { onSettingChange, readSetting, writeSetting } from './settings';
 /** The device setting: `{ afterMin }`, or null when it is off. */
 export const APP_LOCK = 'appLock';
 
-const NO_PASSCODE = 'This phone has no passcode';
-const BROKEN = 'This phone could not ask for your biometrics or passcode';
+
 
 let prompts = 0;
 
@@ -21,10 +21,10 @@ const prompt = (reason) => {
 
 /** Turns it on, changes its delay or, with null, turns it off: each only for the phone's owner. */
 export const setAppLock = async (setting) => {
-  const answer = await prompt('Change App lock');
+  const answer = await prompt(t`Change App lock`);
   if (answer === 'declined') return;
-  if (setting && answer === 'noPasscode') throw new Refusal(`${NO_PASSCODE}. Set one in the system settings, then turn on App lock.`);
-  if (setting && answer === 'broken') throw new Refusal(`${BROKEN}. Restart it, and try again.`);
+  if (setting && answer === 'noPasscode') throw new Refusal(t`This phone has no passcode. Set one in the system settings, then turn on App lock.`);
+  if (setting && answer === 'broken') throw new Refusal(t`This phone could not ask for your biometrics or passcode. Restart it, and try again.`);
   await writeSetting(APP_LOCK, setting);
 };
 
@@ -44,10 +44,11 @@ export const watchAppLock = ({ show, warn }) => {
   };
 
   const unlock = async () => {
-    const answer = await prompt('Unlock your planner');
+    const answer = await prompt(t`Unlock your planner`);
     if (answer === 'declined') return;
     open();
-    if (answer !== 'confirmed') warn(`${answer === 'noPasscode' ? NO_PASSCODE : BROKEN}, so App lock let you in.`);
+    if (answer === 'noPasscode') warn(t`This phone has no passcode, so App lock let you in.`);
+if (answer === 'broken') warn(t`This phone could not ask for your biometrics or passcode, so App lock let you in.`);
   };
 
   const onLeaving = () => {
@@ -86,7 +87,7 @@ export const watchAppLock = ({ show, warn }) => {
       show('locked');
       follow(AppState.currentState);
     },
-    () => warn('App lock could not read its setting, so it let you in.')
+    () => warn(t`App lock could not read its setting, so it let you in.`)
   );
 
   const subscription = AppState.addEventListener('change', follow);

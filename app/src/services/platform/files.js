@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { Refusal } from '../../rules/refusal';
 import { refuseIfLarger } from '../../rules/words/fileSize';
@@ -15,11 +16,11 @@ export const withPickedFile = ({ maxBytes }, work) =>
   withPickersCopies(async () => {
     const [picked] = await unlessCancelled(pick());
     if (!picked) return null;
-    const name = picked.name ?? 'file';
+    const name = picked.name ?? t({ message: 'file', comment: 'The name of a file that has none' });
     refuseIfLarger({ name, size: picked.size }, maxBytes);
 
     const [copy] = await keepLocalCopy({ files: [{ uri: picked.uri, fileName: PICKED }], destination: 'cachesDirectory' });
-    if (copy.status !== 'success') throw new Refusal(`“${name}” could not be read: ${copy.copyError}`);
+    if (copy.status !== 'success') throw new Refusal(t`“${name}” could not be read: ${{ cause: copy.copyError }}`);
     const file = { ...(await sourceAt(copy.localUri)), name };
     // Some providers do not tell the picker a size.
     refuseIfLarger(file, maxBytes);
@@ -35,7 +36,7 @@ export const saveFile = async ({ name, type, bytes, fill = (append) => append(by
   try {
     const sourceUris = [placed[0].uri];
     const [saved] = await unlessCancelled(saveDocuments({ sourceUris, fileName: name, mimeType: type, copy: true }));
-    if (saved?.error) throw new Refusal(`“${name}” could not be saved: ${saved.error}`);
+    if (saved?.error) throw new Refusal(t`“${name}” could not be saved: ${{ cause: saved.error }}`);
     return Boolean(saved);
   } finally {
     await remove();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../../rules/refusal';
 import { refuseIfLarger } from '../../rules/words/fileSize';
 
@@ -22,7 +23,7 @@ export const sourceOfBlob = (blob, name = blob.name) => ({
     try {
       return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
     } catch {
-      throw new Refusal(`“${name}” could not be read. It may be a folder, or have been moved or changed meanwhile.`);
+      throw new Refusal(t`“${name}” could not be read. It may be a folder, or have been moved or changed meanwhile.`);
     }
   },
 });

@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { languageFor, loadLanguage } from '../../rules/words/languages';
-import { readLocale } from './locale';
+import { declareLanguage, readLocale } from './locale';
 import { readSetting } from './settings';
 
 export const LANGUAGE = 'language';
@@ -11,5 +11,6 @@ export const speakLanguage = async () => {
   const language = languageFor(chosen ? [chosen] : readLocale().tags);
   await loadLanguage(language);
   i18n.activate(language);
+declareLanguage(language);
   return language;
 };

@@ -11,3 +11,6 @@ export const readLocale = () => ({
   // Phones scale text themselves.
   textScale: 1,
 });
+
+/** Only a web page states its language. */
+export const declareLanguage = () => {};

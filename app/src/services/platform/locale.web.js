@@ -16,3 +16,8 @@ export const readLocale = () => {
     textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE,
   };
 };
+
+/** Screen readers choose their voice by it. */
+export const declareLanguage = (language) => {
+  document.documentElement.lang = language;
+};

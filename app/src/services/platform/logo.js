@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { judgeType } from '../../rules/attachments/fileTypes';
 import { LOGO_SIZE } from '../../rules/entities/header';
@@ -16,7 +17,7 @@ export const pickLogo = () =>
       includeBase64: true,
     });
     if (didCancel) return null;
-    if (errorCode) throw new Refusal(`The picture could not be opened: ${errorMessage ?? errorCode}`);
+    if (errorCode) throw new Refusal(t`The picture could not be opened: ${{ cause: errorMessage ?? errorCode }}`);
     const [{ uri, base64 }] = assets;
     // Android reports the original's type for a picture that it has turned into a JPEG.
     return `data:${await judgeType(await sourceAt(uri))};base64,${base64}`;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { LOGO_SIZE } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
 import { withPickedFile } from './files';
@@ -9,7 +10,7 @@ export const pickLogo = async () => {
   const file = await withPickedFile({ maxBytes: MOST_BYTES }, ({ blob }) => blob);
   if (!file) return null;
   const picture = await createImageBitmap(file).catch(() => {
-    throw new Refusal(`“${file.name}” could not be read as a picture. Choose a PNG or JPEG.`);
+    throw new Refusal(t`“${{ name: file.name }}” could not be read as a picture. Choose a PNG or JPEG.`);
   });
   return drawWithin(picture, LOGO_SIZE).toDataURL('image/png');
 };

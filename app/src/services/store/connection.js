@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { toHex } from '@exodus/bytes/hex.js';
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
 import * as Keychain from 'react-native-keychain';
@@ -21,19 +22,19 @@ const keyOf = async (name) => {
   const service = `store.${name}`;
   const saved = await Keychain.getGenericPassword({ service });
   if (saved) return saved.password;
-  if (exists(name)) throw new Refusal('The keychain did not give the planner’s key. Restart the phone, and try again.');
+  if (exists(name)) throw new Refusal(() => t`The keychain did not give the planner’s key. Restart the phone, and try again.`);
   const key = toHex(global.crypto.getRandomValues(new Uint8Array(32)));
   const stored = await Keychain.setGenericPassword(name, key, {
     service,
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
   });
-  if (!stored) throw new Refusal('The keychain did not keep the planner’s key.');
+  if (!stored) throw new Refusal(() => t`The keychain did not keep the planner’s key.`);
   return key;
 };
 
 export const connect = async (name) => {
-  if (!isSQLCipher()) throw new Refusal('This build of the app cannot encrypt the planner.');
+  if (!isSQLCipher()) throw new Refusal(() => t`This build of the app cannot encrypt the planner.`);
   // In this form SQLCipher takes the key as it is, and skips the slow derivation meant for passwords.
   const db = open({ name, location: LOCATION, encryptionKey: `x'${await keyOf(name)}'` });
   return { all: async (sql, params) => (await db.execute(sql, params)).rows, close: async () => db.close(), vault: openVault(name) };

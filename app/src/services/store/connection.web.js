@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { openAsync } from '@op-engineering/op-sqlite';
 import once from 'lodash/once';
 import { blocked, Refusal } from '../../rules/refusal';
@@ -6,7 +7,7 @@ import { openVault } from './vault';
 // A reloaded page can start before the old one has let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
 
-const STORAGE_REFUSED = 'The browser would not store this, most likely because its storage is full. Free some space, then try again.';
+const storageRefused = () => ( t`The browser would not store this, most likely because its storage is full. Free some space, then try again.`);
 
 /** Held for as long as this tab lives, because only one tab can have the database file open. */
 const claimForThisTab = once(
@@ -15,7 +16,7 @@ const claimForThisTab = once(
       const holdForever = () => new Promise(() => resolve());
       navigator.locks
         .request('planner', { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB_MS) }, holdForever)
-        .catch(() => reject(blocked('The planner is open in another tab', 'Use it there, or close that tab and try again.')));
+        .catch(() => reject(blocked(() => t`The planner is open in another tab`, () => t`Use it there, or close that tab and try again.`)));
     })
 );
 
@@ -27,7 +28,7 @@ export const connect = async (name) => {
       return (await db.execute(sql, params)).rows;
     } catch (error) {
       // All that SQLite tells of a write that the browser's quota refused.
-      if (error.message.includes('SQLITE_IOERR')) throw new Refusal(STORAGE_REFUSED);
+      if (error.message.includes('SQLITE_IOERR')) throw new Refusal(storageRefused);
       // op-sqlite opens every message with advice on headers that do not apply here.
       throw new Error(error.message.replace(/^.*Original error: /, ''));
     }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../../rules/refusal';
 import attachments from './schema/attachments';
 import backup from './schema/backup';
@@ -17,7 +18,7 @@ export const KEPT_TABLES = STEPS.flat().flatMap((statement) => statement.match(/
 
 export const migrate = async (store) => {
   const { user_version: version } = await store.get('PRAGMA user_version');
-  if (version > STEPS.length) throw new Refusal('This planner was saved by a newer version of the app. Update the app to open it.');
+  if (version > STEPS.length) throw new Refusal(t`This planner was saved by a newer version of the app. Update the app to open it.`);
   if (version === STEPS.length) return;
   await store.transaction(async (tx) => {
     for (const statement of STEPS.slice(version).flat()) await tx.all(statement);

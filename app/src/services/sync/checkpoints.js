@@ -64,7 +64,7 @@ const KEYS_OF_STAGE = `${WITH_PAST}
     ORDER BY coalesce(parentId, id), parentId, entity, sortKey DESC, key)`;
 
 const requireLevel = async (tx) => {
-  if (!(await isLevel(tx))) throw new CloudError('The planner was edited meanwhile.', { code: 'stopped' });
+  if (!(await isLevel(tx))) throw new CloudError('stopped');
 };
 
 const readRows = async (tx, keys) => {

@@ -2,7 +2,7 @@ import { deviceRecordId } from '../../rules/entities/device';
 import { CloudError } from '../cloud/http';
 import { getRecord } from '../planner/records';
 import { readMeta, writeMeta } from '../store/meta';
-import { noteServerTime, readDeviceId, INTRODUCED_AS } from '../store/stamps';
+import { INTRODUCED_AS, noteServerTime, readDeviceId } from '../store/stamps';
 import { dropSettledArrivals } from './arrivals';
 import { parkKeptAside, retryNewerRows } from './keptAside';
 import { claimStore } from './ownership';
@@ -64,7 +64,7 @@ export const syncInTurn = async (store, session, { signal, onProgress = () => {}
     });
     if (!waiting) return { lastBackupAt, now };
   }
-  throw new CloudError('Another device kept changing the same records.', { code: 'unsettled' });
+  throw new CloudError('unsettled');
 };
 
 /**

@@ -18,9 +18,7 @@ export const claimStore = async (tx, session) => {
   const owner = await readOwner(tx);
   if (!owner || (owner.gone && owner.userId === session.userId)) await writeOwner(tx, session);
   else if (owner.userId !== session.userId)
-    throw new CloudError(`The planner on this device belongs to ${owner.email}. Sign in again to choose what happens to it.`, {
-      code: 'other_account',
-    });
+    throw new CloudError('other_account', { data: { email: owner.email } });
 };
 
 /** The account was deleted, so what is deleted here no longer waits for it to be told. */

@@ -1,6 +1,7 @@
 // Where this store stands with the server: the `epoch` that its cursor `since` belongs to, the last head it was told (`known`), and
 // when it last had everything (`syncedAt`). While a download is under way, it is `lacking` 'items', so that any day before
 // `wholeFrom`, or with none any at all, may be incomplete, or only the 'rest': notes, ledger entries and contacts.
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../../rules/refusal';
 import { readMeta, writeMeta } from '../store/meta';
 
@@ -29,7 +30,7 @@ export const whyPartial = async (db) => {
 
 export const isPartial = async (db) => Boolean(await whyPartial(db));
 
-const notYetWhole = () => new Refusal('This device has not downloaded all of your planner yet. Let sync finish, then try again.');
+const notYetWhole = () => new Refusal(t`This device has not downloaded all of your planner yet. Let sync finish, then try again.`);
 
 /** For whatever takes this store for the whole planner: a backup, a restore, an export or an import. */
 export const requireWhole = async (db) => {

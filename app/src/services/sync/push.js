@@ -33,7 +33,7 @@ const acknowledge = async (tx, { batch, reply }) => {
   const accepted = reply.accepted.map(({ recordId, version }) => [sent[recordId].key, recordId, version]);
   await forRows(tx, accepted, (values) => `UPDATE OR FAIL records SET version = column3 FROM (${values}) WHERE key = column1 AND id = column2`);
   await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST} AND seq <= ?`, [JSON.stringify(accepted.map(([key]) => key)), lastSeqOf(batch)]);
-  for (const { index, error } of reply.rejected) await park(tx, batch[index], error);
+  for (const { index, code } of reply.rejected) await park(tx, batch[index], code);
   await movePosition(tx, positionAfter(reply));
 };
 
@@ -90,7 +90,7 @@ export const pushChanges = async (run) => {
       // By its status, since a proxy with a lower limit refuses in its own words.
       if (error.status !== 413) throw error;
       if (error.batch.length > 1) limit = Math.ceil(error.batch.length / 2);
-      else await store.transaction((tx) => park(tx, error.batch[0], 'It is larger than the server accepts.'));
+      else await store.transaction((tx) => park(tx, error.batch[0], 'row_too_large'));
     }
   }
 };

@@ -65,7 +65,7 @@ test('a proxy’s 413 halves the batch, and parks only a row that is too large a
   expect(uniq(requests.filter(isPush).map((request) => rowsOf(request).length))).toEqual([8, 4, 2, 1]);
   await b.sync();
   expect((await countRecords(b.store)).case).toBe(8);
-  expect((await listReview(a.store, 10)).matters).toMatchObject([{ kind: 'parked', id: noteId, reason: 'It is larger than the server accepts.' }]);
+  expect((await listReview(a.store, 10)).matters).toMatchObject([{ kind: 'parked', id: noteId, reason: 'row_too_large' }]);
 
   await retryParked(a.store, noteId);
   await syncAll(a, b);

@@ -52,7 +52,7 @@ export const openWire = async (session, { signal, now }) => {
 
     isStopped: () => signal.aborted,
     throwIfStopped: () => {
-      if (signal.aborted) throw new CloudError('Sync was stopped.', { code: 'stopped' });
+      if (signal.aborted) throw new CloudError('stopped');
     },
   };
 };

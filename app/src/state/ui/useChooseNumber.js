@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { phoneNumbers } from '../../rules/reach';
 import { useAsk } from './feedback';
 
@@ -7,6 +8,6 @@ export const useChooseNumber = () => {
   return async (contact) => {
     const numbers = phoneNumbers(contact?.phone);
     if (numbers.length < 2) return numbers[0] ?? {};
-    return ask({ title: 'Which number?', message: contact.phone, choices: numbers.map((value) => ({ label: value.written, value })) });
+    return ask({ title: t`Which number?`, message: contact.phone, choices: numbers.map((value) => ({ label: value.written, value })) });
   };
 };

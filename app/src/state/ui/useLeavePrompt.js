@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { createContext, useEffect } from 'react';
 import { joinParts } from '../../rules/words/text';
@@ -23,11 +24,11 @@ export const useLeavePrompt = ({ title, changed, settled, saving, save, saveLabe
     if (settled.current) return navigation.dispatch(data.action);
     if (saving.current) return;
     const choice = await ask({
-      title: 'Save your changes?',
+      title: t`Save your changes?`,
       message: joinParts(title, await nameSubject(params)),
       choices: [
         { label: saveLabel, value: save, kind: 'primary' },
-        { label: 'Don’t save', value: discard, kind: 'danger' },
+        { label: t`Don’t save`, value: discard, kind: 'danger' },
       ],
     });
     if (await choice?.()) navigation.dispatch(data.action);

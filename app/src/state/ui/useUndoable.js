@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { getRecords } from '../../services/planner/records';
 import * as undo from '../../services/planner/undo';
 import { action, withStore } from '../core/queries';
@@ -12,6 +13,6 @@ export const useUndoable = () => {
   return async (message, before, names) => {
     const about = before.map(({ id }) => id);
     const after = await readRecords(about);
-    toast(message, { label: 'Undo', about, onPress: () => putBack({ before, after }, names) });
+    toast(message, { label: t`Undo`, about, onPress: () => putBack({ before, after }, names) });
   };
 };

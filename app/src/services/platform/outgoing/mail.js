@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 import Mailer from 'react-native-mail';
 import { mediaTypeOf } from '../../../rules/calendar/mediaType';
@@ -19,7 +20,7 @@ const openComposer = (options) =>
     Mailer.mail(options, (error, event) => {
       clearTimeout(timer);
       if (!error) resolve(event);
-      else reject(error === 'not_available' ? new NoMailAccount() : new Refusal(`The mail app could not take the message (${error}). Try again.`));
+      else reject(error === 'not_available' ? new NoMailAccount() : new Refusal(t`The mail app could not take the message (${error}). Try again.`));
     });
   });
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { FileSystem } from 'react-native-file-access';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { Refusal } from '../../../rules/refusal';
@@ -22,7 +23,7 @@ const convert = async (html, paper) => {
 
 const inTime = (converting) =>
   new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Refusal('Making the PDF took too long. Try again.')), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Refusal(t`Making the PDF took too long. Try again.`)), PATIENCE_MS);
     converting.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 

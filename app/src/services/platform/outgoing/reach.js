@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Linking, Platform } from 'react-native';
 import { mailAddress } from '../../../rules/reach';
 import { Refusal } from '../../../rules/refusal';
@@ -8,12 +9,12 @@ const open = (address, failure) =>
   });
 
 /** Takes one of a contact's `phoneNumbers`. */
-export const callContact = ({ written, address }) => open(address, `This device cannot make calls. The number is ${written}.`);
+export const callContact = ({ written, address }) => open(address, t`This device cannot make calls. The number is ${written}.`);
 
-export const writeToContact = ({ email }) => open(mailAddress(email), 'No mail account configured');
+export const writeToContact = ({ email }) => open(mailAddress(email), t`No mail account configured`);
 
 /** Opens the phone's messages on `text`, to a number if there is one. A message cannot go to an extension. */
 export const textContact = ({ address = '' }, text) => {
   const number = address.replace(/^tel:|,.*/g, '');
-  return open(`sms:${number}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`, 'This device cannot send text messages.');
+  return open(`sms:${number}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`, t`This device cannot send text messages.`);
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { errorCodes, viewDocument } from '@react-native-documents/viewer';
 import { Platform } from 'react-native';
 import { Refusal } from '../../../rules/refusal';
@@ -20,6 +21,6 @@ export const openInViewer = async (file) => {
     await viewDocument({ uri: placed[0].uri, mimeType: file.type, headerTitle: file.name, presentationStyle: 'pageSheet' });
   } catch (error) {
     await remove();
-    throw error.code === errorCodes.UNABLE_TO_OPEN_FILE_TYPE ? new Refusal('This phone has no app that shows this type of file.') : error;
+    throw error.code === errorCodes.UNABLE_TO_OPEN_FILE_TYPE ? new Refusal(t`This phone has no app that shows this type of file.`) : error;
   }
 };

@@ -90,5 +90,5 @@ export const pullChanges = async (run) => {
     }
     await run.store.transaction(dropStagedPull);
   }
-  throw new CloudError('The server kept changing during the download.', { code: 'unsettled' });
+  throw new CloudError('unsettled', { data: { why: 'server' } });
 };

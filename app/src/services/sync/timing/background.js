@@ -1,3 +1,4 @@
+import { speakLanguage } from '../../platform/language';
 import BackgroundFetch from 'react-native-background-fetch';
 import { transferOnThisDevice } from '../../attachments/schedule';
 import { refreshDevice } from '../../device/refresh';
@@ -20,7 +21,9 @@ const finishing = (work) => (taskId) =>
 const onWake = finishing(async (store) => {
   const endsAt = Date.now() + SYNC_BUDGET_MS;
   if (!isBackingOff()) await syncThisDevice(store, { budgetMs: SYNC_BUDGET_MS });
-  await refreshDevice(store);
+  // The phone's language may have changed since the store was opened.
+ await speakLanguage();
+ await refreshDevice(store);
   const budgetMs = endsAt - Date.now();
   if (budgetMs > 0) await transferOnThisDevice(store, { budgetMs });
 });

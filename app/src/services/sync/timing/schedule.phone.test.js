@@ -130,7 +130,7 @@ test('after a failure it waits 1, 2, 4 … 30 minutes, edits or not, until "Sync
     if (minute === 10) await addCase();
     if ((await wait(MINUTE)).length) tries.push(minute);
   }
-  expect([tries, readActivity().error]).toEqual([[1, 3, 7, 15, 31, 61, 91], 'The server cannot be reached.']);
+  expect([tries, readActivity().error.code]).toEqual([[1, 3, 7, 15, 31, 61, 91], 'unreachable']);
 
   reachable = true;
   await syncNow(phone.store);

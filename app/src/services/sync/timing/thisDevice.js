@@ -1,6 +1,6 @@
 // Runs with this device's own session, which the status dot follows.
+import { failureOf } from '../../../rules/words/failures';
 import throttle from 'lodash/throttle';
-import { explain } from '../../../rules/refusal';
 import { backoffMs } from '../../../rules/words/syncStatus';
 import { backUpIfDue } from '../../backup/automatic';
 import { markRefused, readSession, refusesSession } from '../../cloud/session';
@@ -32,7 +32,7 @@ const onProgress = (progress) => (progress.total ?? progress.done) > WORTH_SHOWI
 const noteFailure = (error) => {
   const failures = readActivity().failures + 1;
   const waitMs = Math.max(backoffMs(failures), 1000 * (error.data?.retryAfter ?? 0));
-  noteActivity({ error: explain(error), failures, retryAt: Date.now() + waitMs });
+  noteActivity({ error: failureOf(error), failures, retryAt: Date.now() + waitMs });
 };
 
 const run = async (store, signal, { budgetMs, isBehind }) => {
