@@ -1,3 +1,4 @@
+import { describeFailure } from '../../rules/words/failures';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
 import ItemFlags from '../../components/records/ItemFlags';
@@ -25,7 +26,7 @@ export const AttachmentState = ({ attachment }) => {
       </Stack>
       {isHere && !isInCloud && Boolean(transfer?.failure) && (
         <Text variant="caption" tone="warning">
-          {transfer.failure}
+          {describeFailure(transfer.failure)}
         </Text>
       )}
     </Stack>

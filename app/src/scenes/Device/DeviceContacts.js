@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import SearchBox from '../../components/controls/SearchBox';
@@ -26,20 +27,20 @@ const DeviceContacts = ({ route }) => {
     else go.replace('ContactDetail', { id });
   });
 
-  const settingsButton = <Button compact label="Open system settings" onPress={openSystemSettings} />;
+  const settingsButton = <Button compact label={t`Open system settings`} onPress={openSystemSettings} />;
   const limited = book?.access === 'limited' && (
-    <Notice message="Only the contacts that you shared with the planner are here.">{settingsButton}</Notice>
+    <Notice message={t`Only the contacts that you shared with the planner are here.`}>{settingsButton}</Notice>
   );
   const empty = book?.access ? (
-    <Empty icon="account-search-outline" title="No one found" message="Try another name, or go back and add the contact by hand." />
+    <Empty icon="account-search-outline" title={t`No one found`} message={t`Try another name, or go back and add the contact by hand.`} />
   ) : (
-    <Empty icon="account-lock-outline" title="No access to your contacts" message="Allow it in the system’s settings, then come back.">
+    <Empty icon="account-lock-outline" title={t`No access to your contacts`} message={t`Allow it in the system’s settings, then come back.`}>
       {settingsButton}
     </Empty>
   );
 
   return (
-    <Screen title="Address book" scroll={false} band={<SearchBox name="Search address book" value={search} onChange={setSearch} />}>
+    <Screen title={t`Address book`} scroll={false} band={<SearchBox name={t`Search address book`} value={search} onChange={setSearch} />}>
       <List
         data={people}
         header={limited || undefined}

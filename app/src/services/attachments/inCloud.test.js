@@ -1,3 +1,4 @@
+import { describeFailure } from '../../rules/words/failures';
 import { readdirSync, readFileSync } from 'fs';
 import { join } from 'path';
 import { attach, bytesOf, pdfBytes, transfer } from '../../../test/attachments';
@@ -127,7 +128,7 @@ test('a document for which the account has no room stays, says why, and holds up
   time++;
   const refused = await share(caseId, BUNDLE, 'Second.pdf');
   expect(await listOnlyHere(a.store)).toEqual(['Second.pdf']);
-  expect(transfersOf(a.store).states.get((await a.get(refused)).file.id).failure).toContain('4 MB for documents has no room');
+  expect(describeFailure(transfersOf(a.store).states.get((await a.get(refused)).file.id).failure)).toContain('4 MB for documents has no room');
   await holds(a, refused, BUNDLE);
   await holds(b, small, ORDER);
 });

@@ -1,5 +1,5 @@
 // A store's transfers that are under way, and why others have failed.
-import { explain } from '../../rules/refusal';
+import { failureOf } from '../../rules/words/failures';
 import { oneAtATime } from '../oneAtATime';
 
 // A browser opens six connections to a server. That leaves one to the wait for news, and one to sync.
@@ -41,7 +41,7 @@ export const asTransfer = (store, { id }, doing, work) => {
       await work(onProgress);
       note(undefined);
     } catch (error) {
-      note(error.code === 'stopped' ? undefined : { failure: explain(error), code: error.code, status: error.status, failedAt: store.now() });
+      note(error.code === 'stopped' ? undefined : { failure: failureOf(error), code: error.code, status: error.status, failedAt: store.now() });
       throw error;
     }
   });

@@ -1,3 +1,4 @@
+import { describeFailure } from '../../rules/words/failures';
 import cloneDeep from 'lodash/cloneDeep';
 import { contactsApp, newPhone, PLATFORMS } from '../../../test/device';
 import { countRecords, getRecord } from '../planner/records';
@@ -93,7 +94,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test('an edit that the device refuses is reported, kept, and sent later', async () => {
     contactsApp.readOnly = true;
     await phone.edit(id, { name: 'Ana Roe' });
-    expect((await readSetting('contactsSync')).failure).toContain('does not allow changes');
+    expect(describeFailure((await readSetting('contactsSync')).failure)).toContain('does not allow changes');
     contactsApp.readOnly = false;
     await comeToFront();
     expect([card.familyName, await readSetting('contactsSync')]).toEqual(['Roe', { on: true }]);

@@ -1,3 +1,4 @@
+import { describeFailure } from '../../rules/words/failures';
 import { calendarApp, DEADLINES, EVENTS, newPhone, openPlanner, PLATFORMS, remindersApp, travelTo } from '../../../test/device';
 import { addDays, wallClockAt } from '../../rules/calendar/dates';
 import { readSetting } from '../platform/settings';
@@ -186,7 +187,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test('a failed write is reported, and made up for at the next edit', async () => {
     calendarApp.failure = 'The calendar is busy.';
     await add('hearing', HEARING);
-    expect((await readSetting('calendarSync')).failure).toContain('The calendar is busy.');
+    expect(describeFailure((await readSetting('calendarSync')).failure)).toContain('The calendar is busy.');
     calendarApp.failure = null;
     await phone.add('case', { title: 'Another' });
     expect([times(), await readSetting('calendarSync')]).toEqual([['2027-03-03 09:30'], { on: true }]);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
@@ -197,7 +198,7 @@ export class Draft {
 
   async existing(id) {
     const slot = await this.slot(id);
-    if (!slot) throw new Refusal('This is no longer in the planner.');
+    if (!slot) throw new Refusal(t`This is no longer in the planner.`);
     return slot;
   }
 
@@ -243,7 +244,7 @@ export class Draft {
     const owner = parent ? await this.slot(parent) : slot;
     if (slot.entity === 'attachment' && parent && owner) return this.refuseIfArchived(owner);
     if (owner?.entity === 'case' && toRecord(owner).status === 'archived') {
-      throw new Refusal('This case is archived, so only its notes and ledger can change. Unarchive it first.');
+      throw new Refusal(t`This case is archived, so only its notes and ledger can change. Unarchive it first.`);
     }
   }
 }
