@@ -4,14 +4,21 @@ const NO_WORDS = '^[^a-z]*$';
 const ONE_TOKEN = '^(?![A-Z][a-z’]+(-[a-z]+)*[.:?!…]?$|[A-Z]-[a-z]+$)\\S+$';
 const SQL =
   '\\b(SELECT|INSERT|REPLACE|UPDATE|DELETE|CREATE|DROP|ALTER|PRAGMA|FROM|WHERE|JOIN|AND|OR|IN|IS|AS|ON|BY|LIMIT|SAVEPOINT|RELEASE|ROLLBACK|DESC)\\b| ->> |^\\w+\\.\\w+ = ';
-const CSS = '^\\s*[a-z-]+: [^;]*;';
+// Part of a statement: a comparison, a call, or a list of quoted codes.
+const SQL_PART = " (!?=|->>) |\\b(NOT|VALUES) |^substr\\(|^'\\w+', '";
+const CSS = '\\dpx\\b|^rgba\\(|^pan-|^\\s*[a-z-]+: [^;]*;|^allow-';
+// Of a header or a media type, such as "; charset=UTF-8".
+const PARAMETER = '^[,;] \\w+=|^Bearer\\b';
+// The end of a name that is put together, and the platform's own names.
+const NAMES = '^(Tint|Tab|Detail|Enter|Exif)$';
 
 module.exports = {
   'lingui/no-unlocalized-strings': [
     'error',
     {
-      ignore: [NO_WORDS, ONE_TOKEN, SQL, CSS, '^use no memo$'],
-      ignoreFunctions: ['RegExp', 'console.*', '*.all', '*.get', '*.records', 'go.open', 'go.replace'],
+      ignore: [NO_WORDS, ONE_TOKEN, SQL, SQL_PART, CSS, PARAMETER, NAMES, '^use no memo$'],
+      ignoreNames: ['route', 'screen'],
+      ignoreFunctions: ['RegExp', 'Symbol', '*.matches', 'console.*', '*.all', '*.get', '*.records', 'go.open', 'go.replace'],
     },
   ],
   'lingui/t-call-in-function': 'error',

@@ -83,7 +83,6 @@ import ReviewOn from './scenes/Ticklers/ReviewOn';
 import RecentlyDeleted from './scenes/Trash/RecentlyDeleted';
 import { agendaSpreadsAtom } from './state/agenda';
 
-/* eslint-disable lingui/no-unlocalized-strings -- `name` is the route's */
 const TABS = [
   { name: 'Agenda', title: () => t`Agenda`, Root: Agenda, icon: 'calendar-blank-outline', spreadsAtom: agendaSpreadsAtom },
   { name: 'Cases', title: () => t`Cases`, Root: Cases, icon: 'briefcase-outline' },
@@ -91,7 +90,6 @@ const TABS = [
   { name: 'Accounts', title: () => t`Accounts`, Root: Accounts, icon: 'cash-multiple' },
   { name: 'Settings', title: () => t`Settings`, Root: Settings, icon: 'cog-outline' },
 ];
-/* eslint-enable lingui/no-unlocalized-strings */
 
 /** Every other screen, by its route's name. A line is a folder of scenes/. */
 const SCREENS = {

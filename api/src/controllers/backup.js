@@ -32,7 +32,8 @@ const backupRoutes = ({ db, now, limits }) => {
       const size = backup.size + data.length + body.files.join('').length;
       if (size > limits.backupBytes || part >= limits.backupParts) {
         throw new Refusal('backup_too_large', {
-          message: `A backup holds at most ${inMegabytes(limits.backupBytes)}, in ${limits.backupParts} parts.`, data: { limit: limits.backupBytes, parts: limits.backupParts },
+          message: `A backup holds at most ${inMegabytes(limits.backupBytes)}, in ${limits.backupParts} parts.`,
+          data: { limit: limits.backupBytes, parts: limits.backupParts },
         });
       }
 

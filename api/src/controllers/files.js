@@ -24,13 +24,20 @@ const fileRoutes = ({ db, now, limits }) => {
   };
 
   const declare = ({ user, body }) => {
-    if (body.size > limits.fileBytes) throw new Refusal('too_large', { message: `A file holds at most ${inMegabytes(limits.fileBytes)}.`, data: { what: 'file', limit: limits.fileBytes } });
+    if (body.size > limits.fileBytes)
+      throw new Refusal('too_large', {
+        message: `A file holds at most ${inMegabytes(limits.fileBytes)}.`,
+        data: { what: 'file', limit: limits.fileBytes },
+      });
     const file = { ...body, userId: user.id };
     return users.withLock(db, user.id, async (tx) => {
       const known = await files.find(tx, file);
       if (known && (known.size !== file.size || known.chunks !== file.chunks)) throw badRequest('This file was declared with another size.');
       if (!known && (await files.readUsage(tx, user.id)).bytes + files.costOf(file) > limits.filesBytes) {
-        throw new Refusal('files_full', { message: `This account's ${inMegabytes(limits.filesBytes)} for documents has no room for this one.`, data: { limit: limits.filesBytes } });
+        throw new Refusal('files_full', {
+          message: `This account's ${inMegabytes(limits.filesBytes)} for documents has no room for this one.`,
+          data: { limit: limits.filesBytes },
+        });
       }
       await files.declare(tx, file);
       const held = new Set(await files.listHeld(tx, file));

@@ -41,7 +41,10 @@ const syncRoutes = ({ db, news, now, limits }) => {
     }));
     const recordBytes = user.recordBytes + totalSize(stored) - totalSize(replaced);
     if (recordBytes > Math.max(limits.accountBytes, user.recordBytes)) {
-      throw new Refusal('account_full', { message: `This account's ${inMegabytes(limits.accountBytes)} of storage is full.`, data: { limit: limits.accountBytes } });
+      throw new Refusal('account_full', {
+        message: `This account's ${inMegabytes(limits.accountBytes)} of storage is full.`,
+        data: { limit: limits.accountBytes },
+      });
     }
 
     const head = stored.at(-1).version;

@@ -15,7 +15,8 @@ const tooMany = (what, waitMs) => {
 
 const refusalFor = (error) => {
   if (error instanceof Refusal) return error;
-  if (error.type === 'entity.too.large') return new Refusal('too_large', { message: `The request is over ${inMegabytes(error.limit)}.`, data: { limit: error.limit } });
+  if (error.type === 'entity.too.large')
+    return new Refusal('too_large', { message: `The request is over ${inMegabytes(error.limit)}.`, data: { limit: error.limit } });
   // Express's own messages quote the body, so they are not passed on.
   if (error.type === 'entity.parse.failed') return new Refusal('bad_request', { message: 'The body is not valid JSON.' });
   if (error.status >= 400 && error.status < 500) return new Refusal('bad_request');

@@ -19,7 +19,7 @@ export const notificationCentre = {
   reset() {
     // `allowed` is null until the user has been asked, and `launchedBy` is the notification whose tap starts the app.
     Object.assign(this, { allowed: null, answer: true, exactAlarms: true, channelBlocked: false, launchedBy: null });
-    Object.assign(this, { inFocus: false, channels: [], pending: [], shown: [] });
+    Object.assign(this, { inFocus: false, channels: {}, pending: [], shown: [] });
   },
   /** Shows what has fallen due, unless a Focus holds it back. iOS tells an app that is not in front nothing of it. */
   async deliver() {
@@ -45,7 +45,7 @@ const settings = () => {
 const accepts = (notification) => {
   validateNotification(notification);
   if (isAndroid()) validateAndroidNotification(notification.android);
-  return centre.allowed && (!isAndroid() || centre.channels.includes(notification.android.channelId));
+  return centre.allowed && (!isAndroid() || notification.android.channelId in centre.channels);
 };
 
 const cancel = (ids) => {
@@ -58,7 +58,7 @@ export default {
     centre.allowed ??= centre.answer;
     return settings();
   },
-  createChannel: async ({ id }) => centre.channels.push(id),
+  createChannel: async ({ id, name }) => (centre.channels[id] = name),
   isChannelBlocked: async () => isAndroid() && centre.channelBlocked,
   getTriggerNotifications: async () => [...centre.pending],
   cancelTriggerNotifications: async (ids) => cancel(ids),

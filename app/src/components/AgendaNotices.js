@@ -6,7 +6,7 @@ import { dropForm, useLeftForms } from '../state/ui/unsavedForms';
 import Button from './controls/Button';
 import Notice from './Notice';
 
-const discardChoices = () => ( [{ label: t`Discard`, value: true, kind: 'danger' }]);
+const discardChoices = () => [{ label: t`Discard`, value: true, kind: 'danger' }];
 
 /** Offers back what was being typed when the app was ended. */
 const AgendaNotices = () => {

@@ -6,11 +6,11 @@ import { useAsk } from '../state/ui/feedback';
 import Button from './controls/Button';
 import Notice from './Notice';
 
-const downloading = () => ( t`Still downloading your planner. Some of it is not here yet.`);
-const updating = () => ( t`Finishing the update. The coming days are ready. The rest, and anything that you save, will follow shortly.`);
-const stopped = () => ( t`Some of your planner was never downloaded. Sign in to get the rest.`);
+const downloading = () => t`Still downloading your planner. Some of it is not here yet.`;
+const updating = () => t`Finishing the update. The coming days are ready. The rest, and anything that you save, will follow shortly.`;
+const stopped = () => t`Some of your planner was never downloaded. Sign in to get the rest.`;
 
-const whetherToGiveUp = () => ( {
+const whetherToGiveUp = () => ({
   title: t`Go on without the rest?`,
   message: t`Cases, dates and notes may be missing on this device, and from its papers, backups and exports, until it syncs with its account again.`,
   choices: [{ label: t`Keep what is here`, value: true, kind: 'danger' }],

@@ -4,10 +4,12 @@ import { useEvictionWarning } from '../state/storage';
 import { useAsk } from '../state/ui/feedback';
 import Line, { Lines } from './layout/Line';
 
-const ways = () => ( {
+const ways = () => ({
   title: t`Keep your planner safe`,
-  message: [t`A browser erases a site’s data when space runs short, and Safari after a week without a visit. An account keeps a copy by itself; a backup file keeps what you have so far.`,
-    t`You can also install the planner from the browser’s menu, with Install, Add to Dock or Add to Home Screen. Installed from Safari it starts empty, so take a backup file across.`].join('\n\n'),
+  message: [
+    t`A browser erases a site’s data when space runs short, and Safari after a week without a visit. An account keeps a copy by itself; a backup file keeps what you have so far.`,
+    t`You can also install the planner from the browser’s menu, with Install, Add to Dock or Add to Home Screen. Installed from Safari it starts empty, so take a backup file across.`,
+  ].join('\n\n'),
   choices: [
     { label: t`Create account`, value: 'CreateAccount', kind: 'primary' },
     { label: t`Save backup file`, value: 'SaveBackupFile' },

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 
-
 /**
  * An error whose message is written for the user. `field` names the form field that it belongs beside. What may fail before a
  * language is loaded gives its message as a function, which is called when the message is read.
@@ -10,7 +9,7 @@ export class Refusal extends Error {
     const isLate = typeof message === 'function';
     super(isLate ? undefined : message);
     if (isLate) Object.defineProperty(this, 'message', { get: message });
-    // eslint-disable-next-line lingui/no-unlocalized-strings -- the class's name
+
     this.name = 'Refusal';
     this.field = field;
   }

@@ -70,12 +70,16 @@ export const useWaysIn = () => {
     const owner = await withStore(membership.findOtherOwner)(userId);
     if (!owner) return 'none';
     const unsent = await countUnsent();
-    const origin = owner.email === email ? t`The records on this device came from an earlier account with this address.` : t`The records on this device came from ${{ email: owner.email }}.`;
-const risk = unsent ? t`Removing cannot be undone, and some changes here were never synced.` : t`Removing cannot be undone, and if that account was deleted this may be the only copy.`;
-return ask({
-title: t`This planner belongs to another account`,
-message: [origin, t`Nothing goes to ${email} unless you copy it.`, risk].join(' ') +
-        warnOfOnlyCopies(await listOnlyHere()),
+    const origin =
+      owner.email === email
+        ? t`The records on this device came from an earlier account with this address.`
+        : t`The records on this device came from ${{ email: owner.email }}.`;
+    const risk = unsent
+      ? t`Removing cannot be undone, and some changes here were never synced.`
+      : t`Removing cannot be undone, and if that account was deleted this may be the only copy.`;
+    return ask({
+      title: t`This planner belongs to another account`,
+      message: [origin, t`Nothing goes to ${email} unless you copy it.`, risk].join(' ') + warnOfOnlyCopies(await listOnlyHere()),
       choices: [
         { label: t`Copy into this account`, value: 'copy' },
         { label: t`Remove from this device`, value: 'remove', kind: 'danger' },

@@ -19,10 +19,10 @@ const POPUP_GONE_MS = 250;
 
 const percentsAtom = atom({});
 
-const ways = () => ( [
+const ways = () => [
   { label: t`Take photo`, value: 'photo', icon: 'camera-outline' },
   { label: t`Choose file`, value: 'file', icon: 'paperclip' },
-]);
+];
 
 /** The props of the button that attaches to `parentId`. While the caller's screen is on show, it also takes the files that are dropped. */
 export const useAttach = (parentId, { enabled = true, label = t`Attach` }) => {

@@ -1,5 +1,5 @@
-import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import { FormProvider, useForm } from 'react-hook-form';
 import { periodSchema } from '../../rules/calendar/periods';
 import Button from '../controls/Button';

@@ -46,7 +46,7 @@ const MomentInput = ({ mode, name, value, onChange, invalid }) => {
   };
 
   const prompt = mode === 'date' ? t`Choose a date` : t`Choose a time`;
-const shown = value ? formats[mode](value) : prompt;
+  const shown = value ? formats[mode](value) : prompt;
   return (
     <>
       <Touchable aria-label={name} aria-valuetext={shown} style={inputStyle(theme, invalid)} onPress={open}>

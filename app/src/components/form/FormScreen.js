@@ -1,5 +1,5 @@
-import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import has from 'lodash/has';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ import Screen from '../layout/Screen';
 import Stack from '../layout/Stack';
 import Notice from '../Notice';
 
-const notSaved = () => ( t`Check the marked field.`);
+const notSaved = () => t`Check the marked field.`;
 
 /**
  * Every form. `onSave(values)` gets what the zod `schema` makes of the fields, and `onSaved(result)` leaves the screen (back,

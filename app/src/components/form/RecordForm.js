@@ -1,5 +1,5 @@
-import { titleOfEdit, titleOfNew } from '../../rules/words/recordWords';
 import { describeEntity } from '../../rules/entities';
+import { titleOfEdit, titleOfNew } from '../../rules/words/recordWords';
 import { saveRecord, useShownRecord } from '../../state/core/records';
 import { useResumedForm } from '../../state/ui/unsavedForms';
 import Loaded from '../records/Loaded';

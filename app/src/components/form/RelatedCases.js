@@ -1,21 +1,24 @@
 import { t } from '@lingui/core/macro';
-import { andMore, quoted } from '../../rules/words/phrases';
 import { useWatch } from 'react-hook-form';
+import { andMore, quoted } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useConflicts, useSameNumber } from '../../state/cases';
 import { useLimit } from '../../state/core/records';
 import Button from '../controls/Button';
 import Notice from '../Notice';
 
-
-
-const REASONS = { same: () => t`It is the same name.`, spelling: () => t`It is another spelling of the name.`, inside: () => t`One name is part of the other.` };
+const REASONS = {
+  same: () => t`It is the same name.`,
+  spelling: () => t`It is another spelling of the name.`,
+  inside: () => t`One name is part of the other.`,
+};
 
 const nameCase = ({ title, status }) => (status === 'archived' ? t`“${title}” (archived)` : quoted(title));
 
 const describeHit = ({ record, name, legalCase }, side) => {
   const caseTitle = legalCase && nameCase(legalCase);
-if (record.entity === 'case') return side === 'client' ? t`${name} is the opposing party in ${caseTitle}.` : t`${name} is your client in ${caseTitle}.`;
+  if (record.entity === 'case')
+    return side === 'client' ? t`${name} is the opposing party in ${caseTitle}.` : t`${name} is your client in ${caseTitle}.`;
   const who = joinParts(name, record.role);
   return legalCase ? t`${who} is a contact of ${caseTitle}.` : t`${who} is one of your contacts.`;
 };
@@ -34,7 +37,9 @@ const Conflicts = ({ side, ...asked }) => {
 
 const SameNumber = (asked) => {
   const others = useSameNumber(asked);
-  return others?.length > 0 && <Notice tone="warning" message={t`This case number is already used by ${{ cases: others.map(nameCase).join(', ') }}.`} />;
+  return (
+    others?.length > 0 && <Notice tone="warning" message={t`This case number is already used by ${{ cases: others.map(nameCase).join(', ') }}.`} />
+  );
 };
 
 /** Warns, and never blocks, when what is typed in `field` stands elsewhere in the planner. */

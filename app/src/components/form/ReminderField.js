@@ -40,7 +40,9 @@ const ReminderField = ({ choices, mayBeUntimed }) => {
   };
   return (
     <>
-      <Field label={t`Reminder`} hint={mayBeUntimed && isChosen && !time && t`With no time, it counts from ${{ time: formats.time(UNTIMED_DEADLINE_AT) }}.`}>
+      <Field
+        label={t`Reminder`}
+        hint={mayBeUntimed && isChosen && !time && t`With no time, it counts from ${{ time: formats.time(UNTIMED_DEADLINE_AT) }}.`}>
         <Choices name={t`Reminder`} options={options} value={typing ? OTHER : offsetMin} onChange={choose} />
       </Field>
       {typing && <TextField name={NAME} label={t`Minutes before`} inputMode="numeric" hint={describeReminder(offsetMin)} selectTextOnFocus />}

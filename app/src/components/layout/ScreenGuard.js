@@ -11,7 +11,10 @@ const Failure = ({ error, resetErrorBoundary }) => {
   const navigation = useContext(NavigationContext);
   return (
     <Screen>
-      <Empty icon="alert-circle-outline" title={t`This screen could not be shown`} message={t`All that you saved is safe. ${{ cause: explain(error) }}`}>
+      <Empty
+        icon="alert-circle-outline"
+        title={t`This screen could not be shown`}
+        message={t`All that you saved is safe. ${{ cause: explain(error) }}`}>
         <Button kind="primary" label={t`Try again`} onPress={resetErrorBoundary} />
         {navigation?.canGoBack() && <Button label={t`Go back`} onPress={() => navigation.goBack()} />}
       </Empty>

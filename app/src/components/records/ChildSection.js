@@ -1,5 +1,5 @@
-import { labelOfShowMore } from '../../rules/words/recordWords';
 import { Fragment } from 'react';
+import { labelOfShowMore } from '../../rules/words/recordWords';
 import { useChildren, useLimit } from '../../state/core/records';
 import Button from '../controls/Button';
 import Section from '../layout/Section';

@@ -31,7 +31,7 @@ const OpenItemClashes = ({ item }) => {
   const clashes = kindOf(item).minutesTaken(item) > 0 ? holds.clashes : [];
   const shown = unfolded ? clashes : clashes.slice(0, FOLDED);
   const hidden = clashes.length - shown.length;
-if (!warnings.length && !clashes.length) return null;
+  if (!warnings.length && !clashes.length) return null;
   return (
     <Stack>
       {warnings.length > 0 && <Notice tone="warning" message={warnings.join(' ')} />}
@@ -51,7 +51,13 @@ if (!warnings.length && !clashes.length) return null;
         />
       ))}
       {hidden > 0 && (
-        <Button compact kind="plain" icon="chevron-down" label={plural(hidden, { one: '# more overlap', other: '# more overlaps' })} onPress={() => setUnfolded(true)} />
+        <Button
+          compact
+          kind="plain"
+          icon="chevron-down"
+          label={plural(hidden, { one: '# more overlap', other: '# more overlaps' })}
+          onPress={() => setUnfolded(true)}
+        />
       )}
     </Stack>
   );

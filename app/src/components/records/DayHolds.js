@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { andMore } from '../../rules/words/phrases';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { describeOverlaps, nameOf } from '../../rules/calendar/clashes';
 import { remarksOf, warningsOf } from '../../rules/calendar/load';
 import { duration, time as timeRule } from '../../rules/entities/fields';
+import { andMore } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { isDate, useDayHolds, useIsIncomplete } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
@@ -35,7 +35,8 @@ const Holdings = ({ item }) => {
   const whenOf = ({ date, time, continues }) =>
     joinParts(isRange && formats.weekdayAndDate(date), time ? formats.time(time) : continues && t`From the day before`);
   const shown = listed.length > MOST_LISTED && unfoldedOn !== from ? listed.slice(0, MOST_LISTED - 2) : listed;
-  const end = (incomplete && t`More may still be downloading`) || (!listed.length && (isRange ? t`Nothing else on these days` : t`Nothing else on this day`));
+  const end =
+    (incomplete && t`More may still be downloading`) || (!listed.length && (isRange ? t`Nothing else on these days` : t`Nothing else on this day`));
   return (
     <Stack>
       {warnings.length > 0 && <Notice tone="warning" message={[...warnings, t`You can still save.`].join(' ')} />}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { askToDelete, labelOfDelete, tellDeleted } from '../../rules/words/recordWords';
 import { useContext } from 'react';
+import { askToDelete, labelOfDelete, tellDeleted } from '../../rules/words/recordWords';
 import { useGo } from '../../state/core/navigation';
 import { deleteRecord, nameRecord, undeleteRecord } from '../../state/core/records';
 import { useAsk, useToast } from '../../state/ui/feedback';
@@ -13,7 +13,6 @@ const DeleteButton = ({ record, warning, leave, onDeleted }) => {
   const ask = useAsk();
   const toast = useToast();
   const dropChanges = useContext(DropChanges);
-  
 
   const remove = async () => {
     const name = await nameRecord(record.id);

@@ -17,7 +17,12 @@ const DoneBox = ({ item: deadline }) => {
     }
   };
   return (
-    <Toggle role="checkbox" name={t`Done: ${{ description: deadline.description }}`} value={tapped === deadline ? !deadline.done : deadline.done} onChange={change} />
+    <Toggle
+      role="checkbox"
+      name={t`Done: ${{ description: deadline.description }}`}
+      value={tapped === deadline ? !deadline.done : deadline.done}
+      onChange={change}
+    />
   );
 };
 

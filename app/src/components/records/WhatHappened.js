@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { onTwoLines } from '../../rules/words/phrases';
 import styled from 'styled-components/native';
 import { isOpen } from '../../rules/items';
+import { onTwoLines } from '../../rules/words/phrases';
 import { useToday } from '../../state/core/today';
 import { useLargeText } from '../../state/ui/useLargeText';
 import { useWhatHappened } from '../../state/useWhatHappened';
@@ -15,7 +15,9 @@ const WhatHappened = ({ item, compact }) => {
   const largeText = useLargeText();
   if (!isOpen(item) || item.date > today) return null;
   if (compact || largeText) return <IconButton icon="clipboard-edit-outline" name={t`What happened?`} onPress={() => askWhatHappened(item)} />;
-  return <Tucked icon="clipboard-edit-outline" label={onTwoLines(t`What happened?`)} name={t`What happened?`} onPress={() => askWhatHappened(item)} />;
+  return (
+    <Tucked icon="clipboard-edit-outline" label={onTwoLines(t`What happened?`)} name={t`What happened?`} onPress={() => askWhatHappened(item)} />
+  );
 };
 
 const Tucked = styled(Shortcut)`

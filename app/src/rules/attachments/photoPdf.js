@@ -1,4 +1,3 @@
-/* eslint-disable lingui/no-unlocalized-strings -- PDF syntax */
 // A PDF takes a JPEG as it is, so photographed pages are joined without any of them being held in memory.
 import { bareJpeg } from './pictures';
 import { asciiBytes, joinSources, sourceOf } from './sources';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { andMore } from '../words/phrases';
 import { describeEntity } from '../entities';
 import { describeSize } from '../words/fileSize';
+import { andMore } from '../words/phrases';
 import { joinParts } from '../words/text';
 import { describeType } from './fileTypes';
 
@@ -14,8 +14,10 @@ export const describeParent = (item, formats) => joinParts(describeEntity(item.e
 
 /** The `{ label, icon, tone }` of where a document's bytes are. `transfer` is the state of its upload or download, if any. */
 export const describePlace = ({ isHere, isInCloud, isDamaged }, transfer, { hasAccount }) => {
-  if (transfer?.doing === 'uploading') return { label: t`Uploading… ${{ percent: transfer.percent }}%`, icon: 'cloud-upload-outline', tone: 'accent' };
-  if (transfer?.doing === 'fetching') return { label: t`Fetching… ${{ percent: transfer.percent }}%`, icon: 'cloud-download-outline', tone: 'accent' };
+  if (transfer?.doing === 'uploading')
+    return { label: t`Uploading… ${{ percent: transfer.percent }}%`, icon: 'cloud-upload-outline', tone: 'accent' };
+  if (transfer?.doing === 'fetching')
+    return { label: t`Fetching… ${{ percent: transfer.percent }}%`, icon: 'cloud-download-outline', tone: 'accent' };
   if (isDamaged) return { label: t`Damaged on this device`, icon: 'alert-circle', tone: 'danger' };
   if (!isHere) return { label: t`Not fetched yet`, icon: 'cloud-download-outline', tone: 'warning' };
   if (isInCloud) return { label: t`In the cloud`, icon: 'cloud-check', tone: 'muted' };
@@ -24,9 +26,7 @@ export const describePlace = ({ isHere, isInCloud, isDamaged }, transfer, { hasA
 
 /** The first few, a line each, to follow a sentence. */
 export const listNames = (names) =>
-  [...names.slice(0, MOST_NAMES), ...(names.length > MOST_NAMES ? [andMore(names.length - MOST_NAMES)] : [])]
-    .map((line) => `\n• ${line}`)
-    .join('');
+  [...names.slice(0, MOST_NAMES), ...(names.length > MOST_NAMES ? [andMore(names.length - MOST_NAMES)] : [])].map((line) => `\n• ${line}`).join('');
 
 /** A paragraph to follow the question whether to empty this device; '' when there are none. */
 export const warnOfOnlyCopies = (names) =>

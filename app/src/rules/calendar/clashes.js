@@ -111,7 +111,9 @@ export const findClashes = (candidate, listings, neighbours = {}) => {
 /** "Overlaps Trial · Smith v. Roe and 2 others". What has no case is not named on paper. */
 export const describeOverlaps = ({ name: fullName, others, isPersonal }, { onPaper } = {}) => {
   if (onPaper && isPersonal) {
-    return others ? plural(others, { one: 'Overlaps another engagement and # other', other: 'Overlaps another engagement and # others' }) : t`Overlaps another engagement`;
+    return others
+      ? plural(others, { one: 'Overlaps another engagement and # other', other: 'Overlaps another engagement and # others' })
+      : t`Overlaps another engagement`;
   }
   const name = truncate(fullName, NAME);
   return others ? plural(others, { one: `Overlaps ${name} and # other`, other: `Overlaps ${name} and # others` }) : t`Overlaps ${name}`;

@@ -9,7 +9,6 @@ import { headlineOf } from './reminders';
 
 const MARK = /Legal Case Planner ([0-9a-f-]{36}\/\d+)/;
 
-// eslint-disable-next-line lingui/no-unlocalized-strings -- read back by MARK
 const lineOf = (mark) => `Legal Case Planner ${mark}`;
 
 /** Each event carries its mark in its notes, by which the planner tells its own events from the user's. */

@@ -1,9 +1,9 @@
 // How full a day is, and what else must be known of it before anything is booked there.
 import { select, t } from '@lingui/core/macro';
-import { firstDayIsClosed, thatDayIsClosed } from './closedWords';
 import upperFirst from 'lodash/upperFirst';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
+import { firstDayIsClosed, thatDayIsClosed } from './closedWords';
 import { addDays } from './dates';
 
 const FULL_DAY_MINUTES = 7 * 60;
@@ -12,7 +12,8 @@ const NEARLY_FULL = 0.75;
 /** "Away", or "Away: Annual leave" where it has a title of its own. */
 const describeAbsence = ({ title }) => (title ? t`Away: ${title}` : t`Away`);
 
-const labelOfClosed = ({ name, weekend, recess }) => (recess ? upperFirst(name) : (name ?? (weekend ? t`Weekend` : t({ message: 'Closed', context: 'a court, on a day' }))));
+const labelOfClosed = ({ name, weekend, recess }) =>
+  recess ? upperFirst(name) : (name ?? (weekend ? t`Weekend` : t({ message: 'Closed', context: 'a court, on a day' })));
 
 /** [{ label, tone, icon }] for a closed day and for absences. A weekend that is nothing more needs no remark unless `withWeekend`. */
 export const remarksOf = ({ closed, absences = [] }, { withWeekend } = {}) => [
@@ -43,6 +44,8 @@ export const sumUpDay = ({ date, row = {}, closed, absences: all }) => {
   };
 };
 
+export const pluralOf = (entity) => `${describeEntity(entity).label.replace(/y$/, 'ie')}s`;
+
 /** "Hearings", for a kind of item. */
 export const nameOfMany = (entity) => select(entity, { hearing: 'Hearings', meeting: 'Meetings', deadline: 'Deadlines', other: 'Personal entries' });
 
@@ -56,8 +59,8 @@ const describeLoad = ({ counts, fullness, remarks }) =>
 
 /** All that a day of `sumUpDay` shows, in words. */
 export const nameOfDay = (day, { formats, today }) => {
-const date = formats.longDate(day.date);
-return `${day.date === today ? t`Today, ${date}` : date}: ${describeLoad(day)}`;
+  const date = formats.longDate(day.date);
+  return `${day.date === today ? t`Today, ${date}` : date}: ${describeLoad(day)}`;
 };
 
 /** The remarks of consecutive days, each once with the days that it runs over: [{ label, tone, icon, from, to }]. */
@@ -81,4 +84,7 @@ const warnOfAbsences = (absences, isOneDay) => {
 
 /** The sentences that warn of booking an item where `readDayHolds` says. A closed day matters only to an item of a case. */
 export const warningsOf = ({ from, to, closed, absences }, { caseId }) =>
-  [caseId && closed && (from === to ? thatDayIsClosed : firstDayIsClosed)(from, closed), absences.length > 0 && warnOfAbsences(absences, from === to)].filter(Boolean);
+  [
+    caseId && closed && (from === to ? thatDayIsClosed : firstDayIsClosed)(from, closed),
+    absences.length > 0 && warnOfAbsences(absences, from === to),
+  ].filter(Boolean);

@@ -5,7 +5,7 @@ import { date } from '../entities/fields';
 import { Refusal } from '../refusal';
 import { daysBetween, FIRST_DATE, LAST_DATE } from './dates';
 
-const runsBackwards = () => ( t`The last day cannot be before the first.`);
+const runsBackwards = () => t`The last day cannot be before the first.`;
 
 /** Refuses a `lastDate` that lies before its `date`, or, in the words `tooLong`, one that makes more than `mostDays`. */
 export const requireRange = ({ date: first, lastDate }, mostDays, tooLong) => {
@@ -32,4 +32,7 @@ export const periodSchema = (mostDays = Infinity) =>
   z
     .object({ from: date, to: date })
     .refine(({ from, to }) => from <= to, { path: ['to'], error: runsBackwards })
-    .refine(({ from, to }) => daysBetween(from, to) < mostDays, { path: ['to'], error: () => plural(mostDays, { one: 'Choose up to # day.', other: 'Choose up to # days.' }) });
+    .refine(({ from, to }) => daysBetween(from, to) < mostDays, {
+      path: ['to'],
+      error: () => plural(mostDays, { one: 'Choose up to # day.', other: 'Choose up to # days.' }),
+    });

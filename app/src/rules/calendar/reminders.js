@@ -2,7 +2,6 @@
 // Its id holds the wall-clock time, so it outlasts a change of zone. A `discreet` one names nothing that the user typed,
 // and a private entry is always told of so. A `critical` one is of a critical deadline.
 import { plural, t } from '@lingui/core/macro';
-import { andMore } from '../words/phrases';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
@@ -10,6 +9,7 @@ import { isOpen, kindOf } from '../items';
 import { describeDayOf, isInDoubt, momentsOf } from '../items/days';
 import { isPrivate } from '../items/personalEntry';
 import { isSample } from '../sample';
+import { andMore } from '../words/phrases';
 import { joinParts } from '../words/text';
 import { addDays, addMinutes, instantOf, MINUTES_A_DAY, momentKey } from './dates';
 import { countKinds, describeCounts } from './load';
@@ -47,8 +47,8 @@ export const ringsOf = (record) => {
 };
 
 const describeLead = (offsetMin) => {
-const days = offsetMin / MINUTES_A_DAY;
-return days > 1 && Number.isInteger(days) && plural(days, { one: 'In # day', other: 'In # days' });
+  const days = offsetMin / MINUTES_A_DAY;
+  return days > 1 && Number.isInteger(days) && plural(days, { one: 'In # day', other: 'In # days' });
 };
 
 export const remindersOf = ({ item, legalCase }, { formats, discreet }) =>

@@ -44,7 +44,10 @@ export const withCover = (day) => {
       'cover.id'
     )
   );
-  const remarks = shares.map((share) => ({ label: t`${{ name: share[0].cover.name }} covers ${{ count: share.length }} of ${{ total: hearings.length }}`, ...COVER_MARK }));
+  const remarks = shares.map((share) => ({
+    label: t`${{ name: share[0].cover.name }} covers ${{ count: share.length }} of ${{ total: hearings.length }}`,
+    ...COVER_MARK,
+  }));
   return { ...day, remarks: [...day.remarks, ...remarks] };
 };
 

@@ -1,10 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
-import { describeFailure } from './failures';
 import truncate from 'lodash/truncate';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../calendar/milliseconds';
 import { ENTITIES } from '../entities';
-
-
+import { describeFailure } from './failures';
 
 export const FAILURES_TO_WARN = 3;
 const OLD_CLOUD_BACKUP_MS = 3 * DAY_MS;
@@ -13,7 +11,9 @@ const EXCERPT = 200;
 
 /** The server's clock may be a little ahead of this device's, and nothing was done in the future. */
 export const ageOf = (at, now) => {
-  const [minutes, hours, days, months, years] = [MINUTE_MS, HOUR_MS, DAY_MS, 30.4 * DAY_MS, 365 * DAY_MS].map((unit) => Math.round((now - at) / unit));
+  const [minutes, hours, days, months, years] = [MINUTE_MS, HOUR_MS, DAY_MS, 30.4 * DAY_MS, 365 * DAY_MS].map((unit) =>
+    Math.round((now - at) / unit)
+  );
   if (now - at < 0.75 * MINUTE_MS) return t`a few seconds ago`;
   if (minutes < 45) return plural(minutes, { one: 'a minute ago', other: '# minutes ago' });
   if (hours < 22) return plural(hours, { one: 'an hour ago', other: '# hours ago' });
@@ -48,7 +48,7 @@ export const backupWarning = ({ signedIn, status: { cloud, fileSavedAt, hasRecor
       : undefined;
   }
   const cause = cloud.error && describeFailure(cloud.error);
-if (cloud.refused) return t`The server did not take the last backup. ${cause} Save a backup file meanwhile.`;
+  if (cloud.refused) return t`The server did not take the last backup. ${cause} Save a backup file meanwhile.`;
   if (cloud.failures >= FAILURES_TO_WARN) return t`Backups keep failing. ${cause}`;
   if (!cloud.lastAt) return t`There is no cloud backup yet, so this device may hold the only copy. One is made at the next sync.`;
   return now - cloud.lastAt > OLD_CLOUD_BACKUP_MS ? t`The last backup is over three days old. Connect, and it is made at the next sync.` : undefined;

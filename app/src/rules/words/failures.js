@@ -18,9 +18,9 @@ const WORDS = {
 
 /** `text` stands in where there are no words for the code, as with one of a newer server. */
 export const failureOf = (error) => {
-const { code, data, message } = error;
-if (!(error instanceof Refusal)) return { code: 'unexpected', data: { message } };
-return code in WORDS ? { code, data } : { text: message };
+  const { code, data, message } = error;
+  if (!(error instanceof Refusal)) return { code: 'unexpected', data: { message } };
+  return code in WORDS ? { code, data } : { text: message };
 };
 
 /** Releases up to 1.1.0 kept a failure as its English sentence. */

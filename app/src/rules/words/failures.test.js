@@ -1,10 +1,8 @@
+import { speaking } from '../../../test/speaking';
 import { readFileSync } from 'node:fs';
-import { i18n } from '@lingui/core';
-import { generateMessageId } from '@lingui/message-utils/generateMessageId';
 import { REFUSALS } from '../../../../api/src/errors';
 import { CloudError } from '../../services/cloud/http';
 import { describeFailure, describeParked, failureOf } from './failures';
-import { inLanguage } from './languages';
 
 const kept = (error) => JSON.parse(JSON.stringify(failureOf(error)));
 
@@ -19,16 +17,19 @@ test('each reason for which the server rejects a row has words', () => {
   expect(codes.filter((code) => describeParked(code) === code)).toEqual([]);
 });
 
-test('a failure that was kept in one language is told in the next', () => {
+test('a failure that was kept in one language is told in the next', async () => {
   const failures = [kept(new CloudError('files_full', { data: { limit: 2.5e6 } })), kept(new Error('EIO'))];
-  i18n.load('de', {
-    [generateMessageId("This account's {size} for documents has no room for this one.")]: 'Die {size} sind voll.',
-    [generateMessageId('Something went wrong: {cause}')]: 'Fehler: {cause}',
-  });
-  expect(inLanguage('de', () => failures.map(describeFailure))).toEqual(['Die 2,5 MB sind voll.', 'Fehler: EIO']);
+  const german = {
+    "This account's {size} for documents has no room for this one.": 'Die {size} sind voll.',
+    'Something went wrong: {cause}': 'Fehler: {cause}',
+  };
+  expect(await speaking('de', german, () => failures.map(describeFailure))).toEqual(['Die 2,5 MB sind voll.', 'Fehler: EIO']);
 });
 
 test('a newer server’s code, and what an earlier release kept, are told in their own words', () => {
   expect(describeFailure(kept(new CloudError('unpaid', { text: 'Pay first.' })))).toBe('Pay first.');
-  expect([describeFailure('The disk is full.'), describeParked('The record is over 2 MB.')]).toEqual(['The disk is full.', 'The record is over 2 MB.']);
+  expect([describeFailure('The disk is full.'), describeParked('The record is over 2 MB.')]).toEqual([
+    'The disk is full.',
+    'The record is over 2 MB.',
+  ]);
 });

@@ -4,7 +4,6 @@ import memoize from 'lodash/memoize';
 
 i18n.setMessagesCompiler(memoize(compileMessage));
 
-/* eslint-disable lingui/no-unlocalized-strings -- never translated */
 /** Each under its own name. `npm run translations` compiles the catalogues. */
 export const LANGUAGES = {
   de: { name: 'Deutsch', load: () => import('../../../locales/de.json') },
@@ -13,7 +12,6 @@ export const LANGUAGES = {
   fr: { name: 'Français', load: () => import('../../../locales/fr.json') },
   it: { name: 'Italiano', load: () => import('../../../locales/it.json') },
 };
-/* eslint-enable lingui/no-unlocalized-strings */
 
 const languageOf = (tag) => tag.split('-')[0];
 

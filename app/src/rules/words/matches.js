@@ -7,15 +7,15 @@ import { otherSpellings } from './spellings';
 import { joinParts, squash, wordsOf } from './text';
 
 const CASE_FIELDS = {
-title: () => t({ message: 'title', comment: 'Where a search matched: in a case’s title' }),
-number: (text) => t`case number: ${text}`,
-reference: (text) => t`our reference: ${text}`,
-client: (text) => t`client: ${text}`,
-opposingParty: (text) => t`opposing party: ${text}`,
-court: (text) => t`court: ${text}`,
-judge: (text) => t`judge: ${text}`,
-ourSide: (text) => t`our side: ${text}`,
-stage: (text) => t`stage: ${text}`,
+  title: () => t({ message: 'title', comment: 'Where a search matched: in a case’s title' }),
+  number: (text) => t`case number: ${text}`,
+  reference: (text) => t`our reference: ${text}`,
+  client: (text) => t`client: ${text}`,
+  opposingParty: (text) => t`opposing party: ${text}`,
+  court: (text) => t`court: ${text}`,
+  judge: (text) => t`judge: ${text}`,
+  ourSide: (text) => t`our side: ${text}`,
+  stage: (text) => t`stage: ${text}`,
 };
 const FOUND_BY_ANY_PART = ['number', 'reference'];
 const EXCERPT = { before: 4, after: 12, length: 300 };
@@ -51,15 +51,32 @@ const textOf = (record) => {
   return joinParts(...Object.keys(fields).map((name) => searchText({ [name]: record[name] })?.trim()));
 };
 
-const nameDated = (entity, date) => select(entity, {hearing: `hearing of ${date}`,meeting: `meeting of ${date}`,deadline: `deadline of ${date}`,personalEntry: `personal entry of ${date}`,ledgerEntry: `ledger entry of ${date}`,other: `record of ${date}`,});
+const nameDated = (entity, date) =>
+  select(entity, {
+    hearing: `hearing of ${date}`,
+    meeting: `meeting of ${date}`,
+    deadline: `deadline of ${date}`,
+    personalEntry: `personal entry of ${date}`,
+    ledgerEntry: `ledger entry of ${date}`,
+    other: `record of ${date}`,
+  });
 
-const nameUndated = (entity) => select(entity, { case: 'case', todo: 'to-do', note: 'note', attachment: 'document', contact: 'contact', other: 'record' });
+const nameUndated = (entity) =>
+  select(entity, { case: 'case', todo: 'to-do', note: 'note', attachment: 'document', contact: 'contact', other: 'record' });
 
-const nameHistory = (entity, date) => select(entity, {hearing: `History of hearing of ${date}`,meeting: `History of meeting of ${date}`,deadline: `History of deadline of ${date}`,personalEntry: `History of personal entry of ${date}`,todo: 'History of to-do', other: 'History' });
+const nameHistory = (entity, date) =>
+  select(entity, {
+    hearing: `History of hearing of ${date}`,
+    meeting: `History of meeting of ${date}`,
+    deadline: `History of deadline of ${date}`,
+    personalEntry: `History of personal entry of ${date}`,
+    todo: 'History of to-do',
+    other: 'History',
+  });
 
 const inRecord = (record, wanted, formats) => {
-const date = record.date && formats.date(record.date);
-const name = date ? nameDated(record.entity, date) : nameUndated(record.entity);
+  const date = record.date && formats.date(record.date);
+  const name = date ? nameDated(record.entity, date) : nameUndated(record.entity);
   const onlyFormerly = wanted.some((word) => startsAWord(record.formerWords, word) && !startsAWord(textOf(record), word));
   if (onlyFormerly) return `${nameHistory(record.entity, date)}: ${excerptOf(record.formerWords, wanted)}`;
   return `${name}: ${record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted)}`;
@@ -70,5 +87,8 @@ export const describeMatch = ({ legalCase, found }, typed, formats) => {
   const wanted = wantedIn(typed);
   const places = [...found.map((record) => inRecord(record, wanted, formats)), ...(legalCase ? inCase(legalCase, wanted) : [])];
   if (!places.length) return t`Found in the case`;
-return t({ message: `Found in ${{ places: places.join('; ') }}`, comment: 'A list of labels follows, such as “client: Roe; note: …”. They are not declined, so “Found: …” may read better.' });
+  return t({
+    message: `Found in ${{ places: places.join('; ') }}`,
+    comment: 'A list of labels follows, such as “client: Roe; note: …”. They are not declined, so “Found: …” may read better.',
+  });
 };

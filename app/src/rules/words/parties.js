@@ -7,7 +7,6 @@ import { wordsOf } from './text';
 
 // Words that do not tell one party from another: company forms, and the small words around a name.
 const UNTELLING = new Set(
-  // eslint-disable-next-line lingui/no-unlocalized-strings -- compared, never shown
   `the and of et al ux mr mrs ms dr esq sons inc incorporated corp corporation co company llc llp lllp lp pllc pc na ltd limited plc pty pvt
    gmbh mbh ag kg ug ohg gbr ev se und sa sas sasu sarl eurl sci snc cie spa srl sl bv nv ab oy`.split(/\s+/)
 );
@@ -16,7 +15,6 @@ export const tellingWordsOf = (party) => wordsOf(party).filter((word) => !UNTELL
 
 // Words that many parties have in their names.
 const COMMON = new Set(
-  // eslint-disable-next-line lingui/no-unlocalized-strings -- compared, never shown
   `agency associates association authority bank board capital church city commission corporate council county credit da de del della department der des
    di district du estate financial first general global government group health holding holdings hospital hotel industries insurance international
    la le les management ministry national new office others partners people properties property public republic school service services

@@ -1,5 +1,5 @@
-import { plural, t } from '@lingui/core/macro';
 import { i18n } from '@lingui/core';
+import { plural, t } from '@lingui/core/macro';
 
 export const numeral = (number, options) => number.toLocaleString(i18n.locale, options);
 

@@ -83,4 +83,11 @@ export const tellDeleted = (entity, name) =>
   });
 
 export const labelOfShowMore = (entity) =>
-  select(entity, { meeting: 'Show more meetings', deadline: 'Show more deadlines', todo: 'Show more to-dos', note: 'Show more notes', ledgerEntry: 'Show more ledger entries', other: 'Show more' });
+  select(entity, {
+    meeting: 'Show more meetings',
+    deadline: 'Show more deadlines',
+    todo: 'Show more to-dos',
+    note: 'Show more notes',
+    ledgerEntry: 'Show more ledger entries',
+    other: 'Show more',
+  });

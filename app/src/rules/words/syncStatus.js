@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
-import { numeral } from './phrases';
-import { describeFailure } from './failures';
 import { MINUTE_MS } from '../calendar/milliseconds';
+import { describeFailure } from './failures';
 import { describeSize } from './fileSize';
+import { numeral } from './phrases';
 
 const LONGEST_BACKOFF_MIN = 30;
 
@@ -12,8 +12,13 @@ export const backoffMs = (failures) => Math.min(2 ** (failures - 1), LONGEST_BAC
 const describeStep = ({ step, done: count, total }) => {
   const done = numeral(count);
   if (step === 'sending') return plural(total, { one: `Sending ${done} of # change`, other: `Sending ${done} of # changes` });
-  if (step === 'saving') return total ? plural(total, { one: `Saving ${done} of # change`, other: `Saving ${done} of # changes` }) : plural(count, { one: 'Saving # change', other: 'Saving # changes' });
-  return total ? plural(total, { one: `Receiving ${done} of # change`, other: `Receiving ${done} of # changes` }) : plural(count, { one: 'Receiving # change', other: 'Receiving # changes' });
+  if (step === 'saving')
+    return total
+      ? plural(total, { one: `Saving ${done} of # change`, other: `Saving ${done} of # changes` })
+      : plural(count, { one: 'Saving # change', other: 'Saving # changes' });
+  return total
+    ? plural(total, { one: `Receiving ${done} of # change`, other: `Receiving ${done} of # changes` })
+    : plural(count, { one: 'Receiving # change', other: 'Receiving # changes' });
 };
 
 const whileSyncing = (progress, movedBytes) => {
@@ -21,7 +26,8 @@ const whileSyncing = (progress, movedBytes) => {
   if (!progress) return { kind: 'syncing', text: moved ? t`Syncing: ${moved} so far` : t`Syncing…`, brief: moved };
   const { step, done, total } = progress;
   const doing = describeStep(progress);
-const text = moved && step !== 'saving' ? t({ message: `${doing}, ${moved} so far`, comment: 'As in: Receiving 300 changes, 2.1 MB so far' }) : doing;
+  const text =
+    moved && step !== 'saving' ? t({ message: `${doing}, ${moved} so far`, comment: 'As in: Receiving 300 changes, 2.1 MB so far' }) : doing;
   return { kind: 'syncing', text, brief: total ? `${Math.floor((100 * done) / total)}%` : (moved ?? numeral(done)) };
 };
 
@@ -43,6 +49,11 @@ export const describeSync = ({ account, online, asked, progress, movedBytes, err
   if (error) return { kind: 'failed', text: andWaiting(describeFailure(error)), brief: t`Not synced` };
   if (waiting) return { kind: 'waiting', text: changesWaiting, brief: count };
   if (!succeeded) return whileSyncing();
-  if (held) return { kind: 'held', text: plural(held, { one: '# record could not be synced. See Needs review.', other: '# records could not be synced. See Needs review.' }), brief: t`Not synced` };
+  if (held)
+    return {
+      kind: 'held',
+      text: plural(held, { one: '# record could not be synced. See Needs review.', other: '# records could not be synced. See Needs review.' }),
+      brief: t`Not synced`,
+    };
   return { kind: 'upToDate', text: t`Up to date` };
 };

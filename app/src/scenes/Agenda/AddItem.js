@@ -50,7 +50,11 @@ const AddItem = ({ route }) => {
         renderRow={(result) => <CaseRow {...result} typed={typed} onPress={() => go.replace(form, { caseId: result.legalCase.id, date })} />}
         onMore={showMore}
         header={header}
-        empty={<Text tone="muted">{typed ? t`No active case found. Start one with “New case”.` : t`There is no case yet. Start one with “New case”.`}</Text>}
+        empty={
+          <Text tone="muted">
+            {typed ? t`No active case found. Start one with “New case”.` : t`There is no case yet. Start one with “New case”.`}
+          </Text>
+        }
       />
     </Screen>
   );

@@ -49,7 +49,9 @@ export const CourtListTools = ({ date, listings, byCourt, hideDone, filter, show
       </Text>
     </Touchable>
   );
-  const hiding = <Toggle role="checkbox" name={t`Hide done`} value={hideDone} onChange={(value) => choose({ hideDone: value })} label={t`Hide done`} />;
+  const hiding = (
+    <Toggle role="checkbox" name={t`Hide done`} value={hideDone} onChange={(value) => choose({ hideDone: value })} label={t`Hide done`} />
+  );
   const isOpen = showsFilter || Boolean(filter);
   return (
     <View>

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { numeral } from '../../rules/words/phrases';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GridText from '../../components/calendar/GridText';
@@ -11,6 +10,7 @@ import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import { weekBounds } from '../../rules/calendar/dates';
+import { numeral } from '../../rules/words/phrases';
 import { useAttentionCounts } from '../../state/attention';
 import { useLocale } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
@@ -31,9 +31,7 @@ const Attention = memo(({ withLabel }) => {
       aria-label={count ? t`Needs attention (${count})` : t`Needs attention`}
       style={[styles.attention, total > 0 && fill.warningTint]}
       onPress={() => go.open('NeedsAttention')}>
-      {withLabel && (
-        <Text variant="caption" tone={tone}>{t`Needs attention`}</Text>
-      )}
+      {withLabel && <Text variant="caption" tone={tone}>{t`Needs attention`}</Text>}
       <View style={styles.count}>
         <Icon name={total === 0 ? 'check-circle-outline' : 'alert-circle-outline'} tone={tone} />
         {total > 0 && (

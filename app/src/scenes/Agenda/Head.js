@@ -22,8 +22,8 @@ import { useToday } from '../../state/core/today';
 import { useHeader } from '../../state/header';
 import { useLargeText } from '../../state/ui/useLargeText';
 
-const viewNames = () => ( { day: t`Day`, week: t`Week`, month: t`Month` });
-const neighbourNames = () => ( { '-1': t`Yesterday`, 1: t`Tomorrow` });
+const viewNames = () => ({ day: t`Day`, week: t`Week`, month: t`Month` });
+const neighbourNames = () => ({ '-1': t`Yesterday`, 1: t`Tomorrow` });
 
 /** { words, inFull, near } for a page. */
 const titleOf = ({ view, date, from, to }, today, formats) => {
@@ -90,7 +90,14 @@ const Title = ({ page, narrow }) => {
 
 // Memoised, as these stay the same from page to page.
 const Views = memo(({ view, wide }) => (
-  <Segments tight name={t({ message: 'View', context: 'day, week or month' })} options={viewNames()} value={view} onChange={useAgendaMoves().show} style={wide ? styles.widePill : styles.pill} />
+  <Segments
+    tight
+    name={t({ message: 'View', context: 'day, week or month' })}
+    options={viewNames()}
+    value={view}
+    onChange={useAgendaMoves().show}
+    style={wide ? styles.widePill : styles.pill}
+  />
 ));
 
 /** "Today" is lit while today is the day on show. */
@@ -100,13 +107,25 @@ const Turns = memo(({ view, isToday }) => {
   const { goTo, turn } = useAgendaMoves();
   return (
     <View style={styles.turns}>
-      <IconButton repeats icon="chevron-left" name={select(view, { day: 'Previous day', week: 'Previous week', other: 'Previous month' })} tone="onBand" onPress={() => turn(-1)} />
+      <IconButton
+        repeats
+        icon="chevron-left"
+        name={select(view, { day: 'Previous day', week: 'Previous week', other: 'Previous month' })}
+        tone="onBand"
+        onPress={() => turn(-1)}
+      />
       <Touchable repeats aria-label={t`Today`} aria-current={isToday ? 'date' : undefined} style={styles.today} onPress={() => goTo(today)}>
         <View style={[styles.lamp, isToday && fill.onBand]}>
           <Text variant="label" tone={isToday ? 'pill' : 'onBand'} centered>{t`Today`}</Text>
         </View>
       </Touchable>
-      <IconButton repeats icon="chevron-right" name={select(view, { day: 'Next day', week: 'Next week', other: 'Next month' })} tone="onBand" onPress={() => turn(1)} />
+      <IconButton
+        repeats
+        icon="chevron-right"
+        name={select(view, { day: 'Next day', week: 'Next week', other: 'Next month' })}
+        tone="onBand"
+        onPress={() => turn(1)}
+      />
     </View>
   );
 });

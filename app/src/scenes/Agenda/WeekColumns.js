@@ -1,4 +1,3 @@
-import { andMore } from '../../rules/words/phrases';
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { useContext } from 'react';
@@ -13,6 +12,7 @@ import { OpenBeside } from '../../components/layout/Card';
 import { KINDS } from '../../components/records/kinds';
 import { nameOfDay } from '../../rules/calendar/load';
 import { firstFew, glanceAt, hoursAround, intoLanes, splitByHours, withCover } from '../../rules/calendar/spread';
+import { andMore } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';

@@ -1,4 +1,3 @@
-import { describeFailure } from '../../rules/words/failures';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
 import ItemFlags from '../../components/records/ItemFlags';
@@ -6,6 +5,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { describeType } from '../../rules/attachments/fileTypes';
 import { describeFile, describeParent } from '../../rules/attachments/words';
+import { describeFailure } from '../../rules/words/failures';
 import { usePlace } from '../../state/attachments';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';

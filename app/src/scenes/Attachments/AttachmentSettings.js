@@ -8,7 +8,7 @@ import { freeSpace, useFetchOnMobileData, useSpace } from '../../state/attachmen
 import { useAccount } from '../../state/cloudAccount';
 import { useAsk } from '../../state/ui/feedback';
 
-const whetherToFree = () => ( {
+const whetherToFree = () => ({
   title: t`Free up space?`,
   message: t`Documents that the cloud has are removed from this device, and are fetched again when you open them. Those for the next 14 days stay.`,
   choices: [{ label: t`Remove from this device`, value: true, kind: 'primary' }],

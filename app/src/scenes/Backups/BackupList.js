@@ -34,7 +34,11 @@ const BackupList = () => {
           list.length ? (
             <Stack>{list.map(renderBackup)}</Stack>
           ) : (
-            <Empty icon="cloud-outline" title={t`No backups yet`} message={t`The first is made at the next sync, or when you choose “Back up now”.`} />
+            <Empty
+              icon="cloud-outline"
+              title={t`No backups yet`}
+              message={t`The first is made at the next sync, or when you choose “Back up now”.`}
+            />
           )
         }
       </Fetched>

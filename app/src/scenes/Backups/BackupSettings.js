@@ -76,7 +76,12 @@ const BackupSettings = () => {
           title={t`Before the restore of ${{ when: formats.instant(at) }}`}
           detail={t`A safety copy of the planner as it was then.`}
           footer={
-            <Button compact label={t`Return to it`} name={t`Return to it: ${{ when: formats.instant(at) }}`} onPress={() => go.open('RestorePreview', { copy })} />
+            <Button
+              compact
+              label={t`Return to it`}
+              name={t`Return to it: ${{ when: formats.instant(at) }}`}
+              onPress={() => go.open('RestorePreview', { copy })}
+            />
           }
         />
       ))}

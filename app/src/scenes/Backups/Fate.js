@@ -12,7 +12,16 @@ import { useFormats } from '../../state/core/locale';
 
 const stateOf = (item) => item.state ?? (item.done ? 'done' : 'open');
 
-const nameState = (state) => select(state, { scheduled: 'scheduled', held: 'held', postponed: 'postponed', cancelled: 'cancelled', withdrawn: 'withdrawn', done: 'done', other: 'open' });
+const nameState = (state) =>
+  select(state, {
+    scheduled: 'scheduled',
+    held: 'held',
+    postponed: 'postponed',
+    cancelled: 'cancelled',
+    withdrawn: 'withdrawn',
+    done: 'done',
+    other: 'open',
+  });
 
 const andLaterDates = (count) => plural(count, { one: 'And # later date.', other: 'And # later dates.' });
 

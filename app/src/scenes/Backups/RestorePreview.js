@@ -15,7 +15,7 @@ import { useFetched } from '../../state/core/useFetched';
 import { useToast } from '../../state/ui/feedback';
 import Fate from './Fate';
 
-const comparing = () => ( t`Comparing with your planner`);
+const comparing = () => t`Comparing with your planner`;
 
 const showing = (words, show) => ({ onProgress: (share) => show(`${words}… ${Math.floor(100 * share)}%`) });
 
@@ -41,7 +41,11 @@ const RestorePreview = ({ route }) => {
       const options = { ...showing(t`Restoring`, setRestoring), previewed: fetched.data.fingerprint };
       const changed = await (undo ? undoRestore(options) : restoreCopy(copy.current, options));
       if (navigation.isFocused()) navigation.popToTop();
-      toast(undo ? plural(changed, { one: 'Restore undone: # record changed', other: 'Restore undone: # records changed' }) : plural(changed, { one: 'Restored: # record changed', other: 'Restored: # records changed' }));
+      toast(
+        undo
+          ? plural(changed, { one: 'Restore undone: # record changed', other: 'Restore undone: # records changed' })
+          : plural(changed, { one: 'Restored: # record changed', other: 'Restored: # records changed' })
+      );
     } catch (error) {
       if (error.isStale) await fetched.reload();
       setRestoring(null);
@@ -50,11 +54,13 @@ const RestorePreview = ({ route }) => {
   };
 
   const introOf = ({ createdAt, device }) => {
-const moment = formats.instant(createdAt);
-if (undo) return t`This takes back what the restore of ${moment} did. Whatever was changed since then stays.`;
-const when = device ? `${moment} (${device})` : moment;
-return account ? t`Your planner will be as it was on ${when}, on your other devices too. A safety copy is kept first, so you can undo this.` : t`Your planner will be as it was on ${when}. A safety copy is kept first, so you can undo this.`;
-};
+    const moment = formats.instant(createdAt);
+    if (undo) return t`This takes back what the restore of ${moment} did. Whatever was changed since then stays.`;
+    const when = device ? `${moment} (${device})` : moment;
+    return account
+      ? t`Your planner will be as it was on ${when}, on your other devices too. A safety copy is kept first, so you can undo this.`
+      : t`Your planner will be as it was on ${when}. A safety copy is kept first, so you can undo this.`;
+  };
 
   const title = undo ? t`Undo restore` : t`Restore`;
   const footer = fetched.data?.total > 0 && (

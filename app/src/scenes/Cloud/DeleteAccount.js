@@ -16,9 +16,9 @@ import { deleteAccount } from '../../state/cloudAccount';
 import { useToast } from '../../state/ui/feedback';
 import { useLastingState } from '../../state/ui/useLastingState';
 
-const title = () => ( t`Delete your cloud account?`);
-const label = () => ( t`Type ${{ word: DELETION_WORD }} to confirm`);
-const notFetched = () => ( t`These documents could not be fetched. They are lost unless another device holds them:`);
+const title = () => t`Delete your cloud account?`;
+const label = () => t`Type ${{ word: DELETION_WORD }} to confirm`;
+const notFetched = () => t`These documents could not be fetched. They are lost unless another device holds them:`;
 const NO_HEADER = { margin: 0 };
 
 const DeleteAccount = ({ account, offline }) => {

@@ -12,7 +12,7 @@ import { useGo } from '../../state/core/navigation';
 import { printRecoveryCode, shareRecoveryCode } from '../../state/recoveryCode';
 import { useAsk, useToast } from '../../state/ui/feedback';
 
-const whetherKept = () => ( {
+const whetherKept = () => ({
   title: t`Have you kept the code?`,
   message: t`It will not be shown again.`,
   choices: [{ label: t`I have kept it`, value: true, kind: 'primary' }],

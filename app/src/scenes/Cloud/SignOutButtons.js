@@ -7,7 +7,11 @@ import { useAsk, useToast } from '../../state/ui/feedback';
 const riskOf = (account, unsent, onlyHere) => {
   if (account.refused === 'account_deleted')
     return t`The account was deleted, so this may be the only copy of your planner. It will be lost for good.`;
-  if (unsent) return plural(unsent, { one: '# change on this device has not been synced, and will be lost for good.', other: '# changes on this device have not been synced, and will be lost for good.' });
+  if (unsent)
+    return plural(unsent, {
+      one: '# change on this device has not been synced, and will be lost for good.',
+      other: '# changes on this device have not been synced, and will be lost for good.',
+    });
   if (account.refused) return t`This device cannot check that the account still holds your planner. If it does not, the planner is lost for good.`;
   if (onlyHere.length) return t`The planner is emptied on this device.`;
   return t`The planner is emptied on this device. Your account keeps everything, and signing in brings it back.`;

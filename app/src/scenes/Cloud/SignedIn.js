@@ -16,11 +16,11 @@ const REFUSALS = {
   key_missing: () => t`This device no longer holds the account’s key.`,
 };
 
-const listPages = () => ( [
+const listPages = () => [
   { screen: 'Devices', icon: 'cellphone-link', title: t`Devices` },
   { screen: 'ChangePassword', icon: 'form-textbox-password', title: t`Change password` },
   { screen: 'NewRecoveryCode', icon: 'key-outline', title: t`New recovery code` },
-]);
+];
 
 const SignedIn = ({ account }) => {
   const status = useSyncStatus();
@@ -35,7 +35,9 @@ const SignedIn = ({ account }) => {
       {refused && (
         <Notice
           tone="danger"
-          message={[REFUSALS[refused]?.() ?? t`The server no longer knows this device.`, t`Your planner is still here, and keeps working.`].join(' ')}>
+          message={[REFUSALS[refused]?.() ?? t`The server no longer knows this device.`, t`Your planner is still here, and keeps working.`].join(
+            ' '
+          )}>
           {refused !== 'account_deleted' && <Button compact kind="primary" label={t`Enter password`} onPress={() => go.open('SignIn')} />}
         </Notice>
       )}

@@ -67,7 +67,7 @@ const SyncSwitch = ({ name, label, hint, denied, warning }) => {
   );
 };
 
-const mayUpload = () => ( t`This device’s calendar account, such as iCloud, may upload the events with their case titles.`);
+const mayUpload = () => t`This device’s calendar account, such as iCloud, may upload the events with their case titles.`;
 
 const DeviceSettings = () => (
   <Section label={t`Calendar and contacts`}>

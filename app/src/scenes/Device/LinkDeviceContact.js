@@ -22,7 +22,11 @@ const LinkDeviceContact = ({ contact, caseId }) => {
   if (!linked) return <Button compact icon="link-variant" label={t`Link device contact`} onPress={choose} />;
   return (
     <Notice
-      message={sync?.on ? t`Linked to your address book. Changes go both ways.` : t`Linked to your address book. Turn on Contacts sync in Settings to keep the two in step.`}>
+      message={
+        sync?.on
+          ? t`Linked to your address book. Changes go both ways.`
+          : t`Linked to your address book. Turn on Contacts sync in Settings to keep the two in step.`
+      }>
       <Button compact label={t`Unlink`} name={t`Unlink device contact`} onPress={() => unlinkContact(contact.id)} />
     </Notice>
   );

@@ -19,9 +19,9 @@ const OverEverything = ({ children }) =>
   );
 
 const Locked = ({ onUnlock }) => (
-<Empty icon="lock-outline" title={t`The planner is locked`} message={t`Open it with this phone’s biometrics or passcode.`}>
-<Button kind="primary" label={t`Unlock`} onPress={onUnlock} />
-</Empty>
+  <Empty icon="lock-outline" title={t`The planner is locked`} message={t`Open it with this phone’s biometrics or passcode.`}>
+    <Button kind="primary" label={t`Unlock`} onPress={onUnlock} />
+  </Empty>
 );
 
 /** The screens stay as they are beneath it, with whatever was being typed. */
@@ -34,9 +34,7 @@ const AppLock = ({ language }) => {
   return (
     <OverEverything>
       <Cover testID="cover">
-        <Screen title={t`Legal Case Planner`}>
-          {state === 'locked' && <Locked key={language} onUnlock={unlock} />}
-        </Screen>
+        <Screen title={t`Legal Case Planner`}>{state === 'locked' && <Locked key={language} onUnlock={unlock} />}</Screen>
       </Cover>
     </OverEverything>
   );

@@ -1,19 +1,20 @@
 import { t } from '@lingui/core/macro';
-import { describeSpan } from '../../rules/words/spans';
 import Choices from '../../components/controls/Choices';
 import Toggle from '../../components/controls/Toggle';
 import Field from '../../components/form/Field';
 import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
+import { describeSpan } from '../../rules/words/spans';
 import { CAN_LOCK, setAppLock, useAppLockSetting } from '../../state/appLock';
 
 const listDelays = () => [0, 1, 5, 15, 60].map((value) => ({ value, label: value ? describeSpan(value) : t`At once` }));
 const AT_FIRST = { afterMin: 1 };
-const delayLabel = () => ( t`Lock after leaving the app`);
+const delayLabel = () => t`Lock after leaving the app`;
 
-const hint = () => ( CAN_LOCK
-  ? t`Asks for this phone’s biometrics or passcode, and keeps case names out of the app switcher and notifications.`
-  : t`This needs the phone app. Here, lock your computer when you leave it.`);
+const hint = () =>
+  CAN_LOCK
+    ? t`Asks for this phone’s biometrics or passcode, and keeps case names out of the app switcher and notifications.`
+    : t`This needs the phone app. Here, lock your computer when you leave it.`;
 
 const LockSettings = () => {
   const setting = useAppLockSetting();

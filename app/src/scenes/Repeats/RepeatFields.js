@@ -62,7 +62,7 @@ const RepeatFields = ({ item: stored, series = {} }) => {
 
   const options = [
     { value: null, label: item.seriesId ? t({ message: 'No more', comment: 'It stops repeating' }) : t`Never` },
-    ...Object.entries(REPEATS).map(([value, { label }]) => ({ value, label })),
+    ...Object.entries(REPEATS).map(([value, { name }]) => ({ value, label: name() })),
   ];
   const choose = (repeat) => {
     field.onChange(repeat);

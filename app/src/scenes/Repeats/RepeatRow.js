@@ -17,7 +17,7 @@ const RepeatRow = ({ item, canChange = true }) => {
   return (
     <Row
       icon="repeat"
-      title={REPEATS[item.repeat]?.label ?? t`Repeats`}
+      title={REPEATS[item.repeat]?.name() ?? t`Repeats`}
       detail={t`${place} of ${{ count: series.length }}, until ${{ date: formats.date(series[series.length - 1].date) }}`}
       onPress={canChange ? () => go.open('ChangeRepeat', { id: item.id }) : undefined}
     />

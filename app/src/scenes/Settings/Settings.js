@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { onTwoLines } from '../../rules/words/phrases';
 import styled from 'styled-components/native';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
@@ -10,6 +9,7 @@ import Section from '../../components/layout/Section';
 import Stack from '../../components/layout/Stack';
 import SyncDot from '../../components/SyncDot';
 import Text from '../../components/Text';
+import { onTwoLines } from '../../rules/words/phrases';
 import { useGo } from '../../state/core/navigation';
 import CurrencySettings from '../Accounts/CurrencySettings';
 import AttachmentSettings from '../Attachments/AttachmentSettings';

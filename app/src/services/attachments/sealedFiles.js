@@ -1,6 +1,6 @@
 // A file is sealed once, with a key of its own. The same chunks lie in the vault, on the server and in a backup file.
-import { t } from '@lingui/core/macro';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { t } from '@lingui/core/macro';
 import { v4 as uuid } from 'uuid';
 import { CHUNK_BYTES, contextOfChunk, countChunks } from '../../rules/attachments/chunks';
 import { Refusal } from '../../rules/refusal';

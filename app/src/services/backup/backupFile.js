@@ -1,8 +1,8 @@
 // A backup file is MAGIC and then frames, each a 4-byte length and its bytes: a plain header, the header's digest, and the parts.
 // Before the parts lie the sealed chunks of the documents that the header lists.
-import { t } from '@lingui/core/macro';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
 import { v4 as uuid } from 'uuid';
@@ -18,7 +18,6 @@ import { withFrozenPages } from './pages';
 import { BACKUP_FORMAT, cutShort, damaged, LARGEST_PART, tooNew } from './parts';
 import { aboutSnapshot, writeSnapshot } from './snapshot';
 
-// eslint-disable-next-line lingui/no-unlocalized-strings -- part of the format
 const MAGIC = utf8fromString('Legal Case Planner backup\n');
 
 // As much as the server takes for one.

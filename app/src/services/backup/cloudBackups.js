@@ -1,11 +1,11 @@
-import { t } from '@lingui/core/macro';
-import { failureOf } from '../../rules/words/failures';
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { v4 as uuid } from 'uuid';
 import { holdsRecords, NOT_BACKED_UP } from '../../rules/documents/snapshot';
 import { Refusal } from '../../rules/refusal';
+import { failureOf } from '../../rules/words/failures';
 import { request } from '../cloud/http';
 import { countRecords } from '../planner/records';
 import { requireWhole } from '../sync/position';

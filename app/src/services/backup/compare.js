@@ -1,5 +1,5 @@
-import { t } from '@lingui/core/macro';
 import { toHex } from '@exodus/bytes/hex.js';
+import { t } from '@lingui/core/macro';
 import filter from 'lodash/filter';
 import reject from 'lodash/reject';
 import { newDocument } from '../../rules/documents/document';

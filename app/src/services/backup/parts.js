@@ -1,8 +1,8 @@
 // A snapshot is a run of parts, each `{ format, records }` but the last, which is `{ format, summary }`. A part is compressed, then
 // sealed with its snapshot's id and its own number, so one that is changed, moved or taken from another snapshot does not open.
-import { t } from '@lingui/core/macro';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { t } from '@lingui/core/macro';
 import { Gunzip, Gzip } from 'fflate';
 import { PACK_AS_IT_COMES } from '../../rules/packing';
 import { Refusal } from '../../rules/refusal';

@@ -1,6 +1,6 @@
-import { t } from '@lingui/core/macro';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
+import { t } from '@lingui/core/macro';
 import { v4 as uuid } from 'uuid';
 import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { newDocument } from '../../rules/documents/document';
@@ -24,7 +24,7 @@ import { restoreTraces } from './traces';
 const UNDO_MS = UNDO_DAYS * DAY_MS;
 
 /** The maker of a restore's edits. Releases up to 1.1.0 show this name in Needs review. */
-// eslint-disable-next-line lingui/no-unlocalized-strings -- stored and synced
+
 const EDITOR = { name: ['Restored backup'], deleted: [false] };
 
 /** An item that needs no `fields` written may still lack lines of History that the copy has. */

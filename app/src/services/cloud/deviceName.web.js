@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 
-
 // A user agent also names those that it descends from, so the first match counts.
 const BROWSERS = {
   'Microsoft Edge': /Edg(A|iOS)?\//,
@@ -19,6 +18,6 @@ export const defaultServer = () => window.location.origin;
 export const allowsPlainHttp = () => __DEV__;
 
 export const deviceLabel = () => {
-const [browser, system] = [nameAmong(BROWSERS) ?? t`Browser`, nameAmong(SYSTEMS)];
-return system ? t`${browser} on ${system}` : browser;
+  const [browser, system] = [nameAmong(BROWSERS) ?? t`Browser`, nameAmong(SYSTEMS)];
+  return system ? t`${browser} on ${system}` : browser;
 };

@@ -1,8 +1,8 @@
-import { describeFailure } from '../../rules/words/failures';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import axios from 'axios';
 import { DOCUMENT_FORMAT } from '../../rules/documents/document';
 import { Refusal } from '../../rules/refusal';
+import { describeFailure } from '../../rules/words/failures';
 
 // A request may take any time while it moves. It is given up after this long in which nothing did.
 const SILENCE_MS = 60000;

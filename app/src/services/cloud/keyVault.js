@@ -1,5 +1,5 @@
-import { t } from '@lingui/core/macro';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { t } from '@lingui/core/macro';
 import * as Keychain from 'react-native-keychain';
 import { Refusal } from '../../rules/refusal';
 

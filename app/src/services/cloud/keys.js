@@ -1,7 +1,6 @@
-/* eslint-disable lingui/no-unlocalized-strings -- the keys are derived with these texts */
 // A secret, the password or the recovery code, gives two keys: the server checks one, and the other wraps the account key.
-import { t } from '@lingui/core/macro';
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../../rules/refusal';
 import { digest, sealerFor, stretch } from './sealing';
 

@@ -46,7 +46,7 @@ export const sealerFor = async (key) => {
 
   const unsealBytes = (sealed, context) => {
     // The native build subtracts the tag's length unchecked, and would ask for an enormous buffer.
-// eslint-disable-next-line lingui/no-unlocalized-strings -- its callers catch it
+
     if (sealed.length < NONCE_BYTES + TAG_BYTES) throw new Error('The sealed value is cut short.');
     return decrypt(null, sealed.subarray(NONCE_BYTES), context, sealed.subarray(0, NONCE_BYTES), key);
   };

@@ -7,7 +7,6 @@ import { addDays, instantOf } from '../../rules/calendar/dates';
 import { markIn, notesFor, spansCovering } from '../../rules/calendar/deviceEvents';
 import { MINUTE_MS } from '../../rules/calendar/milliseconds';
 
-// eslint-disable-next-line lingui/no-unlocalized-strings -- the planner's calendars are known by it
 const ACCOUNT = 'Legal Case Planner';
 
 const iso = (instant) => new Date(instant).toISOString();

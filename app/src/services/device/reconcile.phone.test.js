@@ -1,3 +1,4 @@
+import { speaking } from '../../../test/speaking';
 import { describeFailure } from '../../rules/words/failures';
 import { calendarApp, DEADLINES, EVENTS, newPhone, openPlanner, PLATFORMS, remindersApp, travelTo } from '../../../test/device';
 import { addDays, wallClockAt } from '../../rules/calendar/dates';
@@ -43,6 +44,17 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       { id: eventId, title: 'Hearing: Directions · Smith v. Doe', location: 'High Court', endDate: '2027-03-03T12:00:00.000Z' },
     ]);
     expect(JSON.stringify(calendarApp.events)).not.toContain('privileged');
+  });
+
+  test('after a change of language, the same calendar and event are kept, even when sync is switched off and on', async () => {
+    await add('hearing', HEARING);
+    await speaking('de', { Hearing: 'Termin', [EVENTS]: 'Planer – Termine' }, async () => {
+      await refreshDevice(phone.store);
+      expect(calendarApp.eventsIn(EVENTS)).toMatchObject([{ title: 'Termin: Directions · Smith v. Roe' }]);
+      await turn('calendarSync', false);
+      await turn('calendarSync', true);
+    });
+    expect([times(), calendarApp.events.length]).toEqual([['2027-03-03 09:30'], 1]);
   });
 
   test('postponing, cancelling, deleting and undeleting', async () => {

@@ -1,6 +1,6 @@
 // Keeps all that the planner puts on the device right: notifications, calendar, reminder list and address book.
-import { failureOf } from '../../rules/words/failures';
 import { ITEM_KINDS } from '../../rules/items';
+import { failureOf } from '../../rules/words/failures';
 import { COURT_SETTINGS } from '../counts/courts';
 import { deviceStore } from '../store/deviceStore';
 import { syncContacts } from './contactLinks';

@@ -1,4 +1,3 @@
-import { currentLanguage, tagIn } from '../../rules/words/languages';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
@@ -6,6 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { remindersOf, summaryOf } from '../../rules/calendar/reminders';
 import { createFormats } from '../../rules/words/formats';
+import { currentLanguage, tagIn } from '../../rules/words/languages';
 import { findNextOpenDay } from '../planner/diary/agenda';
 import { readLocale } from '../platform/locale';
 import { readSetting } from '../platform/settings';
@@ -49,8 +49,8 @@ export const scheduleReminders = async (store, { thorough }) => {
   const scheduled = await listScheduled();
   const now = Date.now();
   const locale = readLocale();
-const formats = createFormats({ ...locale, tag: tagIn(currentLanguage(), locale) });
-const wording = { formats, discreet: Boolean(await readSetting('appLock')) };
+  const formats = createFormats({ ...locale, tag: tagIn(currentLanguage(), locale) });
+  const wording = { formats, discreet: Boolean(await readSetting('appLock')) };
   const items = await store.transaction((tx) => loadCandidates(tx, now, scheduled));
   const reminders = [...items.flatMap((item) => remindersOf(item, wording)), ...(await listSummaries(store, now, wording))];
   const [ahead, past] = partition(reminders, ({ at }) => at > now);
@@ -62,7 +62,7 @@ const wording = { formats, discreet: Boolean(await readSetting('appLock')) };
   const allowed = await notificationsAllowed();
   await cancelReminders(scheduled.filter(({ id }) => !wanted[id] || (!allowed && differs(wanted[id]))));
   if (thorough) await nameChannel();
-if (!allowed) return;
+  if (!allowed) return;
   // A reminder still pending after its time was held back by the system, or jumped over by a flight east.
   const missed = past.filter(({ id }) => pending[id]);
   await setReminders([...missed, ...nearest.filter((reminder) => thorough || differs(reminder))]);

@@ -1,3 +1,4 @@
+import { speaking } from '../../../test/speaking';
 import { newPhone, notificationCentre, PLATFORMS, setClock, travelTo } from '../../../test/device';
 import { addDays, momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { writeSetting } from '../platform/settings';
@@ -30,6 +31,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(notificationCentre.pending[0].notification).toMatchObject({ title: 'Deadline: File the reply', body: expect.stringContaining('v. Doe') });
     await phone.edit(id, { done: true });
     expect(ringTimes()).toEqual([]);
+  });
+
+  test('after a change of language, reminders and their channel are set again in it', async () => {
+    await add('deadline', DEADLINE);
+    await speaking('de', { Deadline: 'Frist', Reminders: 'Erinnerungen' }, () => refreshDevice(phone.store));
+    expect(notificationCentre.pending).toMatchObject([{ notification: { title: 'Frist: File the reply', body: expect.stringContaining('März') } }]);
+    expect(notificationCentre.channels).toEqual({ reminders: 'Erinnerungen' });
   });
 
   test('a meeting reminds until it is cancelled, and a sync moves its reminder', async () => {

@@ -1,11 +1,11 @@
 // The planner's two sections on the device: a calendar, and a reminder list or, where there are none, a second calendar.
 import { t } from '@lingui/core/macro';
-import { inEveryLanguage } from '../../rules/words/languages';
 import range from 'lodash/range';
 import without from 'lodash/without';
 import { addDays } from '../../rules/calendar/dates';
 import { recordIdOf } from '../../rules/calendar/deviceEvents';
 import { DUE_KINDS, ITEM_KINDS } from '../../rules/items';
+import { inEveryLanguage } from '../../rules/words/languages';
 import { readMeta, writeMeta } from '../store/meta';
 import { forRows } from '../store/sql';
 import calendarApp from './calendarApp';
@@ -52,7 +52,7 @@ export const openSection = async (store, name, { create, since }) => {
   if (present.some(({ id }) => id === known?.id)) return { id: known.id };
 
   const titles = await inEveryLanguage(section.title);
-const namesake = present.find(({ title }) => titles.includes(title));
+  const namesake = present.find(({ title }) => titles.includes(title));
   const wasDeleted = Boolean(known) && !namesake;
   const giveUp = !create || (wasDeleted && known.recreated);
   const id = giveUp ? null : (namesake?.id ?? (await app.createSection({ ...section, title: section.title() })));

@@ -10,8 +10,6 @@ import { onSettingChange, readSetting, writeSetting } from './settings';
 /** The device setting: `{ afterMin }`, or null when it is off. */
 export const APP_LOCK = 'appLock';
 
-
-
 let prompts = 0;
 
 const prompt = (reason) => {
@@ -48,7 +46,7 @@ export const watchAppLock = ({ show, warn }) => {
     if (answer === 'declined') return;
     open();
     if (answer === 'noPasscode') warn(t`This phone has no passcode, so App lock let you in.`);
-if (answer === 'broken') warn(t`This phone could not ask for your biometrics or passcode, so App lock let you in.`);
+    if (answer === 'broken') warn(t`This phone could not ask for your biometrics or passcode, so App lock let you in.`);
   };
 
   const onLeaving = () => {

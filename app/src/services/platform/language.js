@@ -11,6 +11,6 @@ export const speakLanguage = async () => {
   const language = languageFor(chosen ? [chosen] : readLocale().tags);
   await loadLanguage(language);
   i18n.activate(language);
-declareLanguage(language);
+  declareLanguage(language);
   return language;
 };

@@ -1,5 +1,5 @@
-import { t } from '@lingui/core/macro';
 import { toHex } from '@exodus/bytes/hex.js';
+import { t } from '@lingui/core/macro';
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
 import * as Keychain from 'react-native-keychain';
 import { Refusal } from '../../rules/refusal';

@@ -7,16 +7,21 @@ import { openVault } from './vault';
 // A reloaded page can start before the old one has let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
 
-const storageRefused = () => ( t`The browser would not store this, most likely because its storage is full. Free some space, then try again.`);
+const storageRefused = () => t`The browser would not store this, most likely because its storage is full. Free some space, then try again.`;
 
 /** Held for as long as this tab lives, because only one tab can have the database file open. */
 const claimForThisTab = once(
   () =>
     new Promise((resolve, reject) => {
       const holdForever = () => new Promise(() => resolve());
-      navigator.locks
-        .request('planner', { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB_MS) }, holdForever)
-        .catch(() => reject(blocked(() => t`The planner is open in another tab`, () => t`Use it there, or close that tab and try again.`)));
+      navigator.locks.request('planner', { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB_MS) }, holdForever).catch(() =>
+        reject(
+          blocked(
+            () => t`The planner is open in another tab`,
+            () => t`Use it there, or close that tab and try again.`
+          )
+        )
+      );
     })
 );
 

@@ -13,7 +13,7 @@ const EVENTS = { INSERT: ['NEW', '(id) VALUES (NEW.id)'], UPDATE: ['OLD', OLD_ST
  */
 export const whileFrozen = async (store, atStart, work) => {
   const view = uniqueId('frozen');
-  const before = `${view}Before`;
+  const before = `${view}_before`;
   const found = await store.transaction(async (tx) => {
     await tx.all(`CREATE TEMP TABLE ${before} (
       id TEXT PRIMARY KEY, key INTEGER UNIQUE, entity TEXT, sortKey TEXT, deletedAt INTEGER, version INTEGER, data TEXT, document TEXT)`);

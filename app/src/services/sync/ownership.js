@@ -17,8 +17,7 @@ const writeOwner = (tx, session) => writeMeta(tx, OWNER, session && { userId: se
 export const claimStore = async (tx, session) => {
   const owner = await readOwner(tx);
   if (!owner || (owner.gone && owner.userId === session.userId)) await writeOwner(tx, session);
-  else if (owner.userId !== session.userId)
-    throw new CloudError('other_account', { data: { email: owner.email } });
+  else if (owner.userId !== session.userId) throw new CloudError('other_account', { data: { email: owner.email } });
 };
 
 /** The account was deleted, so what is deleted here no longer waits for it to be told. */

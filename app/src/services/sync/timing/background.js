@@ -1,7 +1,7 @@
-import { speakLanguage } from '../../platform/language';
 import BackgroundFetch from 'react-native-background-fetch';
 import { transferOnThisDevice } from '../../attachments/schedule';
 import { refreshDevice } from '../../device/refresh';
+import { speakLanguage } from '../../platform/language';
 import { deviceStore } from '../../store/deviceStore';
 import { stopSync } from '../turns';
 import { isBackingOff, syncThisDevice } from './thisDevice';
@@ -22,8 +22,8 @@ const onWake = finishing(async (store) => {
   const endsAt = Date.now() + SYNC_BUDGET_MS;
   if (!isBackingOff()) await syncThisDevice(store, { budgetMs: SYNC_BUDGET_MS });
   // The phone's language may have changed since the store was opened.
- await speakLanguage();
- await refreshDevice(store);
+  await speakLanguage();
+  await refreshDevice(store);
   const budgetMs = endsAt - Date.now();
   if (budgetMs > 0) await transferOnThisDevice(store, { budgetMs });
 });

@@ -1,6 +1,6 @@
 // Runs with this device's own session, which the status dot follows.
-import { failureOf } from '../../../rules/words/failures';
 import throttle from 'lodash/throttle';
+import { failureOf } from '../../../rules/words/failures';
 import { backoffMs } from '../../../rules/words/syncStatus';
 import { backUpIfDue } from '../../backup/automatic';
 import { markRefused, readSession, refusesSession } from '../../cloud/session';
