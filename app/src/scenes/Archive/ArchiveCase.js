@@ -50,7 +50,7 @@ const ArchiveCase = ({ route }) => {
         ? t`${{ title: casesById[id].title }} has a balance of ${amount}, and ${owed} is unpaid.`
         : t`Its ledger has a balance of ${amount}, and ${owed} is unpaid.`;
     }
-    return isSeveral ? `${casesById[id].title} has a balance of ${amount}.` : `Its ledger has a balance of ${amount}.`;
+    return isSeveral ? t`${{ title: casesById[id].title }} has a balance of ${amount}.` : t`Its ledger has a balance of ${amount}.`;
   };
 
   const renderItem = (item) => {
