@@ -55,8 +55,9 @@ const Bar = styled.View`
   background-color: ${({ theme }) => theme.colors.sheet};
 `;
 
+// A tab with a long name takes room from the others.
 const Target = styled(Touchable)`
-  flex: 1;
+  flex: 1 1 auto;
   max-width: 140px;
   align-items: center;
   gap: 2px;

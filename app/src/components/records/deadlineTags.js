@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { fallsOnClosed } from '../../rules/calendar/closedWords';
 import { monthBounds } from '../../rules/calendar/dates';
 import { closedOn } from '../../rules/deadlines/courts';
+import { sayFallsOn } from '../../rules/deadlines/words/closedDays';
 import { isTied } from '../../rules/entities/deadline';
 import { useCourt } from '../../state/closedDays';
 import { useToday } from '../../state/core/today';
@@ -22,7 +22,7 @@ export const DayTags = ({ date, caseId }) => {
   const absence = useAbsenceOn(date);
   return (
     <>
-      {closed && <Tag tone="warning" label={fallsOnClosed(date, closed)} />}
+      {closed && <Tag tone="warning" label={sayFallsOn(date, closed)} />}
       {absence && <Tag tone="warning" icon="bag-suitcase-outline" label={t`You are away that day`} />}
     </>
   );

@@ -1,9 +1,8 @@
 // How full a day is, and what else must be known of it before anything is booked there.
 import { select, t } from '@lingui/core/macro';
-import upperFirst from 'lodash/upperFirst';
+import { sayDayIs, sayFirstDayIs } from '../deadlines/words/closedDays';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
-import { firstDayIsClosed, thatDayIsClosed } from './closedWords';
 import { addDays } from './dates';
 
 const FULL_DAY_MINUTES = 7 * 60;
@@ -12,8 +11,7 @@ const NEARLY_FULL = 0.75;
 /** "Away", or "Away: Annual leave" where it has a title of its own. */
 const describeAbsence = ({ title }) => (title ? t`Away: ${title}` : t`Away`);
 
-const labelOfClosed = ({ name, weekend, recess }) =>
-  recess ? upperFirst(name) : (name ?? (weekend ? t`Weekend` : t({ message: 'Closed', context: 'a court, on a day' })));
+const labelOfClosed = ({ name, weekend }) => name ?? (weekend ? t`Weekend` : t({ message: 'Closed', context: 'a court, on a day' }));
 
 /** [{ label, tone, icon }] for a closed day and for absences. A weekend that is nothing more needs no remark unless `withWeekend`. */
 export const remarksOf = ({ closed, absences = [] }, { withWeekend } = {}) => [
@@ -84,7 +82,6 @@ const warnOfAbsences = (absences, isOneDay) => {
 
 /** The sentences that warn of booking an item where `readDayHolds` says. A closed day matters only to an item of a case. */
 export const warningsOf = ({ from, to, closed, absences }, { caseId }) =>
-  [
-    caseId && closed && (from === to ? thatDayIsClosed : firstDayIsClosed)(from, closed),
-    absences.length > 0 && warnOfAbsences(absences, from === to),
-  ].filter(Boolean);
+  [caseId && closed && (from === to ? sayDayIs : sayFirstDayIs)(from, closed), absences.length > 0 && warnOfAbsences(absences, from === to)].filter(
+    Boolean
+  );

@@ -3,6 +3,7 @@ import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
+import { describeParked } from '../../rules/words/failures';
 import { useLimit } from '../../state/core/records';
 import { dismissArrival, replaceDamaged, retryParked, unarchiveFor, useReview } from '../../state/review';
 import Asked from './Asked';
@@ -22,7 +23,9 @@ const Arrival = ({ record, related }) => (
 
 const Parked = ({ record, reason, related }) => (
   <MatterCard record={record} related={related}>
-    <Asked about={t`The server refused this change`} message={[reason, t`It is safe on this device, and is sent again when you edit it.`].join(' ')}>
+    <Asked
+      about={t`The server refused this change`}
+      message={[describeParked(reason), t`It is safe on this device, and is sent again when you edit it.`].join(' ')}>
       <Button compact label={t`Try again`} onPress={() => retryParked(record.id)} />
     </Asked>
   </MatterCard>
