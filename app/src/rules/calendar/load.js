@@ -42,8 +42,6 @@ export const sumUpDay = ({ date, row = {}, closed, absences: all }) => {
   };
 };
 
-export const pluralOf = (entity) => `${describeEntity(entity).label.replace(/y$/, 'ie')}s`;
-
 /** "Hearings", for a kind of item. */
 export const nameOfMany = (entity) => select(entity, { hearing: 'Hearings', meeting: 'Meetings', deadline: 'Deadlines', other: 'Personal entries' });
 

@@ -9,7 +9,7 @@ import { openCourt } from '../counting/court.js';
 import { toDay } from '../counting/days.js';
 import { METHODS } from '../counting/methods/index.js';
 import { KINDS } from '../counting/ownPeriod.js';
-import { nameOfHoliday, nameOfRecess, recessNamed, sayFallsOn } from './words/closedDays';
+import { nameOfHoliday, nameOfRecess, recessNamed } from './words/closedDays';
 
 const PLAIN = { method: 'plain' };
 
@@ -119,5 +119,3 @@ export const describeHolidayGap = (dates, court) => {
   const year = unknownYearOf(dates, court);
   return year && t`Holidays for ${year} are not known`;
 };
-
-export const describeClosed = (date, closed) => sayFallsOn(date, closed).replace('Falls on ', '');

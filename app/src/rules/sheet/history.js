@@ -2,8 +2,7 @@ import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
-import upperFirst from 'lodash/upperFirst';
-import { pluralOf } from '../calendar/load';
+import { nameOfMany } from '../calendar/load';
 import { isOpen, ITEM_KINDS, kindOf } from '../items';
 import { lastDayOf } from '../items/days';
 import { joinParts } from '../words/text';
@@ -39,7 +38,7 @@ export const describeCaseHistory = (read, options, formats) => {
       rows: ahead.length ? ahead.map(describe) : [{ form: 'remark', text: t`Nothing is scheduled.`, isFaint: true }],
     },
     ...Object.keys(ITEM_KINDS).map((entity) => ({
-      heading: upperFirst(pluralOf(entity)),
+      heading: nameOfMany(entity),
       rows: past.filter((item) => item.entity === entity).map(describe),
     })),
     { heading: t`Notes`, rows: caseNotes.map(({ text }) => ({ form: 'remark', text, isProse: true })) },

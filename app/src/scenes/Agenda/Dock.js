@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   dock: { borderTopWidth: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: 6, paddingRight: 8 },
   attention: {
+    flexShrink: 1,
     flexDirection: 'column-reverse',
     alignItems: 'center',
     justifyContent: 'center',
@@ -92,7 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly', maxWidth: 260, marginRight: 'auto' },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-evenly', maxWidth: 260, marginRight: 'auto' },
 });
 
 export default memo(Dock);
