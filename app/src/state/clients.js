@@ -1,14 +1,24 @@
 import { t } from '@lingui/core/macro';
-import { readClientNews } from '../services/papers/clients';
+import * as clients from '../services/papers/clients';
 import { textContact } from '../services/platform/outgoing/reach';
 import { shareText } from '../services/platform/outgoing/share';
-import { queryHook } from './core/queries';
+import { action, queryHook, withStore } from './core/queries';
 import { useComposeMail } from './mail';
 import { useToast } from './ui/feedback';
 import { useChooseNumber } from './ui/useChooseNumber';
 
-/** As it was when the screen opened, like all that a form shows. */
-export const useClientNews = queryHook(readClientNews, { once: true });
+/** { news, message }, as it was when the screen opened, like all that a form shows. */
+export const useClientNews = queryHook(
+  async (store, hearingId, locale) => {
+    const news = await clients.readClientNews(store, hearingId);
+    return news && { news, message: await clients.wordClientNews(store, news, { locale, recipient: news.clientContact }) };
+  },
+  { once: true }
+);
+
+export const wordClientNews = withStore(clients.wordClientNews);
+
+export const saveClientWording = action(clients.saveClientWording);
 
 /** By way, `(contact, { subject, text })`, which opens another app on the message and gives whether that has it. */
 export const useWaysToTell = () => {

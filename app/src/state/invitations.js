@@ -16,10 +16,9 @@ export const leaveUntold = action(invitations.leaveUntold);
 /** `send(meeting, { timeZone, toRemoved }?)` opens its invitation or cancellation, and remembers it once it has gone. */
 export const useSendInvitation = () => {
   const composeMail = useComposeMail();
-  const formats = useFormats();
-  const { timeZone: deviceZone } = useLocale();
+  const locale = useLocale();
   return async (meeting, options) => {
-    const { message, sent } = await prepare(meeting, { formats, deviceZone, ...options });
+    const { message, sent } = await prepare(meeting, { locale, deviceZone: locale.timeZone, ...options });
     await composeMail(message, () => record(meeting.id, sent));
   };
 };

@@ -18,6 +18,8 @@ export default {
     advanceDays,
     ...COURT_RULE_FIELDS,
     weekend: optional(z.array(z.int().min(0).max(6)).max(6, { error: () => t`Choose at least one working day.` })),
+    // The user’s own wording of Tell client, by language.
+    clientWordings: optional(z.record(z.string(), z.string())),
   },
   groups: COURT_RULE_GROUP,
   title: () => t`Settings`,
@@ -25,6 +27,13 @@ export default {
     currency: t`Default currency`,
     advanceDays: t`Days in advance`,
     ...courtRuleWords(),
+    clientWordings: {
+      label: t`Wording of Tell client`,
+      write: ({ clientWordings }) =>
+        Object.entries(clientWordings)
+          .map(([language, wording]) => `${language.toUpperCase()}\n${wording}`)
+          .join('\n\n'),
+    },
     weekend: {
       label: t`Working week`,
       write: ({ weekend }) =>

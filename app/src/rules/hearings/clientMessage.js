@@ -1,5 +1,7 @@
 // What a client is told of a hearing. Its outcome, reasons and notes are the lawyer's own, and stay out.
 import { t } from '@lingui/core/macro';
+import { describeRange } from '../words/spans';
+import { fillWording, PLANNERS_WORDING } from './clientWording';
 import { isUndated, roomOf } from './index';
 import { isCutShort, isPartHeard } from './trials';
 
@@ -27,25 +29,32 @@ const describeNews = ({ hearing, earlier, sooner }, formats) => {
   return hearing.afterId ? t`The next hearing is on ${dayAndTime}.` : t`The hearing is on ${dayAndTime}.`;
 };
 
-/** { subject, text }, from what `readClientNews` gives. */
-export const writeToClient = ({ hearing, earlier, sooner, legalCase, header }, formats) => {
+const onLines = (...lines) => lines.filter(Boolean).join('\n');
+
+const whereToBe = (hearing, { court }, formats) => ({
+  date: describeRange(formats.longDate(hearing.date), hearing.lastDate > hearing.date && formats.longDate(hearing.lastDate)),
+  time: hearing.time && formats.time(hearing.time),
+  court,
+  room: hearing.room && roomOf(hearing),
+});
+
+/**
+ * { subject, text, isWordingUnfit }, from what `readClientNews` gives. The user's own `wording` gives way to the planner's where it
+ * would not tell this news.
+ */
+export const writeToClient = ({ hearing, earlier, sooner, legalCase, header }, formats, { recipient, wording } = {}) => {
   const caption = legalCase.number ? `${legalCase.title} (${legalCase.number})` : legalCase.title;
-  const toAttend = hearing.state === 'scheduled' && [
-    legalCase.court && t`Court: ${{ court: legalCase.court }}`,
-    hearing.room && t`Room: ${{ room: roomOf(hearing) }}`,
-    !hearing.time && t`There is no time yet.`,
-  ];
-  const paragraphs = [
-    [caption],
-    ...(sooner ? [[t`The next hearing is on ${{ dayAndTime: describeWhen(sooner, formats) }}.`]] : []),
-    [describeNews({ hearing, earlier, sooner }, formats), ...(toAttend || [])],
-    [header?.name, header?.practiceName],
-  ];
-  return {
-    subject: t`Hearing: ${caption}`,
-    text: paragraphs
-      .map((lines) => lines.filter(Boolean).join('\n'))
-      .join('\n\n')
-      .trim(),
-  };
+  const isAhead = hearing.state === 'scheduled';
+  const { date, time, court, room } = isAhead ? whereToBe(hearing, legalCase, formats) : {};
+  const news = onLines(
+    sooner && `${t`The next hearing is on ${{ dayAndTime: describeWhen(sooner, formats) }}.`}\n`,
+    describeNews({ hearing, earlier, sooner }, formats),
+    court && t`Court: ${court}`,
+    room && t`Room: ${room}`,
+    isAhead && !time && t`There is no time yet.`
+  );
+  const signature = onLines(header?.name, header?.practiceName);
+  const values = { recipient: recipient?.name ?? legalCase.client, case: caption, news, date, time, court, room, signature };
+  const own = wording && fillWording(wording, values, !sooner);
+  return { subject: t`Hearing: ${caption}`, text: own || fillWording(PLANNERS_WORDING, values), isWordingUnfit: Boolean(wording && !own) };
 };

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { groupByCourt } from '../calendar/courtList';
+import { closedOn } from '../deadlines/courts';
 import { isOpen, kindOf } from '../items';
 import { joinParts } from '../words/text';
 import { isolate } from './direction';
@@ -44,7 +45,7 @@ export const describeDailySheet = (day, options, formats) => {
       heading: formats.longDate(date),
       shortDate: formats.date(date),
       summary: summarise(rows),
-      warnings: [...listings.map(warnIfCritical), describeClosing(day.closed)],
+      warnings: [...listings.map(warnIfCritical), describeClosing(closedOn(date, day.court))],
       layout: compact ? 'compact' : 'full',
       heads: rows.length > 0 && (compact ? heads : { ...heads, result: t`Outcome` }),
       sections: [

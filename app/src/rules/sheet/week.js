@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { describePeriod } from '../calendar/periods';
+import { closedOn, describeHolidayGap } from '../deadlines/courts';
 import { describeBriefly } from './items';
 import { countItems, describeClosing, finishPaper, summarise } from './model';
 import { describeTicklers } from './ticklers';
@@ -11,9 +12,9 @@ const FEW_ITEMS = 8;
 
 /** `read` is what `readWeekSheet` gives. A day's rows all carry it, as the day may run on to another page. */
 export const describeWeekSheet = (read, options, formats) => {
-  const { from, to, days, ticklers, closedDays, gap } = read;
+  const { from, to, days, ticklers, court } = read;
   const sections = days.map(({ date, listings }) => {
-    const closing = describeClosing(closedDays[date]);
+    const closing = describeClosing(closedOn(date, court));
     const rows = [
       ...(closing ? [{ form: 'remark', text: closing }] : []),
       ...listings.map((listing) => {
@@ -47,7 +48,7 @@ export const describeWeekSheet = (read, options, formats) => {
       to: options.recipients,
       heading: period,
       summary: summarise(items),
-      warnings: [gap],
+      warnings: [describeHolidayGap([from, to], court)],
       layout: ['compact', 'diary', count <= 7 && items.length <= FEW_ITEMS ? 'airy' : ''].join(' '),
       heads: { day: t`Day`, when: t`Time`, what: t`Matter`, where: t`Court or place` },
       sections,

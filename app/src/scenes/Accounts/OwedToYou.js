@@ -20,13 +20,18 @@ const Debtor = ({ legalCase: { id, title, client, status }, since, count, totals
   const go = useGo();
   const date = useFormats().date(since);
   const days = daysBetween(since, useToday());
+  const isInSeveralCurrencies = totals.filter(({ unpaid }) => unpaid).length > 1;
   return (
     <Row
       title={title}
       subtitle={days > 0 ? plural(days, { one: `# day, since ${date}`, other: `# days, since ${date}` }) : t`Dated ${date}`}
       detail={joinParts(client, status === 'archived' && t`Archived`)}
       onPress={() => go.open(t`Ledger`, { caseId: id })}>
-      <Unpaid totals={totals} label={plural(count, { one: '# unpaid entry', other: '# unpaid entries' })} variant="strong" />
+      <Unpaid
+        totals={totals}
+        label={isInSeveralCurrencies ? t`Unpaid` : plural(count, { one: '# unpaid entry', other: '# unpaid entries' })}
+        variant="strong"
+      />
       <CaseTags id={id} totals={totals} />
     </Row>
   );

@@ -1,13 +1,20 @@
 import { t } from '@lingui/core/macro';
+import map from 'lodash/map';
+import { useState } from 'react';
 import Button from '../../components/controls/Button';
+import LanguageRow from '../../components/controls/LanguageRow';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { describeWhen, describeZone, isOff, lastToldOf, namesOf, newsOf, removedFrom, timesOf, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
+import { languageOfMail, readersOfMail } from '../../rules/words/readers';
 import { useFormats, useLocale } from '../../state/core/locale';
 import { useRecord } from '../../state/core/records';
 import { leaveUntold, useSendInvitation } from '../../state/invitations';
+import { rememberLanguage } from '../../state/readers';
+
+const WIDE = { flexGrow: 1 };
 
 const Removed = ({ meeting, people }) => {
   const send = useSendInvitation();
@@ -25,6 +32,11 @@ const Invitation = ({ meeting, attendees }) => {
   const { timeZone: deviceZone } = useLocale();
   const send = useSendInvitation();
   const sender = useRecord(HEADER_ID);
+  const [language, setLanguage] = useState();
+  const chooseLanguage = (chosen) => {
+    setLanguage(chosen);
+    return rememberLanguage(map(readersOfMail(attendees), 'id'), chosen);
+  };
   const told = lastToldOf(meeting, attendees);
   const timeZone = zoneOf(meeting, deviceZone);
   const ends = isOff(meeting);
@@ -50,7 +62,15 @@ const Invitation = ({ meeting, attendees }) => {
           message={t`The clocks go forward that day and skip ${{ skipped: formats.time(meeting.time) }}, so the invitation says ${{ time: formats.time(start.time) }}.`}
         />
       )}
-      <Button icon="email-fast-outline" label={ends ? t`Send cancellation` : t`Send invitation`} onPress={() => send(meeting)} />
+      <Stack row>
+        <Button
+          style={WIDE}
+          icon="email-fast-outline"
+          label={ends ? t`Send cancellation` : t`Send invitation`}
+          onPress={() => send(meeting, { language })}
+        />
+        <LanguageRow compact value={language ?? languageOfMail(attendees)} onChange={chooseLanguage} />
+      </Stack>
       <Text variant="detail" tone="muted">
         {remarks.filter(Boolean).join(' ')}
       </Text>
@@ -58,7 +78,7 @@ const Invitation = ({ meeting, attendees }) => {
         <Button
           kind="plain"
           label={t`Send it in ${{ timeZone: describeZone(deviceZone) }} instead`}
-          onPress={() => send(meeting, { timeZone: deviceZone })}
+          onPress={() => send(meeting, { language, timeZone: deviceZone })}
         />
       )}
     </Stack>

@@ -5,7 +5,7 @@ import { joinParts } from '../../rules/words/text';
 import { useCaseContacts } from '../../state/contacts';
 
 /** Which of a case's contacts is its client, or speaks for it. */
-const ClientContactField = ({ caseId, label = t`Client’s contact` }) => {
+const ClientContactField = ({ caseId, label = t`Client’s contact`, onChoose }) => {
   const contacts = useCaseContacts(caseId);
   const chosenId = useWatch({ name: 'clientContactId' });
   if (!contacts?.length) return null;
@@ -14,6 +14,7 @@ const ClientContactField = ({ caseId, label = t`Client’s contact` }) => {
     <ChoiceField
       name="clientContactId"
       label={label}
+      onChoose={onChoose}
       hint={chosen && (joinParts(chosen.email, chosen.phone) || t`This contact has no e-mail address or phone number.`)}
       options={[...contacts.map(({ id, name, role }) => ({ value: id, label: joinParts(name, role) })), { value: null, label: t`None` }]}
     />

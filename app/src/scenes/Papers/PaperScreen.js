@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
 import IconButton from '../../components/controls/IconButton';
+import LanguageRow from '../../components/controls/LanguageRow';
 import Field from '../../components/form/Field';
 import HtmlPage from '../../components/HtmlPage';
 import Popup from '../../components/layout/Popup';
@@ -11,13 +12,12 @@ import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
 import Loaded from '../../components/records/Loaded';
 import { PAPERS } from '../../rules/sheet/paper';
-import { usePaperHtml, usePaperOutputs, useSheetOptions } from '../../state/papers';
+import { usePaper, useSheetOptions } from '../../state/papers';
 import { useLargeText } from '../../state/ui/useLargeText';
 
 const SIZES = Object.keys(PAPERS).map((paper) => ({ value: paper, label: paper }));
 
-const Outputs = ({ asked, onOutput = ({ send }) => send() }) => {
-  const { print, email, share } = usePaperOutputs(asked);
+const Outputs = ({ print, email, share, onOutput = ({ send }) => send() }) => {
   const Output = useLargeText() ? WideIcon : WideButton;
   return (
     <Stack row gap={6}>
@@ -33,7 +33,7 @@ const Outputs = ({ asked, onOutput = ({ send }) => send() }) => {
  * its own options, and `notice` goes over the buttons. `onOutput({ send })` stands between a button and its paper going out.
  */
 const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) => {
-  const html = usePaperHtml(asked);
+  const { html, language, chooseLanguage, outputs } = usePaper(asked);
   const [options, change] = useSheetOptions();
   const [choosing, setChoosing] = useState(false);
   const largeText = useLargeText();
@@ -55,7 +55,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
       footer={
         <>
           {notice}
-          <Outputs asked={asked} onOutput={onOutput} />
+          <Outputs {...outputs} onOutput={onOutput} />
         </>
       }>
       <Paper>{html && <HtmlPage name={t`Sheet preview`} html={html} />}</Paper>
@@ -64,6 +64,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
           <Field label={t`Paper`}>
             <Choices name={t`Paper`} options={SIZES} value={options.paper} onChange={(paper) => change({ paper })} />
           </Field>
+          {language && <LanguageRow value={language} onChange={chooseLanguage} />}
           {renderOptions?.({ options, change, close })}
         </Popup>
       )}

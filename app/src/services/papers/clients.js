@@ -1,8 +1,17 @@
+import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
 import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { HEADER_ID } from '../../rules/entities/header';
-import { fold, squash } from '../../rules/words/text';
+import { PREFERENCES_ID } from '../../rules/entities/preferences';
+import { writeToClient } from '../../rules/hearings/clientMessage';
+import { PLANNERS_WORDING } from '../../rules/hearings/clientWording';
+import { loadLanguage } from '../../rules/words/languages';
+import { languageOfReader, writeIn } from '../../rules/words/readers';
+import { isClientRole } from '../../rules/words/roles';
+import { squash } from '../../rules/words/text';
 import { getNextItem } from '../planner/cases';
 import { listCaseContacts } from '../planner/contacts';
+import { savePreferences } from '../planner/preferences';
 import { getRecord } from '../planner/records';
 
 /**
@@ -13,7 +22,7 @@ export const findClientContact = async (db, caseId) => {
   const [legalCase, contacts] = await Promise.all([getRecord(db, caseId), listCaseContacts(db, caseId)]);
   const { clientContactId, client } = legalCase ?? {};
   const found = contacts.filter(({ id, name }) => (clientContactId ? id === clientContactId : client && squash(name) === squash(client)));
-  const candidates = clientContactId || found.length ? found : contacts.filter(({ role }) => fold(role) === 'client');
+  const candidates = clientContactId || found.length ? found : contacts.filter(({ role }) => isClientRole(role));
   return candidates.length === 1 ? candidates[0] : null;
 };
 
@@ -43,4 +52,17 @@ export const readClientNews = async (db, hearingId, today = wallClockAt(db.now()
     clientContact: await findClientContact(db, legalCase.id),
     header: await getRecord(db, HEADER_ID),
   };
+};
+
+/** What `writeToClient` gives, with its `language`, which is the recipient's unless given. */
+export const wordClientNews = async (db, news, { locale, recipient, language = languageOfReader(recipient) }) => {
+  const [preferences] = await Promise.all([getRecord(db, PREFERENCES_ID), loadLanguage(language)]);
+  const wording = preferences?.clientWordings?.[language];
+  return { language, ...writeIn(language, locale, (formats) => writeToClient(news, formats, { recipient, wording })) };
+};
+
+/** `shown` is the record of preferences. No wording, or the planner's, leaves that language none of its own. */
+export const saveClientWording = (draft, shown, { language, wording }) => {
+  const wordings = pickBy({ ...shown?.clientWordings, [language]: wording !== PLANNERS_WORDING && wording });
+  return savePreferences(draft, shown, { clientWordings: isEmpty(wordings) ? null : wordings });
 };

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import { addDays } from '../../rules/calendar/dates';
-import { describeHolidayGap, readClosedDays } from '../planner/deadlines/closedDays';
+import { readCourt } from '../counts/courts';
 import { listDueSoon, listOverdue } from '../planner/deadlines/deadlines';
 import { listTicklers, listTicklersBetween } from '../planner/deadlines/ticklers';
 import { listDays } from '../planner/diary/agenda';
@@ -40,7 +40,7 @@ export const readDailySheet = readPaper(async (db, { date, today, withDeadlines 
     date,
     listings,
     ticklers: await listTicklers(db, { date, today }),
-    closed: (await readClosedDays(db, range))[date],
+    court: await readCourt(db),
     previous: await findPrevious(db, hearingIds),
     notes: Object.fromEntries(ids.map((id) => [id, [...(earlierNotes[id] ?? []), ...(ownNotes[id] ?? [])]])),
     contacts: await getRecords(
@@ -56,8 +56,7 @@ export const readWeekSheet = readPaper(async (db, { from, to }) => ({
   to,
   days: await listDays(db, { from, to }),
   ticklers: await listTicklersBetween(db, { from, to }),
-  closedDays: await readClosedDays(db, { from, to }),
-  gap: await describeHolidayGap(db, { from, to }),
+  court: await readCourt(db),
 }));
 
 /** Whether an overdue deadline is missing from the sheet of `date`. Those due on that very day are on it. */

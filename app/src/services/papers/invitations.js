@@ -1,17 +1,21 @@
 import { t } from '@lingui/core/macro';
+import map from 'lodash/map';
 import { wallClockAt } from '../../rules/calendar/dates';
-import { invitationOf, isOff, lastToldOf, newsOf, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
+import { invitationOf, isOff, lastToldOf, newsOf, removedFrom, valuesOfTold, zoneOf } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
 import { Refusal } from '../../rules/refusal';
+import { loadLanguage } from '../../rules/words/languages';
+import { languageOfMail, writeIn } from '../../rules/words/readers';
 import { listAttendees } from '../planner/diary/meetings';
-import { getRecord } from '../planner/records';
+import { getRecord, getRecords } from '../planner/records';
 import { IN_LIST } from '../store/sql';
 
 /**
  * `{ message, sent }`: the mail for the composer, and what `recordInvitation` stores once it has gone. The time is read in
- * `timeZone` if given, or else in that of the last invitation, or else in the device's.
+ * `timeZone` if given, or else in that of the last invitation, or else in the device's. It is in its readers' language,
+ * unless a `language` is given.
  */
-export const prepareInvitation = async (store, meeting, { formats, deviceZone, timeZone, toRemoved }) => {
+export const prepareInvitation = async (store, meeting, { locale, language: chosen, deviceZone, timeZone, toRemoved }) => {
   // Another device may have edited it while it was still a personal entry of a whole day.
   if (!meeting.time || !meeting.durationMin) throw new Refusal(t`Give this meeting a time and a duration first.`);
   if (meeting.conflicts?.startsAt && !toRemoved && !isOff(meeting)) {
@@ -23,7 +27,12 @@ export const prepareInvitation = async (store, meeting, { formats, deviceZone, t
     getRecord(store, HEADER_ID),
   ]);
   const zone = timeZone ?? zoneOf(meeting, deviceZone);
-  const { mail, method, event, sent } = invitationOf({ meeting, attendees, sender, toRemoved, formats, timeZone: zone, now: store.now() });
+  const readers = toRemoved ? Object.values(await getRecords(store, map(removedFrom(meeting, attendees), 'id'))) : attendees;
+  const language = chosen ?? languageOfMail(readers);
+  await loadLanguage(language);
+  const { mail, method, event, sent } = writeIn(language, locale, (formats) =>
+    invitationOf({ meeting, attendees, sender, toRemoved, formats, timeZone: zone, now: store.now() })
+  );
   const text = writeInvitation({ method, event });
   return { message: { ...mail, attachments: [{ name: 'invitation.ics', type: 'text/calendar', method, text }] }, sent };
 };

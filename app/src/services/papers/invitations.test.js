@@ -7,7 +7,6 @@ import { openTestStore } from '../../../test/sqlite';
 import { travelTo } from '../../../test/travel';
 import { newsOf, removedFrom } from '../../rules/calendar/invitation';
 import { HEADER_ID } from '../../rules/entities/header';
-import { createFormats } from '../../rules/words/formats';
 import { oneLine } from '../../rules/sheet/outgoing';
 import { leaveUntold, listUntold, prepareInvitation, recordInvitation } from './invitations';
 import { archiveCase } from '../planner/archive';
@@ -15,7 +14,7 @@ import { listAttendees, markHeld, saveMeeting, setMeetingState } from '../planne
 import { addNote } from '../planner/notes';
 import { getRecord } from '../planner/records';
 
-const formats = createFormats({ tag: 'en-GB', hour12: false });
+const locale = { tag: 'en-GB', hour12: false };
 const SENDER = { name: 'Imogen Hale', email: 'hale@example.org' };
 
 const book = (store, values, { sender = SENDER, attendee = 'Anna Smith' } = {}) =>
@@ -33,7 +32,7 @@ const book = (store, values, { sender = SENDER, attendee = 'Anna Smith' } = {}) 
 const send = async (store, id, deviceZone = 'Europe/London', options) => {
   travelTo(deviceZone);
   const [meeting] = await store.records('SELECT data FROM records WHERE id = ?', [id]);
-  const { message, sent } = await prepareInvitation(store, meeting, { formats, deviceZone, ...options });
+  const { message, sent } = await prepareInvitation(store, meeting, { locale, deviceZone, ...options });
   await store.write((draft) => recordInvitation(draft, id, sent));
   const file = message.attachments[0].text;
   const calendar = new ICAL.Component(ICAL.parse(file));

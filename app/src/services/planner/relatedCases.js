@@ -1,7 +1,8 @@
 // What a case's form warns of: a number that is taken, and a party that the practice knows in another part.
 import sortBy from 'lodash/sortBy';
 import { compareParties, LIKENESSES, partiesIn, partyKeys } from '../../rules/words/parties';
-import { fold, squash } from '../../rules/words/text';
+import { isClientRole } from '../../rules/words/roles';
+import { squash } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
 import { getRecords, lookUp } from './records';
 
@@ -36,7 +37,7 @@ export const findConflicts = async (db, { exceptId, side, typed }) => {
     const { record: contact } = hit;
     const itsCases = contact.caseIds.flatMap((id) => linked[id] ?? []);
     const legalCase = side === 'client' ? itsCases.find((each) => !isClientIn(contact, each)) : itsCases[0];
-    const isOwnClient = side === 'client' && (!legalCase || fold(contact.role) === 'client');
+    const isOwnClient = side === 'client' && (!legalCase || isClientRole(contact.role));
     return isOwnClient || contact.caseIds.includes(exceptId) ? [] : { ...hit, legalCase };
   });
   const amongCases = cases.filter(({ record }) => record.id !== exceptId).map((hit) => ({ ...hit, legalCase: hit.record }));

@@ -3,10 +3,9 @@ import { addDays } from '../../../src/rules/calendar/dates';
 import { followersOf } from '../../../src/rules/calendar/repeats';
 import { leaveUntold, prepareInvitation, recordInvitation } from '../../../src/services/papers/invitations';
 import { listSeries, removeAll, setRepeat, setStates, undeleteAll, undoRepeat } from '../../../src/services/planner/diary/series';
-import { FORMATS } from '../papers';
 import { doing, is, on, oneOf } from './picking';
 
-const SENDING = { formats: FORMATS, deviceZone: 'Europe/London' };
+const SENDING = { locale: { tag: 'en-GB' }, deviceZone: 'Europe/London' };
 
 /** An action on one of a series and those that follow it. */
 const fromHereOn = (act) =>
