@@ -6,7 +6,7 @@ import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
-import { deletionsOf, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
+import { deletionsOf, dropDeletions, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
 import { suitsKind } from '../../rules/documents/kinds';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { CLOSING_FIELDS } from '../../rules/documents/restore';
@@ -16,7 +16,7 @@ import { writeHistory } from '../../rules/history/write';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
 import { requireAllUnder } from '../sync/position';
-import { fitDeletions } from '../sync/pull/places';
+import { findStrayDeletions } from '../sync/pull/movedAway';
 import { passOnLateEdits } from './lateEdits';
 import { idsAbove, loadSlots, queueSlots, saveSlots, selectFamily } from './slots';
 import { readerOn } from './sql';
@@ -111,9 +111,7 @@ export class Draft {
   async relocate(shown, values) {
     await this.replaceShown(shown, values);
     await this.flush();
-    const slot = await this.existing(shown.id);
-    await this.refuseIfArchived(slot);
-    await this.vouch(slot);
+    await this.refuseIfArchived(await this.existing(shown.id));
   }
 
   /** Writes document fields in place of the values that `shown` had on screen. */
@@ -165,8 +163,12 @@ export class Draft {
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */
   put(slot, values, replaces) {
+    this.setDocument(slot, editDocument(slot.document, this.stamp, values, replaces));
+  }
+
+  setDocument(slot, document) {
     if (!this.found.has(slot.id)) this.found.set(slot.id, pick(slot, 'id', 'entity', 'document', 'stored'));
-    slot.document = editDocument(slot.document, this.stamp, values, replaces);
+    slot.document = document;
     this.unsaved.add(slot);
   }
 
@@ -180,9 +182,23 @@ export class Draft {
     const before = slots.map(({ stored }) => stored);
     await saveSlots(this.tx, slots);
     await queueSlots(this.tx, slots, this.stamp);
-    const moved = slots.filter(({ stored }, index) => before[index] && parentIdOf(before[index]) !== parentIdOf(stored));
-    if (moved.length) await fitDeletions(this.tx, this.stamp, moved);
     await passOnLateEdits(this.tx, this.stamp, slots);
+    const moved = slots.filter(({ stored }, index) => before[index] && parentIdOf(before[index]) !== parentIdOf(stored));
+    if (moved.length) await this.fitDeletionsTo(moved);
+  }
+
+  /** Records that have moved shed the deletions of their old places, and vouch for their new ones, as a pull would have them do. */
+  async fitDeletionsTo(moved) {
+    for (const slot of moved) this.loaded.set(slot.id, slot);
+    for (const {
+      slot: { id },
+      strays,
+    } of await findStrayDeletions(this.tx, moved)) {
+      const slot = await this.existing(id);
+      this.setDocument(slot, dropDeletions(slot.document, strays));
+    }
+    for (const slot of moved) if (!isTombstone(slot.document)) await this.vouch(slot);
+    await this.flush();
   }
 
   async slot(id) {

@@ -9,6 +9,7 @@ import { saveDeadline } from '../deadlines/deadlines';
 import { listDay } from '../diary/agenda';
 import { setMeetingState } from '../diary/meetings';
 import { markHeld, postponeHearing } from '../hearings/hearings';
+import { readHistory } from '../history';
 import { keepValue } from '../reviewAnswers';
 import { changeKind } from './changeKind';
 import { moveToCase } from './move';
@@ -91,6 +92,19 @@ describe('the answer about its kind shows at once what that means for its delete
     await keepKind('personalEntry');
     expect((await a.get(id)).contested).toBeUndefined();
   });
+});
+
+test('an answer that puts a note back on a deleted hearing brings that back, with a line in its History', async () => {
+  const noteId = await a.add('note', { parentType: 'case', text: 'Bring the lease' }, { parentId: caseId });
+  const otherId = await a.add('case', { title: 'The appeal' });
+  await syncAll(a, b);
+  const move = (draft, shown, parentId) => draft.move(shown, parentId);
+  await run(b, move, id, noteId);
+  await run(a, move, otherId, noteId);
+  await syncAll(a, b);
+  await a.remove(id);
+  await keepValue(a.store, await a.get(noteId), 'parent', id);
+  expect((await readHistory(a.store, id)).lines.map(({ event }) => event).sort()).toEqual(['back', 'deleted', 'entered']);
 });
 
 test('a deadline that was counted from a hearing in doubt can leave that hearing behind', async () => {

@@ -15,7 +15,8 @@ import { movePosition, readPosition } from '../position';
 import { dropStagedPull, nextTurn, readStagedPull, stageRows, takeStagedRows, TURNS, writeStagedPull } from '../staging';
 import { mergeRows } from './merge';
 import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
-import { fitDeletions } from './places';
+import { spareMovedAway } from './movedAway';
+import { vouchForWanted } from './vouching';
 
 const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;
 
@@ -35,7 +36,8 @@ const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known,
 
 /** Settles what only shows between records. It looks around the `merged` slots, or with none given everywhere. */
 const reconcile = async (tx, { stamp }, merged) => {
-  await fitDeletions(tx, stamp, merged);
+  const spared = await spareMovedAway(tx, stamp, merged);
+  await vouchForWanted(tx, stamp, merged && [...merged, ...spared]);
   await passOnLateEdits(tx, stamp);
   await passOnSeriesChanges(tx, stamp, merged);
 };

@@ -22,15 +22,22 @@ const strayDeletionsOf = async (tx, { id, document, stored }) => {
   return deletions.filter(({ values: { deleted } }) => (deleted === true ? isMergedMeanwhile : !line.some((above) => above.id === deleted)));
 };
 
-/** Looks at the `merged` slots, or with none given at all that is deleted. Gives the slots that it spared. */
-export const spareMovedAway = async (tx, stamp, merged) => {
+/** Looks at the `merged` slots, or with none given at all that is deleted. Gives [{ slot, strays }] for the deletions to drop. */
+export const findStrayDeletions = async (tx, merged) => {
   const ids = merged && !merged.some(({ stored }) => stored.mergedInto) && JSON.stringify(merged.map(({ id }) => id));
   const moved = await selectSlots(tx, `WHERE key IN (${ids ? NEAR : DELETED}) AND ${WAS_MOVED}`, ids ? [ids, ids] : []);
-  const spared = [];
+  const found = [];
   for (const slot of Object.values(keyBy(await selectFamily(tx, moved), 'id'))) {
     const strays = await strayDeletionsOf(tx, slot);
-    if (strays.length) spared.push(Object.assign(slot, { document: dropDeletions(slot.document, strays) }));
+    if (strays.length) found.push({ slot, strays });
   }
+  return found;
+};
+
+/** Gives the slots that it spared. */
+export const spareMovedAway = async (tx, stamp, merged) => {
+  const found = await findStrayDeletions(tx, merged);
+  const spared = found.map(({ slot, strays }) => Object.assign(slot, { document: dropDeletions(slot.document, strays) }));
   await saveSlots(tx, spared);
   await queueSlots(tx, spared, stamp);
   return spared;
