@@ -67,6 +67,7 @@ import DetailsForm from './scenes/Notes/DetailsForm';
 import NoteForm from './scenes/Notes/NoteForm';
 import CaseHistory from './scenes/Papers/CaseHistory';
 import Changes from './scenes/Papers/Changes';
+import ClientWording from './scenes/Papers/ClientWording';
 import CoverSheet from './scenes/Papers/CoverSheet';
 import DeadlineList from './scenes/Papers/DeadlineList';
 import Statement from './scenes/Papers/Statement';
@@ -114,7 +115,7 @@ const SCREENS = {
   ...{ ImportCalendar, ImportCases, UndoImport },
   ...{ ChangeRepeat, MeetingForm, MeetingHeld, MoveMeeting },
   ...{ DetailsForm, NoteForm },
-  ...{ CaseHistory, Changes, DeadlineList, CoverSheet, Statement, TellClient },
+  ...{ CaseHistory, Changes, DeadlineList, CoverSheet, Statement, TellClient, ClientWording },
   ...{ AdvanceDateSettings, ReviewOn },
   ...{ MakeCase, PersonalEntryForm },
   ...{ NeedsReview },
