@@ -92,6 +92,11 @@ const editText = (shown, user) => {
 const editDate = (shown, user) =>
   edit(shown, user, { date: user.date() }, shown.state === 'postponed' && !shown.postponedToId ? {} : { replaces: [dateOf(shown)] });
 
+const togglePrivate = async (shown, user) => ({
+  ...(await editField(shown, user, shown.entity === 'note' ? 'offSheet' : 'shared')),
+  undo: (later) => togglePrivate(later.screen.live.get(shown.id), later),
+});
+
 export default {
   addCase: (user) => add('case', user),
   addHearing: addToCase('hearing'),
@@ -113,7 +118,7 @@ export default {
 
   editText: on(hasForm, editText),
   editField: on(hasForm, editField),
-  togglePrivate: on(is('note', 'personalEntry'), (shown, user) => editField(shown, user, shown.entity === 'note' ? 'offSheet' : 'shared')),
+  togglePrivate: on(is('note', 'personalEntry'), togglePrivate),
   editDate: on(isItem, editDate),
   editAmount: on(is('ledgerEntry'), (shown, user) => edit(shown, user, { amountMinor: 1 + user.choice })),
   moveSeries: on(
