@@ -5,6 +5,7 @@ import { isRestore } from '../../rules/documents/restore';
 import { deviceRecordId } from '../../rules/entities/device';
 import { describeContestedAnswers, questionsOf } from '../../rules/review';
 import { titleOf } from '../../rules/words/fieldWords';
+import { askToDelete } from '../../rules/words/recordWords';
 import { useFormats } from '../../state/core/locale';
 import { nameRecord } from '../../state/core/records';
 import { deleteContested, keepContested } from '../../state/review';
@@ -12,23 +13,6 @@ import { useAsk } from '../../state/ui/feedback';
 import Asked from './Asked';
 import Conflict from './Conflict';
 import MatterCard from './MatterCard';
-
-const askToDelete = (entity) =>
-  select(entity, {
-    case: 'Delete this case?',
-    hearing: 'Delete this hearing?',
-    meeting: 'Delete this meeting?',
-    deadline: 'Delete this deadline?',
-    personalEntry: 'Delete this personal entry?',
-    todo: 'Delete this to-do?',
-    note: 'Delete this note?',
-    attachment: 'Delete this document?',
-    contact: 'Delete this contact?',
-    ledgerEntry: 'Delete this ledger entry?',
-    closedDay: 'Delete this closed day?',
-    deadlineSet: 'Delete this deadline set?',
-    other: 'Delete this record?',
-  });
 
 const describeDeletion = ({ where, device, when }) =>
   select(where, {
