@@ -1,7 +1,7 @@
 // A row for each day that an item is shown on. `time` is '' when it has none on that day. `minutes` is how much of the day it fills.
 // `ifSitting` marks a day in the middle of a trial: whether the court is closed on it is asked when it is read.
 import { hoursOf } from '../../rules/calendar/clashes';
-import { kindOf } from '../../rules/items';
+import { ITEM_KINDS, kindOf } from '../../rules/items';
 import { isMidRange } from '../../rules/items/days';
 import { rowsOfEach } from './rowsOfEach';
 
@@ -28,5 +28,6 @@ export default {
     `CREATE INDEX agendaOpenByCase ON agenda (caseId, day, time, key) WHERE open = 1`,
     `CREATE INDEX agendaIfSitting ON agenda (day) WHERE ifSitting = 1`,
   ],
+  entities: Object.keys(ITEM_KINDS),
   update: rowsOfEach({ table: 'agenda', primaryKey: ['day', 'time', 'key'], rowsOf }),
 };

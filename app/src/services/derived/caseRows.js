@@ -8,5 +8,6 @@ export default {
   schema: [
     `CREATE TABLE caseRows (status TEXT NOT NULL, id TEXT NOT NULL, key INTEGER NOT NULL, shown TEXT NOT NULL, PRIMARY KEY (status, id)) WITHOUT ROWID`,
   ],
+  entities: ['case'],
   update: rowsOfEach({ table: 'caseRows', primaryKey: ['status', 'id'], rowsOf }),
 };

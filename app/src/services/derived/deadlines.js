@@ -91,5 +91,6 @@ export default {
     `CREATE TABLE outOfStep (key INTEGER PRIMARY KEY, sortKey TEXT NOT NULL, snoozedUntil TEXT NOT NULL)`,
     `CREATE INDEX outOfStepInOrder ON outOfStep (sortKey, key, snoozedUntil)`,
   ],
+  entities: ['deadline'],
   update,
 };

@@ -4,6 +4,7 @@
 //                               `await include(ids)` appends those records to `changes`, derived anew from their documents.
 //                               It may give `finish(change)`, for the records that a later link includes.
 //   update(tx, changes)         runs after the rows are written, in the order of the list below
+//   entities                    if all its rows are about some kinds of record: to fill it again, only those are read
 // A change is { key, id, entity, before, after }. Either record may be missing or deleted, and records arrive in any order.
 // None of this needs a migration: see store/rebuild.js. Each default import here gets a digest under its name.
 import nextHearings from '../upgrade/nextHearings';

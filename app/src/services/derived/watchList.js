@@ -39,5 +39,6 @@ export default {
     `CREATE TABLE watchList (key INTEGER PRIMARY KEY, status TEXT NOT NULL, endsOn TEXT NOT NULL, snoozedUntil TEXT NOT NULL)`,
     `CREATE INDEX watchListInOrder ON watchList (status, endsOn, snoozedUntil)`,
   ],
+  entities: ['hearing'],
   update,
 };

@@ -5,6 +5,7 @@ import { momentKey, wallClockAt } from '../../rules/calendar/dates';
 import { DUE_KINDS } from '../../rules/items';
 import { isInDoubt } from '../../rules/items/days';
 import { squash } from '../../rules/words/text';
+import { readAsJson } from '../store/sql';
 import { firstReviewIn } from './deadlines/ticklers';
 import { listDaysOf } from './diary/agenda';
 import { addNote } from './notes';
@@ -20,6 +21,8 @@ const TO_BE_REVIEWED = `(SELECT value FROM lookups WHERE kind = 'reviewInCase')`
 /** A condition on `live`: active cases with no next event, and no day of review. */
 export const HAS_NOTHING_AHEAD = `entity = 'case' AND status = 'active' AND ${HAS_NO_EVENT} AND live.id NOT IN ${TO_BE_REVIEWED}`;
 
+const WITH_NEXT = ['shown', `json_object('date', day, 'time', time, 'entity', entity)`, 'ifSitting'];
+
 const SHOWN = '(SELECT shown FROM caseRows WHERE status = live.status AND id = live.id) AS shown';
 
 const IN_COURT = `AND +live.key IN (SELECT key FROM lookups WHERE kind = 'court' AND value = ?)`;
@@ -34,7 +37,8 @@ const withNextEvent = (inCourt) => `
 
 // Cases whose only open items are overdue deadlines.
 const onlyOverdue = (inCourt) => `
-  SELECT shown, substr(min(item.sortKey), 1, 10) AS day, '' AS time, item.entity FROM live item CROSS JOIN caseRows live ON live.id = item.parentId
+  SELECT shown, substr(min(item.sortKey), 1, 10) AS day, '' AS time, item.entity, 0 AS ifSitting
+  FROM live item CROSS JOIN caseRows live ON live.id = item.parentId
   WHERE item.entity = 'deadline' AND item.status = 'open' AND item.sortKey < ? AND live.status = 'active'
     AND NOT EXISTS (SELECT 1 FROM agenda WHERE open = 1 AND caseId = live.id AND day >= ?) ${inCourt} GROUP BY +item.parentId ORDER BY day LIMIT +?`;
 
@@ -62,19 +66,26 @@ export const getNextItem = async (db, { caseId, today, entity = null }) => {
   }
 };
 
-/** A row is looked at again if its day lies in the middle of a trial, as the court may be closed on it, or if its date may be disputed. */
+/**
+ * From rows [legalCase, next, ifSitting, reviewOn]. One is looked at again if its day lies in the middle of a trial, as the court may
+ * be closed on it, or if its date may be disputed.
+ */
 const toResults = async (db, rows, today) => {
   const inReview = new Set((await db.all('SELECT parentId FROM live WHERE review = 1')).map(({ parentId }) => parentId));
   const results = [];
-  for (const { shown, day, time, entity, ifSitting, reviewOn } of rows) {
-    const legalCase = JSON.parse(shown);
-    const found = day && (ifSitting || inReview.has(legalCase.id)) && (await getNextItem(db, { caseId: legalCase.id, today }));
+  for (const [legalCase, listed, ifSitting, reviewOn] of rows) {
+    const found = listed && (ifSitting || inReview.has(legalCase.id)) && (await getNextItem(db, { caseId: legalCase.id, today }));
     const next = found
       ? { date: found.date, time: found.time, entity: found.item.entity, ...(isInDoubt(found.item) && { disputed: found.item }) }
-      : day && { date: day, time, entity };
+      : listed;
     results.push(next ? { legalCase, next } : { legalCase, ...(reviewOn && { reviewOn }) });
   }
   return results;
+};
+
+const toRow = ({ shown, next = null, reviewOn }) => {
+  const [date, time, entity, ifSitting] = JSON.parse(next) ?? [];
+  return [JSON.parse(shown), date && { date, time, entity }, ifSitting, reviewOn];
 };
 
 const ORDERS = {
@@ -84,15 +95,11 @@ const ORDERS = {
 
 const inOrder = async (db, { status, order, today, limit }, inCourt, court) => {
   const rows = await db.all(
-    `SELECT ${SHOWN}, (SELECT json_object('day', day, 'time', time, 'entity', entity, 'ifSitting', ifSitting) ${nextOf('live.id')}) AS next,
+    `SELECT ${SHOWN}, (SELECT json_array(day, time, entity, ifSitting) ${nextOf('live.id', `AND live.status = 'active'`)}) AS next,
        ${firstReviewIn('live.id')} AS reviewOn FROM ${ORDERS[order](inCourt)} LIMIT ?`,
     [today, today, status, ...court, limit]
   );
-  return toResults(
-    db,
-    rows.map(({ next, ...row }) => ({ ...row, ...(status === 'active' && JSON.parse(next)) })),
-    today
-  );
+  return toResults(db, rows.map(toRow), today);
 };
 
 /**
@@ -107,8 +114,8 @@ export const listCases = async (db, { status, court, order = 'next', today, limi
   }
   const params = [today, today, ...courtKey, limit];
   const [overdue, ahead, toReview] = await Promise.all([
-    db.all(onlyOverdue(inCourt), params),
-    db.all(withNextEvent(inCourt), params),
+    readAsJson(db, WITH_NEXT, onlyOverdue(inCourt), params),
+    readAsJson(db, WITH_NEXT, withNextEvent(inCourt), params),
     db.all(onlyToBeReviewed(inCourt), params.slice(1)),
   ]);
   const idle =
@@ -119,9 +126,9 @@ export const listCases = async (db, { status, court, order = 'next', today, limi
           limit - ahead.length - toReview.length,
         ])
       : [];
-  const results = await toResults(db, [...overdue, ...ahead, ...toReview.slice(0, limit - ahead.length), ...idle], today);
+  const results = await toResults(db, [...overdue, ...ahead, ...[...toReview.slice(0, limit - ahead.length), ...idle].map(toRow)], today);
   // Only a trial's closed day can have put a case out of its place.
-  return ahead.some(({ ifSitting }) => ifSitting) ? sortBy(results, ['next.date', 'next.time']) : results;
+  return ahead.some(([, , ifSitting]) => ifSitting) ? sortBy(results, ['next.date', 'next.time']) : results;
 };
 
 /** The courts that cases name, most used first, each in its commonest spelling. */

@@ -11,7 +11,7 @@ import { readRebuild, writeRebuild } from '../sync/position';
 import { emptyTables, listOutdated } from './derivedTables';
 import { passOnLateEdits } from './lateEdits';
 import { forSlots, saveSlots } from './slots';
-import { EVERY_ID, storeWarily } from './sql';
+import { EVERY_ID, IN_LIST, storeWarily, warilyIfNeeded } from './sql';
 import { firstCurrentDay, lackingAt, STAGE, STAGES, WITH_PAST } from './stages';
 import { beginStint, lastStamp } from './stamps';
 import { REDOABLE, ROWS_A_BLOCK, startStep } from './steps';
@@ -29,17 +29,19 @@ export const forgetAllRecords = async (tx) => {
   for (const entity of ENTITIES.keys()) tx.announce(entity, EVERY_ID);
 };
 
-const countRows = async (db, table) => (await db.get(`SELECT count(*) AS count FROM ${table}`)).count;
+const countRows = async (db, source, params) => (await db.get(`SELECT count(*) AS count FROM ${source}`, params)).count;
 
 const asArriving = (slot) => ({ key: slot.key, id: slot.id, entity: slot.entity, after: slot.stored, slot });
 
 /** Cases come first: a table takes one that it finds in `records` to have arrived already. */
 const refill = async (tx, names, onProgress) => {
   await emptyTables(tx, names);
-  const total = await countRows(tx, 'records');
+  const entities = names.map((name) => TABLES[name].entities);
+  const [wanted, params] = entities.every(Boolean) ? [`+entity ${IN_LIST}`, [JSON.stringify(entities.flat())]] : ['true', []];
+  const total = await countRows(tx, `records WHERE ${wanted}`, params);
   let done = 0;
   for (const condition of [`+entity = 'case'`, `entity != 'case'`]) {
-    await forSlots(tx, condition, [], async (slots) => {
+    await forSlots(tx, `${condition} AND ${wanted}`, params, async (slots) => {
       const changes = slots.map(asArriving);
       for (const name of names) await TABLES[name].update(tx, changes);
       onProgress({ done: (done += slots.length), total });
@@ -90,27 +92,28 @@ const setAside = async (tx, { key, id, entity, version, document }) => {
 };
 
 /** Gives how many documents it stored. */
-const deriveBlock = async (tx, stage) => {
+const deriveBlock = async (tx, stage, warily) => {
   const rows = await tx.all(`SELECT * FROM underived WHERE key < ? ORDER BY key LIMIT ${ROWS_A_BLOCK * PACE}`, [(stage + 1) * KEYS_A_STAGE]);
   if (!rows.length) return 0;
   await tx.all('DELETE FROM underived WHERE key <= ?', [rows[rows.length - 1].key]);
   for (const row of rows) row.key %= KEYS_A_STAGE;
-  await storeWarily(tx, rows, {
-    store: (some) => saveSlots(tx, some.map(toSlot)),
-    isUnfit: (row) => breaksRules(toSlot(row)),
-    onUnfit: (row) => setAside(tx, row),
-  });
+  const store = (some) => saveSlots(tx, some.map(toSlot));
+  if (warily) await storeWarily(tx, rows, { store, isUnfit: (row) => breaksRules(toSlot(row)), onUnfit: (row) => setAside(tx, row) });
+  else await store(rows);
   return rows.length;
 };
 
-const deriveStep = async (tx, { stage, firstCurrent }, onStored) => {
+/** Gives how many documents it stored, which `onStored` hears as that grows. */
+const deriveStep = async (tx, { stage, firstCurrent, warily }, onStored) => {
   const isOver = startStep(tx);
-  let stored;
+  let [stored, inBlock] = [0, 0];
   do {
-    onStored((stored = await deriveBlock(tx, stage)));
+    inBlock = await deriveBlock(tx, stage, warily);
+    onStored((stored += inBlock));
     await letOthersRun();
-  } while (stored && !isOver());
+  } while (inBlock && !isOver());
   if ((await noteStage(tx, firstCurrent)) !== stage) await passOnLateEdits(tx, await lastStamp(tx, 0));
+  return stored;
 };
 
 /** Calls `onCurrent` if the current cases are whole while much else is still to do. */
@@ -123,6 +126,7 @@ export const rebuildIfOutdated = async (store, { onProgress, onCurrent }) => {
   for (let rebuild; (rebuild = await readRebuild(store));) {
     total ??= await countRows(store, 'underived');
     if (rebuild.stage !== STAGES.current && total - done > SOON_DONE) onCurrent();
-    await store.transaction((tx) => deriveStep(tx, rebuild, (stored) => onProgress({ done: (done += stored), total })), REDOABLE);
+    const onStored = (stored) => onProgress({ done: done + stored, total });
+    done += await warilyIfNeeded((warily) => store.transaction((tx) => deriveStep(tx, { ...rebuild, warily }, onStored), REDOABLE));
   }
 };

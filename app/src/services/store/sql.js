@@ -23,8 +23,20 @@ export const readerOn = ({ all }) => ({
   records: async (sql, params) => (await all(sql, params)).map((row) => JSON.parse(row.data)),
 });
 
+/**
+ * The rows of `query` as arrays of `values`, each of which is SQL that gives JSON and is never null. They leave SQLite as one text,
+ * which costs a third less than an object for each row.
+ */
+export const readAsJson = async (db, values, query, params) => {
+  const { rows } = await db.get(`SELECT group_concat(format('[${values.map(() => '%s')}]', ${values})) AS rows FROM (${query})`, params);
+  return rows ? JSON.parse(`[${rows}]`) : [];
+};
+
 /** Whether a document could have caused this error. So could a fault in the code, but not a full disk or a closed store. */
 export const mayBeUnfit = ({ name, message }) => ['TypeError', 'RangeError'].includes(name) || /constraint|\bbind/i.test(message);
+
+/** Runs `attempt(false)`, and if that may have met an unfit document, `attempt(true)`, which is to use `storeWarily`. That costs time. */
+export const warilyIfNeeded = (attempt) => attempt(false).catch((error) => (mayBeUnfit(error) ? attempt(true) : Promise.reject(error)));
 
 /** Calls `store(rows)`, halving the rows until it has found those that fail. It throws the failure of any but one that `isUnfit`. */
 export const storeWarily = async (tx, rows, { store, isUnfit, onUnfit }) => {

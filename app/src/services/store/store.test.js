@@ -8,7 +8,7 @@ import { countRecords, getRecord, listPhrases, lookUp } from '../planner/records
 import { searchCases } from '../planner/search';
 import { vouchForWanted } from '../sync/pull/vouching';
 import { forgetSlots, loadSlots, saveSlots, selectSlots } from './slots';
-import { lastStamp } from './stamps';
+import { beginStint, lastStamp } from './stamps';
 
 const add = (store, entity, values, options) => store.write((draft) => draft.create(entity, values, options));
 const edit = async (store, id, changes) => store.write(async (draft) => draft.update(await getRecord(draft, id), changes));
@@ -160,4 +160,27 @@ test('a store from a newer version is refused and left as it is', async () => {
   await store.close();
   await expect(openTestStore({ file })).rejects.toThrow('newer version');
   expect(await connectSqlite(file).all('SELECT count(*) AS count FROM records')).toEqual([{ count: 1 }]);
+});
+
+test('a record does not grow with the launches in which it was edited, and a form from any of them still replaces only what it showed', async () => {
+  const store = await openTestStore();
+  const id = await add(store, 'case', { title: 'Smith v. Roe' });
+  const shown = [];
+  for (let launch = 10; launch < 40; launch++) {
+    beginStint(store.stint);
+    await edit(store, id, { stage: `Stage ${launch}` });
+    shown.push(await getRecord(store, id));
+  }
+  expect(shown.filter(({ seen, conflicts }) => conflicts || Object.keys(seen).length > 2)).toEqual([]);
+
+  await store.write((draft) => draft.update(shown[5], { stage: 'Appeal' }));
+  expect((await getRecord(store, id)).conflicts.stage.map(({ value }) => value)).toEqual(['Appeal', 'Stage 39']);
+});
+
+test('no index makes SQLite call a function to store a row, for which it would copy every page that it writes', async () => {
+  const store = await openTestStore();
+  for (const { name } of await store.all(`SELECT DISTINCT tbl_name AS name FROM sqlite_schema WHERE type = 'index'`)) {
+    const calls = (await store.all(`EXPLAIN INSERT OR FAIL INTO ${name} DEFAULT VALUES`)).filter(({ opcode }) => opcode.includes('Func'));
+    expect([name, calls]).toEqual([name, []]);
+  }
 });

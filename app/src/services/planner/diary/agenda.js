@@ -14,6 +14,7 @@ import { inDayOrder } from '../../../rules/calendar/courtList';
 import { addDays, datesFrom } from '../../../rules/calendar/dates';
 import { isCalledOff, isOpen, ITEM_KINDS, kindOf } from '../../../rules/items';
 import { daysOf, isMidRange, lastDayOf, sittingDays } from '../../../rules/items/days';
+import { readAsJson } from '../../store/sql';
 import { readClosedDays } from '../deadlines/closedDays';
 import { getRecord } from '../records';
 import { listAbsences } from './personalEntries';
@@ -27,28 +28,20 @@ export const listDaysOf = async (db, item) => {
   return sittingDays(days, await readClosedDays(db, { from: min(dates), to: max(dates), caseId: item.caseId }));
 };
 
+const LISTING = ['json_quote(day)', 'json_quote(time)', 'continues', 'item', `coalesce(owner, 'null')`];
+
 const selectListings = async (db, source, params) => {
-  const rows = await db.all(
-    `SELECT day, agenda.time, continues, item.data AS item, owner.data AS owner
-     FROM (${source}) agenda CROSS JOIN records item USING (key) LEFT JOIN live owner ON owner.id = agenda.caseId`,
-    params
-  );
+  const query = `SELECT day, agenda.time, continues, item.data AS item, owner.data AS owner
+    FROM (${source}) agenda CROSS JOIN records item USING (key) LEFT JOIN live owner ON owner.id = agenda.caseId`;
   const listings = [];
   const spreads = new Map();
-  for (const row of rows) {
-    const item = JSON.parse(row.item);
-    const listing = {
-      item,
-      legalCase: item.caseId && JSON.parse(row.owner),
-      date: row.day,
-      time: row.time || undefined,
-      continues: row.continues === 1,
-    };
+  for (const [date, time, continues, item, owner] of await readAsJson(db, LISTING, query, params)) {
+    const listing = { item, legalCase: item.caseId && owner, date, time: time || undefined, continues: continues === 1 };
     if (item.coveredById && !isCalledOff(item)) listing.cover = await getRecord(db, item.coveredById);
     if (!spreads.has(item.id) && kindOf(item).daysOf(item).length > 1) spreads.set(item.id, keyBy(await listDaysOf(db, item), 'date'));
     const spread = spreads.get(item.id);
     if (!spread) listings.push(listing);
-    else if (spread[row.day]) listings.push({ ...spread[row.day], ...listing });
+    else if (spread[date]) listings.push({ ...spread[date], ...listing });
   }
   return listings;
 };

@@ -7,7 +7,7 @@ import { writeRulesOf } from '../../derived';
 import { letOthersRun } from '../../platform/letOthersRun';
 import { passOnLateEdits } from '../../store/lateEdits';
 import { passOnSeriesChanges } from '../../store/series';
-import { mayBeUnfit } from '../../store/sql';
+import { warilyIfNeeded } from '../../store/sql';
 import { lastStamp } from '../../store/stamps';
 import { REDOABLE, startStep } from '../../store/steps';
 import { readRow } from '../keptAside';
@@ -21,16 +21,15 @@ import { vouchForWanted } from './vouching';
 const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;
 
 /** Runs `work(tx, context)`, and if that meets a row that is unfit, once more with a care that costs time. */
-const merging = (store, pull, work) => {
-  const attempt = (warily) =>
+const merging = (store, pull, work) =>
+  warilyIfNeeded((warily) =>
     store.transaction(async (tx) => {
       const epochChanged = pull.epoch !== (await readPosition(tx)).epoch;
       const now = store.now();
       const lastKeyBefore = pull.lastKeyBefore ?? (await lastKey(tx));
       return work(tx, { now, stamp: await lastStamp(tx, now), lastKeyBefore, epochChanged, warily });
-    }, REDOABLE);
-  return attempt(false).catch((error) => (mayBeUnfit(error) ? attempt(true) : Promise.reject(error)));
-};
+    }, REDOABLE)
+  );
 
 const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known, since, lacking: undefined, wholeFrom: undefined });
 
