@@ -22,7 +22,7 @@ import { leavesOutOverdue, readDailySheet, readWeekSheet } from '../services/pap
 import { readDeadlineList } from '../services/papers/deadlineList';
 import { readStatement } from '../services/papers/statement';
 import { printHtml } from '../services/platform/outgoing/print';
-import { SHARE_PDF_HINT, sharePdf } from '../services/platform/outgoing/share';
+import { sharePdf, sharePdfHint } from '../services/platform/outgoing/share';
 import { readSetting } from '../services/platform/settings';
 import { useLocale } from './core/locale';
 import { queryHook, withStore } from './core/queries';
@@ -117,7 +117,7 @@ export const usePaperOutputs = (asked) => {
     print: output(writePage, printHtml),
     email: output((paper) => ({ ...writeMessage(paper), page: writePage(paper) }), composeMail),
     share: output(writePage, (page) => {
-      if (SHARE_PDF_HINT) toast(SHARE_PDF_HINT);
+      if (sharePdfHint) toast(sharePdfHint());
       return sharePdf(page);
     }),
   };

@@ -5,7 +5,7 @@ import { makePdf } from './pdf';
 const open = async (options) => ({ cancelled: Boolean((await Share.open({ ...options, failOnCancel: false })).dismissedAction) });
 
 /** What the user must be told before `sharePdf`, if anything. */
-export const SHARE_PDF_HINT = undefined;
+export const sharePdfHint = undefined;
 
 /** Gives `{ copied: true }` where there is no share sheet and the text went to the clipboard. */
 export const shareText = async ({ title, text }) => ({ ...(await open({ title, subject: title, message: text })), copied: false });

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
+
 export { printHtml as sharePdf } from './print';
 
-export const SHARE_PDF_HINT = 'In the print dialog, choose “Save as PDF”.';
+export const sharePdfHint = () => t`In the print dialog, choose “Save as PDF”.`;
 
 /** A browser saves a file instead. */
 export const shareFile = undefined;
