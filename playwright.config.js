@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./e2e/browser');
+require('./e2e/macros');
 
 module.exports = defineConfig({
   testDir: 'e2e',
