@@ -1,4 +1,5 @@
 // The readers and writers of files are loaded only by those who import or export.
+import { t } from '@lingui/core/macro';
 import isEmpty from 'lodash/isEmpty';
 import { useEffect, useRef, useState } from 'react';
 import { explain } from '../rules/refusal';
@@ -67,7 +68,7 @@ export const useImport = (kind) => {
     const onProgress = inSteps((progress) => update({ progress }));
     return runImport(kind, state.file, state.choices, onProgress).then(
       (result) => update({ ...result, progress: undefined }),
-      (error) => update({ progress: undefined, failure: `Nothing was imported. ${explain(error)}` })
+      (error) => update({ progress: undefined, failure: t`Nothing was imported. ${{ cause: explain(error) }}` })
     );
   };
 
@@ -99,7 +100,7 @@ export const useExport = () => {
   const run = () => {
     setState({ progress: 0 });
     const onProgress = inSteps((progress) => setState({ progress }));
-    return saveExport(name, onProgress).then(setState, (error) => setState({ failure: `Nothing was exported. ${explain(error)}` }));
+    return saveExport(name, onProgress).then(setState, (error) => setState({ failure: t`Nothing was exported. ${{ cause: explain(error) }}` }));
   };
   return { ...state, run };
 };

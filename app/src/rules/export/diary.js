@@ -1,5 +1,5 @@
 // The diary as an .ics file. Its times have no zone, as in the planner: 09:30 is 09:30 wherever it is opened.
-import upperFirst from 'lodash/upperFirst';
+import { t } from '@lingui/core/macro';
 import { stampOf, textLine } from '../calendar/ics';
 import { DAY_MS, MINUTE_MS } from '../calendar/milliseconds';
 import { describeEntity } from '../entities';
@@ -7,6 +7,7 @@ import { isWithdrawn } from '../hearings';
 import { kindOf } from '../items';
 import { lastDayOf, momentsOf } from '../items/days';
 import { isSample } from '../sample';
+import { FIELD_NAMES, nameOfState } from '../words/fieldNames';
 import { titleOf } from '../words/fieldWords';
 import { joinParts } from '../words/text';
 import { writeOwnItem } from './ownItem';
@@ -25,15 +26,13 @@ const whenOf = (item, { date, time }) => {
 /** An item's event, and one more for each date that another device gave it meanwhile. `legalCase` is a `nameOf`. */
 const eventsOf = (item, legalCase) => {
   const moments = isWithdrawn(item) ? [] : momentsOf(item);
-  const state = item.done ? 'done' : item.state !== 'scheduled' && item.state;
-  const marks = [isSample(item) && 'Sample', moments.length > 1 && 'Date conflict', state && upperFirst(state)]
-    .filter(Boolean)
-    .map((mark) => `[${mark}] `);
+  const state = item.done ? FIELD_NAMES.done() : item.state !== 'scheduled' && nameOfState(item.state);
+  const marks = [isSample(item) && t`Sample`, moments.length > 1 && t`Date conflict`, state].filter(Boolean).map((mark) => `[${mark}] `);
   const texts = {
     summary: marks.join('') + joinParts(titleOf(item), legalCase?.title),
     location: item.place ?? (item.entity === 'hearing' && joinParts(legalCase?.court, item.room)),
     description: [legalCase?.number, item.outcome, item.postponeReason, item.cancelReason, item.details].filter(Boolean).join('\n'),
-    categories: upperFirst(describeEntity(item.entity).label),
+    categories: describeEntity(item.entity).name(),
     status: kindOf(item).isCalledOff(item) && 'CANCELLED',
     class: item.shared === false && 'PRIVATE',
   };

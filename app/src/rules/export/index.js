@@ -1,20 +1,21 @@
 // Everything in the planner as one ZIP: a workbook, a CSV file of each table, and the diary.
+// The CSV files are for programs, and so in English whatever the planner speaks. English must be loaded.
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import kebabCase from 'lodash/kebabCase';
 import uniq from 'lodash/uniq';
 import Papa from 'papaparse';
 import { ENTITIES } from '../entities';
 import { kindOf } from '../items';
+import { currentLanguage, inLanguage } from '../words/languages';
 import { LACKING_LIST, pathGiver } from './attachments';
-import { CASE, columnsOf, CONFLICT_COLUMNS, conflictsOf, nameOf, tableName } from './columns';
+import { caseTitleOf, columnsOf, conflictColumns, conflictsOf, nameOf, tableName } from './columns';
 import { openDiary } from './diary';
-import { HISTORY_COLUMNS, historyRowsOf } from './history';
+import { historyColumns, historyRowsOf } from './history';
 import { PLACED_FIELDS } from './places';
+import { writeReadMe } from './readMe';
 import { openWorkbook } from './workbook';
 import { openZip } from './zip';
 
-const HISTORY = 'History';
-const CONFLICTS = 'Needs review';
 // Packing is the slowest part, above all on a phone. Past this many records, only the workbook is packed.
 const MOST_PACKED = 20000;
 const ROWS_A_WRITE = 20;
@@ -22,26 +23,11 @@ const ROWS_A_WRITE = 20;
 const FORMULA_LIKE = /^'*[=+@-]|^[\t\r]/;
 const PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,/;
 
-const READ_ME = `This is everything that Legal Case Planner held, apart from Recently deleted.
-It is NOT encrypted, and includes private notes and personal entries.
-
-planner.xlsx  A sheet for each kind of record. Text that is too long for a cell runs on after the last column.
-csv           The same tables as CSV files, in UTF-8. An apostrophe is put before text that starts with = + - or @,
-              so that a spreadsheet does not run it as a formula. A spreadsheet may still take a case number such as
-              0012 for a number: open the workbook there instead.
-diary.ics     Hearings, meetings, deadlines and personal entries, if there are any, for any calendar. Times have no zone.
-documents     The attached files, in a folder for each case. "${LACKING_LIST}" names any that are not here.
-
-"${HISTORY}" lists the changes to each hearing, meeting, deadline and to-do, those in Recently deleted too.
-"${CONFLICTS}" lists each value on which two devices disagreed. The columns that end in "ID" link the tables.
-"Import cases" reads csv/cases.csv, and "Import calendar" diary.ics. To move a whole planner, use a backup file.
-`.replace(/\n/g, '\r\n');
-
 /** The kinds of record in the order that they are written: those that others refer to come first. */
 export const EXPORTED = uniq(['case', 'contact', ...ENTITIES.keys()]);
 
 /** Later tables come last, so that the others keep their places. */
-const sheetNames = () => uniq([...Object.keys(PLACED_FIELDS).map(tableName), CONFLICTS, ...EXPORTED.map(tableName), HISTORY]);
+const sheetNames = () => uniq([...Object.keys(PLACED_FIELDS), 'conflicts', ...EXPORTED, 'history']).map(tableName);
 
 const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_LIKE })}\r\n`;
 
@@ -53,33 +39,41 @@ const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_LIKE 
 export const openExport = (recordCount, onBytes) => {
   const zip = openZip(onBytes);
   const plainFile = { isStored: recordCount > MOST_PACKED };
-  zip.add('README.txt', READ_ME);
+  zip.add('README.txt', writeReadMe());
   const workbookPieces = [];
   const workbook = openWorkbook(sheetNames(), (piece) => workbookPieces.push(piece));
   const diary = openDiary(() => zip.open('diary.ics', plainFile));
-  const names = new Map();
+  const wordings = uniq([currentLanguage(), 'en']).map((language) => ({ language, names: new Map() }));
+  /** { own, english }: what `write(names)` gives in the planner's language, and in English. */
+  const inBoth = (write) => {
+    const [own, english = own] = wordings.map(({ language, names }) => inLanguage(language, () => write(names)));
+    return { own, english };
+  };
   const conflicts = [];
   let table;
 
-  const switchTable = (name, columns) => {
+  const switchTable = (code, listColumns) => {
     table?.end();
-    if (!name) return;
-    const [sheet, csv] = [workbook.openSheet(name, columns), zip.open(`csv/${kebabCase(name)}.csv`, plainFile)];
+    if (!code) return;
+    const [name, columns] = [inBoth(() => tableName(code)), inBoth(() => listColumns(code))];
+    const [sheet, csv] = [workbook.openSheet(name.own, columns.own), zip.open(`csv/${kebabCase(name.english)}.csv`, plainFile)];
     // Without the mark, Excel does not take it for UTF-8.
     csv.write('\ufeff');
-    const rows = [columns.map(({ heading }) => heading)];
-    const addRow = (subject) => {
-      const values = columns.map(({ read }) => read(subject, names));
-      sheet.addRow(values);
-      if (rows.length === ROWS_A_WRITE) csv.write(csvLines(rows.splice(0)));
-      rows.push(values);
+    const rows = [columns.english.map(({ heading }) => heading)];
+    const addRows = (listSubjects) => {
+      const { own, english } = inBoth((names) => listSubjects(names).map((subject) => columns.own.map(({ read }) => read(subject, names))));
+      own.forEach((values) => sheet.addRow(values));
+      for (const values of english) {
+        if (rows.length === ROWS_A_WRITE) csv.write(csvLines(rows.splice(0)));
+        rows.push(values);
+      }
     };
     const end = () => {
       csv.write(csvLines(rows));
       csv.end();
       sheet.end();
     };
-    table = { addRow, end };
+    table = { addRows, addRow: (subject) => addRows(() => [subject]), end };
   };
 
   /** The logo is a file of its own, which its cell names. */
@@ -92,29 +86,30 @@ export const openExport = (recordCount, onBytes) => {
     return { ...record, logo: `logo.${kind}` };
   };
 
+  const [{ names: ownNames }] = wordings;
   const pathOf = pathGiver();
   const files = [];
 
   const withFileOut = (attachment) => {
-    const path = pathOf(attachment, CASE[0].read(attachment, names));
+    const path = pathOf(attachment, caseTitleOf(attachment, ownNames));
     files.push({ path, attachment });
     return { ...attachment, file: path };
   };
 
   const add = (record) => {
-    if (record.entity !== 'note') names.set(record.id, nameOf(record));
+    if (record.entity !== 'note') inBoth((names) => names.set(record.id, nameOf(record)));
     if (record.file) table.addRow(withFileOut(record));
     else table.addRow(record.logo ? withLogoOut(record) : record);
-    if (kindOf(record)) diary.add(record, names.get(record.caseId));
+    if (kindOf(record)) diary.add(record, ownNames.get(record.caseId));
     if (record.conflicts || record.contested) conflicts.push(...conflictsOf(record));
   };
 
-  const startHistory = () => switchTable(HISTORY, HISTORY_COLUMNS);
+  const startHistory = () => switchTable('history', historyColumns);
 
-  const addHistory = (slot) => historyRowsOf(slot, names).forEach(table.addRow);
+  const addHistory = (slot) => table.addRows((names) => historyRowsOf(slot, names));
 
   function* addConflicts() {
-    switchTable(CONFLICTS, CONFLICT_COLUMNS);
+    switchTable('conflicts', conflictColumns);
     for (const conflict of conflicts) yield table.addRow(conflict);
     switchTable();
   }
@@ -140,7 +135,7 @@ export const openExport = (recordCount, onBytes) => {
   };
 
   return {
-    startTable: (entity) => switchTable(tableName(entity), columnsOf(entity)),
+    startTable: (entity) => switchTable(entity, columnsOf),
     add,
     startHistory,
     addHistory,

@@ -1,5 +1,6 @@
 // Programs read the export's columns by position. These fields' columns stand in this order, and every later one at its table's end.
 // A field with two columns is named twice.
+
 export const PLACED_FIELDS = {
   case: 'title number court judge client opposingParty status countingMethod countingRegion clientContactId archivedAt snoozedUntil',
   hearing: `date time lastDate durationMin listNumber room purpose outcome state postponeReason cancelReason wasUndated previousId afterId

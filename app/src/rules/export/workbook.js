@@ -1,4 +1,5 @@
 // An .xlsx workbook, written a row at a time. Its text is in the table of strings, where nothing is ever a formula.
+
 import escape from 'lodash/escape';
 import { MINUTES_A_DAY, minutesOf } from '../calendar/dates';
 import { DAY_MS } from '../calendar/milliseconds';

@@ -9,7 +9,6 @@ import union from 'lodash/union';
 import { addDays, daysBetween } from '../calendar/dates';
 import { describeEntity } from '../entities';
 import { squash } from '../words/text';
-import { sumOf } from './values';
 
 const WHEN = ['date', 'time', 'lastDate', 'durationMin'];
 // Elsewhere, other capitals or punctuation are no change.
@@ -39,16 +38,6 @@ export const differences = (record, given) => {
     values: pick(values, names),
     isSafe: names.every((name) => record[name] === undefined),
   }));
-};
-
-/** { text, importedAs }: the lines of `said` that none of `notes` has, unless one of them came from it and has been edited. */
-export const newNote = (said, notes = []) => {
-  const key = sumOf([said]);
-  if (!said || notes.some(({ importedAs }) => importedAs?.includes(key))) return undefined;
-  const known = new Set(notes.flatMap(({ text }) => text.split('\n').map((line) => line.trim())));
-  const lines = said.split('\n').filter((line) => !line.trim() || !known.has(line.trim()));
-  const text = lines.join('\n').trim();
-  return text ? { text, importedAs: [key] } : undefined;
 };
 
 /** `ticks` has the user's answers by key. A change that has none is ticked if it `isSafe`. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import { Refusal } from '../refusal';
@@ -56,11 +57,11 @@ export function* readCsv(file, choices) {
     if (cells.some(isFilled)) count({ rows: 1, cells: cells.length, text: maxBy(cells, 'length') });
   };
   const { rows, lines, faultyRow, longRow } = yield* parseRows(text, delimiter, { check });
-  if (longRow) throw new Refusal(`Row ${longRow} has over a million characters. Shorten it, then choose the file again.`);
+  if (longRow) throw new Refusal(t`Row ${longRow} has over a million characters. Shorten it, then choose the file again.`);
   if (lines > MOST_ROWS + 1) throw tooManyRows(file.name);
   // An open quote swallows the rows after it, so nothing from there on can be trusted.
-  if (faultyRow) throw new Refusal(`Row ${faultyRow} has a quotation mark that is out of place or not closed. Mend it, then choose the file again.`);
-  if (!head) throw new Refusal(`“${file.name}” is empty. Choose a file with a row for each case.`);
+  if (faultyRow) throw new Refusal(t`Row ${faultyRow} has a quotation mark that is out of place or not closed. Mend it, then choose the file again.`);
+  if (!head) throw new Refusal(t`“${{ name: file.name }}” is empty. Choose a file with a row for each case.`);
   if (head.cells.length > MOST_COLUMNS) throw tooManyColumns(file.name);
   return { ...tableOf(rows, head), charset };
 }

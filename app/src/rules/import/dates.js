@@ -6,8 +6,30 @@ import { date as dateRule } from '../entities/fields';
 import { fold, squash, wordsOf } from '../words/text';
 
 const LANGUAGES = ['en', 'fr', 'de', 'es', 'it', 'pt', 'nl'];
-const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'the', 'de', 'del', 'feira', 'at', 'a', 'um', '年', '月', '日'];
-const TIME_AFTER_DATE = /(?:\s|(?<=\d)t)(\d{1,2}(?::\d\d|h\d*\b|(?:\.\d\d)?\s*(?:[ap]\.?m|uhr|hrs)|\.\d\d(?:\.\d\d|\s*h)?$).*|noon)$/;
+const FILLERS = [
+  'st',
+  'nd',
+  'rd',
+  'th',
+  'er',
+  'of',
+  'the',
+  'de',
+  'del',
+  'feira',
+  'at',
+  'a',
+  'um',
+  'le',
+  'ore',
+  'alle',
+  'la',
+  'las',
+  '年',
+  '月',
+  '日',
+];
+const TIME_AFTER_DATE = /(?:\s|(?<=\d)t)(\d{1,2}(?::\d\d|h\d*\b|\sh\b|(?:\.\d\d)?\s*(?:[ap]\.?m|uhr|hrs|horas)|\.\d\d(?:\.\d\d|\s*h)?$).*|noon)$/;
 const NOT_FIXED =
   /\b(tb[acdf]|to be|not|awaiting|awaited|pending|week|w\/?c|before|after|from|between|or|about|approx|circa|early|mid|late|end|q[1-4]|provisional)\b|\?/;
 const LONGEST = 80;

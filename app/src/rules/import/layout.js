@@ -1,9 +1,10 @@
 // From a table and the user's choices to its columns and its rows, read.
+import { t } from '@lingui/core/macro';
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
-import { columnsOf } from '../export/columns';
-import { CASE_TEXTS, DEADLINE_FIELDS, isBareDate, matchColumns, OTHER_HEARING_FIELDS } from './columns';
+import { DEADLINE_FIELDS, isBareDate, matchColumns, OTHER_HEARING_FIELDS } from './columns';
 import { findDateOrder, isDate } from './dates';
+import { nameColumn } from './noteLines';
 import { momentReaders } from './rowDates';
 import { clean, rowReader } from './rows';
 import { findSections } from './sections';
@@ -11,7 +12,6 @@ import { oneLine, quoted } from './values';
 
 const ROWS_TO_SAMPLE = 500;
 const CELLS_TO_SAMPLE = 20;
-const CASE_FIELDS = ['title', 'number', ...CASE_TEXTS, 'status', 'countingMethod', 'countingRegion', 'id'];
 const TITLE_FIELDS = ['title', 'petitioner', 'respondent', 'description'];
 
 const samplesOf = (rows, column) => {
@@ -20,13 +20,14 @@ const samplesOf = (rows, column) => {
   return samples.filter(Boolean);
 };
 
-const firstFields = (headings, samples, readers) => {
+/** `exported` is from `exportedFields`. */
+const firstFields = (headings, samples, readers, exported) => {
   const holdsDates = (column) => !samples[column].length || samples[column].some((cell) => isDate(readers.date(cell)) || /^[3-6]\d{4}$/.test(cell));
-  const fields = matchColumns(headings, holdsDates);
-  if (!fields.includes('id')) return fields;
-  // The planner's own export also holds its bookkeeping, which is no use in a note.
-  const exported = columnsOf('case').map(({ heading }) => heading);
-  return fields.map((field, column) => (exported.includes(headings[column]) && !CASE_FIELDS.includes(field) ? 'nothing' : field));
+  const others = matchColumns(
+    headings.map((heading, column) => (exported[column] ? '' : heading)),
+    holdsDates
+  );
+  return others.map((field, column) => exported[column] ?? (exported.includes(field) ? undefined : field));
 };
 
 function* findOrder(body, fields, readers) {
@@ -47,20 +48,20 @@ function* findOrder(body, fields, readers) {
  * cases, the `lone` ones of `findSections`, and `remarks` on the others.
  * `columns` is [{ heading, sample }]; `dates` is that of `findDateOrder`, with the `order` in use.
  */
-export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder, isHeading, today }) {
+export function* readRows({ head, rows: all, recognised }, { hasHeadings = true, fields: chosen, dateOrder, isHeading, exported = [], today }) {
   const above = hasHeadings ? all.findIndex(({ row }) => row === head.row) : 0;
   const body = all.slice(hasHeadings ? above + 1 : 0);
   const top = body.slice(0, ROWS_TO_SAMPLE);
   const width = recognised ? head.cells.length : Math.max(head.cells.length, ...top.map(({ cells }) => cells.length));
-  const headings = Array.from({ length: width }, (_, column) => (hasHeadings && oneLine(head.cells[column] ?? '')) || `Column ${column + 1}`);
+  const headings = Array.from({ length: width }, (_, column) => (hasHeadings ? oneLine(head.cells[column] ?? '') : ''));
   const samples = [];
   for (let column = 0; column < width; column++) yield samples.push(samplesOf(top, column));
   const readers = momentReaders();
-  const fields = chosen ?? firstFields(headings, samples, readers);
+  const fields = chosen ?? firstFields(headings, samples, readers, hasHeadings ? exported : []);
   const found = yield* findOrder(body, fields, readers);
   const order = found?.orders.includes(dateOrder) ? dateOrder : found?.settled;
   const layout = {
-    columns: headings.map((heading, column) => ({ heading, sample: samples[column][0] })),
+    columns: headings.map((heading, column) => ({ heading: nameColumn(heading, column), sample: samples[column][0] })),
     fields,
     dates: found && { ...found, order },
   };
@@ -70,18 +71,21 @@ export function* readRows({ head, rows: all, recognised }, { hasHeadings = true,
   // Some exports end every row with a separator. A row longer than the others has its values in the wrong columns.
   const [usualWidth = 0] = maxBy(Object.entries(countBy(top, ({ cells }) => cells.length)), 1) ?? [];
   const read = rowReader({ headings, fields, usualWidth, dates: { order, readers, today } });
-  const remarks = all.slice(0, above).map(({ row }) => ({ row, message: 'Skipped, as it is above the headings.' }));
+  const remarks = all.slice(0, above).map(({ row }) => ({ row, message: t`Skipped, as it is above the headings.` }));
   const dateHeading = headings[fields.indexOf('date')];
   if (!chosen && isBareDate(dateHeading ?? ''))
-    remarks.push({ row: head.row, message: `${quoted(dateHeading)} is read as the next hearing. If it is another date, press it under Columns.` });
+    remarks.push({
+      row: head.row,
+      message: t`${{ heading: quoted(dateHeading) }} is read as the next hearing. If it is another date, press it under Columns.`,
+    });
   const liesAhead = (cell) => {
     const { date, byOrder = {} } = readers.date(cell);
     return [date, byOrder.dayFirst, byOrder.monthFirst].some((day) => day >= today);
   };
-  for (const [column, heading] of headings.entries()) {
+  for (const [column, { heading }] of layout.columns.entries()) {
     yield;
     if (fields[column] || !samples[column].some(liesAhead)) continue;
-    const message = `${quoted(heading)} holds dates that lie ahead, and goes into the note, where nothing reminds you. To enter them, press it under Columns.`;
+    const message = t`${{ heading: quoted(heading) }} holds dates that lie ahead, and goes into the note, where nothing reminds you. To enter them, press it under Columns.`;
     remarks.push({ row: head.row, message });
   }
   const rows = [];

@@ -60,14 +60,14 @@ test.each(
 )('%s is read from %j', (time, spellings) => expect(spellings.map(readTime)).toEqual(spellings.map(() => ({ time }))));
 
 test.each([
-  ['2:30', 'morning or afternoon'],
-  ['13:00Z', 'UTC'],
-  ['25:00', 'not a time'],
-  ['9.3', 'not a time'],
-  ['0.25', 'not a time'],
-  ['13:00 pm', 'not a time'],
-  ['09:30-10:30', 'not a time'],
-])('“%s” is refused: %s', (written, problem) => expect(readTime(written)).toEqual({ problem: expect.stringContaining(problem) }));
+  ['2:30', 'halfOfDay'],
+  ['13:00Z', 'utc'],
+  ['25:00', 'notTime'],
+  ['9.3', 'notTime'],
+  ['0.25', 'notTime'],
+  ['13:00 pm', 'notTime'],
+  ['09:30-10:30', 'notTime'],
+])('“%s” is refused: %s', (written, problem) => expect(readTime(written)).toEqual({ problem }));
 
 const orderOf = (...cells) => findDateOrder(cells.map((written) => ({ written, ...readDate(written) })));
 

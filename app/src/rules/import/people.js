@@ -1,40 +1,45 @@
 // A list's clients and opposing counsel as contacts, one for each person across its cases.
+import { t } from '@lingui/core/macro';
 import intersectionBy from 'lodash/intersectionBy';
 import { email as emailRule, LIMITS } from '../entities/fields';
 import { phoneNumbers } from '../reach';
-import { fold, squash, wordsOf } from '../words/text';
+import { squash, wordsOf } from '../words/text';
 import { differences } from './changes';
+import { fieldNamed } from './columns';
+import { cellLine } from './noteLines';
 import { quoted } from './values';
 
-const ROLES = { client: 'Client', counsel: 'Opposing counsel' };
+const ROLES = { client: () => t`Client`, counsel: () => t`Opposing counsel` };
+
 const DETAILS = { phone: 'Phone', email: 'Email', address: 'Address' };
 const NOBODY =
-  /^(none( yet)?|no( counsel)?|nil|unknown|not (yet )?(known|represented)|tb[acd]|pro (se|per)|(un|self )represented|(litigant )?in person|lip|)$/;
+  /^(none( yet)?|no( counsel)?|nil|unknown|not (yet )?(known|represented)|tb[acd]|pro (se|per)|(un|self )represented|(litigant )?in person|lip|keiner?|unbekannt|aucun|neant|inconnu|nessuno|ninguno|desconocido|)$/;
 const LONGEST_NOBODY = 40;
 // Of more people than this with one name, the earlier ones are not looked at.
 const MOST_COMPARED = 20;
 
-/** The people of a row, as a contact's values. A detail that cannot be a contact's goes into the note. */
+/** The people of a row, as a contact's values and `who` of ROLES they are. A detail that cannot be a contact's goes into the note. */
 export const readPeople = ({ result, cell, cellsOf, fit }) =>
-  Object.entries(ROLES).flatMap(([who, role]) => {
+  Object.entries(ROLES).flatMap(([who, nameRole]) => {
     const isNobody = NOBODY.test(wordsOf(cell(who).slice(0, LONGEST_NOBODY)).join(' '));
-    const person = { name: !isNobody && fit('contact', 'name', cell(who)), role };
-    const keepInNote = ({ heading, text }, remark) => {
-      result.noteLines.push(`${heading}: ${text}`);
+    const person = { name: !isNobody && fit('contact', 'name', cell(who)), who };
+    const keepInNote = (each, remark) => {
+      result.noteLines.push(cellLine(each));
       result.remarks.push(remark);
     };
     if (isNobody && who === 'counsel')
-      cellsOf(who).forEach((each) => keepInNote(each, `${quoted(each.text)} names nobody, so it goes into the case’s note.`));
+      cellsOf(who).forEach((each) => keepInNote(each, t`${{ text: quoted(each.text) }} names nobody, so it goes into the case’s note.`));
     for (const [detail, ending] of Object.entries(DETAILS)) {
       const cells = cellsOf(who + ending);
       const text = cells.map((each) => each.text).join(', ');
       if (!text) continue;
       const value = detail === 'email' ? emailRule.safeParse(text).data : fit('contact', detail, text);
-      if (!person.name) cells.forEach((each) => keepInNote(each, `${quoted(each.heading)} has no name beside it, so it goes into the case’s note.`));
+      if (!person.name)
+        cells.forEach((each) => keepInNote(each, t`${{ heading: quoted(each.heading) }} has no name beside it, so it goes into the case’s note.`));
       else if (value) person[detail] = value;
-      else keepInNote(cells[0], `${quoted(text)} is not one e-mail address, so it goes into the case’s note.`);
+      else keepInNote(cells[0], t`${{ text: quoted(text) }} is not one e-mail address, so it goes into the case’s note.`);
     }
-    return person.name ? person : [];
+    return person.name ? { ...person, role: nameRole() } : [];
   });
 
 /** "Roe, Jane" is Jane Roe. */
@@ -53,7 +58,7 @@ const agreements = (one, other) =>
 /** A name alone is not enough, as a client's news would go to whoever shares it. */
 const isSamePerson = (person, other) => {
   const agreed = agreements(person, other);
-  return agreed.includes(true) || (!agreed.length && fold(person.role) === fold(other.role));
+  return agreed.includes(true) || (!agreed.length && person.who === other.who);
 };
 
 const addTo = (map, key, value) => (map.has(key) ? map.get(key).push(value) : map.set(key, [value]));
@@ -62,24 +67,32 @@ const addTo = (map, key, value) => (map.has(key) ? map.get(key).push(value) : ma
 function* gather(cases, contacts) {
   const [byName, byCase, found] = [new Map(), new Map(), new Set()];
   for (const contact of contacts) {
-    const entry = { contact, names: [nameKey(contact.name), ...(contact.importedAs ?? [])], values: {}, cases: new Map() };
+    // A role is in the language of the day that it was written, and reads as a heading does.
+    const entry = {
+      contact,
+      who: fieldNamed(contact.role ?? ''),
+      names: [nameKey(contact.name), ...(contact.importedAs ?? [])],
+      values: {},
+      cases: new Map(),
+    };
     new Set(entry.names).forEach((name) => addTo(byName, name, entry));
     yield contact.caseIds.forEach((id) => addTo(byCase, id, entry));
   }
 
-  const place = (legalCase, person) => {
+  const place = (legalCase, { who, ...person }) => {
     const name = nameKey(person.name);
     const linked = byCase.get(legalCase.existing?.id) ?? [];
-    const isAlike = ({ contact, values }) => isSamePerson(person, { ...contact, ...values });
+    const isAlike = (entry) => isSamePerson({ ...person, who }, { ...entry.contact, ...entry.values, who: entry.who });
     const hasRoom = (entry) => entry.cases.size + (entry.contact?.caseIds.length ?? 0) < LIMITS.members;
     const namesakes = linked.filter(({ names }) => names.includes(name));
     const alike = (byName.get(name) ?? []).slice(-MOST_COMPARED).filter((each) => isAlike(each) && hasRoom(each));
-    const isBareClient = person.role === ROLES.client && !hasDetails(person);
+    const isBareClient = who === 'client' && !hasDetails(person);
     let entry = namesakes.find(isAlike) ?? namesakes[0] ?? (isBareClient && alike.length > 1 ? undefined : alike[0]);
     if (!entry && isBareClient) return;
     if (!entry) addTo(byName, name, (entry = { values: { importedAs: [name] }, cases: new Map() }));
+    if (!found.has(entry)) entry.who = who;
     entry.values = { ...person, ...entry.values };
-    entry.cases.set(legalCase, entry.cases.get(legalCase) || person.role === ROLES.client);
+    entry.cases.set(legalCase, entry.cases.get(legalCase) || who === 'client');
     found.add(entry);
   };
   // Those who come with their details go first, so that a bare name finds them wherever it stands.

@@ -1,11 +1,14 @@
 // From rows that have been read and grouped to what an import will write, and what it must tell the user.
+import { t } from '@lingui/core/macro';
 import once from 'lodash/once';
 import partition from 'lodash/partition';
 import { momentKey } from '../calendar/dates';
 import { LIMITS } from '../entities/fields';
+import { numeral } from '../words/phrases';
 import { joinParts, squash } from '../words/text';
-import { newNote, openChanges } from './changes';
-import { IMPORT_FIELDS } from './columns';
+import { openChanges } from './changes';
+import { IMPORT_FIELD_NAMES } from './fieldNames';
+import { labelledLine, newNote, textOf } from './noteLines';
 import { planContacts } from './people';
 import { updateCase } from './update';
 import { quoted, sumOf } from './values';
@@ -16,18 +19,20 @@ const differ = (one, other) => Boolean(one && other) && one !== other && squash(
 const mergeRows = (rows) => {
   const values = { ...rows[0].values };
   const remarks = [];
-  const noteLines = new Set();
+  const noteLines = new Map();
+  const note = (line) => noteLines.set(line.key, line);
   const [hearings, deadlines] = [new Map(), new Map()];
   for (const row of rows) {
     row.remarks.forEach((message) => remarks.push({ row: row.row, message }));
-    row.noteLines.forEach((line) => noteLines.add(line));
+    row.noteLines.forEach(note);
     for (const hearing of row.hearings) hearings.set(`${momentKey(hearing)}|${squash(hearing.purpose)}|${squash(hearing.room)}`, hearing);
     for (const deadline of row.deadlines) deadlines.set(`${momentKey(deadline)}|${deadline.description}`, deadline);
     for (const [field, value] of row === rows[0] ? [] : Object.entries(row.values)) {
       values[field] ||= value;
       if (field === 'status' || !differ(values[field], value)) continue;
-      noteLines.add(`${IMPORT_FIELDS[field]} in row ${row.row}: ${value}`);
-      const message = `The same case as row ${rows[0].row}, but “${IMPORT_FIELDS[field]}” differs. ${quoted(value)} goes into the note.`;
+      const column = IMPORT_FIELD_NAMES[field]();
+      note(labelledLine(`${field} ${row.row}`, t`${column} in row ${{ row: row.row }}`, value));
+      const message = t`The same case as row ${{ row: rows[0].row }}, but “${column}” differs. ${{ text: quoted(value) }} goes into the note.`;
       remarks.push({ row: row.row, message });
     }
   }
@@ -35,7 +40,7 @@ const mergeRows = (rows) => {
   const [running, closed] = ['active', 'archived'].map((status) => rows.find((row) => row.values.status === status));
   if (running) values.status = 'active';
   if (running && closed)
-    remarks.push({ row: closed.row, message: `The case is active all the same, as row ${running.row} says that it is running.` });
+    remarks.push({ row: closed.row, message: t`The case is active all the same, as row ${{ row: running.row }} says that it is running.` });
   // In a list with a row for each hearing, one row's previous date is another's hearing.
   const [behind, listed] = partition([...hearings.values()], 'isBehind');
   const [pastDates, listedDates] = [behind, listed].map((some) => new Set(some.map(({ date }) => date)));
@@ -43,19 +48,19 @@ const mergeRows = (rows) => {
     ...listed.map((hearing) => ({ ...hearing, isBehind: pastDates.has(hearing.date) })),
     ...behind.filter(({ date }) => !listedDates.has(date)),
   ];
-  return { values, note: [...noteLines].join('\n'), hearings: all, deadlines: [...deadlines.values()], remarks };
+  return { values, note: [...noteLines.values()], hearings: all, deadlines: [...deadlines.values()], remarks };
 };
 
 const findProblem = ({ values, note }, existing) => {
-  if (!values.title && !existing) return 'The case has no title.';
-  return note.length > LIMITS.note ? `The case’s note would be over ${LIMITS.note.toLocaleString('en')} characters.` : undefined;
+  if (!values.title && !existing) return t`The case has no title.`;
+  return textOf(note).length > LIMITS.note ? t`The case’s note would be over ${{ most: numeral(LIMITS.note) }} characters.` : undefined;
 };
 
 /** Each remembers its cells, so that it is known again after the user has moved or renamed it. */
 const itemsOf = ({ values: { status }, hearings, deadlines }, today) => {
-  const item = (entity, values) => ({
+  const item = (entity, { knownBy, ...values }) => ({
     entity,
-    values: { ...values, importedAs: [sumOf([entity, values.date, values.purpose ?? values.description])] },
+    values: { ...values, importedAs: [sumOf([entity, values.date, values.purpose ?? knownBy])] },
   });
   return [
     ...hearings.map(({ isBehind, ...hearing }) => item('hearing', isBehind && hearing.date <= today ? { ...hearing, state: 'held' } : hearing)),
@@ -68,10 +73,10 @@ const addCase = (merged, joined, { today, remark }) => {
   const isClosed = values.status === 'archived';
   const isPast = ({ date }) => date < today;
   if (isClosed && ![...hearings, ...deadlines].every(isPast))
-    remark('The case is closed, yet has a date ahead. It is archived, so that date is greyed and stays out of your calendar.');
+    remark(t`The case is closed, yet has a date ahead. It is archived, so that date is greyed and stays out of your calendar.`);
   if (deadlines.some(isPast))
-    remark(isClosed ? 'The case is closed, so its past deadline is marked done.' : 'A deadline has passed, and will be overdue until you tick it.');
-  if (hearings.some(({ isBehind, date }) => isBehind && date > today)) remark('The previous date lies ahead, so that hearing is still scheduled.');
+    remark(isClosed ? t`The case is closed, so its past deadline is marked done.` : t`A deadline has passed, and will be overdue until you tick it.`);
+  if (hearings.some(({ isBehind, date }) => isBehind && date > today)) remark(t`The previous date lies ahead, so that hearing is still scheduled.`);
   return {
     entity: 'case',
     name: `#case ${joined[0].key}`,
@@ -97,7 +102,7 @@ export function* planCases({ groups, heldBy, contacts, ticks, today }) {
     if (existing) plan.existing++;
     const merged = mergeRows(rows);
     const faulty = rows.find(({ problem }) => problem);
-    const shared = faulty ? `Left out with row ${faulty.row}, which is the same case.` : findProblem(merged, existing);
+    const shared = faulty ? t`Left out with row ${{ row: faulty.row }}, which is the same case.` : findProblem(merged, existing);
     if (shared) {
       rows.forEach(({ row, problem }) => plan.problems.push({ row, message: problem ?? shared }));
       continue;
@@ -108,7 +113,7 @@ export function* planCases({ groups, heldBy, contacts, ticks, today }) {
     const people = rows.flatMap((row) => row.people);
     if (existing) {
       const isActive = existing.status === 'active';
-      const about = joinParts(existing.title, existing.number ?? existing.reference, !isActive && 'Archived');
+      const about = joinParts(existing.title, existing.number ?? existing.reference, !isActive && t`Archived`);
       const offer = (change) => {
         tellHowRead();
         return changes.offer({ ...change, about, isSafe: change.isSafe && isActive });

@@ -1,8 +1,12 @@
 // From a row of cells to the values of a case, its people, hearings and deadlines.
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import { METHODS } from '../counting/methods/index.js';
+import { wordsFor } from '../words/fieldWords';
 import { squash } from '../words/text';
-import { CASE_TEXTS, fieldNamed, IMPORT_FIELDS, purposeNamed } from './columns';
+import { CASE_TEXTS, fieldNamed, purposeNamed } from './columns';
+import { IMPORT_FIELD_NAMES } from './fieldNames';
+import { cellLine, labelledLine, nameColumn, writtenLine } from './noteLines';
 import { readPeople } from './people';
 import { readDeadlines, readHearing, readOtherHearings } from './rowDates';
 import { identityOf } from './sameCase';
@@ -11,7 +15,7 @@ import { fitText, oneLine, quoted } from './values';
 
 const NO_VALUE = /^(null|#?n\/a|\\n|[-–—]+)$/i;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
-const TOTAL = /^((grand |sub)?totals?|count)\W*(\d[\d,.]*)?\s*(cases|matters|records|rows)?\W*\d*$/i;
+const TOTAL = /^((grand |sub)?totals?|totale|summe|gesamt|count)\W*(\d[\d,.]*)?\s*(cases|matters|records|rows)?\W*\d*$/i;
 const FOOTNOTE = /^(# |(generated|exported|printed)( on| by| at| from|:)|(source|notes?):|page \d+|end of |\d+ (cases|matters|records|rows)\b)/i;
 const PARTIES = ['petitioner', 'respondent'];
 // These help to make a title or a number. Where they are not needed for it, they go into the note.
@@ -30,6 +34,7 @@ const makeTitle = (cell) => {
   const parties = PARTIES.filter(cell);
   if (cell('title')) return { text: cell('title'), used: [] };
   if (parties.length < 2 && cell('description')) return { text: cell('description'), used: ['description'] };
+
   return { text: parties.map(cell).join(' v. '), used: parties };
 };
 
@@ -51,11 +56,21 @@ const makeNumber = (cell) => {
 const readCourtRules = ({ result, cell, cellsOf, fit }) => {
   const countingMethod = cell('countingMethod');
   if (Object.keys(METHODS).includes(countingMethod)) return { countingMethod, countingRegion: fit('case', 'countingRegion', cell('countingRegion')) };
-  for (const { heading, text } of [...cellsOf('countingMethod'), ...cellsOf('countingRegion')]) {
-    result.noteLines.push(`${heading}: ${text}`);
-    result.remarks.push(`${quoted(text)} names none of the planner’s counting rules, so it goes into the case’s note.`);
+  for (const each of [...cellsOf('countingMethod'), ...cellsOf('countingRegion')]) {
+    result.noteLines.push(cellLine(each));
+    result.remarks.push(t`${{ text: quoted(each.text) }} names none of the planner’s counting rules, so it goes into the case’s note.`);
   }
   return {};
+};
+
+const keepInFull = ({ noteLines, remarks }, { entity, field, written, maximum }) => {
+  const column = IMPORT_FIELD_NAMES[field]?.() ?? wordsFor(entity, field).label;
+  noteLines.push(labelledLine(field, field === 'title' ? t`Full title` : t`${column} (in full)`, written));
+  remarks.push(
+    field === 'title'
+      ? t`The title is shortened to ${maximum} characters, and kept in full in the case’s note.`
+      : t`“${column}” is shortened to ${maximum} characters, and kept in full in the case’s note.`
+  );
 };
 
 /** { field: column }. A party that is read as the client, or as the other side, still helps to make the title. */
@@ -73,10 +88,13 @@ const columnsOfFields = (headings, fields) => {
  */
 export const rowReader = ({ headings, fields, usualWidth, dates }) => {
   const columnOf = columnsOfFields(headings, fields);
-  const columns = groupBy(
-    headings.map((heading, column) => ({ heading, column, purpose: purposeNamed(heading) })),
-    ({ column }) => fields[column]
-  );
+  const columns = headings.map((heading, column) => ({
+    heading: nameColumn(heading, column),
+    isUnnamed: !heading,
+    column,
+    purpose: purposeNamed(heading),
+  }));
+  const byField = groupBy(columns, ({ column }) => fields[column]);
   const squashedHeadings = headings.map(squash);
 
   return ({ row, cells }) => {
@@ -85,25 +103,22 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     const cleaned = cells.map(cells[columnOf.id] ? unwrap : clean);
     const filled = cleaned.filter(Boolean);
     const cell = (field) => cleaned[columnOf[field]] ?? '';
+    const cellAt = (column) => ({ ...columns[column], text: cleaned[column] });
     /** The filled cells of a field that several columns may have. */
-    const cellsOf = (field) =>
-      (columns[field] ?? []).filter(({ column }) => cleaned[column]).map((each) => ({ ...each, text: cleaned[each.column] }));
+    const cellsOf = (field) => (byField[field] ?? []).filter(({ column }) => cleaned[column]).map(({ column }) => cellAt(column));
     /** The text of a one-line field. What is too long is cut short, and kept whole in the note. */
     const fit = (entity, field, written) => {
       const { value, maximum } = fitText(entity, field, oneLine(written));
-      if (!maximum) return value;
-      const label = IMPORT_FIELDS[field]?.toLowerCase() ?? field;
-      result.noteLines.push(`Full ${label}: ${written}`);
-      result.remarks.push(`The ${label} is shortened to ${maximum} characters, and kept in full in the case’s note.`);
+      if (maximum) keepInFull(result, { entity, field, written, maximum });
       return value;
     };
-    const reading = { result, cell, cellsOf, fit, cleaned, fields, headings };
+    const reading = { result, cell, cellsOf, cellAt, fit, fields };
 
     if (cleaned.every((value, column) => !value || squash(value) === squashedHeadings[column])) return result;
     if ((filled.length <= 2 && TOTAL.test(filled[0].slice(0, 80))) || (filled.length === 1 && FOOTNOTE.test(filled[0])))
-      return { ...result, remarks: [`${quoted(filled[0])} is skipped, as it does not look like a case.`] };
+      return { ...result, remarks: [t`${{ text: quoted(filled[0]) }} is skipped, as it does not look like a case.`] };
 
-    if (cell('note')) result.noteLines.push(cell('note'));
+    if (cell('note')) result.noteLines.push(writtenLine(cell('note')));
     const [title, number] = [makeTitle(cell), makeNumber(cell)];
     result.values = { title: fit('case', 'title', title.text), number: fit('case', 'number', number.text) };
     for (const field of CASE_TEXTS) result.values[field] = fit('case', field, cell(field));
@@ -118,7 +133,7 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     const noted = [...cleaned.slice(0, headings.length).keys()].filter(
       (column) => cleaned[column] && (!fields[column] || spare.includes(fields[column]))
     );
-    for (const column of noted) result.noteLines.push(`${headings[column]}: ${cleaned[column]}`);
+    for (const column of noted) result.noteLines.push(cellLine(cellAt(column)));
     result.identity = identityOf(result.values, {
       id: cell('id'),
       marks: spare.filter((field) => PARTIES.includes(field) || (number.isSerial && field !== 'description')).map(cell),
@@ -128,9 +143,9 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     });
 
     if (ROUNDED_NUMBER.test(cell('number')))
-      result.problem = `The case number ${quoted(cell('number'))} was rounded by a spreadsheet. Format the column as text, and enter it again.`;
+      result.problem = t`The case number ${{ text: quoted(cell('number')) }} was rounded by a spreadsheet. Format the column as text, and enter it again.`;
     if (cells.length > Math.max(headings.length, usualWidth) || cleaned.slice(headings.length).some(Boolean))
-      result.problem = 'The row has more cells than there are headings. Put quotation marks around a value that contains the separator.';
+      result.problem = t`The row has more cells than there are headings. Put quotation marks around a value that contains the separator.`;
     return result;
   };
 };

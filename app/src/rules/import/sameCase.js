@@ -42,7 +42,7 @@ export const identityOf = (values, { id = '', marks = [], details = [], others =
   const telling = client && namesParties ? rest : [...details, ...rest, ...(client || namesParties ? [] : dates)];
   const named = { title: title || (values.title ?? '').replace(/\|/g, '/'), number, reference, court, client, opposingParty };
   // The title, however "versus" is spelled in it.
-  const caption = namesParties ? squash(values.title.replace(VERSUS, ' v ')) : '';
+  const caption = namesParties ? squash(values.title.replace(VERSUS, 'v')) : '';
   return withKey({ ...named, caption, marks: sumOf(marks), details: number || reference ? '' : sumOf(telling), id: squash(id) });
 };
 
@@ -86,7 +86,10 @@ const shelvesOf = ({ title, caption, number, reference, court, client }) => [
   ...[title, caption !== title && caption].filter(Boolean).flatMap((name) => [`|${name}|${client}`, `|${name}`]),
 ];
 
-const describeRow = ({ values, noteLines }) => ({ ...values, otherCells: joinParts(...noteLines.slice(0, MOST_COMPARED).map(brief)) });
+const describeRow = ({ values, noteLines }) => ({
+  ...values,
+  otherCells: joinParts(...noteLines.slice(0, MOST_COMPARED).map(({ text }) => brief(text))),
+});
 
 /**
  * { groups, questions }. A group is { rows, joined, existing? }: the rows of one case, their identities, and which of `cases` it is.

@@ -1,4 +1,6 @@
 // A row with a single filled cell may be a case of which little is known, or the heading of the rows under it.
+import { t } from '@lingui/core/macro';
+import { labelledLine } from './noteLines';
 import { namesBothSides } from './sameCase';
 import { brief, quoted } from './values';
 
@@ -25,9 +27,9 @@ export function* findSections(rows, answers = {}) {
     if (mayBeHeading) lone.push({ row, text, isHeading });
     if (isHeading) {
       section = text;
-      remarks.push({ row, message: `${quoted(text)} is read as a heading, not a case. It goes into the note of each case under it.` });
+      remarks.push({ row, message: t`${{ text: quoted(text) }} is read as a heading, not a case. It goes into the note of each case under it.` });
     } else {
-      if (section) line.noteLines.push(`Section: ${section}`);
+      if (section) line.noteLines.push(labelledLine('section', t({ message: 'Section', context: 'of a list' }), section));
       cases.push(line);
     }
     yield;

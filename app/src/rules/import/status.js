@@ -1,20 +1,25 @@
 // Whether a list's status means that a case is over.
+import { t } from '@lingui/core/macro';
 import { fold } from '../words/text';
+import { labelledLine } from './noteLines';
 import { quoted } from './values';
 
 const anyOf = (words) => words.trim().replace(/\s+/g, '|');
 
-const PLAINLY = /^(active|open|archived|closed)$/;
+const PLAIN = anyOf(`active open archived closed aktiv offen laufend archiviert abgelegt geschlossen actif ouverte? en.cours archivee? clos
+  attiv[oa] apert[oa] in.corso archiviat[oa] chius[oa] activ[oa] abiert[oa] en.curso archivad[oa] cerrad[oa]`);
+const PLAINLY = new RegExp(`^(${PLAIN})$`);
 const OVER = anyOf(`archived? closed inactive disposed concluded completed? finished finali[sz]ed settled dismissed withdrawn discontinued
   decided resolved terminated won lost clos cloturee? classee? terminee? archivee? erledigt abgeschlossen abgelegt beendet archiviert
-  geschlossen cerrado archivado chius[oa] archiviat[oa]`);
+  geschlossen cerrad[oa] archivad[oa] chius[oa] archiviat[oa]`);
 // These go on to say how or when it ended. Any other word, as in "Completed discovery", may be what is over.
 const HOW = anyOf('case matter file on at in by of off out with without for as after and le sans par am durch el por il');
 const CLOSED = new RegExp(`^(case |matter |file )?(${OVER})\\b(?! +(?!(${HOW}|${OVER})\\b)[a-z])`);
 const UNFINISHED = anyOf(`re-?opened appeal\\w* pending awaiting part\\w* discovery disclosure motions? pleadings? depositions? interim evidence
-  mediation leave principle instance`);
+  mediation leave principle instance berufung appel appello recurso apelacion`);
 const STILL_RUNNING = new RegExp(`\\b(${UNFINISHED})\\b`);
-const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt)$/;
+const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt|annullat[oa]|(anul|cancel)ad[oa]|sin efecto)$/;
+
 const LONGEST = 200;
 
 export const isCalledOff = (written) => CALLED_OFF.test(fold(written.slice(0, LONGEST)));
@@ -32,16 +37,20 @@ export const readStatus = ({ result, cell, fit }, today) => {
   if (isCalledOff(said) && result.hearings.some(({ state }) => state)) return { status: 'active' };
   if (PLAINLY.test(said)) return { status: isOver ? 'archived' : 'active' };
   if (isOver && [...result.hearings, ...result.deadlines].some(({ date, state, critical }) => date >= today && !state && !critical)) {
-    result.noteLines.push(`Status: ${written}`);
-    result.remarks.push(`The case has a date ahead, so it is read as active, and ${quoted(written)} goes into its note.`);
+    result.noteLines.push(labelledLine('status', t`Status`, written));
+    result.remarks.push(t`The case has a date ahead, so it is read as active, and ${{ text: quoted(written) }} goes into its note.`);
     return { status: 'active' };
   }
   const status = isOver ? 'archived' : 'active';
   if (status === 'active' && !cell('stage')) {
-    result.remarks.push(`${quoted(written)} is read as active, and becomes the case’s stage.`);
+    result.remarks.push(t`${{ text: quoted(written) }} is read as active, and becomes the case’s stage.`);
     return { status, stage: fit('case', 'stage', written) };
   }
-  result.noteLines.push(`Status: ${written}`);
-  result.remarks.push(`${quoted(written)} is read as ${status}, and goes into the case’s note.`);
+  result.noteLines.push(labelledLine('status', t`Status`, written));
+  result.remarks.push(
+    isOver
+      ? t`${{ text: quoted(written) }} is read as archived, and goes into the case’s note.`
+      : t`${{ text: quoted(written) }} is read as active, and goes into the case’s note.`
+  );
   return { status };
 };

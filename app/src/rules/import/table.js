@@ -1,8 +1,10 @@
 // A table is { head, recognised, rows }. `head` and each row are { row, cells }, numbered as a spreadsheet shows them. A row
 // may end at its last filled cell.
+import { t } from '@lingui/core/macro';
 import maxBy from 'lodash/maxBy';
 import { LIMITS } from '../entities/fields';
 import { Refusal } from '../refusal';
+import { numeral } from '../words/phrases';
 import { countHeadings } from './columns';
 
 export const MOST_COLUMNS = 500;
@@ -12,13 +14,15 @@ const MOST_FILLED_ROWS = 100000;
 export const MOST_CELLS = 5e6;
 const MOST_CHARACTERS = 50e6;
 export const ROWS_TO_LOOK_AT = 50;
-export const SPLIT = 'Split it into smaller files, each with the headings, and import them in turn.';
 
-export const tooManyRows = (name) => new Refusal(`“${name}” has over a million rows. ${SPLIT}`);
-export const tooManyColumns = (name) => new Refusal(`“${name}” has over ${MOST_COLUMNS} columns. Delete those that you do not need.`);
-export const tooManyCells = (name) => new Refusal(`“${name}” has over ${MOST_CELLS / 1e6} million cells. ${SPLIT}`);
+/** `reason` is a sentence. */
+export const tooLarge = (reason) => new Refusal([reason, t`Split it into smaller files, each with the headings, and import them in turn.`].join(' '));
+
+export const tooManyRows = (name) => tooLarge(t`“${name}” has over a million rows.`);
+export const tooManyColumns = (name) => new Refusal(t`“${name}” has over ${{ most: MOST_COLUMNS }} columns. Delete those that you do not need.`);
+export const tooManyCells = (name) => tooLarge(t`“${name}” has over ${{ most: MOST_CELLS / 1e6 }} million cells.`);
 export const cellTooLong = (name) =>
-  new Refusal(`“${name}” has a cell of over ${LIMITS.note.toLocaleString('en')} characters. Shorten it, then choose the file again.`);
+  new Refusal(t`“${name}” has a cell of over ${{ most: numeral(LIMITS.note) }} characters. Shorten it, then choose the file again.`);
 
 /**
  * Gives `count({ rows, cells, text })`, which refuses the file once it holds too much. A file's size does not tell: a workbook
@@ -29,10 +33,9 @@ export const contentCounter = (name) => {
   return ({ rows = 0, cells = 0, text = '' }) => {
     if (text.length > LIMITS.note) throw cellTooLong(name);
     if ((total.cells += cells) > MOST_CELLS) throw tooManyCells(name);
-    if ((total.rows += rows) > MOST_FILLED_ROWS)
-      throw new Refusal(`“${name}” has over ${MOST_FILLED_ROWS.toLocaleString('en')} filled rows. ${SPLIT}`);
+    if ((total.rows += rows) > MOST_FILLED_ROWS) throw tooLarge(t`“${name}” has over ${{ most: numeral(MOST_FILLED_ROWS) }} filled rows.`);
     if ((total.characters += text.length) > MOST_CHARACTERS)
-      throw new Refusal(`“${name}” has over ${MOST_CHARACTERS / 1e6} million characters. ${SPLIT}`);
+      throw tooLarge(t`“${name}” has over ${{ most: MOST_CHARACTERS / 1e6 }} million characters.`);
   };
 };
 

@@ -1,5 +1,6 @@
 // From a file's bytes to its text. Like all long work of an import, it is a generator: each `yield` is a place to pause.
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import { t } from '@lingui/core/macro';
 import { Refusal } from '../refusal';
 import { usualCharset } from './charsets';
 
@@ -13,7 +14,7 @@ function* decode({ name, bytes }, label, options) {
   let afterReturn = false;
   for (let at = 0; at < bytes.length; at += BYTES_A_STEP) {
     const piece = decoder.decode(bytes.subarray(at, at + BYTES_A_STEP), { stream: at + BYTES_A_STEP < bytes.length });
-    if (piece.includes('\0') && NOT_TEXT.test(piece)) throw new Refusal(`“${name}” is not a text file that can be read. Save it again as UTF-8.`);
+    if (piece.includes('\0') && NOT_TEXT.test(piece)) throw new Refusal(t`“${name}” is not a text file that can be read. Save it again as UTF-8.`);
     pieces.push((afterReturn && piece[0] === '\n' ? piece.slice(1) : piece).replace(/\r\n?/g, '\n').replace(/\0/g, ''));
     afterReturn = piece.endsWith('\r');
     yield;

@@ -1,4 +1,5 @@
 // What a newer list has to say of a case that the planner has.
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import reject from 'lodash/reject';
@@ -9,7 +10,8 @@ import { isWithdrawn } from '../hearings';
 import { isOpen, kindOf } from '../items';
 import { squash } from '../words/text';
 import { canMove, linkToLastHearing } from './chains';
-import { differences, newNote } from './changes';
+import { differences } from './changes';
+import { newNote } from './noteLines';
 
 const LISTED = { hearing: ['time', 'room', 'purpose'], deadline: ['time'] };
 
@@ -78,17 +80,19 @@ export const updateCase = (existing, { values, children, note }, { held, today, 
       if (!isLive(item) || item.entity !== entity) continue;
       if (given.state === 'cancelled') {
         if (item.dispute)
-          remark(`The hearing of ${item.date} is cancelled in the file, but two devices disagree about it. Settle that in Needs review first.`);
+          remark(
+            t`The hearing of ${{ date: item.date }} is cancelled in the file, but two devices disagree about it. Settle that in Needs review first.`
+          );
         else if (isOpen(item) && item.date === given.date) differences(item, pick(given, 'state')).forEach(offer);
         continue;
       }
       const changes = isOpen(item) ? differences(item, pick(given, 'date', LISTED[entity])) : [];
       for (const change of changes) {
         if (change.field !== 'when' || canMove(item, change.values, live)) offer(change);
-        else remark(`The hearing of ${item.date} cannot move to ${momentKey(given)} from here. Change it in its case.`);
+        else remark(t`The hearing of ${{ date: item.date }} cannot move to ${{ dateInFile: momentKey(given) }} from here. Change it in its case.`);
       }
       if (!isOpen(item) && entity === 'hearing' && given.date > today)
-        remark(`The file lists a hearing on ${given.date}, which is no longer scheduled in the planner. It stays as it is.`);
+        remark(t`The file lists a hearing on ${{ date: given.date }}, which is no longer scheduled in the planner. It stays as it is.`);
       continue;
     }
     // A list does not say whether a date is a new one or takes another's place. Both are offered, and the one that loses none is ticked.

@@ -4,6 +4,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import truncate from 'lodash/truncate';
 import { MINUTES_A_DAY } from '../calendar/dates';
 import { describeEntity } from '../entities';
+import { quoted as inQuotes } from '../words/phrases';
 import { squash } from '../words/text';
 
 /** An imported deadline reminds as a typed one does. */
@@ -11,12 +12,9 @@ export const DEADLINE_REMINDER_MIN = MINUTES_A_DAY;
 
 const SHORTEST_LIMIT = 50;
 
-/** "ledger entry" as "ledger entries". */
-export const labelOfMany = (entity) => `${describeEntity(entity).label.replace(/([^aeiou])y$/, '$1ie')}s`;
-
 export const brief = (text) => truncate(text, { length: 60, omission: '…' });
 
-export const quoted = (text) => `“${brief(text)}”`;
+export const quoted = (text) => inQuotes(brief(text));
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 import styled from 'styled-components/native';
@@ -19,7 +20,7 @@ const Change = ({ change, onChange }) => {
     <Line
       role="checkbox"
       aria-checked={ticked}
-      aria-label={`${about}. ${label}: ${before ? `from ${before} to ${after}` : after}`}
+      aria-label={before ? t`${about}. ${label}: from ${before} to ${after}` : t`${about}. ${label}: ${after}`}
       onPress={() => onChange(!ticked)}>
       <Icon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} tone={ticked ? 'accent' : 'muted'} />
       <Stack fill gap={2}>
@@ -66,18 +67,16 @@ const Changes = ({ changes: planned, ticks, onChange, onAnswer }) => {
           key={index}
           compact
           kind="plain"
-          label={`Import the event of ${formats.dayAndMonth(record.date)} separately`}
+          label={t`Import the event of ${{ date: formats.dayAndMonth(record.date) }} separately`}
           onPress={() => onAnswer(index, answer)}
         />
       ))}
     </Row>
   );
   return (
-    <PagedSection label="Changes to what you have" items={changes} renderPage={(page) => Object.entries(groupBy(page, 'about')).map(renderGroup)}>
-      <Text variant="detail" tone="muted">
-        Only what is ticked changes. Whatever would replace an entry of yours starts unticked.
-      </Text>
-      {changes.length > 1 && <Button compact label={open.length ? 'Tick all' : 'Untick all'} onPress={tickAll} />}
+    <PagedSection label={t`Changes to what you have`} items={changes} renderPage={(page) => Object.entries(groupBy(page, 'about')).map(renderGroup)}>
+      <Text variant="detail" tone="muted">{t`Only what is ticked changes. Whatever would replace an entry of yours starts unticked.`}</Text>
+      {changes.length > 1 && <Button compact label={open.length ? t`Tick all` : t`Untick all`} onPress={tickAll} />}
     </PagedSection>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Choices from '../../components/controls/Choices';
 import Popup from '../../components/layout/Popup';
@@ -27,11 +28,11 @@ const ChoiceRow = ({ question, options, value, onChange, ...row }) => {
 export const CharsetRow = ({ charset, onChange }) => (
   <ChoiceRow
     icon="translate"
-    title="Character set"
-    subtitle={CHARSETS.find(({ value }) => value === charset).label}
-    detail="If the names below look wrong, choose another."
-    question="Character set"
-    options={CHARSETS}
+    title={t`Character set`}
+    subtitle={CHARSETS.find(({ value }) => value === charset).name()}
+    detail={t`If the names below look wrong, choose another.`}
+    question={t`Character set`}
+    options={CHARSETS.map(({ value, name }) => ({ value, label: name() }))}
     value={charset}
     onChange={onChange}
   />

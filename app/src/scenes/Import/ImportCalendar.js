@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import SearchPopup from '../../components/controls/SearchPopup';
 import Toggle from '../../components/controls/Toggle';
 import Row from '../../components/layout/Row';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { plural } from '../../rules/words/text';
 import { useImport, useZones } from '../../state/transfer';
 import Changes from './Changes';
 import { CharsetRow } from './ChoiceRow';
@@ -13,12 +13,10 @@ import ImportFlow, { Summary } from './ImportFlow';
 import Messages from './Messages';
 import Proposals from './Proposals';
 
-const INVITATION = {
-  title: 'Bring in your calendar',
-  message:
-    'Choose an .ics file from Outlook, Google Calendar or Apple Calendar. An event that names a case is proposed for it, so import your cases first. The rest become private entries. You see a preview first.',
-};
-const LEFT_OUT = 'Left out';
+const invitation = () => ({
+  title: t`Bring in your calendar`,
+  message: t`Choose an .ics file from Outlook, Google Calendar or Apple Calendar. An event that names a case is proposed for it, so import your cases first. The rest become private entries. You see a preview first.`,
+});
 
 const spoken = (zone) => zone.replace(/_/g, ' ');
 
@@ -36,9 +34,9 @@ const ZoneRow = ({ question, hint, onChange, ...row }) => {
       {isOpen && (
         <SearchPopup
           title={question}
-          searchName="Search by city or country"
+          searchName={t`Search by city or country`}
           useOptions={zoneOptions(hint)}
-          none="Type the name of a large city in that zone."
+          none={t`Type the name of a large city in that zone.`}
           onChoose={onChange}
           onClose={() => setOpen(false)}
         />
@@ -49,16 +47,22 @@ const ZoneRow = ({ question, hint, onChange, ...row }) => {
 
 const Outcome = ({ plan }) => {
   const { hearing, deadline } = plan.past;
+  const { existing, cancelled } = plan;
+  const counts = describeCounts({ hearing, deadline });
   return (
     <Summary plan={plan}>
-      {plan.existing > 0 && <Text tone="muted">{plural(plan.existing, 'is', 'are')} already in the planner.</Text>}
-      {plan.cancelled > 0 && <Text tone="muted">{plural(plan.cancelled, 'cancelled date is', 'cancelled dates are')} not imported.</Text>}
+      {existing > 0 && <Text tone="muted">{plural(existing, { one: '# is already in the planner.', other: '# are already in the planner.' })}</Text>}
+      {cancelled > 0 && (
+        <Text tone="muted">{plural(cancelled, { one: '# cancelled date is not imported.', other: '# cancelled dates are not imported.' })}</Text>
+      )}
       {Boolean(hearing || deadline) && (
         <Notice
           tone="warning"
-          message={`Already past: ${describeCounts({ hearing, deadline })}. The planner will ask what became of ${
-            (hearing ?? 0) + (deadline ?? 0) > 1 ? 'them' : 'it'
-          }.`}
+          message={
+            (hearing ?? 0) + (deadline ?? 0) > 1
+              ? t`Already past: ${counts}. The planner will ask what became of them.`
+              : t`Already past: ${counts}. The planner will ask what became of it.`
+          }
         />
       )}
     </Summary>
@@ -73,23 +77,23 @@ const Preview = ({ flow: { preview, choices, choose } }) => {
     <>
       {charset && <CharsetRow charset={charset} onChange={(chosen) => choose({ charset: chosen })} />}
       <ZoneRow
-        title="Time zone"
+        title={t`Time zone`}
         subtitle={spoken(timeZone)}
-        detail="Times are imported as the clocks there show them."
-        question="Show times as they are in"
+        detail={t`Times are imported as the clocks there show them.`}
+        question={t`Show times as they are in`}
         hint={timeZone}
         onChange={(zone) => choose({ timeZone: zone })}
       />
       {!plan && (
-        <Notice tone="warning" message="The file names a time zone without saying what it is. Press each one below, and choose where it is." />
+        <Notice tone="warning" message={t`The file names a time zone without saying what it is. Press each one below, and choose where it is.`} />
       )}
       {unknownZones.map((name) => (
         <ZoneRow
           key={name}
           tone={zoneAnswers[name] ? undefined : 'warning'}
           title={name}
-          subtitle={zoneAnswers[name] ? `Read as ${spoken(zoneAnswers[name])}` : 'Which zone is this?'}
-          question={`Which zone is “${name}”?`}
+          subtitle={zoneAnswers[name] ? t`Read as ${{ zone: spoken(zoneAnswers[name]) }}` : t`Which zone is this?`}
+          question={t`Which zone is “${name}”?`}
           hint={name}
           onChange={(zone) => choose({ zoneAnswers: { ...zoneAnswers, [name]: zone } })}
         />
@@ -98,7 +102,7 @@ const Preview = ({ flow: { preview, choices, choose } }) => {
         <>
           <Outcome plan={plan} />
           {(fromToday || Object.keys(plan.past).length > 0 || plan.problems.length > 0) && (
-            <Toggle label="Leave out what is past" value={fromToday} onChange={(value) => choose({ fromToday: value })} />
+            <Toggle label={t`Leave out what is past`} value={fromToday} onChange={(value) => choose({ fromToday: value })} />
           )}
           <Proposals proposals={plan.proposals} onAnswers={answerAll}>
             <Changes
@@ -107,8 +111,8 @@ const Preview = ({ flow: { preview, choices, choose } }) => {
               onChange={(chosen) => choose({ ticks: chosen })}
               onAnswer={(index, answer) => answerAll({ [index]: answer })}
             />
-            <Messages label={LEFT_OUT} tone="danger" messages={plan.problems} />
-            <Messages label="Good to know" messages={plan.remarks} />
+            <Messages label={t`Left out`} tone="danger" messages={plan.problems} />
+            <Messages label={t`Good to know`} messages={plan.remarks} />
           </Proposals>
         </>
       )}
@@ -119,7 +123,7 @@ const Preview = ({ flow: { preview, choices, choose } }) => {
 const ImportCalendar = () => {
   const flow = useImport('calendar');
   return (
-    <ImportFlow title="Import calendar" icon="calendar-import" invitation={INVITATION} leftOutLabel={LEFT_OUT} flow={flow}>
+    <ImportFlow title={t`Import calendar`} icon="calendar-import" invitation={invitation()} leftOutLabel={t`Left out`} flow={flow}>
       <Preview flow={flow} />
     </ImportFlow>
   );

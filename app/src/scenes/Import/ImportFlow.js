@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import isEmpty from 'lodash/isEmpty';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
@@ -8,13 +9,15 @@ import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
 import Text from '../../components/Text';
 import { isAboutDate } from '../../rules/import/changes';
-import { plural } from '../../rules/words/text';
 import { useGo } from '../../state/core/navigation';
 import { describeCounts } from './counts';
 import Messages from './Messages';
 import { UndoImportButton } from './UndoImport';
 
 const hasWork = (plan) => !isEmpty(plan?.counts);
+
+const describeAdded = (counts) =>
+  counts ? t({ message: `Imported ${counts}`, comment: 'counts is a list such as “2 cases and 1 hearing”' }) : t`Imported nothing new`;
 
 /** Said before and after the import, as a date that is left as it was may be a wrong one. */
 const DatesLeft = ({ plan }) => {
@@ -23,7 +26,10 @@ const DatesLeft = ({ plan }) => {
     count > 0 && (
       <Notice
         tone="warning"
-        message={`${plural(count, 'change to a date is', 'changes to dates are')} not ticked, so there the planner differs from the file.`}
+        message={plural(count, {
+          one: '# change to a date is not ticked, so there the planner differs from the file.',
+          other: '# changes to dates are not ticked, so there the planner differs from the file.',
+        })}
       />
     )
   );
@@ -33,7 +39,9 @@ const DatesLeft = ({ plan }) => {
 export const Summary = ({ plan, always, children }) => (
   <Stack>
     <Text role="status" variant="heading">
-      {hasWork(plan) ? `${describeCounts(plan.counts, always)} to import` : 'Nothing to import'}
+      {hasWork(plan)
+        ? t({ message: `${{ counts: describeCounts(plan.counts, always) }} to import`, comment: 'counts is a list such as “2 cases and 1 hearing”' })
+        : t`Nothing to import`}
     </Text>
     <DatesLeft plan={plan} />
     {children}
@@ -48,7 +56,7 @@ const ImportFlow = ({ title, icon, invitation, always, leftOutLabel, flow, child
 
   if (!file)
     return (
-      <Screen title={title} footer={<Button kind="primary" icon="file-import-outline" label="Choose file" onPress={pick} />}>
+      <Screen title={title} footer={<Button kind="primary" icon="file-import-outline" label={t`Choose file`} onPress={pick} />}>
         {failed}
         <Empty icon={icon} {...invitation} />
       </Screen>
@@ -57,14 +65,14 @@ const ImportFlow = ({ title, icon, invitation, always, leftOutLabel, flow, child
   if (progress !== undefined)
     return (
       <Screen title={title}>
-        <Progress icon={icon} doing="Importing" share={progress} message="If it is interrupted, nothing changes." />
+        <Progress icon={icon} doing={t`Importing`} share={progress} message={t`If it is interrupted, nothing changes.`} />
       </Screen>
     );
 
   if (added)
     return (
-      <Screen title={title} footer={<Button kind="primary" label="Done" onPress={go.back} />}>
-        <Empty icon="check" title={`Imported ${describeCounts(added, always) || 'nothing new'}`}>
+      <Screen title={title} footer={<Button kind="primary" label={t({ message: 'Done', context: 'closes the screen' })} onPress={go.back} />}>
+        <Empty icon="check" title={describeAdded(describeCounts(added, always))}>
           {Boolean(importId) && <UndoImportButton id={importId} onUndone={startAgain} />}
         </Empty>
         <DatesLeft plan={preview.plan} />
@@ -75,12 +83,12 @@ const ImportFlow = ({ title, icon, invitation, always, leftOutLabel, flow, child
   const footer = (
     <>
       {failed}
-      <Button kind="primary" label="Import" disabled={busy || !hasWork(preview.plan)} onPress={run} />
+      <Button kind="primary" label={t`Import`} disabled={busy || !hasWork(preview.plan)} onPress={run} />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <Row icon={icon} title={file.name} subtitle="Choose another file" onPress={pick} />
+      <Row icon={icon} title={file.name} subtitle={t`Choose another file`} onPress={pick} />
       {children}
     </Screen>
   );

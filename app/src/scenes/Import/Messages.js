@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import Button from '../../components/controls/Button';
 import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
+import { andMore } from '../../rules/words/phrases';
 import { useLimit } from '../../state/core/records';
 import PagedSection from './PagedSection';
 
@@ -17,19 +19,23 @@ const gather = (messages) => {
   return [...lines.values()];
 };
 
+const introduce = (labels, limit, isOfRows) => {
+  const names = [labels.slice(0, limit).join(', '), labels.length > limit && andMore(labels.length - limit)].filter(Boolean).join(' ');
+  if (!isOfRows) return t`${names}:`;
+  return labels.length > 1 ? t`Rows ${{ numbers: names }}:` : t`Row ${{ row: names }}:`;
+};
+
 const Line = ({ line: { message, isOfRows, labels }, tone }) => {
   const [limit, showMore] = useLimit(MOST_NAMED, 100);
   return (
     <Stack row gap={0}>
       <Text variant="detail">
         <Text variant="label" tone={tone}>
-          {isOfRows && (labels.length > 1 ? 'Rows ' : 'Row ')}
-          {labels.slice(0, limit).join(', ')}
-          {labels.length > limit && ` and ${(labels.length - limit).toLocaleString('en')} more`}:
+          {introduce(labels, limit, isOfRows)}
         </Text>{' '}
         {message}
       </Text>
-      {labels.length > limit && <Button compact kind="plain" icon="chevron-down" label="Name the others" onPress={showMore} />}
+      {labels.length > limit && <Button compact kind="plain" icon="chevron-down" label={t`Name the others`} onPress={showMore} />}
     </Stack>
   );
 };

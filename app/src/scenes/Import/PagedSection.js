@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Section from '../../components/layout/Section';
 import { useLimit } from '../../state/core/records';
@@ -11,7 +12,7 @@ const PagedSection = ({ label, items = [], renderItem, renderPage, children }) =
     <Section label={label} count={items.length}>
       {children}
       {renderPage ? renderPage(page) : page.map(renderItem)}
-      {items.length > limit && <Button kind="plain" label="Show more" name={`Show more: ${label}`} onPress={showMore} />}
+      {items.length > limit && <Button kind="plain" label={t`Show more`} name={t`Show more: ${label}`} onPress={showMore} />}
     </Section>
   );
 };

@@ -1,5 +1,5 @@
+import { plural, select, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
-import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
@@ -10,14 +10,14 @@ import DateBlock from '../../components/records/DateBlock';
 import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { quoted } from '../../rules/import/values';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useCaseList } from '../../state/cases';
 import { useFormats } from '../../state/core/locale';
 import PagedSection from './PagedSection';
 
 const PERSONAL = 'personalEntry';
 
-const labelOf = (kind) => (kind ? upperFirst(describeEntity(kind).label) : 'Leave out');
+const labelOf = (kind) => (kind ? describeEntity(kind).name() : t`Leave out`);
 
 const useCaseOptions = (search) =>
   useCaseList('active', search)
@@ -27,14 +27,14 @@ const useCaseOptions = (search) =>
 /** Asks what an event is and, where that needs one, for its case. */
 const Question = ({ proposal: { summary, kind, kinds, legalCase }, onAnswer, onClose }) => {
   const [kindInCase, setKindInCase] = useState();
-  const name = summary ? quoted(summary) : 'this event';
+  const name = summary && quoted(summary);
   if (kindInCase)
     return (
       <SearchPopup
-        title={`Which case is ${name} for?`}
-        searchName="Search cases"
+        title={name ? t`Which case is ${name} for?` : t`Which case is this event for?`}
+        searchName={t`Search cases`}
         useOptions={useCaseOptions}
-        none="No active case found."
+        none={t`No active case found.`}
         onChoose={(caseId) => onAnswer({ kind: kindInCase, caseId })}
         onClose={onClose}
       />
@@ -46,21 +46,24 @@ const Question = ({ proposal: { summary, kind, kinds, legalCase }, onAnswer, onC
   };
   const options = [...kinds, PERSONAL, undefined].map((value) => ({ value, label: labelOf(value) }));
   return (
-    <Popup title={`Import ${name} as`} onClose={onClose}>
-      <Choices name="Kind of item" options={options} value={kind} onChange={choose} />
+    <Popup title={name ? t`Import ${name} as` : t`Import this event as`} onClose={onClose}>
+      <Choices name={t`Kind of item`} options={options} value={kind} onChange={choose} />
       {legalCase && (
-        <Button icon="briefcase-outline" label="Choose another case" onPress={() => setKindInCase(kinds.includes(kind) ? kind : kinds[0])} />
+        <Button icon="briefcase-outline" label={t`Choose another case`} onPress={() => setKindInCase(kinds.includes(kind) ? kind : kinds[0])} />
       )}
     </Popup>
   );
 };
 
-const LOOKS_LIKE = { deadline: 'Looks like a deadline. Choose its case', hearing: 'Looks like a hearing. Choose its case' };
+const LOOKS_LIKE = { deadline: () => t`Looks like a deadline. Choose its case`, hearing: () => t`Looks like a hearing. Choose its case` };
+
+const describeOffer = ({ kind }, { title }) =>
+  select(kind, { hearing: `Hearing of ${title}?`, meeting: `Meeting of ${title}?`, other: `Deadline of ${title}?` });
 
 const describe = ({ kind, legalCase, offer, looksLike }) => {
-  if (offer) return `${labelOf(offer.kind)} of ${legalCase.title}?`;
-  if (looksLike) return LOOKS_LIKE[looksLike];
-  return kind ? joinParts(labelOf(kind), kind !== PERSONAL && legalCase.title) : 'Left out';
+  if (offer) return describeOffer(offer, legalCase);
+  if (looksLike) return LOOKS_LIKE[looksLike]();
+  return kind ? joinParts(labelOf(kind), kind !== PERSONAL && legalCase.title) : t`Left out`;
 };
 
 const sectionOf = ({ kind, legalCase, offer, looksLike }) => {
@@ -80,32 +83,30 @@ const Proposals = ({ proposals, onAnswers, children }) => {
       <Row
         key={index}
         lead={<DateBlock date={date} struck={!kind} />}
-        title={summary || 'Untitled'}
+        title={summary || t`Untitled`}
         tone={kind ? undefined : 'muted'}
         ink={offer || looksLike ? 'warning' : undefined}
         subtitle={describe(proposal)}
-        detail={joinParts(time ? formats.time(time) : 'All day', count > 1 && plural(count, 'date'))}
-        trailing={offer && <Button compact label="Accept" name={`Accept: ${summary}`} onPress={() => accept([proposal])} />}
+        detail={joinParts(time ? formats.time(time) : t`All day`, count > 1 && plural(count, { one: '# date', other: '# dates' }))}
+        trailing={offer && <Button compact label={t`Accept`} name={t`Accept: ${summary}`} onPress={() => accept([proposal])} />}
         onPress={() => setAsked(proposal)}
       />
     );
   };
   return (
     <>
-      <PagedSection label="Which case is it for?" items={needingCase} renderItem={renderProposal}>
-        <Text variant="detail" tone="muted">
-          With no case, each becomes a private personal entry, which never goes overdue.
-        </Text>
+      <PagedSection label={t`Which case is it for?`} items={needingCase} renderItem={renderProposal}>
+        <Text variant="detail" tone="muted">{t`With no case, each becomes a private personal entry, which never goes overdue.`}</Text>
       </PagedSection>
-      <PagedSection label="Offered for a case" items={offered} renderItem={renderProposal}>
-        <Text variant="detail" tone="muted">
-          These name only a party. One that you do not accept becomes a private personal entry, which never goes overdue.
-        </Text>
-        <Button compact label="Accept all offers" onPress={() => accept(offered)} />
+      <PagedSection label={t`Offered for a case`} items={offered} renderItem={renderProposal}>
+        <Text
+          variant="detail"
+          tone="muted">{t`These name only a party. One that you do not accept becomes a private personal entry, which never goes overdue.`}</Text>
+        <Button compact label={t`Accept all offers`} onPress={() => accept(offered)} />
       </PagedSection>
       {children}
-      <PagedSection label="For your cases" items={inCases} renderItem={renderProposal} />
-      <PagedSection label="With no case" items={others} renderItem={renderProposal} />
+      <PagedSection label={t`For your cases`} items={inCases} renderItem={renderProposal} />
+      <PagedSection label={t`With no case`} items={others} renderItem={renderProposal} />
       {asked && <Question proposal={asked} onAnswer={(answer) => onAnswers({ [asked.index]: answer })} onClose={() => setAsked(undefined)} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
 import Row from '../../components/layout/Row';
@@ -6,14 +7,14 @@ import Text from '../../components/Text';
 import { joinParts } from '../../rules/words/text';
 import PagedSection from './PagedSection';
 
-const ANSWERS = [
-  { value: false, label: 'Separate' },
-  { value: true, label: 'Same case' },
+const answers = () => [
+  { value: false, label: t`Separate` },
+  { value: true, label: t`Same case` },
 ];
 const FEW = 5;
 
 const particularsOf = ({ number, reference, court, client, opposingParty, otherCells }) =>
-  joinParts(number, reference, court, client && `for ${client}`, opposingParty && `against ${opposingParty}`, otherCells);
+  joinParts(number, reference, court, client && t`for ${client}`, opposingParty && t`against ${opposingParty}`, otherCells);
 
 const answerTo = ({ row, other }, isSame) => ({ [row]: isSame ? (other.id ?? other.row) : undefined });
 
@@ -25,27 +26,27 @@ const SameCases = ({ questions, sameAs, onChange }) => {
     const answer = (value) => onChange({ ...sameAs, ...answerTo(question, value) });
     return (
       <Stack key={row}>
-        <Row title={`Row ${row}: ${values.title}`} detail={particularsOf(values)}>
-          <Text variant="strong">{`${other.id ? 'In the planner' : `Row ${other.row}`}: ${other.title}`}</Text>
+        <Row title={t`Row ${row}: ${{ text: values.title }}`} detail={particularsOf(values)}>
+          <Text variant="strong">
+            {other.id ? t`In the planner: ${{ title: other.title }}` : t`Row ${{ row: other.row }}: ${{ text: other.title }}`}
+          </Text>
           {Boolean(particularsOf(other)) && (
             <Text variant="detail" tone="muted">
               {particularsOf(other)}
             </Text>
           )}
         </Row>
-        <Choices name={`Row ${row}`} options={ANSWERS} value={isSame} onChange={answer} />
+        <Choices name={t`Row ${row}`} options={answers()} value={isSame} onChange={answer} />
       </Stack>
     );
   };
   return (
-    <PagedSection label="Same case, or separate?" items={questions} renderItem={renderQuestion}>
-      <Text variant="detail" tone="muted">
-        These look alike. Each is imported as a case of its own, unless you say that it is the same.
-      </Text>
+    <PagedSection label={t`Same case, or separate?`} items={questions} renderItem={renderQuestion}>
+      <Text variant="detail" tone="muted">{t`These look alike. Each is imported as a case of its own, unless you say that it is the same.`}</Text>
       {questions.length > FEW && (
         <Button
           compact
-          label={allSame ? 'Keep all separate' : 'Answer “Same case” to all'}
+          label={allSame ? t`Keep all separate` : t`Answer “Same case” to all`}
           onPress={() => onChange(Object.assign({}, ...questions.map((question) => answerTo(question, !allSame))))}
         />
       )}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
@@ -6,7 +7,7 @@ import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Text from '../../components/Text';
 import { titleOf } from '../../rules/words/fieldWords';
-import { joinParts, plural } from '../../rules/words/text';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { previewUndo, undoImport, usePastImports } from '../../state/transfer';
@@ -21,16 +22,20 @@ const Question = ({ undo: { id, counts, restored, kept }, onUndone, onClose }) =
   const going = describeCounts(counts);
   const confirm = async () => {
     await undoImport(id).finally(onClose);
-    toast('Import undone');
+    toast(t`Import undone`);
     onUndone?.();
   };
   return (
-    <Popup title="Undo this import?" onClose={onClose}>
-      {Boolean(going) && <Text>{`This takes ${going} out of the planner.`}</Text>}
-      {restored > 0 && <Text>{`${plural(restored, 'entry gets its', 'entries get their')} old values back.`}</Text>}
-      {!going && !restored && <Text>Nothing of it is left to take back.</Text>}
+    <Popup title={t`Undo this import?`} onClose={onClose}>
+      {Boolean(going) && (
+        <Text>
+          {t({ message: `This takes ${{ counts: going }} out of the planner.`, comment: 'counts is a list such as “2 cases and 1 hearing”' })}
+        </Text>
+      )}
+      {restored > 0 && <Text>{plural(restored, { one: '# entry gets its old values back.', other: '# entries get their old values back.' })}</Text>}
+      {!going && !restored && <Text>{t`Nothing of it is left to take back.`}</Text>}
       <PagedSection
-        label="You have worked on these, so they stay"
+        label={t`You have worked on these, so they stay`}
         items={kept}
         renderItem={({ record, parent }) => (
           <Row
@@ -40,7 +45,7 @@ const Question = ({ undo: { id, counts, restored, kept }, onUndone, onClose }) =
           />
         )}
       />
-      <Button kind="danger" label="Undo import" onPress={confirm} />
+      <Button kind="danger" label={t`Undo import`} onPress={confirm} />
     </Popup>
   );
 };
@@ -50,7 +55,7 @@ export const UndoImportButton = ({ id, onUndone }) => {
   const [undo, setUndo] = useState();
   return (
     <>
-      <Button icon="undo" label="Undo import" onPress={async () => setUndo(await previewUndo(id))} />
+      <Button icon="undo" label={t`Undo import`} onPress={async () => setUndo(await previewUndo(id))} />
       {undo && <Question undo={undo} onUndone={onUndone} onClose={() => setUndo(undefined)} />}
     </>
   );
@@ -65,7 +70,7 @@ export const UndoImportSettings = () => {
   return (
     <Row
       icon="undo"
-      title="Undo import"
+      title={t`Undo import`}
       detail={joinParts(latest.name, formats.instant(latest.at))}
       opens="UndoImport"
       onPress={() => go.open('UndoImport')}
@@ -78,9 +83,11 @@ const UndoImport = () => {
   const imports = usePastImports();
   const [undo, setUndo] = useState();
   return (
-    <Screen title="Undo import">
-      {imports?.length === 0 && <Empty icon="undo" title="No import to undo" message="The last ten imports made on this device are listed here." />}
-      {imports?.length > 0 && <Text tone="muted">Choose an import to see what would go. What you have worked on since stays.</Text>}
+    <Screen title={t`Undo import`}>
+      {imports?.length === 0 && (
+        <Empty icon="undo" title={t`No import to undo`} message={t`The last ten imports made on this device are listed here.`} />
+      )}
+      {imports?.length > 0 && <Text tone="muted">{t`Choose an import to see what would go. What you have worked on since stays.`}</Text>}
       {imports?.map(({ id, name, at, counts }) => (
         <Row
           key={id}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
 import map from 'lodash/map';
 import pick from 'lodash/pick';
@@ -5,7 +6,7 @@ import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { isUnimported } from '../../rules/entities/parts/importable';
-import { readEvents, SPLIT } from '../../rules/import/calendar/events';
+import { readEvents, tooLarge } from '../../rules/import/calendar/events';
 import { placeEvents } from '../../rules/import/calendar/occurrences';
 import { planEvents } from '../../rules/import/calendar/plan';
 import { nameCases } from '../../rules/import/calendar/propose';
@@ -20,8 +21,8 @@ const MOST_BYTES = 50e6;
 
 /** The picked file, or a Refusal before any of it is read. */
 export const openFile = (picked) => {
-  if (/\.zip$/i.test(picked.name)) throw new Refusal(`“${picked.name}” is a ZIP file. Unpack it, then choose an .ics file in it.`);
-  if (picked.size > MOST_BYTES) throw new Refusal(`“${picked.name}” is over 50 MB. ${SPLIT}`);
+  if (/\.zip$/i.test(picked.name)) throw new Refusal(t`“${{ name: picked.name }}” is a ZIP file. Unpack it, then choose an .ics file in it.`);
+  if (picked.size > MOST_BYTES) throw tooLarge(t`“${{ name: picked.name }}” is over 50 MB.`);
   return loadFile(picked);
 };
 

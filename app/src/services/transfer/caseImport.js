@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import reject from 'lodash/reject';
@@ -5,9 +6,10 @@ import { parentIdOf } from '../../rules/entities';
 import { isUnimported } from '../../rules/entities/parts/importable';
 import { readCsv } from '../../rules/import/csv';
 import { readRows } from '../../rules/import/layout';
+import { exportedFields } from '../../rules/import/ownExport';
 import { planCases } from '../../rules/import/plan';
 import { groupRows } from '../../rules/import/sameCase';
-import { SPLIT } from '../../rules/import/table';
+import { tooLarge } from '../../rules/import/table';
 import { Refusal } from '../../rules/refusal';
 import { IN_LIST } from '../store/sql';
 import { CASES_A_READ, countImport, keptUntilChange, listAll, loadFile, remembered, selectRecords } from './imports';
@@ -15,18 +17,20 @@ import { inTurns } from './inTurns';
 import { writeImport } from './writeImport';
 
 const MOST_BYTES = 20e6;
-const SAVE_AS = 'Save or export it as an Excel workbook (.xlsx) with no password, or as CSV. Then choose that file.';
 const OTHER_SPREADSHEET = /\.(xlsb|numbers|ods)$/i;
 const SIGNATURES = { zip: [0x50, 0x4b, 3, 4], oldOrLocked: [0xd0, 0xcf, 0x11, 0xe0] };
+
+const inOtherFormat = (reason) =>
+  new Refusal([reason, t`Save or export it as an Excel workbook (.xlsx) with no password, or as CSV. Then choose that file.`].join(' '));
 
 const startsWith = (bytes, signature) => signature.every((byte, at) => bytes[at] === byte);
 
 /** The picked file, or a Refusal before any of it is read. */
 export const openFile = (picked) => {
-  if (OTHER_SPREADSHEET.test(picked.name)) throw new Refusal(`“${picked.name}” is a kind of spreadsheet that cannot be read here. ${SAVE_AS}`);
-  if (/\.ics$/i.test(picked.name)) throw new Refusal(`“${picked.name}” is a calendar. Choose “Import calendar” in Settings.`);
-  if (/\.zip$/i.test(picked.name)) throw new Refusal(`“${picked.name}” is a ZIP file. Unpack it, then choose the case list in it.`);
-  if (picked.size > MOST_BYTES) throw new Refusal(`“${picked.name}” is over 20 MB. ${SPLIT}`);
+  if (OTHER_SPREADSHEET.test(picked.name)) throw inOtherFormat(t`“${{ name: picked.name }}” is a kind of spreadsheet that cannot be read here.`);
+  if (/\.ics$/i.test(picked.name)) throw new Refusal(t`“${{ name: picked.name }}” is a calendar. Choose “Import calendar” in Settings.`);
+  if (/\.zip$/i.test(picked.name)) throw new Refusal(t`“${{ name: picked.name }}” is a ZIP file. Unpack it, then choose the case list in it.`);
+  if (picked.size > MOST_BYTES) throw tooLarge(t`“${{ name: picked.name }}” is over 20 MB.`);
   return loadFile(picked);
 };
 
@@ -34,7 +38,7 @@ const tableIn = remembered((file, { read, ...choices }) => read(file, choices));
 const rowsIn = remembered(readRows);
 
 const readerFor = async ({ name, bytes }) => {
-  if (startsWith(bytes, SIGNATURES.oldOrLocked)) throw new Refusal(`“${name}” has a password, or is in Excel’s old format. ${SAVE_AS}`);
+  if (startsWith(bytes, SIGNATURES.oldOrLocked)) throw inOtherFormat(t`“${name}” has a password, or is in Excel’s old format.`);
   return startsWith(bytes, SIGNATURES.zip) || /\.xls[xm]$/i.test(name) ? (await import('../../rules/import/workbook')).readWorkbook : readCsv;
 };
 
@@ -52,7 +56,8 @@ const byRow = (messages) => messages.sort((one, other) => one.row - other.row);
 
 const preview = async (db, today, file, choices) => {
   const table = await tableIn(file, { read: await readerFor(file), ...pick(choices, 'sheet', 'charset', 'language') });
-  const { rows, remarks, ...layout } = await rowsIn(table, { today, ...pick(choices, 'hasHeadings', 'fields', 'dateOrder', 'isHeading') });
+  const exported = await exportedFields(table);
+  const { rows, remarks, ...layout } = await rowsIn(table, { today, exported, ...pick(choices, 'hasHeadings', 'fields', 'dateOrder', 'isHeading') });
   const reading = { ...pick(table, 'sheet', 'sheets', 'charset', 'recognised'), ...layout };
   if (!rows) return reading;
   const { groups, questions } = await inTurns(groupRows(rows, await listAll(db, 'case'), choices.sameAs));

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { EXPORTED, openExport } from '../../rules/export';
 import { ROOM_FOR_FILES } from '../../rules/export/attachments';
 import { KINDS_WITH_LINES } from '../../rules/history/lines';
+import { loadLanguage } from '../../rules/words/languages';
 import { isSound } from '../attachments/carrying';
 import { readFile } from '../attachments/sealedFiles';
 import { countRecords } from '../planner/records';
@@ -91,6 +92,7 @@ const addFiles = async (store, { zip, files }, handOver, onProgress) => {
 
 /** Gives the ZIP to `append` piece by piece, and returns the names of the documents that it lacks. `onProgress` gets a share from 0 to 1. */
 export const exportEverything = async (store, append, onProgress = () => {}) => {
+  await loadLanguage('en');
   const pieces = [];
   const handOver = async (leaving = BYTES_AN_APPEND) => {
     while (sumBy(pieces, 'length') > leaving) {

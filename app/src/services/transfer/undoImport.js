@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import reject from 'lodash/reject';
@@ -45,7 +46,7 @@ const readAround = async (db, { added, changed }) => {
 const plan = async (db, id) => {
   await requireWhole(db);
   const journal = await readJournal(db, id);
-  if (!journal) throw new Refusal('This import can no longer be taken back.');
+  if (!journal) throw new Refusal(t`This import can no longer be taken back.`);
   const records = await readAround(db, journal);
   const { removed, restored, kept } = await inTurns(planUndo(journal, [...records.values()]));
   const outcome = {

@@ -3,6 +3,7 @@
 //   an edit   { record, values, links }
 // `links` has the values that are ids, by their path. Each is given as an id, or as a name that starts with "#": one name, one id.
 import { toHex } from '@exodus/bytes/hex.js';
+import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
@@ -26,11 +27,16 @@ const RECORDS_A_STEP = 100;
 // The server sees ids. It could guess all that a smaller import holds, and check its guess by them.
 const FEWEST_FOR_SHARED_IDS = 10;
 
-/** Ids that follow from all that is written, so that the same import on two devices makes the same records, and not twins. */
+// These may hold the planner's own words, which differ with its language.
+const WORDED = new Set(['text', 'details', 'description', 'role']);
+
+const withoutWords = (name, value) => (WORDED.has(name) ? undefined : value);
+
+/** Ids that follow from what is written, so that the same import on two devices makes the same records, and not twins. */
 const sharedIds = async (db, records) => {
   let sum = '';
   for (const some of chunk(records, RECORDS_A_STEP)) {
-    sum = toHex(await digest(sum + JSON.stringify(some)));
+    sum = toHex(await digest(sum + JSON.stringify(some, withoutWords)));
     await pause();
   }
   const start = sum.replace(/(.{8})(.{4})(.{3})(.{3})(.{6}).*/, '$1-$2-8$3-8$4-$5');
@@ -132,7 +138,7 @@ export const writeImport = (store, file, preview, onProgress) =>
       draft.markAs('import');
       await requireWhole(draft);
       const { plan } = await preview(draft);
-      if (!plan) throw new Refusal('Answer the question above first.');
+      if (!plan) throw new Refusal(t`Answer the question above first.`);
       const edited = plan.edits.map(({ record }) => record);
       // A hearing that is cancelled lets go of its next one.
       const followers = await selectRecords(

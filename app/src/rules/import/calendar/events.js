@@ -1,19 +1,23 @@
 // From an .ics file to its events, as it states them. A moment is { wall, isDate, zone }, where `wall` is ms whose UTC reading is
 // what is written, and `zone` a TZID, 'UTC', or nothing for a time that holds wherever one is.
+import { t } from '@lingui/core/macro';
 import ICAL from 'ical.js';
 import { OWN_ITEM, readOwnItem } from '../../export/ownItem';
 import { Refusal } from '../../refusal';
+import { numeral } from '../../words/phrases';
 import { readText } from '../text';
 import { oneLine } from '../values';
 
 export const MOST_EVENTS = 50000;
-export const SPLIT = 'Export a shorter period, or one calendar at a time.';
+
+/** `reason` is a sentence. */
+export const tooLarge = (reason) => new Refusal([reason, t`Export a shorter period, or one calendar at a time.`].join(' '));
 
 const LONGEST_EVENT = 3e6;
 const LONGEST_PARAMETERS = 10000;
 const MOMENT = /^(\d{4}-\d\d-\d\d)(?:T(?:(\d\d:\d\d):(?:\d\d)?(Z)?|::))?$/;
 // Outlook says so only in the title, and so do people.
-const CALLED_OFF = /^[[(]?(cancell?ed|vacated|abgesagt|annulée?) ?([:\])]|[-–—] )/i;
+const CALLED_OFF = /^[[(]?(cancell?ed|vacated|abgesagt|aufgehoben|annulée?|annullat[oa]|cancelad[oa]) ?([:\])]|[-–—] )/i;
 const [RETURN, NEWLINE, SPACE, TAB] = [13, 10, 32, 9];
 
 /** Some programs fold a long line in the middle of a character, so lines are joined before they are read as text. */
@@ -116,7 +120,7 @@ const tidyLine = (line) => {
 
 const parse = (block) => {
   const needed = block.replace(/\n[ \t]/g, '').replace(/\n(ATTACH|X-ALT-DESC)[^\n]*/gi, '');
-  if (needed.length > LONGEST_EVENT) throw new Refusal(`It has over ${LONGEST_EVENT / 1e6} million characters. Add it yourself.`);
+  if (needed.length > LONGEST_EVENT) throw new Refusal(t`It has over ${{ most: LONGEST_EVENT / 1e6 }} million characters. Add it yourself.`);
   return ICAL.parse(['BEGIN:VCALENDAR', ...needed.split('\n').map(tidyLine), 'END:VCALENDAR'].join('\n'))[2][0];
 };
 
@@ -129,9 +133,9 @@ const firstLineOf = (text) =>
 
 /** The calendar's own lines, and each of its events, tasks and zones. */
 function* cutIntoBlocks(name, text, visit) {
-  const damaged = () => new Refusal(`“${name}” is damaged or cut short, so nothing is imported from it. Export the calendar again.`);
+  const damaged = () => new Refusal(t`“${name}” is damaged or cut short, so nothing is imported from it. Export the calendar again.`);
   if (!/^\s*BEGIN:VCALENDAR/i.test(firstLineOf(text)))
-    throw new Refusal(`“${name}” is not a calendar. Choose an .ics file from Outlook, Google Calendar or Apple Calendar.`);
+    throw new Refusal(t`“${name}” is not a calendar. Choose an .ics file from Outlook, Google Calendar or Apple Calendar.`);
   if (!/END:VCALENDAR/i.test(text.slice(-1000))) throw damaged();
   const edges = /\n(BEGIN|END):(VEVENT|VTODO|VTIMEZONE)/gi;
   for (let begin = edges.exec(text); begin; begin = edges.exec(text)) {
@@ -151,17 +155,17 @@ export function* readEvents({ name, bytes }, choices) {
   const zones = new Map();
   const isCancellation = /^METHOD:CANCEL/im.test(text.slice(0, 1000));
   yield* cutIntoBlocks(name, text, (kind, block) => {
-    if (events.length >= MOST_EVENTS) throw new Refusal(`“${name}” has over ${MOST_EVENTS.toLocaleString('en')} events. ${SPLIT}`);
+    if (events.length >= MOST_EVENTS) throw tooLarge(t`“${name}” has over ${{ most: numeral(MOST_EVENTS) }} events.`);
     try {
       const component = parse(block);
       if (kind === 'VTIMEZONE') zones.set(propertiesOf(component).text('tzid').replace(/\\/g, ''), component);
       else events.push({ ...toEvent(component), ...(isCancellation && { isCancelled: true }) });
     } catch (error) {
-      const problem = error instanceof Refusal ? error.message : 'Part of it is damaged in the file.';
+      const problem = error instanceof Refusal ? error.message : t`Part of it is damaged in the file.`;
       // A zone that cannot be read is asked about, as one that is not there.
       if (kind !== 'VTIMEZONE') events.push({ uid: lineOf(block, 'UID'), summary: lineOf(block, 'SUMMARY'), problem });
     }
   });
-  if (!events.length) throw new Refusal(`“${name}” has no events.`);
+  if (!events.length) throw new Refusal(t`“${name}” has no events.`);
   return { events, zones, charset };
 }

@@ -1,9 +1,11 @@
 // An occurrence of an event as each kind of item.
+import { t } from '@lingui/core/macro';
 import { addDays, MINUTES_A_DAY } from '../../calendar/dates';
 import { LIMITS } from '../../entities/fields';
 import { titleOf } from '../../words/fieldWords';
+import { numeral } from '../../words/phrases';
 import { squash } from '../../words/text';
-import { newNote } from '../changes';
+import { newNote, writtenLine } from '../noteLines';
 import { DEADLINE_REMINDER_MIN, fitText } from '../values';
 import { withoutCase } from './propose';
 
@@ -17,7 +19,7 @@ const hoursOf = ({ time, minutes }) => ({ time, durationMin: Math.max(minutes, S
 const lastDateOf = ({ date, lastDate }, remark) => {
   if (lastDate === date) return undefined;
   const latest = addDays(date, MOST_DAYS);
-  if (lastDate > latest) remark(`It lasts over a year, and is cut off at ${latest}.`);
+  if (lastDate > latest) remark(t`It lasts over a year, and is cut off at ${latest}.`);
   return lastDate > latest ? latest : lastDate;
 };
 
@@ -48,8 +50,8 @@ export const IMPORTED_KINDS = {
   deadline: {
     texts: { summary: 'description' },
     values: ({ event, date, lastDate, time }, remark) => {
-      if (lastDate > date) remark(`It runs to ${lastDate}. A deadline has one day, so it is due on the first.`);
-      return { description: 'Deadline', time, reminderOffsetMin: Math.max(reminderOf(event) ?? 0, DEADLINE_REMINDER_MIN) };
+      if (lastDate > date) remark(t`It runs to ${lastDate}. A deadline has one day, so it is due on the first.`);
+      return { description: t`Deadline`, time, reminderOffsetMin: Math.max(reminderOf(event) ?? 0, DEADLINE_REMINDER_MIN) };
     },
     isTwin: (item, { event }) => isAlike(item.description, event.summary),
   },
@@ -76,7 +78,7 @@ export const toItem = (occurrence, { kind, legalCase, key, seriesName }, remark)
   const { event, date, time, series, isMoved } = occurrence;
   const { texts, values: valuesOf, repeats } = IMPORTED_KINDS[kind];
   const values = { date, ...valuesOf(occurrence, remark), importedAs: [key] };
-  const lines = time && !values.time ? [`From ${time}.`] : [];
+  const lines = time && !values.time ? [t`From ${time}.`] : [];
   const words = { summary: legalCase ? withoutCase(event.summary, legalCase, kind) : event.summary, location: event.location };
   for (const part of Object.keys(words).filter((name) => words[name])) {
     const { value, maximum } = texts[part] ? fitText(kind, texts[part], words[part]) : {};
@@ -85,10 +87,10 @@ export const toItem = (occurrence, { kind, legalCase, key, seriesName }, remark)
   }
   const said = [...lines, event.description].filter(Boolean).join('\n');
   const { value: text, maximum } = kind === 'personalEntry' ? fitText(kind, 'details', said) : fitText('note', 'text', said);
-  if (maximum) remark(`Its description is shortened to ${maximum.toLocaleString('en')} characters.`);
+  if (maximum) remark(t`Its description is shortened to ${{ most: numeral(maximum) }} characters.`);
 
   const item = legalCase
-    ? { entity: kind, values, parentId: legalCase.id, note: text && { ...newNote(text), offSheet: true } }
+    ? { entity: kind, values, parentId: legalCase.id, note: text && { ...newNote([writtenLine(text)]), offSheet: true } }
     : { entity: kind, values: { ...values, details: text } };
   if (!repeats || !series || !seriesName) return item;
   const { strand, ...inSeries } = series;

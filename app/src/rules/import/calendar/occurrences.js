@@ -1,4 +1,5 @@
 // From a file's events to each time that they take place, on the clock of one zone.
+import { t } from '@lingui/core/macro';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
@@ -6,7 +7,8 @@ import { FIRST_DATE, LAST_DATE } from '../../calendar/dates';
 import { DAY_MS, MINUTE_MS } from '../../calendar/milliseconds';
 import { instantAtWall } from '../../calendar/zone';
 import { Refusal } from '../../refusal';
-import { MOST_EVENTS, readMoment, SPLIT } from './events';
+import { numeral } from '../../words/phrases';
+import { MOST_EVENTS, readMoment, tooLarge } from './events';
 import { followRule, placeInSeries } from './repeats';
 import { findZones } from './zones';
 
@@ -53,7 +55,7 @@ function* listStarts({ start, rules, extraDates }, zones, { today, fromToday, on
   const add = (wall) => {
     if (onDate() > MOST_WORKED_OUT) throw new Error('Too many dates');
     if (fromToday && wall < now - 366 * DAY_MS) return;
-    if (walls.add(wall).size > MOST_OF_A_REPEAT) throw new Refusal(`It repeats over ${MOST_OF_A_REPEAT.toLocaleString('en')} times.`);
+    if (walls.add(wall).size > MOST_OF_A_REPEAT) throw new Refusal(t`It repeats over ${{ most: numeral(MOST_OF_A_REPEAT) }} times.`);
   };
   let endsOn;
   for (const rule of rules) {
@@ -134,14 +136,14 @@ function* gather(events) {
 
 function* expand(group, zones, choices) {
   if (group.problem) return { problem: group.problem };
-  if (group.main && !group.main.start) return { problem: group.main.isCancelled ? undefined : 'It has no date.', occurrences: [] };
+  if (group.main && !group.main.start) return { problem: group.main.isCancelled ? undefined : t`It has no date.`, occurrences: [] };
   try {
     const { occurrences, endsOn } = yield* listOccurrences(group, zones, choices);
     const held = occurrences.filter(({ date, lastDate }) => date >= FIRST_DATE && lastDate <= LAST_DATE);
-    if (!held.length) return { problem: `Its date is not between ${FIRST_DATE.slice(0, 4)} and ${LAST_DATE.slice(0, 4)}.` };
+    if (!held.length) return { problem: t`Its date is not between ${{ first: FIRST_DATE.slice(0, 4) }} and ${{ last: LAST_DATE.slice(0, 4) }}.` };
     return { occurrences: held.filter(({ lastDate }) => !choices.fromToday || lastDate >= choices.today), endsOn };
   } catch (error) {
-    return { problem: error instanceof Refusal ? error.message : 'Its dates cannot be worked out. Add them yourself.' };
+    return { problem: error instanceof Refusal ? error.message : t`Its dates cannot be worked out. Add them yourself.` };
   }
 }
 
@@ -158,7 +160,7 @@ export function* placeEvents(calendar, { timeZone, zoneAnswers, ...choices }) {
   for (const group of yield* gather(calendar.events)) {
     const expanded = yield* expand(group, zones, { ...choices, onDate });
     if ((count += expanded.occurrences?.length ?? 0) > MOST_EVENTS || workedOut > MOST_WORKED_OUT)
-      throw new Refusal(`With its repeats, this calendar has over ${MOST_EVENTS.toLocaleString('en')} dates. ${SPLIT}`);
+      throw tooLarge(t`With its repeats, this calendar has over ${{ most: numeral(MOST_EVENTS) }} dates.`);
     yield events.push({ uid: group.uid, event: group.main ?? group.changes[0], ...expanded });
   }
   return { unknownZones: zones.unknown, events };

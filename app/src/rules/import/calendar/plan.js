@@ -1,7 +1,7 @@
 // From events that have their dates to what an import will write, and what it must tell the user.
+import { select, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import { describeEntity } from '../../entities';
 import { isOpen } from '../../items';
 import { linkToLastHearing } from '../chains';
 import { openChanges } from '../changes';
@@ -17,7 +17,7 @@ const PERSONAL = 'personalEntry';
 
 const tellerFor = (plan, { summary }) => {
   const told = new Set();
-  const tell = (list) => (message) => told.has(message) || (told.add(message), list.push({ label: brief(summary) || 'Untitled', message }));
+  const tell = (list) => (message) => told.has(message) || (told.add(message), list.push({ label: brief(summary) || t`Untitled`, message }));
   return { problem: tell(plan.problems), remark: tell(plan.remarks) };
 };
 
@@ -27,7 +27,7 @@ const guessKind = (event, [first, ...others], legalCase, kinds, context, remark)
   if (told) return told;
   const hearing = !others.length && findTwin(first, 'hearing', legalCase, context);
   if (hearing && ((first.time && hearing.time) || namesOnly(event.summary, legalCase))) return 'hearing';
-  if (hearing) remark?.('Its case has a hearing on that day. If this is it, press it below and choose Hearing.');
+  if (hearing) remark?.(t`Its case has a hearing on that day. If this is it, press it below and choose Hearing.`);
   if (kinds.includes('meeting')) return 'meeting';
   if (first.time) return 'hearing';
   return first.lastDate > first.date ? PERSONAL : 'deadline';
@@ -39,12 +39,12 @@ const propose = (event, fresh, { cases, byParty }, kinds, context, { remark }) =
   const own = ownItemOf(fresh[0]);
   if (own?.entity === PERSONAL) return { kind: PERSONAL };
   if (own && cases.length === 1 && !byParty) return { kind: own.entity, legalCase };
-  if (cases.length > 1) remark('It could belong to several cases, so none is chosen.');
+  if (cases.length > 1) remark(t`It could belong to several cases, so none is chosen.`);
   else if (legalCase?.status === 'archived' && fresh.some(({ lastDate }) => lastDate >= context.today))
-    remark(`It names the archived case ${quoted(legalCase.title)}, where it would be greyed, so no case is chosen.`);
+    remark(t`It names the archived case ${{ title: quoted(legalCase.title) }}, where it would be greyed, so no case is chosen.`);
   else if (legalCase) {
     const kind = guessKind(event, fresh, legalCase, kinds, context, remark);
-    if (kind === PERSONAL) remark('It takes several whole days, so it becomes a personal entry. If it is a hearing, press it below.');
+    if (kind === PERSONAL) remark(t`It takes several whole days, so it becomes a personal entry. If it is a hearing, press it below.`);
     return byParty && kind !== PERSONAL ? { kind: PERSONAL, legalCase, offer: { kind, caseId: legalCase.id } } : { kind, legalCase };
   }
   const looksLike = toldKind(event, undefined, kinds);
@@ -56,12 +56,28 @@ const answered = ({ kind, caseId, isApart }, kinds, { casesById }) => {
   return { kind: kind && (legalCase && kinds.includes(kind) ? kind : PERSONAL), legalCase, isApart };
 };
 
+const hasOne = (kind, date) =>
+  select(kind, {
+    hearing: `The planner has such a hearing on ${date}, so none is added.`,
+    meeting: `The planner has such a meeting on ${date}, so none is added.`,
+    deadline: `The planner has such a deadline on ${date}, so none is added.`,
+    other: `The planner has such a personal entry on ${date}, so none is added.`,
+  });
+
+const hasSome = (kind) =>
+  select(kind, {
+    hearing: 'The planner has such a hearing on some of its dates, so none is added.',
+    meeting: 'The planner has such a meeting on some of its dates, so none is added.',
+    deadline: 'The planner has such a deadline on some of its dates, so none is added.',
+    other: 'The planner has such a personal entry on some of its dates, so none is added.',
+  });
+
 /** Adds the occurrences that are new to the planner, and gives their number. */
 function* addFresh(plan, fresh, { index, uid, ...chosen }, context, tell) {
   let count = 0;
   for (const occurrence of fresh) {
     const staysPrivate = occurrence.event.isPrivate && !chosen.isPrivate && chosen.kind !== PERSONAL;
-    if (staysPrivate) tell.remark(`It is marked private on ${occurrence.date}, so that date becomes a personal entry.`);
+    if (staysPrivate) tell.remark(t`It is marked private on ${{ date: occurrence.date }}, so that date becomes a personal entry.`);
     const kind = staysPrivate ? PERSONAL : chosen.kind;
     const legalCase = kind === PERSONAL ? undefined : chosen.legalCase;
     const twin =
@@ -71,9 +87,7 @@ function* addFresh(plan, fresh, { index, uid, ...chosen }, context, tell) {
     if (twin) {
       context.taken.add(twin.id);
       plan.existing++;
-      tell.remark(
-        `The planner has such a ${describeEntity(kind).label} on ${fresh.length > 1 ? 'some of its dates' : occurrence.date}, so none is added.`
-      );
+      tell.remark(fresh.length > 1 ? hasSome(kind) : hasOne(kind, occurrence.date));
       const answer = { kind: chosen.kind, caseId: chosen.legalCase?.id, isApart: true };
       plan.records.push(...updateItem(twin, occurrence, context, tell, { index, answer }));
     } else {
@@ -94,7 +108,7 @@ function* addFresh(plan, fresh, { index, uid, ...chosen }, context, tell) {
 /** A cancelled event that was never imported may be an item that the user typed, or that came from a list. */
 const cancelTwin = (occurrence, { cases: [legalCase, ...others] }, context, tell) => {
   const { event } = occurrence;
-  if (event.isCalledOff) tell.remark('Its title says that it is cancelled, so it is not imported.');
+  if (event.isCalledOff) tell.remark(t`Its title says that it is cancelled, so it is not imported.`);
   if (!legalCase || others.length) return;
   const twin = findTwin(occurrence, guessKind(event, [occurrence], legalCase, kindsFor([occurrence]), context), legalCase, context);
   if (twin && !context.isListed(twin)) offerCancelling(twin, context, tell);
@@ -128,14 +142,14 @@ function* planEvent(plan, { uid, event, endsOn, problem }, index, context) {
   }
   for (const item of dropped) yield offerCancelling(item, context, tell);
   if (isStranded(event, occurrences, named, context.today))
-    tell.remark('It names a case, but is a personal entry in the planner, which never goes overdue. Use Change kind there.');
+    tell.remark(t`It names a case, but is a personal entry in the planner, which never goes overdue. Use Change kind there.`);
   if (!fresh.length) return;
 
   const kinds = kindsFor(fresh);
   const answer = context.answers[index];
   const chosen = answer ? answered(answer, kinds, context) : propose(event, fresh, named, kinds, context, tell);
   const count = chosen.kind ? yield* addFresh(plan, fresh, { ...chosen, index, uid, isPrivate: event.isPrivate }, context, tell) : 0;
-  if (count && endsOn) tell.remark(`It repeats with no end, so its dates are imported up to ${endsOn}. Import the file again later for more.`);
+  if (count && endsOn) tell.remark(t`It repeats with no end, so its dates are imported up to ${endsOn}. Import the file again later for more.`);
   const { date, time } = fresh.find(({ lastDate }) => lastDate >= context.today) ?? fresh[0];
   const legalCase = chosen.legalCase && { id: chosen.legalCase.id, title: chosen.legalCase.title };
   if (count || answer) plan.proposals.push({ ...chosen, index, summary: event.summary, date, time, count, kinds, legalCase });

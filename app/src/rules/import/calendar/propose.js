@@ -14,13 +14,18 @@ const SHORTEST_LOOSE_NUMBER = 6;
 const TELLING_WORDS = [
   ['hearing', /^(?!(file|serve|prep\w*|call|meet\w*)\b)(?!.*\b(for|before|after|with|re|about|to|discuss)\b).* hearing$|\b(calendar|docket) call$/],
   ['deadline', /\b(deadlines?|due(?! process| diligence)|limitations?|statute runs|cut ?off|expir\w+|last day|^file|^serve)\b/],
-  ['deadline', /\b(\w*frist|delai|echeance|scadenza|plazo)\b/],
-  ['meeting', /\b(meet\w*|call|consult\w*|prep\w*|lunch|interview|deposition|mediation|conference with|rdv|rendez vous|reunion|besprechung)\b/],
+  ['deadline', /\b(\w*frist|fristablauf|verjahrung|delai|echeance|scadenza|plazo|vence|vencimiento)\b/],
+  ['meeting', /\b(meet\w*|call|consult\w*|prep\w*|lunch|interview|deposition|mediation|conference with|rdv|rendez vous|reunion)\b/],
+  ['meeting', /\b(\w*besprechung\w*|beratung\w*|telefon(at|termin)|appuntamento|riunione|incontro|cita)\b/],
   [
     'hearing',
     /\b(hearing|\w*trial|court\w*|motion|argument|conference|cmc|sentenc\w+|arraignment|audience|\w*termin|\w*verhandlung|udienza|vista)\b/,
   ],
-  ['deadline', /\b(file|filing|serve)\b/],
+  [
+    'hearing',
+    /\b(beweisaufnahme|verkundung|plaidoiries?|mise en etat|refere|delibere|comparizione|juicio|senalamiento|audiencia previa|comparecencia)\b/,
+  ],
+  ['deadline', /\b(file|filing|serve|schriftsatz|conclusions|deposito|memoria|contestacion)\b/],
   ['hearing', /\b(hrg|msj|bail|plea|mention|ccmc|ptr)\b/],
 ];
 // What follows one of these is only the subject: "Hearing on motion to extend the deadline".
@@ -124,7 +129,7 @@ export const toldKind = ({ summary, location, categories, isTask }, legalCase, k
   if (isTask) return 'deadline';
   const said = ` ${tokensOf(summary.slice(0, MOST_SEARCHED)).join(' ')} `.replace(` ${tokensOf(legalCase?.title).join(' ')} `, ' ').trim();
   const told = (text) => TELLING_WORDS.find(([kind, words]) => kinds.includes(kind) && words.test(text))?.[0];
-  const isInCourt = /\b(court\w*|tribunal\w*|\w*gericht|palais)\b/.test(fold(location));
+  const isInCourt = /\b(court\w*|tribunal\w*|\w*gericht|palais|juzgado)\b/.test(fold(location));
   return told(fold(categories.join(' '))) ?? told(said.replace(SUBJECT, '')) ?? told(said) ?? (isInCourt ? 'hearing' : undefined);
 };
 

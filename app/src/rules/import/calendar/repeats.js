@@ -1,4 +1,5 @@
 // The dates of a repeat, from ical.js, kept from its known faults.
+import { t } from '@lingui/core/macro';
 import ICAL from 'ical.js';
 import omit from 'lodash/omit';
 import { DAY_MS } from '../../calendar/milliseconds';
@@ -10,7 +11,7 @@ const MOST_MISSES = 500;
 
 const listOf = (part) => [part ?? []].flat();
 
-const cannotFollow = () => new Refusal('It repeats in a way that the planner cannot follow. Add its dates yourself.');
+const cannotFollow = () => new Refusal(t`It repeats in a way that the planner cannot follow. Add its dates yourself.`);
 
 /** Left to itself, the library looks for ever for a date such as 30 February. */
 class BoundedIterator extends ICAL.RecurIterator {

@@ -1,4 +1,5 @@
 // What an event has to say of an item that the planner has. `context` is that of plan.js, and `tell` is { problem, remark }.
+import { t } from '@lingui/core/macro';
 import defaults from 'lodash/defaults';
 import findLast from 'lodash/findLast';
 import pick from 'lodash/pick';
@@ -8,22 +9,27 @@ import { isOpen } from '../../items';
 import { titleOf } from '../../words/fieldWords';
 import { joinParts, squash } from '../../words/text';
 import { canMove } from '../chains';
-import { differences, newNote } from '../changes';
+import { differences } from '../changes';
+import { newNote, writtenLine } from '../noteLines';
 import { IMPORTED_KINDS, toItem } from './items';
 import { ownItemOf } from './ownItems';
+import { withoutCase } from './propose';
 
 export const offerFor = (item, { casesById, changes }, more) => {
   const legalCase = casesById.get(item.caseId);
   const isArchived = legalCase?.status === 'archived';
-  const about = legalCase ? joinParts(legalCase.title, isArchived && 'Archived') : titleOf(item);
+  const about = legalCase ? joinParts(legalCase.title, isArchived && t`Archived`) : titleOf(item);
   return (change) => changes.offer({ ...change, ...more, about, isSafe: change.isSafe && !isArchived });
 };
 
 export const offerCancelling = (item, context, tell) => {
   if (!isOpen(item)) return;
-  if (item.dispute) return tell.problem(`Cancelled in the file, but two devices disagree about it. Settle that in Needs review first.`);
+  if (item.dispute) return tell.problem(t`Cancelled in the file, but two devices disagree about it. Settle that in Needs review first.`);
   differences(item, item.state ? { state: 'cancelled' } : { done: true }).forEach(offerFor(item, context));
 };
+
+/** Details with the time alone for their first line, which `toItem` words in the language of its day. */
+const afterStart = (details = '', { time }) => details.replace(new RegExp(`^.*${time}.*`), time);
 
 /** { values, note }: what the file says, in the fields of the item's own kind. */
 export const saidOf = (item, occurrence, { casesById }, tell) => {
@@ -34,9 +40,12 @@ export const saidOf = (item, occurrence, { casesById }, tell) => {
   if (own?.entity === item.entity) return { values: pick(own.values, names) };
   // An invitation's words are the planner's own.
   if (item.id === event.uid || event.own) return { values: pick(occurrence, 'date', 'time') };
-  const { values, note } = toItem(occurrence, { kind: item.entity, legalCase: casesById.get(item.caseId) }, tell.remark);
+  const legalCase = casesById.get(item.caseId);
+  const { values, note } = toItem(occurrence, { kind: item.entity, legalCase }, tell.remark);
   const said = { ...pick(values, names), ...((!fits(occurrence) || (!minutes && item.durationMin && values.time)) && { durationMin: undefined }) };
-  if (!event.summary || squash(item[texts.summary]) === squash(event.summary)) delete said[texts.summary];
+  const summary = legalCase ? withoutCase(event.summary, legalCase, item.entity) : event.summary;
+  if (!summary || squash(item[texts.summary]) === squash(event.summary)) delete said[texts.summary];
+  if (occurrence.time && !values.time && afterStart(said.details, occurrence) === afterStart(item.details, occurrence)) delete said.details;
   return { values: defaults(said, whenUnsaid), note };
 };
 
@@ -61,7 +70,7 @@ export const updateItem = (known, occurrence, context, tell, twinOf) => {
   }
   const offer = offerFor(item, context, { twinOf });
   if (occurrence.event.isPrivate && item.caseId)
-    tell.remark('It is private in the file, but in a case in the planner, where it is printed. Use Change kind there.');
+    tell.remark(t`It is private in the file, but in a case in the planner, where it is printed. Use Change kind there.`);
   if (!isOpen(item)) {
     if (item.date === occurrence.date) return [];
     const addition = { entity: 'hearing', values: pick(occurrence, 'date', 'time') };
@@ -70,7 +79,7 @@ export const updateItem = (known, occurrence, context, tell, twinOf) => {
         ? [{ ...addition, parentId: item.caseId, leader: item.id }]
         : [];
     tell.problem(
-      `The file has it on ${momentKey(occurrence)}, but in the planner it is no longer open, on ${momentKey(item)}. Add the date there if it is new.`
+      t`The file has it on ${{ dateInFile: momentKey(occurrence) }}, but in the planner it is no longer open, on ${{ date: momentKey(item) }}. Add the date there if it is new.`
     );
     return [];
   }
@@ -79,11 +88,13 @@ export const updateItem = (known, occurrence, context, tell, twinOf) => {
   const changes = differences(item, values);
   const ticks = changes.map((change) => {
     if (change.field !== 'when' || canMove(item, change.values, others)) return offer(change);
-    tell.problem(`The file has it on ${momentKey(occurrence)}, and the planner on ${momentKey(item)}. Move it there if the file is right.`);
+    tell.problem(
+      t`The file has it on ${{ dateInFile: momentKey(occurrence) }}, and the planner on ${{ date: momentKey(item) }}. Move it there if the file is right.`
+    );
     return false;
   });
   const news = newNote(
-    note?.text,
+    note?.text ? [writtenLine(note.text)] : [],
     chain.flatMap(({ id }) => context.notesOn(id))
   );
   const addition = news && { entity: 'note', values: { ...news, offSheet: true, parentType: item.entity } };

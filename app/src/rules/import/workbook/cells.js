@@ -8,6 +8,7 @@ const LAST_DAY = 2958465;
 /** A spreadsheet takes a typed "2:30" for the small hours. Left with one digit and no "am", it is asked about like any other. */
 const writeTime = (iso, { clockType }) => {
   const time = `${Number(iso.slice(11, 13))}:${iso.slice(14, 16)}`;
+
   return clockType === 12 && /^[1-9]:/.test(time) ? `${time} am` : time;
 };
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import { getFormatFromId } from 'numfmt';
@@ -94,7 +95,7 @@ function* readTable(file, chosen) {
     if (head && !(best?.head.named >= head.named)) best = { sheet: name, rows, head };
     if (best?.head.named > 2) break;
   }
-  if (!best) throw new Refusal(chosen ? `The sheet “${chosen}” is empty.` : `“${file.name}” has no sheet with anything on it.`);
+  if (!best) throw new Refusal(chosen ? t`The sheet “${chosen}” is empty.` : t`“${{ name: file.name }}” has no sheet with anything on it.`);
   const table = tableOf(best.rows, best.head);
   // A column with no heading is a column all the same.
   const cells = Array.from(maxBy(table.rows, 'cells.length').cells, (_, column) => table.head.cells[column] ?? '');
@@ -107,6 +108,6 @@ export function* readWorkbook(file, { sheet }) {
     return yield* readTable(file, sheet);
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw new Refusal(`“${file.name}” is damaged, or is not an Excel workbook. Open it in your spreadsheet, and save it again as .xlsx.`);
+    throw new Refusal(t`“${{ name: file.name }}” is damaged, or is not an Excel workbook. Open it in your spreadsheet, and save it again as .xlsx.`);
   }
 }

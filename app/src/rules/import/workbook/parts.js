@@ -1,10 +1,10 @@
 // A workbook is a ZIP of XML parts. fflate's own readers neither pause nor check a part's sum, so its directory is read here.
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { t } from '@lingui/core/macro';
 import { Inflate, ZipPassThrough } from 'fflate';
 import { Parser } from 'saxen';
-import { Refusal } from '../../refusal';
-import { cellTooLong, SPLIT } from '../table';
+import { cellTooLong, tooLarge } from '../table';
 
 const MOST_UNPACKED = 100e6;
 // The parser holds what has not ended yet, and reads it again with each piece. The longest cell fits, however it is escaped.
@@ -67,7 +67,7 @@ export const openParts = ({ name, bytes }) => {
   let total = 0;
   return function* readPart(path, { open, close, text }) {
     const part = parts.get(path.toLowerCase());
-    if ((total += part.size) > MOST_UNPACKED) throw new Refusal(`“${name}” unpacks to over ${MOST_UNPACKED / 1e6} MB. ${SPLIT}`);
+    if ((total += part.size) > MOST_UNPACKED) throw tooLarge(t`“${name}” unpacks to over ${{ most: MOST_UNPACKED / 1e6 }} MB.`);
     const parser = new Parser();
     let unbroken = 0;
     parser.on('openTag', (tag, attributes, decode) => {
