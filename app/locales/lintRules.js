@@ -17,8 +17,8 @@ module.exports = {
     'error',
     {
       ignore: [NO_WORDS, ONE_TOKEN, SQL, SQL_PART, CSS, PARAMETER, NAMES, '^use no memo$'],
-      ignoreNames: ['route', 'screen'],
-      ignoreFunctions: ['RegExp', 'Symbol', '*.matches', 'console.*', '*.all', '*.get', '*.records', 'go.open', 'go.replace'],
+      ignoreNames: ['route', 'ROUTES', 'screen'],
+      ignoreFunctions: ['RegExp', 'Symbol', '*.matches', 'console.*', '*.all', '*.get', '*.records', 'go.open', 'go.to', 'later', 'go.replace'],
     },
   ],
   'lingui/t-call-in-function': 'error',

@@ -6,6 +6,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { keychain } from 'react-native-keychain';
 import App from '../src/App';
+// The app loads these later, when compiling them would count against a test's time.
+import '../src/AppScreens';
 import { deviceStore, setStoreAside } from '../src/services/store/deviceStore';
 
 const appStateListeners = new Set();

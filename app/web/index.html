@@ -6,6 +6,10 @@
     <meta name="theme-color" content="#007e70" />
     <title>Legal Case Planner</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="preload" as="font" crossorigin href="../assets/fonts/Figtree-Regular.ttf" />
+    <link rel="preload" as="font" crossorigin href="../assets/fonts/Figtree-SemiBold.ttf" />
+    <link rel="preload" as="font" crossorigin href="../assets/fonts/Figtree-ExtraBold.ttf" />
+    <link rel="preload" as="font" crossorigin href="../assets/fonts/MaterialDesignIcons.ttf" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,4 +1,5 @@
-// Small, so that the database's worker starts while the rest of the planner loads.
+// Small, so that the database's worker starts, and the catalogue arrives, while the rest of the planner loads.
+import { speakLanguage } from '../src/services/platform/language';
 import { isLatestBuild } from '../src/services/platform/updates.web';
 import { deviceStore } from '../src/services/store/deviceStore';
 
@@ -9,7 +10,7 @@ isLatestBuild()
   .catch(() => true)
   .then(async (isLatest) => {
     if (!isLatest) return;
-    // The planner asks again, and shows a failure.
-    deviceStore().catch(() => {});
+    // The planner asks for both again, and shows a failure.
+    Promise.allSettled([deviceStore(), speakLanguage()]);
     (await loading).showPlanner();
   });

@@ -27,7 +27,7 @@ export const isDate = (value) => dateRule.safeParse(value).success;
 
 const TURNS = { day: addDays, week: (date, pages) => addDays(date, 7 * pages), month: addMonths };
 
-/** { goTo(date, view?), turn(pages), show(view) }, for what moves the Agenda but need not be drawn again when it moves. */
+/** { goTo(date, view?), turn(pages), show(view), dateAfter(pages) }, for what moves the Agenda but is not drawn again when it moves. */
 export const useAgendaMoves = () => {
   const today = useToday();
   const { get, set } = useStore();
@@ -37,7 +37,8 @@ export const useAgendaMoves = () => {
     set(chosenDateAtom, date === today ? null : date);
     if (view) show(view);
   };
-  return { goTo, show, turn: (pages) => goTo(TURNS[get(viewAtom)](get(chosenDateAtom) ?? today, pages)) };
+  const dateAfter = (pages) => TURNS[get(viewAtom)](get(chosenDateAtom) ?? today, pages);
+  return { goTo, show, dateAfter, turn: (pages) => goTo(dateAfter(pages)) };
 };
 
 /** Where the Agenda is open: { date, view }. `view` is 'day', 'week' or 'month'. */
@@ -55,13 +56,16 @@ const READERS = { day: readDayPage, week: readSpread, month: (store, range) => (
 
 const usePageOf = queryHook(async (store, view, options) => ({ view, ...(await READERS[view](store, options)) }), DIARY);
 
-/** A page of the Agenda, with the `view` that it answers. While the next is on its way, it is still the last. */
-export const usePage = ({ view, date, withTitles }) => {
-  const today = useToday();
-  const { firstWeekday } = useLocale();
+const rangeOf = ({ view, date, withTitles, today, firstWeekday }) => {
+  if (view === 'day') return { date, today };
   const [from, to] = view === 'week' ? weekBounds(date, firstWeekday) : monthBounds(date);
-  return usePageOf(view, view === 'day' ? { date, today } : { from, to, each: view === 'month' && withTitles ? TITLES_A_DAY : undefined });
+  return { from, to, each: view === 'month' && withTitles ? TITLES_A_DAY : undefined };
 };
+
+/** A page of the Agenda, with the `view` that it answers. While the next is on its way, it is still the last. */
+export const usePage = (place) => usePageOf(place.view, rangeOf({ ...place, today: useToday(), firstWeekday: useLocale().firstWeekday }));
+
+export const readPageAhead = (place) => usePageOf.readAhead(place.view, rangeOf(place));
 
 export const useHoliday = queryHook(readHoliday, { reads: COURT_SETTINGS });
 

@@ -29,6 +29,8 @@ export const useCaseList = (status, search, options) => {
   return usePages(JSON.stringify([status, typed, options]), { ...options, status, typed, today: useToday() });
 };
 
+export const readCasesAhead = (options) => usePages.readAhead({ ...options, typed: '' });
+
 export const useCourts = queryHook(cases.listCourts, { reads: ['case'] });
 
 export const useStanding = queryHook(async (store, options) => ({

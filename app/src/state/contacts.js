@@ -17,6 +17,8 @@ export const useContactList = (search) => {
   return usePages(typed, { typed });
 };
 
+export const readContactsAhead = () => usePages.readAhead({ typed: '' });
+
 /** A case's contacts by name; undefined while loading. */
 export const useCaseContacts = queryHook(contacts.listCaseContacts, { reads: ['contact'] });
 

@@ -21,6 +21,8 @@ const usePages = pagedHook(readPage, 30, 90);
 /** { totals, rows, by, showMore } for a `filter` of 'all', 'active' or 'archived' cases, in a `period`, `by` 'case', 'month' or 'category'. */
 export const useAccounts = (asked) => usePages(JSON.stringify(asked), asked);
 
+export const readAccountsAhead = usePages.readAhead;
+
 const readEntries = async (store, asked) => {
   const entries = await accounts.listEntries(store, asked);
   const count = await countChildren(store, { parentId: asked.caseId, entity: 'ledgerEntry' });
@@ -49,6 +51,12 @@ export const addPayment = action(fees.addPayment);
 export const removePayment = action(fees.removePayment);
 
 export const useCaseTotals = queryHook(accounts.getCaseTotals, { reads: ['ledgerEntry'] });
+
+export const readLedgerAhead = ({ caseId, period = null }) => {
+  useRecord.readAhead(caseId);
+  useCaseTotals.readAhead(caseId, period);
+  useEntryPages.readAhead({ caseId, period });
+};
 
 export const useLedgerYears = queryHook(accounts.listYears, { reads: ['ledgerEntry'] });
 

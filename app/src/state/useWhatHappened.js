@@ -1,7 +1,7 @@
 import { useGo } from './core/navigation';
 
-/** Opens the result sheet of a scheduled hearing. One that devices disagree about has to be settled first. */
+/** Gives the props of a control that opens a scheduled hearing's result sheet. One that devices disagree about has to be settled first. */
 export const useWhatHappened = () => {
   const go = useGo();
-  return ({ id, dispute }) => (dispute ? go.open('NeedsReview') : go.open('HearingResult', { id }));
+  return ({ id, dispute }) => (dispute ? go.to('NeedsReview') : go.to('HearingResult', { id }));
 };

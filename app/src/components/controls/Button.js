@@ -28,9 +28,9 @@ const Button = ({ label, name = label, icon, kind = 'secondary', compact, onPres
   const { colors } = useTheme();
   return (
     <Form aria-label={name} $fill={fill} $compact={compact} onPress={press} {...props}>
-      {(busy) => (
+      {(isSlow) => (
         <>
-          {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon name={icon} size={20} tone={tone} />}
+          {isSlow ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon name={icon} size={20} tone={tone} />}
           <Text variant={compact && !closeMenu ? 'label' : 'strong'} tone={tone} centered>
             {label}
           </Text>

@@ -2,8 +2,8 @@ import styled from 'styled-components/native';
 import Text from '../Text';
 import Touchable from './Touchable';
 
-/** The pill in the band that switches between views. `options` is { value: label }. */
-const Segments = ({ name, options, value, onChange, tight, style }) => (
+/** The pill in the band that switches between views. `options` is { value: label }. `onTouch(value)` comes before the finger lifts. */
+const Segments = ({ name, options, value, onChange, onTouch, tight, style }) => (
   <Pill role="tablist" aria-label={name} style={style}>
     {Object.entries(options).map(([option, label]) => (
       <Segment
@@ -14,6 +14,7 @@ const Segments = ({ name, options, value, onChange, tight, style }) => (
         aria-selected={option === value}
         $selected={option === value}
         $tight={tight}
+        onPressIn={() => onTouch?.(option)}
         onPress={() => onChange(option)}>
         <Text variant="label" tone={option === value ? 'pill' : 'onBand'} centered>
           {label}

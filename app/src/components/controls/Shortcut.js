@@ -6,9 +6,9 @@ import Touchable from './Touchable';
 /** A button for a tight place: its icon over a small label. */
 const Shortcut = ({ icon, label, name = label, ...props }) => (
   <Target aria-label={name} {...props}>
-    {(busy) => (
+    {(isSlow) => (
       <>
-        {busy ? <Spinner aria-hidden /> : <Icon name={icon} tone="accent" />}
+        {isSlow ? <Spinner aria-hidden /> : <Icon name={icon} tone="accent" />}
         <Text variant="caption" tone="accent" centered>
           {label}
         </Text>

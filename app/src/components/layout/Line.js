@@ -14,13 +14,13 @@ export const Lines = styled.View`
 `;
 
 /** Half a Row's height, for what must leave room for more. A `word` over `when` leads it, in `ink`; `trailing` may hold a control. */
-const Line = ({ word, when, title, detail, trailing, tone, ink = tone, opens, onPress }) => {
+const Line = ({ word, when, title, detail, trailing, tone, ink = tone, opens, ...presses }) => {
   const largeText = useLargeText();
   const isOpen = useContext(OpenBeside) === opens;
   const lines = largeText ? 2 : 1;
   return (
     <Whole $isOpen={isOpen} aria-current={isOpen || undefined}>
-      <Main $stacked={largeText} $last={!trailing} onPress={onPress}>
+      <Main $stacked={largeText} $last={!trailing} {...presses}>
         <Lead row={largeText} gap={largeText ? 6 : 1}>
           <Text variant="caption" tone={ink}>
             {word}

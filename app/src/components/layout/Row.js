@@ -13,14 +13,31 @@ import Stack from './Stack';
  * `opens` is the id of the record, or the name of the route, that a press opens. A `terse` row cuts each text to one line.
  * In a list that has a tablet's whole width, one without a lead sets its texts in columns.
  */
-const Row = ({ lead, icon, title, subtitle, detail, children, trailing, footer, tone, ink = 'accent', struck, onPress, opens, name, terse }) => {
+const Row = ({
+  lead,
+  icon,
+  title,
+  subtitle,
+  detail,
+  children,
+  trailing,
+  footer,
+  tone,
+  ink = 'accent',
+  struck,
+  onPress,
+  onPressIn,
+  opens,
+  name,
+  terse,
+}) => {
   const across = useIsWideList() && !lead && !icon;
   const column = across && COLUMN;
   const Main = onPress ? PressableMain : StillMain;
   return (
     <Card tone={tone} opens={opens}>
       <Line>
-        <Main onPress={onPress} aria-label={name} $led={Boolean(lead)}>
+        <Main onPress={onPress} onPressIn={onPressIn} aria-label={name} $led={Boolean(lead)}>
           {lead}
           {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
           <Stack fill row={across} gap={2}>

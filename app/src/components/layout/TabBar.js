@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { CommonActions, StackActions } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import styled from 'styled-components/native';
+import { ReadAhead } from '../../state/core/navigation';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -9,7 +10,8 @@ import Toast from '../Toast';
 import UpdateOffer from '../UpdateOffer';
 
 /** Its label keeps one size, as the system's do: five of them cannot grow on a phone. */
-const Tab = memo(({ name, title, icon, selected, navigation }) => {
+const Tab = memo(({ name, root, title, icon, selected, navigation }) => {
+  const readAhead = useContext(ReadAhead);
   const tone = selected ? 'accent' : 'muted';
   const choose = () => {
     const { key, routes } = navigation.getState();
@@ -19,7 +21,7 @@ const Tab = memo(({ name, title, icon, selected, navigation }) => {
     else if (stack?.index > 0) navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
   };
   return (
-    <Target role="tab" repeats aria-label={title} aria-selected={selected} onPress={choose}>
+    <Target role="tab" repeats aria-label={title} aria-selected={selected} onPressIn={() => readAhead(root)} onPress={choose}>
       <Mark $selected={selected}>
         <Icon name={icon} tone={tone} />
       </Mark>
@@ -38,8 +40,8 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
       <Toast open={(screen, params) => navigation.navigate(shown, { screen, params })} />
       <Bar role="tablist" aria-label={t`Sections`} $bottom={insets.bottom}>
         {state.routes.map(({ key, name }) => {
-          const { title, icon } = descriptors[key].options;
-          return <Tab key={key} name={name} title={title} icon={icon} selected={name === shown} navigation={navigation} />;
+          const { title, icon, root } = descriptors[key].options;
+          return <Tab key={key} name={name} root={root} title={title} icon={icon} selected={name === shown} navigation={navigation} />;
         })}
       </Bar>
     </>

@@ -39,7 +39,7 @@ const TabsAndStacks = ({ tabs, screens }) => {
   return (
     <Tabs.Navigator detachInactiveScreens={DETACH} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map((tab) => (
-        <Tabs.Screen key={tab.name} name={`${tab.name}Tab`} options={{ title: tab.title(), icon: tab.icon }}>
+        <Tabs.Screen key={tab.name} name={`${tab.name}Tab`} options={{ title: tab.title(), icon: tab.icon, root: tab.name }}>
           {() => <TabStack {...tab}>{pushed}</TabStack>}
         </Tabs.Screen>
       ))}

@@ -14,7 +14,7 @@ const CaseLink = ({ legalCase }) => {
       icon="briefcase-outline"
       title={legalCase.title}
       detail={joinParts(legalCase.number, legalCase.court, legalCase.status === 'archived' && t`Archived`)}
-      onPress={() => go.open('CaseDetail', { id: legalCase.id })}
+      {...go.to('CaseDetail', { id: legalCase.id })}
     />
   );
 };

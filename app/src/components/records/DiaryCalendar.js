@@ -97,6 +97,11 @@ const DiaryCalendar = ({ value, onChange, startAt, steady, closesOnChoice, ...it
   );
 };
 
+export const readCalendarAhead = ({ startAt, caseId, exceptId }) => {
+  const [from, to] = monthBounds(startAt);
+  return useLoads.readAhead({ from, to, caseId, exceptId });
+};
+
 const styles = StyleSheet.create({
   // Seven targets of 44 points need nearly all of a 320-point screen.
   month: { marginHorizontal: -10 },

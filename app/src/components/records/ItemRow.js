@@ -40,7 +40,7 @@ const ItemRow = ({ inDay, inCase, terse, ...listing }) => {
       struck={struck}
       trailing={Control && !archived && <Control compact={isNarrow} item={item} date={date} />}
       opens={item.id}
-      onPress={() => go.open(screen, { id: item.id })}>
+      {...go.to(screen, { id: item.id })}>
       <ItemFlags withState {...listing} legalCase={inCase ? undefined : legalCase} />
     </Row>
   );

@@ -24,7 +24,7 @@ const OverdueLine = ({ item, legalCase }) => {
       detail={joinParts(item.critical && t`Critical`, ...flags, legalCase?.title)}
       trailing={legalCase?.status !== 'archived' && <DoneBox item={item} />}
       opens={item.id}
-      onPress={() => go.open('DeadlineDetail', { id: item.id })}
+      {...go.to('DeadlineDetail', { id: item.id })}
     />
   );
 };

@@ -10,14 +10,12 @@ import Shortcut from '../controls/Shortcut';
 
 /** Beside a hearing whose day has come. */
 const WhatHappened = ({ item, compact }) => {
-  const askWhatHappened = useWhatHappened();
+  const toWhatHappened = useWhatHappened();
   const today = useToday();
   const largeText = useLargeText();
   if (!isOpen(item) || item.date > today) return null;
-  if (compact || largeText) return <IconButton icon="clipboard-edit-outline" name={t`What happened?`} onPress={() => askWhatHappened(item)} />;
-  return (
-    <Tucked icon="clipboard-edit-outline" label={onTwoLines(t`What happened?`)} name={t`What happened?`} onPress={() => askWhatHappened(item)} />
-  );
+  if (compact || largeText) return <IconButton icon="clipboard-edit-outline" name={t`What happened?`} {...toWhatHappened(item)} />;
+  return <Tucked icon="clipboard-edit-outline" label={onTwoLines(t`What happened?`)} name={t`What happened?`} {...toWhatHappened(item)} />;
 };
 
 const Tucked = styled(Shortcut)`

@@ -12,7 +12,7 @@ import SyncDot from '../../components/SyncDot';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useAccounts } from '../../state/ledger';
+import { readAccountsAhead, useAccounts } from '../../state/ledger';
 import { useLastingState } from '../../state/ui/useLastingState';
 import CaseTags from './CaseTags';
 import Figure from './Figure';
@@ -28,14 +28,12 @@ const splits = () => [
   { value: 'category', label: t`By category` },
 ];
 
+const AT_FIRST = { filter: 'all', period: null, by: 'case' };
+
 const CaseTotals = ({ legalCase: { id, title, number, status }, totals, period }) => {
   const go = useGo();
   return (
-    <Row
-      title={title}
-      detail={joinParts(number, status === 'archived' && t`Archived`)}
-      opens={id}
-      onPress={() => go.open(t`Ledger`, { caseId: id, period })}>
+    <Row title={title} detail={joinParts(number, status === 'archived' && t`Archived`)} opens={id} {...go.to('Ledger', { caseId: id, period })}>
       {totals.map(({ currency, balance, unpaid }) => (
         <Fragment key={currency}>
           <Figure label={t`Case balance`} amountMinor={balance} currency={currency} variant="strong" />
@@ -60,9 +58,9 @@ const PartTotals = ({ by, part, totals }) => {
 
 const Accounts = () => {
   const go = useGo();
-  const [filter, setFilter] = useLastingState('accountsFilter', 'all');
-  const [period, setPeriod] = useLastingState('accountsPeriod', null);
-  const [split, setSplit] = useLastingState('accountsSplit', 'case');
+  const [filter, setFilter] = useLastingState('accountsFilter', AT_FIRST.filter);
+  const [period, setPeriod] = useLastingState('accountsPeriod', AT_FIRST.period);
+  const [split, setSplit] = useLastingState('accountsSplit', AT_FIRST.by);
   const { totals, rows, by, showMore } = useAccounts({ filter, period, by: split });
 
   return (
@@ -78,7 +76,7 @@ const Accounts = () => {
           <>
             <Stack row>
               <PeriodButton period={period} onChange={setPeriod} />
-              <Button compact icon="cash-multiple" label={t`Owed to you`} onPress={() => go.open('OwedToYou')} />
+              <Button compact icon="cash-multiple" label={t`Owed to you`} {...go.to('OwedToYou')} />
             </Stack>
             <Totals totals={totals} />
             {(rows?.length > 0 || split !== 'case') && <Choices name={t`Split the totals`} options={splits()} value={split} onChange={setSplit} />}
@@ -98,5 +96,7 @@ const Accounts = () => {
     </Screen>
   );
 };
+
+Accounts.readAhead = () => readAccountsAhead(AT_FIRST);
 
 export default Accounts;

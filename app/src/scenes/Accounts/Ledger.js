@@ -8,7 +8,7 @@ import CaseLink from '../../components/records/CaseLink';
 import Loaded from '../../components/records/Loaded';
 import { useGo, useHandBack } from '../../state/core/navigation';
 import { useRecord } from '../../state/core/records';
-import { useCaseTotals, useLedger } from '../../state/ledger';
+import { readLedgerAhead, useCaseTotals, useLedger } from '../../state/ledger';
 import EntryRow from './EntryRow';
 import PeriodButton from './PeriodButton';
 import Totals from './Totals';
@@ -33,7 +33,7 @@ const Ledger = ({ route }) => {
               kind="onBand"
               icon="file-document-outline"
               label={t`Statement`}
-              onPress={() => go.open(t`Statement`, { caseId, period, periodToken })}
+              onPress={() => go.open('Statement', { caseId, period, periodToken })}
             />
           }
           add={{ name: t`Add entry`, onPress: () => go.open('LedgerEntryForm', { caseId }) }}
@@ -71,5 +71,7 @@ const Ledger = ({ route }) => {
     </Loaded>
   );
 };
+
+Ledger.readAhead = readLedgerAhead;
 
 export default Ledger;

@@ -17,7 +17,7 @@ const LedgerSection = ({ legalCase: { id: caseId } }) => {
       add={{ name: t`Add entry`, onPress: () => go.open('LedgerEntryForm', { caseId }) }}
       renderRow={(entry) => <EntryRow entry={entry} />}>
       <Totals totals={totals} />
-      {totals?.length > 0 && <Button compact icon="file-document-outline" label={t`Statement`} onPress={() => go.open(t`Statement`, { caseId })} />}
+      {totals?.length > 0 && <Button compact icon="file-document-outline" label={t`Statement`} onPress={() => go.open('Statement', { caseId })} />}
     </ChildSection>
   );
 };

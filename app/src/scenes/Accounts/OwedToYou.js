@@ -26,7 +26,7 @@ const Debtor = ({ legalCase: { id, title, client, status }, since, count, totals
       title={title}
       subtitle={days > 0 ? plural(days, { one: `# day, since ${date}`, other: `# days, since ${date}` }) : t`Dated ${date}`}
       detail={joinParts(client, status === 'archived' && t`Archived`)}
-      onPress={() => go.open(t`Ledger`, { caseId: id })}>
+      {...go.to('Ledger', { caseId: id })}>
       <Unpaid
         totals={totals}
         label={isInSeveralCurrencies ? t`Unpaid` : plural(count, { one: '# unpaid entry', other: '# unpaid entries' })}
@@ -58,5 +58,7 @@ const OwedToYou = () => {
     </Screen>
   );
 };
+
+OwedToYou.readAhead = () => useOwed.readAhead();
 
 export default OwedToYou;

@@ -7,6 +7,7 @@ import { useListWidth } from '../../components/layout/ListBesideDetail';
 import Screen from '../../components/layout/Screen';
 import { useAgendaMoves, useAgendaPlace, usePage } from '../../state/agenda';
 import { InListPane, useGo } from '../../state/core/navigation';
+import { useToday } from '../../state/core/today';
 import ReviewNotice from '../Review/ReviewNotice';
 import SampleNotice from '../Sample/SampleNotice';
 import Day from './Day';
@@ -14,6 +15,7 @@ import Dock from './Dock';
 import Head from './Head';
 import Month from './Month';
 import Swipe from './Swipe';
+import { readHeadingsAhead } from './useReadAhead';
 import WeekColumns from './WeekColumns';
 import WeekPage from './WeekPage';
 
@@ -73,9 +75,13 @@ const Agenda = () => {
   const isTablet = useContext(InListPane);
   const width = useListWidth();
   const { date, view } = useAgendaPlace();
+  const today = useToday();
   const { turn } = useAgendaMoves();
   const page = usePage({ view, date, withTitles: width >= WIDE });
   useFollowBeside(date, view);
+  useEffect(() => {
+    if (view === 'day') readHeadingsAhead(date, today);
+  }, [view, date, today]);
 
   // The title is that of the page on show, so that one day's items are never under another day's date.
   const head = <Head page={page} wide={width >= WIDE} narrow={width < NARROW} />;

@@ -66,7 +66,7 @@ const Line = ({ byCourt, ...listing }) => {
 
   return (
     <View aria-current={isOpenBeside || undefined} style={[styles.row, border.line, isOpenBeside && fill.accentTint]} {...STEPS_BY_ARROWS}>
-      <Touchable style={[styles.main, largeText && styles.stacked]} onPress={() => go.open(screen, { id: item.id })}>
+      <Touchable style={[styles.main, largeText && styles.stacked]} {...go.to(screen, { id: item.id })}>
         <View style={[styles.when, hour12 && styles.wider, !inCourt && fill[`${ink}Tint`], inSlot && [styles.bracket, fill.warningTint]]}>
           {!inCourt && <Icon name={icon} size={16} tone={ink} />}
           {Boolean(time || !inCourt || listing.continues) && (

@@ -30,7 +30,7 @@ const Attention = memo(({ withLabel }) => {
     <Touchable
       aria-label={count ? t`Needs attention (${count})` : t`Needs attention`}
       style={[styles.attention, total > 0 && fill.warningTint]}
-      onPress={() => go.open('NeedsAttention')}>
+      {...go.to('NeedsAttention')}>
       {withLabel && <Text variant="caption" tone={tone}>{t`Needs attention`}</Text>}
       <View style={styles.count}>
         <Icon name={total === 0 ? 'check-circle-outline' : 'alert-circle-outline'} tone={tone} />

@@ -21,6 +21,7 @@ import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useHeader } from '../../state/header';
 import { useLargeText } from '../../state/ui/useLargeText';
+import { useReadAhead } from './useReadAhead';
 
 const viewNames = () => ({ day: t`Day`, week: t`Week`, month: t`Month` });
 const neighbourNames = () => ({ '-1': t`Yesterday`, 1: t`Tomorrow` });
@@ -89,22 +90,29 @@ const Title = ({ page, narrow }) => {
 };
 
 // Memoised, as these stay the same from page to page.
-const Views = memo(({ view, wide }) => (
-  <Segments
-    tight
-    name={t({ message: 'View', context: 'day, week or month' })}
-    options={viewNames()}
-    value={view}
-    onChange={useAgendaMoves().show}
-    style={wide ? styles.widePill : styles.pill}
-  />
-));
+const Views = memo(({ view, wide }) => {
+  const { show, dateAfter } = useAgendaMoves();
+  const readAhead = useReadAhead(wide);
+  return (
+    <Segments
+      tight
+      name={t({ message: 'View', context: 'day, week or month' })}
+      options={viewNames()}
+      value={view}
+      onTouch={(touched) => readAhead(touched, dateAfter(0))}
+      onChange={show}
+      style={wide ? styles.widePill : styles.pill}
+    />
+  );
+});
 
 /** "Today" is lit while today is the day on show. */
-const Turns = memo(({ view, isToday }) => {
+const Turns = memo(({ view, isToday, wide }) => {
   const today = useToday();
   const { fill } = useLooks();
-  const { goTo, turn } = useAgendaMoves();
+  const { goTo, turn, dateAfter } = useAgendaMoves();
+  const readAhead = useReadAhead(wide);
+  const turning = (pages) => ({ onPressIn: () => readAhead(view, dateAfter(pages)), onPress: () => turn(pages) });
   return (
     <View style={styles.turns}>
       <IconButton
@@ -112,9 +120,15 @@ const Turns = memo(({ view, isToday }) => {
         icon="chevron-left"
         name={select(view, { day: 'Previous day', week: 'Previous week', other: 'Previous month' })}
         tone="onBand"
-        onPress={() => turn(-1)}
+        {...turning(-1)}
       />
-      <Touchable repeats aria-label={t`Today`} aria-current={isToday ? 'date' : undefined} style={styles.today} onPress={() => goTo(today)}>
+      <Touchable
+        repeats
+        aria-label={t`Today`}
+        aria-current={isToday ? 'date' : undefined}
+        style={styles.today}
+        onPressIn={() => readAhead(view, today)}
+        onPress={() => goTo(today)}>
         <View style={[styles.lamp, isToday && fill.onBand]}>
           <Text variant="label" tone={isToday ? 'pill' : 'onBand'} centered>{t`Today`}</Text>
         </View>
@@ -124,7 +138,7 @@ const Turns = memo(({ view, isToday }) => {
         icon="chevron-right"
         name={select(view, { day: 'Next day', week: 'Next week', other: 'Next month' })}
         tone="onBand"
-        onPress={() => turn(1)}
+        {...turning(1)}
       />
     </View>
   );
@@ -149,7 +163,7 @@ const Head = ({ page, wide, narrow }) => {
   useScreenFocus(name, useContext(NavigationContext), true);
 
   const views = <Views view={view} wide={wide} />;
-  const turns = <Turns view={view} isToday={page?.view === 'day' && page.date === today} />;
+  const turns = <Turns view={view} wide={wide} isToday={page?.view === 'day' && page.date === today} />;
   return (
     <View style={[styles.band, { paddingTop: top + (wide ? 10 : 6) }, wide && styles.wideBand]}>
       <Text ref={name} role="heading" tone="onBand" style={styles.spoken}>{t`Agenda`}</Text>

@@ -1,5 +1,5 @@
 import Loaded from '../../components/records/Loaded';
-import { useRecord } from '../../state/core/records';
+import { readRecordAhead, useRecord } from '../../state/core/records';
 import DeadlineDetail from '../Deadlines/DeadlineDetail';
 import TodoForm from '../Deadlines/TodoForm';
 import HearingDetail from '../Hearings/HearingDetail';
@@ -14,5 +14,7 @@ const ItemDetail = ({ route }) => {
   const OfKind = SCREENS[item?.entity];
   return OfKind ? <OfKind route={route} /> : <Loaded record={item} />;
 };
+
+ItemDetail.readAhead = readRecordAhead;
 
 export default ItemDetail;

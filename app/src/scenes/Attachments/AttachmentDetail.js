@@ -12,7 +12,7 @@ import { joinParts } from '../../rules/words/text';
 import { saveCopy, shareAttachment, useAttachment } from '../../state/attachments';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import { useRecord } from '../../state/core/records';
+import { readRecordAhead, useRecord } from '../../state/core/records';
 import Corrections from '../Slips/Corrections';
 import { AttachmentState } from './AttachmentRow';
 import Preview from './Preview';
@@ -55,5 +55,7 @@ const AttachmentDetail = ({ route }) => <Loaded record={useAttachment(route.para
 const Half = styled(Button)`
   flex-grow: 1;
 `;
+
+AttachmentDetail.readAhead = readRecordAhead;
 
 export default AttachmentDetail;

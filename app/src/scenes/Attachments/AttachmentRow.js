@@ -43,7 +43,7 @@ const AttachmentRow = ({ attachment, saysParent }) => {
       title={attachment.name}
       subtitle={saysParent && parent && describeParent(parent, formats)}
       ink={parent?.entity}
-      onPress={() => go.open('AttachmentDetail', { id: attachment.id })}>
+      {...go.to('AttachmentDetail', { id: attachment.id })}>
       <AttachmentState attachment={attachment} />
     </Row>
   );

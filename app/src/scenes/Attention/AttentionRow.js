@@ -33,10 +33,10 @@ const WhatNext = ({ legalCase }) => {
 
 const SettleButton = ({ record }) => {
   const go = useGo();
-  const askWhatHappened = useWhatHappened();
+  const toWhatHappened = useWhatHappened();
   if (record.entity === 'case') return <WhatNext legalCase={record} />;
-  if (isUndated(record)) return <Button compact label={t`Set new date`} onPress={() => go.open('SetNewDate', { id: record.id })} />;
-  return <Button compact label={t`What happened?`} onPress={() => askWhatHappened(record)} />;
+  if (isUndated(record)) return <Button compact label={t`Set new date`} {...go.to('SetNewDate', { id: record.id })} />;
+  return <Button compact label={t`What happened?`} {...toWhatHappened(record)} />;
 };
 
 const SnoozeButton = ({ id, snoozed }) => {
@@ -66,7 +66,7 @@ const AttentionRow = ({ row, snoozed }) => {
     <Row
       {...wordsOfRow(row, formats)}
       {...(record.date ? { lead: <DateBlock date={record.date} struck={isUndated(record)} /> } : { icon })}
-      onPress={() => go.open(screen, { id: record.id })}
+      {...go.to(screen, { id: record.id })}
       footer={
         <>
           <SettleButton record={record} />

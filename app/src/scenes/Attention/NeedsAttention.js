@@ -13,8 +13,10 @@ import AttentionRow from './AttentionRow';
 import AwayRow from './AwayRow';
 import { attentionLists } from './lists';
 
+const FIRST_ROWS = 5;
+
 const Rows = ({ list, snoozed }) => {
-  const [limit, showMore] = useLimit(5, 25);
+  const [limit, showMore] = useLimit(FIRST_ROWS, 25);
   const rows = useAttentionList({ list, snoozed, today: useToday(), limit: limit + 1 }) ?? [];
   const Shown = list === 'away' ? AwayRow : AttentionRow;
   return (
@@ -75,5 +77,8 @@ const NeedsAttention = () => {
     </Screen>
   );
 };
+
+NeedsAttention.readAhead = (_, today) =>
+  Object.keys(attentionLists()).forEach((list) => useAttentionList.readAhead({ list, today, limit: FIRST_ROWS + 1 }));
 
 export default NeedsAttention;

@@ -3,11 +3,11 @@ import Touchable from '../../components/controls/Touchable';
 import Text from '../../components/Text';
 
 /** One line of where a case stands: what it is `about`, over the answer. The children are its controls. */
-const Answer = ({ about, answer, detail, tone, tinted, onPress, children }) => {
+const Answer = ({ about, answer, detail, tone, tinted, onPress, onPressIn, children }) => {
   const Words = onPress ? PressableWords : StillWords;
   return (
     <Whole $tint={tinted && tone}>
-      <Words onPress={onPress}>
+      <Words onPress={onPress} onPressIn={onPressIn}>
         <Text variant="detail" tone={tinted ? tone : 'muted'} numberOfLines={2}>
           {about}
         </Text>

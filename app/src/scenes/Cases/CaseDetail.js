@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Facts from '../../components/Facts';
+import Afterwards from '../../components/layout/Afterwards';
 import Screen from '../../components/layout/Screen';
 import Section, { Sections } from '../../components/layout/Section';
 import Notice from '../../components/Notice';
@@ -15,7 +16,7 @@ import HearingsSection from '../Hearings/HearingsSection';
 import MeetingsSection from '../Meetings/MeetingsSection';
 import NotesSection from '../Notes/NotesSection';
 import CaseActions from './CaseActions';
-import Standing from './Standing';
+import Standing, { readStandingAhead } from './Standing';
 import Timeline from './Timeline';
 
 // The band has room for about this much on a small phone.
@@ -43,22 +44,29 @@ const CaseDetail = ({ route }) => (
         )}
         <Standing legalCase={legalCase} />
         <Facts facts={factsOf(legalCase)} />
-        <Sections>
-          <HearingsSection legalCase={legalCase} />
-          <MeetingsSection legalCase={legalCase} />
-          <DeadlinesSection legalCase={legalCase} />
-          <TodosSection legalCase={legalCase} />
-          <NotesSection parent={legalCase} />
-          <AttachmentsSection parent={legalCase} canAttach={legalCase.status === 'active'} />
-          <ContactsSection legalCase={legalCase} />
-          <LedgerSection legalCase={legalCase} />
-        </Sections>
-        <Section label={t`Timeline`} startsOpen={false}>
-          <Timeline legalCase={legalCase} />
-        </Section>
+        <Afterwards>
+          <Sections>
+            <HearingsSection legalCase={legalCase} />
+            <MeetingsSection legalCase={legalCase} />
+            <DeadlinesSection legalCase={legalCase} />
+            <TodosSection legalCase={legalCase} />
+            <NotesSection parent={legalCase} />
+            <AttachmentsSection parent={legalCase} canAttach={legalCase.status === 'active'} />
+            <ContactsSection legalCase={legalCase} />
+            <LedgerSection legalCase={legalCase} />
+          </Sections>
+          <Section label={t`Timeline`} startsOpen={false}>
+            <Timeline legalCase={legalCase} />
+          </Section>
+        </Afterwards>
       </Screen>
     )}
   </Loaded>
 );
+
+CaseDetail.readAhead = ({ id }, today) => {
+  useRecord.readAhead(id);
+  readStandingAhead(id, today);
+};
 
 export default CaseDetail;

@@ -16,7 +16,7 @@ const CaseList = ({ status, search, court, order, header, empty }) => {
   const renderRow = useCallback(
     (result) => {
       const { entity, id } = result.found?.[0] ?? result.legalCase;
-      return <CaseRow {...result} typed={typed} onPress={() => go.open(KINDS[entity].screen, { id })} />;
+      return <CaseRow {...result} typed={typed} {...go.to(KINDS[entity].screen, { id })} />;
     },
     [go, typed]
   );

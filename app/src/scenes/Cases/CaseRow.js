@@ -25,7 +25,7 @@ const tagOf = ({ legalCase, next, reviewOn, typed }, formats, today) => {
 };
 
 /** One result of `useCaseList`. It is tighter than a Row, so that a phone shows six, and on a wide list is one line. */
-const CaseRow = ({ onPress, ...result }) => {
+const CaseRow = ({ onPress, onPressIn, ...result }) => {
   const { legalCase, found = [], typed } = result;
   const formats = useFormats();
   const today = useToday();
@@ -35,7 +35,7 @@ const CaseRow = ({ onPress, ...result }) => {
   const facts = joinParts(legalCase?.number, legalCase?.client, legalCase?.court);
   return (
     <Card opens={(found[0] ?? legalCase).id}>
-      <Touchable style={[styles.row, across && styles.across]} onPress={onPress}>
+      <Touchable style={[styles.row, across && styles.across]} onPress={onPress} onPressIn={onPressIn}>
         <Text variant="strong" numberOfLines={2} style={across && styles.column}>
           {legalCase?.title ?? describeEntity(found[0].entity).title(found[0])}
         </Text>

@@ -15,11 +15,13 @@ import Stack from '../../components/layout/Stack';
 import SyncDot from '../../components/SyncDot';
 import Text from '../../components/Text';
 import { fold } from '../../rules/words/text';
-import { useCourts } from '../../state/cases';
+import { readCasesAhead, useCourts } from '../../state/cases';
 import { useGo } from '../../state/core/navigation';
 import { useLastingState } from '../../state/ui/useLastingState';
 import SampleOffer from '../Sample/SampleOffer';
 import CaseList from './CaseList';
+
+const AT_FIRST = { status: 'active', order: 'next', court: null };
 
 const orders = () => [
   { value: 'next', label: t`Next event` },
@@ -78,10 +80,10 @@ const NoCases = ({ status, court }) => {
 
 const Cases = () => {
   const go = useGo();
-  const [status, setStatus] = useLastingState('cases.status', 'active');
+  const [status, setStatus] = useLastingState('cases.status', AT_FIRST.status);
   const [search, setSearch] = useLastingState('cases.search', '');
-  const [order, setOrder] = useLastingState('cases.order', 'next');
-  const [court, setCourt] = useLastingState('cases.court', null);
+  const [order, setOrder] = useLastingState('cases.order', AT_FIRST.order);
+  const [court, setCourt] = useLastingState('cases.court', AT_FIRST.court);
   const [sorting, setSorting] = useState(false);
 
   const actions = (
@@ -126,5 +128,7 @@ const Line = styled.View`
   gap: 4px;
   margin-right: -8px;
 `;
+
+Cases.readAhead = (_, today) => readCasesAhead({ ...AT_FIRST, everyMatch: true, today });
 
 export default Cases;

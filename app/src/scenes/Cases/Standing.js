@@ -37,7 +37,7 @@ const Next = ({ label, next: { item, date, time } }) => {
       about={`${label}: ${titleOf(item)}`}
       answer={conflict || `${formats.weekday(date)} ${formats.moment({ date, time })}`}
       detail={!conflict && inDays(daysBetween(today, date))}
-      onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}
+      {...go.to(KINDS[item.entity].screen, { id: item.id })}
     />
   );
 };
@@ -49,7 +49,7 @@ const Review = ({ record: { id, entity, description, reviewOn } }) => {
       about={t`Review on`}
       answer={useFormats().shortDate(reviewOn)}
       detail={description}
-      onPress={() => go.open(entity === 'case' ? 'ReviewOn' : KINDS[entity].screen, { id })}
+      {...go.to(entity === 'case' ? 'ReviewOn' : KINDS[entity].screen, { id })}
     />
   );
 };
@@ -66,7 +66,7 @@ const Last = ({ item, minutes, canChange }) => {
       about={joinParts(t`Last: ${{ title: titleOf(item) }}`, view.formats.date(item.date))}
       answer={isOpen(item) ? t`Nothing recorded` : tags(item, view)[0].label}
       detail={said}
-      onPress={() => go.open(KINDS[item.entity].screen, { id: item.id })}>
+      {...go.to(KINDS[item.entity].screen, { id: item.id })}>
       {unreported && canChange && <WhatHappened item={item} />}
     </Answer>
   );
@@ -82,7 +82,7 @@ const Client = ({ legalCase: { client }, contact, hearing }) => {
     <Answer about={t`Client`} answer={client ?? contact.name} detail={client && contact?.name !== client && contact?.name}>
       {hasPhone && <CallButton contact={contact} name={t`Call client`} />}
       {Boolean(hasPhone || contact?.email) && <Shortcut icon="message-text-outline" label={t`Message`} name={t`Message client`} onPress={message} />}
-      {hearing && <Shortcut icon="email-fast-outline" label={t`Tell client`} onPress={() => go.open('TellClient', { hearingId: hearing.id })} />}
+      {hearing && <Shortcut icon="email-fast-outline" label={t`Tell client`} {...go.to('TellClient', { hearingId: hearing.id })} />}
     </Answer>
   );
 };
@@ -100,7 +100,7 @@ const Balance = ({ caseId }) => {
         ...totals.map(({ unpaid, currency }) => unpaid && t`${{ amount: money(unpaid, currency) }} unpaid`),
         totals.some(({ disputed }) => disputed) && t`Holds a disputed amount`
       )}
-      onPress={() => go.open('Ledger', { caseId })}
+      {...go.to('Ledger', { caseId })}
     />
   );
 };
@@ -143,5 +143,11 @@ const Answers = styled.View`
   border-radius: 16px;
   overflow: hidden;
 `;
+
+export const readStandingAhead = (caseId, today) => {
+  useStanding.readAhead({ caseId, today });
+  useFirstReview.readAhead(caseId);
+  useCaseTotals.readAhead(caseId);
+};
 
 export default Standing;

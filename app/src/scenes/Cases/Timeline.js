@@ -41,7 +41,7 @@ const Timeline = ({ legalCase }) => {
             subtitle={joinParts(name(), time && formats.time(time), stateOf(record))}
             detail={joinParts(record.outcome, record.postponeReason, record.cancelReason)}
             trailing={record.entity === 'deadline' && legalCase.status === 'active' && <DoneBox item={record} />}
-            onPress={() => go.open(KINDS[record.entity].screen, { id: record.id })}
+            {...go.to(KINDS[record.entity].screen, { id: record.id })}
           />
         );
       })}

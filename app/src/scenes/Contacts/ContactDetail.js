@@ -8,7 +8,7 @@ import CoverLink from '../../components/records/CoverLink';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import Loaded from '../../components/records/Loaded';
-import { useRecord } from '../../state/core/records';
+import { readRecordAhead, useRecord } from '../../state/core/records';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
 import NotesIfAny from '../Notes/NotesIfAny';
 import { useMerge } from '../Slips/useMerge';
@@ -39,5 +39,7 @@ const Contact = ({ contact }) => {
 };
 
 const ContactDetail = ({ route }) => <Loaded record={useRecord(route.params.id)}>{(contact) => <Contact contact={contact} />}</Loaded>;
+
+ContactDetail.readAhead = readRecordAhead;
 
 export default ContactDetail;

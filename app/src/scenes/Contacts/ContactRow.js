@@ -11,7 +11,7 @@ const ContactRow = ({ contact }) => {
       detail={contact.phone ?? contact.email}
       trailing={<ReachButtons contact={contact} />}
       opens={contact.id}
-      onPress={() => go.open('ContactDetail', { id: contact.id })}
+      {...go.to('ContactDetail', { id: contact.id })}
     />
   );
 };

@@ -4,7 +4,7 @@ import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import SyncDot from '../../components/SyncDot';
-import { useContactList } from '../../state/contacts';
+import { readContactsAhead, useContactList } from '../../state/contacts';
 import { useGo } from '../../state/core/navigation';
 import { useLastingState } from '../../state/ui/useLastingState';
 import LinkDeviceContact from '../Device/LinkDeviceContact';
@@ -39,5 +39,7 @@ const Contacts = () => {
     </Screen>
   );
 };
+
+Contacts.readAhead = readContactsAhead;
 
 export default Contacts;

@@ -15,10 +15,10 @@ const MORNING = instantOf({ date: DAY, time: '08:00' });
 
 const first = (list) => waitFor(() => list[0] ?? Promise.reject(new Error('Nothing yet')));
 
-/** Waits until a button has done its work and shows its icon again. */
+/** Waits until a button has done its work. */
 const finish = async (name) => {
   await press(name);
-  await waitFor(() => expect(screen.UNSAFE_queryByType('ActivityIndicator') ? 'busy' : 'idle').toBe('idle'));
+  await waitFor(() => expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0));
 };
 
 // On a tablet, the Agenda's buttons stay beside the preview's.

@@ -20,8 +20,10 @@ const emptyViews = () => ({
   done: { icon: 'check', title: t`None done yet`, message: t`Deadlines that you tick are kept here.` },
 });
 
+const FIRST_ROWS = 20;
+
 const Listings = ({ view, useListings, Listing }) => {
-  const [limit, showMore] = useLimit(20, 60);
+  const [limit, showMore] = useLimit(FIRST_ROWS, 60);
   const listings = useListings({ status: view, limit });
   return (
     <List
@@ -48,5 +50,7 @@ const AllDeadlines = ({ route }) => {
     </Screen>
   );
 };
+
+AllDeadlines.readAhead = ({ view = 'open' } = {}) => (view === 'todo' ? useTodos : useDeadlines).readAhead({ status: view, limit: FIRST_ROWS });
 
 export default AllDeadlines;

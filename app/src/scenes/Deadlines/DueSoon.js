@@ -19,6 +19,8 @@ import { seeWarning, useDueSoon, useWarnings } from '../../state/deadlines';
 import { useTodoCount } from '../../state/todos';
 
 const STEP = 25;
+// So many are read whatever the room, which is not known until the day is.
+const FEWEST_READ = 3;
 
 /** The nearest warning of a critical deadline. It stays until it is seen, so a day without the planner misses none. */
 const CriticalWarning = () => {
@@ -38,7 +40,7 @@ const CriticalWarning = () => {
         title={`${describeDaysLeft(item, today)}: ${item.description}`}
         detail={joinParts(legalCase?.title, more > 0 && plural(more, { one: '# more warning to see', other: '# more warnings to see' }))}
         trailing={<Button compact kind="plain" label={t`Seen`} name={t`Seen: ${{ title: item.description }}`} onPress={() => seeWarning(first)} />}
-        onPress={() => go.open('DeadlineDetail', { id: item.id })}
+        {...go.to('DeadlineDetail', { id: item.id })}
       />
     </Lines>
   );
@@ -55,7 +57,7 @@ const SoonLine = ({ item, legalCase }) => {
       title={item.description}
       detail={joinParts(item.critical && t`Critical`, item.conflicts?.dueDate && t`Date conflict`, legalCase?.title)}
       opens={item.id}
-      onPress={() => go.open('DeadlineDetail', { id: item.id })}
+      {...go.to('DeadlineDetail', { id: item.id })}
     />
   );
 };
@@ -66,7 +68,7 @@ const DueSoon = ({ room }) => {
   const today = useToday();
   const [asked, setAsked] = useState();
   const limit = asked ?? room;
-  const { listings, count, criticalCount } = useDueSoon({ today, limit: limit || 1 }) ?? {};
+  const { listings, count, criticalCount } = useDueSoon({ today, limit: Math.max(limit, FEWEST_READ) }) ?? {};
   const todoCount = useTodoCount();
   const isIncomplete = useIsIncomplete(today);
   if (!listings) return null;
@@ -75,7 +77,7 @@ const DueSoon = ({ room }) => {
   const hidden = count - shown.length;
   const hiddenCritical = criticalCount - shown.filter(({ item }) => item.critical).length;
   const critical = hiddenCritical > 0 && plural(hiddenCritical, { one: '# critical', other: '# critical' });
-  const all = <Button compact kind="plain" label={t`All deadlines`} onPress={() => go.open('AllDeadlines')} />;
+  const all = <Button compact kind="plain" label={t`All deadlines`} {...go.to('AllDeadlines')} />;
   return (
     <>
       <CriticalWarning />
@@ -107,12 +109,7 @@ const DueSoon = ({ room }) => {
           )}
           {!count && all}
           {todoCount > 0 && (
-            <Button
-              compact
-              kind="plain"
-              label={t`To-dos (${{ count: numeral(todoCount) }})`}
-              onPress={() => go.open('AllDeadlines', { view: 'todo' })}
-            />
+            <Button compact kind="plain" label={t`To-dos (${{ count: numeral(todoCount) }})`} {...go.to('AllDeadlines', { view: 'todo' })} />
           )}
         </Bar>
         {shown.map((listing) => (
@@ -155,5 +152,11 @@ const None = styled(Text)`
   flex-grow: 1;
   padding-left: 12px;
 `;
+
+export const readDueSoonAhead = (today) => {
+  useDueSoon.readAhead({ today, limit: FEWEST_READ });
+  useWarnings.readAhead(today);
+  useTodoCount.readAhead();
+};
 
 export default DueSoon;

@@ -41,4 +41,6 @@ const OverdueDeadlines = ({ except, room = FOLDED }) => {
   );
 };
 
+export const readOverdueAhead = (today) => useOverdue.readAhead({ today, limit: FOLDED });
+
 export default OverdueDeadlines;

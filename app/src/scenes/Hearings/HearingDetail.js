@@ -54,18 +54,18 @@ const TiedDeadlinesPrompt = ({ hearing }) => {
 /** The buttons under the thumb, for a hearing that is scheduled, disputed or waiting for a date. */
 const NextSteps = ({ hearing }) => {
   const go = useGo();
-  const askWhatHappened = useWhatHappened();
-  const opens = (screen) => () => go.open(screen, { id: hearing.id });
+  const toWhatHappened = useWhatHappened();
+  const opens = (screen) => go.to(screen, { id: hearing.id });
   if (hearing.dispute) return <Button kind="primary" label={t`Say which is right`} onPress={() => go.open('NeedsReview')} />;
   return isUndated(hearing) ? (
     <Stack row>
-      <Half label={t`Cancel hearing`} onPress={opens('CancelHearing')} />
-      <Half kind="primary" label={t`Set new date`} onPress={opens('SetNewDate')} />
+      <Half label={t`Cancel hearing`} {...opens('CancelHearing')} />
+      <Half kind="primary" label={t`Set new date`} {...opens('SetNewDate')} />
     </Stack>
   ) : (
     <Stack row>
-      <Half label={t`Postpone`} onPress={opens('PostponeHearing')} />
-      <Half kind="primary" label={t`What happened?`} onPress={() => askWhatHappened(hearing)} />
+      <Half label={t`Postpone`} {...opens('PostponeHearing')} />
+      <Half kind="primary" label={t`What happened?`} {...toWhatHappened(hearing)} />
     </Stack>
   );
 };

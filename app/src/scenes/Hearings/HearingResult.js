@@ -15,7 +15,7 @@ import { useLargeText } from '../../state/ui/useLargeText';
 import AttachOrder from '../Attachments/AttachOrder';
 import DaysSatField, { satUntilRule } from './DaysSatField';
 import FateChoices, { FATES } from './FateChoices';
-import NewDateFields, { ChosenDate, NextPurposeField } from './NewDateFields';
+import NewDateFields, { ChosenDate, NextPurposeField, readNewDateAhead } from './NewDateFields';
 import StepForm from './StepForm';
 import { cancel, goOn, hold, postpone } from './steps';
 
@@ -118,5 +118,7 @@ const Words = styled.View`
   flex-direction: ${({ $inLine }) => ($inLine ? 'row' : 'column')};
   gap: 8px;
 `;
+
+HearingResult.readAhead = readNewDateAhead;
 
 export default HearingResult;

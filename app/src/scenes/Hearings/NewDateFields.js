@@ -7,7 +7,7 @@ import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
 import WeeksLater from '../../components/form/WeeksLater';
 import Stack from '../../components/layout/Stack';
-import DiaryCalendar from '../../components/records/DiaryCalendar';
+import DiaryCalendar, { readCalendarAhead } from '../../components/records/DiaryCalendar';
 import Text from '../../components/Text';
 import { remarksOf } from '../../rules/calendar/load';
 import { time as timeRule } from '../../rules/entities/fields';
@@ -15,7 +15,7 @@ import { joinParts } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
-import { useMovedLastDay } from '../../state/hearings';
+import { useMovedLastDay, useStepStart } from '../../state/hearings';
 
 /** The hearing that the form's values would make. */
 const useNewHearing = ({ id, caseId, room, durationMin, lastDate }, moves) => {
@@ -67,6 +67,12 @@ const NewDateFields = ({ hearing, label = t`Date`, optional, moves = true, start
       {optional && Boolean(date) && <Button compact kind="plain" icon="close" label={t`No date`} onPress={() => field.onChange('')} />}
     </Stack>
   );
+};
+
+/** For a StepForm that has these fields. */
+export const readNewDateAhead = async ({ id }, today) => {
+  const { hearing } = (await useStepStart.readAhead(id)) ?? {};
+  if (hearing) await readCalendarAhead({ caseId: hearing.caseId, exceptId: id, startAt: max([today, hearing.date]) });
 };
 
 export default NewDateFields;

@@ -5,7 +5,7 @@ import ToggleField from '../../components/form/ToggleField';
 import { describeEntity } from '../../rules/entities';
 import { useFormats } from '../../state/core/locale';
 import DaysSatField, { satUntilRule as satUntil } from './DaysSatField';
-import NewDateFields, { ChosenDate, NextPurposeField } from './NewDateFields';
+import NewDateFields, { ChosenDate, NextPurposeField, readNewDateAhead } from './NewDateFields';
 import ReasonField from './ReasonField';
 import StepForm from './StepForm';
 import { postpone } from './steps';
@@ -45,5 +45,7 @@ const PostponeHearing = ({ route }) => {
     </StepForm>
   );
 };
+
+PostponeHearing.readAhead = readNewDateAhead;
 
 export default PostponeHearing;

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Touchable from '../../components/controls/Touchable';
 import Icon from '../../components/Icon';
+import Afterwards from '../../components/layout/Afterwards';
 import Card from '../../components/layout/Card';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
@@ -61,11 +62,13 @@ const Settings = () => (
       </Stack>
       <UndoImportSettings />
     </Section>
-    <CloudSettings />
-    <BackupSettings />
-    <AttachmentSettings />
-    <DeviceSettings />
-    <LockSettings />
+    <Afterwards>
+      <CloudSettings />
+      <BackupSettings />
+      <AttachmentSettings />
+      <DeviceSettings />
+      <LockSettings />
+    </Afterwards>
   </Screen>
 );
 

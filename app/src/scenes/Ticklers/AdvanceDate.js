@@ -1,23 +1,17 @@
 import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 import Chip from '../../components/controls/Chip';
-import Toggle from '../../components/controls/Toggle';
 import TextField from '../../components/form/TextField';
 import Row from '../../components/layout/Row';
 import Stack from '../../components/layout/Stack';
-import { advanceDateOf, isAdvanceDone } from '../../rules/deadlines/ticklers';
+import { advanceDateOf } from '../../rules/deadlines/ticklers';
 import { advanceDays as leadRule, date as dateRule } from '../../rules/entities/fields';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
-import { useTickAdvance, useUsualAdvanceDays } from '../../state/ticklers';
+import { useUsualAdvanceDays } from '../../state/ticklers';
+import AdvanceBox from './AdvanceBox';
 
 const NAME = 'advanceDays';
-
-export const AdvanceBox = ({ deadline }) => {
-  const tick = useTickAdvance();
-  const done = isAdvanceDone(deadline);
-  return <Toggle role="checkbox" name={t`Advance date: ${{ title: deadline.description }}`} value={done} onChange={() => tick(deadline, !done)} />;
-};
 
 /** For the screen of a deadline that has one. */
 export const AdvanceDateRow = ({ deadline, canChange }) => {

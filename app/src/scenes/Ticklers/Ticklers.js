@@ -9,7 +9,7 @@ import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useReviewOn, useTicklers } from '../../state/ticklers';
-import { AdvanceBox } from './AdvanceDate';
+import AdvanceBox from './AdvanceBox';
 
 const FOLDED = 2;
 const STEP = 25;

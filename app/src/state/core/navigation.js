@@ -4,6 +4,9 @@ import { createContext, useContext, useEffect, useId, useRef } from 'react';
 /** True inside the list that a tablet shows beside its detail. */
 export const InListPane = createContext(false);
 
+/** `readAhead(name, params)` starts the reads of a route's screen. */
+export const ReadAhead = createContext(() => {});
+
 /** The navigation whose focus tells whether the caller is on screen. A list pane is, for as long as its tab is. */
 export const useShowingNavigation = () => {
   const navigation = useContext(NavigationContext);
@@ -13,14 +16,18 @@ export const useShowingNavigation = () => {
 export const useGo = () => {
   const navigation = useContext(NavigationContext);
   const inListPane = useContext(InListPane);
+  const readAhead = useContext(ReadAhead);
   // Aimed so, an action acts on the caller's own screen or, when that has been left meanwhile, on none.
   const onOwnScreen = (action) => navigation.dispatch({ ...action, target: navigation.getState().key });
+  /** From a list pane, the screen takes the place of the detail. The second tap of a double tap opens nothing. */
+  const open = (name, params) => {
+    if (inListPane) navigation.dispatch((state) => CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] }));
+    else if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
+  };
   return {
-    /** From a list pane, the screen takes the place of the detail. The second tap of a double tap opens nothing. */
-    open: (name, params) => {
-      if (inListPane) navigation.dispatch((state) => CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] }));
-      else if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
-    },
+    open,
+    /** The props of a control that opens a screen, whose data is read while the finger is down. */
+    to: (name, params) => ({ onPressIn: () => readAhead(name, params), onPress: () => open(name, params) }),
     replace: (name, params) => onOwnScreen(StackActions.replace(name, params)),
     back: () => (inListPane ? navigation.goBack() : onOwnScreen(StackActions.pop())),
   };

@@ -7,6 +7,7 @@ import { ENTITIES } from '../../rules/entities';
 import { deviceStore, storeToShow } from '../../services/store/deviceStore';
 import { cache } from './cache';
 import { useShowingNavigation } from './navigation';
+import { together } from './together';
 
 /** `service(store, ...args)` as a function of its other arguments. */
 export const withStore =
@@ -27,6 +28,9 @@ export const startWithStore = (start) => {
 
 const EVERY_ENTITY = [...ENTITIES.keys()];
 
+// Longer than a finger rests on a control.
+const KEPT_AHEAD_MS = 2000;
+
 const hasTopic = (change, topics) => topics.some((topic) => change.topics.has(topic));
 
 /** Whether a change of the store may have touched one of these records. */
@@ -40,6 +44,8 @@ const catchUp = () => cache.refetchQueries({ predicate: (query) => query.state.i
 const follow = memoize((subscribe) =>
   subscribe(async (change) => {
     const touched = { predicate: ({ meta }) => meta?.isTouchedBy?.(change) };
+    // An answer that was read ahead must not be the first that its screen shows.
+    cache.removeQueries({ ...touched, type: 'inactive' });
     // A read that is under way may have missed the change.
     await cache.cancelQueries(touched);
     await cache.invalidateQueries({ ...touched, refetchType: 'none' });
@@ -53,6 +59,8 @@ const follow = memoize((subscribe) =>
  *
  * `reads` lists the entities and other topics whose change makes it read again, or is a function of the change and the arguments.
  * With `once`, it reads for this caller alone, and never again.
+ *
+ * The hook's `readAhead(...args)` has the answer ready for a screen that is about to be drawn, and gives it unless the read fails.
  */
 export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) => {
   const name = uniqueId('store');
@@ -60,15 +68,29 @@ export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) =>
   const read = async (args) => {
     const store = await (once ? deviceStore() : storeToShow());
     follow(store.subscribe);
-    return { answer: await query(store, ...args) };
+    return { answer: await together(() => query(store, ...args)) };
+  };
+  const optionsFor = (args) => ({
+    queryKey: [name, ...args],
+    queryFn: () => read(args),
+    meta: { isTouchedBy: (change) => isTouchedBy(change, ...args) },
+  });
+
+  const readAhead = async (...args) => {
+    const options = optionsFor(args);
+    await cache.prefetchQuery({ ...options, gcTime: KEPT_AHEAD_MS });
+    return cache.getQueryData(options.queryKey)?.answer;
   };
 
-  return function useAnswer(...args) {
+  const useAnswer = (...args) => {
     const navigation = useShowingNavigation();
     const caller = useId();
     useEffect(() => navigation?.addListener('focus', catchUp), [navigation]);
-    const meta = { navigation, isTouchedBy: (change) => !once && isTouchedBy(change, ...args) };
-    const queryKey = [name, once && caller, ...args];
-    return useQuery({ queryKey, queryFn: () => read(args), placeholderData: keepPreviousData, meta }, cache).data?.answer;
+    const { queryKey, queryFn, meta } = optionsFor(args);
+    const options = once
+      ? { queryKey: [caller, ...queryKey], initialData: () => cache.getQueryData(queryKey) }
+      : { queryKey, meta: { ...meta, navigation } };
+    return useQuery({ ...options, queryFn, placeholderData: keepPreviousData }, cache).data?.answer;
   };
+  return Object.assign(useAnswer, { readAhead });
 };

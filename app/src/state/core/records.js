@@ -5,6 +5,12 @@ import { action, queryHook, touches, withStore } from './queries';
 /** Undefined while loading, null when the record is gone. */
 export const useRecord = queryHook(getRecord, { reads: (change, id) => touches(change, [id]) });
 
+/** For the screen of a record, which also names its case. */
+export const readRecordAhead = async ({ id }) => {
+  const record = await useRecord.readAhead(id);
+  if (record?.caseId) await useRecord.readAhead(record.caseId);
+};
+
 /** The record as it was when the screen opened: what a form shows, and so all that its save may replace. */
 export const useShownRecord = queryHook(getRecord, { once: true });
 
@@ -40,9 +46,10 @@ export const useLimit = (first, step = first, listKey = '') => {
 /** `query(store, { ...options, limit })`, whose answer tells whether there may be `more`, as a hook that adds `showMore` when there is. */
 export const pagedHook = (query, first, step) => {
   const usePage = queryHook(query);
-  return function usePages(listKey, options) {
+  const usePages = (listKey, options) => {
     const [limit, showMore] = useLimit(first, step, listKey);
     const page = usePage({ ...options, limit });
     return { ...page, showMore: page?.more ? showMore : undefined };
   };
+  return Object.assign(usePages, { readAhead: (options) => usePage.readAhead({ ...options, limit: first }) });
 };

@@ -4,6 +4,7 @@ import { explain } from '../../rules/refusal';
 import { startWithStore, touches } from '../core/queries';
 
 const TOAST_MS = 10000;
+const SLOW_MS = 400;
 
 const toastAtom = atom(null);
 export const questionAtom = atom(null);
@@ -43,7 +44,10 @@ export const useAsk = () => {
   return useCallback((question) => new Promise((answer) => setQuestion({ ...question, answer })), [setQuestion]);
 };
 
-/** [run, busy] for a control's handler: a second call is ignored while the first is under way, and a failure is shown. */
+/**
+ * [run, busy] for a control's handler: a second call is ignored while the first is under way, and a failure is shown. `busy` is
+ * false, 'brief', or 'slow' once the wait is worth a spinner, whose every frame takes time from the work.
+ */
 export const useHandler = (handler) => {
   const toast = useToast();
   const running = useRef(false);
@@ -51,15 +55,18 @@ export const useHandler = (handler) => {
   const run = async (...args) => {
     if (running.current) return;
     running.current = true;
+    let timer;
     try {
       const result = handler(...args);
       if (result?.then) {
-        setBusy(true);
+        setBusy('brief');
+        timer = setTimeout(() => setBusy('slow'), SLOW_MS);
         await result;
       }
     } catch (error) {
       toast(explain(error));
     } finally {
+      clearTimeout(timer);
       running.current = false;
       setBusy(false);
     }
