@@ -1,6 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
-import uniqBy from 'lodash/uniqBy';
 import { describeEntity } from '../entities';
 import { isOpen, kindOf } from '../items';
 import { lastDayOf } from '../items/days';
@@ -54,13 +53,18 @@ const takesTime = ({ item, legalCase, cover }) => !cover && isOpen(item) && kind
 export const passesMidnight = ({ item, time }) => hoursOf(item, time)?.end > MINUTES_A_DAY;
 
 const spansAround = (listings, { before = [], after = [] }, crowded) => {
-  const spansOf = (day, daysAfter) =>
-    day.filter(takesTime).flatMap((listing) => {
+  const spans = new Map();
+  const add = (day, daysAfter) => {
+    for (const listing of day) {
       const { item, time, continues, since } = listing;
-      const hours = hoursOf(item, continues ? since : time);
-      return hours ? spanOf(listing, hours, continues ? daysAfter - 1 : daysAfter, crowded) : [];
-    });
-  return uniqBy([...spansOf(listings, 0), ...spansOf(before, -1), ...spansOf(after, 1)], ({ listing }) => listing.item.id);
+      const hours = !spans.has(item.id) && takesTime(listing) && hoursOf(item, continues ? since : time);
+      if (hours) spans.set(item.id, spanOf(listing, hours, continues ? daysAfter - 1 : daysAfter, crowded));
+    }
+  };
+  add(listings, 0);
+  add(before, -1);
+  add(after, 1);
+  return [...spans.values()];
 };
 
 /** A listing in a few words: what it is, and in which case. */

@@ -19,7 +19,8 @@ export const momentsOf = (item) => [{ date: item.date, time: item.time }, ...riv
 export const isInDoubt = (item) => Boolean(item.dispute) || momentsOf(item).length > 1;
 
 /** The day that it ends on, and the latest while devices disagree. A `lastDate` that its date has been moved past counts for nothing. */
-export const lastDayOf = (item) => max([item.date, item.lastDate, ...rivalsOf(item, 'lastDate').map(({ lastDate }) => lastDate)]);
+export const lastDayOf = (item) =>
+  item.lastDate || item.conflicts ? max([item.date, item.lastDate, ...rivalsOf(item, 'lastDate').map(({ lastDate }) => lastDate)]) : item.date;
 
 const spread = ({ date, time, lastDate }) => {
   if (!(lastDate > date)) return [{ date, time }];
