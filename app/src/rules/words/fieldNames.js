@@ -10,7 +10,6 @@ export const FIELD_NAMES = {
   client: () => t`Client`,
   court: () => t`Court`,
   critical: () => t`Critical`,
-  currency: () => t`Currency`,
   date: () => t`Date`,
   days: () => t`Days`,
   description: () => t`Description`,
