@@ -5,9 +5,11 @@ import plist from 'plist';
 import xcode from 'xcode';
 import { displayName, name as moduleName } from '../app.json';
 import manifest from '../package.json';
+import { LANGUAGES } from '../src/rules/words/languages';
 
 const at = (...parts) => path.resolve(__dirname, '..', ...parts);
 const read = (...parts) => fs.readFileSync(at(...parts), 'utf8');
+const languages = Object.keys(LANGUAGES);
 const fonts = fs.readdirSync(at('assets/fonts')).filter((file) => file.endsWith('.ttf'));
 
 test('op-sqlite is built with encryption and full-text search', () => {
@@ -26,9 +28,10 @@ describe('iOS', () => {
   const delegate = read('ios/LegalCasePlanner/AppDelegate.swift');
   const { objects } = xcode.project(at('ios/LegalCasePlanner.xcodeproj/project.pbxproj')).parseSync().hash.project;
   const filesOf = (phase) =>
-    Object.values(objects[phase])[0].files.map(({ value }) =>
-      at('ios', objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path.replaceAll('"', ''))
-    );
+    Object.values(objects[phase])[0]
+      .files.map(({ value }) => objects.PBXBuildFile[value].fileRef)
+      .flatMap((id) => objects.PBXVariantGroup[id]?.children.map(({ value }) => value) ?? id)
+      .map((id) => at('ios', objects.PBXFileReference[id].path.replaceAll('"', '')));
 
   test('is named, starts the registered component, and shows the splash screen', () => {
     expect(info.CFBundleDisplayName).toBe(displayName);
@@ -53,6 +56,22 @@ describe('iOS', () => {
     'says why it asks for %s',
     (permission) => expect(info[`NS${permission}UsageDescription`]).toMatch(/\w+ \w+.*\.$/)
   );
+
+  test('declares the planner’s languages', () => {
+    expect(info.CFBundleLocalizations).toEqual(languages);
+    expect(new Set(Object.values(objects.PBXProject)[0].knownRegions)).toEqual(new Set(['Base', ...languages]));
+  });
+
+  test.each(languages)('gives each of its reasons in %s', (language) => {
+    const file = `ios/LegalCasePlanner/${language}.lproj/InfoPlist.strings`;
+    const reasons = read(file)
+      .trim()
+      .split('\n')
+      .map((line) => line.match(/^"(\w+)" = "([^"]+\.)";$/).slice(1));
+    expect(filesOf('PBXResourcesBuildPhase')).toContain(at(file));
+    expect(reasons.map(([key]) => key)).toEqual(Object.keys(info).filter((key) => key.endsWith('UsageDescription')));
+    expect(reasons.filter(([key, reason]) => reason === info[key])).toEqual(language === 'en' ? reasons : []);
+  });
 
   test('has one scene, which shows the window that React Native started in without it', () => {
     const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } = info.UIApplicationSceneManifest;
@@ -154,6 +173,21 @@ describe('Android', () => {
     expect(androidManifest).toMatch(new RegExp(`<provider android:name="${provider}"[^>]* tools:node="remove"`));
   });
 
+  test('offers the planner’s languages, outlives a change of them, and has no text of its own to translate', () => {
+    expect(androidManifest).toContain('android:localeConfig="@xml/locales_config"');
+    expect(main('res/xml/locales_config.xml').match(/(?<=<locale android:name=")[^"]+/g)).toEqual(languages);
+    expect(androidManifest).toMatch(/configChanges="[^"]*layoutDirection\|locale/);
+    expect(main('res/values/strings.xml')).not.toMatch(/<string (?![^>]*translatable="false")/);
+  });
+
+  test('keeps the phone’s region when the app has a language of its own', () => {
+    expect(main('java/org/legalcaseplanner/app/PlannerLock.kt')).toContain('PlannerRegion(reactContext)');
+    expect(main('java/org/legalcaseplanner/app/PlannerRegion.kt')).toMatch(
+      /"PlannerRegion"[^]*SynchronousMethod = true\)\s+fun read[^]*systemLocales/
+    );
+    expect(read('src/services/platform/locale.js')).toMatch(/getCountry\(\)[^]*\.\.\.NativeModules\.PlannerRegion\?\.read\(\)/);
+  });
+
   test('can see mail apps', () => {
     expect(androidManifest).toMatch(/<queries>[^]*action.SENDTO" \/>\s*<data android:scheme="mailto"/);
   });
@@ -161,7 +195,7 @@ describe('Android', () => {
   test('names only resources that exist', () => {
     const named = [...androidManifest.matchAll(/"@(xml|mipmap)\/(\w+)"/g)].map(([, kind, name]) => `${kind}[^/]*/${name}\\.`);
     const resources = fs.readdirSync(at('android/app/src/main/res'), { recursive: true }).join('\n').replaceAll('\\', '/');
-    expect(named).toHaveLength(3);
+    expect(named).toHaveLength(4);
     for (const resource of [...named, 'drawable/ic_notification\\.']) expect(resources).toMatch(new RegExp(resource));
   });
 

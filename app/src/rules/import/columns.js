@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import findKey from 'lodash/findKey';
 import upperFirst from 'lodash/upperFirst';
 import { squash, wordsOf } from '../words/text';
@@ -77,7 +76,7 @@ export const purposeNamed = (heading) => {
 
 /** A bare "Phone" or "City" is that of the person whose column, read as `before`, it follows. */
 const detailNamed = (words, before = '') => {
-  if (before.endsWith(t`Address`) && REST_OF_ADDRESS.test(words)) return before;
+  if (/Address$/.test(before) && REST_OF_ADDRESS.test(words)) return before;
   const person = Object.keys(WHOSE).find((who) => before.startsWith(who));
   const detail = findKey(DETAILS, (pattern) => pattern.test(words));
   const whose = findKey(WHOSE, (pattern) => pattern.test(words)) ?? (BARE_DETAIL.test(words) && words.search(DETAILS[detail]) === 0 && person);

@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import { getCountry, getCurrencies, getLocales, getNumberFormatSettings, getTimeZone, uses24HourClock } from 'react-native-localize';
 
 export const readLocale = () => ({
@@ -10,6 +11,7 @@ export const readLocale = () => ({
   currency: getCurrencies()[0],
   // Phones scale text themselves.
   textScale: 1,
+  ...NativeModules.PlannerRegion?.read(),
 });
 
 /** Only a web page states its language. */

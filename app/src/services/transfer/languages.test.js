@@ -146,7 +146,10 @@ describe.each(ALL)('in %s', (language) => {
       'Az.;Rubrum;wegen;Mandant;Gegner;Gegneranwalt;Gericht;Gerichts-Az.;Termine;Terminsart;Frist;Vorfrist;WV',
       'reference title description client opposingParty counsel court number date purpose deadline deadline deadline',
     ],
-    ['Unser Zeichen;Az.;Akte;Termin;Uhrzeit;Verjährung', 'reference number title date time limitation'],
+    [
+      'Unser Zeichen;Az.;Akte;Termin;Uhrzeit;Verjährung;Mandant;Anschrift;PLZ',
+      'reference number title date time limitation client clientAddress clientAddress',
+    ],
     [
       'Dossier;Réf.;Client;Adversaire;Juridiction;Chambre;N° RG;Prochaine audience;Échéance;Observations',
       'title reference client opposingParty court - number date deadline note',

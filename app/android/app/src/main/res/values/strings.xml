@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Legal Case Planner</string>
+    <string name="app_name" translatable="false">Legal Case Planner</string>
 </resources>
