@@ -18,7 +18,21 @@ module.exports = {
     {
       ignore: [NO_WORDS, ONE_TOKEN, SQL, SQL_PART, CSS, PARAMETER, NAMES, '^use no memo$'],
       ignoreNames: ['route', 'ROUTES', 'screen'],
-      ignoreFunctions: ['RegExp', 'Symbol', '*.matches', 'console.*', '*.all', '*.get', '*.records', 'go.open', 'go.to', 'later', 'go.replace'],
+      // What is thrown for the user to read is a Refusal.
+      ignoreFunctions: [
+        'Error',
+        'RegExp',
+        'Symbol',
+        '*.matches',
+        'console.*',
+        '*.all',
+        '*.get',
+        '*.records',
+        'go.open',
+        'go.to',
+        'later',
+        'go.replace',
+      ],
     },
   ],
   'lingui/t-call-in-function': 'error',
