@@ -28,7 +28,7 @@ const Holdings = ({ item }) => {
 
   const { from, to, listings, clashes, absences } = holds;
   const isRange = from !== to;
-  const overlap = clashes.length > 0 && `${describeOverlaps({ name: nameOf(clashes[0]), others: clashes.length - 1 })}.`;
+  const overlap = clashes.length > 0 && `${describeOverlaps({ rival: clashes[0], others: clashes.length - 1 })}.`;
   const warnings = [overlap, ...(item.entity ? warningsOf(holds, item) : [])].filter(Boolean);
   const remarks = item.entity ? [] : remarksOf(holds, { withWeekend: true });
   const listed = uniqBy([...clashes, ...listings], 'item.id').filter((listing) => !absences.some(({ id }) => id === listing.item.id));

@@ -71,7 +71,7 @@ const spansAround = (listings, { before = [], after = [] }, crowded) => {
 export const nameOf = ({ item, legalCase }) => joinParts(describeEntity(item.entity).title(item), legalCase?.title);
 
 /**
- * For each item among a day's listings that clashes, by id: { name, caseTitle, isPersonal } of one that it clashes with, how many
+ * For each item among a day's listings that clashes, by id: a `rival` ({ item, legalCase }), whether that `isPersonal`, how many
  * `others` there are, and whether all are called in other courts for the `sameSlot`. `neighbours` ({ before, after }) holds listings
  * of the days on either side. What is finished, untimed, covered or archived takes up no time, and those in one court room wait their turn.
  */
@@ -91,8 +91,7 @@ export const findOverlaps = (listings, neighbours = {}) => {
     }
   });
   const describe = ({ rival, others, sameSlot }) => ({
-    name: nameOf(rival),
-    caseTitle: rival.legalCase?.title,
+    rival: { item: rival.item, legalCase: rival.legalCase },
     isPersonal: !rival.item.caseId,
     others,
     sameSlot,
@@ -113,12 +112,12 @@ export const findClashes = (candidate, listings, neighbours = {}) => {
 };
 
 /** "Overlaps Trial · Smith v. Roe and 2 others". What has no case is not named on paper. */
-export const describeOverlaps = ({ name: fullName, others, isPersonal }, { onPaper } = {}) => {
+export const describeOverlaps = ({ rival, others, isPersonal }, { onPaper } = {}) => {
   if (onPaper && isPersonal) {
     return others
       ? plural(others, { one: 'Overlaps another engagement and # other', other: 'Overlaps another engagement and # others' })
       : t`Overlaps another engagement`;
   }
-  const name = truncate(fullName, NAME);
+  const name = truncate(nameOf(rival), NAME);
   return others ? plural(others, { one: `Overlaps ${name} and # other`, other: `Overlaps ${name} and # others` }) : t`Overlaps ${name}`;
 };

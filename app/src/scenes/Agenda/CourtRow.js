@@ -9,6 +9,7 @@ import { OpenBeside } from '../../components/layout/Card';
 import { tagsOf } from '../../components/records/ItemFlags';
 import { KINDS } from '../../components/records/kinds';
 import Text from '../../components/Text';
+import { nameOf } from '../../rules/calendar/clashes';
 import { isDone, isInCourt } from '../../rules/calendar/courtList';
 import { isCalledOff, kindOf } from '../../rules/items';
 import { joinParts } from '../../rules/words/text';
@@ -114,7 +115,7 @@ const Line = ({ byCourt, ...listing }) => {
           {overlaps && !(inSlot && overlaps.sameSlot) && (
             <View style={styles.clash}>
               <Text variant="caption" tone="warning" numberOfLines={1}>
-                {t`Overlaps ${{ name: overlaps.caseTitle ?? overlaps.name }}`}
+                {t`Overlaps ${{ name: overlaps.rival.legalCase?.title ?? nameOf(overlaps.rival) }}`}
               </Text>
               {overlaps.others > 0 && (
                 <Text variant="caption" tone="warning" style={styles.others}>

@@ -93,6 +93,7 @@ test('a sheet in French has its name, subject and dates in French, on the region
   expect(page.html).toContain('<html lang="fr"');
   expect(mail.html).toContain('<div lang="fr"');
   expect(mail.subject).toBe('Feuille du mardi 18 mars 2031');
+  expect(mail.text).toContain('Overlaps Rendez-vous');
   expect(i18n.locale).toBe('en');
 });
 
