@@ -30,7 +30,14 @@ const EvictionNotice = () => {
   };
   return (
     <Lines tone="warning">
-      <Line tone="warning" word={t`Only copy`} title={t`This browser may erase your planner`} detail={t`See how to keep it safe`} onPress={choose} />
+      <Line
+        wraps
+        tone="warning"
+        word={t`Only copy`}
+        title={t`This browser may erase your planner`}
+        detail={t`See how to keep it safe`}
+        onPress={choose}
+      />
     </Lines>
   );
 };

@@ -13,11 +13,14 @@ export const Lines = styled.View`
   ${({ theme, tone }) => (tone ? `background-color: ${theme.colors[`${tone}Tint`]};` : `border: 1px solid ${theme.colors.line};`)}
 `;
 
-/** Half a Row's height, for what must leave room for more. A `word` over `when` leads it, in `ink`; `trailing` may hold a control. */
-const Line = ({ word, when, title, detail, trailing, tone, ink = tone, opens, ...presses }) => {
+/**
+ * Half a Row's height, for what must leave room for more. A `word` over `when` leads it, in `ink`; `trailing` may hold a control.
+ * Its texts are cut short unless it `wraps`.
+ */
+const Line = ({ word, when, title, detail, trailing, tone, ink = tone, wraps, opens, ...presses }) => {
   const largeText = useLargeText();
   const isOpen = useContext(OpenBeside) === opens;
-  const lines = largeText ? 2 : 1;
+  const lines = wraps ? undefined : largeText ? 2 : 1;
   return (
     <Whole $isOpen={isOpen} aria-current={isOpen || undefined}>
       <Main $stacked={largeText} $last={!trailing} {...presses}>
