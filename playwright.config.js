@@ -4,6 +4,8 @@ require('./e2e/macros');
 
 module.exports = defineConfig({
   testDir: 'e2e',
+  // Plain ES modules, which Node loads itself. Compiled for a seed's require(), they would no longer serve its import().
+  build: { external: ['**/app/src/rules/counting/**'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120000,
