@@ -1,3 +1,5 @@
+const words = require('./app/locales/lintRules');
+
 const LAYERS = ['scenes', 'components', 'state', 'services', 'rules'];
 // A scene imports only from those after it, so there is never a circle.
 const SCENES = `Agenda Attention Export Launch Personal Settings Import Trash Review DailySheet Cases Lock Header Cloud Backups
@@ -107,8 +109,8 @@ module.exports = {
         ],
       },
     },
-    { files: ['app/src/**'], excludedFiles: [...TESTS, 'app/src/rules/counting/**'], rules: require('./app/locales/lintRules') },
-    { files: ['app/src/**'], rules: { 'lingui/no-unlocalized-strings': 'off' } },
+    { files: ['app/src/**'], excludedFiles: [...TESTS, 'app/src/rules/counting/**'], rules: words.rules },
+    { files: words.WITHOUT_PROSE, rules: { 'lingui/no-unlocalized-strings': 'off' } },
     {
       files: ['app/src/{scenes,components,state}/**'],
       excludedFiles: TESTS,

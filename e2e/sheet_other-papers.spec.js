@@ -112,5 +112,6 @@ test('the client is told by an edited mail, and another contact is chosen for th
   await expect(button(page, 'Tell client')).toBeVisible();
   await openCase(page, 'Smith v. Roe');
   await press(page, 'Statement');
-  expect((await email(page)).to).toMatchObject([{ address: 'zoe@example.com' }]);
+  await press(page, 'E-mail');
+  expect((await email(page, 'Continue')).to).toMatchObject([{ address: 'zoe@example.com' }]);
 });

@@ -11,6 +11,7 @@ import { isKnownZone } from './zone';
 
 const SEQUENCE_EPOCH = Date.UTC(2026, 0, 1);
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- stored
 const NO_SUBJECT = 'Meeting';
 
 /** The meeting's instants in a zone, and what its clocks show at each. A time that a clock change skips moves forward. */

@@ -4,7 +4,6 @@ import { requiredText } from './fields';
 import note from './note';
 
 export default {
-  label: 'document',
   name: () => t`Document`,
   counted: (count) => plural(count, { one: '# document', other: '# documents' }),
   fields: {

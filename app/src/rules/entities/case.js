@@ -18,7 +18,6 @@ const numberOrder = ({ number, title }) =>
     : `\uffff${fold(title)}`;
 
 export default {
-  label: 'case',
   name: () => t`Case`,
   counted: (count) => plural(count, { one: '# case', other: '# cases' }),
   fields: {

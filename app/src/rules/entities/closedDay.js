@@ -10,7 +10,6 @@ export const closedDayKinds = () => ({ holiday: t`Legal holiday`, closed: t`Offi
 const describeDays = (days, formats) => describeRange(formats.date(days.date), days.lastDate && formats.date(days.lastDate));
 
 export default {
-  label: 'closed day',
   name: () => t`Closed day`,
   counted: (count) => plural(count, { one: '# closed day', other: '# closed days' }),
   fields: {

@@ -5,7 +5,6 @@ import { email, ids, requiredText, text } from './fields';
 import { phrasesOf } from './parts/phrases';
 
 export default {
-  label: 'contact',
   name: () => t`Contact`,
   counted: (count) => plural(count, { one: '# contact', other: '# contacts' }),
   fields: {

@@ -45,7 +45,6 @@ const writeCount = (values, { formats, related }) => {
 };
 
 export default {
-  label: 'deadline',
   name: () => t`Deadline`,
   counted: (count) => plural(count, { one: '# deadline', other: '# deadlines' }),
   fields: {

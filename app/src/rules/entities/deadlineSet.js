@@ -25,7 +25,6 @@ export const describeLine = (each, lines) => {
 };
 
 export default {
-  label: 'deadline set',
   name: () => t`Deadline set`,
   counted: (count) => plural(count, { one: '# deadline set', other: '# deadline sets' }),
   fields: {

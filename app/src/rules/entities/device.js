@@ -6,7 +6,6 @@ export const deviceRecordId = (editor) => `device-${deviceOf(editor)}`;
 
 /** Names the device behind an edit, for the others to show. */
 export default {
-  label: 'device',
   name: () => t`Device`,
   counted: (count) => plural(count, { one: '# device', other: '# devices' }),
   fields: { name: text() },

@@ -14,7 +14,6 @@ const logo = z
   .regex(/^data:image\/(png|jpeg|gif|webp);base64,[A-Za-z0-9+/=]+$/, { error: () => t`Choose a PNG or JPEG picture.` });
 
 export default {
-  label: 'header',
   name: () => t`Header`,
   counted: (count) => plural(count, { one: '# header', other: '# headers' }),
   fields: { name: text(), title: text(), practiceName: text(), practiceAddress: text(500), phone: text(50), email, logo: optional(logo) },

@@ -22,7 +22,6 @@ const LONGEST_PHRASE = 60;
 const mark = optional(z.boolean());
 
 export default {
-  label: 'hearing',
   name: () => t`Hearing`,
   counted: (count) => plural(count, { one: '# hearing', other: '# hearings' }),
   fields: {

@@ -26,7 +26,6 @@ const complete = (description) => {
   const { fields = {}, groups = {}, sets = [] } = description;
   const combined = [...Object.values(groups).flat(), ...sets];
   return {
-    label: 'record',
     /** What the user calls one, and a number of them. */
     name: () => t`Record`,
     counted: (count) => plural(count, { one: '# record', other: '# records' }),

@@ -35,7 +35,6 @@ const writeAmount = (entry, { localeTag }) => {
 };
 
 export default {
-  label: 'ledger entry',
   name: () => t`Ledger entry`,
   counted: (count) => plural(count, { one: '# ledger entry', other: '# ledger entries' }),
   fields: {

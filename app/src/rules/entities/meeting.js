@@ -8,7 +8,6 @@ import { SERIES_VALUES, seriesFields, seriesGroup, seriesLookups } from './parts
 const person = z.object({ id: z.uuid(), name: z.string(), email: z.string() });
 
 export default {
-  label: 'meeting',
   name: () => t`Meeting`,
   counted: (count) => plural(count, { one: '# meeting', other: '# meetings' }),
   fields: {

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { flag, LIMITS, requiredText } from './fields';
 
 export default {
-  label: 'note',
   name: () => t`Note`,
   counted: (count) => plural(count, { one: '# note', other: '# notes' }),
   fields: {

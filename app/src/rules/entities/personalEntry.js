@@ -22,7 +22,6 @@ const monthsOf = ({ date: first, lastDate }) => {
 const monthsAway = (entry) => (entry.away && entry.state === 'scheduled' ? uniq(rangesOf(entry).flatMap(monthsOf)) : []);
 
 export default {
-  label: 'personal entry',
   name: () => t`Personal entry`,
   counted: (count) => plural(count, { one: '# personal entry', other: '# personal entries' }),
   fields: {

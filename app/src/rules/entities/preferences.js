@@ -10,7 +10,6 @@ export const PREFERENCES_ID = '00000000-0000-4000-8000-0000000000c1';
 export const weekdayNames = () => [t`Sunday`, t`Monday`, t`Tuesday`, t`Wednesday`, t`Thursday`, t`Friday`, t`Saturday`];
 
 export default {
-  label: 'setting',
   name: () => t`Setting`,
   counted: (count) => plural(count, { one: '# setting', other: '# settings' }),
   fields: {

@@ -3,7 +3,6 @@ import { date, flag, LIMITS, optional, requiredText } from './fields';
 import { reviewLookups } from './parts/reviewOn';
 
 export default {
-  label: 'to-do',
   name: () => t`To-do`,
   counted: (count) => plural(count, { one: '# to-do', other: '# to-dos' }),
   fields: { description: requiredText(() => t`Say what is to be done.`, LIMITS.paragraph), done: flag, reviewOn: optional(date) },

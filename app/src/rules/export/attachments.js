@@ -1,6 +1,7 @@
 import { fileNameOf, safeName, splitName } from '../attachments/fileTypes';
 
 export const LACKING_LIST = 'documents/NOT INCLUDED.txt';
+// eslint-disable-next-line lingui/no-unlocalized-strings -- an export’s paths are the same in every language
 const NO_CASE = 'No case';
 
 /** A plain ZIP ends at 4 GB and 65,535 files, and the tables need room too. */

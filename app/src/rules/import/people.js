@@ -11,6 +11,7 @@ import { quoted } from './values';
 
 const ROLES = { client: () => t`Client`, counsel: () => t`Opposing counsel` };
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- the ends of keys
 const DETAILS = { phone: 'Phone', email: 'Email', address: 'Address' };
 const NOBODY =
   /^(none( yet)?|no( counsel)?|nil|unknown|not (yet )?(known|represented)|tb[acd]|pro (se|per)|(un|self )represented|(litigant )?in person|lip|keiner?|unbekannt|aucun|neant|inconnu|nessuno|ninguno|desconocido|)$/;

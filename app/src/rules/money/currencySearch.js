@@ -6,6 +6,7 @@ const MOST_USED = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR'];
 
 // What people call a country that ISO 4217 has under its formal name.
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- only searched
 const ALSO_IN = { GBP: ['UK', 'England', 'Scotland', 'Wales'], USD: ['USA'], AED: ['UAE'], KRW: ['South Korea'], VND: ['Vietnam'] };
 
 const asSymbol = (text) => fold(text).replace(/[\s.]/g, '');

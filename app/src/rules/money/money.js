@@ -6,6 +6,7 @@ import memoize from 'lodash/memoize';
 // Metals, bond units and test codes, which nobody bills in.
 const NOT_MONEY = /^X(?!AF|CD|CG|OF|PF)/;
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- symbols
 const OTHER_SYMBOLS = { CHF: ['Fr.', 'SFr.'], INR: ['Rs.'], CNY: ['RMB', '元'], JPY: ['円'] };
 
 /** [{ code, name, digits, symbols, countries }] */

@@ -24,7 +24,5 @@ export const wordsOf = (text) => {
 /** What two spellings of one name or number share: "Roe, Inc." and "ROE INC" give the same. */
 export const squash = (text) => wordsOf(text).join('');
 
-export const plural = (count, one, many = `${one}s`) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
 /** The parts that have a value, on one line. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');

@@ -25,6 +25,7 @@ const UNDO_MS = UNDO_DAYS * DAY_MS;
 
 /** The maker of a restore's edits. Releases up to 1.1.0 show this name in Needs review. */
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- stored
 const EDITOR = { name: ['Restored backup'], deleted: [false] };
 
 /** An item that needs no `fields` written may still lack lines of History that the copy has. */

@@ -7,6 +7,7 @@ const contextOf = (entity, id) => `record ${entity} ${id}`;
 
 // The 2 is the checkpoint's format: one of another does not open, and the device pulls row by row. Nor does one that ends early.
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- part of the format
 const contextOfPart = ({ id, through }, part, last) => `checkpoint 2 ${id} ${through} ${part} ${last ? 'last' : 'more'}`;
 
 const orNull = (open) => {
