@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { Provider as AtomProvider } from 'jotai';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -18,6 +18,7 @@ import { useHeaderMirror } from './state/background/useHeaderMirror';
 import { useOutgoingCleanup } from './state/background/useOutgoingCleanup';
 import { useSyncSchedule } from './state/background/useSyncSchedule';
 import { useTransfers } from './state/background/useTransfers';
+import { whenAnswered } from './state/core/cache';
 import { useLanguage } from './state/core/language';
 import { useLocale } from './state/core/locale';
 import { useLaunch } from './state/core/useLaunch';
@@ -27,13 +28,19 @@ import { createTheme } from './utils/theme';
 const SIDES = ['left', 'right'];
 const NO_DOCUMENT_TITLE = { enabled: false };
 
-const BackgroundWork = () => {
+const CloudWork = () => {
   useSyncSchedule();
   useTransfers();
+  return null;
+};
+
+const BackgroundWork = () => {
   useDeviceSync();
   useHeaderMirror();
   useOutgoingCleanup();
-  return null;
+  const [isAgendaShown, setAgendaShown] = useState(false);
+  useEffect(() => whenAnswered(() => setAgendaShown(true)), []);
+  return isAgendaShown && <CloudWork />;
 };
 
 /** The React Compiler keeps each text for a component's life, so another language draws all anew, on the same screen. */

@@ -1,9 +1,7 @@
-// Small, so that the database's worker starts, and the catalogue arrives, while the rest of the planner loads.
+// Small, so that the database's worker starts, and the catalogue arrives, while the rest of the planner is fetched and compiled.
 import { speakLanguage } from '../src/services/platform/language';
 import { isLatestBuild } from '../src/services/platform/updates.web';
 import { deviceStore } from '../src/services/store/deviceStore';
-
-const loading = import('./planner');
 
 // It fails where site data is blocked, which the planner then explains.
 isLatestBuild()
@@ -11,6 +9,8 @@ isLatestBuild()
   .then(async (isLatest) => {
     if (!isLatest) return;
     // The planner asks for both again, and shows a failure.
-    Promise.allSettled([deviceStore(), speakLanguage()]);
-    (await loading).showPlanner();
+    deviceStore().catch(() => {});
+    // Running the planner's code any sooner would hold the page before it has started the worker.
+    await speakLanguage().catch(() => {});
+    (await import('./planner')).showPlanner();
   });

@@ -49,7 +49,7 @@ const SyncDot = () => {
   };
 
   return (
-    <Target aria-label={`${brief && !text.includes(brief) ? brief : t`Sync`}: ${text}`} onPress={explain}>
+    <Target testID="sync-dot" aria-label={`${brief && !text.includes(brief) ? brief : t`Sync`}: ${text}`} onPress={explain}>
       <Dot $alarming={alarming}>
         <Icon name={icon} size={18} tone={tone} />
         {Boolean(brief) && hasRoom && (

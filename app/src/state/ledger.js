@@ -60,6 +60,8 @@ export const readLedgerAhead = ({ caseId, period = null }) => {
 
 export const useLedgerYears = queryHook(accounts.listYears, { reads: ['ledgerEntry'] });
 
+export const readCurrencyAhead = () => useRecord.readAhead(PREFERENCES_ID);
+
 /** The currency that the user chose, else the locale's; undefined while loading. */
 export const useDefaultCurrency = () => {
   const preferences = useRecord(PREFERENCES_ID);

@@ -8,7 +8,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 
 /** A date that opens a calendar. It looks like a field, or like its children. In the browser it can be typed too. */
-const DateInput = ({ name, value, invalid, onOpen, children }) => {
+const DateInput = ({ name, value, invalid, onTouch, onOpen, children }) => {
   const theme = useTheme();
   const formats = useFormats();
   const shown = value ? formats.shortDate(value) : t`Choose a date`;
@@ -17,7 +17,12 @@ const DateInput = ({ name, value, invalid, onOpen, children }) => {
     onOpen();
   };
   return (
-    <Touchable aria-label={name} aria-valuetext={shown} style={children ? styles.face : [inputStyle(theme, invalid), styles.field]} onPress={open}>
+    <Touchable
+      aria-label={name}
+      aria-valuetext={shown}
+      style={children ? styles.face : [inputStyle(theme, invalid), styles.field]}
+      onPressIn={onTouch}
+      onPress={open}>
       {children ?? (
         <>
           <Text tone={value ? 'text' : 'muted'}>{shown}</Text>

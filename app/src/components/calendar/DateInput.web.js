@@ -8,7 +8,7 @@ import { useLooks } from './looks';
 import Picture from './Picture';
 
 /** The calendar's button lies over the browser's own. With children, the field shows only while the keyboard is in it. */
-const DateInput = ({ name, onOpen, children, ...props }) => {
+const DateInput = ({ name, onTouch, onOpen, children, ...props }) => {
   const { fill } = useLooks();
   const [typing, setTyping] = useState(false);
   const input = <MomentInput mode="date" name={name} {...props} />;
@@ -16,7 +16,7 @@ const DateInput = ({ name, onOpen, children, ...props }) => {
   if (children) {
     return (
       <View>
-        <Touchable style={styles.face} onPress={onOpen}>
+        <Touchable style={styles.face} onPressIn={onTouch} onPress={onOpen}>
           <Picture name={opens}>{children}</Picture>
         </Touchable>
         <View style={[styles.over, !typing && styles.unseen]} onFocus={() => setTyping(true)} onBlur={() => setTyping(false)}>
@@ -28,7 +28,7 @@ const DateInput = ({ name, onOpen, children, ...props }) => {
   return (
     <View style={styles.face}>
       {input}
-      <IconButton icon="calendar-month-outline" name={opens} style={[styles.button, fill.sheet]} onPress={onOpen} />
+      <IconButton icon="calendar-month-outline" name={opens} style={[styles.button, fill.sheet]} onPressIn={onTouch} onPress={onOpen} />
     </View>
   );
 };

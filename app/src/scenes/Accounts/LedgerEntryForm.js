@@ -15,7 +15,7 @@ import { paymentsOf } from '../../rules/money/fees';
 import { useLocale } from '../../state/core/locale';
 import { useRecord, useShownRecord } from '../../state/core/records';
 import { useToday } from '../../state/core/today';
-import { saveEntry, useDefaultCurrency } from '../../state/ledger';
+import { readCurrencyAhead, saveEntry, useDefaultCurrency } from '../../state/ledger';
 import Corrections from '../Slips/Corrections';
 import AmountField from './AmountField';
 import CurrencyRow from './CurrencyRow';
@@ -81,5 +81,7 @@ const LedgerEntryForm = ({ route }) => {
     </Loaded>
   );
 };
+
+LedgerEntryForm.readAhead = readCurrencyAhead;
 
 export default LedgerEntryForm;

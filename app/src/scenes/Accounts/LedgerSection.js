@@ -14,7 +14,7 @@ const LedgerSection = ({ legalCase: { id: caseId } }) => {
       label={t`Ledger entries`}
       parentId={caseId}
       entity="ledgerEntry"
-      add={{ name: t`Add entry`, onPress: () => go.open('LedgerEntryForm', { caseId }) }}
+      add={{ name: t`Add entry`, ...go.to('LedgerEntryForm', { caseId }) }}
       renderRow={(entry) => <EntryRow entry={entry} />}>
       <Totals totals={totals} />
       {totals?.length > 0 && <Button compact icon="file-document-outline" label={t`Statement`} onPress={() => go.open('Statement', { caseId })} />}

@@ -75,7 +75,7 @@ export const CourtListTools = ({ date, listings, byCourt, hideDone, filter, show
           {t({ message: `${recorded} of ${total} recorded`, comment: 'Hearings whose result has been entered' })}
         </Text>
         {!largeText && hiding}
-        <IconButton icon="format-list-numbered" name={t`List numbers`} style={styles.apart} onPress={() => go.open('ListNumbers', { date })} />
+        <IconButton icon="format-list-numbered" name={t`List numbers`} style={styles.apart} {...go.to('ListNumbers', { date })} />
         <IconButton
           repeats
           icon={isOpen ? 'close' : 'tune-variant'}

@@ -58,10 +58,7 @@ const Dock = ({ view, date, whole }) => {
       { icon: 'email-outline', label: t`E-mail`, onPress: email },
       sheet(t`Daily sheet`, 'DailySheet'),
     ],
-    week: [
-      sheet(t`Week sheet`, 'WeekSheet'),
-      { icon: 'account-switch-outline', label: t`Hand over`, onPress: () => go.open('HandOver', { from, to }) },
-    ],
+    week: [sheet(t`Week sheet`, 'WeekSheet'), { icon: 'account-switch-outline', label: t`Hand over`, ...go.to('HandOver', { from, to }) }],
     month: [],
   }[view];
   return (

@@ -20,6 +20,8 @@ import { useToday } from '../../state/core/today';
 import { useAsk } from '../../state/ui/feedback';
 import { attentionLists, wordsOfRow } from './lists';
 
+const FIRST_ROWS = 30;
+
 const describeChosen = (count) => plural(count, { one: '# chosen', other: '# chosen' });
 
 /** One list of Needs attention, whose chosen rows are put off or settled together. */
@@ -32,7 +34,7 @@ const ChooseFromList = ({ route }) => {
   const beginArchiving = useBeginArchiving();
   const formats = useFormats();
   const today = useToday();
-  const [limit, showMore] = useLimit(30);
+  const [limit, showMore] = useLimit(FIRST_ROWS);
   const rows = useAttentionList({ list, today, limit });
   const count = useAttentionCounts(today)?.[list];
   // By id, so that a row that sync brings after the choice is not settled unseen.
@@ -91,5 +93,7 @@ const ChooseFromList = ({ route }) => {
 const Half = styled(Button)`
   flex-grow: 1;
 `;
+
+ChooseFromList.readAhead = ({ list }, today) => useAttentionList.readAhead({ list, today, limit: FIRST_ROWS });
 
 export default ChooseFromList;

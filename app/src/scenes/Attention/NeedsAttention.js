@@ -39,9 +39,9 @@ const ChooseButton = ({ list }) => {
         icon="checkbox-multiple-marked-outline"
         label={t`Choose several`}
         name={t`Choose several: ${{ list: attentionLists()[list].label }}`}
-        onPress={() => go.open('ChooseFromList', { list })}
+        {...go.to('ChooseFromList', { list })}
       />
-      {list === 'away' && <Button compact kind="plain" icon="account-switch-outline" label={t`Hand over`} onPress={() => go.open('HandOver')} />}
+      {list === 'away' && <Button compact kind="plain" icon="account-switch-outline" label={t`Hand over`} {...go.to('HandOver')} />}
     </Stack>
   );
 };

@@ -115,4 +115,6 @@ const ClosedDays = () => {
   );
 };
 
+ClosedDays.readAhead = (_, today) => useYear.readAhead(Number(today.slice(0, 4)));
+
 export default ClosedDays;

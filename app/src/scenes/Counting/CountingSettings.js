@@ -10,7 +10,7 @@ const CountingSettings = () => {
   const go = useGo();
   const court = useCourt();
   const rules = useRulesName(court?.method.id, court?.calendar.region);
-  const opening = (route) => ({ opens: route, onPress: () => go.open(route) });
+  const opening = (route) => ({ opens: route, ...go.to(route) });
   return (
     <Section label={t`Deadlines`}>
       <Row

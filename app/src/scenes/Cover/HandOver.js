@@ -83,4 +83,6 @@ const HandOver = ({ route }) => {
   return listings ? <Hearings listings={listings} /> : <Screen title={t`Hand over`} />;
 };
 
+HandOver.readAhead = (days, today) => useToHandOver.readAhead({ ...days, today });
+
 export default HandOver;

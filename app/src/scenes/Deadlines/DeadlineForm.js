@@ -143,4 +143,9 @@ const DeadlineForm = ({ route }) => {
   );
 };
 
+DeadlineForm.readAhead = ({ caseId }) => {
+  useStarts.readAhead({ caseId });
+  useCourt.readAhead(caseId);
+};
+
 export default DeadlineForm;

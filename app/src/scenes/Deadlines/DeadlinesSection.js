@@ -12,7 +12,7 @@ const DeadlinesSection = ({ legalCase }) => {
       parentId={legalCase.id}
       entity="deadline"
       usePage={useCaseDeadlines}
-      add={legalCase.status === 'active' && { name: t`Add deadline`, onPress: () => go.open('DeadlineForm', { caseId: legalCase.id }) }}
+      add={legalCase.status === 'active' && { name: t`Add deadline`, ...go.to('DeadlineForm', { caseId: legalCase.id }) }}
       renderRow={(item) => <ItemRow item={item} legalCase={legalCase} inCase />}
     />
   );

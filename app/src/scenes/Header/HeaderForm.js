@@ -31,4 +31,6 @@ const HeaderForm = () => {
   );
 };
 
+HeaderForm.readAhead = () => useShownRecord.readAhead(HEADER_ID);
+
 export default HeaderForm;

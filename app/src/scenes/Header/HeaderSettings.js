@@ -13,7 +13,7 @@ const HeaderSettings = () => {
       title={t`Header`}
       detail={joinParts(header?.name, header?.practiceName) || t`Your name and practice, on the Day view and the daily sheet`}
       opens="HeaderForm"
-      onPress={() => go.open('HeaderForm')}
+      {...go.to('HeaderForm')}
     />
   );
 };

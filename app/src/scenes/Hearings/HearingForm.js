@@ -160,4 +160,6 @@ const EditHearing = ({ id }) => {
 /** `{ id }` edits a hearing, and `{ caseId, date? }` adds one. */
 const HearingForm = ({ route: { params } }) => (params.id ? <EditHearing {...params} /> : <NewHearing {...params} />);
 
+HearingForm.readAhead = ({ caseId }) => useLastSitting.readAhead(caseId);
+
 export default HearingForm;

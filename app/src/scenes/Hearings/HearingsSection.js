@@ -12,7 +12,7 @@ const HearingsSection = ({ legalCase }) => {
   const go = useGo();
   const [limit, showMore] = useLimit(5, 25);
   const { chains = [], count } = useCaseChains({ caseId: legalCase.id, limit }) ?? {};
-  const add = legalCase.status === 'active' && { name: t`Add hearing`, onPress: () => go.open('HearingForm', { caseId: legalCase.id }) };
+  const add = legalCase.status === 'active' && { name: t`Add hearing`, ...go.to('HearingForm', { caseId: legalCase.id }) };
   return (
     <Section label={t`Hearings`} count={count} add={add}>
       {chains.map((chain) => {

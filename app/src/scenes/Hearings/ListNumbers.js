@@ -107,4 +107,6 @@ const NumberInput = styled(Input)`
   text-align: center;
 `;
 
+ListNumbers.readAhead = ({ date }) => useListToNumber.readAhead(date);
+
 export default ListNumbers;

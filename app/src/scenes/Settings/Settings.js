@@ -11,7 +11,9 @@ import Stack from '../../components/layout/Stack';
 import SyncDot from '../../components/SyncDot';
 import Text from '../../components/Text';
 import { onTwoLines } from '../../rules/words/phrases';
+import { useCourt } from '../../state/closedDays';
 import { useGo } from '../../state/core/navigation';
+import { readCurrencyAhead } from '../../state/ledger';
 import CurrencySettings from '../Accounts/CurrencySettings';
 import AttachmentSettings from '../Attachments/AttachmentSettings';
 import BackupSettings from '../Backups/BackupSettings';
@@ -25,7 +27,7 @@ import LanguageSettings from './LanguageSettings';
 
 const Link = ({ route, ...row }) => {
   const go = useGo();
-  return <Row {...row} opens={route} onPress={() => go.open(route)} />;
+  return <Row {...row} opens={route} {...go.to(route)} />;
 };
 
 const Tile = ({ icon, title, route }) => {
@@ -33,7 +35,7 @@ const Tile = ({ icon, title, route }) => {
   return (
     <Place>
       <Card opens={route}>
-        <Face aria-label={title} onPress={() => go.open(route)}>
+        <Face aria-label={title} {...go.to(route)}>
           <Icon name={icon} tone="accent" />
           <Text variant="label" centered>
             {onTwoLines(title)}
@@ -82,5 +84,10 @@ const Face = styled(Touchable)`
   padding: 12px 4px;
   border-radius: 16px;
 `;
+
+Settings.readAhead = () => {
+  readCurrencyAhead();
+  useCourt.readAhead();
+};
 
 export default Settings;

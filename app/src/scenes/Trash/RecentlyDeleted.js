@@ -12,6 +12,8 @@ import { nameRecord, undeleteRecord, useLimit } from '../../state/core/records';
 import { useDeleted } from '../../state/trash';
 import { useToast } from '../../state/ui/feedback';
 
+const FIRST_ROWS = 30;
+
 const titleOf = (record) => describeEntity(record.entity).title(record);
 
 const describeReturn = (entity, name) =>
@@ -51,7 +53,7 @@ const DeletedRow = ({ record, parent }) => {
 };
 
 const RecentlyDeleted = () => {
-  const [limit, showMore] = useLimit(30);
+  const [limit, showMore] = useLimit(FIRST_ROWS);
   const deleted = useDeleted(limit);
   return (
     <Screen title={t`Recently deleted`} scroll={false}>
@@ -71,5 +73,7 @@ const RecentlyDeleted = () => {
     </Screen>
   );
 };
+
+RecentlyDeleted.readAhead = () => useDeleted.readAhead(FIRST_ROWS);
 
 export default RecentlyDeleted;

@@ -41,6 +41,11 @@ const isOnScreen = ({ observers }) => observers.some(({ options }) => options.me
 /** What is out of sight catches up when its screen returns. */
 const catchUp = () => cache.refetchQueries({ predicate: (query) => query.state.isInvalidated && isOnScreen(query) }, { cancelRefetch: false });
 
+const currentAnswer = (queryKey) => {
+  const { data, isInvalidated } = cache.getQueryState(queryKey) ?? {};
+  return isInvalidated ? undefined : data;
+};
+
 const follow = memoize((subscribe) =>
   subscribe(async (change) => {
     const touched = { predicate: ({ meta }) => meta?.isTouchedBy?.(change) };
@@ -58,12 +63,11 @@ const follow = memoize((subscribe) =>
  * answer, then keeps the last answer while the next is on its way.
  *
  * `reads` lists the entities and other topics whose change makes it read again, or is a function of the change and the arguments.
- * With `once`, it reads for this caller alone, and never again.
+ * With `once`, it answers this caller once and for all. Hooks of one `name` share their answers.
  *
  * The hook's `readAhead(...args)` has the answer ready for a screen that is about to be drawn, and gives it unless the read fails.
  */
-export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) => {
-  const name = uniqueId('store');
+export const queryHook = (query, { reads = EVERY_ENTITY, once = false, name = uniqueId('store') } = {}) => {
   const isTouchedBy = typeof reads === 'function' ? reads : (change) => hasTopic(change, reads);
   const read = async (args) => {
     const store = await (once ? deviceStore() : storeToShow());
@@ -79,7 +83,7 @@ export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) =>
   const readAhead = async (...args) => {
     const options = optionsFor(args);
     await cache.prefetchQuery({ ...options, gcTime: KEPT_AHEAD_MS });
-    return cache.getQueryData(options.queryKey)?.answer;
+    return currentAnswer(options.queryKey)?.answer;
   };
 
   const useAnswer = (...args) => {
@@ -88,7 +92,7 @@ export const queryHook = (query, { reads = EVERY_ENTITY, once = false } = {}) =>
     useEffect(() => navigation?.addListener('focus', catchUp), [navigation]);
     const { queryKey, queryFn, meta } = optionsFor(args);
     const options = once
-      ? { queryKey: [caller, ...queryKey], initialData: () => cache.getQueryData(queryKey) }
+      ? { queryKey: [caller, ...queryKey], initialData: () => currentAnswer(queryKey) }
       : { queryKey, meta: { ...meta, navigation } };
     return useQuery({ ...options, queryFn, placeholderData: keepPreviousData }, cache).data?.answer;
   };

@@ -3,7 +3,7 @@ import { countChildren, getRecord, listChildren, listPhrases, nameWithCase, save
 import { action, queryHook, touches, withStore } from './queries';
 
 /** Undefined while loading, null when the record is gone. */
-export const useRecord = queryHook(getRecord, { reads: (change, id) => touches(change, [id]) });
+export const useRecord = queryHook(getRecord, { name: 'record', reads: (change, id) => touches(change, [id]) });
 
 /** For the screen of a record, which also names its case. */
 export const readRecordAhead = async ({ id }) => {
@@ -12,7 +12,7 @@ export const readRecordAhead = async ({ id }) => {
 };
 
 /** The record as it was when the screen opened: what a form shows, and so all that its save may replace. */
-export const useShownRecord = queryHook(getRecord, { once: true });
+export const useShownRecord = queryHook(getRecord, { name: 'record', once: true });
 
 export const useChildren = queryHook(
   async (store, options) => {
