@@ -3,6 +3,7 @@ const os = require('os');
 const path = require('path');
 const base = require('@playwright/test');
 const { startServer } = require('../api/src');
+require('../app/test/english');
 const { installSeed } = require('./seed');
 
 const { expect } = base;

@@ -5,7 +5,6 @@ const os = require('os');
 const path = require('path');
 const express = require('express');
 const cors = require('cors');
-require('../app/test/english');
 
 const SQLITE_WASM = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'));
 
