@@ -13,6 +13,7 @@ const dropping = (field) => [
 // By the theme of the histories that miss them soonest.
 const BY_THEME = {
   hearings: {
+    'upload-again-after-a-rollback': [`${SERVICES}/sync/pull/apply.js`, 'pull.epoch !== (await readPosition(tx)).epoch', 'false'],
     'replace-only-what-was-shown': [`${SERVICES}/store/draft.js`, 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],
     'edits-vouch-for-their-record': [`${SERVICES}/store/draft.js`, 'if (!alreadyVouched) this.put', 'if (false) this.put'],
     'an-answer-replaces-its-rivals': [`${SERVICES}/store/draft.js`, '(edit) => hasSeen(shown.seen, edit));', '() => false);'],
@@ -53,7 +54,6 @@ const BY_THEME = {
     'merge-keeps-amounts': dropping('amount'),
     'merge-keeps-payments': dropping('payments'),
     'a-total-follows-payments': ['app/src/rules/entities/ledgerEntry.js', "rowsOf('unpaid', unpaidOf(entry))", "rowsOf('unpaid', entry.amountMinor)"],
-    'upload-again-after-a-rollback': [`${SERVICES}/sync/pull/apply.js`, 'pull.epoch !== (await readPosition(tx)).epoch', 'false'],
     'pull-what-followed-a-checkpoint': [`${SERVICES}/sync/checkpoints.js`, 'since: 0', 'since: head'],
     'tell-a-clone-apart': [`${SERVICES}/store/stamps.js`, 'uuid().slice(0, 6)', '0'],
   },

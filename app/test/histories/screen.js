@@ -46,7 +46,7 @@ const withdrawnDatesIn = ({ edits }) =>
 
 const readRow = ({ id, entity, data, document }) => {
   const read = documentFromText(document);
-  const [record, own] = [JSON.parse(data), toRecord({ id, entity, document: read })];
+  const [record, own] = [JSON.parse(data), { ...toRecord({ id, entity, document: read }), seen: read.seen }];
   const lines = Object.entries(read.history ?? {}).map((line) => JSON.stringify(line));
   // Nobody is asked when a withdrawn hearing would have been. Its rival dates are in its History.
   return {

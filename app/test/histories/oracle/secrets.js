@@ -1,5 +1,8 @@
 // Invariant 12: what was marked private, and which nobody knowingly made public, is on no paper.
 import assert from 'assert';
+import every from 'lodash/every';
+import remove from 'lodash/remove';
+import some from 'lodash/some';
 import { printEverything } from '../papers';
 import { isQuoting, isText, textsIn, valuesOf } from '../screen';
 
@@ -8,19 +11,38 @@ const MARKS = [
   ['shared', false],
 ];
 
+const isMarked = (record) => MARKS.some(([name, value]) => record[name] === value || some(record.conflicts?.[name], { value }));
+
+const hasReached = (marked, { seen }) => every(marked.seen, (seq, editor) => seen[editor] >= seq);
+
 export class Secrets {
   /** By id, every text that a record has had. */
   texts = new Map();
+  /** Each record as a user marked it. Marks all look alike, so only `seen` tells whether another user took off this one or an older one. */
+  marked = [];
 
   constructor(fields) {
-    this.isPrivate = (id) => MARKS.some((mark) => fields.isOwed(id, ...mark));
+    this.mortal = fields.mortal;
+    this.isPrivate = (id) => some(this.marked, { id }) || MARKS.some((mark) => fields.isOwed(id, ...mark));
   }
 
-  acted({ before, after }) {
+  acted({ before, after }, { sets }) {
     for (const [id, record] of after.own) {
-      if (record === before.own.get(id) || isQuoting(record)) continue;
+      const was = before.own.get(id);
+      if (record === was) continue;
+      if (!isMarked(record)) remove(this.marked, (marked) => marked.id === id && hasReached(marked, record));
+      else if (sets?.shown.id === id && !isMarked(was)) this.marked.push(record);
+      if (isQuoting(record)) continue;
       this.texts.set(id, new Set([...(this.texts.get(id) ?? []), ...valuesOf(record).filter(isText)]));
     }
+  }
+
+  ninetyDaysPassed() {
+    remove(this.marked, ({ id }) => this.mortal.has(id));
+  }
+
+  keepOnlyWhatIsOn() {
+    this.marked = [];
   }
 
   /** Words may also stand in the other dates of a series or of the hearing that an entry once was, or in a note that quotes it. */
