@@ -1,6 +1,7 @@
 // A list's clients and opposing counsel as contacts, one for each person across its cases.
 import { t } from '@lingui/core/macro';
 import intersectionBy from 'lodash/intersectionBy';
+import memoize from 'lodash/memoize';
 import { email as emailRule, LIMITS } from '../entities/fields';
 import { phoneNumbers } from '../reach';
 import { squash, wordsOf } from '../words/text';
@@ -80,8 +81,9 @@ function* gather(cases, contacts) {
     yield contact.caseIds.forEach((id) => addTo(byCase, id, entry));
   }
 
+  const keyOf = memoize(nameKey);
   const place = (legalCase, { who, ...person }) => {
-    const name = nameKey(person.name);
+    const name = keyOf(person.name);
     const linked = byCase.get(legalCase.existing?.id) ?? [];
     const isAlike = (entry) => isSamePerson({ ...person, who }, { ...entry.contact, ...entry.values, who: entry.who });
     const hasRoom = (entry) => entry.cases.size + (entry.contact?.caseIds.length ?? 0) < LIMITS.members;

@@ -56,6 +56,13 @@ const withLinks = (values, links = {}, idOf) => {
   return linked;
 };
 
+/** Most cells are empty, and an absent value is much quicker to check. */
+const filledOf = (values) => {
+  const filled = {};
+  for (const name in values) if (values[name] !== '') filled[name] = values[name];
+  return filled;
+};
+
 const archiving = (draft, { status }) => status && { archivedAt: status === 'archived' ? draft.stamp.at : null };
 
 /** Returns the new hearing's id. */
@@ -88,7 +95,7 @@ const writePlan = async (draft, { records, edits }, onProgress) => {
   const made = [];
 
   const add = async ({ entity, name, links, leader, children = [], note, ...record }, parentId = record.parentId) => {
-    const values = { ...withLinks(record.values, links, idOf), ...archiving(draft, record.values) };
+    const values = Object.assign(withLinks(filledOf(record.values), links, idOf), archiving(draft, record.values));
     const id = leader
       ? await follow(draft, leader, values)
       : await draft.create(entity, values, { id: name ? idOf(name) : nextId(), isNew: true, parentId });
@@ -103,7 +110,6 @@ const writePlan = async (draft, { records, edits }, onProgress) => {
   for (const [index, step] of steps.entries()) {
     await draft.load(step.flatMap(({ record, parentId, leader }) => [record?.id, record?.caseId, parentId, leader].filter(Boolean)));
     for (const each of step) await (each.record ? edit(each) : add(each));
-    await draft.flush();
     onProgress?.((index + 1) / steps.length);
   }
   return made;
