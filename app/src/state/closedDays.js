@@ -1,3 +1,4 @@
+import { currentLanguage } from '../rules/words/languages';
 import { COURT_SETTINGS, loadHolidays, readCourt } from '../services/counts/courts';
 import * as closedDays from '../services/planner/deadlines/closedDays';
 import { savePreferences } from '../services/planner/preferences';
@@ -12,9 +13,12 @@ export const useYear = queryHook(closedDays.readYear, { reads: COURT_SETTINGS })
 
 export const useCasesWithOwnRules = queryHook(closedDays.listCasesWithOwnRules, { once: true });
 
-export const useRegionName = queryHook(async (_, code, options) => (code ? (await loadHolidays()).nameOfRegion(code, options) : ''), {
-  reads: [],
-});
+export const useRegionName = queryHook(
+  async (_, code, options) => (code ? (await loadHolidays()).nameOfRegion(code, { ...options, language: currentLanguage() }) : ''),
+  {
+    reads: [],
+  }
+);
 
 export const useHolidayNames = queryHook(async (_, code) => (code ? (await loadHolidays()).holidayNamesOf(code) : {}), { reads: [] });
 

@@ -7,7 +7,7 @@ export const COURT_SETTINGS = ['closedDay', 'preferences'];
 export const CASE_COURT = ['case', ...COURT_SETTINGS];
 
 /** The holidays and names of every region, which a launch does not wait for. */
-export const loadHolidays = () => import('../../rules/deadlines/words/regions');
+export const loadHolidays = () => import('../../rules/counting/regions.js');
 
 export const readSettings = async (db, caseId = null) => {
   const records = await db.records(

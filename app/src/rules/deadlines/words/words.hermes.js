@@ -4,7 +4,7 @@ import { inLanguage, LANGUAGES, loadLanguage } from '../../words/languages';
 import { courtFrom, workOut } from '../courts';
 import { wordWorking } from '../working';
 import { describeLength } from './lengths';
-import * as regions from './regions';
+import * as regions from '../../counting/regions.js';
 
 const inEachLanguage = async (write) => {
   const written = {};

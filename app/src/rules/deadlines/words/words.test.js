@@ -12,7 +12,7 @@ import { wordWorking } from '../working';
 import { describeAmountFault, describeFault } from './faults';
 import { withService, wordsOfMethod } from './methods';
 import { askLengthSet, wordLabel, wordNote } from './periods';
-import * as regions from './regions';
+import * as regions from '../../counting/regions.js';
 import { SENTENCES } from './steps';
 
 const foundIn = (files, pattern) =>
@@ -99,7 +99,7 @@ describe('holidays and regions', () => {
   });
 
   test('a region is named with its country', () => {
-    expect(['en', 'de', 'fr'].map((language) => inLanguage(language, () => regions.nameOfRegion('DE-BY')))).toEqual([
+    expect(['en', 'de', 'fr'].map((language) => regions.nameOfRegion('DE-BY', { language }))).toEqual([
       'Bayern, Germany',
       'Bayern, Deutschland',
       'Bayern, Allemagne',

@@ -5,6 +5,7 @@ import { requireRange } from '../../../rules/calendar/periods';
 import { suitsMethod } from '../../../rules/counting/court.js';
 import { METHODS } from '../../../rules/counting/methods/index.js';
 import * as courts from '../../../rules/deadlines/courts';
+import { currentLanguage } from '../../../rules/words/languages';
 import { fold, wordsOf } from '../../../rules/words/text';
 import { courtOfSetup, loadHolidays, readCourt, readSettings } from '../../counts/courts';
 import { saveRecord } from '../records';
@@ -16,7 +17,10 @@ export const findRegions = async (_, { method, search }) => {
   const { nameOfRegion, REGION_CODES } = await loadHolidays();
   const wanted = wordsOf(search);
   const isFound = ({ code, name }) => wanted.every((word) => wordsOf(`${name} ${code}`).some((each) => each.startsWith(word)));
-  const regions = REGION_CODES.filter((code) => suitsMethod(code, METHODS[method] ?? {})).map((code) => ({ code, name: nameOfRegion(code) }));
+  const regions = REGION_CODES.filter((code) => suitsMethod(code, METHODS[method] ?? {})).map((code) => ({
+    code,
+    name: nameOfRegion(code, { language: currentLanguage() }),
+  }));
   return sortBy(regions.filter(isFound), [({ code }) => code.split('-').length, ({ name }) => fold(name)]);
 };
 
