@@ -80,6 +80,8 @@ export const useSheetOptions = () => {
   return [options, (some) => save({ ...chosen, ...some })];
 };
 
+export const readLeftOutAhead = useLeavesOutOverdue.readAhead;
+
 export const useOverdueLeftOut = (date) => {
   const [options] = useSheetOptions();
   return useLeavesOutOverdue({ date, today: useToday() }) && options && !options.withDeadlines;

@@ -5,12 +5,16 @@ import Button from '../controls/Button';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
 import Text from '../Text';
+import Afterwards from './Afterwards';
 import Stack from './Stack';
 
 // Within `Sections`, which of them are being drawn: the 'empty' or the 'filled'.
 const Drawing = createContext(null);
 
-/** Sections of which the empty take no room: their add buttons share one row, above the others. */
+/**
+ * Sections of which the empty take no room: their add buttons share one row, above the others.
+ * All but the one that `isFirst` draw their rows afterwards.
+ */
 export const Sections = ({ children }) => (
   <>
     <Stack row gap={6}>
@@ -24,7 +28,7 @@ export const Sections = ({ children }) => (
  * A collapsible part of a screen, headed "Label (count)". `add` is `{ name, onPress }`. `alsoAdd` is another way to fill it, which
  * follows its children and stays on offer while it is empty.
  */
-const Section = ({ label, count, add, alsoAdd, startsOpen = true, children }) => {
+const Section = ({ label, count, add, alsoAdd, startsOpen = true, isFirst, children }) => {
   const [open, setOpen] = useState(startsOpen);
   const drawing = useContext(Drawing);
   if (drawing === 'empty') {
@@ -49,7 +53,7 @@ const Section = ({ label, count, add, alsoAdd, startsOpen = true, children }) =>
         </Toggle>
         {add && <Button compact kind="plain" icon="plus" label={t`Add`} {...add} />}
       </Head>
-      {open && children}
+      {open && (drawing && !isFirst ? <Afterwards>{children}</Afterwards> : children)}
       {open && alsoAdd && <Stack row>{alsoAdd}</Stack>}
     </Stack>
   );

@@ -1,6 +1,7 @@
 import { isDate, readPageAhead, useHoliday } from '../../state/agenda';
 import { useLocale } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
+import { readLeftOutAhead } from '../../state/papers';
 import { useTicklers } from '../../state/ticklers';
 import { readDueSoonAhead } from '../Deadlines/DueSoon';
 import { readOverdueAhead } from '../Deadlines/OverdueDeadlines';
@@ -9,6 +10,7 @@ import { readOverdueAhead } from '../Deadlines/OverdueDeadlines';
 export const readHeadingsAhead = (date, today) => {
   useHoliday.readAhead(date);
   useTicklers.readAhead({ date, today });
+  readLeftOutAhead({ date, today });
   readOverdueAhead(today);
   if (date === today) readDueSoonAhead(today);
 };

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import Facts from '../../components/Facts';
-import Afterwards from '../../components/layout/Afterwards';
 import Screen from '../../components/layout/Screen';
 import Section, { Sections } from '../../components/layout/Section';
 import Notice from '../../components/Notice';
@@ -44,21 +43,20 @@ const CaseDetail = ({ route }) => (
         )}
         <Standing legalCase={legalCase} />
         <Facts facts={factsOf(legalCase)} />
-        <Afterwards>
-          <Sections>
-            <HearingsSection legalCase={legalCase} />
-            <MeetingsSection legalCase={legalCase} />
-            <DeadlinesSection legalCase={legalCase} />
-            <TodosSection legalCase={legalCase} />
-            <NotesSection parent={legalCase} />
-            <AttachmentsSection parent={legalCase} canAttach={legalCase.status === 'active'} />
-            <ContactsSection legalCase={legalCase} />
-            <LedgerSection legalCase={legalCase} />
-          </Sections>
-          <Section label={t`Timeline`} startsOpen={false}>
-            <Timeline legalCase={legalCase} />
-          </Section>
-        </Afterwards>
+
+        <Sections>
+          <HearingsSection legalCase={legalCase} />
+          <MeetingsSection legalCase={legalCase} />
+          <DeadlinesSection legalCase={legalCase} />
+          <TodosSection legalCase={legalCase} />
+          <NotesSection parent={legalCase} />
+          <AttachmentsSection parent={legalCase} canAttach={legalCase.status === 'active'} />
+          <ContactsSection legalCase={legalCase} />
+          <LedgerSection legalCase={legalCase} />
+        </Sections>
+        <Section label={t`Timeline`} startsOpen={false}>
+          <Timeline legalCase={legalCase} />
+        </Section>
       </Screen>
     )}
   </Loaded>

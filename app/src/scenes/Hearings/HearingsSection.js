@@ -14,7 +14,7 @@ const HearingsSection = ({ legalCase }) => {
   const { chains = [], count } = useCaseChains({ caseId: legalCase.id, limit }) ?? {};
   const add = legalCase.status === 'active' && { name: t`Add hearing`, ...go.to('HearingForm', { caseId: legalCase.id }) };
   return (
-    <Section label={t`Hearings`} count={count} add={add}>
+    <Section isFirst label={t`Hearings`} count={count} add={add}>
       {chains.map((chain) => {
         const latest = chain[chain.length - 1];
         return (

@@ -1,7 +1,7 @@
 // A screen asks the store a dozen things at once. Given one by one, each answer would be drawn and laid out by itself.
 
 // A slow read holds the others back no longer than this.
-const LONGEST_WAIT_MS = 100;
+const LONGEST_WAIT_MS = 200;
 
 let underWay = 0;
 let timer;
