@@ -43,7 +43,6 @@ const CaseDetail = ({ route }) => (
         )}
         <Standing legalCase={legalCase} />
         <Facts facts={factsOf(legalCase)} />
-
         <Sections>
           <HearingsSection legalCase={legalCase} />
           <MeetingsSection legalCase={legalCase} />
