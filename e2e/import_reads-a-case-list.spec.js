@@ -37,7 +37,7 @@ test('a real case list imports offline, doubles nothing and survives a restart',
 
 const UNTIDY = `Open matters, spring term
 
-Sache;File no.;Next hearing;Time;Fee earner
+Zaak;File no.;Next hearing;Time;Fee earner
 Smith v. Roe;24-1;03/04/2031;9.30;JB
 Oak v. Elm;24-2;31/02/2031;;JB
 `;
@@ -51,7 +51,7 @@ test('the preview takes a corrected match, asks about dates and names each probl
 
   await chooseFile(page, { name: 'cases.csv', content: UNTIDY });
   await expect(text(page, 'Which column holds the cases’ titles?')).toBeVisible();
-  await page.getByRole('button', { name: /^Sache/ }).click();
+  await page.getByRole('button', { name: /^Zaak/ }).click();
   await auditScreen(page, 'import-column');
   await page.getByRole('radio', { name: 'Title' }).click();
   await expect(text(page, 'Which column')).toHaveCount(0);

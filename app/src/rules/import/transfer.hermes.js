@@ -1,5 +1,5 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
-import { eventsOf } from '../export/diary';
+import { openDiary } from '../export/diary';
 import { openWorkbook } from '../export/workbook';
 import { readEvents } from './calendar/events';
 import { placeEvents } from './calendar/occurrences';
@@ -32,7 +32,9 @@ export const workbookWrittenAndRead = async () => {
 export const calendarWrittenAndRead = () => {
   const hearing = { id: 'h', entity: 'hearing', date: '2027-03-01', time: '09:30', state: 'scheduled', purpose: 'Trial, ⚖️', updatedAt: 0 };
   const repeat = 'BEGIN:VEVENT\nDTSTART;TZID=America/New_York:20270226T090000\nRRULE:FREQ=MONTHLY;BYDAY=-1FR;COUNT=3\nEND:VEVENT\n';
-  const bytes = utf8fromString(`BEGIN:VCALENDAR\n${eventsOf(hearing)}${repeat}END:VCALENDAR`);
+  const written = [];
+  openDiary(() => ({ write: (text) => written.push(text) })).add(hearing);
+  const bytes = utf8fromString(`${written.join('')}${repeat}END:VCALENDAR`);
   const { events } = run(placeEvents(run(readEvents({ name: 'diary.ics', bytes }, {})), { timeZone: 'Europe/London', today: '2027-01-06' }));
   return events.flatMap(({ occurrences }) => occurrences.map(({ event, date, time, minutes }) => [event.summary, date, time, minutes]));
 };
