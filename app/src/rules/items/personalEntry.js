@@ -26,7 +26,7 @@ const row = ({ item, time = item.time, continues }, { formats }) => ({
 
 const tags = (item) =>
   [
-    item.state === 'cancelled' && { label: t`Cancelled`, tone: 'muted' },
+    item.state === 'cancelled' && { label: t({ message: 'Cancelled', context: 'of a personal entry' }), tone: 'muted' },
     item.away && item.title && { label: t`Away`, tone: 'personalEntry', icon: 'bag-suitcase-outline' },
   ].filter(Boolean);
 
@@ -37,7 +37,7 @@ const sheetLine = ({ item }) => {
     untimed: t`All day`,
     title: isolate(title),
     place: isolate(place),
-    state: item.state === 'cancelled' && t`Cancelled`,
+    state: item.state === 'cancelled' && t({ message: 'Cancelled', context: 'of a personal entry' }),
   };
 };
 

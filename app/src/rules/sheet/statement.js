@@ -87,7 +87,13 @@ export const describeStatement = (read, options, formats) => {
         ? t({ message: `Period: ${{ days: describePeriod(period, formats) }}`, context: 'range of dates' })
         : t`As of ${{ date: formats.date(today) }}`,
       layout: 'ledger',
-      heads: sections.length > 0 && { when: t`Date`, what: t`Description`, income: t`Income`, expense: t`Expenditure`, balance: t`Balance` },
+      heads: sections.length > 0 && {
+        when: t`Date`,
+        what: t`Description`,
+        income: t({ message: 'Income', context: 'of many entries' }),
+        expense: t`Expenditure`,
+        balance: t`Balance`,
+      },
       sections: sections.length ? sections : [{ rows: [{ form: 'remark', text: t`No entries`, isAlone: true }] }],
       closing: [t`End of statement`, plural(count, { one: '# entry', other: '# entries' })],
     },

@@ -6,7 +6,7 @@ import Figure from './Figure';
 /** Income, expenditure, balance and what is unpaid, in one currency. `variant` is that of the balance. */
 export const Figures = ({ currency, income, expense, balance, unpaid, disputed, namesCurrency, variant }) => (
   <>
-    <Figure label={t`Income`} amountMinor={income} currency={currency} />
+    <Figure label={t({ message: 'Income', context: 'of many entries' })} amountMinor={income} currency={currency} />
     <Figure label={t`Expenditure`} amountMinor={expense} currency={currency} />
     <Figure label={namesCurrency ? t`Balance in ${currency}` : t`Balance`} amountMinor={balance} currency={currency} variant={variant} />
     {unpaid && <Figure label={t`Unpaid`} amountMinor={unpaid} currency={currency} />}

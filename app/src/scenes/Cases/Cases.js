@@ -89,7 +89,12 @@ const Cases = () => {
   const actions = (
     <>
       <SyncDot />
-      <Segments name={t`Status`} options={{ active: t`Active`, archived: t`Archived` }} value={status} onChange={setStatus} />
+      <Segments
+        name={t`Status`}
+        options={{ active: t({ message: 'Active', context: 'of many cases' }), archived: t({ message: 'Archived', context: 'of many cases' }) }}
+        value={status}
+        onChange={setStatus}
+      />
     </>
   );
   const band = (

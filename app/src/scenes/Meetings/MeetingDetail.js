@@ -36,7 +36,13 @@ const NextSteps = ({ meeting, cancel, reopen }) => {
     <Stack row>
       {state === 'scheduled' && (
         <>
-          <Button compact kind="primary" icon="check" label={t`Mark held`} onPress={() => go.open('MeetingHeld', { id })} />
+          <Button
+            compact
+            kind="primary"
+            icon="check"
+            label={t({ message: 'Mark held', context: 'of a meeting' })}
+            onPress={() => go.open('MeetingHeld', { id })}
+          />
           <Button compact label={t`Move`} onPress={() => go.open('MoveMeeting', { id })} />
           <Button compact label={t`Cancel meeting`} onPress={cancel} />
         </>
