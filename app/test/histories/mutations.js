@@ -13,6 +13,7 @@ const dropping = (field) => [
 // By the theme of the histories that miss them soonest.
 const BY_THEME = {
   hearings: {
+    'keep-work-whose-case-was-purged': [`${SERVICES}/sync/pull/missing.js`, 'const wanted = await findWanted(tx)', 'const wanted = new Set()'],
     'upload-again-after-a-rollback': [`${SERVICES}/sync/pull/apply.js`, 'pull.epoch !== (await readPosition(tx)).epoch', 'false'],
     'replace-only-what-was-shown': [`${SERVICES}/store/draft.js`, 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],
     'edits-vouch-for-their-record': [`${SERVICES}/store/draft.js`, 'if (!alreadyVouched) this.put', 'if (false) this.put'],
@@ -43,7 +44,6 @@ const BY_THEME = {
   },
   documents: {
     'revive-what-is-above-live-work': [`${SERVICES}/sync/pull/vouching.js`, 'await findWanted(tx, ids)', '[]'],
-    'keep-work-whose-case-was-purged': [`${SERVICES}/sync/pull/missing.js`, 'const wanted = await findWanted(tx)', 'const wanted = new Set()'],
     'a-deletion-stands': [DOCUMENT, KEPT, `${KEPT}(field !== 'deleted' || !edit.values.deleted || heldLocally(edit, field)) && `],
     'a-pushed-record-lists-its-file': [`${SERVICES}/sync/wire.js`, 'file ? [file] : undefined', 'undefined'],
     'a-backup-lists-its-files': [`${SERVICES}/backup/snapshot.js`, 'files.splice(0)', '[]'],
