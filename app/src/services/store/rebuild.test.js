@@ -112,8 +112,13 @@ test('a document that no record can be made of is listed as unreadable, and keep
 test.each(Object.keys(TABLES))('when only the code of %s has changed, it is filled again as it was, and no record is stored again', async (name) => {
   const store = await openTestStore({ file });
   await fillPlanner(store);
-  await deviceOn(store).add('case', { title: 'Wexcombe' });
+  const { add } = deviceOn(store);
+  const parentId = await add('case', { title: 'Wexcombe' });
+  const count = { from: 'date', start: '2031-03-03', amount: 7, unit: 'days', direction: 'forward', method: 'plain' };
+  const working = { method: 'plain', start: '2031-03-03', date: '2031-03-11', steps: [] };
+  await add('deadline', { description: 'Reply', date: working.date, count, working }, { parentId });
   const expected = await dump(store);
+  expect(expected.outOfStep).not.toEqual([]);
   const { digests } = await readMeta(store, DERIVED_BY);
   await store.transaction((tx) => writeMeta(tx, DERIVED_BY, { digests: { ...digests, [name]: 'earlier' } }));
   for (const [, table] of TABLES[name].schema.join().matchAll(/TABLE (\w+)/g)) await store.all(`DROP TABLE ${table}`);
