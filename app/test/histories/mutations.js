@@ -18,7 +18,6 @@ const BY_THEME = {
     'replace-only-what-was-shown': [`${SERVICES}/store/draft.js`, 'hasSeen(shown.seen, edit) && !isRival(field, value)', 'true'],
     'edits-vouch-for-their-record': [`${SERVICES}/store/draft.js`, 'if (!alreadyVouched) this.put', 'if (false) this.put'],
     'an-answer-replaces-its-rivals': [`${SERVICES}/store/draft.js`, '(edit) => hasSeen(shown.seen, edit));', '() => false);'],
-    'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
     'a-fate-is-written-whole': [`${SERVICES}/planner/hearings/hearings.js`, '{ rewrite: FATE_FIELDS }', '{}'],
     'an-answer-drops-the-other-stories': [`${SERVICES}/planner/hearings/disputes.js`, '(each) => !isIn(steps, each)', '() => false'],
     'refuse-a-stale-base': ['api/src/controllers/sync.js', 'if (stale.length)', 'if (false)'],
@@ -31,6 +30,7 @@ const BY_THEME = {
     ],
   },
   marks: {
+    'push-in-order': [`${SERVICES}/sync/push.js`, 'ORDER BY rank, key', 'ORDER BY key'],
     'a-disputed-note-stays-private': ['app/src/rules/sheet/items.js', '!note.conflicts?.offSheet', 'true'],
     'merge-keeps-done': dropping('done'),
     'a-disputed-entry-stays-private': ['app/src/rules/items/personalEntry.js', 'Boolean(entry.conflicts?.shared)', 'false'],

@@ -156,6 +156,14 @@ const deviceAt = ({ devices }, index) => devices[index % devices.length];
 
 const EXPECTED_FAILURES = ['unreachable', 'unsettled'];
 
+/** For when the server may hold half of what one action on `device` wrote. */
+const witnessHalf = async (world, device) => {
+  const witness = deviceAt(world, world.devices.indexOf(device) + 1);
+  world.log(witness, 'sync');
+  await witness.sync();
+  await checkDevice(world, witness);
+};
+
 const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile: [own, others] }) => {
   const meanwhile = async () => {
     await act(world, device, own);
@@ -171,6 +179,8 @@ const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile:
   let wasCut = false;
   const behindProxy = async (request, send) => {
     if (request.data?.rows?.length > rowsAPush) return { status: 413, data: 'Too large' };
+    const isWatched = fault === 'none' && rowsAPush === 1 && request.data?.rows?.[0]?.entity === 'hearing';
+    if (isWatched) await witnessHalf(world, device).catch((error) => (hidden = error));
     return handler(request, send).catch((error) => Promise.reject(error.cut ? error : (hidden = error)));
   };
   world.log(device, fault === 'none' ? 'sync' : `sync with ${fault}`);
@@ -181,13 +191,7 @@ const syncBadly = async (world, device, { sync: fault, at, rowsAPush, meanwhile:
   });
   device.restart();
   if (hidden) throw hidden;
-  if (!wasCut || rowsAPush > 2) return;
-
-  // Only now may the server hold half of what one action wrote.
-  const witness = deviceAt(world, world.devices.indexOf(device) + 1);
-  world.log(witness, 'sync');
-  await witness.sync();
-  await checkDevice(world, witness);
+  if (wasCut && rowsAPush <= 2) await witnessHalf(world, device);
 };
 
 /** Syncs the devices in turn until a whole round, less the last that sent anything, has brought the server nothing. */
