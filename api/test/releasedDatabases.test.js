@@ -20,12 +20,12 @@ const load = async (name, { dataDir, databaseUrl }) => {
 };
 
 onEachDatabase((emptyPlace) => {
-  test.each(['release-1', 'release-1.1'])('the database of %s opens, with its account, tokens, records and backups', async (name) => {
+  test.each(['release-1', 'release-1.1', 'release-1.2'])('the database of %s opens, with its account, tokens, records and backups', async (name) => {
     const place = await emptyPlace();
-    const { credentials, token, position, rows, backups, parts, checkpoint } = await load(name, place);
+    const { credentials, token, headers, position, rows, backups, parts, checkpoint, file } = await load(name, place);
     const { url } = await serve(place);
 
-    const phone = connect(url, token);
+    const phone = connect(url, token, headers);
     expect(dataOf(await phone.pull(position))).toMatchObject({ epoch: position.epoch, rows });
     expect(dataOf(await phone.get('/backup'))).toEqual(backups);
     expect(dataOf(await phone.get(`/backup/${backups[0].id}?part=1`)).data).toBe(parts[1]);
@@ -33,7 +33,11 @@ onEachDatabase((emptyPlace) => {
     const offered = dataOf(await phone.get('/sync/checkpoint')).checkpoint;
     expect(offered && { id: offered.id, ...dataOf(await phone.get(`/sync/checkpoint/${offered.id}`)) }).toEqual(checkpoint ?? null);
 
-    const tablet = await signIn(url, credentials);
+    const chunk = file && (await fetch(`${url}/files/${file.id}/0`, { headers: { ...headers, authorization: `Bearer ${token}` } }));
+    expect(await chunk?.text()).toBe(file?.text);
+
+    const undeclared = await signIn(url, credentials);
+    const tablet = connect(url, undeclared.token, headers);
     const edit = newRow({ recordId: rows[0].recordId, baseVersion: rows[0].version });
     expect(dataOf(await tablet.push([edit], position)).head).toBeGreaterThan(rows.at(-1).version);
 
@@ -42,6 +46,6 @@ onEachDatabase((emptyPlace) => {
     await updated.backUp();
     expect(await updated.pullAll()).toEqual(before);
     expect(dataOf(await updated.get('/backup')).slice(1)).toEqual(backups);
-    expect((await tablet.pull()).code).toBe('update_needed');
+    expect((await undeclared.pull()).code).toBe('update_needed');
   });
 });
