@@ -4,6 +4,8 @@ import { render, screen } from '@testing-library/react-native';
 import { keychain } from 'react-native-keychain';
 import { launchPhone, press, type } from '../test/phone';
 import App from './App';
+import { ROUTES } from './AppRoutes';
+import * as screens from './AppScreens';
 import { countRecords } from './services/planner/records';
 import { setStoreAside } from './services/store/deviceStore';
 
@@ -46,4 +48,8 @@ test('a store whose key is lost can be set aside, and is not overwritten', async
   await press('Cases', 'tab');
   await screen.findByText('No cases yet');
   expect(await files.get('planner-1.sqlite').connection.all('SELECT entity FROM records')).toEqual([{ entity: 'case' }]);
+});
+
+test('every route has its screen, and every screen a route or a tab', () => {
+  expect(Object.keys(screens).sort()).toEqual([...ROUTES, 'Cases', 'Contacts', 'Accounts', 'Settings'].sort());
 });

@@ -36,7 +36,7 @@ const TABS = [
 ];
 
 /** Every other route, each an export of AppScreens. A line is a folder of scenes/. */
-const ROUTES = [
+export const ROUTES = [
   ...['DeadlineDetail', 'HearingDetail', 'MeetingDetail', 'PersonalEntryDetail'],
   ...['Ledger', 'LedgerEntryForm', 'MarkPaid', 'OwedToYou'],
   ...['AddItem', 'AgendaDay'],

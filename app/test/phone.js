@@ -9,12 +9,16 @@ import App from '../src/App';
 // The app loads these later, when compiling them would count against a test's time.
 import '../src/AppScreens';
 import { deviceStore, setStoreAside } from '../src/services/store/deviceStore';
+import { cache } from '../src/state/core/cache';
 
 const appStateListeners = new Set();
 AppState.addEventListener = (_, listener) => {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
 };
+
+// What was read ahead waits on a timer, which would keep Jest from ending.
+afterAll(() => cache.clear());
 
 /** A fresh install, not yet opened. */
 export const resetPhone = async (os = 'ios') => {
