@@ -7,25 +7,27 @@ import { unitsFor } from '../counting/ownPeriod.js';
 import { isDate, readDate } from '../import/dates';
 import { fold } from '../words/text';
 
+// Working days (Werktage, jours ouvrés) need not be a court's days, so they are left to the user, as are días naturales.
 const UNIT_WORDS = {
   days: /^(days?|tag(en?)?|jours?|giorn[oi]|dias?)$/,
-  'court-days': /^court days?$/,
-  'clear-days': /^clear days?$/,
+  'court-days': /^(court days?|dias? habil(es)?)$/,
+  'clear-days': /^(clear days?|jours? francs?|giorn[oi] liber[oi])$/,
   weeks: /^(weeks?|wochen?|semaines?|settiman[ae]|semanas?)$/,
   months: /^(months?|monat(en?|s)?|mois|mes([ei]|es)?)$/,
   years: /^(years?|jahr(en?)?|ans?|ann[oi]|anos?)$/,
 };
 
 const LENGTH = {
-  forward: /(?:^|\s)(\d+) ((?:court |clear )?[a-z]+)$/,
-  backward: /(?:^|\s)(\d+) ((?:court |clear )?[a-z]+) (?:before(?: (?:the )?(?:hearing|trial))?|vorher|avant|prima|antes)$/,
+  forward: /(?:^|\s)(\d+) ((?:court |clear )?[a-z]+(?: (?:habil|franc|liber)[a-z]*)?)$/,
+  backward:
+    /(?:^|\s)(\d+) ((?:court |clear )?[a-z]+(?: (?:habil|franc|liber)[a-z]*)?) (?:before(?: (?:the )?(?:hearing|trial))?|vorher|avant|prima|antes)$/,
 };
 
 // What stands before the last length in "1 month and 7 days" or "2 to 3 weeks".
 const ENDS_IN_A_NUMBER = /\d ([a-z]+|[-–]),?(?: (?:and|plus|und|et|e|y|\+))?$/;
-const RANGE_WORDS = /^(to|or|bis|oder|a|ou|o|[-–])$/;
+const RANGE_WORDS = /^(to|or|and|bis|oder|und|a|ou|et|o|e|y|[-–])$/;
 
-const BY_DATE = /^(?:.*\s)?(?:by|due(?: on)?|bis(?: zum)?|au plus tard le|entro(?: il)?|hasta(?: el)?) (.+)$/;
+const BY_DATE = /^(?:.*\s)?(?:(?:by|due(?: on)?|bis(?: zum)?|au plus tard le|entro(?: il)?|hasta(?: el)?) |entro l(?=\d))(.+)$/;
 
 /** A day without its year that lies this far back is taken as missed, rather than as next year's. */
 const MOST_DAYS_PAST = 90;
