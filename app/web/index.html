@@ -14,7 +14,7 @@
   </head>
   <body>
     <div id="root"></div>
-    <div id="splash"><img src="/icon.svg" alt="Legal Case Planner is opening" width="96" height="96" /></div>
+    <div id="splash" aria-busy="true"><img src="/icon.svg" alt="Legal Case Planner" width="96" height="96" /></div>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

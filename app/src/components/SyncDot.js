@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { withLabel } from '../rules/words/phrases';
 import { signOut } from '../state/cloudAccount';
 import { useFormats } from '../state/core/locale';
 import { useGo } from '../state/core/navigation';
@@ -49,7 +50,7 @@ const SyncDot = () => {
   };
 
   return (
-    <Target testID="sync-dot" aria-label={`${brief && !text.includes(brief) ? brief : t`Sync`}: ${text}`} onPress={explain}>
+    <Target testID="sync-dot" aria-label={withLabel(brief && !text.includes(brief) ? brief : t`Sync`, text)} onPress={explain}>
       <Dot $alarming={alarming}>
         <Icon name={icon} size={18} tone={tone} />
         {Boolean(brief) && hasRoom && (

@@ -9,6 +9,7 @@ import { LIMITS } from './entities/fields';
 import meetingEntity from './entities/meeting';
 import { momentsOf } from './items/days';
 import { USUAL_MINUTES } from './personalEntries';
+import { withLabel } from './words/phrases';
 import { joinParts } from './words/text';
 
 export const whenSchema = z.object(pick(meetingEntity.fields, 'date', 'time', 'durationMin'));
@@ -32,7 +33,8 @@ export const nameItem = (item, legalCase, formats) => joinParts(describeEntity(i
 
 const followUpSubject = (subject) => {
   const followUp = t({ message: 'Follow-up', comment: 'The subject of a meeting that follows another' });
-  return subject?.startsWith(followUp) ? subject : [followUp, subject].filter(Boolean).join(': ').slice(0, LIMITS.line);
+  if (!subject) return followUp;
+  return subject.startsWith(followUp) ? subject : withLabel(followUp, subject).slice(0, LIMITS.line);
 };
 
 /** Where the form for a meeting's follow-up starts: the same people, place and hour, a week on. */

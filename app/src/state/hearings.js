@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { SAID_IN } from '../rules/hearings';
 import { usualPhrases } from '../rules/hearings/phrases';
 import { asPostponed } from '../rules/hearings/trials';
+import { withLabel } from '../rules/words/phrases';
 import { CASE_COURT } from '../services/counts/courts';
 import { listOutOfStep } from '../services/planner/deadlines/ties';
 import { listDaysOf } from '../services/planner/diary/agenda';
@@ -89,7 +90,7 @@ export const useHearingStep = (id) => {
   const toast = useToast();
   const announce = async ({ message, undo, newId } = {}) => {
     const also = newId && { label: t`Tell client`, route: 'TellClient', params: { hearingId: newId } };
-    if (message) toast(`${message}: ${await nameRecord(id)}`, { label: t`Undo`, onPress: undo, about: [id, newId].filter(Boolean), also });
+    if (message) toast(withLabel(message, await nameRecord(id)), { label: t`Undo`, onPress: undo, about: [id, newId].filter(Boolean), also });
     return { isOutOfStep: (await findOutOfStep({ hearingId: id })).length > 0 };
   };
   const leadsOn = (result) => result?.isOutOfStep;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import styled from 'styled-components/native';
+import { withLabel } from '../../rules/words/phrases';
 import Choices from '../controls/Choices';
 import Touchable from '../controls/Touchable';
 import Icon from '../Icon';
@@ -20,7 +21,7 @@ const PickField = ({ name, label, options }) => {
   };
   return (
     <>
-      <Line aria-label={`${label}: ${chosen}`} onPress={() => setChoosing(true)}>
+      <Line aria-label={withLabel(label, chosen)} onPress={() => setChoosing(true)}>
         <Text variant="label">{label}</Text>
         <Stack fill>
           <Text tone="accent">{chosen}</Text>

@@ -6,11 +6,16 @@ import styled from 'styled-components/native';
 import { useLargeText } from '../../state/ui/useLargeText';
 import IconButton from '../controls/IconButton';
 import { useScreenFocus } from '../controls/keyboard';
-import Text from '../Text';
+import Text, { typeStyle } from '../Text';
 
 const LONG_TITLE = 18;
+const LONG_WORD = 13;
+// Of the title's typeface, in ems, on the wide side.
+const LETTER_WIDTH = 0.6;
 
-const usualVariant = (title) => (title.length > LONG_TITLE ? 'heading' : 'title');
+const longestWordIn = (title) => Math.max(...title.split(/[\s-]/).map((word) => word.length));
+
+const usualVariant = (title) => (title.length > LONG_TITLE || longestWordIn(title) > LONG_WORD ? 'heading' : 'title');
 
 const Band = ({ title, actions, children }) => {
   const navigation = useContext(NavigationContext);
@@ -18,15 +23,16 @@ const Band = ({ title, actions, children }) => {
   const { top } = useSafeAreaInsets();
   const largeText = useLargeText();
   const isPushed = Boolean(navigation) && navigation.getState().routes[0].key !== route.key;
+  const variant = largeText ? 'strong' : usualVariant(title || '');
   const heading = useRef();
   useScreenFocus(heading, navigation, Boolean(title));
   return (
     <Ground $top={top}>
       <TitleLine>
         {isPushed && <Back icon="arrow-left" name={t`Back`} tone="onBand" onPress={() => navigation.goBack()} />}
-        <Title $largeText={largeText}>
+        <Title $least={largeText ? 140 : 90} $variant={variant} $letters={Math.min(longestWordIn(title || ''), largeText ? 0 : LONG_TITLE)}>
           {Boolean(title) && (
-            <Text ref={heading} role="heading" variant={largeText ? 'strong' : usualVariant(title)} tone="onBand" numberOfLines={2}>
+            <Text ref={heading} role="heading" variant={variant} tone="onBand" numberOfLines={2}>
               {title}
             </Text>
           )}
@@ -55,7 +61,7 @@ const TitleLine = styled.View`
 
 // The actions move to a line of their own sooner than a word of the title is broken.
 const Title = styled.View`
-  flex: 1 1 ${({ $largeText }) => ($largeText ? 140 : 90)}px;
+  flex: 1 1 ${({ theme, $least, $variant, $letters }) => Math.max($least, $letters * LETTER_WIDTH * typeStyle(theme, $variant).fontSize)}px;
 `;
 
 const Back = styled(IconButton)`

@@ -3,6 +3,7 @@ import { select, t } from '@lingui/core/macro';
 import { sayDayIs, sayFirstDayIs } from '../deadlines/words/closedDays';
 import { describeEntity } from '../entities';
 import { ITEM_KINDS } from '../items';
+import { withLabel } from '../words/phrases';
 import { addDays } from './dates';
 
 const FULL_DAY_MINUTES = 7 * 60;
@@ -56,7 +57,7 @@ const describeLoad = ({ counts, fullness, remarks }) =>
 /** All that a day of `sumUpDay` shows, in words. */
 export const nameOfDay = (day, { formats, today }) => {
   const date = formats.longDate(day.date);
-  return `${day.date === today ? t`Today, ${date}` : date}: ${describeLoad(day)}`;
+  return withLabel(day.date === today ? t`Today, ${date}` : date, describeLoad(day));
 };
 
 /** The remarks of consecutive days, each once with the days that it runs over: [{ label, tone, icon, from, to }]. */

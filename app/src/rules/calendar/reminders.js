@@ -9,7 +9,7 @@ import { isOpen, kindOf } from '../items';
 import { describeDayOf, isInDoubt, momentsOf } from '../items/days';
 import { isPrivate } from '../items/personalEntry';
 import { isSample } from '../sample';
-import { andMore } from '../words/phrases';
+import { andMore, withLabel } from '../words/phrases';
 import { joinParts } from '../words/text';
 import { addDays, addMinutes, instantOf, MINUTES_A_DAY, momentKey } from './dates';
 import { countKinds, describeCounts } from './load';
@@ -26,7 +26,7 @@ const shortTitleOf = (record, length) => truncate(describeEntity(record.entity).
 
 const withKind = (item) => {
   const [kind, title] = [kindNameOf(item), shortTitleOf(item, 200)];
-  return title === kind ? title : `${kind}: ${title}`;
+  return title === kind ? title : withLabel(kind, title);
 };
 
 /** An item in a few words, for use outside the app: "Deadline: File the reply", or other `words`, marked while its date is in doubt. */

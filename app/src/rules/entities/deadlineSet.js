@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { PERIOD_FIELDS } from '../deadlines/period';
 import { describeWithService } from '../deadlines/words/lengths';
+import { withLabel } from '../words/phrases';
 import { fold } from '../words/text';
 import { flag, LIMITS, requiredText, text } from './fields';
 
@@ -40,6 +41,6 @@ export default {
   status: () => 'kept',
   sortKey: (record) => fold(record.name),
   words: () => ({
-    lines: { label: t`Deadlines`, write: ({ lines }) => lines.map((each) => `${each.description}: ${describeLine(each, lines)}`).join('\n') },
+    lines: { label: t`Deadlines`, write: ({ lines }) => lines.map((each) => withLabel(each.description, describeLine(each, lines))).join('\n') },
   }),
 };

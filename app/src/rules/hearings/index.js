@@ -2,6 +2,7 @@ import { select, t } from '@lingui/core/macro';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { Refusal } from '../refusal';
 import { nameOfState } from '../words/fieldNames';
+import { withLabel } from '../words/phrases';
 import { joinParts } from '../words/text';
 import { isCutShort, isPartHeard } from './trials';
 
@@ -76,7 +77,7 @@ export const describePrevious = (hearing, formats, quote = (words) => words) => 
     other: `${date}`,
   });
   const said = joinParts(reasonOf(hearing), hearing.outcome);
-  return said ? `${when}: ${quote(said)}` : when;
+  return said ? withLabel(when, quote(said)) : when;
 };
 
 /** A hearing's room, to follow the label "Room". */

@@ -1,12 +1,13 @@
 // The lines of an imported note. Each is { text, key }, and its key holds none of the planner's words, so that a device in another
 // language knows the note again.
 import { t } from '@lingui/core/macro';
+import { withLabel } from '../words/phrases';
 import { sumOf } from './values';
 
 export const writtenLine = (text) => ({ text, key: text });
 
 /** A value under a label of the planner's, for which `code` stands. */
-export const labelledLine = (code, label, value) => ({ text: `${label}: ${value}`, key: `${code}: ${value}`, ending: `: ${value}\n` });
+export const labelledLine = (code, label, value) => ({ text: withLabel(label, value), key: `${code}: ${value}`, ending: `: ${value}\n` });
 
 export const nameColumn = (heading, column) => heading || t`Column ${{ number: column + 1 }}`;
 

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { fold, wordsOf } from '../words/text';
+import { translateCountriesOf, translateCurrency } from '../words/world';
 import { CURRENCIES } from './money';
 
 const MOST_USED = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR'];
@@ -18,8 +19,9 @@ export const findCurrencies = (search) => {
   const isWhole = (text) => wordsOf(text).join() === wanted.join();
 
   const found = CURRENCIES.flatMap((currency) => {
-    const { code, name, symbols } = currency;
-    const countries = [...currency.countries, ...(ALSO_IN[code] ?? [])].filter(hasWords);
+    const { code, symbols } = currency;
+    const name = translateCurrency(code) ?? currency.name;
+    const countries = [...translateCountriesOf(code), ...currency.countries, ...(ALSO_IN[code] ?? [])].filter(hasWords);
     const country = countries.find(isWhole) ?? countries[0];
     const ways = [fold(code) === symbol, symbols.map(asSymbol).includes(symbol), country && isWhole(country), hasWords(`${code} ${name}`), country];
     const rank = symbol ? ways.findIndex(Boolean) : 0;

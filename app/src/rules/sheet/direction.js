@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { withLabel } from '../words/phrases';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u202a-\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
 const BETWEEN_PARTS = /( vs?\.? | · |\n)/i;
@@ -18,4 +18,4 @@ export const isolate = (text) =>
 /** [label, text, { isMinor }?] as [{ label, text, isMinor }], without those that have no text. A short paper leaves out a minor one. */
 export const labelled = (pairs) => pairs.filter(([, text]) => text).map(([label, text, marks]) => ({ label, text, ...marks }));
 
-export const asFact = ({ label, text }) => t`${label}: ${text}`;
+export const asFact = ({ label, text }) => withLabel(label, text);

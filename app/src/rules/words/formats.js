@@ -1,3 +1,4 @@
+import identity from 'lodash/identity';
 import memoize from 'lodash/memoize';
 import { wallClockAt } from '../calendar/dates';
 
@@ -7,11 +8,13 @@ const WITH_YEAR = { year: 'numeric' };
 export const createFormats = ({ tag, hour12 }) => {
   // In the tag, because Hermes on iOS does not understand it as an option.
   const gregorian = `${tag.split('-u-')[0]}-u-ca-gregory`;
+  // Intl leaves out the ordinal that French gives the first of a month.
+  const finish = /^fr\b/.test(tag) ? (text) => text.replace(/(^|\s)1(?=\s[a-z]\S\S)/, (first) => `${first}er`) : identity;
   const writer = (options, toIso = (date) => `${date}T00:00:00Z`) => {
     let format;
     return memoize((value) => {
       format ??= new Intl.DateTimeFormat(gregorian, { timeZone: 'UTC', ...options });
-      return format.format(new Date(toIso(value)));
+      return finish(format.format(new Date(toIso(value))));
     });
   };
 

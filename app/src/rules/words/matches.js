@@ -2,6 +2,7 @@
 import { select, t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import { describeEntity } from '../entities';
+import { withLabel } from './phrases';
 import { indexedWords } from './searchTerms';
 import { otherSpellings } from './spellings';
 import { joinParts, squash, wordsOf } from './text';
@@ -78,8 +79,8 @@ const inRecord = (record, wanted, formats) => {
   const date = record.date && formats.date(record.date);
   const name = date ? nameDated(record.entity, date) : nameUndated(record.entity);
   const onlyFormerly = wanted.some((word) => startsAWord(record.formerWords, word) && !startsAWord(textOf(record), word));
-  if (onlyFormerly) return `${nameHistory(record.entity, date)}: ${excerptOf(record.formerWords, wanted)}`;
-  return `${name}: ${record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted)}`;
+  if (onlyFormerly) return withLabel(nameHistory(record.entity, date), excerptOf(record.formerWords, wanted));
+  return withLabel(name, record.entity === 'contact' ? joinParts(record.name, record.role, record.phone) : excerptOf(textOf(record), wanted));
 };
 
 /** For a result of `searchCases`: "Found in hearing of 5 Mar 2027: Adjourned for the report". */

@@ -5,6 +5,9 @@ export const numeral = (number, options) => number.toLocaleString(i18n.locale, o
 
 export const quoted = (text) => t`“${text}”`;
 
+/** French puts a space before the colon. */
+export const withLabel = (label, text) => t`${label}: ${text}`;
+
 /** "A, B and C". */
 export const listOf = (names) => (names.length > 1 ? t`${{ others: names.slice(0, -1).join(', ') }} and ${{ last: names.at(-1) }}` : names.join());
 

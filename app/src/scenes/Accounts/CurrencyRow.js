@@ -5,8 +5,9 @@ import Row from '../../components/layout/Row';
 import { findCurrencies } from '../../rules/money/currencySearch';
 import { describeCurrency } from '../../rules/money/money';
 import { joinParts } from '../../rules/words/text';
+import { translateCurrency } from '../../rules/words/world';
 
-const describe = ({ code, name }) => `${code}, ${name}`;
+const describe = ({ code, name }) => `${code}, ${translateCurrency(code) ?? name}`;
 
 const optionsFor = (search) =>
   findCurrencies(search).map(({ code, name, symbols, country }) => ({

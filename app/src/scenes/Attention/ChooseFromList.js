@@ -10,6 +10,7 @@ import Screen from '../../components/layout/Screen';
 import Stack from '../../components/layout/Stack';
 import DateBlock from '../../components/records/DateBlock';
 import Text from '../../components/Text';
+import { withLabel } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useBeginArchiving } from '../../state/archive';
 import { listAttention, useAttentionCounts, useAttentionList, useSettle } from '../../state/attention';
@@ -39,7 +40,7 @@ const ChooseFromList = ({ route }) => {
   const count = useAttentionCounts(today)?.[list];
   // By id, so that a row that sync brings after the choice is not settled unseen.
   const [ids, setIds] = useState([]);
-  const subject = `${label}: ${describeChosen(ids.length)}`;
+  const subject = withLabel(label, describeChosen(ids.length));
 
   const chooseAll = async (all) => setIds(all ? (await listAttention({ list, today })).map(({ record }) => record.id) : []);
   const askToSettle = async () => {

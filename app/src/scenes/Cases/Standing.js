@@ -9,6 +9,7 @@ import { isOpen, kindOf } from '../../rules/items';
 import { describeDateConflict } from '../../rules/items/flags';
 import { phoneNumbers } from '../../rules/reach';
 import { titleOf } from '../../rules/words/fieldWords';
+import { withLabel } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useIsIncomplete } from '../../state/agenda';
 import { useStanding } from '../../state/cases';
@@ -34,7 +35,7 @@ const Next = ({ label, next: { item, date, time } }) => {
     <Answer
       tinted
       tone={conflict ? 'danger' : 'accent'}
-      about={`${label}: ${titleOf(item)}`}
+      about={withLabel(label, titleOf(item))}
       answer={conflict || `${formats.weekday(date)} ${formats.moment({ date, time })}`}
       detail={!conflict && inDays(daysBetween(today, date))}
       {...go.to(KINDS[item.entity].screen, { id: item.id })}

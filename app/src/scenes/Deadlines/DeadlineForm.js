@@ -32,8 +32,8 @@ import DueDateNotices from './DueDateNotices';
 
 const examples = () =>
   t({
-    message: 'Appeal, Reply in 3 weeks, Fee by 14 May',
-    comment: 'Three descriptions. The planner reads a date after "bis", "au plus tard le", "entro il" or "hasta el"',
+    message: 'Appeal, Reply in 3 weeks',
+    comment: 'Two descriptions, in 32 characters at most. The second must end in its length, which the planner reads',
   });
 
 const REMINDERS = [0, 1, 3, 7, 14].map((days) => days * MINUTES_A_DAY);

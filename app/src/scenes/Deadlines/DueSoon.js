@@ -9,7 +9,7 @@ import Stack from '../../components/layout/Stack';
 import Text from '../../components/Text';
 import { describeDaysLeft } from '../../rules/deadlines';
 import { dueDateOf } from '../../rules/entities/deadline';
-import { numeral } from '../../rules/words/phrases';
+import { withLabel, numeral } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useIsIncomplete } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
@@ -37,7 +37,7 @@ const CriticalWarning = () => {
         tone="warning"
         word={t`Critical`}
         when={formats.dayAndMonth(dueDateOf(item))}
-        title={`${describeDaysLeft(item, today)}: ${item.description}`}
+        title={withLabel(describeDaysLeft(item, today), item.description)}
         detail={joinParts(legalCase?.title, more > 0 && plural(more, { one: '# more warning to see', other: '# more warnings to see' }))}
         trailing={<Button compact kind="plain" label={t`Seen`} name={t`Seen: ${{ title: item.description }}`} onPress={() => seeWarning(first)} />}
         {...go.to('DeadlineDetail', { id: item.id })}
@@ -97,7 +97,7 @@ const DueSoon = ({ room }) => {
                 </Text>
                 {!limit && (
                   <Text variant="detail" tone="muted" numberOfLines={1}>
-                    {describeDaysLeft(listings[0].item, today)}: {listings[0].item.description}
+                    {withLabel(describeDaysLeft(listings[0].item, today), listings[0].item.description)}
                   </Text>
                 )}
               </Stack>

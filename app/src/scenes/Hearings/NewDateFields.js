@@ -11,6 +11,7 @@ import DiaryCalendar, { readCalendarAhead } from '../../components/records/Diary
 import Text from '../../components/Text';
 import { remarksOf } from '../../rules/calendar/load';
 import { time as timeRule } from '../../rules/entities/fields';
+import { withLabel } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { isDate, useDayHolds } from '../../state/agenda';
 import { useFormats } from '../../state/core/locale';
@@ -33,7 +34,11 @@ const DateWithDoubts = ({ hearing, label = t`New date`, moves = true }) => {
   const doubts = joinParts(...remarks, count > 0 && plural(count, { one: '# overlap', other: '# overlaps' }));
   return (
     <Text variant="label" tone={doubts ? 'warning' : 'text'} numberOfLines={3}>
-      {joinParts(`${label}: ${formats.weekdayAndDate(item.date)}`, item.lastDate && t`to ${{ lastDay: formats.dayAndMonth(item.lastDate) }}`, doubts)}
+      {joinParts(
+        withLabel(label, formats.weekdayAndDate(item.date)),
+        item.lastDate && t`to ${{ lastDay: formats.dayAndMonth(item.lastDate) }}`,
+        doubts
+      )}
     </Text>
   );
 };

@@ -3,12 +3,13 @@ import Section from '../../components/layout/Section';
 import Notice from '../../components/Notice';
 import ChildSection from '../../components/records/ChildSection';
 import { wordsFor } from '../../rules/words/fieldWords';
+import { withLabel } from '../../rules/words/phrases';
 import { useGo } from '../../state/core/navigation';
 import { useCaseNotePreviews, useNotePreviews } from '../../state/notes';
 import NoteRow from './NoteRow';
 
 const describeLeftOver = ({ leftOver }) =>
-  [t`Written on another device while this changed kind:`, ...leftOver.map(([field, text]) => `${wordsFor('hearing', field).label}: ${text}`)].join(
+  [t`Written on another device while this changed kind:`, ...leftOver.map(([field, text]) => withLabel(wordsFor('hearing', field).label, text))].join(
     '\n'
   );
 

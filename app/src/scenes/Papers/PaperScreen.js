@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
@@ -37,6 +38,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
   const [options, change] = useSheetOptions();
   const [choosing, setChoosing] = useState(false);
   const largeText = useLargeText();
+  const isNarrow = useWindowDimensions().width < 360;
   const open = () => setChoosing(true);
   const close = () => setChoosing(false);
   if (html === null) return <Loaded record={null} />;
@@ -46,7 +48,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
       scroll={false}
       band={band}
       actions={
-        largeText ? (
+        largeText || isNarrow ? (
           <IconButton icon="tune-variant" name={t`Options`} tone="onBand" onPress={open} />
         ) : (
           <Button compact kind="onBand" icon="tune-variant" label={t`Options`} onPress={open} />

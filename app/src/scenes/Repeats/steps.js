@@ -1,4 +1,5 @@
 import { plural, select } from '@lingui/core/macro';
+import { withLabel } from '../../rules/words/phrases';
 
 const DONE = {
   added: (entity) => select(entity, { meeting: 'Meeting added', other: 'Personal entry added' }),
@@ -11,6 +12,6 @@ const DONE = {
 /** What was done to the meeting or personal entry `name`, and to how many `later` dates of its series. */
 export const describeStep = (step, { entity, later, name }) => {
   const whatWasDone = DONE[step](entity);
-  if (!later) return `${whatWasDone}: ${name}`;
+  if (!later) return withLabel(whatWasDone, name);
   return plural(later, { one: `${whatWasDone}, with # later date: ${name}`, other: `${whatWasDone}, with # later dates: ${name}` });
 };

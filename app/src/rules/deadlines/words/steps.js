@@ -1,5 +1,6 @@
 // A sentence for each step of a working, without its citation and full stop.
 import { plural, select, t } from '@lingui/core/macro';
+import { withLabel } from '../../words/phrases';
 import { recessNamed, weekdayInSentence } from './closedDays';
 import { describeLength } from './lengths';
 import { labelOfService } from './methods';
@@ -103,7 +104,7 @@ export const SENTENCES = {
   grace: ({ until }, { formats }) => t`A filing is still accepted until 15:00 on ${{ date: formats.shortDate(until) }}`,
   doubtfulDay,
   kind: ({ kind }) => OF_KIND[kind]?.(),
-  period: (_, { period }) => period && [period.name, wordLabel(period.variantLabel)].filter(Boolean).join(': '),
+  period: (_, { period }) => (period?.variantLabel ? withLabel(period.name, wordLabel(period.variantLabel)) : period?.name),
   formerText: ({ from }, { formats }) => t`This is the rule as it stood before ${{ date: formats.date(from) }}`,
   outsideText: () => t`The rule had another text on that day, which the planner does not know. Check the period`,
   served: (_, { from: sentOn, date }) => t`Sent on ${sentOn}, it counts as served on ${date}`,

@@ -2,6 +2,7 @@ import zones from '@vvo/tzdb/raw-time-zones.json';
 import sortBy from 'lodash/sortBy';
 import { isKnownZone } from '../../calendar/zone';
 import { wordsOf } from '../../words/text';
+import { translateCountry } from '../../words/world';
 
 const MOST_FOUND = 7;
 const SAY_NOTHING = ['time', 'standard', 'daylight', 'zone'];
@@ -26,12 +27,18 @@ const likeHint = (hint) => {
   return sortBy(ZONES, (zone) => -scoreOf(zone)).filter((zone) => scoreOf(zone) >= 1);
 };
 
+const titleOf = ({ name, alternativeName, countryCode, countryName }) => {
+  const country = translateCountry(countryCode);
+  return country ? `${name}, ${country}` : `${alternativeName}, ${countryName}`;
+};
+
 /** [{ name, title, cities }] by the starts of words: a city, a country or the zone's name. */
 export const searchZones = (search, hint = '') => {
   const typed = wordsOf(search);
-  const found = typed.length ? ZONES.filter(({ words }) => typed.every((word) => words.includes(` ${word}`))) : likeHint(hint);
+  const isTyped = ({ words, countryCode }) => typed.every((word) => (words + spoken(translateCountry(countryCode))).includes(` ${word}`));
+  const found = typed.length ? ZONES.filter(isTyped) : likeHint(hint);
   return found
     .slice(0, MOST_FOUND)
-    .map((zone) => ({ name: usableName(zone), title: `${zone.alternativeName}, ${zone.countryName}`, cities: zone.mainCities.join(', ') }))
+    .map((zone) => ({ name: usableName(zone), title: titleOf(zone), cities: zone.mainCities.join(', ') }))
     .filter(({ name }) => name);
 };

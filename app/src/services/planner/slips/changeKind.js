@@ -10,6 +10,7 @@ import { Refusal } from '../../../rules/refusal';
 import { requireSettled } from '../../../rules/slips';
 import { ANCHOR_KINDS, changesAsKind, leftOverAsKind } from '../../../rules/slips/kinds';
 import { wordsFor } from '../../../rules/words/fieldWords';
+import { withLabel } from '../../../rules/words/phrases';
 import { IN_LIST } from '../../store/sql';
 import { listChainDates, listWithdrawnFrom } from '../hearings/chains';
 import { getRecord, getRecords, listChildren } from '../records';
@@ -61,7 +62,7 @@ export const changeKind = async (draft, shown, { entity, caseId = shown.caseId, 
     for (const record of gathered) await draft.move(record, id);
     for (const note of notes) await draft.annotate(note.id, { parentType: entity, offSheet: note.offSheet || shown.entity === 'personalEntry' });
     await draft.changeKind(shown, entity, changes, { parentId });
-    const text = leftOver.map((line) => line.join(': ')).join('\n');
+    const text = leftOver.map((line) => withLabel(...line)).join('\n');
     return text ? [await draft.create('note', { parentType: entity, text, offSheet: true }, { parentId: id })] : [];
   });
 };

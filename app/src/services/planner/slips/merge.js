@@ -4,6 +4,7 @@ import { Refusal } from '../../../rules/refusal';
 import { requireSettled } from '../../../rules/slips';
 import { combine } from '../../../rules/slips/merge';
 import { titleOf, valueInWords, wordsFor } from '../../../rules/words/fieldWords';
+import { withLabel } from '../../../rules/words/phrases';
 import { getRecord, getRecords } from '../records';
 import { withUndo } from './undo';
 
@@ -25,7 +26,9 @@ export const mergePair = async (draft, { survivor, other, related }, { taken = [
   for (const record of [survivor, other]) await requireMergeable(draft, record);
   const { entity, id } = survivor;
   const { changes, notChosen } = combine(survivor, other, taken);
-  const lines = notChosen.map(({ field, value }) => `${wordsFor(entity, field).label}: ${valueInWords(entity, field, value, { formats, related })}`);
+  const lines = notChosen.map(({ field, value }) =>
+    withLabel(wordsFor(entity, field).label, valueInWords(entity, field, value, { formats, related }))
+  );
   const note = { parentType: entity, text: [t`Not chosen in the merge:`, ...lines].join('\n'), offSheet: true };
   return withUndo(draft, [other, survivor], async () => {
     await draft.update(survivor, changes);
