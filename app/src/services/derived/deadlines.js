@@ -20,6 +20,7 @@ const FACTS = {
   deadline: (record) =>
     isTied(record)
       ? JSON.stringify([
+          record.caseId,
           record.count,
           record.date,
           record.working,

@@ -6,7 +6,7 @@ import { yieldToAccount } from '../../../rules/documents/restore';
 import { loadSlots, queueSlots, saveSlots } from '../../store/slots';
 import { IN_LIST, storeWarily } from '../../store/sql';
 import { separateFromClones } from '../../upgrade/clones';
-import { noteArrivals } from '../arrivals';
+import { watchArrivals } from '../arrivals';
 import { keepAside } from '../keptAside';
 
 /** A record that then holds more than the server's copy is queued, and any other is not. Gives the slots that changed. */
@@ -18,7 +18,7 @@ const mergeReadable = async (tx, given, context) => {
   const rows = context.mayBeOvertaken ? given.filter(({ version, local }) => !(local?.version > version)) : given;
   for (const { local, document } of rows) if (local) local.document = yieldToAccount(local.document, document);
   await separateFromClones(tx, rows, context.stamp);
-  await noteArrivals(tx, rows, context.lastKeyBefore);
+  const noteArrivals = await watchArrivals(tx, rows, context.lastKeyBefore);
 
   const [changed, ahead, level] = [[], [], []];
   for (const { id, entity, version, document, text, local } of rows) {
@@ -31,6 +31,7 @@ const mergeReadable = async (tx, given, context) => {
     (slot.document === document ? level : ahead).push(slot);
   }
   await saveSlots(tx, changed);
+  await noteArrivals();
   await queueSlots(tx, ahead, context.stamp);
   if (level.length) await tx.all(`DELETE FROM changeLog WHERE key ${IN_LIST}`, [JSON.stringify(level.map(({ key }) => key))]);
   await tx.all(`DELETE FROM keptAside WHERE +id ${IN_LIST} AND version <= (SELECT version FROM records WHERE id = keptAside.id)`, [
