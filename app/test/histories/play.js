@@ -22,7 +22,19 @@ import { CRASH, openWorld } from './world';
 
 const weighing = (actions, weight) => mapValues(actions, () => weight);
 
-const ALWAYS = { editText: 6, editField: 8, togglePrivate: 3, editDate: 8, remove: 5, answer: 8, openForm: 2, saveForm: 4, addNote: 3, bringBack: 3 };
+const ALWAYS = {
+  editText: 6,
+  editField: 8,
+  emptyField: 4,
+  togglePrivate: 3,
+  editDate: 8,
+  remove: 5,
+  answer: 8,
+  openForm: 2,
+  saveForm: 4,
+  addNote: 3,
+  bringBack: 3,
+};
 
 // Devices meet only where they work on the same few things, so each history has a theme: how it opens, and what is done most.
 const THEMES = {
@@ -68,6 +80,24 @@ const THEMES = {
       backUp: 2,
       restore: 3,
       undoRestore: 2,
+    },
+    share: 1,
+  },
+  counts: {
+    opening: ['addHearing', 'addTiedDeadline', 'addCase', 'chooseCourtRules'],
+    weights: {
+      ...weighing(slips, 8),
+      ...weighing(hearings, 1),
+      addTiedDeadline: 8,
+      chooseCourtRules: 6,
+      settleTie: 5,
+      editDate: 8,
+      postpone: 3,
+      toggleArchive: 3,
+      remove: 3,
+      bringBack: 2,
+      answer: 6,
+      restore: 2,
     },
     share: 1,
   },

@@ -4,15 +4,18 @@
 // its entity, a document has these fields:
 //   parent   once it was moved. Until then it lies under the `parent` that it was made under.
 //   entity   once its kind was changed or confirmed
+//   spare    once its kind was changed, the values that its kinds needed then, in case one is emptied as a kind that allows that
 //   deleted  false, true, or the id of the record above it whose deletion took it along
 // An item's `history` has lines by id, which are only ever added: see history/lines.js.
+import defaults from 'lodash/defaults';
 import isEmpty from 'lodash/isEmpty';
 import last from 'lodash/last';
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { describeEntity } from '../entities';
-import { documentAsKind, suitsKind, valuesAsKind } from './kinds';
+import { documentAsKind, neededBy, suitsKind, valuesAsKind } from './kinds';
 
 export const DOCUMENT_FORMAT = 2;
 
@@ -48,16 +51,19 @@ const lastParentOf = (document) => (winnerOf(document, 'parent') !== undefined &
 /** An item that has become a personal entry lies under no case. It remembers its last, as another device may hold it to its old kind. */
 export const parentOf = (document) => (kindIn(document) === 'personalEntry' ? undefined : lastParentOf(document));
 
+export const sparesOf = (document) => defaults({}, ...editsNewestFirst(document).map(({ values }) => values.spare));
+
 /**
  * Its edits, newest first, as its kind reads them. What only another kind could have stays in the document, for when it is that again.
- * An item that is left without a state is still to happen.
+ * An item that is left without a state is still to happen, and one left without another value that it needs has the spare.
  */
 export const standingEdits = (document) => {
   const kind = kindIn(document);
   if (!kind) return editsNewestFirst(document);
   const edits = keepValues(editsNewestFirst(document), (_, field, value) => suitsKind(kind, field, value));
-  const lacksState = describeEntity(kind).fields.state && !edits.some(({ values }) => values.state);
-  return lacksState ? [...edits, { ...last(edits), values: { state: 'scheduled' } }] : edits;
+  const needed = { ...pick(sparesOf(document), neededBy(kind)), ...(describeEntity(kind).fields.state && { state: 'scheduled' }) };
+  const lacking = pickBy(needed, (_, field) => !edits.some(({ values }) => valuesAsKind(values, kind)[field]));
+  return isEmpty(lacking) ? edits : [...edits, { ...last(edits), values: lacking }];
 };
 
 const addEdit = (document, stamp, values, replaces) => {

@@ -22,8 +22,12 @@ const requiredOf = memoize((kind) => {
   return pickBy(pick(fields, singles), (rule) => !rule.safeParse(null).success);
 });
 
+/** The fields that a kind cannot do without, and has no default for. */
+export const neededBy = memoize((kind) => Object.keys(pickBy(requiredOf(kind), (rule) => !rule.safeParse(undefined).success)));
+
 /** Whether a kind's own rules allow what may have been written to another kind: no meeting is postponed, and no deadline undated. */
 export const suitsKind = (kind, field, value) => {
+  if (field === 'spare') return false;
   if (field === 'parent') return value !== null && kind !== 'personalEntry';
   if (field === 'entity') return value !== 'todo' || kind === 'todo';
   if (field === describeEntity(kind).dateField) return value !== null;

@@ -3,6 +3,9 @@ import truncate from 'lodash/truncate';
 import { z } from 'zod';
 import { flag, LIMITS, requiredText } from './fields';
 
+/** A personal entry's notes are on no sheet, and must stay off it if another device is making the entry another kind. */
+export const blankNote = (parentType) => ({ parentType, text: '', offSheet: parentType === 'personalEntry' });
+
 export default {
   name: () => t`Note`,
   counted: (count) => plural(count, { one: '# note', other: '# notes' }),

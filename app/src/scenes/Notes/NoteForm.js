@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import RecordForm from '../../components/form/RecordForm';
 import DeleteButton from '../../components/records/DeleteButton';
+import { blankNote } from '../../rules/entities/note';
 import Corrections from '../Slips/Corrections';
 import NoteFields from './NoteFields';
 import NoteParent from './NoteParent';
@@ -8,7 +9,7 @@ import NoteParent from './NoteParent';
 const NoteForm = ({ route }) => {
   const { id, parentId, parentType } = route.params;
   return (
-    <RecordForm entity="note" id={id} parentId={parentId} initial={{ parentType, text: '', offSheet: false }}>
+    <RecordForm entity="note" id={id} parentId={parentId} initial={blankNote(parentType)}>
       {(shown) => (
         <>
           <NoteParent id={shown?.parentId ?? parentId} />

@@ -6,8 +6,8 @@ import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
-import { deletionsOf, dropDeletions, editDocument, hasSeen, includesEdit, isTombstone, newDocument } from '../../rules/documents/document';
-import { suitsKind } from '../../rules/documents/kinds';
+import { deletionsOf, dropDeletions, editDocument, hasSeen, includesEdit, isTombstone, newDocument, sparesOf } from '../../rules/documents/document';
+import { neededBy, suitsKind } from '../../rules/documents/kinds';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { CLOSING_FIELDS } from '../../rules/documents/restore';
 import { describeEntity, parentIdOf } from '../../rules/entities';
@@ -103,7 +103,8 @@ export class Draft {
     // A state that is only read into it is written, in place of any that another kind left behind.
     if (!isEqual(uniq(document.edits.flatMap(({ values }) => values.state ?? [])), [before.state])) delete before.state;
     const dropped = Object.fromEntries((kept.leftOver ?? []).map(([field]) => [field, null]));
-    const values = { ...dropped, ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity };
+    const spare = { ...sparesOf(document), ...pick(shown, neededBy(shown.entity)), ...pick(after, neededBy(entity)) };
+    const values = { ...dropped, ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity, spare };
     await this.relocate({ ...shown, entity }, parentId === shown.caseId ? values : { ...values, parent: parentId ?? null });
   }
 

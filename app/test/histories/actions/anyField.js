@@ -47,3 +47,13 @@ export const editField = (shown, user, name = oneOf(user, freeFieldsOf(shown.ent
   const changes = { [name]: value };
   return doing(user, (draft) => draft.update(shown, changes), { replaces: textsIn(shown[name]), sets: { shown, changes } });
 };
+
+export const emptyField = (shown, user) => {
+  const { fields, singles } = describeEntity(shown.entity);
+  const mayBeEmptied = (name) => singles.includes(name) && shown[name] && fields[name].safeParse(null).success;
+  const name = oneOf(user, freeFieldsOf(shown.entity).filter(mayBeEmptied));
+  // A successor would inherit it again.
+  if (!name || shown.previousId) return undefined;
+  user.typed.others.push(name);
+  return doing(user, (draft) => draft.update(shown, { [name]: null }), { replaces: textsIn(shown[name]) });
+};

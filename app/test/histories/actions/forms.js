@@ -16,7 +16,7 @@ import { savePersonalEntry } from '../../../src/services/planner/diary/personalE
 import { saveRecord } from '../../../src/services/planner/records';
 import { saveTodo } from '../../../src/services/planner/deadlines/todos';
 import { textsIn } from '../screen';
-import { editField } from './anyField';
+import { editField, emptyField } from './anyField';
 import { dateOf, doing, is, on, oneOf } from './picking';
 
 const PER_DEVICE = { calendarEventId: 'per-device', reminderId: 'per-device', deviceContactId: 'per-device', syncState: 'per-device' };
@@ -118,6 +118,7 @@ export default {
 
   editText: on(hasForm, editText),
   editField: on(hasForm, editField),
+  emptyField: on(hasForm, emptyField),
   togglePrivate: on(is('note', 'personalEntry'), togglePrivate),
   editDate: on(isItem, editDate),
   editAmount: on(is('ledgerEntry'), (shown, user) => edit(shown, user, { amountMinor: 1 + user.choice })),

@@ -8,7 +8,7 @@ import mapKeys from 'lodash/mapKeys';
 import memoize from 'lodash/memoize';
 import union from 'lodash/union';
 import uniq from 'lodash/uniq';
-import { valuesAsKind } from '../../../src/rules/documents/kinds';
+import { neededBy, valuesAsKind } from '../../../src/rules/documents/kinds';
 import { PLACE_FIELDS } from '../../../src/rules/documents/record';
 import { describeEntity } from '../../../src/rules/entities';
 
@@ -51,8 +51,11 @@ const hasField = (record, name) => name in readFields(record) || describeEntity(
 
 const valuesOf = (record, name) => (record ? (readFields(record)[name] ?? [EMPTY]) : []);
 
-/** Whether its kind knows no such state, as a meeting cannot be postponed. */
-const isForeign = ({ entity }, name, value) => name === 'state' && !describeEntity(entity).fields.state?.safeParse(JSON.parse(value)).success;
+/** Whether its kind allows no such value: a meeting cannot be postponed, nor lack a duration. */
+const isForeign = (record, name, value) =>
+  name === 'state'
+    ? !describeEntity(record.entity).fields.state?.safeParse(JSON.parse(value)).success
+    : value === EMPTY && neededBy(record.entity).some((needed) => commonName(record, needed) === name);
 
 const namesIn = (...records) => union(...records.filter(Boolean).map((record) => Object.keys(readFields(record))));
 

@@ -9,7 +9,8 @@ const VIEW = { formats: FORMATS, today: '2027-01-04', inDay: true };
 
 const checkItem = memoize((item) => {
   const { issues = [] } = describeEntity(item.entity).schema.safeParse(item).error ?? {};
-  const refused = issues.map(({ path: [name] }) => name).filter((name) => item[name] !== undefined);
+  // A meeting may have lost its time as another kind, and says so.
+  const refused = issues.map(({ path: [name] }) => name).filter((name) => name !== 'time' || item.time);
   assert.deepEqual(refused, [], `Invariant 17: ${item.id} has a value that no ${item.entity} can have`);
   const { daysOf, row, tags } = kindOf(item);
   const drawn = JSON.stringify([tags(item, VIEW), daysOf(item).map((day) => row({ item, ...day }, VIEW))]);

@@ -2,8 +2,10 @@
 import { openPair, syncAll } from '../../../../test/cloud';
 import { plainTie } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
+import { blankNote } from '../../../rules/entities/note';
 import { kindOf } from '../../../rules/items';
 import { questionsOf } from '../../../rules/review';
+import { mayBePrinted } from '../../../rules/sheet/items';
 import { createFormats } from '../../../rules/words/formats';
 import { saveDeadline } from '../deadlines/deadlines';
 import { listDay } from '../diary/agenda';
@@ -13,6 +15,7 @@ import { readHistory } from '../history';
 import { keepValue } from '../reviewAnswers';
 import { changeKind } from './changeKind';
 import { moveToCase } from './move';
+import { undoSteps } from './undo';
 
 let server, a, b, caseId, id;
 let clock = Date.now();
@@ -59,6 +62,47 @@ test('a meeting whose time was taken away while it was a hearing is drawn on its
   await syncAll(a, b);
   const [listing] = await listDay(a.store, '2027-03-03');
   expect(kindOf(listing.item).row(listing, { formats: createFormats({ tag: 'en-GB' }) })).toMatchObject({ title: 'Meeting', untimed: 'No time' });
+});
+
+describe('what a kind cannot do without outlasts being emptied as another kind:', () => {
+  beforeEach(async () => {
+    await a.edit(id, { purpose: 'Lodge the appeal', durationMin: 45 });
+    await syncAll(a, b);
+  });
+
+  test.each([
+    ['deadline', { description: 'Lodge the appeal' }],
+    ['meeting', { durationMin: 45 }],
+  ])('while it became a %s', async (entity, kept) => {
+    await run(a, changeKind, { entity });
+    await b.edit(id, { purpose: null, durationMin: null });
+    await syncAll(a, b);
+    expect(await b.get(id)).toMatchObject({ entity, ...kept });
+    const steps = await run(b, changeKind, { entity: 'hearing' });
+    await b.store.write((draft) => undoSteps(draft, steps));
+    expect(await b.get(id)).toMatchObject({ entity, ...kept });
+  });
+
+  test('while another device held it to being a deadline', async () => {
+    id = await a.add('deadline', { description: 'Serve the defence', date: '2027-03-08' }, { parentId: caseId });
+    await syncAll(a, b);
+    await run(a, changeKind, { entity: 'hearing' });
+    await a.edit(id, { purpose: null });
+    await run(a, changeKind, { entity: 'meeting', time: '10:00', durationMin: 30 });
+    await b.edit(id, { done: true });
+    await syncAll(a, b);
+    await keepKind('deadline');
+    expect((await a.get(id)).description).toBe('Serve the defence');
+  });
+});
+
+test('a note written on a personal entry while it became a meeting stays off the sheet', async () => {
+  await run(a, changeKind, { entity: 'personalEntry', title: 'Clinic' });
+  await syncAll(a, b);
+  const noteId = await b.add('note', { ...blankNote('personalEntry'), text: 'Ask for the results' }, { parentId: id });
+  await run(a, changeKind, { entity: 'meeting', caseId });
+  await syncAll(a, b);
+  expect(mayBePrinted(await a.get(noteId))).toBe(false);
 });
 
 test('days that were added to a personal entry while it became a hearing are asked about', async () => {
