@@ -29,7 +29,7 @@ const FACTS = {
           record.snoozedOver,
           isInDoubt(record),
         ])
-      : `${dateOfAnchor(record)} ${isInDoubt(record)}`,
+      : JSON.stringify([dateOfAnchor(record), record.working, isInDoubt(record)]),
   closedDay: (record) => `${record.date} ${record.lastDate} ${record.kind} ${record.everyCourt} ${rules(record)}`,
   preferences: (record) => (record.countingMethod || record.weekend) && `${rules(record)} ${record.weekend}`,
 };
