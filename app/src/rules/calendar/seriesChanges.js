@@ -87,13 +87,15 @@ const addedAfter = (member, change, carried) => {
 
 /**
  * A date's document with a `change` that was made while another device added it. Every device makes the same edit. It replaces only
- * what the series said before, so a value that the date was given meanwhile comes up for review.
+ * what the series said before, so a value that the date was given meanwhile comes up for review. Nobody makes public what they
+ * have not seen.
  */
 export const catchUp = (slot, change) => {
   const member = toRecord(slot);
   const stamp = { by: nameOf(change), seq: 1, at: change.at };
   if (!hasMissed(member, slot.document, change) || hasSeen(slot.document.seen, stamp)) return slot.document;
-  const { was, values } = change;
+  const { was } = change;
+  const values = change.values.shared ? omit(change.values, 'shared') : change.values;
   const fieldsWith = (carried) => fieldsOf(member.entity, { ...member, ...carried });
   const carried = carryOver(was, values, member);
   const [held, wanted] = [fieldsWith(), fieldsWith({ ...carried, added: addedAfter(member, change, carried) })];
