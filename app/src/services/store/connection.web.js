@@ -10,7 +10,7 @@ const WAIT_FOR_OTHER_TAB_MS = 2000;
 const storageRefused = () => t`The browser would not store this, most likely because its storage is full. Free some space, then try again.`;
 
 /** Held for as long as this tab lives, because only one tab can have the database file open. */
-const claimForThisTab = once(
+export const claimForThisTab = once(
   () =>
     new Promise((resolve, reject) => {
       const holdForever = () => new Promise(() => resolve());
