@@ -1,40 +1,18 @@
 import omit from 'lodash/omit';
 import { DAY, fullDay, longList, openCase, threeItems } from '../../../test/courtDay';
-import { connectSqlite, openTestStore } from '../../../test/sqlite';
+import { formats, itemsOf, oneCase, plannerWith, sheetOf, weekOf } from '../../../test/sheets';
+import { connectSqlite } from '../../../test/sqlite';
 import { travelTo } from '../../../test/travel';
 import { instantOf } from '../../rules/calendar/dates';
-import { createFormats } from '../../rules/words/formats';
-import { letterheadOf } from '../../rules/sheet/letterhead';
 import { writeMessage } from '../../rules/sheet/message';
-import { describeDailySheet } from '../../rules/sheet/daily';
-import { describeWeekSheet } from '../../rules/sheet/week';
 import { periodSchema } from '../../rules/calendar/periods';
-import { email } from '../../rules/entities/fields';
-import { recipientsSchema, sheetOptions } from '../../rules/sheet/options';
 import { writePage } from '../../rules/sheet/page';
-import { leavesOutOverdue, readDailySheet, readWeekSheet } from './dailySheet';
+import { leavesOutOverdue, readDailySheet } from './dailySheet';
 import { markHeld, postponeHearing } from '../planner/hearings/hearings';
 import { movePosition } from '../sync/position';
 import { getRecord } from '../planner/records';
 import { addSample } from '../planner/sample';
 import { openStore } from '../store/openStore';
-
-const formats = createFormats({ tag: 'en-GB', hour12: false });
-
-const plannerWith = async (seed) => {
-  const store = await openTestStore({ now: () => instantOf({ date: DAY, time: '08:00' }) });
-  return Object.assign(store, { ids: await store.write(seed) });
-};
-
-const sheetOf = async (store, { date = DAY, day, ...options } = {}) =>
-  describeDailySheet({ ...(await readDailySheet(store, { date, today: DAY, ...options })), ...day }, sheetOptions(options, 'GB'), formats);
-
-const itemsOf = async (store, options) => (await sheetOf(store, options)).sections.flatMap(({ rows }) => rows.filter(({ entity }) => entity));
-
-const weekOf = async (store, period = { from: '2031-03-17', to: '2031-03-23' }) =>
-  describeWeekSheet(await readWeekSheet(store, period), sheetOptions({}, 'GB'), formats);
-
-const oneCase = (fill) => plannerWith(async (draft) => fill(await openCase(draft, { title: 'Smith v. Roe' }), draft));
 
 test('a hearing comes with its case’s side, stage and reference', async () => {
   const store = await plannerWith(async (draft) => {
@@ -328,30 +306,3 @@ test('every sheet warns while a download is under way', async () => {
     for (const words of [writePage(sheet).html, writeMessage(sheet).text]) expect(words).toContain('may be incomplete');
   }
 });
-
-test.each(['clerk@example..com', '.clerk@example.com', 'clerk@example.com.', 'Clerk <clerk@.example.com>'])(
-  '%j is refused wherever it is typed',
-  (typed) => {
-    expect(email.safeParse(typed).success).toBe(false);
-    expect(recipientsSchema.safeParse({ recipients: typed }).error.issues[0].message).toContain('is not an e-mail address');
-  }
-);
-
-test('any e-mail field takes an address with its name', () => {
-  expect(email.parse(' Chambers, Listing <listing@example.org> ')).toBe('listing@example.org');
-});
-
-test('a logo that points elsewhere is not shown', () => {
-  expect(letterheadOf({ logo: 'https://example.com/logo.png' }).logo).toBeUndefined();
-});
-
-test.each([
-  ['', []],
-  [' a@example.com,b@example.com;\n a@example.com ', ['a@example.com', 'b@example.com']],
-  ['a@example.com, Jane Roe <jane@example.com>; "Doe, J." <doe@example.com>', ['a@example.com', 'jane@example.com', 'doe@example.com']],
-  ['Chambers, Listing <listing@example.org>', ['listing@example.org']],
-  [
-    'a@example.com, Chambers, Listing <listing@example.org>, Roe, J <mailto:j@example.org>',
-    ['a@example.com', 'listing@example.org', 'j@example.org'],
-  ],
-])('the recipients %j are understood', (recipients, addresses) => expect(recipientsSchema.parse({ recipients }).recipients).toEqual(addresses));

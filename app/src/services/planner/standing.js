@@ -8,7 +8,7 @@ import { getNextItem } from './cases';
 const LOOKED_BACK = 20;
 
 /** The latest of a case's hearings and meetings that is over by `today`, or only of those of one `entity`. Or null. */
-export const getLastItem = async (db, { caseId, today, entity = null }) => {
+const getLastItem = async (db, { caseId, today, entity = null }) => {
   const latest = await db.records(
     `SELECT data FROM live WHERE parentId = ? AND entity IN ('hearing', 'meeting') AND entity = coalesce(?, entity) AND sortKey < ?
        AND data ->> 'state' IS NOT iif(entity = 'meeting', 'cancelled', 'withdrawn') ORDER BY sortKey DESC LIMIT ${LOOKED_BACK}`,
