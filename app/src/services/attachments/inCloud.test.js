@@ -66,6 +66,19 @@ test('a document says where it is at each step, and the server sees neither its 
   expect([file.id, file.key, 'Secret settlement', 'Without prejudice'].filter((text) => stored.includes(text))).toEqual([file.id]);
 });
 
+test('a deleted document is still named as only here until it is uploaded', async () => {
+  await attach(a.store, caseId, ORDER, 'Kept.pdf');
+  await attach(a.store, hearingId, ORDER, 'Deleted with its hearing.pdf');
+  await a.remove(await attach(a.store, caseId, ORDER, 'Deleted.pdf'));
+  time += 1000;
+  await a.remove(hearingId);
+  await syncAll(a, b);
+  expect(await listOnlyHere(a.store)).toEqual(['Kept.pdf', 'Deleted.pdf', 'Deleted with its hearing.pdf']);
+  expect(await listLacking(b.store)).toEqual(['Kept.pdf']);
+  await transfer(a);
+  expect(await listOnlyHere(a.store)).toEqual([]);
+});
+
 test('a cut upload and a cut download each go on from where they were, and tell how far that is', async () => {
   const id = await attach(a.store, caseId, BUNDLE);
   await syncAll(a, b);

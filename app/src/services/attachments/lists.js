@@ -53,10 +53,12 @@ export const listAttachments = async (db, { parentId, limit }) => {
   return { items, count };
 };
 
-const listNames = async (db, condition) => (await selectPlaced(db, `${condition} ORDER BY sortKey DESC`)).map(({ name }) => name);
+const listNames = async (db, condition) =>
+  (await db.records(`SELECT data FROM attachments WHERE ${condition} ORDER BY deletedAt, sortKey DESC`)).map(({ name }) => name);
 
-export const listLacking = (db) => listNames(db, 'NOT isHere');
+export const listLacking = (db) => listNames(db, 'deletedAt IS NULL AND NOT isHere');
 
+/** Those in Recently deleted come last: another device could bring them back, but not their bytes. */
 export const listOnlyHere = (db) => listNames(db, 'isHere AND NOT isInCloud');
 
 /** Whether another device has just attached a document whose bytes have yet to reach the cloud. */
