@@ -9,7 +9,8 @@ import { LANGUAGES } from '../src/rules/words/languages';
 
 const at = (...parts) => path.resolve(__dirname, '..', ...parts);
 const read = (...parts) => fs.readFileSync(at(...parts), 'utf8');
-const languages = Object.keys(LANGUAGES);
+// The planner speaks a language whether or not the native projects declare it.
+const languages = fs.readdirSync(at('ios/LegalCasePlanner')).flatMap((folder) => folder.match(/^.+(?=\.lproj$)/) ?? []);
 const fonts = fs.readdirSync(at('assets/fonts')).filter((file) => file.endsWith('.ttf'));
 
 test('op-sqlite is built with encryption and full-text search', () => {
@@ -57,7 +58,8 @@ describe('iOS', () => {
     (permission) => expect(info[`NS${permission}UsageDescription`]).toMatch(/\w+ \w+.*\.$/)
   );
 
-  test('declares the planner’s languages', () => {
+  test('declares the languages that it has texts in, and none that the planner lacks', () => {
+    expect(Object.keys(LANGUAGES)).toEqual(expect.arrayContaining(languages));
     expect(info.CFBundleLocalizations).toEqual(languages);
     expect(new Set(Object.values(objects.PBXProject)[0].knownRegions)).toEqual(new Set(['Base', ...languages]));
   });
@@ -173,7 +175,7 @@ describe('Android', () => {
     expect(androidManifest).toMatch(new RegExp(`<provider android:name="${provider}"[^>]* tools:node="remove"`));
   });
 
-  test('offers the planner’s languages, outlives a change of them, and has no text of its own to translate', () => {
+  test('offers the same languages as iOS, outlives a change of them, and has no text of its own to translate', () => {
     expect(androidManifest).toContain('android:localeConfig="@xml/locales_config"');
     expect(main('res/xml/locales_config.xml').match(/(?<=<locale android:name=")[^"]+/g)).toEqual(languages);
     expect(androidManifest).toMatch(/configChanges="[^"]*layoutDirection\|locale/);

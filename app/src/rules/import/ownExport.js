@@ -1,7 +1,7 @@
 // The planner's own table of cases, in whichever language it was exported.
 import maxBy from 'lodash/maxBy';
 import { columnsOf } from '../export/columns';
-import { inLanguage, LANGUAGES, loadLanguage } from '../words/languages';
+import { inEveryLanguage } from '../words/languages';
 import { CASE_TEXTS } from './columns';
 import { ROWS_TO_LOOK_AT } from './table';
 import { oneLine } from './values';
@@ -17,12 +17,7 @@ const fieldsByHeading = () => new Map(columnsOf('case').map((column) => [oneLine
 /** The field of each column that an export has, or none if the table is no export. Only a table that holds ids loads the other languages. */
 export const exportedFields = async ({ head, rows }) => {
   if (!rows.slice(0, ROWS_TO_LOOK_AT).some(({ cells }) => cells.some((cell) => ID.test(cell)))) return [];
-  const languages = Object.keys(LANGUAGES);
-  await Promise.all(languages.map(loadLanguage));
-  const readings = languages.map((language) => {
-    const known = inLanguage(language, fieldsByHeading);
-    return head.cells.map((cell) => known.get(oneLine(cell)));
-  });
+  const readings = (await inEveryLanguage(fieldsByHeading)).map((known) => head.cells.map((cell) => known.get(oneLine(cell))));
   return (
     maxBy(
       readings.filter((fields) => fields.includes('id')),

@@ -4,6 +4,7 @@ import intersectionBy from 'lodash/intersectionBy';
 import memoize from 'lodash/memoize';
 import { email as emailRule, LIMITS } from '../entities/fields';
 import { phoneNumbers } from '../reach';
+import { inEveryLanguage } from '../words/languages';
 import { squash, wordsOf } from '../words/text';
 import { differences } from './changes';
 import { fieldNamed } from './columns';
@@ -11,6 +12,9 @@ import { cellLine } from './noteLines';
 import { quoted } from './values';
 
 const ROLES = { client: () => t`Client`, counsel: () => t`Opposing counsel` };
+
+/** Which of ROLES each word stands for. A contact's role is in the language of the day that it was written. */
+export const loadRoles = async () => new Map((await inEveryLanguage(() => Object.entries(ROLES).map(([who, name]) => [name(), who]))).flat());
 
 // eslint-disable-next-line lingui/no-unlocalized-strings -- the ends of keys
 const DETAILS = { phone: 'Phone', email: 'Email', address: 'Address' };
@@ -66,13 +70,12 @@ const isSamePerson = (person, other) => {
 const addTo = (map, key, value) => (map.has(key) ? map.get(key).push(value) : map.set(key, [value]));
 
 /** [{ contact?, values, cases }]: each person with the planner's contact for them, what the file says of them, and their cases. */
-function* gather(cases, contacts) {
+function* gather(cases, { contacts, roles }) {
   const [byName, byCase, found] = [new Map(), new Map(), new Set()];
   for (const contact of contacts) {
-    // A role is in the language of the day that it was written, and reads as a heading does.
     const entry = {
       contact,
-      who: fieldNamed(contact.role ?? ''),
+      who: roles.get(contact.role) ?? fieldNamed(contact.role ?? ''),
       names: [nameKey(contact.name), ...(contact.importedAs ?? [])],
       values: {},
       cases: new Map(),
@@ -106,11 +109,11 @@ function* gather(cases, contacts) {
 
 /**
  * The contacts to add. Each of `cases` is { people } with either the `existing` case and its `offer(change)`, or the `planned` one.
- * What is new for one of the planner's `contacts` is offered.
+ * What is new for one of the `known` { contacts, roles } is offered.
  */
-export function* planContacts(cases, contacts, changes) {
+export function* planContacts(cases, known, changes) {
   const records = [];
-  for (const [index, { contact, values, cases: own }] of (yield* gather(cases, contacts)).entries()) {
+  for (const [index, { contact, values, cases: own }] of (yield* gather(cases, known)).entries()) {
     const name = contact?.id ?? `#contact ${index}`;
     const caseIds = [];
     for (const [{ existing, planned, offer }, isClient] of own) {

@@ -92,7 +92,7 @@ const addCase = (merged, joined, { today, remark }) => {
  * `remarks` other things to know. A case goes in whole or not at all, so that importing the mended file completes it.
  * `heldBy(caseId)` gives what `updateCase` compares with.
  */
-export function* planCases({ groups, heldBy, contacts, ticks, today }) {
+export function* planCases({ groups, heldBy, contacts, roles, ticks, today }) {
   const plan = { records: [], existing: 0, problems: [], remarks: [] };
   const changes = openChanges(ticks);
   const cases = [];
@@ -132,6 +132,6 @@ export function* planCases({ groups, heldBy, contacts, ticks, today }) {
       cases.push({ people, planned });
     }
   }
-  const people = yield* planContacts(cases, contacts, changes);
+  const people = yield* planContacts(cases, { contacts, roles }, changes);
   return { ...plan, records: plan.records.concat(people), ...changes.list() };
 }

@@ -7,6 +7,7 @@ import { isUnimported } from '../../rules/entities/parts/importable';
 import { readCsv } from '../../rules/import/csv';
 import { readRows } from '../../rules/import/layout';
 import { exportedFields } from '../../rules/import/ownExport';
+import { loadRoles } from '../../rules/import/people';
 import { planCases } from '../../rules/import/plan';
 import { groupRows } from '../../rules/import/sameCase';
 import { tooLarge } from '../../rules/import/table';
@@ -49,7 +50,8 @@ const readKnown = async (db, groups) => {
   const caseIds = groups.flatMap(({ existing }) => existing?.id ?? []);
   const held = groupBy(reject(await selectRecords(db, HELD, caseIds, CASES_A_READ), isUnimported), parentIdOf);
   const namesPeople = groups.some(({ rows }) => rows.some(({ people }) => people.length));
-  return { heldBy: (caseId) => held[caseId] ?? [], contacts: namesPeople ? await listAll(db, 'contact') : [] };
+  const contacts = namesPeople ? await listAll(db, 'contact') : [];
+  return { heldBy: (caseId) => held[caseId] ?? [], contacts, roles: contacts.length ? await loadRoles() : undefined };
 };
 
 const byRow = (messages) => messages.sort((one, other) => one.row - other.row);
