@@ -1,7 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
-import PeriodPopup from '../../components/calendar/PeriodPopup';
-import Button from '../../components/controls/Button';
+import PeriodChooser from '../../components/calendar/PeriodChooser';
 import Choices from '../../components/controls/Choices';
 import { describePeriod, yearPeriod } from '../../rules/calendar/periods';
 import { useFormats } from '../../state/core/locale';
@@ -21,30 +19,6 @@ const WholePeriods = ({ period, onChoose }) => {
 };
 
 /** Shows a period, and changes it: all time (null), a year, or two dates. */
-const PeriodButton = ({ period, onChange, kind }) => {
-  const [choosing, setChoosing] = useState(false);
-  const label = describePeriod(period, useFormats());
-  const choose = (chosen) => {
-    setChoosing(false);
-    onChange(chosen);
-  };
-  return (
-    <>
-      <Button
-        compact
-        kind={kind}
-        icon="calendar-range"
-        label={label}
-        name={t({ message: `Period: ${{ days: label }}`, context: 'range of dates' })}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <PeriodPopup title={t({ message: 'Period', context: 'range of dates' })} period={period} onChoose={choose} onClose={() => setChoosing(false)}>
-          <WholePeriods period={period} onChoose={choose} />
-        </PeriodPopup>
-      )}
-    </>
-  );
-};
+const PeriodButton = (props) => <PeriodChooser {...props} Shortcuts={WholePeriods} />;
 
 export default PeriodButton;

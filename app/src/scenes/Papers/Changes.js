@@ -1,11 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import PeriodPopup from '../../components/calendar/PeriodPopup';
-import Button from '../../components/controls/Button';
+import PeriodChooser from '../../components/calendar/PeriodChooser';
 import Choices from '../../components/controls/Choices';
 import { addDays } from '../../rules/calendar/dates';
-import { describePeriod } from '../../rules/calendar/periods';
-import { useFormats } from '../../state/core/locale';
 import { useToday } from '../../state/core/today';
 import PaperScreen from './PaperScreen';
 
@@ -18,35 +15,18 @@ const spans = () => [
 
 const lastDays = (days, today) => ({ from: addDays(today, 1 - days), to: today });
 
+const UpToToday = ({ period, onChoose }) => {
+  const today = useToday();
+  const span = spans().find(({ value }) => period.to === today && period.from === lastDays(value, today).from);
+  return <Choices name={t`Up to today`} options={spans()} value={span?.value} onChange={(days) => onChoose(lastDays(days, today))} />;
+};
+
 /** Of the planner, or with `{ caseId }` of one case. */
 const Changes = ({ route }) => {
   const caseId = route.params?.caseId;
   const today = useToday();
   const [period, setPeriod] = useState(lastDays(caseId ? 365 : 7, today));
-  const [choosing, setChoosing] = useState(false);
-  const label = describePeriod(period, useFormats());
-  const span = spans().find(({ value }) => period.to === today && period.from === lastDays(value, today).from);
-  const choose = (chosen) => {
-    setChoosing(false);
-    setPeriod(chosen);
-  };
-  const band = (
-    <>
-      <Button
-        compact
-        kind="onBand"
-        icon="calendar-range"
-        label={label}
-        name={t({ message: `Period: ${{ days: label }}`, context: 'range of dates' })}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <PeriodPopup title={t({ message: 'Period', context: 'range of dates' })} period={period} onChoose={choose} onClose={() => setChoosing(false)}>
-          <Choices name={t`Up to today`} options={spans()} value={span?.value} onChange={(days) => choose(lastDays(days, today))} />
-        </PeriodPopup>
-      )}
-    </>
-  );
+  const band = <PeriodChooser kind="onBand" period={period} onChange={setPeriod} Shortcuts={UpToToday} />;
   return <PaperScreen title={t`Changes`} asked={{ kind: 'changes', caseId, period }} band={band} />;
 };
 
