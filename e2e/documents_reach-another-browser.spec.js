@@ -8,10 +8,10 @@ const { button, fill, press, text } = require('./steps/common');
 const { attach, pdfOf, saveCopy } = require('./steps/documents');
 const { row } = require('./steps/items');
 
-const CHUNK = /\/files\/.+\/\d+$/;
+const CHUNK = /\/files\/.+\/\d+\?/;
 const PATIENT = { timeout: 90000 };
 
-/** Counts a page's chunks, and holds back those after the first `most` until `cut()` breaks them. */
+/** Counts a page's requests for chunks, and holds back those after the first `most` until `cut()` breaks them. */
 const watchChunks = async (page, most) => {
   const line = { count: 0 };
   const cutting = new Promise((resolve) => (line.cut = () => resolve((most = Infinity))));
@@ -25,7 +25,7 @@ test('a 20 MB PDF attached offline is saved from another browser, through cuts a
 }, info) => {
   test.slow();
   const bundle = pdfOf('Trial bundle', 20e6);
-  const chunks = Math.ceil(bundle.length / 2 ** 17);
+  const blocks = Math.ceil(bundle.length / (7 * 2 ** 17));
   const start = (port) => startServer({ port, dataDir: info.outputPath('server'), bcryptCost: 4 });
   let server = await start(0);
   try {
@@ -39,33 +39,33 @@ test('a 20 MB PDF attached offline is saved from another browser, through cuts a
     fs.writeFileSync(info.outputPath('Bundle.pdf'), bundle);
     await attach(phone, info.outputPath('Bundle.pdf'));
     await expect(row(phone, 'Bundle.pdf')).toContainText('Only on this device', PATIENT);
-    const up = await watchChunks(phone, 60);
+    const up = await watchChunks(phone, 9);
     await phone.context().setOffline(false);
     await up.isStuck();
-    await expect(row(phone, 'Bundle.pdf')).toContainText('Uploading… 39%');
+    await expect(row(phone, 'Bundle.pdf')).toContainText('Uploading… 40%');
     await expect(row(desk, 'Bundle.pdf')).toContainText('Not fetched yet');
 
     await press(phone, 'Add note');
     await fill(phone, { Note: 'Bundle lodged' });
     await press(phone, 'Save');
     await expect(row(desk, 'Bundle lodged').first()).toBeVisible();
-    await expect(row(phone, 'Bundle.pdf')).toContainText('Uploading… 39%');
+    await expect(row(phone, 'Bundle.pdf')).toContainText('Uploading… 40%');
 
     await server.close();
     up.cut();
     await expect(row(phone, 'Bundle.pdf')).toContainText('The server cannot be reached.');
     server = await start(Number(new URL(server.url).port));
     await expect(row(phone, 'Bundle.pdf')).toContainText('In the cloud', PATIENT);
-    expect(up.count).toBeLessThanOrEqual(chunks + 4);
+    expect(up.count).toBeLessThanOrEqual(blocks + 4);
 
-    const down = await watchChunks(desk, 100);
+    const down = await watchChunks(desk, 15);
     await row(desk, 'Bundle.pdf').click();
     await down.isStuck();
     await expect(text(desk, 'Fetching… 65%').last()).toBeVisible();
     down.cut();
     await expect(button(desk, 'Try again')).toBeVisible();
     expect((await saveCopy(desk)).bytes.equals(bundle)).toBe(true);
-    expect(down.count).toBeLessThanOrEqual(chunks + 4);
+    expect(down.count).toBeLessThanOrEqual(blocks + 4);
   } finally {
     await server.close();
   }

@@ -46,6 +46,26 @@ onEachDatabase((emptyPlace) => {
     for (const [chunk, piece] of file.pieces.entries()) expect((await read(file, chunk)).equals(piece)).toBe(true);
   });
 
+  test('chunks in a row go in one request, all or none, and come back in one', async () => {
+    const file = newFile(10, 10, 10, 4);
+    const whole = Buffer.concat(file.pieces);
+    dataOf(await declare(file));
+    for (const [route, body] of [
+      ['1?each=10', whole],
+      ['0?each=10', whole.subarray(1)],
+      ['0?each=1', whole],
+      ['0?each=0', whole],
+    ])
+      expect(await send(file, route, body)).toMatchObject({ code: 'bad_request' });
+    expect(dataOf(await declare(file))).toEqual({ missing: [0, 1, 2, 3] });
+    dataOf(await send(file, 1));
+    expect((await call(`${file.id}/1?count=2`)).status).toBe(404);
+    expect(dataOf(await send(file, '0?each=10', whole))).toEqual({ complete: true });
+    expect(await read(file, 2)).toEqual(file.pieces[2]);
+    expect(await read(file, '1?count=3')).toEqual(whole.subarray(10));
+    expect((await call(`${file.id}/0?count=9`)).status).toBe(400);
+  });
+
   test('the list is left out for as long as its tag holds', async () => {
     await upload(newFile(900));
     const { tag, ...first } = dataOf(await phone.get('/files'));

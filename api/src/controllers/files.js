@@ -11,6 +11,11 @@ const BYTES = 'application/octet-stream';
 
 const chunkParams = z.object({ id: uuid, chunk: z.coerce.number().pipe(z.int32().min(0)) });
 
+const CHUNKS_A_REQUEST = 8;
+
+const countQuery = z.object({ count: z.coerce.number().pipe(z.int().min(1).max(CHUNKS_A_REQUEST)).default(1) });
+const eachQuery = z.object({ each: z.coerce.number().pipe(z.int().min(1)).optional() });
+
 const badRequest = (message) => new Refusal('bad_request', { message });
 
 const fileRoutes = ({ db, now, limits }) => {
@@ -45,26 +50,35 @@ const fileRoutes = ({ db, now, limits }) => {
     });
   };
 
-  const upload = ({ user, params, body: data }) => {
+  const upload = ({ user, params, query, body: data }) => {
     const place = { ...parse(chunkParams, params), userId: user.id };
     if (!data?.length) throw badRequest(`Send the chunk's bytes, with Content-Type: ${BYTES}.`);
+    const { each = data.length } = parse(eachQuery, query);
+    const count = Math.ceil(data.length / each);
+    if (count > CHUNKS_A_REQUEST) throw badRequest(`Send at most ${CHUNKS_A_REQUEST} chunks at once.`);
     return users.withLock(db, user.id, async (tx) => {
       const file = await files.find(tx, place);
       if (!file) throw new Refusal('not_found', { message: 'Declare this file first, with POST /files.' });
-      if (place.chunk >= file.chunks) throw badRequest(`This file's chunks are numbered from 0 to ${file.chunks - 1}.`);
-      if (!(await files.addChunk(tx, { ...place, data }))) return { complete: file.heldChunks === file.chunks };
+      if (place.chunk + count > file.chunks) throw badRequest(`This file's chunks are numbered from 0 to ${file.chunks - 1}.`);
 
-      const [heldChunks, heldBytes] = [file.heldChunks + 1, file.heldBytes + data.length];
+      let { heldChunks, heldBytes } = file;
+      for (let at = 0; at < count; at++) {
+        const chunk = { ...place, chunk: place.chunk + at, data: data.subarray(at * each, (at + 1) * each) };
+        if (await files.addChunk(tx, chunk)) [heldChunks, heldBytes] = [heldChunks + 1, heldBytes + chunk.data.length];
+      }
       const complete = heldChunks === file.chunks;
+      if (heldChunks === file.heldChunks) return { complete };
       if (complete ? heldBytes !== file.size : heldBytes >= file.size) throw badRequest('The chunks do not add up to the size that was declared.');
       await files.setHeld(tx, { ...place, heldChunks, heldBytes, completedAt: complete ? now() : null });
       return { complete };
     });
   };
 
-  const download = async ({ user, params }, res) => {
-    const data = await files.findChunk(db, { ...parse(chunkParams, params), userId: user.id });
-    if (!data) throw new Refusal('not_found', { message: 'This file, or this chunk of it, is not on the server.' });
+  const download = async ({ user, params, query }, res) => {
+    const [{ id, chunk }, { count }] = [parse(chunkParams, params), parse(countQuery, query)];
+    const chunks = await files.findChunks(db, { userId: user.id, id, chunk, last: Math.min(chunk + count, limits.fileChunks) - 1 });
+    if (chunks.length < count) throw new Refusal('not_found', { message: 'This file, or this chunk of it, is not on the server.' });
+    const data = Buffer.concat(chunks);
     res.setHeader('Content-Type', BYTES).setHeader('Content-Length', data.length).end(data);
   };
 

@@ -36,7 +36,9 @@ const declare = (tx, file) =>
 
 const listHeld = async (db, file) => (await db.all(`SELECT part FROM file_chunks WHERE ${ITS_CHUNKS}`, file)).map(({ part }) => part);
 
-const findChunk = async (db, chunk) => (await db.one(`SELECT data FROM file_chunks WHERE ${ITS_CHUNKS} AND part = $chunk`, chunk))?.data;
+/** Those that are there, from `chunk` to `last`. */
+const findChunks = async (db, run) =>
+  (await db.all(`SELECT data FROM file_chunks WHERE ${ITS_CHUNKS} AND part BETWEEN $chunk AND $last ORDER BY part`, run)).map(({ data }) => data);
 
 /** False if the file has that chunk already. */
 const addChunk = async (tx, chunk) =>
@@ -101,7 +103,7 @@ module.exports = {
   costOf,
   declare,
   find,
-  findChunk,
+  findChunks,
   listComplete,
   listForBackup,
   listForRecords,

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { atom, useAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 import { LARGEST_FILE } from '../rules/attachments/chunks';
+import { percentOf } from '../rules/attachments/words';
 import { explain } from '../rules/refusal';
 import { refuseIfLarger } from '../rules/words/fileSize';
 import { attachFile, attachPhotos } from '../services/attachments/attach';
@@ -34,7 +35,7 @@ export const useAttach = (parentId, { enabled = true, label = t`Attach` }) => {
 
   const choose = (question) => ask(question).then((answer) => new Promise((resolve) => setTimeout(resolve, POPUP_GONE_MS, answer)));
 
-  const showing = (attaching) => attaching({ onProgress: (share) => setProgress(Math.floor(share * 100)) }).finally(() => setProgress(undefined));
+  const showing = (attaching) => attaching({ onProgress: (share) => setProgress(percentOf(share)) }).finally(() => setProgress(undefined));
 
   const take = async (picked) => {
     refuseIfLarger(picked, LARGEST_FILE);

@@ -6,6 +6,8 @@ export const CHUNK_BYTES = 2 ** 17;
 // A nonce and a tag.
 const SEAL_BYTES = 40;
 
+export const SEALED_CHUNK_BYTES = CHUNK_BYTES + SEAL_BYTES;
+
 export const countChunks = ({ size }) => Math.ceil(size / CHUNK_BYTES);
 
 export const sealedSize = (file) => file.size + countChunks(file) * SEAL_BYTES;

@@ -9,6 +9,9 @@ const MOST_NAMES = 5;
 
 export const describeFile = (file) => joinParts(describeType(file).name(), describeSize(file.size));
 
+/** In steps of five, as each step draws a screen again. */
+export const percentOf = (share) => Math.floor(share * 20) * 5;
+
 /** The item that a document is attached to. */
 export const describeParent = (item, formats) => joinParts(describeEntity(item.entity).title(item), item.date && formats.date(item.date));
 

@@ -1,5 +1,6 @@
 // Documents in a backup file or an export.
-import { CHUNK_BYTES, countChunks, sealedSize } from '../../rules/attachments/chunks';
+import { sealedSize } from '../../rules/attachments/chunks';
+import { BLOCK_BYTES, countBlocks } from './blocks';
 import { noteHeld, readHolding } from './holdings';
 import { readerOf, readFile } from './sealedFiles';
 
@@ -24,14 +25,14 @@ export const listSound = async (store) => {
 
 export const appendSealed = async (store, attachment, append) => {
   const read = await readerOf(store, attachment);
-  for (let index = 0; index < countChunks(attachment.file); index++) await append((await read(index)).sealed);
+  for (let index = 0; index < countBlocks(attachment.file); index++) await append((await read(index)).sealed);
 };
 
 /** Takes into the vault what `appendSealed` wrote, unless the device has it. Its key comes only with its record, so it is checked when it is read. */
 export const takeSealed = async (store, file, source) => {
   if ((await readHolding(store, file)).isWhole) return;
-  const length = sealedSize({ size: CHUNK_BYTES });
+  const length = sealedSize({ size: BLOCK_BYTES });
   await noteHeld(store, file, 0);
-  for (let index = 0; index < countChunks(file); index++) await store.vault.write(file.id, index, await source.read(index * length, length));
-  await noteHeld(store, file, countChunks(file));
+  for (let index = 0; index < countBlocks(file); index++) await store.vault.write(file.id, index, await source.read(index * length, length));
+  await noteHeld(store, file, countBlocks(file));
 };

@@ -1,9 +1,9 @@
-// Which files this device holds. A file is noted before its first chunk is written, so whatever the vault has beside these is litter.
-import { countChunks } from '../../rules/attachments/chunks';
+// Which files this device holds. A file is noted before its first block is written, so whatever the vault has beside these is litter.
 import { DAY_MS } from '../../rules/calendar/milliseconds';
 import { readRestores } from '../backup/copies';
 import { writeMeta } from '../store/meta';
 import { IN_LIST } from '../store/sql';
+import { countBlocks } from './blocks';
 
 export const FILES_TOPIC = 'files';
 
@@ -17,15 +17,15 @@ export const noteFiles = (store, sql, params) =>
   });
 
 export const noteHeld = (store, file, held) =>
-  noteFiles(store, 'REPLACE INTO heldFiles VALUES (?, ?, ?, ?, 0, ?)', [file.id, file.size, countChunks(file), held, store.now()]);
+  noteFiles(store, 'REPLACE INTO heldFiles VALUES (?, ?, ?, ?, 0, ?)', [file.id, file.size, countBlocks(file), held, store.now()]);
 
 export const noteDamaged = (store, file) => noteFiles(store, 'UPDATE heldFiles SET damaged = 1 WHERE id = ?', [file.id]);
 
-/** `{ held, isWhole, isDamaged }`. None of a damaged file's chunks counts as held. */
+/** `{ held, isWhole, isDamaged }`. None of a damaged file's blocks counts as held. */
 export const readHolding = async (db, file) => {
   const row = await db.get('SELECT held, damaged FROM heldFiles WHERE id = ?', [file.id]);
   const held = row && !row.damaged ? row.held : 0;
-  return { held, isWhole: held === countChunks(file), isDamaged: Boolean(row?.damaged) };
+  return { held, isWhole: held === countBlocks(file), isDamaged: Boolean(row?.damaged) };
 };
 
 /** Removes from this device the files that meet `condition`, and any litter. */

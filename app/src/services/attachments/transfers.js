@@ -1,4 +1,5 @@
 // A store's transfers that are under way, and why others have failed.
+import { percentOf } from '../../rules/attachments/words';
 import { failureOf } from '../../rules/words/failures';
 import { oneAtATime } from '../oneAtATime';
 
@@ -32,7 +33,7 @@ export const asTransfer = (store, { id }, doing, work) => {
     listeners.forEach((listener) => listener(id));
   };
   const onProgress = (share) => {
-    const percent = Math.floor(share * 100);
+    const percent = percentOf(share);
     if (percent !== states.get(id)?.percent) note({ doing, percent });
   };
   if (!turns.has(id)) turns.set(id, oneAtATime());
@@ -47,8 +48,8 @@ export const asTransfer = (store, { id }, doing, work) => {
   });
 };
 
-/** Calls `move(index)` for each chunk, a few at once, in lanes that all of the store's transfers share. None outlasts a failure. */
-export const moveChunks = async (store, indexes, move) => {
+/** Calls `move(index)` for each block, a few at once, in lanes that all of the store's transfers share. None outlasts a failure. */
+export const moveBlocks = async (store, indexes, move) => {
   const waiting = [...indexes];
   const failures = [];
   const drive = async (inLane) => {
