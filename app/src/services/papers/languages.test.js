@@ -115,7 +115,7 @@ test('the client is told in the language kept for them, or in the planner’s wh
     subject: 'Audience : Dupont {date} $& Fils',
     text: 'Dupont {date} $& Fils\n\nL’audience aura lieu le mardi 18 mars 2031 à 09:30.',
   });
-  await remember([ids.anne], 'nl');
+  await remember([ids.anne], 'la');
   expect(await tell()).toMatchObject({ language: 'en', subject: 'Hearing: Dupont {date} $& Fils' });
 });
 
