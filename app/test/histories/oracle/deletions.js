@@ -1,5 +1,6 @@
 // Invariant 10: what a user deleted stays deleted, or is asked about, until a user brings it back.
 import assert from 'assert';
+import union from 'lodash/union';
 import { parentIdOf } from '../../../src/rules/entities';
 import { isText } from '../screen';
 
@@ -15,7 +16,8 @@ export class Deletions {
   gone = new Map();
   /** A deletion does not take along what was moved away meanwhile, nor does it take what was merged. */
   moved = new Set();
-  merged = new Set();
+  /** By id, all that a record was merged into, and itself if a merge was taken back. */
+  merged = new Map();
   /** [id, device] for each record that a restore put on a device that never had it. */
   restored = [];
 
@@ -29,10 +31,10 @@ export class Deletions {
     for (const [id, record] of removes.length ? before.live : []) {
       const line = lineOf(record, before);
       if (!after.live.has(id) && line.some((above) => removes.includes(above)))
-        this.gone.set(id, { ...record, line, wasChosen: removes.includes(id) });
+        this.gone.set(id, { ...record, line, ownParents: line.map((each) => parentIdOf(before.own.get(each))), wasChosen: removes.includes(id) });
     }
     for (const [id, is] of after.own) {
-      if (is.mergedInto) this.merged.add(id);
+      if (is.mergedInto || before.own.get(id)?.mergedInto) this.merged.set(id, union(this.merged.get(id), [is.mergedInto ?? id]));
       if (before.own.has(id) && parentIdOf(before.own.get(id)) !== parentIdOf(is)) this.moved.add(id);
     }
   }
@@ -50,9 +52,17 @@ export class Deletions {
     for (const id of this.gone.keys()) if (!screens.every(({ own }) => own.get(id)?.deletedAt)) this.gone.delete(id);
   }
 
+  /** Whether a merge that leads on from this record was taken back, or made otherwise on another device. */
+  mayLieElsewhere(id) {
+    const path = new Set([id]);
+    for (const each of path) for (const into of this.merged.get(each) ?? []) path.add(into);
+    return [...path].some((each) => this.merged.get(each)?.length > 1);
+  }
+
   check(screen) {
-    for (const [id, { entity, text, line, wasChosen }] of this.gone) {
+    for (const [id, { entity, text, line, ownParents, wasChosen }] of this.gone) {
       if (wasChosen ? this.merged.has(id) : line.some((each) => this.moved.has(each))) continue;
+      if (!wasChosen && ownParents.some((above) => this.mayLieElsewhere(above))) continue;
       assert(!isBack(screen.live.get(id)), `Invariant 10: ${id} was deleted, and is back unasked`);
       const copy = entity === 'note' && isText(text) && notesOn(screen).find((note) => note.text === text);
       assert(!copy, `Invariant 10: the note ${id} was deleted, and is back as ${copy?.id}`);

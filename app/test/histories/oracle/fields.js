@@ -111,6 +111,8 @@ export class Fields {
       this.writers.set(id, union(this.writers.get(id), [device]));
       // A record that is restored on a device that never had it gives way to the account's copy.
       const mayYield = restores && after.unsent.has(id);
+      // An answer about the kind writes nothing else, though the other fields may then read otherwise.
+      const isReread = (name) => name !== 'entity' && !restores && was?.conflicts?.entity && was.entity !== is.entity;
       for (const name of namesIn(was, is)) {
         const [old, now] = [valuesOf(was, name), valuesOf(is, name)];
         const track = this.trackOf(id, name);
@@ -120,7 +122,7 @@ export class Fields {
         }
         for (const value of difference(now, was ? old : [EMPTY])) {
           track.written.add(value);
-          if (!mayYield && (was || !PLACE_FIELDS.includes(name)) && value !== WEAKEST[name]) track.owed.add(value);
+          if (!mayYield && !isReread(name) && (was || !PLACE_FIELDS.includes(name)) && value !== WEAKEST[name]) track.owed.add(value);
           onward.names.add(name);
         }
         // It waits for the answer about the kind, and no longer.
