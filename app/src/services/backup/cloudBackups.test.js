@@ -99,7 +99,7 @@ test('a failed upload does not fail the sync, is counted, lists nothing, and is 
   failRequests(({ url, data }) => url === '/backup' && data?.part === 2);
   await phone.sync();
   await phone.sync();
-  expect(await cloudStatusOf(phone)).toMatchObject({ lastAt: null, failures: 2, error: 'The server cannot be reached.' });
+  expect(await cloudStatusOf(phone)).toMatchObject({ lastAt: null, failures: 2, error: { code: 'unreachable' } });
   expect(await listBackups(phone.session)).toEqual([]);
 
   client.interceptors.request.clear();
