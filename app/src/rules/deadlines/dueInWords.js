@@ -27,7 +27,7 @@ const LENGTH = {
 const ENDS_IN_A_NUMBER = /\d ([a-z]+|[-–]),?(?: (?:and|plus|und|et|e|y|\+))?$/;
 const RANGE_WORDS = /^(to|or|and|bis|oder|und|a|ou|et|o|e|y|[-–])$/;
 
-const BY_DATE = /^(?:.*\s)?(?:(?:by|due(?: on)?|bis(?: zum)?|au plus tard le|entro(?: il)?|hasta(?: el)?) |entro l(?=\d))(.+)$/;
+const BY_DATE = /^(?:.*\s)?(?:entro l['’]|(?:by|due(?: on)?|bis(?: zum)?|au plus tard le|entro(?: il)?|hasta(?: el)?) )(.+)$/;
 
 /** A day without its year that lies this far back is taken as missed, rather than as next year's. */
 const MOST_DAYS_PAST = 90;
