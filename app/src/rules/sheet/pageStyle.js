@@ -75,6 +75,9 @@ footer { padding-top: 0.7rem; color: #333; font-size: 0.88rem; text-align: cente
 .dated { display: none; }
 `;
 
+// In capitals, other languages' labels outgrow their columns.
+const TRANSLATED = `html:not(:lang(en)) .label { letter-spacing: 0; text-transform: none; }`;
+
 const LINES = `
 .line { padding: 0.3rem 0; }
 .line .when b, .line h3 { font-size: 1rem; line-height: 1.25; }
@@ -194,5 +197,5 @@ export const pageStyle = (paper) => `
   @top-left { content: ''; }
   @bottom-right { content: ${pageNumber()}; font: 8pt ${SANS}; color: #333; }
 }
-${ON_PAPER}${LINES}${COMPACT}${DIARY}${HISTORY}${LEDGER}${CHANGES}${ON_IOS_PAPER}${ON_SCREEN}
+${ON_PAPER}${LINES}${COMPACT}${DIARY}${HISTORY}${LEDGER}${CHANGES}${TRANSLATED}${ON_IOS_PAPER}${ON_SCREEN}
 @media screen { body { max-width: ${PAPERS[paper].width}pt; margin: auto; } }`;

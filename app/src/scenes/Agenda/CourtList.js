@@ -74,7 +74,7 @@ export const CourtListTools = ({ date, listings, byCourt, hideDone, filter, show
         <Text role="status" variant={largeText ? 'caption' : 'label'} style={styles.progress}>
           {t({ message: `${recorded} of ${total} recorded`, comment: 'Hearings whose result has been entered' })}
         </Text>
-        {!largeText && hiding}
+        {!largeText && <View style={styles.hiding}>{hiding}</View>}
         <IconButton icon="format-list-numbered" name={t`List numbers`} style={styles.apart} {...go.to('ListNumbers', { date })} />
         <IconButton
           repeats
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   opened: { gap: 8, paddingTop: 8, paddingRight: 16 },
   apart: { marginLeft: 8 },
   progress: { flex: 1 },
+  hiding: { maxWidth: '42%' },
   filter: { flexGrow: 1, flexBasis: 130 },
   order: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: 22 },
   choice: { justifyContent: 'center', paddingHorizontal: 11, borderRadius: 22 },

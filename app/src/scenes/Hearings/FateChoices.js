@@ -70,7 +70,7 @@ const Column = styled(Stack).attrs({ gap: 0 })`
 
 const Cell = styled(Touchable)`
   justify-content: center;
-  padding: 2px 4px;
+  padding: 2px;
   border-top-width: ${({ $isFate }) => ($isFate ? 0 : 1)}px;
   border-color: ${({ theme }) => theme.colors.card};
   background-color: ${({ theme, $fill }) => theme.colors[$fill || 'sheet']};
