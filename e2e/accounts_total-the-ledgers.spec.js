@@ -3,6 +3,7 @@ const { addEntry, figure } = require('./steps/accounts');
 const { auditScreen } = require('./steps/audit');
 const { addCase, openCase } = require('./steps/cases');
 const { button, fill, goOffline, goToTab, press, pressMore, text } = require('./steps/common');
+const { keepEnglish } = require('./steps/language');
 
 test('Acceptance 5: Case ledger balance', async ({ page, openPlanner }) => {
   await openPlanner(page);
@@ -60,6 +61,7 @@ test.describe('in Germany', () => {
       await fill(page, { 'Search currencies': search });
       await page.getByRole('button', { name }).last().click();
     };
+    await keepEnglish(page);
     await openPlanner(page);
     await addCase(page, { Title: 'Smith v. Roe' });
     await press(page, 'Add entry');

@@ -3,6 +3,7 @@ const { test, expect } = require('./fixtures');
 const { auditScreen } = require('./steps/audit');
 const { button, field, fill, goToTab, press, text } = require('./steps/common');
 const { goToDay, rows, saveForm } = require('./steps/hearings');
+const { speakerOf } = require('./steps/language');
 
 const NOW = '2027-03-03T08:00:00Z';
 const heading = (page, name) => page.getByRole('heading', { name });
@@ -97,18 +98,18 @@ test('the agenda follows midnight while it is on today, and only then', async ({
   await expect(heading(page, '7 March 2027')).toBeVisible();
 });
 
-for (const [timezoneId, locale, firstWeekday, fifteenth] of [
-  ['America/Los_Angeles', 'en-US', 'Sun', 'Monday, March 15, 2027'],
-  ['Pacific/Auckland', 'fr-FR', 'lun.', 'lundi 15 mars 2027'],
+for (const [timezoneId, locale, firstWeekday, fifteenth, busy, light] of [
+  ['America/Los_Angeles', 'en-US', 'Sun', 'Monday, March 15, 2027', /2 hearings, 1 meeting, 1 deadline/, ': 1 hearing'],
+  ['Pacific/Auckland', 'fr-FR', 'lun.', 'lundi 15 mars 2027', /2 audiences, 1 rendez-vous, 1 délai/, ' : 1 audience'],
 ]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId, locale });
     test('tapping 15 in the month grid opens the Day view of the 15th', async ({ page, openPlanner }) => {
       await openPlanner(page, { now: NOW, seed });
-      await goToTab(page, 'Month');
+      await goToTab(page, speakerOf(locale.slice(0, 2))('Month'));
       await expect(text(page, /^(Sun|Mon|lun\.|dim\.)$/).first()).toHaveText(firstWeekday);
-      await expect(rows(page, /2 hearings, 1 meeting, 1 deadline/)).toBeVisible();
-      await button(page, `${fifteenth}: 1 hearing`).getByText('15').click();
+      await expect(rows(page, busy)).toBeVisible();
+      await button(page, `${fifteenth}${light}`).getByText('15').click();
       await expect(heading(page, fifteenth)).toBeVisible();
       await expect(rows(page, /Judgment/)).toBeVisible();
     });

@@ -18,6 +18,24 @@ test.describe('in a pseudo-locale', () => {
   });
 });
 
+const PAPER_WIDTHS = { screen: 320, print: 700 };
+
+/** Of the paper on show, if any, as it is previewed and as it is printed. */
+const findCutOffOnPaper = async (page) => {
+  const html = await page.evaluate(() => document.querySelector('iframe')?.srcdoc);
+  if (!html) return [];
+  const paper = await page.context().newPage();
+  await paper.setContent(html);
+  const faults = [];
+  for (const [media, width] of Object.entries(PAPER_WIDTHS)) {
+    await paper.emulateMedia({ media });
+    await paper.setViewportSize({ width, height: 2000 });
+    faults.push(...(await paper.evaluate(findCutOff)));
+  }
+  await paper.close();
+  return faults;
+};
+
 // German has the longest words. The others are toured for their pictures.
 for (const language of process.env.SCREENSHOTS ? Object.keys(LOCALES) : ['de']) {
   test.describe(`in ${LOCALES[language]}`, () => {
@@ -25,7 +43,7 @@ for (const language of process.env.SCREENSHOTS ? Object.keys(LOCALES) : ['de']) 
 
     test('only the user’s own text is cut off at 320 points', async ({ page, openPlanner }) => {
       const findFaults = async (usersTexts) =>
-        (await page.evaluate(findCutOff))
+        [...(await page.evaluate(findCutOff)), ...(await findCutOffOnPaper(page))]
           .filter(({ text }) => !usersTexts.some((typed) => text.includes(typed)))
           .map(({ fault, text }) => `${fault}: ${text}`);
       expect(await tour({ page, openPlanner }, { name: language, language, messages: catalogueOf(language), findFaults })).toEqual([]);

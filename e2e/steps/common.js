@@ -25,7 +25,7 @@ const goOffline = async (page) => {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
   await page.reload();
-  await expect(page.getByRole('tab', { name: 'Agenda' })).toBeVisible();
+  await expect(page.getByRole('tab').last()).toBeVisible();
 };
 
 module.exports = { button, field, fill, goOffline, goToTab, press, pressMore, text };

@@ -27,4 +27,7 @@ const withCatalogue = (language, messages, write) => {
   }
 };
 
-module.exports = { LOCALES, catalogueOf, speakerOf, withCatalogue };
+/** Has the planner start as if English had been chosen in Settings, whatever the device's language. */
+const keepEnglish = (page) => page.addInitScript(() => window === window.top && localStorage.setItem('language', '"en"'));
+
+module.exports = { LOCALES, catalogueOf, keepEnglish, speakerOf, withCatalogue };

@@ -17,7 +17,7 @@ const readTexts = () => {
     .flatMap(({ srcdoc }) => [...new DOMParser().parseFromString(srcdoc, 'text/html').querySelectorAll('title, body :not(style)')]);
   const texts = [...shown, ...onPaper].flatMap((element) => [
     ...[...element.childNodes].filter(({ nodeType }) => nodeType === Node.TEXT_NODE).map(({ data }) => data),
-    ...['aria-label', 'aria-valuetext', 'placeholder', 'alt', 'title'].map((name) => element.getAttribute(name)),
+    ...['aria-label', 'aria-valuetext', 'placeholder', 'alt', 'title', 'data-head'].map((name) => element.getAttribute(name)),
     element.matches('textarea') && element.value,
   ]);
   return [...new Set(texts.filter((text) => text && text.trim()))];

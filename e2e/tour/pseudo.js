@@ -33,18 +33,19 @@ const namesOfDates = (locale) => {
   );
 };
 
-const SAME_IN_EVERY_LANGUAGE = [
+const NOT_FROM_A_CATALOGUE = [
   /\S+@\S+|https?:\S+|\S+\.(pdf|csv|ics|lcpbackup)\b/g,
   /\b[A-Z]+-\d+|\b\w{4}(-\w{4}){7}\b/g,
-  /\b(EUR|Euro|Deutsch|English|Español|Français|Italiano|Chrom\w+|Linux|PDF|UTC|Europe\/London)\b/g,
+  /\b(EUR|Euro|Deutsch|English|Español|Français|Italiano|Chrom\w+|Letter|Linux|PDF|UTC|Europe\/London)\b/g,
   /\{\w+\}/g,
+  /Berufung\S*|ZPO|BGB|Deutschland|Tag der Deutschen Einheit/g,
   new RegExp(TENANTS.join('|'), 'g'),
 ];
 
 /** Gives `untranslated(texts)`: those with a Latin word that is not the locale's name for a month or a day. */
 const untranslatedIn = (locale) => {
   const known = new Set(namesOfDates(locale));
-  const wordsOf = (text) => SAME_IN_EVERY_LANGUAGE.reduce((rest, same) => rest.replace(same, ' '), text).match(/\p{Script=Latin}{2,}/gu) ?? [];
+  const wordsOf = (text) => NOT_FROM_A_CATALOGUE.reduce((rest, same) => rest.replace(same, ' '), text).match(/\p{Script=Latin}{2,}/gu) ?? [];
   return (texts) => texts.filter((text) => wordsOf(text).some((word) => !known.has(word.toLowerCase())));
 };
 

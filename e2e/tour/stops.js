@@ -44,10 +44,12 @@ const documents = async ({ page, say, open, look }, ids) => {
   await look('RenameAttachment');
 };
 
-const diary = async ({ visit }, ids) => {
+const diary = async ({ page, say, look, visit }, ids) => {
   const caseId = ids.case[0];
   const [postponed, id] = ids.hearing;
   await visit('HearingDetail', { id: postponed });
+  await press(page, say('History'));
+  await look('HearingDetail-history');
   for (const route of ['HearingDetail', 'HearingResult', 'PostponeHearing', 'SetNewDate', 'CancelHearing']) await visit(route, { id });
   for (const route of ['HearingForm', 'MeetingForm']) await visit(route, { caseId });
   for (const route of ['MeetingDetail', 'MeetingHeld', 'MoveMeeting', 'ChangeKind']) await visit(route, { id: ids.meeting[0] });
@@ -65,18 +67,49 @@ const deadlines = async ({ visit }, ids) => {
     await visit(route, {});
 };
 
+const namedPeriod = async ({ page, say, open, look, visit }, ids) => {
+  await open('CountingRules');
+  await page.getByRole('radio', { name: say('Germany') }).click();
+  await look('CountingRules-chosen');
+  await press(page, say('Save'));
+  await expect(button(page, say('Save'))).toBeHidden();
+  await open('DeadlineForm', { caseId: ids.case[0] });
+  await field(page, say('Description')).fill('517');
+  await press(page, /^Berufung/);
+  await field(page, say('Full judgment served on')).fill('2027-09-03');
+  await look('DeadlineForm-period');
+  await press(page, say('Save'));
+  await expect(button(page, say('Save'))).toBeHidden();
+  await visit('TiedDeadlines', {});
+};
+
+const caseList = async ({ page, say, open, look }) => {
+  await open('ImportCases');
+  const rows = [['Title', 'Client', 'Next hearing'].map((heading) => say(heading)), ['1/27', '', '03/04/2028'], ['2/27', '', '31/31/2028']];
+  await attach(page, '1.csv', Buffer.from(rows.join('\n')), { by: say('Choose file') });
+  await expect(button(page, say('Import'))).toBeVisible();
+  await look('ImportCases-preview');
+};
+
 const accounts = async ({ visit }, ids) => {
   for (const route of ['Accounts', 'OwedToYou']) await visit(route);
   for (const route of ['Ledger', 'LedgerEntryForm']) await visit(route, { caseId: ids.case[0] });
   await visit('MarkPaid', { id: ids.ledgerEntry.at(-1) });
 };
 
-const papers = async ({ language, visit }, ids) => {
-  await visit('HeaderForm');
-  for (const route of ['DailySheet', 'WeekSheet', 'SheetRecipients']) await visit(route, { date });
-  for (const route of ['CaseHistory', 'Changes', 'Statement']) await visit(route, { caseId: ids.case[0] });
-  await visit('DeadlineList', { status: 'open' });
-  await visit('CoverSheet', { contactId: ids.contact[1] });
+const papers = async ({ page, language, say, open, look, visit }, ids) => {
+  const read = async (route, params) => {
+    await open(route, params);
+    await expect(page.locator('iframe')).toBeVisible();
+    await look(route);
+  };
+  for (const route of ['HeaderForm', 'SheetRecipients']) await visit(route);
+  for (const route of ['WeekSheet', 'DailySheet']) await read(route, { date });
+  await press(page, say('Options'));
+  await look('DailySheet-options');
+  for (const route of ['CaseHistory', 'Changes', 'Statement']) await read(route, { caseId: ids.case[0] });
+  await read('DeadlineList', { status: 'open' });
+  await read('CoverSheet', { contactId: ids.contact[1] });
   await visit('TellClient', { hearingId: ids.hearing[1] });
   await visit('ClientWording', { language });
 };
@@ -103,4 +136,4 @@ const cloud = async ({ page, say, visit, look }) => {
   await look('RestorePreview');
 };
 
-module.exports = { LEGS: [agenda, cases, diary, deadlines, accounts, papers, settings, documents, cloud] };
+module.exports = { LEGS: [agenda, cases, diary, deadlines, accounts, papers, settings, documents, namedPeriod, caseList, cloud] };
