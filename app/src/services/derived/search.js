@@ -19,7 +19,8 @@ const textOf = (record) => String((isLive(record) && describeEntity(record.entit
 /** An item is also found by the words that are left only in its History. */
 const unsearchedOf = ({ key, entity, before, after, slot }) => {
   const text = isLive(after) ? [textOf(after), ...formerWordsOf(slot.document, after)].join(' ') : '';
-  return text === textOf(before) ? [] : [[key, before ? tableOf(entity) : null, tableOf(entity), text]];
+  // SQLite's drivers end a text at a NUL.
+  return text === textOf(before) ? [] : [[key, before ? tableOf(entity) : null, tableOf(entity), text.replaceAll('\0', ' ')]];
 };
 
 export default {

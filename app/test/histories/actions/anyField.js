@@ -31,7 +31,8 @@ export const freeFieldsOf = (entity) => {
 export const valuesFor = (entity, name, { text, date, number, id }) => {
   const rule = describeEntity(entity).fields[name];
   const { enum: options, anyOf } = rule.toJSONSchema({ unrepresentable: 'any' });
-  const tried = options ?? anyOf?.[0].enum ?? [text, `${text}@example.org`, true, false, number, number + 1, 'EUR', 'GBP', date, id, ...PICTURES];
+  const tried = options ??
+    anyOf?.[0].enum ?? [text, `${text}@example.org`, true, false, number, number + 1, 'EUR', 'GBP', date, id, ...PICTURES, { en: text }];
   return tried.filter((value) => value !== undefined && rule.safeParse(value).success);
 };
 
