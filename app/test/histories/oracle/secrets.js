@@ -1,6 +1,7 @@
 // Invariant 12: what was marked private, and which nobody knowingly made public, is on no paper.
 import assert from 'assert';
 import every from 'lodash/every';
+import omit from 'lodash/omit';
 import remove from 'lodash/remove';
 import some from 'lodash/some';
 import { printEverything } from '../papers';
@@ -18,6 +19,8 @@ const hasReached = (marked, { seen }) => every(marked.seen, (seq, editor) => see
 export class Secrets {
   /** By id, every text that a record has had. */
   texts = new Map();
+  /** The texts that were in sight on an item of a case. */
+  inTheOpen = new Set();
   /** Each record as a user marked it. Marks all look alike, so only `seen` tells whether another user took off this one or an older one. */
   marked = [];
 
@@ -33,6 +36,7 @@ export class Secrets {
       if (!isMarked(record)) remove(this.marked, (marked) => marked.id === id && hasReached(marked, record));
       else if (sets?.shown.id === id && !isMarked(was)) this.marked.push(record);
       if (isQuoting(record)) continue;
+      if (record.caseId) for (const text of textsIn(omit(record, 'details', 'conflicts'))) this.inTheOpen.add(text);
       this.texts.set(id, new Set([...(this.texts.get(id) ?? []), ...valuesOf(record).filter(isText)]));
     }
   }
@@ -49,7 +53,8 @@ export class Secrets {
   secretsOf(id, { own }) {
     const mayShare = (other) => (other.entity === 'personalEntry' || isQuoting(other) ? !this.isPrivate(other.id) : other.entity !== 'note');
     const shared = [...own.values()].filter(mayShare).flatMap(valuesOf);
-    return [...this.texts.get(id)].filter((text) => !shared.includes(text));
+    const isInItsHistory = (text) => own.get(id)?.caseId && this.inTheOpen.has(text);
+    return [...this.texts.get(id)].filter((text) => !shared.includes(text) && !isInItsHistory(text));
   }
 
   async check(screen, { store }) {
