@@ -21,7 +21,7 @@ export const note = (notes) => (draft, shown) => editHearing(draft, shown, { not
 
 /** Two devices with one hearing on 3 March. */
 export const twoDevices = async (server) => {
-  const { a, b, caseId, hearingId } = await openPair(server.url);
+  const { account, a, b, caseId, hearingId } = await openPair(server.url);
   const hearingsOn = async ({ store }) => sortBy(await listChildren(store, { parentId: caseId, entity: 'hearing' }), 'date', 'id');
   const play = async (device, steps) => {
     for (const step of steps) {
@@ -52,5 +52,5 @@ export const twoDevices = async (server) => {
     const { id, date } = reject(await hearingsOn(a), isWithdrawn).at(-1);
     return (await listNotePreviews(a.store, { parentId: id, limit: 9 })).items.map(({ text }) => `${date.slice(5)} ${text}`);
   };
-  return { a, b, hearingId, hearingsOn, play, settle, diary, question, notes };
+  return { account, a, b, hearingId, hearingsOn, play, settle, diary, question, notes };
 };

@@ -106,9 +106,17 @@ const tell = (node, isCertain) => {
 const isDetour = ({ steps }, _, stories) =>
   steps.some((step) => isWithdrawn(step) && stories.some((story) => !story.steps.some(({ id }) => id === step.id)));
 
+/** What leads up to a detour stays, if no other story tells it. */
+const withoutDetours = (stories) => {
+  const direct = reject(stories, isDetour);
+  const isUntold = (step) => !direct.some(({ steps }) => steps.some((other) => isEqual(other, step)));
+  const cutShort = stories.filter(isDetour).map(({ steps, author }) => ({ steps: reject(steps, isWithdrawn), author }));
+  return [...direct, ...cutShort.filter(({ steps }) => steps.some(isUntold))];
+};
+
 /** The stories that start at an unsettled hearing, in the form of a conflict's rivals: [{ value: steps, by, at }]. */
 export const storiesFrom = (node) =>
-  reject(distinct(tell(node, true)), isDetour)
+  distinct(withoutDetours(tell(node, true)))
     .map(({ steps, author: { by, at } }) => ({ value: steps, by, at }))
     .sort((one, other) => other.at - one.at);
 

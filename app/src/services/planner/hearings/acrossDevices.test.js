@@ -1,4 +1,4 @@
-import { syncAll } from '../../../../test/cloud';
+import { openDevice, syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
 import { formats, hold, inYear, move, note, postpone, twoDevices } from '../../../../test/twoDevices';
 import { eventsOf } from '../../../rules/calendar/deviceEvents';
@@ -228,4 +228,18 @@ test('each date of a dispute is marked in the week and in the device’s calenda
     expect(glanceAt(listing, { formats }).warning).toBe('Needs review');
     expect(eventsOf(listing, [listing])).toMatchObject([{ title: expect.stringContaining('(Check the date)') }]);
   }
+});
+
+test('a postponement with no date is still offered, and on its day, when a third device has taken its own back', async () => {
+  const { account, a, b, hearingId, play, diary, question } = await twoDevices(server);
+  const c = await openDevice(await account.signIn('Laptop'));
+  await c.sync();
+  await play(a, [postpone()]);
+  await play(b, [move('03-10'), postpone('04-07')]);
+  await play(c, [move('03-10'), postpone('04-14')]);
+  await c.store.write((draft) => undoPostponement(draft, hearingId));
+  await syncAll(a, b, c);
+  expect(await listDay(b.store, inYear('03-03'))).toHaveLength(1);
+  await (await question(b)).keep('Postponed, no date yet');
+  expect(await diary()).toBe('03-03 postponed');
 });
