@@ -100,8 +100,9 @@ export class Draft {
     const asOtherKind = editDocument(document, this.stamp, { entity }, everything);
     const kept = toRecord({ id, entity, document: asOtherKind });
     const [before, after] = [kept, checkValues(entity, { ...kept, ...changes })].map((values) => fieldsOf(entity, values));
-    // A state that is only read into it is written, in place of any that another kind left behind.
+    // A state or a spare that is only read into it is written, in place of any that another kind left behind.
     if (!isEqual(uniq(document.edits.flatMap(({ values }) => values.state ?? [])), [before.state])) delete before.state;
+    for (const field of neededBy(entity)) if (!asOtherKind.edits.some(({ values }) => values[field])) delete before[field];
     const dropped = Object.fromEntries((kept.leftOver ?? []).map(([field]) => [field, null]));
     const spare = { ...sparesOf(document), ...pick(shown, neededBy(shown.entity)), ...pick(after, neededBy(entity)) };
     const values = { ...dropped, ...pickBy(after, (value, field) => !isEqual(value, before[field])), entity, spare };

@@ -96,6 +96,14 @@ describe('what a kind cannot do without outlasts being emptied as another kind:'
   });
 });
 
+test('the duration given in a change of kind is its own, though one that was undone gave the same', async () => {
+  const steps = await run(a, changeKind, { entity: 'meeting', durationMin: 30 });
+  await a.store.write((draft) => undoSteps(draft, steps));
+  await run(a, changeKind, { entity: 'meeting', durationMin: 30 });
+  await run(a, changeKind, { entity: 'hearing' });
+  expect((await a.get(id)).durationMin).toBe(30);
+});
+
 test('a note written on a personal entry while it became a meeting stays off the sheet', async () => {
   await run(a, changeKind, { entity: 'personalEntry', title: 'Clinic' });
   await syncAll(a, b);
