@@ -25,11 +25,12 @@ export const isText = (value) => value.startsWith('text');
 /** Whether it is a note in which the planner keeps what a merge or a change of kind left over. */
 export const isQuoting = ({ entity, text, conflicts }) => entity === 'note' && ![text, ...map(conflicts?.text, 'value')].every(isText);
 
-/** A record's texts and dates, those of its conflicts included, and not what an invitation once said. */
+/** A record's texts and dates, those of its conflicts included, and not what an invitation once said or a working quotes. */
 export const valuesOf = memoize((record) => [
   ...textsIn({
     ...record,
-    conflicts: { ...record.conflicts, fate: null },
+    conflicts: { ...record.conflicts, fate: null, counting: null },
+    working: null,
     dispute: null,
     invited: null,
     invitedTo: null,
