@@ -39,6 +39,9 @@ export const keepStory = async (draft, shown, steps) => {
     await releaseNext(draft, step.id, step.state);
     const runsBackwards = index > 0 && hearings[step.id].previousId && isLater(steps[index - 1], step);
     await write(draft, step.id, { ...fateOf(step), ...(runsBackwards && { relisted: true }) });
+    // Only while it is withdrawn does a next hearing read its case from its leader, which may have moved.
+    const { caseId } = hearings[step.id];
+    if ((await getRecord(draft, step.id)).caseId !== caseId) await write(draft, step.id, { parent: caseId });
   }
 };
 

@@ -3,8 +3,9 @@ import { openPair, syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
 import { saveDeadline } from '../deadlines/deadlines';
 import { countOutOfStep } from '../deadlines/ties';
-import { postponeHearing } from '../hearings/hearings';
+import { markHeld, postponeHearing } from '../hearings/hearings';
 import { countReview } from '../review';
+import { keepValue } from '../reviewAnswers';
 import { mergePair, readPair } from './merge';
 import { moveToCase } from './move';
 import { undoSteps } from './undo';
@@ -42,6 +43,19 @@ test.each([
   expect(await countOutOfStep(a.store)).toBe(1);
   await a.store.write((draft) => undoSteps(draft, steps));
   expect(await countOutOfStep(a.store)).toBe(0);
+});
+
+test('a next hearing that an answer brings back stays with its leader, which was moved while it was withdrawn', async () => {
+  await run(a, markHeld, hearingId, { next: { date: '2027-04-07' } });
+  const { id } = (await a.get(hearingId)).nextHearing;
+  await syncAll(a, b);
+  await run(b, postponeHearing, id, { date: '2027-04-14' });
+  await a.edit(id, { state: 'withdrawn' });
+  await run(a, (draft, shown) => draft.move(shown, otherId), hearingId);
+  await syncAll(b, a);
+  const shown = await a.get(id);
+  await keepValue(a.store, shown, 'fate', shown.conflicts.fate.find(({ value }) => value.length === 2).value);
+  expect(await a.get(id)).toMatchObject({ state: 'postponed', caseId: otherId });
 });
 
 describe('the device that archived a case is asked about an open hearing', () => {
