@@ -1,6 +1,8 @@
 // An item comes into another case, which has rules of its own or has been archived meanwhile.
 import { openPair, syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
+import { deletionsOf } from '../../../rules/documents/document';
+import { loadSlots } from '../../store/slots';
 import { saveDeadline } from '../deadlines/deadlines';
 import { countOutOfStep } from '../deadlines/ties';
 import { markHeld, postponeHearing } from '../hearings/hearings';
@@ -56,6 +58,15 @@ test('a next hearing that an answer brings back stays with its leader, which was
   const shown = await a.get(id);
   await keepValue(a.store, shown, 'fate', shown.conflicts.fate.find(({ value }) => value.length === 2).value);
   expect(await a.get(id)).toMatchObject({ state: 'postponed', caseId: otherId });
+});
+
+test('a deletion made during a merge is dropped by the first sync', async () => {
+  await merge();
+  await b.remove(caseId);
+  await syncAll(b, a);
+  const [{ document }] = await loadSlots(a.store, [caseId]);
+  expect(deletionsOf(document)).toEqual([]);
+  expect(await countReview(a.store)).toBe(0);
 });
 
 describe('the device that archived a case is asked about an open hearing', () => {

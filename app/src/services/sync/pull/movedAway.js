@@ -8,7 +8,9 @@ import { IN_LIST } from '../../store/sql';
 const ANCESTORS = `WITH RECURSIVE above (id) AS (SELECT ? UNION SELECT parentId FROM above JOIN records USING (id) WHERE parentId IS NOT NULL)
   SELECT id, key FROM above LEFT JOIN records USING (id)`;
 
-const DELETED = `SELECT key FROM records WHERE deletedAt IS NOT NULL UNION ALL SELECT key FROM live WHERE review = 1`;
+// A merged record is never shown as contested.
+const DELETED = `SELECT key FROM records WHERE deletedAt IS NOT NULL UNION ALL SELECT key FROM live WHERE review = 1
+  UNION ALL SELECT key FROM merges CROSS JOIN records USING (id)`;
 const NEAR = `SELECT key FROM records WHERE id ${IN_LIST} OR id IN (SELECT parentId FROM records WHERE id ${IN_LIST})`;
 
 // A document's second element is the parent that it was made under.
