@@ -3,6 +3,8 @@ import { useLargeText } from '../state/ui/useLargeText';
 import Text from './Text';
 
 const FITS_A_COLUMN = 24;
+// Such as an e-mail address, which a column would break.
+const LONG_WORD = /\S{17}/;
 
 /** `facts` is { label: value }, side by side where they fit. Those with no value are left out. */
 const Facts = ({ facts }) => {
@@ -12,7 +14,7 @@ const Facts = ({ facts }) => {
   return (
     <Grid>
       {known.map(([label, value]) => (
-        <Fact key={label} $wide={largeText || value.length > FITS_A_COLUMN}>
+        <Fact key={label} $wide={largeText || value.length > FITS_A_COLUMN || LONG_WORD.test(value)}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>

@@ -1,17 +1,14 @@
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { isCalledOff, kindOf } from '../../rules/items';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
+import { useIsNarrow } from '../../state/ui/useIsNarrow';
 import Row from '../layout/Row';
 import DateBlock from './DateBlock';
 import ItemFlags from './ItemFlags';
 import { KINDS } from './kinds';
 import TimeBlock from './TimeBlock';
-
-// Below this width a control's label would leave the title a word to a line.
-const NARROW = 360;
 
 /** Any item of the agenda. `inDay` leads with the time rather than the date; `inCase` leaves out the case. */
 const ItemRow = ({ inDay, inCase, terse, ...listing }) => {
@@ -20,7 +17,7 @@ const ItemRow = ({ inDay, inCase, terse, ...listing }) => {
   const date = listing.date ?? item.date;
   const { icon, screen, Control } = KINDS[item.entity];
   const { untimed, tone, ...words } = kindOf(item).row(listing, { formats: useFormats(), today: useToday(), inDay, inCase });
-  const isNarrow = useWindowDimensions().width < NARROW;
+  const isNarrow = useIsNarrow();
   const struck = isCalledOff(item);
   const archived = legalCase?.status === 'archived';
   const rowTone = tone || (struck || archived ? 'muted' : undefined);

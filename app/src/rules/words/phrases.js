@@ -3,6 +3,9 @@ import { plural, t } from '@lingui/core/macro';
 
 export const numeral = (number, options) => number.toLocaleString(i18n.locale, options);
 
+/** "42%" for a share of the whole. Only the whole is 100%. */
+export const percentOf = (part, whole = 1) => numeral(Math.floor((100 * part) / whole) / 100, { style: 'percent' });
+
 export const quoted = (text) => t`“${text}”`;
 
 /** French puts a space before the colon. */

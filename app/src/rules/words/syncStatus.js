@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { MINUTE_MS } from '../calendar/milliseconds';
 import { describeFailure } from './failures';
 import { describeSize } from './fileSize';
-import { numeral } from './phrases';
+import { numeral, percentOf } from './phrases';
 
 const LONGEST_BACKOFF_MIN = 30;
 
@@ -28,7 +28,7 @@ const whileSyncing = (progress, movedBytes) => {
   const doing = describeStep(progress);
   const text =
     moved && step !== 'saving' ? t({ message: `${doing}, ${moved} so far`, comment: 'As in: Receiving 300 changes, 2.1 MB so far' }) : doing;
-  return { kind: 'syncing', text, brief: total ? `${Math.floor((100 * done) / total)}%` : (moved ?? numeral(done)) };
+  return { kind: 'syncing', text, brief: total ? percentOf(done, total) : (moved ?? numeral(done)) };
 };
 
 /**

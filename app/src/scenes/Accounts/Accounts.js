@@ -19,7 +19,11 @@ import Figure from './Figure';
 import PeriodButton from './PeriodButton';
 import Totals, { Figures } from './Totals';
 
-const filters = () => ({ all: t`All`, active: t`Active`, archived: t({ message: 'Archive', context: 'the archived cases' }) });
+const filters = () => ({
+  all: t`All`,
+  active: t({ message: 'Active', context: 'of many cases' }),
+  archived: t({ message: 'Archive', context: 'the archived cases' }),
+});
 const noneIn = (filter) => ({ all: t`No entries yet`, active: t`No entries in active cases`, archived: t`No entries in archived cases` })[filter];
 
 const splits = () => [

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
+import BandButton from '../../components/controls/BandButton';
 import Button from '../../components/controls/Button';
 import Empty from '../../components/Empty';
 import List from '../../components/layout/List';
@@ -28,13 +29,7 @@ const Ledger = ({ route }) => {
         <Screen
           title={t`Ledger`}
           actions={
-            <Button
-              compact
-              kind="onBand"
-              icon="file-document-outline"
-              label={t`Statement`}
-              onPress={() => go.open('Statement', { caseId, period, periodToken })}
-            />
+            <BandButton icon="file-document-outline" label={t`Statement`} onPress={() => go.open('Statement', { caseId, period, periodToken })} />
           }
           add={{ name: t`Add entry`, onPress: () => go.open('LedgerEntryForm', { caseId }) }}
           scroll={false}>

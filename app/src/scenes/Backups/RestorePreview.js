@@ -8,6 +8,7 @@ import Screen from '../../components/layout/Screen';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { explain } from '../../rules/refusal';
+import { percentOf } from '../../rules/words/phrases';
 import { fetchBackup, preview, restoreCopy, undoRestore } from '../../state/backups';
 import { useAccount } from '../../state/cloudAccount';
 import { useFormats } from '../../state/core/locale';
@@ -17,7 +18,7 @@ import Fate from './Fate';
 
 const comparing = () => t`Comparing with your planner`;
 
-const showing = (words, show) => ({ onProgress: (share) => show(`${words}… ${Math.floor(100 * share)}%`) });
+const showing = (words, show) => ({ onProgress: (share) => show(`${words}… ${percentOf(share)}`) });
 
 /** The confirmation of a restore from the cloud (`backupId`), from an unlocked file or a safety copy (`copy`), or of an `undo`. */
 const RestorePreview = ({ route }) => {

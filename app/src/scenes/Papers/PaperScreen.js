@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import BandButton from '../../components/controls/BandButton';
 import Button from '../../components/controls/Button';
 import Choices from '../../components/controls/Choices';
 import IconButton from '../../components/controls/IconButton';
@@ -37,8 +37,6 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
   const { html, language, chooseLanguage, outputs } = usePaper(asked);
   const [options, change] = useSheetOptions();
   const [choosing, setChoosing] = useState(false);
-  const largeText = useLargeText();
-  const isNarrow = useWindowDimensions().width < 360;
   const open = () => setChoosing(true);
   const close = () => setChoosing(false);
   if (html === null) return <Loaded record={null} />;
@@ -47,13 +45,7 @@ const PaperScreen = ({ title, asked, band, notice, renderOptions, onOutput }) =>
       title={title}
       scroll={false}
       band={band}
-      actions={
-        largeText || isNarrow ? (
-          <IconButton icon="tune-variant" name={t`Options`} tone="onBand" onPress={open} />
-        ) : (
-          <Button compact kind="onBand" icon="tune-variant" label={t`Options`} onPress={open} />
-        )
-      }
+      actions={<BandButton icon="tune-variant" label={t`Options`} onPress={open} />}
       footer={
         <>
           {notice}
