@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { CommonActions, StackActions } from '@react-navigation/native';
+import { CommonActions, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { memo, useContext } from 'react';
 import styled from 'styled-components/native';
 import { ReadAhead } from '../../state/core/navigation';
@@ -11,10 +11,12 @@ import UpdateOffer from '../UpdateOffer';
 
 /** Its label keeps one size, as the system's do: five of them cannot grow on a phone. */
 const Tab = memo(({ name, root, title, icon, selected, navigation }) => {
+  const container = useContext(NavigationContainerRefContext);
   const readAhead = useContext(ReadAhead);
   const tone = selected ? 'accent' : 'muted';
   const choose = () => {
-    const { key, routes } = navigation.getState();
+    // After a change of language, only the root's state has the stacks' keys.
+    const { key, routes } = container.getRootState();
     const stack = routes.find((route) => route.name === name).state;
     if (!selected) navigation.dispatch({ ...CommonActions.navigate(name), target: key });
     // The stack would do this itself on 'tabPress', but a frame later, and so close a screen that was opened meanwhile.
