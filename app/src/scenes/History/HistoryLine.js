@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import styled from 'styled-components/native';
 import Text from '../../components/Text';
 import { describeLine } from '../../rules/history/words';
+import { withLabel } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 
@@ -9,7 +10,7 @@ import { useFormats } from '../../state/core/locale';
 const Change = ({ label, struck, value = t`None` }) => (
   <Text variant="detail" selectable>
     <Text variant="detail" tone="muted">
-      {label}:{' '}
+      {withLabel(label, '')}
     </Text>
     {struck.length > 0 && (
       <>
