@@ -4,7 +4,7 @@ const DRAWS = /app[\\/]src[\\/](App\w*\.js|scenes|components|state)/;
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+    '@lingui/babel-plugin-lingui-macro',
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],

@@ -9,7 +9,7 @@ export const expandMacros = () => ({
     filter: { id: /[\\/]app[\\/](src|test)[\\/]/, code: '@lingui/core/macro' },
     async handler(source, filename) {
       const settings = { babelrc: false, configFile: false, sourceMaps: true, parserOpts: { plugins: ['jsx'] } };
-      const { code, map } = await transformAsync(source, { ...settings, filename, plugins: [[linguiMacro, { stripMessageField: false }]] });
+      const { code, map } = await transformAsync(source, { ...settings, filename, plugins: [linguiMacro] });
       return { code, map };
     },
   },

@@ -1,8 +1,4 @@
 import { i18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
-import memoize from 'lodash/memoize';
-
-i18n.setMessagesCompiler(memoize(compileMessage));
 
 /** Each under its own name. `npm run translations` compiles the catalogues. */
 export const LANGUAGES = {
