@@ -41,6 +41,7 @@ const bundle = async (mutation) => {
   await build({
     input: path.join(ROOT, 'app/test/histories/run.js'),
     platform: 'node',
+    checks: { bundlerTimings: false },
     external: LEFT_TO_NODE,
     resolve: { alias: mapValues(STAND_INS, (standIn) => path.join(ROOT, standIn)) },
     transform: { define: { requestIdleCallback: 'setImmediate' } },

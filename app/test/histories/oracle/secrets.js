@@ -4,6 +4,7 @@ import every from 'lodash/every';
 import omit from 'lodash/omit';
 import remove from 'lodash/remove';
 import some from 'lodash/some';
+import { isRestore } from '../../../src/rules/documents/restore';
 import { printEverything } from '../papers';
 import { isQuoting, isText, textsIn, valuesOf } from '../screen';
 
@@ -14,7 +15,8 @@ const MARKS = [
 
 const isMarked = (record) => MARKS.some(([name, value]) => record[name] === value || some(record.conflicts?.[name], { value }));
 
-const hasReached = (marked, { seen }) => every(marked.seen, (seq, editor) => seen[editor] >= seq);
+// A restore that yields to the account leaves `seen`.
+const hasReached = (marked, { seen }) => every(marked.seen, (seq, editor) => isRestore(editor) || seen[editor] >= seq);
 
 export class Secrets {
   /** By id, every text that a record has had. */
