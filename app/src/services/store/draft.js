@@ -184,9 +184,11 @@ export class Draft {
     const before = slots.map(({ stored }) => stored);
     await saveSlots(this.tx, slots);
     await queueSlots(this.tx, slots, this.stamp);
-    await passOnLateEdits(this.tx, this.stamp, slots);
     const moved = slots.filter(({ stored }, index) => before[index] && parentIdOf(before[index]) !== parentIdOf(stored));
     if (moved.length) await this.fitDeletionsTo(moved);
+    // Taking back one of two opposite merges lets the other take effect, on a record that was not edited.
+    const unmerges = slots.some(({ stored }, index) => before[index]?.mergedInto && !stored.mergedInto);
+    await passOnLateEdits(this.tx, this.stamp, unmerges ? undefined : slots);
   }
 
   /** Records that have moved shed the deletions of their old places, and vouch for their new ones, as a pull would have them do. */

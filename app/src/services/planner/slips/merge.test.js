@@ -72,6 +72,18 @@ describe('a merge', () => {
     expect([survivor.number, others, (await a.under(survivor.id, 'hearing')).length]).toEqual(['CA-9', [], 1]);
   });
 
+  test('made both ways and taken back on one side gives the new survivor the old one’s edits at once', async () => {
+    const { a, b, sync, caseId, otherId } = await practice(server);
+    await a.merge(otherId, caseId);
+    await b.merge(caseId, otherId);
+    await sync();
+    const [{ id: first }] = await a.cases();
+    const second = first === caseId ? otherId : caseId;
+    await a.edit(first, { judge: 'Okafor J' });
+    await a.store.write((draft) => draft.annotate(second, { mergedInto: null, mergeSaw: null }));
+    expect([await a.cases(), await a.get(second)]).toMatchObject([[{ id: second }], { judge: 'Okafor J' }]);
+  });
+
   test('outlasts a deletion of the merged case made meanwhile, and goes whole with the survivor', async () => {
     const { a, b, sync, caseId, otherId } = await practice(server);
     await a.merge(otherId, caseId);
