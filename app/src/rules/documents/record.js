@@ -1,7 +1,9 @@
 // A record is what screens read: a document's winning values, flat, with empty ones absent.
 import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
+import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
 import { describeEntity } from '../entities';
 import { deletionsOf, isTombstone, kindIn, parentOf, standingEdits } from './document';
@@ -99,7 +101,8 @@ export const toRecord = ({ id, entity: lastKnownAs, document }) => {
 
   const deletions = deletionsOf(document);
   if (deletions.length) {
-    const { by, at } = deletions.reduce((latest, edit) => (edit.at > latest.at ? edit : latest));
+    // A user's deletion counts before one by Undo import, which Recently deleted would not list.
+    const { by, at } = maxBy(reject(deletions, 'values.undoneAt'), 'at') ?? maxBy(deletions, 'at');
     if (isTombstone(document)) record.deletedAt = at;
     else record.contested = { by, at };
   }

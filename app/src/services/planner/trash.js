@@ -5,10 +5,14 @@ import { loadSlots, selectSlots } from '../store/slots';
 import { readPosition } from '../sync/position';
 import { getRecords } from './records';
 
-// During a download a parent may still be to come. Otherwise one that is missing has been purged. What went because the
-// step that made it was taken back, the user never deleted.
+// What went because the step that made it was taken back, no user deleted. It is listed only as the way to something that one did.
+const BY_USER = `deletedAt IS NOT NULL AND deletedAt IS NOT data ->> 'undoneAt'`;
+const ABOVE_THOSE = `WITH RECURSIVE above (id) AS (
+  SELECT parentId FROM records WHERE ${BY_USER} UNION SELECT parentId FROM above JOIN records USING (id)) SELECT id FROM above`;
+
+// During a download a parent may still be to come. Otherwise one that is missing has been purged.
 const outermost = (isDownloading) => `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('preferences', 'device')
-    AND deletedAt IS NOT data ->> 'undoneAt'
+    AND (${BY_USER} OR id IN (${ABOVE_THOSE}))
     AND (parentId IS NULL OR coalesce((SELECT deletedAt IS NULL FROM records WHERE id = gone.parentId), ${isDownloading}))
   ORDER BY deletedAt DESC LIMIT ? OFFSET ?`;
 

@@ -87,16 +87,31 @@ let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
-test('work done meanwhile on another device is not lost', async () => {
+/** Two devices, level again after one did `work` on Ash's hearing and the other then undid the import. */
+const undoAfter = async (work) => {
   const account = await createTestAccount(server.url);
   const [a, b] = [await openDevice(await account.signIn()), await openDevice(await account.signIn())];
   const [here, there] = [a, b].map(({ store }) => importerOn(store));
   await here.run(LIST);
   await syncAll(a, b);
-  await edit(b.store, (await there.all('hearing')).find(({ date }) => date === '2031-03-18').id, { room: '4B' });
+  await work(there, (await there.all('hearing')).find(({ date }) => date === '2031-03-18').id);
   await here.undo();
   await syncAll(a, b);
-  for (const { all } of [here, there]) expect([await all('case'), await all('hearing')]).toMatchObject([[{ title: 'Ash' }], [{ room: '4B' }]]);
+  return [here, there];
+};
+
+test('work done meanwhile on another device is not lost', async () => {
+  for (const { all } of await undoAfter(({ store }, hearingId) => edit(store, hearingId, { room: '4B' })))
+    expect([await all('case'), await all('hearing')]).toMatchObject([[{ title: 'Ash' }], [{ room: '4B' }]]);
+});
+
+test.each(
+  Object.entries({
+    'a note': async ({ store, add }, hearingId) => remove(store, await add('note', { parentType: 'hearing', text: 'Lease' }, hearingId)),
+    'a room': ({ store }, hearingId) => edit(store, hearingId, { room: '4B' }).then(() => remove(store, hearingId)),
+  })
+)('%s that another device wrote and deleted meanwhile can be reached from Recently deleted', async (_, work) => {
+  for (const { store } of await undoAfter(work)) expect(await listDeleted(store, 10)).toMatchObject([{ record: { title: 'Ash' } }]);
 });
 
 test('removing the planner from a device removes what it knew of its imports', async () => {
