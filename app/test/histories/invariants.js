@@ -1,5 +1,6 @@
 import { DatabaseSync } from '@photostructure/sqlite';
 import assert from 'assert';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import { join } from 'path';
 import { request } from '../../src/services/cloud/http';
@@ -24,11 +25,11 @@ const DERIVED = [
   ),
 ];
 
+// No screen shows a merged record, and so none tells whether it has shed a deletion yet.
+const asCompared = (record) => (record.mergedInto ? omit(record, 'seen', 'updatedAt') : record);
+
 export const readAll = async ({ oversized }, device) => ({
-  records: sortBy(
-    [...(await readScreen(device)).live.values()].filter(({ id }) => !oversized.has(id)),
-    'id'
-  ),
+  records: sortBy([...(await readScreen(device)).live.values()].filter(({ id }) => !oversized.has(id)).map(asCompared), 'id'),
   derived: (await Promise.all(DERIVED.map((sql) => device.store.all(sql)))).flat().map((row) => Object.values(row).join(' ')),
 });
 

@@ -109,7 +109,8 @@ export default {
   addClosedDay: (user) => add('closedDay', user),
   addDeadlineSet: (user) => add('deadlineSet', user),
   // There is only one, so a new one takes the place of any that was deleted.
-  addHeader: (user) => !user.pick(is('header')) && add('header', user).then(() => ({ replaces: textsIn(user.screen.deleted.get(HEADER_ID)) })),
+  addHeader: (user) =>
+    !user.pick(is('header')) && add('header', user).then(() => ({ revives: true, replaces: textsIn(user.screen.deleted.get(HEADER_ID)) })),
   addNote: on(is('case', 'hearing', 'meeting', 'deadline'), ({ id, entity }, user) => add('note', user, { parentId: id, parentType: entity })),
   addOversizedNote: on(is('case'), async ({ id }, { world, write }) => {
     world.oversized.add(await write((draft) => FORMS.note.save(draft, undefined, { parentType: 'case', text: 'long '.repeat(4000) }, id)));
@@ -148,9 +149,10 @@ export default {
     device.form = shown;
     return {};
   }),
-  saveForm: (user) => {
+  saveForm: async (user) => {
     const { form } = user.device;
     user.device.form = undefined;
-    return form && [editText, editField, isItem(form) ? editDate : editText][user.choice % 3](form, user);
+    const meaning = form && (await [editText, editField, isItem(form) ? editDate : editText][user.choice % 3](form, user));
+    return meaning && { ...meaning, asOtherKind: user.screen.own.get(form.id)?.entity !== form.entity && form.id };
   },
 };

@@ -19,6 +19,9 @@ const COURT_RULES = [
   { countingMethod: 'england-wales', countingRegion: 'GB-ENG' },
 ];
 
+// There is only one record of preferences, so saving them brings back any that a restore deleted.
+const savingRules = (user, work) => doing(user, work, { revives: true });
+
 const takingBack = (work) => (user) => doing(user, work, { deletes: true });
 
 export default {
@@ -66,13 +69,13 @@ export default {
     return { undo: takingBack((draft) => removeApplied(draft, ids)) };
   }),
   setPreferences: (user) =>
-    doing(user, (draft) =>
+    savingRules(user, (draft) =>
       user.choice % 2
         ? setDefaultCurrency(draft, oneOf(user, ['EUR', 'GBP']))
         : savePreferences(draft, user.screen.live.get(PREFERENCES_ID), { weekend: oneOf(user, [[0], [5, 6]]) })
     ),
   chooseCourtRules: on(is('case'), (shown, user) =>
-    doing(user, (draft) =>
+    savingRules(user, (draft) =>
       user.choice % 2
         ? saveCase(draft, shown, oneOf(user, COURT_RULES))
         : savePreferences(draft, user.screen.live.get(PREFERENCES_ID), oneOf(user, COURT_RULES))

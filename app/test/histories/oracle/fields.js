@@ -79,8 +79,8 @@ export class Fields {
   /** The records that anybody has deleted. */
   mortal = new Set();
 
-  /** The records that another was merged into, and that so take over its edits. */
-  survivors = new Set();
+  /** The records that may hold values which no screen showed as they were written: a merge's survivors, and those edited as another kind. */
+  writtenUnseen = new Set();
   onwardChanges = [];
 
   /** Whether a change to its series was meant for it too, though its user did not have it on screen. */
@@ -99,14 +99,15 @@ export class Fields {
     return Boolean(this.records.get(id)?.[name]?.owed.has(write([value])));
   }
 
-  acted({ device, before, after }, { sets, restores, goesOnIn }) {
+  acted({ device, before, after }, { sets, restores, goesOnIn, asOtherKind }) {
     if (sets) checkSet(before, after, sets);
+    if (asOtherKind) this.writtenUnseen.add(asOtherKind);
     const onward = { seriesId: goesOnIn, seen: before.live, names: new Set(['added']) };
     if (goesOnIn) this.onwardChanges.push(onward);
     for (const [id, is] of after.own) {
       const was = before.own.get(id);
       if (is.deletedAt) this.mortal.add(id);
-      if (is.mergedInto) this.survivors.add(is.mergedInto);
+      if (is.mergedInto) this.writtenUnseen.add(is.mergedInto);
       if (was === is) continue;
       this.writers.set(id, union(this.writers.get(id), [device]));
       // A record that is restored on a device that never had it gives way to the account's copy.
@@ -159,7 +160,7 @@ export class Fields {
             ? []
             : difference([...owed], shown).filter((value) => !isForeign(record, name, value));
         assert.deepEqual(lacking, [], `Invariant 1: the ${name} of ${id} lacks a value that nobody replaced`);
-        if (this.survivors.has(id)) continue;
+        if (this.writtenUnseen.has(id)) continue;
         assert.deepEqual(difference(shown, [...written]), [], `Invariant 1: the ${name} of ${id} has a value that nobody wrote`);
       }
     }

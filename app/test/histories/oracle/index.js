@@ -5,6 +5,7 @@
 //   removes     the ids that the user chose to delete            revives   whether it may bring those back
 //   restores    whether a preview showed them every difference   sets      { shown, changes }, when that is all that it may change
 //   goesOnIn    the series whose later dates it changes, those that another device is adding too
+//   asOtherKind the id of a record that it edits in the form of a kind that it no longer is
 //   pays        [id, amount]: the ledger entry on which it records a payment, or takes one back
 import { Chains } from './chains';
 import { Deletions } from './deletions';
