@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { deletionsOf, includesEdit } from '../../rules/documents/document';
+import { toRecord } from '../../rules/documents/record';
 import { isLater, isUndated, isWithdrawn } from '../../rules/hearings';
 import { chainedTo, inheritedFrom, leaderIdOf, SETTING } from '../../rules/hearings/links';
 import { Refusal } from '../../rules/refusal';
@@ -30,10 +31,14 @@ export const hearingWriteRules = {
     for (const { id, deletedAt } of await listWithdrawnFollowers(draft, hearing)) if (!deletedAt) await draft.remove(id);
   },
   beforeUndelete: async (draft, hearing) => {
-    const deletionsIn = async ({ id }) => deletionsOf((await draft.existing(id)).document);
-    const deletions = await deletionsIn(hearing);
+    const deletions = deletionsOf((await draft.existing(hearing.id)).document);
     if (hearing.deletedAt) await draft.annotate(hearing.id, await linkOnReturn(draft, hearing));
-    for (const follower of await listWithdrawnFollowers(draft, hearing))
-      if ((await deletionsIn(follower)).some((edit) => includesEdit(deletions, edit))) await draft.undelete(follower.id);
+    for (const { id } of await listWithdrawnFollowers(draft, hearing)) {
+      const follower = await draft.existing(id);
+      const wentWithIt = deletionsOf(follower.document).some((edit) => includesEdit(deletions, edit));
+      // One that another device has given a fate would stand again, so it waits in Recently deleted like any later date.
+      const wouldStand = follower.stored.deletedAt && toRecord(follower).conflicts?.state;
+      if (wentWithIt && !wouldStand) await draft.undelete(id);
+    }
   },
 };

@@ -1,10 +1,12 @@
 import { openDevice, syncAll } from '../../../../test/cloud';
+import { openBackupFile, saveBackupFile } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { formats, hold, inYear, move, note, postpone, twoDevices } from '../../../../test/twoDevices';
 import { eventsOf } from '../../../rules/calendar/deviceEvents';
 import { glanceAt } from '../../../rules/calendar/spread';
 import { isCalledOff } from '../../../rules/items';
 import { flagsOf } from '../../../rules/items/flags';
+import { restoreCopy } from '../../backup/restore';
 import { listDay } from '../diary/agenda';
 import { cancelHearing, undoPostponement, withdrawNewDate } from './hearings';
 import { countReview } from '../review';
@@ -242,4 +244,20 @@ test('a postponement with no date is still offered, and on its day, when a third
   expect(await listDay(b.store, inYear('03-03'))).toHaveLength(1);
   await (await question(b)).keep('Postponed, no date yet');
   expect(await diary()).toBe('03-03 postponed');
+});
+
+test('an answer comes true although a restore has deleted a disputed date further down the chain', async () => {
+  const { a, b, hearingId, play, settle, diary } = await twoDevices(server);
+  const file = await saveBackupFile(a.store);
+  await play(a, [postpone('04-07'), postpone('05-05')]);
+  await settle();
+  await play(a, [move('05-12')]);
+  await play(b, [(draft, { previousId }) => undoPostponement(draft, previousId)]);
+  await settle();
+  await b.edit((await b.get(hearingId)).postponedToId, { room: '4B' });
+  await restoreCopy(a.store, await openBackupFile(a.store, file));
+  await settle();
+  const first = await a.get(hearingId);
+  await keepValue(a.store, first, 'fate', first.conflicts.fate.find(({ value }) => value[0].state === 'scheduled').value);
+  expect(await diary()).toBe('03-03 scheduled');
 });
