@@ -82,6 +82,8 @@ export class Fields {
   /** The records that may hold values which no screen showed as they were written: a merge's survivors, and those edited as another kind. */
   writtenUnseen = new Set();
   onwardChanges = [];
+  /** By id, each record as it was when it left its series. */
+  formerDates = new Map();
 
   /** Whether a change to its series was meant for it too, though its user did not have it on screen. */
   wasReached({ id, seriesId, added }, name) {
@@ -109,6 +111,7 @@ export class Fields {
       if (is.deletedAt) this.mortal.add(id);
       if (is.mergedInto) this.writtenUnseen.add(is.mergedInto);
       if (was === is) continue;
+      if (was?.seriesId && !is.seriesId) this.formerDates.set(id, was);
       this.writers.set(id, union(this.writers.get(id), [device]));
       // A record that is restored on a device that never had it gives way to the account's copy.
       const mayYield = restores && after.unsent.has(id);
@@ -152,7 +155,7 @@ export class Fields {
     for (const [id, record] of own) {
       const { quiet } = describeEntity(record.entity);
       for (const [name, { owed, written }] of Object.entries(this.records.get(id) ?? {})) {
-        if (!hasField(record, name) || this.wasReached(record, name)) continue;
+        if (!hasField(record, name) || this.wasReached(this.formerDates.get(id) ?? record, name)) continue;
         const shown = valuesOf(record, name);
         // Nobody is asked about bookkeeping: of what several devices wrote, any may stand.
         const lacking =

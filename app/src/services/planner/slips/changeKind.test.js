@@ -1,5 +1,7 @@
+import { openBackupFile, saveBackupFile } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { andUndone, practice } from '../../../../test/slips';
+import { restoreCopy } from '../../backup/restore';
 import { countAttention } from '../attention';
 import { saveTodo } from '../deadlines/todos';
 import { listDay } from '../diary/agenda';
@@ -106,4 +108,15 @@ describe('a change of kind', () => {
     await sync();
     expect((await a.get(hearingId)).conflicts.entity).toHaveLength(2);
   });
+});
+
+test('a restore that gives an item its old kind replaces a state that the other kind had hidden', async () => {
+  const { a, b, sync, hearingId: id } = await practice(server);
+  const file = await saveBackupFile(a.store);
+  await b.run(postponeHearing, id, {});
+  await a.run(changeKind, id, { entity: 'meeting', durationMin: 45 });
+  await sync();
+  await keepValue(a.store, await a.get(id), 'entity', 'meeting');
+  await restoreCopy(a.store, await openBackupFile(a.store, file));
+  expect(await a.get(id)).toMatchObject({ entity: 'hearing', state: 'scheduled' });
 });
