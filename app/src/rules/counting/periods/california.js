@@ -5,11 +5,14 @@ import { after, before, LIMITATION, period, variant } from './describe.js';
 const HEARING = 'Hearing on';
 const TRIAL = 'Trial first set for';
 const NOTICE = 'Notice of entry served on';
+const ENTERED = 'Judgment entered on';
 const ACCRUED = 'Claim accrued on';
 
-const fromEntry = (days) => ({ trigger: 'Judgment entered on', length: after(days) });
+const fromEntry = (days) => ({ trigger: ENTERED, length: after(days) });
 
 const since2025 = (days, more) => ({ holds: { from: '2025-01-01' }, formerly: { ...before(days), ...more } });
+
+const OUTER_LIMIT = { critical: true, also: 'no notice of entry', note: 'Service of the judgment starts a shorter period.' };
 
 const CUTOFF = {
   rules: { backward: { movesPast: DAYS_OFF, movesLater: true, rule: 'CCP 2016.060' } },
@@ -74,6 +77,12 @@ export const periods = [
   period('ca-opening-brief', 'Opening brief', 'Rule 8.212', after(40), 'Record filed on', { also: 'appeal appellant' }),
   period('ca-respondent-brief', 'Respondent’s brief', 'Rule 8.212', after(30), 'Opening brief filed on', { also: 'appeal' }),
   period('ca-reply-brief', 'Reply brief', 'Rule 8.212', after(20), 'Respondent’s brief filed on', { also: 'appeal' }),
+  period('ca-outer-appeal', 'Outer limit to appeal', 'Rule 8.104', after(180), ENTERED, {
+    ...OUTER_LIMIT,
+    usual: 'Unlimited civil',
+    variants: [variant('limited', 'Limited civil', after(90), { rule: 'Rule 8.822', unseen: true })],
+  }),
+  period('ca-outer-new-trial', 'Outer limit for a new trial', 'CCP 659', after(180), ENTERED, OUTER_LIMIT),
   period('ca-review', 'Petition for review', 'Rule 8.500(e)', after(10), 'Decision final on', {
     critical: true,
     unseen: true,
