@@ -96,7 +96,7 @@ export const catchUp = (slot, change) => {
   if (!hasMissed(member, slot.document, change) || hasSeen(slot.document.seen, stamp)) return slot.document;
   const { was } = change;
   const values = change.values.shared ? omit(change.values, 'shared') : change.values;
-  const fieldsWith = (carried) => fieldsOf(member.entity, { ...member, ...carried });
+  const fieldsWith = (carried) => ({ ...fieldsOf(member.entity, { ...member, ...carried }), parent: carried?.caseId ?? member.caseId });
   const carried = carryOver(was, values, member);
   const [held, wanted] = [fieldsWith(), fieldsWith({ ...carried, added: addedAfter(member, change, carried) })];
   const formerly = fieldsWith(carryOver({ ...was, ...values }, pick(was, Object.keys(values)), member));

@@ -38,12 +38,12 @@ export const readSeries = async (db, seriesId) => {
   };
 };
 
-/** Looks at the series of the `merged` slots, or with none given at all that were ever changed. */
+/** Looks at the series of the `merged` slots, or with none given at all that were ever changed. Gives the slots that it changed. */
 export const passOnSeriesChanges = async (tx, stamp, merged) => {
   const seriesIds = merged
     ? merged.flatMap(({ stored }) => stored.seriesId ?? [])
     : (await tx.all(`SELECT value FROM lookups WHERE kind = 'changedSeries'`)).map(({ value }) => value);
-  if (!seriesIds.length) return;
+  if (!seriesIds.length) return [];
   const changed = new Set();
   for (const slots of Object.values(groupBy(await selectMembers(tx, uniq(seriesIds)), 'stored.seriesId'))) {
     for (const change of changesIn(slots)) {
@@ -55,4 +55,5 @@ export const passOnSeriesChanges = async (tx, stamp, merged) => {
   }
   await saveSlots(tx, [...changed]);
   await queueSlots(tx, [...changed], stamp);
+  return [...changed];
 };

@@ -9,9 +9,9 @@ import { doing, is, on, oneOf } from './picking';
 
 const KINDS = ['hearing', 'meeting', 'deadline', 'personalEntry'];
 
-const undoable = async (user, work) => {
+const undoable = async (user, work, meaning) => {
   const steps = await user.write(work);
-  return { undo: (later) => doing(later, (draft) => undoSteps(draft, steps)) };
+  return { ...meaning, undo: (later) => doing(later, (draft) => undoSteps(draft, steps)) };
 };
 
 const anotherThan = (id, entity, user) => {
@@ -23,7 +23,8 @@ const anotherThan = (id, entity, user) => {
 export default {
   moveToCase: on(is('hearing', 'meeting', 'deadline', 'todo', 'note', 'ledgerEntry'), (shown, user) => {
     const caseId = anotherThan(shown.caseId ?? shown.parentId, 'case', user)?.id;
-    return caseId && undoable(user, (draft) => moveToCase(draft, shown, { caseId, alone: user.choice % 2 === 0 }));
+    const alone = user.choice % 2 === 0;
+    return caseId && undoable(user, (draft) => moveToCase(draft, shown, { caseId, alone }), { goesOnIn: !alone && shown.seriesId });
   }),
   changeKind: on(is(...KINDS), (shown, user) => {
     const entity = oneOf(user, without(KINDS, shown.entity));

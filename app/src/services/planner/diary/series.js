@@ -59,6 +59,7 @@ export const setRepeat = async (draft, id, rule) => {
   const addedIds = [];
   for (const { former, values } of plan.add) {
     if (former) {
+      if (former.caseId !== item.caseId) draft.put(await draft.existing(former.id), { parent: item.caseId }, () => true);
       await draft.undelete(former.id);
       await draft.update(await getRecord(draft, former.id), { ...values, added });
     }
@@ -76,7 +77,7 @@ export const undoRepeat = async (draft, { addedIds, removedIds, ...changed }) =>
 };
 
 /** Remembers that `values` were given to `shown` and all that follow it, for the dates that another device may be adding. */
-const noteChange = async (draft, shown, values) => {
+export const noteChange = async (draft, shown, values) => {
   const change = describeChange(shown, values, await readSeries(draft, shown.seriesId), draft.stamp);
   await draft.annotate(shown.id, { seriesChanges: [...changesIn([await draft.existing(shown.id)]), change] });
 };

@@ -1,9 +1,12 @@
 // Move to another case. Each record stays itself, so its notes, its History and what other devices do to it meanwhile come along.
 import { LEFT_ITS_SERIES, requireSettled } from '../../../rules/slips';
+import { noteChange } from '../diary/series';
 import { listChainDates } from '../hearings/chains';
 import { getRecords, lookUp } from '../records';
 import { listAnchored, pinToDate } from './ties';
 import { withUndo } from './undo';
+
+const BEFORE_THE_FIRST = -1;
 
 const datesOf = (db, record, { alone }) => {
   if (record.entity === 'hearing') return listChainDates(db, record.id);
@@ -61,5 +64,6 @@ export const moveToCase = async (draft, shown, options) => {
       await draft.update(record, LEFT_BEHIND[record.entity]?.(record, options) || {});
       await draft.move(record, caseId);
     }
+    if (shown.seriesId && !options.alone) await noteChange(draft, { ...shown, state: 'scheduled', seriesWeek: BEFORE_THE_FIRST }, { caseId });
   });
 };

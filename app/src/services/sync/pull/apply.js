@@ -35,10 +35,10 @@ const arrive = (tx, { epoch, known, since }) => movePosition(tx, { epoch, known,
 
 /** Settles what only shows between records. It looks around the `merged` slots, or with none given everywhere. */
 const reconcile = async (tx, { stamp }, merged) => {
-  const spared = await spareMovedAway(tx, stamp, merged);
-  await vouchForWanted(tx, stamp, merged && [...merged, ...spared]);
+  const caughtUp = await passOnSeriesChanges(tx, stamp, merged);
+  const spared = await spareMovedAway(tx, stamp, merged && [...merged, ...caughtUp]);
+  await vouchForWanted(tx, stamp, merged && [...merged, ...caughtUp, ...spared]);
   await passOnLateEdits(tx, stamp);
-  await passOnSeriesChanges(tx, stamp, merged);
 };
 
 /** For a pull of one block, which needs no staging. */
