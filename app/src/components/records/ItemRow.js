@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { isCalledOff, kindOf } from '../../rules/items';
+import { headingDateOf, isCalledOff, kindOf } from '../../rules/items';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
@@ -14,7 +14,7 @@ import TimeBlock from './TimeBlock';
 const ItemRow = ({ inDay, inCase, terse, ...listing }) => {
   const go = useGo();
   const { item, legalCase, time } = listing;
-  const date = listing.date ?? item.date;
+  const date = listing.date ?? headingDateOf(item);
   const { icon, screen, Control } = KINDS[item.entity];
   const { untimed, tone, ...words } = kindOf(item).row(listing, { formats: useFormats(), today: useToday(), inDay, inCase });
   const isNarrow = useIsNarrow();

@@ -3,6 +3,7 @@ import { monthBounds } from '../../rules/calendar/dates';
 import { closedOn } from '../../rules/deadlines/courts';
 import { sayFallsOn } from '../../rules/deadlines/words/closedDays';
 import { isTied } from '../../rules/entities/deadline';
+import { outOfStepFlag } from '../../rules/items/flags';
 import { useCourt } from '../../state/closedDays';
 import { useToday } from '../../state/core/today';
 import { useAbsences } from '../../state/personalEntries';
@@ -28,7 +29,7 @@ export const DayTags = ({ date, caseId }) => {
   );
 };
 
-const OutOfStepTag = ({ id }) => (useIsOutOfStep(id) ? <Tag tone="warning" icon="link-variant-off" label={t`Out of step`} /> : null);
+const OutOfStepTag = ({ id }) => (useIsOutOfStep(id) ? <Tag {...outOfStepFlag()} /> : null);
 
 const OpenDeadlineTags = ({ deadline }) => (
   <>

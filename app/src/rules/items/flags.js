@@ -21,12 +21,15 @@ export const describeDateConflict = (item, formats) => {
   return rivalDates && t`Date conflict: ${rivalDates}`;
 };
 
+export const outOfStepFlag = () => ({ tone: 'warning', icon: 'link-variant-off', label: t`Out of step` });
+
 /** What must be seen wherever an item is, on screen or on paper: [{ tone, icon, label }]. */
 export const flagsOf = ({ item, legalCase, overlaps, cover }, formats) => {
   const conflict = describeDateConflict(item, formats);
   return [
     conflict && { tone: 'danger', icon: 'alert', label: conflict },
     !conflict && (item.conflicts || item.contested) && { tone: 'warning', icon: 'alert', label: t`Needs review` },
+    item.isOutOfStep && outOfStepFlag(),
     cover && { tone: 'personalEntry', icon: 'account-switch-outline', label: t`Covered by ${{ name: cover.name }}` },
     overlaps && { tone: 'warning', icon: 'layers-outline', label: describeOverlaps(overlaps, { onPaper: true }) },
     isSample(item) && (legalCase || !item.caseId) && { tone: 'warning', icon: 'flask-outline', label: t`Sample` },

@@ -1,5 +1,6 @@
 // The kinds of item that the agenda holds. Each is described once, in this folder, and all else asks its description.
 import mapValues from 'lodash/mapValues';
+import { dueDateOf } from '../entities/deadline';
 import { daysOf } from './days';
 import deadline from './deadline';
 import hearing from './hearing';
@@ -45,3 +46,6 @@ export const kindOf = (record) => ITEM_KINDS[record.entity];
 export const isOpen = (item) => kindOf(item).isOpen(item);
 
 export const isCalledOff = (item) => kindOf(item).isCalledOff(item);
+
+/** The date that an item goes by in a list of many days. */
+export const headingDateOf = (item) => (kindOf(item)?.staysDue ? dueDateOf(item) : item.date);

@@ -2,7 +2,7 @@
 // `subtitle`, `position` in a list, `place`, `where` and `facts` (both `labelled`), `ticked`, its `state` and what was `said` of that.
 import { t } from '@lingui/core/macro';
 import { addMinutes } from '../calendar/dates';
-import { isCalledOff, isOpen, kindOf } from '../items';
+import { headingDateOf, isCalledOff, isOpen, kindOf } from '../items';
 import { momentsOf } from '../items/days';
 import { flagsOf } from '../items/flags';
 import { isolate } from './direction';
@@ -61,4 +61,8 @@ export const describeBriefly = ({ overlaps, ...listing }, around, formats) => {
 export const listingOf = ({ item, legalCase }) => ({ item, legalCase, date: item.date, time: item.time });
 
 /** The `from` and `to` of a row in a list of many days. */
-export const dateAndTimeOf = ({ date, time }, formats) => ({ from: formats.date(date), to: time && formats.time(time), isDated: true });
+export const dateAndTimeOf = (item, formats) => ({
+  from: formats.date(headingDateOf(item)),
+  to: item.time && formats.time(item.time),
+  isDated: true,
+});

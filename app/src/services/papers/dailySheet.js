@@ -7,7 +7,7 @@ import { listTicklers, listTicklersBetween } from '../planner/deadlines/ticklers
 import { listDays } from '../planner/diary/agenda';
 import { findPrevious, listEarlierNotes } from '../planner/hearings/chains';
 import { getRecords, listWithCases } from '../planner/records';
-import { listNotes, readPaper } from './readPaper';
+import { listNotes, markOutOfStep, readPaper } from './readPaper';
 
 const MOST_DUE = 100;
 
@@ -25,7 +25,7 @@ const readDue = async (db, { date, today }) => {
     ...(await listDueSoon(db, { today: latest, limit })),
   ];
   const cut = (all) => ({ listings: all.slice(0, MOST_DUE).filter(({ item }) => item.date !== date), isCut: all.length > MOST_DUE });
-  return { overdue: cut(overdue), coming: cut(coming) };
+  return { overdue: cut(await markOutOfStep(db, overdue)), coming: cut(await markOutOfStep(db, coming)) };
 };
 
 /** All that a day's sheet shows. An item's notes start with those of the dates that it was postponed from. */
@@ -38,8 +38,8 @@ export const readDailySheet = readPaper(async (db, { date, today, withDeadlines 
   const [earlierNotes, ownNotes] = [await listEarlierNotes(db, hearingIds), groupBy(await listNotes(db, ids), 'parentId')];
   return {
     date,
-    listings,
-    ticklers: await listTicklers(db, { date, today }),
+    listings: await markOutOfStep(db, listings),
+    ticklers: await markOutOfStep(db, await listTicklers(db, { date, today })),
     court: await readCourt(db),
     previous: await findPrevious(db, hearingIds),
     notes: Object.fromEntries(ids.map((id) => [id, [...(earlierNotes[id] ?? []), ...(ownNotes[id] ?? [])]])),
@@ -51,13 +51,11 @@ export const readDailySheet = readPaper(async (db, { date, today, withDeadlines 
   };
 });
 
-export const readWeekSheet = readPaper(async (db, { from, to }) => ({
-  from,
-  to,
-  days: await listDays(db, { from, to }),
-  ticklers: await listTicklersBetween(db, { from, to }),
-  court: await readCourt(db),
-}));
+export const readWeekSheet = readPaper(async (db, { from, to }) => {
+  const days = await listDays(db, { from, to });
+  for (const day of days) day.listings = await markOutOfStep(db, day.listings);
+  return { from, to, days, ticklers: await markOutOfStep(db, await listTicklersBetween(db, { from, to })), court: await readCourt(db) };
+});
 
 /** Whether an overdue deadline is missing from the sheet of `date`. Those due on that very day are on it. */
 export const leavesOutOverdue = async (db, { date, today }) => {

@@ -1,12 +1,15 @@
 import omit from 'lodash/omit';
 import { DAY, fullDay, longList, openCase, threeItems } from '../../../test/courtDay';
+import { plainTie } from '../../../test/planner';
 import { formats, itemsOf, oneCase, plannerWith, sheetOf, weekOf } from '../../../test/sheets';
 import { connectSqlite } from '../../../test/sqlite';
 import { travelTo } from '../../../test/travel';
-import { instantOf } from '../../rules/calendar/dates';
+import { addDays, instantOf } from '../../rules/calendar/dates';
+import { describeDeadlineList } from '../../rules/sheet/deadlineList';
 import { writeMessage } from '../../rules/sheet/message';
 import { writePage } from '../../rules/sheet/page';
 import { leavesOutOverdue, readDailySheet } from './dailySheet';
+import { readDeadlineList } from './deadlineList';
 import { markHeld, postponeHearing } from '../planner/hearings/hearings';
 import { movePosition } from '../sync/position';
 import { getRecord } from '../planner/records';
@@ -284,4 +287,15 @@ test('every sheet warns while a download is under way', async () => {
   for (const sheet of [await sheetOf(store), await weekOf(store)]) {
     for (const words of [writePage(sheet).html, writeMessage(sheet).text]) expect(words).toContain('may be incomplete');
   }
+});
+
+test('a deadline that is out of step says so on every paper that lists it', async () => {
+  const store = await plannerWith(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+    const count = plainTie(await draft.create('hearing', { date: '2031-01-10' }, { parentId }), -7);
+    for (const date of [DAY, addDays(DAY, 1)]) await draft.create('deadline', { date, description: 'Opposition', count }, { parentId });
+  });
+  const list = describeDeadlineList(await readDeadlineList(store, { status: 'open', today: DAY }), {}, formats);
+  for (const paper of [await sheetOf(store, { withDeadlines: true }), await weekOf(store), list])
+    expect(writeMessage(paper).text.match(/Out of step/g)).toHaveLength(2);
 });
