@@ -8,17 +8,18 @@ import { useToday } from '../../state/core/today';
 import Line from '../layout/Line';
 import DoneBox from './DoneBox';
 
-/** Without a `legalCase`, it is on that case's own screen. */
+/** Without a `legalCase`, it is on that case's own screen, where a critical deadline has this line on its due date too. */
 const OverdueLine = ({ item, legalCase }) => {
   const go = useGo();
   const formats = useFormats();
   const due = dueDateOf(item);
-  const isThisYear = useToday().startsWith(due.slice(0, 4));
+  const today = useToday();
+  const isThisYear = today.startsWith(due.slice(0, 4));
   const flags = flagsOf({ item, legalCase }, formats).map(({ label }) => label);
   return (
     <Line
       tone="danger"
-      word={t`Overdue`}
+      word={due < today ? t`Overdue` : t`Today`}
       when={isThisYear ? formats.dayAndMonth(due) : formats.date(due)}
       title={item.description}
       detail={joinParts(item.critical && t`Critical`, ...flags, legalCase?.title)}

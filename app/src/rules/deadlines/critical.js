@@ -11,6 +11,8 @@ export const describeWarnings = () => t`${{ numbers: listOf(WARNING_DAYS) }} day
 
 export const explainWarnings = () => t`It also warns ${{ numbers: listOf(WARNING_DAYS) }} days before.`;
 
+export const remarkOnCritical = () => ({ label: t`Critical deadline`, tone: 'danger', icon: 'alert-octagon' });
+
 /** How many days ahead a deadline is in Due soon. */
 export const SOON_DAYS = { usual: 14, critical: 90 };
 

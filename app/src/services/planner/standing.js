@@ -25,15 +25,15 @@ const getMinutes = async (db, id) =>
   )?.text;
 
 /**
- * A case's `overdue` deadlines, critical ones first; its records that are `disputed`; its `next` item and `nextHearing`, as
+ * A case's `overdue` deadlines, after the critical ones that are overdue or due today; its records that are `disputed`; its `next` item and `nextHearing`, as
  * `getNextItem` gives them; and its `last` item, with any `minutes`, and `lastHearing`.
  */
 export const readStanding = async (db, { caseId, today }) => {
   const [overdue, disputed, next, nextHearing, last, lastHearing] = await Promise.all([
     db.records(
       `SELECT data FROM live WHERE parentId = ? AND entity = 'deadline' AND +status = 'open' AND sortKey < ?
-       ORDER BY data ->> 'critical' IS NOT 1, sortKey`,
-      [caseId, today]
+         AND (sortKey < ? OR data ->> 'critical') ORDER BY data ->> 'critical' IS NOT 1, sortKey`,
+      [caseId, addDays(today, 1), today]
     ),
     db.records(`SELECT data FROM live WHERE review = 1 AND ? IN (+id, +parentId) AND data ->> '$.dispute.isAllAsked' IS NOT 1 ORDER BY sortKey`, [
       caseId,

@@ -7,8 +7,11 @@ import { isCourtList, isInCourt } from '../../../rules/calendar/courtList';
 import { addDays, datesFrom } from '../../../rules/calendar/dates';
 import { sumUpDay } from '../../../rules/calendar/load';
 import { takingPlace } from '../../../rules/calendar/spread';
+import { remarkOnCritical } from '../../../rules/deadlines/critical';
 import { remarkOnTicklers } from '../../../rules/deadlines/ticklers';
+import { dueDateOf } from '../../../rules/entities/deadline';
 import { describeHolidayGap, readClosedDays } from '../deadlines/closedDays';
+import { listCritical } from '../deadlines/deadlines';
 import { listTicklersBetween } from '../deadlines/ticklers';
 import { findPrevious } from '../hearings/chains';
 import { countDays, findNextOpenDay, listDays, listFirstOfDays, readDay } from './agenda';
@@ -59,10 +62,17 @@ const readLoadsWithTicklers = async (db, range, mostNamed) => {
   return { ...loads, days: loads.days.map((day) => ({ ...day, remarks: [...day.remarks, ...remarkOnTicklers(byDay[day.date], mostNamed)] })) };
 };
 
-/** `readLoads`, where each day also remarks on its advance dates and reviews. */
-export const readMonth = (db, { from, to }) => readLoadsWithTicklers(db, { from, to }, MOST_TICKLERS_NAMED.month);
+/** `readLoads`, where each day also remarks on its critical deadlines, advance dates and reviews. */
+export const readMonth = async (db, { from, to }) => {
+  const [loads, critical] = await Promise.all([
+    readLoadsWithTicklers(db, { from, to }, MOST_TICKLERS_NAMED.month),
+    listCritical(db, addDays(from, -1), to),
+  ]);
+  const isCritical = ({ date }) => critical.some(({ item }) => dueDateOf(item) === date);
+  return { ...loads, days: loads.days.map((day) => (isCritical(day) ? { ...day, remarks: [remarkOnCritical(), ...day.remarks] } : day)) };
+};
 
-/** The same, where each day also has the `listings` that will take place: all of them, or the first `each` of every kind. */
+/** `readLoads`, where each day remarks on its advance dates and reviews, and has the `listings` that will take place: all of them, or the first `each` of every kind. */
 export const readSpread = async (db, { from, to, each }) => {
   const readListings = async () =>
     each ? listFirstOfDays(db, { from, to, each }) : mapValues(keyBy(await listDays(db, { from, to }), 'date'), 'listings');

@@ -9,7 +9,8 @@ import { daysOf, MOST_DAYS, sittingDays } from '../../../rules/items/days';
 import { createFormats } from '../../../rules/words/formats';
 import { listDays, readDay, readDayHolds } from './agenda';
 import { getNextItem } from '../cases';
-import { readDayPage, readLoads, readSpread } from './diary';
+import { readStanding } from '../standing';
+import { readDayPage, readLoads, readMonth, readSpread } from './diary';
 
 const DAY_MS = 86400000;
 const MONDAY = '2027-03-08';
@@ -271,4 +272,17 @@ test('in one court, hearings with a list number come before those that have none
     for (const listNumber of [undefined, '12', '3']) await add('hearing', { listNumber });
   });
   expect((await readDay(store, MONDAY)).listings.map(({ item }) => item.listNumber)).toEqual(['3', '12', undefined]);
+});
+
+test('a critical deadline is marked in the month, and heads its case on its own day', async () => {
+  const caseId = await plannerWith(async (addCase) => {
+    const add = await addCase({ title: 'Smith v. Roe' });
+    await add('deadline', { description: 'Reply', date: dayAfter(MONDAY, -1) });
+    await add('deadline', { description: 'Bundle' });
+    await add('deadline', { description: 'Appeal', time: '16:00', critical: true });
+    return add.caseId;
+  });
+  const { days } = await readMonth(store, { from: '2027-03-01', to: '2027-03-31' });
+  expect(runsOfRemarks(days)).toMatchObject([{ label: 'Critical deadline', from: MONDAY, to: MONDAY }]);
+  expect((await readStanding(store, { caseId, today: MONDAY })).overdue).toMatchObject([{ description: 'Appeal' }, { description: 'Reply' }]);
 });
