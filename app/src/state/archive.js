@@ -7,7 +7,7 @@ import { useOfferToTell } from './invitations';
 import { useToast } from './ui/feedback';
 import { useUndoable } from './ui/useUndoable';
 
-export const useLooseEnds = queryHook(archive.readLooseEnds, { reads: [...Object.keys(ITEM_KINDS), 'case', 'ledgerEntry'] });
+export const useLooseEnds = queryHook(archive.readLooseEnds, { reads: [...Object.keys(ITEM_KINDS), 'todo', 'case', 'ledgerEntry'] });
 
 export const unarchiveCase = action(archive.unarchiveCase);
 
@@ -45,7 +45,7 @@ export const useBeginArchiving = () => {
   const finish = useArchive();
   return async (caseIds, { isLeaving } = {}) => {
     const { cases, items, balances } = await readLooseEnds(caseIds);
-    if (items.length || balances.length) (isLeaving ? go.replace : go.open)('ArchiveCase', { caseIds });
+    if (items.length || balances.length || cases.some(({ reviewOn }) => reviewOn)) (isLeaving ? go.replace : go.open)('ArchiveCase', { caseIds });
     else await finish(cases, { leave: isLeaving ? go.back : undefined });
   };
 };

@@ -15,6 +15,7 @@ import Text from '../../components/Text';
 import { describeEntity } from '../../rules/entities';
 import { isUndated } from '../../rules/hearings';
 import { formatMoney } from '../../rules/money/money';
+import { withLabel } from '../../rules/words/phrases';
 import { joinParts } from '../../rules/words/text';
 import { useArchive, useLooseEnds } from '../../state/archive';
 import { useFormats, useLocale } from '../../state/core/locale';
@@ -53,6 +54,9 @@ const ArchiveCase = ({ route }) => {
     return isSeveral ? t`${{ title: casesById[id].title }} has a balance of ${amount}.` : t`Its ledger has a balance of ${amount}.`;
   };
 
+  const describeReview = ({ title, reviewOn }) => t`${title} will not come back for its review on ${{ date: formats.date(reviewOn) }}.`;
+  const remarks = [...balances.map(describeBalance), ...cases.filter(({ reviewOn }) => reviewOn).map(describeReview)];
+
   const renderItem = (item) => {
     const { name: nameOfKind, title } = describeEntity(item.entity);
     const closing = chosen.includes(item.id);
@@ -61,11 +65,22 @@ const ArchiveCase = ({ route }) => {
     const choose = (close) => setChosen(close ? [...chosen, item.id] : chosen.filter((id) => id !== item.id));
     return (
       <Row
-        lead={<DateBlock date={item.date} struck={closing} />}
+        lead={item.date && <DateBlock date={item.date} struck={closing} />}
         title={name}
-        subtitle={joinParts(nameOfKind(), waiting || (item.time && formats.time(item.time)))}
+        subtitle={joinParts(
+          nameOfKind(),
+          waiting || (item.time && formats.time(item.time)),
+          item.reviewOn && withLabel(t`Review on`, formats.date(item.reviewOn))
+        )}
         detail={closing ? FATES[item.closesAs]() : t`Stays open`}
-        trailing={<Toggle role="checkbox" name={t`Close ${name}, ${{ when: formats.moment(item) }}`} value={closing} onChange={choose} />}>
+        trailing={
+          <Toggle
+            role="checkbox"
+            name={t`Close ${name}, ${{ when: item.date ? formats.moment(item) : t`No date` }}`}
+            value={closing}
+            onChange={choose}
+          />
+        }>
         <ItemFlags item={item} />
       </Row>
     );
@@ -74,7 +89,7 @@ const ArchiveCase = ({ route }) => {
   const header = (
     <>
       {cases.length > 0 && <Text variant="heading">{isSeveral ? describeEntity('case').counted(cases.length) : cases[0].title}</Text>}
-      {balances.length > 0 && <Notice message={balances.map(describeBalance).join('\n')} />}
+      {remarks.length > 0 && <Notice message={remarks.join('\n')} />}
       {items?.length > 0 && (
         <>
           <Notice tone="warning" message={describeOpen(items.length)} />

@@ -19,11 +19,12 @@ const CLOSERS = {
     hearing.closesAs === 'held' ? concludeAll(draft, [hearing], 'held') : cancelHearing(draft, hearing, { satUntil: hearing.satUntil }),
   meeting: (draft, meeting) => setMeetingState(draft, meeting, 'cancelled'),
   deadline: (draft, deadline) => setDone(draft, deadline, true),
+  todo: (draft, todo) => setDone(draft, todo, true),
 };
 
 /** This morning's hearing may be the one that ended the case, and must not be cancelled. Nor may the days that a trial has sat. */
 const closingOf = async (store, item) => {
-  if (kindOf(item).staysDue) return { closesAs: 'done' };
+  if (item.entity === 'todo' || kindOf(item).staysDue) return { closesAs: 'done' };
   if (isUndated(item)) return { closesAs: 'cancelled' };
   const now = wallClockAt(store.now());
   const closed = item.lastDate ? await readClosedDays(store, { from: item.date, to: item.lastDate, caseId: item.caseId }) : {};
@@ -37,13 +38,13 @@ const closingOf = async (store, item) => {
 
 /**
  * What archiving would leave open, by date: hearings and meetings still ahead, hearings that wait for a date or a result, and every
- * open deadline. Each says what it `closesAs`.
+ * open deadline, and then to-dos. Each says what it `closesAs`.
  */
 export const listStillOpen = async (store, caseId) => {
   const open = await store.records(`SELECT data FROM live WHERE parentId = ? AND status IN ('scheduled', 'undated', 'open')`, [caseId]);
   const items = [];
   for (const item of open) if (CLOSERS[item.entity]) items.push({ ...item, ...(await closingOf(store, item)) });
-  return sortBy(filter(items, 'closesAs'), momentKey);
+  return sortBy(filter(items, 'closesAs'), (item) => item.date && momentKey(item));
 };
 
 /** { cases, items, balances }: those of these cases that are still active, and all that archiving them would leave. */

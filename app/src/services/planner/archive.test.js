@@ -140,3 +140,17 @@ test('an archived case’s notes and ledger can still be added to, edited and de
   expect(await getRecord(store, ids.note)).toMatchObject({ text: 'Settled in full' });
   expect(await getCaseTotals(store, ids.legalCase)).toMatchObject([{ balance: 250 }]);
 });
+
+test('an open to-do is named after the dated items, and can be closed with them', async () => {
+  const store = await openTestStore();
+  const caseId = await store.write(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Smith v. Roe' });
+    await draft.create('todo', { description: 'Chase the fee' }, { parentId });
+    await draft.create('deadline', { date: '2027-02-20', description: 'Reply' }, { parentId });
+    return parentId;
+  });
+  const open = await listStillOpen(store, caseId);
+  expect(open).toMatchObject(['deadline', 'todo'].map((entity) => ({ entity, closesAs: 'done' })));
+  await store.write(async (draft) => archiveCase(draft, await getRecord(draft, caseId), open));
+  expect(await listStillOpen(store, caseId)).toEqual([]);
+});
