@@ -56,7 +56,7 @@ export const carryLateEdits = (survivor, { id, document }) => {
   const isLate = (edit) => !hasSeen(saw, edit) && !(isRestore(edit.by) && !isEmpty(saw));
   const edits = document.edits
     .filter((edit) => isLate(edit) || hasSeen(survivor.seen, { ...edit, by: renamed(edit.by) }))
-    .map((edit) => ({ ...edit, by: renamed(edit.by), values: omit(edit.values, 'deleted', 'merge', 'status') }))
+    .map((edit) => ({ ...edit, by: renamed(edit.by), values: omit(edit.values, 'deleted', 'merge', 'status', 'importedAs') }))
     .filter(({ values }) => !isEmpty(values));
   if (!edits.length) return survivor;
   return mergeDocuments(survivor, { createdAt: survivor.createdAt, seen: mapKeys(document.seen, (_, editor) => renamed(editor)), edits });

@@ -57,12 +57,21 @@ export const addsLines = (history, slot) => {
   return Object.keys(history ?? {}).some((id) => !held[id]);
 };
 
-/** [{ id, at, device, event, changes, cause }], oldest first. */
-export const linesOf = (slot) =>
-  sortBy(
-    Object.entries(historyOf(slot) ?? {}).map(([id, [at, device, event, changes, cause]]) => ({ id, at, device, event, changes, cause })),
-    ['at', ({ id }) => parseInt(id, 10), 'id']
-  );
+const numberOf = ({ id }) => parseInt(id, 10);
+
+/** A pull, which writes no line, sets two steps aside: the deletion of a case that an item had left, and one of two opposite merges. */
+const wasSetAside = (line, lines, { deletedAt, contested, mergedInto }) => {
+  const wasAnswered = (...events) => lines.some((later) => events.includes(later.event) && numberOf(later) > numberOf(line));
+  if (line.event === 'merged') return !mergedInto && !wasAnswered('unmerged', 'merged');
+  return line.event === 'deletedWithCase' && !deletedAt && !contested && !wasAnswered('back', 'settled');
+};
+
+/** [{ id, at, device, event, changes, cause, isSetAside }], oldest first. */
+export const linesOf = (slot) => {
+  const lines = Object.entries(historyOf(slot) ?? {}).map(([id, [at, device, event, changes, cause]]) => ({ id, at, device, event, changes, cause }));
+  for (const line of lines) if (wasSetAside(line, lines, slot.stored)) line.isSetAside = true;
+  return sortBy(lines, ['at', numberOf, 'id']);
+};
 
 /** The reasons and outcomes that only its History still holds. */
 export const formerWordsOf = ({ history = {} }, record) =>

@@ -17,6 +17,11 @@ const EVENTS = {
   known: () => t`Saved before History was kept`,
 };
 
+const SET_ASIDE = {
+  deletedWithCase: () => t`Kept when its former case was deleted`,
+  merged: () => t`Merge set aside, as another device merged the other way`,
+};
+
 const CAUSED = {
   import: () => ({ entered: t`Imported`, deleted: t`Deleted by an import`, back: t`Brought back by an import`, changed: t`Changed by an import` }),
   restore: () => ({ deleted: t`Deleted by restoring a backup`, back: t`Restored from a backup`, changed: t`Restored from a backup` }),
@@ -68,6 +73,7 @@ export const idsNamedIn = ({ changes }) => [...(changes.caseId ?? []), ...(chang
  * `context` is { formats, related }, with the records of `idsNamedIn` by id.
  */
 export const describeLine = (line, context) => {
+  if (line.isSetAside) return { headline: SET_ASIDE[line.event](), changes: [] };
   const changes = Object.entries(ASPECTS).flatMap(([name, { label, write, none }]) => {
     if (!line.changes[name]) return [];
     const [value, ...old] = line.changes[name].map((stored) => (stored === null ? none?.() : write(stored, context)));

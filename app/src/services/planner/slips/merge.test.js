@@ -3,6 +3,7 @@ import { startTestServer } from '../../../../test/server';
 import { andUndone, practice } from '../../../../test/slips';
 import { choicesOf } from '../../../rules/slips/merge';
 import { listCaseContacts, listContacts } from '../contacts';
+import { readHistory } from '../history';
 import { countReview } from '../review';
 import { listDeleted } from '../trash';
 
@@ -63,13 +64,26 @@ describe('a merge', () => {
     expect([Boolean((await a.get(otherId)).contested), await countReview(a.store)]).toEqual([true, 1]);
   });
 
-  test('made both ways leaves one survivor', async () => {
-    const { a, b, sync, caseId, otherId } = await practice(server);
+  test('made both ways leaves one survivor, and History says which merge was set aside', async () => {
+    const { a, b, sync, caseId, otherId, hearingId } = await practice(server);
+    const todoId = await a.add('todo', { description: 'Ring' }, { parentId: otherId });
     await a.merge(otherId, caseId);
     await b.merge(caseId, otherId);
     await sync();
     const [survivor, ...others] = await a.cases();
     expect([survivor.number, others, (await a.under(survivor.id, 'hearing')).length]).toEqual(['CA-9', [], 1]);
+    const isSetAside = async (id) => (await readHistory(a.store, id)).lines.find(({ event }) => event === 'merged').isSetAside;
+    const [stayed, went] = survivor.id === caseId ? [hearingId, todoId] : [todoId, hearingId];
+    expect([await isSetAside(stayed), await isSetAside(went)]).toEqual([true, undefined]);
+  });
+
+  test('leaves the survivor the rows that it was imported from', async () => {
+    const { a, b, sync, caseId, otherId } = await practice(server);
+    await a.edit(caseId, { importedAs: ['smith'] });
+    await a.merge(caseId, otherId);
+    await b.edit(otherId, { importedAs: ['appeal'] });
+    await sync();
+    expect(await a.cases()).toMatchObject([{ id: caseId, importedAs: ['smith'] }]);
   });
 
   test('made both ways and taken back on one side gives the new survivor the old one’s edits at once', async () => {

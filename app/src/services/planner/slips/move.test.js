@@ -1,10 +1,13 @@
 import { plainTie } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { andUndone, practice } from '../../../../test/slips';
+import { describeLine } from '../../../rules/history/words';
 import { listCaseContacts } from '../contacts';
 import { countOutOfStep } from '../deadlines/ties';
 import { listDay } from '../diary/agenda';
+import { listSeries, setRepeat } from '../diary/series';
 import { postponeHearing } from '../hearings/hearings';
+import { readHistory } from '../history';
 import { countRecords } from '../records';
 import { countReview } from '../review';
 import { listDeleted } from '../trash';
@@ -89,5 +92,26 @@ describe('a move', () => {
     await sync(first === 'move' ? [a, b] : [b, a]);
     expect([await b.get(caseId), await countReview(b.store)]).toEqual([null, 0]);
     expect(await countRecords(b.store)).toMatchObject({ case: 1, hearing: 1, note: 1, deadline: 1 });
+    expect(describeLine((await readHistory(a.store, hearingId)).lines.at(-1)).headline).toBe('Kept when its former case was deleted');
+  });
+
+  test('of a series takes the dates that are added meanwhile, and those that come back later', async () => {
+    const { a, b, sync, caseId, otherId } = await practice(server);
+    const id = await a.add('meeting', { date: '2027-03-02', time: '10:00', durationMin: 30 }, { parentId: caseId });
+    const repeatUntil = ({ store }, day) => store.write((draft) => setRepeat(draft, id, { repeat: 'weekly', repeatUntil: `2027-03-${day}` }));
+    const cases = async () => (await listSeries(a.store, id)).map((date) => date.caseId);
+    await repeatUntil(a, '09');
+    await sync();
+    await a.move(id, otherId);
+    await a.remove(caseId);
+    await repeatUntil(b, '23');
+    await sync();
+    expect([await cases(), await countReview(a.store)]).toEqual([Array(4).fill(otherId), 0]);
+
+    const thirdId = await a.add('case', { title: 'Adler' });
+    await repeatUntil(a, '09');
+    await a.move(id, thirdId);
+    await repeatUntil(a, '23');
+    expect(await cases()).toEqual(Array(4).fill(thirdId));
   });
 });
