@@ -43,6 +43,37 @@ test('"517" leads to an appeal with its grounds, with the inputs, the date and t
   await press(page, 'Save');
   await expect(listed(page, '1 month after 5 Aug 2027')).toContainText(/Berufung.*Critical/);
   await expect(listed(page, 'Berufungsbegründung')).toContainText('2 months after 5 Aug 2027');
+
+  await test.step('a corrected trigger reaches the grounds too', async () => {
+    await listed(page, '1 month after 5 Aug 2027').click();
+    await press(page, 'Edit');
+    await fill(page, { 'Full judgment served on': '2027-07-08' });
+    await expect(page.getByRole('checkbox', { name: 'Berufungsbegründung', exact: true })).toBeChecked();
+    await auditScreen(page, 'period-corrected');
+    await press(page, 'Save');
+    await press(page, /^Move to 8 Sept? 2027/);
+    await expect(text(page, 'All settled')).toBeVisible();
+  });
+});
+
+test('another period does not show the due date of the one before', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed: seedWith('germany') });
+  await startDeadline(page, '517');
+  await press(page, /^Berufung/);
+  await fill(page, { 'Full judgment served on': '2027-08-05' });
+  await expect(field(page, 'Due date')).toHaveValue('2027-09-06');
+  await press(page, /^Change period/);
+  await text(page, 'Verteidigungsanzeige').click();
+  await expect(field(page, 'Due date')).toHaveValue('');
+});
+
+test('a deadline that is set during a trial counts from the day sat', async ({ page, openPlanner }) => {
+  await openPlanner(page, { now, seed: seedWith('germany', (add) => add('hearing', { date: '2027-02-22', lastDate: '2027-03-05' })) });
+  await press(page, /^What happened/);
+  await press(page, 'Save and add deadline');
+  await pick(page, CIVIL);
+  await fill(page, { Description: 'Submissions in 2 weeks' });
+  await expect(field(page, 'Due date')).toHaveValue('2027-03-16');
 });
 
 test('a period with a variant and service fits the screen too', async ({ page, openPlanner }) => {

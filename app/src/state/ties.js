@@ -19,13 +19,17 @@ export const useOutOfStep = queryHook(ties.listOutOfStep, ALL_IT_HANGS_ON);
 
 export const useTiedTo = queryHook(ties.listTiedTo, { reads: ['deadline', 'hearing'] });
 
-/** What a form that counts opens with: { shown?, anchor, hearings, deadlines }, or null when the deadline `id` is gone. */
+/** What a form that counts opens with: { shown?, sameDay, anchor, hearings, deadlines }, or null when the deadline `id` is gone. */
 export const useStarts = queryHook(
   async (store, { id, caseId, anchorId }) => {
     const shown = id && (await getRecord(store, id));
     if (shown === null) return null;
     const from = shown ? { caseId: shown.caseId, anchorId: shown.count?.fromId, exceptId: id } : { caseId, anchorId };
-    return { shown, ...(await ties.listStarts(store, { ...from, today: wallClockAt().date })) };
+    return {
+      shown,
+      sameDay: shown ? await ties.listFromSameDay(store, shown) : [],
+      ...(await ties.listStarts(store, { ...from, today: wallClockAt().date })),
+    };
   },
   { once: true }
 );

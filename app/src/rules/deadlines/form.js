@@ -1,13 +1,18 @@
 // Between a deadline and the fields of its form.
 import { t } from '@lingui/core/macro';
+import findLast from 'lodash/findLast';
+import min from 'lodash/min';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import deadlineEntity from '../entities/deadline';
 import { date as dateRule } from '../entities/fields';
+import { GOES_ON } from '../hearings/trials';
 import { withNotes } from '../notes';
 import { USUAL_REMINDER_MIN } from './index';
 import { OTHER_DATES, otherDatesIn } from './namedPeriods';
 import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
+import { haveOneTrigger } from './sameTrigger';
 import { describeAmountFault } from './words/faults';
 
 /** The field that holds each kind of start. */
@@ -47,7 +52,7 @@ const countFields = z
     addFault(context, { field: 'amount', message: !periodFrom(values) && describeAmountFault(values.amount, values.unit) });
     for (const field of OTHER_DATES) addFault(context, { field, message: values[field] && dateFault(values[field]) });
   })
-  .transform((values) => ({ count: countFrom(values) ?? null, ...(values.companions?.length > 0 && pick(values, 'companions')) }));
+  .transform((values) => ({ count: countFrom(values) ?? null, ...pickBy(pick(values, 'companions', 'alsoCorrected'), 'length') }));
 
 const OWN_FIELDS = ['date', 'time', 'description', 'reminderOffsetMin', 'done', 'critical', 'advanceDays'];
 
@@ -66,7 +71,7 @@ export const startAsTyped = ({ count, anchor, hearings }, today) => {
 };
 
 /** A new deadline starts with what is `carried` over of a count, and in the first unit of the `method`. */
-export const startingValues = ({ shown, anchor, hearings }, { date = '', carried, method, today }) => {
+export const startingValues = ({ shown, sameDay = [], anchor, hearings }, { date = '', carried, method, today }) => {
   const count = shown ? shown.count : carried;
   return {
     ...(shown ? pick(shown, OWN_FIELDS) : { date, description: '', reminderOffsetMin: USUAL_REMINDER_MIN, done: false, critical: false }),
@@ -76,6 +81,7 @@ export const startingValues = ({ shown, anchor, hearings }, { date = '', carried
     ...periodAsTyped({ unit: method?.units[0], direction: anchor ? 'backward' : 'forward', ...count }),
     ...Object.fromEntries(OTHER_DATES.map((name) => [name, count?.[name] ?? ''])),
     companions: [],
+    alsoCorrected: sameDay.filter((other) => haveOneTrigger(count, other.count)).map(({ id }) => id),
   };
 };
 
@@ -85,11 +91,15 @@ export const carriedOver = (count, { question }) => ({
   lastPeriod: pick(count, 'period', 'variant'),
 });
 
-/** How a deadline starts that the court has just set. A count from a postponed hearing would follow it, so that one runs from the day. */
-export const countAfterHearing = ({ id, state, date }, today) => ({
-  direction: 'forward',
-  ...(state === 'held' ? { from: 'hearing', fromId: id } : { from: 'date', start: date < today ? date : today }),
-});
+/**
+ * How a deadline starts that the court has just set. A count from a postponed hearing would follow it, and one from a trial would run
+ * from its first day, so those run from the last day sat. `days` are a trial's, and `satUntil` the answer about them.
+ */
+export const countAfterHearing = ({ id, date }, { state, satUntil, days }, today) => {
+  if (state === 'held' && !days.length) return { direction: 'forward', from: 'hearing', fromId: id };
+  const lastSat = satUntil === GOES_ON ? findLast(days, (day) => day <= today) : satUntil;
+  return { direction: 'forward', from: 'date', start: lastSat || min([date, today]) };
+};
 
 const SAID = ['from', 'start', 'fromId', ...Object.keys(PERIOD_FIELDS), ...OTHER_DATES];
 

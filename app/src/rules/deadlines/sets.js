@@ -74,7 +74,8 @@ export const otherDatesOfSet = ({ lines }) =>
 /** The fields that apply a set: its start, a date for each other trigger, and what may be asked of each line. */
 export const applyingAsTyped = (set, { anchor, hearings }, today) => ({
   ...startAsTyped({ hearings, anchor: anchor ?? hearings.find(({ purpose }) => purpose && purpose === set.trigger) }, today),
-  ...(set.isOfRules && { start: '' }),
+  // The day of an event is never taken to be today, which could be late.
+  ...((set.trigger || set.lines.some(({ period }) => period)) && { start: '' }),
   ...(set.needsDate && { from: 'date' }),
   answer: null,
   ...Object.fromEntries(otherDatesOfSet(set).map(({ name }) => [name, ''])),

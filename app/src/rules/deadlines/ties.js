@@ -42,8 +42,8 @@ export const checkTie = (deadline, anchor, court) => {
   const count = deadline.count;
   const start = startOf(count, anchor);
   if (!start) return { reason: whyNoDate(anchor) };
-  const { working } = tryCount(count, start, court, anchor);
-  if (!working) return { reason: 'uncountable' };
+  const { working, error } = tryCount(count, start, court, anchor);
+  if (!working) return { reason: 'uncountable', error };
   const isOverruled = working.date === deadline.working?.date && (!deadline.working.inDoubt || !anchor || isInDoubt(anchor));
   const seen = asSeenWith(working, anchor);
   if (working.date !== deadline.date && !isOverruled) return { reason: 'moved', proposedDate: working.date, working: seen };

@@ -14,7 +14,8 @@ import { describeAmountFault, describeFault } from '../../rules/deadlines/words/
 import { date as dateRule } from '../../rules/entities/fields';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
-import NamedPeriodFields, { CompanionsField } from './NamedPeriodFields';
+import { AlsoCorrectedField, CompanionsField } from './AlsoFields';
+import NamedPeriodFields from './NamedPeriodFields';
 import { PeriodButton } from './PeriodChoice';
 import PeriodFields from './PeriodFields';
 import QuestionField from './QuestionField';
@@ -22,17 +23,21 @@ import StartFields from './StartFields';
 import useDueInWords from './useDueInWords';
 import Working from './Working';
 
-/** Gives the due date the count's whenever the count changes. Opening the form, or switching Count off and on, moves nothing. */
-const useFollowCount = (count, countedDate) => {
+/**
+ * Gives the due date the count's whenever the count changes, and takes it back while a named period `lacksTrigger`. Opening the form,
+ * or switching Count off and on, moves nothing.
+ */
+const useFollowCount = (count, countedDate, lacksTrigger) => {
   const { getValues, setValue } = useFormContext();
   const said = JSON.stringify(count);
   const followed = useRef({ said });
   useEffect(() => {
     const { said: lastSaid, date = countedDate } = followed.current;
+    if (lacksTrigger && date === getValues('date')) setValue('date', '', { shouldDirty: true });
     if (!countedDate || (said === lastSaid && date === countedDate && getValues('date'))) return;
     followed.current = { said, date: countedDate };
     setValue('date', countedDate, { shouldDirty: true, shouldValidate: true });
-  }, [said, countedDate, getValues, setValue]);
+  }, [said, countedDate, lacksTrigger, getValues, setValue]);
 };
 
 const describeNoStart = ({ from }) =>
@@ -68,7 +73,7 @@ const Overruled = ({ working }) => {
  * The count of a deadline's form, with its working. `starts` is what `useStarts` gives. The children are the due date's fields: a named
  * period's few inputs come before them, and the many of one's own after the `switches`. Its start `isCarried` from an earlier form.
  */
-const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlines }, isCarried, switches, children }) => {
+const CountFields = ({ caseId, court, starts: { shown, sameDay, anchor, hearings, deadlines }, isCarried, switches, children }) => {
   const go = useGo();
   const { errors } = useFormState();
   const values = useWatch();
@@ -79,9 +84,9 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
   const start = count && startOf(count, from);
   const { working, error } = start ? tryCount(count, start, court, from) : {};
   useDueInWords(values, { method, isNew: !shown, isCarried });
-  useFollowCount(typed, working?.date);
-
   const named = values.isCounted && namedIn(values);
+  useFollowCount(typed, working?.date, Boolean(named) && !typed);
+
   const companions = working && !shown ? companionsOf(count, method).map((line) => ({ line, ...tryCount(line, start, court) })) : [];
   const saved = [working, ...companions.filter(({ line }) => values.companions.includes(line.period)).map((each) => each.working)];
   const fault = values.isCounted && (describeFault(error) ?? (values.amount && describeAmountFault(values.amount, values.unit)));
@@ -109,6 +114,7 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
       )}
       {Boolean(fault) && !errors.amount && !errors.copyReady && <Notice tone="danger" message={fault} />}
       {count && !start && <Notice tone="warning" message={describeNoStart(count)} />}
+      <AlsoCorrectedField others={sameDay} was={shown?.count} count={typed} />
       {working && (
         <Working working={working}>
           <Overruled working={working} />
@@ -119,7 +125,7 @@ const CountFields = ({ caseId, court, starts: { shown, anchor, hearings, deadlin
           )}
         </Working>
       )}
-      {companions.length > 0 && <CompanionsField companions={companions} />}
+      <CompanionsField companions={companions} />
       {named && switches}
     </>
   );

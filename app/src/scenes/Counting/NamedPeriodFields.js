@@ -1,18 +1,12 @@
 import { t } from '@lingui/core/macro';
-import xor from 'lodash/xor';
-import { useController, useWatch } from 'react-hook-form';
-import Chip from '../../components/controls/Chip';
-import Field from '../../components/form/Field';
+import { useWatch } from 'react-hook-form';
 import MomentField from '../../components/form/MomentField';
 import PickField from '../../components/form/PickField';
 import SideBySide from '../../components/form/SideBySide';
 import TextField from '../../components/form/TextField';
-import Stack from '../../components/layout/Stack';
 import { labelOfTrigger, otherDatesOf, serviceOptionsOf } from '../../rules/deadlines/namedPeriods';
 import { wordsOfMethod } from '../../rules/deadlines/words/methods';
 import { askLengthSet, wordLabel } from '../../rules/deadlines/words/periods';
-import { joinParts } from '../../rules/words/text';
-import { useFormats } from '../../state/core/locale';
 import { AnchorField, kindsOfStart } from './StartFields';
 
 /** What a named period asks beside its dates, with the fields' names after `prefix`. */
@@ -33,27 +27,6 @@ export const NamedChoices = ({ period, method, prefix = '' }) => {
         />
       )}
     </>
-  );
-};
-
-/** The periods that go with the one chosen, as [{ line, working }]. Each that is ticked is saved with it. */
-export const CompanionsField = ({ companions }) => {
-  const formats = useFormats();
-  const { field } = useController({ name: 'companions' });
-  return (
-    <Field label={t`Also add`}>
-      <Stack row role="group" aria-label={t`Also add`}>
-        {companions.map(({ line: { period, description }, working }) => (
-          <Chip
-            key={period}
-            role="checkbox"
-            label={joinParts(description, working && formats.date(working.date))}
-            checked={field.value.includes(period)}
-            onPress={() => field.onChange(xor(field.value, [period]))}
-          />
-        ))}
-      </Stack>
-    </Field>
   );
 };
 

@@ -7,10 +7,12 @@ import Text from '../../components/Text';
 import { METHODS } from '../../rules/counting/methods/index.js';
 import { closedOn, questionsOf } from '../../rules/deadlines/courts';
 import { sayProposalFallsOn } from '../../rules/deadlines/words/closedDays';
+import { describeFault } from '../../rules/deadlines/words/faults';
 import { wordQuestion } from '../../rules/deadlines/words/methods';
 import { hasCautions } from '../../rules/deadlines/working';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
+import { useGo } from '../../state/core/navigation';
 import { useToday } from '../../state/core/today';
 import { useAnswerQuestion, useKeepDate, useMoveInStep } from '../../state/ties';
 
@@ -49,13 +51,22 @@ const OpenQuestion = ({ outOfStep: { deadline, working } }) => {
 };
 
 const OutOfStepChoices = ({ outOfStep }) => {
-  const { proposedDate, working } = outOfStep;
+  const { deadline, proposedDate, working, error } = outOfStep;
+  const go = useGo();
   const formats = useFormats();
   const move = useMoveInStep();
   const keep = useKeepDate();
   return (
     <>
       <OpenQuestion outOfStep={outOfStep} />
+      {error && (
+        <>
+          <WholeLine>
+            <Text variant="detail">{describeFault(error)}</Text>
+          </WholeLine>
+          <Button compact kind="primary" label={t`Count again`} {...go.to('DeadlineForm', { id: deadline.id })} />
+        </>
+      )}
       {proposedDate && <Button compact kind="primary" label={t`Move to ${{ date: formats.date(proposedDate) }}`} onPress={() => move([outOfStep])} />}
       <Button compact label={working ? t`Keep date` : t`Keep date and untie`} onPress={() => keep(outOfStep)} />
     </>

@@ -51,7 +51,7 @@ const StepForm = ({ id, initial, onSave, OverSave, setsDeadlines, children, ...p
   const addDeadline = (hearing, result) =>
     go.replace('DeadlineForm', {
       caseId: hearing.caseId,
-      carried: countAfterHearing({ ...hearing, state: result.state }, today),
+      carried: countAfterHearing(hearing, { ...result.values, days: start.days }, today),
       toReview: leaving.leadsOn(result) ? { hearingId: id } : undefined,
     });
   return (
@@ -60,7 +60,7 @@ const StepForm = ({ id, initial, onSave, OverSave, setsDeadlines, children, ...p
         <FormScreen
           shown={hearing}
           initial={initial(hearing)}
-          onSave={async (values) => ({ ...(await announce(await onSave(hearing, values))), state: values.state })}
+          onSave={async (values) => ({ ...(await announce(await onSave(hearing, values))), values })}
           otherSave={setsDeadlines && { label: t`Save and add deadline`, onSaved: (result) => addDeadline(hearing, result) }}
           overSave={OverSave && <OverSave hearing={hearing} />}
           {...leaving}

@@ -3,12 +3,13 @@ import { addDays } from '../../../rules/calendar/dates';
 import { workOut } from '../../../rules/deadlines/courts';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../../rules/deadlines/critical';
 import { companionsOf } from '../../../rules/deadlines/namedPeriods';
+import { correctedLike } from '../../../rules/deadlines/sameTrigger';
 import { readCourt } from '../../counts/courts';
 import { saveWithNotes } from '../notes';
 import { listOpenFirst } from '../openFirst';
 import { listWithCases } from '../records';
 import { applySet } from './sets';
-import { requireStart, valuesOfCount } from './ties';
+import { listFromSameDay, requireStart, valuesOfCount } from './ties';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
@@ -26,11 +27,20 @@ const addCompanions = async (draft, { caseId, count, companions }, values) => {
   });
 };
 
+/** Their dates stay, so one that now comes out otherwise is out of step. */
+const passOnCorrection = async (draft, shown, count, ids) => {
+  for (const other of await listFromSameDay(draft, shown)) {
+    const corrected = ids.includes(other.id) && correctedLike(other.count, shown.count, count);
+    if (corrected) await draft.update(other, { count: corrected });
+  }
+};
+
 /**
  * Adds a deadline or updates `shown`. Its `count` may be null for none; left out, its tie stays as it is. `companions` are the ids of
- * periods to add from the same trigger.
+ * periods to add from the same trigger, and `alsoCorrected` those of the deadlines that share a correction of that trigger.
  */
-export const saveDeadline = async (draft, { shown, caseId }, { count, companions, ...values }) => {
+export const saveDeadline = async (draft, { shown, caseId }, { count, companions, alsoCorrected, ...values }) => {
+  if (alsoCorrected) await passOnCorrection(draft, shown, count, alsoCorrected);
   if (companions) await addCompanions(draft, { caseId, count, companions }, values);
   const tie = count !== undefined && (await valuesOfCount(draft, { shown, caseId }, { count, date: values.date }));
   return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
@@ -54,7 +64,7 @@ export const listOverdue = (db, { today, limit }) =>
 export const countOverdue = async (db, today) => (await db.get(`SELECT count(*) AS count FROM live item WHERE ${OVERDUE}`, [today])).count;
 
 /** Open critical deadlines due after `from` and by `to`, soonest first. */
-const listCritical = (db, from, to) =>
+export const listCritical = (db, from, to) =>
   listWithCases(
     db,
     `WHERE item.key IN (SELECT key FROM lookups WHERE kind = 'critical' AND value > ? AND value <= ?) ORDER BY item.sortKey, item.id`,

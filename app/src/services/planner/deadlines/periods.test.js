@@ -163,3 +163,18 @@ test('a case with rules of its own is named as left out of a closed day, unless 
   await a.edit(id, { everyCourt: true });
   expect(await faults()).toEqual([['2027-06-16']]);
 });
+
+test('a set of one’s own does not take the day of its event to be today', () => {
+  const lines = [{ key: 0, amount: 30, unit: 'days', direction: 'forward' }];
+  expect(applyingAsTyped({ trigger: 'Judgment entered on', lines }, { hearings: [] }, today).start).toBe('');
+});
+
+test.each([
+  ['ca-outer-appeal', undefined, '2027-02-01'],
+  ['ca-outer-appeal', 'limited', '2026-11-02'],
+  ['ca-outer-new-trial', undefined, '2027-02-01'],
+])('%s with no notice of entry (%s) runs from the judgment', async (period, variant, due) => {
+  const { a, save } = await practice('california');
+  const id = await save(due, after('2026-08-03', 1, 'days', { period, variant }));
+  expect((await a.get(id)).working.date).toBe(due);
+});

@@ -21,6 +21,10 @@ const listCounted = (db, caseId) =>
     [caseId]
   );
 
+/** The other open deadlines of its case that count from the same day. */
+export const listFromSameDay = async (db, { id, caseId, count }) =>
+  count?.start ? (await listCounted(db, caseId)).filter((other) => other.id !== id && !other.done && other.count.start === count.start) : [];
+
 /** [{ deadline, anchor }] for the deadlines, done ones too, that count from any hearing of this one's chain, or from one that does. */
 export const listTiedTo = async (db, hearingId) => {
   const last = await getAnchor(db, hearingId);
