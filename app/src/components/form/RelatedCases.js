@@ -17,9 +17,10 @@ const nameCase = ({ title, status }) => (status === 'archived' ? t`â€œ${title}â€
 
 const describeHit = ({ record, name, legalCase }, side) => {
   const caseTitle = legalCase && nameCase(legalCase);
+  if (record.entity === 'case' && !record[side === 'client' ? 'opposingParty' : 'client']) return t`${name} is named in the title of ${caseTitle}.`;
   if (record.entity === 'case')
     return side === 'client' ? t`${name} is the opposing party in ${caseTitle}.` : t`${name} is your client in ${caseTitle}.`;
-  const who = joinParts(name, record.role);
+  const who = joinParts(record.name, record.role);
   return legalCase ? t`${who} is a contact of ${caseTitle}.` : t`${who} is one of your contacts.`;
 };
 

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import union from 'lodash/union';
 import { z } from 'zod';
-import { partyKeys } from '../words/parties';
+import { namesOn, partyKeys } from '../words/parties';
 import { numberPartsOf, tailsOf } from '../words/searchTerms';
 import { fold, squash, wordsOf } from '../words/text';
 import { date, optional, requiredText, text } from './fields';
@@ -62,7 +62,7 @@ export default {
     ['court', squash(record.court)],
     ...reviewLookups(record),
     [`${record.status}ByNumber`, numberOrder(record)],
-    ...['client', 'opposingParty'].flatMap((side) => partyKeys(record[side]).map((key) => [side, key])),
+    ...['client', 'opposingParty'].flatMap((side) => partyKeys(namesOn(record, side)).map((key) => [side, key])),
   ],
   tallies: (record) => phrasesOf(record, 'court', 'judge', 'ourSide', 'stage'),
 };

@@ -1,5 +1,6 @@
 // Which rows are one case, and which cases the planner has already. A double shows and a wrong merge does not, so doubt separates.
 import minBy from 'lodash/minBy';
+import { VERSUS } from '../words/parties';
 import { joinParts, squash, wordsOf } from '../words/text';
 import { brief, sumOf } from './values';
 
@@ -7,7 +8,6 @@ import { brief, sumOf } from './values';
 const [SEPARATE, DOUBTFUL, SAME] = [0, 1, 2];
 // Joined by "|" they are a key, which cases keep in `importedAs`: add to the end only.
 const PARTS = ['title', 'number', 'court', 'client', 'opposingParty', 'marks', 'details', 'id', 'reference'];
-const VERSUS = /\s(vs?\.?|v\/s|versus|c[./]|\.\/\.|gegen|contre|contra|contro)\s/i;
 // Thousands of cases may be called "Divorce". One that is not looked at stays separate.
 const MOST_COMPARED = 8;
 

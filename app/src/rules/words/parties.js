@@ -71,3 +71,14 @@ export const compareParties = (typed, known) => {
     if (found) return { name: found.name, likeness };
   }
 };
+
+export const VERSUS = /\s(vs?\.?|v\/s|versus|c[./]|\.\/\.|gegen|contre|contra|contro)\s/i;
+
+/** What a case has as its 'client' or 'opposingParty'. While that is empty, any party of its title may be it, but for the other side's. */
+export const namesOn = (legalCase, side) => {
+  const { title = '', client, opposingParty } = legalCase;
+  if (legalCase[side] || !VERSUS.test(title)) return legalCase[side];
+  const [first, , second] = title.split(VERSUS);
+  const known = partiesIn(client || opposingParty);
+  return [first, second].filter((name) => !compareParties(partiesIn(name), known)).join(';');
+};

@@ -1,6 +1,6 @@
 // What a case's form warns of: a number that is taken, and a party that the practice knows in another part.
 import sortBy from 'lodash/sortBy';
-import { compareParties, LIKENESSES, partiesIn, partyKeys } from '../../rules/words/parties';
+import { compareParties, LIKENESSES, namesOn, partiesIn, partyKeys } from '../../rules/words/parties';
 import { isClientRole } from '../../rules/words/roles';
 import { squash } from '../../rules/words/text';
 import { IN_LIST } from '../store/sql';
@@ -17,7 +17,7 @@ const findNaming = async (db, field, typed) => {
     `SELECT data FROM records WHERE key IN (SELECT key FROM lookups WHERE kind = ? AND value ${IN_LIST}) ORDER BY sortKey`,
     [field, JSON.stringify(partyKeys(typed))]
   );
-  return records.map((record) => ({ record, ...compareParties(parties, partiesIn(record[field])) })).filter(({ likeness }) => likeness);
+  return records.map((record) => ({ record, ...compareParties(parties, partiesIn(namesOn(record, field))) })).filter(({ likeness }) => likeness);
 };
 
 const isClientIn = (contact, { client, clientContactId }) =>

@@ -45,3 +45,10 @@ test('a contact is a hit, unless it is the case’s own, or a client who comes b
   expect(await found('client', 'Anna Smith')).toEqual([]);
   expect((await found('opposingParty', 'Anna Smith')).map(({ record }) => record.entity)).toEqual(['case', 'contact']);
 });
+
+test('an opponent who is named only in a title is found, and the client who is named beside them is not', async () => {
+  const store = await openTestStore();
+  await store.write((draft) => draft.create('case', { title: 'Okafor v. Brightside Foods', client: 'Ngozi Okafor' }));
+  expect(await findConflicts(store, { side: 'client', typed: 'Brightside Foods Ltd' })).toMatchObject([{ name: 'Brightside Foods' }]);
+  expect(await findConflicts(store, { side: 'client', typed: 'Ngozi Okafor' })).toEqual([]);
+});
