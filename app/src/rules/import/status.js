@@ -16,7 +16,8 @@ const OVER = anyOf(`archived? closed inactive disposed concluded completed? fini
 const HOW = anyOf('case matter file on at in by of off out with without for as after and le sans par am durch el por il');
 const CLOSED = new RegExp(`^(case |matter |file )?(${OVER})\\b(?! +(?!(${HOW}|${OVER})\\b)[a-z])`);
 const UNFINISHED = anyOf(`re-?opened appeal\\w* pending awaiting part\\w* discovery disclosure motions? pleadings? depositions? interim evidence
-  mediation leave principle instance berufung appel appello recurso apelacion`);
+  mediation leave principle instance berufung appel appello recurso apelacion (completed?|finished|finali[sz]ed)\\W+(?!(${HOW}|${OVER})\\b)[a-z]+
+  for.(judge?ment|orders?|decision|ruling|award|arguments?|hearing|trial)`);
 const STILL_RUNNING = new RegExp(`\\b(${UNFINISHED})\\b`);
 const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt|annullat[oa]|(anul|cancel)ad[oa]|sin efecto)$/;
 

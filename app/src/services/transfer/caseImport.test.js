@@ -170,6 +170,10 @@ test.each([
   ['Completed discovery', 'active'],
   ['Completed - discovery', 'active'],
   ['Finished drafting', 'active'],
+  ['Completed: witness statements', 'active'],
+  ['Closed for judgment', 'active'],
+  ['Completed - settled', 'archived'],
+  ['Dismissed for want of prosecution', 'archived'],
 ])('the status “%s” is %s, with a remark', async (said, status) => {
   const file = ['Title,Status', `A,"${said}"`];
   expect(await casesOf(file)).toMatchObject([{ status, ...(status === 'active' ? { stage: said } : { note: `Status: ${said}` }) }]);

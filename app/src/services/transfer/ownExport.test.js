@@ -55,3 +55,12 @@ test.each(['{', '{"entity":"case","title":"A"}', '{"entity":"personalEntry","dat
     expect(records).toMatchObject([{ entity: 'personalEntry', values: { title: 'Leave', date: '2031-04-01' } }]);
   }
 );
+
+test('no other table of an export is taken for cases', async () => {
+  const { store, plan } = await openImporter();
+  await fillPlanner(store);
+  const pieces = [];
+  await exportEverything(store, (piece) => pieces.push(piece));
+  const workbook = fileOf('planner.xlsx', unzipSync(Buffer.concat(pieces))['planner.xlsx']);
+  for (const sheet of ['Hearings', 'Contacts', 'History']) await expect(plan(workbook, { sheet })).rejects.toThrow('holds no cases');
+});
