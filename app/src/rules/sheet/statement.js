@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import { ALL_TIME, describePeriod } from '../calendar/periods';
 import { describeEntity } from '../entities';
 import { isDisputed } from '../entities/ledgerEntry';
-import { describePayment, describeStanding, paymentsOf, reckonFees, restOf } from '../money/fees';
+import { describePayment, describeStanding, isInvoice, paymentsOf, reckonFees, restOf } from '../money/fees';
 import { describeCurrency, formatMoney, signedAmount } from '../money/money';
 import { currentLanguage } from '../words/languages';
 import { joinParts } from '../words/text';
@@ -26,19 +26,27 @@ const describeEntry = (entry, words) => ({
   [entry.type]: words.money(entry.amountMinor, entry.currency),
 });
 
-const describeLedger = ({ currency, before, during }, { from }, words) => {
+/** A client takes the last figure for what they owe, which the balance is not. */
+const describeDue = (invoices, due, words) => {
+  const flags = invoices.filter((invoice) => restOf(invoice) < 0).map((invoice) => describeStanding(invoice, words.money));
+  return invoices.length ? [{ form: 'figures', title: t`Left to pay`, balance: due, flags, isTotal: true }] : [];
+};
+
+const describeLedger = ({ currency, before, during, fees }, { from, to }, words) => {
   const money = (amountMinor) => words.money(amountMinor, currency);
   const totalOf = (wanted) => money(sumBy(during, ({ type, amountMinor }) => (type === wanted ? amountMinor : 0)));
   let balance = sumBy(before, signedAmount);
   const figures = (row) => ({ form: 'figures', ...row, balance: money(balance) });
 
-  const brought = before.length ? [figures({ date: words.formats.date(from), title: t`Brought forward`, flags: flagsOfSum(before) })] : [];
+  const paidOnEarlier = before.flatMap(paymentsOf).filter(({ date }) => from <= date && date <= to);
+  const subtitle = joinParts(...sortBy(paidOnEarlier, 'date').map((payment) => describePayment(payment, { currency }, words)));
+  const brought = before.length ? [figures({ date: words.formats.date(from), title: t`Brought forward`, subtitle, flags: flagsOfSum(before) })] : [];
   const rows = during.map((entry) => {
     balance += signedAmount(entry);
     return figures(describeEntry(entry, words));
   });
   const total = { title: t`Total`, income: totalOf('income'), expense: totalOf('expense'), isTotal: true, flags: flagsOfSum([...before, ...during]) };
-  return [...brought, ...rows, figures(total)];
+  return [...brought, ...rows, figures(total), ...describeDue([...before, ...during].filter(isInvoice), money(fees.dueNow), words)];
 };
 
 /** It also says what is due now, so that it never asks for what has been paid since its period, or for a bill that is dated ahead. */

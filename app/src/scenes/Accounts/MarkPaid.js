@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import CaseTitle from '../../components/form/CaseTitle';
 import FormScreen from '../../components/form/FormScreen';
 import MomentField from '../../components/form/MomentField';
 import Row from '../../components/layout/Row';
+import Notice from '../../components/Notice';
 import DateBlock from '../../components/records/DateBlock';
 import Loaded from '../../components/records/Loaded';
 import Text from '../../components/Text';
@@ -21,6 +23,9 @@ import AmountField from './AmountField';
 import Figure from './Figure';
 
 const schema = z.object({ date, amount: z.string() });
+
+const DateNotice = ({ today }) =>
+  useWatch({ name: 'date' }) > today && <Notice tone="warning" message={t`That day has not come yet. The payment will count at once.`} />;
 
 const MarkPaid = ({ route }) => {
   const { id } = route.params;
@@ -47,6 +52,7 @@ const MarkPaid = ({ route }) => {
           </Row>
           <AmountField currency={entry.currency} />
           <MomentField name="date" label={t`Date`} />
+          <DateNotice today={today} />
           <Text variant="detail" tone="muted">{t`A part payment leaves the rest unpaid.`}</Text>
         </FormScreen>
       )}
