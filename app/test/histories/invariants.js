@@ -1,5 +1,6 @@
 import { DatabaseSync } from '@photostructure/sqlite';
 import assert from 'assert';
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import { join } from 'path';
@@ -25,11 +26,19 @@ const DERIVED = [
   ),
 ];
 
-// No screen shows a merged record, and so none tells whether it has shed a deletion yet.
-const asCompared = (record) => (record.mergedInto ? omit(record, 'seen', 'updatedAt') : record);
+/** No screen tells whether a merged record has shed a deletion yet, or which deleted one is named once its merge is purged. */
+const asCompared = ({ live }) =>
+  [...live.values()].map((record) =>
+    mapValues(omit(record, 'aliases', record.mergedInto ? ['seen', 'updatedAt'] : []), (value, name) =>
+      /(Ids|ById|ContactId)$/.test(name) ? [value].flat().filter((id) => live.has(id)) : value
+    )
+  );
 
 export const readAll = async ({ oversized }, device) => ({
-  records: sortBy([...(await readScreen(device)).live.values()].filter(({ id }) => !oversized.has(id)).map(asCompared), 'id'),
+  records: sortBy(
+    asCompared(await readScreen(device)).filter(({ id }) => !oversized.has(id)),
+    'id'
+  ),
   derived: (await Promise.all(DERIVED.map((sql) => device.store.all(sql)))).flat().map((row) => Object.values(row).join(' ')),
 });
 

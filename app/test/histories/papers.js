@@ -34,6 +34,7 @@ export const printEverything = async (store, { shown }) => {
   const papers = [await printChanges(store, { period: { from: '2025-01-01', to: '2035-01-01' } }), await printDeadlines(store, { status: 'open' })];
   for (const date of uniq(records.flatMap(datesOf))) papers.push(await printDay(store, { date }), await printWeek(store, { from: date, to: date }));
   for (const { id } of records.filter(({ entity }) => entity === 'case')) papers.push(await printCase(store, { caseId: id, noteIds }));
-  for (const contactId of uniq(records.flatMap(({ coveredById }) => coveredById ?? []))) papers.push(await printCover(store, { contactId, noteIds }));
+  for (const contactId of uniq(records.flatMap(({ coveredById }) => (shown.has(coveredById) ? coveredById : []))))
+    papers.push(await printCover(store, { contactId, noteIds }));
   return papers;
 };

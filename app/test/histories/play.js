@@ -275,8 +275,10 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
   await checkDevicesAgree(world, answered, 'Invariant 8: an answer is not what every device then shows');
 };
 
+const byValue = (list) => list.flatMap((each) => (each?.id ? Object.entries(each).map((entry) => [each.id, ...entry]) : [each]));
+
 const differenceIn = ({ actual, expected }) =>
-  JSON.stringify(Array.isArray(actual) ? xorWith(actual, expected, isEqual) : [actual, expected]).slice(0, 3000);
+  JSON.stringify(Array.isArray(actual) ? xorWith(byValue(actual), byValue(expected), isEqual) : [actual, expected]).slice(0, 3000);
 
 const documentsNamedIn = async ({ devices: [device] }, complaint) => {
   device.restart();
