@@ -11,13 +11,14 @@ const describeWhen = ({ date, time, lastDate }, formats) => {
   return lastDate > date ? t`${start}, until ${{ lastDay: formats.longDate(lastDate) }}` : start;
 };
 
-const describeNews = ({ hearing, earlier, sooner }, formats) => {
+const describeNews = ({ hearing, isPast, earlier, sooner }, formats) => {
   const day = formats.longDate(hearing.date);
   if (isPartHeard(hearing)) return t`The hearing of ${day} has begun, and will go on at a later date. There is no date yet.`;
   if (isUndated(hearing)) return t`The hearing of ${day} has been postponed. There is no new date yet.`;
   if (hearing.state === 'cancelled' && isCutShort(hearing)) return t`The hearing of ${day} has begun, and its remaining days have been cancelled.`;
   if (hearing.state === 'cancelled') return t`The hearing of ${day} has been cancelled.`;
   if (hearing.state === 'held') return t`The hearing of ${day} has taken place.`;
+  if (isPast) return t`The hearing was listed for ${day}.`;
   const dayAndTime = describeWhen(hearing, formats);
   if (earlier) {
     const earlierDay = formats.longDate(earlier.date);
@@ -42,13 +43,13 @@ const whereToBe = (hearing, { court }, formats) => ({
  * { subject, text, isWordingUnfit }, from what `readClientNews` gives. The user's own `wording` gives way to the planner's where it
  * would not tell this news.
  */
-export const writeToClient = ({ hearing, earlier, sooner, legalCase, header }, formats, { recipient, wording } = {}) => {
+export const writeToClient = ({ hearing, isPast, earlier, sooner, legalCase, header }, formats, { recipient, wording } = {}) => {
   const caption = legalCase.number ? `${legalCase.title} (${legalCase.number})` : legalCase.title;
-  const isAhead = hearing.state === 'scheduled';
+  const isAhead = hearing.state === 'scheduled' && !isPast;
   const { date, time, court, room } = isAhead ? whereToBe(hearing, legalCase, formats) : {};
   const news = onLines(
     sooner && `${t`The next hearing is on ${{ dayAndTime: describeWhen(sooner, formats) }}.`}\n`,
-    describeNews({ hearing, earlier, sooner }, formats),
+    describeNews({ hearing, isPast, earlier, sooner }, formats),
     court && t`Court: ${court}`,
     room && t`Room: ${room}`,
     isAhead && !time && t`There is no time yet.`

@@ -37,7 +37,7 @@ const row = ({ item, legalCase, time, continues }, { formats, inDay }) => {
     return {
       title: purpose,
       subtitle: joinParts(
-        item.time ? formats.time(item.time) : t`No time yet`,
+        item.time ? formats.time(item.time) : item.state === 'scheduled' && t`No time yet`,
         until,
         lastDayOf(item) > item.date && t`to ${{ date: formats.date(lastDayOf(item)) }}`,
         item.room

@@ -124,6 +124,11 @@ describe('telling the client', () => {
   const told = async (id = ids.hearing) => writeToClient(await readClientNews(store, id, DAY), formats).text.replace(/day,/g, 'day');
   const act = (step, values) => store.write(async (draft) => step(draft, await getRecord(draft, ids.hearing), values));
 
+  test('a hearing that is past and has no result is not announced', async () => {
+    const { text } = writeToClient(await readClientNews(store, ids.hearing, '2031-03-19'), formats);
+    expect(text).toMatch(/\n\nThe hearing was listed for Tuesday,? 18 March 2031\.\n\n/);
+  });
+
   test('the message has the case, date, time and court, and none of the lawyer’s own words', async () => {
     expect(await told()).toBe(`Smith v. Roe (CV-31-0114)
 

@@ -5,6 +5,7 @@ import { HEADER_ID } from '../../rules/entities/header';
 import { PREFERENCES_ID } from '../../rules/entities/preferences';
 import { writeToClient } from '../../rules/hearings/clientMessage';
 import { PLANNERS_WORDING } from '../../rules/hearings/clientWording';
+import { lastDayOf } from '../../rules/items/days';
 import { loadLanguage } from '../../rules/words/languages';
 import { languageOfReader, writeIn } from '../../rules/words/readers';
 import { isClientRole } from '../../rules/words/roles';
@@ -38,7 +39,7 @@ const findSooner = async (db, hearing, today) => {
   return next && next.id !== hearing.id && (hearing.state !== 'scheduled' || momentKey(next) < momentKey(hearing)) ? next : null;
 };
 
-/** { hearing, earlier, sooner, legalCase, clientContact, header }, where `earlier` was postponed to `hearing`; null when it or its case is gone. */
+/** { hearing, isPast, earlier, sooner, legalCase, clientContact, header }, where `earlier` was postponed to `hearing`; null when it or its case is gone. */
 export const readClientNews = async (db, hearingId, today = wallClockAt(db.now()).date) => {
   const asked = await getRecord(db, hearingId);
   const legalCase = asked && (await getRecord(db, asked.caseId));
@@ -47,6 +48,7 @@ export const readClientNews = async (db, hearingId, today = wallClockAt(db.now()
   return {
     hearing,
     legalCase,
+    isPast: lastDayOf(hearing) < today,
     earlier: await getRecord(db, hearing.previousId),
     sooner: await findSooner(db, hearing, today),
     clientContact: await findClientContact(db, legalCase.id),
