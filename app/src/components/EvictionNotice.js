@@ -8,6 +8,7 @@ const ways = () => ({
   title: t`Keep your planner safe`,
   message: [
     t`A browser erases a site’s data when space runs short, and Safari after a week without a visit. An account keeps a copy by itself; a backup file keeps what you have so far.`,
+    t`A private window keeps nothing, and may lose the planner while it is still open.`,
     t`You can also install the planner from the browser’s menu, with Install, Add to Dock or Add to Home Screen. Installed from Safari it starts empty, so take a backup file across.`,
   ].join('\n\n'),
   choices: [

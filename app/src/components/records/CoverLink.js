@@ -4,19 +4,18 @@ import { useToday } from '../../state/core/today';
 import { useCovered } from '../../state/cover';
 import Row from '../layout/Row';
 
-/** Opens the cover sheet of a contact who has hearings to cover. */
-const CoverLink = ({ contact: { id: contactId, name } }) => {
-  const go = useGo();
+/** Says how many hearings a contact has to cover, if any. */
+export const useCoverWords = ({ id: contactId, name }) => {
   const count = useCovered({ contactId, today: useToday() })?.length;
-  if (!count) return null;
-  return (
-    <Row
-      icon="account-switch-outline"
-      title={t`Cover sheet`}
-      detail={plural(count, { one: `${name} covers # hearing.`, other: `${name} covers # hearings.` })}
-      onPress={() => go.open('CoverSheet', { contactId })}
-    />
-  );
+  return count > 0 && plural(count, { one: `${name} covers # hearing.`, other: `${name} covers # hearings.` });
+};
+
+/** Opens the cover sheet of such a contact. */
+const CoverLink = ({ contact }) => {
+  const go = useGo();
+  const words = useCoverWords(contact);
+  if (!words) return null;
+  return <Row icon="account-switch-outline" title={t`Cover sheet`} detail={words} onPress={() => go.open('CoverSheet', { contactId: contact.id })} />;
 };
 
 export default CoverLink;

@@ -4,7 +4,7 @@ import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import CaseLink from '../../components/records/CaseLink';
-import CoverLink from '../../components/records/CoverLink';
+import CoverLink, { useCoverWords } from '../../components/records/CoverLink';
 import DeleteButton from '../../components/records/DeleteButton';
 import EditButton from '../../components/records/EditButton';
 import Loaded from '../../components/records/Loaded';
@@ -18,6 +18,10 @@ import ReachButtons from './ReachButtons';
 
 const Contact = ({ contact }) => {
   const merge = useMerge(contact.id, ContactPicker);
+  const warnings = [
+    useCoverWords(contact),
+    contact.caseIds.length > 0 && t`It leaves every case that it is linked to, archived ones too. It can be brought back for 90 days.`,
+  ];
   return (
     <Screen title={t`Contact`} actions={<EditButton form="ContactForm" record={contact} />}>
       <Row tone="accent" icon="account-outline" title={contact.name} subtitle={contact.role} trailing={<ReachButtons contact={contact} />} />
@@ -30,10 +34,7 @@ const Contact = ({ contact }) => {
       <LinkDeviceContact contact={contact} />
       {merge.button}
       {merge.picker}
-      <DeleteButton
-        record={contact}
-        warning={contact.caseIds.length > 0 && t`It leaves every case that it is linked to, archived ones too. It can be brought back for 90 days.`}
-      />
+      <DeleteButton record={contact} warning={warnings.filter(Boolean).join('\n\n')} />
     </Screen>
   );
 };
