@@ -15,6 +15,7 @@ import { randomBytes } from '../cloud/sealing';
 import { hasPassed, markTime } from '../store/age';
 import { queueSlots, saveSlots } from '../store/slots';
 import { nextStamp } from '../store/stamps';
+import { findStrayDeletions } from '../sync/pull/movedAway';
 import { compareWithCopy } from './compare';
 import { addPart, readRestores, readSummary, writeRestores } from './copies';
 import { pagesIn } from './pages';
@@ -38,11 +39,13 @@ const withLines = (planFor) => (slot, wanted) => {
 const writeDifferences = async (tx, copy, planFor, { now, cause, ...options }) => {
   const action = await nextStamp(tx, now);
   const stamp = restoreStamp(toHex(randomBytes(6)), (await readSummary(tx, copy)).createdAt, action.at);
+  const moved = [];
   const write = async (differences) => {
     const slots = differences.map(({ slot, plan: { fields, restored } }) => {
       const document = fields ? applyPlan(slot.document, fields, stamp) : slot.document;
       return { ...slot, document: writeHistory(slot, document, { stamp: action, cause, restored }) };
     });
+    moved.push(...slots.filter(({ stored }, index) => stored && differences[index].plan.fields?.parent));
     await saveSlots(tx, slots);
     await queueSlots(tx, slots, action);
   };
@@ -54,6 +57,9 @@ const writeDifferences = async (tx, copy, planFor, { now, cause, ...options }) =
   };
   const visitDeleted = (deleted) => restoreTraces(tx, deleted, { by: stamp.by, action });
   await compareWithCopy(tx, copy, { planFor: withLines(planFor), visit, visitDeleted, ...options });
+  // A deleted record that has just lost the case that it went with would be spared by the next pull, though the copy lacks it.
+  const orphans = (await findStrayDeletions(tx, moved)).filter(({ slot }) => slot.stored.deletedAt);
+  await write(orphans.map(({ slot }) => ({ slot, plan: { fields: { deleted: [true] } } })));
   const editor = { id: deviceRecordId(stamp.by), entity: 'device', document: newDocument(undefined, stamp.at) };
   if (changed) await write([{ slot: editor, plan: { fields: EDITOR } }]);
   return { stamp, changed };

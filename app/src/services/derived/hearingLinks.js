@@ -117,11 +117,18 @@ const includeFollowersOfNewKinds = async (tx, changes, include) => {
   if (ids.length) await include((await tx.all(`SELECT id ${FOLLOWERS}`, [JSON.stringify(ids)])).map(({ id }) => id));
 };
 
+const hasMoved = ({ before, after, slot }) =>
+  after && !chainedTo(after) && (before ? before.caseId !== after.caseId : winnerOf(slot.document, 'parent'));
+
+// A deleted date reads its case from its leader too, but no lookup leads to it.
+const DELETED_FOLLOWERS = `SELECT id FROM records INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity = 'hearing' AND data ->> 'chainId' IS NOT NULL`;
+
 const link = async (tx, changes, include) => {
   await includeFollowersOfNewKinds(tx, changes, include);
   if (!changes.some(isHearing)) return;
   const moved = changes.filter((change) => isHearing(change) && placeOf(change.before) !== placeOf(change.after));
   await include(leaderIdsOf(moved.flatMap(({ before, after }) => [before, after])));
+  if (changes.filter(isHearing).some(hasMoved)) await include((await tx.all(DELETED_FOLLOWERS)).map(({ id }) => id));
   const nodes = await gatherNodes(tx, changes, include);
   for (const { hearing, leader } of nodes.filter((node) => chainedTo(node.hearing)))
     Object.assign(hearing, isLive(leader?.hearing) ? inheritedFrom(leader.hearing, hearing) : { chainId: chainedTo(hearing) });

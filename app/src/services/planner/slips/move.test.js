@@ -1,7 +1,9 @@
-import { plainTie } from '../../../../test/planner';
+import { openDevice } from '../../../../test/cloud';
+import { openBackupFile, plainTie, saveBackupFile, shownIn } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { andUndone, practice } from '../../../../test/slips';
 import { describeLine } from '../../../rules/history/words';
+import { restoreCopy } from '../../backup/restore';
 import { listCaseContacts } from '../contacts';
 import { countOutOfStep } from '../deadlines/ties';
 import { listDay } from '../diary/agenda';
@@ -93,6 +95,19 @@ describe('a move', () => {
     expect([await b.get(caseId), await countReview(b.store)]).toEqual([null, 0]);
     expect(await countRecords(b.store)).toMatchObject({ case: 1, hearing: 1, note: 1, deadline: 1 });
     expect(describeLine((await readHistory(a.store, hearingId)).lines.at(-1)).headline).toBe('Kept when its former case was deleted');
+  });
+
+  test('that a restore takes back does not bring back what was deleted with the other case', async () => {
+    const { a, b, sync, otherId, hearingId } = await practice(server);
+    const [file, before] = [await saveBackupFile(a.store), await shownIn(a.store)];
+    await a.move(hearingId, otherId);
+    await a.run(postponeHearing, hearingId, { date: '2027-04-07' });
+    await a.add('note', { parentType: 'hearing', text: 'Wrong client' }, { parentId: hearingId });
+    await a.remove(otherId);
+    await restoreCopy(a.store, await openBackupFile(a.store, file));
+    const fresh = await openDevice(b.session);
+    await sync([a, b, fresh]);
+    expect(await shownIn(fresh.store)).toEqual(before);
   });
 
   test('of a series takes the dates that are added meanwhile, and those that come back later', async () => {

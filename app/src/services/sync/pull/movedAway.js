@@ -11,7 +11,10 @@ const ANCESTORS = `WITH RECURSIVE above (id) AS (SELECT ? UNION SELECT parentId 
 // A merged record is never shown as contested.
 const DELETED = `SELECT key FROM records WHERE deletedAt IS NOT NULL UNION ALL SELECT key FROM live WHERE review = 1
   UNION ALL SELECT key FROM merges CROSS JOIN records USING (id)`;
-const NEAR = `SELECT key FROM records WHERE id ${IN_LIST} OR id IN (SELECT parentId FROM records WHERE id ${IN_LIST})`;
+// Some records, their parents, and the deleted hearings that may have followed them there.
+const NEAR = `WITH given AS (SELECT key, parentId FROM records WHERE id ${IN_LIST})
+  SELECT key FROM given UNION ALL SELECT key FROM records WHERE id IN (SELECT parentId FROM given)
+  UNION ALL SELECT key FROM records WHERE parentId IN (SELECT parentId FROM given) AND entity = 'hearing' AND deletedAt IS NOT NULL`;
 
 // A document's second element is the parent that it was made under.
 const WAS_MOVED = `(parentId IS NOT document ->> 1 OR instr(document, '"parent":') OR instr(document, '"merge":'))`;
@@ -27,7 +30,7 @@ const strayDeletionsOf = async (tx, { id, document, stored }) => {
 /** Looks at the `merged` slots, or with none given at all that is deleted. Gives [{ slot, strays }] for the deletions to drop. */
 export const findStrayDeletions = async (tx, merged) => {
   const ids = merged && !merged.some(({ stored }) => stored.mergedInto) && JSON.stringify(merged.map(({ id }) => id));
-  const moved = await selectSlots(tx, `WHERE key IN (${ids ? NEAR : DELETED}) AND ${WAS_MOVED}`, ids ? [ids, ids] : []);
+  const moved = await selectSlots(tx, `WHERE key IN (${ids ? NEAR : DELETED}) AND ${WAS_MOVED}`, ids ? [ids] : []);
   const found = [];
   for (const slot of Object.values(keyBy(await selectFamily(tx, moved), 'id'))) {
     const strays = await strayDeletionsOf(tx, slot);
