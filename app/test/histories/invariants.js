@@ -77,7 +77,7 @@ const checkStrangerGetsNothing = async ({ stranger, devices: [{ store }] }) => {
 /** For when sync has settled, and a `fresh` device has had its first download. */
 export const checkSettled = async (world, fresh) => {
   await checkDevice(world, fresh);
-  await world.oracle.check(await readScreen(fresh), fresh);
+  await world.oracle.check(await readScreen(fresh), fresh, world);
   await checkDevicesAgree(world, await readAll(world, fresh), 'Invariant 2: two devices differ');
   await checkAgainstServer(world, fresh);
   await checkStrangerGetsNothing(world);

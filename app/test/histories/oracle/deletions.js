@@ -31,7 +31,13 @@ export class Deletions {
     for (const [id, record] of removes.length ? before.live : []) {
       const line = lineOf(record, before);
       if (!after.live.has(id) && line.some((above) => removes.includes(above)))
-        this.gone.set(id, { ...record, line, ownParents: line.map((each) => parentIdOf(before.own.get(each))), wasChosen: removes.includes(id) });
+        this.gone.set(id, {
+          ...record,
+          line,
+          formerLeaders: line.map((each) => before.live.get(each).formerLeader),
+          ownParents: line.map((each) => parentIdOf(before.own.get(each))),
+          wasChosen: removes.includes(id),
+        });
     }
     for (const [id, is] of after.own) {
       if (is.mergedInto || before.own.get(id)?.mergedInto) this.merged.set(id, union(this.merged.get(id), [is.mergedInto ?? id]));
@@ -60,8 +66,8 @@ export class Deletions {
   }
 
   check(screen) {
-    for (const [id, { entity, text, line, ownParents, wasChosen }] of this.gone) {
-      if (wasChosen ? this.merged.has(id) : line.some((each) => this.moved.has(each))) continue;
+    for (const [id, { entity, text, line, formerLeaders, ownParents, wasChosen }] of this.gone) {
+      if (wasChosen ? this.merged.has(id) : [...line, ...formerLeaders].some((each) => this.moved.has(each))) continue;
       if (!wasChosen && ownParents.some((above) => this.mayLieElsewhere(above))) continue;
       assert(!isBack(screen.live.get(id)), `Invariant 10: ${id} was deleted, and is back unasked`);
       const copy = entity === 'note' && isText(text) && notesOn(screen).find((note) => note.text === text);

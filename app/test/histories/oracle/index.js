@@ -47,7 +47,7 @@ export class Oracle {
   }
 
   /** For a device that is level with all the others. */
-  async check(screen, device) {
-    for (const part of this.parts) await part.check(screen, device);
+  async check(screen, device, world) {
+    for (const part of this.parts) await part.check(screen, device, world);
   }
 }
