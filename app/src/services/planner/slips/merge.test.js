@@ -77,6 +77,17 @@ describe('a merge', () => {
     expect([await isSetAside(stayed), await isSetAside(went)]).toEqual([true, undefined]);
   });
 
+  test('that another followed passes an edit on to the last survivor, though that was deleted meanwhile', async () => {
+    const { a, b, sync, caseId, otherId } = await practice(server);
+    const lastId = await a.add('case', { title: 'Consolidated' });
+    await a.merge(caseId, otherId);
+    await a.merge(lastId, caseId);
+    await a.remove(lastId);
+    await b.edit(otherId, { stage: 'Trial' });
+    await sync();
+    expect(await a.cases()).toMatchObject([{ id: lastId, stage: 'Trial', contested: {} }]);
+  });
+
   test('leaves the survivor the rows that it was imported from', async () => {
     const { a, b, sync, caseId, otherId } = await practice(server);
     await a.edit(caseId, { importedAs: ['smith'] });
