@@ -3,6 +3,7 @@ const { once } = require('events');
 const fs = require('fs');
 const os = require('os');
 const path = require('path');
+const { DatabaseSync } = require('@photostructure/sqlite');
 const express = require('express');
 const cors = require('cors');
 
@@ -21,8 +22,16 @@ const importInWorker = (origin) => `
     postMessage(String(error));
   }`;
 
+/** As in store/connection.web.js. */
+const giveBrowsersPages = (file) => {
+  const db = new DatabaseSync(file);
+  db.exec('PRAGMA journal_mode = DELETE; PRAGMA page_size = 16384; VACUUM');
+  db.close();
+};
+
 /** Call it before the planner is opened in this browser profile. */
 const installStoreFile = async (page, plannerUrl, file) => {
+  giveBrowsersPages(file);
   const server = express()
     .use(cors())
     .get('/store', (_, response) => fs.createReadStream(file).pipe(response))

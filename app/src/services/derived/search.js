@@ -7,8 +7,11 @@ import { describeEntity } from '../../rules/entities';
 import { formerWordsOf } from '../../rules/history/lines';
 import { indexedWords } from '../../rules/words/searchTerms';
 import { letOthersRun } from '../platform/letOthersRun';
+import { PACE } from '../platform/pace';
 import { forRows, IN_LIST } from '../store/sql';
 import { inBlocks, REDOABLE, ROWS_A_BLOCK, startStep } from '../store/steps';
+
+const ROWS_A_READ = ROWS_A_BLOCK * PACE;
 
 const OPTIONS = { caseSearch: ", prefix='1 2'", contactSearch: ", prefix='1'", textSearch: '' };
 
@@ -55,12 +58,12 @@ const indexBlock = async (tx, rows) => {
 const indexSome = async (tx) => {
   const isOver = startStep(tx);
   do {
-    const rows = await tx.all(`SELECT * FROM unsearched ORDER BY key LIMIT ${ROWS_A_BLOCK}`);
-    for (const block of inBlocks(rows, ({ text }) => text.length)) {
+    const rows = await tx.all(`SELECT * FROM unsearched ORDER BY key LIMIT ${ROWS_A_READ}`);
+    for (const block of inBlocks(rows, ({ text }) => text.length, PACE)) {
       await indexBlock(tx, block);
-      if (block.length < rows.length || rows.length === ROWS_A_BLOCK) await letOthersRun();
+      if (block.length < rows.length || rows.length === ROWS_A_READ) await letOthersRun();
     }
-    if (rows.length < ROWS_A_BLOCK) return;
+    if (rows.length < ROWS_A_READ) return;
   } while (!isOver());
 };
 

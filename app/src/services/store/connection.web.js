@@ -7,6 +7,9 @@ import { openVault } from './vault';
 // A reloaded page can start before the old one has let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
 
+// A browser charges for each write more than for its bytes. So a new store has larger pages, and its log fewer of them.
+const PRAGMAS = ['page_size = 16384', 'wal_autocheckpoint = 250'];
+
 const storageRefused = () => t`The browser would not store this, most likely because its storage is full. Free some space, then try again.`;
 
 /** Held for as long as this tab lives, because only one tab can have the database file open. */
@@ -38,5 +41,6 @@ export const connect = async (name) => {
       throw new Error(error.message.replace(/^.*Original error: /, ''));
     }
   };
+  for (const pragma of PRAGMAS) await all(`PRAGMA ${pragma}`);
   return { all, close: () => db.closeAsync(), vault: openVault(name) };
 };

@@ -4,11 +4,11 @@
 export const ROWS_A_BLOCK = 200;
 const CHARACTERS_A_BLOCK = 80000;
 
-export const inBlocks = (rows, lengthOf) => {
+export const inBlocks = (rows, lengthOf, pace = 1) => {
   const blocks = [];
   let characters = Infinity;
   for (const row of rows) {
-    if (characters >= CHARACTERS_A_BLOCK || blocks[blocks.length - 1].length === ROWS_A_BLOCK) {
+    if (characters >= CHARACTERS_A_BLOCK * pace || blocks[blocks.length - 1].length === ROWS_A_BLOCK * pace) {
       blocks.push([]);
       characters = 0;
     }

@@ -18,7 +18,8 @@ import { confirmRows, doubtAll, settleUnconfirmed } from './missing';
 import { spareMovedAway } from './movedAway';
 import { vouchForWanted } from './vouching';
 
-const lastKey = async (tx) => (await tx.get('SELECT coalesce(max(key), 0) AS last FROM records')).last;
+/** No case that is here has a later key. */
+const lastKey = async (tx) => (await tx.get('SELECT iif(EXISTS (SELECT 1 FROM caseRows), (SELECT max(key) FROM records), 0) AS last')).last;
 
 /** Runs `work(tx, context)`, and if that meets a row that is unfit, once more with a care that costs time. */
 const merging = (store, pull, work) =>
