@@ -76,3 +76,12 @@ test.each([
   expect([await a.get(id), await countReview(a.store)]).toMatchObject([{ date: '2027-04-08' }, 0]);
   expect(await shownIn(a.store)).toContainEqual(expect.objectContaining({ text: 'A secret' }));
 });
+
+test('an unsent item that a restore deleted stays in Recently deleted, though its trace reaches the account first', async () => {
+  const [{ id: parentId }] = await shownIn(a.store);
+  const lateId = await a.add('hearing', { date: '2027-05-03' }, { parentId });
+  await restore(a);
+  await restore(b, await saveBackupFile(a.store));
+  await syncAll(b, a);
+  expect((await listDeleted(a.store, 9)).map(({ record }) => record.id)).toContain(lateId);
+});
