@@ -15,14 +15,16 @@ import { checkValues } from '../../rules/entities/checkValues';
 import { writeHistory } from '../../rules/history/write';
 import { Refusal } from '../../rules/refusal';
 import { writeRulesOf } from '../derived';
+import { PACE } from '../platform/pace';
 import { requireAllUnder } from '../sync/position';
 import { findStrayDeletions } from '../sync/pull/movedAway';
 import { passOnLateEdits } from './lateEdits';
 import { idsAbove, loadSlots, queueSlots, saveSlots, selectFamily } from './slots';
 import { readerOn } from './sql';
 import { nextStamp } from './stamps';
+import { ROWS_A_BLOCK } from './steps';
 
-const MOST_UNSAVED = 200;
+const MOST_UNSAVED = ROWS_A_BLOCK * PACE;
 
 const everything = () => true;
 

@@ -57,12 +57,13 @@ const readKnown = async (db, groups) => {
 const byRow = (messages) => messages.sort((one, other) => one.row - other.row);
 
 const preview = async (db, today, file, choices) => {
-  const table = await tableIn(file, { read: await readerFor(file), ...pick(choices, 'sheet', 'charset', 'language') });
+  const read = await readerFor(file);
+  const [cases, table] = await Promise.all([listAll(db, 'case'), tableIn(file, { read, ...pick(choices, 'sheet', 'charset', 'language') })]);
   const exported = await exportedFields(table);
   const { rows, remarks, ...layout } = await rowsIn(table, { today, exported, ...pick(choices, 'hasHeadings', 'fields', 'dateOrder', 'isHeading') });
   const reading = { ...pick(table, 'sheet', 'sheets', 'charset', 'recognised'), ...layout };
   if (!rows) return reading;
-  const { groups, questions } = await inTurns(groupRows(rows, await listAll(db, 'case'), choices.sameAs));
+  const { groups, questions } = await inTurns(groupRows(rows, cases, choices.sameAs));
   const plan = await inTurns(planCases({ groups, ...(await readKnown(db, groups)), ticks: choices.ticks, today }));
   const told = { problems: byRow(plan.problems), remarks: byRow(remarks.concat(plan.remarks)) };
   return { ...reading, plan: { ...plan, ...told, questions, counts: await countImport(plan) } };
