@@ -30,7 +30,7 @@ const planFor = (wanted, fields) => Object.fromEntries(fields.map((field) => [fi
 const heldAs = (slot, kind) => {
   const held = toSnapshotRecord(slot);
   if (slot.entity === kind) return held;
-  const document = editDocument(slot.document, restoreStamp('', 0, 0), { entity: kind }, () => true);
+  const document = editDocument(slot.document, restoreStamp('', 0, 0), { entity: kind, spare: {} }, () => true);
   return { ...toSnapshotRecord({ ...slot, entity: kind, document }), ...pick(held, PLACE_FIELDS) };
 };
 

@@ -8,7 +8,8 @@ import { getRecords } from './records';
 // What went because the step that made it was taken back, no user deleted. It is listed only as the way to something that one did.
 const BY_USER = `deletedAt IS NOT NULL AND deletedAt IS NOT data ->> 'undoneAt'`;
 const ABOVE_THOSE = `WITH RECURSIVE above (id) AS (
-  SELECT parentId FROM records WHERE ${BY_USER} UNION SELECT parentId FROM above JOIN records USING (id)) SELECT id FROM above`;
+  SELECT parentId FROM records child WHERE ${BY_USER} AND deletedAt != (SELECT deletedAt FROM records WHERE id = child.parentId)
+  UNION SELECT parentId FROM above JOIN records USING (id)) SELECT id FROM above`;
 
 // During a download a parent may still be to come. Otherwise one that is missing has been purged.
 const outermost = (isDownloading) => `gone INDEXED BY recordsDeleted WHERE deletedAt IS NOT NULL AND entity NOT IN ('preferences', 'device')
