@@ -2,6 +2,7 @@
 // what is written, and `zone` a TZID, 'UTC', or nothing for a time that holds wherever one is.
 import { t } from '@lingui/core/macro';
 import ICAL from 'ical.js';
+import { DAY_MS, HOUR_MS } from '../../calendar/milliseconds';
 import { OWN_ITEM, readOwnItem } from '../../export/ownItem';
 import { Refusal } from '../../refusal';
 import { numeral } from '../../words/phrases';
@@ -17,7 +18,10 @@ const LONGEST_EVENT = 3e6;
 const LONGEST_PARAMETERS = 10000;
 const MOMENT = /^(\d{4}-\d\d-\d\d)(?:T(?:(\d\d:\d\d):(?:\d\d)?(Z)?|::))?$/;
 // Outlook says so only in the title, and so do people.
-const CALLED_OFF = /^[[(]?(cancell?ed|vacated|abgesagt|aufgehoben|annulée?|annullat[oa]|cancelad[oa]) ?([:\])]|[-–—] )/i;
+const OFF = '(cancell?ed|vacated|abgesagt|aufgehoben|annulée?|annullat[oa]|cancelad[oa])';
+const CALLED_OFF = new RegExp(`^[[(]?${OFF}( event)? ?([:\\])]|[-–—] )|([[(]|[-–—:] |(hearing|trial) )${OFF}[\\])]?$`, 'i');
+// A midnight that is written in UTC is up to this much early, in New Zealand's summer.
+const FURTHEST_EAST_MS = 13 * HOUR_MS;
 const [RETURN, NEWLINE, SPACE, TAB] = [13, 10, 32, 9];
 
 /** Some programs fold a long line in the middle of a character, so lines are joined before they are read as text. */
@@ -66,12 +70,14 @@ const minutesOfAlarm = ([, , alarms]) => {
   return type === 'duration' && parameters.related !== 'END' ? Math.round(-lengthOf(trigger.trim()) / 60000) : undefined;
 };
 
+const midnightOf = ({ wall, zone }) => (zone === 'UTC' ? Math.floor((wall + FURTHEST_EAST_MS) / DAY_MS) * DAY_MS : wall);
+
 const toEvent = (component) => {
   const { all, value, text, moments } = propertiesOf(component);
   const isTask = component[0] === 'vtodo';
   const isWholeDays = text('x-microsoft-cdo-alldayevent') === 'TRUE';
   const isCalledOff = !value(OWN_ITEM) && CALLED_OFF.test(text('summary'));
-  const asMeant = (moment) => (moment && isWholeDays && moment.zone !== 'UTC' ? { wall: moment.wall, isDate: true } : moment);
+  const asMeant = (moment) => (moment && isWholeDays ? { wall: midnightOf(moment), isDate: true } : moment);
   return {
     uid: text('uid'),
     sequence: Number(value('sequence') ?? 0),

@@ -3,13 +3,14 @@ import { select, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { isOpen } from '../../items';
+import { squash } from '../../words/text';
 import { linkToLastHearing } from '../chains';
 import { openChanges } from '../changes';
 import { brief, quoted } from '../values';
 import { kindsFor, toItem } from './items';
 import { findKnown } from './known';
 import { fromOwnItem, ownItemOf, relink } from './ownItems';
-import { namesOnly, toldKind } from './propose';
+import { namesOnly, toldKind, withoutCase } from './propose';
 import { findTwin, indexListed, offerMove } from './twins';
 import { offerCancelling, updateItem } from './update';
 
@@ -21,11 +22,12 @@ const tellerFor = (plan, { summary }) => {
   return { problem: tell(plan.problems), remark: tell(plan.remarks) };
 };
 
-/** With no word to tell its kind, an event is its case's hearing of that day if it has that one's time, or says nothing else. */
+/** An event is its case's hearing of that day if it names that one's purpose or, with no word to tell its kind, has its time or says nothing else. */
 const guessKind = (event, [first, ...others], legalCase, kinds, context, remark) => {
   const told = toldKind(event, legalCase, kinds);
-  if (told) return told;
   const hearing = !others.length && findTwin(first, 'hearing', legalCase, context);
+  if (hearing?.purpose && squash(hearing.purpose) === squash(withoutCase(event.summary, legalCase, 'hearing'))) return 'hearing';
+  if (told) return told;
   if (hearing && ((first.time && hearing.time) || namesOnly(event.summary, legalCase))) return 'hearing';
   if (hearing) remark?.(t`Its case has a hearing on that day. If this is it, press it below and choose Hearing.`);
   if (kinds.includes('meeting')) return 'meeting';

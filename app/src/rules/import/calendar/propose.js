@@ -13,7 +13,10 @@ const SHORTEST_LOOSE_NUMBER = 6;
 // The first that fits decides: "Trial bundle due" is a deadline, and "Hearing prep" a meeting.
 const TELLING_WORDS = [
   ['hearing', /^(?!(file|serve|prep\w*|call|meet\w*)\b)(?!.*\b(for|before|after|with|re|about|to|discuss)\b).* hearing$|\b(calendar|docket) call$/],
-  ['deadline', /\b(deadlines?|due(?! process| diligence)|limitations?|statute runs|cut ?off|expir\w+|last day|^file|^serve)\b/],
+  [
+    'deadline',
+    /\b(deadlines?|due(?! process| diligence)|limitations?|statute runs|cut ?off|expir\w+|last day|^(file|serve|lodge|submit|respond|pay|sol|(reply|opposition|response) to))\b/,
+  ],
   ['deadline', /\b(\w*frist|fristablauf|verjahrung|delai|echeance|scadenza|plazo|vence|vencimiento)\b/],
   ['meeting', /\b(meet\w*|call|consult\w*|prep\w*|lunch|interview|deposition|mediation|conference with|rdv|rendez vous|reunion)\b/],
   ['meeting', /\b(\w*besprechung\w*|beratung\w*|telefon(at|termin)|appuntamento|riunione|incontro|cita)\b/],
@@ -52,6 +55,9 @@ const isOwnLife = (said) =>
 
 const isTellingNumber = (tokens) => /\d/.test(tokens.join('')) && (tokens.length > 1 || tokens[0].length > 4);
 
+/** Whether a number is in a text by itself, and not only inside a longer one or a date. */
+const standsIn = (text, tokens) => new RegExp(`(?<!\\d[-./]?)${tokens.join('\\W*')}(?![-./]?\\d)`).test(fold(text));
+
 /** What a lawyer calls a case for short: a side of its title, a party, or the client's surname. */
 const partiesOf = ({ title, client = '', opposingParty }) => {
   const named = [...tokensOf(title).join(' ').split(' v '), client, opposingParty].map(tellingWordsOf);
@@ -82,7 +88,7 @@ function* caseFinder(cases) {
     for (const written of [legalCase.number, legalCase.reference]) {
       const number = tokensOf(written);
       const exactly = number.join('').length < SHORTEST_LOOSE_NUMBER && fold(written);
-      if (isTellingNumber(number)) add(number, { legalCase, weight: WEIGHTS.number * number.length, isNumber: true, exactly });
+      if (isTellingNumber(number)) add(number, { legalCase, weight: WEIGHTS.number * number.length, number, exactly });
     }
     yield;
   }
@@ -93,14 +99,15 @@ function* caseFinder(cases) {
     tokens.forEach((first, at) =>
       lengthsByFirstWord.get(first)?.forEach((length) => found.add(names.get(tokens.slice(at, at + length).join(' ')) ?? []))
     );
-    for (const { legalCase, weight } of [...found].flat().filter(counts)) scores.set(legalCase, (scores.get(legalCase) ?? 0) + weight);
+    for (const { legalCase, weight, number } of [...found].flat().filter(counts))
+      if (!number || standsIn(text, number)) scores.set(legalCase, (scores.get(legalCase) ?? 0) + weight);
   };
 
   return ({ summary, location, description }) => {
     const scores = new Map();
     const said = summary.slice(0, MOST_SEARCHED);
     score(scores, said, ({ isParty, exactly }) => !isParty && (!exactly || fold(said).includes(exactly)));
-    if (scores.size !== 1) score(scores, `${location}\n${description}`.slice(0, MOST_SEARCHED), ({ isNumber, exactly }) => isNumber && !exactly);
+    if (scores.size !== 1) score(scores, `${location}\n${description}`.slice(0, MOST_SEARCHED), ({ number, exactly }) => number && !exactly);
     const byParty = !scores.size;
     if (byParty && !isOwnLife(tokensOf(said).join(' '))) score(scores, said, ({ isParty }) => isParty);
     const [, best] = maxBy([...scores], 1) ?? [];

@@ -5,6 +5,7 @@ import findLast from 'lodash/findLast';
 import pick from 'lodash/pick';
 import { momentKey } from '../../calendar/dates';
 import { isUndated } from '../../hearings';
+import { SETTING } from '../../hearings/links';
 import { isOpen } from '../../items';
 import { titleOf } from '../../words/fieldWords';
 import { joinParts, squash } from '../../words/text';
@@ -56,6 +57,13 @@ const chainFrom = (item, others) => {
   return [...chain];
 };
 
+/** Whether it is a cancelled hearing that is still ahead, and that no other has taken the place of. */
+const mayBeRelisted = ({ entity, state, date }, others, today) =>
+  entity === 'hearing' &&
+  state === 'cancelled' &&
+  date >= today &&
+  !others.some((other) => other.entity === entity && other.date === date && isOpen(other));
+
 /**
  * Offers what an occurrence changes in its item, and gives the records to add. With `twinOf`, the two were only found alike, and the
  * user may still part them: it is the answer that does, as { index, answer }.
@@ -72,12 +80,12 @@ export const updateItem = (known, occurrence, context, tell, twinOf) => {
   if (occurrence.event.isPrivate && item.caseId)
     tell.remark(t`It is private in the file, but in a case in the planner, where it is printed. Use Change kind there.`);
   if (!isOpen(item)) {
-    if (item.date === occurrence.date) return [];
-    const addition = { entity: 'hearing', values: pick(occurrence, 'date', 'time') };
-    if (isUndated(item) && !item.dispute)
-      return offer({ key: JSON.stringify([item.id, addition]), addition, isSafe: true })
-        ? [{ ...addition, parentId: item.caseId, leader: item.id }]
-        : [];
+    const offerHearing = (values, { isSafe, leader }) => {
+      const addition = { entity: 'hearing', values: { ...values, ...pick(occurrence, 'date', 'time') } };
+      return offer({ key: JSON.stringify([item.id, addition]), addition, isSafe }) ? [{ ...addition, parentId: item.caseId, leader }] : [];
+    };
+    if (item.date === occurrence.date) return mayBeRelisted(item, others, context.today) ? offerHearing(pick(item, SETTING), { isSafe: false }) : [];
+    if (isUndated(item) && !item.dispute) return offerHearing({}, { isSafe: true, leader: item.id });
     tell.problem(
       t`The file has it on ${{ dateInFile: momentKey(occurrence) }}, but in the planner it is no longer open, on ${{ date: momentKey(item) }}. Add the date there if it is new.`
     );
@@ -99,6 +107,7 @@ export const updateItem = (known, occurrence, context, tell, twinOf) => {
   );
   const addition = news && { entity: 'note', values: { ...news, offSheet: true, parentType: item.entity } };
   const isNoted = news && offer({ key: JSON.stringify([item.id, addition]), record: item, addition, isSafe: true });
-  if (!changes.length || ticks.includes(true)) context.changes.remember(known, known.id === occurrence.event.uid ? [] : [occurrence.key]);
+  if (!changes.length || ticks.includes(true) || (item.time && item.time === occurrence.time))
+    context.changes.remember(known, known.id === occurrence.event.uid ? [] : [occurrence.key]);
   return isNoted ? [{ ...addition, parentId: item.id }] : [];
 };
