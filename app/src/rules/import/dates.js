@@ -51,7 +51,7 @@ const calendarWords = once(() => ({
   weekdays: namesOf({ weekday: 'long' }, WEEKDAYS),
 }));
 
-const monthNamed = (word) => {
+export const monthNamed = (word) => {
   const months = uniq(calendarWords().months.flatMap(([name, index]) => (name.startsWith(word) ? [index + 1] : [])));
   return word.length > 2 && months.length === 1 ? months[0] : undefined;
 };

@@ -14,6 +14,10 @@ const ROWS_TO_SAMPLE = 500;
 const CELLS_TO_SAMPLE = 20;
 const TITLE_FIELDS = ['title', 'petitioner', 'respondent', 'description'];
 
+const DITTO = /^\s*(-do-|ditto|["〃])\s*$/i;
+
+const withoutDittos = (cells, above) => cells.map((cell, column) => (DITTO.test(cell) ? (above[column] ?? cell) : cell));
+
 const samplesOf = (rows, column) => {
   const samples = [];
   for (const { cells } of rows) if (samples.length < CELLS_TO_SAMPLE && cells[column]?.trim()) samples.push(clean(cells[column]));
@@ -89,8 +93,10 @@ export function* readRows({ head, rows: all, recognised }, { hasHeadings = true,
     remarks.push({ row: head.row, message });
   }
   const rows = [];
+  let cells = [];
   for (const line of body) {
-    const result = read(line);
+    cells = withoutDittos(line.cells, cells);
+    const result = read({ row: line.row, cells });
     if (result.values) rows.push(result);
     else remarks.push(...result.remarks.map((message) => ({ row: line.row, message })));
     yield;

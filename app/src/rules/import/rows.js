@@ -17,6 +17,8 @@ const NO_VALUE = /^(null|#?n\/a|\\n|[-–—]+)$/i;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const TOTAL = /^((grand |sub)?totals?|totale|summe|gesamt|count)\W*(\d[\d,.]*)?\s*(cases|matters|records|rows)?\W*\d*$/i;
 const FOOTNOTE = /^(# |(generated|exported|printed)( on| by| at| from|:)|(source|notes?):|page \d+|end of |\d+ (cases|matters|records|rows)\b)/i;
+// These differ from one list to the next, and so tell no case from another.
+const CHANGING = /^(s[lr]?|serial)no$|balance|updated|modified/;
 const PARTIES = ['petitioner', 'respondent'];
 // These help to make a title or a number. Where they are not needed for it, they go into the note.
 const HELPERS = [...PARTIES, 'description', 'numberType', 'numberYear'];
@@ -136,9 +138,12 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     for (const column of noted) result.noteLines.push(cellLine(cellAt(column)));
     result.identity = identityOf(result.values, {
       id: cell('id'),
-      marks: spare.filter((field) => PARTIES.includes(field) || (number.isSerial && field !== 'description')).map(cell),
-      details: [cell('note'), cell('judge')],
-      others: noted.map((column) => cleaned[column]),
+      marks: spare
+        .filter((field) => PARTIES.includes(field) || (field !== 'description' && (number.isSerial || !/[a-z]/i.test(number.text))))
+        .map(cell),
+      note: cell('note'),
+      judge: cell('judge'),
+      others: noted.filter((column) => !CHANGING.test(squashedHeadings[column])).map((column) => cleaned[column]),
       dates: [result.hearings[0], ...result.deadlines].map((moment) => moment?.date),
     });
 

@@ -30,16 +30,16 @@ const withKey = (identity) => ({
 export const namesBothSides = (title) => VERSUS.test(title);
 
 /**
- * What tells a case from others. A row adds `marks` (the parties, type or year that its title and number do not hold), its `details`,
- * the `others` of its cells, which have no field, and its `dates`. Those three count only as far as nothing better does.
+ * What tells a case from others. A row adds `marks` (the parties, type or year that its title and number do not hold), its `note` and
+ * `judge`, the `others` of its cells, which have no field, and its `dates`. All but the marks count only as far as nothing better does.
  */
-export const identityOf = (values, { id = '', marks = [], details = [], others = [], dates = [] } = {}) => {
+export const identityOf = (values, { id = '', marks = [], note, judge, others = [], dates = [] } = {}) => {
   const [title, court, client, opposingParty] = [values.title, values.court, values.client, values.opposingParty].map(squash);
   const [number, reference] = [values.number, values.reference].map(numberOf);
   const namesParties = namesBothSides(values.title);
   // A reference with no digit may be a file's name, or only its lawyer's initials.
   const rest = [...others, values.reference];
-  const telling = client && namesParties ? rest : [...details, ...rest, ...(client || namesParties ? [] : dates)];
+  const telling = client && namesParties ? [note, ...rest] : [note, judge, ...rest, ...(client || namesParties ? [] : dates)];
   const named = { title: title || (values.title ?? '').replace(/\|/g, '/'), number, reference, court, client, opposingParty };
   // The title, however "versus" is spelled in it.
   const caption = namesParties ? squash(values.title.replace(VERSUS, 'v')) : '';
@@ -57,10 +57,16 @@ const identitiesOf = (legalCase) => {
 export const plannerIdsOf = ({ id, importedAs = [] }) =>
   [squash(id), ...importedAs.map((key) => key.split('|')[PARTS.indexOf('id')])].filter(Boolean);
 
+const unpadded = (number) => number.replace(/(^|\D)0+(?=\d)/g, '$1');
+
+/** A case may have come under its reference before the court gave it a number. */
+const mayBeRenumbered = (row, other) => row.reference === other.number || unpadded(row.number) === unpadded(other.number);
+
 const compare = (row, other) => {
   const differ = (part) => Boolean(row[part] && other[part]) && row[part] !== other[part];
   const share = (part) => Boolean(row[part]) && row[part] === other[part];
-  if (differ('id') || differ('number')) return SEPARATE;
+  if (differ('id')) return SEPARATE;
+  if (differ('number')) return share('title') && mayBeRenumbered(row, other) ? DOUBTFUL : SEPARATE;
   const otherPeople = ['client', 'opposingParty', 'marks'].some(differ);
   if (share('number') || share('reference')) {
     const disagreements = [differ('title') && !share('caption'), differ('court'), differ('reference'), otherPeople].filter(Boolean).length;

@@ -1,6 +1,7 @@
 // Whether a list's status means that a case is over.
 import { t } from '@lingui/core/macro';
-import { fold } from '../words/text';
+import { fold, wordsOf } from '../words/text';
+import { monthNamed } from './dates';
 import { labelledLine } from './noteLines';
 import { quoted } from './values';
 
@@ -12,16 +13,16 @@ const PLAINLY = new RegExp(`^(${PLAIN})$`);
 const OVER = anyOf(`archived? closed inactive disposed concluded completed? finished finali[sz]ed settled dismissed withdrawn discontinued
   decided resolved terminated won lost clos cloturee? classee? terminee? archivee? erledigt abgeschlossen abgelegt beendet archiviert
   geschlossen cerrad[oa] archivad[oa] chius[oa] archiviat[oa]`);
-// These go on to say how or when it ended. Any other word, as in "Completed discovery", may be what is over.
-const HOW = anyOf('case matter file on at in by of off out with without for as after and le sans par am durch el por il');
-const CLOSED = new RegExp(`^(case |matter |file )?(${OVER})\\b(?! +(?!(${HOW}|${OVER})\\b)[a-z])`);
-const UNFINISHED = anyOf(`re-?opened appeal\\w* pending awaiting part\\w* discovery disclosure motions? pleadings? depositions? interim evidence
-  mediation leave principle instance berufung appel appello recurso apelacion (completed?|finished|finali[sz]ed)\\W+(?!(${HOW}|${OVER})\\b)[a-z]+
-  for.(judge?ment|orders?|decision|ruling|award|arguments?|hearing|trial)`);
-const STILL_RUNNING = new RegExp(`\\b(${UNFINISHED})\\b`);
-const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt|annullat[oa]|(anul|cancel)ad[oa]|sin efecto)$/;
+// These only say how or when it ended. Any other word, as in "Completed discovery" or "Won, costs to follow", may mean that it has not.
+const HOW = anyOf(`case matter file on at in by of off out with without for as after and le sans par am durch el por il \\d+(st|nd|rd|th)?
+  prejudice consent court want prosecution paid full no further action suite vergleich urteil`);
+const [ENDS, QUALIFIES] = [OVER, HOW].map((words) => new RegExp(`^(${words})$`));
+const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt|annullat[oa]|(anul|cancel)ad[oa]|sin efecto)( by .*)?$/;
 
 const LONGEST = 200;
+
+const saysItIsOver = (words) =>
+  words.some((word) => ENDS.test(word)) && words.every((word) => ENDS.test(word) || QUALIFIES.test(word) || monthNamed(word));
 
 export const isCalledOff = (written) => CALLED_OFF.test(fold(written.slice(0, LONGEST)));
 
@@ -33,7 +34,8 @@ export const isCalledOff = (written) => CALLED_OFF.test(fold(written.slice(0, LO
 export const readStatus = ({ result, cell, fit }, today) => {
   const written = cell('status');
   const said = fold(written.slice(0, LONGEST));
-  const isOver = CLOSED.test(said) && !STILL_RUNNING.test(said);
+  const isOfTask = cell('deadlineText') && /^(completed?|finished)$/.test(said);
+  const isOver = saysItIsOver(wordsOf(said)) && !isOfTask;
   if (!said) return { status: '' };
   if (isCalledOff(said) && result.hearings.some(({ state }) => state)) return { status: 'active' };
   if (PLAINLY.test(said)) return { status: isOver ? 'archived' : 'active' };
@@ -43,7 +45,7 @@ export const readStatus = ({ result, cell, fit }, today) => {
     return { status: 'active' };
   }
   const status = isOver ? 'archived' : 'active';
-  if (status === 'active' && !cell('stage')) {
+  if (status === 'active' && !cell('stage') && !isOfTask) {
     result.remarks.push(t`${{ text: quoted(written) }} is read as active, and becomes the case’s stage.`);
     return { status, stage: fit('case', 'stage', written) };
   }

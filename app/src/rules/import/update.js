@@ -19,14 +19,16 @@ const nameOf = ({ purpose, description }) => squash(purpose ?? description);
 
 const mayAgree = (one, other) => !one || !other || one === other;
 
+const mayBeNamed = (item, values) => (item.entity === 'hearing' ? mayAgree(nameOf(item), nameOf(values)) : nameOf(item) === nameOf(values));
+
 const cameFrom = (item, { importedAs: [key] }) => item.importedAs?.includes(key);
 
-// The surest first. A hearing on the same day is that hearing, but two things may well be due on one day.
+// The surest first. A hearing on the same day is that hearing, unless both its time and its purpose differ. Two things may well be due on one day.
 const LIKENESSES = [
   (item, values) => nameOf(item) === nameOf(values) && item.time === values.time,
   cameFrom,
   (item, values) => nameOf(item).includes(nameOf(values)) && mayAgree(item.time, values.time),
-  (item, values) => item.entity === 'hearing' || nameOf(item) === nameOf(values),
+  (item, values) => mayBeNamed(item, values) || (item.entity === 'hearing' && mayAgree(item.time, values.time)),
 ];
 
 /** A Map from each of the file's items that the case has, or had until the user deleted it, to that item. */
@@ -91,6 +93,7 @@ export const updateCase = (existing, { values, children, note }, { held, today, 
         if (change.field !== 'when' || canMove(item, change.values, live)) offer(change);
         else remark(t`The hearing of ${{ date: item.date }} cannot move to ${{ dateInFile: momentKey(given) }} from here. Change it in its case.`);
       }
+      if (item.state === 'cancelled' && given.date >= today) add(child, { isSafe: false });
       if (!isOpen(item) && entity === 'hearing' && given.date > today)
         remark(t`The file lists a hearing on ${{ date: given.date }}, which is no longer scheduled in the planner. It stays as it is.`);
       continue;
@@ -99,7 +102,10 @@ export const updateCase = (existing, { values, children, note }, { held, today, 
     const when = pick(given, 'date', 'time');
     const at = given.state
       ? -1
-      : unlisted.findIndex((other) => other.entity === entity && nameOf(other) === nameOf(given) && canMove(other, when, live));
+      : unlisted.findIndex(
+          (other) =>
+            other.entity === entity && (mayBeNamed(other, given) || (entity === 'hearing' && other.date === given.date)) && canMove(other, when, live)
+        );
     const [move] = at < 0 ? [] : differences(unlisted.splice(at, 1)[0], when);
     const key = add(child, { excludes: move?.key });
     if (move) offer({ ...move, excludes: key });
