@@ -4,6 +4,7 @@ import { readDueSoon, readOverdue } from '../services/planner/deadlines/due';
 import { useFormats } from './core/locale';
 import { action, queryHook } from './core/queries';
 import { nameRecord } from './core/records';
+import { ALL_IT_HANGS_ON } from './ties';
 import { useUndoable } from './ui/useUndoable';
 
 const WITH_CASES = { reads: ['deadline', 'case'] };
@@ -14,7 +15,7 @@ export const useDeadlines = queryHook(deadlines.listDeadlines, WITH_CASES);
 
 export const useOverdue = queryHook(readOverdue, WITH_CASES);
 
-export const useDueSoon = queryHook(readDueSoon, WITH_CASES);
+export const useDueSoon = queryHook(readDueSoon, ALL_IT_HANGS_ON);
 
 export const useWarnings = queryHook(deadlines.listWarnings, WITH_CASES);
 

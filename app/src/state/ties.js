@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import difference from 'lodash/difference';
 import { wallClockAt } from '../rules/calendar/dates';
 import { CASE_COURT } from '../services/counts/courts';
 import * as ties from '../services/planner/deadlines/ties';
@@ -9,7 +10,7 @@ import { action, queryHook, withStore } from './core/queries';
 import { nameRecord } from './core/records';
 import { useUndoable } from './ui/useUndoable';
 
-const ALL_IT_HANGS_ON = { reads: ['deadline', 'hearing', ...CASE_COURT] };
+export const ALL_IT_HANGS_ON = { reads: ['deadline', 'hearing', ...CASE_COURT] };
 
 export const useTie = queryHook(ties.readTie, ALL_IT_HANGS_ON);
 
@@ -19,7 +20,7 @@ export const useOutOfStep = queryHook(ties.listOutOfStep, ALL_IT_HANGS_ON);
 
 export const useTiedTo = queryHook(ties.listTiedTo, { reads: ['deadline', 'hearing'] });
 
-/** What a form that counts opens with: { shown?, sameDay, anchor, hearings, deadlines }, or null when the deadline `id` is gone. */
+/** What a form that counts opens with: { shown?, siblings, anchor, hearings, deadlines }, or null when the deadline `id` is gone. */
 export const useStarts = queryHook(
   async (store, { id, caseId, anchorId }) => {
     const shown = id && (await getRecord(store, id));
@@ -27,22 +28,24 @@ export const useStarts = queryHook(
     const from = shown ? { caseId: shown.caseId, anchorId: shown.count?.fromId, exceptId: id } : { caseId, anchorId };
     return {
       shown,
-      sameDay: shown ? await ties.listFromSameDay(store, shown) : [],
+      siblings: shown?.count ? await ties.listSiblings(store, shown) : [],
       ...(await ties.listStarts(store, { ...from, today: wallClockAt().date })),
     };
   },
   { once: true }
 );
 
-const countOutOfStep = withStore(ties.countOutOfStep);
+const listOutOfStepKeys = withStore(ties.listOutOfStepKeys);
 
-const useCountAtFirst = queryHook(ties.countOutOfStep, { once: true });
+const useKeysAtFirst = queryHook(ties.listOutOfStepKeys, { once: true });
+
+const areMoreThan = async (before) => difference(await listOutOfStepKeys(), before).length > 0;
 
 /** { result, areMore }: what `change()` gives, and whether more deadlines are out of step after it. */
 export const watchingTies = async (change) => {
-  const before = await countOutOfStep();
+  const before = await listOutOfStepKeys();
   const result = await change();
-  return { result, areMore: (await countOutOfStep()) > before };
+  return { result, areMore: await areMoreThan(before) };
 };
 
 /** For a form whose save may put deadlines out of step: it wraps `onSave`, and then leads to them if there are more than before. */
@@ -58,8 +61,8 @@ export const useReviewAfter = (save) => {
 /** For a delete that may put deadlines out of step: what then leads to them, if there are more than when the screen opened. */
 export const useReviewOnceDeleted = () => {
   const go = useGo();
-  const before = useCountAtFirst();
-  return async () => ((await countOutOfStep()) > before ? go.replace('TiedDeadlines', {}) : go.back());
+  const before = useKeysAtFirst();
+  return async () => ((await areMoreThan(before)) ? go.replace('TiedDeadlines', {}) : go.back());
 };
 
 const answerQuestion = action(ties.answerQuestion);

@@ -12,7 +12,6 @@ import { withNotes } from '../notes';
 import { USUAL_REMINDER_MIN } from './index';
 import { OTHER_DATES, otherDatesIn } from './namedPeriods';
 import { namedIn, PERIOD_FIELDS, periodAsTyped, periodFrom } from './period';
-import { haveOneTrigger } from './sameTrigger';
 import { describeAmountFault } from './words/faults';
 
 /** The field that holds each kind of start. */
@@ -71,7 +70,7 @@ export const startAsTyped = ({ count, anchor, hearings }, today) => {
 };
 
 /** A new deadline starts with what is `carried` over of a count, and in the first unit of the `method`. */
-export const startingValues = ({ shown, sameDay = [], anchor, hearings }, { date = '', carried, method, today }) => {
+export const startingValues = ({ shown, siblings = [], anchor, hearings }, { date = '', carried, method, today }) => {
   const count = shown ? shown.count : carried;
   return {
     ...(shown ? pick(shown, OWN_FIELDS) : { date, description: '', reminderOffsetMin: USUAL_REMINDER_MIN, done: false, critical: false }),
@@ -81,7 +80,7 @@ export const startingValues = ({ shown, sameDay = [], anchor, hearings }, { date
     ...periodAsTyped({ unit: method?.units[0], direction: anchor ? 'backward' : 'forward', ...count }),
     ...Object.fromEntries(OTHER_DATES.map((name) => [name, count?.[name] ?? ''])),
     companions: [],
-    alsoCorrected: sameDay.filter((other) => haveOneTrigger(count, other.count)).map(({ id }) => id),
+    alsoCorrected: siblings.map(({ id }) => id),
   };
 };
 
@@ -106,6 +105,6 @@ const SAID = ['from', 'start', 'fromId', ...Object.keys(PERIOD_FIELDS), ...OTHER
 /** Whether a form's `count` is still that of the deadline `shown`, whose anchor leads to `anchor` now. */
 export const isCountOf = (count, shown, anchor) => {
   const old = shown?.count;
-  const now = old && { ...old, fromId: anchor?.id ?? old.fromId };
+  const now = old && { ...old, fromId: old.from === 'date' ? undefined : (anchor?.id ?? old.fromId) };
   return Boolean(count && now) && SAID.every((name) => count[name] === now[name]);
 };

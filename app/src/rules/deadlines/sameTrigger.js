@@ -1,17 +1,25 @@
-// Deadlines that count from one day each keep their own copy of it, so a correction to one is offered to the others.
+// Deadlines that count from one event, or under one answer about their case, each keep their own copy of it. So a correction to one
+// is offered to the others.
 import isUndefined from 'lodash/isUndefined';
 import map from 'lodash/map';
 import omitBy from 'lodash/omitBy';
+import { METHODS } from '../counting/methods/index.js';
 import { otherDatesOf } from './namedPeriods';
 import { namedIn } from './period';
 
-/** Whether two counts that start on one day are known to start from one event. */
-export const haveOneTrigger = (one, other) => Boolean(namedIn(one)) && namedIn(one).trigger === namedIn(other)?.trigger;
+const triggerOf = (count) => namedIn(count)?.trigger;
 
-/** The count `other`, with those of the facts that it shared with `was` as they are in `is`. Undefined if none was corrected. */
+const mayShareTrigger = (one, other) => !triggerOf(one) || !triggerOf(other) || triggerOf(one) === triggerOf(other);
+
+const sharedFacts = ({ count, working }, was, is) => {
+  const isOneEvent = is.start && count.start && count.start === was.start && triggerOf(was) === triggerOf(is) && mayShareTrigger(count, was);
+  const isOfTheCase = is.answer && count.answer && !METHODS[working?.method]?.question?.isOfEachDeadline;
+  const ofEvent = ['start', ...map(otherDatesOf(namedIn(count) ?? {}), 'name'), ...(count.service ? ['service'] : [])];
+  return [...(isOneEvent ? ofEvent : []), ...(isOfTheCase ? ['answer'] : [])];
+};
+
+/** The count of an `other` deadline, with the facts that it shared with `was` as they are in `is`. Undefined if none was corrected. */
 export const correctedLike = (other, was, is) => {
-  if (is?.from !== 'date' || is.period !== was.period || other.start !== was.start) return undefined;
-  const facts = ['start', ...map(otherDatesOf(namedIn(other) ?? {}), 'name'), ...(other.service ? ['service'] : [])];
-  const corrected = facts.filter((name) => other[name] === was[name] && is[name] !== was[name]).map((name) => [name, is[name]]);
-  return corrected.length ? omitBy({ ...other, ...Object.fromEntries(corrected) }, isUndefined) : undefined;
+  const corrected = was && is ? sharedFacts(other, was, is).filter((name) => other.count[name] === was[name] && is[name] !== was[name]) : [];
+  return corrected.length ? omitBy({ ...other.count, ...Object.fromEntries(corrected.map((name) => [name, is[name]])) }, isUndefined) : undefined;
 };

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import truncate from 'lodash/truncate';
@@ -143,12 +144,13 @@ export const linesFrom = (deadlines, otherwise, { question }) => {
     triggers.set(day, [...triggers.values()].includes(name) ? `${name} (${triggers.size + 1})` : name);
   }
   const start = maxBy(Object.entries(countBy(starts)), 1)?.[0] ?? otherwise.date;
-  // What was true of this matter need not be of the next.
-  const kept = PERIOD.filter((name) => name !== 'answer' || question?.isOfEachDeadline);
+  // What was true of this matter need not be of the next. Counting back, a manner of service only makes a date earlier.
+  const periodOf = ({ count }) =>
+    omit(pick(count, PERIOD), [!question?.isOfEachDeadline && 'answer', ...(count.direction === 'forward' ? ['service', 'served'] : [])]);
   const lines = sources.map(({ deadline, fromKey, start: day }, key) => {
     const line = { key, ...pick(deadline, 'description', 'critical') };
-    if (fromKey >= 0) return { ...line, ...pick(deadline.count, kept), fromKey };
-    if (day) return { ...line, ...pick(deadline.count, kept), ...(day !== start && { trigger: triggers.get(day) }) };
+    if (fromKey >= 0) return { ...line, ...periodOf(deadline), fromKey };
+    if (day) return { ...line, ...periodOf(deadline), ...(day !== start && { trigger: triggers.get(day) }) };
     const days = daysBetween(start, deadline.date);
     return { ...line, amount: Math.abs(days), unit: 'days', direction: days < 0 ? 'backward' : 'forward' };
   });

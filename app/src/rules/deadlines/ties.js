@@ -1,6 +1,7 @@
 // A count ties a deadline to its start: a date, or an anchor, which is a hearing or another deadline. It proposes dates and never
 // sets one.
 import { select, t } from '@lingui/core/macro';
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import min from 'lodash/min';
 import { addDays } from '../calendar/dates';
@@ -27,8 +28,12 @@ export const whyNoDate = (anchor) => {
 /** The date of an anchor: the earliest, while devices disagree. */
 export const dateOfAnchor = (anchor) => min([...momentsOf(anchor), ...goingAhead(anchor)].map(({ date }) => date));
 
-/** The date that a count runs from now, if there is one. */
-export const startOf = (count, anchor) => (count.from === 'date' ? count.start : whyNoDate(anchor) ? undefined : dateOfAnchor(anchor));
+/** The date that a count runs from now, if there is one. One that has both a date and an anchor follows that only to an earlier day. */
+export const startOf = ({ from, start, fromId }, anchor) =>
+  min(compact([from === 'date' && start, fromId && !whyNoDate(anchor) && dateOfAnchor(anchor)]));
+
+/** A date that a merge or an import has put beside a working is no choice of the user's. */
+const isOwnDate = ({ date, working }) => Boolean(working) && working.date !== date && (working.due ?? date) === date;
 
 /** A working as it is stored. */
 export const asSeenWith = (working, anchor) => (anchor && isInDoubt(anchor) ? { ...working, inDoubt: true } : working);
@@ -44,7 +49,7 @@ export const checkTie = (deadline, anchor, court) => {
   if (!start) return { reason: whyNoDate(anchor) };
   const { working, error } = tryCount(count, start, court, anchor);
   if (!working) return { reason: 'uncountable', error };
-  const isOverruled = working.date === deadline.working?.date && (!deadline.working.inDoubt || !anchor || isInDoubt(anchor));
+  const isOverruled = isOwnDate(deadline) && working.date === deadline.working.date && (!deadline.working.inDoubt || !anchor || isInDoubt(anchor));
   const seen = asSeenWith(working, anchor);
   if (working.date !== deadline.date && !isOverruled) return { reason: 'moved', proposedDate: working.date, working: seen };
   return difference(questionsOf(working), questionsOf(deadline.working)).length ? { reason: 'unasked', working: seen } : null;
@@ -66,12 +71,8 @@ const describeCount = (deadline, formats) => {
 };
 
 /** What a list says of a counted deadline's date. */
-export const describeTie = (deadline, formats) => {
-  const { date, working } = deadline;
-  return working && working.date !== date
-    ? t`Your own date. The count gave ${{ date: formats.date(working.date) }}`
-    : describeCount(deadline, formats);
-};
+export const describeTie = (deadline, formats) =>
+  isOwnDate(deadline) ? t`Your own date. The count gave ${{ date: formats.date(deadline.working.date) }}` : describeCount(deadline, formats);
 
 /** What has become of an anchor, after a `period` that `follows` it or one that was `counted` from an earlier date of it. */
 const FATES = {

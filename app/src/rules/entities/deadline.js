@@ -12,7 +12,7 @@ const earliestMoment = (record) => min([momentKey(record), ...(record.conflicts?
 
 export const dueDateOf = (record) => earliestMoment(record).slice(0, 10);
 
-// It runs from `start`, or from the hearing or deadline `fromId`. A named period may ask for more dates.
+// It runs from `start`, or from the hearing or deadline `fromId`: see `startOf`. A named period may ask for more dates.
 const countRule = z.object({
   from: z.enum(['date', 'hearing', 'deadline']),
   start: date.optional(),
@@ -23,12 +23,14 @@ const countRule = z.object({
   method: z.literal('plain').optional(),
 });
 
-// How the count came out when the user last saw it. Where its `date` is not the deadline's, they overruled it.
+// How the count came out when the user last saw it. Where its `date` is not the deadline's, they may have overruled it.
 const working = z.object({
   method: z.string(),
   region: z.string().optional(),
   start: date,
   date,
+  // The due date that they chose beside it. Release 1.1.0 did not keep that.
+  due: date.optional(),
   // Devices disagreed on the date that it starts from.
   inDoubt: z.boolean().optional(),
   steps: z.array(z.looseObject({ step: z.string() })),

@@ -38,8 +38,8 @@ export const CompanionsField = ({ companions }) => {
   return options.length > 0 && <TicksField name="companions" label={t`Also add`} options={options} />;
 };
 
-/** Once the trigger of a count that `was` saved is corrected, the `others` that count from the same day. */
+/** Once a count that `was` saved is corrected, the `others` that share what was wrong. */
 export const AlsoCorrectedField = ({ others, was, count }) => {
-  const options = others.filter((other) => correctedLike(other.count, was, count)).map(({ id, description }) => ({ value: id, label: description }));
+  const options = others.filter((other) => correctedLike(other, was, count)).map(({ id, description }) => ({ value: id, label: description }));
   return options.length > 0 && <TicksField name="alsoCorrected" label={t`Also correct the count of`} options={options} />;
 };

@@ -73,7 +73,7 @@ const Overruled = ({ working }) => {
  * The count of a deadline's form, with its working. `starts` is what `useStarts` gives. The children are the due date's fields: a named
  * period's few inputs come before them, and the many of one's own after the `switches`. Its start `isCarried` from an earlier form.
  */
-const CountFields = ({ caseId, court, starts: { shown, sameDay, anchor, hearings, deadlines }, isCarried, switches, children }) => {
+const CountFields = ({ caseId, court, starts: { shown, siblings, anchor, hearings, deadlines }, isCarried, switches, children }) => {
   const go = useGo();
   const { errors } = useFormState();
   const values = useWatch();
@@ -114,7 +114,7 @@ const CountFields = ({ caseId, court, starts: { shown, sameDay, anchor, hearings
       )}
       {Boolean(fault) && !errors.amount && !errors.copyReady && <Notice tone="danger" message={fault} />}
       {count && !start && <Notice tone="warning" message={describeNoStart(count)} />}
-      <AlsoCorrectedField others={sameDay} was={shown?.count} count={typed} />
+      <AlsoCorrectedField others={siblings} was={shown?.count} count={typed} />
       {working && (
         <Working working={working}>
           <Overruled working={working} />

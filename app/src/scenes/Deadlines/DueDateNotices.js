@@ -3,7 +3,7 @@ import Button from '../../components/controls/Button';
 import Notice from '../../components/Notice';
 import { useAbsenceOn } from '../../components/records/deadlineTags';
 import { closedOn, openDaysAround, unknownYearOf } from '../../rules/deadlines/courts';
-import { dateIn } from '../../rules/deadlines/dueInWords';
+import { dateIn, lengthIn } from '../../rules/deadlines/dueInWords';
 import { sayDateFallsOn } from '../../rules/deadlines/words/closedDays';
 import { useCourt } from '../../state/closedDays';
 import { useFormats } from '../../state/core/locale';
@@ -43,11 +43,15 @@ const DueDateNotices = ({ date, description, caseId, count, onChoose }) => {
   const today = useToday();
   const court = useCourt(caseId);
   const absence = useAbsenceOn(date);
+  const said = court && count && description && lengthIn(description, court.method, count);
   const year = court && unknownYearOf([date], court);
   return (
     <>
       {date < today && <Notice tone="warning" message={t`This date has passed.`} />}
       <EarlierInWords date={date} description={description} onChoose={onChoose} />
+      {said && (Number(said.amount) !== count.amount || said.unit !== count.unit) && (
+        <Notice tone="warning" message={t`The description names another length than the one counted.`} />
+      )}
       <ClosedDayNotice date={date} caseId={caseId} count={count} onChoose={onChoose} />
       {absence && <Notice tone="warning" message={t`You are away that day: ${{ title: absence.title }}.`} />}
       {year && <Notice tone="warning" message={t`Holidays for ${year} are not known, so this may be one.`} />}

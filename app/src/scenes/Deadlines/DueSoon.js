@@ -55,7 +55,12 @@ const SoonLine = ({ item, legalCase }) => {
       ink={item.critical ? 'danger' : 'deadline'}
       when={formats.weekdayAndDate(dueDateOf(item))}
       title={item.description}
-      detail={joinParts(item.critical && t`Critical`, item.conflicts?.dueDate && t`Date conflict`, legalCase?.title)}
+      detail={joinParts(
+        item.critical && t`Critical`,
+        item.conflicts?.dueDate && t`Date conflict`,
+        item.isOutOfStep && t`Out of step`,
+        legalCase?.title
+      )}
       opens={item.id}
       {...go.to('DeadlineDetail', { id: item.id })}
     />

@@ -5,6 +5,7 @@ import Row from '../../components/layout/Row';
 import DateBlock from '../../components/records/DateBlock';
 import ItemFlags from '../../components/records/ItemFlags';
 import { explainTie } from '../../rules/deadlines/ties';
+import { joinParts } from '../../rules/words/text';
 import { useFormats } from '../../state/core/locale';
 import { useGo } from '../../state/core/navigation';
 import { useTick } from '../../state/deadlines';
@@ -27,7 +28,7 @@ const OutOfStepRow = ({ outOfStep, action, trailing, children }) => {
     <Row
       lead={<DateBlock date={deadline.date} />}
       title={deadline.description}
-      subtitle={legalCase?.title}
+      subtitle={joinParts(deadline.critical && t`Critical`, legalCase?.title)}
       detail={explainTie(deadline, anchor, formats)}
       trailing={trailing}
       footer={!trailing && footer}

@@ -2,6 +2,7 @@
 import findLast from 'lodash/findLast';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
+import { namedIn } from '../../rules/deadlines/period';
 import { checkTie, deadlineAbove, nextInChain } from '../../rules/deadlines/ties';
 import { isTied } from '../../rules/entities/deadline';
 import { IN_LIST } from '../store/sql';
@@ -36,11 +37,20 @@ const findCircles = async (db, deadlines) => {
 
 export const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
 
-/** A count or start as it is stored: from the first hearing of a chain, which leads to whichever is the last, even once others are purged. */
-export const fromFirstOfChain = async (db, count) => {
-  if (count.from !== 'hearing') return count;
-  const pathOf = await followLinks(db, [count.fromId], ({ previousId }) => previousId);
-  return { ...count, fromId: findLast(pathOf(count.fromId)).id };
+const HEARING_ON = `SELECT id FROM live WHERE parentId = ? AND entity = 'hearing' AND data ->> 'date' = ? ORDER BY sortKey, id`;
+
+/** A period that no postponement lengthens counts from a date, but must hear of it if the hearing of that day is brought forward. */
+const hearingIdOf = async (db, count, caseId) => {
+  if (count.from === 'hearing') return count.fromId;
+  return count.from === 'date' && namedIn(count)?.staysWithFirstDate && (await db.get(HEARING_ON, [caseId, count.start]))?.id;
+};
+
+/** A count as it is stored: with the first hearing of a chain, which leads to whichever is the last, even once others are purged. */
+export const fromFirstOfChain = async (db, count, caseId) => {
+  const id = await hearingIdOf(db, count, caseId);
+  if (!id) return count;
+  const pathOf = await followLinks(db, [id], ({ previousId }) => previousId);
+  return { ...count, fromId: findLast(pathOf(id)).id };
 };
 
 export const anchorIdOf = (deadline) => deadline.count?.fromId;

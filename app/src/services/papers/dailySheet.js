@@ -4,10 +4,11 @@ import { addDays } from '../../rules/calendar/dates';
 import { readCourt } from '../counts/courts';
 import { listDueSoon, listOverdue } from '../planner/deadlines/deadlines';
 import { listTicklers, listTicklersBetween } from '../planner/deadlines/ticklers';
+import { markOutOfStep } from '../planner/deadlines/ties';
 import { listDays } from '../planner/diary/agenda';
 import { findPrevious, listEarlierNotes } from '../planner/hearings/chains';
 import { getRecords, listWithCases } from '../planner/records';
-import { listNotes, markOutOfStep, readPaper } from './readPaper';
+import { listNotes, readPaper } from './readPaper';
 
 const MOST_DUE = 100;
 

@@ -1,7 +1,8 @@
 import { listDeadlines } from '../planner/deadlines/deadlines';
 import { withAdvanceDates } from '../planner/deadlines/ticklers';
+import { markOutOfStep } from '../planner/deadlines/ties';
 import { listTodos } from '../planner/deadlines/todos';
-import { markOutOfStep, readPaper } from './readPaper';
+import { readPaper } from './readPaper';
 
 const MOST_LISTED = 2000;
 

@@ -1,4 +1,3 @@
-import map from 'lodash/map';
 import { HEADER_ID } from '../../rules/entities/header';
 import { ACCOUNT_SETTING } from '../cloud/session';
 import { getRecord } from '../planner/records';
@@ -29,12 +28,3 @@ export const readPaper = (read) => (store, subject) =>
 /** The notes of these records, private ones included, oldest first. */
 export const listNotes = (db, ids) =>
   db.records(`SELECT data FROM live WHERE parentId ${IN_LIST} AND entity = 'note' ORDER BY sortKey, id`, [JSON.stringify(ids)]);
-
-/** Marks the item of each of these listings that `isOutOfStep`. A screen asks that by itself, row by row. */
-export const markOutOfStep = async (db, listings) => {
-  const found = await db.all(`SELECT id FROM records CROSS JOIN outOfStep USING (key) WHERE id ${IN_LIST}`, [
-    JSON.stringify(map(listings, 'item.id')),
-  ]);
-  const ids = new Set(map(found, 'id'));
-  return listings.map((listing) => (ids.has(listing.item.id) ? { ...listing, item: { ...listing.item, isOutOfStep: true } } : listing));
-};

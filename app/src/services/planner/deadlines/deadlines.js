@@ -9,7 +9,7 @@ import { saveWithNotes } from '../notes';
 import { listOpenFirst } from '../openFirst';
 import { listWithCases } from '../records';
 import { applySet } from './sets';
-import { listFromSameDay, requireStart, valuesOfCount } from './ties';
+import { listSiblings, requireStart, valuesOfCount } from './ties';
 
 // Ticking writes the date again, so that a new date given on another device meanwhile comes up for review rather than lying done.
 const rewrittenOnTick = (shown, done) => (done && !shown?.done ? ['dueDate'] : []);
@@ -29,15 +29,15 @@ const addCompanions = async (draft, { caseId, count, companions }, values) => {
 
 /** Their dates stay, so one that now comes out otherwise is out of step. */
 const passOnCorrection = async (draft, shown, count, ids) => {
-  for (const other of await listFromSameDay(draft, shown)) {
-    const corrected = ids.includes(other.id) && correctedLike(other.count, shown.count, count);
+  for (const other of await listSiblings(draft, shown)) {
+    const corrected = ids.includes(other.id) && correctedLike(other, shown.count, count);
     if (corrected) await draft.update(other, { count: corrected });
   }
 };
 
 /**
  * Adds a deadline or updates `shown`. Its `count` may be null for none; left out, its tie stays as it is. `companions` are the ids of
- * periods to add from the same trigger, and `alsoCorrected` those of the deadlines that share a correction of that trigger.
+ * periods to add from the same trigger, and `alsoCorrected` those of the deadlines that take over a correction of what they share with it.
  */
 export const saveDeadline = async (draft, { shown, caseId }, { count, companions, alsoCorrected, ...values }) => {
   if (alsoCorrected) await passOnCorrection(draft, shown, count, alsoCorrected);
@@ -46,11 +46,11 @@ export const saveDeadline = async (draft, { shown, caseId }, { count, companions
   return saveWithNotes(draft, { entity: 'deadline', shown, caseId, rewrite: rewrittenOnTick(shown, values.done) }, { ...values, ...tie });
 };
 
-/** Gives a deadline that is in step another date. That overrules its count, whose working is stored if it never was. */
+/** Gives a deadline that is in step another date. That overrules its count. */
 export const setDueDate = async (draft, shown, date) => {
   const { count, working } = shown;
-  const overruled = count && !working && { working: workOut(count, await requireStart(draft, count), await readCourt(draft, shown.caseId)) };
-  await draft.update(shown, { date, ...overruled });
+  const seen = count && (working ?? workOut(count, await requireStart(draft, count), await readCourt(draft, shown.caseId)));
+  await draft.update(shown, { date, ...(seen && { working: { ...seen, due: date } }) });
 };
 
 export const listCaseDeadlines = (db, page) => listOpenFirst(db, page, { status: 'open' });

@@ -4,6 +4,7 @@ import { addDays } from '../../../rules/calendar/dates';
 import { SOON_DAYS } from '../../../rules/deadlines/critical';
 import { listWithCases } from '../records';
 import { countDueSoon, countOverdue, listDueSoon, listOverdue } from './deadlines';
+import { markOutOfStep } from './ties';
 
 const CRITICAL = `FROM lookups WHERE kind = 'critical'`;
 
@@ -24,5 +25,5 @@ export const readDueSoon = async (db, { today, limit }) => {
     countDueSoon(db, today),
     db.get(`SELECT count(*) AS count ${CRITICAL} AND value > ? AND value <= ?`, [today, addDays(today, SOON_DAYS.critical)]),
   ]);
-  return { listings, count, criticalCount: critical.count };
+  return { listings: await markOutOfStep(db, listings), count, criticalCount: critical.count };
 };

@@ -1,4 +1,4 @@
-import { createTestAccount, openDevice } from '../../../../test/cloud';
+import { createTestAccount, openDevice, syncAll } from '../../../../test/cloud';
 import { startTestServer } from '../../../../test/server';
 import { METHODS } from '../../../rules/counting/methods/index.js';
 import { questionsOf } from '../../../rules/deadlines/courts';
@@ -7,11 +7,13 @@ import { applyFormSchema, applyingAsTyped } from '../../../rules/deadlines/sets'
 import { describeTie } from '../../../rules/deadlines/ties';
 import { wordWorking } from '../../../rules/deadlines/working';
 import { createFormats } from '../../../rules/words/formats';
+import { postponeHearing } from '../hearings/hearings';
 import { listChildren } from '../records';
+import { keepValue } from '../reviewAnswers';
 import { listCasesWithOwnRules, saveClosedDay } from './closedDays';
 import { saveDeadline } from './deadlines';
 import { applySet, readLinesOfCase } from './sets';
-import { answerQuestion, keepDate, listOutOfStep, readTie } from './ties';
+import { answerQuestion, keepDate, listOutOfStep, moveInStep, readTie, snoozeDeadline } from './ties';
 
 const today = '2027-03-01';
 const formats = createFormats({ tag: 'en-GB', hour12: false });
@@ -177,4 +179,39 @@ test.each([
   const { a, save } = await practice('california');
   const id = await save(due, after('2026-08-03', 1, 'days', { period, variant }));
   expect((await a.get(id)).working.date).toBe(due);
+});
+
+test('a period that stays with the first date follows its hearing only to an earlier day, and cannot be put off beyond that', async () => {
+  const { a, run, caseId, save, faults } = await practice('italy');
+  const hearingId = await a.add('hearing', { date: '2027-06-21' }, { parentId: caseId });
+  const id = await save('2027-04-12', after('2027-06-21', 70, 'days', { direction: 'backward', period: 'it-comparsa' }));
+  await a.edit(hearingId, { date: '2027-05-21' });
+  expect(await faults()).toEqual([['2027-03-12']]);
+  await expect(run(snoozeDeadline, await a.get(id), '2027-03-12')).rejects.toThrow('is due by then');
+  await run(moveInStep, (await listOutOfStep(a.store))[0]);
+  await run(postponeHearing, await a.get(hearingId), { date: '2027-07-05' });
+  expect(await faults()).toEqual([]);
+});
+
+test('a count that wins a conflict does not pass the loser’s date off as the user’s own', async () => {
+  const { a, save, faults } = await practice('germany');
+  const served = (start, more) => after(start, 1, 'months', { period: 'de-berufung', ...more });
+  const [id, b] = [await save('2027-01-22', served('2026-12-22')), await openDevice(a.session)];
+  const edit = async (device, values) => device.get(id).then((shown) => device.store.write((draft) => saveDeadline(draft, { shown }, values)));
+  await syncAll(a, b);
+  await edit(a, { date: '2027-02-05', count: served('2027-01-05') });
+  await edit(b, { date: '2027-01-22', count: served('2026-12-22', { capStart: '2026-12-01' }) });
+  await syncAll(a, b);
+  const shown = await a.get(id);
+  await keepValue(a.store, shown, 'counting', shown.conflicts.counting.find(({ value: [count] }) => count.capStart).value);
+  expect(await faults()).toEqual([['2027-01-22']]);
+});
+
+test('a corrected answer about the whole matter reaches its other deadlines', async () => {
+  const { a, run, save, faults } = await practice('italy');
+  const [usual, exempt] = Object.keys(METHODS.italy.question.answers);
+  const month = (start, answer) => after(start, 30, 'days', { kind: 'civil', answer });
+  const [id, otherId] = [await save('2027-09-20', month('2027-07-20', usual)), await save('2027-09-21', month('2027-07-22', usual))];
+  await run(saveDeadline, { shown: await a.get(id) }, { date: '2027-08-19', count: month('2027-07-20', exempt), alsoCorrected: [otherId] });
+  expect(await faults()).toEqual([['2027-08-23']]);
 });

@@ -41,11 +41,10 @@ export const applySet = async (draft, { set, caseId, start, choices, shared }) =
     idOf.set(line.key, existingId);
     if (existingId) continue;
     requireAnswer(working, (about) => (about === 'kind' || question.isOfEachDeadline ? `lines.${index}.${about}` : about));
-    const from = idOf.get(line.fromKey)
-      ? { from: 'deadline', fromId: idOf.get(line.fromKey) }
-      : !count.from && (await fromFirstOfChain(draft, start));
+    const from = idOf.get(line.fromKey) ? { from: 'deadline', fromId: idOf.get(line.fromKey) } : !count.from && start;
+    const tie = { count: await fromFirstOfChain(draft, { ...from, ...count }, caseId), working: { ...working, due: working.date } };
     const values = { description: line.description, critical: line.critical, date: working.date, reminderOffsetMin: USUAL_REMINDER_MIN, ...shared };
-    idOf.set(line.key, await draft.create('deadline', { ...values, count: { ...from, ...count }, working }, { parentId: caseId }));
+    idOf.set(line.key, await draft.create('deadline', { ...values, ...tie }, { parentId: caseId }));
     added.push(idOf.get(line.key));
   }
   return added;

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import map from 'lodash/map';
 import { CountError } from '../../../rules/counting/checkCount.js';
 import { questionsOf, tryCount, workOut } from '../../../rules/deadlines/courts';
 import { isCountOf, START_FIELDS } from '../../../rules/deadlines/form';
@@ -21,9 +22,8 @@ const listCounted = (db, caseId) =>
     [caseId]
   );
 
-/** The other open deadlines of its case that count from the same day. */
-export const listFromSameDay = async (db, { id, caseId, count }) =>
-  count?.start ? (await listCounted(db, caseId)).filter((other) => other.id !== id && !other.done && other.count.start === count.start) : [];
+/** The other deadlines of its case that are open and counted. */
+export const listSiblings = async (db, { id, caseId }) => (await listCounted(db, caseId)).filter((other) => other.id !== id && !other.done);
 
 /** [{ deadline, anchor }] for the deadlines, done ones too, that count from any hearing of this one's chain, or from one that does. */
 export const listTiedTo = async (db, hearingId) => {
@@ -64,6 +64,17 @@ export const listOutOfStep = async (db, { hearingId, today = AFTER_EVERY_DATE, s
 
 export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, snoozed = false } = {}) =>
   (await db.get(`SELECT count(*) AS count FROM outOfStep ${whereSnoozed(snoozed)}`, [today])).count;
+
+export const listOutOfStepKeys = async (db) => map(await db.all('SELECT key FROM outOfStep'), 'key');
+
+/** Marks the item of each of these listings that `isOutOfStep`. */
+export const markOutOfStep = async (db, listings) => {
+  const found = await db.all(`SELECT id FROM records CROSS JOIN outOfStep USING (key) WHERE id ${IN_LIST}`, [
+    JSON.stringify(map(listings, 'item.id')),
+  ]);
+  const ids = new Set(map(found, 'id'));
+  return listings.map((listing) => (ids.has(listing.item.id) ? { ...listing, item: { ...listing.item, isOutOfStep: true } } : listing));
+};
 
 export const isOutOfStep = async (db, id) => Boolean(await db.get('SELECT 1 FROM records JOIN outOfStep USING (key) WHERE id = ?', [id]));
 
@@ -142,16 +153,21 @@ export const valuesOfCount = async (db, { shown, caseId }, { count: typed, date 
   const from = await getAnchor(db, count.fromId);
   const working = refusingFaults(() => workOut(count, start, court, from));
   requireAnswer(working);
-  return { ...UNTIED, count: await fromFirstOfChain(db, count), working: asSeenWith(working, from) };
+  return { ...UNTIED, count: await fromFirstOfChain(db, count, shown?.caseId ?? caseId), working: { ...asSeenWith(working, from), due: date } };
 };
 
 /** The values that settling or snoozing may change, for an Undo. */
-export const MOVED_VALUES = ['date', 'working'];
+export const MOVED_VALUES = ['date', 'count', 'working'];
 export const KEPT_VALUES = Object.keys(UNTIED);
 export const SNOOZED_VALUES = ['snoozedUntil', 'snoozedOver'];
 
 /** Takes the proposed date. */
-export const moveInStep = (draft, { deadline, proposedDate, working }) => draft.update(deadline, { date: proposedDate, ...(working && { working }) });
+export const moveInStep = (draft, { deadline, proposedDate, working }) =>
+  draft.update(deadline, {
+    date: proposedDate,
+    working: { ...working, due: proposedDate },
+    ...(deadline.count.from === 'date' && { count: { ...deadline.count, start: working.start } }),
+  });
 
 /** Gives a count its `{ kind }` or `{ answer }`. If it then comes out on another day, that is proposed. */
 export const answerQuestion = (draft, deadline, said) => draft.update(deadline, { count: { ...deadline.count, ...said } });
@@ -159,10 +175,13 @@ export const answerQuestion = (draft, deadline, said) => draft.update(deadline, 
 export const untie = (draft, deadline) => draft.update(deadline, UNTIED);
 
 /** Leaves the date as it is. With a new working to overrule, the deadline stays tied; with none, it is untied. */
-export const keepDate = (draft, { deadline, working }) => (working ? draft.update(deadline, { working }) : untie(draft, deadline));
+export const keepDate = (draft, { deadline, working }) =>
+  working ? draft.update(deadline, { working: { ...working, due: deadline.date } }) : untie(draft, deadline);
 
 /** Keeps an out-of-step deadline out of Needs attention until a date, or with null brings it back. */
 export const snoozeDeadline = async (draft, deadline, until) => {
   const { fault } = await readTie(draft, deadline.id);
+  if (fault?.proposedDate < deadline.date && fault.proposedDate <= until)
+    throw new Refusal(t`By its count, “${{ description: deadline.description }}” is due by then. Decide it now, or choose an earlier day.`, 'until');
   await draft.update(deadline, { snoozedUntil: until, snoozedOver: until && fault ? faultOf(fault) : null });
 };

@@ -18,4 +18,5 @@ export const pinToDate = (draft, { deadline, anchor }) => {
   return draft.update(deadline, start ? { count: { ...deadline.count, from: 'date', fromId: undefined, start } } : { count: null, working: null });
 };
 
-export const retieTo = (draft, { deadline }, { entity, id }) => draft.update(deadline, { count: { ...deadline.count, from: entity, fromId: id } });
+export const retieTo = (draft, { deadline }, { entity, id }) =>
+  draft.update(deadline, { count: { ...deadline.count, from: deadline.count.from === 'date' ? 'date' : entity, fromId: id } });
