@@ -2,10 +2,10 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
-import pick from 'lodash/pick';
 import union from 'lodash/union';
 import { describeEntity } from '../entities';
 import { editDocument, isTombstone } from './document';
+import { documentAsKind } from './kinds';
 import { PLACE_FIELDS } from './record';
 import { candidatesOf, fieldsIn, toSnapshotRecord } from './snapshot';
 
@@ -26,12 +26,11 @@ export const CLOSING_FIELDS = ['state', 'done'];
 
 const planFor = (wanted, fields) => Object.fromEntries(fields.map((field) => [field, candidatesOf(wanted, field)]));
 
-/** What a slot says, or would say as another `kind`, which may bring a hidden value back into sight. Its place stays as it is. */
-const heldAs = (slot, kind) => {
-  const held = toSnapshotRecord(slot);
-  if (slot.entity === kind) return held;
-  const document = editDocument(slot.document, restoreStamp('', 0, 0), { entity: kind, spare: {} }, () => true);
-  return { ...toSnapshotRecord({ ...slot, entity: kind, document }), ...pick(held, PLACE_FIELDS) };
+/** What a slot says, in the names of a `kind`. If it has another, also what it would say as that one, which hides and shows other values. */
+const readingsOf = (slot, kind) => {
+  if (slot.entity === kind) return [toSnapshotRecord(slot)];
+  const documents = [documentAsKind(slot.document, kind), editDocument(slot.document, restoreStamp('', 0, 0), { entity: kind }, () => true)];
+  return documents.map((document) => toSnapshotRecord({ ...slot, document }));
 };
 
 /** The plan that makes `slot` say what `wanted`, a snapshot record, says; nothing if it does already. Either may be missing. */
@@ -39,9 +38,9 @@ export const planRestore = (slot, wanted) => {
   if (!wanted) return isTombstone(slot.document) ? undefined : { deleted: [true] };
   if (!slot) return planFor(wanted, [...fieldsIn(wanted), 'deleted']);
 
-  const held = heldAs(slot, wanted.entity);
-  const fields = union(PLACE_FIELDS, fieldsIn(held), fieldsIn(wanted)).filter(
-    (field) => !wanted.untold?.includes(field) && !isEqual(candidatesOf(held, field), candidatesOf(wanted, field))
+  const readings = readingsOf(slot, wanted.entity);
+  const fields = union(PLACE_FIELDS, ...readings.map(fieldsIn), fieldsIn(wanted)).filter(
+    (field) => !wanted.untold?.includes(field) && readings.some((held) => !isEqual(candidatesOf(held, field), candidatesOf(wanted, field)))
   );
   // As when the user postpones or ticks an item: a date changed elsewhere meanwhile must show as a conflict.
   const { dateField } = describeEntity(wanted.entity);
