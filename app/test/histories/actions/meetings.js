@@ -27,8 +27,8 @@ export default {
   changeRepeat: on(is('meeting', 'personalEntry'), async (shown, user) => {
     const rule = { repeat: user.choice % 6 ? 'weekly' : 'fortnightly', repeatUntil: addDays(shown.date, oneOf(user, [0, 7, 21, 35])) };
     const done = await user.write((draft) => setRepeat(draft, shown.id, rule));
-    const meaning = { deletes: true, moves: true };
-    return { ...meaning, undo: (later) => doing(later, (draft) => undoRepeat(draft, done), { ...meaning, revives: true }) };
+    const meaning = { deletes: true, moves: true, revives: true };
+    return { ...meaning, undo: (later) => doing(later, (draft) => undoRepeat(draft, done), meaning) };
   }),
   cancelSeries: fromHereOn((items, user) =>
     doing(user, (draft) => setStates(draft, items, 'cancelled'), { confirms: items, goesOnIn: items[0].seriesId })

@@ -1,7 +1,9 @@
 import { openBackupFile, saveBackupFile } from '../../../../test/planner';
 import { startTestServer } from '../../../../test/server';
 import { andUndone, practice } from '../../../../test/slips';
+import { winnerOf } from '../../../rules/documents/document';
 import { restoreCopy } from '../../backup/restore';
+import { loadSlots } from '../../store/slots';
 import { countAttention } from '../attention';
 import { saveTodo } from '../deadlines/todos';
 import { listDay } from '../diary/agenda';
@@ -119,4 +121,15 @@ test('a restore that gives an item its old kind replaces a state that the other 
   await keepValue(a.store, await a.get(id), 'entity', 'meeting');
   await restoreCopy(a.store, await openBackupFile(a.store, file));
   expect(await a.get(id)).toMatchObject({ entity: 'hearing', state: 'scheduled' });
+});
+
+test('a restore that gives an item its old kind also replaces a state that this kind hides', async () => {
+  const { a, hearingId: id } = await practice(server);
+  await a.run(changeKind, id, { entity: 'meeting', durationMin: 45 });
+  const file = await saveBackupFile(a.store);
+  await a.run(changeKind, id, { entity: 'hearing' });
+  await a.run(postponeHearing, id, {});
+  await restoreCopy(a.store, await openBackupFile(a.store, file));
+  const [{ document }] = await loadSlots(a.store, [id]);
+  expect(winnerOf(document, 'state')).toBe('scheduled');
 });
