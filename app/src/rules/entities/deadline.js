@@ -42,8 +42,9 @@ export const isTied = (record) => !record.done && Boolean(record.count);
 const writeCount = (values, { formats, related }) => {
   const { from, fromId, start, ...period } = values.count;
   if (from === 'date') return describeWithService(period, { from, date: formats.date(start) });
-  if (!related[fromId]?.date) return describeWithService(period, { from: from === 'hearing' ? 'deletedHearing' : 'deletedDeadline' });
-  return describeWithService(period, { from: from === 'hearing' ? 'hearingOf' : 'deadlineOf', date: formats.moment(related[fromId]) });
+  const anchor = start ? { date: start } : related[fromId];
+  if (!anchor?.date) return describeWithService(period, { from: from === 'hearing' ? 'deletedHearing' : 'deletedDeadline' });
+  return describeWithService(period, { from: from === 'hearing' ? 'hearingOf' : 'deadlineOf', date: formats.moment(anchor) });
 };
 
 export default {

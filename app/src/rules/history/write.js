@@ -14,10 +14,17 @@ const eventBetween = (was, is, settledFields) => {
   return settledFields.length || (was.contested && !is.contested) ? 'settled' : 'changed';
 };
 
+/** A line keeps the day that a count ran from then, as its hearing or deadline may move. */
+const withStarts = (changes, ...records) => {
+  const withStart = (count, index) => (count?.fromId && records[index]?.working ? { start: records[index].working.start, ...count } : count);
+  return changes.count ? { ...changes, count: changes.count.map(withStart) } : changes;
+};
+
 /** [event, changes], or nothing if no aspect differs. */
 const compare = (before, after) => {
   const is = toRecord(after);
-  if (!before.document.edits.length) return ['entered', changesBetween([{}], aspectsOf({ ...is, entity: undefined, caseId: undefined }))];
+  if (!before.document.edits.length)
+    return ['entered', withStarts(changesBetween([{}], aspectsOf({ ...is, entity: undefined, caseId: undefined })), is)];
 
   const was = toRecord(before);
   // It leaves the case that it was shown in, which its own may have been merged into.
@@ -26,7 +33,7 @@ const compare = (before, after) => {
   const changes = changesBetween([aspectsOf(was), ...settledFields.flatMap((field) => rivalAspectsOf(was, field))], aspectsOf(is));
   const event = eventBetween(was, is, settledFields);
   if (event === 'deleted' && deletionsOf(after.document).some(({ values }) => values.deleted === is.caseId)) return ['deletedWithCase', changes];
-  return event === 'changed' && isEmpty(changes) ? undefined : [event, changes];
+  return event === 'changed' && isEmpty(changes) ? undefined : [event, withStarts(changes, is, was)];
 };
 
 /**
