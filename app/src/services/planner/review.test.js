@@ -113,3 +113,15 @@ describe('an item added while its case is archived elsewhere', () => {
     expect(await counts(a, b, fresh)).toEqual([0, 0, 0]);
   });
 });
+
+test('Undo of keeping both texts asks about the same two again', async () => {
+  const { a, b, caseId } = await openPair(server.url);
+  const id = await a.add('note', { parentType: 'case', text: 'Lease' }, { parentId: caseId });
+  await syncAll(a, b);
+  await a.edit(id, { text: 'One' });
+  await b.edit(id, { text: 'Two' });
+  await syncAll(a, b);
+  const undo = await keepValue(a.store, await a.get(id), 'text', 'One\n\nTwo');
+  await undo();
+  expect((await a.get(id)).conflicts.text.map(({ value }) => value).sort()).toEqual(['One', 'Two']);
+});

@@ -170,3 +170,13 @@ test('a deadline that was counted from a hearing in doubt can leave that hearing
   await run(a, moveToCase, { caseId: await a.add('case', { title: 'The appeal' }) }, deadlineId);
   expect(await a.get(deadlineId)).toMatchObject({ date: '2027-03-03', count: { from: 'date', start: '2027-03-10' } });
 });
+
+test('a date that it was postponed to keeps its words once it is settled as a meeting', async () => {
+  await a.edit(id, { purpose: 'Site visit', room: 'R9' });
+  await syncAll(a, b);
+  const nextId = await run(b, postponeHearing, { date: '2027-08-02' });
+  await run(a, changeKind, { entity: 'meeting', durationMin: 30 });
+  await syncAll(a, b);
+  await keepKind('meeting');
+  expect(await a.get(nextId)).toMatchObject({ entity: 'hearing', purpose: 'Site visit', room: 'R9' });
+});
