@@ -46,6 +46,7 @@ export const useSnooze = () => {
 
 const SETTLED = {
   accepted: { report: (name) => t`Accepted: ${name}`, changes: ['acceptedAway'] },
+  civil: { report: (name) => t`Answer kept: ${name}`, changes: ['count'] },
   held: { report: (name) => t`Marked held: ${name}`, changes: ['state'] },
   cancelled: { report: (name) => t`Cancelled: ${name}`, changes: ['state', 'wasUndated'] },
 };

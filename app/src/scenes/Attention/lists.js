@@ -7,7 +7,13 @@ const cancel = () => ({ label: t`Mark cancelled`, value: 'cancelled' });
 
 /** The lists of Needs attention, in order, with the ways in which many of their rows are `settled` at once. One that `staysInView` cannot be put off. */
 export const attentionLists = () => ({
-  outOfStep: { label: t`Deadlines out of step`, settled: [{ label: t`Move to the proposed dates`, value: 'moved' }] },
+  outOfStep: {
+    label: t`Deadlines out of step`,
+    settled: [
+      { label: t`Move to the proposed dates`, value: 'moved' },
+      { label: t`All are steps in civil proceedings`, value: 'civil' },
+    ],
+  },
   away: { label: t`While you are away`, settled: [{ label: t`Accept`, value: 'accepted' }], staysInView: true },
   unreported: { label: t`Past hearings with no outcome`, settled: [{ label: t`Mark held`, value: 'held' }, cancel()] },
   undated: { label: t`Postponed with no date`, settled: [cancel()] },

@@ -1,7 +1,10 @@
 // What could drop out of sight. Each list is read from the store's indexes for the day given.
+import { t } from '@lingui/core/macro';
 import mapValues from 'lodash/mapValues';
+import { questionsOf } from '../../rules/deadlines/courts';
+import { Refusal } from '../../rules/refusal';
 import { HAS_NOTHING_AHEAD } from './cases';
-import { listOutOfStep, snoozeDeadline } from './deadlines/ties';
+import { answerQuestion, listOutOfStep, snoozeDeadline } from './deadlines/ties';
 import { acceptWhileAway, listWhileAway } from './diary/away';
 import { concludeAll } from './hearings/hearings';
 import { getRecords } from './records';
@@ -85,10 +88,19 @@ export const listChosen = async (db, { list, today, ids }) => {
   return (await listAttention(db, { list, today })).filter(({ record }) => chosen.has(record.id));
 };
 
-/** Makes the chosen hearings 'held' or 'cancelled', or what falls in an absence 'accepted'. Returns them as they were. */
+const answerKinds = async (draft, rows, kind) => {
+  const asked = rows.filter(({ outOfStep }) => questionsOf(outOfStep.working).includes('kind')).map(({ record }) => record);
+  if (!asked.length) throw new Refusal(t`None of these asks for its kind of period.`);
+  for (const deadline of asked) await answerQuestion(draft, deadline, { kind });
+  return asked;
+};
+
+/** Makes the chosen hearings 'held' or 'cancelled', what falls in an absence 'accepted', or counts of unknown kind 'civil'. Returns them as they were. */
 export const settleListed = async (draft, { as, ...chosen }) => {
   if (as === 'accepted') return acceptWhileAway(draft, chosen);
-  const records = (await listChosen(draft, chosen)).map(({ record }) => record);
+  const rows = await listChosen(draft, chosen);
+  if (as === 'civil') return answerKinds(draft, rows, as);
+  const records = rows.map(({ record }) => record);
   await concludeAll(draft, records, as);
   return records;
 };

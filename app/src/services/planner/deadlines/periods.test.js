@@ -6,8 +6,11 @@ import { findPeriods, setsOf } from '../../../rules/deadlines/namedPeriods';
 import { applyFormSchema, applyingAsTyped } from '../../../rules/deadlines/sets';
 import { describeTie } from '../../../rules/deadlines/ties';
 import { wordWorking } from '../../../rules/deadlines/working';
+import { describeLine } from '../../../rules/history/words';
 import { createFormats } from '../../../rules/words/formats';
+import { settleListed } from '../attention';
 import { postponeHearing } from '../hearings/hearings';
+import { readHistory } from '../history';
 import { listChildren } from '../records';
 import { keepValue } from '../reviewAnswers';
 import { listCasesWithOwnRules, saveClosedDay } from './closedDays';
@@ -214,4 +217,23 @@ test('a corrected answer about the whole matter reaches its other deadlines', as
   const [id, otherId] = [await save('2027-09-20', month('2027-07-20', usual)), await save('2027-09-21', month('2027-07-22', usual))];
   await run(saveDeadline, { shown: await a.get(id) }, { date: '2027-08-19', count: month('2027-07-20', exempt), alsoCorrected: [otherId] });
   expect(await faults()).toEqual([['2027-08-23']]);
+});
+
+test('History names the day that a count ran from, wherever its hearing stood before or since', async () => {
+  const { a, run, caseId, save } = await practice();
+  const postpone = async (id, date) => run(postponeHearing, await a.get(id), { date });
+  const fromId = await postpone(await a.add('hearing', { date: '2027-09-01' }, { parentId: caseId }), '2027-10-20');
+  const id = await save('2027-10-13', { from: 'hearing', fromId, amount: 7, unit: 'days', direction: 'backward' });
+  await postpone(fromId, '2027-11-17');
+  const { lines, related } = await readHistory(a.store, id);
+  expect(describeLine(lines[0], { formats, related }).changes.at(-1).value).toBe('7 days before the hearing of 20 Oct 2027');
+});
+
+test('counts of unknown kind can be answered together', async () => {
+  const { a, run, caseId, faults } = await practice('germany');
+  const add = () => a.add('deadline', { description: 'File', date: '2027-09-06', count: after('2027-08-05', 1, 'months') }, { parentId: caseId });
+  const ids = [await add(), await add()];
+  expect(await faults()).toHaveLength(2);
+  await run(settleListed, { list: 'outOfStep', today, ids, as: 'civil' });
+  expect(await faults()).toEqual([]);
 });
