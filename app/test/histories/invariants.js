@@ -26,11 +26,16 @@ const DERIVED = [
   ),
 ];
 
-/** No screen tells whether a merged record has shed a deletion yet, or which deleted one is named once its merge is purged. */
+/** No screen tells which edits a merge has shed or passed on, if they change no value, or which deleted one is named once its merge is purged. */
 const asCompared = ({ live }) =>
   [...live.values()].map((record) =>
-    mapValues(omit(record, 'aliases', record.mergedInto ? ['seen', 'updatedAt'] : []), (value, name) =>
-      /(Ids|ById|ContactId)$/.test(name) ? [value].flat().filter((id) => live.has(id)) : value
+    mapValues(
+      omit(
+        record,
+        'aliases',
+        record.mergedInto || [...live.values()].some(({ mergedInto }) => mergedInto === record.id) ? ['seen', 'updatedAt'] : []
+      ),
+      (value, name) => (/(Ids|ById|ContactId)$/.test(name) ? [value].flat().filter((id) => live.has(id)) : value)
     )
   );
 

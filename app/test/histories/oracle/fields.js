@@ -124,6 +124,8 @@ export class Fields {
       const mayYield = restores && after.unsent.has(id);
       // An answer about the kind, or its Undo, writes nothing else, though the other fields may then read otherwise.
       const isReread = (name) => name !== 'entity' && !restores && was && (was.conflicts?.entity || is.conflicts?.entity) && was.entity !== is.entity;
+      // A restore also takes away what its kind hides.
+      for (const [name, { owed }] of restores ? Object.entries(this.records.get(id) ?? {}) : []) if (!hasField(is, name)) owed.clear();
       for (const name of namesIn(was, is)) {
         const [old, now] = [valuesOf(was, name), valuesOf(is, name)];
         const track = this.trackOf(id, name);
