@@ -11,7 +11,7 @@ const TELLING_WORDS = {
   date: /\b(hearing|(pre)?trial|sentencing|arraignment|listing|listed|adjourned|appearance|sitting|audience|\w*termin|udienza|audiencia|senalamiento|juicio|next (court )?(date|dt))\b/,
   furtherDate: /\b((status|management|scheduling|settlement) conference|c?cmc|ptr|oral argument)\b/,
 };
-const ABOUT_A_HEARING = /\b(fees?|paid|ends?)\b/;
+const ABOUT_A_HEARING = /\b(hearing|trial|listing|appearance) (fees?|ends?)\b/;
 const BEHIND_US = /\b(last|previous|prev|prior|first|derniere?|letzter?|voriger|ultim[ao]|precedente|anterior)\b/;
 // In a list of cases, a bare "Date" is as often the day that each was opened.
 const BARE_DATE = ['date', 'datum', 'fecha', 'data'];
@@ -27,8 +27,7 @@ const DETAILS = {
   Phone: /\b(phone|tel|tele(ph|f)on[eo]?|mobile|cell|portable|handy|mobil|cellulare|movil|contact (no|number))\b/,
   Address: /\b(address|adresse|anschrift|direccion|indirizzo)\b/,
 };
-// Any other word beside whose it is, as in "Client's insurer phone", may make it somebody else's.
-const OF_A_DETAIL = /^(.{1,3}|mail|number|home|work|office|business|primary|main|other|second|contact|postal|mailing|billing|street|line|numero)$/;
+const SOMEBODY_ELSE = /\b(insur|employer|spouse|wife|husband|parent|guardian|kin|emergency|doctor|gp|adjuster|agent|accountant|bank|landlord)/;
 const BARE_DETAIL = /^\w+( mail)?( (no|number|address|id|phone))?( \d)?$/;
 const REST_OF_ADDRESS = /^(client )?(city|town|post(al)? ?code|zip( code)?|ville|code postal|ort|plz|citta|cap|ciudad|poblacion|codigo postal)$/;
 const RANKS = { told: 100, bare: 200 };
@@ -77,9 +76,6 @@ export const purposeNamed = (heading) => {
   return knownMeaning(heading) || ANY_HEARING.test(squash(purpose)) ? '' : upperFirst(purpose);
 };
 
-const namesNobodyElse = (words, who) =>
-  wordsOf(words.replace(WHOSE[who], '')).every((word) => [OF_A_DETAIL, ...Object.values(DETAILS)].some((pattern) => pattern.test(word)));
-
 /** A bare "Phone" or "City" is that of the person whose column, read as `before`, it follows. */
 const detailNamed = (words, before = '') => {
   if (/Address$/.test(before) && REST_OF_ADDRESS.test(words)) return before;
@@ -87,7 +83,7 @@ const detailNamed = (words, before = '') => {
   const detail = findKey(DETAILS, (pattern) => pattern.test(words));
   const named = findKey(WHOSE, (pattern) => pattern.test(words));
   const bare = person === 'counsel' ? words.replace(/^(counsel|attorney|solicitor)( s)? /, '') : words;
-  const whose = named ? namesNobodyElse(words, named) && named : BARE_DETAIL.test(bare) && bare.search(DETAILS[detail]) === 0 && person;
+  const whose = named ? !SOMEBODY_ELSE.test(words) && named : BARE_DETAIL.test(bare) && bare.search(DETAILS[detail]) === 0 && person;
   return detail && whose && whose + detail;
 };
 

@@ -54,6 +54,10 @@ const makeNumber = (cell) => {
   };
 };
 
+/** Whether a helper that is in no title or number tells cases apart. Beside "123/2030" a code such as "CS" does, and "Motion" does not. */
+const isMark = (field, cell, number) =>
+  PARTIES.includes(field) || (field !== 'description' && (number.isSerial || (/^\d/.test(number.text) && !/[a-z]{4}/i.test(cell(field)))));
+
 /** Rules that this planner does not have would count nothing. */
 const readCourtRules = ({ result, cell, cellsOf, fit }) => {
   const countingMethod = cell('countingMethod');
@@ -138,9 +142,7 @@ export const rowReader = ({ headings, fields, usualWidth, dates }) => {
     for (const column of noted) result.noteLines.push(cellLine(cellAt(column)));
     result.identity = identityOf(result.values, {
       id: cell('id'),
-      marks: spare
-        .filter((field) => PARTIES.includes(field) || (field !== 'description' && (number.isSerial || !/[a-z]/i.test(number.text))))
-        .map(cell),
+      marks: spare.filter((field) => isMark(field, cell, number)).map(cell),
       note: cell('note'),
       judge: cell('judge'),
       others: noted.filter((column) => !CHANGING.test(squashedHeadings[column])).map((column) => cleaned[column]),

@@ -39,11 +39,18 @@ export const identityOf = (values, { id = '', marks = [], note, judge, others = 
   const namesParties = namesBothSides(values.title);
   // A reference with no digit may be a file's name, or only its lawyer's initials.
   const rest = [...others, values.reference];
-  const telling = client && namesParties ? [note, ...rest] : [note, judge, ...rest, ...(client || namesParties ? [] : dates)];
+  const telling = client && namesParties ? rest : [note, judge, ...rest, ...(client || namesParties ? [] : dates)];
   const named = { title: title || (values.title ?? '').replace(/\|/g, '/'), number, reference, court, client, opposingParty };
   // The title, however "versus" is spelled in it.
   const caption = namesParties ? squash(values.title.replace(VERSUS, 'v')) : '';
-  return withKey({ ...named, caption, marks: sumOf(marks), details: number || reference ? '' : sumOf(telling), id: squash(id) });
+  return withKey({
+    ...named,
+    caption,
+    note: number || reference ? '' : sumOf([note]),
+    marks: sumOf(marks),
+    details: number || reference ? '' : sumOf(telling),
+    id: squash(id),
+  });
 };
 
 /** What a case in the planner answers to: the rows that it came from, and what it says now. */
@@ -92,6 +99,19 @@ const shelvesOf = ({ title, caption, number, reference, court, client }) => [
   ...[title, caption !== title && caption].filter(Boolean).flatMap((name) => [`|${name}|${client}`, `|${name}`]),
 ];
 
+/** A note may change from one list to the next. Within one list, it may be all that tells two cases apart. */
+function* tellApartByNotes(rows) {
+  const notes = new Map();
+  for (const {
+    identity: { key, note },
+  } of rows)
+    yield note && notes.set(key, (notes.get(key) ?? new Set()).add(note));
+  for (const row of rows) {
+    const { key, details, note } = row.identity;
+    yield note && notes.get(key).size > 1 && (row.identity = withKey({ ...row.identity, details: sumOf([details, note]) }));
+  }
+}
+
 const describeRow = ({ values, noteLines }) => ({
   ...values,
   otherCells: joinParts(...noteLines.slice(0, MOST_COMPARED).map(({ text }) => brief(text))),
@@ -102,6 +122,7 @@ const describeRow = ({ values, noteLines }) => ({
  * A question is { row, values, other: { id | row, … }, isSame }; `sameAs[row]` answers it with that `id` or `row`.
  */
 export function* groupRows(rows, cases, sameAs = {}) {
+  yield* tellApartByNotes(rows);
   const byKey = new Map();
   const shelves = new Map();
   const file = (identity, group) => {

@@ -15,14 +15,17 @@ const OVER = anyOf(`archived? closed inactive disposed concluded completed? fini
   geschlossen cerrad[oa] archivad[oa] chius[oa] archiviat[oa]`);
 // These only say how or when it ended. Any other word, as in "Completed discovery" or "Won, costs to follow", may mean that it has not.
 const HOW = anyOf(`case matter file on at in by of off out with without for as after and le sans par am durch el por il \\d+(st|nd|rd|th)?
-  prejudice consent court want prosecution paid full no further action suite vergleich urteil`);
+  prejudice default client consent court want prosecution paid full no further action suite vergleich urteil`);
 const [ENDS, QUALIFIES] = [OVER, HOW].map((words) => new RegExp(`^(${words})$`));
+const STARTS_OVER = new RegExp(`^(case |matter |file )?(${OVER})\\b`);
+// These are said of the file itself, so what follows is a remark.
+const PUT_AWAY = /^(closed|archived|disposed)( by | ?[^\w ])(?!.*(appeal|pending|await|open))/;
 const CALLED_OFF = /^(hearing )?(vacated|cancell?ed|off calendar|annulee?|aufgehoben|abgesagt|annullat[oa]|(anul|cancel)ad[oa]|sin efecto)( by .*)?$/;
 
 const LONGEST = 200;
 
-const saysItIsOver = (words) =>
-  words.some((word) => ENDS.test(word)) && words.every((word) => ENDS.test(word) || QUALIFIES.test(word) || monthNamed(word));
+const saysItIsOver = (said) =>
+  PUT_AWAY.test(said) || (STARTS_OVER.test(said) && wordsOf(said).every((word) => ENDS.test(word) || QUALIFIES.test(word) || monthNamed(word)));
 
 export const isCalledOff = (written) => CALLED_OFF.test(fold(written.slice(0, LONGEST)));
 
@@ -35,7 +38,7 @@ export const readStatus = ({ result, cell, fit }, today) => {
   const written = cell('status');
   const said = fold(written.slice(0, LONGEST));
   const isOfTask = cell('deadlineText') && /^(completed?|finished)$/.test(said);
-  const isOver = saysItIsOver(wordsOf(said)) && !isOfTask;
+  const isOver = saysItIsOver(said) && !isOfTask;
   if (!said) return { status: '' };
   if (isCalledOff(said) && result.hearings.some(({ state }) => state)) return { status: 'active' };
   if (PLAINLY.test(said)) return { status: isOver ? 'archived' : 'active' };

@@ -172,6 +172,9 @@ test.each([
   ['Finished drafting', 'active'],
   ['Completed: witness statements', 'active'],
   ['Closed for judgment', 'active'],
+  ['Prosecution case closed', 'active'],
+  ['Won - costs to be assessed', 'active'],
+  ['Closed - judgment for plaintiff', 'archived'],
   ['Completed - settled', 'archived'],
   ['Dismissed for want of prosecution', 'archived'],
 ])('the status “%s” is %s, with a remark', async (said, status) => {

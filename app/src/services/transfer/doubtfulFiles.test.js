@@ -44,6 +44,20 @@ test('a mediation that the list has as a hearing is not added as a meeting', asy
   expect((await plan(event('Ash v. Bell - Mediation', '20310320T100000'))).records).toEqual([]);
 });
 
+test.each([
+  ['CV_2031_00123', 'CV_2031_00123'],
+  ['CV-004567', '2031-CV-004567'],
+  ['31-004567', '31/004567'],
+])('the case %s is named by %s', async (number, written) => {
+  const { hearings } = await plannerWith(listOf('Title,Case no', `Ash v. Bell,${number}`), event(`Hearing ${written}`, '20310320T100000'));
+  expect(await hearings()).toHaveLength(1);
+});
+
+test('a note that has changed since the last list makes no second case', async () => {
+  const { all } = await plannerWith(...['Call client', 'Client called'].map((note) => listOf('Title,Client,Notes', `Ash v. Bell,Ash,${note}`)));
+  expect(await all('case')).toHaveLength(1);
+});
+
 test('a reference inside a date names no case', async () => {
   const { all } = await plannerWith(
     listOf('Title,Our ref', 'Ash v. Bell,2031/04'),
@@ -56,7 +70,7 @@ test.each([
   ['Ash v. Bell: respond to motion', ['deadline']],
   ['Ash v. Bell - hearing VACATED', []],
   ['Canceled event: Ash v. Bell hearing', []],
-  ['Ash v. Bell - hearing on the order that was vacated', ['hearing']],
+  ['Ash v. Bell - status conference (trial vacated)', ['hearing']],
 ])('“%s” adds %j', async (summary, kinds) => {
   const { plan } = await plannerWith(TRIAL);
   expect((await plan(event(summary, '20310415'))).records.map(({ entity }) => entity)).toEqual(kinds);

@@ -19,9 +19,7 @@ const LONGEST_PARAMETERS = 10000;
 const MOMENT = /^(\d{4}-\d\d-\d\d)(?:T(?:(\d\d:\d\d):(?:\d\d)?(Z)?|::))?$/;
 // Outlook says so only in the title, and so do people.
 const OFF = '(cancell?ed|vacated|abgesagt|aufgehoben|annulée?|annullat[oa]|cancelad[oa])';
-const CALLED_OFF = new RegExp(`^[[(]?${OFF}( event)? ?([:\\])]|[-–—] )|([[(]|[-–—:] |(hearing|trial) )${OFF}[\\])]?$`, 'i');
-// A midnight that is written in UTC is up to this much early, in New Zealand's summer.
-const FURTHEST_EAST_MS = 13 * HOUR_MS;
+const CALLED_OFF = new RegExp(`^[[(]?${OFF}( event)? ?([:\\])]|[-–—] )|([[(]|[-–—:] ((hearing|trial) )?)${OFF}[\\])]?$`, 'i');
 const [RETURN, NEWLINE, SPACE, TAB] = [13, 10, 32, 9];
 
 /** Some programs fold a long line in the middle of a character, so lines are joined before they are read as text. */
@@ -70,14 +68,18 @@ const minutesOfAlarm = ([, , alarms]) => {
   return type === 'duration' && parameters.related !== 'END' ? Math.round(-lengthOf(trigger.trim()) / 60000) : undefined;
 };
 
-const midnightOf = ({ wall, zone }) => (zone === 'UTC' ? Math.floor((wall + FURTHEST_EAST_MS) / DAY_MS) * DAY_MS : wall);
+/** In UTC, a whole day starts at the nearest midnight. But 11:00 is one on both sides of the date line, and is left to the user's zone. */
+const asDay = (moment) => {
+  if (moment.zone !== 'UTC') return { wall: moment.wall, isDate: true };
+  return moment.wall % DAY_MS === 11 * HOUR_MS ? moment : { wall: Math.round(moment.wall / DAY_MS) * DAY_MS, isDate: true };
+};
 
 const toEvent = (component) => {
   const { all, value, text, moments } = propertiesOf(component);
   const isTask = component[0] === 'vtodo';
   const isWholeDays = text('x-microsoft-cdo-alldayevent') === 'TRUE';
   const isCalledOff = !value(OWN_ITEM) && CALLED_OFF.test(text('summary'));
-  const asMeant = (moment) => (moment && isWholeDays ? { wall: midnightOf(moment), isDate: true } : moment);
+  const asMeant = (moment) => (moment && isWholeDays ? asDay(moment) : moment);
   return {
     uid: text('uid'),
     sequence: Number(value('sequence') ?? 0),

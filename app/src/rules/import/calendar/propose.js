@@ -55,8 +55,14 @@ const isOwnLife = (said) =>
 
 const isTellingNumber = (tokens) => /\d/.test(tokens.join('')) && (tokens.length > 1 || tokens[0].length > 4);
 
+// Stands for the mark between two groups of digits.
+const JOINED = 'joined';
+
 /** Whether a number is in a text by itself, and not only inside a longer one or a date. */
-const standsIn = (text, tokens) => new RegExp(`(?<!\\d[-./]?)${tokens.join('\\W*')}(?![-./]?\\d)`).test(fold(text));
+const standsIn = (text, tokens) => {
+  const [said, number] = [tokensOf(text.replace(/(\d)[-./](?=\d)/g, `$1 ${JOINED} `)), tokens.join(` (${JOINED} )?`)];
+  return new RegExp(`(?<!${JOINED}) ${number} (?!${JOINED})`).test(` ${said.join(' ')} `);
+};
 
 /** What a lawyer calls a case for short: a side of its title, a party, or the client's surname. */
 const partiesOf = ({ title, client = '', opposingParty }) => {
