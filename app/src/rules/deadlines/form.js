@@ -100,6 +100,10 @@ export const countAfterHearing = ({ id, date }, { state, satUntil, days }, today
   return { direction: 'forward', from: 'date', start: lastSat || min([date, today]) };
 };
 
+/** A form's `count`, still listening to the hearing that the deadline `shown` did, if it starts on the same day: see `startOf`. */
+export const withFirstHearing = (count, shown) =>
+  count && namedIn(count)?.staysWithFirstDate && count.start === shown?.count?.start ? { ...count, ...pick(shown.count, 'fromId') } : count;
+
 const SAID = ['from', 'start', 'fromId', ...Object.keys(PERIOD_FIELDS), ...OTHER_DATES];
 
 /** Whether a form's `count` is still that of the deadline `shown`, whose anchor leads to `anchor` now. */

@@ -37,12 +37,13 @@ const findCircles = async (db, deadlines) => {
 
 export const getAnchor = async (db, id) => (await followChains(db, [id]))(id);
 
-const HEARING_ON = `SELECT id FROM live WHERE parentId = ? AND entity = 'hearing' AND data ->> 'date' = ? ORDER BY sortKey, id`;
+const HEARING_ON = `SELECT id FROM live WHERE parentId = ? AND entity = 'hearing' AND data ->> 'date' = ?
+  ORDER BY status IS NOT 'scheduled', data ->> 'lastDate' IS NULL, sortKey, id`;
 
 /** A period that no postponement lengthens counts from a date, but must hear of it if the hearing of that day is brought forward. */
 const hearingIdOf = async (db, count, caseId) => {
-  if (count.from === 'hearing') return count.fromId;
-  return count.from === 'date' && namedIn(count)?.staysWithFirstDate && (await db.get(HEARING_ON, [caseId, count.start]))?.id;
+  if (count.from === 'deadline') return undefined;
+  return count.fromId ?? (namedIn(count)?.staysWithFirstDate && (await db.get(HEARING_ON, [caseId, count.start]))?.id);
 };
 
 /** A count as it is stored: with the first hearing of a chain, which leads to whichever is the last, even once others are purged. */

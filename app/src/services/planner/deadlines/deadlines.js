@@ -1,9 +1,11 @@
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { addDays } from '../../../rules/calendar/dates';
 import { workOut } from '../../../rules/deadlines/courts';
 import { pendingWarning, SOON_DAYS, WARNING_DAYS } from '../../../rules/deadlines/critical';
 import { companionsOf } from '../../../rules/deadlines/namedPeriods';
 import { correctedLike } from '../../../rules/deadlines/sameTrigger';
+import { fromFirstOfChain } from '../../counts/anchors';
 import { readCourt } from '../../counts/courts';
 import { saveWithNotes } from '../notes';
 import { listOpenFirst } from '../openFirst';
@@ -31,7 +33,10 @@ const addCompanions = async (draft, { caseId, count, companions }, values) => {
 const passOnCorrection = async (draft, shown, count, ids) => {
   for (const other of await listSiblings(draft, shown)) {
     const corrected = ids.includes(other.id) && correctedLike(other, shown.count, count);
-    if (corrected) await draft.update(other, { count: corrected });
+    if (corrected)
+      await draft.update(other, {
+        count: await fromFirstOfChain(draft, corrected.start === other.count.start ? corrected : omit(corrected, 'fromId'), other.caseId),
+      });
   }
 };
 

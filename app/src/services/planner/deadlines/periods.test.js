@@ -16,7 +16,7 @@ import { keepValue } from '../reviewAnswers';
 import { listCasesWithOwnRules, saveClosedDay } from './closedDays';
 import { saveDeadline } from './deadlines';
 import { applySet, readLinesOfCase } from './sets';
-import { answerQuestion, keepDate, listOutOfStep, moveInStep, readTie, snoozeDeadline } from './ties';
+import { answerQuestion, keepDate, listOutOfStep, moveInStep, readTie, snoozeDeadline, valuesOfCount } from './ties';
 
 const today = '2027-03-01';
 const formats = createFormats({ tag: 'en-GB', hour12: false });
@@ -190,6 +190,8 @@ test('a period that stays with the first date follows its hearing only to an ear
   const id = await save('2027-04-12', after('2027-06-21', 70, 'days', { direction: 'backward', period: 'it-comparsa' }));
   await a.edit(hearingId, { date: '2027-05-21' });
   expect(await faults()).toEqual([['2027-03-12']]);
+  const other = after('2027-06-21', 20, 'days', { direction: 'backward', period: 'it-incidentale' });
+  expect((await valuesOfCount(a.store, { shown: await a.get(id) }, { count: other })).working.start).toBe('2027-05-21');
   await expect(run(snoozeDeadline, await a.get(id), '2027-03-12')).rejects.toThrow('is due by then');
   await run(moveInStep, (await listOutOfStep(a.store))[0]);
   await run(postponeHearing, await a.get(hearingId), { date: '2027-07-05' });

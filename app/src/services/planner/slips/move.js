@@ -6,7 +6,8 @@ import { getRecords, lookUp } from '../records';
 import { listAnchored, pinToDate } from './ties';
 import { withUndo } from './undo';
 
-const BEFORE_THE_FIRST = -1;
+// A change goes on to the dates that follow its own and have its state, so this one reaches every scheduled date.
+const BEFORE_THE_FIRST = { state: 'scheduled', seriesWeek: -1 };
 
 const datesOf = (db, record, { alone }) => {
   if (record.entity === 'hearing') return listChainDates(db, record.id);
@@ -64,6 +65,6 @@ export const moveToCase = async (draft, shown, options) => {
       await draft.update(record, LEFT_BEHIND[record.entity]?.(record, options) || {});
       await draft.move(record, caseId);
     }
-    if (shown.seriesId && !options.alone) await noteChange(draft, { ...shown, state: 'scheduled', seriesWeek: BEFORE_THE_FIRST }, { caseId });
+    if (shown.seriesId && !options.alone) await noteChange(draft, { ...shown, ...BEFORE_THE_FIRST }, { caseId });
   });
 };
