@@ -82,6 +82,12 @@ export const noteChange = async (draft, shown, values) => {
   await draft.annotate(shown.id, { seriesChanges: [...changesIn([await draft.existing(shown.id)]), change] });
 };
 
+/** Held, cancelled and deleted dates take no other change, but they can still be printed or brought back. */
+const makeFollowersPrivate = async (draft, shown) => {
+  const { members, deleted } = await readSeries(draft, shown.seriesId);
+  for (const { id } of followersOf(shown, [...members, ...deleted])) await draft.annotate(id, { shared: false });
+};
+
 /**
  * Saves a form made by `withRepeats`, through `save(values)`, which stores the one record and gives its id.
  * Returns { id, others }, with the ids of the later ones that it changed, or `added`, their number.
@@ -92,11 +98,13 @@ export const saveInSeries = async (draft, shown, { repeat, repeatUntil, followin
     return { id, others: [], added: repeat ? (await setRepeat(draft, id, { repeat, repeatUntil })).addedIds.length : 0 };
   }
   const changes = changesTo(shown, values);
-  const followers = following ? followersOf(shown, await listSeries(draft, shown.seriesId)).filter(({ state }) => state === 'scheduled') : [];
+  const goesOn = following && !isEmpty(changes);
+  const followers = goesOn ? followersOf(shown, await listSeries(draft, shown.seriesId)).filter(({ state }) => state === 'scheduled') : [];
   await save({ ...values, ...marksFor(shown, changes, following) });
   for (const member of followers)
     await draft.update(member, { ...carryOver(shown, changes, member), ...pick(marksFor(member, changes, following), 'ofSeries') });
-  if (following && !isEmpty(changes)) await noteChange(draft, { ...shown, state: 'scheduled' }, changes);
+  if (goesOn && changes.shared === false) await makeFollowersPrivate(draft, shown);
+  if (goesOn) await noteChange(draft, { ...shown, state: 'scheduled' }, changes);
   return { id: shown.id, others: idsOf(followers), added: 0 };
 };
 

@@ -197,3 +197,20 @@ test('in any zone, a series has its dates at one clock time or with one length, 
     { seed: 12, numRuns: 40 }
   );
 });
+
+test('a series that is made private hides its cancelled and deleted dates too', async () => {
+  const store = await openTestStore();
+  const { id } = await store.write((draft) => savePersonalEntry(draft, null, { title: 'Therapy', date: '2027-03-01', shared: true, ...WEEKLY }));
+  const series = seriesOn(store, id);
+  const [first, cancelled, deleted] = await series.all();
+  await store.write((draft) => setStates(draft, [cancelled], 'cancelled'));
+  await store.write((draft) => removeAll(draft, [deleted.id]));
+  await store.write((draft) => savePersonalEntry(draft, first, { ...first, shared: false, following: true }));
+  expect(await series.all()).toHaveLength(4);
+  await store.write((draft) => draft.undelete(deleted.id));
+  expect(await series.all()).toMatchObject(Array(5).fill({ shared: false }));
+});
+
+test('a form that changes nothing names no later dates as changed', async () => {
+  expect((await (await book(WEEKLY)).save(0, { ...MEETING, following: true })).others).toEqual([]);
+});
