@@ -57,6 +57,10 @@ test('a case’s Changes follow an item until it leaves, and do not name the oth
   expect(await headlinesOf({ caseId })).toEqual(['Moved to another case']);
   expect(await textOf({ caseId })).not.toContain('Hale');
   expect(await textOf()).toContain('Case: Smith v. Roe → Hale v. Low');
+
+  expect(await textOf({ caseId })).toContain('Appeal <b> · Deadline · 1 Apr 2027');
+  await phone.edit(id, { description: 'Mrs Hale’s appeal', date: '2027-05-05' });
+  expect(await textOf({ caseId })).not.toMatch(/Hale|5 May/);
 });
 
 test('a merge is one change, and once it is undone neither case’s paper names the other', async () => {
