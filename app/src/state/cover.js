@@ -2,8 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { listCovered, listCoverNotes } from '../services/papers/coverSheet';
 import { listOpenBetween } from '../services/planner/diary/agenda';
 import * as away from '../services/planner/diary/away';
-import { getRecord } from '../services/planner/records';
-import { action, queryHook, withStore } from './core/queries';
+import { action, queryHook } from './core/queries';
 import { useUndoable } from './ui/useUndoable';
 
 export const useOpenBetween = queryHook(listOpenBetween);
@@ -13,8 +12,6 @@ export const useToHandOver = queryHook(away.listToHandOver);
 export const useCovered = queryHook(listCovered, { reads: ['hearing', 'case'] });
 
 export const useCoverNotes = queryHook(listCoverNotes, { reads: ['hearing', 'case', 'note'] });
-
-export const readContact = withStore(getRecord);
 
 const coverHearings = action(away.coverHearings);
 

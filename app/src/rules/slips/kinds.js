@@ -6,6 +6,7 @@ import { USUAL_REMINDER_MIN } from '../deadlines';
 import { titleFieldOf, valuesAsKind, WORDS_OF_SOME_KINDS } from '../documents/kinds';
 import { describeEntity } from '../entities';
 import { requiredText } from '../entities/fields';
+import { isPartHeard } from '../hearings/trials';
 import { USUAL_MINUTES } from '../personalEntries';
 import { LEFT_ITS_SERIES } from './index';
 
@@ -34,7 +35,7 @@ export const startKindForm = (item) => ({
   durationMin: item.durationMin ?? USUAL_MINUTES,
 });
 
-const fateOf = ({ done, state }) => (done ? 'held' : ({ postponed: 'cancelled' }[state] ?? state ?? 'scheduled'));
+const fateOf = (item) => (item.done || isPartHeard(item) ? 'held' : ({ postponed: 'cancelled' }[item.state] ?? item.state ?? 'scheduled'));
 
 const AS_KIND = {
   hearing: (item) => ({ state: fateOf(item), previousId: null, afterId: null, lastDate: item.lastDate }),

@@ -31,6 +31,8 @@ export const describeKindChange = (item, entity, { tied, successor, leftOver }) 
   return [
     item.entity === 'personalEntry' && t`It will now be printed on the daily sheet. Its details and notes stay off the sheet.`,
     entity === 'personalEntry' && t`It leaves its case and becomes private: sheets say only “Busy”.`,
+    entity === 'personalEntry' && item.time && item.lastDate && t`It will take whole days, and lose its time.`,
+    item.invitedTo && t`Its invitation stays in the attendees’ calendars, and can no longer be changed or cancelled from here.`,
     item.away && t`You will no longer be shown as away.`,
     item.seriesId && t`Only this date changes, and it leaves its series.`,
     item.previousId && t`Its earlier dates stay as hearings, and the last of them will wait for a new date.`,

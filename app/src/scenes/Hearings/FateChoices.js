@@ -32,11 +32,13 @@ const FateChoices = ({ hearing, phrases }) => {
 
   const choose = (fate, phrase) => {
     const set = (name, value) => setValue(name, value, { shouldDirty: true });
-    if (fate === state) return phrase && set('said', withPhrase(said, phrase, phrases[fate]));
+    // What was said of a trial's earlier days stays.
+    const replaced = phrases[fate].filter((each) => each === phrase || !(hearing.lastDate && hearing.outcome?.includes(each)));
+    if (fate === state) return phrase && set('said', withPhrase(said, phrase, replaced));
     // Only the words that the user has just typed go along to another answer.
     const typed = withoutPhrases(said, state === 'held' && hearing.outcome ? [hearing.outcome, ...phrases.held] : phrases[state]);
     const words = typed || (fate === 'held' && hearing.outcome) || '';
-    set('said', phrase ? withPhrase(words, phrase, phrases[fate]) : words);
+    set('said', phrase ? withPhrase(words, phrase, replaced) : words);
     set('satUntil', null);
     set('state', fate);
   };

@@ -76,9 +76,11 @@ const Warnings = ({ hearing }) => {
   const [state, date, satUntil] = useWatch({ name: ['state', 'date', 'satUntil'] });
   if (!takesDate(state, satUntil)) return null;
   const isHeld = state === 'held';
+  const when = hearing.nextHearing && formats.moment(hearing.nextHearing);
   const warnings = [
     isHeld && hearing.date > today && t`This hearing’s day has not come yet. Check that you mean to mark it held.`,
-    isHeld && !date && hearing.nextHearing && t`With no next date, the hearing of ${{ when: formats.moment(hearing.nextHearing) }} is withdrawn.`,
+    isHeld && !date && when && t`With no next date, the hearing of ${when} is withdrawn.`,
+    !isHeld && when && date !== hearing.nextHearing.date && t`The hearing of ${when} stays in the diary too.`,
     !isHeld && !date && t`With no next date, it waits in Needs attention.`,
   ];
   return (

@@ -1,5 +1,6 @@
 // What each answer does to a hearing, as the `{ message, undo, newId }` of the toast that follows.
 import { t } from '@lingui/core/macro';
+import { readRecord } from '../../state/core/records';
 import {
   cancelHearing,
   editHearing,
@@ -34,8 +35,13 @@ export const postpone = async (hearing, values, formats) => afterPostponing(hear
 export const relist = async (hearing, values, formats) => afterNewDate(hearing, values, await setNewDate(hearing, values), formats);
 
 export const hold = async (hearing, { outcome, satUntil, ...next }, formats) => {
+  const nextHearing = hearing.nextHearing && { purpose: null, ...(await readRecord(hearing.nextHearing.id)) };
   const newId = await markHeld(hearing, { outcome, satUntil, next: next.date ? next : undefined });
-  return { message: newId ? t`Held, next hearing ${{ when: formats.moment(next) }}` : t`Held`, undo: () => undoConclusion(hearing), newId };
+  return {
+    message: newId ? t`Held, next hearing ${{ when: formats.moment(next) }}` : t`Held`,
+    undo: () => undoConclusion({ ...hearing, nextHearing }),
+    newId,
+  };
 };
 
 /** A day of a trial is over, and the trial is not. */

@@ -30,6 +30,8 @@ export const nameSubject = ({ id, parentId, hearingId, caseId } = {}) => nameRec
 
 export const usePhrases = queryHook(listPhrases, { once: true });
 
+export const readRecord = withStore(getRecord);
+
 export const saveRecord = action(save);
 
 export const deleteRecord = action((draft, id) => draft.remove(id));

@@ -56,7 +56,8 @@ export const listCaseChains = async (db, { caseId, limit }) => {
 export const findPrevious = async (db, ids) => {
   const rows = await db.all(
     `SELECT hearing.id, earlier.data FROM records hearing JOIN records earlier ON earlier.key = coalesce(
-       (SELECT key FROM live WHERE id = coalesce(hearing.data ->> 'previousId', hearing.data ->> 'afterId') AND entity = 'hearing'),
+       (SELECT key FROM live WHERE id = coalesce(hearing.data ->> 'previousId', hearing.data ->> 'afterId')
+          AND +entity = 'hearing' AND +parentId = hearing.parentId),
        (SELECT key FROM live WHERE parentId = hearing.parentId AND entity = 'hearing' AND sortKey < hearing.data ->> 'date'
           AND +status NOT IN ('cancelled', 'withdrawn') AND data ->> 'previousId' IS NOT hearing.id ORDER BY sortKey DESC LIMIT 1))
      WHERE hearing.id ${IN_LIST}`,

@@ -1,6 +1,7 @@
 // Every change to a hearing. `shown` is the hearing as the user saw it; the rules are checked against the stored one, which a sync
 // may have changed meanwhile.
 import { select, t } from '@lingui/core/macro';
+import max from 'lodash/max';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
@@ -73,7 +74,9 @@ export const postponeHearing = async (draft, shown, { reason, purpose, satUntil,
   const listed = sitting && hearing.nextHearing?.date === sitting.date ? await withdraw(draft, hearing.nextHearing.id) : {};
   await decide(draft, shown, { state: 'postponed', postponeReason: reason, ...cutShort(hearing, satUntil) });
   const own = pickBy({ ...pick(listed, SETTING), ...(purpose && { purpose }) }, (value, name) => value !== hearing[name]);
-  return sitting ? addFollower(draft, hearing, 'previousId', { ...sitting, ...own, listNumber: listed.listNumber }) : undefined;
+  if (!sitting) return undefined;
+  const ofThatDate = { ...pick(listed, 'listNumber', 'coveredById'), lastDate: max([sitting.lastDate, listed.lastDate]) };
+  return addFollower(draft, hearing, 'previousId', { ...sitting, ...own, ...ofThatDate });
 };
 
 /** For a hearing that was postponed with no date. The court may list it again for any day. Returns the new hearing's id. */
@@ -115,7 +118,7 @@ export const editHearing = async (draft, shown, { postponing, reason, satUntil, 
 /** A hearing has one next hearing: if it was held before and reopened, the one recorded then takes the new date. */
 const setNextHearing = async (draft, hearing, { purpose, ...to }) => {
   const moment = checkValues('hearing', { date: to.date, time: to.time }, { partial: true });
-  if (!isLater(moment, hearing)) throw new Refusal(t`The next hearing must be later than this one.`, 'date');
+  if (!isLater(moment, hearing) || moment.date < hearing.lastDate) throw new Refusal(t`The next hearing must be later than this one.`, 'date');
   if (!hearing.nextHearing) return addFollower(draft, hearing, 'afterId', { room: hearing.room, purpose, ...moment });
   const next = await undisputed(draft, hearing.nextHearing.id);
   if (isLater(moment, next) || isLater(next, moment)) requireUntouched(next);
@@ -132,7 +135,7 @@ export const markHeld = async (draft, shown, { next, satUntil, ...said } = {}) =
   requireScheduled(hearing, 'held');
   await decide(draft, shown, { state: 'held', ...pick(said, 'outcome'), ...cutShort(hearing, satUntil) });
   if (!next && shown.nextHearing && hearing.nextHearing) await withdraw(draft, hearing.nextHearing.id);
-  return next && setNextHearing(draft, hearing, next);
+  return next && setNextHearing(draft, { ...hearing, ...cutShort(hearing, satUntil) }, next);
 };
 
 /** A hearing that waits for a date can be cancelled too, as when the case settles meanwhile. A trial keeps the days that it `satUntil`. */
@@ -175,7 +178,7 @@ export const reopenHearing = async (draft, id, { withNext = false, ...changes } 
 const restoreNextHearing = async (draft, before) => {
   const next = await getRecord(draft, before.nextHearing?.id);
   if (next && isWithdrawn(next)) await decide(draft, next, { state: 'scheduled' });
-  else if (next) await editHearing(draft, next, { afterId: before.id, date: before.nextHearing.date, time: before.nextHearing.time });
+  else if (next) await editHearing(draft, next, { afterId: before.id, time: null, ...pick(before.nextHearing, 'date', 'time', 'purpose') });
 };
 
 /** Puts back what `postponeHearing` changed in `before`, its next hearing included. */

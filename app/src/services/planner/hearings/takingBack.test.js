@@ -110,3 +110,21 @@ test('a hearing deleted while its case is still downloading is in Recently delet
   await a.remove(hearingId);
   expect(await listDeleted(a.store, 9)).toMatchObject([{ record: { id: hearingId } }]);
 });
+
+test('a hearing postponed to the date of its next hearing takes over that one’s days and cover', async () => {
+  const { a, hearingId, play } = await twoDevices(server);
+  await play(a, [hold('05-10'), (draft) => reopenHearing(draft, hearingId)]);
+  const reopened = await a.get(hearingId);
+  const ofThatDate = { lastDate: '2027-05-12', coveredById: await a.add('contact', { name: 'Counsel' }), listNumber: '4' };
+  await a.edit(reopened.nextHearing.id, ofThatDate);
+  expect(await a.get(await a.store.write((draft) => postpone('05-10')(draft, reopened)))).toMatchObject(ofThatDate);
+});
+
+test('the next hearing of a trial cannot fall before the last day sat', async () => {
+  const { a, hearingId, play, diary } = await twoDevices(server);
+  await a.edit(hearingId, { lastDate: '2027-03-09' });
+  const end = (satUntil) => (draft, shown) => markHeld(draft, shown, { satUntil, next: { date: '2027-03-05' } });
+  await expect(play(a, [end('2027-03-08')])).rejects.toThrow('must be later');
+  await play(a, [end('2027-03-04')]);
+  expect(await diary()).toBe('03-03 held, 03-05 scheduled');
+});
