@@ -73,7 +73,8 @@ export const getNextItem = async (db, { caseId, today, entity = null }) => {
 const toResults = async (db, rows, today) => {
   const inReview = new Set((await db.all('SELECT parentId FROM live WHERE review = 1')).map(({ parentId }) => parentId));
   const results = [];
-  for (const [legalCase, listed, ifSitting, reviewOn] of rows) {
+  // A case that is being written has no row to show yet.
+  for (const [legalCase, listed, ifSitting, reviewOn] of rows.filter(([shown]) => shown)) {
     const found = listed && (ifSitting || inReview.has(legalCase.id)) && (await getNextItem(db, { caseId: legalCase.id, today }));
     const next = found
       ? { date: found.date, time: found.time, entity: found.item.entity, ...(isInDoubt(found.item) && { disputed: found.item }) }
