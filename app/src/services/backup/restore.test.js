@@ -265,3 +265,18 @@ test('a restore that fills the disk says so and changes nothing', async () => {
   await expect(restoreCopy(empty, copy)).rejects.toThrow('disk is full');
   expect(await shownIn(empty)).toEqual([]);
 });
+
+test('bringing back a case that a restore removed leaves deleted what lies under a hearing that stays deleted', async () => {
+  const file = await saveBackupFile(store);
+  const [caseId, hearingId, noteId] = await store.write(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Hale v. Low' });
+    const id = await draft.create('hearing', { date: '2031-05-05' }, { parentId });
+    const note = await draft.create('note', { parentType: 'hearing', text: 'Bring the plans' }, { parentId: id });
+    // As a device does that has not seen the note.
+    draft.put(await draft.existing(id), { deleted: true }, () => true);
+    return [parentId, id, note];
+  });
+  await restore(store, file);
+  await store.write((draft) => draft.undelete(caseId));
+  expect(await Promise.all([caseId, hearingId, noteId].map((id) => getRecord(store, id)))).toMatchObject([{ id: caseId }, null, null]);
+});

@@ -158,9 +158,12 @@ export class Draft {
   async undelete(id) {
     const slot = await this.cleared(id, 'beforeUndelete');
     const deletions = deletionsOf(slot.document);
+    const stayDeleted = new Set();
     for (const member of await this.family(slot)) {
       const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
-      if (wentWithIt) this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
+      if (wentWithIt && !stayDeleted.has(parentIdOf(member.stored)))
+        this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
+      if (isTombstone(member.document)) stayDeleted.add(member.id);
     }
     await this.vouch(slot, { isArriving: true });
   }
