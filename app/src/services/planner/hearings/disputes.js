@@ -43,6 +43,8 @@ export const keepStory = async (draft, shown, steps) => {
     const { caseId } = hearings[step.id];
     if ((await getRecord(draft, step.id)).caseId !== caseId) await write(draft, step.id, { parent: caseId });
   }
+  // A next hearing that is now withdrawn is read through its leader, which may be deleted.
+  await draft.vouch(await draft.existing(shown.id));
 };
 
 /** Takes back an answer, for one story that lost: puts it beside the one that was `kept`, and in place of what that withdrew. */

@@ -9,6 +9,7 @@ import { listDay } from '../diary/agenda';
 import { editHearing, markHeld, reopenHearing, undoConclusion, undoPostponement, undoPostponing } from './hearings';
 import { listChildren } from '../records';
 import { countReview } from '../review';
+import { keepValue } from '../reviewAnswers';
 import { listDeleted } from '../trash';
 
 let server;
@@ -127,4 +128,18 @@ test('the next hearing of a trial cannot fall before the last day sat', async ()
   await expect(play(a, [end('2027-03-08')])).rejects.toThrow('must be later');
   await play(a, [end('2027-03-04')]);
   expect(await diary()).toBe('03-03 held, 03-05 scheduled');
+});
+
+test('an answer that withdraws the next hearing of a deleted one asks about that one at once', async () => {
+  const { a, b, hearingId, play, settle } = await twoDevices(server);
+  await play(a, [hold('05-10')]);
+  await settle();
+  const { id } = (await a.get(hearingId)).nextHearing;
+  await play(a, [hold()]);
+  await b.store.write((draft) => reopenHearing(draft, hearingId, { withNext: true }));
+  await settle();
+  await a.remove(hearingId);
+  const shown = await a.get(id);
+  await keepValue(a.store, shown, 'fate', shown.conflicts.fate.find(({ value }) => value[0].state === 'withdrawn').value);
+  expect(await a.get(hearingId)).toHaveProperty('contested');
 });
