@@ -39,10 +39,11 @@ export const winnerOf = ({ edits }, field) => {
 
 const newestOf = (document, field, counts) => editsNewestFirst(document).find(({ values }) => counts(values[field]))?.values[field];
 
-/** Its kind, once that was changed or confirmed. A to-do is one only while no device has a date for it. */
+/** Its kind, once that was changed or confirmed. A to-do is one exactly while no device has a date for it. */
 export const kindIn = (document) => {
   const kind = winnerOf(document, 'entity');
-  if (kind !== 'todo' || !document.edits.some(({ values }) => values.dueDate || values.startsAt)) return kind;
+  if (!kind || !document.edits.some(({ values }) => values.entity === 'todo')) return kind;
+  if (!document.edits.some(({ values }) => values.dueDate || values.startsAt)) return 'todo';
   return newestOf(document, 'entity', (rival) => rival && rival !== 'todo') ?? 'deadline';
 };
 

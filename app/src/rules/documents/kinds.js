@@ -29,7 +29,7 @@ export const neededBy = memoize((kind) => Object.keys(pickBy(requiredOf(kind), (
 export const suitsKind = (kind, field, value) => {
   if (field === 'spare') return false;
   if (field === 'parent') return value !== null && kind !== 'personalEntry';
-  if (field === 'entity') return value !== 'todo' || kind === 'todo';
+  if (field === 'entity') return (value === 'todo') === (kind === 'todo');
   if (field === describeEntity(kind).dateField) return value !== null;
   return requiredOf(kind)[field]?.safeParse(value).success ?? true;
 };

@@ -92,6 +92,18 @@ describe('a change of kind', () => {
     expect(await listDay(b.store, '2027-03-10')).toMatchObject([{ item: { id, entity: 'deadline', critical: false } }]);
   });
 
+  test('back to a to-do holds, although another device has edited the deadline since', async () => {
+    const { a, b, sync, caseId } = await practice(server);
+    const id = await a.add('todo', { description: 'Ring the clerk' }, { parentId: caseId });
+    const { steps } = await a.run((draft, shown) => saveTodo(draft, { shown }, { date: '2027-03-10' }), id);
+    await sync();
+    await a.undo(steps);
+    await b.run((draft, shown) => draft.update(shown, { done: true }), id);
+    await sync();
+    expect(await b.get(id)).toMatchObject({ entity: 'todo', done: true });
+    expect(await countReview(b.store)).toBe(0);
+  });
+
   test('to a personal entry gives the case back, when the answer is that it stays a hearing', async () => {
     const { a, b, sync, otherId, hearingId } = await practice(server);
     await a.move(hearingId, otherId);
