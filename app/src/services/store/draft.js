@@ -191,8 +191,8 @@ export class Draft {
     await queueSlots(this.tx, slots, this.stamp);
     const moved = slots.filter(({ stored }, index) => before[index] && parentIdOf(before[index]) !== parentIdOf(stored));
     if (moved.length) await this.fitDeletionsTo(moved);
-    // Taking back one of two opposite merges lets the other take effect, on a record that was not edited.
-    const unmerges = slots.some(({ stored }, index) => before[index]?.mergedInto && !stored.mergedInto);
+    // Taking back or redirecting one of two opposite merges lets the other take effect, on a record that was not edited.
+    const unmerges = slots.some(({ stored }, index) => before[index]?.mergedInto && before[index].mergedInto !== stored.mergedInto);
     await passOnLateEdits(this.tx, this.stamp, unmerges ? undefined : slots);
   }
 

@@ -1,4 +1,5 @@
 import { shownIn } from '../../../../test/planner';
+import { passOnLateEdits } from '../../store/lateEdits';
 import { startTestServer } from '../../../../test/server';
 import { andUndone, practice } from '../../../../test/slips';
 import { choicesOf } from '../../../rules/slips/merge';
@@ -107,6 +108,22 @@ describe('a merge', () => {
     await a.edit(first, { judge: 'Okafor J' });
     await a.store.write((draft) => draft.annotate(second, { mergedInto: null, mergeSaw: null }));
     expect([await a.cases(), await a.get(second)]).toMatchObject([[{ id: second }], { judge: 'Okafor J' }]);
+  });
+
+  test('made both ways and sent elsewhere on one side passes the other side’s edits on at once', async () => {
+    const { a, b, sync, caseId, otherId } = await practice(server);
+    const thirdId = await a.add('case', { title: 'Smith v. Roe (costs)' });
+    await a.edit(caseId, { court: 'Leeds' });
+    await b.edit(otherId, { client: 'Ann Smith' });
+    await a.merge(caseId, otherId);
+    await b.merge(otherId, caseId);
+    await sync();
+    const mergedId = (await a.cases()).some(({ id }) => id === caseId) ? otherId : caseId;
+    await a.store.write(async (draft) => draft.put(await draft.existing(mergedId), { merge: [thirdId, {}] }, () => true));
+    const atOnce = await a.get(thirdId);
+    await a.store.write((draft) => passOnLateEdits(draft.tx, draft.stamp));
+    expect(await a.get(thirdId)).toEqual(atOnce);
+    expect(atOnce).toMatchObject({ court: 'Leeds', client: 'Ann Smith' });
   });
 
   test('outlasts a deletion of the merged case made meanwhile, and goes whole with the survivor', async () => {
