@@ -270,6 +270,8 @@ const play = async (world, { opening, steps, endsWithCheckpoint, choices }) => {
   let hasAnswered = false;
   for (const choice of choices) hasAnswered = (await act(world, first, { names: ['answer'], choice })) || hasAnswered;
   if (!hasAnswered) return;
+  // An answer may put an item back in a case that this device has purged, which only a sync can bring.
+  if (await first.store.get('SELECT 1 FROM live WHERE parentId NOT IN (SELECT id FROM records)')) await settle(world);
   const answered = await readAll(world, first);
   await settle(world);
   await checkDevicesAgree(world, answered, 'Invariant 8: an answer is not what every device then shows');
