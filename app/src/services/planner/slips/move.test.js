@@ -13,6 +13,7 @@ import { readHistory } from '../history';
 import { countRecords } from '../records';
 import { countReview } from '../review';
 import { listDeleted } from '../trash';
+import { pinToDate } from './ties';
 
 let server;
 beforeAll(async () => {
@@ -21,6 +22,15 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 describe('a move', () => {
+  test('that pins a deadline as another device has pinned it asks nothing', async () => {
+    const { a, b, sync, otherId, hearingId, deadlineId } = await practice(server);
+    const deadline = await a.get(deadlineId);
+    await b.move(deadlineId, otherId);
+    await sync();
+    await a.run((draft, anchor) => pinToDate(draft, { deadline, anchor }), hearingId);
+    expect(await countReview(a.store)).toBe(0);
+  });
+
   test('takes a hearing’s chain, notes and tied deadlines, and deletes nothing', async () => {
     const { a, caseId, otherId, hearingId, deadlineId } = await practice(server);
     const nextId = await a.run(postponeHearing, hearingId, { date: '2027-04-07' });
