@@ -280,3 +280,17 @@ test('bringing back a case that a restore removed leaves deleted what lies under
   await store.write((draft) => draft.undelete(caseId));
   expect(await Promise.all([caseId, hearingId, noteId].map((id) => getRecord(store, id)))).toMatchObject([{ id: caseId }, null, null]);
 });
+
+test('a date that comes back with its case brings up for review the deleted one that it follows', async () => {
+  const [caseId, firstId] = await store.write(async (draft) => {
+    const parentId = await draft.create('case', { title: 'Hale v. Low' });
+    const previousId = await draft.create('hearing', { date: '2031-05-05', state: 'postponed' }, { parentId });
+    await draft.create('hearing', { date: '2031-06-06', previousId }, { parentId });
+    // As a device does that has not seen the later date.
+    draft.put(await draft.existing(previousId), { deleted: true }, () => true);
+    return [parentId, previousId];
+  });
+  await remove(store, caseId);
+  await store.write((draft) => draft.undelete(caseId));
+  expect(await getRecord(store, firstId)).toHaveProperty('contested');
+});

@@ -158,14 +158,16 @@ export class Draft {
   async undelete(id) {
     const slot = await this.cleared(id, 'beforeUndelete');
     const deletions = deletionsOf(slot.document);
-    const stayDeleted = new Set();
-    for (const member of await this.family(slot)) {
+    const [family, stayDeleted] = [await this.family(slot), new Set()];
+    for (const member of family) {
       const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
       if (wentWithIt && !stayDeleted.has(parentIdOf(member.stored)))
         this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
       if (isTombstone(member.document)) stayDeleted.add(member.id);
     }
     await this.vouch(slot, { isArriving: true });
+    const leaderless = family.filter((member) => !stayDeleted.has(member.id) && idsAbove(member).some((above) => stayDeleted.has(above)));
+    for (const member of leaderless) await this.vouch(await this.existing(member.id));
   }
 
   /** Writes document fields as they are, with no checks. `replaces` is that of `editDocument`. */
