@@ -138,6 +138,8 @@ export class Fields {
           if (!mayYield && !isReread(name) && (was || !PLACE_FIELDS.includes(name)) && value !== WEAKEST[name]) track.owed.add(value);
           onward.names.add(name);
         }
+        // A change of kind makes what a hearing inherited its own, though the new kind may hide it.
+        if (was && was.entity !== is.entity) for (const value of valuesOf(before.live.get(id), name)) track.written.add(value);
         // It waits for the answer about the kind, and no longer.
         if (was && (restores || !is.conflicts?.entity))
           for (const value of track.owed) if (isForeign(was, name, value) && !now.includes(value)) track.owed.delete(value);
