@@ -149,6 +149,9 @@ export const addPurgedDeletion = (document, at) =>
 
 export const includesEdit = (edits, edit) => edits.some((other) => isSameEdit(edit, other));
 
+/** Whether it went with another record, in one of that one's `deletions`. */
+export const wentIn = (document, deletions) => deletionsOf(document).some((edit) => includesEdit(deletions, edit));
+
 /** Takes deletions back without an edit. `seen` still covers them, so a merge takes them out of every other copy too. */
 export const dropDeletions = (document, deletions) => ({
   ...document,

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
-import { deletionsOf, includesEdit } from '../../rules/documents/document';
+import { deletionsOf, wentIn } from '../../rules/documents/document';
 import { toRecord } from '../../rules/documents/record';
 import { isLater, isUndated, isWithdrawn } from '../../rules/hearings';
 import { chainedTo, inheritedFrom, leaderIdOf, SETTING } from '../../rules/hearings/links';
@@ -35,10 +35,9 @@ export const hearingWriteRules = {
     if (hearing.deletedAt) await draft.annotate(hearing.id, await linkOnReturn(draft, hearing));
     for (const { id } of await listWithdrawnFollowers(draft, hearing)) {
       const follower = await draft.existing(id);
-      const wentWithIt = deletionsOf(follower.document).some((edit) => includesEdit(deletions, edit));
       // One that another device has given a fate would stand again, so it waits in Recently deleted like any later date.
       const wouldStand = follower.stored.deletedAt && toRecord(follower).conflicts?.state;
-      if (wentWithIt && !wouldStand) await draft.undelete(id);
+      if (wentIn(follower.document, deletions) && !wouldStand) await draft.undelete(id);
     }
   },
 };

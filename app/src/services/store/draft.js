@@ -6,7 +6,17 @@ import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 // Ids that rise with time keep the writes to every index on them close together, here and on the server.
 import { v7 as uuid } from 'uuid';
-import { deletionsOf, dropDeletions, editDocument, hasSeen, includesEdit, isTombstone, newDocument, sparesOf } from '../../rules/documents/document';
+import {
+  deletionsOf,
+  dropDeletions,
+  editDocument,
+  hasSeen,
+  includesEdit,
+  isTombstone,
+  newDocument,
+  sparesOf,
+  wentIn,
+} from '../../rules/documents/document';
 import { neededBy, suitsKind } from '../../rules/documents/kinds';
 import { agree, fieldsOf, toRecord } from '../../rules/documents/record';
 import { CLOSING_FIELDS } from '../../rules/documents/restore';
@@ -160,8 +170,7 @@ export class Draft {
     const deletions = deletionsOf(slot.document);
     const [family, stayDeleted] = [await this.family(slot), new Set()];
     for (const member of family) {
-      const wentWithIt = deletionsOf(member.document).some((edit) => includesEdit(deletions, edit));
-      if (wentWithIt && !stayDeleted.has(parentIdOf(member.stored)))
+      if (wentIn(member.document, deletions) && !stayDeleted.has(parentIdOf(member.stored)))
         this.put(member, { deleted: false }, (edit, _, deleted) => !deleted || includesEdit(deletions, edit));
       if (isTombstone(member.document)) stayDeleted.add(member.id);
     }
