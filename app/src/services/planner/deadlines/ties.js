@@ -67,16 +67,16 @@ export const countOutOfStep = async (db, { today = AFTER_EVERY_DATE, snoozed = f
 
 export const listOutOfStepKeys = async (db) => map(await db.all('SELECT key FROM outOfStep'), 'key');
 
+const outOfStepAmong = async (db, ids) =>
+  new Set(map(await db.all(`SELECT id FROM records CROSS JOIN outOfStep USING (key) WHERE id ${IN_LIST}`, [JSON.stringify(ids)]), 'id'));
+
 /** Marks the item of each of these listings that `isOutOfStep`. */
 export const markOutOfStep = async (db, listings) => {
-  const found = await db.all(`SELECT id FROM records CROSS JOIN outOfStep USING (key) WHERE id ${IN_LIST}`, [
-    JSON.stringify(map(listings, 'item.id')),
-  ]);
-  const ids = new Set(map(found, 'id'));
+  const ids = await outOfStepAmong(db, map(listings, 'item.id'));
   return listings.map((listing) => (ids.has(listing.item.id) ? { ...listing, item: { ...listing.item, isOutOfStep: true } } : listing));
 };
 
-export const isOutOfStep = async (db, id) => Boolean(await db.get('SELECT 1 FROM records JOIN outOfStep USING (key) WHERE id = ?', [id]));
+export const isOutOfStep = async (db, id) => (await outOfStepAmong(db, [id])).has(id);
 
 /** { anchor, fault?, working? } of one deadline. While it is open and in step, `working` is how its count comes out today. */
 export const readTie = async (db, id) => {
