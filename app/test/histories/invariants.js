@@ -27,17 +27,12 @@ const DERIVED = [
 ];
 
 /** No screen tells which edits a merge has shed or passed on, if they change no value, or which deleted one is named once its merge is purged. */
-const asCompared = ({ live }) =>
-  [...live.values()].map((record) =>
-    mapValues(
-      omit(
-        record,
-        'aliases',
-        record.mergedInto || [...live.values()].some(({ mergedInto }) => mergedInto === record.id) ? ['seen', 'updatedAt'] : []
-      ),
-      (value, name) => (/(Ids|ById|ContactId)$/.test(name) ? [value].flat().filter((id) => live.has(id)) : value)
-    )
-  );
+const asCompared = ({ live }) => {
+  const records = [...live.values()];
+  const inMerges = new Set(records.flatMap(({ id, mergedInto }) => (mergedInto ? [id, mergedInto] : [])));
+  const withLiveLinks = (value, name) => (/(Ids|ById|ContactId)$/.test(name) ? [value].flat().filter((id) => live.has(id)) : value);
+  return records.map((record) => mapValues(omit(record, 'aliases', inMerges.has(record.id) ? ['seen', 'updatedAt'] : []), withLiveLinks));
+};
 
 export const readAll = async ({ oversized }, device) => ({
   records: sortBy(
